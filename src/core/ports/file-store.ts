@@ -1,0 +1,19 @@
+export interface ExportFile {
+  uri: string;
+  name: string;
+  mimeType: string;
+}
+
+export interface FileWriter {
+  write(bytes: Uint8Array): Promise<void>;
+  close(): Promise<ExportFile>;
+  /** Closes and deletes the incomplete file. */
+  abort(): Promise<void>;
+}
+
+/** The cache directory that holds files for the share sheet. */
+export interface FileStore {
+  createExportFile(name: string, mimeType: string): Promise<FileWriter>;
+  /** Deletes all exports, and any cached copy that printing or picking left behind. */
+  deleteCachedFiles(): Promise<void>;
+}

@@ -1,0 +1,26 @@
+import type { Timestamp } from '../time/timestamp';
+
+export const ACTIVITY_TYPES = [
+  'tamper_detected',
+  'anonymised',
+  'backup',
+  'restore',
+  'export',
+  'server_start',
+] as const;
+export type ActivityType = (typeof ACTIVITY_TYPES)[number];
+
+/**
+ * Ids, enums and numbers only: anonymisation does not rewrite activity records, so `detail` holds no text that a
+ * user typed, and no file name derived from one. `deployment_ids` lists the deployments of a backup or an export
+ * that covers several.
+ */
+export type ActivityDetail = Record<string, string | number | boolean | string[]>;
+
+export interface ActivityRecord {
+  id: string;
+  ts: Timestamp;
+  type: ActivityType;
+  deployment_id: string | null;
+  detail: ActivityDetail;
+}

@@ -1,0 +1,91 @@
+import * as z from 'zod';
+import type { Strength, Vehicle } from '../entities/unit';
+import {
+  createIntegerSchema,
+  optionalLongTextSchema,
+  optionalShortTextSchema,
+  requiredShortTextSchema,
+  shortTextSchema,
+  timestampSchema,
+} from '../input/field-schemas';
+import { createIssueOptions } from '../input/parse-input';
+import { getStrengthTotal } from '../units/strength';
+import { findVehiclePresets } from '../vehicles/vehicle-presets';
+
+export const MAX_RANK_COUNT = 999;
+export const MAX_VEHICLE_COUNT = 50;
+
+const rankCountSchema = createIntegerSchema(0, MAX_RANK_COUNT);
+const personCountSchema = createIntegerSchema(0, 3 * MAX_RANK_COUNT)
+  .nullable()
+  .default(null);
+const literCountSchema = createIntegerSchema(0, 99_999).nullable().default(null);
+
+const vehicleSchema = z.object({
+  type: shortTextSchema.nullish(),
+  plate: shortTextSchema.nullish(),
+  /** Defaults to whether the preset that `type` names has no engine. */
+  is_trailer: z.boolean().optional(),
+});
+
+/** The fields that describe a unit, for a check-in and for an edit. The first vehicle is flat, as in the LAN API. */
+export const unitDetailsSchema = z
+  .object({
+    org: requiredShortTextSchema,
+    callsign: optionalShortTextSchema,
+    vehicle: vehicleSchema.shape.type,
+    plate: vehicleSchema.shape.plate,
+    is_trailer: vehicleSchema.shape.is_trailer,
+    additional_vehicles: z
+      .array(vehicleSchema)
+      .refine(
+        (vehicles) => vehicles.length < MAX_VEHICLE_COUNT,
+        createIssueOptions('too_many_vehicles', { max: MAX_VEHICLE_COUNT }),
+      )
+      .default([]),
+    leaders: rankCountSchema,
+    subleaders: rankCountSchema,
+    crew: rankCountSchema,
+    home_station: optionalShortTextSchema,
+    formation: optionalShortTextSchema,
+    parking_area: optionalShortTextSchema,
+    contact_name: optionalShortTextSchema,
+    contact_phone: optionalShortTextSchema,
+    notes: optionalLongTextSchema,
+    vegetarian_count: personCountSchema,
+    vegan_count: personCountSchema,
+    bed_count: personCountSchema,
+    diesel_liters: literCountSchema,
+    petrol_liters: literCountSchema,
+    two_stroke_mix_liters: literCountSchema,
+  })
+  .refine((strength: Strength) => getStrengthTotal(strength) >= 1, {
+    ...createIssueOptions('strength_empty'),
+    path: ['strength'],
+  });
+
+export const checkInSchema = unitDetailsSchema.safeExtend({
+  /** The arrival; defaults to now. */
+  occurred_at: timestampSchema.nullish(),
+  confirm_duplicate: z.boolean().default(false),
+  station_name: optionalShortTextSchema,
+});
+
+export type UnitDetails = z.output<typeof unitDetailsSchema>;
+export type CheckInInput = z.input<typeof checkInSchema>;
+
+const UNPOWERED_VEHICLE_KINDS = ['trailer', 'container', 'boat'];
+
+/** Drops blank rows and the preset for a crew on foot. */
+export function listVehicles(details: UnitDetails): Vehicle[] {
+  const firstVehicle = { type: details.vehicle, plate: details.plate, is_trailer: details.is_trailer };
+  return [firstVehicle, ...details.additional_vehicles].flatMap(({ type, plate, is_trailer }) => {
+    const vehicleKind = findVehiclePresets(type ?? '')[0]?.vehicle_kind ?? '';
+    if (!plate && (!type || vehicleKind === 'none')) return [];
+    return {
+      type: type ?? '',
+      plate: plate ?? '',
+      is_trailer: is_trailer ?? UNPOWERED_VEHICLE_KINDS.includes(vehicleKind),
+    };
+  });
+}

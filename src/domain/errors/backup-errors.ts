@@ -1,0 +1,3 @@
+export const BACKUP_ERROR_STATUSES = {
+  password_incorrect: 401,
+} as const;

@@ -1,0 +1,3 @@
+export const EXPORT_ERROR_STATUSES = {
+  print_failed: 500,
+} as const;

@@ -1,0 +1,3 @@
+export const LAN_ERROR_STATUSES = {
+  port_unavailable: 500,
+} as const;

@@ -1,0 +1,3 @@
+export const LOCK_ERROR_STATUSES = {
+  pin_incorrect: 401,
+} as const;

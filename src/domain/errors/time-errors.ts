@@ -1,0 +1,3 @@
+export const TIME_ERROR_STATUSES = {
+  timestamp_invalid: 400,
+} as const;

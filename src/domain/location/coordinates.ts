@@ -1,0 +1,5 @@
+/** WGS 84, in decimal degrees. */
+export interface Coordinates {
+  lat: number;
+  lon: number;
+}

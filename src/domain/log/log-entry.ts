@@ -1,0 +1,75 @@
+import type { DeploymentFields } from '../entities/deployment';
+import type { MealPlanFields } from '../entities/meal-plan';
+import type { TaskFields } from '../entities/task';
+import type { AnnouncedUnitFields, UnitFields } from '../entities/unit';
+import type { Timestamp } from '../time/timestamp';
+
+export const ANONYMISED_PLACEHOLDER = '[anonymised]';
+export const GENESIS_HASH = '0'.repeat(64);
+/** No entry follows this event, and its entry's hash is the master hash. */
+export const ARCHIVE_EVENT_TYPE = 'deployment_archived';
+
+export const LOG_ENTRY_KINDS = ['auto', 'manual', 'correction', 'handover', 'report'] as const;
+export type LogEntryKind = (typeof LOG_ENTRY_KINDS)[number];
+
+interface FieldsByEntityType {
+  deployment: DeploymentFields;
+  unit: UnitFields;
+  announced_unit: AnnouncedUnitFields;
+  task: TaskFields;
+  meal_plan: MealPlanFields;
+}
+
+export type EntityType = keyof FieldsByEntityType;
+
+/** The first change of an entity creates it. A list is replaced whole. */
+export type EntityChange = {
+  [Type in EntityType]: {
+    entity_type: Type;
+    entity_id: string;
+    field_values: Partial<FieldsByEntityType[Type]>;
+  };
+}[EntityType];
+
+export interface LogEvent {
+  /** Entity and past participle in snake_case, for example `unit_checked_in`. */
+  type: string;
+  changes: EntityChange[];
+}
+
+export interface LogHeader {
+  id: string;
+  deployment_id: string;
+  seq: number;
+  ts: Timestamp;
+  occurred_at: Timestamp;
+  kind: LogEntryKind;
+  corrects_id: string | null;
+  writer_number: number;
+  content_hash: string;
+  redactable_hash: string;
+  personal_data_hash: string;
+  prev_hash: string;
+}
+
+/** The last entry of a log; `seq` 0 and the genesis hash for an empty one. */
+export interface ChainHead {
+  seq: number;
+  hash: string;
+}
+
+export const CHAIN_BREAK_CAUSES = [
+  'link',
+  'header',
+  'content',
+  'personal_data',
+  'checkpoint',
+  'unreadable_page',
+  'row',
+] as const;
+export type ChainBreakCause = (typeof CHAIN_BREAK_CAUSES)[number];
+
+export interface ChainBreak {
+  seq: number;
+  cause: ChainBreakCause;
+}

@@ -1,0 +1,44 @@
+import canonicalize from 'canonicalize';
+
+/** Their values are in `personal_data.changes`; the event holds the placeholder. */
+export const PERSONAL_FIELDS: ReadonlySet<string> = new Set(['contact_name', 'contact_phone', 'notes']);
+
+/**
+ * The keys, at any depth of `field_values`, whose words anonymisation may hide. All others are ids, enums or
+ * timestamps. This set is part of the log format: keys can be added and never removed.
+ */
+export const FREE_TEXT_FIELDS: ReadonlySet<string> = new Set([
+  ...PERSONAL_FIELDS,
+  'address',
+  'callsign',
+  'description',
+  'destination',
+  'formation',
+  'home_station',
+  'incident_number',
+  'name',
+  'org_abbreviation',
+  'org_name',
+  'parking_area',
+  'plate',
+  'requester',
+  'title',
+  'type',
+]);
+
+/** A missing field of a new entity replays as null, so its first change need not list null values. */
+export function omitNullValues<Values extends object>(values: Values): Partial<Values> {
+  return Object.fromEntries(Object.entries(values).filter(([, value]) => value !== null)) as Partial<Values>;
+}
+
+/** The entries of `next` that differ from `current`. */
+export function pickChangedValues<Values extends object>(
+  current: NoInfer<Values>,
+  next: Values,
+): Partial<Values> {
+  return Object.fromEntries(
+    Object.entries(next).filter(
+      ([key, value]) => canonicalize(value) !== canonicalize(current[key as keyof Values]),
+    ),
+  ) as Partial<Values>;
+}

@@ -1,0 +1,42 @@
+import { AppError } from './errors/app-error';
+
+/** Options of every long-running operation. */
+export interface ProgressOptions {
+  /** Receives the completed fraction, from 0 to 1. */
+  onProgress?: (fraction: number) => void;
+  signal?: AbortSignal;
+}
+
+export function throwIfCancelled(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new AppError('cancelled', 'Operation cancelled: signal is aborted');
+}
+
+const TIME_SLICE_MS = 16;
+
+export interface TimeSlicer {
+  isExpired(): boolean;
+  /** Lets the event loop handle input and rendering, then starts a new slice. Throws if cancelled. */
+  yieldToEventLoop(): Promise<void>;
+}
+
+/** For long loops: `if (slicer.isExpired()) await slicer.yieldToEventLoop()`. */
+export function createTimeSlicer(signal?: AbortSignal): TimeSlicer {
+  let deadline = performance.now() + TIME_SLICE_MS;
+  return {
+    isExpired: () => signal?.aborted === true || performance.now() > deadline,
+    async yieldToEventLoop() {
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      throwIfCancelled(signal);
+      deadline = performance.now() + TIME_SLICE_MS;
+    },
+  };
+}
+
+/** Maps a step's progress into the range `start` to `end` of the whole operation. */
+export function scaleProgress(
+  { onProgress, signal }: ProgressOptions,
+  start: number,
+  end: number,
+): ProgressOptions {
+  return { signal, onProgress: (fraction) => onProgress?.(start + fraction * (end - start)) };
+}

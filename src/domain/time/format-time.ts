@@ -1,0 +1,52 @@
+import type { Language } from '../language';
+import { MINUTE_MS, type Timestamp } from './timestamp';
+
+// A timestamp is shown as the wall-clock time that was recorded, so a log reads the same in every zone.
+
+export const MONTH_CODES = [
+  'JAN',
+  'FEB',
+  'MAR',
+  'APR',
+  'MAY',
+  'JUN',
+  'JUL',
+  'AUG',
+  'SEP',
+  'OCT',
+  'NOV',
+  'DEC',
+];
+
+/** Example: `141530MAR25`. */
+export function formatTacticalTime(timestamp: Timestamp): string {
+  const monthCode = MONTH_CODES[Number(timestamp.slice(5, 7)) - 1] ?? '';
+  return timestamp.slice(8, 10) + formatTime(timestamp).replace(':', '') + monthCode + timestamp.slice(2, 4);
+}
+
+/** Example: `15:30`. */
+export function formatTime(timestamp: Timestamp): string {
+  return timestamp.slice(11, 16);
+}
+
+/** `14.03.2025` in German. `2025-03-14` in English, whose readers disagree on the order of day and month. */
+export function formatDate(timestamp: Timestamp, language: Language): string {
+  const isoDate = timestamp.slice(0, 10);
+  return language === 'de' ? isoDate.split('-').reverse().join('.') : isoDate;
+}
+
+export function formatDateTime(timestamp: Timestamp, language: Language): string {
+  return `${formatDate(timestamp, language)} ${formatTime(timestamp)}`;
+}
+
+/** Example: `UTC+01:00`. */
+export function formatUtcOffset(timestamp: Timestamp): string {
+  return `UTC${timestamp.slice(19)}`;
+}
+
+/** Examples: `31 min`, `4 h 05 min`, `73 h 00 min`. */
+export function formatDuration(durationMs: number): string {
+  const minuteCount = Math.max(0, Math.floor(durationMs / MINUTE_MS));
+  if (minuteCount < 60) return `${minuteCount} min`;
+  return `${Math.floor(minuteCount / 60)} h ${String(minuteCount % 60).padStart(2, '0')} min`;
+}

@@ -1,0 +1,30 @@
+import { listDuplicateKeys, toCallsignKey, toPlateKey } from '../check-in/duplicate-keys';
+import type { UnitFields } from '../entities/unit';
+import { foldText } from '../input/text';
+import { listVehicleCategories, toVehicleKey } from '../vehicles/vehicle-presets';
+
+export const CATEGORY_KEY_PREFIX = 'category:';
+
+/** The lookup keys of a present unit: its duplicate keys and its vehicle categories. */
+export function listUnitKeys(unit: UnitFields): string[] {
+  if (unit.status === 'checked_out') return [];
+  const categoryKeys = listVehicleCategories(unit.vehicles).map((category) => CATEGORY_KEY_PREFIX + category);
+  return [...listDuplicateKeys(unit), ...categoryKeys];
+}
+
+export function buildUnitSearchText(unit: UnitFields): string {
+  const values = [
+    `#${unit.unit_number}`,
+    unit.callsign,
+    toCallsignKey(unit.callsign ?? ''),
+    unit.org_name,
+    unit.org_abbreviation,
+    unit.home_station,
+    unit.formation,
+    unit.parking_area,
+    unit.contact_name,
+    unit.notes,
+    ...unit.vehicles.flatMap(({ type, plate }) => [type, toVehicleKey(type), plate, toPlateKey(plate)]),
+  ];
+  return foldText(values.filter(Boolean).join('\n'));
+}

@@ -1,0 +1,29 @@
+import type { ErrorDescriptor } from '../../domain/errors/app-error';
+import type { ErrorCode } from '../../domain/errors/error-codes';
+import type { Language } from '../../domain/language';
+import type { ErrorMessage } from './error-catalog';
+import { backupErrorMessages } from './backup-error-messages';
+import { checkInErrorMessages } from './check-in-error-messages';
+import { exportErrorMessages } from './export-error-messages';
+import { generalErrorMessages } from './general-error-messages';
+import { lanErrorMessages } from './lan-error-messages';
+import { locationErrorMessages } from './location-error-messages';
+import { lockErrorMessages } from './lock-error-messages';
+import { timeErrorMessages } from './time-error-messages';
+import { unitErrorMessages } from './unit-error-messages';
+
+export function formatError({ code, parameters }: ErrorDescriptor, language: Language): string {
+  const messages: Record<ErrorCode, ErrorMessage> = {
+    ...backupErrorMessages[language],
+    ...checkInErrorMessages[language],
+    ...exportErrorMessages[language],
+    ...generalErrorMessages[language],
+    ...lanErrorMessages[language],
+    ...locationErrorMessages[language],
+    ...lockErrorMessages[language],
+    ...timeErrorMessages[language],
+    ...unitErrorMessages[language],
+  };
+  const message = messages[code];
+  return typeof message === 'string' ? message : message(parameters);
+}

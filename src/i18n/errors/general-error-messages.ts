@@ -1,0 +1,56 @@
+import type { GENERAL_ERROR_STATUSES } from '../../domain/errors/general-errors';
+import type { ErrorCatalog } from './error-catalog';
+
+export const generalErrorMessages: ErrorCatalog<keyof typeof GENERAL_ERROR_STATUSES> = {
+  en: {
+    unexpected: 'That did not work. Try again.',
+    cancelled: 'Cancelled',
+    not_found: 'This item does not exist.',
+    invalid_input: 'Check the marked fields.',
+    value_required: 'This field is required.',
+    value_invalid: 'This value is not valid.',
+    integer_required: 'Enter a whole number.',
+    number_out_of_range: ({ min, max }) => `Enter a number from ${min} to ${max}.`,
+    text_too_long: ({ max }) => `At most ${max} characters are allowed.`,
+    too_many_items: ({ max }) => `At most ${max} items are allowed.`,
+    time_in_future: 'This time is in the future.',
+    app_locked: 'The app is locked.',
+    database_unavailable: 'Database unavailable',
+    database_too_new: 'A newer version of the app wrote this database. Update the app.',
+    database_corrupt: 'A part of the database cannot be read. Restore a backup.',
+    storage_failed:
+      'The storage reported an error and nothing was saved. Check the free space and try again.',
+    deployment_sealed: 'Deployment sealed',
+    deployment_transferred: 'This deployment was transferred to another device and is read-only here.',
+    writer_required: 'Select a writer first.',
+    writer_in_use: 'This writer is on duty. Hand over first.',
+    log_immutable: 'Log entries cannot be changed. Add a correction.',
+    deployment_not_archived: 'Archive the deployment first.',
+  },
+  de: {
+    unexpected: 'Das hat nicht funktioniert. Bitte erneut versuchen.',
+    cancelled: 'Abgebrochen',
+    not_found: 'Dieser Eintrag existiert nicht.',
+    invalid_input: 'Bitte die markierten Felder prüfen.',
+    value_required: 'Dieses Feld ist erforderlich.',
+    value_invalid: 'Dieser Wert ist ungültig.',
+    integer_required: 'Bitte eine ganze Zahl eingeben.',
+    number_out_of_range: ({ min, max }) => `Bitte eine Zahl von ${min} bis ${max} eingeben.`,
+    text_too_long: ({ max }) => `Höchstens ${max} Zeichen sind erlaubt.`,
+    too_many_items: ({ max }) => `Höchstens ${max} Einträge sind erlaubt.`,
+    time_in_future: 'Dieser Zeitpunkt liegt in der Zukunft.',
+    app_locked: 'Die App ist gesperrt.',
+    database_unavailable: 'Datenbank nicht verfügbar',
+    database_too_new: 'Diese Datenbank stammt aus einer neueren Version. Bitte die App aktualisieren.',
+    database_corrupt: 'Ein Teil der Datenbank ist nicht lesbar. Bitte eine Sicherung wiederherstellen.',
+    storage_failed:
+      'Der Speicher meldet einen Fehler, nichts wurde gespeichert. Bitte freien Speicherplatz prüfen und erneut versuchen.',
+    deployment_sealed: 'Einsatz versiegelt',
+    deployment_transferred:
+      'Dieser Einsatz wurde an ein anderes Gerät übergeben und ist hier schreibgeschützt.',
+    writer_required: 'Bitte zuerst ein Profil auswählen.',
+    writer_in_use: 'Dieses Profil ist im Dienst. Bitte zuerst übergeben.',
+    log_immutable: 'Tagebucheinträge sind unveränderlich. Bitte eine Korrektur eintragen.',
+    deployment_not_archived: 'Bitte den Einsatz zuerst archivieren.',
+  },
+};
