@@ -1,0 +1,19 @@
+import type { LocalNotification, NotificationScheduler } from '../../src/core/ports/notification-scheduler';
+
+export interface FakeNotificationScheduler extends NotificationScheduler {
+  readonly notificationsById: ReadonlyMap<string, LocalNotification>;
+}
+
+/** Records notifications and shows none. */
+export function createFakeNotificationScheduler(): FakeNotificationScheduler {
+  const notificationsById = new Map<string, LocalNotification>();
+  return {
+    notificationsById,
+    getPermission: async () => ({ isGranted: true, isExact: true }),
+    requestPermission: async () => undefined,
+    requestExactAlarms: async () => undefined,
+    scheduleNotification: async (notification) => void notificationsById.set(notification.id, notification),
+    cancelNotification: async (id) => void notificationsById.delete(id),
+    listScheduledIds: async () => [...notificationsById.keys()],
+  };
+}

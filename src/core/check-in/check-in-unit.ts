@@ -1,0 +1,115 @@
+import { checkInSchema, type CheckInInput } from '../../domain/check-in/check-in-schema';
+import type { Unit } from '../../domain/entities/unit';
+import { parseInput } from '../../domain/input/parse-input';
+import type { EntityChange } from '../../domain/log/log-entry';
+import { joinLogText } from '../../domain/log/log-text';
+import { omitNullValues } from '../../domain/log/logged-fields';
+import { resolveEventTime } from '../../domain/time/event-time';
+import { formatStrength } from '../../domain/units/strength';
+import { formatVehicles, getUnitLabel } from '../../domain/units/unit-labels';
+import { checkInLogMessages } from '../../i18n/check-in-log-messages';
+import type { CoreContext } from '../context';
+import { toUnit } from '../database/row-mappers';
+import { runCommand, type CommandScope } from '../database/run-command';
+import type { DatabaseReader } from '../database/schema';
+import { getUnit } from '../units/get-unit';
+import { createDuplicateError, findDuplicateUnit } from './find-duplicate-unit';
+import { resolveUnitDetails } from './resolve-unit-details';
+
+/** Where a check-in comes from; not user input. */
+export interface CheckInOptions {
+  /** A repeated key returns the first check-in's unit and writes nothing. */
+  idempotencyKey?: string;
+  previousUnitId?: string;
+  /** Marked as arrived in the same entry. */
+  announcedUnitId?: string;
+  /** Appended to the entry's text. */
+  logRemark?: string;
+}
+
+export async function findUnitByIdempotencyKey(
+  reader: DatabaseReader,
+  deploymentId: string,
+  idempotencyKey: string,
+): Promise<Unit | null> {
+  const row = await reader
+    .selectFrom('units')
+    .selectAll()
+    .where('deployment_id', '=', deploymentId)
+    .where('idempotency_key', '=', idempotencyKey)
+    .executeTakeFirst();
+  return row ? toUnit(row) : null;
+}
+
+export async function getNextUnitNumber({ transaction, deploymentId }: CommandScope): Promise<number> {
+  const row = await transaction
+    .selectFrom('units')
+    .select(({ fn }) => fn.max<number | null>('unit_number').as('lastNumber'))
+    .where('deployment_id', '=', deploymentId)
+    .executeTakeFirst();
+  return (row?.lastNumber ?? 0) + 1;
+}
+
+/** The one check-in path of the form, the terminal, the scanner and the import. Throws `duplicate_unit` unless confirmed. */
+export async function checkInUnit(
+  context: CoreContext,
+  deploymentId: string,
+  input: CheckInInput,
+  options: CheckInOptions = {},
+): Promise<Unit> {
+  const { occurred_at, confirm_duplicate, station_name, ...details } = parseInput(checkInSchema, input);
+  return runCommand(context, deploymentId, async (scope) => {
+    const { transaction } = scope;
+    const earlierUnit =
+      options.idempotencyKey &&
+      (await findUnitByIdempotencyKey(transaction, deploymentId, options.idempotencyKey));
+    if (earlierUnit) return earlierUnit;
+
+    const unitId = scope.createId();
+    const arrivedAt = resolveEventTime(occurred_at, scope.now);
+    const fields = {
+      ...(await resolveUnitDetails(scope, details)),
+      unit_number: await getNextUnitNumber(scope),
+      status: 'resting' as const,
+      status_since: arrivedAt,
+      strength_since: arrivedAt,
+      checked_in_at: arrivedAt,
+      idempotency_key: options.idempotencyKey ?? null,
+      previous_unit_id: options.previousUnitId ?? null,
+    };
+    const duplicateUnit = await findDuplicateUnit(transaction, {
+      ...fields,
+      id: unitId,
+      deployment_id: deploymentId,
+    });
+    if (duplicateUnit && !confirm_duplicate) throw createDuplicateError(duplicateUnit);
+
+    const changes: EntityChange[] = [
+      { entity_type: 'unit', entity_id: unitId, field_values: omitNullValues(fields) },
+    ];
+    if (options.announcedUnitId) {
+      changes.push({
+        entity_type: 'announced_unit',
+        entity_id: options.announcedUnitId,
+        field_values: { state: 'arrived', unit_id: unitId },
+      });
+    }
+    const messages = checkInLogMessages[scope.language];
+    await scope.appendLogEntry({
+      subject: messages.subject(getUnitLabel(fields)),
+      text: joinLogText([
+        fields.org_name,
+        fields.home_station,
+        formatVehicles(fields.vehicles),
+        messages.strength(formatStrength(fields)),
+        fields.formation,
+        station_name && messages.station(station_name),
+        duplicateUnit && messages.duplicateConfirmed(getUnitLabel(duplicateUnit)),
+        options.logRemark,
+      ]),
+      occurred_at: arrivedAt,
+      event: { type: 'unit_checked_in', changes },
+    });
+    return getUnit(transaction, deploymentId, unitId);
+  });
+}

@@ -1,0 +1,89 @@
+import { Mutex } from 'async-mutex';
+import { createEventEmitter, type EventEmitter } from '../domain/event-emitter';
+import { resolveLanguage, type Language } from '../domain/language';
+import { toTimestamp, type Timestamp } from '../domain/time/timestamp';
+import { openDatabase, type DatabaseCredentials } from './database/open-database';
+import type { DatabaseReader, DatabaseTransaction, TableName } from './database/schema';
+import { loadCheckpointStore, type CheckpointStore } from './hash-chain/checkpoints';
+import type { Ports } from './ports/ports';
+
+/** An open database with its services: the first parameter of every command and query. */
+export interface CoreContext {
+  readonly ports: Ports;
+  readonly fileName: string;
+  /** Deadlocks inside a transaction, which holds the only connection: read through the transaction there. */
+  readonly database: DatabaseReader;
+  readonly checkpoints: CheckpointStore;
+  /** Emits the changed tables after each commit. */
+  readonly changes: EventEmitter<readonly TableName[]>;
+  /** Emits when a page of the file turns out to be unreadable. */
+  readonly corruptions: EventEmitter<void>;
+  /** Held by `runCommand` from the start of its transaction until the checkpoint has moved. */
+  readonly commandMutex: Mutex;
+  /** Keeps verification apart from anonymisation and restore, which rewrite stored entries. */
+  readonly chainMutex: Mutex;
+  /** For data outside the log. A deployment's rows change through `runCommand` only. */
+  runTransaction<Result>(
+    changedTables: Iterable<TableName>,
+    handler: (transaction: DatabaseTransaction) => Promise<Result>,
+  ): Promise<Result>;
+  /** Wraps work of several steps, such as an export, so that `close` waits for it. */
+  trackWork<Result>(work: () => Promise<Result>): Promise<Result>;
+  waitUntilIdle(): Promise<void>;
+  /** Waits for tracked work. Later statements fail with `app_locked`. */
+  close(): Promise<void>;
+}
+
+export async function openContext(ports: Ports, credentials: DatabaseCredentials): Promise<CoreContext> {
+  const checkpoints = await loadCheckpointStore(ports.secureStore, credentials.fileName);
+  const corruptions = createEventEmitter();
+  const database = await openDatabase(ports.sqlDriver, credentials, corruptions.emit);
+  const changes = createEventEmitter<readonly TableName[]>();
+  const runningWork = new Set<Promise<unknown>>();
+
+  async function trackWork<Result>(work: () => Promise<Result>): Promise<Result> {
+    const promise = work();
+    runningWork.add(promise);
+    try {
+      return await promise;
+    } finally {
+      runningWork.delete(promise);
+    }
+  }
+
+  async function waitUntilIdle(): Promise<void> {
+    while (runningWork.size > 0) await Promise.allSettled(runningWork);
+    await checkpoints.flush();
+  }
+
+  return {
+    ports,
+    fileName: credentials.fileName,
+    database,
+    checkpoints,
+    changes,
+    corruptions,
+    commandMutex: new Mutex(),
+    chainMutex: new Mutex(),
+    trackWork,
+    waitUntilIdle,
+    async runTransaction(changedTables, handler) {
+      const result = await trackWork(() => database.transaction().execute(handler));
+      const tables = [...changedTables];
+      if (tables.length > 0) changes.emit(tables);
+      return result;
+    },
+    async close() {
+      await waitUntilIdle();
+      await database.closeConnection();
+    },
+  };
+}
+
+export function getNow(context: CoreContext): Timestamp {
+  return toTimestamp(context.ports.clock.getNow());
+}
+
+export function getLanguage(context: CoreContext): Language {
+  return resolveLanguage(context.ports.localeSource.getLanguageTag());
+}

@@ -1,0 +1,30 @@
+import { sql, type Kysely } from 'kysely';
+import { AppError } from '../../domain/errors/app-error';
+import { CREATE_TABLES } from './migrations/001-create-tables';
+import type { DatabaseSchema } from './schema';
+
+/** The statements at index n upgrade `user_version` n to n + 1. A released migration never changes. */
+export const MIGRATIONS: readonly (readonly string[])[] = [CREATE_TABLES];
+
+/** `kysely/migration` is not used because its dynamic import does not compile to Hermes bytecode. */
+export async function migrateDatabase(
+  database: Kysely<DatabaseSchema>,
+  migrations = MIGRATIONS,
+): Promise<void> {
+  const { rows } = await sql<{ user_version: number }>`PRAGMA user_version`.execute(database);
+  const storedVersion = rows[0]?.user_version ?? 0;
+  if (storedVersion > migrations.length) {
+    throw new AppError(
+      'database_too_new',
+      `user_version is ${storedVersion}, expected at most ${migrations.length}`,
+    );
+  }
+  for (const [index, statements] of migrations.entries()) {
+    if (index < storedVersion) continue;
+    await database.transaction().execute(async (transaction) => {
+      for (const statement of [...statements, `PRAGMA user_version = ${index + 1}`]) {
+        await sql.raw(statement).execute(transaction);
+      }
+    });
+  }
+}

@@ -1,0 +1,105 @@
+import { deploymentSchema, type DeploymentInput } from '../../domain/deployments/deployment-schema';
+import type { Deployment, DeploymentFields } from '../../domain/entities/deployment';
+import { parseInput } from '../../domain/input/parse-input';
+import type { Language } from '../../domain/language';
+import { formatValueChange, joinLogText } from '../../domain/log/log-text';
+import { omitNullValues, pickChangedValues } from '../../domain/log/logged-fields';
+import { formatDateTime } from '../../domain/time/format-time';
+import { deploymentLogMessages } from '../../i18n/deployment-log-messages';
+import type { CoreContext } from '../context';
+import { runCommand, runCreationCommand, type CommandScope } from '../database/run-command';
+import { getDeployment, selectedDeploymentIdValue } from './deployment-queries';
+
+type EditableField = keyof DeploymentInput;
+
+const EDITABLE_FIELDS = Object.keys(deploymentSchema.shape) as EditableField[];
+
+function formatField(fields: DeploymentFields, field: EditableField, language: Language): string | null {
+  const value = fields[field];
+  if (field === 'started_at') return formatDateTime(fields.started_at, language);
+  if (typeof value === 'boolean') return deploymentLogMessages[language][value ? 'yes' : 'no'];
+  return value === null ? null : String(value);
+}
+
+/** Writes a deployment's first entry and selects the deployment. */
+export async function appendCreationEntry(
+  scope: CommandScope,
+  input: DeploymentInput,
+  predecessor?: Deployment,
+): Promise<void> {
+  const messages = deploymentLogMessages[scope.language];
+  const values = parseInput(deploymentSchema, input);
+  const fields: DeploymentFields = {
+    ...values,
+    started_at: values.started_at ?? scope.now,
+    ended_at: null,
+    status: 'active',
+    predecessor_id: predecessor?.id ?? null,
+    predecessor_master_hash: predecessor?.master_hash ?? null,
+  };
+  const statedFields = EDITABLE_FIELDS.filter((field) => fields[field] !== null && fields[field] !== false);
+  await scope.appendLogEntry({
+    subject: messages.created,
+    text: joinLogText(
+      statedFields.map((field) => `${messages.fields[field]}: ${formatField(fields, field, scope.language)}`),
+    ),
+    event: {
+      type: 'deployment_created',
+      changes: [
+        { entity_type: 'deployment', entity_id: scope.deploymentId, field_values: omitNullValues(fields) },
+      ],
+    },
+  });
+  await selectedDeploymentIdValue.write(scope.transaction, scope.deploymentId);
+  scope.markChanged('device_values');
+}
+
+export function createDeployment(context: CoreContext, input: DeploymentInput): Promise<Deployment> {
+  return runCreationCommand(context, context.ports.cryptoProvider.createUuid(), async (scope) => {
+    await appendCreationEntry(scope, input);
+    return getDeployment(scope.transaction, scope.deploymentId);
+  });
+}
+
+/** Logs each changed field as old → new. A field that `input` omits keeps its value. */
+export function updateDeployment(
+  context: CoreContext,
+  deploymentId: string,
+  input: Partial<DeploymentInput>,
+): Promise<void> {
+  return runCommand(context, deploymentId, async ({ appendLogEntry, language }, deployment) => {
+    const messages = deploymentLogMessages[language];
+    const { started_at = deployment.started_at, ...values } = parseInput(deploymentSchema, {
+      ...deployment,
+      ...input,
+    });
+    const isStartUnchanged = Date.parse(started_at) === Date.parse(deployment.started_at);
+    const changedValues: Partial<DeploymentFields> = pickChangedValues(
+      deployment,
+      isStartUnchanged ? values : { ...values, started_at },
+    );
+    const updatedFields = { ...deployment, ...changedValues };
+    const descriptions = EDITABLE_FIELDS.filter((field) => field in changedValues).map((field) =>
+      formatValueChange(
+        messages.fields[field],
+        formatField(deployment, field, language),
+        formatField(updatedFields, field, language),
+      ),
+    );
+    if (descriptions.length === 0) return;
+    await appendLogEntry({
+      subject: messages.updated,
+      text: joinLogText(descriptions),
+      event: {
+        type: 'deployment_updated',
+        changes: [{ entity_type: 'deployment', entity_id: deploymentId, field_values: changedValues }],
+      },
+    });
+  });
+}
+
+export function selectDeployment(context: CoreContext, deploymentId: string): Promise<void> {
+  return context.runTransaction(['device_values'], (transaction) =>
+    selectedDeploymentIdValue.write(transaction, deploymentId),
+  );
+}

@@ -1,0 +1,128 @@
+import { ANONYMISED_PLACEHOLDER } from '../../domain/log/log-entry';
+import { FREE_TEXT_FIELDS } from '../../domain/log/logged-fields';
+import { serializeContent, type ContentColumns } from './canonical-parts';
+import { parseJsonColumn } from './stored-entries';
+
+type HashFunction = (text: string) => string;
+type StringMapper = (text: string, isFreeText: boolean) => string;
+export type RedactableContent = ContentColumns & { redaction_proofs: string | null };
+
+export const WORD_PATTERN = /[^ \n]+/g;
+const PROOF_PATTERN = /^[0-9a-f]{64}$/;
+
+function mapEventStrings(
+  value: unknown,
+  mapString: StringMapper,
+  key = '',
+  isInFieldValues = false,
+): unknown {
+  if (typeof value === 'string') return mapString(value, isInFieldValues && FREE_TEXT_FIELDS.has(key));
+  if (Array.isArray(value))
+    return value.map((item) => mapEventStrings(item, mapString, key, isInFieldValues));
+  if (typeof value !== 'object' || value === null) return value;
+  // No prototype, so that a key named `__proto__` is kept and hashed like any other.
+  const mapped: Record<string, unknown> = Object.create(null);
+  for (const childKey of Object.keys(value).sort()) {
+    const child = (value as Record<string, unknown>)[childKey];
+    mapped[childKey] = mapEventStrings(child, mapString, childKey, isInFieldValues || key === 'field_values');
+  }
+  return mapped;
+}
+
+function mapEventColumn(json: string, mapString: StringMapper): string {
+  const event = parseJsonColumn(json);
+  return event === undefined ? mapString(json, true) : JSON.stringify(mapEventStrings(event, mapString));
+}
+
+/** Maps each string value in canonical order, and drops the salt. */
+export function mapContentStrings(content: ContentColumns, mapString: StringMapper): ContentColumns {
+  return {
+    control_mark: content.control_mark && mapString(content.control_mark, true),
+    event: content.event && mapEventColumn(content.event, mapString),
+    medium: content.medium && mapString(content.medium, true),
+    salt: null,
+    subject: mapString(content.subject, true),
+    text: mapString(content.text, true),
+    writer_role: content.writer_role && mapString(content.writer_role, true),
+  };
+}
+
+function mapContentWords(
+  content: ContentColumns,
+  mapWord: (word: string, wordIndex: number, isFreeText: boolean) => string,
+): ContentColumns {
+  let wordIndex = 0;
+  return mapContentStrings(content, (text, isFreeText) =>
+    text.replace(WORD_PATTERN, (word) => mapWord(word, wordIndex++, isFreeText)),
+  );
+}
+
+export function computeRedactableHash(
+  content: ContentColumns & { salt: string },
+  computeSha256: HashFunction,
+): string {
+  const hashedContent = mapContentWords(content, (word, wordIndex) =>
+    computeSha256(computeSha256(content.salt + wordIndex) + word),
+  );
+  return computeSha256(serializeContent(hashedContent));
+}
+
+function parseProofs(json: string | null): unknown[] {
+  const proofs = json === null ? null : parseJsonColumn(json);
+  return Array.isArray(proofs) ? proofs : [];
+}
+
+/** The `redactable_hash` of a redacted content; null if a proof is malformed or a protected value is hidden. */
+export function computeHashFromProofs(
+  content: RedactableContent,
+  computeSha256: HashFunction,
+): string | null {
+  const proofs = parseProofs(content.redaction_proofs);
+  let validProofCount = 0;
+  let wordCount = 0;
+  const hashedContent = mapContentWords(content, (word, wordIndex, isFreeText) => {
+    wordCount++;
+    const proof = proofs[wordIndex];
+    const isHidden = word === ANONYMISED_PLACEHOLDER;
+    // A proof of another length could absorb or donate characters of the word.
+    if (typeof proof !== 'string' || !PROOF_PATTERN.test(proof) || (isHidden && !isFreeText)) return word;
+    validProofCount++;
+    return isHidden ? proof : computeSha256(proof + word);
+  });
+  return validProofCount === wordCount && wordCount === proofs.length
+    ? computeSha256(serializeContent(hashedContent))
+    : null;
+}
+
+/**
+ * Hides words of the free text and keeps `redactable_hash` verifiable. `hideWords` replaces whole words with the
+ * placeholder, one for one. An already redacted content can be redacted further. Returns null if nothing was hidden.
+ */
+export function redactContent(
+  content: RedactableContent,
+  hideWords: (text: string) => string,
+  computeSha256: HashFunction,
+): RedactableContent | null {
+  const originalTexts: string[] = [];
+  let hasHiddenWords = false;
+  const redactedContent = mapContentStrings(content, (text, isFreeText) => {
+    const redactedText = isFreeText ? hideWords(text) : text;
+    originalTexts.push(text);
+    hasHiddenWords ||= redactedText !== text;
+    return redactedText;
+  });
+  if (!hasHiddenWords) return null;
+
+  const originalWords = originalTexts.flatMap((text) => text.match(WORD_PATTERN) ?? []);
+  const previousProofs = parseProofs(content.redaction_proofs);
+  const proofs: string[] = [];
+  mapContentWords(redactedContent, (word, wordIndex) => {
+    const originalWord = originalWords[wordIndex] ?? '';
+    const proof =
+      content.salt === null ? String(previousProofs[wordIndex]) : computeSha256(content.salt + wordIndex);
+    const isWordHash = content.salt === null && originalWord === ANONYMISED_PLACEHOLDER;
+    proofs.push(word === ANONYMISED_PLACEHOLDER && !isWordHash ? computeSha256(proof + originalWord) : proof);
+    return word;
+  });
+  return { ...redactedContent, redaction_proofs: JSON.stringify(proofs) };
+}

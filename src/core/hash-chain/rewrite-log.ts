@@ -1,0 +1,97 @@
+import type { Insertable } from 'kysely';
+import { splitIntoChunks } from '../../domain/collections';
+import type { Unit } from '../../domain/entities/unit';
+import { createTimeSlicer, type ProgressOptions } from '../../domain/progress';
+import type { CoreContext } from '../context';
+import {
+  ENTITY_TABLES,
+  getDeploymentColumn,
+  indexUnits,
+  withUntypedRows,
+  type EntityTable,
+} from '../database/entity-rows';
+import { insertRows } from '../database/insert-rows';
+import type { DatabaseSchema, DatabaseTransaction, Row, TableName } from '../database/schema';
+import { readRowPages } from './compare-rows';
+import { createReplay, getReplayedRow, replayEntry, type Replay } from './replay';
+import { getChainHead, indexEntries, readEntryPages } from './stored-entries';
+
+const REWRITABLE_TABLES: readonly TableName[] = [
+  ...ENTITY_TABLES,
+  'log_entries',
+  'writer_profiles',
+  'organizations',
+  'settings',
+  'activity_records',
+  'deployment_states',
+  'device_values',
+  'drafts',
+];
+
+/**
+ * One transaction that may update and delete log entries, for anonymisation and restore only. It excludes
+ * `verifyChain`, so calling that inside `handler` deadlocks; call it afterwards to move the checkpoint.
+ */
+export function runLogRewrite<Result>(
+  context: CoreContext,
+  handler: (transaction: DatabaseTransaction) => Promise<Result>,
+): Promise<Result> {
+  return context.trackWork(() =>
+    context.chainMutex.runExclusive(() =>
+      context.runTransaction(REWRITABLE_TABLES, (transaction) => handler(transaction.withoutPlugins())),
+    ),
+  );
+}
+
+/** Rebuilds the log's lookup tables, and returns the replay of the log. */
+export async function reindexLog(
+  transaction: DatabaseTransaction,
+  deploymentId: string,
+  { onProgress, signal }: ProgressOptions = {},
+): Promise<Replay> {
+  const slicer = createTimeSlicer(signal);
+  const replay = createReplay();
+  const head = await getChainHead(transaction, deploymentId);
+  for (const table of ['log_search', 'log_entry_entities'] as const) {
+    await transaction.deleteFrom(table).where('deployment_id', '=', deploymentId).execute();
+  }
+  for await (const page of readEntryPages(transaction, deploymentId)) {
+    for (const entry of page) replayEntry(replay, entry);
+    await indexEntries(transaction, page);
+    onProgress?.((page.at(-1)?.seq ?? 0) / head.seq);
+    if (slicer.isExpired()) await slicer.yieldToEventLoop();
+  }
+  return replay;
+}
+
+/** Rebuilds the units' lookup tables from the stored rows. */
+export async function reindexUnits(transaction: DatabaseTransaction, deploymentId: string): Promise<void> {
+  for (const table of ['unit_keys', 'unit_search'] as const) {
+    await transaction.deleteFrom(table).where('deployment_id', '=', deploymentId).execute();
+  }
+  for await (const page of readRowPages(transaction, 'units', deploymentId)) {
+    await indexUnits(transaction, deploymentId, page as Row<Unit>[]);
+  }
+}
+
+/** Replaces a deployment's rows with the replay of its log. An entity whose first entry is missing is left out. */
+export async function rebuildRows(
+  transaction: DatabaseTransaction,
+  deploymentId: string,
+  options: ProgressOptions = {},
+): Promise<void> {
+  const replay = await reindexLog(transaction, deploymentId, options);
+  const slicer = createTimeSlicer(options.signal);
+  for (const table of ENTITY_TABLES) {
+    await withUntypedRows(transaction)
+      .deleteFrom(table)
+      .where(getDeploymentColumn(table), '=', deploymentId)
+      .execute();
+    for (const entityIds of splitIntoChunks([...replay.entities[table].keys()], 200)) {
+      const rows = entityIds.map((entityId) => getReplayedRow(replay, table, deploymentId, entityId));
+      await insertRows(transaction, table, rows as Insertable<DatabaseSchema[EntityTable]>[], 'IGNORE');
+      if (slicer.isExpired()) await slicer.yieldToEventLoop();
+    }
+  }
+  await reindexUnits(transaction, deploymentId);
+}

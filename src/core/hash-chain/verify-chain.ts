@@ -1,0 +1,86 @@
+import type { ChainBreak, ChainHead } from '../../domain/log/log-entry';
+import { scaleProgress, type ProgressOptions } from '../../domain/progress';
+import { insertActivityRecord } from '../activity/activity-records';
+import { getNow, type CoreContext } from '../context';
+import type { TableName } from '../database/schema';
+import { listDeployments } from '../deployments/deployment-queries';
+import { getDeploymentState, writeDeploymentState } from '../deployments/deployment-state';
+import { findChainBreak } from './find-chain-break';
+
+export interface VerificationResult {
+  /** The first failing `seq` and its cause; null if the log is intact. */
+  chainBreak: ChainBreak | null;
+  /** The last entry that verified. Commands may have appended later ones since. */
+  verifiedHead: ChainHead;
+}
+
+function selectEarlierBreak(first: ChainBreak | null, second: ChainBreak | null): ChainBreak | null {
+  return first && (!second || first.seq <= second.seq) ? first : second;
+}
+
+/** Stores the result, with one `tamper_detected` record until the deployment verifies again. */
+function recordVerification(
+  context: CoreContext,
+  deploymentId: string,
+  chainBreak: ChainBreak | null,
+  hadBreak: boolean,
+): Promise<void> {
+  const isNewBreak = chainBreak !== null && !hadBreak;
+  const changedTables: TableName[] = isNewBreak
+    ? ['deployment_states', 'activity_records']
+    : ['deployment_states'];
+  return context.runTransaction(changedTables, async (transaction) => {
+    await writeDeploymentState(transaction, deploymentId, {
+      verified_at: getNow(context),
+      break_seq: chainBreak?.seq ?? null,
+      break_cause: chainBreak?.cause ?? null,
+    });
+    if (isNewBreak) {
+      await insertActivityRecord(context, transaction, {
+        type: 'tamper_detected',
+        deployment_id: deploymentId,
+        detail: { ...chainBreak },
+      });
+    }
+  });
+}
+
+/** Verifies one deployment in time slices, records the result and advances the checkpoint. A break does not throw. */
+export function verifyChain(
+  context: CoreContext,
+  deploymentId: string,
+  options: ProgressOptions = {},
+): Promise<VerificationResult> {
+  return context.trackWork(() =>
+    context.chainMutex.runExclusive(async () => {
+      const state = await getDeploymentState(context.database, deploymentId);
+      const { chainBreak: foundBreak, verifiedHead } = await findChainBreak(context, deploymentId, options);
+      if (!foundBreak && verifiedHead.seq > 0) context.checkpoints.advance(deploymentId, verifiedHead);
+      const chainBreak = selectEarlierBreak(foundBreak, state.inheritedBreak);
+      // A full or damaged database must not prevent the export or backup that waits for this result.
+      await recordVerification(context, deploymentId, chainBreak, state.chainBreak !== null).catch(
+        () => undefined,
+      );
+      return { chainBreak, verifiedHead: { seq: verifiedHead.seq, hash: verifiedHead.hash } };
+    }),
+  );
+}
+
+/** Verifies active deployments first, then archived ones, then those that only a checkpoint still knows. */
+export async function verifyAllChains(
+  context: CoreContext,
+  options: ProgressOptions = {},
+): Promise<Map<string, VerificationResult>> {
+  const storedIds = (await listDeployments(context.database)).map(({ id }) => id);
+  const deploymentIds = [...new Set([...storedIds, ...context.checkpoints.listDeploymentIds()])];
+  const results = new Map<string, VerificationResult>();
+  for (const [index, deploymentId] of deploymentIds.entries()) {
+    const stepOptions = scaleProgress(
+      options,
+      index / deploymentIds.length,
+      (index + 1) / deploymentIds.length,
+    );
+    results.set(deploymentId, await verifyChain(context, deploymentId, stepOptions));
+  }
+  return results;
+}

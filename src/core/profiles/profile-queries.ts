@@ -1,0 +1,26 @@
+import type { WriterProfile } from '../../domain/profiles/writer-profile';
+import type { DatabaseReader } from '../database/schema';
+import { defineDeviceValue } from '../device-values/device-values';
+
+/** The writer of new entries. */
+export const activeWriterIdValue = defineDeviceValue<string>('active_writer_id');
+
+export async function findProfile(reader: DatabaseReader, profileId: string): Promise<WriterProfile | null> {
+  return (
+    (await reader.selectFrom('writer_profiles').selectAll().where('id', '=', profileId).executeTakeFirst()) ??
+    null
+  );
+}
+
+export async function getActiveWriter(reader: DatabaseReader): Promise<WriterProfile | null> {
+  const profileId = await activeWriterIdValue.read(reader);
+  return profileId === null ? null : findProfile(reader, profileId);
+}
+
+export function listProfiles(reader: DatabaseReader): Promise<WriterProfile[]> {
+  return reader
+    .selectFrom('writer_profiles')
+    .selectAll()
+    .orderBy('name', (order) => order.collate('nocase'))
+    .execute();
+}

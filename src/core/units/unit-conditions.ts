@@ -1,0 +1,11 @@
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+
+// The SQL forms of `isUnitAvailable` and `isUnitOverdue`, for a query on the table `units`.
+
+export function buildAvailableCondition(now: Date): RawBuilder<SqlBool> {
+  return sql`(units.status = 'resting' AND (units.rest_until IS NULL OR unixepoch(units.rest_until) <= ${now.getTime() / 1000}))`;
+}
+
+export function buildOverdueCondition(now: Date, deployWarnMin: number): RawBuilder<SqlBool> {
+  return sql`(units.status = 'deployed' AND unixepoch(units.deployed_since) <= ${now.getTime() / 1000 - deployWarnMin * 60})`;
+}

@@ -1,0 +1,27 @@
+import { startAlerts } from './core/alerts/start-alerts';
+import { createBackgroundVerification } from './core/hash-chain/background-verification';
+import { createLockController } from './core/lock/create-lock-controller';
+import type { LockController } from './core/lock/lock-controller';
+import { runWhileOpen } from './core/lock/run-while-open';
+import type { Ports } from './core/ports/ports';
+import type { LanPages } from './domain/lan/lan-pages';
+import { createShareController, type ShareController } from './server/create-share-controller';
+
+/** The output of `npm run generate`. */
+export interface GeneratedAssets {
+  lanPages: LanPages;
+}
+
+export interface Application {
+  readonly ports: Ports;
+  readonly lock: LockController;
+  readonly share: ShareController;
+}
+
+/** The composition root. The caller then runs `lock.start()`. */
+export function createApplication(ports: Ports, assets: GeneratedAssets): Application {
+  const lock = createLockController(ports);
+  runWhileOpen(lock, createBackgroundVerification());
+  runWhileOpen(lock, startAlerts);
+  return { ports, lock, share: createShareController(ports, lock, assets.lanPages) };
+}
