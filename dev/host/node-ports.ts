@@ -2,6 +2,7 @@ import * as nodeCrypto from 'node:crypto';
 import path from 'node:path';
 import { createCryptoProvider } from '../../src/adapters/crypto-provider';
 import type { Ports } from '../../src/core/ports/ports';
+import { fakeDeviceControls } from '../fakes/fake-device-controls';
 import { fakeGeocoder, fakeLocationSource } from '../fakes/fake-location';
 import { createFakeNotificationScheduler } from '../fakes/fake-notification-scheduler';
 import { createChromiumPdfPrinter } from './chromium-pdf-printer';
@@ -16,11 +17,7 @@ export function createNodePorts(dataDirectory: string, lanHost = '127.0.0.1'): P
     appStateSource: { subscribe: () => () => undefined },
     clock: { getNow: () => new Date() },
     cryptoProvider: createCryptoProvider(nodeCrypto),
-    deviceControls: {
-      setKeepAwake: () => undefined,
-      protectScreen: () => undefined,
-      playHaptic: () => undefined,
-    },
+    deviceControls: fakeDeviceControls,
     filePicker: { pickFile: async () => null },
     fileStore: createNodeFileStore(path.join(dataDirectory, 'exports')),
     geocoder: fakeGeocoder,

@@ -1,0 +1,7 @@
+import type { DeviceControls } from '../../src/core/ports/device-controls';
+
+export const fakeDeviceControls: DeviceControls = {
+  setKeepAwake: () => undefined,
+  protectScreen: () => undefined,
+  playHaptic: () => undefined,
+};

@@ -1,0 +1,5 @@
+import { generatedAssets } from '../generated/assets';
+import { registerApp } from '../src/register-app';
+import { createBrowserPorts } from './browser/browser-ports';
+
+registerApp(createBrowserPorts(), generatedAssets);
