@@ -1,0 +1,25 @@
+/** `detail.kind` of an `export` activity record. */
+export type ExportKind =
+  | 'logbook_pdf'
+  | 'integrity_pdf'
+  | 'force_report_pdf'
+  | 'force_overview_pdf'
+  | 'check_in_list_pdf'
+  | 'units_csv'
+  | 'logbook_csv'
+  | 'logbook_json'
+  | 'personal_data_pdf'
+  | 'personal_data_json'
+  | 'privacy_pdf'
+  | 'procedure_pdf'
+  | 'compliance_pdf';
+
+const MIME_TYPE_BY_EXTENSION = { pdf: 'application/pdf', csv: 'text/csv', json: 'application/json' };
+
+export function getFileExtension(kind: ExportKind): keyof typeof MIME_TYPE_BY_EXTENSION {
+  return kind.slice(kind.lastIndexOf('_') + 1) as keyof typeof MIME_TYPE_BY_EXTENSION;
+}
+
+export function getMimeType(kind: ExportKind): string {
+  return MIME_TYPE_BY_EXTENSION[getFileExtension(kind)];
+}

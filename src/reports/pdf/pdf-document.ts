@@ -1,0 +1,44 @@
+import type { ComponentChildren, VNode } from 'preact';
+import type { Deployment } from '../../domain/entities/deployment';
+import type { Language } from '../../domain/language';
+import type { ChainBreak, ChainHead } from '../../domain/log/log-entry';
+import type { Timestamp } from '../../domain/time/timestamp';
+
+export interface TableColumn {
+  label: string;
+  /** Columns without it share the remaining width equally. */
+  widthPercent?: number;
+  isNumeric?: boolean;
+}
+
+export interface TableRow {
+  /** With fewer cells than columns, the first cell spans the difference. */
+  cells: readonly ComponentChildren[];
+  variant?: 'group' | 'detail' | 'total' | 'alarm' | 'blank';
+}
+
+/** A table of any length: it continues across print calls, and `rows` is consumed as they are printed. */
+export interface ReportTable {
+  heading?: string;
+  columns: readonly TableColumn[];
+  rows: readonly TableRow[] | AsyncIterable<TableRow>;
+  /** For the progress of streamed `rows`. */
+  rowCount?: number;
+  /** Shown if there are no rows. */
+  emptyText?: string;
+}
+
+/** A Preact element is printed in one call, so it must be of bounded size. */
+export type ReportBlock = VNode | ReportTable;
+
+export interface PdfDocument {
+  title: string;
+  language: Language;
+  createdAt: Timestamp;
+  isLandscape?: boolean;
+  /** Named in the file name and on every page. */
+  deployment?: Pick<Deployment, 'name' | 'incident_number' | 'is_exercise'>;
+  /** Stamped on every page. */
+  chain?: { head: ChainHead; isSealed: boolean; chainBreak: ChainBreak | null };
+  blocks: readonly ReportBlock[];
+}

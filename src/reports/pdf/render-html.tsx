@@ -1,0 +1,71 @@
+/** @jsxImportSource preact */
+import { renderToString } from 'preact-render-to-string';
+import type { PageLayout } from '../../core/ports/pdf-printer';
+import type { Language } from '../../domain/language';
+import { reportMessages } from '../../i18n/report-messages';
+import { formatZonedTime } from '../format-values';
+import type { PdfDocument, ReportTable, TableColumn, TableRow } from './pdf-document';
+import { buildStylesheet } from './stylesheet';
+
+/** A row with more HTML than this may continue on the next page, instead of leaving a large gap before it. */
+const LONG_ROW_LENGTH = 1500;
+
+export const TABLE_END_HTML = '</tbody></table>';
+
+export function renderHtmlPage(bodyHtml: string, language: Language, layout: PageLayout): string {
+  const head = `<meta charset="utf-8"><style>${buildStylesheet(layout)}</style>`;
+  return `<!doctype html><html lang="${language}"><head>${head}</head><body>${bodyHtml}</body></html>`;
+}
+
+export function renderRunningHeader({ title, language, createdAt, deployment }: PdfDocument): string {
+  const messages = reportMessages[language];
+  return renderToString(
+    <div class="running-header">
+      {deployment?.is_exercise && <span class="tag">{messages.exercise}</span>}
+      <b>{title}</b>
+      <bdi>{[deployment?.name, deployment?.incident_number].filter(Boolean).join(' · ')}</bdi>
+      <span>{`${messages.asOf} ${formatZonedTime(createdAt, language)}`}</span>
+    </div>,
+  );
+}
+
+function getCellClass(column: TableColumn | undefined): string | undefined {
+  return column?.isNumeric ? 'numeric' : undefined;
+}
+
+export function renderTableStart({ columns }: ReportTable): string {
+  const headerCells = columns.map((column, index) => (
+    <th
+      key={index}
+      class={getCellClass(column)}
+      style={{ width: column.widthPercent ? `${column.widthPercent}%` : 'auto' }}
+    >
+      {column.label}
+    </th>
+  ));
+  return `<table><thead>${renderToString(<tr>{headerCells}</tr>)}</thead><tbody>`;
+}
+
+export function renderTableHeading({ heading }: ReportTable): string {
+  return heading ? renderToString(<h2>{heading}</h2>) : '';
+}
+
+export function renderTableRow({ columns }: ReportTable, { cells, variant }: TableRow): string {
+  const spannedCount = columns.length - cells.length;
+  const cellsHtml = renderToString(
+    <>
+      {cells.map((cell, index) =>
+        index === 0 && spannedCount > 0 ? (
+          <td key={index} colSpan={spannedCount + 1}>
+            {cell}
+          </td>
+        ) : (
+          <td key={index} class={getCellClass(columns[index + spannedCount])}>
+            {cell}
+          </td>
+        ),
+      )}
+    </>,
+  );
+  return `<tr class="${variant ?? ''}${cellsHtml.length > LONG_ROW_LENGTH ? ' long' : ''}">${cellsHtml}</tr>`;
+}
