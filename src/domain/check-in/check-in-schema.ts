@@ -11,8 +11,8 @@ import {
 import { createIssueOptions } from '../input/parse-input';
 import { getStrengthTotal } from '../units/strength';
 import { findVehiclePresets } from '../vehicles/vehicle-presets';
+import { MAX_RANK_COUNT } from './parse-strength';
 
-export const MAX_RANK_COUNT = 999;
 export const MAX_VEHICLE_COUNT = 50;
 
 const rankCountSchema = createIntegerSchema(0, MAX_RANK_COUNT);
@@ -72,6 +72,7 @@ export const checkInSchema = unitDetailsSchema.safeExtend({
 });
 
 export type UnitDetails = z.output<typeof unitDetailsSchema>;
+export type UnitDetailsInput = z.input<typeof unitDetailsSchema>;
 export type CheckInInput = z.input<typeof checkInSchema>;
 
 const UNPOWERED_VEHICLE_KINDS = ['trailer', 'container', 'boat'];

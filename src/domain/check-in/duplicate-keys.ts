@@ -1,9 +1,10 @@
 import type { UnitFields } from '../entities/unit';
 import { foldText } from '../input/text';
+import { toCompactKey } from './rank-by-query';
 
 /** Null for a placeholder such as "ohne", "k.A." or "WST-XXX": a real plate has a digit other than 0. */
 export function toPlateKey(plate: string): string | null {
-  const key = foldText(plate).replace(/[^\p{L}\p{N}]/gu, '');
+  const key = toCompactKey(plate);
   return /[1-9]/.test(key) ? key : null;
 }
 

@@ -1,5 +1,5 @@
+import { toCompactKey } from '../check-in/rank-by-query';
 import { createFieldError } from '../input/parse-input';
-import { foldText } from '../input/text';
 import { SEEDED_ORGANIZATIONS, type Organization } from './organization';
 
 export interface OrganizationMatch {
@@ -9,10 +9,10 @@ export interface OrganizationMatch {
 }
 
 function toMatchKey(text: string): string {
-  return foldText(text).replace(/[\s.,()-]/g, '') || text;
+  return toCompactKey(text) || text;
 }
 
-const SEEDED_KEYS_BY_ID = new Map(
+export const SEEDED_KEYS_BY_ID = new Map(
   SEEDED_ORGANIZATIONS.map(({ id, name, abbreviation, aliases }) => [
     id,
     [name.de, name.en, abbreviation, ...aliases].map(toMatchKey),

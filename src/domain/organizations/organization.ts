@@ -1,4 +1,5 @@
 import organizationData from '../../../assets/data/organizations.json';
+import { toCallsignKey } from '../check-in/duplicate-keys';
 import type { Language } from '../language';
 
 export interface Organization {
@@ -44,4 +45,25 @@ export function buildOrganization(id: string, name: string, organizationCount: n
       .toUpperCase(),
     color: CUSTOM_COLORS[organizationCount % CUSTOM_COLORS.length] as string,
   };
+}
+
+/** The seeded organization with `key`, under its current name in `organizations`. */
+export function findSeededOrganization(
+  key: string | undefined,
+  organizations: readonly Organization[],
+): Organization | undefined {
+  const seededId = SEEDED_ORGANIZATIONS.find((organization) => organization.key === key)?.id;
+  return organizations.find(({ id }) => id === seededId);
+}
+
+/** The organization whose radio prefix starts `callsign`: THW for "Heros 22/51". */
+export function findOrganizationByCallsign(
+  callsign: string,
+  organizations: readonly Organization[],
+): Organization | undefined {
+  const [firstWord] = (toCallsignKey(callsign) ?? '').split(' ');
+  const seededOrganization = SEEDED_ORGANIZATIONS.find(({ callsign_prefixes }) =>
+    callsign_prefixes.some((prefix: string) => prefix.toLowerCase() === firstWord),
+  );
+  return findSeededOrganization(seededOrganization?.key, organizations);
 }

@@ -1,0 +1,52 @@
+import { AppError, toAppError, type ErrorDescriptor, type FieldErrors } from '../errors/app-error';
+import { parseInput } from '../input/parse-input';
+import { unitDetailsSchema, type UnitDetailsInput } from './check-in-schema';
+import { readStrength } from './form-updates';
+import { OPTIONAL_FIELDS, type CheckInFormValues } from './form-values';
+import { parseStrength } from './parse-strength';
+
+function toFormPath(inputPath: string): string {
+  return inputPath
+    .replace(/^additional_vehicles\.(\d+)/, (_, index) => `vehicles.${Number(index) + 1}`)
+    .replace(/^additional_vehicles$/, 'vehicles')
+    .replace(/^vehicle$/, 'vehicles.0.type')
+    .replace(/^plate$/, 'vehicles.0.plate')
+    .replace(/^(leaders|subleaders|crew)$/, 'strength');
+}
+
+/** Renames the paths of a command's field errors to the form's, for example `plate` to `vehicles.0.plate`. */
+export function toFormErrors(fields: FieldErrors = {}): FieldErrors {
+  return Object.fromEntries(Object.entries(fields).map(([path, error]) => [toFormPath(path), error]));
+}
+
+/** The input of `checkInUnit` and `POST /api/checkin`. Throws `invalid_input` with every invalid field by form path. */
+export function toCheckInInput(values: CheckInFormValues): UnitDetailsInput {
+  const [firstVehicle, ...additionalVehicles] = values.vehicles;
+  const input: UnitDetailsInput = {
+    org: values.org,
+    callsign: values.callsign,
+    vehicle: firstVehicle?.type,
+    plate: firstVehicle?.plate,
+    is_trailer: firstVehicle?.is_trailer,
+    additional_vehicles: additionalVehicles,
+    ...readStrength(values.strength),
+  };
+  for (const field of OPTIONAL_FIELDS) input[field] = values[field].trim() || null;
+
+  const fields: Record<string, ErrorDescriptor> = {};
+  try {
+    parseInput(unitDetailsSchema, input);
+  } catch (error) {
+    Object.assign(fields, toFormErrors(toAppError(error).fields));
+  }
+  try {
+    parseStrength(values.strength);
+  } catch (error) {
+    const { code, parameters } = toAppError(error);
+    fields.strength = { code, parameters };
+  }
+  const paths = Object.keys(fields);
+  if (paths.length > 0)
+    throw new AppError('invalid_input', `Invalid form fields: ${paths.join()}`, { fields });
+  return input;
+}

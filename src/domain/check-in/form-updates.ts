@@ -1,0 +1,147 @@
+import type { Strength } from '../entities/unit';
+import {
+  findOrganizationByCallsign,
+  findSeededOrganization,
+  type Organization,
+} from '../organizations/organization';
+import { getStrengthTotal, sumStrengths } from '../units/strength';
+import { findVehiclePresets } from '../vehicles/vehicle-presets';
+import {
+  createFormValues,
+  OPTIONAL_FIELDS,
+  type CheckInFormValues,
+  type FormSource,
+  type VehicleFormValues,
+} from './form-values';
+import { formatStrengthInput, MAX_RANK_COUNT, parseStrength } from './parse-strength';
+
+const ZERO_STRENGTH: Strength = { leaders: 0, subleaders: 0, crew: 0 };
+
+function findPresetStrength({ type, is_trailer }: VehicleFormValues): Strength | null {
+  if (is_trailer || !type.trim()) return ZERO_STRENGTH;
+  const [preset, ...otherPresets] = findVehiclePresets(type);
+  const isUnanimous = otherPresets.every(
+    ({ strength }) => JSON.stringify(strength) === JSON.stringify(preset?.strength),
+  );
+  return (isUnanimous && preset?.strength) || null;
+}
+
+/** Empty if one vehicle has no usual crew, since a partial sum would undercount the unit. */
+function getDefaultStrength(vehicles: readonly VehicleFormValues[]): string {
+  const strengths = vehicles.map(findPresetStrength);
+  if (!strengths.every((strength) => strength !== null)) return '';
+  const sum = sumStrengths(strengths);
+  return getStrengthTotal(sum) > 0 ? formatStrengthInput(sum) : '';
+}
+
+function getDefaultOrganizationName(
+  values: CheckInFormValues,
+  organizations: readonly Organization[],
+): string {
+  const presetKind = values.vehicles
+    .map(({ type }) => findVehiclePresets(type)[0]?.organization_kind)
+    .find((kind) => kind === 'fire' || kind === 'thw');
+  const organization =
+    findOrganizationByCallsign(values.callsign, organizations) ??
+    findSeededOrganization(presetKind, organizations);
+  return organization?.name ?? '';
+}
+
+function isSetByUser(values: CheckInFormValues, field: keyof CheckInFormValues['defaults']): boolean {
+  return values[field].trim() !== '' && values[field] !== values.defaults[field];
+}
+
+/** Call after a change to the vehicles or the callsign. Keeps an organization or strength that the user set. */
+export function applyDefaults(
+  values: CheckInFormValues,
+  organizations: readonly Organization[],
+): CheckInFormValues {
+  const hasUserOrg = isSetByUser(values, 'org');
+  const hasUserStrength = isSetByUser(values, 'strength');
+  const defaults = {
+    org: hasUserOrg ? '' : getDefaultOrganizationName(values, organizations),
+    strength: hasUserStrength ? '' : getDefaultStrength(values.vehicles),
+  };
+  return {
+    ...values,
+    defaults,
+    org: hasUserOrg ? values.org : defaults.org,
+    strength: hasUserStrength ? values.strength : defaults.strength,
+  };
+}
+
+/** For a tapped preset and for typed text alike. */
+export function setVehicleType(
+  values: CheckInFormValues,
+  vehicleIndex: number,
+  type: string,
+  organizations: readonly Organization[],
+): CheckInFormValues {
+  const isPreset = findVehiclePresets(type).length > 0;
+  const vehicles = values.vehicles.map((vehicle, index) =>
+    index === vehicleIndex ? { ...(isPreset ? { plate: vehicle.plate } : vehicle), type } : vehicle,
+  );
+  return applyDefaults({ ...values, vehicles }, organizations);
+}
+
+export function updateVehicle(
+  values: CheckInFormValues,
+  vehicleIndex: number,
+  changes: Partial<Omit<VehicleFormValues, 'type'>>,
+): CheckInFormValues {
+  const vehicles = values.vehicles.map((vehicle, index) =>
+    index === vehicleIndex ? { ...vehicle, ...changes } : vehicle,
+  );
+  return { ...values, vehicles };
+}
+
+export function addVehicle(values: CheckInFormValues): CheckInFormValues {
+  return { ...values, vehicles: [...values.vehicles, { type: '', plate: '' }] };
+}
+
+export function removeVehicle(
+  values: CheckInFormValues,
+  vehicleIndex: number,
+  organizations: readonly Organization[],
+): CheckInFormValues {
+  const remainingValues = {
+    ...values,
+    vehicles: values.vehicles.filter((_, index) => index !== vehicleIndex),
+  };
+  return applyDefaults(
+    remainingValues.vehicles.length > 0 ? remainingValues : addVehicle(remainingValues),
+    organizations,
+  );
+}
+
+/** What the steppers and the live total show: zeros while `text` is incomplete or invalid. */
+export function readStrength(text: string): Strength {
+  try {
+    return parseStrength(text);
+  } catch {
+    return ZERO_STRENGTH;
+  }
+}
+
+/** The strength text after a stepper changed one rank. */
+export function setRankCount(text: string, rank: keyof Strength, count: number): string {
+  const strength = { ...readStrength(text), [rank]: Math.min(Math.max(count, 0), MAX_RANK_COUNT) };
+  return getStrengthTotal(strength) > 0 ? formatStrengthInput(strength) : '';
+}
+
+/** Takes the unit's identity from `suggestion`, and keeps the strength and optional fields that the user set. */
+export function applySuggestion(
+  values: CheckInFormValues,
+  suggestion: FormSource,
+  organizations: readonly Organization[],
+): CheckInFormValues {
+  const suggestedValues = createFormValues(suggestion);
+  const nextValues = { ...values };
+  for (const field of OPTIONAL_FIELDS) nextValues[field] ||= suggestedValues[field];
+  for (const field of ['org', 'callsign', 'home_station', 'formation'] as const) {
+    nextValues[field] = suggestedValues[field] || values[field];
+  }
+  if (suggestion.vehicles?.length) nextValues.vehicles = suggestedValues.vehicles;
+  if (!isSetByUser(values, 'strength')) nextValues.strength = suggestedValues.strength;
+  return applyDefaults(nextValues, organizations);
+}

@@ -1,0 +1,72 @@
+import type { UnitFields, Vehicle } from '../entities/unit';
+import { formatStrengthInput } from './parse-strength';
+
+export const OPTIONAL_TEXT_FIELDS = [
+  'home_station',
+  'formation',
+  'parking_area',
+  'contact_name',
+  'contact_phone',
+  'notes',
+] as const;
+
+export const OPTIONAL_COUNT_FIELDS = [
+  'vegetarian_count',
+  'vegan_count',
+  'bed_count',
+  'diesel_liters',
+  'petrol_liters',
+  'two_stroke_mix_liters',
+] as const;
+
+export const OPTIONAL_FIELDS = [...OPTIONAL_TEXT_FIELDS, ...OPTIONAL_COUNT_FIELDS];
+export type OptionalField = (typeof OPTIONAL_FIELDS)[number];
+
+/** Without `is_trailer`, the preset that `type` names decides. */
+export type VehicleFormValues = Pick<Vehicle, 'type' | 'plate'> & { is_trailer?: boolean };
+
+/** The check-in form as typed. Plain JSON, so it can be stored as a draft. */
+export interface CheckInFormValues extends Record<OptionalField, string> {
+  org: string;
+  callsign: string;
+  /** At least one row; a blank row is no vehicle. */
+  vehicles: VehicleFormValues[];
+  strength: string;
+  /** The last automatically filled values. A field that differs from them was set by the user. */
+  defaults: { org: string; strength: string };
+}
+
+type SourceField = OptionalField | 'org_name' | 'callsign' | 'leaders' | 'subleaders' | 'crew';
+
+/** A unit, an announced unit, a suggestion or a scanned sheet. */
+export type FormSource = { [Field in SourceField]?: UnitFields[Field] | null } & {
+  vehicles?: readonly VehicleFormValues[];
+};
+
+/** The empty form, or one prefilled from `source`. */
+export function createFormValues(source: FormSource = {}): CheckInFormValues {
+  const { leaders, subleaders, crew, vehicles = [] } = source;
+  const optionalValues = Object.fromEntries(
+    OPTIONAL_FIELDS.map((field) => [field, String(source[field] ?? '')]),
+  ) as Record<OptionalField, string>;
+  return {
+    ...optionalValues,
+    org: source.org_name ?? '',
+    callsign: source.callsign ?? '',
+    vehicles: vehicles.length > 0 ? vehicles.map((vehicle) => ({ ...vehicle })) : [{ type: '', plate: '' }],
+    strength:
+      leaders || subleaders || crew
+        ? formatStrengthInput({ leaders: leaders ?? 0, subleaders: subleaders ?? 0, crew: crew ?? 0 })
+        : '',
+    defaults: { org: '', strength: '' },
+  };
+}
+
+/** The form after "Save and next": a convoy shares organization, home station and formation. */
+export function createNextConvoyValues({
+  org,
+  home_station,
+  formation,
+}: CheckInFormValues): CheckInFormValues {
+  return createFormValues({ org_name: org, home_station, formation });
+}
