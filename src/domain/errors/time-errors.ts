@@ -1,3 +1,9 @@
 export const TIME_ERROR_STATUSES = {
   timestamp_invalid: 400,
+  time_of_day_missing: 400,
+  time_of_day_invalid: 400,
+  date_invalid: 400,
+  date_order_ambiguous: 400,
+  time_repeated: 400,
+  time_skipped: 400,
 } as const;

@@ -1,0 +1,28 @@
+import { toAppError } from '../errors/app-error';
+import { createFieldError } from '../input/parse-input';
+import { parseTimestamp, type TimeDirection } from './parse-timestamp';
+import { MINUTE_MS, type Timestamp } from './timestamp';
+
+/**
+ * The form value of a time field; null while the field is untouched or empty. It records when the text was typed, so
+ * "2350" in a draft that is restored a day later still means the same instant.
+ */
+export type TimestampInput = { text: string; typedAt: Timestamp; direction: TimeDirection } | null;
+
+/** A time read from a watch that is slightly off must not resolve to another day. */
+const WATCH_TOLERANCE_MS = 2 * MINUTE_MS;
+
+/** Undefined for an empty field, which commands read as their default. Throws a field error for `fieldPath`. */
+export function resolveTimestampInput(
+  input: TimestampInput | undefined,
+  fieldPath = 'occurred_at',
+): Timestamp | undefined {
+  if (!input?.text.trim()) return undefined;
+  const toleranceMs = input.direction === 'past' ? WATCH_TOLERANCE_MS : -WATCH_TOLERANCE_MS;
+  try {
+    return parseTimestamp(input.text, new Date(Date.parse(input.typedAt) + toleranceMs), input.direction);
+  } catch (error) {
+    const { code, parameters } = toAppError(error);
+    throw createFieldError(fieldPath, code, parameters);
+  }
+}
