@@ -1,0 +1,66 @@
+import { ANONYMISED_PLACEHOLDER, type LogEntryKind } from '../../domain/log/log-entry';
+import type { LogEntry } from '../../domain/logbook/readable-entry';
+import type { DatabaseReader } from '../database/schema';
+import { parseJsonColumn, readEntryPages, type StoredEntry } from '../hash-chain/stored-entries';
+
+interface CorrectionLink {
+  originalSeq: number;
+  correctionSeq: number;
+}
+
+/** Anonymisation also erases whether these fields were filled, so every such entry shows the placeholder. */
+const KINDS_WITH_CORRESPONDENTS: readonly LogEntryKind[] = ['manual', 'correction', 'report'];
+
+function toLogEntry(entry: StoredEntry, links: readonly CorrectionLink[]): LogEntry {
+  const isHidden = entry.personal_salt === null && KINDS_WITH_CORRESPONDENTS.includes(entry.kind);
+  const flaggedNames = entry.flagged_names && parseJsonColumn(entry.flagged_names);
+  return {
+    id: entry.id,
+    deployment_id: entry.deployment_id,
+    seq: entry.seq,
+    ts: entry.ts,
+    occurred_at: entry.occurred_at,
+    kind: entry.kind,
+    subject: entry.subject,
+    text: entry.text,
+    sender: isHidden ? ANONYMISED_PLACEHOLDER : entry.sender,
+    recipient: isHidden ? ANONYMISED_PLACEHOLDER : entry.recipient,
+    medium: entry.medium,
+    control_mark: entry.control_mark,
+    flagged_names: Array.isArray(flaggedNames) ? flaggedNames.map(String) : [],
+    writer_number: entry.writer_number,
+    writer_name: entry.writer_name,
+    writer_role: entry.writer_role,
+    corrects_seq: links.find((link) => link.correctionSeq === entry.seq)?.originalSeq ?? null,
+    corrected_by_seqs: links
+      .filter((link) => link.originalSeq === entry.seq)
+      .map((link) => link.correctionSeq),
+    hash: entry.hash,
+  };
+}
+
+/** Maps one page of one deployment's entries, and resolves their correction links with one query. */
+export async function toLogEntries(
+  reader: DatabaseReader,
+  page: readonly StoredEntry[],
+): Promise<LogEntry[]> {
+  if (page.length === 0) return [];
+  const originalIds = page.flatMap(({ id, corrects_id }) => (corrects_id ? [id, corrects_id] : [id]));
+  // Ids are unique across deployments. A condition on deployment_id would make SQLite scan the whole log.
+  const links = await reader
+    .selectFrom('log_entries as correction')
+    .innerJoin('log_entries as original', 'original.id', 'correction.corrects_id')
+    .select(['original.seq as originalSeq', 'correction.seq as correctionSeq'])
+    .where('correction.corrects_id', 'in', originalIds)
+    .orderBy('correction.seq')
+    .execute();
+  return page.map((entry) => toLogEntry(entry, links));
+}
+
+/** Yields the whole log in ascending order, one page at a time. */
+export async function* readLogEntryPages(
+  reader: DatabaseReader,
+  deploymentId: string,
+): AsyncGenerator<LogEntry[]> {
+  for await (const page of readEntryPages(reader, deploymentId)) yield await toLogEntries(reader, page);
+}

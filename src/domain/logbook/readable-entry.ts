@@ -1,0 +1,36 @@
+import type { LogEntryKind } from '../log/log-entry';
+import { MINUTE_MS, type Timestamp } from '../time/timestamp';
+
+export interface EntryWriter {
+  writer_number: number;
+  /** Null once the deployment is anonymised. */
+  writer_name: string | null;
+  writer_role: string | null;
+}
+
+/** An entry as the screens and the exports show it. */
+export interface LogEntry extends EntryWriter {
+  id: string;
+  deployment_id: string;
+  seq: number;
+  ts: Timestamp;
+  occurred_at: Timestamp;
+  kind: LogEntryKind;
+  subject: string;
+  text: string;
+  sender: string | null;
+  recipient: string | null;
+  medium: string | null;
+  control_mark: string | null;
+  flagged_names: string[];
+  /** The entry that this one corrects. */
+  corrects_seq: number | null;
+  /** The entries that correct this one, in ascending order. */
+  corrected_by_seqs: number[];
+  hash: string;
+}
+
+/** True if the event and its recording fall in different minutes; readers then show both times. */
+export function isBackdated({ ts, occurred_at }: Pick<LogEntry, 'ts' | 'occurred_at'>): boolean {
+  return Math.floor(Date.parse(occurred_at) / MINUTE_MS) !== Math.floor(Date.parse(ts) / MINUTE_MS);
+}

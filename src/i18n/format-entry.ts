@@ -1,0 +1,35 @@
+import type { Language } from '../domain/language';
+import { isBackdated, type EntryWriter, type LogEntry } from '../domain/logbook/readable-entry';
+import { formatDate, formatDateTime, formatTime } from '../domain/time/format-time';
+import { entryMessages } from './entry-messages';
+
+/** Example: `Alex Example (Leader)`. */
+export function formatNameAndRole({ name, role }: { name: string; role: string | null }): string {
+  return role ? `${name} (${role})` : name;
+}
+
+/** `Alex Example (Leader)`, or `Writer 1 (Leader)` once anonymised. */
+export function formatWriter(writer: EntryWriter, language: Language): string {
+  const name = writer.writer_name ?? entryMessages[language].numberedWriter(writer.writer_number);
+  return formatNameAndRole({ name, role: writer.writer_role });
+}
+
+/** `Late entry, recorded 14:20`, with the date if it differs from the event's. Null unless backdated. */
+export function formatBackdatingNote(
+  entry: Pick<LogEntry, 'ts' | 'occurred_at'>,
+  language: Language,
+): string | null {
+  if (!isBackdated(entry)) return null;
+  const isSameDate = formatDate(entry.ts, language) === formatDate(entry.occurred_at, language);
+  return entryMessages[language].backdated(
+    isSameDate ? formatTime(entry.ts) : formatDateTime(entry.ts, language),
+  );
+}
+
+/** The links in both directions, as `Corrects no. 3` and `Corrected by no. 9`, each with its target. */
+export function listCorrectionNotes(entry: LogEntry, language: Language): { seq: number; text: string }[] {
+  const { corrects, correctedBy } = entryMessages[language];
+  const notes = entry.corrected_by_seqs.map((seq) => ({ seq, text: correctedBy(seq) }));
+  const seq = entry.corrects_seq;
+  return seq === null ? notes : [{ seq, text: corrects(seq) }, ...notes];
+}
