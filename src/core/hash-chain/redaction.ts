@@ -1,13 +1,12 @@
-import { ANONYMISED_PLACEHOLDER } from '../../domain/log/log-entry';
+import { ANONYMISED_PLACEHOLDER, WORD_PATTERN } from '../../domain/log/log-entry';
 import { FREE_TEXT_FIELDS } from '../../domain/log/logged-fields';
 import { serializeContent, type ContentColumns } from './canonical-parts';
 import { parseJsonColumn } from './stored-entries';
 
 type HashFunction = (text: string) => string;
 type StringMapper = (text: string, isFreeText: boolean) => string;
-export type RedactableContent = ContentColumns & { redaction_proofs: string | null };
+type RedactableContent = ContentColumns & { redaction_proofs: string | null };
 
-export const WORD_PATTERN = /[^ \n]+/g;
 const PROOF_PATTERN = /^[0-9a-f]{64}$/;
 
 function mapEventStrings(
@@ -35,7 +34,7 @@ function mapEventColumn(json: string, mapString: StringMapper): string {
 }
 
 /** Maps each string value in canonical order, and drops the salt. */
-export function mapContentStrings(content: ContentColumns, mapString: StringMapper): ContentColumns {
+function mapContentStrings(content: ContentColumns, mapString: StringMapper): ContentColumns {
   return {
     control_mark: content.control_mark && mapString(content.control_mark, true),
     event: content.event && mapEventColumn(content.event, mapString),
@@ -125,4 +124,13 @@ export function redactContent(
     return word;
   });
   return { ...redactedContent, redaction_proofs: JSON.stringify(proofs) };
+}
+
+/** Applies `hideWords` to the value of a logged field, as `redactContent` does inside an event. */
+export function redactFieldValue(
+  field: string,
+  value: unknown,
+  hideWords: (text: string) => string,
+): unknown {
+  return mapEventStrings(value, (text, isFreeText) => (isFreeText ? hideWords(text) : text), field, true);
 }

@@ -5,6 +5,8 @@ import type { AnnouncedUnitFields, UnitFields } from '../entities/unit';
 import type { Timestamp } from '../time/timestamp';
 
 export const ANONYMISED_PLACEHOLDER = '[anonymised]';
+/** The unit of redaction: a maximal run without U+0020 or U+000A. */
+export const WORD_PATTERN = /[^ \n]+/g;
 export const GENESIS_HASH = '0'.repeat(64);
 /** No entry follows this event, and its entry's hash is the master hash. */
 export const ARCHIVE_EVENT_TYPE = 'deployment_archived';
