@@ -1,0 +1,125 @@
+import { sql } from 'kysely';
+import type { ActivityRecord } from '../../domain/activity/activity-record';
+import { createTermMatcher } from '../../domain/anonymisation/term-matcher';
+import { AppError } from '../../domain/errors/app-error';
+import type { ChainBreak } from '../../domain/log/log-entry';
+import { scaleProgress, type ProgressOptions } from '../../domain/progress';
+import { insertActivityRecord, listActivityRecords } from '../activity/activity-records';
+import type { CoreContext } from '../context';
+import type { DatabaseReader } from '../database/schema';
+import { getDeployment } from '../deployments/deployment-queries';
+import { writeDeploymentState } from '../deployments/deployment-state';
+import { reindexLog, reindexUnits, runLogRewrite } from '../hash-chain/rewrite-log';
+import { verifyChain } from '../hash-chain/verify-chain';
+import { previewAnonymisation } from './preview-anonymisation';
+import { deletePersonalOrganizations, redactEntries, redactRows } from './redact-deployment';
+
+interface AnonymisationOptions extends ProgressOptions {
+  /** The terms to hide in free text. Defaults to those that the preview selects. */
+  terms?: readonly string[];
+}
+
+export interface AnonymisationResult {
+  redactedEntryCount: number;
+  chainBreak: ChainBreak | null;
+  /** The earlier backups and exports, which still hold the names. */
+  earlierCopies: ActivityRecord[];
+}
+
+async function listDefaultTerms(
+  reader: DatabaseReader,
+  deploymentId: string,
+  signal?: AbortSignal,
+): Promise<string[]> {
+  const terms = await previewAnonymisation(reader, deploymentId, { signal });
+  return terms.filter(({ isSelected }) => isSelected).map(({ text }) => text);
+}
+
+async function listEarlierCopies(reader: DatabaseReader, deploymentId: string): Promise<ActivityRecord[]> {
+  const records = await listActivityRecords(reader, ['backup', 'export', 'restore']);
+  return records.filter(({ deployment_id, detail }) =>
+    [deployment_id, detail.deployment_ids].flat().includes(deploymentId),
+  );
+}
+
+function rewriteDeployment(
+  context: CoreContext,
+  deploymentId: string,
+  terms: readonly string[],
+  chainBreak: ChainBreak | null,
+  options: ProgressOptions,
+): Promise<number> {
+  const { hideWords } = createTermMatcher(terms);
+  return runLogRewrite(context, async (transaction) => {
+    const scope = {
+      transaction,
+      deploymentId,
+      hideWords,
+      computeSha256: context.ports.cryptoProvider.computeSha256,
+    };
+    await transaction.deleteFrom('log_personal_data').where('deployment_id', '=', deploymentId).execute();
+    await transaction.deleteFrom('drafts').where('deployment_id', 'in', [deploymentId, '']).execute();
+    const redactedEntryCount = await redactEntries(scope, scaleProgress(options, 0, 0.7));
+    await deletePersonalOrganizations(scope);
+    await redactRows(scope, options.signal);
+    await transaction
+      .updateTable('deployments')
+      .set({ anonymised: 1 })
+      .where('id', '=', deploymentId)
+      .execute();
+    await reindexLog(transaction, deploymentId, scaleProgress(options, 0.7, 1));
+    await reindexUnits(transaction, deploymentId);
+    // Deleting altered personal data would otherwise make the log verify again.
+    await writeDeploymentState(transaction, deploymentId, {
+      pending_entry: null,
+      inherited_break_seq: chainBreak?.seq ?? null,
+      inherited_break_cause: chainBreak?.cause ?? null,
+    });
+    await insertActivityRecord(context, transaction, {
+      type: 'anonymised',
+      deployment_id: deploymentId,
+      detail: { term_count: terms.length, redacted_entry_count: redactedEntryCount },
+    });
+    return redactedEntryCount;
+  });
+}
+
+/** Removes an archived deployment's personal data in one transaction. It can be repeated with further terms. */
+export function anonymiseDeployment(
+  context: CoreContext,
+  deploymentId: string,
+  options: AnonymisationOptions = {},
+): Promise<AnonymisationResult> {
+  return context.trackWork(async () => {
+    const { status } = await getDeployment(context.database, deploymentId);
+    if (status !== 'archived')
+      throw new AppError('deployment_not_archived', `status is "${status}", expected "archived"`);
+    const terms = options.terms ?? (await listDefaultTerms(context.database, deploymentId, options.signal));
+    const { chainBreak: earlierBreak } = await verifyChain(
+      context,
+      deploymentId,
+      scaleProgress(options, 0, 0.2),
+    );
+    await context.ports.fileStore.deleteCachedFiles();
+    const redactedEntryCount = await rewriteDeployment(
+      context,
+      deploymentId,
+      terms,
+      earlierBreak,
+      scaleProgress(options, 0.2, 0.8),
+    );
+    // `secure_delete` misses the copies that earlier page splits left in the unused space of live pages.
+    await sql`VACUUM`.execute(context.database);
+    // The change is committed, so this step takes no signal.
+    const { chainBreak } = await verifyChain(
+      context,
+      deploymentId,
+      scaleProgress({ onProgress: options.onProgress }, 0.8, 1),
+    );
+    return {
+      redactedEntryCount,
+      chainBreak,
+      earlierCopies: await listEarlierCopies(context.database, deploymentId),
+    };
+  });
+}

@@ -1,0 +1,76 @@
+import { ANONYMISED_PLACEHOLDER, type EntityChange } from '../../domain/log/log-entry';
+import { FREE_TEXT_FIELDS } from '../../domain/log/logged-fields';
+import { createTimeSlicer, type ProgressOptions } from '../../domain/progress';
+import type { DatabaseReader } from '../database/schema';
+import {
+  getChainHead,
+  parseEvent,
+  parseJsonColumn,
+  parsePersonalChanges,
+  readEntryPages,
+  type StoredEntry,
+} from '../hash-chain/stored-entries';
+
+/** One free-text value of an entry. */
+export interface EntryValue {
+  field: string;
+  value: string;
+  /** It is in the entry's personal data, which anonymisation deletes whole. */
+  isPersonalData: boolean;
+  /** The unit, task or other entity whose field it is. */
+  entityId: string | null;
+}
+
+const CONTENT_COLUMNS = ['subject', 'text', 'medium', 'control_mark', 'writer_role'] as const;
+const PERSONAL_COLUMNS = ['writer_name', 'sender', 'recipient'] as const;
+
+function listEntryValues(entry: StoredEntry): EntryValue[] {
+  const values: EntryValue[] = [];
+
+  function addValue(
+    field: string,
+    value: unknown,
+    isPersonalData: boolean,
+    entityId: string | null = null,
+  ): void {
+    if (typeof value === 'string' && value && value !== ANONYMISED_PLACEHOLDER)
+      values.push({ field, value, isPersonalData, entityId });
+  }
+
+  function addFields(fields: object, isPersonalData: boolean, entityId: string): void {
+    for (const [field, value] of Object.entries(fields)) {
+      if (typeof value === 'object' && value !== null) addFields(value, isPersonalData, entityId);
+      else if (FREE_TEXT_FIELDS.has(field)) addValue(field, value, isPersonalData, entityId);
+    }
+  }
+
+  function addChanges(changes: readonly EntityChange[] | null | undefined, isPersonalData: boolean): void {
+    for (const change of changes ?? []) addFields(change.field_values, isPersonalData, change.entity_id);
+  }
+
+  for (const column of CONTENT_COLUMNS) addValue(column, entry[column], false);
+  for (const column of PERSONAL_COLUMNS) addValue(column, entry[column], true);
+  if (entry.flagged_names)
+    for (const name of [parseJsonColumn(entry.flagged_names)].flat()) addValue('flagged_names', name, true);
+  addChanges(parseEvent(entry.event)?.changes, false);
+  addChanges(parsePersonalChanges(entry.changes), true);
+  return values;
+}
+
+/** Calls `visitEntry` for each entry of a log, in order and in time slices. */
+export async function scanEntryValues(
+  reader: DatabaseReader,
+  deploymentId: string,
+  { onProgress, signal }: ProgressOptions,
+  visitEntry: (values: EntryValue[], entry: StoredEntry) => void,
+): Promise<void> {
+  const slicer = createTimeSlicer(signal);
+  const head = await getChainHead(reader, deploymentId);
+  for await (const page of readEntryPages(reader, deploymentId)) {
+    for (const entry of page) {
+      visitEntry(listEntryValues(entry), entry);
+      if (slicer.isExpired()) await slicer.yieldToEventLoop();
+    }
+    onProgress?.(Math.min(1, (page.at(-1)?.seq ?? 0) / head.seq));
+  }
+}

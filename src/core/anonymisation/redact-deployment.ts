@@ -1,0 +1,103 @@
+import { ANONYMISED_PLACEHOLDER } from '../../domain/log/log-entry';
+import { PERSONAL_FIELDS } from '../../domain/log/logged-fields';
+import { createTimeSlicer, type ProgressOptions } from '../../domain/progress';
+import { ENTITY_TABLES, withUntypedRows } from '../database/entity-rows';
+import { toSqlValue } from '../database/row-mappers';
+import type { DatabaseTransaction } from '../database/schema';
+import { readRowPages } from '../hash-chain/compare-rows';
+import { redactContent, redactFieldValue } from '../hash-chain/redaction';
+import { getChainHead, readEntryPages } from '../hash-chain/stored-entries';
+import type { SqlValue } from '../ports/sql-driver';
+
+export interface RedactionScope {
+  transaction: DatabaseTransaction;
+  deploymentId: string;
+  hideWords: (text: string) => string;
+  computeSha256: (text: string) => string;
+}
+
+const LIST_COLUMNS = new Set(['vehicles', 'items']);
+
+/** Returns the number of changed entries. */
+export async function redactEntries(
+  { transaction, deploymentId, hideWords, computeSha256 }: RedactionScope,
+  { onProgress, signal }: ProgressOptions,
+): Promise<number> {
+  const slicer = createTimeSlicer(signal);
+  const head = await getChainHead(transaction, deploymentId);
+  let redactedEntryCount = 0;
+  for await (const page of readEntryPages(transaction, deploymentId)) {
+    for (const entry of page) {
+      const content = redactContent(entry, hideWords, computeSha256);
+      if (content) {
+        await transaction
+          .updateTable('log_entries')
+          .set(content)
+          .where('deployment_id', '=', deploymentId)
+          .where('seq', '=', entry.seq)
+          .execute();
+        redactedEntryCount++;
+      }
+      if (slicer.isExpired()) await slicer.yieldToEventLoop();
+    }
+    onProgress?.((page.at(-1)?.seq ?? 0) / head.seq);
+  }
+  return redactedEntryCount;
+}
+
+function redactColumn(column: string, value: SqlValue, hideWords: RedactionScope['hideWords']): SqlValue {
+  if (typeof value !== 'string') return value;
+  if (PERSONAL_FIELDS.has(column)) return ANONYMISED_PLACEHOLDER;
+  return toSqlValue(
+    redactFieldValue(column, LIST_COLUMNS.has(column) ? JSON.parse(value) : value, hideWords),
+  );
+}
+
+/**
+ * Redacts the rows in place, which for an intact log equals its replay. Rebuilding them instead would drop the units
+ * whose entries a broken log has lost.
+ */
+export async function redactRows(
+  { transaction, deploymentId, hideWords }: RedactionScope,
+  signal?: AbortSignal,
+): Promise<void> {
+  const slicer = createTimeSlicer(signal);
+  for (const table of ENTITY_TABLES) {
+    for await (const page of readRowPages(transaction, table, deploymentId)) {
+      for (const row of page) {
+        const changedColumns = Object.entries(row)
+          .map(([column, value]) => [column, redactColumn(column, value, hideWords)] as const)
+          .filter(([column, value]) => value !== row[column]);
+        if (changedColumns.length > 0) {
+          await withUntypedRows(transaction)
+            .updateTable(table)
+            .set(Object.fromEntries(changedColumns))
+            .where('id', '=', String(row.id))
+            .execute();
+        }
+        if (slicer.isExpired()) await slicer.yieldToEventLoop();
+      }
+    }
+  }
+}
+
+/** A check-in can create an organization named after a person. It stays only while another deployment uses it. */
+export async function deletePersonalOrganizations({
+  transaction,
+  deploymentId,
+  hideWords,
+}: RedactionScope): Promise<void> {
+  const organizationIds = transaction.selectFrom('units').select('org_id');
+  const organizations = await transaction
+    .selectFrom('organizations')
+    .select(['id', 'name'])
+    .where('id', 'in', organizationIds.where('deployment_id', '=', deploymentId))
+    .where(
+      'name',
+      'not in',
+      transaction.selectFrom('units').select('org_name').where('deployment_id', '!=', deploymentId),
+    )
+    .execute();
+  const personalIds = organizations.filter(({ name }) => hideWords(name) !== name).map(({ id }) => id);
+  await transaction.deleteFrom('organizations').where('id', 'in', personalIds).execute();
+}
