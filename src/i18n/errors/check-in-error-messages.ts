@@ -20,6 +20,33 @@ export const checkInErrorMessages: ErrorCatalog<keyof typeof CHECK_IN_ERROR_STAT
       `${total} is only a total. Split it into leaders/sub-leaders/crew, for example ${formatExampleSplit(total)}.`,
     strength_empty: 'The strength must be at least 1 person.',
     too_many_vehicles: ({ max }) => `A unit can have at most ${max} vehicles.`,
+    scan_damaged: 'The code is damaged or cut off. Scan it again, or enter the unit by hand.',
+    scan_incomplete: ({ missing, count }) => `This code has ${count} parts. Still missing: ${missing}.`,
+    scan_keyboard_layout:
+      'The scanner types with a different keyboard layout than this device. Set both to the same layout.',
+    scan_not_recognized: 'This is not the code of a unit registration sheet (Erfassungsbogen).',
+    scan_too_large: ({ max }) => `The sheet is larger than ${max} KiB when unpacked. Enter the unit by hand.`,
+    scan_version_unsupported: ({ version, max }) =>
+      `This sheet has the newer format ${version}; the app reads up to ${max}. Enter the unit by hand and update the app later.`,
+    organization_name_taken: ({ name }) => `This name already stands for ${name}.`,
+    announced_unit_unnamed: 'A callsign, vehicle, plate or organization is required.',
+    announced_unit_duplicate: 'This unit is already announced.',
+    import_empty: 'The list is empty.',
+    import_file_too_large: ({ max }) => `The file is larger than ${max} MiB. Split the list.`,
+    import_unpacked_too_large: ({ max }) =>
+      `The workbook is larger than ${max} MiB when unpacked. Save the list alone, as CSV UTF-8.`,
+    import_too_many_rows: ({ max }) => `The list has more than ${max} rows. Split it.`,
+    import_not_utf8:
+      'This file is not UTF-8 text. In the spreadsheet program choose Save As and then “CSV UTF-8” or “Excel Workbook (.xlsx)”.',
+    import_format_unsupported:
+      'This file cannot be read. Save it without a password as “Excel Workbook (.xlsx)” or “CSV UTF-8”.',
+    import_quote_unclosed: ({ row }) =>
+      `Row ${row} has a misplaced or unclosed quotation mark. Correct it and try again.`,
+    import_header_missing:
+      'No header row with a column such as Callsign, Vehicle or Plate was found. Assign the columns.',
+    import_extra_cells:
+      'This row has more cells than the header. Put values that contain the separator in quotation marks.',
+    import_not_a_unit: 'This row is a heading or a total, not a unit.',
   },
   de: {
     duplicate_unit: 'Diese Einheit ist bereits angemeldet.',
@@ -35,5 +62,34 @@ export const checkInErrorMessages: ErrorCatalog<keyof typeof CHECK_IN_ERROR_STAT
       `${total} ist nur die Gesamtstärke. Bitte in Führer/Unterführer/Mannschaft aufteilen, zum Beispiel ${formatExampleSplit(total)}.`,
     strength_empty: 'Die Stärke muss mindestens 1 Person betragen.',
     too_many_vehicles: ({ max }) => `Eine Einheit kann höchstens ${max} Fahrzeuge haben.`,
+    scan_damaged:
+      'Der Code ist beschädigt oder abgeschnitten. Erneut scannen oder die Einheit von Hand erfassen.',
+    scan_incomplete: ({ missing, count }) => `Dieser Code hat ${count} Teile. Es fehlen noch: ${missing}.`,
+    scan_keyboard_layout:
+      'Der Handscanner nutzt ein anderes Tastaturlayout als dieses Gerät. Bitte beide gleich einstellen.',
+    scan_not_recognized: 'Das ist kein Code eines Einheiten-Erfassungsbogens.',
+    scan_too_large: ({ max }) =>
+      `Der Bogen ist entpackt größer als ${max} KiB. Bitte die Einheit von Hand erfassen.`,
+    scan_version_unsupported: ({ version, max }) =>
+      `Dieser Bogen hat das neuere Format ${version}, die App liest bis ${max}. Bitte die Einheit von Hand erfassen und die App später aktualisieren.`,
+    organization_name_taken: ({ name }) => `Dieser Name steht bereits für ${name}.`,
+    announced_unit_unnamed: 'Funkrufname, Fahrzeug, Kennzeichen oder Organisation fehlt.',
+    announced_unit_duplicate: 'Diese Einheit ist bereits angekündigt.',
+    import_empty: 'Die Liste ist leer.',
+    import_file_too_large: ({ max }) => `Die Datei ist größer als ${max} MiB. Bitte die Liste aufteilen.`,
+    import_unpacked_too_large: ({ max }) =>
+      `Die Arbeitsmappe ist entpackt größer als ${max} MiB. Bitte nur die Liste als CSV UTF-8 speichern.`,
+    import_too_many_rows: ({ max }) => `Die Liste hat mehr als ${max} Zeilen. Bitte aufteilen.`,
+    import_not_utf8:
+      'Diese Datei ist kein UTF-8-Text. In der Tabellenkalkulation „Speichern unter“ und dann „CSV UTF-8“ oder „Excel-Arbeitsmappe (.xlsx)“ wählen.',
+    import_format_unsupported:
+      'Diese Datei ist nicht lesbar. Bitte ohne Kennwort als „Excel-Arbeitsmappe (.xlsx)“ oder „CSV UTF-8“ speichern.',
+    import_quote_unclosed: ({ row }) =>
+      `In Zeile ${row} steht ein Anführungszeichen falsch oder wird nicht geschlossen. Bitte korrigieren.`,
+    import_header_missing:
+      'Keine Kopfzeile mit einer Spalte wie Funkrufname, Fahrzeug oder Kennzeichen gefunden. Bitte die Spalten zuordnen.',
+    import_extra_cells:
+      'Diese Zeile hat mehr Zellen als die Kopfzeile. Werte mit Trennzeichen bitte in Anführungszeichen setzen.',
+    import_not_a_unit: 'Diese Zeile ist eine Überschrift oder Summe, keine Einheit.',
   },
 };

@@ -1,0 +1,65 @@
+import codeTables from '../../../assets/data/eeb-code-tables.json';
+import { toCompactKey } from '../check-in/rank-by-query';
+import type { Term } from './byte-reader';
+import type { UnitRecord } from './read-record';
+import type { CallsignRecord } from './record-parts';
+
+const THW_ORGANIZATION_CODE = 1;
+
+interface TermText {
+  short: string;
+  name?: string;
+}
+
+function resolveTerm(term: Term, table: Record<string, TermText>): TermText {
+  return typeof term === 'string' ? { short: term } : (table[term] ?? { short: `#${term}` });
+}
+
+export function getOrganizationLabel({ organizationCode }: UnitRecord): string {
+  const labels: Record<string, string> = codeTables.organizations;
+  return labels[organizationCode] ?? `#${organizationCode}`;
+}
+
+export function getUnitType({ type, organizationCode }: UnitRecord): TermText {
+  return resolveTerm(type, organizationCode === THW_ORGANIZATION_CODE ? codeTables.thw_unit_types : {});
+}
+
+export function getVehicleType(type: Term, { organizationCode }: UnitRecord): string {
+  return resolveTerm(type, organizationCode === THW_ORGANIZATION_CODE ? codeTables.thw_vehicle_types : {})
+    .short;
+}
+
+export function isCodedTrailerType(type: string): boolean {
+  return Object.values(codeTables.thw_vehicle_types).some(
+    ({ short, is_trailer }) => is_trailer && short === type,
+  );
+}
+
+/** The THW sections of Berlin, Hamburg and Cologne use the city's name and a section number. */
+function listCityCallsignParts(
+  numbers: readonly number[],
+  { organizationCode, homeLevel }: UnitRecord,
+): string[] | null {
+  const sections = organizationCode === THW_ORGANIZATION_CODE ? codeTables.thw_city_callsigns : [];
+  const section =
+    sections.find(({ abbreviation }) => abbreviation === homeLevel.abbreviation.trim().toUpperCase()) ??
+    sections.find(({ name }) => toCompactKey(name) === toCompactKey(homeLevel.name));
+  if (!section) return null;
+  const allNumbers = numbers.length === 1 || numbers.length === 2 ? [section.number, ...numbers] : numbers;
+  const paddedNumbers = allNumbers.map((number, index) =>
+    String(number).padStart(index === 0 ? section.digit_count : 2, '0'),
+  );
+  return [section.city, paddedNumbers.join('/')];
+}
+
+export function formatCallsign({ prefix, location, numbers }: CallsignRecord, unit: UnitRecord): string {
+  const cityParts = location === null ? listCityCallsignParts(numbers, unit) : null;
+  const parts = cityParts ?? [
+    location ?? unit.homeLevel.name.trim().replace(/\([^()]*\)$/, ''),
+    numbers.join('/'),
+  ];
+  return [resolveTerm(prefix, codeTables.callsign_prefixes).short, ...parts]
+    .map((part) => part.trim())
+    .filter(Boolean)
+    .join(' ');
+}
