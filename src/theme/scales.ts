@@ -1,0 +1,23 @@
+// All values are density-independent pixels.
+
+/** `gap` separates abutting tiles. */
+export const SPACING = { gap: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+
+export const FONT_SIZES = {
+  caption: 14,
+  detail: 15,
+  body: 17,
+  heading: 20,
+  title: 24,
+  figure: 34,
+  display: 52,
+} as const;
+
+/** `large` is for check-in, status and PIN keys. */
+export const TARGET_SIZES = { standard: 56, large: 76 } as const;
+
+export const CONTROL_BORDER = { borderWidth: 1, borderRadius: 2 } as const;
+
+/** From this window width, the tabs become a rail and lists show their detail beside them. */
+export const WIDE_LAYOUT_MIN_WIDTH = 840;
+export const MAX_CONTENT_WIDTH = 720;

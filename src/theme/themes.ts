@@ -1,0 +1,97 @@
+export const THEME_NAMES = ['light', 'dark', 'night'] as const;
+export type ThemeName = (typeof THEME_NAMES)[number];
+
+export interface ThemeColors {
+  ground: string;
+  tile: string;
+  field: string;
+  bar: string;
+  onBar: string;
+  ink: string;
+  secondaryInk: string;
+  border: string;
+  primary: string;
+  onPrimary: string;
+  alarm: string;
+  onAlarm: string;
+  warning: string;
+  onWarning: string;
+  /** Translucent: the backdrop of a dialog. */
+  scrim: string;
+  /** Translucent: the highlight of selected text. */
+  textSelection: string;
+}
+
+export interface Theme {
+  name: ThemeName;
+  colors: ThemeColors;
+}
+
+const RED = '#FF0000';
+const BLACK = '#000000';
+
+export const THEMES: Readonly<Record<ThemeName, Theme>> = {
+  light: {
+    name: 'light',
+    colors: {
+      ground: '#CFD3D6',
+      tile: '#EEF0F1',
+      field: '#FFFFFF',
+      bar: '#23292E',
+      onBar: '#F4F6F7',
+      ink: '#111518',
+      secondaryInk: '#333B42',
+      border: '#66707A',
+      primary: '#0B3D6B',
+      onPrimary: '#FFFFFF',
+      alarm: '#9C0F14',
+      onAlarm: '#FFFFFF',
+      warning: '#FFC233',
+      onWarning: '#1E1600',
+      scrim: '#111518B3',
+      textSelection: '#0B3D6B66',
+    },
+  },
+  dark: {
+    name: 'dark',
+    colors: {
+      ground: '#0E1113',
+      tile: '#20252A',
+      field: '#121619',
+      bar: '#2B3238',
+      onBar: '#F4F6F7',
+      ink: '#F1F3F4',
+      secondaryInk: '#C2C9CE',
+      border: '#7C8791',
+      primary: '#A9D1F5',
+      onPrimary: '#06192B',
+      alarm: '#FF9A90',
+      onAlarm: '#240200',
+      warning: '#FFC233',
+      onWarning: '#1E1600',
+      scrim: '#000000B3',
+      textSelection: '#A9D1F580',
+    },
+  },
+  night: {
+    name: 'night',
+    colors: {
+      ground: BLACK,
+      tile: '#0C0000',
+      field: BLACK,
+      bar: '#0C0000',
+      onBar: RED,
+      ink: RED,
+      secondaryInk: RED,
+      border: '#B00000',
+      primary: RED,
+      onPrimary: BLACK,
+      alarm: RED,
+      onAlarm: BLACK,
+      warning: RED,
+      onWarning: BLACK,
+      scrim: '#000000D9',
+      textSelection: '#FF000080',
+    },
+  },
+};

@@ -1,0 +1,12 @@
+export { useApplication, useCoreContext, useLockState } from './application-context';
+export { goBack, useIsScreenFocused } from './navigation';
+export { useAppForm, type AppForm } from './use-app-form';
+export { useCommand, type Command } from './use-command';
+export { useCoreInfiniteQuery, useCoreQuery, type QueryResult } from './use-core-query';
+export { useIsWide } from './use-is-wide';
+export { useLanguage, useMessages } from './use-language';
+export { useLongOperation, type OperationProgress } from './use-long-operation';
+export { useClockValue, useNow } from './use-now';
+export { createThemedStyles, useTheme } from './use-theme';
+export { useToast } from './use-toast';
+export { useActiveWriter, useDeployment, useOptionalDeployment, useSettings } from './workspace-contexts';

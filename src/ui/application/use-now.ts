@@ -1,0 +1,23 @@
+import { useSyncExternalStore } from 'react';
+import { MINUTE_MS } from '../../domain/time/timestamp';
+import { useApplication } from './application-context';
+import { useIsScreenFocused } from './navigation';
+
+function skipSubscription(): () => void {
+  return () => undefined;
+}
+
+/** Evaluates `selectValue` every second while the screen is focused, and re-renders when its result changes. */
+export function useClockValue<Value extends string | number | boolean | null>(
+  selectValue: (now: Date) => Value,
+): Value {
+  const { ticker, ports } = useApplication();
+  const subscribe = useIsScreenFocused() ? ticker.subscribe : skipSubscription;
+  return useSyncExternalStore(subscribe, () => selectValue(ports.clock.getNow()));
+}
+
+/** The current time. Re-renders the caller once per `resolutionMs`, so call it in leaf components. */
+export function useNow(resolutionMs = MINUTE_MS): Date {
+  useClockValue((now) => Math.floor(now.getTime() / resolutionMs));
+  return useApplication().ports.clock.getNow();
+}

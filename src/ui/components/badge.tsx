@@ -1,0 +1,58 @@
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Siren from 'lucide-react-native/icons/siren';
+import Wrench from 'lucide-react-native/icons/wrench';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { UnitStatus } from '../../domain/entities/unit';
+import { statusMessages } from '../../i18n/status-messages';
+import { CONTROL_BORDER, SPACING } from '../../theme/scales';
+import type { Tone } from '../../theme/surfaces';
+import { useMessages } from '../application';
+import { Icon, type IconComponent } from './icon';
+import { Surface } from './surface';
+import { Text } from './text';
+
+interface BadgeProps {
+  label: string;
+  icon?: IconComponent;
+  tone?: Tone | 'selected';
+  testID?: string;
+}
+
+export const STATUS_ICONS: Record<UnitStatus, IconComponent> = {
+  resting: CirclePause,
+  deployed: Siren,
+  not_operational: Wrench,
+  checked_out: LogOut,
+};
+
+const styles = StyleSheet.create({
+  // Keeps the badge at its content's size in both a row and a column.
+  container: { flexDirection: 'row', maxWidth: '100%' },
+  badge: {
+    ...CONTROL_BORDER,
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.xs + SPACING.gap,
+    paddingVertical: SPACING.gap,
+  },
+});
+
+export function Badge({ label, icon, tone = 'neutral', testID }: BadgeProps): ReactNode {
+  return (
+    <View style={styles.container}>
+      <Surface kind={tone} style={styles.badge} testID={testID}>
+        {icon && <Icon icon={icon} size={16} />}
+        <Text variant="tag">{label}</Text>
+      </Surface>
+    </View>
+  );
+}
+
+export function StatusBadge({ status }: { status: UnitStatus }): ReactNode {
+  const tone = status === 'not_operational' ? 'warning' : 'neutral';
+  return <Badge label={useMessages(statusMessages)[status]} icon={STATUS_ICONS[status]} tone={tone} />;
+}

@@ -1,0 +1,129 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { SPACING } from '../../theme/scales';
+import { controlStyles } from './button';
+import { Field, type FieldProps } from './field';
+import { Icon, type IconComponent } from './icon';
+import { layoutStyles } from './layout';
+import { Surface } from './surface';
+import { Text } from './text';
+
+interface ChipContent {
+  label: string;
+  accessibilityLabel?: string;
+  icon?: IconComponent;
+  leading?: ReactNode;
+  isDisabled?: boolean;
+}
+
+interface ChipProps extends ChipContent {
+  onPress: () => void;
+  isSelected?: boolean;
+  role?: 'button' | 'radio' | 'checkbox';
+  style?: StyleProp<ViewStyle>;
+}
+
+export interface ChoiceProps<Value> extends FieldProps {
+  options: readonly (ChipContent & { value: Value })[];
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
+  isDisabled?: boolean;
+}
+
+const styles = StyleSheet.create({
+  chip: { maxWidth: '100%' },
+  chips: { flexDirection: 'row', gap: SPACING.xs },
+  segments: { flexDirection: 'row', gap: SPACING.gap },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
+    flexDirection: 'column',
+    gap: SPACING.gap,
+    paddingHorizontal: SPACING.gap,
+  },
+});
+
+export function Chip({
+  label,
+  accessibilityLabel,
+  icon,
+  leading,
+  isSelected,
+  role = 'button',
+  style,
+  ...pressProps
+}: ChipProps): ReactNode {
+  const stateProps =
+    role === 'button'
+      ? { 'aria-pressed': isSelected, accessibilityState: { selected: isSelected } }
+      : { 'aria-checked': isSelected };
+  return (
+    <Surface
+      {...pressProps}
+      {...stateProps}
+      kind={isSelected ? 'selected' : 'control'}
+      role={role}
+      aria-label={accessibilityLabel}
+      style={[controlStyles.key, styles.chip, style]}
+    >
+      {icon && <Icon icon={icon} size={20} />}
+      {leading}
+      <Text variant="label" style={layoutStyles.centeredText}>
+        {label}
+      </Text>
+    </Surface>
+  );
+}
+
+function renderRadioChips<Value>(
+  { options, value: selectedValue, onChange, isDisabled }: ChoiceProps<Value>,
+  style?: StyleProp<ViewStyle>,
+): ReactNode {
+  return options.map(({ value, ...content }) => (
+    <Chip
+      key={String(value)}
+      isDisabled={isDisabled}
+      {...content}
+      role="radio"
+      isSelected={value === selectedValue}
+      onPress={() => onChange(value)}
+      style={style}
+    />
+  ));
+}
+
+/** A single choice. The chips wrap, or with `isScrollable` stay in one line. */
+export function ChipGroup<Value>(props: ChoiceProps<Value> & { isScrollable?: boolean }): ReactNode {
+  const chips = (
+    <View
+      role="radiogroup"
+      aria-label={props.label}
+      style={[styles.chips, !props.isScrollable && layoutStyles.wrapping]}
+    >
+      {renderRadioChips(props)}
+    </View>
+  );
+  return (
+    <Field {...props}>
+      {props.isScrollable ? (
+        <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+          {chips}
+        </ScrollView>
+      ) : (
+        chips
+      )}
+    </Field>
+  );
+}
+
+/** A single choice among two to four options of equal width. */
+export function Segmented<Value>(props: ChoiceProps<Value> & { isLarge?: boolean }): ReactNode {
+  return (
+    <Field {...props}>
+      <View role="radiogroup" aria-label={props.label} style={styles.segments}>
+        {renderRadioChips(props, [styles.segment, props.isLarge && controlStyles.large])}
+      </View>
+    </Field>
+  );
+}

@@ -1,0 +1,86 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { commonMessages } from '../../i18n/common-messages';
+import { SPACING, TARGET_SIZES } from '../../theme/scales';
+import { createThemedStyles, useIsScreenFocused, useIsWide, useMessages } from '../application';
+import { IconButton } from './button';
+import { layoutStyles } from './layout';
+import { ScrollIntoViewContext } from './scroll-body';
+import { Surface } from './surface';
+import { Text } from './text';
+import { useScrollProps } from './use-scroll-props';
+import { UserActivityView } from './user-activity-view';
+
+interface DialogProps {
+  title: string;
+  /** Without it, the dialog has no close button and ignores Android's back button. */
+  onClose?: () => void;
+  /** Buttons, stacked at the bottom with the main one last. */
+  actions?: ReactNode;
+  /** False gives the dialog the full height, for a body that contains a virtualized list. */
+  isScrollable?: boolean;
+  children?: ReactNode;
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim, outlineStyle: 'solid', outlineWidth: 0 },
+  frame: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', padding: SPACING.sm },
+  wideFrame: { justifyContent: 'center' },
+  panel: { width: '100%', maxWidth: 520, flexShrink: 1, borderWidth: 1 },
+  titleBar: { minHeight: TARGET_SIZES.standard, flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+  scrollView: { flexGrow: 0 },
+  scrollContent: { padding: SPACING.md, gap: SPACING.md },
+  fixedContent: { flex: 1, gap: SPACING.gap, backgroundColor: colors.ground },
+  actions: { padding: SPACING.md, gap: SPACING.sm },
+}));
+
+/** Open while it is mounted. On a phone it sits at the bottom, within reach of the thumb. */
+export function Dialog({ title, onClose, actions, isScrollable = true, children }: DialogProps): ReactNode {
+  const styles = useStyles();
+  const messages = useMessages(commonMessages);
+  const scrollProps = useScrollProps();
+  const isWide = useIsWide();
+  const panel = (
+    <Surface kind="neutral" style={[styles.panel, !isScrollable && layoutStyles.fill]}>
+      <Surface kind="bar" style={styles.titleBar}>
+        <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
+          {title}
+        </Text>
+        {onClose && <IconButton icon={X} label={messages.close} onPress={onClose} />}
+      </Surface>
+      {isScrollable ? (
+        <ScrollView {...scrollProps} style={styles.scrollView} contentContainerStyle={styles.scrollContent}>
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={styles.fixedContent}>{children}</View>
+      )}
+      {!!actions && <View style={styles.actions}>{actions}</View>}
+    </Surface>
+  );
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      visible={useIsScreenFocused()}
+      aria-label={title}
+      onRequestClose={() => onClose?.()}
+    >
+      <UserActivityView tabIndex={-1} style={styles.scrim}>
+        <KeyboardAvoidingView behavior="padding" style={layoutStyles.fill}>
+          <SafeAreaProvider>
+            <SafeAreaView style={[styles.frame, isWide && styles.wideFrame]}>
+              <ScrollIntoViewContext value={null}>{panel}</ScrollIntoViewContext>
+            </SafeAreaView>
+          </SafeAreaProvider>
+        </KeyboardAvoidingView>
+      </UserActivityView>
+    </Modal>
+  );
+}

@@ -1,0 +1,107 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { formatTacticalTime } from '../../domain/time/format-time';
+import { toTimestamp } from '../../domain/time/timestamp';
+import { commonMessages } from '../../i18n/common-messages';
+import { SPACING, TARGET_SIZES } from '../../theme/scales';
+import type { Tone } from '../../theme/surfaces';
+import { useMessages, useNow } from '../application';
+import { IconButton } from './button';
+import { Icon, type IconComponent } from './icon';
+import { Surface } from './surface';
+import { Text, type TextVariant } from './text';
+
+/** Bars cannot wrap, so their text scales less than body text. */
+export const MAX_BAR_FONT_SCALE = 1.2;
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1 },
+  titles: { flex: 1, minHeight: TARGET_SIZES.standard, justifyContent: 'center', paddingRight: SPACING.xs },
+  inset: { paddingLeft: SPACING.md },
+  indicator: {
+    minWidth: TARGET_SIZES.standard,
+    maxWidth: 76,
+    minHeight: TARGET_SIZES.standard,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.gap,
+    paddingHorizontal: SPACING.xs + SPACING.gap,
+  },
+  indicatorText: { maxWidth: '100%' },
+});
+
+export function TacticalClock({ variant }: { variant: TextVariant }): ReactNode {
+  return (
+    <Text variant={variant} numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+      {formatTacticalTime(toTimestamp(useNow()))}
+    </Text>
+  );
+}
+
+export interface HeaderProps {
+  title: string;
+  /** Null hides the back button. */
+  onBack?: (() => void) | null;
+  /** Icon buttons or indicators at the trailing edge. */
+  actions?: ReactNode;
+}
+
+export function Header({ title, onBack, actions }: HeaderProps): ReactNode {
+  const messages = useMessages(commonMessages);
+  const { top, left, right } = useSafeAreaInsets();
+  return (
+    <Surface
+      kind="bar"
+      role="banner"
+      style={[styles.header, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+    >
+      {onBack && <IconButton icon={ArrowLeft} label={messages.back} onPress={onBack} />}
+      <View style={[styles.titles, !onBack && styles.inset]}>
+        <Text role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          {title}
+        </Text>
+        <TacticalClock variant="caption" />
+      </View>
+      {actions}
+    </Surface>
+  );
+}
+
+interface HeaderIndicatorProps {
+  icon: IconComponent;
+  /** About 8 characters fit. */
+  text: string;
+  /** The accessible name. */
+  label: string;
+  tone?: Tone;
+  onPress: () => void;
+}
+
+export function HeaderIndicator({
+  icon,
+  text,
+  label,
+  tone = 'neutral',
+  onPress,
+}: HeaderIndicatorProps): ReactNode {
+  return (
+    <Surface
+      kind={tone === 'neutral' ? 'bar' : tone}
+      aria-label={label}
+      onPress={onPress}
+      style={styles.indicator}
+    >
+      <Icon icon={icon} size={20} />
+      <Text
+        variant="tag"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.indicatorText}
+      >
+        {text}
+      </Text>
+    </Surface>
+  );
+}

@@ -1,0 +1,19 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { memo, type ReactNode } from 'react';
+import type { ThemeColors } from '../../theme/themes';
+import { useForegroundColor } from './foreground-color';
+
+export type IconComponent = LucideIcon;
+
+interface IconProps {
+  icon: IconComponent;
+  size?: number;
+  color?: keyof ThemeColors;
+}
+
+const ICON_STYLE = { flexShrink: 0 };
+
+/** Decorative: the text or the control beside it carries the accessible name. */
+export const Icon = memo(function Icon({ icon: Glyph, size = 24, color }: IconProps): ReactNode {
+  return <Glyph aria-hidden size={size} color={useForegroundColor(color)} style={ICON_STYLE} />;
+});

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getReadableTextColor } from '../../theme/contrast';
+import { useTheme } from '../application';
+import { Text } from './text';
+
+interface OrganizationPlateProps {
+  abbreviation: string;
+  color: string;
+  /** For chips and dense rows. */
+  isSmall?: boolean;
+}
+
+const styles = StyleSheet.create({
+  plate: { minWidth: 44, height: 44, borderWidth: 1, alignItems: 'center', justifyContent: 'center' },
+  small: { height: 28 },
+});
+
+/** The night theme has no organization colors, so it shows the abbreviation in an outline. */
+export function OrganizationPlate({ abbreviation, color, isSmall }: OrganizationPlateProps): ReactNode {
+  const { name, colors } = useTheme();
+  const isNight = name === 'night';
+  const plateColors = {
+    backgroundColor: isNight ? colors.field : color,
+    borderColor: name === 'light' ? color : colors.border,
+  };
+  return (
+    <View style={[styles.plate, isSmall && styles.small, plateColors]}>
+      <Text
+        variant={isSmall || abbreviation.length > 3 ? 'tag' : 'label'}
+        maxFontSizeMultiplier={1.2}
+        style={{ color: isNight ? colors.ink : getReadableTextColor(color) }}
+      >
+        {abbreviation}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,51 @@
+import { createContext, useCallback, useRef, type ComponentRef, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { SPACING } from '../../theme/scales';
+import { useScrollProps } from './use-scroll-props';
+
+export type ViewInstance = ComponentRef<typeof View>;
+
+/** Scrolls a descendant into view. Of several calls in one commit, the first wins. */
+export const ScrollIntoViewContext = createContext<((view: ViewInstance) => void) | null>(null);
+
+interface ScrollBodyProps {
+  /** The height of whatever sticks to the top of the keyboard. */
+  keyboardOffset: number;
+  contentStyle: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1, gap: SPACING.gap }, container: { flexGrow: 1 } });
+
+export function ScrollBody({ keyboardOffset, contentStyle, children }: ScrollBodyProps): ReactNode {
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<ViewInstance>(null);
+  const isScrollPendingRef = useRef(false);
+
+  const scrollIntoView = useCallback((view: ViewInstance) => {
+    if (isScrollPendingRef.current) return;
+    isScrollPendingRef.current = true;
+    requestAnimationFrame(() => {
+      isScrollPendingRef.current = false;
+      if (!contentRef.current) return;
+      view.measureLayout(contentRef.current, (_left, top) =>
+        scrollViewRef.current?.scrollTo({ y: Math.max(0, top - SPACING.xxl) }),
+      );
+    });
+  }, []);
+
+  return (
+    <KeyboardAwareScrollView
+      {...useScrollProps()}
+      ref={scrollViewRef}
+      bottomOffset={keyboardOffset + SPACING.xxl}
+      extraKeyboardSpace={keyboardOffset}
+      contentContainerStyle={styles.container}
+    >
+      <View ref={contentRef} collapsable={false} style={[styles.content, contentStyle]}>
+        <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
+      </View>
+    </KeyboardAwareScrollView>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../theme/scales';
+import { useIsWide } from '../application';
+import { ToastOutletContext } from './toast-outlet';
+
+const styles = StyleSheet.create({
+  split: { flex: 1, flexDirection: 'row', gap: SPACING.sm },
+  list: { flex: 4, minWidth: 0 },
+  detail: { flex: 5, minWidth: 0 },
+});
+
+/** Shows `detail` beside `list` in the wide layout, and only `list` otherwise. */
+export function SplitView({ list, detail }: { list: ReactNode; detail: ReactNode }): ReactNode {
+  const isWide = useIsWide();
+  return (
+    <View style={styles.split}>
+      <View style={styles.list}>{list}</View>
+      {isWide && (
+        <View style={styles.detail}>
+          <ToastOutletContext value={false}>{detail}</ToastOutletContext>
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { Field, type FieldProps } from './field';
+import { Row } from './layout';
+import { TextInput, type TextInputProps } from './text-input';
+
+export interface TextFieldProps extends FieldProps, TextInputProps {
+  /** A button or a unit beside the input. */
+  trailing?: ReactNode;
+}
+
+export function TextField({
+  isLabelHidden,
+  error,
+  hint,
+  trailing,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  return (
+    <Field label={inputProps.label} isLabelHidden={isLabelHidden} error={error} hint={hint}>
+      <Row>
+        <TextInput isInvalid={!!error} {...inputProps} />
+        {trailing}
+      </Row>
+    </Field>
+  );
+}

@@ -1,0 +1,87 @@
+import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
+import { TextInput as NativeTextInput, type TextInputProps as NativeTextInputProps } from 'react-native';
+import { CONTROL_BORDER, FONT_SIZES, SPACING, TARGET_SIZES } from '../../theme/scales';
+import { createThemedStyles, useApplication, useTheme } from '../application';
+import type { ValueProps } from './field';
+import { FONT_FAMILIES } from './fonts';
+
+export interface TextInputProps
+  extends Omit<NativeTextInputProps, 'value' | 'onChange' | 'onChangeText'>, ValueProps<string> {
+  label: string;
+  isInvalid?: boolean;
+  ref?: Ref<ComponentRef<typeof NativeTextInput>>;
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  input: {
+    ...CONTROL_BORDER,
+    flex: 1,
+    minWidth: 0,
+    minHeight: TARGET_SIZES.standard,
+    paddingHorizontal: SPACING.md,
+    borderColor: colors.border,
+    backgroundColor: colors.field,
+    color: colors.ink,
+    fontFamily: FONT_FAMILIES.regular,
+    fontSize: FONT_SIZES.body,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    outlineOffset: -2,
+    outlineColor: colors.ink,
+  },
+  // Weight tells a value from a placeholder, also in the night theme with its single text color.
+  filled: { fontFamily: FONT_FAMILIES.semibold },
+  multiline: { minHeight: 2 * TARGET_SIZES.standard, paddingVertical: SPACING.md, textAlignVertical: 'top' },
+  focused: { outlineWidth: 2 },
+  invalid: { outlineWidth: 2, outlineColor: colors.alarm },
+}));
+
+/** The themed input without a visible label. It fills a row. Each keystroke restarts the idle timeout. */
+export function TextInput({
+  label,
+  onChange,
+  isInvalid,
+  onFocus,
+  onBlur,
+  style,
+  ...inputProps
+}: TextInputProps): ReactNode {
+  const styles = useStyles();
+  const { name, colors } = useTheme();
+  const { lock } = useApplication();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <NativeTextInput
+      aria-label={label}
+      aria-invalid={isInvalid}
+      autoComplete="off"
+      autoCorrect={false}
+      maxFontSizeMultiplier={2}
+      placeholderTextColor={name === 'night' ? colors.ink : colors.border}
+      cursorColor={colors.ink}
+      selectionColor={colors.textSelection}
+      selectionHandleColor={colors.ink}
+      keyboardAppearance={name === 'light' ? 'light' : 'dark'}
+      {...inputProps}
+      onChangeText={(text) => {
+        lock.recordUserActivity();
+        onChange(text);
+      }}
+      onFocus={(event) => {
+        setIsFocused(true);
+        onFocus?.(event);
+      }}
+      onBlur={(event) => {
+        setIsFocused(false);
+        onBlur?.(event);
+      }}
+      style={[
+        styles.input,
+        inputProps.multiline ? styles.multiline : inputProps.value !== '' && styles.filled,
+        isFocused && styles.focused,
+        isInvalid && styles.invalid,
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { FONT_SIZES } from '../../theme/scales';
+import type { ThemeColors } from '../../theme/themes';
+import { FONT_FAMILIES } from './fonts';
+import { useForegroundColor } from './foreground-color';
+
+const { regular, semibold, condensed } = FONT_FAMILIES;
+
+const variantStyles = StyleSheet.create({
+  caption: {
+    fontFamily: condensed,
+    fontSize: FONT_SIZES.caption,
+    lineHeight: 18,
+    letterSpacing: 0.7,
+    textTransform: 'uppercase',
+  },
+  tag: { fontFamily: condensed, fontSize: FONT_SIZES.caption, lineHeight: 18 },
+  detail: { fontFamily: regular, fontSize: FONT_SIZES.detail, lineHeight: 20 },
+  body: { fontFamily: regular, fontSize: FONT_SIZES.body, lineHeight: 24 },
+  strong: { fontFamily: semibold, fontSize: FONT_SIZES.body, lineHeight: 24 },
+  label: { fontFamily: condensed, fontSize: FONT_SIZES.body, lineHeight: 21 },
+  heading: { fontFamily: condensed, fontSize: FONT_SIZES.heading, lineHeight: 25 },
+  title: { fontFamily: condensed, fontSize: FONT_SIZES.title, lineHeight: 30 },
+  figure: { fontFamily: condensed, fontSize: FONT_SIZES.figure, lineHeight: 40 },
+  display: { fontFamily: condensed, fontSize: FONT_SIZES.display, lineHeight: 62 },
+});
+
+const styles = StyleSheet.create({ text: { flexShrink: 1, fontVariant: ['tabular-nums'] } });
+
+export type TextVariant = keyof typeof variantStyles;
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: keyof ThemeColors;
+}
+
+export function Text({ variant = 'body', color, style, ...textProps }: TextProps): ReactNode {
+  const isFigure = variant === 'figure' || variant === 'display';
+  return (
+    <NativeText
+      maxFontSizeMultiplier={isFigure ? 1.2 : 2}
+      {...textProps}
+      style={[styles.text, variantStyles[variant], { color: useForegroundColor(color) }, style]}
+    />
+  );
+}
