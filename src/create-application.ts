@@ -1,4 +1,5 @@
 import { startAlerts } from './core/alerts/start-alerts';
+import { createExportController, type ExportController } from './core/exports/export-controller';
 import { createBackgroundVerification } from './core/hash-chain/background-verification';
 import { createLockController } from './core/lock/create-lock-controller';
 import type { LockController } from './core/lock/lock-controller';
@@ -16,6 +17,7 @@ export interface Application {
   readonly ports: Ports;
   readonly lock: LockController;
   readonly share: ShareController;
+  readonly exports: ExportController;
 }
 
 /** The composition root. The caller then runs `lock.start()`. */
@@ -23,5 +25,10 @@ export function createApplication(ports: Ports, assets: GeneratedAssets): Applic
   const lock = createLockController(ports);
   runWhileOpen(lock, createBackgroundVerification());
   runWhileOpen(lock, startAlerts);
-  return { ports, lock, share: createShareController(ports, lock, assets.lanPages) };
+  return {
+    ports,
+    lock,
+    share: createShareController(ports, lock, assets.lanPages),
+    exports: createExportController(ports.shareSheet, lock),
+  };
 }

@@ -1,12 +1,13 @@
-import type { Transaction } from 'kysely';
+import type { Insertable, Transaction } from 'kysely';
 import { splitIntoChunks } from '../../domain/collections';
-import type { Unit } from '../../domain/entities/unit';
 import type { EntityChange, EntityType } from '../../domain/log/log-entry';
-import { buildUnitSearchText, listUnitKeys } from '../../domain/units/unit-index';
 import type { SqlRow } from '../ports/sql-driver';
 import { insertRows } from './insert-rows';
-import { toSqlValue, toUnit } from './row-mappers';
-import type { DatabaseReader, DatabaseTransaction, Row, TableName } from './schema';
+import { indexRows } from './lookup-tables';
+import { toSqlValue } from './row-mappers';
+import type { DatabaseReader, DatabaseSchema, DatabaseTransaction, TableName } from './schema';
+
+export const ROW_PAGE_SIZE = 200;
 
 export const TABLE_BY_ENTITY_TYPE = {
   deployment: 'deployments',
@@ -42,33 +43,36 @@ export function toEntityRow(
   return row;
 }
 
-/** Replaces the rows of `unit_keys` and `unit_search` that belong to `unitRows`. */
-export async function indexUnits(
+async function mergeRows(
   transaction: DatabaseTransaction,
+  table: EntityTable,
   deploymentId: string,
-  unitRows: readonly Row<Unit>[],
+  changedRows: readonly SqlRow[],
 ): Promise<void> {
-  for (const units of splitIntoChunks(unitRows.map(toUnit), 200)) {
-    const unitIds = units.map(({ id }) => id);
-    await transaction.deleteFrom('unit_keys').where('unit_id', 'in', unitIds).execute();
-    await insertRows(
-      transaction,
-      'unit_keys',
-      units.flatMap((unit) =>
-        listUnitKeys(unit).map((key) => ({ deployment_id: deploymentId, key, unit_id: unit.id })),
-      ),
+  const mergedRows: SqlRow[] = [];
+  const newRows: SqlRow[] = [];
+  const tables = withUntypedRows(transaction);
+  const storedRows = await tables
+    .selectFrom(table)
+    .selectAll()
+    .where(
+      'id',
+      'in',
+      changedRows.map(({ id }) => String(id)),
+    )
+    .execute();
+  for (const row of changedRows) {
+    const { id, deployment_id, ...changedValues } = row;
+    // A row of another deployment counts as missing, so its id fails the insert.
+    const storedRow = storedRows.find(
+      (candidate) => candidate.id === id && candidate.deployment_id === deployment_id,
     );
-    await transaction
-      .replaceInto('unit_search')
-      .values(
-        units.map((unit) => ({
-          deployment_id: deploymentId,
-          unit_id: unit.id,
-          search_text: buildUnitSearchText(unit),
-        })),
-      )
-      .execute();
+    if (storedRow) await tables.updateTable(table).set(changedValues).where('id', '=', String(id)).execute();
+    else newRows.push(row);
+    mergedRows.push({ ...storedRow, ...row });
   }
+  await insertRows(transaction, table, newRows as Insertable<DatabaseSchema[EntityTable]>[]);
+  await indexRows(transaction, table, deploymentId, mergedRows);
 }
 
 /** Merges `changes` into the entity rows, and creates the rows that do not exist. */
@@ -77,23 +81,17 @@ export async function applyChanges(
   deploymentId: string,
   changes: readonly EntityChange[],
 ): Promise<void> {
-  const tables = withUntypedRows(transaction);
-  const unitRowsById = new Map<string, Row<Unit>>();
-  for (const { entity_type, entity_id, field_values } of changes) {
-    const table = TABLE_BY_ENTITY_TYPE[entity_type];
-    const values = toEntityRow(table, deploymentId, entity_id, field_values);
-    const { id, deployment_id, ...changedValues } = values;
-    if (Object.keys(changedValues).length === 0) continue;
-    const row =
-      (await tables
-        .updateTable(table)
-        .set(changedValues)
-        .where('id', '=', entity_id)
-        .where(getDeploymentColumn(table), '=', deploymentId)
-        .returningAll()
-        .executeTakeFirst()) ??
-      (await tables.insertInto(table).values(values).returningAll().executeTakeFirstOrThrow());
-    if (entity_type === 'unit') unitRowsById.set(entity_id, row as Row<Unit>);
+  for (const entityType of new Set(changes.map(({ entity_type }) => entity_type))) {
+    const table = TABLE_BY_ENTITY_TYPE[entityType];
+    const rowsById = new Map<string, SqlRow>();
+    for (const { entity_type, entity_id, field_values } of changes) {
+      if (entity_type !== entityType || Object.keys(field_values).length === 0) continue;
+      rowsById.set(entity_id, {
+        ...rowsById.get(entity_id),
+        ...toEntityRow(table, deploymentId, entity_id, field_values),
+      });
+    }
+    for (const rows of splitIntoChunks([...rowsById.values()], ROW_PAGE_SIZE))
+      await mergeRows(transaction, table, deploymentId, rows);
   }
-  await indexUnits(transaction, deploymentId, [...unitRowsById.values()]);
 }

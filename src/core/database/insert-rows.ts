@@ -9,7 +9,7 @@ export async function insertRows<Table extends TableName>(
   transaction: DatabaseTransaction,
   table: Table,
   rows: readonly Insertable<DatabaseSchema[Table]>[],
-  conflictAction: 'ABORT' | 'IGNORE' = 'ABORT',
+  conflictAction: 'ABORT' | 'IGNORE' | 'REPLACE' = 'ABORT',
 ): Promise<void> {
   if (rows.length === 0) return;
   const columns = [...new Set(rows.flatMap((row) => Object.keys(row)))];

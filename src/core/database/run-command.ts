@@ -29,60 +29,105 @@ export interface CommandScope {
   markChanged: (table: TableName) => void;
 }
 
-/** `runCommand` without the seal check, for the command whose first entry creates the deployment. */
-export function runCreationCommand<Result>(
+interface DeviceCommandScope {
+  readonly transaction: DatabaseTransaction;
+  markChanged: (table: TableName) => void;
+  /** Checks the seal. The deployment is as it was before the command. */
+  openScope: (deploymentId: string) => Promise<{ scope: CommandScope; deployment: Deployment }>;
+  /** For a deployment that its first entry is about to create. */
+  openCreationScope: (deploymentId: string) => Promise<CommandScope>;
+}
+
+async function prepareDeployment(
+  scope: CommandScope,
+): Promise<{ scope: CommandScope; deployment: Deployment }> {
+  const { transaction, deploymentId } = scope;
+  const deployment = await getDeployment(transaction, deploymentId);
+  if (deployment.status !== 'active') throw new AppError('deployment_sealed', 'Deployment sealed');
+  const state = await getDeploymentState(transaction, deploymentId);
+  if (state.transferredAt) {
+    throw new AppError(
+      'deployment_transferred',
+      `Deployment is read-only: transferred_at=${state.transferredAt}`,
+    );
+  }
+  if (state.pendingEntry) {
+    await scope.appendLogEntry(JSON.parse(state.pendingEntry));
+    await writeDeploymentState(transaction, deploymentId, { pending_entry: null });
+    scope.markChanged('deployment_states');
+  }
+  return { scope, deployment };
+}
+
+/** One serialized transaction that can write to the logs of several deployments. */
+export function runDeviceCommand<Result>(
   context: CoreContext,
-  deploymentId: string,
-  handler: (scope: CommandScope) => Promise<Result>,
+  handler: (scope: DeviceCommandScope) => Promise<Result>,
 ): Promise<Result> {
   const { cryptoProvider } = context.ports;
   const changedTables = new Set<TableName>();
-  let lastEntry: AppendedEntry | undefined;
+  const lastEntryByDeploymentId = new Map<string, AppendedEntry>();
+  const markChanged = (table: TableName): void => void changedTables.add(table);
 
-  async function runHandler(transaction: DatabaseTransaction): Promise<Result> {
+  async function createScope(transaction: DatabaseTransaction, deploymentId: string): Promise<CommandScope> {
     const writer = await getActiveWriter(transaction);
     if (!writer) throw new AppError('writer_required', 'No writer profile is active');
     const now = getNow(context);
-    return handler({
+    return {
       transaction,
       deploymentId,
       now,
       language: getLanguage(context),
       writer,
       createId: cryptoProvider.createUuid,
-      markChanged: (table) => void changedTables.add(table),
+      markChanged,
       async appendLogEntry(draft) {
         const previous =
-          lastEntry ??
+          lastEntryByDeploymentId.get(deploymentId) ??
           (await findAppendPosition(transaction, deploymentId, context.checkpoints.get(deploymentId)));
-        lastEntry = await appendLogEntry(
+        const entry = await appendLogEntry(
           { transaction, cryptoProvider, deploymentId, now, writer, previous },
           draft,
         );
-        changedTables.add('log_entries');
+        lastEntryByDeploymentId.set(deploymentId, entry);
+        markChanged('log_entries');
         for (const change of draft.event?.changes ?? [])
-          changedTables.add(TABLE_BY_ENTITY_TYPE[change.entity_type]);
-        return lastEntry;
+          markChanged(TABLE_BY_ENTITY_TYPE[change.entity_type]);
+        return entry;
       },
-    });
+    };
   }
 
   return context.trackWork(() =>
     context.commandMutex.runExclusive(async () => {
-      const result = await context.runTransaction(changedTables, runHandler);
-      if (lastEntry)
-        context.checkpoints.advance(deploymentId, {
-          seq: lastEntry.seq,
-          hash: lastEntry.hash,
-          anonymised: false,
-        });
+      const result = await context.runTransaction(changedTables, (transaction) =>
+        handler({
+          transaction,
+          markChanged,
+          openScope: async (deploymentId) => prepareDeployment(await createScope(transaction, deploymentId)),
+          openCreationScope: (deploymentId) => createScope(transaction, deploymentId),
+        }),
+      );
+      for (const [deploymentId, { seq, hash }] of lastEntryByDeploymentId)
+        context.checkpoints.advance(deploymentId, { seq, hash, anonymised: false });
       return result;
     }),
   );
 }
 
+/** `runCommand` without the seal check, for the command whose first entry creates the deployment. */
+export function runCreationCommand<Result>(
+  context: CoreContext,
+  deploymentId: string,
+  handler: (scope: CommandScope) => Promise<Result>,
+): Promise<Result> {
+  return runDeviceCommand(context, async ({ openCreationScope }) =>
+    handler(await openCreationScope(deploymentId)),
+  );
+}
+
 /**
- * The only way to change a deployment: one serialized transaction that checks the seal, appends the log entries and
+ * The way to change a deployment: one serialized transaction that checks the seal, appends the log entries and
  * applies their changes. `handler` receives the deployment as it was before the command.
  */
 export function runCommand<Result>(
@@ -90,21 +135,8 @@ export function runCommand<Result>(
   deploymentId: string,
   handler: (scope: CommandScope, deployment: Deployment) => Promise<Result>,
 ): Promise<Result> {
-  return runCreationCommand(context, deploymentId, async (scope) => {
-    const deployment = await getDeployment(scope.transaction, deploymentId);
-    if (deployment.status !== 'active') throw new AppError('deployment_sealed', 'Deployment sealed');
-    const state = await getDeploymentState(scope.transaction, deploymentId);
-    if (state.transferredAt) {
-      throw new AppError(
-        'deployment_transferred',
-        `Deployment is read-only: transferred_at=${state.transferredAt}`,
-      );
-    }
-    if (state.pendingEntry) {
-      await scope.appendLogEntry(JSON.parse(state.pendingEntry));
-      await writeDeploymentState(scope.transaction, deploymentId, { pending_entry: null });
-      scope.markChanged('deployment_states');
-    }
+  return runDeviceCommand(context, async ({ openScope }) => {
+    const { scope, deployment } = await openScope(deploymentId);
     return handler(scope, deployment);
   });
 }

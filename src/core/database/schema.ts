@@ -79,6 +79,7 @@ export interface DatabaseSchema {
   log_entry_entities: EntryKey & { entity_id: string };
   unit_keys: { deployment_id: string; key: string; unit_id: string };
   unit_search: { deployment_id: string; unit_id: string; search_text: string };
+  announced_unit_search: { deployment_id: string; announced_unit_id: string; search_text: string };
 
   // Device data.
   writer_profiles: WriterProfile;

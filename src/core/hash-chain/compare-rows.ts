@@ -4,6 +4,7 @@ import type { TimeSlicer } from '../../domain/progress';
 import {
   ENTITY_TABLES,
   getDeploymentColumn,
+  ROW_PAGE_SIZE,
   withUntypedRows,
   type EntityTable,
 } from '../database/entity-rows';
@@ -15,8 +16,6 @@ export interface RowReference {
   table: EntityTable;
   id: string;
 }
-
-const PAGE_SIZE = 200;
 
 /** Yields a deployment's rows of `table` in insertion order, one page at a time. */
 export async function* readRowPages(
@@ -30,7 +29,7 @@ export async function* readRowPages(
     .where(getDeploymentColumn(table), '=', deploymentId)
     .orderBy(sql`rowid`)
     .execute();
-  for (const page of splitIntoChunks(keys, PAGE_SIZE)) {
+  for (const page of splitIntoChunks(keys, ROW_PAGE_SIZE)) {
     const ids = page.map(({ id }) => String(id));
     yield await rows
       .selectAll()

@@ -1,17 +1,17 @@
 import type { Insertable } from 'kysely';
 import { splitIntoChunks } from '../../domain/collections';
-import type { Unit } from '../../domain/entities/unit';
 import { createTimeSlicer, type ProgressOptions } from '../../domain/progress';
 import type { CoreContext } from '../context';
 import {
   ENTITY_TABLES,
   getDeploymentColumn,
-  indexUnits,
+  ROW_PAGE_SIZE,
   withUntypedRows,
   type EntityTable,
 } from '../database/entity-rows';
 import { insertRows } from '../database/insert-rows';
-import type { DatabaseSchema, DatabaseTransaction, Row, TableName } from '../database/schema';
+import { indexRows, ROW_LOOKUP_TABLES } from '../database/lookup-tables';
+import type { DatabaseSchema, DatabaseTransaction, TableName } from '../database/schema';
 import { readRowPages } from './compare-rows';
 import { createReplay, getReplayedRow, replayEntry, type Replay } from './replay';
 import { getChainHead, indexEntries, readEntryPages } from './stored-entries';
@@ -66,11 +66,15 @@ export async function reindexLog(
 
 /** Rebuilds the units' lookup tables from the stored rows. */
 export async function reindexUnits(transaction: DatabaseTransaction, deploymentId: string): Promise<void> {
-  for (const table of ['unit_keys', 'unit_search'] as const) {
+  for (const table of ROW_LOOKUP_TABLES) {
     await transaction.deleteFrom(table).where('deployment_id', '=', deploymentId).execute();
   }
-  for await (const page of readRowPages(transaction, 'units', deploymentId)) {
-    await indexUnits(transaction, deploymentId, page as Row<Unit>[]);
+  const slicer = createTimeSlicer();
+  for (const table of ['units', 'announced_units'] as const) {
+    for await (const page of readRowPages(transaction, table, deploymentId)) {
+      await indexRows(transaction, table, deploymentId, page);
+      if (slicer.isExpired()) await slicer.yieldToEventLoop();
+    }
   }
 }
 
@@ -87,7 +91,7 @@ export async function rebuildRows(
       .deleteFrom(table)
       .where(getDeploymentColumn(table), '=', deploymentId)
       .execute();
-    for (const entityIds of splitIntoChunks([...replay.entities[table].keys()], 200)) {
+    for (const entityIds of splitIntoChunks([...replay.entities[table].keys()], ROW_PAGE_SIZE)) {
       const rows = entityIds.map((entityId) => getReplayedRow(replay, table, deploymentId, entityId));
       await insertRows(transaction, table, rows as Insertable<DatabaseSchema[EntityTable]>[], 'IGNORE');
       if (slicer.isExpired()) await slicer.yieldToEventLoop();

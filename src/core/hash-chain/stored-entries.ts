@@ -1,9 +1,11 @@
+import type { Nullable, SelectQueryBuilder } from 'kysely';
 import { GENESIS_HASH, type ChainHead, type EntityChange, type LogEvent } from '../../domain/log/log-entry';
 import { foldText } from '../../domain/input/text';
 import { TABLE_BY_ENTITY_TYPE } from '../database/entity-rows';
 import { insertRows } from '../database/insert-rows';
 import type {
   DatabaseReader,
+  DatabaseSchema,
   DatabaseTransaction,
   LogEntryRow,
   PersonalDataColumns,
@@ -16,13 +18,17 @@ export type StoredEntry = LogEntryRow & {
 
 const PAGE_SIZE = 200;
 
-/** Yields the entries after `afterSeq` in order, one page at a time. */
-export async function* readEntryPages(
+type JoinedSchema = DatabaseSchema & {
+  entry: LogEntryRow;
+  personal: Nullable<DatabaseSchema['log_personal_data']>;
+};
+
+/** Selects a deployment's entries as `entry`, joined with their personal data as `personal`. */
+export function selectStoredEntries(
   reader: DatabaseReader,
   deploymentId: string,
-  afterSeq = 0,
-): AsyncGenerator<StoredEntry[]> {
-  const query = reader
+): SelectQueryBuilder<JoinedSchema, 'entry' | 'personal', StoredEntry> {
+  return reader
     .selectFrom('log_entries as entry')
     .leftJoin('log_personal_data as personal', (join) =>
       join
@@ -39,9 +45,16 @@ export async function* readEntryPages(
       'flagged_names',
       'changes',
     ])
-    .where('entry.deployment_id', '=', deploymentId)
-    .orderBy('entry.seq')
-    .limit(PAGE_SIZE);
+    .where('entry.deployment_id', '=', deploymentId);
+}
+
+/** Yields the entries after `afterSeq` in order, one page at a time. */
+export async function* readEntryPages(
+  reader: DatabaseReader,
+  deploymentId: string,
+  afterSeq = 0,
+): AsyncGenerator<StoredEntry[]> {
+  const query = selectStoredEntries(reader, deploymentId).orderBy('entry.seq').limit(PAGE_SIZE);
   for (let lastSeq: number | undefined = afterSeq; lastSeq !== undefined;) {
     const page: StoredEntry[] = await query.where('entry.seq', '>', lastSeq).execute();
     lastSeq = page[PAGE_SIZE - 1]?.seq;

@@ -56,6 +56,8 @@ export interface UnitFields extends UnitDescription, Strength {
   petrol_liters: number | null;
   two_stroke_mix_liters: number | null;
   idempotency_key: string | null;
+  /** Identifies the unit on a scanned registration sheet, so that a second sheet finds it. */
+  sheet_key: string | null;
   previous_unit_id: string | null;
   split_from_unit_id: string | null;
 }

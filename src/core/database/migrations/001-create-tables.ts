@@ -35,7 +35,7 @@ export const CREATE_TABLES: readonly string[] = [
     home_station TEXT, formation TEXT, parking_area TEXT,
     vegetarian_count INTEGER, vegan_count INTEGER, bed_count INTEGER,
     diesel_liters INTEGER, petrol_liters INTEGER, two_stroke_mix_liters INTEGER,
-    idempotency_key TEXT, previous_unit_id TEXT, split_from_unit_id TEXT,
+    idempotency_key TEXT, sheet_key TEXT, previous_unit_id TEXT, split_from_unit_id TEXT,
     contact_name TEXT, contact_phone TEXT, notes TEXT
   ) STRICT`,
   'CREATE INDEX units_by_number ON units (deployment_id, unit_number)',
@@ -74,6 +74,10 @@ export const CREATE_TABLES: readonly string[] = [
   'CREATE INDEX unit_keys_by_unit ON unit_keys (unit_id)',
   `CREATE TABLE unit_search (
     deployment_id TEXT NOT NULL, unit_id TEXT NOT NULL, search_text TEXT NOT NULL, PRIMARY KEY (deployment_id, unit_id)
+  ) STRICT, WITHOUT ROWID`,
+  `CREATE TABLE announced_unit_search (
+    deployment_id TEXT NOT NULL, announced_unit_id TEXT NOT NULL, search_text TEXT NOT NULL,
+    PRIMARY KEY (deployment_id, announced_unit_id)
   ) STRICT, WITHOUT ROWID`,
 
   'CREATE TABLE writer_profiles (id TEXT PRIMARY KEY, name TEXT NOT NULL, role TEXT, created_at TEXT NOT NULL) STRICT',
