@@ -1,7 +1,7 @@
 import type { Theme, ThemeColors } from './themes';
 
 export type Tone = 'neutral' | 'warning' | 'alarm';
-export type SurfaceKind = Tone | 'primary' | 'selected' | 'control' | 'bar';
+export type SurfaceKind = Tone | 'primary' | 'selected' | 'control' | 'bar' | 'selectedOnBar';
 
 export interface SurfaceColors {
   backgroundColor: string;
@@ -16,6 +16,7 @@ const TOKENS_BY_KIND: Record<SurfaceKind, [background: ColorToken, border: Color
   control: ['field', 'border', 'ink'],
   bar: ['bar', 'border', 'onBar'],
   selected: ['ink', 'ink', 'field'],
+  selectedOnBar: ['onBar', 'onBar', 'bar'],
   primary: ['primary', 'primary', 'onPrimary'],
   warning: ['warning', 'warning', 'onWarning'],
   alarm: ['alarm', 'alarm', 'onAlarm'],

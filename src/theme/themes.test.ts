@@ -4,7 +4,16 @@ import { getContrastRatio, getReadableTextColor } from './contrast';
 import { getLargeSurfaceColors, getSurfaceColors } from './surfaces';
 import { THEMES } from './themes';
 
-const SURFACE_KINDS = ['neutral', 'control', 'bar', 'selected', 'primary', 'warning', 'alarm'];
+const SURFACE_KINDS = [
+  'neutral',
+  'control',
+  'bar',
+  'selected',
+  'selectedOnBar',
+  'primary',
+  'warning',
+  'alarm',
+];
 
 test('getContrastRatio matches the WCAG reference values', () => {
   expect(getContrastRatio('#000000', '#FFFFFF')).toBeCloseTo(21);

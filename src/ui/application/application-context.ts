@@ -1,3 +1,4 @@
+import type { QueryClient } from '@tanstack/react-query';
 import { createContext, use, useSyncExternalStore, type ComponentType, type Context } from 'react';
 import type { CoreContext } from '../../core/context';
 import type { LockState } from '../../core/lock/lock-controller';
@@ -12,6 +13,7 @@ export type UiPorts = Ports & { qrScanner: QrScanner<ComponentType<QrPreviewProp
 
 export interface UiApplication extends Application {
   readonly ports: UiPorts;
+  readonly queryClient: QueryClient;
   readonly themePreference: ThemePreferenceStore;
   readonly ticker: Ticker;
   readonly toasts: ToastStore;

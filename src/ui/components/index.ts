@@ -22,7 +22,7 @@ export { Screen } from './screen';
 export { SearchField } from './search-field';
 export { SelectField } from './select-field';
 export { Spinner } from './spinner';
-export { SplitView } from './split-view';
+export { SplitView, TileColumns } from './split-view';
 export { Stepper } from './stepper';
 export { StrengthFigure } from './strength-figure';
 export { Surface } from './surface';

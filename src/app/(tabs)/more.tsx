@@ -1,0 +1,1 @@
+export { MoreScreen as default } from '../../ui/shell/more-screen';

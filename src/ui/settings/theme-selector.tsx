@@ -1,0 +1,23 @@
+import SunMoon from 'lucide-react-native/icons/sun-moon';
+import { useSyncExternalStore, type ReactNode } from 'react';
+import { themeMessages } from '../../i18n/theme-messages';
+import { THEME_NAMES } from '../../theme/themes';
+import { useApplication, useCommand, useMessages } from '../application';
+import { Segmented } from '../components';
+import { THEME_ICONS } from '../components/theme-switch-button';
+
+const PREFERENCES = ['system', ...THEME_NAMES] as const;
+const PREFERENCE_ICONS = { ...THEME_ICONS, system: SunMoon };
+
+export function ThemeSelector(): ReactNode {
+  const messages = useMessages(themeMessages);
+  const { subscribe, getPreference, setPreference } = useApplication().themePreference;
+  const preference = useSyncExternalStore(subscribe, getPreference);
+  const command = useCommand(setPreference);
+  const options = PREFERENCES.map((value) => ({
+    value,
+    label: messages.names[value],
+    icon: PREFERENCE_ICONS[value],
+  }));
+  return <Segmented label={messages.theme} options={options} value={preference} onChange={command.run} />;
+}

@@ -1,0 +1,45 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { useSyncExternalStore, type ReactNode } from 'react';
+import { useColorScheme, useWindowDimensions } from 'react-native';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { resolveLanguage } from '../../domain/language';
+import { WIDE_LAYOUT_MIN_WIDTH } from '../../theme/scales';
+import { THEMES } from '../../theme/themes';
+import { ApplicationContext, type UiApplication } from '../application/application-context';
+import { WideLayoutContext } from '../application/use-is-wide';
+import { LanguageContext } from '../application/use-language';
+import { ThemeContext } from '../application/use-theme';
+import { FONT_SOURCES } from '../components/fonts';
+
+interface ApplicationProviderProps {
+  application: UiApplication;
+  children: ReactNode;
+}
+
+/** Provides everything that works without an open database. */
+export function ApplicationProvider({ application, children }: ApplicationProviderProps): ReactNode {
+  const { ports, themePreference, queryClient } = application;
+  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
+  const preference = useSyncExternalStore(themePreference.subscribe, themePreference.getPreference);
+  const systemThemeName = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const isWide = useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
+  const language = useSyncExternalStore(
+    (listener) => ports.appStateSource.subscribe(listener),
+    () => resolveLanguage(ports.localeSource.getLanguageTag()),
+  );
+  if (preference === null || (!areFontsLoaded && !fontError)) return null;
+  return (
+    <ApplicationContext value={application}>
+      <QueryClientProvider client={queryClient}>
+        <LanguageContext value={language}>
+          <ThemeContext value={THEMES[preference === 'system' ? systemThemeName : preference]}>
+            <WideLayoutContext value={isWide}>
+              <KeyboardProvider>{children}</KeyboardProvider>
+            </WideLayoutContext>
+          </ThemeContext>
+        </LanguageContext>
+      </QueryClientProvider>
+    </ApplicationContext>
+  );
+}

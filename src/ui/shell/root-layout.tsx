@@ -1,0 +1,57 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider, type Theme as NavigationTheme } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Theme } from '../../theme/themes';
+import { useApplication, useTheme } from '../application';
+import { layoutStyles } from '../components';
+import { UserActivityView } from '../components/user-activity-view';
+import { renderScreenLayout } from './screen-layout';
+import { useWorkspaceAccess, WorkspaceProvider } from './workspace-provider';
+
+const styles = StyleSheet.create({
+  // `display: 'none'` would detach the native screens from their navigator.
+  hidden: { position: 'absolute', inset: 0, opacity: 0, pointerEvents: 'none' },
+  overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+});
+
+function toNavigationTheme({ name, colors }: Theme): NavigationTheme {
+  const { primary, ground, bar, ink, border, alarm } = colors;
+  return {
+    ...(name === 'light' ? DefaultTheme : DarkTheme),
+    colors: { primary, background: ground, card: bar, text: ink, border, notification: alarm },
+  };
+}
+
+function RootNavigator(): ReactNode {
+  const isUnlocked = useWorkspaceAccess() === 'unlocked';
+  return (
+    <View aria-hidden={!isUnlocked} style={isUnlocked ? layoutStyles.fill : styles.hidden}>
+      <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout} />
+    </View>
+  );
+}
+
+export function RootLayout(): ReactNode {
+  const { deviceControls } = useApplication().ports;
+  const theme = useTheme();
+  const backgroundColor = theme.colors.ground;
+  useEffect(() => {
+    deviceControls.protectScreen();
+    hideSplashScreen();
+  }, [deviceControls]);
+  useEffect(() => void setBackgroundColorAsync(backgroundColor), [backgroundColor]);
+  return (
+    <ThemeProvider value={toNavigationTheme(theme)}>
+      {/* The status bar's icons are white, so the night theme hides it. */}
+      <StatusBar style="light" hidden={theme.name === 'night'} />
+      <UserActivityView style={[layoutStyles.fill, { backgroundColor }]}>
+        <WorkspaceProvider>
+          <RootNavigator />
+        </WorkspaceProvider>
+      </UserActivityView>
+    </ThemeProvider>
+  );
+}

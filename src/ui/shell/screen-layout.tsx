@@ -1,0 +1,59 @@
+import { useIsFocused } from 'expo-router';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { useOptionalDeployment } from '../application';
+import { ScreenFocusContext } from '../application/navigation';
+import { ConfirmProvider } from '../components/confirm-dialog';
+import { NoDeploymentScreen } from './no-deployment-screen';
+import { isTabName, requiresDeployment, TAB_GROUP_NAME } from './routes';
+import { ScreenErrorBoundary } from './screen-error-boundary';
+import { useWorkspaceAccess } from './workspace-provider';
+
+interface ScreenLayoutProps {
+  routeName: string;
+  children: ReactNode;
+}
+
+function DeploymentGuard({ routeName, children }: ScreenLayoutProps): ReactNode {
+  const selection = useOptionalDeployment();
+  if (!selection) return <NoDeploymentScreen isTab={isTabName(routeName)} />;
+  // The key keeps one deployment's filters, selections and form values out of the next.
+  return <Fragment key={selection.deployment.id}>{children}</Fragment>;
+}
+
+function GuardedScreen({ routeName, children }: ScreenLayoutProps): ReactNode {
+  if (useWorkspaceAccess() !== 'unlocked') return null;
+  return (
+    <ScreenErrorBoundary isTab={isTabName(routeName)}>
+      <ConfirmProvider>
+        {requiresDeployment(routeName) ? (
+          <DeploymentGuard routeName={routeName}>{children}</DeploymentGuard>
+        ) : (
+          children
+        )}
+      </ConfirmProvider>
+    </ScreenErrorBoundary>
+  );
+}
+
+function ScreenLayout({ routeName, children }: ScreenLayoutProps): ReactNode {
+  return (
+    <ScreenFocusContext value={useIsFocused()}>
+      {routeName === TAB_GROUP_NAME ? (
+        children
+      ) : (
+        <GuardedScreen routeName={routeName}>{children}</GuardedScreen>
+      )}
+    </ScreenFocusContext>
+  );
+}
+
+/** Wraps each route of a navigator. While the app is locked, the navigators stay mounted and every screen unmounts. */
+export function renderScreenLayout({
+  route,
+  children,
+}: {
+  route: { name: string };
+  children: ReactNode;
+}): ReactElement {
+  return <ScreenLayout routeName={route.name}>{children}</ScreenLayout>;
+}

@@ -1,0 +1,21 @@
+import { createThemePreferenceStore } from '../../core/preferences/theme-preference';
+import { createApplication, type GeneratedAssets } from '../../create-application';
+import type { UiApplication, UiPorts } from '../application/application-context';
+import { createQueryClient } from '../application/query-client';
+import { createTicker } from '../application/ticker';
+import { createToastStore } from '../application/toast-store';
+
+export function startUiApplication(ports: UiPorts, assets: GeneratedAssets): UiApplication {
+  const application = createApplication(ports, assets);
+  const { lock } = application;
+  const queryClient = createQueryClient(lock);
+  const themePreference = createThemePreferenceStore(ports.secureStore);
+  const toasts = createToastStore();
+  // A toast can name a unit, and its Undo writes.
+  lock.subscribe(() => {
+    if (lock.getState().status !== 'unlocked') toasts.dismissToast();
+  });
+  void themePreference.load();
+  void lock.start();
+  return { ...application, ports, queryClient, themePreference, toasts, ticker: createTicker() };
+}

@@ -1,0 +1,63 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import BookText from 'lucide-react-native/icons/book-text';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
+import Menu from 'lucide-react-native/icons/menu';
+import Truck from 'lucide-react-native/icons/truck';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { shellMessages } from '../../i18n/shell-messages';
+import { SPACING, TARGET_SIZES } from '../../theme/scales';
+import { useIsWide, useMessages } from '../application';
+import { Icon, Surface, Text } from '../components';
+import { MAX_BAR_FONT_SCALE } from '../components/header';
+import { isTabName } from './routes';
+
+const TAB_ICONS = {
+  dashboard: LayoutDashboard,
+  units: Truck,
+  tasks: ClipboardList,
+  logbook: BookText,
+  more: Menu,
+};
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', borderTopWidth: 1 },
+  rail: { borderRightWidth: 1 },
+  tab: { alignItems: 'center', justifyContent: 'center', gap: SPACING.gap },
+  barTab: { width: '20%', minHeight: TARGET_SIZES.standard },
+  railTab: { width: 96, minHeight: TARGET_SIZES.large },
+});
+
+export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps): ReactNode {
+  const messages = useMessages(shellMessages);
+  const isWide = useIsWide();
+  const insetStyle = {
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: isWide ? 0 : insets.right,
+  };
+  return (
+    <Surface kind="bar" role="tablist" style={[isWide ? styles.rail : styles.bar, insetStyle]}>
+      {state.routes.map(
+        ({ key, name }, index) =>
+          isTabName(name) && (
+            <Surface
+              key={name}
+              kind={index === state.index ? 'selectedOnBar' : 'bar'}
+              isLarge
+              role="tab"
+              aria-selected={index === state.index}
+              onPress={() => navigateToTab(key)}
+              style={[styles.tab, isWide ? styles.railTab : styles.barTab]}
+            >
+              <Icon icon={TAB_ICONS[name]} />
+              <Text variant="tag" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+                {messages.tabs[name]}
+              </Text>
+            </Surface>
+          ),
+      )}
+    </Surface>
+  );
+}

@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+import UserPen from 'lucide-react-native/icons/user-pen';
+import { memo, type ReactNode } from 'react';
+import { shellMessages } from '../../i18n/shell-messages';
+import { useActiveWriter, useMessages } from '../application';
+import { Header, HeaderIndicator } from '../components';
+import { DeploymentBanners } from './deployment-banners';
+import { isTabName } from './routes';
+
+const HeaderIndicators = memo(function HeaderIndicators(): ReactNode {
+  const messages = useMessages(shellMessages);
+  const writerName = useActiveWriter()?.name ?? messages.noWriter;
+  return (
+    <>
+      <HeaderIndicator
+        icon={UserPen}
+        text={writerName}
+        label={messages.writer(writerName)}
+        onPress={() => router.navigate('/profiles')}
+      />
+    </>
+  );
+});
+
+export function TabHeader({ routeName }: { routeName: string }): ReactNode {
+  const messages = useMessages(shellMessages);
+  return (
+    <>
+      <Header
+        title={messages.tabs[isTabName(routeName) ? routeName : 'dashboard']}
+        actions={<HeaderIndicators />}
+      />
+      <DeploymentBanners />
+    </>
+  );
+}

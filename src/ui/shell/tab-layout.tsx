@@ -1,0 +1,46 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsWide } from '../application';
+import { layoutStyles } from '../components';
+import { TAB_NAMES } from './routes';
+import { renderScreenLayout } from './screen-layout';
+import { TabBar } from './tab-bar';
+import { TabHeader } from './tab-header';
+import { useWorkspaceAccess } from './workspace-provider';
+
+/** Removes the safe area insets that the header and the tab bar or rail already cover. */
+function TabScene({ children }: { children: ReactNode }): ReactNode {
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
+  const remainingInsets = useMemo(
+    () => ({ ...insets, top: 0, [isWide ? 'left' : 'bottom']: 0 }),
+    [insets, isWide],
+  );
+  return <SafeAreaInsetsContext value={remainingInsets}>{children}</SafeAreaInsetsContext>;
+}
+
+export function TabLayout(): ReactNode {
+  const isWide = useIsWide();
+  const isUnlocked = useWorkspaceAccess() === 'unlocked';
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+      tabBar={(props) => isUnlocked && <TabBar {...props} />}
+      screenLayout={(props) => <TabScene>{renderScreenLayout(props)}</TabScene>}
+      layout={({ state, children }) => (
+        <View style={layoutStyles.fill}>
+          {isUnlocked && <TabHeader routeName={state.routes[state.index]?.name ?? ''} />}
+          <View role="main" style={layoutStyles.fill}>
+            {children}
+          </View>
+        </View>
+      )}
+    >
+      {TAB_NAMES.map((name) => (
+        <Tabs.Screen key={name} name={name} />
+      ))}
+    </Tabs>
+  );
+}
