@@ -25,6 +25,6 @@ function computeInputHash(): string {
 export async function exportWebApp(): Promise<void> {
   const inputHash = computeInputHash();
   if (existsSync(INPUT_HASH_PATH) && readFileSync(INPUT_HASH_PATH, 'utf8') === inputHash) return;
-  await runExpo(['export', 'dev', '--platform', 'web', '--output-dir', WEB_EXPORT_DIRECTORY]);
+  await runExpo(['export', '--platform', 'web', '--output-dir', WEB_EXPORT_DIRECTORY, 'dev']);
   writeFileSync(INPUT_HASH_PATH, inputHash);
 }
