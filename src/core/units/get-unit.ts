@@ -13,3 +13,44 @@ export async function getUnit(reader: DatabaseReader, deploymentId: string, unit
   if (!row) throw new AppError('not_found', `No unit with id=${unitId} in deployment_id=${deploymentId}`);
   return toUnit(row);
 }
+
+/** The units with `unitIds`, which must be distinct, ordered by `unit_number`. */
+export async function getUnits(
+  reader: DatabaseReader,
+  deploymentId: string,
+  unitIds: readonly string[],
+): Promise<Unit[]> {
+  // With `deployment_id` in the condition, SQLite scans the deployment's index instead of using the primary key.
+  const rows = await reader
+    .selectFrom('units')
+    .selectAll()
+    .where('id', 'in', unitIds)
+    .orderBy('unit_number')
+    .execute();
+  const units = rows.filter((row) => row.deployment_id === deploymentId).map(toUnit);
+  if (units.length < unitIds.length) {
+    throw new AppError(
+      'not_found',
+      `Found ${units.length} of ${unitIds.length} unitIds in deployment_id=${deploymentId}`,
+    );
+  }
+  return units;
+}
+
+/** `getUnits` for a command: throws `unit_checked_out` unless all are present. */
+export async function getPresentUnits(
+  reader: DatabaseReader,
+  deploymentId: string,
+  unitIds: readonly string[],
+): Promise<Unit[]> {
+  const units = await getUnits(reader, deploymentId, unitIds);
+  units.forEach(assertUnitPresent);
+  return units;
+}
+
+export function assertUnitPresent({ status, unit_number }: Unit): void {
+  if (status !== 'checked_out') return;
+  throw new AppError('unit_checked_out', `unit_number=${unit_number} has status=${status}`, {
+    parameters: { unit_number },
+  });
+}

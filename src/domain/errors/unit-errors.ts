@@ -1,3 +1,17 @@
 export const UNIT_ERROR_STATUSES = {
   unit_already_assigned: 409,
+  unit_not_assigned: 409,
+  unit_checked_out: 409,
+  unit_not_checked_out: 409,
+  unit_voided: 409,
+  task_closed: 409,
+  undo_conflict: 409,
+  split_remainder_empty: 400,
+  rest_end_in_past: 400,
+  arrival_after_change: 400,
+  time_before_arrival: 400,
+  time_before_last_change: 400,
+  time_before_split: 400,
+  time_before_task: 400,
+  time_fixed_by_split: 400,
 } as const;

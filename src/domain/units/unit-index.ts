@@ -4,12 +4,24 @@ import { foldText } from '../input/text';
 import { listVehicleCategories, toVehicleKey } from '../vehicles/vehicle-presets';
 
 export const CATEGORY_KEY_PREFIX = 'category:';
+export const FORMATION_KEY_PREFIX = 'formation:';
 
-/** The lookup keys of a present unit: its duplicate keys and its vehicle categories. */
+/** "KatS-Zug 1" and "kats zug 1" are one formation. */
+export function toFormationKey(formation: string): string {
+  return (
+    FORMATION_KEY_PREFIX +
+    (foldText(formation)
+      .match(/\p{L}+|\d+/gu)
+      ?.join(' ') ?? formation)
+  );
+}
+
+/** The lookup keys of a present unit: its duplicate keys, its vehicle categories and its formation. */
 export function listUnitKeys(unit: UnitFields): string[] {
   if (unit.status === 'checked_out') return [];
   const categoryKeys = listVehicleCategories(unit.vehicles).map((category) => CATEGORY_KEY_PREFIX + category);
-  return [...listDuplicateKeys(unit), ...categoryKeys];
+  const formationKeys = unit.formation ? [toFormationKey(unit.formation)] : [];
+  return [...listDuplicateKeys(unit), ...categoryKeys, ...formationKeys];
 }
 
 export function buildUnitSearchText(unit: UnitFields): string {

@@ -14,3 +14,15 @@ export function isUnitOverdue(
 ): boolean {
   return unit.deployed_since !== null && getDurationMs(unit.deployed_since, now) >= deployWarnMin * MINUTE_MS;
 }
+
+export function isInRestPeriod(unit: Pick<UnitFields, 'status' | 'rest_until'>, now: Date): boolean {
+  return unit.status === 'resting' && !isUnitAvailable(unit, now);
+}
+
+/** A deployment counts from `deployed_since`, which a change of task does not reset. */
+export function getTimeInStatusMs(
+  unit: Pick<UnitFields, 'status_since' | 'deployed_since'>,
+  now: Date,
+): number {
+  return getDurationMs(unit.deployed_since ?? unit.status_since, now);
+}

@@ -1,0 +1,97 @@
+import type { Task, TaskFields } from '../../domain/entities/task';
+import { parseInput } from '../../domain/input/parse-input';
+import type { Language } from '../../domain/language';
+import { formatValueChange, joinLogText } from '../../domain/log/log-text';
+import { omitNullValues, pickChangedValues } from '../../domain/log/logged-fields';
+import {
+  taskEditSchema,
+  taskSchema,
+  type TaskEditInput,
+  type TaskInput,
+} from '../../domain/tasks/task-schemas';
+import { taskLogMessages } from '../../i18n/task-log-messages';
+import type { CoreContext } from '../context';
+import { runCommand, type CommandScope } from '../database/run-command';
+import { getPresentUnits } from '../units/get-unit';
+import { resolveChangeTime } from '../units/unit-entries';
+import { appendTaskEntry, getOpenTask, resolveTaskChangeTime } from './task-entries';
+import { buildAssignmentUpdates } from './task-unit-updates';
+
+const DESCRIBED_FIELDS = ['title', 'priority', 'destination', 'requester', 'description'] as const;
+
+function formatField(
+  task: TaskFields,
+  field: (typeof DESCRIBED_FIELDS)[number],
+  language: Language,
+): string | null {
+  return field === 'priority' ? taskLogMessages[language].priorities[task.priority] : task[field];
+}
+
+async function getNextTaskNumber({ transaction, deploymentId }: CommandScope): Promise<number> {
+  const row = await transaction
+    .selectFrom('tasks')
+    .select(({ fn }) => fn.max<number | null>('task_number').as('lastNumber'))
+    .where('deployment_id', '=', deploymentId)
+    .executeTakeFirst();
+  return (row?.lastNumber ?? 0) + 1;
+}
+
+/** Sets the units to Deployed. A task without units is an open request. */
+export function createTask(context: CoreContext, deploymentId: string, input: TaskInput): Promise<Task> {
+  return runCommand(context, deploymentId, async (scope) => {
+    const { occurred_at, ...details } = parseInput(taskSchema, input);
+    const time = resolveChangeTime(scope, occurred_at);
+    const units = await getPresentUnits(scope.transaction, deploymentId, details.unit_ids);
+    const fields: TaskFields = {
+      ...details,
+      task_number: await getNextTaskNumber(scope),
+      state: 'open',
+      created_at: time.occurredAt,
+      done_at: null,
+    };
+    const task = { ...fields, id: scope.createId(), deployment_id: deploymentId };
+    const labels = taskLogMessages[scope.language].fields;
+    const statedFields = DESCRIBED_FIELDS.filter((field) => field !== 'title' && task[field] !== null);
+    await appendTaskEntry(scope, {
+      eventType: 'task_created',
+      task,
+      values: omitNullValues(fields),
+      occurredAt: time.occurredAt,
+      text: joinLogText(
+        statedFields.map((field) => `${labels[field]}: ${formatField(task, field, scope.language)}`),
+      ),
+      unitUpdates: buildAssignmentUpdates(units, task.id, time),
+    });
+    return task;
+  });
+}
+
+/** Logs each changed field of an open task as old → new. A field that `input` omits keeps its value. */
+export function updateTask(
+  context: CoreContext,
+  deploymentId: string,
+  taskId: string,
+  input: TaskEditInput,
+): Promise<Task> {
+  return runCommand(context, deploymentId, async (scope) => {
+    const { language } = scope;
+    const task = await getOpenTask(scope, taskId);
+    const { occurred_at, ...details } = parseInput(taskEditSchema, { ...task, ...input });
+    const { occurredAt } = resolveTaskChangeTime(scope, task, occurred_at);
+    const values = pickChangedValues(task, details);
+    const editedTask = { ...task, ...values };
+    const labels = taskLogMessages[language].fields;
+    const text = joinLogText(
+      DESCRIBED_FIELDS.filter((field) => field in values).map((field) =>
+        formatValueChange(
+          labels[field],
+          formatField(task, field, language),
+          formatField(editedTask, field, language),
+        ),
+      ),
+    );
+    if (text)
+      await appendTaskEntry(scope, { eventType: 'task_updated', task: editedTask, values, occurredAt, text });
+    return editedTask;
+  });
+}

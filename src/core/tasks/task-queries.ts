@@ -1,0 +1,59 @@
+import { sql } from 'kysely';
+import type { Task } from '../../domain/entities/task';
+import { AppError } from '../../domain/errors/app-error';
+import { toTask } from '../database/row-mappers';
+import type { DatabaseReader } from '../database/schema';
+
+export interface TaskListOptions {
+  /** `open` sorts by priority, then oldest first; `closed` lists the last closed first; `all` sorts by number. */
+  state: 'open' | 'closed' | 'all';
+  offset?: number;
+  /** Defaults to no limit. */
+  limit?: number;
+}
+
+const TASK_STATES = {
+  open: ['open'],
+  closed: ['done', 'cancelled'],
+  all: ['open', 'done', 'cancelled'],
+} as const;
+
+const SORT_EXPRESSIONS = {
+  open: sql`priority != 'high', priority != 'medium', task_number`,
+  closed: sql`unixepoch(done_at) DESC, task_number DESC`,
+  all: sql`task_number`,
+};
+
+export async function listTasks(
+  reader: DatabaseReader,
+  deploymentId: string,
+  { state, offset = 0, limit = -1 }: TaskListOptions,
+): Promise<Task[]> {
+  const rows = await reader
+    .selectFrom('tasks')
+    .selectAll()
+    .where('deployment_id', '=', deploymentId)
+    .where('state', 'in', TASK_STATES[state])
+    .orderBy(SORT_EXPRESSIONS[state])
+    .limit(limit)
+    .offset(offset)
+    .execute();
+  return rows.map(toTask);
+}
+
+/** Skips ids that the deployment does not have. */
+export async function getTasks(
+  reader: DatabaseReader,
+  deploymentId: string,
+  taskIds: readonly string[],
+): Promise<Task[]> {
+  if (taskIds.length === 0) return [];
+  const rows = await reader.selectFrom('tasks').selectAll().where('id', 'in', taskIds).execute();
+  return rows.filter((row) => row.deployment_id === deploymentId).map(toTask);
+}
+
+export async function getTask(reader: DatabaseReader, deploymentId: string, taskId: string): Promise<Task> {
+  const [task] = await getTasks(reader, deploymentId, [taskId]);
+  if (!task) throw new AppError('not_found', `No task with id=${taskId} in deployment_id=${deploymentId}`);
+  return task;
+}

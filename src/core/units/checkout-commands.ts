@@ -1,0 +1,94 @@
+import type { Unit } from '../../domain/entities/unit';
+import { parseInput } from '../../domain/input/parse-input';
+import type { EntityChange } from '../../domain/log/log-entry';
+import { joinLogText } from '../../domain/log/log-text';
+import type { Timestamp } from '../../domain/time/timestamp';
+import { assertNotBeforeArrival } from '../../domain/units/change-times';
+import { buildCheckoutValues, buildVoidValues } from '../../domain/units/status-transitions';
+import { formatStrength } from '../../domain/units/strength';
+import {
+  unitSelectionSchema,
+  voidSchema,
+  type UnitSelectionInput,
+  type VoidInput,
+} from '../../domain/units/unit-schemas';
+import { checkInLogMessages } from '../../i18n/check-in-log-messages';
+import { unitLogMessages } from '../../i18n/unit-log-messages';
+import type { CoreContext } from '../context';
+import { runCommand, type CommandScope } from '../database/run-command';
+import { getPresentUnits, getUnit } from './get-unit';
+import { appendUnitEntries, resolveChangeTime, type ChangeReceipt } from './unit-entries';
+
+/**
+ * Checks out present `units`, as they are stored now, inside another command. A unit that arrived after `occurredAt`
+ * departs at its arrival.
+ */
+export function appendCheckoutEntries(
+  scope: CommandScope,
+  units: readonly Unit[],
+  occurredAt: Timestamp,
+): Promise<ChangeReceipt> {
+  const updates = units.map((unit) => ({
+    unit,
+    values: buildCheckoutValues(unit, occurredAt),
+    remark: checkInLogMessages[scope.language].strength(formatStrength(unit)),
+  }));
+  return appendUnitEntries(scope, 'unit_checked_out', updates, occurredAt);
+}
+
+/** Releases the units from their tasks. */
+export function checkOutUnits(
+  context: CoreContext,
+  deploymentId: string,
+  input: UnitSelectionInput,
+): Promise<ChangeReceipt> {
+  return runCommand(context, deploymentId, async (scope) => {
+    const { unit_ids, occurred_at } = parseInput(unitSelectionSchema, input);
+    const time = resolveChangeTime(scope, occurred_at);
+    const units = await getPresentUnits(scope.transaction, deploymentId, unit_ids);
+    for (const unit of units) assertNotBeforeArrival(unit, time);
+    return appendCheckoutEntries(scope, units, time.occurredAt);
+  });
+}
+
+async function buildAnnouncementResets(scope: CommandScope, unitId: string): Promise<EntityChange[]> {
+  const rows = await scope.transaction
+    .selectFrom('announced_units')
+    .select('id')
+    .where('deployment_id', '=', scope.deploymentId)
+    .where('state', '=', 'arrived')
+    .where('unit_id', '=', unitId)
+    .execute();
+  return rows.map(({ id }) => ({
+    entity_type: 'announced_unit',
+    entity_id: id,
+    field_values: { state: 'expected', unit_id: null },
+  }));
+}
+
+/** Removes a mistaken check-in from every total and report. If the unit was announced, it is expected again. */
+export function voidUnit(
+  context: CoreContext,
+  deploymentId: string,
+  unitId: string,
+  input: VoidInput = {},
+): Promise<ChangeReceipt> {
+  return runCommand(context, deploymentId, async (scope) => {
+    const { reason, occurred_at } = parseInput(voidSchema, input);
+    const { occurredAt } = resolveChangeTime(scope, occurred_at);
+    const unit = await getUnit(scope.transaction, deploymentId, unitId);
+    if (unit.voided_at) return { seqs: [] };
+    const update = {
+      unit,
+      values: buildVoidValues(unit, occurredAt),
+      remark: joinLogText([unitLogMessages[scope.language].voided, reason]),
+    };
+    return appendUnitEntries(
+      scope,
+      'unit_voided',
+      [update],
+      occurredAt,
+      await buildAnnouncementResets(scope, unitId),
+    );
+  });
+}

@@ -1,0 +1,45 @@
+import type { Unit } from '../../domain/entities/unit';
+import type { Language } from '../../domain/language';
+import { formatValueChange } from '../../domain/log/log-text';
+import { PERSONAL_FIELDS } from '../../domain/log/logged-fields';
+import { formatDateTime } from '../../domain/time/format-time';
+import { formatStrength } from '../../domain/units/strength';
+import { formatVehicles } from '../../domain/units/unit-labels';
+import { unitLogMessages } from '../../i18n/unit-log-messages';
+
+export type DescribedUnitField = keyof (typeof unitLogMessages)['en']['fields'];
+
+/** Null or empty if the unit has no value. */
+export function formatUnitField(unit: Unit, field: DescribedUnitField, language: Language): string | null {
+  switch (field) {
+    case 'strength':
+      return formatStrength(unit);
+    case 'vehicles':
+      return unit.vehicles
+        .map(
+          (vehicle) =>
+            formatVehicles([vehicle]) + (vehicle.is_trailer ? ` [${unitLogMessages[language].trailer}]` : ''),
+        )
+        .join(', ');
+    case 'checked_in_at':
+    case 'checked_out_at':
+    case 'strength_since':
+      return unit[field] && formatDateTime(unit[field], language);
+    default:
+      return unit[field] === null ? null : String(unit[field]);
+  }
+}
+
+/** One old → new text for each field that differs. A personal field is named without its values. */
+export function describeUnitEdit(unit: Unit, editedUnit: Unit, language: Language): string[] {
+  const messages = unitLogMessages[language];
+  return (Object.keys(messages.fields) as DescribedUnitField[]).flatMap((field) => {
+    const oldText = formatUnitField(unit, field, language);
+    const newText = formatUnitField(editedUnit, field, language);
+    if (oldText === newText) return [];
+    const label = messages.fields[field];
+    return PERSONAL_FIELDS.has(field)
+      ? messages.fieldChanged(label)
+      : formatValueChange(label, oldText, newText);
+  });
+}

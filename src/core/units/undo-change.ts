@@ -1,0 +1,140 @@
+import type { Unit } from '../../domain/entities/unit';
+import { AppError } from '../../domain/errors/app-error';
+import type { EntityChange } from '../../domain/log/log-entry';
+import { buildVoidValues } from '../../domain/units/status-transitions';
+import { UNDO_EVENT_TYPE } from '../../domain/units/unit-history';
+import { unitLogMessages } from '../../i18n/unit-log-messages';
+import { findDuplicateUnit } from '../check-in/find-duplicate-unit';
+import type { CoreContext } from '../context';
+import { runCommand, type CommandScope } from '../database/run-command';
+import { getChainHead, parseEvent } from '../hash-chain/stored-entries';
+import { listEntityEvents, type SequencedEvent } from './entity-events';
+import { getUnits } from './get-unit';
+import { describeUnitUpdate, toUnitChange, type ChangeReceipt, type UnitUpdate } from './unit-entries';
+
+/** None of these changes a personal field, whose earlier value the events do not hold. */
+const UNDOABLE_EVENT_TYPES: ReadonlySet<string> = new Set([
+  'unit_status_changed',
+  'unit_rest_changed',
+  'unit_checked_out',
+  'unit_voided',
+  'unit_split',
+  'task_units_assigned',
+  'task_units_released',
+  'task_completed',
+  'task_cancelled',
+]);
+
+interface UndoableEntry extends SequencedEvent {
+  subject: string;
+  units: Unit[];
+}
+
+async function getUndoableEntry(
+  { transaction, deploymentId }: CommandScope,
+  seq: number,
+): Promise<UndoableEntry> {
+  const row = await transaction
+    .selectFrom('log_entries')
+    .select(['subject', 'event'])
+    .where('deployment_id', '=', deploymentId)
+    .where('seq', '=', seq)
+    .executeTakeFirst();
+  const event = parseEvent(row?.event ?? null);
+  if (!row || !event || !UNDOABLE_EVENT_TYPES.has(event.type)) {
+    throw new AppError('undo_conflict', `Entry seq=${seq} with event type=${event?.type} cannot be undone`);
+  }
+  const unitIds = event.changes
+    .filter(({ entity_type }) => entity_type === 'unit')
+    .map(({ entity_id }) => entity_id);
+  return { ...event, seq, subject: row.subject, units: await getUnits(transaction, deploymentId, unitIds) };
+}
+
+/** A checked-out unit has also changed if it was checked in again: the undo would count it twice. */
+async function assertUnchangedSince(
+  scope: CommandScope,
+  entry: UndoableEntry,
+  lastSeq: number,
+): Promise<void> {
+  const entityIds = entry.changes.map(({ entity_id }) => entity_id);
+  for (const unit of entry.units) {
+    const duplicateUnit = unit.status === 'checked_out' && (await findDuplicateUnit(scope.transaction, unit));
+    if (duplicateUnit) entityIds.push(duplicateUnit.id);
+  }
+  const successors = await scope.transaction
+    .selectFrom('units')
+    .select('id')
+    .where('deployment_id', '=', scope.deploymentId)
+    .where('previous_unit_id', 'in', entityIds)
+    .where('voided_at', 'is', null)
+    .execute();
+  const laterChange = await scope.transaction
+    .selectFrom('log_entry_entities')
+    .select('seq')
+    .where('deployment_id', '=', scope.deploymentId)
+    .where('entity_id', 'in', [...entityIds, ...successors.map(({ id }) => id)])
+    .where('seq', '>', lastSeq)
+    .limit(1)
+    .executeTakeFirst();
+  if (laterChange)
+    throw new AppError('undo_conflict', `Entry seq=${entry.seq} is superseded by seq=${laterChange.seq}`);
+}
+
+/** By entity id, the values that the fields changed by `entry` had before it. An entity that it created is missing. */
+async function readPreviousValues(scope: CommandScope, entry: UndoableEntry): Promise<Map<string, object>> {
+  const fieldsByEntityId = new Map(
+    entry.changes.map((change) => [change.entity_id, Object.keys(change.field_values)]),
+  );
+  const events = await listEntityEvents(scope.transaction, scope.deploymentId, [...fieldsByEntityId.keys()]);
+  const valuesByEntityId = new Map<string, object>();
+  for (const { entity_id, field_values } of events
+    .filter(({ seq }) => seq < entry.seq)
+    .flatMap(({ changes }) => changes)) {
+    const fields = fieldsByEntityId.get(entity_id);
+    if (!fields) continue;
+    const values: Record<string, unknown> = { ...valuesByEntityId.get(entity_id), ...field_values };
+    valuesByEntityId.set(
+      entity_id,
+      Object.fromEntries(fields.map((field) => [field, values[field] ?? null])),
+    );
+  }
+  return valuesByEntityId;
+}
+
+async function appendUndoEntry(scope: CommandScope, entry: UndoableEntry): Promise<void> {
+  const messages = unitLogMessages[scope.language];
+  const previousValues = await readPreviousValues(scope, entry);
+  const updates = entry.units.map((unit): UnitUpdate => {
+    const values = previousValues.get(unit.id);
+    return values
+      ? { unit, values }
+      : { unit, values: buildVoidValues(unit, scope.now), remark: messages.voided };
+  });
+  const otherChanges = entry.changes
+    .filter(({ entity_type }) => entity_type !== 'unit')
+    .map((change): EntityChange => ({ ...change, field_values: previousValues.get(change.entity_id) ?? {} }));
+  await scope.appendLogEntry({
+    subject: messages.undone(entry.subject),
+    text: [
+      messages.undoneEntry(entry.seq),
+      ...updates.map((update) => describeUnitUpdate(update, scope.language)),
+    ].join('\n'),
+    event: { type: UNDO_EVENT_TYPE, changes: [...updates.map(toUnitChange), ...otherChanges] },
+  });
+}
+
+/** Appends a compensating entry for each entry of `receipt`. Throws `undo_conflict` if a unit or task has changed since. */
+export function undoChange(
+  context: CoreContext,
+  deploymentId: string,
+  receipt: ChangeReceipt,
+): Promise<void> {
+  return runCommand(context, deploymentId, async (scope) => {
+    const entries: UndoableEntry[] = [];
+    for (const seq of receipt.seqs) entries.push(await getUndoableEntry(scope, seq));
+    const lastSeq = Math.max(...receipt.seqs);
+    const head = await getChainHead(scope.transaction, deploymentId);
+    if (head.seq > lastSeq) for (const entry of entries) await assertUnchangedSince(scope, entry, lastSeq);
+    for (const entry of entries.toReversed()) await appendUndoEntry(scope, entry);
+  });
+}

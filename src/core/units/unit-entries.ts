@@ -1,0 +1,97 @@
+import { splitIntoChunks } from '../../domain/collections';
+import type { Unit } from '../../domain/entities/unit';
+import type { Language } from '../../domain/language';
+import type { EntityChange } from '../../domain/log/log-entry';
+import { joinLogText } from '../../domain/log/log-text';
+import { resolveEventTime } from '../../domain/time/event-time';
+import { formatDateTime } from '../../domain/time/format-time';
+import type { Timestamp } from '../../domain/time/timestamp';
+import type { ChangeTime } from '../../domain/units/change-times';
+import type { UnitValues } from '../../domain/units/status-transitions';
+import { getUnitLabel } from '../../domain/units/unit-labels';
+import { statusMessages } from '../../i18n/status-messages';
+import { unitLogMessages } from '../../i18n/unit-log-messages';
+import type { CommandScope } from '../database/run-command';
+import { getTasks } from '../tasks/task-queries';
+
+/** The entries that a command appended, for `undoChange`. Empty if the command changed nothing. */
+export interface ChangeReceipt {
+  seqs: number[];
+}
+
+export interface UnitUpdate {
+  unit: Unit;
+  values: UnitValues;
+  /** Appended to the unit's line in the entry's text. */
+  remark?: string;
+}
+
+type UnitEventType = keyof (typeof unitLogMessages)['en']['subjects'];
+
+/** Keeps an entry readable, and a checkout of thousands of units at a few dozen entries. */
+const MAX_UNITS_PER_ENTRY = 50;
+
+export function resolveChangeTime(
+  { now }: CommandScope,
+  statedTime: Timestamp | null | undefined,
+): ChangeTime {
+  return { occurredAt: resolveEventTime(statedTime, now), now };
+}
+
+export function toUnitChange({ unit, values }: UnitUpdate): EntityChange {
+  return { entity_type: 'unit', entity_id: unit.id, field_values: values };
+}
+
+/** Example: `#3 Heros 22/51 · Resting → Deployed`. */
+export function describeUnitUpdate({ unit, values, remark }: UnitUpdate, language: Language): string {
+  const statusNames = statusMessages[language];
+  const { status = unit.status, rest_until } = values;
+  return joinLogText([
+    getUnitLabel(unit),
+    status === unit.status ? statusNames[status] : `${statusNames[unit.status]} → ${statusNames[status]}`,
+    rest_until && unitLogMessages[language].restUntil(formatDateTime(rest_until, language)),
+    remark,
+  ]);
+}
+
+/** Logs and applies `updates`. A unit whose `task_id` is cleared leaves that task in the same entry. */
+export async function appendUnitEntries(
+  scope: CommandScope,
+  eventType: UnitEventType,
+  updates: readonly UnitUpdate[],
+  occurredAt: Timestamp,
+  relatedChanges: readonly EntityChange[] = [],
+): Promise<ChangeReceipt> {
+  const messages = unitLogMessages[scope.language];
+  const seqs: number[] = [];
+  for (const chunk of splitIntoChunks(updates, MAX_UNITS_PER_ENTRY)) {
+    const taskIdByUnitId = new Map(
+      chunk.flatMap(({ unit, values }) =>
+        unit.task_id && values.task_id === null ? [[unit.id, unit.task_id]] : [],
+      ),
+    );
+    const tasks = await getTasks(scope.transaction, scope.deploymentId, [...taskIdByUnitId.values()]);
+    const taskChanges = tasks.map((task): EntityChange => ({
+      entity_type: 'task',
+      entity_id: task.id,
+      field_values: { unit_ids: task.unit_ids.filter((unitId) => !taskIdByUnitId.has(unitId)) },
+    }));
+    const lines = chunk.map((update) => {
+      const task = tasks.find(({ id }) => id === taskIdByUnitId.get(update.unit.id));
+      return joinLogText([
+        describeUnitUpdate(update, scope.language),
+        task && messages.releasedFrom(task.task_number),
+      ]);
+    });
+    const target =
+      chunk.length === 1 && chunk[0] ? getUnitLabel(chunk[0].unit) : messages.unitCount(chunk.length);
+    const { seq } = await scope.appendLogEntry({
+      subject: `${messages.subjects[eventType]}: ${target}`,
+      text: lines.join('\n'),
+      occurred_at: occurredAt,
+      event: { type: eventType, changes: [...chunk.map(toUnitChange), ...taskChanges, ...relatedChanges] },
+    });
+    seqs.push(seq);
+  }
+  return { seqs };
+}

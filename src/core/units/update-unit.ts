@@ -1,0 +1,100 @@
+import { listVehicles, unitDetailsSchema } from '../../domain/check-in/check-in-schema';
+import { toCallsignKey, toPlateKey } from '../../domain/check-in/duplicate-keys';
+import type { Unit } from '../../domain/entities/unit';
+import { AppError } from '../../domain/errors/app-error';
+import { parseInput } from '../../domain/input/parse-input';
+import { joinLogText } from '../../domain/log/log-text';
+import { pickChangedValues } from '../../domain/log/logged-fields';
+import { formatDateTime } from '../../domain/time/format-time';
+import type { UnitValues } from '../../domain/units/status-transitions';
+import { hasStrengthValues } from '../../domain/units/unit-history';
+import { getUnitLabel } from '../../domain/units/unit-labels';
+import { toUnitDetailsInput, unitEditSchema, type UnitEditInput } from '../../domain/units/unit-schemas';
+import { checkInLogMessages } from '../../i18n/check-in-log-messages';
+import { unitLogMessages } from '../../i18n/unit-log-messages';
+import { createDuplicateError, findDuplicateUnit } from '../check-in/find-duplicate-unit';
+import { resolveUnitDetails } from '../check-in/resolve-unit-details';
+import type { CoreContext } from '../context';
+import { runCommand, type CommandScope } from '../database/run-command';
+import { describeUnitEdit } from './describe-unit-edit';
+import { getUnit } from './get-unit';
+import { resolveEditTimes } from './resolve-edit-times';
+import { resolveChangeTime, toUnitChange } from './unit-entries';
+
+async function resolveChangedDetails(
+  scope: CommandScope,
+  unit: Unit,
+  input: UnitEditInput,
+): Promise<UnitValues> {
+  const currentInput = toUnitDetailsInput(unit);
+  // Another vehicle type derives its own default.
+  if (input.vehicle !== undefined && input.vehicle !== currentInput.vehicle) delete currentInput.is_trailer;
+  const details = parseInput(unitDetailsSchema, { ...currentInput, ...input });
+  const { org, vehicle, plate, is_trailer, additional_vehicles, ...fields } = details;
+  // The recorded name is not resolved again: the organization may since have been renamed, or be unknown on this device.
+  const values =
+    org === unit.org_name
+      ? { ...fields, vehicles: listVehicles(details) }
+      : await resolveUnitDetails(scope, details);
+  return pickChangedValues<UnitValues>(unit, values);
+}
+
+/** Checks only the keys that the edit adds, so a confirmed duplicate is not reported again. */
+async function findNewDuplicate(scope: CommandScope, unit: Unit, editedUnit: Unit): Promise<Unit | null> {
+  if (unit.status === 'checked_out') return null;
+  const plateKeys = new Set(unit.vehicles.map(({ plate }) => toPlateKey(plate)));
+  const hasSameCallsign =
+    unit.org_id === editedUnit.org_id &&
+    toCallsignKey(unit.callsign ?? '') === toCallsignKey(editedUnit.callsign ?? '');
+  return findDuplicateUnit(scope.transaction, {
+    ...editedUnit,
+    callsign: hasSameCallsign ? null : editedUnit.callsign,
+    vehicles: editedUnit.vehicles.filter(({ plate }) => !plateKeys.has(toPlateKey(plate))),
+  });
+}
+
+/** Logs each changed field as old → new. A field that `input` omits keeps its value. Throws `duplicate_unit` unless confirmed. */
+export function updateUnit(
+  context: CoreContext,
+  deploymentId: string,
+  unitId: string,
+  input: UnitEditInput,
+): Promise<Unit> {
+  return runCommand(context, deploymentId, async (scope) => {
+    const { language } = scope;
+    const edit = parseInput(unitEditSchema, input);
+    const unit = await getUnit(scope.transaction, deploymentId, unitId);
+    if (unit.voided_at) throw new AppError('unit_voided', `Unit is read-only: voided_at=${unit.voided_at}`);
+
+    const time = resolveChangeTime(scope, edit.occurred_at);
+    const isCorrection = edit.mode ? edit.mode === 'correction' : !edit.occurred_at;
+    const detailValues = await resolveChangedDetails(scope, unit, input);
+    const startsPeriod = hasStrengthValues(detailValues) && !isCorrection;
+    const values = {
+      ...detailValues,
+      ...(await resolveEditTimes(scope, unit, edit, startsPeriod ? time : null)),
+    };
+    if (Object.keys(values).length === 0) return unit;
+
+    const editedUnit = { ...unit, ...values };
+    const duplicateUnit = await findNewDuplicate(scope, unit, editedUnit);
+    if (duplicateUnit && !edit.confirm_duplicate) throw createDuplicateError(duplicateUnit);
+
+    const messages = unitLogMessages[language];
+    const eventType = isCorrection ? 'unit_corrected' : 'unit_updated';
+    // `strength_since` is listed only where it was corrected, not where it follows another change.
+    const { strength_since } = edit.strength_since && !startsPeriod ? editedUnit : unit;
+    await scope.appendLogEntry({
+      subject: `${messages.subjects[eventType]}: ${getUnitLabel(editedUnit)}`,
+      text: joinLogText([
+        ...describeUnitEdit(unit, { ...editedUnit, strength_since }, language),
+        startsPeriod && messages.validFrom(formatDateTime(editedUnit.strength_since, language)),
+        isCorrection && hasStrengthValues(values) && messages.retroactive,
+        duplicateUnit && checkInLogMessages[language].duplicateConfirmed(getUnitLabel(duplicateUnit)),
+      ]),
+      occurred_at: time.occurredAt,
+      event: { type: eventType, changes: [toUnitChange({ unit, values })] },
+    });
+    return editedUnit;
+  });
+}

@@ -1,0 +1,42 @@
+import { toCallsignKey, toPlateKey } from '../check-in/duplicate-keys';
+import { splitSearchTerms } from '../input/text';
+
+/** `checked_out` and `all` leave out voided units. */
+export const UNIT_STATUS_FILTERS = [
+  'present',
+  'available',
+  'resting',
+  'deployed',
+  'overdue',
+  'not_operational',
+  'checked_out',
+  'voided',
+] as const;
+
+export type UnitStatusFilter = (typeof UNIT_STATUS_FILTERS)[number];
+
+/** `availability` lists available units, then those in a rest period, deployed and not operational, each by longest wait. */
+export type UnitSortOrder = 'number' | 'newest' | 'longest_wait' | 'availability';
+
+export interface UnitFilter {
+  search?: string;
+  /** Defaults to `present`. `unassigned` is present and on no task. */
+  status?: UnitStatusFilter | 'unassigned' | 'all';
+  orgId?: string;
+  category?: string;
+  formation?: string;
+  /** Defaults to `number`. */
+  sort?: UnitSortOrder;
+}
+
+/**
+ * For each word of `query`, the spellings of which a unit's search text must contain one. A word with a separator also
+ * matches as a plate or callsign with other separators, and `#12` matches that unit number only.
+ */
+export function listSearchAlternatives(query: string): string[][] {
+  return splitSearchTerms(query).map((term) => {
+    if (/^#\d+$/.test(term)) return [`${term}\n`];
+    if (!/[^\p{L}\p{N}]/u.test(term)) return [term];
+    return [term, toPlateKey(term), toCallsignKey(term)].filter((spelling) => spelling !== null);
+  });
+}

@@ -1,0 +1,132 @@
+import type { PresentStatus, Strength, UnitFields, Vehicle } from '../entities/unit';
+import { getLaterTimestamp, type Timestamp } from '../time/timestamp';
+
+/** Its entry reverts the preceding change of each entity that it lists. */
+export const UNDO_EVENT_TYPE = 'change_undone';
+
+/** What one log entry changed on one unit. */
+export interface UnitChange {
+  eventType: string;
+  fieldValues: Partial<UnitFields>;
+}
+
+export interface Period {
+  start: Timestamp;
+  /** Null for the current period of a unit that is present. */
+  end: Timestamp | null;
+}
+
+export interface StatusPeriod extends Period {
+  status: PresentStatus;
+  taskId: string | null;
+}
+
+export interface StrengthPeriod extends Period {
+  strength: Strength;
+  vehicles: Vehicle[];
+}
+
+/** Each list covers the stay in order, with no gap or overlap. Both are empty for a voided unit. */
+export interface UnitHistory {
+  statusPeriods: StatusPeriod[];
+  strengthPeriods: StrengthPeriod[];
+}
+
+export const EMPTY_UNIT_HISTORY: UnitHistory = { statusPeriods: [], strengthPeriods: [] };
+
+/** Whether `values` has one of the fields that a strength period holds. */
+export function hasStrengthValues(values: Partial<UnitFields>): boolean {
+  return ['leaders', 'subleaders', 'crew', 'vehicles'].some((field) => field in values);
+}
+
+function removeUndoneChanges(changes: readonly UnitChange[]): UnitChange[] {
+  const remainingChanges: UnitChange[] = [];
+  for (const change of changes) {
+    if (change.eventType === UNDO_EVENT_TYPE) remainingChanges.pop();
+    else remainingChanges.push(change);
+  }
+  return remainingChanges;
+}
+
+/**
+ * Drops the periods that start after `period`. The first one always stays, as does one that starts in the same second:
+ * it has no duration now, but gains one if the arrival is corrected to an earlier time.
+ */
+function startPeriod<Item extends Period>(periods: Item[], period: Item): void {
+  const startMs = Date.parse(period.start);
+  const laterIndex = periods.findIndex(({ start }, index) => index > 0 && Date.parse(start) > startMs);
+  if (laterIndex > 0) periods.length = laterIndex;
+  periods.push(period);
+}
+
+/** `status_since` with `status` starts a period; alone, it moves the start of the current one. */
+function applyStatusChange(periods: StatusPeriod[], unit: UnitFields, values: Partial<UnitFields>): void {
+  if (!values.status_since || unit.status === 'checked_out') return;
+  if (!values.status) periods.pop();
+  startPeriod(periods, {
+    start: unit.status_since,
+    end: null,
+    status: unit.status,
+    taskId: unit.task_id ?? null,
+  });
+}
+
+/** `strength_since` with a strength starts a period; either of them alone corrects the current one. */
+function applyStrengthChange(periods: StrengthPeriod[], unit: UnitFields, values: Partial<UnitFields>): void {
+  const hasStrength = hasStrengthValues(values);
+  if (!hasStrength && !values.strength_since) return;
+  if (!hasStrength || !values.strength_since) periods.pop();
+  const { leaders, subleaders, crew, vehicles } = unit;
+  startPeriod(periods, {
+    start: unit.strength_since,
+    end: null,
+    strength: { leaders, subleaders, crew },
+    vehicles,
+  });
+}
+
+/** Clamps or extends `periods` to the stay. A stay without duration keeps its last period. */
+function fitPeriodsToStay<Item extends Period>(periods: readonly Item[], unit: UnitFields): Item[] {
+  const arrival = unit.checked_in_at;
+  const departure = unit.checked_out_at ? getLaterTimestamp(arrival, unit.checked_out_at) : null;
+  const starts = periods.map(({ start }, index) => {
+    if (index === 0) return arrival;
+    return departure && Date.parse(start) > Date.parse(departure)
+      ? departure
+      : getLaterTimestamp(arrival, start);
+  });
+  const fittedPeriods = periods.map((period, index) => ({
+    ...period,
+    start: starts[index] ?? arrival,
+    end: starts[index + 1] ?? departure,
+  }));
+  const nonEmptyPeriods = fittedPeriods.filter(
+    ({ start, end }) => !end || Date.parse(end) > Date.parse(start),
+  );
+  return nonEmptyPeriods.length > 0 ? nonEmptyPeriods : fittedPeriods.slice(-1);
+}
+
+/** Derives a unit's periods from its logged `changes`, given in `seq` order. */
+export function buildUnitHistory(changes: readonly UnitChange[]): UnitHistory {
+  const unit = {} as UnitFields;
+  const statusPeriods: StatusPeriod[] = [];
+  const strengthPeriods: StrengthPeriod[] = [];
+  for (const { fieldValues } of removeUndoneChanges(changes)) {
+    Object.assign(unit, fieldValues);
+    applyStatusChange(statusPeriods, unit, fieldValues);
+    applyStrengthChange(strengthPeriods, unit, fieldValues);
+  }
+  // `unit_number` is missing if the entry that created the unit was undone, or removed from the file.
+  if (!unit.unit_number || unit.voided_at) return EMPTY_UNIT_HISTORY;
+  return {
+    statusPeriods: fitPeriodsToStay(statusPeriods, unit),
+    strengthPeriods: fitPeriodsToStay(strengthPeriods, unit),
+  };
+}
+
+/** Whether no change or split has started a strength period since the check-in, not even in the same second. */
+export function hasInitialStrength(changes: readonly UnitChange[]): boolean {
+  return removeUndoneChanges(changes)
+    .slice(1)
+    .every(({ fieldValues }) => !fieldValues.strength_since || !hasStrengthValues(fieldValues));
+}

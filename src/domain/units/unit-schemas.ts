@@ -1,0 +1,69 @@
+import * as z from 'zod';
+import { MAX_VEHICLE_COUNT, unitDetailsSchema } from '../check-in/check-in-schema';
+import { PRESENT_STATUSES, type UnitFields } from '../entities/unit';
+import { createIntegerSchema, optionalShortTextSchema, timestampSchema } from '../input/field-schemas';
+
+const MAX_SELECTED_UNIT_COUNT = 10_000;
+
+export const unitIdsSchema = z
+  .array(z.string())
+  .overwrite((unitIds) => [...new Set(unitIds)])
+  .max(MAX_SELECTED_UNIT_COUNT);
+
+/** `occurred_at` defaults to now. */
+export const eventTimeSchema = z.object({ occurred_at: timestampSchema.nullish() });
+
+export const unitSelectionSchema = eventTimeSchema.extend({ unit_ids: unitIdsSchema.min(1) });
+
+export const statusChangeSchema = unitSelectionSchema.extend({ status: z.enum(PRESENT_STATUSES) });
+
+/** A `rest_until` of null ends the rest period. */
+export const restPeriodSchema = unitSelectionSchema.extend({ rest_until: timestampSchema.nullable() });
+
+export const voidSchema = eventTimeSchema.extend({ reason: optionalShortTextSchema });
+
+/** The strength and the vehicles are those that move to the new unit. */
+export const splitSchema = eventTimeSchema.extend({
+  callsign: optionalShortTextSchema,
+  vehicle_indexes: z.array(createIntegerSchema(0, MAX_VEHICLE_COUNT - 1)).default([]),
+  leaders: unitDetailsSchema.shape.leaders,
+  subleaders: unitDetailsSchema.shape.subleaders,
+  crew: unitDetailsSchema.shape.crew,
+  confirm_duplicate: z.boolean().default(false),
+});
+
+/** What an edit holds besides the fields of `unitDetailsSchema`. */
+export const unitEditSchema = eventTimeSchema.extend({
+  /**
+   * A `correction` replaces the current strength and vehicles retroactively; a `change` applies from `occurred_at`.
+   * Defaults to `change` if `occurred_at` is given, else to `correction`.
+   */
+  mode: z.enum(['correction', 'change']).optional(),
+  checked_in_at: timestampSchema.nullish(),
+  checked_out_at: timestampSchema.nullish(),
+  /** Corrects the time of the last strength change. */
+  strength_since: timestampSchema.nullish(),
+  confirm_duplicate: z.boolean().default(false),
+});
+
+export type UnitSelectionInput = z.input<typeof unitSelectionSchema>;
+export type StatusChangeInput = z.input<typeof statusChangeSchema>;
+export type RestPeriodInput = z.input<typeof restPeriodSchema>;
+export type VoidInput = z.input<typeof voidSchema>;
+export type SplitInput = z.input<typeof splitSchema>;
+export type Split = z.output<typeof splitSchema>;
+export type UnitEdit = z.output<typeof unitEditSchema>;
+export type UnitEditInput = z.input<typeof unitEditSchema> & Partial<z.input<typeof unitDetailsSchema>>;
+
+/** The input of `unitDetailsSchema` that describes `unit` as it is. */
+export function toUnitDetailsInput(unit: UnitFields): z.input<typeof unitDetailsSchema> {
+  const [firstVehicle, ...additional_vehicles] = unit.vehicles;
+  return {
+    ...unit,
+    org: unit.org_name,
+    vehicle: firstVehicle?.type,
+    plate: firstVehicle?.plate,
+    is_trailer: firstVehicle?.is_trailer,
+    additional_vehicles,
+  };
+}
