@@ -27,11 +27,12 @@ export function appendCheckoutEntries(
   scope: CommandScope,
   units: readonly Unit[],
   occurredAt: Timestamp,
+  remark?: string,
 ): Promise<ChangeReceipt> {
   const updates = units.map((unit) => ({
     unit,
     values: buildCheckoutValues(unit, occurredAt),
-    remark: checkInLogMessages[scope.language].strength(formatStrength(unit)),
+    remark: joinLogText([checkInLogMessages[scope.language].strength(formatStrength(unit)), remark]),
   }));
   return appendUnitEntries(scope, 'unit_checked_out', updates, occurredAt);
 }

@@ -28,11 +28,11 @@ export interface StrengthPeriod extends Period {
 
 /** Each list covers the stay in order, with no gap or overlap. Both are empty for a voided unit. */
 export interface UnitHistory {
+  /** The final logged values. A field that was never set is missing, and personal fields hold the placeholder. */
+  unit: UnitFields;
   statusPeriods: StatusPeriod[];
   strengthPeriods: StrengthPeriod[];
 }
-
-export const EMPTY_UNIT_HISTORY: UnitHistory = { statusPeriods: [], strengthPeriods: [] };
 
 /** Whether `values` has one of the fields that a strength period holds. */
 export function hasStrengthValues(values: Partial<UnitFields>): boolean {
@@ -117,8 +117,9 @@ export function buildUnitHistory(changes: readonly UnitChange[]): UnitHistory {
     applyStrengthChange(strengthPeriods, unit, fieldValues);
   }
   // `unit_number` is missing if the entry that created the unit was undone, or removed from the file.
-  if (!unit.unit_number || unit.voided_at) return EMPTY_UNIT_HISTORY;
+  if (!unit.unit_number || unit.voided_at) return { unit, statusPeriods: [], strengthPeriods: [] };
   return {
+    unit,
     statusPeriods: fitPeriodsToStay(statusPeriods, unit),
     strengthPeriods: fitPeriodsToStay(strengthPeriods, unit),
   };
