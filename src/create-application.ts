@@ -5,12 +5,14 @@ import { createLockController } from './core/lock/create-lock-controller';
 import type { LockController } from './core/lock/lock-controller';
 import { runWhileOpen } from './core/lock/run-while-open';
 import type { Ports } from './core/ports/ports';
+import type { ComplianceReport } from './domain/compliance/compliance-report';
 import type { LanPages } from './domain/lan/lan-pages';
 import { createShareController, type ShareController } from './server/create-share-controller';
 
 /** The output of `npm run generate`. */
 export interface GeneratedAssets {
   lanPages: LanPages;
+  complianceReport: ComplianceReport;
 }
 
 export interface Application {
@@ -18,6 +20,7 @@ export interface Application {
   readonly lock: LockController;
   readonly share: ShareController;
   readonly exports: ExportController;
+  readonly complianceReport: ComplianceReport;
 }
 
 /** The composition root. The caller then runs `lock.start()`. */
@@ -30,5 +33,6 @@ export function createApplication(ports: Ports, assets: GeneratedAssets): Applic
     lock,
     share: createShareController(ports, lock, assets.lanPages),
     exports: createExportController(ports.shareSheet, lock),
+    complianceReport: assets.complianceReport,
   };
 }

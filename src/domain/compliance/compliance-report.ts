@@ -46,3 +46,7 @@ export interface ComplianceReport {
   /** SHA-256 of the canonical JSON of all other fields. */
   masterHash: string;
 }
+
+export function countRequirements({ requirements }: ComplianceReport, status: RequirementStatus): number {
+  return requirements.filter((requirement) => requirement.status === status).length;
+}
