@@ -52,6 +52,10 @@ export interface PersonalDataSearchResult extends PersonalData {
   termSources: TermSources;
 }
 
+export function countRecords({ deployments }: PersonalData): number {
+  return deployments.reduce((recordCount, { records }) => recordCount + records.length, 0);
+}
+
 /** True if `text` holds every word of `name`, in any order, so that "Test, Mara" finds "Mara Test". */
 export function createNameMatcher(name: string): (text: string) => boolean {
   const nameTokens = new Set(tokenizeText(name));

@@ -1,9 +1,12 @@
 import { deriveTerms, listGenitiveTerms } from '../anonymisation/derive-terms';
 import { createTermMatcher, tokenizeText } from '../anonymisation/term-matcher';
+import { createTimeSlicer } from '../progress';
 import {
   createNameMatcher,
   toPersonKey,
+  type DeploymentRecords,
   type PersonalData,
+  type PersonalDataRecord,
   type PersonalDataSearchResult,
 } from './personal-data';
 
@@ -15,13 +18,10 @@ function toDigits(text: string): string {
  * What may be handed to the person. If several recorded names match the query, only an exact match counts as theirs,
  * so that one Müller never receives another's phone number.
  */
-export function redactOtherPeople({
-  name,
-  matchingNames,
-  profiles,
-  deployments,
-  termSources,
-}: PersonalDataSearchResult): PersonalData {
+export async function redactOtherPeople(
+  { name, matchingNames, profiles, deployments, termSources }: PersonalDataSearchResult,
+  signal?: AbortSignal,
+): Promise<PersonalData> {
   const ownName = (matchingNames.length === 1 && matchingNames[0]) || name;
   const isOwnName = (candidate: string): boolean => toPersonKey(candidate) === toPersonKey(ownName);
   const isOwnField = ({ contactName }: { contactName?: string }): boolean =>
@@ -51,20 +51,22 @@ export function redactOtherPeople({
       .map(({ text }) => text)
       .filter((text) => !isOwnTerm(text)),
   );
+  const slicer = createTimeSlicer(signal);
+  const redactedDeployments: DeploymentRecords[] = [];
+  for (const deployment of deployments) {
+    const records: PersonalDataRecord[] = [];
+    for (const record of deployment.records) {
+      const fields = record.fields
+        .filter(isOwnField)
+        .map(({ field, value }) => ({ field, value: hideWords(value) }));
+      records.push({ ...record, subject: hideWords(record.subject), text: hideWords(record.text), fields });
+      if (slicer.isExpired()) await slicer.yieldToEventLoop();
+    }
+    redactedDeployments.push({ ...deployment, name: hideWords(deployment.name), records });
+  }
   return {
     name: ownName,
     profiles: profiles.filter((profile) => isOwnName(profile.name)),
-    deployments: deployments.map((deployment) => ({
-      ...deployment,
-      name: hideWords(deployment.name),
-      records: deployment.records.map((record) => ({
-        ...record,
-        subject: hideWords(record.subject),
-        text: hideWords(record.text),
-        fields: record.fields
-          .filter(isOwnField)
-          .map(({ field, value }) => ({ field, value: hideWords(value) })),
-      })),
-    })),
+    deployments: redactedDeployments,
   };
 }

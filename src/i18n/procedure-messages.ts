@@ -1,0 +1,116 @@
+import type { TextDocument } from '../domain/documents/text-document';
+import type { Settings } from '../domain/settings/settings';
+import { defineMessages } from './define-messages';
+
+export const procedureDocument = defineMessages<(settings: Settings, version: string) => TextDocument>({
+  en: (settings, version) => ({
+    title: 'Procedure documentation',
+    sections: [
+      {
+        heading: 'Purpose and scope',
+        paragraphs: [
+          `This document describes how version ${version} of the app records, protects and exports the logbook and the force record of a staging area. The app is unofficial and tied to no relief agency. It works offline, and one device holds a deployment at a time.`,
+          `On this device the app locks after ${settings.idle_min} min without input, a situation report is due every ${settings.report_interval_min} min, and a unit is overdue after ${settings.deploy_warn_min} min deployed.`,
+        ],
+      },
+      {
+        heading: 'Recording',
+        paragraphs: [
+          'Every check-in, checkout, change of status, strength or task, handover, situation report and meal plan creates a log entry. The entry and the change are saved together or not at all. Manual entries add sender, recipient, means of transmission and a control mark.',
+          'Each entry has a running number, its writer, the time of recording and the time of the event. The time of recording comes from the device’s clock and cannot be edited. A backdated entry shows both times. The running number alone gives the order.',
+          'The writer is the profile that was selected at the time. All profiles share the app’s PIN, so the app does not prove who held the device; the signature on the printout does. Check-ins from the entrance terminal also name the station.',
+        ],
+      },
+      {
+        heading: 'Corrections',
+        paragraphs: [
+          'Entries cannot be changed or deleted. A correction is a new entry that refers to the original. An edit of a unit is logged with the old and the new value, and an undo is a further entry.',
+        ],
+      },
+      {
+        heading: 'Integrity',
+        paragraphs: [
+          'Each entry has a SHA-256 hash over its own data and the hash of the entry before. The hash of the last entry therefore stands for the whole log. The device’s keystore keeps a copy of it, which exposes removed entries and an older database file.',
+          'After the first unlock and before every export the app recomputes all hashes and compares units, tasks and meal plans with the log. The first difference is recorded in the activity log with its entry number and shown in the app and in the exports. Work can continue.',
+          'The log is tamper-evident, not tamper-proof: whoever controls both the key and the keystore can rewrite the copy on the device. Only a hash kept elsewhere exposes that, so PDFs of a deployment, situation reports and handovers state the latest hash. An auditor can verify an exported logbook.json without the app and compare its master hash with those.',
+        ],
+      },
+      {
+        heading: 'Access protection',
+        paragraphs: [
+          'The database is encrypted with SQLCipher (AES-256) under a random key. The key is stored in the keystore, encrypted under a PIN of at least six digits. After five wrong PINs the app waits 30 seconds. It also locks after more than 30 seconds in the background.',
+          'The network server is off by default, requires a token and stops when the app locks. Five wrong tokens or station PINs in a minute block that address for a minute. In kiosk mode the server keeps running after the idle time, while the device shows only the dashboard until the PIN is entered.',
+        ],
+      },
+      {
+        heading: 'Archiving and anonymisation',
+        paragraphs: [
+          'Archiving checks out the remaining units, closes open tasks and seals the deployment. The hash of its last entry is the master hash. An addendum goes into a successor deployment that cites this hash.',
+          'Anonymisation is the only change to an archive. It deletes the personal fields, which are stored apart from the entries, and replaces the selected names and contact details in free text with “[anonymised]”. Each word was hashed when it was written, so a word can be hidden but not exchanged, and the master hash stays the same. The app deletes nothing on its own; the organization decides how long to keep a deployment.',
+        ],
+      },
+      {
+        heading: 'Backup and transfer',
+        paragraphs: [
+          'A backup is encrypted with AES-256-GCM under a key that scrypt derives from its password. A restore adds missing entries and never discards an entry that verifies. A transfer moves a running deployment to another device, which continues the chain; the sender’s copy becomes read-only.',
+          'The activity log records detected tampering, anonymisations, backups, restores, exports and server starts. It is not part of the hash chain.',
+        ],
+      },
+    ],
+  }),
+  de: (settings, version) => ({
+    title: 'Verfahrensdokumentation',
+    sections: [
+      {
+        heading: 'Zweck und Geltungsbereich',
+        paragraphs: [
+          `Dieses Dokument beschreibt, wie Version ${version} der App Einsatztagebuch und Kräftenachweis eines Bereitstellungsraums erfasst, schützt und ausgibt. Die App ist inoffiziell und an keine Hilfsorganisation gebunden. Sie arbeitet offline; ein Einsatz wird jeweils auf einem Gerät geführt.`,
+          `Auf diesem Gerät sperrt die App nach ${settings.idle_min} min ohne Eingabe, eine Lagemeldung ist alle ${settings.report_interval_min} min fällig, und eine Einheit gilt nach ${settings.deploy_warn_min} min im Einsatz als überfällig.`,
+        ],
+      },
+      {
+        heading: 'Erfassung',
+        paragraphs: [
+          'Jede An- und Abmeldung, jede Änderung von Status, Stärke oder Auftrag, jede Übergabe, Lagemeldung und Verpflegungsplanung erzeugt einen Tagebucheintrag. Eintrag und Änderung werden gemeinsam oder gar nicht gespeichert. Manuelle Einträge enthalten zusätzlich Absender, Empfänger, Übermittlungsweg und Vollzugsvermerk.',
+          'Jeder Eintrag hat eine laufende Nummer, einen Verfasser, die Erfassungszeit und die Ereigniszeit. Die Erfassungszeit stammt von der Geräteuhr und lässt sich nicht bearbeiten. Ein Nachtrag zeigt beide Zeiten. Allein die laufende Nummer bestimmt die Reihenfolge.',
+          'Verfasser ist das jeweils gewählte Profil. Alle Profile teilen sich die PIN der App; wer das Gerät bedient hat, belegt daher nicht die App, sondern die Unterschrift auf dem Ausdruck. Anmeldungen vom Terminal nennen zusätzlich die Station.',
+        ],
+      },
+      {
+        heading: 'Korrekturen',
+        paragraphs: [
+          'Einträge lassen sich weder ändern noch löschen. Eine Korrektur ist ein neuer Eintrag mit Verweis auf das Original. Die Bearbeitung einer Einheit wird mit altem und neuem Wert protokolliert, und auch ein Rückgängigmachen ist ein weiterer Eintrag.',
+        ],
+      },
+      {
+        heading: 'Integrität',
+        paragraphs: [
+          'Jeder Eintrag hat einen SHA-256-Hash über seine Daten und den Hash des vorigen Eintrags. Der Hash des letzten Eintrags steht damit für das ganze Tagebuch. Eine Kopie davon im Schlüsselspeicher des Geräts deckt entfernte Einträge und eine ältere Datenbankdatei auf.',
+          'Nach dem ersten Entsperren und vor jedem Export berechnet die App alle Hashes neu und vergleicht Einheiten, Aufträge und Verpflegungspläne mit dem Tagebuch. Die erste Abweichung wird mit ihrer laufenden Nummer im Aktivitätsprotokoll vermerkt und in der App und den Exporten angezeigt. Die Arbeit kann weitergehen.',
+          'Das Tagebuch macht Manipulationen erkennbar, verhindert sie aber nicht: Wer Schlüssel und Schlüsselspeicher beherrscht, kann die Kopie auf dem Gerät neu schreiben. Das deckt nur ein anderswo verwahrter Hash auf; deshalb nennen die PDFs eines Einsatzes, Lagemeldungen und Übergaben den jeweils letzten Hash. Eine exportierte logbook.json lässt sich ohne die App prüfen und ihr Master-Hash damit vergleichen.',
+        ],
+      },
+      {
+        heading: 'Zugriffsschutz',
+        paragraphs: [
+          'Die Datenbank ist mit SQLCipher (AES-256) unter einem Zufallsschlüssel verschlüsselt. Der Schlüssel liegt im Schlüsselspeicher, verschlüsselt mit einer mindestens sechsstelligen PIN. Nach fünf falschen PINs wartet die App 30 Sekunden. Sie sperrt auch nach mehr als 30 Sekunden im Hintergrund.',
+          'Der Server ist standardmäßig aus, verlangt ein Token und stoppt beim Sperren. Fünf falsche Token oder Stations-PINs in einer Minute sperren die Adresse für eine Minute. Im Kioskmodus läuft der Server nach der Leerlaufzeit weiter; das Gerät zeigt dann bis zur PIN-Eingabe nur die Übersicht.',
+        ],
+      },
+      {
+        heading: 'Archivierung und Anonymisierung',
+        paragraphs: [
+          'Das Archivieren meldet die verbliebenen Einheiten ab, schließt offene Aufträge und versiegelt den Einsatz. Der Hash seines letzten Eintrags ist der Master-Hash. Spätere Ergänzungen kommen in einen Folgeeinsatz, der diesen Hash nennt.',
+          'Die Anonymisierung ist die einzige Änderung an einem Archiv. Sie löscht die getrennt gespeicherten personenbezogenen Felder und ersetzt die gewählten Namen und Kontaktdaten in Freitexten durch „[anonymised]“. Jedes Wort wurde beim Schreiben einzeln gehasht; es lässt sich daher verbergen, aber nicht austauschen, und der Master-Hash bleibt gleich. Die App löscht nichts von selbst; die Aufbewahrungsdauer bestimmt die Organisation.',
+        ],
+      },
+      {
+        heading: 'Sicherung und Geräteübergabe',
+        paragraphs: [
+          'Eine Sicherung ist mit AES-256-GCM verschlüsselt; den Schlüssel leitet scrypt aus ihrem Passwort ab. Eine Wiederherstellung ergänzt fehlende Einträge und verwirft nie einen Eintrag, der die Prüfung besteht. Bei einer Geräteübergabe setzt das andere Gerät die Hashkette fort; die Kopie des Absenders wird schreibgeschützt.',
+          'Das Aktivitätsprotokoll vermerkt erkannte Manipulationen, Anonymisierungen, Sicherungen, Wiederherstellungen, Exporte und Serverstarts. Es ist nicht Teil der Hashkette.',
+        ],
+      },
+    ],
+  }),
+});
