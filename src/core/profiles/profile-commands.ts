@@ -2,7 +2,12 @@ import { AppError } from '../../domain/errors/app-error';
 import { parseInput } from '../../domain/input/parse-input';
 import { profileSchema, type ProfileInput, type WriterProfile } from '../../domain/profiles/writer-profile';
 import { getNow, type CoreContext } from '../context';
+import type { DraftKey } from '../drafts/drafts';
 import { activeWriterIdValue, getActiveWriter } from './profile-queries';
+
+export function getProfileDraftKey(profileId = 'new'): DraftKey {
+  return { deploymentId: '', key: `profile:${profileId}` };
+}
 
 /** The profile becomes the active writer if there is none. */
 export function createProfile(context: CoreContext, input: ProfileInput): Promise<WriterProfile> {
@@ -37,5 +42,6 @@ export function deleteProfile(context: CoreContext, profileId: string): Promise<
       throw new AppError('writer_in_use', `profileId=${profileId} is the active writer`);
     }
     await transaction.deleteFrom('writer_profiles').where('id', '=', profileId).execute();
+    await transaction.deleteFrom('drafts').where('key', '=', getProfileDraftKey(profileId).key).execute();
   });
 }

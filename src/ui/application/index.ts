@@ -1,5 +1,5 @@
 export { useApplication, useCoreContext, useLockState } from './application-context';
-export { goBack, useIsScreenFocused } from './navigation';
+export { goBack, openDashboard, useIsScreenFocused } from './navigation';
 export { useAppForm, type AppForm } from './use-app-form';
 export { useCommand, type Command } from './use-command';
 export { useCoreInfiniteQuery, useCoreQuery, type QueryResult } from './use-core-query';

@@ -13,3 +13,9 @@ export function goBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');
 }
+
+/** Also clears the history, so that Android's back button does not reopen a finished form. */
+export function openDashboard(): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.replace('/dashboard');
+}

@@ -1,3 +1,4 @@
+export { AppMark } from './app-mark';
 export { Badge, STATUS_ICONS, StatusBadge } from './badge';
 export { Banner, ErrorBanner } from './banner';
 export { Button, IconButton } from './button';
@@ -6,6 +7,7 @@ export { Collapsible } from './collapsible';
 export { useConfirm } from './confirm-dialog';
 export { Dialog } from './dialog';
 export { Field } from './field';
+export { FigureTile, TileRow } from './figure-tile';
 export { FormChipGroup, FormSegmented, FormStepper, FormTextField, FormToggle } from './form-fields';
 export { DraftNotice, FormError, SubmitButton } from './form-status';
 export { Header, HeaderIndicator, TacticalClock } from './header';

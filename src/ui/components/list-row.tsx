@@ -15,6 +15,8 @@ interface ListRowProps {
   /** Replaces the chevron. In a row with `onPress` it must not contain a control. */
   trailing?: ReactNode;
   onPress?: () => void;
+  /** A second control, in its own cell at the end of the row. */
+  action?: ReactNode;
   /** Marks the row whose detail is shown beside the list. */
   isSelected?: boolean;
   /** Makes the row a checkbox. */
@@ -34,10 +36,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
   },
+  cells: { flexDirection: 'row', gap: SPACING.gap },
+  actionCell: { justifyContent: 'center' },
   content: { flex: 1, gap: SPACING.gap },
 });
 
-export function ListRow({
+function RowContent({
   title,
   subtitle,
   icon,
@@ -47,7 +51,7 @@ export function ListRow({
   isChecked,
   children,
   ...surfaceProps
-}: ListRowProps): ReactNode {
+}: Omit<ListRowProps, 'action'>): ReactNode {
   const isCheckbox = isChecked !== undefined;
   const hasChevron = trailing === undefined && surfaceProps.onPress !== undefined && !isCheckbox;
   return (
@@ -73,5 +77,19 @@ export function ListRow({
       </View>
       {hasChevron ? <Icon icon={ChevronRight} size={20} color="secondaryInk" /> : trailing}
     </Surface>
+  );
+}
+
+export function ListRow({ action, ...contentProps }: ListRowProps): ReactNode {
+  if (!action) return <RowContent {...contentProps} />;
+  return (
+    <View style={styles.cells}>
+      <View style={styles.content}>
+        <RowContent {...contentProps} />
+      </View>
+      <Surface kind="neutral" style={styles.actionCell}>
+        {action}
+      </Surface>
+    </View>
   );
 }

@@ -17,6 +17,8 @@ const DEVICE_ROUTE_NAMES = new Set([
   'personal-data',
   'privacy',
   'procedure',
+  'profile/[id]',
+  'profile/new',
   'profiles',
   'restore',
   'security',

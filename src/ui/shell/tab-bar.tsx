@@ -13,7 +13,7 @@ import { Icon, Surface, Text } from '../components';
 import { MAX_BAR_FONT_SCALE } from '../components/header';
 import { isTabName } from './routes';
 
-const TAB_ICONS = {
+export const TAB_ICONS = {
   dashboard: LayoutDashboard,
   units: Truck,
   tasks: ClipboardList,

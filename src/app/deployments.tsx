@@ -1,0 +1,1 @@
+export { DeploymentsScreen as default } from '../ui/deployments/deployments-screen';

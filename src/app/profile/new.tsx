@@ -1,0 +1,1 @@
+export { NewProfileScreen as default } from '../../ui/profiles/profile-form-screen';

@@ -1,0 +1,27 @@
+import { router } from 'expo-router';
+import LogIn from 'lucide-react-native/icons/log-in';
+import type { ReactNode } from 'react';
+import { dashboardMessages } from '../../i18n/dashboard-messages';
+import { useDeployment, useMessages } from '../application';
+import { Button, Pane } from '../components';
+import { DashboardTiles } from './dashboard-tiles';
+import { ShortcutTiles } from './shortcut-tiles';
+
+export function DashboardScreen(): ReactNode {
+  const messages = useMessages(dashboardMessages);
+  const { isReadOnly } = useDeployment();
+  const checkInButton = (
+    <Button
+      variant="primary"
+      isLarge
+      icon={LogIn}
+      label={messages.checkIn}
+      onPress={() => router.navigate('/check-in')}
+    />
+  );
+  return (
+    <Pane footer={!isReadOnly && checkInButton}>
+      <DashboardTiles trailingTiles={<ShortcutTiles />} />
+    </Pane>
+  );
+}

@@ -1,0 +1,35 @@
+import { memo, type ReactNode } from 'react';
+import type { Deployment } from '../../domain/entities/deployment';
+import { formatDuration } from '../../domain/time/format-time';
+import { getDurationMs } from '../../domain/time/timestamp';
+import { dashboardMessages } from '../../i18n/dashboard-messages';
+import { useClockValue, useDeployment, useMessages } from '../application';
+import { FigureTile, ListRow, TacticalClock, Text, TileRow } from '../components';
+import { useLinkHandlerFactory } from './dashboard-links';
+
+function DeploymentDuration({ deployment: { started_at, ended_at } }: { deployment: Deployment }): ReactNode {
+  return (
+    <Text variant="title">
+      {useClockValue((now) => formatDuration(getDurationMs(started_at, ended_at ?? now)))}
+    </Text>
+  );
+}
+
+export const DeploymentTiles = memo(function DeploymentTiles(): ReactNode {
+  const messages = useMessages(dashboardMessages);
+  const createLinkHandler = useLinkHandlerFactory();
+  const { deployment } = useDeployment();
+  return (
+    <>
+      <ListRow
+        title={deployment.name}
+        subtitle={[deployment.incident_number, deployment.address].filter(Boolean).join(' · ')}
+        onPress={createLinkHandler('/deployments')}
+      />
+      <TileRow>
+        <FigureTile caption={messages.tacticalTime} value={<TacticalClock variant="title" />} />
+        <FigureTile caption={messages.duration} value={<DeploymentDuration deployment={deployment} />} />
+      </TileRow>
+    </>
+  );
+});

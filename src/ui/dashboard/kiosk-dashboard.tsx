@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { useOptionalDeployment } from '../application';
+import { ExerciseStrip } from '../shell/deployment-banners';
+import { DashboardLinksContext } from './dashboard-links';
+import { DashboardTiles } from './dashboard-tiles';
+
+/** The dashboard behind the PIN: no link, no command and no personal data. */
+export function KioskDashboard(): ReactNode {
+  const selection = useOptionalDeployment();
+  if (!selection) return null;
+  return (
+    <DashboardLinksContext value={false}>
+      {selection.deployment.is_exercise && <ExerciseStrip />}
+      <DashboardTiles />
+    </DashboardLinksContext>
+  );
+}

@@ -1,0 +1,47 @@
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import type { ReactNode } from 'react';
+import type { OverdueUnits } from '../../core/dashboard/get-dashboard';
+import type { Unit } from '../../domain/entities/unit';
+import { formatDuration } from '../../domain/time/format-time';
+import { getDurationMs } from '../../domain/time/timestamp';
+import { getUnitLabel } from '../../domain/units/unit-labels';
+import { dashboardMessages } from '../../i18n/dashboard-messages';
+import { useClockValue, useMessages } from '../application';
+import { layoutStyles, Row, Text, Tile } from '../components';
+import { useLinkHandlerFactory } from './dashboard-links';
+
+function DeployedTime({ unit }: { unit: Unit }): ReactNode {
+  const deployedSince = unit.deployed_since ?? unit.status_since;
+  return (
+    <Text variant="heading">{useClockValue((now) => formatDuration(getDurationMs(deployedSince, now)))}</Text>
+  );
+}
+
+export function OverdueUnitsTile({
+  overdue: { unitCount, longestDeployed },
+}: {
+  overdue: OverdueUnits;
+}): ReactNode {
+  const messages = useMessages(dashboardMessages);
+  const createLinkHandler = useLinkHandlerFactory();
+  if (unitCount === 0) return null;
+  return (
+    <Tile
+      tone="alarm"
+      icon={ClockAlert}
+      caption={messages.overdue(unitCount)}
+      isCompact
+      testID="overdue-units"
+      onPress={createLinkHandler('/units?status=overdue')}
+    >
+      {longestDeployed.map((unit) => (
+        <Row key={unit.id}>
+          <Text variant="strong" numberOfLines={1} style={layoutStyles.fill}>
+            {getUnitLabel(unit)}
+          </Text>
+          <DeployedTime unit={unit} />
+        </Row>
+      ))}
+    </Tile>
+  );
+}

@@ -1,0 +1,111 @@
+import { useLocalSearchParams } from 'expo-router';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import {
+  createProfile,
+  deleteProfile,
+  getProfileDraftKey,
+  updateProfile,
+} from '../../core/profiles/profile-commands';
+import { findProfile } from '../../core/profiles/profile-queries';
+import type { WriterProfile } from '../../domain/profiles/writer-profile';
+import { commonMessages } from '../../i18n/common-messages';
+import { profileMessages } from '../../i18n/profile-messages';
+import {
+  goBack,
+  useActiveWriter,
+  useAppForm,
+  useCommand,
+  useCoreContext,
+  useCoreQuery,
+  useMessages,
+} from '../application';
+import {
+  Banner,
+  Button,
+  Chip,
+  DraftNotice,
+  FormTextField,
+  QueryView,
+  Row,
+  Screen,
+  SubmitButton,
+  Tile,
+  useConfirm,
+} from '../components';
+import { NotFoundScreen } from '../shell/not-found-screen';
+
+function RemoveProfileButton({ profile }: { profile: WriterProfile }): ReactNode {
+  const messages = useMessages(profileMessages);
+  const { remove } = useMessages(commonMessages);
+  const context = useCoreContext();
+  const confirm = useConfirm();
+  const removal = useCommand(async () => {
+    const title = messages.confirmRemoval(profile.name);
+    if (
+      !(await confirm({
+        title,
+        message: messages.entriesUnchanged,
+        confirmLabel: remove,
+        isDestructive: true,
+      }))
+    )
+      return;
+    await deleteProfile(context, profile.id);
+    goBack();
+  });
+  return (
+    <Tile>
+      <Button icon={Trash} label={messages.removeWriter} onPress={removal.run} />
+    </Tile>
+  );
+}
+
+function ProfileForm({ profile }: { profile: WriterProfile | null }): ReactNode {
+  const messages = useMessages(profileMessages);
+  const { save } = useMessages(commonMessages);
+  const context = useCoreContext();
+  const activeWriter = useActiveWriter();
+  const form = useAppForm({
+    defaultValues: { name: profile?.name ?? '', role: profile?.role ?? '' },
+    draftKey: getProfileDraftKey(profile?.id),
+    async onSubmit(values) {
+      await (profile ? updateProfile(context, profile.id, values) : createProfile(context, values));
+    },
+    onSuccess: goBack,
+  });
+  return (
+    <Screen
+      title={profile ? messages.editWriter : messages.addWriter}
+      footer={<SubmitButton form={form} label={save} />}
+    >
+      <DraftNotice form={form} />
+      <Tile>
+        <FormTextField control={form.control} name="name" label={messages.name} autoCapitalize="words" />
+        <FormTextField control={form.control} name="role" label={messages.role} />
+        <Row gap="xs" isWrapping>
+          {messages.rolePresets.map((role) => (
+            <Chip key={role} label={role} onPress={() => form.setValue('role', role)} />
+          ))}
+        </Row>
+      </Tile>
+      {profile && <Banner message={messages.entriesUnchanged} />}
+      {profile && profile.id !== activeWriter?.id && <RemoveProfileButton profile={profile} />}
+    </Screen>
+  );
+}
+
+export function NewProfileScreen(): ReactNode {
+  return <ProfileForm profile={null} />;
+}
+
+export function EditProfileScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  // It watches no table: only this screen changes the profile, and a removal must not flash "not found".
+  const query = useCoreQuery(['profile', id], [], (reader) => findProfile(reader, id));
+  return (
+    <QueryView query={query}>
+      {(profile) => (profile ? <ProfileForm profile={profile} /> : <NotFoundScreen />)}
+    </QueryView>
+  );
+}
