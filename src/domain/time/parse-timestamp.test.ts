@@ -4,7 +4,7 @@ import timeCases from '../../../test/fixtures/time-cases.json';
 import { formatDateTime, formatDuration, formatTacticalTime, formatTime } from './format-time';
 import { parseTimestamp } from './parse-timestamp';
 import { DAY_MS, getDurationMs, MINUTE_MS, toTimestamp } from './timestamp';
-import { resolveTimestampInput } from './timestamp-input';
+import { createTimestampInput, resolveTimestampInput } from './timestamp-input';
 
 const NOW = new Date('2025-03-14T16:00:00+01:00');
 
@@ -111,6 +111,16 @@ describe('resolveTimestampInput', () => {
     expect(resolveTimestampInput({ text: '1601', typedAt, direction: 'past' })).toBe(
       '2025-03-14T16:01:00+01:00',
     );
+  });
+
+  test.each([
+    ['2024-10-27T03:40:30+01:00', '03:40'],
+    ['2024-10-25T03:40:00+02:00', '25.10.2024 03:40'],
+    ['2024-10-27T02:30:00+02:00', '27.10.2024 02:30 UTC+02:00'],
+  ])('a field prefilled with %s shows %s', (timestamp, expectedText) => {
+    const input = createTimestampInput(timestamp, new Date('2024-10-27T04:00:00+01:00'), 'de');
+    expect(input.text).toBe(expectedText);
+    expect(resolveTimestampInput(input)).toBe(timestamp.replace(':30+', ':00+'));
   });
 
   test('an unreadable text is an error of its field', () => {

@@ -1,0 +1,105 @@
+import type { ReactNode } from 'react';
+import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
+import type { TimeDirection } from '../../domain/time/parse-timestamp';
+import { MINUTE_MS, toTimestamp } from '../../domain/time/timestamp';
+import {
+  createTimestampInput,
+  previewTimestampInput,
+  type TimestampInput,
+} from '../../domain/time/timestamp-input';
+import { formatRelativeTime } from '../../i18n/format-relative-time';
+import { timeMessages } from '../../i18n/time-messages';
+import { useApplication, useLanguage, useNow } from '../application';
+import { Column, Segmented, TextField } from '../components';
+
+interface TimestampFieldProps {
+  label: string;
+  value: TimestampInput;
+  onChange: (value: TimestampInput) => void;
+  error?: string | null;
+  direction?: TimeDirection;
+  /** What the empty field means. Defaults to "Now" for the past. */
+  placeholder?: string;
+  /** The quick choices, in minutes from now. 0 empties the field. */
+  offsetMinutes?: readonly number[];
+}
+
+const DEFAULT_OFFSET_MINUTES = { past: [0, -5, -15, -30], future: [30, 60, 240, 480] };
+
+function formatOffset(minuteCount: number): string {
+  const magnitude = Math.abs(minuteCount);
+  return (minuteCount < 0 ? '−' : '+') + (magnitude % 60 ? `${magnitude} min` : `${magnitude / 60} h`);
+}
+
+/** A time as text, with the way it was understood below it. Read its value with `resolveTimestampInput`. */
+export function TimestampField({
+  value,
+  onChange,
+  direction = 'past',
+  placeholder,
+  offsetMinutes = DEFAULT_OFFSET_MINUTES[direction],
+  ...fieldProps
+}: TimestampFieldProps): ReactNode {
+  const { clock } = useApplication().ports;
+  const language = useLanguage();
+  const messages = timeMessages[language];
+  const now = useNow();
+  const timestamp = previewTimestampInput(value);
+
+  function handleText(text: string): void {
+    onChange(text ? { text, typedAt: toTimestamp(clock.getNow()), direction } : null);
+  }
+
+  function handleOffset(minuteCount: number): void {
+    const pressedAt = clock.getNow();
+    const chosenTime = toTimestamp(pressedAt.getTime() + minuteCount * MINUTE_MS);
+    onChange(minuteCount === 0 ? null : createTimestampInput(chosenTime, pressedAt, language, direction));
+  }
+
+  return (
+    <Column gap="xs">
+      <TextField
+        {...fieldProps}
+        value={value?.text ?? ''}
+        onChange={handleText}
+        placeholder={placeholder ?? (direction === 'past' ? messages.now : messages.example)}
+        hint={value && (timestamp ? formatRelativeTime(timestamp, now, language) : messages.example)}
+        keyboardType="numbers-and-punctuation"
+        autoCapitalize="none"
+        autoCorrect={false}
+        selectTextOnFocus
+      />
+      {offsetMinutes.length > 0 && (
+        <Segmented
+          label={messages.quickTimes}
+          isLabelHidden
+          options={offsetMinutes.map((minuteCount) => ({
+            value: minuteCount,
+            label: minuteCount === 0 ? (placeholder ?? messages.now) : formatOffset(minuteCount),
+          }))}
+          value={value ? null : 0}
+          onChange={handleOffset}
+        />
+      )}
+    </Column>
+  );
+}
+
+export function FormTimestampField<Values extends FieldValues>({
+  control,
+  name,
+  ...props
+}: Omit<TimestampFieldProps, 'value' | 'onChange' | 'error'> & {
+  control: Control<Values>;
+  name: Path<Values>;
+}): ReactNode {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <TimestampField
+      {...props}
+      value={field.value ?? null}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+    />
+  );
+}
