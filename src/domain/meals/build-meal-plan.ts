@@ -1,0 +1,46 @@
+import type { MealItem, MealPlanFields } from '../entities/meal-plan';
+import { createFieldError, parseInput } from '../input/parse-input';
+import type { Language } from '../language';
+import { calculateComponents, toMealItem } from './calculate-portions';
+import { getDish } from './dishes';
+import { mealPlanSchema, menuSchema, type MealPlanInput } from './meal-plan-schema';
+import { getUnitWeightGrams, roundUpTotal } from './meal-quantities';
+
+const MAX_TITLE_NAME_COUNT = 3;
+
+function buildDefaultTitle(names: readonly string[]): string {
+  return names.slice(0, MAX_TITLE_NAME_COUNT).join(' + ') + (names.length > MAX_TITLE_NAME_COUNT ? ' …' : '');
+}
+
+/** Calculates the items and applies the edits. An item with a quantity of 0 is left out. */
+export function buildMealPlan(input: MealPlanInput, language: Language): Omit<MealPlanFields, 'saved_at'> {
+  const components = calculateComponents(parseInput(menuSchema, input));
+  // The edit of an ingredient that has left the menu has no field that could show its error.
+  const currentEdits = Object.entries(input.edits ?? {}).filter(([ingredientId]) =>
+    components.some(({ ingredient }) => ingredient.id === ingredientId),
+  );
+  const plan = parseInput(mealPlanSchema, { ...input, edits: Object.fromEntries(currentEdits) });
+  const mealCount = plan.dishes
+    .filter(({ dish_id }) => getDish(dish_id).kind === 'meal')
+    .reduce((sum, { serving_count }) => sum + serving_count, 0);
+  const extraItems = plan.extra_items.map(({ name, quantity, display_unit }): MealItem => {
+    const unit = { display_unit, piece_weight_g: null };
+    const total_g = roundUpTotal(quantity * getUnitWeightGrams(unit), unit);
+    return { ...unit, name, total_g, per_person_g: Number((total_g / plan.persons).toFixed(1)) };
+  });
+  const items = components
+    .map((component) => toMealItem(component, plan.edits[component.ingredient.id], language))
+    .concat(extraItems)
+    .filter(({ total_g }) => total_g > 0);
+  const [firstItem] = items;
+  if (!firstItem) throw createFieldError('dishes', 'value_required');
+  const dishNames = plan.dishes.map(({ dish_id }) => getDish(dish_id).name[language]);
+  return {
+    title: plan.title ?? (buildDefaultTitle(dishNames) || firstItem.name),
+    persons: plan.persons,
+    vegetarian_count: plan.vegetarian_count,
+    vegan_count: plan.vegan_count,
+    meals: mealCount,
+    items,
+  };
+}

@@ -1,0 +1,35 @@
+import portionData from '../../../assets/data/meal-portions.json';
+import type { MealItem } from '../entities/meal-plan';
+import type { Language } from '../language';
+
+export interface Ingredient extends Pick<MealItem, 'display_unit' | 'piece_weight_g'> {
+  id: string;
+  name: Record<Language, string>;
+}
+
+export interface Dish {
+  id: string;
+  name: Record<Language, string>;
+  /** The portions of a `daily_drink` are per day, all others per serving. */
+  kind: 'meal' | 'drink' | 'daily_drink';
+  /** What vegetarians get instead; the dish's own id if it suits them. The same holds for `vegan_id`. */
+  vegetarian_id: string;
+  vegan_id: string;
+  portions: { ingredient_id: string; per_person_g: number }[];
+}
+
+export const DISHES = portionData.dishes as Dish[];
+
+function getById<Item extends { id: string }>(items: readonly Item[], id: string): Item {
+  const item = items.find((candidate) => candidate.id === id);
+  if (!item) throw new Error(`meal-portions.json has no item with id=${id}`);
+  return item;
+}
+
+export function getDish(dishId: string): Dish {
+  return getById(DISHES, dishId);
+}
+
+export function getIngredient(ingredientId: string): Ingredient {
+  return getById(portionData.ingredients as Ingredient[], ingredientId);
+}

@@ -1,0 +1,20 @@
+import type { MealItem } from '../entities/meal-plan';
+
+type ItemUnit = Pick<MealItem, 'display_unit' | 'piece_weight_g'>;
+
+/** A liter counts as 1,000 g. A piece of unknown weight counts as 1 g, so that `total_g` holds the piece count. */
+export function getUnitWeightGrams({ display_unit, piece_weight_g }: ItemUnit): number {
+  return display_unit === 'piece' ? (piece_weight_g ?? 1) : 1000;
+}
+
+/** Rounds up to whole pieces, or to 10 g, so that a plan never falls short. */
+export function roundUpTotal(totalGrams: number, unit: ItemUnit): number {
+  const stepGrams = unit.display_unit === 'piece' ? getUnitWeightGrams(unit) : 10;
+  // toFixed removes the floating-point excess of products such as 100 * 1.1.
+  return Math.ceil(Number((totalGrams / stepGrams).toFixed(6))) * stepGrams;
+}
+
+/** The total in kilograms, liters or pieces. */
+export function getDisplayQuantity(item: MealItem): number {
+  return item.total_g / getUnitWeightGrams(item);
+}

@@ -1,0 +1,10 @@
+/** Sums over the units that are present. */
+export interface SupplyNeeds {
+  persons: number;
+  vegetarian_count: number;
+  vegan_count: number;
+  bed_count: number;
+  diesel_liters: number;
+  petrol_liters: number;
+  two_stroke_mix_liters: number;
+}
