@@ -1,0 +1,36 @@
+import { defineMessages, formatCount } from './define-messages';
+
+export const alertMessages = defineMessages({
+  en: {
+    // Shown on the phone's lock screen, so they quote nothing that a user typed.
+    notifications: {
+      report: { title: 'Situation report due', body: 'Open the app to file it.' },
+      deployment_time: { title: 'Deployment time exceeded', body: 'At least one unit is due for relief.' },
+    },
+    overdueUnits: (count: number) => `${formatCount(count, 'unit', 'units')} due for relief`,
+    snooze: 'Later',
+    permissionTitle: 'Reminders while locked',
+    permissionGranted: 'On. The phone also reports a due situation report or relief while the app is locked.',
+    permissionMissing: 'Off. Allow notifications so that a due situation report or relief is not missed.',
+    permissionRefused: 'Off. If no question appears, allow notifications in the phone’s settings.',
+    permissionInexact: 'They can arrive late. Allow alarms and reminders for this app.',
+    allow: 'Allow',
+    declineOffer: 'Not now',
+  },
+  de: {
+    notifications: {
+      report: { title: 'Lagemeldung fällig', body: 'Zum Abgeben die App öffnen.' },
+      deployment_time: { title: 'Einsatzzeit überschritten', body: 'Mindestens eine Einheit ist abzulösen.' },
+    },
+    overdueUnits: (count) => `${formatCount(count, 'Einheit', 'Einheiten')} ablösen`,
+    snooze: 'Später',
+    permissionTitle: 'Erinnerungen trotz Sperre',
+    permissionGranted: 'An. Das Telefon meldet fällige Lagemeldungen und Ablösungen auch bei gesperrter App.',
+    permissionMissing: 'Aus. Mitteilungen erlauben, um keine Lagemeldung oder Ablösung zu verpassen.',
+    permissionRefused:
+      'Aus. Falls keine Abfrage erscheint, Mitteilungen in den Einstellungen des Telefons erlauben.',
+    permissionInexact: 'Sie können verspätet kommen. Bitte Wecker und Erinnerungen für diese App erlauben.',
+    allow: 'Erlauben',
+    declineOffer: 'Jetzt nicht',
+  },
+});

@@ -1,0 +1,36 @@
+import { defineMessages } from './define-messages';
+
+export const situationReportMessages = defineMessages({
+  en: {
+    title: 'Situation report',
+    due: 'Due',
+    dueIn: (duration: string) => `Next situation report in ${duration}`,
+    overdueBy: (duration: string) => `Situation report overdue by ${duration}`,
+    draftHint: 'Tap a section to edit it. The figures stay current until the report is filed.',
+    editSection: (title: string) => `Edit ${title}`,
+    resetSection: 'Reset section',
+    currentFigures: 'The data now reads:',
+    keepWording: 'Keep my wording',
+    shareAsText: 'Share as text',
+    fileReport: 'File report',
+    filed: 'Report filed',
+    nextReport: (time: string) => `The next one is due at ${time}.`,
+    done: 'Done',
+  },
+  de: {
+    title: 'Lagemeldung',
+    due: 'Fällig',
+    dueIn: (duration) => `Nächste Lagemeldung in ${duration}`,
+    overdueBy: (duration) => `Lagemeldung seit ${duration} überfällig`,
+    draftHint: 'Zum Ändern einen Abschnitt antippen. Die Zahlen bleiben bis zur Abgabe aktuell.',
+    editSection: (title) => `${title} ändern`,
+    resetSection: 'Abschnitt zurücksetzen',
+    currentFigures: 'Laut Daten gilt jetzt:',
+    keepWording: 'Meinen Text behalten',
+    shareAsText: 'Als Text teilen',
+    fileReport: 'Lagemeldung abgeben',
+    filed: 'Lagemeldung abgegeben',
+    nextReport: (time) => `Die nächste ist um ${time} fällig.`,
+    done: 'Fertig',
+  },
+});

@@ -1,0 +1,101 @@
+import { router, usePathname } from 'expo-router';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DEADLINE_TABLES, listDeadlines } from '../../core/alerts/list-deadlines';
+import { getSnoozeTimes, snoozeAlert } from '../../core/alerts/snooze-alert';
+import { selectDeployment } from '../../core/deployments/deployment-commands';
+import { listActiveAlerts, type Alert } from '../../domain/alerts/active-alerts';
+import { alertMessages } from '../../i18n/alert-messages';
+import { SPACING, TARGET_SIZES } from '../../theme/scales';
+import {
+  useApplication,
+  useClockValue,
+  useCommand,
+  useCoreContext,
+  useCoreQuery,
+  useMessages,
+  useOptionalDeployment,
+} from '../application';
+import { Icon, layoutStyles, Surface, Text, Touchable } from '../components';
+import { bannerStyles, InlineAction } from '../components/banner';
+
+const ROUTE_BY_KIND = { report: '/situation-report', deployment_time: '/units?status=overdue' };
+
+const styles = StyleSheet.create({
+  link: {
+    flex: 1,
+    minHeight: TARGET_SIZES.standard,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+  },
+});
+
+function useActiveAlerts(): Alert[] {
+  const { data: deadlines } = useCoreQuery(['deadlines'], DEADLINE_TABLES, listDeadlines);
+  const { data: snoozeTimes } = useCoreQuery(['snooze-times'], ['device_values'], getSnoozeTimes);
+  // As JSON the list compares by value, so a clock tick renders only when an alert starts or ends.
+  return JSON.parse(
+    useClockValue((now) =>
+      JSON.stringify(deadlines && snoozeTimes ? listActiveAlerts(deadlines, snoozeTimes, now) : []),
+    ),
+  );
+}
+
+function AlertBar({
+  alert,
+  isSelectedDeployment,
+}: {
+  alert: Alert;
+  isSelectedDeployment: boolean;
+}): ReactNode {
+  const context = useCoreContext();
+  const messages = useMessages(alertMessages);
+  const { deviceControls } = useApplication().ports;
+  const snooze = useCommand(() => snoozeAlert(context, alert.key));
+  const open = useCommand(async () => {
+    if (!isSelectedDeployment) await selectDeployment(context, alert.deploymentId);
+    router.navigate(ROUTE_BY_KIND[alert.kind]);
+    await snoozeAlert(context, alert.key);
+  });
+  useEffect(() => deviceControls.playHaptic('warning'), [deviceControls, alert.dueCount]);
+
+  return (
+    <Surface kind="alarm" isLarge role="alert" testID="alert-bar" style={bannerStyles.banner}>
+      <Touchable onPress={open.run} style={styles.link}>
+        <Icon icon={BellRing} size={22} />
+        <View style={layoutStyles.fill}>
+          <Text variant="label">
+            {alert.kind === 'report'
+              ? messages.notifications.report.title
+              : messages.overdueUnits(alert.dueCount)}
+          </Text>
+          {!isSelectedDeployment && (
+            <Text variant="detail" numberOfLines={1}>
+              {alert.deploymentName}
+            </Text>
+          )}
+        </View>
+        <Icon icon={ChevronRight} size={20} />
+      </Touchable>
+      <InlineAction label={messages.snooze} onPress={snooze.run} />
+    </Surface>
+  );
+}
+
+/** Shows the first due alert as a bar that never blocks the work. A postponed alert returns until it is resolved. */
+export function AlertHost(): ReactNode {
+  const selectedId = useOptionalDeployment()?.deployment.id;
+  const pathname = usePathname();
+  const alerts = useActiveAlerts().filter(
+    ({ kind, deploymentId }) => deploymentId !== selectedId || ROUTE_BY_KIND[kind] !== pathname,
+  );
+  const alert = alerts.find(({ deploymentId }) => deploymentId === selectedId) ?? alerts[0];
+  return (
+    alert && (
+      <AlertBar key={alert.key} alert={alert} isSelectedDeployment={alert.deploymentId === selectedId} />
+    )
+  );
+}
