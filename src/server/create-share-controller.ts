@@ -1,14 +1,153 @@
+import { Mutex } from 'async-mutex';
+import * as z from 'zod';
+import { recordActivity } from '../core/activity/activity-records';
+import type { CoreContext } from '../core/context';
 import type { LockController } from '../core/lock/lock-controller';
+import { runWhileOpen } from '../core/lock/run-while-open';
 import type { Ports } from '../core/ports/ports';
+import { createShareTokens, saveKioskEnabled, saveStationPin } from '../core/share/share-settings';
+import { AppError } from '../domain/errors/app-error';
+import { createEventEmitter } from '../domain/event-emitter';
+import { parseInput } from '../domain/input/parse-input';
 import type { LanPages } from '../domain/lan/lan-pages';
+import { serverAddressSchema } from '../domain/share/share-schemas';
+import type { ShareState } from '../domain/share/share-state';
+import { loadClientRegistry, type ClientRegistry } from './client-registry';
+import { createRateLimiter } from './rate-limiter';
+import type { ShareController } from './share-controller';
+import { startShareSession, type ShareSession } from './share-session';
 
-export type ShareController = object;
+export type { ShareController };
 
-/** Not implemented: starts no server. */
+/** How often a session refreshes its clients and the phone's address, and retries a failed restart. */
+const REFRESH_INTERVAL_MS = 2000;
+
 export function createShareController(
-  _ports: Ports,
-  _lock: LockController,
-  _lanPages: LanPages,
+  ports: Ports,
+  lock: LockController,
+  lanPages: LanPages,
 ): ShareController {
-  return {};
+  const mutex = new Mutex();
+  const changes = createEventEmitter();
+  const rateLimiter = createRateLimiter(ports.clock);
+  let state: ShareState = { session: null, terminals: [] };
+  let openContext: CoreContext | null = null;
+  let isInForeground = true;
+  let clients: ClientRegistry | null = null;
+  let session: ShareSession | null = null;
+  let manualAddress: string | null = null;
+  let detectedAddress: string | null = null;
+  let refreshTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function publishState(): void {
+    const address = manualAddress ?? detectedAddress ?? clients?.getConfirmedAddress() ?? null;
+    const nextState = {
+      session: session && { ...session.getState(), address },
+      terminals: clients?.listTerminals() ?? [],
+    };
+    if (JSON.stringify(nextState) === JSON.stringify(state)) return;
+    state = nextState;
+    changes.emit();
+  }
+
+  function getOpenContext(): CoreContext {
+    if (!openContext) throw new AppError('app_locked', 'Sharing requires an open database');
+    return openContext;
+  }
+
+  async function endSession(): Promise<void> {
+    if (!session) return;
+    await session.suspend();
+    session = null;
+    lock.setKioskEnabled(false);
+  }
+
+  /** A session and its terminals belong to one database file. */
+  async function resolveClients(context: CoreContext): Promise<ClientRegistry> {
+    if (clients?.fileName !== context.fileName) {
+      await endSession();
+      clients = await loadClientRegistry(getOpenContext);
+    }
+    return clients;
+  }
+
+  /** The server listens exactly while a session exists, the database is open and the app is in the foreground. */
+  async function reconcileSession(): Promise<void> {
+    clearTimeout(refreshTimer);
+    if (openContext) await resolveClients(openContext);
+    if (!session) return;
+    if (!openContext || !isInForeground) return session.suspend();
+    refreshTimer = setTimeout(() => scheduleOperation(), REFRESH_INTERVAL_MS);
+    await session.resume(openContext);
+    detectedAddress = await ports.localNetwork.getAddress().catch(() => null);
+  }
+
+  function runOperation(operation?: () => unknown): Promise<void> {
+    return mutex.runExclusive(async () => {
+      try {
+        await operation?.();
+      } finally {
+        await reconcileSession().finally(publishState);
+      }
+    });
+  }
+
+  /** Only a read from a database that is closing or damaged can fail here; the next unlock repeats it. */
+  function scheduleOperation(operation?: () => unknown): void {
+    runOperation(operation).catch(() => undefined);
+  }
+
+  function updateSettings(saveSettings: (context: CoreContext) => unknown): Promise<void> {
+    return runOperation(async () => {
+      await saveSettings(getOpenContext());
+      await session?.reloadSettings(getOpenContext());
+    });
+  }
+
+  async function startSession(deploymentId: string, port: number): Promise<void> {
+    const context = getOpenContext();
+    await endSession();
+    const options = { ports, lock, lanPages, rateLimiter, deploymentId, port };
+    session = await startShareSession(context, { ...options, clients: await resolveClients(context) });
+    const detail = { port: session.getState().port };
+    await recordActivity(context, { type: 'server_start', deployment_id: deploymentId, detail });
+  }
+
+  runWhileOpen(lock, (context) => {
+    openContext = context;
+    scheduleOperation();
+    return () => {
+      openContext = null;
+      scheduleOperation(() => session?.suspend());
+    };
+  });
+  ports.appStateSource.subscribe((visibility) => {
+    isInForeground = visibility === 'foreground';
+    // iOS breaks a listening socket in the background without an event, so it is never reused.
+    scheduleOperation(() => visibility === 'background' && session?.suspend());
+  });
+
+  return {
+    getState: () => state,
+    subscribe: changes.subscribe,
+    async startSharing(deploymentId, port) {
+      if (!(await ports.localNetwork.requestPermission())) {
+        throw new AppError('local_network_denied', 'Local network permission is denied');
+      }
+      await runOperation(() => startSession(deploymentId, port));
+    },
+    stopSharing: () => runOperation(endSession),
+    rotateTokens: () =>
+      updateSettings((context) => session && createShareTokens(context, session.getState().deploymentId)),
+    setStationPin: (stationPin) => updateSettings((context) => saveStationPin(context, stationPin)),
+    setKioskEnabled: (isEnabled) => updateSettings((context) => saveKioskEnabled(context, isEnabled)),
+    setAddress: (address) =>
+      runOperation(() => {
+        manualAddress = parseInput(z.object({ address: serverAddressSchema }), { address }).address;
+      }),
+    dismissTerminal(terminalId) {
+      clients?.removeTerminal(terminalId);
+      publishState();
+    },
+  };
 }

@@ -1,2 +1,10 @@
-/** The built pages that the server sends, by name. */
-export type LanPages = Record<string, string>;
+/** A self-contained HTML document, compressed at build time. */
+export interface LanPage {
+  gzipBase64: string;
+  /** Allows the page's inline script and style by their hashes. */
+  contentSecurityPolicy: string;
+}
+
+export type LanPageName = 'dashboard' | 'terminal';
+
+export type LanPages = Record<LanPageName, LanPage>;

@@ -1,0 +1,84 @@
+import { bytesToHex } from '@noble/hashes/utils.js';
+import * as z from 'zod';
+import { parseInput } from '../../domain/input/parse-input';
+import { stationPinSchema } from '../../domain/share/share-schemas';
+import type { ShareTokens } from '../../domain/share/share-state';
+import type { CoreContext } from '../context';
+import type { DatabaseReader } from '../database/schema';
+import { defineDeviceValue, type DeviceValue } from '../device-values/device-values';
+import type { CryptoProvider } from '../ports/crypto-provider';
+
+const SECRET_BYTE_COUNT = 16;
+
+/** Salted SHA-256 instead of scrypt: each terminal request checks it, and it is stored in the encrypted database. */
+export interface StationPinHash {
+  salt: string;
+  hash: string;
+}
+
+export interface ShareSettings {
+  stationPinHash: StationPinHash | null;
+  isKioskEnabled: boolean;
+}
+
+const tokensValue = defineDeviceValue<{ deploymentId: string; tokens: ShareTokens }>('share_tokens');
+const stationPinHashValue = defineDeviceValue<StationPinHash>('station_pin_hash');
+const kioskEnabledValue = defineDeviceValue<boolean>('kiosk_enabled');
+
+function createSecret(cryptoProvider: CryptoProvider): string {
+  return bytesToHex(cryptoProvider.createRandomBytes(SECRET_BYTE_COUNT));
+}
+
+function writeValue<Value>(
+  context: CoreContext,
+  deviceValue: DeviceValue<Value>,
+  value: Value | null,
+): Promise<void> {
+  return context.runTransaction(['device_values'], (transaction) => deviceValue.write(transaction, value));
+}
+
+export async function getShareSettings(reader: DatabaseReader): Promise<ShareSettings> {
+  return {
+    stationPinHash: await stationPinHashValue.read(reader),
+    isKioskEnabled: (await kioskEnabledValue.read(reader)) ?? false,
+  };
+}
+
+export async function createShareTokens(context: CoreContext, deploymentId: string): Promise<ShareTokens> {
+  const { cryptoProvider } = context.ports;
+  const tokens = { viewer: createSecret(cryptoProvider), terminal: createSecret(cryptoProvider) };
+  await writeValue(context, tokensValue, { deploymentId, tokens });
+  return tokens;
+}
+
+/** The stored tokens if they belong to this deployment, else new ones. */
+export async function resolveShareTokens(context: CoreContext, deploymentId: string): Promise<ShareTokens> {
+  const storedValue = await tokensValue.read(context.database);
+  return storedValue?.deploymentId === deploymentId
+    ? storedValue.tokens
+    : createShareTokens(context, deploymentId);
+}
+
+/** Null removes the PIN. Errors are reported for the field `stationPin`. */
+export async function saveStationPin(context: CoreContext, input: string | null): Promise<void> {
+  const { stationPin } = parseInput(z.object({ stationPin: stationPinSchema.nullable() }), {
+    stationPin: input,
+  });
+  const { cryptoProvider } = context.ports;
+  const salt = createSecret(cryptoProvider);
+  const pinHash =
+    stationPin === null ? null : { salt, hash: cryptoProvider.computeSha256(salt + stationPin) };
+  await writeValue(context, stationPinHashValue, pinHash);
+}
+
+export function isStationPinCorrect(
+  cryptoProvider: CryptoProvider,
+  pin: string,
+  { salt, hash }: StationPinHash,
+): boolean {
+  return cryptoProvider.computeSha256(salt + pin) === hash;
+}
+
+export function saveKioskEnabled(context: CoreContext, isEnabled: boolean): Promise<void> {
+  return writeValue(context, kioskEnabledValue, isEnabled);
+}

@@ -1,0 +1,61 @@
+import { Mutex } from 'async-mutex';
+import { checkInUnit, findUnitByIdempotencyKey } from '../../core/check-in/check-in-unit';
+import type { Unit } from '../../domain/entities/unit';
+import { AppError } from '../../domain/errors/app-error';
+import { parseInput } from '../../domain/input/parse-input';
+import { LAN_HEADERS, type CheckInReceipt } from '../../domain/lan/lan-api';
+import { checkInHeadersSchema, checkInRequestSchema } from '../../domain/lan/request-schemas';
+import { createJsonResponse, type HttpRequest, type HttpResponse } from '../http/http-message';
+import type { Route, RouteContext } from './route';
+
+function parseJsonBody(body: Uint8Array): unknown {
+  try {
+    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(body));
+  } catch {
+    // The cause is omitted because its message quotes the body.
+    throw new AppError('json_invalid', 'Request body is not JSON in UTF-8');
+  }
+}
+
+function createReceiptResponse(status: number, { id, unit_number }: Unit): HttpResponse {
+  return createJsonResponse(status, { id, unit_number } satisfies CheckInReceipt);
+}
+
+async function handleCheckIn(
+  request: HttpRequest,
+  { context, deploymentId }: RouteContext,
+): Promise<HttpResponse> {
+  if (request.body instanceof AppError) throw request.body;
+  const { [LAN_HEADERS.idempotencyKey]: idempotencyKey } = parseInput(checkInHeadersSchema, {
+    [LAN_HEADERS.idempotencyKey]: request.getHeader(LAN_HEADERS.idempotencyKey),
+  });
+  const earlierUnit =
+    idempotencyKey && (await findUnitByIdempotencyKey(context.database, deploymentId, idempotencyKey));
+  if (earlierUnit) return createReceiptResponse(200, earlierUnit);
+
+  const { deployment_id, announced_unit_id, ...input } = parseInput(
+    checkInRequestSchema,
+    parseJsonBody(request.body),
+  );
+  if (deployment_id !== null && deployment_id !== deploymentId) {
+    throw new AppError(
+      'deployment_mismatch',
+      `deployment_id differs from the shared deployment ${deploymentId}`,
+    );
+  }
+  const unit = await checkInUnit(context, deploymentId, input, {
+    idempotencyKey: idempotencyKey ?? undefined,
+    announcedUnitId: announced_unit_id ?? undefined,
+  });
+  return createReceiptResponse(201, unit);
+}
+
+export function createCheckInRoute(): Route {
+  // Of two concurrent requests with one key, the second must find the first one's unit to answer 200.
+  const mutex = new Mutex();
+  return {
+    method: 'POST',
+    accessLevel: 'station',
+    handleRequest: (request, routeContext) => mutex.runExclusive(() => handleCheckIn(request, routeContext)),
+  };
+}

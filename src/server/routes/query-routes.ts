@@ -1,0 +1,74 @@
+import { getNow } from '../../core/context';
+import { getLanState } from '../../core/share/get-lan-state';
+import { getNextTransitionMs } from '../../core/share/get-next-transition';
+import { getTerminalConfig } from '../../core/share/get-terminal-config';
+import { listLanUnits } from '../../core/share/list-lan-units';
+import { parseInput } from '../../domain/input/parse-input';
+import { unitsQuerySchema } from '../../domain/lan/request-schemas';
+import { MINUTE_MS } from '../../domain/time/timestamp';
+import { addHeaders, createJsonResponse, type HttpRequest, type HttpResponse } from '../http/http-message';
+import type { Route } from './route';
+
+function createConditionalResponse(
+  request: HttpRequest,
+  etag: string,
+  createResponse: () => HttpResponse,
+): HttpResponse {
+  const isUnchanged = request.getHeader('If-None-Match')?.includes(etag.replace('W/', ''));
+  return addHeaders(isUnchanged ? { status: 304, headers: {} } : createResponse(), { ETag: etag });
+}
+
+export const stateRoute: Route = {
+  method: 'GET',
+  accessLevel: 'viewer',
+  async handleRequest(request, { context, deploymentId, cache }) {
+    const { etag, response } = await cache.getResource({
+      key: 'state',
+      tables: ['deployments', 'deployment_states', 'settings', 'tasks', 'units'],
+      loadValue: async (now) => ({
+        value: await getLanState(context.database, deploymentId, now),
+        expiresAtMs: await getNextTransitionMs(context.database, deploymentId, now),
+      }),
+    });
+    return createConditionalResponse(request, etag, () => response);
+  },
+};
+
+export const unitsRoute: Route = {
+  method: 'GET',
+  accessLevel: 'viewer',
+  async handleRequest(request, { context, deploymentId, cache }) {
+    const query = parseInput(
+      unitsQuerySchema,
+      Object.fromEntries([...request.query].filter(([, value]) => value)),
+    );
+    const { etag, response } = await cache.getResource({
+      key: `units ${JSON.stringify(query)}`,
+      tables: ['settings', 'units'],
+      loadValue: async (now) => ({
+        value: await listLanUnits(context.database, deploymentId, query, now),
+        expiresAtMs: await getNextTransitionMs(context.database, deploymentId, now),
+      }),
+    });
+    return createConditionalResponse(request, etag, () => response);
+  },
+};
+
+export const terminalConfigRoute: Route = {
+  method: 'GET',
+  accessLevel: 'station',
+  async handleRequest(request, { context, deploymentId, cache }) {
+    const { etag, value } = await cache.getResource({
+      key: 'terminal-config',
+      // Suggestions from `units` may lag by a minute, so that a check-in does not rebuild them.
+      tables: ['announced_units', 'deployments', 'deployment_states', 'organizations'],
+      loadValue: async (now) => ({
+        value: await getTerminalConfig(context, deploymentId),
+        expiresAtMs: now.getTime() + MINUTE_MS,
+      }),
+    });
+    return createConditionalResponse(request, etag, () =>
+      createJsonResponse(200, { ...value, server_time: getNow(context) }),
+    );
+  },
+};

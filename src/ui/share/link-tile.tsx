@@ -1,0 +1,41 @@
+import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
+import LogIn from 'lucide-react-native/icons/log-in';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { useState, type ReactNode } from 'react';
+import type { LanPageName } from '../../domain/lan/lan-pages';
+import { buildPageUrl, type ShareSessionState } from '../../domain/share/share-state';
+import { shareMessages } from '../../i18n/share-messages';
+import { useApplication, useCommand, useMessages } from '../application';
+import { Button, layoutStyles, Segmented, Text, Tile } from '../components';
+import { QrCode } from './qr-code';
+
+/** Shows one code at a time, so that a dashboard viewer's camera never sees the terminal's. */
+export function LinkTile({ session }: { session: ShareSessionState }): ReactNode {
+  const messages = useMessages(shareMessages);
+  const { ports } = useApplication();
+  const [pageName, setPageName] = useState<LanPageName>('dashboard');
+  const url = buildPageUrl(pageName, session);
+  const sendLink = useCommand(() => ports.shareSheet.shareText(url));
+  return (
+    <Tile>
+      <Segmented
+        label={messages.qrCodeFor}
+        isLabelHidden
+        options={[
+          { value: 'dashboard', label: messages.pages.dashboard, icon: LayoutDashboard },
+          { value: 'terminal', label: messages.pages.terminal, icon: LogIn },
+        ]}
+        value={pageName}
+        onChange={setPageName}
+      />
+      <QrCode text={url} label={`${messages.qrCodeFor} ${messages.pages[pageName]}`} />
+      <Text variant="strong" style={layoutStyles.centeredText}>
+        {messages.pageHints[pageName]}
+      </Text>
+      <Text variant="detail" color="secondaryInk" selectable style={layoutStyles.centeredText}>
+        {url}
+      </Text>
+      <Button icon={Share2} label={messages.sendLink} onPress={sendLink.run} />
+    </Tile>
+  );
+}

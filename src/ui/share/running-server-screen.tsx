@@ -1,0 +1,110 @@
+import Network from 'lucide-react-native/icons/network';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Square from 'lucide-react-native/icons/square';
+import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
+import Wifi from 'lucide-react-native/icons/wifi';
+import { useState, type ReactNode } from 'react';
+import type { ShareSessionState, TerminalStatus } from '../../domain/share/share-state';
+import { formatError } from '../../i18n/errors/format-error';
+import { shareMessages } from '../../i18n/share-messages';
+import { useApplication, useCommand, useDeployment, useLanguage, useMessages } from '../application';
+import { Banner, Button, ListRow, Screen, useConfirm } from '../components';
+import { LinkTile } from './link-tile';
+import { OtherDeploymentBanner } from './other-deployment-banner';
+import { ShareOptions } from './share-options';
+import { TerminalWarning } from './terminal-warning';
+import { ValueDialog } from './value-dialog';
+
+interface RunningServerScreenProps {
+  title: string;
+  session: ShareSessionState;
+  terminals: TerminalStatus[];
+}
+
+function SessionBanners({ session }: { session: ShareSessionState }): ReactNode {
+  const language = useLanguage();
+  const messages = shareMessages[language];
+  const { deployment, isReadOnly } = useDeployment();
+  const isSelected = deployment.id === session.deploymentId;
+  return (
+    <>
+      {session.error ? (
+        <Banner tone="alarm" title={messages.interrupted} message={formatError(session.error, language)} />
+      ) : (
+        <Banner
+          icon={Wifi}
+          title={`${messages.running} · ${messages.clientCount(session.clientCount)}`}
+          message={messages.keepAppOpen}
+        />
+      )}
+      {!isSelected && <OtherDeploymentBanner session={session} />}
+      {isSelected && isReadOnly && <Banner tone="warning" message={messages.readOnly} />}
+      <TerminalWarning />
+    </>
+  );
+}
+
+export function RunningServerScreen({ title, session, terminals }: RunningServerScreenProps): ReactNode {
+  const messages = useMessages(shareMessages);
+  const { share } = useApplication();
+  const confirm = useConfirm();
+  const [isAddressDialogOpen, setIsAddressDialogOpen] = useState(false);
+  const openAddressDialog = (): void => setIsAddressDialogOpen(true);
+  const stationNames = terminals
+    .filter(({ isConnected }) => isConnected)
+    .map(({ stationName }) => stationName ?? messages.pages.terminal);
+  const stopServer = useCommand(async () => {
+    const question = { title: messages.stop, message: messages.stopQuestion, confirmLabel: messages.stop };
+    if (stationNames.length === 0 || (await confirm(question))) await share.stopSharing();
+  });
+  const rotateTokens = useCommand(async () => {
+    const question = {
+      title: messages.rotateTokens,
+      message: messages.rotateTokensQuestion,
+      confirmLabel: messages.rotateTokens,
+    };
+    if (await confirm({ ...question, isDestructive: true })) await share.rotateTokens();
+  });
+  return (
+    <Screen title={title} footer={<Button icon={Square} label={messages.stop} onPress={stopServer.run} />}>
+      <SessionBanners session={session} />
+      {session.address ? (
+        <LinkTile session={session} />
+      ) : (
+        <Banner
+          tone="warning"
+          title={messages.addressUnknown}
+          message={messages.addressUnknownHint}
+          action={{ label: messages.enterAddress, onPress: openAddressDialog }}
+        />
+      )}
+      {stationNames.length > 0 && (
+        <ListRow icon={TabletSmartphone} title={messages.terminals} subtitle={stationNames.join(', ')} />
+      )}
+      <ListRow
+        icon={Network}
+        title={messages.address}
+        subtitle={session.address}
+        onPress={openAddressDialog}
+      />
+      <ShareOptions />
+      <ListRow
+        icon={RefreshCw}
+        title={messages.rotateTokens}
+        subtitle={messages.rotateTokensDescription}
+        onPress={rotateTokens.run}
+      />
+      {isAddressDialogOpen && (
+        <ValueDialog
+          label={messages.address}
+          helpText={messages.addressHelp}
+          hint={messages.addressHint}
+          inputMode="decimal"
+          initialValue={session.address ?? ''}
+          onSave={share.setAddress}
+          onClose={() => setIsAddressDialogOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import Wifi from 'lucide-react-native/icons/wifi';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { shareMessages } from '../../i18n/share-messages';
+import { useMessages } from '../application';
+import { HeaderIndicator } from '../components';
+import { useShareState, useUnsyncedTerminals } from './use-share-state';
+
+function openShareScreen(): void {
+  router.navigate('/share');
+}
+
+/** The header cell for the server. It is absent while the server is off and no terminal is cut off. */
+export function ServerIndicator(): ReactNode {
+  const messages = useMessages(shareMessages);
+  const { session } = useShareState();
+  const isCutOff = useUnsyncedTerminals().some(({ isConnected }) => !isConnected);
+  if (isCutOff || session?.error) {
+    return (
+      <HeaderIndicator
+        icon={WifiOff}
+        tone={session?.error ? 'alarm' : 'warning'}
+        text={isCutOff ? messages.entrance : messages.off}
+        label={isCutOff ? messages.cutOffNotification.title : messages.interrupted}
+        onPress={openShareScreen}
+      />
+    );
+  }
+  if (!session) return null;
+  return (
+    <HeaderIndicator
+      icon={Wifi}
+      text={`LAN ${session.clientCount}`}
+      label={`${messages.running}, ${messages.clientCount(session.clientCount)}`}
+      onPress={openShareScreen}
+    />
+  );
+}

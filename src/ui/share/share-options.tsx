@@ -1,0 +1,46 @@
+import { useState, type ReactNode } from 'react';
+import { getShareSettings } from '../../core/share/share-settings';
+import { shareMessages } from '../../i18n/share-messages';
+import { useApplication, useCommand, useCoreQuery, useMessages, useSettings } from '../application';
+import { QueryView, Tile, Toggle } from '../components';
+import { ValueDialog } from './value-dialog';
+
+/** Both options also apply at once to a running server. */
+export function ShareOptions(): ReactNode {
+  const messages = useMessages(shareMessages);
+  const { share } = useApplication();
+  const { idle_min } = useSettings();
+  const query = useCoreQuery(['share-settings'], ['device_values'], getShareSettings);
+  const [isPinDialogOpen, setIsPinDialogOpen] = useState(false);
+  const removePin = useCommand(() => share.setStationPin(null));
+  const setKioskEnabled = useCommand(share.setKioskEnabled);
+  return (
+    <QueryView query={query}>
+      {({ stationPinHash, isKioskEnabled }) => (
+        <Tile>
+          <Toggle
+            label={messages.stationPin}
+            description={messages.stationPinDescription}
+            value={stationPinHash !== null}
+            onChange={(isEnabled) => (isEnabled ? setIsPinDialogOpen(true) : removePin.run())}
+          />
+          <Toggle
+            label={messages.kiosk}
+            description={messages.kioskDescription(idle_min)}
+            value={isKioskEnabled}
+            onChange={setKioskEnabled.run}
+          />
+          {isPinDialogOpen && (
+            <ValueDialog
+              label={messages.stationPin}
+              hint={messages.stationPinHint}
+              inputMode="numeric"
+              onSave={share.setStationPin}
+              onClose={() => setIsPinDialogOpen(false)}
+            />
+          )}
+        </Tile>
+      )}
+    </QueryView>
+  );
+}

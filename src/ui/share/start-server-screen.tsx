@@ -1,0 +1,53 @@
+import Play from 'lucide-react-native/icons/play';
+import type { ReactNode } from 'react';
+import { getSettings, updateSettings } from '../../core/settings/settings';
+import { hasErrorCode } from '../../domain/errors/app-error';
+import { createFieldError } from '../../domain/input/parse-input';
+import { shareMessages } from '../../i18n/share-messages';
+import {
+  useAppForm,
+  useApplication,
+  useCoreContext,
+  useDeployment,
+  useMessages,
+  useSettings,
+} from '../application';
+import { Banner, FormTextField, Screen, SubmitButton, Text, Tile } from '../components';
+import { ShareOptions } from './share-options';
+import { TerminalWarning } from './terminal-warning';
+
+export function StartServerScreen({ title }: { title: string }): ReactNode {
+  const messages = useMessages(shareMessages);
+  const { share, ports } = useApplication();
+  const context = useCoreContext();
+  const { deployment, isReadOnly } = useDeployment();
+  const form = useAppForm({
+    defaultValues: { server_port: String(useSettings().server_port) },
+    draftKey: null,
+    async onSubmit(values) {
+      await updateSettings(context, values);
+      const { server_port } = await getSettings(context.database);
+      // For the notification that the entrance is cut off.
+      await ports.notificationScheduler.requestPermission();
+      await share.startSharing(deployment.id, server_port).catch((error) => {
+        throw hasErrorCode(error, 'port_unavailable')
+          ? createFieldError('server_port', error.code, error.parameters)
+          : error;
+      });
+    },
+  });
+  return (
+    <Screen title={title} footer={<SubmitButton form={form} icon={Play} label={messages.start} />}>
+      {isReadOnly && <Banner message={messages.readOnly} />}
+      <TerminalWarning />
+      <Tile>
+        <Text>{messages.introduction}</Text>
+        <Text variant="detail" color="secondaryInk">
+          {messages.networkAdvice}
+        </Text>
+        <FormTextField control={form.control} name="server_port" label={messages.port} inputMode="numeric" />
+      </Tile>
+      <ShareOptions />
+    </Screen>
+  );
+}

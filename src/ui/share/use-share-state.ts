@@ -1,0 +1,15 @@
+import { useSyncExternalStore } from 'react';
+import { listUnsyncedTerminals, type ShareState, type TerminalStatus } from '../../domain/share/share-state';
+import { useApplication, useOptionalDeployment } from '../application';
+
+export function useShareState(): ShareState {
+  const { share } = useApplication();
+  return useSyncExternalStore(share.subscribe, share.getState);
+}
+
+/** The terminals that may hold check-ins for the selected deployment; none once it is read-only. */
+export function useUnsyncedTerminals(): TerminalStatus[] {
+  const state = useShareState();
+  const selection = useOptionalDeployment();
+  return selection && !selection.isReadOnly ? listUnsyncedTerminals(state, selection.deployment.id) : [];
+}

@@ -1,0 +1,94 @@
+import type { ErrorDescriptor, FieldErrors } from '../../domain/errors/app-error';
+import { LAN_HEADERS } from '../../domain/lan/lan-api';
+import type { Timestamp } from '../../domain/time/timestamp';
+import type { JsonStorage } from './json-storage';
+
+const REQUEST_TIMEOUT_MS = 8000;
+const REJECTED_TOKEN_KEY = 'rejected-token';
+
+interface ApiRequest {
+  query?: Record<string, string>;
+  headers?: Record<string, string>;
+  /** Makes the request a POST. */
+  body?: unknown;
+  /** An earlier result, whose value is reused if the server answers 304. */
+  cachedResult?: ApiSuccess<unknown> | null;
+}
+
+export interface ApiSuccess<Value> {
+  isOk: true;
+  value: Value;
+  etag: string;
+  serverTime: Timestamp;
+}
+
+export type ApiError = ErrorDescriptor & { fields?: FieldErrors };
+
+/** Status 0, without an error, means that no complete response arrived. */
+export interface ApiFailure {
+  isOk: false;
+  status: number;
+  error?: ApiError;
+}
+
+/** Never rejects. */
+export type SendRequest = <Value>(
+  path: string,
+  request?: ApiRequest,
+) => Promise<ApiSuccess<Value> | ApiFailure>;
+
+export function isTokenRejected(failure: ApiFailure | null): boolean {
+  return failure?.error?.code === 'token_invalid' || failure?.error?.code === 'token_required';
+}
+
+/**
+ * A rejected token counts against the device's address, so it is not sent again until the page is reloaded, also not by
+ * the other tabs that share `storage`.
+ */
+export function createApiClient(origin: string, token: string, storage: JsonStorage): SendRequest {
+  let isRejected = false;
+  if (storage.readValue(REJECTED_TOKEN_KEY) === token) storage.removeValue(REJECTED_TOKEN_KEY);
+
+  async function fetchResult<Value>(
+    path: string,
+    { query, headers, body, cachedResult }: ApiRequest,
+    signal: AbortSignal,
+  ): Promise<ApiSuccess<Value> | ApiFailure> {
+    const response = await fetch(`${origin}${path}${query ? `?${new URLSearchParams(query)}` : ''}`, {
+      method: body ? 'POST' : 'GET',
+      body: JSON.stringify(body),
+      signal,
+      headers: {
+        ...headers,
+        Authorization: `Bearer ${token}`,
+        ...(body ? { 'Content-Type': 'application/json' } : {}),
+        ...(cachedResult && { 'If-None-Match': cachedResult.etag }),
+      },
+    });
+    const value = response.status === 304 ? cachedResult?.value : await response.json();
+    const serverTime = response.headers.get(LAN_HEADERS.serverTime);
+    // Only a successful response of the phone has the header; a captive portal or another device must not confirm a check-in.
+    if (!serverTime)
+      return value.error?.parameters
+        ? { isOk: false, status: response.status, error: value.error }
+        : { isOk: false, status: 0 };
+    return { isOk: true, value, serverTime, etag: response.headers.get('ETag') ?? '' };
+  }
+
+  return async <Value>(path: string, request: ApiRequest = {}) => {
+    isRejected ||= storage.readValue(REJECTED_TOKEN_KEY) === token;
+    if (isRejected) return { isOk: false, status: 401, error: { code: 'token_invalid', parameters: {} } };
+    const controller = new AbortController();
+    const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+    try {
+      const result = await fetchResult<Value>(path, request, controller.signal);
+      isRejected = !result.isOk && isTokenRejected(result);
+      if (isRejected) storage.writeValue(REJECTED_TOKEN_KEY, token);
+      return result;
+    } catch {
+      return { isOk: false, status: 0 };
+    } finally {
+      clearTimeout(timer);
+    }
+  };
+}
