@@ -1,30 +1,26 @@
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { sql } from 'kysely';
 import { listDuplicateKeys } from '../../domain/check-in/duplicate-keys';
 import {
   listQueryAlternatives,
+  matchSuggestions,
   toUnitSuggestion,
   type UnitSuggestion,
 } from '../../domain/check-in/unit-suggestions';
-import { toAnnouncedUnit, toUnit } from '../database/row-mappers';
+import { listExpectedUnits } from '../announced-units/announced-unit-queries';
+import { toUnit } from '../database/row-mappers';
 import type { DatabaseReader } from '../database/schema';
+import { buildSearchCondition } from './build-search-condition';
 
 const TERMINAL_LIMIT_PER_SOURCE = 300;
-
-function buildSearchCondition(query: string): RawBuilder<SqlBool> {
-  const alternatives = listQueryAlternatives(query).map((terms) =>
-    sql.join(
-      terms.map((term) => sql`instr(search_text, ${term})`),
-      sql` AND `,
-    ),
-  );
-  return sql`(${sql.join([sql`FALSE`, ...alternatives], sql` OR `)})`;
-}
+const SUGGESTION_COUNT = 5;
+/** Several rows can be stays of the same unit. */
+const CANDIDATE_ROW_COUNT = 30;
 
 /** The latest stay of each identifiable unit that is not present in the deployment, newest first. */
 async function listEarlierSuggestions(
   reader: DatabaseReader,
   deploymentId: string,
-  query: string | null,
+  alternatives: string[][] | undefined,
   rowLimit: number,
 ): Promise<UnitSuggestion[]> {
   const rows = await reader
@@ -32,12 +28,12 @@ async function listEarlierSuggestions(
     .selectAll('units')
     .where('voided_at', 'is', null)
     .where((eb) => eb('units.deployment_id', '!=', deploymentId).or('status', '=', 'checked_out'))
-    .$if(query !== null, (builder) =>
+    .$if(alternatives !== undefined, (builder) =>
       builder.where('id', 'in', (eb) =>
         eb
           .selectFrom('unit_search')
           .select('unit_id')
-          .where(buildSearchCondition(query ?? '')),
+          .where(buildSearchCondition(alternatives ?? [])),
       ),
     )
     .orderBy(sql`units.rowid`, 'desc')
@@ -65,20 +61,39 @@ async function listEarlierSuggestions(
   });
 }
 
+async function listAnnouncedSuggestions(
+  reader: DatabaseReader,
+  deploymentId: string,
+  alternatives: string[][] | undefined,
+  limit: number,
+): Promise<UnitSuggestion[]> {
+  const { items } = await listExpectedUnits(reader, deploymentId, { alternatives, limit });
+  return items.map((unit) => toUnitSuggestion(unit, 'announced'));
+}
+
+/** The expected units, then the earlier ones, that match a partly typed callsign or plate. */
+export async function searchUnitSuggestions(
+  reader: DatabaseReader,
+  deploymentId: string,
+  query: string,
+): Promise<UnitSuggestion[]> {
+  const alternatives = listQueryAlternatives(query);
+  if (alternatives.length === 0) return [];
+  const candidates = [
+    ...(await listAnnouncedSuggestions(reader, deploymentId, alternatives, SUGGESTION_COUNT)),
+    ...(await listEarlierSuggestions(reader, deploymentId, alternatives, CANDIDATE_ROW_COUNT)),
+  ];
+  // `unit_search` also matches contacts and notes, which a suggestion does not show.
+  return matchSuggestions(query, candidates, SUGGESTION_COUNT);
+}
+
 /** What the terminal matches locally with `matchSuggestions`: expected units, then the newest earlier ones. */
 export async function listTerminalSuggestions(
   reader: DatabaseReader,
   deploymentId: string,
 ): Promise<UnitSuggestion[]> {
-  const announcedRows = await reader
-    .selectFrom('announced_units')
-    .selectAll()
-    .where('deployment_id', '=', deploymentId)
-    .where('state', '=', 'expected')
-    .limit(TERMINAL_LIMIT_PER_SOURCE)
-    .execute();
   return [
-    ...announcedRows.map((row) => toUnitSuggestion(toAnnouncedUnit(row), 'announced')),
-    ...(await listEarlierSuggestions(reader, deploymentId, null, TERMINAL_LIMIT_PER_SOURCE)),
+    ...(await listAnnouncedSuggestions(reader, deploymentId, undefined, TERMINAL_LIMIT_PER_SOURCE)),
+    ...(await listEarlierSuggestions(reader, deploymentId, undefined, TERMINAL_LIMIT_PER_SOURCE)),
   ];
 }

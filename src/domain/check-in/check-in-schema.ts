@@ -10,7 +10,7 @@ import {
 } from '../input/field-schemas';
 import { createIssueOptions } from '../input/parse-input';
 import { getStrengthTotal } from '../units/strength';
-import { findVehiclePresets } from '../vehicles/vehicle-presets';
+import { findVehiclePresets, isTrailerType } from '../vehicles/vehicle-presets';
 import { MAX_RANK_COUNT } from './parse-strength';
 
 export const MAX_VEHICLE_COUNT = 50;
@@ -75,10 +75,10 @@ export type UnitDetails = z.output<typeof unitDetailsSchema>;
 export type UnitDetailsInput = z.input<typeof unitDetailsSchema>;
 export type CheckInInput = z.input<typeof checkInSchema>;
 
-const UNPOWERED_VEHICLE_KINDS = ['trailer', 'container', 'boat'];
-
 /** Drops blank rows and the preset for a crew on foot. */
-export function listVehicles(details: UnitDetails): Vehicle[] {
+export function listVehicles(
+  details: Pick<UnitDetails, 'vehicle' | 'plate' | 'is_trailer' | 'additional_vehicles'>,
+): Vehicle[] {
   const firstVehicle = { type: details.vehicle, plate: details.plate, is_trailer: details.is_trailer };
   return [firstVehicle, ...details.additional_vehicles].flatMap(({ type, plate, is_trailer }) => {
     const vehicleKind = findVehiclePresets(type ?? '')[0]?.vehicle_kind ?? '';
@@ -86,7 +86,7 @@ export function listVehicles(details: UnitDetails): Vehicle[] {
     return {
       type: type ?? '',
       plate: plate ?? '',
-      is_trailer: is_trailer ?? UNPOWERED_VEHICLE_KINDS.includes(vehicleKind),
+      is_trailer: is_trailer ?? isTrailerType(type ?? ''),
     };
   });
 }

@@ -5,7 +5,7 @@ import {
   type Organization,
 } from '../organizations/organization';
 import { getStrengthTotal, sumStrengths } from '../units/strength';
-import { findVehiclePresets } from '../vehicles/vehicle-presets';
+import { findVehiclePresets, isTrailerType } from '../vehicles/vehicle-presets';
 import {
   createFormValues,
   OPTIONAL_FIELDS,
@@ -18,7 +18,7 @@ import { formatStrengthInput, MAX_RANK_COUNT, parseStrength } from './parse-stre
 const ZERO_STRENGTH: Strength = { leaders: 0, subleaders: 0, crew: 0 };
 
 function findPresetStrength({ type, is_trailer }: VehicleFormValues): Strength | null {
-  if (is_trailer || !type.trim()) return ZERO_STRENGTH;
+  if ((is_trailer ?? isTrailerType(type)) || !type.trim()) return ZERO_STRENGTH;
   const [preset, ...otherPresets] = findVehiclePresets(type);
   const isUnanimous = otherPresets.every(
     ({ strength }) => JSON.stringify(strength) === JSON.stringify(preset?.strength),

@@ -1,4 +1,5 @@
 import type { AnnouncedUnitFields } from '../entities/unit';
+import { MAX_SHORT_TEXT_LENGTH } from '../input/field-schemas';
 import { foldText, splitSearchTerms } from '../input/text';
 import { ANONYMISED_PLACEHOLDER } from '../log/log-entry';
 import { toCallsignKey, toPlateKey } from './duplicate-keys';
@@ -60,10 +61,10 @@ export function buildSuggestionSearchText(unit: SuggestedFields): string {
   return foldText(`\n${values.filter(Boolean).join('\n')}\n`);
 }
 
-/** A search text matches if it contains every term of one alternative. Empty for a query that is too short. */
+/** A search text matches if it contains every term of one alternative. Empty for a query that is too short or long. */
 export function listQueryAlternatives(query: string): string[][] {
   const compactKey = toCompactKey(query);
-  if (compactKey.length < MIN_QUERY_LENGTH) return [];
+  if (compactKey.length < MIN_QUERY_LENGTH || query.length > MAX_SHORT_TEXT_LENGTH) return [];
   return [splitSearchTerms(query), [compactKey], [toCallsignKey(query) ?? compactKey]];
 }
 

@@ -19,31 +19,47 @@ export const SEEDED_KEYS_BY_ID = new Map(
   ]),
 );
 
-function findCandidates(text: string, organizations: readonly Organization[]): Organization[] {
+/** The organizations that have `text` as their name, or else as their abbreviation or an alias. */
+export function listOrganizationsNamed(text: string, organizations: readonly Organization[]): Organization[] {
   const key = toMatchKey(text);
   const namedOrganization = organizations.find(({ name }) => toMatchKey(name) === key);
   if (namedOrganization) return [namedOrganization];
   return organizations.filter(({ id }) => SEEDED_KEYS_BY_ID.get(id)?.includes(key));
 }
 
-/** Matches the longest leading name or alias. Returns null for a new organization; throws on an ambiguous alias. */
+/** The matches of the longest leading name or alias. More than one means that it is ambiguous. */
+function listMatches(text: string, organizations: readonly Organization[]): OrganizationMatch[] {
+  const words = text.trim().split(/\s+/);
+  for (let wordCount = words.length; wordCount > 0; wordCount--) {
+    const candidates = listOrganizationsNamed(words.slice(0, wordCount).join(' '), organizations);
+    if (candidates.length === 0) continue;
+    const remainder = words.slice(wordCount).join(' ');
+    return candidates.map((organization) => {
+      const repeatsName = listOrganizationsNamed(remainder, organizations).includes(organization);
+      return { organization, homeStation: remainder && !repeatsName ? remainder : null };
+    });
+  }
+  return [];
+}
+
+/** Null for a new organization and for an ambiguous alias. */
+export function findOrganization(
+  text: string,
+  organizations: readonly Organization[],
+): OrganizationMatch | null {
+  const [match = null, otherMatch] = listMatches(text, organizations);
+  return otherMatch ? null : match;
+}
+
+/** Returns null for a new organization; throws a field error for an ambiguous alias. */
 export function matchOrganization(
   text: string,
   organizations: readonly Organization[],
 ): OrganizationMatch | null {
-  const words = text.trim().split(/\s+/);
-  for (let wordCount = words.length; wordCount > 0; wordCount--) {
-    const candidates = findCandidates(words.slice(0, wordCount).join(' '), organizations);
-    const [organization] = candidates;
-    if (!organization) continue;
-    if (candidates.length > 1) {
-      throw createFieldError('org', 'organization_ambiguous', {
-        names: candidates.map(({ name }) => name).join(', '),
-      });
-    }
-    const remainder = words.slice(wordCount).join(' ');
-    const repeatsName = findCandidates(remainder, organizations).includes(organization);
-    return { organization, homeStation: remainder && !repeatsName ? remainder : null };
+  const matches = listMatches(text, organizations);
+  if (matches.length > 1) {
+    const names = matches.map(({ organization }) => organization.name).join(', ');
+    throw createFieldError('org', 'organization_ambiguous', { names });
   }
-  return null;
+  return matches[0] ?? null;
 }

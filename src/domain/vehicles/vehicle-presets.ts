@@ -28,6 +28,18 @@ export function findVehiclePresets(type: string): VehiclePreset[] {
   return presetsByKey.get(toVehicleKey(type)) ?? [];
 }
 
+const UNPOWERED_VEHICLE_KINDS = ['trailer', 'container', 'boat'];
+const TRAILER_NAME_PATTERN =
+  /^(anh|fwa|ab)\b|^(\S*anhaenger|auflieger|abrollbehaelter)|(?<!(with|and|\+) )\b(trailer|boat)$/;
+
+/** Whether `type` has no road engine, by its preset or else by its name, as in "Anh Strom" or "Command Trailer". */
+export function isTrailerType(type: string): boolean {
+  const [preset] = findVehiclePresets(type);
+  return preset
+    ? UNPOWERED_VEHICLE_KINDS.includes(preset.vehicle_kind)
+    : TRAILER_NAME_PATTERN.test(foldText(type).trim());
+}
+
 function getVehicleCategory({ type }: Vehicle): string {
   const [category = 'other', conflictingCategory] = new Set(
     findVehiclePresets(type).map((preset) => preset.category),

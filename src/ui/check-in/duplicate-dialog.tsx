@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import type { UnitStatus } from '../../domain/entities/unit';
+import type { ErrorDescriptor } from '../../domain/errors/app-error';
+import { formatDateTime } from '../../domain/time/format-time';
+import { checkInFormMessages } from '../../i18n/check-in-form-messages';
+import { checkInMessages } from '../../i18n/check-in-messages';
+import { useLanguage, useMessages } from '../application';
+import { Banner, Button, Column, Dialog, KeyValue, StatusBadge, Text } from '../components';
+
+interface DuplicateDialogProps {
+  /** A `duplicate_unit` error, whose parameters describe the existing unit. */
+  error: ErrorDescriptor;
+  confirmLabel?: string;
+  onConfirm: () => void;
+  /** Also called before `onConfirm`. */
+  onClose: () => void;
+}
+
+export function DuplicateDialog({
+  error,
+  confirmLabel,
+  onConfirm,
+  onClose,
+}: DuplicateDialogProps): ReactNode {
+  const language = useLanguage();
+  const messages = useMessages(checkInMessages);
+  const { fields } = useMessages(checkInFormMessages);
+  const unit = error.parameters;
+
+  function confirmDuplicate(): void {
+    onClose();
+    onConfirm();
+  }
+
+  function openExistingUnit(): void {
+    onClose();
+    router.navigate(`/unit/${unit.unit_id}`);
+  }
+
+  // The last button covers the form's submit button, so the second tap of a double tap must not confirm.
+  const actions = (
+    <>
+      <Button label={confirmLabel ?? messages.confirmDuplicate} onPress={confirmDuplicate} />
+      <Button label={messages.openExistingUnit} onPress={openExistingUnit} />
+      <Button label={messages.backToForm} variant="primary" isLarge onPress={onClose} />
+    </>
+  );
+  return (
+    <Dialog title={messages.duplicateTitle} onClose={onClose} actions={actions}>
+      <Banner tone="warning" message={messages.duplicateMessage} />
+      <Column gap="xs">
+        <Text variant="heading">{`#${unit.unit_number} ${unit.callsign || unit.org_name}`}</Text>
+        <StatusBadge status={unit.status as UnitStatus} />
+        <KeyValue label={fields.org} value={unit.callsign && unit.org_name} />
+        <KeyValue label={fields.vehicle} value={unit.vehicles} />
+        <KeyValue label={fields.strength} value={unit.strength} />
+        <KeyValue label={messages.checkedInAt} value={formatDateTime(String(unit.checked_in_at), language)} />
+      </Column>
+    </Dialog>
+  );
+}

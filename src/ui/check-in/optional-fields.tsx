@@ -1,0 +1,94 @@
+import type { ComponentProps, ReactNode } from 'react';
+import {
+  OPTIONAL_COUNT_FIELDS,
+  OPTIONAL_TEXT_FIELDS,
+  type OptionalField,
+} from '../../domain/check-in/form-values';
+import { splitIntoChunks } from '../../domain/collections';
+import { checkInFormMessages } from '../../i18n/check-in-form-messages';
+import { useDeployment, useMessages } from '../application';
+import { Chip, Collapsible, Column, Columns, TextField } from '../components';
+import { ChipStrip } from './chip-strip';
+import type { UnitEditor } from './use-unit-editor';
+
+const RECENT_VALUE_COUNT = 5;
+const FIELDS_WITH_RECENT_VALUES: readonly OptionalField[] = ['home_station', 'formation', 'parking_area'];
+const INPUT_PROPS_BY_FIELD: Partial<Record<OptionalField, Partial<ComponentProps<typeof TextField>>>> = {
+  contact_name: { autoCapitalize: 'words' },
+  contact_phone: { inputMode: 'tel' },
+  notes: { multiline: true },
+  ...Object.fromEntries(OPTIONAL_COUNT_FIELDS.map((field) => [field, { inputMode: 'numeric' }])),
+};
+
+/** A field of the enclosing form, such as the arrival time, shown first in the section. */
+export interface ExtraField {
+  element: ReactNode;
+  summary: string | undefined;
+  hasError: boolean;
+}
+
+interface OptionalFieldsProps {
+  editor: UnitEditor;
+  fields: readonly OptionalField[];
+  extraField?: ExtraField;
+}
+
+function OptionalInput({ editor, field }: { editor: UnitEditor; field: OptionalField }): ReactNode {
+  const label = useMessages(checkInFormMessages).fields[field];
+  const { deployment } = useDeployment();
+  const value = editor.values[field];
+  const setValue = (text: string): void => editor.updateValues(() => ({ [field]: text }));
+  const sourceUnits = !value && FIELDS_WITH_RECENT_VALUES.includes(field) ? editor.recentUnits : [];
+  const recentValues = new Set(
+    sourceUnits
+      .filter((unit) => unit.deployment_id === deployment.id && unit[field])
+      .map((unit) => String(unit[field])),
+  );
+  return (
+    <Column gap="xs">
+      <TextField
+        {...INPUT_PROPS_BY_FIELD[field]}
+        label={label}
+        value={value}
+        onChange={setValue}
+        error={editor.getError(field)}
+      />
+      {recentValues.size > 0 && (
+        <ChipStrip>
+          {[...recentValues].slice(0, RECENT_VALUE_COUNT).map((text) => (
+            <Chip key={text} label={text} onPress={() => setValue(text)} />
+          ))}
+        </ChipStrip>
+      )}
+    </Column>
+  );
+}
+
+/** Collapsed, with a summary of the values that a convoy, a scan or a suggestion filled in. */
+export function OptionalFields({ editor, fields, extraField }: OptionalFieldsProps): ReactNode {
+  const messages = useMessages(checkInFormMessages);
+  const { values, getError } = editor;
+  const textFields = OPTIONAL_TEXT_FIELDS.filter((field) => fields.includes(field));
+  const countFields = OPTIONAL_COUNT_FIELDS.filter((field) => fields.includes(field));
+  const summaryParts = [
+    extraField?.summary,
+    ...textFields.map((field) => values[field]),
+    ...countFields.map((field) => values[field] && `${messages.fields[field]} ${values[field]}`),
+  ];
+  const renderInput = (field: OptionalField): ReactNode => (
+    <OptionalInput key={field} editor={editor} field={field} />
+  );
+  return (
+    <Collapsible
+      title={messages.moreDetails}
+      summary={summaryParts.filter(Boolean).join(' · ')}
+      hasError={extraField?.hasError || fields.some(getError)}
+    >
+      {extraField?.element}
+      {textFields.map(renderInput)}
+      {splitIntoChunks(countFields, 2).map((pair) => (
+        <Columns key={pair[0]}>{pair.map(renderInput)}</Columns>
+      ))}
+    </Collapsible>
+  );
+}

@@ -1,0 +1,96 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { readStrength, setRankCount } from '../../domain/check-in/form-updates';
+import { checkInFormMessages } from '../../i18n/check-in-form-messages';
+import { checkInMessages } from '../../i18n/check-in-messages';
+import { commonMessages } from '../../i18n/common-messages';
+import { useMessages } from '../application';
+import { Button, Column, Columns, layoutStyles, Row, StrengthFigure, Text, TextField } from '../components';
+
+const RANKS = ['leaders', 'subleaders', 'crew'] as const;
+/** Digits with a separator: iOS has the slash on its punctuation keyboard, Android the space on its phone pad. */
+const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'phone-pad';
+
+interface StrengthFieldProps {
+  /** Text for `parseStrength`. */
+  value: string;
+  onChange: (text: string) => void;
+  error?: string;
+}
+
+interface RankStepperProps {
+  label: string;
+  count: number;
+  onChange: (count: number) => void;
+}
+
+const styles = StyleSheet.create({ key: { flex: 1, minWidth: 0, gap: 0, paddingHorizontal: 0 } });
+
+/** A third of a row wide, so that the three ranks stand in the order in which they are written. */
+function RankStepper({ label, count, onChange }: RankStepperProps): ReactNode {
+  const messages = useMessages(commonMessages);
+  return (
+    <Column gap="xs">
+      <Text
+        variant="tag"
+        color="secondaryInk"
+        numberOfLines={1}
+        style={layoutStyles.centeredText}
+      >{`${count} ${label}`}</Text>
+      <Row gap="gap">
+        <Button
+          label=""
+          icon={Minus}
+          accessibilityLabel={messages.decrease(label)}
+          isDisabled={count === 0}
+          onPress={() => onChange(count - 1)}
+          style={styles.key}
+        />
+        <Button
+          label=""
+          icon={Plus}
+          accessibilityLabel={messages.increase(label)}
+          onPress={() => onChange(count + 1)}
+          style={styles.key}
+        />
+      </Row>
+    </Column>
+  );
+}
+
+export function StrengthField({ value, onChange, error }: StrengthFieldProps): ReactNode {
+  const { strengthPlaceholder } = useMessages(checkInMessages);
+  const { fields } = useMessages(checkInFormMessages);
+  const strength = readStrength(value);
+  const figure = (
+    <Column align="center" style={layoutStyles.fill} aria-live="polite">
+      <StrengthFigure strength={strength} variant="figure" testID="entered-strength" />
+    </Column>
+  );
+  return (
+    <Column>
+      <TextField
+        label={fields.strength}
+        placeholder={strengthPlaceholder}
+        keyboardType={KEYBOARD_TYPE}
+        selectTextOnFocus
+        value={value}
+        onChange={onChange}
+        error={error}
+        trailing={figure}
+      />
+      <Columns>
+        {RANKS.map((rank) => (
+          <RankStepper
+            key={rank}
+            label={fields[rank]}
+            count={strength[rank]}
+            onChange={(count) => onChange(setRankCount(value, rank, count))}
+          />
+        ))}
+      </Columns>
+    </Column>
+  );
+}

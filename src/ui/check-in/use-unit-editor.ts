@@ -1,0 +1,38 @@
+import { get, useFormState, useWatch, type FieldError, type UseFormReturn } from 'react-hook-form';
+import { listRecentUnits } from '../../core/check-in/list-recent-units';
+import type { CheckInFormValues } from '../../domain/check-in/form-values';
+import type { Unit } from '../../domain/entities/unit';
+import { pickChangedValues } from '../../domain/log/logged-fields';
+import type { Organization } from '../../domain/organizations/organization';
+import { useCoreQuery } from '../application';
+import { useOrganizations } from '../organizations/use-organizations';
+
+/** Connects a form to the value transitions in `domain/check-in`. */
+export interface UnitEditor {
+  values: CheckInFormValues;
+  organizations: readonly Organization[];
+  recentUnits: readonly Unit[];
+  updateValues: (getChanges: (values: CheckInFormValues) => Partial<CheckInFormValues>) => void;
+  getError: (path: string) => string | undefined;
+}
+
+export function useUnitEditor<Values extends CheckInFormValues>(
+  extendedForm: UseFormReturn<Values>,
+): UnitEditor {
+  // react-hook-form's types are invariant in `Values`; only the fields of `CheckInFormValues` are used here.
+  const form = extendedForm as unknown as UseFormReturn<CheckInFormValues>;
+  const { errors } = useFormState({ control: form.control });
+  return {
+    values: useWatch({ control: form.control }) as CheckInFormValues,
+    organizations: useOrganizations(),
+    recentUnits: useCoreQuery(['recent-units'], ['units'], listRecentUnits).data ?? [],
+    updateValues(getChanges) {
+      const values = form.getValues();
+      for (const [name, value] of Object.entries(pickChangedValues(values, getChanges(values)))) {
+        form.clearErrors(name as keyof CheckInFormValues);
+        form.setValue(name as keyof CheckInFormValues, value);
+      }
+    },
+    getError: (path) => (get(errors, path) as FieldError | undefined)?.message,
+  };
+}

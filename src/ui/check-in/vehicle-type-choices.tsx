@@ -1,0 +1,81 @@
+import List from 'lucide-react-native/icons/list';
+import { useState, type ReactNode } from 'react';
+import { findOrganization } from '../../domain/organizations/match-organization';
+import { searchVehicleTypes } from '../../domain/vehicles/search-vehicle-types';
+import { findVehiclePresets } from '../../domain/vehicles/vehicle-presets';
+import { checkInFormMessages } from '../../i18n/check-in-form-messages';
+import { checkInMessages } from '../../i18n/check-in-messages';
+import { useLanguage, useMessages } from '../application';
+import { Chip, IconButton, PickerSheet } from '../components';
+import { ChipStrip } from './chip-strip';
+import type { UnitEditor } from './use-unit-editor';
+
+const CHIP_COUNT = 10;
+
+interface VehicleTypeChoicesProps {
+  editor: UnitEditor;
+  selectedType: string;
+  query: string;
+  onSelect: (type: string) => void;
+}
+
+export function VehicleTypeChoices({
+  editor,
+  selectedType,
+  query,
+  onSelect,
+}: VehicleTypeChoicesProps): ReactNode {
+  const language = useLanguage();
+  const messages = useMessages(checkInMessages);
+  const { fields } = useMessages(checkInFormMessages);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { values, organizations, recentUnits } = editor;
+  // An organization that a preset filled in must not reorder the chips under the finger.
+  const organizationId =
+    values.org === values.defaults.org
+      ? undefined
+      : findOrganization(values.org, organizations)?.organization.id;
+  const recentTypes = recentUnits
+    .filter(({ org_id }) => !organizationId || org_id === organizationId)
+    .flatMap(({ vehicles }) => vehicles.flatMap(({ type }) => type || []));
+  const listTypes = (text: string): string[] => searchVehicleTypes(text, { organizationId, recentTypes });
+
+  return (
+    <>
+      <ChipStrip
+        trailing={
+          <IconButton
+            hasBorder
+            icon={List}
+            label={messages.allVehicleTypes}
+            onPress={() => setIsPickerOpen(true)}
+          />
+        }
+      >
+        {listTypes(query)
+          .slice(0, CHIP_COUNT)
+          .map((type) => (
+            <Chip key={type} label={type} isSelected={type === selectedType} onPress={() => onSelect(type)} />
+          ))}
+      </ChipStrip>
+      {isPickerOpen && (
+        <PickerSheet
+          title={fields.vehicle}
+          options={listTypes('').map((type) => {
+            const [preset] = findVehiclePresets(type);
+            return {
+              value: type,
+              label: type,
+              description: preset?.name[language],
+              keywords: preset?.variants.join(' '),
+            };
+          })}
+          selectedValue={selectedType}
+          onSelect={onSelect}
+          onCreate={onSelect}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}
