@@ -11,11 +11,11 @@ export const aboutMessages = defineMessages({
     credits: [
       {
         source: 'Deutscher Wetterdienst (DWD)',
-        usage: 'Typical weather for Germany, averaged from hourly station observations. CC BY 4.0.',
+        usage: 'Typical weather for Germany, averaged from the 2010 test reference years.',
       },
       {
         source: 'National Renewable Energy Laboratory (NREL)',
-        usage: 'Typical weather for the USA, derived from Typical Meteorological Year data.',
+        usage: 'Typical weather for the USA, averaged from TMY3 data.',
       },
       { source: 'IBM Plex', usage: 'Typefaces. SIL Open Font License 1.1.' },
       { source: 'Lucide', usage: 'Icons. ISC License.' },
@@ -31,11 +31,11 @@ export const aboutMessages = defineMessages({
     credits: [
       {
         source: 'Deutscher Wetterdienst (DWD)',
-        usage: 'Typisches Wetter für Deutschland, gemittelt aus stündlichen Stationsmessungen. CC BY 4.0.',
+        usage: 'Typisches Wetter für Deutschland. Datenbasis: Testreferenzjahre 2010, Einzelwerte gemittelt.',
       },
       {
         source: 'National Renewable Energy Laboratory (NREL)',
-        usage: 'Typisches Wetter für die USA, abgeleitet aus Daten des Typical Meteorological Year.',
+        usage: 'Typisches Wetter für die USA, gemittelt aus TMY3-Daten.',
       },
       { source: 'IBM Plex', usage: 'Schriften. SIL Open Font License 1.1.' },
       { source: 'Lucide', usage: 'Symbole. ISC-Lizenz.' },

@@ -1,0 +1,68 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import FileDown from 'lucide-react-native/icons/file-down';
+import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
+import Save from 'lucide-react-native/icons/save';
+import Wifi from 'lucide-react-native/icons/wifi';
+import type { ReactNode } from 'react';
+import type { ActivityDetail, ActivityRecord } from '../../domain/activity/activity-record';
+import type { Language } from '../../domain/language';
+import { formatDateTime } from '../../domain/time/format-time';
+import { activityMessages } from '../../i18n/activity-messages';
+import { chainBreakCauseMessages } from '../../i18n/chain-messages';
+import { exportKindMessages } from '../../i18n/export-kind-messages';
+import { useLanguage } from '../application';
+import { Badge, ListRow, Text } from '../components';
+
+const ACTIVITY_ICONS = {
+  tamper_detected: OctagonAlert,
+  anonymised: EyeOff,
+  backup: Save,
+  restore: ArchiveRestore,
+  export: FileDown,
+  server_start: Wifi,
+};
+
+function formatDetail(
+  { cause, kind, port, redacted_entry_count }: ActivityDetail,
+  language: Language,
+): string | undefined {
+  const messages = activityMessages[language];
+  const namesByValue: Record<string, string> = cause
+    ? chainBreakCauseMessages[language]
+    : exportKindMessages[language];
+  if (port !== undefined) return messages.port(String(port));
+  if (redacted_entry_count !== undefined) return messages.redactedEntries(Number(redacted_entry_count));
+  return namesByValue[String(cause ?? kind)];
+}
+
+function listDeploymentIds({ deployment_id, detail }: ActivityRecord): string[] {
+  if (deployment_id !== null) return [deployment_id];
+  return Array.isArray(detail.deployment_ids) ? detail.deployment_ids : [];
+}
+
+interface ActivityRowProps {
+  record: ActivityRecord;
+  deploymentNames: ReadonlyMap<string, string>;
+}
+
+export function ActivityRow({ record, deploymentNames }: ActivityRowProps): ReactNode {
+  const language = useLanguage();
+  const messages = activityMessages[language];
+  const names = listDeploymentIds(record).map((id) => deploymentNames.get(id) ?? messages.missingDeployment);
+  const description = [formatDetail(record.detail, language), names.join(', ')].filter(Boolean).join('\n');
+  return (
+    <ListRow
+      testID={`activity-${record.type}`}
+      icon={ACTIVITY_ICONS[record.type]}
+      title={messages.types[record.type]}
+      // Audit documents refer to a record by its type code.
+      subtitle={`${formatDateTime(record.ts, language)} · ${record.type}`}
+    >
+      {record.type === 'tamper_detected' && (
+        <Badge tone="alarm" label={messages.entry(String(record.detail.seq))} />
+      )}
+      {!!description && <Text variant="detail">{description}</Text>}
+    </ListRow>
+  );
+}
