@@ -8,3 +8,5 @@ export interface SupplyNeeds {
   petrol_liters: number;
   two_stroke_mix_liters: number;
 }
+
+export const FUEL_FIELDS = ['diesel_liters', 'petrol_liters', 'two_stroke_mix_liters'] as const;

@@ -1,0 +1,106 @@
+import { PRESENT_STATUSES, type Unit } from '../../domain/entities/unit';
+import { normalizeSingleLine } from '../../domain/input/text';
+import type { Language } from '../../domain/language';
+import { formatLocation } from '../../domain/location/location-values';
+import { joinLogText } from '../../domain/log/log-text';
+import { FUEL_FIELDS } from '../../domain/meals/supply-needs';
+import type { SectionId } from '../../domain/situation-reports/report-schema';
+import { formatTacticalTime } from '../../domain/time/format-time';
+import type { ForceCount } from '../../domain/units/force-summary';
+import { formatStrength } from '../../domain/units/strength';
+import { getUnitLabel } from '../../domain/units/unit-labels';
+import { getCategoryName } from '../../domain/vehicles/vehicle-presets';
+import { entryMessages } from '../../i18n/entry-messages';
+import { formatNameAndRole } from '../../i18n/format-entry';
+import { formatHeadCount } from '../../i18n/format-meal-plan';
+import { mealMessages } from '../../i18n/meal-messages';
+import { situationTextMessages } from '../../i18n/situation-text-messages';
+import { statusMessages } from '../../i18n/status-messages';
+import type { Situation } from './get-situation';
+
+function formatLine(label: string, value: string | number | null): string {
+  return `${label}: ${value === '' || value === null ? '–' : value}`;
+}
+
+/** Example: `12 (Pump cellar; Close road; …)`. */
+function formatExamples(totalCount: number, examples: readonly string[]): string {
+  if (totalCount === 0) return '0';
+  return `${totalCount} (${examples.join('; ')}${totalCount > examples.length ? '; …' : ''})`;
+}
+
+function formatForces(forces: ForceCount, language: Language): string {
+  const messages = situationTextMessages[language];
+  if (forces.unitCount === 0) return messages.none;
+  return joinLogText([
+    formatStrength(forces.strength),
+    messages.unitCount(forces.unitCount),
+    messages.vehicleCount(forces.vehicleCount),
+    forces.trailerCount > 0 && messages.trailerCount(forces.trailerCount),
+  ]);
+}
+
+function formatUnitSince(unit: Unit, language: Language): string {
+  const time = formatTacticalTime(unit.deployed_since ?? unit.status_since);
+  return situationTextMessages[language].unitSince(getUnitLabel(unit), time);
+}
+
+/** A section always has the same lines in the same order, which `refreshSectionEdit` relies on. */
+export function buildReportLines(
+  situation: Situation,
+  recipient: string | null,
+  language: Language,
+): Record<SectionId, string[]> {
+  const { labels } = situationTextMessages[language];
+  const { needs } = mealMessages[language];
+  const { deployment, summary, movements, overdue, supply, head, writer, longestWaitingUnit } = situation;
+  const categories = situation.availableCategories.map(
+    ({ categoryId, unitCount }) => `${unitCount} × ${getCategoryName(categoryId, language)}`,
+  );
+  const taskTitles = situation.urgentTasks.map(({ title }) => title);
+  const overdueLabels = overdue.longestDeployed.map((unit) => formatUnitSince(unit, language));
+  const fuels = FUEL_FIELDS.map((field) => supply[field] > 0 && `${supply[field]} l ${needs[field]}`);
+  return {
+    header: [
+      formatLine(labels.from, joinLogText([deployment.name, deployment.incident_number])),
+      formatLine(labels.to, normalizeSingleLine(recipient ?? '')),
+      formatLine(labels.asOf, formatTacticalTime(situation.asOf)),
+    ],
+    location: [
+      formatLine(labels.location, formatLocation(deployment)),
+      formatLine(labels.freeCapacity, null),
+    ],
+    strength: [
+      formatLine(labels.total, formatForces(summary.total, language)),
+      ...PRESENT_STATUSES.map((status) =>
+        formatLine(statusMessages[language][status], formatForces(summary.byStatus[status], language)),
+      ),
+    ],
+    available: [
+      formatLine(labels.available, formatForces(summary.available, language)),
+      formatLine(labels.categories, joinLogText(categories)),
+      formatLine(labels.longestWait, longestWaitingUnit && formatUnitSince(longestWaitingUnit, language)),
+    ],
+    movements: [
+      formatLine(labels.since, formatTacticalTime(situation.since)),
+      formatLine(labels.arrivals, movements.arrivalCount),
+      formatLine(labels.dispatches, movements.dispatchCount),
+      formatLine(labels.departures, movements.departureCount),
+    ],
+    open_items: [
+      formatLine(labels.openTasks, formatExamples(situation.openTaskCount, taskTitles)),
+      formatLine(labels.overdueUnits, formatExamples(overdue.unitCount, overdueLabels)),
+      formatLine(labels.announcedUnits, situation.announcedCount),
+    ],
+    supply: [
+      formatLine(labels.meals, formatHeadCount(supply, language)),
+      formatLine(needs.bed_count, supply.bed_count),
+      formatLine(labels.fuel, joinLogText(fuels)),
+    ],
+    events: [],
+    closing: [
+      formatLine(labels.nextReport, formatTacticalTime(situation.nextReportAt)),
+      formatLine(entryMessages[language].fields.writer, writer && formatNameAndRole(writer)),
+      entryMessages[language].chainHead(head.seq, head.hash),
+    ],
+  };
+}

@@ -1,0 +1,72 @@
+import { sql } from 'kysely';
+import type { Deployment } from '../../domain/entities/deployment';
+import type { Unit } from '../../domain/entities/unit';
+import type { ChainHead } from '../../domain/log/log-entry';
+import type { SupplyNeeds } from '../../domain/meals/supply-needs';
+import type { WriterProfile } from '../../domain/profiles/writer-profile';
+import { getReportDueTime } from '../../domain/situation-reports/report-timer';
+import type { Timestamp } from '../../domain/time/timestamp';
+import type { DatabaseReader } from '../database/schema';
+import { getDeployment } from '../deployments/deployment-queries';
+import { getBriefing, type Briefing } from '../handover/get-briefing';
+import { getChainHead } from '../hash-chain/stored-entries';
+import { getSupplyNeeds } from '../meals/meal-queries';
+import { getActiveWriter } from '../profiles/profile-queries';
+import { getSettings } from '../settings/settings';
+import { listUnits } from '../units/list-units';
+import { countMovements, type Movements } from './count-movements';
+import { findLastReport } from './find-last-report';
+
+/** The facts of the next situation report. */
+export interface Situation extends Briefing {
+  reportNumber: number;
+  asOf: Timestamp;
+  /** The time of the last report, or the start of the deployment. */
+  since: Timestamp;
+  nextReportAt: Timestamp;
+  deployment: Deployment;
+  writer: WriterProfile | null;
+  head: ChainHead;
+  longestWaitingUnit: Unit | null;
+  movements: Movements;
+  announcedCount: number;
+  supply: SupplyNeeds;
+}
+
+export async function getSituation(
+  reader: DatabaseReader,
+  deploymentId: string,
+  asOf: Timestamp,
+): Promise<Situation> {
+  const now = new Date(asOf);
+  const deployment = await getDeployment(reader, deploymentId);
+  const lastReport = await findLastReport(reader, deploymentId);
+  const { units } = await listUnits(reader, deploymentId, now, {
+    status: 'available',
+    sort: 'longest_wait',
+    limit: 1,
+  });
+  const counts = await reader
+    .selectNoFrom([
+      sql<number>`(SELECT count(*) + 1 FROM log_entries WHERE deployment_id = ${deploymentId} AND kind = 'report')`.as(
+        'reportNumber',
+      ),
+      sql<number>`(SELECT count(*) FROM announced_units WHERE deployment_id = ${deploymentId} AND state = 'expected')`.as(
+        'announcedCount',
+      ),
+    ])
+    .executeTakeFirstOrThrow();
+  return {
+    ...(await getBriefing(reader, deploymentId, now)),
+    ...counts,
+    asOf,
+    since: lastReport?.occurred_at ?? deployment.started_at,
+    nextReportAt: getReportDueTime(asOf, (await getSettings(reader)).report_interval_min),
+    deployment,
+    writer: await getActiveWriter(reader),
+    head: await getChainHead(reader, deploymentId),
+    longestWaitingUnit: units[0] ?? null,
+    movements: await countMovements(reader, deploymentId, lastReport?.seq ?? 0),
+    supply: await getSupplyNeeds(reader, deploymentId),
+  };
+}
