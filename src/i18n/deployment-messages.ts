@@ -19,7 +19,6 @@ export const deploymentMessages = defineMessages({
     name: 'Deployment name',
     incidentNumber: 'Incident number (optional)',
     startTime: 'Start time',
-    location: 'Location (optional)',
   },
   de: {
     title: 'Einsätze',
@@ -39,6 +38,5 @@ export const deploymentMessages = defineMessages({
     name: 'Einsatzname',
     incidentNumber: 'Einsatznummer (optional)',
     startTime: 'Beginn',
-    location: 'Ort (optional)',
   },
 });

@@ -29,7 +29,7 @@ export interface Dashboard {
   nextChangeAtMs: number | null;
 }
 
-async function countAvailableByCategory(
+export async function countAvailableByCategory(
   reader: DatabaseReader,
   deploymentId: string,
   now: Date,

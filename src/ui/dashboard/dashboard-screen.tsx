@@ -2,8 +2,10 @@ import { router } from 'expo-router';
 import LogIn from 'lucide-react-native/icons/log-in';
 import type { ReactNode } from 'react';
 import { dashboardMessages } from '../../i18n/dashboard-messages';
+import { NotificationPermissionRow } from '../alerts/notification-permission-row';
 import { useDeployment, useMessages } from '../application';
 import { Button, Pane } from '../components';
+import { WeatherStrip } from '../weather/weather-strip';
 import { DashboardTiles } from './dashboard-tiles';
 import { ShortcutTiles } from './shortcut-tiles';
 
@@ -21,7 +23,15 @@ export function DashboardScreen(): ReactNode {
   );
   return (
     <Pane footer={!isReadOnly && checkInButton}>
-      <DashboardTiles trailingTiles={<ShortcutTiles />} />
+      <DashboardTiles
+        middleTiles={!isReadOnly && <NotificationPermissionRow isOffer />}
+        trailingTiles={
+          <>
+            <WeatherStrip />
+            <ShortcutTiles />
+          </>
+        }
+      />
     </Pane>
   );
 }

@@ -13,10 +13,11 @@ import { useDashboard } from './use-dashboard';
 /** Tiles that the caller creates do not re-render when the figures change. */
 interface DashboardTilesProps {
   leadingTiles?: ReactNode;
+  middleTiles?: ReactNode;
   trailingTiles?: ReactNode;
 }
 
-export function DashboardTiles({ leadingTiles, trailingTiles }: DashboardTilesProps): ReactNode {
+export function DashboardTiles({ leadingTiles, middleTiles, trailingTiles }: DashboardTilesProps): ReactNode {
   const messages = useMessages(dashboardMessages);
   const { isReadOnly } = useDeployment();
   return (
@@ -34,6 +35,7 @@ export function DashboardTiles({ leadingTiles, trailingTiles }: DashboardTilesPr
               ) : (
                 <AvailableUnitsTile available={summary.available} categories={availableCategories} />
               )}
+              {middleTiles}
             </>
           }
           second={

@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import type { Deployment } from '../../domain/entities/deployment';
+import { formatLocation } from '../../domain/location/location-values';
 import { formatDuration } from '../../domain/time/format-time';
 import { getDurationMs } from '../../domain/time/timestamp';
 import { dashboardMessages } from '../../i18n/dashboard-messages';
@@ -23,7 +24,7 @@ export const DeploymentTiles = memo(function DeploymentTiles(): ReactNode {
     <>
       <ListRow
         title={deployment.name}
-        subtitle={[deployment.incident_number, deployment.address].filter(Boolean).join(' · ')}
+        subtitle={[deployment.incident_number, formatLocation(deployment)].filter(Boolean).join(' · ')}
         onPress={createLinkHandler('/deployments')}
       />
       <TileRow>

@@ -5,6 +5,7 @@ import RadioTower from 'lucide-react-native/icons/radio-tower';
 import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactNode } from 'react';
 import { settingsMessages } from '../../i18n/settings-messages';
+import { NotificationPermissionRow } from '../alerts/notification-permission-row';
 import { useMessages } from '../application';
 import { Screen, SectionHeader, Tile } from '../components';
 import { LinkRow } from '../shell/link-row';
@@ -22,6 +23,7 @@ export function SettingsScreen(): ReactNode {
       <SettingRow name="report_interval_min" icon={RadioTower} />
       <SettingRow name="deploy_warn_min" icon={ClockAlert} />
       <SettingRow name="rest_period_min" icon={BedSingle} />
+      <NotificationPermissionRow />
       <SectionHeader title={sections.security} />
       <SettingRow name="idle_min" icon={Lock} />
       <LinkRow route="security" />

@@ -5,7 +5,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Theme } from '../../theme/themes';
-import { useApplication, useTheme } from '../application';
+import { useTheme } from '../application';
 import { layoutStyles } from '../components';
 import { UserActivityView } from '../components/user-activity-view';
 import { renderScreenLayout } from './screen-layout';
@@ -35,13 +35,9 @@ function RootNavigator(): ReactNode {
 }
 
 export function RootLayout(): ReactNode {
-  const { deviceControls } = useApplication().ports;
   const theme = useTheme();
   const backgroundColor = theme.colors.ground;
-  useEffect(() => {
-    deviceControls.protectScreen();
-    hideSplashScreen();
-  }, [deviceControls]);
+  useEffect(() => hideSplashScreen(), []);
   useEffect(() => void setBackgroundColorAsync(backgroundColor), [backgroundColor]);
   return (
     <ThemeProvider value={toNavigationTheme(theme)}>

@@ -2,16 +2,22 @@ import { router } from 'expo-router';
 import UserPen from 'lucide-react-native/icons/user-pen';
 import { memo, type ReactNode } from 'react';
 import { shellMessages } from '../../i18n/shell-messages';
-import { useActiveWriter, useMessages } from '../application';
+import { AlertHost } from '../alerts/alert-host';
+import { useActiveWriter, useMessages, useOptionalDeployment } from '../application';
 import { Header, HeaderIndicator } from '../components';
+import { ServerIndicator } from '../share/server-indicator';
+import { ReportCountdown } from '../situation-reports/report-countdown';
 import { DeploymentBanners } from './deployment-banners';
 import { isTabName } from './routes';
 
 const HeaderIndicators = memo(function HeaderIndicators(): ReactNode {
   const messages = useMessages(shellMessages);
   const writerName = useActiveWriter()?.name ?? messages.noWriter;
+  const hasDeployment = useOptionalDeployment() !== null;
   return (
     <>
+      <ServerIndicator />
+      {hasDeployment && <ReportCountdown />}
       <HeaderIndicator
         icon={UserPen}
         text={writerName}
@@ -31,6 +37,7 @@ export function TabHeader({ routeName }: { routeName: string }): ReactNode {
         actions={<HeaderIndicators />}
       />
       <DeploymentBanners />
+      <AlertHost />
     </>
   );
 }

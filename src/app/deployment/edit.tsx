@@ -1,0 +1,1 @@
+export { EditDeploymentScreen as default } from '../../ui/deployments/deployment-form-screen';

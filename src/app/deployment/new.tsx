@@ -1,0 +1,1 @@
+export { NewDeploymentScreen as default } from '../../ui/deployments/deployment-form-screen';

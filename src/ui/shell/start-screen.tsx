@@ -1,0 +1,33 @@
+import { Redirect, router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { listDeployments } from '../../core/deployments/deployment-queries';
+import { useActiveWriter, useCoreQuery, useOptionalDeployment } from '../application';
+import { QueryView } from '../components';
+import { DeploymentForm } from '../deployments/deployment-form-screen';
+import { DeploymentsScreen } from '../deployments/deployments-screen';
+import { WelcomeScreen } from '../profiles/welcome-screen';
+
+/** A restore can add deployments without selecting one. */
+function FirstDeploymentStep(): ReactNode {
+  // It watches no table, so that the list does not flash between creating a deployment and the redirect.
+  const query = useCoreQuery(['deployments-at-start'], [], listDeployments);
+  return (
+    <QueryView query={query}>
+      {(deployments) =>
+        deployments.length > 0 ? (
+          <DeploymentsScreen />
+        ) : (
+          <DeploymentForm onBack={() => router.navigate('/deployments')} />
+        )
+      }
+    </QueryView>
+  );
+}
+
+/** Asks for whatever is missing, a writer and then a deployment, and redirects to the dashboard. */
+export function StartScreen(): ReactNode {
+  const writer = useActiveWriter();
+  const selection = useOptionalDeployment();
+  if (!writer) return <WelcomeScreen />;
+  return selection ? <Redirect href="/dashboard" /> : <FirstDeploymentStep />;
+}
