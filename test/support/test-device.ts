@@ -4,38 +4,17 @@ import { checkInUnit } from '../../src/core/check-in/check-in-unit';
 import { openKeyedConnection } from '../../src/core/database/keyed-connection';
 import { createDeployment } from '../../src/core/deployments/deployment-commands';
 import { createLockController } from '../../src/core/lock/create-lock-controller';
+import { readActiveCredentials } from '../../src/core/lock/database-files';
 import { createProfile } from '../../src/core/profiles/profile-commands';
 
 export const TEST_PIN = '482915';
 
-function observeCredentials(sqlDriver, onCredentials) {
-  return {
-    ...sqlDriver,
-    async openConnection(fileName) {
-      const connection = await sqlDriver.openConnection(fileName);
-      return {
-        ...connection,
-        executeQuery(sql, parameters) {
-          const keyHex = /^PRAGMA key = "x'(\w+)'"/.exec(sql)?.[1];
-          if (keyHex) onCredentials({ fileName, keyHex });
-          return connection.executeQuery(sql, parameters);
-        },
-      };
-    },
-  };
-}
-
 /** The storage of one device, with access past the UI. `languageTag` selects the language of seeded entries. */
 export function createTestDevice(dataDirectory, languageTag = 'en') {
   const nodePorts = createNodePorts(dataDirectory);
-  let credentials;
   const ports = {
     ...nodePorts,
     localeSource: { ...nodePorts.localeSource, getLanguageTag: () => languageTag },
-    sqlDriver: observeCredentials(
-      nodePorts.sqlDriver,
-      (latestCredentials) => (credentials = latestCredentials),
-    ),
   };
 
   /**
@@ -72,9 +51,10 @@ export function createTestDevice(dataDirectory, languageTag = 'en') {
     });
   }
 
-  /** Runs SQL on the database file that was opened last, past the service layer. */
+  /** Runs SQL on the active database file, past the service layer. */
   async function executeRawSql(statement, parameters = []) {
-    const connection = await openKeyedConnection(nodePorts.sqlDriver, credentials, () => undefined);
+    const credentials = await readActiveCredentials(ports, TEST_PIN);
+    const connection = await openKeyedConnection(ports.sqlDriver, credentials, () => undefined);
     try {
       return await connection.executeQuery(statement, parameters);
     } finally {
