@@ -1,0 +1,30 @@
+import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
+import { Platform } from 'react-native';
+import type { DeviceControls } from '../core/ports/device-controls';
+
+const KEEP_AWAKE_TAG = 'lan-server';
+const MAX_BLUR_INTENSITY = 1;
+const FEEDBACK_TYPES = {
+  success: NotificationFeedbackType.Success,
+  warning: NotificationFeedbackType.Warning,
+};
+
+/** These calls reject on Android while no activity is attached, and on devices without the hardware. */
+function ignoreRejection(promise: Promise<void>): void {
+  promise.catch(() => undefined);
+}
+
+export const deviceControls: DeviceControls = {
+  setKeepAwake: (isEnabled) =>
+    ignoreRejection(isEnabled ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG)),
+  protectScreen: () =>
+    ignoreRejection(
+      Platform.OS === 'ios'
+        ? enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
+        : preventScreenCaptureAsync(),
+    ),
+  playHaptic: (kind) =>
+    ignoreRejection(kind === 'selection' ? selectionAsync() : notificationAsync(FEEDBACK_TYPES[kind])),
+};
