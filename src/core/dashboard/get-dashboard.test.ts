@@ -1,0 +1,67 @@
+import { expect, test } from 'vitest';
+import { createTestDeployment } from '../../../test/support/test-context';
+import { formatStrength } from '../../domain/units/strength';
+import { checkOutUnits } from '../units/checkout-commands';
+import { changeUnitStatus, setRestPeriod } from '../units/status-commands';
+import { getDashboard } from './get-dashboard';
+
+const WARNING_MINUTES = 240;
+
+async function createDashboardTest() {
+  const environment = await createTestDeployment();
+  const { context, deploymentId, clock } = environment;
+  return {
+    ...environment,
+    loadDashboard: () => getDashboard(context.database, deploymentId, clock.getNow(), WARNING_MINUTES),
+  };
+}
+
+test('sums the present units in total, by status and by organization, with trailers apart @req:dashboard @req:organizations', async () => {
+  const { context, deploymentId, checkInTestUnit, loadDashboard } = await createDashboardTest();
+  await checkInTestUnit({ vehicle: 'LF 20', leaders: 1, subleaders: 2, crew: 6 });
+  const deployedUnit = await checkInTestUnit({
+    org: 'THW',
+    vehicle: 'GKW',
+    crew: 3,
+    additional_vehicles: [{ type: 'Anh', is_trailer: true }],
+  });
+  const departedUnit = await checkInTestUnit({ org: 'DRK', vehicle: 'RTW' });
+  await changeUnitStatus(context, deploymentId, { unit_ids: [deployedUnit.id], status: 'deployed' });
+  await checkOutUnits(context, deploymentId, { unit_ids: [departedUnit.id] });
+
+  const { summary, availableCategories } = await loadDashboard();
+  expect(formatStrength(summary.total.strength)).toBe('1/3/9/13');
+  expect(summary.total).toMatchObject({ unitCount: 2, vehicleCount: 2, trailerCount: 1 });
+  expect(formatStrength(summary.byStatus.resting.strength)).toBe('1/2/6/9');
+  expect(formatStrength(summary.byStatus.deployed.strength)).toBe('0/1/3/4');
+  expect(summary.organizations.map(({ abbreviation }) => abbreviation)).toEqual(['FW', 'THW']);
+  expect(availableCategories).toEqual([{ categoryId: 'engine', unitCount: 1 }]);
+});
+
+test('nextChangeAtMs is the end of a rest period, then the moment a unit becomes overdue', async () => {
+  const { context, deploymentId, clock, checkInTestUnit, loadDashboard } = await createDashboardTest();
+  const restingUnit = await checkInTestUnit({ vehicle: 'LF 20' });
+  const deployedUnit = await checkInTestUnit();
+  await setRestPeriod(context, deploymentId, {
+    unit_ids: [restingUnit.id],
+    rest_until: '2025-03-14T13:00:00+01:00',
+  });
+  await changeUnitStatus(context, deploymentId, { unit_ids: [deployedUnit.id], status: 'deployed' });
+  expect(await loadDashboard()).toMatchObject({
+    availableCategories: [],
+    nextChangeAtMs: Date.parse('2025-03-14T13:00:00+01:00'),
+  });
+
+  clock.advanceMinutes(60);
+  expect(await loadDashboard()).toMatchObject({
+    availableCategories: [{ categoryId: 'engine', unitCount: 1 }],
+    overdue: { unitCount: 0 },
+    nextChangeAtMs: Date.parse('2025-03-14T16:00:00+01:00'),
+  });
+
+  clock.advanceMinutes(180);
+  expect(await loadDashboard()).toMatchObject({
+    overdue: { unitCount: 1, longestDeployed: [{ id: deployedUnit.id }] },
+    nextChangeAtMs: null,
+  });
+});
