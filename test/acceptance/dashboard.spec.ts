@@ -2,7 +2,7 @@ import { updateSettings } from '../../src/core/settings/settings';
 import { changeUnitStatus, setRestPeriod } from '../../src/core/units/status-commands';
 import { expect, test } from '../support/app-fixture';
 
-test('acceptance 2: units with 1/2/6 and 0/1/3 show as 1/3/9/13 @req:acceptance-2 @req:dashboard @req:tactical-clock', async ({
+test('acceptance 2: units with 1/2/6 and 0/1/3 show as 1/3/9/13 @req:acceptance-2 @req:strength-totals @req:tactical-clock', async ({
   app,
   page,
 }) => {

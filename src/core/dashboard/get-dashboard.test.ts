@@ -16,7 +16,7 @@ async function createDashboardTest() {
   };
 }
 
-test('sums the present units in total, by status and by organization, with trailers apart @req:dashboard @req:organizations', async () => {
+test('sums the present units in total, by status and by organization, with trailers apart @req:strength-totals @req:organizations', async () => {
   const { context, deploymentId, checkInTestUnit, loadDashboard } = await createDashboardTest();
   await checkInTestUnit({ vehicle: 'LF 20', leaders: 1, subleaders: 2, crew: 6 });
   const deployedUnit = await checkInTestUnit({
