@@ -4,12 +4,14 @@ export const checkInLogMessages = defineMessages({
   en: {
     subject: (unitLabel: string) => `Check-in: ${unitLabel}`,
     strength: (strength: string) => `strength ${strength}`,
+    announced: 'was announced',
     station: (stationName: string) => `entered at station ${stationName}`,
     duplicateConfirmed: (unitLabel: string) => `confirmed despite the match with ${unitLabel}`,
   },
   de: {
     subject: (unitLabel) => `Anmeldung: ${unitLabel}`,
     strength: (strength) => `Stärke ${strength}`,
+    announced: 'war angekündigt',
     station: (stationName) => `erfasst an Station ${stationName}`,
     duplicateConfirmed: (unitLabel) => `trotz Übereinstimmung mit ${unitLabel} bestätigt`,
   },

@@ -1,3 +1,4 @@
+import { fillFromAnnouncement } from '../../domain/announced-units/fill-from-announcement';
 import { checkInSchema, type CheckInInput } from '../../domain/check-in/check-in-schema';
 import type { Unit } from '../../domain/entities/unit';
 import { parseInput } from '../../domain/input/parse-input';
@@ -8,6 +9,7 @@ import { resolveEventTime } from '../../domain/time/event-time';
 import { formatStrength } from '../../domain/units/strength';
 import { formatVehicles, getUnitLabel } from '../../domain/units/unit-labels';
 import { checkInLogMessages } from '../../i18n/check-in-log-messages';
+import { findAnnouncement } from '../announced-units/find-announcement';
 import type { CoreContext } from '../context';
 import { toUnit } from '../database/row-mappers';
 import { runCommand, type CommandScope } from '../database/run-command';
@@ -21,8 +23,12 @@ export interface CheckInOptions {
   /** A repeated key returns the first check-in's unit and writes nothing. */
   idempotencyKey?: string;
   previousUnitId?: string;
-  /** Marked as arrived in the same entry. */
+  /** Marked as arrived in the same entry. Without it, an announced unit is found by plate or callsign. */
   announcedUnitId?: string;
+  /** The form showed all fields of that announced unit, so the empty ones are not filled from it. */
+  isPrefilled?: boolean;
+  /** Identifies the scanned registration sheet. */
+  sheetKey?: string;
   /** Appended to the entry's text. */
   logRemark?: string;
 }
@@ -67,14 +73,19 @@ export async function checkInUnit(
 
     const unitId = scope.createId();
     const arrivedAt = resolveEventTime(occurred_at, scope.now);
+    const detailFields = await resolveUnitDetails(scope, details);
+    const announcement = await findAnnouncement(scope, detailFields, options.announcedUnitId);
     const fields = {
-      ...(await resolveUnitDetails(scope, details)),
+      ...(announcement && !options.isPrefilled
+        ? fillFromAnnouncement(detailFields, announcement)
+        : detailFields),
       unit_number: await getNextUnitNumber(scope),
       status: 'resting' as const,
       status_since: arrivedAt,
       strength_since: arrivedAt,
       checked_in_at: arrivedAt,
       idempotency_key: options.idempotencyKey ?? null,
+      sheet_key: options.sheetKey ?? null,
       previous_unit_id: options.previousUnitId ?? null,
     };
     const duplicateUnit = await findDuplicateUnit(transaction, {
@@ -87,10 +98,10 @@ export async function checkInUnit(
     const changes: EntityChange[] = [
       { entity_type: 'unit', entity_id: unitId, field_values: omitNullValues(fields) },
     ];
-    if (options.announcedUnitId) {
+    if (announcement) {
       changes.push({
         entity_type: 'announced_unit',
-        entity_id: options.announcedUnitId,
+        entity_id: announcement.id,
         field_values: { state: 'arrived', unit_id: unitId },
       });
     }
@@ -103,6 +114,7 @@ export async function checkInUnit(
         formatVehicles(fields.vehicles),
         messages.strength(formatStrength(fields)),
         fields.formation,
+        announcement && messages.announced,
         station_name && messages.station(station_name),
         duplicateUnit && messages.duplicateConfirmed(getUnitLabel(duplicateUnit)),
         options.logRemark,

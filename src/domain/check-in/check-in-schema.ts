@@ -21,7 +21,7 @@ const personCountSchema = createIntegerSchema(0, 3 * MAX_RANK_COUNT)
   .default(null);
 const literCountSchema = createIntegerSchema(0, 99_999).nullable().default(null);
 
-const vehicleSchema = z.object({
+export const vehicleSchema = z.object({
   type: shortTextSchema.nullish(),
   plate: shortTextSchema.nullish(),
   /** Defaults to whether the preset that `type` names has no engine. */
@@ -76,17 +76,13 @@ export type UnitDetailsInput = z.input<typeof unitDetailsSchema>;
 export type CheckInInput = z.input<typeof checkInSchema>;
 
 /** Drops blank rows and the preset for a crew on foot. */
-export function listVehicles(
-  details: Pick<UnitDetails, 'vehicle' | 'plate' | 'is_trailer' | 'additional_vehicles'>,
-): Vehicle[] {
-  const firstVehicle = { type: details.vehicle, plate: details.plate, is_trailer: details.is_trailer };
-  return [firstVehicle, ...details.additional_vehicles].flatMap(({ type, plate, is_trailer }) => {
-    const vehicleKind = findVehiclePresets(type ?? '')[0]?.vehicle_kind ?? '';
-    if (!plate && (!type || vehicleKind === 'none')) return [];
-    return {
-      type: type ?? '',
-      plate: plate ?? '',
-      is_trailer: is_trailer ?? isTrailerType(type ?? ''),
-    };
+export function toVehicles(rows: readonly z.output<typeof vehicleSchema>[]): Vehicle[] {
+  return rows.flatMap(({ type, plate, is_trailer }) => {
+    if (!plate && (!type || findVehiclePresets(type)[0]?.vehicle_kind === 'none')) return [];
+    return { type: type ?? '', plate: plate ?? '', is_trailer: is_trailer ?? isTrailerType(type ?? '') };
   });
+}
+
+export function listVehicles({ vehicle, plate, is_trailer, additional_vehicles }: UnitDetails): Vehicle[] {
+  return toVehicles([{ type: vehicle, plate, is_trailer }, ...additional_vehicles]);
 }

@@ -77,9 +77,8 @@ export function setVehicleType(
   type: string,
   organizations: readonly Organization[],
 ): CheckInFormValues {
-  const isPreset = findVehiclePresets(type).length > 0;
   const vehicles = values.vehicles.map((vehicle, index) =>
-    index === vehicleIndex ? { ...(isPreset ? { plate: vehicle.plate } : vehicle), type } : vehicle,
+    index === vehicleIndex ? { type, plate: vehicle.plate } : vehicle,
   );
   return applyDefaults({ ...values, vehicles }, organizations);
 }

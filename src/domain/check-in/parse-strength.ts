@@ -3,6 +3,7 @@ import { AppError, type ErrorParameters } from '../errors/app-error';
 import type { ErrorCode } from '../errors/error-codes';
 import { formatStrength, getStrengthTotal } from '../units/strength';
 
+export const RANKS = ['leaders', 'subleaders', 'crew'] as const;
 export const MAX_RANK_COUNT = 999;
 
 /** What a spreadsheet makes of "1/2/6", "1/8" or "1:8": dates, times, month names and serial numbers. */

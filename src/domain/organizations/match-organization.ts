@@ -19,8 +19,16 @@ export const SEEDED_KEYS_BY_ID = new Map(
   ]),
 );
 
+/** Whether `text` is the current name of `organization`, or its seeded name in either language. */
+export function hasOrganizationName({ id, name }: Organization, text: string): boolean {
+  const seededNames = Object.values(
+    SEEDED_ORGANIZATIONS.find((organization) => organization.id === id)?.name ?? {},
+  );
+  return [name, ...seededNames].map(toMatchKey).includes(toMatchKey(text));
+}
+
 /** The organizations that have `text` as their name, or else as their abbreviation or an alias. */
-export function listOrganizationsNamed(text: string, organizations: readonly Organization[]): Organization[] {
+function listOrganizationsNamed(text: string, organizations: readonly Organization[]): Organization[] {
   const key = toMatchKey(text);
   const namedOrganization = organizations.find(({ name }) => toMatchKey(name) === key);
   if (namedOrganization) return [namedOrganization];

@@ -21,30 +21,38 @@ export function listSeededOrganizations(language: Language): Organization[] {
   }));
 }
 
-const CUSTOM_COLORS = [
-  '#5d4037',
-  '#00838f',
-  '#9e9d24',
-  '#4527a0',
-  '#ef6c00',
-  '#ad1457',
-  '#33691e',
-  '#1565c0',
-];
+export const ORGANIZATION_COLORS = {
+  brown: '#5d4037',
+  teal: '#00838f',
+  olive: '#9e9d24',
+  violet: '#4527a0',
+  orange: '#ef6c00',
+  magenta: '#ad1457',
+  green: '#33691e',
+  blue: '#1565c0',
+  red: '#d32f2f',
+  yellow: '#fbc02d',
+  pink: '#f48fb1',
+  grey: '#757575',
+};
 
-/** A new organization: its initials as abbreviation, and the next color in rotation. */
-export function buildOrganization(id: string, name: string, organizationCount: number): Organization {
+export function getNextColor(organizationCount: number): string {
+  const colors = Object.values(ORGANIZATION_COLORS);
+  return colors[organizationCount % colors.length] as string;
+}
+
+/** The initials of several words, or the start of one. */
+export function abbreviateName(name: string): string {
   const words = name.match(/[\p{L}\p{N}]+/gu) ?? [name];
   const letters = words.length > 1 ? words.map((word) => [...word][0]) : [...words[0]];
-  return {
-    id,
-    name,
-    abbreviation: letters
-      .slice(0, words.length === 1 && letters.length > 4 ? 3 : 4)
-      .join('')
-      .toUpperCase(),
-    color: CUSTOM_COLORS[organizationCount % CUSTOM_COLORS.length] as string,
-  };
+  return letters
+    .slice(0, words.length === 1 && letters.length > 4 ? 3 : 4)
+    .join('')
+    .toUpperCase();
+}
+
+export function buildOrganization(id: string, name: string, organizationCount: number): Organization {
+  return { id, name, abbreviation: abbreviateName(name), color: getNextColor(organizationCount) };
 }
 
 /** The seeded organization with `key`, under its current name in `organizations`. */

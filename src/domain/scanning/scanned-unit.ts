@@ -1,5 +1,7 @@
-import type { FormSource } from '../check-in/form-values';
+import { toVehicles } from '../check-in/check-in-schema';
+import type { FormSource, VehicleFormValues } from '../check-in/form-values';
 import { toCompactKey } from '../check-in/rank-by-query';
+import type { UnitFields } from '../entities/unit';
 import { isCodedTrailerType } from './code-tables';
 import type { EebReport } from './eeb-report';
 import { computeChecksum } from './segments';
@@ -26,26 +28,41 @@ function buildNotes({ unit_name, vehicles, notes }: EebReport): string {
   return [unit_name, ...equipmentLines, notes].filter(Boolean).join('\n');
 }
 
+function listVehicles({ vehicles }: EebReport): VehicleFormValues[] {
+  return vehicles.map(({ type, plate, seat_count }) =>
+    seat_count === 0 || isCodedTrailerType(type) ? { type, plate, is_trailer: true } : { type, plate },
+  );
+}
+
+/** What a second sheet changes in a unit. A part that the sheet leaves out keeps its recorded values. */
+export function toSheetUpdate(report: EebReport): Partial<UnitFields> {
+  const { total, ...strength } = report.strength;
+  const { callsign, needs, diet, contact } = report;
+  const vehicles = toVehicles(listVehicles(report));
+  return {
+    ...(callsign && { callsign }),
+    ...(vehicles.length > 0 && { vehicles }),
+    ...(total > 0 && {
+      ...strength,
+      vegetarian_count: diet.vegetarian || null,
+      vegan_count: diet.vegan || null,
+    }),
+    ...(contact && { contact_name: contact.name || null, contact_phone: contact.phone }),
+    ...(needs && {
+      bed_count: needs.accommodation_required ? total : null,
+      diesel_liters: needs.diesel_liters || null,
+      petrol_liters: needs.petrol_liters || null,
+      two_stroke_mix_liters: needs.two_stroke_mix_liters || null,
+    }),
+  };
+}
+
 /** The part of a sheet that prefills the check-in form. */
 export function toScannedUnit(report: EebReport): FormSource {
-  const { total, ...strength } = report.strength;
-  const { needs, diet, contact } = report;
   return {
-    ...strength,
+    ...toSheetUpdate(report),
     org_name: getOrganizationName(report.organization),
-    callsign: report.callsign,
-    vehicles: report.vehicles.map(({ type, plate, seat_count }) =>
-      seat_count === 0 || isCodedTrailerType(type) ? { type, plate, is_trailer: true } : { type, plate },
-    ),
     home_station: report.location,
-    contact_name: contact?.name ?? null,
-    contact_phone: contact?.phone ?? null,
     notes: buildNotes(report),
-    vegetarian_count: diet.vegetarian || null,
-    vegan_count: diet.vegan || null,
-    bed_count: needs?.accommodation_required ? total : null,
-    diesel_liters: needs?.diesel_liters || null,
-    petrol_liters: needs?.petrol_liters || null,
-    two_stroke_mix_liters: needs?.two_stroke_mix_liters || null,
   };
 }

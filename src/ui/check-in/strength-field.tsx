@@ -3,13 +3,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { readStrength, setRankCount } from '../../domain/check-in/form-updates';
+import { RANKS } from '../../domain/check-in/parse-strength';
 import { checkInFormMessages } from '../../i18n/check-in-form-messages';
 import { checkInMessages } from '../../i18n/check-in-messages';
 import { commonMessages } from '../../i18n/common-messages';
 import { useMessages } from '../application';
 import { Button, Column, Columns, layoutStyles, Row, StrengthFigure, Text, TextField } from '../components';
 
-const RANKS = ['leaders', 'subleaders', 'crew'] as const;
 /** Digits with a separator: iOS has the slash on its punctuation keyboard, Android the space on its phone pad. */
 const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'phone-pad';
 

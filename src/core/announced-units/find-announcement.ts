@@ -1,0 +1,48 @@
+import {
+  isSameUnit,
+  listIdentityKeys,
+  type IdentifyingFields,
+} from '../../domain/announced-units/announced-unit-identity';
+import type { AnnouncedUnit } from '../../domain/entities/unit';
+import { toAnnouncedUnit } from '../database/row-mappers';
+import type { CommandScope } from '../database/run-command';
+import { listOrganizations } from '../organizations/organization-queries';
+import { listExpectedUnits } from './announced-unit-queries';
+
+const CANDIDATE_COUNT = 20;
+
+/**
+ * The expected unit that a check-in fulfils: the one with `announcedUnitId` if it is still expected, else the one with
+ * the same plate or callsign.
+ */
+export async function findAnnouncement(
+  { transaction, deploymentId, language }: CommandScope,
+  unit: IdentifyingFields,
+  announcedUnitId: string | undefined,
+): Promise<AnnouncedUnit | undefined> {
+  const row =
+    announcedUnitId &&
+    (await transaction
+      .selectFrom('announced_units')
+      .selectAll()
+      .where('id', '=', announcedUnitId)
+      .where('deployment_id', '=', deploymentId)
+      .where('state', '=', 'expected')
+      .executeTakeFirst());
+  if (row) return toAnnouncedUnit(row);
+
+  const keys = listIdentityKeys(unit);
+  if (keys.length === 0) return undefined;
+  const alternatives = keys.map((key) => [`\n${key}\n`]);
+  const { items } = await listExpectedUnits(transaction, deploymentId, {
+    alternatives,
+    limit: CANDIDATE_COUNT,
+  });
+  if (items.length === 0) return undefined;
+  const organizations = await listOrganizations(transaction, language);
+  const countSharedKeys = (candidate: AnnouncedUnit): number =>
+    listIdentityKeys(candidate).filter((key) => keys.includes(key)).length;
+  return items
+    .filter((candidate) => isSameUnit(candidate, unit, organizations))
+    .sort((first, second) => countSharedKeys(second) - countSharedKeys(first))[0];
+}

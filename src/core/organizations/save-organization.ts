@@ -1,0 +1,28 @@
+import { createFieldError, parseInput } from '../../domain/input/parse-input';
+import { hasOrganizationName } from '../../domain/organizations/match-organization';
+import { abbreviateName, type Organization } from '../../domain/organizations/organization';
+import { organizationSchema, type OrganizationInput } from '../../domain/organizations/organization-schema';
+import { getLanguage, type CoreContext } from '../context';
+import { listOrganizations } from './organization-queries';
+
+/** Adds an organization, or changes the one with `organizationId`. Units keep the name and color they were recorded with. */
+export async function saveOrganization(
+  context: CoreContext,
+  input: OrganizationInput,
+  organizationId?: string,
+): Promise<Organization> {
+  const { name, abbreviation, color } = parseInput(organizationSchema, input);
+  const id = organizationId ?? context.ports.cryptoProvider.createUuid();
+  const organization = { id, name, abbreviation: abbreviation || abbreviateName(name), color };
+  await context.runTransaction(['organizations'], async (transaction) => {
+    const organizations = await listOrganizations(transaction, getLanguage(context));
+    const conflict = organizations.find((other) => other.id !== id && hasOrganizationName(other, name));
+    if (conflict) throw createFieldError('name', 'organization_name_taken', { name: conflict.name });
+    await transaction
+      .insertInto('organizations')
+      .values(organization)
+      .onConflict((builder) => builder.column('id').doUpdateSet(organization))
+      .execute();
+  });
+  return organization;
+}

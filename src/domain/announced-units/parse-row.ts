@@ -1,0 +1,92 @@
+import type { VehicleFormValues } from '../check-in/form-values';
+import { createFieldError, parseInput } from '../input/parse-input';
+import { resolveTimestampInput } from '../time/timestamp-input';
+import { HOUR_MS, toTimestamp } from '../time/timestamp';
+import { RANKS } from '../check-in/parse-strength';
+import { findVehiclePresets } from '../vehicles/vehicle-presets';
+import { announcementSchema, type Announcement } from './announcement-schema';
+import { matchHeader, type ColumnField } from './column-fields';
+import type { ColumnMapping } from './detect-columns';
+
+/** A time of day that passed this recently belongs to a late unit, not to tomorrow. */
+const LATE_ARRIVAL_TOLERANCE_MS = 6 * HOUR_MS;
+const PLACEHOLDER_PATTERN = /^([-–—?./]+|n\/?a|#n\/?[av]|k\.? ?a\.?|null|none|tbd|unknown|unbekannt|offen)$/i;
+
+type RowValues = Partial<Record<ColumnField, string>>;
+
+/** A field takes its first filled column; notes collect all of theirs. */
+function collectValues(
+  cells: readonly string[],
+  mapping: ColumnMapping,
+  headerCells: readonly string[],
+): RowValues {
+  const values: RowValues = {};
+  const noteLines: string[] = [];
+  mapping.forEach((field, index) => {
+    const text = cells[index];
+    const header = headerCells[index];
+    if (!field || !text || PLACEHOLDER_PATTERN.test(text)) return;
+    if (field !== 'notes') values[field] ??= text;
+    else noteLines.push(header && matchHeader(header)?.field !== 'notes' ? `${header}: ${text}` : text);
+  });
+  return { ...values, notes: noteLines.join('\n') };
+}
+
+function splitList(text: string, separator: RegExp): string[] {
+  return text
+    .split(separator)
+    .map((item) => item.trim())
+    .filter(Boolean);
+}
+
+/** A type such as "Engine, Type 1" is split only if there are several plates or each part is a known type. */
+function splitVehicles({ vehicle = '', plate = '' }: RowValues): VehicleFormValues[] {
+  const plates = splitList(plate, /[\n;,+]| \/ /);
+  const types = splitList(vehicle, /[\n;+]|, | \/ /);
+  const isList =
+    plates.length > 1 || (types.length > 1 && types.every((type) => findVehiclePresets(type).length > 0));
+  if (!isList) return [{ type: vehicle, plate }];
+  return Array.from({ length: Math.max(types.length, plates.length) }, (_, index) => ({
+    type: types[index] ?? '',
+    plate: plates[index] ?? '',
+  }));
+}
+
+const INTEGER_PATTERN = /^\d+([.,]0{1,2})?$/;
+
+/** Beside rank columns, a single number in the strength column is their total. */
+function getStrengthText(values: RowValues): string | undefined {
+  const { strength } = values;
+  if (!RANKS.some((rank) => values[rank]) || (strength && !INTEGER_PATTERN.test(strength))) return strength;
+  const counts = RANKS.map((rank) => {
+    const text = values[rank] ?? '0';
+    if (!INTEGER_PATTERN.test(text)) throw createFieldError(rank, 'integer_required');
+    return parseInt(text, 10);
+  });
+  const total = strength ? parseInt(strength, 10) : counts.reduce((sum, count) => sum + count);
+  return [...counts, total].join('/');
+}
+
+/** Throws `invalid_input` with the invalid fields. */
+export function parseRow(
+  cells: readonly string[],
+  mapping: ColumnMapping,
+  headerCells: readonly string[],
+  now: Date,
+): Announcement {
+  const values = collectValues(cells, mapping, headerCells);
+  const arrivalInput = values.expected_at
+    ? {
+        text: values.expected_at,
+        typedAt: toTimestamp(now.getTime() - LATE_ARRIVAL_TOLERANCE_MS),
+        direction: 'future' as const,
+      }
+    : null;
+  return parseInput(announcementSchema, {
+    ...values,
+    vehicles: splitVehicles(values),
+    // A trailer's row, or a template's unfilled one, has only zeros.
+    strength: getStrengthText(values)?.replace(/^[0/ ]+$/, ''),
+    expected_at: resolveTimestampInput(arrivalInput, 'expected_at'),
+  });
+}

@@ -1,0 +1,36 @@
+import Papa from 'papaparse';
+import { AppError } from '../errors/app-error';
+import { HEADER_SEARCH_ROW_COUNT, scoreHeaderRow, type Rows } from './detect-columns';
+
+const DELIMITERS = ['\t', ';', ',', '|'];
+
+/** Title rows mislead a count of fields, so the delimiter that reveals the most known headers is chosen. */
+function findDelimiter(text: string): string | undefined {
+  const scores = DELIMITERS.map((delimiter) => {
+    const { data } = Papa.parse<string[]>(text, { delimiter, preview: HEADER_SEARCH_ROW_COUNT });
+    // A known header beside other cells outranks one alone in its row, which every delimiter reveals.
+    return Math.max(0, ...data.map((cells) => scoreHeaderRow(cells) * Math.min(cells.length, 2)));
+  });
+  return DELIMITERS[scores.indexOf(Math.max(1, ...scores))];
+}
+
+/** Splits CSV, or cells copied from a spreadsheet. */
+export function readDelimitedText(text: string): Rows {
+  const normalizedText = text.replace(/\r\n?/g, '\n').replace(/\n$/, '');
+  const { data, errors } = Papa.parse<string[]>(normalizedText, {
+    delimiter: findDelimiter(normalizedText) ?? DELIMITERS.find((delimiter) => text.includes(delimiter)),
+  });
+  // A stray quote merges the following rows into one cell.
+  const quoteError = errors.find(({ type }) => type === 'Quotes');
+  if (!quoteError) return data;
+  const row = (quoteError.row ?? 0) + 1;
+  throw new AppError('import_quote_unclosed', `Malformed quotes in row=${row}`, { parameters: { row } });
+}
+
+export function decodeUtf8(bytes: Uint8Array): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch (cause) {
+    throw new AppError('import_not_utf8', 'File is not valid UTF-8; save it as CSV UTF-8 or XLSX', { cause });
+  }
+}
