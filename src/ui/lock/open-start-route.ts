@@ -1,0 +1,10 @@
+import { router } from 'expo-router';
+
+/** What follows the PIN setup of a new database. */
+export type SetupGoal = 'empty' | 'restore';
+
+/** Discards the navigation history, which refers to the previous database's records. */
+export function openStartRoute(goal?: SetupGoal): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.replace(goal === 'restore' ? '/restore' : '/');
+}

@@ -1,0 +1,58 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Truck from 'lucide-react-native/icons/truck';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { aboutMessages } from '../../i18n/about-messages';
+import { commonMessages } from '../../i18n/common-messages';
+import { lockMessages } from '../../i18n/lock-messages';
+import { SPACING } from '../../theme/scales';
+import { useApplication, useMessages } from '../application';
+import { Banner, Button, ListRow, Screen, Text, ThemeSwitchButton, Tile } from '../components';
+import { NewPinFlow } from './new-pin-flow';
+import { openStartRoute, type SetupGoal } from './open-start-route';
+
+const FEATURES = [
+  ['forces', Truck],
+  ['logbook', NotebookPen],
+  ['offline', WifiOff],
+] as const;
+
+const styles = StyleSheet.create({ title: { flexGrow: 1, justifyContent: 'center', gap: SPACING.sm } });
+
+/** The first start: what the app is, then the PIN setup. */
+export function SetupFlow(): ReactNode {
+  const { lock } = useApplication();
+  const messages = useMessages(lockMessages).intro;
+  const { appName } = useMessages(commonMessages);
+  const { unofficialNotice } = useMessages(aboutMessages);
+  const [goal, setGoal] = useState<SetupGoal | null>(null);
+
+  if (goal) {
+    return (
+      <NewPinFlow
+        onConfirm={(pin) => lock.setUpPin(pin).then(() => openStartRoute(goal))}
+        onCancel={() => setGoal(null)}
+      />
+    );
+  }
+  const footer = (
+    <>
+      <Button label={messages.restore} icon={ArchiveRestore} onPress={() => setGoal('restore')} />
+      <Button label={messages.setUp} variant="primary" onPress={() => setGoal('empty')} />
+    </>
+  );
+  return (
+    <Screen title={messages.title} onBack={null} actions={<ThemeSwitchButton />} footer={footer}>
+      <Tile style={styles.title}>
+        <Text variant="figure">{appName}</Text>
+        <Text color="secondaryInk">{messages.tagline}</Text>
+      </Tile>
+      <Banner message={unofficialNotice} />
+      {FEATURES.map(([name, icon]) => (
+        <ListRow key={name} icon={icon} {...messages[name]} />
+      ))}
+    </Screen>
+  );
+}
