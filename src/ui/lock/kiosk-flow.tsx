@@ -1,20 +1,16 @@
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 import { lockMessages } from '../../i18n/lock-messages';
-import { SPACING } from '../../theme/scales';
-import { useMessages } from '../application';
-import { Button, layoutStyles } from '../components';
+import { useMessages, useOptionalDeployment } from '../application';
+import { Button, Screen, ThemeSwitchButton } from '../components';
 import { UnlockFlow } from './unlock-flow';
 
 /** An abandoned PIN pad must not replace the dashboard for good. */
 const PIN_PAD_TIMEOUT_MS = 60_000;
 
-const styles = StyleSheet.create({ footer: { padding: SPACING.sm } });
-
 export function KioskFlow({ children }: { children: ReactNode }): ReactNode {
   const messages = useMessages(lockMessages);
+  const title = useOptionalDeployment()?.deployment.name ?? messages.locked;
   const [isUnlocking, setIsUnlocking] = useState(false);
   useEffect(() => {
     if (!isUnlocking) return;
@@ -24,16 +20,21 @@ export function KioskFlow({ children }: { children: ReactNode }): ReactNode {
 
   if (isUnlocking) return <UnlockFlow shouldPrompt onReturnToKiosk={() => setIsUnlocking(false)} />;
   return (
-    <>
-      <View style={layoutStyles.fill}>{children}</View>
-      <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.footer}>
+    <Screen
+      title={title}
+      onBack={null}
+      actions={<ThemeSwitchButton />}
+      isFullWidth
+      footer={
         <Button
           label={messages.unlock}
           variant="primary"
           icon={LockOpen}
           onPress={() => setIsUnlocking(true)}
         />
-      </SafeAreaView>
-    </>
+      }
+    >
+      {children}
+    </Screen>
   );
 }

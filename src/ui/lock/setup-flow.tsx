@@ -9,7 +9,7 @@ import { commonMessages } from '../../i18n/common-messages';
 import { lockMessages } from '../../i18n/lock-messages';
 import { SPACING } from '../../theme/scales';
 import { useApplication, useMessages } from '../application';
-import { Banner, Button, ListRow, Screen, Text, ThemeSwitchButton, Tile } from '../components';
+import { AppMark, Banner, Button, ListRow, Screen, Text, ThemeSwitchButton, Tile } from '../components';
 import { NewPinFlow } from './new-pin-flow';
 import { openStartRoute, type SetupGoal } from './open-start-route';
 
@@ -46,6 +46,7 @@ export function SetupFlow(): ReactNode {
   return (
     <Screen title={messages.title} onBack={null} actions={<ThemeSwitchButton />} footer={footer}>
       <Tile style={styles.title}>
+        <AppMark size={64} />
         <Text variant="figure">{appName}</Text>
         <Text color="secondaryInk">{messages.tagline}</Text>
       </Tile>

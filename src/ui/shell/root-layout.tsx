@@ -8,6 +8,8 @@ import type { Theme } from '../../theme/themes';
 import { useTheme } from '../application';
 import { layoutStyles } from '../components';
 import { UserActivityView } from '../components/user-activity-view';
+import { KioskDashboard } from '../dashboard/kiosk-dashboard';
+import { LockGate } from '../lock/lock-gate';
 import { renderScreenLayout } from './screen-layout';
 import { useWorkspaceAccess, WorkspaceProvider } from './workspace-provider';
 
@@ -46,6 +48,9 @@ export function RootLayout(): ReactNode {
       <UserActivityView style={[layoutStyles.fill, { backgroundColor }]}>
         <WorkspaceProvider>
           <RootNavigator />
+          <View style={styles.overlay}>
+            <LockGate kioskView={<KioskDashboard />} />
+          </View>
         </WorkspaceProvider>
       </UserActivityView>
     </ThemeProvider>
