@@ -4,7 +4,7 @@ const ALLOWED_IMPORTS = {
   i18n: ['domain'],
   theme: ['domain'],
   core: ['domain', 'i18n', 'theme'],
-  adapters: ['domain', 'core/ports'],
+  adapters: ['domain', 'i18n', 'core/ports'],
   server: ['domain', 'i18n', 'core'],
   reports: ['domain', 'i18n', 'theme', 'core'],
   web: ['domain', 'i18n', 'theme'],
