@@ -9,6 +9,9 @@ const TOTAL_LABEL_PATTERN =
   /^((zwischen|gesamt)?summe|gesamt(stärke)?|insgesamt|(sub|grand )?totals?|sum)\s*(:.*)?$/i;
 const REMARK_PATTERN = /^(#\s|\*|\/\/)|:(\s|$)/;
 
+/** The optional fields whose text must follow a notation. */
+export const PARSED_FIELDS: readonly (ColumnField | null)[] = ['strength', 'expected_at'];
+
 export interface Sheet {
   /** Empty for CSV and pasted cells. */
   name: string;
@@ -16,6 +19,8 @@ export interface Sheet {
   /** -1 if no header was found. */
   headerRowIndex: number;
   mapping: ColumnMapping;
+  /** A row with an unreadable value in one of `PARSED_FIELDS` becomes a unit with that text in its notes. */
+  keepsInvalidValuesAsNotes?: boolean;
 }
 
 export interface RowError extends ErrorDescriptor {
@@ -72,8 +77,15 @@ function classifyRow(cells: readonly string[], rowIndex: number, sheet: Sheet, n
     };
   try {
     return { rowNumber, kind: 'unit', unit: parseRow(cells, sheet.mapping, headerCells, now) };
-  } catch (error) {
-    return { rowNumber, kind: 'error', error: toRowError(error) };
+  } catch (cause) {
+    const error = toRowError(cause);
+    const isNote =
+      sheet.keepsInvalidValuesAsNotes &&
+      PARSED_FIELDS.includes(error.field) &&
+      sheet.mapping.includes(error.field);
+    if (!isNote) return { rowNumber, kind: 'error', error };
+    const mapping = sheet.mapping.map((field) => (field === error.field ? 'notes' : field));
+    return classifyRow(cells, rowIndex, { ...sheet, mapping }, now);
   }
 }
 

@@ -3,6 +3,7 @@ import LogIn from 'lucide-react-native/icons/log-in';
 import type { ReactNode } from 'react';
 import { dashboardMessages } from '../../i18n/dashboard-messages';
 import { NotificationPermissionRow } from '../alerts/notification-permission-row';
+import { AnnouncedUnitsTile } from '../announced-units/announced-units-tile';
 import { useDeployment, useMessages } from '../application';
 import { Button, Pane } from '../components';
 import { WeatherStrip } from '../weather/weather-strip';
@@ -24,6 +25,7 @@ export function DashboardScreen(): ReactNode {
   return (
     <Pane footer={!isReadOnly && checkInButton}>
       <DashboardTiles
+        leadingTiles={<AnnouncedUnitsTile />}
         middleTiles={!isReadOnly && <NotificationPermissionRow isOffer />}
         trailingTiles={
           <>

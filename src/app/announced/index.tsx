@@ -1,0 +1,1 @@
+export { AnnouncedUnitsScreen as default } from '../../ui/announced-units/announced-units-screen';

@@ -1,0 +1,1 @@
+export { AnnounceUnitScreen as default } from '../../ui/announced-units/announce-unit-screen';

@@ -1,0 +1,39 @@
+import { defineMessages, formatCount } from './define-messages';
+
+export const announcedUnitMessages = defineMessages({
+  en: {
+    title: 'Announced units',
+    expectedCount: (count: number) => `${formatCount(count, 'unit', 'units')} expected`,
+    unknownStrengthCount: (count: number) => `${count} without a strength`,
+    emptyTitle: 'No unit is expected',
+    emptyHint: 'Import a list or announce a unit. When it arrives, one tap opens its prefilled check-in.',
+    importList: 'Import list',
+    announceUnit: 'Announce unit',
+    expectedAt: 'Expected arrival',
+    expectedTime: (time: string) => `expected ${time}`,
+    announced: (count: number) => `${formatCount(count, 'unit', 'units')} announced`,
+    cancelUnit: (unitName: string) => `No longer expect ${unitName}`,
+    cancelled: (unitName: string) => `${unitName} is no longer expected`,
+    cancelAll: 'Clear the list',
+    cancelAllHint: (count: number) =>
+      `${formatCount(count, 'unit', 'units')} will no longer be expected. The logbook records this.`,
+  },
+  de: {
+    title: 'Angekündigte Einheiten',
+    expectedCount: (count) => `${formatCount(count, 'Einheit', 'Einheiten')} erwartet`,
+    unknownStrengthCount: (count) => `${count} ohne Stärkeangabe`,
+    emptyTitle: 'Keine Einheit wird erwartet',
+    emptyHint:
+      'Liste importieren oder Einheit ankündigen. Bei der Ankunft öffnet ein Tipp die ausgefüllte Anmeldung.',
+    importList: 'Liste importieren',
+    announceUnit: 'Einheit ankündigen',
+    expectedAt: 'Erwartete Ankunft',
+    expectedTime: (time) => `erwartet ${time}`,
+    announced: (count) => `${formatCount(count, 'Einheit', 'Einheiten')} angekündigt`,
+    cancelUnit: (unitName) => `${unitName} nicht mehr erwarten`,
+    cancelled: (unitName) => `${unitName} wird nicht mehr erwartet`,
+    cancelAll: 'Liste leeren',
+    cancelAllHint: (count) =>
+      `${formatCount(count, 'Einheit wird', 'Einheiten werden')} nicht mehr erwartet. Das Einsatztagebuch hält das fest.`,
+  },
+});

@@ -1,0 +1,68 @@
+import { defineMessages, formatCount } from './define-messages';
+
+export const importMessages = defineMessages({
+  en: {
+    fileCaption: 'From a file',
+    fileHint:
+      'Excel (.xlsx) or CSV, one unit a row, with headers such as Callsign, Organization, Vehicle, Plate and Strength.',
+    chooseFile: 'Choose file',
+    pasteField: 'Or paste cells',
+    pastePlaceholder: 'Copy the cells with their header row in the spreadsheet.',
+    showPreview: 'Show preview',
+    reading: 'Reading the list',
+    importing: 'Importing',
+    sheet: 'Worksheet',
+    sheetHint: 'Each worksheet is imported on its own.',
+    columns: 'Columns',
+    columnName: (number: number) => `Column ${number}`,
+    ignoredColumn: 'Not imported',
+    ignoredColumns: (names: string) => `Not imported: ${names}`,
+    allColumnsMapped: 'All columns are imported',
+    rowName: (number: number) => `Row ${number}`,
+    rowKinds: {
+      title: 'Above the header, not imported',
+      header: 'Header',
+      expected: 'Already announced',
+      present: 'Already checked in',
+    },
+    filter: 'Rows',
+    filters: { selected: 'Import', error: 'Errors', skipped: 'Skipped' },
+    errorHint: (count: number) =>
+      `${formatCount(count, 'row has an error and is', 'rows have errors and are')} not imported.`,
+    importAsNotes: 'Keep unreadable values as notes',
+    noRows: 'No such rows',
+    importUnits: (count: number) => `Import ${formatCount(count, 'unit', 'units')}`,
+  },
+  de: {
+    fileCaption: 'Aus einer Datei',
+    fileHint:
+      'Excel (.xlsx) oder CSV, eine Einheit je Zeile, mit Überschriften wie Funkrufname, Organisation, Fahrzeug, Kennzeichen und Stärke.',
+    chooseFile: 'Datei wählen',
+    pasteField: 'Oder Zellen einfügen',
+    pastePlaceholder: 'Zellen samt Kopfzeile in der Tabelle kopieren.',
+    showPreview: 'Vorschau zeigen',
+    reading: 'Liste wird gelesen',
+    importing: 'Import läuft',
+    sheet: 'Tabellenblatt',
+    sheetHint: 'Jedes Tabellenblatt wird einzeln importiert.',
+    columns: 'Spalten',
+    columnName: (number) => `Spalte ${number}`,
+    ignoredColumn: 'Nicht importieren',
+    ignoredColumns: (names) => `Nicht importiert: ${names}`,
+    allColumnsMapped: 'Alle Spalten werden importiert',
+    rowName: (number) => `Zeile ${number}`,
+    rowKinds: {
+      title: 'Über der Kopfzeile, nicht importiert',
+      header: 'Kopfzeile',
+      expected: 'Bereits angekündigt',
+      present: 'Bereits angemeldet',
+    },
+    filter: 'Zeilen',
+    filters: { selected: 'Import', error: 'Fehler', skipped: 'Ausgelassen' },
+    errorHint: (count) =>
+      `${formatCount(count, 'Zeile ist fehlerhaft und wird', 'Zeilen sind fehlerhaft und werden')} nicht importiert.`,
+    importAsNotes: 'Unlesbare Werte als Bemerkung übernehmen',
+    noRows: 'Keine solchen Zeilen',
+    importUnits: (count) => `${formatCount(count, 'Einheit', 'Einheiten')} importieren`,
+  },
+});

@@ -1,0 +1,99 @@
+import { router } from 'expo-router';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ListX from 'lucide-react-native/icons/list-x';
+import type { ReactNode } from 'react';
+import { summarizeExpectedUnits } from '../../core/announced-units/announced-unit-queries';
+import { cancelAnnouncements } from '../../core/announced-units/announcement-commands';
+import { announcedUnitMessages } from '../../i18n/announced-unit-messages';
+import { useCoreContext, useCoreQuery, useDeployment, useLongOperation, useMessages } from '../application';
+import {
+  Button,
+  Columns,
+  EmptyState,
+  IconButton,
+  ListRow,
+  ProgressDialog,
+  QueryView,
+  Screen,
+  StrengthFigure,
+  useConfirm,
+} from '../components';
+import { AnnouncedUnitList } from './announced-unit-list';
+
+function CancelAllButton({ unitCount }: { unitCount: number }): ReactNode {
+  const context = useCoreContext();
+  const messages = useMessages(announcedUnitMessages);
+  const requestConfirmation = useConfirm();
+  const { deployment } = useDeployment();
+  const operation = useLongOperation((progress) =>
+    cancelAnnouncements(context, deployment.id, 'all', progress),
+  );
+
+  async function cancelAfterConfirmation(): Promise<void> {
+    const { cancelAll: title } = messages;
+    if (
+      await requestConfirmation({
+        title,
+        message: messages.cancelAllHint(unitCount),
+        confirmLabel: title,
+        isDestructive: true,
+      })
+    )
+      operation.run();
+  }
+
+  return (
+    <>
+      <IconButton icon={ListX} label={messages.cancelAll} onPress={cancelAfterConfirmation} />
+      <ProgressDialog operation={operation} title={messages.cancelAll} />
+    </>
+  );
+}
+
+export function AnnouncedUnitsScreen(): ReactNode {
+  const messages = useMessages(announcedUnitMessages);
+  const { deployment, isReadOnly } = useDeployment();
+  const query = useCoreQuery(['expected-unit-summary', deployment.id], ['announced_units'], (reader) =>
+    summarizeExpectedUnits(reader, deployment.id),
+  );
+  const footer = (
+    <Columns>
+      <Button label={messages.announceUnit} onPress={() => router.navigate('/announced/new')} />
+      <Button variant="primary" label={messages.importList} onPress={() => router.navigate('/import')} />
+    </Columns>
+  );
+  return (
+    <Screen
+      title={messages.title}
+      isScrollable={false}
+      actions={!isReadOnly && !!query.data?.unitCount && <CancelAllButton unitCount={query.data.unitCount} />}
+      footer={!isReadOnly && footer}
+    >
+      <QueryView query={query}>
+        {({ unitCount, unknownStrengthCount, strength }) =>
+          unitCount === 0 ? (
+            <EmptyState
+              icon={CalendarClock}
+              title={messages.emptyTitle}
+              message={isReadOnly ? undefined : messages.emptyHint}
+            />
+          ) : (
+            <>
+              <ListRow
+                icon={CalendarClock}
+                title={messages.expectedCount(unitCount)}
+                subtitle={
+                  unknownStrengthCount > 0 ? messages.unknownStrengthCount(unknownStrengthCount) : null
+                }
+                trailing={
+                  unknownStrengthCount < unitCount && <StrengthFigure strength={strength} variant="title" />
+                }
+              />
+              <AnnouncedUnitList />
+            </>
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { announceUnits } from '../../core/announced-units/announcement-commands';
+import type { ParsedSheet } from '../../domain/announced-units/parse-unit-list';
+import { announcedUnitMessages } from '../../i18n/announced-unit-messages';
+import { importMessages } from '../../i18n/import-messages';
+import { useCoreContext, useDeployment, useLongOperation, useMessages, useToast } from '../application';
+import { Button, ChipGroup, ErrorBanner, ProgressDialog, QueryView, Screen, Tile } from '../components';
+import { ColumnMappingRow } from './column-mapping-row';
+import { PreviewRowList } from './preview-row-list';
+import { useImportPreview } from './use-import-preview';
+
+interface ImportPreviewProps {
+  sheets: readonly ParsedSheet[];
+  onBack: () => void;
+  /** Called after the last sheet is imported; an earlier one leads to the next. */
+  onFinish: () => void;
+}
+
+export function ImportPreview({ sheets, onBack, onFinish }: ImportPreviewProps): ReactNode {
+  const context = useCoreContext();
+  const messages = useMessages(importMessages);
+  const { importList, announced } = useMessages(announcedUnitMessages);
+  const showToast = useToast();
+  const { deployment } = useDeployment();
+  const preview = useImportPreview(sheets);
+  const { sheetIndex, rowsQuery, remapping } = preview;
+  const selectedUnits = (rowsQuery.data ?? []).flatMap((row) =>
+    row.kind === 'unit' && row.group === 'selected' ? row.unit : [],
+  );
+  const importing = useLongOperation(
+    (progress) => announceUnits(context, deployment.id, selectedUnits, progress),
+    {
+      isErrorInline: true,
+      onSuccess(ids) {
+        showToast({ message: announced(ids.length) });
+        if (sheetIndex + 1 < sheets.length) preview.selectSheet(sheetIndex + 1);
+        else onFinish();
+      },
+    },
+  );
+  const footer = (
+    <>
+      <ErrorBanner error={importing.error} />
+      <Button
+        variant="primary"
+        label={messages.importUnits(selectedUnits.length)}
+        isDisabled={selectedUnits.length === 0 || remapping.isRunning}
+        onPress={importing.run}
+      />
+    </>
+  );
+  return (
+    <Screen title={importList} onBack={onBack} isScrollable={false} footer={footer}>
+      {sheets.length > 1 && (
+        <Tile>
+          <ChipGroup
+            label={messages.sheet}
+            hint={messages.sheetHint}
+            isLabelHidden
+            isScrollable
+            options={sheets.map(({ name }, index) => ({ value: index, label: name }))}
+            value={sheetIndex}
+            onChange={preview.selectSheet}
+          />
+        </Tile>
+      )}
+      <ColumnMappingRow sheet={preview.sheet} remapping={remapping} />
+      <QueryView query={rowsQuery}>{(rows) => <PreviewRowList preview={preview} rows={rows} />}</QueryView>
+      <ProgressDialog operation={importing} title={messages.importing} />
+    </Screen>
+  );
+}

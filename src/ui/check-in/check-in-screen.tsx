@@ -1,0 +1,43 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { checkInMessages } from '../../i18n/check-in-messages';
+import { useCoreQuery, useDeployment, useMessages } from '../application';
+import { QueryView, Screen } from '../components';
+import { createCheckInDraft } from './check-in-draft';
+import { CheckInFormView } from './check-in-form-view';
+import { loadAnnouncedDraft, loadPreviousUnitDraft } from './load-check-in-draft';
+import { ReadOnlyScreen } from './read-only-screen';
+
+type CheckInParameters = {
+  announcedUnitId?: string;
+  previousUnitId?: string;
+  /** A scan's values arrive as a stored draft, which keeps them out of the route. */
+  source?: 'scan';
+};
+
+export function CheckInScreen(): ReactNode {
+  const { title } = useMessages(checkInMessages);
+  const { announcedUnitId, previousUnitId, source } = useLocalSearchParams<CheckInParameters>();
+  const { deployment, isReadOnly } = useDeployment();
+  const unitId = announcedUnitId ?? previousUnitId;
+  const loadDraft = announcedUnitId ? loadAnnouncedDraft : loadPreviousUnitDraft;
+  const prefillQuery = useCoreQuery(
+    ['check-in-prefill', unitId],
+    [],
+    (_, context) => loadDraft(context, deployment.id, unitId ?? ''),
+    {
+      isEnabled: unitId !== undefined,
+    },
+  );
+  if (isReadOnly) return <ReadOnlyScreen title={title} />;
+
+  const defaultValues = unitId ? prefillQuery.data : createCheckInDraft();
+  const sourceName = unitId ?? source ?? 'manual';
+  if (defaultValues)
+    return <CheckInFormView key={sourceName} defaultValues={defaultValues} sourceName={sourceName} />;
+  return (
+    <Screen title={title}>
+      <QueryView query={prefillQuery}>{() => null}</QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import { getAnnouncedUnit } from '../../core/announced-units/announced-unit-queries';
+import { getLanguage, type CoreContext } from '../../core/context';
+import { listOrganizations } from '../../core/organizations/organization-queries';
+import { getUnit } from '../../core/units/get-unit';
+import { getAnnouncedUnitName } from '../../domain/announced-units/announced-unit-identity';
+import { applySuggestion } from '../../domain/check-in/form-updates';
+import type { UnitSuggestion } from '../../domain/check-in/unit-suggestions';
+import { getUnitLabel } from '../../domain/units/unit-labels';
+import { createCheckInDraft, type CheckInDraft } from './check-in-draft';
+
+/** Unlike its suggestion, the announced unit itself also has the contact and the notes. */
+export async function loadAnnouncedDraft(
+  context: CoreContext,
+  deploymentId: string,
+  announcedUnitId: string,
+  draft = createCheckInDraft(),
+): Promise<CheckInDraft> {
+  const unit = await getAnnouncedUnit(context.database, deploymentId, announcedUnitId);
+  const organizations = await listOrganizations(context.database, getLanguage(context));
+  return {
+    ...draft,
+    ...applySuggestion(draft, unit, organizations),
+    origin: { kind: 'announced', announcedUnitId, unitName: getAnnouncedUnitName(unit) },
+  };
+}
+
+export async function loadSuggestedDraft(
+  context: CoreContext,
+  deploymentId: string,
+  suggestion: UnitSuggestion,
+  draft: CheckInDraft,
+): Promise<CheckInDraft> {
+  // The contact and notes of one announced unit must not pass to the next choice.
+  const baseDraft = draft.origin ? { ...createCheckInDraft(), occurred_at: draft.occurred_at } : draft;
+  if (suggestion.source === 'announced')
+    return loadAnnouncedDraft(context, deploymentId, suggestion.id, baseDraft);
+  const organizations = await listOrganizations(context.database, getLanguage(context));
+  return { ...baseDraft, ...applySuggestion(baseDraft, suggestion, organizations) };
+}
+
+/** The parking area and the fuel request belong to the earlier stay. */
+export async function loadPreviousUnitDraft(
+  context: CoreContext,
+  deploymentId: string,
+  previousUnitId: string,
+): Promise<CheckInDraft> {
+  const { parking_area, diesel_liters, petrol_liters, two_stroke_mix_liters, ...unit } = await getUnit(
+    context.database,
+    deploymentId,
+    previousUnitId,
+  );
+  const organizations = await listOrganizations(context.database, getLanguage(context));
+  const org_name = organizations.find(({ id }) => id === unit.org_id)?.name ?? unit.org_name;
+  return createCheckInDraft(
+    { ...unit, org_name },
+    { kind: 'previous', previousUnitId, unitName: getUnitLabel(unit) },
+  );
+}

@@ -1,0 +1,31 @@
+import { router } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { checkInMessages } from '../../i18n/check-in-messages';
+import { formatError } from '../../i18n/errors/format-error';
+import { useDeployment, useLanguage, useMessages } from '../application';
+import { Button, EmptyState, Screen } from '../components';
+
+/** Replaces a screen that adds units while the deployment is archived or transferred. */
+export function ReadOnlyScreen({ title }: { title: string }): ReactNode {
+  const language = useLanguage();
+  const messages = useMessages(checkInMessages);
+  const code =
+    useDeployment().deployment.status === 'archived' ? 'deployment_sealed' : 'deployment_transferred';
+  const footer = (
+    <Button
+      variant="primary"
+      label={messages.openDeployments}
+      onPress={() => router.replace('/deployments')}
+    />
+  );
+  return (
+    <Screen title={title} footer={footer}>
+      <EmptyState
+        icon={Lock}
+        title={formatError({ code, parameters: {} }, language)}
+        message={messages.readOnlyHint}
+      />
+    </Screen>
+  );
+}

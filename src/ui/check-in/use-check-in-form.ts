@@ -1,0 +1,107 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { checkInUnit, type CheckInOptions } from '../../core/check-in/check-in-unit';
+import { voidUnit } from '../../core/units/checkout-commands';
+import { toCheckInInput } from '../../domain/check-in/form-input';
+import { createNextConvoyValues } from '../../domain/check-in/form-values';
+import type { Unit } from '../../domain/entities/unit';
+import { hasErrorCode, type AppError } from '../../domain/errors/app-error';
+import { pickChangedValues } from '../../domain/log/logged-fields';
+import { resolveTimestampInput } from '../../domain/time/timestamp-input';
+import { formatStrength } from '../../domain/units/strength';
+import { getUnitLabel } from '../../domain/units/unit-labels';
+import { checkInMessages } from '../../i18n/check-in-messages';
+import {
+  goBack,
+  useAppForm,
+  useCoreContext,
+  useDeployment,
+  useMessages,
+  useToast,
+  type AppForm,
+} from '../application';
+import { getCheckInDraftKey, type CheckInDraft, type CheckInOrigin } from './check-in-draft';
+import { useRouteRemoval } from './use-route-removal';
+
+interface SubmitOptions {
+  /** "Save and next". */
+  hasNextUnit?: boolean;
+  confirmsDuplicate?: boolean;
+}
+
+export type CheckInForm = AppForm<CheckInDraft, SubmitOptions>;
+
+interface CheckInFormState {
+  form: CheckInForm;
+  duplicate: { error: AppError; onConfirm: () => void; onClose: () => void } | null;
+}
+
+function toCheckInOptions(origin: CheckInOrigin | null): CheckInOptions {
+  return { ...origin, isPrefilled: origin?.kind === 'announced' };
+}
+
+export function useCheckInForm(defaultValues: CheckInDraft, sourceName: string): CheckInFormState {
+  const context = useCoreContext();
+  const messages = useMessages(checkInMessages);
+  const showToast = useToast();
+  const deploymentId = useDeployment().deployment.id;
+  const [refusal, setRefusal] = useState<{ error: AppError; options: SubmitOptions } | null>(null);
+
+  async function submitUnit(values: CheckInDraft, options: SubmitOptions = {}): Promise<Unit | false> {
+    const input = {
+      ...toCheckInInput(values),
+      occurred_at: resolveTimestampInput(values.occurred_at),
+      confirm_duplicate: options.confirmsDuplicate,
+    };
+    Keyboard.dismiss();
+    try {
+      return await checkInUnit(context, deploymentId, input, toCheckInOptions(values.origin));
+    } catch (error) {
+      if (!hasErrorCode(error, 'duplicate_unit')) throw error;
+      context.ports.deviceControls.playHaptic('warning');
+      setRefusal({ error, options });
+      return false;
+    }
+  }
+
+  function handleSuccess(unit: Unit, { hasNextUnit }: SubmitOptions = {}): void {
+    context.ports.deviceControls.playHaptic('success');
+    showToast({
+      message: messages.checkedIn(getUnitLabel(unit), formatStrength(unit)),
+      onUndo: () => voidUnit(context, deploymentId, unit.id),
+    });
+    const values = form.getValues();
+    if (!hasNextUnit) goBack();
+    else if (values.origin?.kind === 'scan') router.replace('/scan');
+    else
+      form.reset(
+        { ...createNextConvoyValues(values), occurred_at: null, origin: null },
+        { keepDefaultValues: true },
+      );
+  }
+
+  const form: CheckInForm = useAppForm({
+    defaultValues,
+    draftKey: getCheckInDraftKey(deploymentId, sourceName),
+    onSubmit: submitUnit,
+    onSuccess: handleSuccess,
+  });
+
+  // Leaving ends a convoy, and an abandoned scan must not leave its contact behind.
+  useRouteRemoval(() => {
+    const values = form.getValues();
+    const hasOnlyConvoyValues =
+      Object.keys(pickChangedValues(values, createNextConvoyValues(values))).length === 0;
+    if (hasOnlyConvoyValues || values.origin?.kind === 'scan') form.discardDraft();
+  });
+
+  return {
+    form,
+    duplicate: refusal && {
+      error: refusal.error,
+      onConfirm: () => form.submit({ ...refusal.options, confirmsDuplicate: true }),
+      onClose: () => setRefusal(null),
+    },
+  };
+}

@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import type { ReactNode } from 'react';
+import { scanMessages } from '../../i18n/scan-messages';
+import { useDeployment, useMessages } from '../application';
+import { ReadOnlyScreen } from '../check-in/read-only-screen';
+import { Badge, Banner, Button, ErrorBanner, ProgressBar, Row, Screen, Text, Tile } from '../components';
+import { CameraView } from './camera-view';
+import { LinkField } from './link-field';
+import { SheetUpdateDialog } from './sheet-update-dialog';
+import { useSheetScanner } from './use-sheet-scanner';
+
+function PartProgress({ receivedParts }: { receivedParts: readonly boolean[] }): ReactNode {
+  const receivedCount = receivedParts.filter(Boolean).length;
+  const label = useMessages(scanMessages).progress(receivedCount, receivedParts.length);
+  return (
+    <Tile>
+      <Text variant="heading" aria-live="polite">
+        {label}
+      </Text>
+      <ProgressBar fraction={receivedCount / receivedParts.length} label={label} />
+      <Row gap="xs" isWrapping>
+        {receivedParts.map((isReceived, index) => (
+          <Badge
+            key={index}
+            label={String(index + 1)}
+            icon={isReceived ? Check : QrCode}
+            tone={isReceived ? 'selected' : 'neutral'}
+          />
+        ))}
+      </Row>
+    </Tile>
+  );
+}
+
+export function ScanScreen(): ReactNode {
+  const messages = useMessages(scanMessages);
+  const { isReadOnly } = useDeployment();
+  const { receivedParts, match, ...scanner } = useSheetScanner();
+  if (isReadOnly) return <ReadOnlyScreen title={messages.title} />;
+  const footer = (
+    <>
+      <ErrorBanner error={scanner.error} />
+      <Button icon={PenLine} label={messages.enterByHand} onPress={() => router.replace('/check-in')} />
+    </>
+  );
+  return (
+    <Screen title={messages.title} footer={footer}>
+      <CameraView onScan={scanner.addCameraText} />
+      {receivedParts.length > 0 ? (
+        <PartProgress receivedParts={receivedParts} />
+      ) : (
+        <Banner icon={QrCode} message={messages.instruction} />
+      )}
+      <Tile>
+        <LinkField onSubmit={scanner.addText} />
+      </Tile>
+      {match && (
+        <SheetUpdateDialog
+          {...match}
+          onCheckInAsNew={() => scanner.openCheckInForm(match.report)}
+          onClose={scanner.dismissMatch}
+        />
+      )}
+    </Screen>
+  );
+}
