@@ -2,7 +2,7 @@ import type { CoreContext } from '../core/context';
 import type { TableName } from '../core/database/schema';
 import { createTextResponse, type HttpResponse } from './http/http-message';
 
-const MAX_RESOURCE_COUNT = 128;
+const MAX_RESOURCE_COUNT = 32;
 
 // A query that took 5 ms runs again 200 ms later at the earliest. Requests wait for it, so no response is stale, and
 // polling clients take only a small share of the database connection however often check-ins invalidate the result.
@@ -17,7 +17,7 @@ interface ResourceDefinition<Value> {
   loadValue: (now: Date) => Promise<{ value: Value; expiresAtMs: number }>;
 }
 
-interface Resource<Value> {
+export interface Resource<Value> {
   value: Value;
   expiresAtMs: number;
   etag: string;
@@ -50,8 +50,10 @@ export function createResourceCache({ ports }: CoreContext): ResourceCache {
       validity: { startMs: 0, endMs: 0 },
       nextLoadMs: 0,
     };
-    if (entriesByKey.size > MAX_RESOURCE_COUNT) entriesByKey.clear();
+    entriesByKey.delete(key);
     entriesByKey.set(key, entry);
+    const [leastRecentKey = key] = entriesByKey.keys();
+    if (entriesByKey.size > MAX_RESOURCE_COUNT) entriesByKey.delete(leastRecentKey);
     return entry;
   }
 

@@ -1,16 +1,16 @@
 import { sql } from 'kysely';
 import type { LanState } from '../../domain/lan/lan-api';
 import { toLanForceCount } from '../../domain/lan/lan-mappers';
+import { getCategoryName } from '../../domain/vehicles/vehicle-presets';
+import { getDashboard } from '../dashboard/get-dashboard';
 import type { DatabaseReader } from '../database/schema';
 import { getSettings } from '../settings/settings';
-import { getForceSummary } from '../units/get-force-summary';
-import { buildOverdueCondition } from '../units/unit-conditions';
 import { getLanDeployment } from './get-lan-deployment';
 
-type StateCounters = Pick<LanState, 'revision' | 'open_task_count' | 'overdue_unit_count'>;
-
-async function getCounters(reader: DatabaseReader, deploymentId: string, now: Date): Promise<StateCounters> {
-  const isOverdue = buildOverdueCondition(now, (await getSettings(reader)).deploy_warn_min);
+function getCounters(
+  reader: DatabaseReader,
+  deploymentId: string,
+): Promise<Pick<LanState, 'revision' | 'open_task_count'>> {
   const isInDeployment = sql`deployment_id = ${deploymentId}`;
   return reader
     .selectNoFrom([
@@ -18,31 +18,40 @@ async function getCounters(reader: DatabaseReader, deploymentId: string, now: Da
       sql<number>`(SELECT count(*) FROM tasks WHERE ${isInDeployment} AND state = 'open')`.as(
         'open_task_count',
       ),
-      sql<number>`(SELECT count(*) FROM units WHERE ${isInDeployment} AND ${isOverdue})`.as(
-        'overdue_unit_count',
-      ),
     ])
     .executeTakeFirstOrThrow();
 }
 
+/** `expiresAtMs` is when the next unit becomes available or overdue. */
 export async function getLanState(
   reader: DatabaseReader,
   deploymentId: string,
   now: Date,
-): Promise<LanState> {
-  const counters = await getCounters(reader, deploymentId, now);
-  const { total, byStatus, available, organizations } = await getForceSummary(reader, deploymentId, now);
-  return {
+): Promise<{ value: LanState; expiresAtMs: number }> {
+  const { deploy_warn_min } = await getSettings(reader);
+  const { summary, availableCategories, overdue, nextChangeAtMs } = await getDashboard(
+    reader,
+    deploymentId,
+    now,
+    deploy_warn_min,
+  );
+  const value: LanState = {
     deployment: await getLanDeployment(reader, deploymentId),
-    ...toLanForceCount(total),
-    ...counters,
-    available: toLanForceCount(available),
+    ...toLanForceCount(summary.total),
+    ...(await getCounters(reader, deploymentId)),
+    overdue_unit_count: overdue.unitCount,
+    available: toLanForceCount(summary.available),
+    available_categories: availableCategories.map(({ categoryId, unitCount }) => ({
+      id: categoryId,
+      name: { en: getCategoryName(categoryId, 'en'), de: getCategoryName(categoryId, 'de') },
+      unit_count: unitCount,
+    })),
     statuses: {
-      resting: toLanForceCount(byStatus.resting),
-      deployed: toLanForceCount(byStatus.deployed),
-      not_operational: toLanForceCount(byStatus.not_operational),
+      resting: toLanForceCount(summary.byStatus.resting),
+      deployed: toLanForceCount(summary.byStatus.deployed),
+      not_operational: toLanForceCount(summary.byStatus.not_operational),
     },
-    organizations: organizations.map(({ id, name, abbreviation, color, ...count }) => ({
+    organizations: summary.organizations.map(({ id, name, abbreviation, color, ...count }) => ({
       id,
       name,
       abbreviation,
@@ -50,4 +59,5 @@ export async function getLanState(
       ...toLanForceCount(count),
     })),
   };
+  return { value, expiresAtMs: nextChangeAtMs ?? Infinity };
 }

@@ -2,6 +2,7 @@ import type { UnitSuggestion } from '../check-in/unit-suggestions';
 import type { Deployment } from '../entities/deployment';
 import type { PresentStatus, Strength, Unit } from '../entities/unit';
 import type { ErrorDescriptor } from '../errors/app-error';
+import type { Language } from '../language';
 import type { Organization } from '../organizations/organization';
 
 // The wire format of the LAN API. No type here holds a contact, note, writer or log text.
@@ -48,6 +49,7 @@ export interface LanState extends LanForceCount {
   revision: number;
   statuses: Record<PresentStatus, LanForceCount>;
   available: LanForceCount;
+  available_categories: { id: string; name: Record<Language, string>; unit_count: number }[];
   overdue_unit_count: number;
   open_task_count: number;
   organizations: (Organization & LanForceCount)[];

@@ -1,13 +1,14 @@
 import { getNow } from '../../core/context';
 import { getLanState } from '../../core/share/get-lan-state';
-import { getNextTransitionMs } from '../../core/share/get-next-transition';
 import { getTerminalConfig } from '../../core/share/get-terminal-config';
 import { listLanUnits } from '../../core/share/list-lan-units';
 import { parseInput } from '../../domain/input/parse-input';
+import type { LanState } from '../../domain/lan/lan-api';
 import { unitsQuerySchema } from '../../domain/lan/request-schemas';
 import { MINUTE_MS } from '../../domain/time/timestamp';
 import { addHeaders, createJsonResponse, type HttpRequest, type HttpResponse } from '../http/http-message';
-import type { Route } from './route';
+import type { Resource } from '../resource-cache';
+import type { Route, RouteContext } from './route';
 
 function createConditionalResponse(
   request: HttpRequest,
@@ -18,18 +19,19 @@ function createConditionalResponse(
   return addHeaders(isUnchanged ? { status: 304, headers: {} } : createResponse(), { ETag: etag });
 }
 
+function getStateResource({ context, deploymentId, cache }: RouteContext): Promise<Resource<LanState>> {
+  return cache.getResource({
+    key: 'state',
+    tables: ['deployments', 'deployment_states', 'settings', 'tasks', 'units'],
+    loadValue: (now) => getLanState(context.database, deploymentId, now),
+  });
+}
+
 export const stateRoute: Route = {
   method: 'GET',
   accessLevel: 'viewer',
-  async handleRequest(request, { context, deploymentId, cache }) {
-    const { etag, response } = await cache.getResource({
-      key: 'state',
-      tables: ['deployments', 'deployment_states', 'settings', 'tasks', 'units'],
-      loadValue: async (now) => ({
-        value: await getLanState(context.database, deploymentId, now),
-        expiresAtMs: await getNextTransitionMs(context.database, deploymentId, now),
-      }),
-    });
+  async handleRequest(request, routeContext) {
+    const { etag, response } = await getStateResource(routeContext);
     return createConditionalResponse(request, etag, () => response);
   },
 };
@@ -37,17 +39,19 @@ export const stateRoute: Route = {
 export const unitsRoute: Route = {
   method: 'GET',
   accessLevel: 'viewer',
-  async handleRequest(request, { context, deploymentId, cache }) {
+  async handleRequest(request, routeContext) {
+    const { context, deploymentId, cache } = routeContext;
     const query = parseInput(
       unitsQuerySchema,
       Object.fromEntries([...request.query].filter(([, value]) => value)),
     );
+    const state = await getStateResource(routeContext);
     const { etag, response } = await cache.getResource({
-      key: `units ${JSON.stringify(query)}`,
-      tables: ['settings', 'units'],
+      key: `units ${state.etag} ${JSON.stringify(query)}`,
+      tables: ['units'],
       loadValue: async (now) => ({
         value: await listLanUnits(context.database, deploymentId, query, now),
-        expiresAtMs: await getNextTransitionMs(context.database, deploymentId, now),
+        expiresAtMs: state.expiresAtMs,
       }),
     });
     return createConditionalResponse(request, etag, () => response);

@@ -37,8 +37,8 @@ export type SendRequest = <Value>(
   request?: ApiRequest,
 ) => Promise<ApiSuccess<Value> | ApiFailure>;
 
-export function isTokenRejected(failure: ApiFailure | null): boolean {
-  return failure?.error?.code === 'token_invalid' || failure?.error?.code === 'token_required';
+function isTokenRejected({ error }: ApiFailure): boolean {
+  return error?.code === 'token_invalid' || error?.code === 'token_required';
 }
 
 /**

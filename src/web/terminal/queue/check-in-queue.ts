@@ -1,7 +1,7 @@
 import type { JsonStorage } from '../../shared/json-storage';
 import type { QueueEntry } from './queue-entry';
 
-export const ENTRY_KEY_PREFIX = 'check-in:';
+const ENTRY_KEY_PREFIX = 'check-in:';
 
 /** Each entry has its own storage key, so two tabs cannot overwrite each other's entries. */
 export interface CheckInQueue {

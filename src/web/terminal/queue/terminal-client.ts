@@ -1,11 +1,13 @@
 import { createEventEmitter } from '../../../domain/event-emitter';
 import type { CheckInReceipt, LanDeployment, TerminalConfig } from '../../../domain/lan/lan-api';
 import type { ApiFailure } from '../../shared/api-client';
-import { resolveReading, type ServerClock } from '../../shared/server-clock';
+import type { PageServices } from '../../shared/page-services';
+import { resolveReading } from '../../shared/server-clock';
+import type { Store } from '../../shared/use-store-state';
 import { createCheckInQueue } from './check-in-queue';
 import { createRandomId, type QueuedInput, type QueueEntry } from './queue-entry';
 import { decodeQueueFile } from './queue-file';
-import { createTerminalConnection, isRejection, type TerminalConnectionOptions } from './terminal-connection';
+import { createTerminalConnection, isRejection } from './terminal-connection';
 
 const STATION_NAME_KEY = 'station-name';
 const MAX_DELIVERY_COUNT = 20;
@@ -26,9 +28,7 @@ export interface TerminalState {
  * Delivers each check-in exactly once. An entry is stored before its first attempt and removed only by the phone's
  * confirmation or by the operator, and the phone ignores a repeated key.
  */
-export interface TerminalClient {
-  getState: () => TerminalState;
-  subscribe: (listener: () => void) => () => void;
+export interface TerminalClient extends Store<TerminalState> {
   /** Returns the entry's key. `arrivalMs` is on the phone's clock and defaults to now. */
   enqueueCheckIn(deployment: LanDeployment, input: QueuedInput, arrivalMs?: number): string;
   /** Sends a rejected entry again, with the operator's changes. */
@@ -42,11 +42,9 @@ export interface TerminalClient {
   synchronize: () => Promise<ApiFailure | null>;
 }
 
-export function createTerminalClient(
-  options: TerminalConnectionOptions & { clock: ServerClock },
-): TerminalClient {
-  const { deviceStorage, clock } = options;
-  const connection = createTerminalConnection(options);
+export function createTerminalClient(services: PageServices): TerminalClient {
+  const { deviceStorage, clock } = services;
+  const connection = createTerminalConnection(services);
   const queue = createCheckInQueue(deviceStorage);
   const changes = createEventEmitter();
   const getStationName = (): string => deviceStorage.readValue(STATION_NAME_KEY) ?? '';
@@ -80,7 +78,8 @@ export function createTerminalClient(
     const result = await connection.sendEntry(entry, Math.min(entry.arrival.timeMs, clock.readTime().timeMs));
     if (result.isOk) {
       queue.removeEntry(entry.key);
-      deliveries = [{ ...entry, ...result.value }, ...deliveries].slice(0, MAX_DELIVERY_COUNT);
+      const otherDeliveries = deliveries.filter(({ key }) => key !== entry.key);
+      deliveries = [{ ...entry, ...result.value }, ...otherDeliveries].slice(0, MAX_DELIVERY_COUNT);
     } else if (!isRejection(result)) {
       return false;
     } else if (JSON.stringify(queue.findEntry(entry.key)) === JSON.stringify(entry)) {

@@ -6,21 +6,12 @@ import {
 } from '../../../domain/lan/lan-api';
 import type { Timestamp } from '../../../domain/time/timestamp';
 import type { ApiFailure, ApiSuccess, SendRequest } from '../../shared/api-client';
-import type { JsonStorage } from '../../shared/json-storage';
+import type { PageServices } from '../../shared/page-services';
 import { createRandomId, type QueueEntry } from './queue-entry';
 
 const CONFIG_KEY = 'terminal-config';
 const TERMINAL_ID_KEY = 'terminal-id';
 const STATION_PIN_KEY = 'station-pin';
-
-export interface TerminalConnectionOptions {
-  token: string;
-  sendRequest: SendRequest;
-  /** Shared by the tabs of one address. */
-  deviceStorage: JsonStorage;
-  /** Ends with the tab. */
-  tabStorage: JsonStorage;
-}
 
 /** The terminal's requests, with its identity, the station PIN and the last configuration. */
 export interface TerminalConnection {
@@ -45,7 +36,7 @@ export function createTerminalConnection({
   sendRequest,
   deviceStorage,
   tabStorage,
-}: TerminalConnectionOptions): TerminalConnection {
+}: PageServices): TerminalConnection {
   const terminalId = deviceStorage.readValue<string>(TERMINAL_ID_KEY) ?? createRandomId();
   deviceStorage.writeValue(TERMINAL_ID_KEY, terminalId);
   // A token belongs to one deployment, so a page that opens without the phone can queue for the stored one.
@@ -53,14 +44,15 @@ export function createTerminalConnection({
   const storedConfig = storedValue?.token === token ? storedValue.config : null;
   let configResult: ApiSuccess<TerminalConfig> | null = null;
   let failure: ApiFailure | null = null;
-  let isPinRequired = false;
+  const isPinRequired = (): boolean =>
+    failure?.error?.code === 'station_pin_required' || failure?.error?.code === 'station_pin_incorrect';
 
   const sendStationRequest: SendRequest = async <Value>(
     path: string,
     request: Parameters<SendRequest>[1],
   ) => {
-    if (isPinRequired && failure) return failure;
     const stationPin = tabStorage.readValue<string>(STATION_PIN_KEY);
+    if (failure && isPinRequired() && !stationPin) return failure;
     const headers = {
       ...request?.headers,
       [LAN_HEADERS.terminalId]: terminalId,
@@ -68,21 +60,16 @@ export function createTerminalConnection({
     };
     const result = await sendRequest<Value>(path, { ...request, headers });
     failure = result.isOk || isRejection(result) ? null : result;
-    const errorCode = failure?.error?.code;
-    const isPinRefused = errorCode === 'station_pin_required' || errorCode === 'station_pin_incorrect';
-    isPinRequired = isPinRefused && tabStorage.readValue(STATION_PIN_KEY) === stationPin;
-    if (isPinRequired) tabStorage.removeValue(STATION_PIN_KEY);
+    const isPinUnchanged = tabStorage.readValue(STATION_PIN_KEY) === stationPin;
+    if (isPinRequired() && isPinUnchanged) tabStorage.removeValue(STATION_PIN_KEY);
     return result;
   };
 
   return {
     getConfig: () => configResult?.value ?? storedConfig,
     getFailure: () => failure,
-    isPinRequired: () => isPinRequired,
-    setStationPin(stationPin) {
-      tabStorage.writeValue(STATION_PIN_KEY, stationPin);
-      isPinRequired = false;
-    },
+    isPinRequired,
+    setStationPin: (stationPin) => tabStorage.writeValue(STATION_PIN_KEY, stationPin),
     async refreshConfig(query) {
       const result = await sendStationRequest<TerminalConfig>(LAN_PATHS.terminalConfig, {
         query,

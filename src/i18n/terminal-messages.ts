@@ -1,0 +1,68 @@
+import { defineMessages, formatCount } from './define-messages';
+
+export const terminalMessages = defineMessages({
+  en: {
+    title: 'Check-in terminal',
+    connected: 'Connected',
+    offline: 'Offline',
+    stationPin: 'Station PIN',
+    stationPinHint: 'The leader of the staging area knows it.',
+    stationName: 'Station name',
+    stationNameHint: 'The logbook names it, for example “North gate”.',
+    offlineHint: 'Keep checking in. Everything is sent when the phone is back. Do not reload this page.',
+    storageFailed: 'The browser cannot store the waiting check-ins',
+    storageFailedHint: 'Keep this page open, or save them to a file.',
+    decisionRequired: (count: number) =>
+      `${formatCount(count, 'check-in needs', 'check-ins need')} a decision`,
+    show: 'Show',
+    queued: (unitName: string) => `${unitName} is waiting to be sent`,
+    queue: (count: number) => `Waiting to be sent (${count})`,
+    queueEmpty: 'The phone has every check-in.',
+    otherDeployment: (name: string) => `Belongs to “${name}” and is only sent to that deployment.`,
+    review: 'Review',
+    discard: 'Discard',
+    discardTitle: 'Discard this check-in?',
+    discardWarning: 'It is deleted from this terminal. If the phone has already received it, it stays there.',
+    editing: (unitName: string) => `Editing ${unitName}`,
+    saveFile: 'Save to file',
+    loadFile: 'Load file',
+    fileHint:
+      'Does the phone have a new address? Save to a file, scan the new QR code and load the file there. Delete the file afterwards: it contains contact details.',
+    fileStem: 'waiting-check-ins',
+    fileLoaded: (count: number) => `${formatCount(count, 'check-in', 'check-ins')} loaded`,
+    delivered: 'Last checked in',
+  },
+  de: {
+    title: 'Anmeldeterminal',
+    connected: 'Verbunden',
+    offline: 'Getrennt',
+    stationPin: 'Stations-PIN',
+    stationPinHint: 'Die Leitung des Bereitstellungsraums kennt sie.',
+    stationName: 'Name der Station',
+    stationNameHint: 'Steht im Einsatztagebuch, zum Beispiel „Einfahrt Nord“.',
+    offlineHint:
+      'Weiter anmelden. Alles wird gesendet, sobald das Telefon erreichbar ist. Diese Seite nicht neu laden.',
+    storageFailed: 'Der Browser kann die wartenden Anmeldungen nicht speichern',
+    storageFailedHint: 'Diese Seite geöffnet lassen oder die Anmeldungen als Datei speichern.',
+    decisionRequired: (count) =>
+      `${formatCount(count, 'Anmeldung braucht', 'Anmeldungen brauchen')} eine Entscheidung`,
+    show: 'Anzeigen',
+    queued: (unitName) => `${unitName} wartet auf Übertragung`,
+    queue: (count) => `Noch nicht gesendet (${count})`,
+    queueEmpty: 'Das Telefon hat alle Anmeldungen.',
+    otherDeployment: (name) => `Gehört zu „${name}“ und wird nur an diesen Einsatz gesendet.`,
+    review: 'Prüfen',
+    discard: 'Verwerfen',
+    discardTitle: 'Diese Anmeldung verwerfen?',
+    discardWarning:
+      'Sie wird von diesem Terminal gelöscht. Hat das Telefon sie schon erhalten, bleibt sie dort.',
+    editing: (unitName) => `${unitName} bearbeiten`,
+    saveFile: 'Als Datei speichern',
+    loadFile: 'Datei laden',
+    fileHint:
+      'Hat das Telefon eine neue Adresse? Als Datei speichern, den neuen QR-Code scannen und die Datei dort laden. Die Datei danach löschen: Sie enthält Kontaktdaten.',
+    fileStem: 'wartende-anmeldungen',
+    fileLoaded: (count) => `${formatCount(count, 'Anmeldung', 'Anmeldungen')} geladen`,
+    delivered: 'Zuletzt angemeldet',
+  },
+});

@@ -1,0 +1,72 @@
+/** @jsxImportSource preact */
+import { Eclipse, Moon, Sun } from 'lucide-preact';
+import type { ComponentChildren } from 'preact';
+import { useEffect } from 'preact/hooks';
+import type { LanDeployment } from '../../domain/lan/lan-api';
+import { lanPageMessages } from '../../i18n/lan-page-messages';
+import { shellMessages } from '../../i18n/shell-messages';
+import { themeMessages } from '../../i18n/theme-messages';
+import { THEME_NAMES } from '../../theme/themes';
+import { Banner } from './banner';
+import { usePreferences } from './preferences';
+
+const THEME_ICONS = { light: Sun, dark: Eclipse, night: Moon };
+
+function PreferenceButtons(): ComponentChildren {
+  const { language, themeName, updatePreferences } = usePreferences();
+  const messages = themeMessages[language];
+  const nextLanguage = language === 'de' ? 'en' : 'de';
+  const nextThemeName = THEME_NAMES[THEME_NAMES.indexOf(themeName) + 1] ?? THEME_NAMES[0];
+  const ThemeIcon = THEME_ICONS[themeName];
+  return (
+    <div className="preferences">
+      <button
+        className="plain"
+        lang={nextLanguage}
+        aria-label={lanPageMessages[nextLanguage].languageName}
+        onClick={() => updatePreferences({ language: nextLanguage })}
+      >
+        {nextLanguage.toUpperCase()}
+      </button>
+      <button
+        className="plain"
+        aria-label={messages.switchTo(messages.names[nextThemeName])}
+        onClick={() => updatePreferences({ themeName: nextThemeName })}
+      >
+        <ThemeIcon />
+      </button>
+    </div>
+  );
+}
+
+interface PageHeaderProps {
+  pageTitle: string;
+  deployment?: LanDeployment;
+  children?: ComponentChildren;
+}
+
+export function PageHeader({ pageTitle, deployment, children }: PageHeaderProps): ComponentChildren {
+  const messages = shellMessages[usePreferences().language];
+  const deploymentName = deployment?.name;
+  useEffect(() => {
+    document.title = [pageTitle, deploymentName].filter(Boolean).join(' · ');
+  }, [pageTitle, deploymentName]);
+  return (
+    <header>
+      <div className="bar">
+        <div className="titles">
+          <h1>{deploymentName ?? pageTitle}</h1>
+          {deployment && (
+            <p className="caption">{[pageTitle, deployment.incident_number].filter(Boolean).join(' · ')}</p>
+          )}
+        </div>
+        {children}
+        <PreferenceButtons />
+      </div>
+      {deployment?.is_exercise && <Banner tone="warning" title={messages.exercise} />}
+      {deployment && deployment.status !== 'active' && (
+        <Banner tone="warning" title={messages[deployment.status]} />
+      )}
+    </header>
+  );
+}

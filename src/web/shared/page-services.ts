@@ -1,0 +1,29 @@
+import { TOKEN_PARAMETER } from '../../domain/lan/lan-api';
+import { createApiClient, type SendRequest } from './api-client';
+import { createJsonStorage, type JsonStorage } from './json-storage';
+import { createServerClock, type ServerClock } from './server-clock';
+
+export interface PageServices {
+  token: string;
+  sendRequest: SendRequest;
+  /** Shared by the tabs of one address. */
+  deviceStorage: JsonStorage;
+  /** Survives a reload and ends with the tab. */
+  tabStorage: JsonStorage;
+  clock: ServerClock;
+}
+
+export function createPageServices(): PageServices {
+  const token = new URLSearchParams(location.search).get(TOKEN_PARAMETER) ?? '';
+  const deviceStorage = createJsonStorage(() => localStorage);
+  return {
+    token,
+    sendRequest: createApiClient(location.origin, token, deviceStorage),
+    deviceStorage,
+    tabStorage: createJsonStorage(() => sessionStorage),
+    clock: createServerClock(deviceStorage, {
+      getWallMs: () => Date.now(),
+      getMonotonicMs: () => performance.now(),
+    }),
+  };
+}

@@ -1,0 +1,62 @@
+/** @jsxImportSource preact */
+import { createContext, type ComponentChildren } from 'preact';
+import { useContext, useLayoutEffect, useState } from 'preact/hooks';
+import { resolveLanguage, type Language } from '../../domain/language';
+import type { Catalog } from '../../i18n/define-messages';
+import type { ThemeName } from '../../theme/themes';
+import type { JsonStorage } from './json-storage';
+
+const STORAGE_KEY = 'preferences';
+
+interface Preferences {
+  language: Language;
+  themeName: ThemeName;
+}
+
+interface PreferenceControls extends Preferences {
+  updatePreferences: (changes: Partial<Preferences>) => void;
+}
+
+const PreferencesContext = createContext<PreferenceControls>({
+  language: 'en',
+  themeName: 'light',
+  updatePreferences: () => undefined,
+});
+
+/** Language and theme follow the browser until the user chooses them. */
+export function PreferencesProvider({
+  storage,
+  children,
+}: {
+  storage: JsonStorage;
+  children: ComponentChildren;
+}): ComponentChildren {
+  const [overrides, setOverrides] = useState(() => storage.readValue<Partial<Preferences>>(STORAGE_KEY));
+  const language = overrides?.language ?? resolveLanguage(navigator.language);
+  const themeName =
+    overrides?.themeName ?? (matchMedia('(prefers-color-scheme: dark)').matches ? 'dark' : 'light');
+
+  useLayoutEffect(() => {
+    document.documentElement.lang = language;
+    document.documentElement.dataset.theme = themeName;
+  }, [language, themeName]);
+
+  function updatePreferences(changes: Partial<Preferences>): void {
+    storage.writeValue(STORAGE_KEY, { ...overrides, ...changes });
+    setOverrides({ ...overrides, ...changes });
+  }
+
+  return (
+    <PreferencesContext.Provider value={{ language, themeName, updatePreferences }}>
+      {children}
+    </PreferencesContext.Provider>
+  );
+}
+
+export function usePreferences(): PreferenceControls {
+  return useContext(PreferencesContext);
+}
+
+export function useMessages<Messages>(catalog: Catalog<Messages>): Messages {
+  return catalog[usePreferences().language];
+}

@@ -1,0 +1,37 @@
+/** @jsxImportSource preact */
+import type { ComponentChildren } from 'preact';
+import { useLayoutEffect, useRef } from 'preact/hooks';
+
+interface DialogProps {
+  title: string;
+  confirmLabel: string;
+  closeLabel: string;
+  onConfirm: () => void;
+  onClose: () => void;
+  children: ComponentChildren;
+}
+
+/** Open while mounted. Closing has the focus and the lowest button, so a repeated tap or key press never confirms. */
+export function Dialog({
+  title,
+  confirmLabel,
+  closeLabel,
+  onConfirm,
+  onClose,
+  children,
+}: DialogProps): ComponentChildren {
+  const dialogRef = useRef<HTMLDialogElement>(null);
+  useLayoutEffect(() => dialogRef.current?.showModal(), []);
+  return (
+    <dialog ref={dialogRef} aria-label={title} onClose={onClose}>
+      <h2 className="bar">{title}</h2>
+      <div className="tile fields">
+        {children}
+        <button onClick={onConfirm}>{confirmLabel}</button>
+        <button className="primary large" autoFocus onClick={onClose}>
+          {closeLabel}
+        </button>
+      </div>
+    </dialog>
+  );
+}

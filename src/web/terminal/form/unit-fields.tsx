@@ -1,0 +1,79 @@
+/** @jsxImportSource preact */
+import type { ComponentChildren } from 'preact';
+import { useState } from 'preact/hooks';
+import { applyDefaults, applySuggestion } from '../../../domain/check-in/form-updates';
+import type { UnitSuggestion } from '../../../domain/check-in/unit-suggestions';
+import { checkInFormMessages } from '../../../i18n/check-in-form-messages';
+import { checkInMessages } from '../../../i18n/check-in-messages';
+import { Banner } from '../../shared/banner';
+import { useMessages } from '../../shared/preferences';
+import { TextField } from '../text-field';
+import { OptionalFields } from './optional-fields';
+import { OrganizationField } from './organization-field';
+import { StrengthField } from './strength-field';
+import { SuggestionChips } from './suggestion-chips';
+import type { DraftEditor } from './use-draft-editor';
+import { VehicleFields } from './vehicle-fields';
+
+export function UnitFields({ editor }: { editor: DraftEditor }): ComponentChildren {
+  const messages = useMessages(checkInMessages);
+  const { fields } = useMessages(checkInFormMessages);
+  const { draft, config, errors, updateDraft } = editor;
+  const [lastTypedText, setLastTypedText] = useState('');
+
+  function selectSuggestion(suggestion: UnitSuggestion, name: string): void {
+    const announcement = suggestion.source === 'announced' ? { id: suggestion.id, name } : null;
+    setLastTypedText('');
+    updateDraft({ ...applySuggestion(draft, suggestion, config.organizations), announcement });
+  }
+
+  function renderSuggestions(fieldText?: string): ComponentChildren {
+    return (
+      fieldText === lastTypedText && (
+        <SuggestionChips
+          query={fieldText}
+          suggestions={config.unit_suggestions}
+          onSelect={selectSuggestion}
+        />
+      )
+    );
+  }
+
+  function changeCallsign(callsign: string): void {
+    setLastTypedText(callsign);
+    updateDraft(applyDefaults({ ...draft, callsign }, config.organizations));
+  }
+
+  return (
+    <>
+      {draft.announcement && (
+        <Banner
+          tone="neutral"
+          title={messages.announcedArrival(draft.announcement.name)}
+          action={
+            <button type="button" className="plain link" onClick={() => updateDraft({ announcement: null })}>
+              {messages.detachAnnouncement}
+            </button>
+          }
+        />
+      )}
+      <div className="tile fields">
+        <VehicleFields editor={editor} onPlateInput={setLastTypedText} />
+        {renderSuggestions(draft.vehicles[0]?.plate)}
+      </div>
+      <div className="tile fields">
+        <TextField
+          label={fields.callsign}
+          autoCapitalize="words"
+          value={draft.callsign}
+          error={errors.callsign}
+          onChange={changeCallsign}
+        />
+        {renderSuggestions(draft.callsign)}
+        <OrganizationField editor={editor} />
+      </div>
+      <StrengthField editor={editor} />
+      <OptionalFields editor={editor} />
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import { useEffect, useState } from 'preact/hooks';
+import { toFormErrors } from '../../../domain/check-in/form-input';
+import { toAppError, type FieldErrors } from '../../../domain/errors/app-error';
+import type { TerminalConfig } from '../../../domain/lan/lan-api';
+import type { ServerClock } from '../../shared/server-clock';
+import { validateDraft, type FormDraft, type ValidatedDraft } from './form-draft';
+
+export interface DraftEditor {
+  draft: FormDraft;
+  config: TerminalConfig;
+  clock: ServerClock;
+  /** Keyed by form path. */
+  errors: FieldErrors;
+  updateDraft: (changes: Partial<FormDraft>) => void;
+  /** Shows the errors and returns null if the draft is invalid. */
+  validateForm: () => ValidatedDraft | null;
+  showErrors: (fields: FieldErrors) => void;
+}
+
+export function useDraftEditor(
+  createInitialDraft: () => FormDraft,
+  config: TerminalConfig,
+  clock: ServerClock,
+): DraftEditor {
+  const [draft, setDraft] = useState(createInitialDraft);
+  const [errors, setErrors] = useState<FieldErrors>({});
+  const [submitCount, setSubmitCount] = useState(0);
+  useEffect(() => document.querySelector<HTMLElement>('[aria-invalid=true]')?.focus(), [submitCount]);
+
+  function checkDraft(checkedDraft: FormDraft): { result: ValidatedDraft | null; fields: FieldErrors } {
+    try {
+      return { result: validateDraft(checkedDraft, config.organizations, clock), fields: {} };
+    } catch (error) {
+      return { result: null, fields: toAppError(error).fields ?? {} };
+    }
+  }
+
+  function showErrors(fields: FieldErrors): void {
+    setErrors(toFormErrors(fields));
+    setSubmitCount((count) => count + 1);
+  }
+
+  return {
+    draft,
+    config,
+    clock,
+    errors,
+    showErrors,
+    updateDraft(changes) {
+      setDraft((currentDraft) => ({ ...currentDraft, ...changes }));
+      if (Object.keys(errors).length === 0) return;
+      // Typing removes the errors that it fixes, and adds none.
+      const { fields } = checkDraft({ ...draft, ...changes });
+      setErrors(Object.fromEntries(Object.entries(errors).filter(([path]) => path in fields)));
+    },
+    validateForm() {
+      const { result, fields } = checkDraft(draft);
+      showErrors(fields);
+      return result;
+    },
+  };
+}

@@ -1,0 +1,66 @@
+/** @jsxImportSource preact */
+import type { ComponentChildren } from 'preact';
+import { useId } from 'preact/hooks';
+import type { ErrorDescriptor } from '../../domain/errors/app-error';
+import { formatError } from '../../i18n/errors/format-error';
+import { usePreferences } from '../shared/preferences';
+
+interface TextFieldProps {
+  label: string;
+  value: string;
+  onChange: (value: string) => void;
+  error?: ErrorDescriptor;
+  hint?: string;
+  placeholder?: string;
+  inputMode?: 'numeric' | 'tel';
+  autoCapitalize?: 'characters' | 'words';
+  variant?: 'multiline' | 'password';
+}
+
+export function FieldError({ id, error }: { id?: string; error?: ErrorDescriptor }): ComponentChildren {
+  const { language } = usePreferences();
+  return (
+    error && (
+      <p id={id} className="field-error" role="alert">
+        {formatError(error, language)}
+      </p>
+    )
+  );
+}
+
+export function TextField({
+  label,
+  onChange,
+  error,
+  hint,
+  variant,
+  ...inputProps
+}: TextFieldProps): ComponentChildren {
+  const id = useId();
+  const controlProps = {
+    ...inputProps,
+    id,
+    // A shared terminal must not remember contacts in the browser's form history.
+    autoComplete: 'off',
+    spellcheck: false,
+    'aria-invalid': error !== undefined,
+    'aria-describedby': error || hint ? `${id}-description` : undefined,
+    onInput: (event: Event) => onChange((event.target as HTMLInputElement).value),
+  } as const;
+  return (
+    <div className="field">
+      <label className="caption" htmlFor={id}>
+        {label}
+      </label>
+      {variant === 'multiline' && <textarea {...controlProps} rows={3} />}
+      {variant === 'password' && <input {...controlProps} type="password" />}
+      {!variant && <input {...controlProps} type="text" enterKeyHint="next" />}
+      <FieldError id={`${id}-description`} error={error} />
+      {hint && !error && (
+        <p id={`${id}-description`} className="detail">
+          {hint}
+        </p>
+      )}
+    </div>
+  );
+}
