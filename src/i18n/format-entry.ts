@@ -1,6 +1,6 @@
 import type { Language } from '../domain/language';
 import { isBackdated, type EntryWriter, type LogEntry } from '../domain/logbook/readable-entry';
-import { formatDate, formatDateTime, formatTime } from '../domain/time/format-time';
+import { formatDateTime, formatTime, isSameDate } from '../domain/time/format-time';
 import { entryMessages } from './entry-messages';
 
 /** Example: `Alex Example (Leader)`. */
@@ -20,9 +20,8 @@ export function formatBackdatingNote(
   language: Language,
 ): string | null {
   if (!isBackdated(entry)) return null;
-  const isSameDate = formatDate(entry.ts, language) === formatDate(entry.occurred_at, language);
   return entryMessages[language].backdated(
-    isSameDate ? formatTime(entry.ts) : formatDateTime(entry.ts, language),
+    isSameDate(entry.ts, entry.occurred_at) ? formatTime(entry.ts) : formatDateTime(entry.ts, language),
   );
 }
 

@@ -34,3 +34,6 @@ export interface LogEntry extends EntryWriter {
 export function isBackdated({ ts, occurred_at }: Pick<LogEntry, 'ts' | 'occurred_at'>): boolean {
   return Math.floor(Date.parse(occurred_at) / MINUTE_MS) !== Math.floor(Date.parse(ts) / MINUTE_MS);
 }
+
+export const CONTROL_FIELDS = ['sender', 'recipient', 'medium', 'control_mark'] as const;
+export type ControlField = (typeof CONTROL_FIELDS)[number];

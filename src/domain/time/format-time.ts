@@ -50,3 +50,8 @@ export function formatDuration(durationMs: number): string {
   if (minuteCount < 60) return `${minuteCount} min`;
   return `${Math.floor(minuteCount / 60)} h ${String(minuteCount % 60).padStart(2, '0')} min`;
 }
+
+/** Compares the recorded wall-clock dates. */
+export function isSameDate(first: Timestamp, second: Timestamp): boolean {
+  return first.slice(0, 10) === second.slice(0, 10);
+}

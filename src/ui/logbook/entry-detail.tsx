@@ -1,0 +1,100 @@
+import { router } from 'expo-router';
+import Replace from 'lucide-react-native/icons/replace';
+import type { ReactNode } from 'react';
+import { joinLogText } from '../../domain/log/log-text';
+import { CONTROL_FIELDS, isBackdated, type LogEntry } from '../../domain/logbook/readable-entry';
+import { formatDateTime } from '../../domain/time/format-time';
+import { entryMessages } from '../../i18n/entry-messages';
+import { formatWriter, listCorrectionNotes } from '../../i18n/format-entry';
+import { logbookMessages } from '../../i18n/logbook-messages';
+import { useLanguage, useMessages } from '../application';
+import { Button, Column, KeyValue, QueryView, Text, Tile } from '../components';
+import { KIND_ICONS } from './entry-row';
+import { ShareTextButton } from './share-text-button';
+import { useLogEntry } from './use-log-entry';
+
+interface EntryLinkProps {
+  /** Opens the other side of a correction. */
+  onOpen: (seq: number) => void;
+}
+
+function EntryTiles({ entry, onOpen }: EntryLinkProps & { entry: LogEntry }): ReactNode {
+  const language = useLanguage();
+  const { fields, kinds, entryNumber } = entryMessages[language];
+  return (
+    <>
+      <Tile
+        icon={KIND_ICONS[entry.kind]}
+        caption={joinLogText([entryNumber(entry.seq), kinds[entry.kind]])}
+        testID="entry-content"
+      >
+        {!!entry.subject && (
+          <Text variant="title" selectable>
+            {entry.subject}
+          </Text>
+        )}
+        {!!entry.text && <Text selectable>{entry.text}</Text>}
+        {entry.kind === 'report' && <ShareTextButton subject={entry.subject} text={entry.text} />}
+      </Tile>
+      {listCorrectionNotes(entry, language).map(({ seq, text }) => (
+        <Tile
+          key={seq}
+          tone={seq > entry.seq ? 'warning' : 'neutral'}
+          icon={Replace}
+          caption={text}
+          isCompact
+          onPress={() => onOpen(seq)}
+        >
+          <LinkedEntryText seq={seq} />
+        </Tile>
+      ))}
+      <Tile>
+        <Column gap="xs">
+          <KeyValue label={fields.occurred_at} value={formatDateTime(entry.occurred_at, language)} />
+          {isBackdated(entry) && <KeyValue label={fields.ts} value={formatDateTime(entry.ts, language)} />}
+          <KeyValue label={fields.writer} value={formatWriter(entry, language)} />
+          {CONTROL_FIELDS.map((field) => (
+            <KeyValue key={field} label={fields[field]} value={entry[field]} />
+          ))}
+          <KeyValue label={fields.flagged_names} value={entry.flagged_names.join(', ')} />
+        </Column>
+      </Tile>
+      <Tile caption={fields.hash} isCompact>
+        <Text variant="label" selectable testID="entry-hash">
+          {entry.hash}
+        </Text>
+        <Text variant="detail" color="secondaryInk">
+          {logbookMessages[language].hashHint}
+        </Text>
+      </Tile>
+    </>
+  );
+}
+
+function LinkedEntryText({ seq }: { seq: number }): ReactNode {
+  const { data: entry } = useLogEntry(seq);
+  return <Text numberOfLines={3}>{entry?.text || entry?.subject}</Text>;
+}
+
+export function EntryDetail({ seq, onOpen }: EntryLinkProps & { seq: number }): ReactNode {
+  return (
+    <QueryView query={useLogEntry(seq)}>{(entry) => <EntryTiles entry={entry} onOpen={onOpen} />}</QueryView>
+  );
+}
+
+export function CorrectButton({
+  seq,
+  variant,
+}: {
+  seq: number;
+  variant: 'primary' | 'secondary';
+}): ReactNode {
+  return (
+    <Button
+      variant={variant}
+      icon={Replace}
+      label={useMessages(logbookMessages).correct}
+      onPress={() => router.navigate(`/entry/new?corrects=${seq}`)}
+    />
+  );
+}

@@ -1,0 +1,88 @@
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import { useState, type ReactNode } from 'react';
+import { listEntryWriters, type EntryFilter } from '../../core/logbook/entry-queries';
+import { MAX_SHORT_TEXT_LENGTH } from '../../domain/input/field-schemas';
+import { LOG_ENTRY_KINDS } from '../../domain/log/log-entry';
+import { commonMessages } from '../../i18n/common-messages';
+import { entryMessages } from '../../i18n/entry-messages';
+import { formatWriter } from '../../i18n/format-entry';
+import { logbookMessages } from '../../i18n/logbook-messages';
+import { useCoreQuery, useDeployment, useLanguage, useMessages } from '../application';
+import { ChipGroup, Column, IconButton, layoutStyles, Row, SearchField, Tile } from '../components';
+
+interface FilterProps {
+  filter: EntryFilter;
+  onChange: (filter: EntryFilter) => void;
+}
+
+function FilterChips({ filter, onChange }: FilterProps): ReactNode {
+  const { id } = useDeployment().deployment;
+  const language = useLanguage();
+  const { kinds, fields } = entryMessages[language];
+  const { data: writers = [] } = useCoreQuery(['entry-writers', id], ['log_entries'], (reader) =>
+    listEntryWriters(reader, id),
+  );
+  return (
+    <Column gap="xs">
+      <ChipGroup
+        label={fields.kind}
+        isLabelHidden
+        isScrollable
+        options={[
+          { value: null, label: commonMessages[language].all },
+          ...LOG_ENTRY_KINDS.map((kind) => ({ value: kind, label: kinds[kind] })),
+        ]}
+        value={filter.kind ?? null}
+        onChange={(kind) => onChange({ ...filter, kind })}
+      />
+      <ChipGroup
+        label={fields.writer}
+        isLabelHidden
+        isScrollable
+        options={[
+          { value: null, label: logbookMessages[language].allWriters },
+          ...writers.map((writer) => ({
+            value: writer.writer_number,
+            label: formatWriter(writer, language),
+          })),
+        ]}
+        value={filter.writerNumber ?? null}
+        onChange={(writerNumber) => onChange({ ...filter, writerNumber })}
+      />
+    </Column>
+  );
+}
+
+export function EntryFilterBar({ filter, onChange }: FilterProps): ReactNode {
+  const messages = useMessages(logbookMessages);
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  /** Collapsing resets the chips, so that no hidden filter makes entries seem missing. */
+  function toggleChips(): void {
+    if (isExpanded) onChange({ searchText: filter.searchText });
+    setIsExpanded(!isExpanded);
+  }
+
+  return (
+    <Tile>
+      <Row gap="xs">
+        <Column style={layoutStyles.fill}>
+          <SearchField
+            label={messages.search}
+            maxLength={MAX_SHORT_TEXT_LENGTH}
+            value={filter.searchText ?? ''}
+            onChange={(searchText) => onChange({ ...filter, searchText })}
+          />
+        </Column>
+        <IconButton
+          hasBorder
+          icon={ListFilter}
+          label={messages.filters}
+          isSelected={isExpanded}
+          onPress={toggleChips}
+        />
+      </Row>
+      {isExpanded && <FilterChips filter={filter} onChange={onChange} />}
+    </Tile>
+  );
+}

@@ -1,0 +1,103 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import ClockArrowDown from 'lucide-react-native/icons/clock-arrow-down';
+import Cog from 'lucide-react-native/icons/cog';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import Replace from 'lucide-react-native/icons/replace';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { LogEntryKind } from '../../domain/log/log-entry';
+import { joinLogText } from '../../domain/log/log-text';
+import type { LogEntry } from '../../domain/logbook/readable-entry';
+import { formatDateTime, formatTime, isSameDate } from '../../domain/time/format-time';
+import { entryMessages } from '../../i18n/entry-messages';
+import { formatBackdatingNote, formatWriter, listCorrectionNotes } from '../../i18n/format-entry';
+import { SPACING } from '../../theme/scales';
+import { useLanguage } from '../application';
+import { Badge, Icon, layoutStyles, Row, Surface, Text, type IconComponent } from '../components';
+
+interface EntryRowProps {
+  entry: LogEntry;
+  isSelected?: boolean;
+  onOpen?: (seq: number) => void;
+}
+
+/** Undefined for an unknown kind, which an altered database can hold. */
+export const KIND_ICONS: Record<LogEntryKind, IconComponent | undefined> = {
+  auto: Cog,
+  manual: PenLine,
+  correction: Replace,
+  handover: ArrowLeftRight,
+  report: ClipboardList,
+};
+
+/** Exceeds what three lines can show, and spares a row the layout of a long text. */
+const PREVIEW_LENGTH = 300;
+
+const styles = StyleSheet.create({
+  row: { gap: SPACING.gap, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+  time: { flexShrink: 0 },
+  writer: { textAlign: 'right' },
+  notes: { paddingTop: SPACING.gap },
+});
+
+export const EntryRow = memo(function EntryRow({ entry, isSelected, onOpen }: EntryRowProps): ReactNode {
+  const language = useLanguage();
+  const { occurred_at, sender, recipient } = entry;
+  const kindIcon = KIND_ICONS[entry.kind];
+  const controlText = joinLogText([
+    (sender || recipient) && `${sender ?? '–'} → ${recipient ?? '–'}`,
+    entry.medium,
+    entry.control_mark,
+  ]);
+  const backdatingNote = formatBackdatingNote(entry, language);
+  const correctionNotes = listCorrectionNotes(entry, language);
+  return (
+    <Surface
+      kind={isSelected ? 'selected' : 'neutral'}
+      isLarge
+      aria-current={isSelected}
+      testID={`entry-${entry.seq}`}
+      onPress={onOpen && (() => onOpen(entry.seq))}
+      style={styles.row}
+    >
+      <Row>
+        <Text variant="label" style={styles.time}>
+          {isSameDate(occurred_at, entry.ts)
+            ? formatTime(occurred_at)
+            : formatDateTime(occurred_at, language)}
+        </Text>
+        {kindIcon && <Icon icon={kindIcon} size={16} color="secondaryInk" />}
+        <Text variant="tag" color="secondaryInk" style={styles.time}>
+          {entryMessages[language].entryNumber(entry.seq)}
+        </Text>
+        <Text variant="tag" color="secondaryInk" numberOfLines={1} style={[layoutStyles.fill, styles.writer]}>
+          {formatWriter(entry, language)}
+        </Text>
+      </Row>
+      {!!entry.subject && (
+        <Text variant="strong" numberOfLines={2}>
+          {entry.subject}
+        </Text>
+      )}
+      {!!entry.text && (
+        <Text variant="detail" numberOfLines={entry.kind === 'manual' || entry.kind === 'correction' ? 3 : 2}>
+          {joinLogText(entry.text.slice(0, PREVIEW_LENGTH).split('\n'))}
+        </Text>
+      )}
+      {!!controlText && (
+        <Text variant="detail" color="secondaryInk" numberOfLines={2}>
+          {controlText}
+        </Text>
+      )}
+      {(backdatingNote || correctionNotes.length > 0) && (
+        <Row gap="xs" isWrapping style={styles.notes}>
+          {backdatingNote && <Badge icon={ClockArrowDown} label={backdatingNote} />}
+          {correctionNotes.map(({ seq, text }) => (
+            <Badge key={seq} icon={Replace} label={text} tone={seq > entry.seq ? 'warning' : 'neutral'} />
+          ))}
+        </Row>
+      )}
+    </Surface>
+  );
+});
