@@ -12,7 +12,7 @@ export const MAX_PERSON_COUNT = 99_999;
 export const MAX_SERVING_COUNT = 99;
 export const DEFAULT_RESERVE_PERCENT = 10;
 export const DISPLAY_UNITS = ['kg', 'l', 'piece'] as const;
-const MAX_EXTRA_ITEM_COUNT = 30;
+export const MAX_EXTRA_ITEM_COUNT = 30;
 
 export const quantitySchema = createDecimalSchema(0, 1_000_000);
 

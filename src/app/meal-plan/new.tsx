@@ -1,0 +1,1 @@
+export { NewMealPlanScreen as default } from '../../ui/meals/new-meal-plan-screen';

@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import Utensils from 'lucide-react-native/icons/utensils';
+import { useState, type ReactNode } from 'react';
+import { listMealPlans } from '../../core/meals/meal-queries';
+import type { MealPlan } from '../../domain/entities/meal-plan';
+import { formatDateTime } from '../../domain/time/format-time';
+import { formatMealPlanSummary } from '../../i18n/format-meal-plan';
+import { mealMessages } from '../../i18n/meal-messages';
+import { useCoreQuery, useDeployment, useLanguage } from '../application';
+import { Button, EmptyState, ListRow, Screen, SectionHeader, VirtualList } from '../components';
+import { MealPlanDialog } from './meal-plan-dialog';
+import { SupplyNeedsTiles } from './supply-needs-tiles';
+
+export function MealsScreen(): ReactNode {
+  const { deployment, isReadOnly } = useDeployment();
+  const language = useLanguage();
+  const messages = mealMessages[language];
+  const [openPlan, setOpenPlan] = useState<MealPlan | null>(null);
+  const query = useCoreQuery(['meal-plans', deployment.id], ['meal_plans'], (reader) =>
+    listMealPlans(reader, deployment.id),
+  );
+  const newPlanButton = (
+    <Button
+      variant="primary"
+      icon={Plus}
+      label={messages.newPlan}
+      onPress={() => router.navigate('/meal-plan/new')}
+    />
+  );
+  return (
+    <Screen title={messages.title} isScrollable={false} footer={!isReadOnly && newPlanButton}>
+      <VirtualList
+        query={query}
+        getKey={({ id }) => id}
+        header={
+          <>
+            {!isReadOnly && <SupplyNeedsTiles />}
+            <SectionHeader title={messages.savedPlans} />
+          </>
+        }
+        empty={
+          <EmptyState
+            icon={Utensils}
+            title={messages.noPlans}
+            message={isReadOnly ? undefined : messages.noPlansHint}
+          />
+        }
+        renderItem={(plan) => (
+          <ListRow
+            title={plan.title}
+            subtitle={`${formatMealPlanSummary(plan, language)}\n${formatDateTime(plan.saved_at, language)}`}
+            onPress={() => setOpenPlan(plan)}
+          />
+        )}
+      />
+      {openPlan && <MealPlanDialog plan={openPlan} onClose={() => setOpenPlan(null)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,116 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import type { ReactNode } from 'react';
+import { useController, useFormState, useWatch, type Control } from 'react-hook-form';
+import { formatDecimal } from '../../domain/decimal';
+import { calculateComponents, toMealItem, type MealComponent } from '../../domain/meals/calculate-portions';
+import type { MealFormValues } from '../../domain/meals/meal-form-values';
+import { menuSchema, quantitySchema, type PortionEditInput } from '../../domain/meals/meal-plan-schema';
+import { getDisplayQuantity } from '../../domain/meals/meal-quantities';
+import { mealMessages } from '../../i18n/meal-messages';
+import { useLanguage, useMessages } from '../application';
+import {
+  Banner,
+  Columns,
+  IconButton,
+  layoutStyles,
+  Row,
+  SectionHeader,
+  Text,
+  TextField,
+  Tile,
+} from '../components';
+
+interface PortionRowProps {
+  component: MealComponent;
+  edit: PortionEditInput | undefined;
+  error: string | undefined;
+  /** Null restores the calculated value. */
+  onChange: (edit: PortionEditInput | null) => void;
+}
+
+/** Typing in one of the two fields recalculates the other. */
+function PortionRow({ component, edit, error, onChange }: PortionRowProps): ReactNode {
+  const language = useLanguage();
+  const messages = mealMessages[language];
+  const quantity = quantitySchema.safeParse(edit?.quantity).data ?? 0;
+  const item = toMealItem(component, edit && { ...edit, quantity }, language);
+  const isRescaled = edit?.field === 'total' && quantity > 0 && edit.portion_count !== component.portionCount;
+
+  const renderField = (
+    field: PortionEditInput['field'],
+    label: string,
+    calculatedValue: number,
+  ): ReactNode => (
+    <TextField
+      label={label}
+      aria-label={`${item.name}: ${label}`}
+      inputMode="decimal"
+      selectTextOnFocus
+      value={edit?.field === field && !isRescaled ? edit.quantity : formatDecimal(calculatedValue, language)}
+      onChange={(text) => onChange({ field, quantity: text, portion_count: component.portionCount })}
+      error={edit?.field === field ? error : null}
+    />
+  );
+
+  return (
+    <Tile isCompact>
+      <Row align="baseline">
+        <Text variant="strong" style={layoutStyles.fill}>
+          {item.name}
+        </Text>
+        <Text variant="detail" color="secondaryInk">
+          {messages.portionCount(component.portionCount)}
+        </Text>
+      </Row>
+      <Row align="flex-end">
+        <Columns style={layoutStyles.fill}>
+          {renderField('portion', messages.portion, item.per_person_g)}
+          {renderField('total', messages.total(messages.units[item.display_unit]), getDisplayQuantity(item))}
+        </Columns>
+        {edit && (
+          <IconButton
+            hasBorder
+            icon={RotateCcw}
+            label={messages.resetItem(item.name)}
+            onPress={() => onChange(null)}
+          />
+        )}
+      </Row>
+    </Tile>
+  );
+}
+
+export function PortionFields({ control }: { control: Control<MealFormValues> }): ReactNode {
+  const messages = useMessages(mealMessages);
+  const { value: edits, onChange } = useController({ control, name: 'edits' }).field;
+  const { errors } = useFormState({ control });
+  const menu = menuSchema.safeParse(useWatch({ control })).data;
+  const components = menu ? calculateComponents(menu) : [];
+
+  function setEdit(ingredientId: string, edit: PortionEditInput | null): void {
+    const { [ingredientId]: previousEdit, ...otherEdits } = edits;
+    onChange(edit ? { ...otherEdits, [ingredientId]: edit } : otherEdits);
+  }
+
+  return (
+    <>
+      <SectionHeader title={messages.quantities} />
+      <Banner
+        tone={menu ? 'neutral' : 'warning'}
+        message={menu ? messages.quantitiesHint : messages.countsInvalid}
+      />
+      {components.map((component) => {
+        const { id } = component.ingredient;
+        return (
+          <PortionRow
+            key={id}
+            component={component}
+            edit={edits[id]}
+            error={errors.edits?.[id]?.quantity?.message}
+            onChange={(edit) => setEdit(id, edit)}
+          />
+        );
+      })}
+    </>
+  );
+}
