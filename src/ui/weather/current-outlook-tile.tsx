@@ -1,0 +1,51 @@
+import { router } from 'expo-router';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactNode } from 'react';
+import { removeForecast } from '../../core/weather/forecast-commands';
+import { getCoordinates } from '../../domain/location/location-values';
+import { findClimateRegion } from '../../domain/weather/climatology';
+import { weatherMessages } from '../../i18n/weather-messages';
+import { goBack, useCommand, useCoreContext, useDeployment, useMessages, useToast } from '../application';
+import { Button, QueryView, Text, Tile, useConfirm } from '../components';
+import { useWeatherOutlook } from './use-weather';
+import { WeatherOutlookView } from './weather-outlook-view';
+
+/** What the dashboard shows now, with the source of the typical values. */
+export function CurrentOutlookTile(): ReactNode {
+  const context = useCoreContext();
+  const { deployment, isReadOnly } = useDeployment();
+  const messages = useMessages(weatherMessages);
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const query = useWeatherOutlook();
+  const coordinates = getCoordinates(deployment);
+  const region = coordinates && query.data?.typical && findClimateRegion(coordinates);
+  const removal = useCommand(async () => {
+    const { removeForecast: title, removeConsequence: message } = messages;
+    if (!(await confirm({ title, message, confirmLabel: title }))) return;
+    await removeForecast(context, deployment.id);
+    showToast({ message: messages.forecastRemoved });
+    goBack();
+  });
+  return (
+    <Tile>
+      <QueryView query={query}>{(outlook) => <WeatherOutlookView outlook={outlook} />}</QueryView>
+      {region && (
+        <Text variant="detail" color="secondaryInk">
+          {messages.station(region.station.name, region.station.elevation_m)}{' '}
+          {messages.credits[region.country]}
+        </Text>
+      )}
+      {!isReadOnly && !coordinates && (
+        <Button
+          icon={MapPin}
+          label={messages.addCoordinates}
+          onPress={() => router.navigate('/deployment/edit')}
+        />
+      )}
+      {!isReadOnly && query.data?.forecast && (
+        <Button label={messages.removeForecast} onPress={removal.run} />
+      )}
+    </Tile>
+  );
+}
