@@ -2,10 +2,27 @@ import { defineMessages } from './define-messages';
 
 export const handoverMessages = defineMessages({
   en: {
+    title: 'Handover briefing',
+    onDuty: 'Now on duty',
+    openTasks: (count: number) => `Open tasks: ${count}`,
+    moreTasks: (count: number) => `and ${count} more`,
+    noOverdueUnits: 'No unit is due for relief.',
+    logState: 'State of the logbook',
+    logStateHint: 'Note the hash outside this device. It proves later that nothing up to here was changed.',
+    openDashboard: 'Open dashboard',
     logSubject: 'Shift handover',
     logText: (previousWriter: string, nextWriter: string) => `From ${previousWriter} to ${nextWriter}`,
   },
   de: {
+    title: 'Lage zur Übergabe',
+    onDuty: 'Jetzt im Dienst',
+    openTasks: (count) => `Offene Aufträge: ${count}`,
+    moreTasks: (count) => `und ${count} weitere`,
+    noOverdueUnits: 'Keine Einheit ist abzulösen.',
+    logState: 'Stand des Einsatztagebuchs',
+    logStateHint:
+      'Den Hash außerhalb des Geräts notieren. Er belegt später, dass bis hierher nichts geändert wurde.',
+    openDashboard: 'Zur Übersicht',
     logSubject: 'Schichtübergabe',
     logText: (previousWriter, nextWriter) => `Von ${previousWriter} an ${nextWriter}`,
   },

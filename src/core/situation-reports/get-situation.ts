@@ -6,10 +6,12 @@ import type { SupplyNeeds } from '../../domain/meals/supply-needs';
 import type { WriterProfile } from '../../domain/profiles/writer-profile';
 import { getReportDueTime } from '../../domain/situation-reports/report-timer';
 import type { Timestamp } from '../../domain/time/timestamp';
+import { getDashboard, type Dashboard } from '../dashboard/get-dashboard';
 import type { DatabaseReader } from '../database/schema';
 import { getDeployment } from '../deployments/deployment-queries';
-import { getBriefing, type Briefing } from '../handover/get-briefing';
+import { getOpenTasks, type OpenTasks } from '../handover/get-open-tasks';
 import { getChainHead } from '../hash-chain/stored-entries';
+import { listRecentControlValues } from '../logbook/list-recent-control-values';
 import { getSupplyNeeds } from '../meals/meal-queries';
 import { getActiveWriter } from '../profiles/profile-queries';
 import { getSettings } from '../settings/settings';
@@ -18,7 +20,7 @@ import { countMovements, type Movements } from './count-movements';
 import { findLastReport } from './find-last-report';
 
 /** The facts of the next situation report. */
-export interface Situation extends Briefing {
+export interface Situation extends Dashboard, OpenTasks {
   reportNumber: number;
   asOf: Timestamp;
   /** The time of the last report, or the start of the deployment. */
@@ -31,6 +33,8 @@ export interface Situation extends Briefing {
   movements: Movements;
   announcedCount: number;
   supply: SupplyNeeds;
+  /** Of the last report, as the defaults of the next. */
+  lastAddressing: { recipient: string | null; medium: string | null } | undefined;
 }
 
 export async function getSituation(
@@ -39,6 +43,7 @@ export async function getSituation(
   asOf: Timestamp,
 ): Promise<Situation> {
   const now = new Date(asOf);
+  const { deploy_warn_min, report_interval_min } = await getSettings(reader);
   const deployment = await getDeployment(reader, deploymentId);
   const lastReport = await findLastReport(reader, deploymentId);
   const { units } = await listUnits(reader, deploymentId, now, {
@@ -57,16 +62,18 @@ export async function getSituation(
     ])
     .executeTakeFirstOrThrow();
   return {
-    ...(await getBriefing(reader, deploymentId, now)),
+    ...(await getDashboard(reader, deploymentId, now, deploy_warn_min)),
+    ...(await getOpenTasks(reader, deploymentId)),
     ...counts,
     asOf,
     since: lastReport?.occurred_at ?? deployment.started_at,
-    nextReportAt: getReportDueTime(asOf, (await getSettings(reader)).report_interval_min),
+    nextReportAt: getReportDueTime(asOf, report_interval_min),
     deployment,
     writer: await getActiveWriter(reader),
     head: await getChainHead(reader, deploymentId),
     longestWaitingUnit: units[0] ?? null,
     movements: await countMovements(reader, deploymentId, lastReport?.seq ?? 0),
+    lastAddressing: (await listRecentControlValues(reader, deploymentId, 'report', 1))[0],
     supply: await getSupplyNeeds(reader, deploymentId),
   };
 }

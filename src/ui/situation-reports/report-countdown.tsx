@@ -2,29 +2,33 @@ import { router } from 'expo-router';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
-import { formatCountdown, getRemainingMinutes } from '../../domain/situation-reports/report-timer';
+import { formatCountdown } from '../../domain/situation-reports/report-timer';
 import { situationReportMessages } from '../../i18n/situation-report-messages';
-import { useClockValue, useMessages } from '../application';
-import { HeaderIndicator } from '../components';
-import { useReportDueTime } from './use-report-due-time';
+import { useMessages } from '../application';
+import { HeaderIndicator, Text } from '../components';
+import { useReportTimer } from './use-report-timer';
 
 export function ReportCountdown(): ReactNode {
   const messages = useMessages(situationReportMessages);
-  const dueAt = useReportDueTime();
-  const minuteCount = useClockValue((now) => (dueAt === null ? null : getRemainingMinutes(dueAt, now)));
-  if (minuteCount === null) return null;
-
-  const duration = formatCountdown(Math.abs(minuteCount));
-  const openReport = (): void => router.navigate('/situation-report');
-  return minuteCount > 0 ? (
-    <HeaderIndicator icon={Timer} text={duration} label={messages.dueIn(duration)} onPress={openReport} />
-  ) : (
+  const timer = useReportTimer();
+  if (!timer) return null;
+  return (
     <HeaderIndicator
-      icon={BellRing}
-      tone="alarm"
-      text={messages.due}
-      label={messages.overdueBy(duration)}
-      onPress={openReport}
+      icon={timer.isDue ? BellRing : Timer}
+      tone={timer.isDue ? 'alarm' : 'neutral'}
+      text={timer.isDue ? messages.due : formatCountdown(timer.remainingMinutes)}
+      label={timer.description}
+      onPress={() => router.navigate('/situation-report')}
     />
+  );
+}
+
+export function ReportDueText(): ReactNode {
+  const timer = useReportTimer();
+  if (!timer) return null;
+  return (
+    <Text variant="label" color={timer.isDue ? 'alarm' : 'ink'}>
+      {timer.description}
+    </Text>
   );
 }

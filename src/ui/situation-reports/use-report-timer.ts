@@ -18,7 +18,10 @@ export function useReportTimer(): ReportTimer | null {
   const { data: lastReport } = useCoreQuery(['last-report', deployment.id], ['log_entries'], (reader) =>
     findLastReport(reader, deployment.id),
   );
-  const dueAt = getReportDueTime(lastReport?.occurred_at ?? deployment.started_at, useSettings().report_interval_min);
+  const dueAt = getReportDueTime(
+    lastReport?.occurred_at ?? deployment.started_at,
+    useSettings().report_interval_min,
+  );
   const remainingMinutes = useClockValue((now) => getRemainingMinutes(dueAt, now));
   if (isReadOnly || lastReport === undefined) return null;
 

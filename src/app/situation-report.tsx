@@ -1,0 +1,1 @@
+export { SituationReportScreen as default } from '../ui/situation-reports/situation-report-screen';

@@ -1,0 +1,113 @@
+import { router } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Timer from 'lucide-react-native/icons/timer';
+import UserPen from 'lucide-react-native/icons/user-pen';
+import type { ReactNode } from 'react';
+import { getOpenTasks } from '../../core/handover/get-open-tasks';
+import { getChainHead } from '../../core/hash-chain/stored-entries';
+import { entryMessages } from '../../i18n/entry-messages';
+import { formatNameAndRole } from '../../i18n/format-entry';
+import { handoverMessages } from '../../i18n/handover-messages';
+import { situationReportMessages } from '../../i18n/situation-report-messages';
+import { taskLogMessages } from '../../i18n/task-log-messages';
+import { openDashboard, useActiveWriter, useCoreQuery, useDeployment, useMessages } from '../application';
+import { Badge, Banner, Button, layoutStyles, QueryView, Row, Screen, Text, Tile } from '../components';
+import { OverdueUnitsTile } from '../dashboard/overdue-units-tile';
+import { StatusRows, StrengthTiles } from '../dashboard/strength-tiles';
+import { useDashboard } from '../dashboard/use-dashboard';
+import { ReportDueText } from '../situation-reports/report-countdown';
+
+function OpenTasksTile(): ReactNode {
+  const { id } = useDeployment().deployment;
+  const messages = useMessages(handoverMessages);
+  const { priorities } = useMessages(taskLogMessages);
+  return (
+    <QueryView query={useCoreQuery(['open-tasks', id], ['tasks'], (reader) => getOpenTasks(reader, id))}>
+      {({ openTaskCount, urgentTasks }) => (
+        <Tile
+          icon={ClipboardList}
+          caption={messages.openTasks(openTaskCount)}
+          testID="open-tasks"
+          onPress={() => router.navigate('/tasks')}
+        >
+          {urgentTasks.map((task) => (
+            <Row key={task.id} align="flex-start">
+              <Text variant="strong" numberOfLines={2} style={layoutStyles.fill}>
+                {task.title}
+              </Text>
+              <Badge
+                label={priorities[task.priority]}
+                tone={task.priority === 'high' ? 'warning' : 'neutral'}
+              />
+            </Row>
+          ))}
+          {openTaskCount > urgentTasks.length && (
+            <Text variant="detail">{messages.moreTasks(openTaskCount - urgentTasks.length)}</Text>
+          )}
+        </Tile>
+      )}
+    </QueryView>
+  );
+}
+
+function ChainHeadTile(): ReactNode {
+  const { id } = useDeployment().deployment;
+  const messages = useMessages(handoverMessages);
+  const { chainHead } = useMessages(entryMessages);
+  return (
+    <QueryView
+      query={useCoreQuery(['chain-head', id], ['log_entries'], (reader) => getChainHead(reader, id))}
+    >
+      {({ seq, hash }) => (
+        <Tile caption={messages.logState} isCompact>
+          <Text variant="label" selectable>
+            {chainHead(seq, hash)}
+          </Text>
+          <Text variant="detail" color="secondaryInk">
+            {messages.logStateHint}
+          </Text>
+        </Tile>
+      )}
+    </QueryView>
+  );
+}
+
+export function HandoverScreen(): ReactNode {
+  const messages = useMessages(handoverMessages);
+  const reportTitle = useMessages(situationReportMessages).title;
+  const writer = useActiveWriter();
+  return (
+    <Screen
+      title={messages.title}
+      onBack={openDashboard}
+      footer={<Button variant="primary" label={messages.openDashboard} onPress={openDashboard} />}
+    >
+      {writer && (
+        <Tile icon={UserPen} caption={messages.onDuty} isCompact>
+          <Text variant="title">{formatNameAndRole(writer)}</Text>
+        </Tile>
+      )}
+      <QueryView query={useDashboard()}>
+        {({ summary, overdue }) => (
+          <>
+            <OverdueUnitsTile overdue={overdue} />
+            {overdue.unitCount === 0 && <Banner icon={CircleCheck} message={messages.noOverdueUnits} />}
+            <Tile
+              icon={Timer}
+              caption={reportTitle}
+              isCompact
+              onPress={() => router.navigate('/situation-report')}
+            >
+              <ReportDueText />
+            </Tile>
+            <StrengthTiles total={summary.total} />
+            <OpenTasksTile />
+            <StatusRows summary={summary} />
+            <ChainHeadTile />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,109 @@
+import Share2 from 'lucide-react-native/icons/share-2';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { getNow } from '../../core/context';
+import { buildReportLines } from '../../core/situation-reports/build-report-lines';
+import { composeReport, type SituationReport } from '../../core/situation-reports/compose-report';
+import { fileSituationReport } from '../../core/situation-reports/file-situation-report';
+import { getSituation, type Situation } from '../../core/situation-reports/get-situation';
+import { joinLogText } from '../../domain/log/log-text';
+import { PRECEDENCES, SECTION_IDS } from '../../domain/situation-reports/report-schema';
+import { logbookMessages } from '../../i18n/logbook-messages';
+import { situationReportMessages } from '../../i18n/situation-report-messages';
+import { situationTextMessages } from '../../i18n/situation-text-messages';
+import { useAppForm, useCoreContext, useLanguage } from '../application';
+import {
+  Collapsible,
+  DraftNotice,
+  FormSegmented,
+  IconButton,
+  Screen,
+  SubmitButton,
+  Text,
+  Tile,
+} from '../components';
+import { ControlField } from '../logbook/control-field';
+import { formatSharedText } from '../logbook/share-text-button';
+import { TerminalWarning } from '../share/terminal-warning';
+import { ReportDueText } from './report-countdown';
+import { ReportSection, type ReportFormValues } from './report-section';
+
+interface ReportFormProps {
+  situation: Situation;
+  onFiled: (report: SituationReport) => void;
+}
+
+const NO_EDITS = Object.fromEntries(SECTION_IDS.map((id) => [id, null])) as ReportFormValues['edits'];
+
+export function ReportForm({ situation, onFiled }: ReportFormProps): ReactNode {
+  const context = useCoreContext();
+  const language = useLanguage();
+  const messages = situationReportMessages[language];
+  const { subject, precedences } = situationTextMessages[language];
+  const deploymentId = situation.deployment.id;
+
+  /** Returns false, because a shared draft is still to be filed. */
+  async function shareDraft(values: ReportFormValues): Promise<false> {
+    const currentSituation = await getSituation(context.database, deploymentId, getNow(context));
+    await context.ports.shareSheet.shareText(
+      formatSharedText(composeReport(currentSituation, values, language)),
+    );
+    return false;
+  }
+
+  const form = useAppForm<ReportFormValues, SituationReport, 'share'>({
+    defaultValues: {
+      recipient: situation.lastAddressing?.recipient ?? '',
+      medium: situation.lastAddressing?.medium ?? '',
+      precedence: 'routine',
+      edits: NO_EDITS,
+    },
+    draftKey: { deploymentId, key: 'situation-report' },
+    onSubmit: (values, action) =>
+      action === 'share' ? shareDraft(values) : fileSituationReport(context, deploymentId, values),
+    onSuccess: onFiled,
+  });
+  const { control } = form;
+  const [recipient, medium, precedence] = useWatch({ control, name: ['recipient', 'medium', 'precedence'] });
+  const lines = buildReportLines(situation, recipient, language);
+
+  return (
+    <Screen
+      title={subject(situation.reportNumber)}
+      actions={
+        <IconButton
+          icon={Share2}
+          label={logbookMessages[language].shareAsText}
+          onPress={() => form.submit('share')}
+        />
+      }
+      footer={<SubmitButton form={form} label={messages.fileReport} />}
+    >
+      <TerminalWarning />
+      <DraftNotice form={form} />
+      <Tile isCompact>
+        <ReportDueText />
+        <Text variant="detail" color="secondaryInk">
+          {messages.draftHint}
+        </Text>
+      </Tile>
+      <Collapsible
+        title={messages.addressing}
+        summary={joinLogText([recipient, medium, precedences[precedence]])}
+        hasError={!!(form.formState.errors.recipient ?? form.formState.errors.medium)}
+      >
+        <ControlField control={control} name="recipient" />
+        <ControlField control={control} name="medium" />
+        <FormSegmented
+          control={control}
+          name="precedence"
+          label={messages.precedence}
+          options={PRECEDENCES.map((value) => ({ value, label: precedences[value] }))}
+        />
+      </Collapsible>
+      {SECTION_IDS.map((id) => (
+        <ReportSection key={id} control={control} sectionId={id} lines={lines[id]} />
+      ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,85 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactNode } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { formatSectionTitle } from '../../core/situation-reports/compose-report';
+import type { Precedence, SectionId } from '../../domain/situation-reports/report-schema';
+import {
+  confirmOwnWording,
+  refreshSectionEdit,
+  type SectionEdit,
+} from '../../domain/situation-reports/section-edit';
+import { situationReportMessages } from '../../i18n/situation-report-messages';
+import { useLanguage } from '../application';
+import { Banner, Button, Columns, Text, TextField, Tile, useConfirm } from '../components';
+
+export interface ReportFormValues {
+  recipient: string;
+  medium: string;
+  precedence: Precedence;
+  edits: Record<SectionId, SectionEdit | null>;
+}
+
+interface ReportSectionProps {
+  control: Control<ReportFormValues>;
+  sectionId: SectionId;
+  lines: readonly string[];
+}
+
+/** Leaves room for lines that wrap. */
+const HEIGHT_PER_LINE = 44;
+
+export function ReportSection({ control, sectionId, lines }: ReportSectionProps): ReactNode {
+  const language = useLanguage();
+  const messages = situationReportMessages[language];
+  const confirm = useConfirm();
+  const { field, fieldState } = useController({ control, name: `edits.${sectionId}` });
+  const [isTapped, setIsTapped] = useState(false);
+  const { edit, outdatedLines } = refreshSectionEdit(field.value, lines);
+  const title = formatSectionTitle(sectionId, language);
+  const hasFigures = lines.length > 0;
+
+  async function resetSection(): Promise<void> {
+    if (!(await confirm({ title, message: messages.resetConsequence, confirmLabel: messages.resetSection })))
+      return;
+    field.onChange(null);
+    setIsTapped(false);
+  }
+
+  if (hasFigures && !field.value && !isTapped && !fieldState.error) {
+    return (
+      <Tile
+        caption={title}
+        icon={Pencil}
+        isCompact
+        testID={`report-${sectionId}`}
+        onPress={() => setIsTapped(true)}
+      >
+        <Text>{edit.text}</Text>
+      </Tile>
+    );
+  }
+  return (
+    <Tile>
+      <TextField
+        label={title}
+        multiline
+        autoFocus={isTapped}
+        value={edit.text}
+        onChange={(text) => field.onChange({ ...edit, text })}
+        error={fieldState.error?.message}
+        style={hasFigures && { minHeight: (lines.length + 1) * HEIGHT_PER_LINE }}
+      />
+      {outdatedLines.length > 0 && (
+        <Banner tone="warning" title={messages.currentFigures} message={outdatedLines.join('\n')} />
+      )}
+      {hasFigures && field.value && (
+        <Columns>
+          <Button label={messages.resetSection} onPress={() => void resetSection()} />
+          {outdatedLines.length > 0 && (
+            <Button label={messages.keepWording} onPress={() => field.onChange(confirmOwnWording(edit))} />
+          )}
+        </Columns>
+      )}
+    </Tile>
+  );
+}

@@ -1,0 +1,55 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState, type ReactNode } from 'react';
+import { getNow } from '../../core/context';
+import type { SituationReport } from '../../core/situation-reports/compose-report';
+import { getSituation } from '../../core/situation-reports/get-situation';
+import { MINUTE_MS } from '../../domain/time/timestamp';
+import { commonMessages } from '../../i18n/common-messages';
+import { situationReportMessages } from '../../i18n/situation-report-messages';
+import { goBack, useClockValue, useCoreQuery, useDeployment, useMessages } from '../application';
+import { ReadOnlyScreen } from '../check-in/read-only-screen';
+import { Button, Screen, Text, Tile } from '../components';
+import { QueryScreen } from '../components/query-screen';
+import { ShareTextButton } from '../logbook/share-text-button';
+import { ReportDueText } from './report-countdown';
+import { ReportForm } from './report-form';
+
+function DraftScreen({ onFiled }: { onFiled: (report: SituationReport) => void }): ReactNode {
+  const { id } = useDeployment().deployment;
+  const minuteIndex = useClockValue((now) => Math.floor(now.getTime() / MINUTE_MS));
+  const query = useCoreQuery(
+    ['situation', id, minuteIndex],
+    ['log_entries', 'settings'],
+    (reader, context) => getSituation(reader, id, getNow(context)),
+    { keepsPreviousData: true },
+  );
+  return (
+    <QueryScreen title={useMessages(situationReportMessages).title} query={query}>
+      {(situation) => <ReportForm situation={situation} onFiled={onFiled} />}
+    </QueryScreen>
+  );
+}
+
+function FiledScreen({ report }: { report: SituationReport }): ReactNode {
+  const messages = useMessages(situationReportMessages);
+  const { done } = useMessages(commonMessages);
+  return (
+    <Screen title={messages.title} footer={<Button variant="primary" label={done} onPress={goBack} />}>
+      <Tile icon={CircleCheck} caption={messages.filed}>
+        <Text variant="title">{report.subject}</Text>
+        <ReportDueText />
+        <ShareTextButton subject={report.subject} text={report.text} />
+      </Tile>
+      <Tile>
+        <Text selectable>{report.text}</Text>
+      </Tile>
+    </Screen>
+  );
+}
+
+export function SituationReportScreen(): ReactNode {
+  const [filedReport, setFiledReport] = useState<SituationReport | null>(null);
+  const { title } = useMessages(situationReportMessages);
+  if (useDeployment().isReadOnly) return <ReadOnlyScreen title={title} />;
+  return filedReport ? <FiledScreen report={filedReport} /> : <DraftScreen onFiled={setFiledReport} />;
+}
