@@ -1,3 +1,4 @@
+import { OPTIONAL_FIELDS } from '../../domain/check-in/form-values';
 import type { Unit } from '../../domain/entities/unit';
 import type { Language } from '../../domain/language';
 import { formatValueChange } from '../../domain/log/log-text';
@@ -7,10 +8,24 @@ import { formatStrength } from '../../domain/units/strength';
 import { formatVehicles } from '../../domain/units/unit-labels';
 import { unitLogMessages } from '../../i18n/unit-log-messages';
 
-export type DescribedUnitField = keyof (typeof unitLogMessages)['en']['fields'];
+const DESCRIBED_FIELDS = [
+  'org_name',
+  'callsign',
+  'vehicles',
+  'strength',
+  ...OPTIONAL_FIELDS,
+  'checked_in_at',
+  'checked_out_at',
+  'status_since',
+  'strength_since',
+] as const;
 
 /** Null or empty if the unit has no value. */
-export function formatUnitField(unit: Unit, field: DescribedUnitField, language: Language): string | null {
+function formatUnitField(
+  unit: Unit,
+  field: (typeof DESCRIBED_FIELDS)[number],
+  language: Language,
+): string | null {
   switch (field) {
     case 'strength':
       return formatStrength(unit);
@@ -23,6 +38,7 @@ export function formatUnitField(unit: Unit, field: DescribedUnitField, language:
         .join(', ');
     case 'checked_in_at':
     case 'checked_out_at':
+    case 'status_since':
     case 'strength_since':
       return unit[field] && formatDateTime(unit[field], language);
     default:
@@ -33,7 +49,7 @@ export function formatUnitField(unit: Unit, field: DescribedUnitField, language:
 /** One old → new text for each field that differs. A personal field is named without its values. */
 export function describeUnitEdit(unit: Unit, editedUnit: Unit, language: Language): string[] {
   const messages = unitLogMessages[language];
-  return (Object.keys(messages.fields) as DescribedUnitField[]).flatMap((field) => {
+  return DESCRIBED_FIELDS.flatMap((field) => {
     const oldText = formatUnitField(unit, field, language);
     const newText = formatUnitField(editedUnit, field, language);
     if (oldText === newText) return [];

@@ -2,10 +2,11 @@ import type { Unit } from '../../domain/entities/unit';
 import { createFieldError } from '../../domain/input/parse-input';
 import { resolveEventTime } from '../../domain/time/event-time';
 import type { Timestamp } from '../../domain/time/timestamp';
-import type { ChangeTime } from '../../domain/units/change-times';
+import { assertNotBefore, type ChangeTime } from '../../domain/units/change-times';
 import {
   buildArrivalValues,
   buildDepartureValues,
+  buildStatusStartValues,
   getStrengthStart,
   isTimeEdited,
 } from '../../domain/units/edit-times';
@@ -13,7 +14,9 @@ import type { UnitValues } from '../../domain/units/status-transitions';
 import { hasInitialStrength } from '../../domain/units/unit-history';
 import type { UnitEdit } from '../../domain/units/unit-schemas';
 import type { CommandScope } from '../database/run-command';
-import { listUnitChanges } from './unit-history-queries';
+import { getTask } from '../tasks/task-queries';
+import { assertUnitPresent } from './get-unit';
+import { getUnitHistory, listUnitChanges } from './unit-history-queries';
 
 async function findLastSplitTime(
   { transaction, deploymentId }: CommandScope,
@@ -54,6 +57,22 @@ async function resolveStayValues(scope: CommandScope, unit: Unit, edit: UnitEdit
   };
 }
 
+async function resolveStatusStartValues(
+  scope: CommandScope,
+  unit: Unit,
+  statedTime: Timestamp,
+): Promise<UnitValues> {
+  const { transaction, deploymentId, now } = scope;
+  assertUnitPresent(unit);
+  const time = { occurredAt: resolveEventTime(statedTime, now, 'status_since'), now };
+  if (unit.task_id) {
+    const task = await getTask(transaction, deploymentId, unit.task_id);
+    assertNotBefore(time, { time: task.created_at, code: 'time_before_task' }, 'status_since');
+  }
+  const { statusPeriods } = await getUnitHistory(transaction, deploymentId, unit.id);
+  return buildStatusStartValues(unit, time, statusPeriods.at(-2)?.start ?? unit.checked_in_at);
+}
+
 /** The timestamps that `edit` changes. `strengthChangeTime` is set if the edit starts a new strength period. */
 export async function resolveEditTimes(
   scope: CommandScope,
@@ -64,6 +83,9 @@ export async function resolveEditTimes(
   const { now } = scope;
   const values = await resolveStayValues(scope, unit, edit);
   const editedUnit = { ...unit, ...values };
+  if (isTimeEdited(edit.status_since, unit.status_since)) {
+    Object.assign(values, await resolveStatusStartValues(scope, editedUnit, edit.status_since));
+  }
   if (strengthChangeTime) {
     values.strength_since = getStrengthStart(
       editedUnit,

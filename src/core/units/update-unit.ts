@@ -82,12 +82,13 @@ export function updateUnit(
 
     const messages = unitLogMessages[language];
     const eventType = isCorrection ? 'unit_corrected' : 'unit_updated';
-    // `strength_since` is listed only where it was corrected, not where it follows another change.
+    // These two are listed only where they were corrected, not where they follow another change.
+    const { status_since } = edit.status_since ? editedUnit : unit;
     const { strength_since } = edit.strength_since && !startsPeriod ? editedUnit : unit;
     await scope.appendLogEntry({
       subject: `${messages.subjects[eventType]}: ${getUnitLabel(editedUnit)}`,
       text: joinLogText([
-        ...describeUnitEdit(unit, { ...editedUnit, strength_since }, language),
+        ...describeUnitEdit(unit, { ...editedUnit, status_since, strength_since }, language),
         startsPeriod && messages.validFrom(formatDateTime(editedUnit.strength_since, language)),
         isCorrection && hasStrengthValues(values) && messages.retroactive,
         duplicateUnit && checkInLogMessages[language].duplicateConfirmed(getUnitLabel(duplicateUnit)),

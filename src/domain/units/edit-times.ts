@@ -46,6 +46,19 @@ export function buildDepartureValues(unit: UnitFields, statedTime: Timestamp, no
   return { checked_out_at: departure, status_since: departure };
 }
 
+/** Moves the start of the current status, at most back to `previousStart`, the start of the status before it. */
+export function buildStatusStartValues(
+  unit: UnitFields,
+  time: ChangeTime,
+  previousStart: Timestamp,
+): UnitValues {
+  const parameters = { unit_number: unit.unit_number };
+  assertNotBeforeArrival(unit, time, 'status_since');
+  assertNotBefore(time, { time: previousStart, code: 'time_before_last_change', parameters }, 'status_since');
+  const start = getLaterTimestamp(time.occurredAt, previousStart);
+  return { status_since: start, ...(unit.deployed_since === unit.status_since && { deployed_since: start }) };
+}
+
 /**
  * The `strength_since` of a change. It can precede earlier changes and then supersedes them, but not a split: the
  * persons that moved would count twice or not at all.

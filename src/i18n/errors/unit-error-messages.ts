@@ -18,7 +18,7 @@ export const unitErrorMessages: ErrorCatalog<keyof typeof UNIT_ERROR_STATUSES> =
     time_before_arrival: ({ unit_number, time }) =>
       `This is before unit #${unit_number} arrived (${formatDateTime(String(time), 'en')}).`,
     time_before_last_change: ({ unit_number, time }) =>
-      `This is before the last change of unit #${unit_number} (${formatDateTime(String(time), 'en')}).`,
+      `This is before the previous change of unit #${unit_number} (${formatDateTime(String(time), 'en')}).`,
     time_before_split: ({ time }) =>
       `This is before the unit was split (${formatDateTime(String(time), 'en')}).`,
     time_before_task: ({ time }) =>
@@ -40,7 +40,7 @@ export const unitErrorMessages: ErrorCatalog<keyof typeof UNIT_ERROR_STATUSES> =
     time_before_arrival: ({ unit_number, time }) =>
       `Das liegt vor der Ankunft von Einheit #${unit_number} (${formatDateTime(String(time), 'de')}).`,
     time_before_last_change: ({ unit_number, time }) =>
-      `Das liegt vor der letzten Änderung von Einheit #${unit_number} (${formatDateTime(String(time), 'de')}).`,
+      `Das liegt vor der vorigen Änderung von Einheit #${unit_number} (${formatDateTime(String(time), 'de')}).`,
     time_before_split: ({ time }) =>
       `Das liegt vor der Teilung der Einheit (${formatDateTime(String(time), 'de')}).`,
     time_before_task: ({ time }) =>
