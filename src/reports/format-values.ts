@@ -6,3 +6,21 @@ import type { Timestamp } from '../domain/time/timestamp';
 export function formatZonedTime(timestamp: Timestamp, language: Language): string {
   return `${formatDateTime(timestamp, language)} (${formatUtcOffset(timestamp)})`;
 }
+
+/** Adds the UTC offset only if it differs from that of `reference`, as after a change to summer time. */
+export function formatTableTime(timestamp: Timestamp, reference: Timestamp, language: Language): string {
+  const hasSameOffset = formatUtcOffset(timestamp) === formatUtcOffset(reference);
+  return (hasSameOffset ? formatDateTime : formatZonedTime)(timestamp, language);
+}
+
+/** Hours with two decimals: `1.234,50` in German, `1,234.50` in English. */
+export function formatHours(minuteCount: number, language: Language): string {
+  const [groupSeparator, decimalSeparator] = language === 'de' ? ['.', ','] : [',', '.'];
+  const [integerDigits = '', fractionDigits = ''] = (minuteCount / 60).toFixed(2).split('.');
+  return integerDigits.replace(/\B(?=(\d{3})+$)/g, groupSeparator) + decimalSeparator + fractionDigits;
+}
+
+/** Example: `73:05`. */
+export function formatHoursAndMinutes(minuteCount: number): string {
+  return `${Math.floor(minuteCount / 60)}:${String(minuteCount % 60).padStart(2, '0')}`;
+}

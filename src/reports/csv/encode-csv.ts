@@ -16,8 +16,16 @@ const NUMBER_OR_DATE = String.raw`(?=.{1,70}$)(?=.*\d)(?:[\d\s.,:/%()€$£+-]|[
 /** Text that a spreadsheet would evaluate or convert, such as `=A1`, `1/44`, `0171 234567` or `MAI 12`. */
 const CONVERTIBLE_TEXT_PATTERN = new RegExp(`^(?:${FORMULA}|${CONSTANT}|${NUMBER_OR_DATE})`, 'i');
 
+/** Some Excel versions end the record at a line break, even within quotes. */
+function replaceLineBreaks(value: CsvValue): CsvValue {
+  return typeof value === 'string' ? value.replace(/\r\n?|\n/g, ' ¶ ') : value;
+}
+
 /** Convertible text gets a leading apostrophe. `rows` must not be empty. */
 export function encodeCsvRows(rows: CsvValue[][]): Uint8Array {
-  const text = Papa.unparse(rows, { delimiter: '\t', escapeFormulae: CONVERTIBLE_TEXT_PATTERN });
+  const text = Papa.unparse(
+    rows.map((row) => row.map(replaceLineBreaks)),
+    { delimiter: '\t', escapeFormulae: CONVERTIBLE_TEXT_PATTERN },
+  );
   return new Uint8Array(Buffer.from(`${text}\r\n`, 'utf16le'));
 }

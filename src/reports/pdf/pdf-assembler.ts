@@ -33,7 +33,9 @@ function drawFooter(
   page.setFont(fonts.text);
   page.drawText(pageLabel, { ...options, x: page.getWidth() - margins.right - labelWidth });
   if (!chain) return;
-  const hashLabel = messages[chain.isSealed ? 'masterHashAt' : 'headHashAt'](chain.head.seq);
+  const hashLabel = messages[chain.masterHash === chain.head.hash ? 'masterHashAt' : 'headHashAt'](
+    chain.head.seq,
+  );
   const breakLabel = chain.chainBreak
     ? ` · ${messages.chainBrokenAt(chain.chainBreak.seq).toUpperCase()}`
     : '';

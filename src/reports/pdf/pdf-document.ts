@@ -1,7 +1,7 @@
 import type { ComponentChildren, VNode } from 'preact';
 import type { Deployment } from '../../domain/entities/deployment';
+import type { ChainState } from '../../domain/exports/log-snapshot';
 import type { Language } from '../../domain/language';
-import type { ChainBreak, ChainHead } from '../../domain/log/log-entry';
 import type { Timestamp } from '../../domain/time/timestamp';
 
 export interface TableColumn {
@@ -14,14 +14,14 @@ export interface TableColumn {
 export interface TableRow {
   /** With fewer cells than columns, the first cell spans the difference. */
   cells: readonly ComponentChildren[];
-  variant?: 'group' | 'detail' | 'total' | 'alarm' | 'blank';
+  variant?: 'group' | 'detail' | 'total' | 'alarm' | 'blank' | 'compact';
 }
 
 /** A table of any length: it continues across print calls, and `rows` is consumed as they are printed. */
 export interface ReportTable {
   heading?: string;
   columns: readonly TableColumn[];
-  rows: readonly TableRow[] | AsyncIterable<TableRow>;
+  rows: Iterable<TableRow> | AsyncIterable<TableRow>;
   /** For the progress of streamed `rows`. */
   rowCount?: number;
   /** Shown if there are no rows. */
@@ -39,6 +39,6 @@ export interface PdfDocument {
   /** Named in the file name and on every page. */
   deployment?: Pick<Deployment, 'name' | 'incident_number' | 'is_exercise'>;
   /** Stamped on every page. */
-  chain?: { head: ChainHead; isSealed: boolean; chainBreak: ChainBreak | null };
+  chain?: ChainState;
   blocks: readonly ReportBlock[];
 }

@@ -43,9 +43,9 @@ export async function* splitIntoPrintChunks(
     return chunkRowCount >= MAX_CHUNK_ROW_COUNT || html.length >= MAX_CHUNK_LENGTH;
   }
 
-  for (const [index, block] of blocks.entries()) {
-    // A closing element, such as the signature lines, stays with the rows before it.
-    if (isChunkFull() && (isTable(block) || index < blocks.length - 1)) yield takeChunk();
+  for (const block of blocks) {
+    // The row limit splits only between rows, so that a heading or the signature lines never start a chunk.
+    if (html.length >= 2 * MAX_CHUNK_LENGTH) yield takeChunk();
     if (!isTable(block)) {
       html += renderToString(block);
       continue;

@@ -29,10 +29,16 @@ p, ul, ol { margin: 0 0 5pt; }
 p.note { margin-top: 5pt; }
 .text { white-space: pre-wrap; }
 .hash { font: 8pt/1.5 ${MONOSPACE_FONTS}; white-space: nowrap; }
+.hash.large { font-size: 11pt; font-weight: 600; }
 .nowrap { white-space: nowrap; }
 .tag { padding: 0 0.35em; border: 0.09em solid; white-space: nowrap; }
+td .tag { display: inline-block; margin: 2pt 3pt 0 0; font-size: 7.5pt; }
+.indent { margin-left: 10pt; }
+.unit-remarks { margin-left: 4%; }
 .new-page { break-before: page; }
 
+section + table { margin-top: 5pt; }
+table + table { margin-top: 10pt; }
 .tiles { display: flex; flex-wrap: wrap; margin: -0.75pt; break-inside: avoid; }
 .tile { flex: 1 1 23%; min-width: 0; margin: 0.75pt; padding: 4pt 6pt; background: ${TILE}; }
 .tile.half { flex-basis: 48%; }
@@ -60,6 +66,7 @@ tr.detail, tr.total { break-before: avoid; }
 tr.total td { border-top: 1.5pt solid ${INK}; font-weight: 600; }
 tr.alarm td { background: ${TILE}; }
 tr.alarm td:first-child { border-left: 5pt solid ${INK}; }
+tr.compact td { padding-top: 0; padding-bottom: 0; font-size: 8pt; line-height: 1.5; border-color: ${GROUND}; }
 tr.blank td { height: 27pt; border-right: 0.5pt solid ${BORDER}; }
 tr.blank td:first-child { border-left: 0.5pt solid ${BORDER}; }
 

@@ -9,6 +9,7 @@ import { useTheme } from '../application';
 import { layoutStyles } from '../components';
 import { UserActivityView } from '../components/user-activity-view';
 import { KioskDashboard } from '../dashboard/kiosk-dashboard';
+import { ExportDialog } from '../exports/export-dialog';
 import { LockGate } from '../lock/lock-gate';
 import { renderScreenLayout } from './screen-layout';
 import { useWorkspaceAccess, WorkspaceProvider } from './workspace-provider';
@@ -32,6 +33,7 @@ function RootNavigator(): ReactNode {
   return (
     <View aria-hidden={!isUnlocked} style={isUnlocked ? layoutStyles.fill : styles.hidden}>
       <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout} />
+      {isUnlocked && <ExportDialog />}
     </View>
   );
 }

@@ -1,0 +1,100 @@
+import type { TaskFields } from '../../domain/entities/task';
+import type { Unit } from '../../domain/entities/unit';
+import { isPrintableUnit, parseDeploymentFields } from '../../domain/exports/altered-values';
+import {
+  UNSET_UNIT_FIELDS,
+  type EntrySummary,
+  type LogSnapshot,
+  type UnitRecord,
+} from '../../domain/exports/log-snapshot';
+import { GENESIS_HASH } from '../../domain/log/log-entry';
+import { createTimeSlicer, type ProgressOptions } from '../../domain/progress';
+import { buildUnitHistory, type UnitChange } from '../../domain/units/unit-history';
+import { getNow, type CoreContext } from '../context';
+import { findDeployment } from '../deployments/deployment-queries';
+import { createReplay, isReplayAnonymised, replayEntry, type Replay } from '../hash-chain/replay';
+import { getChainHead, parseEvent, type StoredEntry } from '../hash-chain/stored-entries';
+import type { VerificationResult } from '../hash-chain/verify-chain';
+import { collectUnitChanges } from '../units/unit-history-queries';
+import { ignoreCorruption, readStoredEntries } from './read-export-entries';
+
+/** The verified head of an intact log; the last stored entry of a broken one. */
+async function findLastSeq(
+  context: CoreContext,
+  deploymentId: string,
+  { chainBreak, verifiedHead }: VerificationResult,
+): Promise<number> {
+  if (!chainBreak) return verifiedHead.seq;
+  const storedHead = await getChainHead(context.database, deploymentId).catch(ignoreCorruption);
+  return (storedHead ?? context.checkpoints.get(deploymentId) ?? verifiedHead).seq;
+}
+
+function toEntrySummary(entry: StoredEntry): EntrySummary {
+  const { id, seq, ts, occurred_at, kind, corrects_id, hash, writer_number, writer_name, writer_role } =
+    entry;
+  return { id, seq, ts, occurred_at, kind, corrects_id, hash, writer_number, writer_name, writer_role };
+}
+
+async function buildUnitRecords(
+  deploymentId: string,
+  replay: Replay,
+  changesByUnitId: ReadonlyMap<string, UnitChange[]>,
+  signal: AbortSignal | undefined,
+): Promise<UnitRecord[]> {
+  const slicer = createTimeSlicer(signal);
+  const records: UnitRecord[] = [];
+  for (const [id, changes] of changesByUnitId) {
+    const history = buildUnitHistory(changes);
+    const unit = {
+      ...UNSET_UNIT_FIELDS,
+      ...replay.entities.units.get(id)?.fieldValues,
+      id,
+      deployment_id: deploymentId,
+    } as Unit;
+    if (history.strengthPeriods.length > 0) records.push({ ...history, unit });
+    if (slicer.isExpired()) await slicer.yieldToEventLoop();
+  }
+  return records.sort((first, second) => first.unit.unit_number - second.unit.unit_number);
+}
+
+/** Replays the log instead of reading the rows, so that every figure is covered by the hash that the export cites. */
+export async function readLogSnapshot(
+  context: CoreContext,
+  deploymentId: string,
+  verification: VerificationResult,
+  options: ProgressOptions = {},
+): Promise<LogSnapshot> {
+  const { chainBreak } = verification;
+  const createdAt = getNow(context);
+  const lastSeq = await findLastSeq(context, deploymentId, verification);
+  const replay = createReplay();
+  const changesByUnitId = new Map<string, UnitChange[]>();
+  const entries: EntrySummary[] = [];
+  for await (const page of readStoredEntries(context.database, deploymentId, lastSeq, options)) {
+    for (const entry of page) {
+      entries.push(toEntrySummary(entry));
+      // The replay mutates the values that it parses, so the unit changes need their own copy.
+      replayEntry(replay, entry);
+      const event = parseEvent(entry.event);
+      if (event) collectUnitChanges(changesByUnitId, event);
+    }
+  }
+
+  const unitRecords = await buildUnitRecords(deploymentId, replay, changesByUnitId, options.signal);
+  // A broken log can lack its first or last entries; the row then supplies their values.
+  const row = chainBreak && (await findDeployment(context.database, deploymentId).catch(ignoreCorruption));
+  const loggedFields = replay.entities.deployments.get(deploymentId)?.fieldValues;
+  const { seq, hash } = entries.at(-1) ?? { seq: 0, hash: GENESIS_HASH };
+  return {
+    deploymentId,
+    createdAt,
+    chain: { head: { seq, hash }, masterHash: replay.masterHash ?? row?.master_hash ?? null, chainBreak },
+    deployment: parseDeploymentFields({ ...row, ...loggedFields }, createdAt),
+    isAnonymised: isReplayAnonymised(replay),
+    entries,
+    unitRecords: chainBreak ? unitRecords.filter(isPrintableUnit) : unitRecords,
+    tasksById: new Map(
+      [...replay.entities.tasks].map(([id, { fieldValues }]) => [id, fieldValues as TaskFields]),
+    ),
+  };
+}

@@ -1,0 +1,51 @@
+import * as z from 'zod';
+import type { DeploymentFields } from '../entities/deployment';
+import type { Timestamp } from '../time/timestamp';
+import type { UnitRecord } from './log-snapshot';
+
+// The events of an altered log can hold values of any type, and such a log must still export.
+
+const optionalText = z.string().nullish();
+const strengthShape = { leaders: z.number(), subleaders: z.number(), crew: z.number() };
+const vehiclesSchema = z.array(z.object({ type: z.string(), plate: z.string() }));
+const periodShape = { start: z.string(), end: optionalText };
+
+const printableUnitSchema = z.object({
+  unit: z.object({
+    ...strengthShape,
+    unit_number: z.number(),
+    org_name: z.string(),
+    vehicles: vehiclesSchema,
+    status_since: z.string(),
+    rest_until: optionalText,
+    home_station: optionalText,
+  }),
+  statusPeriods: z.array(z.object(periodShape)),
+  strengthPeriods: z.array(
+    z.object({ ...periodShape, strength: z.object(strengthShape), vehicles: vehiclesSchema }),
+  ),
+});
+
+export function isPrintableUnit(record: UnitRecord): boolean {
+  return printableUnitSchema.safeParse(record).success;
+}
+
+/** Replaces each missing or malformed field with a neutral value. */
+export function parseDeploymentFields(values: object, fallbackStart: Timestamp): DeploymentFields {
+  const text = z.string().nullable().catch(null);
+  const coordinate = z.number().nullable().catch(null);
+  const schema = z.object({
+    name: z.string().catch(''),
+    incident_number: text,
+    is_exercise: z.boolean().catch(false),
+    location_lat: coordinate,
+    location_lon: coordinate,
+    address: text,
+    started_at: z.string().catch(fallbackStart),
+    ended_at: text,
+    status: z.enum(['active', 'archived']).catch('active'),
+    predecessor_id: text,
+    predecessor_master_hash: text,
+  });
+  return schema.parse(values);
+}

@@ -1,0 +1,28 @@
+import type { EntryWriter } from '../logbook/readable-entry';
+import type { EntrySummary } from './log-snapshot';
+
+interface WriterCount extends EntryWriter {
+  entryCount: number;
+  firstSeq: number;
+  lastSeq: number;
+}
+
+/** A writer whose profile was edited has one item for each name and role that entries were written with. */
+export function countEntriesByWriter(entries: readonly EntrySummary[]): WriterCount[] {
+  const counts = new Map<string, WriterCount>();
+  for (const { seq, writer_number, writer_name, writer_role } of entries) {
+    const key = `${writer_number}\n${writer_name}\n${writer_role}`;
+    const count = counts.get(key) ?? {
+      writer_number,
+      writer_name,
+      writer_role,
+      entryCount: 0,
+      firstSeq: seq,
+      lastSeq: seq,
+    };
+    count.entryCount++;
+    count.lastSeq = seq;
+    counts.set(key, count);
+  }
+  return [...counts.values()].sort((first, second) => first.writer_number - second.writer_number);
+}

@@ -1,0 +1,71 @@
+import type { Strength, Unit, Vehicle } from '../entities/unit';
+import { getLaterTimestamp, type Timestamp } from '../time/timestamp';
+import type { ForceCount } from '../units/force-summary';
+import type { Period, StatusPeriod, StrengthPeriod } from '../units/unit-history';
+import { toEpochMinutes } from './epoch-minutes';
+import type { ExportTimeRange, StayFilter } from './export-options';
+import { filterUnitRecords } from './filter-unit-records';
+import type { LogSnapshot } from './log-snapshot';
+
+interface CountedTime {
+  end: Timestamp;
+  /** The period continues; `end` is the time of the snapshot. */
+  isOpen: boolean;
+  durationMin: number;
+}
+
+export type CountedStrengthPeriod = StrengthPeriod & CountedTime & ForceCount;
+
+/** The part of a unit's stay that lies in the report's time range. */
+export interface Stay {
+  unit: Unit;
+  strengthPeriods: CountedStrengthPeriod[];
+  firstPeriod: CountedStrengthPeriod;
+  lastPeriod: CountedStrengthPeriod;
+  statusPeriods: (StatusPeriod & CountedTime)[];
+}
+
+export function toForceCount(strength: Strength, vehicles: readonly Vehicle[]): ForceCount {
+  const trailerCount = vehicles.filter(({ is_trailer }) => is_trailer).length;
+  return { strength, unitCount: 1, vehicleCount: vehicles.length - trailerCount, trailerCount };
+}
+
+/** `range` is half-open, so adjacent ranges share no minute. */
+function clipPeriods<Item extends Period>(
+  periods: readonly Item[],
+  { from, until }: Partial<ExportTimeRange>,
+  now: Timestamp,
+): (Item & CountedTime)[] {
+  const fromMinute = from ? toEpochMinutes(from) : -Infinity;
+  const untilMinute = until ? toEpochMinutes(until) : Infinity;
+  return periods.flatMap((period) => {
+    const fullEnd = period.end ?? getLaterTimestamp(now, period.start);
+    const [startMinute, endMinute] = [toEpochMinutes(period.start), toEpochMinutes(fullEnd)];
+    if (startMinute >= untilMinute || (startMinute < fromMinute && endMinute <= fromMinute)) return [];
+    const start = from && startMinute < fromMinute ? from : period.start;
+    const end = until && endMinute >= untilMinute ? until : fullEnd;
+    const durationMin = toEpochMinutes(end) - toEpochMinutes(start);
+    return [{ ...period, start, end, durationMin, isOpen: period.end === null && end === fullEnd }];
+  });
+}
+
+export function listStays({ unitRecords, createdAt }: LogSnapshot, filter: Partial<StayFilter> = {}): Stay[] {
+  return filterUnitRecords(unitRecords, filter).flatMap((record): Stay[] => {
+    const strengthPeriods = clipPeriods(record.strengthPeriods, filter, createdAt).map((period) => ({
+      ...period,
+      ...toForceCount(period.strength, period.vehicles),
+    }));
+    const [firstPeriod, lastPeriod] = [strengthPeriods[0], strengthPeriods.at(-1)];
+    if (!firstPeriod || !lastPeriod) return [];
+    const statusPeriods = clipPeriods(record.statusPeriods, filter, createdAt);
+    return [{ unit: record.unit, strengthPeriods, firstPeriod, lastPeriod, statusPeriods }];
+  });
+}
+
+/** The minutes with the status Deployed, optionally only those within one of the stay's strength periods. */
+export function getDeployedMinutes({ statusPeriods }: Stay, period?: CountedStrengthPeriod): number {
+  return statusPeriods
+    .filter(({ status }) => status === 'deployed')
+    .flatMap((deployed) => clipPeriods([deployed], { from: period?.start, until: period?.end }, deployed.end))
+    .reduce((sum, { durationMin }) => sum + durationMin, 0);
+}

@@ -1,0 +1,38 @@
+import { defineMessages } from './define-messages';
+
+export const csvMessages = defineMessages({
+  en: {
+    formation: 'Formation',
+    vehicleCount: 'Vehicle count',
+    trailerCount: 'Trailer count',
+    highestTotal: 'Highest total',
+    durationMin: 'Minutes present',
+    deployedMin: 'Minutes deployed',
+    personMin: 'Person-minutes',
+    vehicleMin: 'Vehicle-minutes',
+    trailerMin: 'Trailer-minutes',
+    contactName: 'Contact',
+    contactPhone: 'Phone',
+    corrects: 'Corrects no.',
+    correctedBy: 'Corrected by no.',
+    verification: 'Verification',
+    intactUpTo: (seq: number) => `Hash chain intact up to entry no. ${seq}`,
+  },
+  de: {
+    formation: 'Verband',
+    vehicleCount: 'Anzahl Fahrzeuge',
+    trailerCount: 'Anzahl Anhänger',
+    highestTotal: 'Höchste Gesamtstärke',
+    durationMin: 'Minuten anwesend',
+    deployedMin: 'Minuten im Einsatz',
+    personMin: 'Personenminuten',
+    vehicleMin: 'Fahrzeugminuten',
+    trailerMin: 'Anhängerminuten',
+    contactName: 'Kontakt',
+    contactPhone: 'Telefon',
+    corrects: 'Korrigiert Nr.',
+    correctedBy: 'Korrigiert durch Nr.',
+    verification: 'Prüfung',
+    intactUpTo: (seq) => `Hashkette bis Eintrag Nr. ${seq} intakt`,
+  },
+});

@@ -1,0 +1,80 @@
+/** @jsxImportSource preact */
+import type { ComponentChildren } from 'preact';
+import { PRESENT_STATUSES } from '../../domain/entities/unit';
+import { countPresentForces } from '../../domain/exports/force-totals';
+import { groupByOrganization } from '../../domain/exports/group-units';
+import type { UnitRecord } from '../../domain/exports/log-snapshot';
+import type { Language } from '../../domain/language';
+import { isUnitAvailable } from '../../domain/units/unit-state';
+import { getCategoryName, listVehicleCategories } from '../../domain/vehicles/vehicle-presets';
+import { forceReportMessages } from '../../i18n/force-report-messages';
+import { reportMessages } from '../../i18n/report-messages';
+import { statusMessages } from '../../i18n/status-messages';
+import type { ReportBlock, ReportTable, TableRow } from '../pdf/pdf-document';
+import { listStrengthCells } from './unit-cells';
+
+function createCountRow(
+  label: ComponentChildren,
+  records: readonly UnitRecord[],
+  variant?: TableRow['variant'],
+): TableRow {
+  const { unitCount, vehicleCount, trailerCount, strength } = countPresentForces(records);
+  return { variant, cells: [label, unitCount, vehicleCount, trailerCount, ...listStrengthCells(strength)] };
+}
+
+function createCountTable(label: string, rows: TableRow[], language: Language): ReportTable {
+  const { units, vehicles, trailers, leaders, subleaders, crew, total } = reportMessages[language];
+  const countColumns = [units, vehicles, trailers, leaders, subleaders, crew, total].map((countLabel) => ({
+    label: countLabel,
+    widthPercent: 9,
+    isNumeric: true,
+  }));
+  return { columns: [{ label }, ...countColumns], rows };
+}
+
+function listStatusRows(records: readonly UnitRecord[], now: Date, language: Language): TableRow[] {
+  const availableLabel = <div class="indent">{forceReportMessages[language].ofTheseAvailable}</div>;
+  return PRESENT_STATUSES.flatMap((status) => {
+    const members = records.filter(({ unit }) => unit.status === status);
+    const row = createCountRow(statusMessages[language][status], members);
+    const availableMembers = members.filter(({ unit }) => isUnitAvailable(unit, now));
+    return status === 'resting' ? [row, createCountRow(availableLabel, availableMembers, 'detail')] : [row];
+  });
+}
+
+function listCategoryRows(records: readonly UnitRecord[], language: Language): TableRow[] {
+  const namesByRecord = records.map(({ unit }) =>
+    listVehicleCategories(unit.vehicles).map((category) => getCategoryName(category, language)),
+  );
+  return [...new Set(namesByRecord.flat())].sort().map((name) => {
+    const members = records.filter((_record, index) => namesByRecord[index]?.includes(name));
+    return createCountRow(name, members);
+  });
+}
+
+/** The subtotals of the present units `records`, by status, organization and vehicle category. */
+export function createPresentForceBlocks(
+  records: readonly UnitRecord[],
+  now: Date,
+  language: Language,
+): ReportBlock[] {
+  const messages = reportMessages[language];
+  const { category, categoryNote } = forceReportMessages[language];
+  const statusRows = [
+    ...listStatusRows(records, now, language),
+    createCountRow(messages.total, records, 'total'),
+  ];
+  const statusTable = {
+    ...createCountTable(messages.status, statusRows, language),
+    heading: messages.strengthOverview,
+  };
+  if (records.length === 0) return [statusTable];
+  const organizationRows = groupByOrganization(records).map(({ name, items }) => createCountRow(name, items));
+  const note = <p class="note">{categoryNote}</p>;
+  return [
+    statusTable,
+    createCountTable(messages.organization, organizationRows, language),
+    createCountTable(category, listCategoryRows(records, language), language),
+    note,
+  ];
+}

@@ -1,0 +1,84 @@
+/** @jsxImportSource preact */
+import type { ComponentChildren, VNode } from 'preact';
+import { readSelectedEntries } from '../../core/exports/read-export-entries';
+import type { EntrySummary } from '../../domain/exports/log-snapshot';
+import type { Language } from '../../domain/language';
+import type { LogEntry } from '../../domain/logbook/readable-entry';
+import { entryMessages } from '../../i18n/entry-messages';
+import { formatBackdatingNote, formatWriter, listCorrectionNotes } from '../../i18n/format-entry';
+import { logbookReportMessages } from '../../i18n/logbook-report-messages';
+import { formatTableTime } from '../format-values';
+import type { ReportTable, TableRow } from '../pdf/pdf-document';
+import type { ReportScope } from '../report-scope';
+
+/** The app's own remarks are framed, so that typed text cannot imitate them. */
+function renderDescription(entry: LogEntry, isBroken: boolean, language: Language): VNode {
+  const remarks = [
+    isBroken && logbookReportMessages[language].breakMark,
+    ...listCorrectionNotes(entry, language).map(({ text }) => text),
+    formatBackdatingNote(entry, language),
+  ].filter(Boolean);
+  return (
+    <>
+      <b>{entry.subject}</b>
+      <div class="text">{entry.text}</div>
+      {remarks.map((remark) => (
+        <span key={remark} class="tag">
+          {remark}
+        </span>
+      ))}
+    </>
+  );
+}
+
+function renderRoute({ sender, recipient, medium }: LogEntry, language: Language): ComponentChildren {
+  const { from, to, via } = logbookReportMessages[language];
+  return Object.entries({ [from]: sender, [to]: recipient, [via]: medium }).map(
+    ([label, value]) =>
+      value && (
+        <div key={label}>
+          <span class="caption">{label}</span> {value}
+        </div>
+      ),
+  );
+}
+
+async function* generateRows(
+  { context, snapshot, options: { language }, progress: { signal } }: ReportScope,
+  selection: readonly EntrySummary[],
+): AsyncGenerator<TableRow> {
+  for await (const page of readSelectedEntries(context.database, snapshot, selection, { signal })) {
+    for (const entry of page) {
+      const isBroken = entry.seq === snapshot.chain.chainBreak?.seq;
+      yield {
+        variant: isBroken ? 'alarm' : undefined,
+        cells: [
+          entry.seq,
+          formatTableTime(entry.occurred_at, snapshot.deployment.started_at, language),
+          renderDescription(entry, isBroken, language),
+          renderRoute(entry, language),
+          entry.control_mark,
+          entry.writer_name ?? formatWriter(entry, language),
+        ],
+      };
+    }
+  }
+}
+
+export function createEntryTable(scope: ReportScope, selection: readonly EntrySummary[]): ReportTable {
+  const messages = logbookReportMessages[scope.options.language];
+  return {
+    heading: messages.entries,
+    columns: [
+      { label: messages.number, widthPercent: 7, isNumeric: true },
+      { label: messages.time, widthPercent: 12 },
+      { label: messages.description },
+      { label: messages.route, widthPercent: 16 },
+      { label: messages.controlMark, widthPercent: 9 },
+      { label: entryMessages[scope.options.language].fields.writer, widthPercent: 14 },
+    ],
+    rows: generateRows(scope, selection),
+    rowCount: selection.length,
+    emptyText: messages.noEntries,
+  };
+}
