@@ -11,7 +11,9 @@ export interface Movements {
 interface StatusChange {
   unitId: string;
   eventType: string;
-  status: string;
+  status: string | null;
+  /** Set only by a change that starts a deployed period, not by a new task for a unit that is already out. */
+  deployedSince: string | null;
 }
 
 /**
@@ -24,7 +26,8 @@ export async function countMovements(
   afterSeq: number,
 ): Promise<Movements> {
   const { rows } = await sql<StatusChange>`
-    SELECT units.id AS unitId, event ->> 'type' AS eventType, change.value ->> '$.field_values.status' AS status
+    SELECT units.id AS unitId, event ->> 'type' AS eventType, change.value ->> '$.field_values.status' AS status,
+      change.value ->> '$.field_values.deployed_since' AS deployedSince
     FROM log_entries
     CROSS JOIN json_each(event, '$.changes') AS change
     CROSS JOIN units ON units.id = change.value ->> 'entity_id'
@@ -42,7 +45,7 @@ export async function countMovements(
   const changes = [...changesByUnitId.values()].flat().filter(({ eventType }) => eventType !== 'unit_split');
   return {
     arrivalCount: changes.filter(({ eventType }) => eventType === 'unit_checked_in').length,
-    dispatchCount: changes.filter(({ status }) => status === 'deployed').length,
+    dispatchCount: changes.filter(({ deployedSince }) => deployedSince).length,
     departureCount: changes.filter(({ status }) => status === 'checked_out').length,
   };
 }

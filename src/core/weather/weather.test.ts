@@ -20,8 +20,9 @@ async function createLocatedDeployment(options) {
 describe('bundled climatology', () => {
   const source = createWeatherSource(createFakeClock('2021-07-14T22:10:00+02:00'));
 
-  test('@req:weather gives 24 hours, each marked as typical', async () => {
-    const hours = await source.getHourly(50.54, 7.11);
+  test('@req:weather gives 24 hours marked as typical, with only 31 % rain for the night of the Ahr flood', async () => {
+    const hours = await source.getHourly(50.3356, 6.9475);
+    expect(hours[0].precip_prob).toBe(31);
     expect(hours).toHaveLength(24);
     expect([hours[0].time, hours[23].time]).toEqual(['2021-07-14T20:00Z', '2021-07-15T19:00Z']);
     expect(hours.every((hour) => hour.is_typical && hour.code >= 0 && hour.code <= 8)).toBe(true);

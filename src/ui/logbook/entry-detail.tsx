@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import Replace from 'lucide-react-native/icons/replace';
+import FileDiff from 'lucide-react-native/icons/file-diff';
 import type { ReactNode } from 'react';
 import { joinLogText } from '../../domain/log/log-text';
 import { CONTROL_FIELDS, isBackdated, type LogEntry } from '../../domain/logbook/readable-entry';
@@ -40,7 +40,7 @@ function EntryTiles({ entry, onOpen }: EntryLinkProps & { entry: LogEntry }): Re
         <Tile
           key={seq}
           tone={seq > entry.seq ? 'warning' : 'neutral'}
-          icon={Replace}
+          icon={FileDiff}
           caption={text}
           isCompact
           onPress={() => onOpen(seq)}
@@ -92,7 +92,7 @@ export function CorrectButton({
   return (
     <Button
       variant={variant}
-      icon={Replace}
+      icon={FileDiff}
       label={useMessages(logbookMessages).correct}
       onPress={() => router.navigate(`/entry/new?corrects=${seq}`)}
     />

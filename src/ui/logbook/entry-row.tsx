@@ -3,7 +3,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import ClockArrowDown from 'lucide-react-native/icons/clock-arrow-down';
 import Cog from 'lucide-react-native/icons/cog';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import Replace from 'lucide-react-native/icons/replace';
+import FileDiff from 'lucide-react-native/icons/file-diff';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { LogEntryKind } from '../../domain/log/log-entry';
@@ -26,7 +26,7 @@ interface EntryRowProps {
 export const KIND_ICONS: Record<LogEntryKind, IconComponent | undefined> = {
   auto: Cog,
   manual: PenLine,
-  correction: Replace,
+  correction: FileDiff,
   handover: ArrowLeftRight,
   report: ClipboardList,
 };
@@ -94,7 +94,7 @@ export const EntryRow = memo(function EntryRow({ entry, isSelected, onOpen }: En
         <Row gap="xs" isWrapping style={styles.notes}>
           {backdatingNote && <Badge icon={ClockArrowDown} label={backdatingNote} />}
           {correctionNotes.map(({ seq, text }) => (
-            <Badge key={seq} icon={Replace} label={text} tone={seq > entry.seq ? 'warning' : 'neutral'} />
+            <Badge key={seq} icon={FileDiff} label={text} tone={seq > entry.seq ? 'warning' : 'neutral'} />
           ))}
         </Row>
       )}

@@ -1,3 +1,4 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { formatTime } from '../../domain/time/format-time';
@@ -15,6 +16,7 @@ const styles = StyleSheet.create({
   column: { minWidth: 52, alignItems: 'center', gap: SPACING.gap, paddingHorizontal: SPACING.xs },
   // One text of three lines per column keeps the dashboard's view count low. The legend has the same metrics.
   values: { textAlign: 'center', lineHeight: 24 },
+  scrollHint: { alignSelf: 'center' },
   legend: { flexShrink: 0, lineHeight: 24 },
 });
 
@@ -54,7 +56,7 @@ export const HourTable = memo(function HourTable({ hours }: { hours: readonly We
   const messages = useMessages(weatherMessages);
   const { temperatureUnit, speedUnit } = useWeatherUnits();
   return (
-    <Row align="flex-end">
+    <Row gap="gap" align="flex-end">
       <Text aria-hidden variant="tag" color="secondaryInk" style={styles.legend}>
         {[temperatureUnit, speedUnit, messages.precipitationShort].join('\n')}
       </Text>
@@ -63,6 +65,9 @@ export const HourTable = memo(function HourTable({ hours }: { hours: readonly We
           <HourColumn key={hour.time} hour={hour} />
         ))}
       </ScrollView>
+      <View style={styles.scrollHint}>
+        <Icon icon={ChevronRight} size={16} color="secondaryInk" />
+      </View>
     </Row>
   );
 });

@@ -1,0 +1,163 @@
+import { describe, expect, test } from 'vitest';
+import { createTestDeployment } from '../../../test/support/test-context';
+import { confirmOwnWording, refreshSectionEdit } from '../../domain/situation-reports/section-edit';
+import { getNow } from '../context';
+import { updateDeployment } from '../deployments/deployment-commands';
+import { getChainHead } from '../hash-chain/stored-entries';
+import { createTask } from '../tasks/task-commands';
+import { checkOutUnits, voidUnit } from '../units/checkout-commands';
+import { changeUnitStatus } from '../units/status-commands';
+import { undoChange } from '../units/undo-change';
+import { buildReportLines } from './build-report-lines';
+import { fileSituationReport } from './file-situation-report';
+import { getSituation } from './get-situation';
+
+async function editSection({ context, deploymentId }, sectionId, changeText) {
+  const situation = await getSituation(context.database, deploymentId, getNow(context));
+  const { edit } = refreshSectionEdit(null, buildReportLines(situation, null, 'en')[sectionId]);
+  return { ...edit, text: changeText(edit.text) };
+}
+
+describe('fileSituationReport', () => {
+  test('@req:situation-report fills nine numbered sections from the data and states the head hash', async () => {
+    const { context, deploymentId, clock, checkInTestUnit } = await createTestDeployment();
+    await updateDeployment(context, deploymentId, {
+      is_exercise: true,
+      address: 'Paddock',
+      location_lat: 50.335594,
+      location_lon: 6.947492,
+    });
+    await checkInTestUnit({ callsign: 'Florian 1', vehicle: 'LF 20', vegan_count: 1, diesel_liters: 80 });
+    const unit = await checkInTestUnit({ callsign: 'Heros 2', crew: 3 });
+    await createTask(context, deploymentId, { title: 'Pump cellar', unit_ids: [unit.id] });
+    clock.advanceMinutes(250);
+    const head = await getChainHead(context.database, deploymentId);
+
+    const { subject, text } = await fileSituationReport(context, deploymentId, {
+      recipient: 'HQ',
+      precedence: 'flash',
+    });
+    expect(subject).toBe('EXERCISE · FLASH · Situation report no. 1');
+    expect(text.replace(head.hash, '<head hash>')).toMatchInlineSnapshot(`
+      "1. Report
+      From: Flood
+      To: HQ
+      As of: 141610MAR25
+
+      2. Staging area
+      Location: Paddock · 32U LA 53934 77959
+      Free capacity: –
+
+      3. Strength and vehicles
+      Total: 0/2/11/13 · 2 units · 1 vehicle
+      Resting: 0/1/8/9 · 1 unit · 1 vehicle
+      Deployed: 0/1/3/4 · 1 unit · 0 vehicles
+      Not operational: none
+
+      4. Available now
+      Available: 0/1/8/9 · 1 unit · 1 vehicle
+      By category: 1 × Engines
+      Longest wait: #1 Florian 1 since 141200MAR25
+
+      5. Movements
+      Since: 141200MAR25
+      Arrivals: 2
+      Dispatches: 1
+      Departures: 0
+
+      6. Open items
+      Open tasks: 1 (Pump cellar)
+      Units due for relief: 1 (#2 Heros 2 since 141200MAR25)
+      Announced units: 0
+
+      7. Supply needs
+      Meals: 13 persons (1 vegan)
+      Beds: 0
+      Fuel: 80 l Diesel
+
+      8. Special events and requests
+      –
+
+      9. Closing
+      Next report: 141710MAR25
+      Writer: Alex Example (Leader)
+      Logbook up to no. 5, hash <head hash>"
+    `);
+  });
+
+  test('counts each movement in one report, and no undone or voided one', async () => {
+    const { context, deploymentId, clock, checkInTestUnit } = await createTestDeployment();
+    const units = [await checkInTestUnit(), await checkInTestUnit()];
+    await fileSituationReport(context, deploymentId);
+    clock.advanceMinutes(30);
+    await checkInTestUnit({ occurred_at: '2025-03-14T11:50:00+01:00' });
+    await voidUnit(context, deploymentId, (await checkInTestUnit()).id, {});
+    const dispatch = (unit) =>
+      changeUnitStatus(context, deploymentId, { unit_ids: [unit.id], status: 'deployed' });
+    const checkOut = (unit) => checkOutUnits(context, deploymentId, { unit_ids: [unit.id] });
+    await undoChange(context, deploymentId, await dispatch(units[0]));
+    await checkOut(units[0]);
+    await dispatch(units[1]);
+    await undoChange(context, deploymentId, await checkOut(units[1]));
+    await createTask(context, deploymentId, { title: 'Already deployed', unit_ids: [units[1].id] });
+
+    const { subject, text } = await fileSituationReport(context, deploymentId);
+    expect(subject).toBe('Situation report no. 2');
+    expect(text).toContain('Arrivals: 1\nDispatches: 1\nDepartures: 1');
+    expect((await fileSituationReport(context, deploymentId)).text).toContain(
+      'Arrivals: 0\nDispatches: 0\nDepartures: 0',
+    );
+  });
+
+  test('its length does not grow with the number of units and tasks', async () => {
+    const { context, deploymentId, clock, checkInTestUnit } = await createTestDeployment();
+    for (let index = 0; index < 30; index++) {
+      const unit = await checkInTestUnit({ callsign: `${index} `.padEnd(200, 'x') });
+      await createTask(context, deploymentId, { title: 'y'.repeat(200), unit_ids: [unit.id] });
+    }
+    clock.advanceMinutes(300);
+    const { text } = await fileSituationReport(context, deploymentId);
+    expect(text).toMatch(/Open tasks: 30 .*; …\)\nUnits due for relief: 30 .*; …\)/);
+    expect(text.length).toBeLessThan(4000);
+
+    const edits = { events: { text: 'z'.repeat(9000), base_lines: [] } };
+    await expect(fileSituationReport(context, deploymentId, { edits })).rejects.toMatchObject({
+      fields: { 'edits.events': { code: 'text_too_long' } },
+    });
+  });
+});
+
+describe('an older draft', () => {
+  test('keeps the added text and takes the current figures', async () => {
+    const environment = await createTestDeployment();
+    await environment.checkInTestUnit();
+    const strength = await editSection(
+      environment,
+      'strength',
+      (text) => `Own staff: 4\n${text.replace('\n', ' (counted)\n')}`,
+    );
+    await environment.checkInTestUnit();
+
+    const { text } = await fileSituationReport(environment.context, environment.deploymentId, {
+      edits: { strength },
+    });
+    expect(text).toContain(
+      'Own staff: 4\nTotal: 0/2/16/18 · 2 units · 0 vehicles (counted)\nResting: 0/2/16/18',
+    );
+  });
+
+  test('is refused if a rewritten figure has changed, until the user confirms the wording', async () => {
+    const environment = await createTestDeployment();
+    const fileReport = (supply) =>
+      fileSituationReport(environment.context, environment.deploymentId, { edits: { supply } });
+    await environment.checkInTestUnit({ bed_count: 1 });
+    const edit = await editSection(environment, 'supply', (text) => text.replace('Beds: 1', 'Beds: 12'));
+    expect((await fileReport(edit)).text).toContain('Beds: 12');
+
+    await environment.checkInTestUnit({ bed_count: 1 });
+    await expect(fileReport(edit)).rejects.toMatchObject({
+      fields: { 'edits.supply': { code: 'report_outdated' } },
+    });
+    expect((await fileReport(confirmOwnWording(edit))).text).toContain('Meals: 18 persons\nBeds: 12');
+  });
+});
