@@ -2,7 +2,7 @@ import type { Task, TaskFields } from '../../domain/entities/task';
 import { AppError } from '../../domain/errors/app-error';
 import type { Timestamp } from '../../domain/time/timestamp';
 import { assertNotBefore, type ChangeTime } from '../../domain/units/change-times';
-import { taskLogMessages } from '../../i18n/task-log-messages';
+import { formatTaskLabel, type TaskEventType } from '../../i18n/format-task-label';
 import type { CommandScope } from '../database/run-command';
 import {
   describeUnitUpdate,
@@ -14,7 +14,7 @@ import {
 import { getTask } from './task-queries';
 
 interface TaskEntry {
-  eventType: keyof (typeof taskLogMessages)['en']['events'];
+  eventType: TaskEventType;
   task: Pick<Task, 'id' | 'task_number' | 'title'>;
   values: Partial<TaskFields>;
   occurredAt: Timestamp;
@@ -46,10 +46,9 @@ export function resolveTaskChangeTime(
 /** One entry holds the change of the task and the status changes that it causes. */
 export async function appendTaskEntry(scope: CommandScope, entry: TaskEntry): Promise<ChangeReceipt> {
   const { eventType, task, values, unitUpdates = [] } = entry;
-  const messages = taskLogMessages[scope.language];
   const unitLines = unitUpdates.map((update) => describeUnitUpdate(update, scope.language));
   const { seq } = await scope.appendLogEntry({
-    subject: `${messages.task(task.task_number)} ${messages.events[eventType]}: ${task.title}`,
+    subject: formatTaskLabel(task, scope.language, eventType),
     text: [entry.text, ...unitLines].filter(Boolean).join('\n'),
     occurred_at: entry.occurredAt,
     // A requester can be a person; as the sender, the name is known to anonymisation.

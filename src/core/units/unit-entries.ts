@@ -9,6 +9,7 @@ import type { Timestamp } from '../../domain/time/timestamp';
 import type { ChangeTime } from '../../domain/units/change-times';
 import type { UnitValues } from '../../domain/units/status-transitions';
 import { getUnitLabel } from '../../domain/units/unit-labels';
+import { formatUnitGroup } from '../../i18n/format-unit-group';
 import { statusMessages } from '../../i18n/status-messages';
 import { unitLogMessages } from '../../i18n/unit-log-messages';
 import type { CommandScope } from '../database/run-command';
@@ -83,10 +84,9 @@ export async function appendUnitEntries(
         task && messages.releasedFrom(task.task_number),
       ]);
     });
-    const target =
-      chunk.length === 1 && chunk[0] ? getUnitLabel(chunk[0].unit) : messages.unitCount(chunk.length);
+    const units = chunk.map(({ unit }) => unit);
     const { seq } = await scope.appendLogEntry({
-      subject: `${messages.subjects[eventType]}: ${target}`,
+      subject: `${messages.subjects[eventType]}: ${formatUnitGroup(units, scope.language)}`,
       text: lines.join('\n'),
       occurred_at: occurredAt,
       event: { type: eventType, changes: [...chunk.map(toUnitChange), ...taskChanges, ...relatedChanges] },

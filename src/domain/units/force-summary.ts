@@ -1,6 +1,6 @@
-import type { PresentStatus, Strength } from '../entities/unit';
+import type { PresentStatus, Strength, UnitFields } from '../entities/unit';
 import type { Organization } from '../organizations/organization';
-import { sumStrengths } from './strength';
+import { subtractStrength, sumStrengths } from './strength';
 
 export interface ForceCount {
   strength: Strength;
@@ -26,5 +26,25 @@ export function sumForceCounts(counts: readonly ForceCount[]): ForceCount {
     unitCount: counts.reduce((sum, { unitCount }) => sum + unitCount, 0),
     vehicleCount: counts.reduce((sum, { vehicleCount }) => sum + vehicleCount, 0),
     trailerCount: counts.reduce((sum, { trailerCount }) => sum + trailerCount, 0),
+  };
+}
+
+export function countForce(units: readonly Pick<UnitFields, keyof Strength | 'vehicles'>[]): ForceCount {
+  const vehicles = units.flatMap((unit) => unit.vehicles);
+  const trailerCount = vehicles.filter(({ is_trailer }) => is_trailer).length;
+  return {
+    strength: sumStrengths(units),
+    unitCount: units.length,
+    vehicleCount: vehicles.length - trailerCount,
+    trailerCount,
+  };
+}
+
+export function subtractForceCount(total: ForceCount, part: ForceCount): ForceCount {
+  return {
+    strength: subtractStrength(total.strength, part.strength),
+    unitCount: total.unitCount - part.unitCount,
+    vehicleCount: total.vehicleCount - part.vehicleCount,
+    trailerCount: total.trailerCount - part.trailerCount,
   };
 }

@@ -1,17 +1,19 @@
-import { HOUR_MS } from '../time/timestamp';
-import { getStrengthTotal } from './strength';
 import type { Period, UnitHistory } from './unit-history';
 
-export interface TimeRange {
-  from?: Date;
-  /** Also ends a period that is still open. */
-  until: Date;
+interface TimeRange {
+  /** Ends a period that is still open. */
+  now: Date;
+  fromMs?: number;
+  untilMs?: number;
 }
 
-/** The milliseconds of `period` that lie within `range`; never negative. */
-export function getPeriodDurationMs({ start, end }: Period, { from, until }: TimeRange): number {
-  const startMs = Math.max(Date.parse(start), from?.getTime() ?? -Infinity);
-  const endMs = Math.min(end ? Date.parse(end) : Infinity, until.getTime());
+/** The milliseconds of `period` that lie within the range; never negative. */
+export function getPeriodDurationMs(
+  { start, end }: Period,
+  { now, fromMs = -Infinity, untilMs = Infinity }: TimeRange,
+): number {
+  const startMs = Math.max(Date.parse(start), fromMs);
+  const endMs = Math.min(end ? Date.parse(end) : now.getTime(), untilMs);
   return Math.max(0, endMs - startMs);
 }
 
@@ -19,12 +21,4 @@ export function getDeployedDurationMs({ statusPeriods }: UnitHistory, range: Tim
   return statusPeriods
     .filter(({ status }) => status === 'deployed')
     .reduce((sum, period) => sum + getPeriodDurationMs(period, range), 0);
-}
-
-export function getPersonHours({ strengthPeriods }: UnitHistory, range: TimeRange): number {
-  const personMs = strengthPeriods.reduce(
-    (sum, period) => sum + getStrengthTotal(period.strength) * getPeriodDurationMs(period, range),
-    0,
-  );
-  return personMs / HOUR_MS;
 }

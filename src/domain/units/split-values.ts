@@ -1,15 +1,15 @@
+import { RANKS } from '../check-in/parse-strength';
 import type { Strength, Unit } from '../entities/unit';
 import { createFieldError } from '../input/parse-input';
 import { getLaterTimestamp } from '../time/timestamp';
 import { assertNotBefore, assertNotBeforeStatusStart, type ChangeTime } from './change-times';
 import type { UnitValues } from './status-transitions';
-import { getStrengthTotal } from './strength';
+import { getStrengthTotal, subtractStrength } from './strength';
 import type { Split } from './unit-schemas';
 
 function getRemainingStrength(unit: Strength, movedStrength: Strength): Strength {
-  const remainingStrength = { leaders: 0, subleaders: 0, crew: 0 };
-  for (const rank of ['leaders', 'subleaders', 'crew'] as const) {
-    remainingStrength[rank] = unit[rank] - movedStrength[rank];
+  const remainingStrength = subtractStrength(unit, movedStrength);
+  for (const rank of RANKS) {
     if (remainingStrength[rank] < 0)
       throw createFieldError(rank, 'number_out_of_range', { min: 0, max: unit[rank] });
   }

@@ -14,6 +14,14 @@ export function sumStrengths(strengths: Iterable<Strength>): Strength {
   return sum;
 }
 
+export function subtractStrength(total: Strength, part: Strength): Strength {
+  return {
+    leaders: total.leaders - part.leaders,
+    subleaders: total.subleaders - part.subleaders,
+    crew: total.crew - part.crew,
+  };
+}
+
 /** Example: `1/3/9/13`. */
 export function formatStrength(strength: Strength): string {
   return `${strength.leaders}/${strength.subleaders}/${strength.crew}/${getStrengthTotal(strength)}`;

@@ -26,3 +26,10 @@ export function getTimeInStatusMs(
 ): number {
   return getDurationMs(unit.deployed_since ?? unit.status_since, now);
 }
+
+export function needsAssignmentConfirmation(
+  unit: Pick<UnitFields, 'status' | 'rest_until'>,
+  now: Date,
+): boolean {
+  return unit.status === 'not_operational' || isInRestPeriod(unit, now);
+}

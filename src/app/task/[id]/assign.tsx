@@ -1,0 +1,1 @@
+export { AssignUnitsScreen as default } from '../../../ui/tasks/assign-units-screen';

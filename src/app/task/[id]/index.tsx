@@ -1,0 +1,1 @@
+export { TaskDetailScreen as default } from '../../../ui/tasks/task-detail-screen';

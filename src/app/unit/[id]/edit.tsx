@@ -1,0 +1,1 @@
+export { UnitEditScreen as default } from '../../../ui/units/unit-edit-screen';

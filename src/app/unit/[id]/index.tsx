@@ -1,0 +1,1 @@
+export { UnitDetailScreen as default } from '../../../ui/units/unit-detail-screen';

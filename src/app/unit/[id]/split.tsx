@@ -1,0 +1,1 @@
+export { UnitSplitScreen as default } from '../../../ui/units/unit-split-screen';

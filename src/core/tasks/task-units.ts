@@ -1,0 +1,55 @@
+import type { Task } from '../../domain/entities/task';
+import type { Unit } from '../../domain/entities/unit';
+import type { Period } from '../../domain/units/unit-history';
+import type { DatabaseReader } from '../database/schema';
+import { listEntityEvents } from '../units/entity-events';
+import { getUnits } from '../units/get-unit';
+import { getUnitHistories } from '../units/unit-history-queries';
+import { getTask, listTasks, type TaskListOptions } from './task-queries';
+
+export interface TaskWithUnits {
+  task: Task;
+  /** The units of `task.unit_ids`. */
+  units: Unit[];
+}
+
+export interface TaskDetail extends TaskWithUnits {
+  /** The assignments that have ended, by release, status change, checkout or the end of the task. */
+  pastAssignments: { unit: Unit; period: Period }[];
+}
+
+export async function listTasksWithUnits(
+  reader: DatabaseReader,
+  deploymentId: string,
+  options: TaskListOptions,
+): Promise<TaskWithUnits[]> {
+  const tasks = await listTasks(reader, deploymentId, options);
+  const units = await getUnits(reader, deploymentId, [...new Set(tasks.flatMap(({ unit_ids }) => unit_ids))]);
+  const unitsById = new Map(units.map((unit) => [unit.id, unit]));
+  return tasks.map((task) => ({
+    task,
+    units: task.unit_ids.flatMap((unitId) => unitsById.get(unitId) ?? []),
+  }));
+}
+
+export async function getTaskDetail(
+  reader: DatabaseReader,
+  deploymentId: string,
+  taskId: string,
+): Promise<TaskDetail> {
+  const task = await getTask(reader, deploymentId, taskId);
+  const changes = (await listEntityEvents(reader, deploymentId, [taskId])).flatMap((event) => event.changes);
+  const loggedUnitIds = changes.flatMap((change) =>
+    change.entity_type === 'task' && change.entity_id === taskId ? (change.field_values.unit_ids ?? []) : [],
+  );
+  const currentUnitIds = new Set(task.unit_ids);
+  const unitIds = [...new Set([...loggedUnitIds, ...currentUnitIds])];
+  const units = await getUnits(reader, deploymentId, unitIds);
+  const histories = await getUnitHistories(reader, deploymentId, unitIds);
+  const pastAssignments = units.flatMap((unit) =>
+    (histories.get(unit.id)?.statusPeriods ?? [])
+      .filter((period) => period.taskId === taskId && period.end !== null)
+      .map((period) => ({ unit, period })),
+  );
+  return { task, units: units.filter(({ id }) => currentUnitIds.has(id)), pastAssignments };
+}

@@ -1,0 +1,32 @@
+import type { Task } from '../../domain/entities/task';
+import type { Unit } from '../../domain/entities/unit';
+import type { UnitHistory } from '../../domain/units/unit-history';
+import type { DatabaseReader } from '../database/schema';
+import { getTasks } from '../tasks/task-queries';
+import { getUnit } from './get-unit';
+import { getUnitHistory } from './unit-history-queries';
+
+export interface UnitDetail {
+  unit: Unit;
+  history: UnitHistory;
+  /** The tasks that the unit is or was on. */
+  tasks: Task[];
+  /** The unit that it was split from. */
+  parentUnit: Unit | null;
+}
+
+export async function getUnitDetail(
+  reader: DatabaseReader,
+  deploymentId: string,
+  unitId: string,
+): Promise<UnitDetail> {
+  const unit = await getUnit(reader, deploymentId, unitId);
+  const history = await getUnitHistory(reader, deploymentId, unitId);
+  const taskIds = history.statusPeriods.flatMap(({ taskId }) => taskId ?? []);
+  return {
+    unit,
+    history,
+    tasks: await getTasks(reader, deploymentId, taskIds),
+    parentUnit: unit.split_from_unit_id ? await getUnit(reader, deploymentId, unit.split_from_unit_id) : null,
+  };
+}

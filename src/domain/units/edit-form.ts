@@ -1,0 +1,51 @@
+import { toCheckInInput } from '../check-in/form-input';
+import { readStrength } from '../check-in/form-updates';
+import { createFormValues, type CheckInFormValues } from '../check-in/form-values';
+import type { UnitFields } from '../entities/unit';
+import { resolveTimestampInput, type TimestampInput } from '../time/timestamp-input';
+import { formatStrength } from './strength';
+import { formatVehicles } from './unit-labels';
+import type { UnitEdit, UnitEditInput } from './unit-schemas';
+
+export type CorrectableTime = 'checked_in_at' | 'checked_out_at' | 'strength_since';
+
+/** An empty time field leaves that time unchanged. */
+export interface UnitEditFormValues
+  extends CheckInFormValues, Record<CorrectableTime | 'occurred_at', TimestampInput> {
+  mode: NonNullable<UnitEdit['mode']>;
+}
+
+export function createEditFormValues(unit: UnitFields): UnitEditFormValues {
+  return {
+    ...createFormValues(unit),
+    mode: 'correction',
+    occurred_at: null,
+    checked_in_at: null,
+    checked_out_at: null,
+    strength_since: null,
+  };
+}
+
+/** Whether `values` differ from `unit` in what the force report counts by the hour. */
+export function hasForceChange(unit: UnitFields, values: CheckInFormValues): boolean {
+  const vehicles = values.vehicles
+    .filter(({ type, plate }) => type || plate)
+    .map((vehicle) => ({ ...vehicle, is_trailer: false }));
+  return (
+    formatStrength(readStrength(values.strength)) !== formatStrength(unit) ||
+    formatVehicles(vehicles) !== formatVehicles(unit.vehicles)
+  );
+}
+
+/** The input of `updateUnit`. Throws `invalid_input` with the fields by form path. */
+export function toUnitEditInput(unit: UnitFields, values: UnitEditFormValues): UnitEditInput {
+  const mode = hasForceChange(unit, values) ? values.mode : 'correction';
+  return {
+    ...toCheckInInput(values),
+    mode,
+    occurred_at: mode === 'change' ? resolveTimestampInput(values.occurred_at) : null,
+    checked_in_at: resolveTimestampInput(values.checked_in_at, 'checked_in_at'),
+    checked_out_at: resolveTimestampInput(values.checked_out_at, 'checked_out_at'),
+    strength_since: resolveTimestampInput(values.strength_since, 'strength_since'),
+  };
+}

@@ -1,0 +1,59 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { assignUnits } from '../../core/tasks/assignment-commands';
+import { resolveTimestampInput, type TimestampInput } from '../../domain/time/timestamp-input';
+import { taskMessages } from '../../i18n/task-messages';
+import { unitActionMessages } from '../../i18n/unit-action-messages';
+import { goBack, useAppForm, useCoreContext, useDeployment, useMessages } from '../application';
+import { ReadOnlyScreen } from '../check-in/read-only-screen';
+import { DraftNotice, Screen, SubmitButton } from '../components';
+import { CollapsibleTimeField } from '../units/collapsible-time-field';
+import { useChangeToast } from '../units/use-change-toast';
+import { TaskUnitPicker } from './task-unit-picker';
+
+export function AssignUnitsScreen(): ReactNode {
+  const taskId = useLocalSearchParams<{ id: string }>().id;
+  const context = useCoreContext();
+  const { deployment, isReadOnly } = useDeployment();
+  const deploymentId = deployment.id;
+  const messages = useMessages(taskMessages);
+  const { time } = useMessages(unitActionMessages);
+  const showChangeToast = useChangeToast();
+  const form = useAppForm({
+    defaultValues: { unit_ids: [] as string[], occurred_at: null as TimestampInput },
+    draftKey: { deploymentId, key: `task-assign:${taskId}` },
+    async onSubmit({ unit_ids, occurred_at }) {
+      const input = { unit_ids, occurred_at: resolveTimestampInput(occurred_at) };
+      showChangeToast(
+        messages.unitsAssigned(unit_ids.length),
+        await assignUnits(context, deploymentId, taskId, input),
+      );
+    },
+    onSuccess: goBack,
+  });
+  const { field } = useController({ control: form.control, name: 'unit_ids' });
+  const header = (
+    <>
+      <DraftNotice form={form} />
+      <CollapsibleTimeField control={form.control} name="occurred_at" label={time} />
+    </>
+  );
+  if (isReadOnly) return <ReadOnlyScreen title={messages.addUnits} />;
+  return (
+    <Screen
+      title={messages.addUnits}
+      isScrollable={false}
+      footer={
+        <SubmitButton
+          form={form}
+          isLarge
+          label={messages.assignUnits(field.value.length)}
+          isDisabled={field.value.length === 0}
+        />
+      }
+    >
+      <TaskUnitPicker selectedIds={field.value} onChange={field.onChange} header={header} />
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { getUnitLabel } from '../../domain/units/unit-labels';
+import { toggleUnitId } from '../../domain/units/unit-selection';
+import { taskMessages } from '../../i18n/task-messages';
+import { useMessages } from '../application';
+import { Button, ErrorBanner, IconButton, Tile } from '../components';
+import { IncrementalList } from '../units/incremental-list';
+import { useUnits } from '../units/unit-queries';
+import { UnitRow } from '../units/unit-row';
+import { UnitSectionHeader } from './unit-section-header';
+
+interface ChosenUnitRowsProps {
+  unitIds: readonly string[];
+  onChange: (unitIds: string[]) => void;
+  onOpenPicker: () => void;
+}
+
+/** The units of a task that is not yet created. */
+export function ChosenUnitRows({ unitIds, onChange, onOpenPicker }: ChosenUnitRowsProps): ReactNode {
+  const messages = useMessages(taskMessages);
+  const { data: units = [], error, refetch } = useUnits(unitIds);
+  return (
+    <>
+      <UnitSectionHeader units={units} />
+      <ErrorBanner error={error} onRetry={refetch} />
+      <IncrementalList
+        items={units}
+        renderItem={(unit) => (
+          <UnitRow
+            key={unit.id}
+            unit={unit}
+            action={
+              <IconButton
+                icon={X}
+                label={messages.removeUnit(getUnitLabel(unit))}
+                onPress={() => onChange(toggleUnitId(unitIds, unit.id))}
+              />
+            }
+          />
+        )}
+      />
+      <Tile>
+        <Button icon={Plus} label={messages.chooseUnits} onPress={onOpenPicker} />
+      </Tile>
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { createTask } from '../../core/tasks/task-commands';
+import { createTaskFormValues, toTaskInput } from '../../domain/tasks/task-form';
+import { formatTaskLabel } from '../../i18n/format-task-label';
+import { taskMessages } from '../../i18n/task-messages';
+import { goBack, useAppForm, useCoreContext, useDeployment, useLanguage, useToast } from '../application';
+import { ReadOnlyScreen } from '../check-in/read-only-screen';
+import { Button, DraftNotice, Screen, SubmitButton } from '../components';
+import { ChosenUnitRows } from './chosen-unit-rows';
+import { OptionalTaskFields, RequiredTaskFields } from './task-fields';
+import { TaskUnitPicker } from './task-unit-picker';
+
+/** The route parameter `unitIds` preselects units, separated by commas. */
+export function NewTaskScreen(): ReactNode {
+  const { unitIds = '' } = useLocalSearchParams<{ unitIds?: string }>();
+  const context = useCoreContext();
+  const { deployment, isReadOnly } = useDeployment();
+  const deploymentId = deployment.id;
+  const language = useLanguage();
+  const messages = taskMessages[language];
+  const showToast = useToast();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const form = useAppForm({
+    defaultValues: createTaskFormValues({ unit_ids: unitIds.split(',').filter(Boolean) }),
+    // Each preselection has its own draft, so that an older draft cannot replace the selected units.
+    draftKey: { deploymentId, key: `task-new:${unitIds}` },
+    onSubmit: (values) => createTask(context, deploymentId, toTaskInput(values)),
+    onSuccess(task) {
+      showToast({ message: formatTaskLabel(task, language, 'task_created') });
+      goBack();
+    },
+  });
+  const { field } = useController({ control: form.control, name: 'unit_ids' });
+
+  if (isReadOnly) return <ReadOnlyScreen title={messages.newTask} />;
+  if (isPickerOpen) {
+    const closePicker = (): void => setIsPickerOpen(false);
+    const footer = (
+      <Button
+        variant="primary"
+        isLarge
+        label={messages.acceptUnits(field.value.length)}
+        onPress={closePicker}
+      />
+    );
+    return (
+      <Screen title={messages.chooseUnits} isScrollable={false} onBack={closePicker} footer={footer}>
+        <TaskUnitPicker selectedIds={field.value} onChange={field.onChange} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={messages.newTask}
+      footer={<SubmitButton form={form} isLarge label={messages.createTask} />}
+    >
+      <DraftNotice form={form} />
+      <RequiredTaskFields control={form.control} />
+      <ChosenUnitRows
+        unitIds={field.value}
+        onChange={field.onChange}
+        onOpenPicker={() => setIsPickerOpen(true)}
+      />
+      <OptionalTaskFields control={form.control} timeLabel={messages.issuedAt} />
+    </Screen>
+  );
+}

@@ -1,0 +1,99 @@
+import type { ReactNode } from 'react';
+import { useWatch, type Control } from 'react-hook-form';
+import { releaseUnits } from '../../core/tasks/assignment-commands';
+import { completeTask } from '../../core/tasks/closing-commands';
+import type { Task } from '../../domain/entities/task';
+import type { Unit } from '../../domain/entities/unit';
+import { resolveTimestampInput, type TimestampInput } from '../../domain/time/timestamp-input';
+import { getUnitLabel } from '../../domain/units/unit-labels';
+import { formatTaskLabel } from '../../i18n/format-task-label';
+import { taskMessages } from '../../i18n/task-messages';
+import { unitActionMessages } from '../../i18n/unit-action-messages';
+import { unitLogMessages } from '../../i18n/unit-log-messages';
+import { useAppForm, useCoreContext, useLanguage, useMessages, useSettings } from '../application';
+import { FormSegmented, Text } from '../components';
+import { FormTimestampField } from '../time/timestamp-field';
+import { FormDialog } from '../units/form-dialog';
+import { useChangeToast } from '../units/use-change-toast';
+
+interface ReleaseFormValues {
+  /** 0 for no rest period. */
+  rest_period_min: number;
+  occurred_at: TimestampInput;
+}
+
+interface ReleaseDialogProps {
+  task: Task;
+  /** Without it, the dialog completes the task, which releases all of its units. */
+  unit?: Unit;
+  onClose: () => void;
+}
+
+/** Offered beside the rest period from the settings. */
+const STANDARD_REST_MINUTES = [30, 240, 480];
+
+function RestPeriodField({ control }: { control: Control<ReleaseFormValues> }): ReactNode {
+  const messages = useMessages(taskMessages);
+  const minuteCounts = new Set([useSettings().rest_period_min, ...STANDARD_REST_MINUTES]);
+  const options = [...minuteCounts]
+    .sort((first, second) => first - second)
+    .map((value) => ({ value, label: value % 60 ? `${value} min` : `${value / 60} h` }));
+  const hasRest = useWatch({ control, name: 'rest_period_min' }) > 0;
+  return (
+    <FormSegmented
+      control={control}
+      name="rest_period_min"
+      label={messages.restAfterwards}
+      hint={hasRest ? messages.restHint : messages.noRestHint}
+      options={[{ value: 0, label: messages.noRest }, ...options]}
+    />
+  );
+}
+
+export function ReleaseDialog({ task, unit, onClose }: ReleaseDialogProps): ReactNode {
+  const { id, deployment_id } = task;
+  const context = useCoreContext();
+  const language = useLanguage();
+  const messages = taskMessages[language];
+  const showChangeToast = useChangeToast();
+
+  async function saveRelease(values: ReleaseFormValues): Promise<void> {
+    const input = {
+      rest_period_min: values.rest_period_min || null,
+      occurred_at: resolveTimestampInput(values.occurred_at),
+    };
+    if (unit) {
+      const receipt = await releaseUnits(context, deployment_id, id, { ...input, unit_ids: [unit.id] });
+      showChangeToast(
+        `${getUnitLabel(unit)}: ${unitLogMessages[language].releasedFrom(task.task_number)}`,
+        receipt,
+      );
+    } else {
+      const receipt = await completeTask(context, deployment_id, id, input);
+      showChangeToast(formatTaskLabel(task, language, 'task_completed'), receipt);
+    }
+  }
+
+  const form = useAppForm<ReleaseFormValues>({
+    defaultValues: { rest_period_min: 0, occurred_at: null },
+    draftKey: { deploymentId: deployment_id, key: `task-release:${id}:${unit?.id ?? 'all'}` },
+    onSubmit: saveRelease,
+    onSuccess: onClose,
+  });
+  return (
+    <FormDialog
+      title={unit ? messages.releaseUnit(getUnitLabel(unit)) : messages.completeTask}
+      form={form}
+      submitLabel={unit ? messages.release : messages.completeTask}
+      onClose={onClose}
+    >
+      <Text variant="strong">{formatTaskLabel(task, language)}</Text>
+      {task.unit_ids.length > 0 && <RestPeriodField control={form.control} />}
+      <FormTimestampField
+        control={form.control}
+        name="occurred_at"
+        label={unitActionMessages[language].time}
+      />
+    </FormDialog>
+  );
+}

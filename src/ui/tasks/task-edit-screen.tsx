@@ -1,0 +1,44 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { updateTask } from '../../core/tasks/task-commands';
+import type { Task } from '../../domain/entities/task';
+import { createTaskFormValues, toTaskInput } from '../../domain/tasks/task-form';
+import { commonMessages } from '../../i18n/common-messages';
+import { taskMessages } from '../../i18n/task-messages';
+import { unitDetailMessages } from '../../i18n/unit-detail-messages';
+import { goBack, useAppForm, useCoreContext, useDeployment, useMessages } from '../application';
+import { ReadOnlyScreen } from '../check-in/read-only-screen';
+import { DraftNotice, Screen, SubmitButton } from '../components';
+import { QueryScreen } from '../components/query-screen';
+import { OptionalTaskFields, RequiredTaskFields } from './task-fields';
+import { useTaskDetail } from './use-task-detail';
+
+function TaskEditForm({ title, task }: { title: string; task: Task }): ReactNode {
+  const context = useCoreContext();
+  const { save } = useMessages(commonMessages);
+  const { changeTime } = useMessages(unitDetailMessages);
+  const form = useAppForm({
+    defaultValues: createTaskFormValues(task),
+    draftKey: { deploymentId: task.deployment_id, key: `task-edit:${task.id}` },
+    onSubmit: (values) => updateTask(context, task.deployment_id, task.id, toTaskInput(values)),
+    onSuccess: goBack,
+  });
+  return (
+    <Screen title={title} footer={<SubmitButton form={form} label={save} />}>
+      <DraftNotice form={form} />
+      <RequiredTaskFields control={form.control} />
+      <OptionalTaskFields control={form.control} timeLabel={changeTime} isInitiallyOpen />
+    </Screen>
+  );
+}
+
+export function TaskEditScreen(): ReactNode {
+  const title = useMessages(taskMessages).editTask;
+  const query = useTaskDetail(useLocalSearchParams<{ id: string }>().id);
+  if (useDeployment().isReadOnly) return <ReadOnlyScreen title={title} />;
+  return (
+    <QueryScreen title={title} query={query}>
+      {({ task }) => <TaskEditForm title={title} task={task} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import CircleMinus from 'lucide-react-native/icons/circle-minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import type { TaskWithUnits } from '../../core/tasks/task-units';
+import type { Unit } from '../../domain/entities/unit';
+import { getUnitLabel } from '../../domain/units/unit-labels';
+import { taskMessages } from '../../i18n/task-messages';
+import { useMessages } from '../application';
+import { IconButton, ListRow } from '../components';
+import { IncrementalList } from '../units/incremental-list';
+import { UnitRow } from '../units/unit-row';
+import { ReleaseDialog } from './release-dialog';
+import { UnitSectionHeader } from './unit-section-header';
+
+/** The units that are on an open task. */
+export function TaskUnitRows({
+  task,
+  units,
+  isEditable,
+}: TaskWithUnits & { isEditable: boolean }): ReactNode {
+  const messages = useMessages(taskMessages);
+  const [unitToRelease, setUnitToRelease] = useState<Unit | null>(null);
+  return (
+    <>
+      <UnitSectionHeader units={units} />
+      <IncrementalList
+        items={units}
+        renderItem={(unit) => (
+          <UnitRow
+            key={unit.id}
+            unit={unit}
+            onPress={() => router.navigate(`/unit/${unit.id}`)}
+            action={
+              isEditable && (
+                <IconButton
+                  icon={CircleMinus}
+                  label={messages.releaseUnit(getUnitLabel(unit))}
+                  onPress={() => setUnitToRelease(unit)}
+                />
+              )
+            }
+          />
+        )}
+      />
+      {isEditable && (
+        <ListRow
+          icon={Plus}
+          title={messages.addUnits}
+          onPress={() => router.navigate(`/task/${task.id}/assign`)}
+        />
+      )}
+      {unitToRelease && (
+        <ReleaseDialog task={task} unit={unitToRelease} onClose={() => setUnitToRelease(null)} />
+      )}
+    </>
+  );
+}

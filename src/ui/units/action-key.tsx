@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { CONTROL_BORDER, SPACING, TARGET_SIZES } from '../../theme/scales';
+import { Icon, layoutStyles, Surface, Text, type IconComponent } from '../components';
+
+interface ActionKeyProps {
+  icon: IconComponent;
+  label: string;
+  onPress: () => void;
+  isDisabled?: boolean;
+}
+
+const styles = StyleSheet.create({
+  key: {
+    ...CONTROL_BORDER,
+    minWidth: TARGET_SIZES.large,
+    minHeight: TARGET_SIZES.large,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    padding: SPACING.xs,
+  },
+});
+
+/** A square key with its label below the icon, for a footer with several actions. */
+export function ActionKey({ icon, label, ...pressProps }: ActionKeyProps): ReactNode {
+  return (
+    <Surface {...pressProps} kind="control" style={styles.key}>
+      <Icon icon={icon} />
+      <Text variant="tag" maxFontSizeMultiplier={1.2} style={layoutStyles.centeredText}>
+        {label}
+      </Text>
+    </Surface>
+  );
+}

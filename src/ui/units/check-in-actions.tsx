@@ -1,0 +1,31 @@
+import { router } from 'expo-router';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
+import type { ReactNode } from 'react';
+import { checkInFormMessages } from '../../i18n/check-in-form-messages';
+import { unitListMessages } from '../../i18n/unit-list-messages';
+import { useMessages } from '../application';
+import { Button, layoutStyles, Row } from '../components';
+import { ActionKey } from './action-key';
+
+export function CheckInActions(): ReactNode {
+  const messages = useMessages(unitListMessages);
+  const { checkIn } = useMessages(checkInFormMessages);
+  return (
+    <Row gap="xs" align="stretch">
+      <ActionKey
+        icon={CalendarClock}
+        label={messages.announced}
+        onPress={() => router.navigate('/announced')}
+      />
+      <ActionKey icon={ScanQrCode} label={messages.scan} onPress={() => router.navigate('/scan')} />
+      <Button
+        variant="primary"
+        isLarge
+        label={checkIn}
+        style={layoutStyles.fill}
+        onPress={() => router.navigate('/check-in')}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { getForceSummary } from '../../core/units/get-force-summary';
+import type { Unit } from '../../domain/entities/unit';
+import { countForce, subtractForceCount, type ForceCount } from '../../domain/units/force-summary';
+import { unitActionMessages } from '../../i18n/unit-action-messages';
+import { unitListMessages } from '../../i18n/unit-list-messages';
+import { useCoreQuery, useDeployment, useMessages } from '../application';
+import { layoutStyles, StrengthFigure, Text, Tile, TileRow } from '../components';
+
+function ForceTile({
+  caption,
+  force,
+  testID,
+}: {
+  caption: string;
+  force: ForceCount | undefined;
+  testID: string;
+}): ReactNode {
+  const { unitCount } = useMessages(unitListMessages);
+  const { vehicleCount } = useMessages(unitActionMessages);
+  return (
+    <Tile caption={caption} isCompact style={layoutStyles.fill} testID={testID}>
+      {force && (
+        <>
+          <StrengthFigure strength={force.strength} variant="title" />
+          <Text
+            variant="tag"
+            color="secondaryInk"
+          >{`${unitCount(force.unitCount)} · ${vehicleCount(force.vehicleCount)}`}</Text>
+        </>
+      )}
+    </Tile>
+  );
+}
+
+/** The strength that a checkout of `units` removes, and what remains. */
+export function CheckoutTotals({ units }: { units: readonly Unit[] }): ReactNode {
+  const { id } = useDeployment().deployment;
+  const messages = useMessages(unitActionMessages);
+  const { data: summary } = useCoreQuery(['checkout-totals', id], ['units'], (reader, { ports }) =>
+    getForceSummary(reader, id, ports.clock.getNow()),
+  );
+  const leavingForce = countForce(units);
+  return (
+    <TileRow>
+      <ForceTile caption={messages.leaving} force={leavingForce} testID="leaving-force" />
+      <ForceTile
+        caption={messages.remaining}
+        force={summary && subtractForceCount(summary.total, leavingForce)}
+        testID="remaining-force"
+      />
+    </TileRow>
+  );
+}

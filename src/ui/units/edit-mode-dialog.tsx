@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useWatch, type Control } from 'react-hook-form';
+import type { UnitEditFormValues } from '../../domain/units/edit-form';
+import { commonMessages } from '../../i18n/common-messages';
+import { unitDetailMessages } from '../../i18n/unit-detail-messages';
+import { useMessages } from '../application';
+import { Button, Dialog, FormSegmented } from '../components';
+import { FormTimestampField } from '../time/timestamp-field';
+
+interface EditModeDialogProps {
+  control: Control<UnitEditFormValues>;
+  onSave: () => void;
+  onClose: () => void;
+}
+
+/** The answer decides the person-hours in the force report, so it is asked on saving, where it cannot be overlooked. */
+export function EditModeDialog({ control, onSave, onClose }: EditModeDialogProps): ReactNode {
+  const messages = useMessages(unitDetailMessages);
+  const { save } = useMessages(commonMessages);
+  const mode = useWatch({ control, name: 'mode' });
+  return (
+    <Dialog
+      title={messages.editMode}
+      onClose={onClose}
+      actions={<Button variant="primary" label={save} onPress={onSave} />}
+    >
+      <FormSegmented
+        control={control}
+        name="mode"
+        isLabelHidden
+        label={messages.editMode}
+        hint={messages.editModeHints[mode]}
+        options={Object.entries(messages.editModes).map(([value, label]) => ({ value, label }))}
+      />
+      {mode === 'change' && (
+        <FormTimestampField control={control} name="occurred_at" label={messages.changeTime} />
+      )}
+    </Dialog>
+  );
+}

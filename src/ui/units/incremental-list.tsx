@@ -1,0 +1,32 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactNode } from 'react';
+import { unitListMessages } from '../../i18n/unit-list-messages';
+import { useMessages } from '../application';
+import { ListRow } from '../components';
+
+const STEP_SIZE = 20;
+
+interface IncrementalListProps<Item> {
+  items: readonly Item[];
+  /** Sets the element's `key`. */
+  renderItem: (item: Item, index: number) => ReactNode;
+}
+
+/** For a list inside a scroll view, where it cannot be virtualized: renders more rows on request. */
+export function IncrementalList<Item>({ items, renderItem }: IncrementalListProps<Item>): ReactNode {
+  const messages = useMessages(unitListMessages);
+  const [visibleCount, setVisibleCount] = useState(STEP_SIZE);
+  return (
+    <>
+      {items.slice(0, visibleCount).map(renderItem)}
+      {items.length > visibleCount && (
+        <ListRow
+          icon={ChevronDown}
+          title={messages.showMore(items.length - visibleCount)}
+          trailing={null}
+          onPress={() => setVisibleCount(visibleCount + STEP_SIZE)}
+        />
+      )}
+    </>
+  );
+}

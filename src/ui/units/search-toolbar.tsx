@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { commonMessages } from '../../i18n/common-messages';
+import { unitListMessages } from '../../i18n/unit-list-messages';
+import { SPACING } from '../../theme/scales';
+import { useMessages } from '../application';
+import { layoutStyles, Row, SearchField, Tile } from '../components';
+
+interface SearchToolbarProps {
+  search: string;
+  onSearch: (text: string) => void;
+  /** Keys beside the search field. */
+  actions?: ReactNode;
+  children?: ReactNode;
+}
+
+const styles = StyleSheet.create({ toolbar: { padding: SPACING.sm, gap: SPACING.xs } });
+
+/** The tile above a list of units. It is compact, because a small phone has room for only a few rows. */
+export function SearchToolbar({ search, onSearch, actions, children }: SearchToolbarProps): ReactNode {
+  const label = useMessages(unitListMessages).search;
+  const placeholder = useMessages(commonMessages).search;
+  return (
+    <Tile style={styles.toolbar}>
+      <Row gap="xs">
+        <View style={layoutStyles.fill}>
+          <SearchField label={label} placeholder={placeholder} value={search} onChange={onSearch} />
+        </View>
+        {actions}
+      </Row>
+      {children}
+    </Tile>
+  );
+}

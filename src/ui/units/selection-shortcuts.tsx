@@ -1,0 +1,64 @@
+import { useState, type ReactNode } from 'react';
+import { listFormations } from '../../core/units/filter-options';
+import { listUnitIds } from '../../core/units/list-units';
+import type { UnitFilter } from '../../domain/units/unit-filter';
+import { unitListMessages } from '../../i18n/unit-list-messages';
+import { useCommand, useCoreContext, useCoreQuery, useDeployment, useMessages } from '../application';
+import { Button, Columns, PickerSheet } from '../components';
+
+interface SelectionShortcutsProps {
+  /** The units that "All" selects. Without it, only formations are offered. */
+  listFilter?: UnitFilter;
+  /** Which units of a formation can be selected. */
+  formationStatus?: UnitFilter['status'];
+  hasSelection: boolean;
+  onAdd: (unitIds: string[]) => void;
+  onClear: () => void;
+}
+
+/** Selects a whole formation or every listed unit, also beyond the loaded pages. */
+export function SelectionShortcuts({
+  listFilter,
+  formationStatus,
+  hasSelection,
+  onAdd,
+  onClear,
+}: SelectionShortcutsProps): ReactNode {
+  const { database, ports } = useCoreContext();
+  const { id } = useDeployment().deployment;
+  const messages = useMessages(unitListMessages);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { data: formations = [] } = useCoreQuery(['formations', id], ['units'], (reader) =>
+    listFormations(reader, id),
+  );
+  const selection = useCommand(
+    (filter: UnitFilter) => listUnitIds(database, id, ports.clock.getNow(), filter),
+    { onSuccess: onAdd },
+  );
+  if (!listFilter && formations.length === 0) return null;
+  return (
+    <>
+      <Columns gap="xs">
+        {listFilter && <Button label={messages.selectAll} onPress={() => selection.run(listFilter)} />}
+        <Button
+          label={messages.selectFormation}
+          isDisabled={formations.length === 0}
+          onPress={() => setIsPickerOpen(true)}
+        />
+        <Button label={messages.selectNone} isDisabled={!hasSelection} onPress={onClear} />
+      </Columns>
+      {isPickerOpen && (
+        <PickerSheet
+          title={messages.selectFormation}
+          options={formations.map(({ name, unitCount }) => ({
+            value: name,
+            label: name,
+            description: messages.unitCount(unitCount),
+          }))}
+          onSelect={(formation) => selection.run({ formation, status: formationStatus })}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}

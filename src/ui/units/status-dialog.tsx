@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { changeUnitStatus } from '../../core/units/status-commands';
+import { updateUnit } from '../../core/units/update-unit';
+import type { PresentStatus } from '../../domain/entities/unit';
+import { createFieldError } from '../../domain/input/parse-input';
+import { resolveTimestampInput, type TimestampInput } from '../../domain/time/timestamp-input';
+import { formatUnitGroup } from '../../i18n/format-unit-group';
+import { statusMessages } from '../../i18n/status-messages';
+import { unitActionMessages } from '../../i18n/unit-action-messages';
+import { unitListMessages } from '../../i18n/unit-list-messages';
+import { useAppForm, useCoreContext, useDeployment, useLanguage, useToast } from '../application';
+import { FormSegmented, Text } from '../components';
+import { FormTimestampField } from '../time/timestamp-field';
+import { FormDialog } from './form-dialog';
+import { listStatusOptions } from './status-options';
+import { TaskReleaseWarning } from './task-release-warning';
+import { buildDialogDraftKey, type UnitDialogProps } from './unit-dialog-props';
+import { useChangeToast } from './use-change-toast';
+
+interface StatusFormValues {
+  status: PresentStatus | null;
+  occurred_at: TimestampInput;
+}
+
+/** A status change with a time. For one unit that keeps its status, the time corrects that status's start. */
+export function StatusDialog({ units, onClose, onDone }: UnitDialogProps): ReactNode {
+  const context = useCoreContext();
+  const deploymentId = useDeployment().deployment.id;
+  const language = useLanguage();
+  const messages = unitActionMessages[language];
+  const showToast = useToast();
+  const showChangeToast = useChangeToast();
+  const singleUnit = units.length === 1 ? units[0] : undefined;
+  const groupLabel = formatUnitGroup(units, language);
+
+  async function saveStatus({ status, occurred_at }: StatusFormValues): Promise<void> {
+    if (!status) throw createFieldError('status', 'value_required');
+    const statedTime = resolveTimestampInput(occurred_at);
+    if (singleUnit?.status === status && statedTime) {
+      await updateUnit(context, deploymentId, singleUnit.id, { status_since: statedTime });
+      return showToast({ message: `${groupLabel}: ${messages.statusTimeCorrected}` });
+    }
+    const input = { unit_ids: units.map(({ id }) => id), status, occurred_at: statedTime };
+    showChangeToast(
+      `${groupLabel}: ${statusMessages[language][status]}`,
+      await changeUnitStatus(context, deploymentId, input),
+    );
+  }
+
+  const form = useAppForm<StatusFormValues>({
+    defaultValues: { status: (singleUnit?.status ?? null) as PresentStatus | null, occurred_at: null },
+    draftKey: buildDialogDraftKey(deploymentId, 'unit-status', units),
+    mapErrorPath: (path) => (path === 'status_since' ? 'occurred_at' : path),
+    onSubmit: saveStatus,
+    onSuccess: onDone,
+  });
+  const { control } = form;
+  const status = useWatch({ control, name: 'status' });
+  return (
+    <FormDialog title={messages.changeStatus} form={form} submitLabel={messages.setStatus} onClose={onClose}>
+      <Text variant="strong">{groupLabel}</Text>
+      <FormSegmented
+        control={control}
+        name="status"
+        label={unitListMessages[language].status}
+        isLabelHidden
+        isLarge
+        options={listStatusOptions(language)}
+      />
+      <FormTimestampField control={control} name="occurred_at" label={messages.since} />
+      {status && status !== 'deployed' && <TaskReleaseWarning units={units} />}
+    </FormDialog>
+  );
+}

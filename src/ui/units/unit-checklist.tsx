@@ -1,0 +1,72 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import type { Unit } from '../../domain/entities/unit';
+import type { UnitFilter } from '../../domain/units/unit-filter';
+import { addUnitIds, toggleUnitId } from '../../domain/units/unit-selection';
+import { VirtualList } from '../components';
+import { SearchToolbar } from './search-toolbar';
+import { SelectionShortcuts } from './selection-shortcuts';
+import { UnitListEmptyState } from './unit-list-empty-state';
+import { UnitRow } from './unit-row';
+import { useUnitPages } from './use-unit-pages';
+
+export interface UnitChecklistProps {
+  selectedIds: readonly string[];
+  onChange: (unitIds: string[]) => void;
+  header?: ReactElement;
+}
+
+interface AssignmentProps {
+  /**
+   * Makes it the picker of a task: available units come first, units on a task are disabled, and an addition goes
+   * through these handlers, which can ask before they change the selection.
+   */
+  assignment?: { onAddUnit: (unit: Unit) => void; onAddFormation: (unitIds: string[]) => void };
+}
+
+/** The present units as a searchable list of checkboxes. It fills a pane that does not scroll. */
+export function UnitChecklist({
+  selectedIds,
+  onChange,
+  header,
+  assignment,
+}: UnitChecklistProps & AssignmentProps): ReactNode {
+  const [search, setSearch] = useState('');
+  const filter: UnitFilter = { search, sort: assignment ? 'availability' : 'number' };
+  const pages = useUnitPages(filter);
+
+  function toggleUnit(unit: Unit): void {
+    if (assignment && !selectedIds.includes(unit.id)) assignment.onAddUnit(unit);
+    else onChange(toggleUnitId(selectedIds, unit.id));
+  }
+
+  return (
+    <>
+      <SearchToolbar search={search} onSearch={setSearch}>
+        <SelectionShortcuts
+          listFilter={assignment ? undefined : filter}
+          formationStatus={assignment ? 'unassigned' : 'present'}
+          hasSelection={selectedIds.length > 0}
+          onAdd={assignment?.onAddFormation ?? ((unitIds) => onChange(addUnitIds(selectedIds, unitIds)))}
+          onClear={() => onChange([])}
+        />
+      </SearchToolbar>
+      <VirtualList
+        query={pages}
+        header={header}
+        getKey={({ unit }) => unit.id}
+        empty={<UnitListEmptyState isFiltered={search !== ''} onReset={() => setSearch('')} />}
+        renderItem={(item) => {
+          const isChecked = selectedIds.includes(item.unit.id);
+          return (
+            <UnitRow
+              {...item}
+              isChecked={isChecked}
+              isDisabled={!!assignment && !isChecked && item.unit.task_id !== null}
+              onPress={toggleUnit}
+            />
+          );
+        }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import type { UnitDetail } from '../../core/units/get-unit-detail';
+import { updateUnit } from '../../core/units/update-unit';
+import type { Unit } from '../../domain/entities/unit';
+import { toAppError } from '../../domain/errors/app-error';
+import {
+  createEditFormValues,
+  hasForceChange,
+  toUnitEditInput,
+  type UnitEditFormValues,
+} from '../../domain/units/edit-form';
+import { getUnitLabel } from '../../domain/units/unit-labels';
+import { commonMessages } from '../../i18n/common-messages';
+import { unitDetailMessages } from '../../i18n/unit-detail-messages';
+import { goBack, useAppForm, useCoreContext, useDeployment, useMessages, useToast } from '../application';
+import { ReadOnlyScreen } from '../check-in/read-only-screen';
+import { UnitDetailsFields } from '../check-in/unit-details-fields';
+import { DraftNotice, Screen, SubmitButton } from '../components';
+import { EditModeDialog } from './edit-mode-dialog';
+import { QueryScreen } from '../components/query-screen';
+import { TimeCorrectionFields } from './time-correction-fields';
+import { useUnitDetail } from './unit-queries';
+import { useDuplicateConfirmation } from './use-duplicate-confirmation';
+
+/** The last question that the user has answered. The mode is asked before a duplicate. */
+type Confirmation = 'mode' | 'duplicate';
+
+function UnitEditForm({ title, detail }: { title: string; detail: UnitDetail }): ReactNode {
+  const { unit } = detail;
+  const context = useCoreContext();
+  const { save, saved } = useMessages(commonMessages);
+  const showToast = useToast();
+  const { catchDuplicate, renderDuplicateDialog } = useDuplicateConfirmation();
+  const [isModeDialogOpen, setIsModeDialogOpen] = useState(false);
+
+  async function saveUnit(values: UnitEditFormValues, confirmation?: Confirmation): Promise<Unit | false> {
+    if (!confirmation && hasForceChange(unit, values)) {
+      // Throws for an invalid field, which the dialog would cover.
+      toUnitEditInput(unit, { ...values, occurred_at: null });
+      setIsModeDialogOpen(true);
+      return false;
+    }
+    try {
+      const input = { ...toUnitEditInput(unit, values), confirm_duplicate: confirmation === 'duplicate' };
+      return await updateUnit(context, unit.deployment_id, unit.id, input);
+    } catch (error) {
+      setIsModeDialogOpen(toAppError(error).fields?.occurred_at !== undefined);
+      return catchDuplicate(error);
+    }
+  }
+
+  const form = useAppForm({
+    defaultValues: createEditFormValues(unit),
+    draftKey: { deploymentId: unit.deployment_id, key: `unit-edit:${unit.id}` },
+    onSubmit: saveUnit,
+    onSuccess(editedUnit: Unit) {
+      showToast({ message: `${saved}: ${getUnitLabel(editedUnit)}` });
+      goBack();
+    },
+  });
+  return (
+    <Screen title={title} footer={<SubmitButton form={form} label={save} />}>
+      <DraftNotice form={form} />
+      <UnitDetailsFields form={form} />
+      <TimeCorrectionFields control={form.control} detail={detail} />
+      {isModeDialogOpen && (
+        <EditModeDialog
+          control={form.control}
+          onSave={() => form.submit('mode')}
+          onClose={() => setIsModeDialogOpen(false)}
+        />
+      )}
+      {renderDuplicateDialog(() => form.submit('duplicate'))}
+    </Screen>
+  );
+}
+
+export function UnitEditScreen(): ReactNode {
+  const title = useMessages(unitDetailMessages).edit;
+  const query = useUnitDetail(useLocalSearchParams<{ id: string }>().id);
+  if (useDeployment().isReadOnly) return <ReadOnlyScreen title={title} />;
+  return (
+    <QueryScreen title={title} query={query}>
+      {(detail) => <UnitEditForm title={title} detail={detail} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,82 @@
+import { useCallback, useState, type ReactNode } from 'react';
+import type { Unit } from '../../domain/entities/unit';
+import { addUnitIds, toggleUnitId } from '../../domain/units/unit-selection';
+import { unitListMessages } from '../../i18n/unit-list-messages';
+import { useDeployment, useMessages } from '../application';
+import { Pane, SectionHeader, VirtualList } from '../components';
+import { CheckInActions } from './check-in-actions';
+import { FilterSummary } from './filter-summary';
+import { SelectionActions } from './selection-actions';
+import { SelectionShortcuts } from './selection-shortcuts';
+import { UnitListEmptyState } from './unit-list-empty-state';
+import { UnitListToolbar } from './unit-list-toolbar';
+import { UnitRow } from './unit-row';
+import { useUnitFilter } from './use-unit-filter';
+import { useUnitPages } from './use-unit-pages';
+
+interface UnitListPaneProps {
+  /** The unit whose detail is shown beside the list. */
+  openUnitId: string | undefined;
+  onOpenUnit: (unit: Unit) => void;
+}
+
+export function UnitListPane({ openUnitId, onOpenUnit }: UnitListPaneProps): ReactNode {
+  const messages = useMessages(unitListMessages);
+  const { isReadOnly } = useDeployment();
+  const control = useUnitFilter();
+  const { filter, hasGroupFilter } = control;
+  const pages = useUnitPages(filter);
+  // Null outside the selection mode.
+  const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
+  const toggleUnit = useCallback(({ id }: Unit) => setSelectedIds((ids) => toggleUnitId(ids ?? [], id)), []);
+
+  const shortcuts = selectedIds && (
+    <SelectionShortcuts
+      listFilter={filter}
+      hasSelection={selectedIds.length > 0}
+      onAdd={(addedIds) => setSelectedIds((ids) => addUnitIds(ids ?? [], addedIds))}
+      onClear={() => setSelectedIds([])}
+    />
+  );
+  const header = (
+    <>
+      {hasGroupFilter && <FilterSummary control={control} />}
+      <SectionHeader
+        title={`${messages.statusFilters[filter.status]} · ${messages.unitCount(pages.totalCount)}`}
+      />
+    </>
+  );
+  const footer = selectedIds ? (
+    <SelectionActions unitIds={selectedIds} onDone={() => setSelectedIds(null)} />
+  ) : (
+    <CheckInActions />
+  );
+  const isFiltered = hasGroupFilter || filter.search !== '' || filter.status !== 'present';
+  return (
+    <Pane isScrollable={false} footer={!isReadOnly && footer}>
+      <UnitListToolbar
+        control={control}
+        matchCount={pages.totalCount}
+        selectionShortcuts={shortcuts}
+        onToggleSelecting={() => setSelectedIds(selectedIds ? null : [])}
+      />
+      <VirtualList
+        // Another filter starts at the top of its list.
+        key={JSON.stringify({ ...filter, search: filter.search !== '' })}
+        query={pages}
+        header={header}
+        getKey={({ unit }) => unit.id}
+        empty={<UnitListEmptyState isFiltered={isFiltered} onReset={control.resetFilter} />}
+        renderItem={(item) => (
+          <UnitRow
+            {...item}
+            isChecked={selectedIds?.includes(item.unit.id)}
+            isSelected={!selectedIds && item.unit.id === openUnitId}
+            isDisabled={!!selectedIds && item.unit.status === 'checked_out'}
+            onPress={selectedIds ? toggleUnit : onOpenUnit}
+          />
+        )}
+      />
+    </Pane>
+  );
+}

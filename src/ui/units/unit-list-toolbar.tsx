@@ -1,0 +1,69 @@
+import Funnel from 'lucide-react-native/icons/funnel';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { UNIT_STATUS_FILTERS } from '../../domain/units/unit-filter';
+import { unitListMessages } from '../../i18n/unit-list-messages';
+import { useDeployment, useMessages } from '../application';
+import { ChipGroup, IconButton } from '../components';
+import { FilterDialog } from './filter-dialog';
+import { SearchToolbar } from './search-toolbar';
+import type { UnitFilterControl } from './use-unit-filter';
+
+interface UnitListToolbarProps {
+  control: UnitFilterControl;
+  matchCount: number;
+  /** Replaces the status chips in the selection mode. */
+  selectionShortcuts: ReactNode;
+  onToggleSelecting: () => void;
+}
+
+export function UnitListToolbar({
+  control,
+  matchCount,
+  selectionShortcuts,
+  onToggleSelecting,
+}: UnitListToolbarProps): ReactNode {
+  const { filter, hasGroupFilter, setSearch, setParameters } = control;
+  const messages = useMessages(unitListMessages);
+  const { isReadOnly } = useDeployment();
+  const [isFilterOpen, setIsFilterOpen] = useState(false);
+  const isSelecting = selectionShortcuts !== null;
+  const actions = (
+    <>
+      <IconButton
+        hasBorder
+        icon={Funnel}
+        label={messages.filter}
+        isSelected={hasGroupFilter}
+        onPress={() => setIsFilterOpen(true)}
+      />
+      {!isReadOnly && (
+        <IconButton
+          hasBorder
+          icon={isSelecting ? X : ListChecks}
+          label={isSelecting ? messages.endSelection : messages.startSelection}
+          isSelected={isSelecting}
+          onPress={onToggleSelecting}
+        />
+      )}
+    </>
+  );
+  return (
+    <SearchToolbar search={filter.search} onSearch={setSearch} actions={actions}>
+      {selectionShortcuts ?? (
+        <ChipGroup
+          isScrollable
+          isLabelHidden
+          label={messages.status}
+          options={UNIT_STATUS_FILTERS.map((value) => ({ value, label: messages.statusFilters[value] }))}
+          value={filter.status}
+          onChange={(status) => setParameters({ status })}
+        />
+      )}
+      {isFilterOpen && (
+        <FilterDialog control={control} matchCount={matchCount} onClose={() => setIsFilterOpen(false)} />
+      )}
+    </SearchToolbar>
+  );
+}

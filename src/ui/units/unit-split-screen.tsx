@@ -1,0 +1,63 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { splitUnit } from '../../core/units/split-unit';
+import type { Unit } from '../../domain/entities/unit';
+import { resolveTimestampInput } from '../../domain/time/timestamp-input';
+import { getUnitLabel } from '../../domain/units/unit-labels';
+import { unitDetailMessages } from '../../i18n/unit-detail-messages';
+import { goBack, useAppForm, useCoreContext, useDeployment, useMessages } from '../application';
+import { ReadOnlyScreen } from '../check-in/read-only-screen';
+import { DraftNotice, Screen, SubmitButton } from '../components';
+import { QueryScreen } from '../components/query-screen';
+import { SplitFields, type SplitFormValues } from './split-fields';
+import { useUnitDetail } from './unit-queries';
+import { UnitRow } from './unit-row';
+import { useChangeToast } from './use-change-toast';
+import { useDuplicateConfirmation } from './use-duplicate-confirmation';
+
+function UnitSplitForm({ unit }: { unit: Unit }): ReactNode {
+  const context = useCoreContext();
+  const messages = useMessages(unitDetailMessages);
+  const showChangeToast = useChangeToast();
+  const { catchDuplicate, renderDuplicateDialog } = useDuplicateConfirmation();
+
+  async function saveSplit(values: SplitFormValues, confirm_duplicate?: boolean): Promise<void> {
+    const input = { ...values, occurred_at: resolveTimestampInput(values.occurred_at), confirm_duplicate };
+    const receipt = await splitUnit(context, unit.deployment_id, unit.id, input);
+    showChangeToast(messages.splitDone(getUnitLabel(receipt.newUnit)), receipt);
+  }
+
+  const form = useAppForm<SplitFormValues, void, boolean>({
+    defaultValues: {
+      callsign: '',
+      vehicle_indexes: [],
+      leaders: 0,
+      subleaders: 0,
+      crew: 0,
+      occurred_at: null,
+    },
+    draftKey: { deploymentId: unit.deployment_id, key: `unit-split:${unit.id}` },
+    mapErrorPath: (path) => (path === 'strength' ? 'crew' : path),
+    onSubmit: (values, isDuplicateConfirmed) => saveSplit(values, isDuplicateConfirmed).catch(catchDuplicate),
+    onSuccess: goBack,
+  });
+  return (
+    <Screen title={messages.split} footer={<SubmitButton form={form} label={messages.split} />}>
+      <DraftNotice form={form} />
+      <UnitRow unit={unit} />
+      <SplitFields control={form.control} unit={unit} />
+      {renderDuplicateDialog(() => form.submit(true))}
+    </Screen>
+  );
+}
+
+export function UnitSplitScreen(): ReactNode {
+  const title = useMessages(unitDetailMessages).split;
+  const query = useUnitDetail(useLocalSearchParams<{ id: string }>().id);
+  if (useDeployment().isReadOnly) return <ReadOnlyScreen title={title} />;
+  return (
+    <QueryScreen title={title} query={query}>
+      {({ unit }) => <UnitSplitForm unit={unit} />}
+    </QueryScreen>
+  );
+}

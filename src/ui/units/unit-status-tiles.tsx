@@ -1,0 +1,85 @@
+import { router } from 'expo-router';
+import BedDouble from 'lucide-react-native/icons/bed-double';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import ClockArrowDown from 'lucide-react-native/icons/clock-arrow-down';
+import type { ReactNode } from 'react';
+import { changeUnitStatus } from '../../core/units/status-commands';
+import type { Task } from '../../domain/entities/task';
+import type { PresentStatus, Unit } from '../../domain/entities/unit';
+import { getUnitLabel } from '../../domain/units/unit-labels';
+import { statusMessages } from '../../i18n/status-messages';
+import { formatTaskLabel } from '../../i18n/format-task-label';
+import { unitActionMessages } from '../../i18n/unit-action-messages';
+import { unitDetailMessages } from '../../i18n/unit-detail-messages';
+import { unitListMessages } from '../../i18n/unit-list-messages';
+import { useCommand, useCoreContext, useLanguage } from '../application';
+import { Columns, ListRow, Segmented, STATUS_ICONS, Tile } from '../components';
+import { ActionKey } from './action-key';
+import { listStatusOptions } from './status-options';
+import { useChangeToast } from './use-change-toast';
+import { useUnitDialog } from './use-unit-dialog';
+
+/** The keys apply at once, and the toast offers Undo. */
+function StatusKeys({ unit }: { unit: Unit }): ReactNode {
+  const context = useCoreContext();
+  const language = useLanguage();
+  const showChangeToast = useChangeToast();
+  const command = useCommand(async (status: PresentStatus) => {
+    const receipt = await changeUnitStatus(context, unit.deployment_id, { unit_ids: [unit.id], status });
+    // The second tap of a double tap changes nothing, and must not replace the toast with the Undo.
+    if (receipt.seqs.length > 0)
+      showChangeToast(`${getUnitLabel(unit)}: ${statusMessages[language][status]}`, receipt);
+  });
+  return (
+    <Segmented
+      isLarge
+      label={unitListMessages[language].status}
+      options={listStatusOptions(language)}
+      value={unit.status as PresentStatus}
+      onChange={command.run}
+    />
+  );
+}
+
+/** The frequent actions on a present unit. */
+export function UnitStatusTiles({ unit, task }: { unit: Unit; task: Task | undefined }): ReactNode {
+  const language = useLanguage();
+  const messages = unitActionMessages[language];
+  const { dialog, openDialog } = useUnitDialog();
+  return (
+    <>
+      <Tile>
+        <StatusKeys unit={unit} />
+      </Tile>
+      {task && (
+        <ListRow
+          icon={ClipboardList}
+          title={formatTaskLabel(task, language)}
+          subtitle={unitDetailMessages[language].releaseHint}
+          onPress={() => router.navigate(`/task/${task.id}`)}
+        />
+      )}
+      <Tile>
+        <Columns gap="xs">
+          <ActionKey
+            icon={ClockArrowDown}
+            label={messages.backdate}
+            onPress={() => openDialog('status', [unit.id])}
+          />
+          <ActionKey icon={BedDouble} label={messages.rest} onPress={() => openDialog('rest', [unit.id])} />
+          <ActionKey
+            icon={ClipboardList}
+            label={unitListMessages[language].task}
+            onPress={() => router.navigate(task ? `/task/${task.id}` : `/task/new?unitIds=${unit.id}`)}
+          />
+          <ActionKey
+            icon={STATUS_ICONS.checked_out}
+            label={messages.checkOut}
+            onPress={() => openDialog('checkout', [unit.id])}
+          />
+        </Columns>
+      </Tile>
+      {dialog}
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { useState, type ReactNode } from 'react';
+import { assertUnitPresent, getUnits } from '../../core/units/get-unit';
+import type { Unit } from '../../domain/entities/unit';
+import { useCommand, useCoreContext, useDeployment } from '../application';
+import { CheckoutDialog } from './checkout-dialog';
+import { RestDialog } from './rest-dialog';
+import { StatusDialog } from './status-dialog';
+
+const DIALOGS = { status: StatusDialog, rest: RestDialog, checkout: CheckoutDialog };
+
+type DialogName = keyof typeof DIALOGS;
+
+interface UnitDialogControl {
+  /** Render it once; null while no dialog is open. */
+  dialog: ReactNode;
+  openDialog: (name: DialogName, unitIds: readonly string[], onDone?: () => void) => void;
+}
+
+/** Opens a dialog on the units as they are stored at that moment, leaving out those that have checked out. */
+export function useUnitDialog(): UnitDialogControl {
+  const { database } = useCoreContext();
+  const { deployment } = useDeployment();
+  const [request, setRequest] = useState<{ name: DialogName; units: Unit[]; onDone?: () => void } | null>(
+    null,
+  );
+  const opening = useCommand(async (name: DialogName, unitIds: readonly string[], onDone?: () => void) => {
+    const selectedUnits = await getUnits(database, deployment.id, unitIds);
+    const units = selectedUnits.filter(({ status }) => status !== 'checked_out');
+    if (units.length === 0) selectedUnits.forEach(assertUnitPresent);
+    setRequest({ name, units, onDone });
+  });
+
+  function finishDialog(): void {
+    setRequest(null);
+    request?.onDone?.();
+  }
+
+  const UnitDialog = request && DIALOGS[request.name];
+  return {
+    dialog: UnitDialog && (
+      <UnitDialog units={request.units} onClose={() => setRequest(null)} onDone={finishDialog} />
+    ),
+    openDialog: opening.run,
+  };
+}

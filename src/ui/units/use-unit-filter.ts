@@ -1,0 +1,51 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { UNIT_STATUS_FILTERS, type UnitFilter, type UnitStatusFilter } from '../../domain/units/unit-filter';
+import { useDeployment, useIsScreenFocused } from '../application';
+
+export const LIST_SORT_ORDERS = ['newest', 'number', 'longest_wait'] as const;
+
+type FilterParameters = Partial<Record<'status' | 'org' | 'category' | 'formation' | 'sort', string>>;
+
+export interface UnitFilterControl {
+  filter: UnitFilter & { search: string; status: UnitStatusFilter };
+  /** Whether an organization, a category or a formation is set. */
+  hasGroupFilter: boolean;
+  setSearch: (text: string) => void;
+  setParameters: (parameters: FilterParameters) => void;
+  resetFilter: () => void;
+}
+
+const CHRONOLOGICAL_FILTERS: readonly UnitStatusFilter[] = ['present', 'checked_out', 'voided'];
+
+/** The filter lives in the route's parameters, so the dashboard can link to one and it survives a lock. */
+export function useUnitFilter(): UnitFilterControl {
+  const parameters = useLocalSearchParams<FilterParameters>();
+  const { org, category, formation } = parameters;
+  // Archiving checks every unit out.
+  const defaultStatus = useDeployment().deployment.status === 'archived' ? 'checked_out' : 'present';
+  const status = UNIT_STATUS_FILTERS.find((value) => value === parameters.status) ?? defaultStatus;
+  const defaultSort = CHRONOLOGICAL_FILTERS.includes(status) ? 'newest' : 'longest_wait';
+  const sort = LIST_SORT_ORDERS.find((value) => value === parameters.sort) ?? defaultSort;
+  const [search, setSearch] = useState('');
+
+  // A link from another screen must show all of its units, so it clears the search.
+  const isFocused = useIsScreenFocused();
+  const filterKey = [status, org, category].join();
+  const [lastRender, setLastRender] = useState({ isFocused, filterKey });
+  if (lastRender.isFocused !== isFocused || lastRender.filterKey !== filterKey) {
+    if (!lastRender.isFocused && lastRender.filterKey !== filterKey) setSearch('');
+    setLastRender({ isFocused, filterKey });
+  }
+
+  return {
+    filter: { search, status, orgId: org, category, formation, sort },
+    hasGroupFilter: !!(org || category || formation),
+    setSearch,
+    setParameters: (changedParameters) => router.setParams(changedParameters),
+    resetFilter() {
+      setSearch('');
+      router.setParams({ status: '', org: '', category: '', formation: '', sort: '' });
+    },
+  };
+}

@@ -1,0 +1,22 @@
+import { readUnitListPage, type UnitListItem } from '../../core/units/read-unit-list-page';
+import type { UnitFilter } from '../../domain/units/unit-filter';
+import { useApplication, useCoreInfiniteQuery, useDeployment, type QueryResult } from '../application';
+import { useRefetchAt } from './use-refetch-at';
+
+export interface UnitPages extends QueryResult<UnitListItem[]> {
+  loadMore: () => void;
+  totalCount: number;
+}
+
+/** Reloads after a change to a unit, and when the clock changes which units match `filter`. */
+export function useUnitPages(filter: UnitFilter): UnitPages {
+  const { clock } = useApplication().ports;
+  const { id } = useDeployment().deployment;
+  const query = useCoreInfiniteQuery(
+    ['unit-pages', id, filter],
+    ['units', 'settings'],
+    (reader, offset: number | null) => readUnitListPage(reader, id, clock.getNow(), filter, offset ?? 0),
+  );
+  useRefetchAt(query.firstPage?.expiresAtMs, query.refetch);
+  return { ...query, totalCount: query.firstPage?.totalCount ?? 0 };
+}

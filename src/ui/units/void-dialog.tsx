@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { voidUnit } from '../../core/units/checkout-commands';
+import type { Unit } from '../../domain/entities/unit';
+import { getUnitLabel } from '../../domain/units/unit-labels';
+import { unitActionMessages } from '../../i18n/unit-action-messages';
+import { unitLogMessages } from '../../i18n/unit-log-messages';
+import { useAppForm, useCoreContext, useMessages } from '../application';
+import { Banner, FormTextField, Text } from '../components';
+import { FormDialog } from './form-dialog';
+import { buildDialogDraftKey } from './unit-dialog-props';
+import { useChangeToast } from './use-change-toast';
+
+export function VoidDialog({ unit, onClose }: { unit: Unit; onClose: () => void }): ReactNode {
+  const context = useCoreContext();
+  const messages = useMessages(unitActionMessages);
+  const { subjects } = useMessages(unitLogMessages);
+  const showChangeToast = useChangeToast();
+  const form = useAppForm({
+    defaultValues: { reason: '' },
+    draftKey: buildDialogDraftKey(unit.deployment_id, 'unit-void', [unit]),
+    onSubmit: (values) => voidUnit(context, unit.deployment_id, unit.id, values),
+    onSuccess(receipt) {
+      showChangeToast(`${subjects.unit_voided}: ${getUnitLabel(unit)}`, receipt);
+      onClose();
+    },
+  });
+  return (
+    <FormDialog
+      title={getUnitLabel(unit)}
+      form={form}
+      submitLabel={messages.void}
+      isDestructive
+      onClose={onClose}
+    >
+      <Text>{messages.voidWarning}</Text>
+      {unit.split_from_unit_id !== null && <Banner tone="warning" message={messages.voidSplitWarning} />}
+      <FormTextField control={form.control} name="reason" label={messages.reason} />
+    </FormDialog>
+  );
+}
