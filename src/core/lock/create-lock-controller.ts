@@ -104,6 +104,7 @@ export function createLockController(ports: Ports): LockController {
     unlockWithBiometrics: serializeCalls((promptText) =>
       unlockWith(() => readBiometricCredentials(secureStore, getActiveDatabase().fileName, promptText)),
     ),
+    reportCorruption: () => enterClosedState({ status: 'unavailable', cause: 'database_corrupt' }),
     getPinDelayMs: () => activeDatabase?.pinLimiter.getDelayMs() ?? 0,
     verifyPin: serializeCalls(authenticatePin),
     changePin: serializeCalls(async (currentPin, newPin) => {

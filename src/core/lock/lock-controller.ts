@@ -47,6 +47,8 @@ export interface LockController {
   eraseDatabase: (fileName: string) => Promise<void>;
   /** Changes the state at once. Resolves when tracked work has ended and the database is closed or unlocked again. */
   lock: () => Promise<void>;
+  /** Locks and enters `unavailable` with the cause `database_corrupt`, which offers a new database. */
+  reportCorruption: () => Promise<void>;
   /** Restarts the idle timeout. The UI calls it on each touch and keystroke. */
   recordUserActivity: () => void;
   /** Locks now if the idle or background deadline has passed; timers do not run while Android pauses the app. */

@@ -78,7 +78,7 @@ export function createLockStateMachine(ports: Ports): LockStateMachine {
   }
 
   /** Only the first corruption blocks the app, so that the user can unlock again and use the readable data. */
-  function reportCorruption({ fileName }: CoreContext): void {
+  function handleCorruption({ fileName }: CoreContext): void {
     if (corruptFileNames.has(fileName)) return;
     corruptFileNames.add(fileName);
     void replaceContext({ status: 'unavailable', cause: 'database_corrupt' });
@@ -93,8 +93,9 @@ export function createLockStateMachine(ports: Ports): LockStateMachine {
       });
       throw error;
     });
-    await loadIdleTimeout(context);
-    const unsubscribeFromCorruptions = context.corruptions.subscribe(() => reportCorruption(context));
+    // Not awaited: a running restore holds the connection until it commits.
+    void loadIdleTimeout(context);
+    const unsubscribeFromCorruptions = context.corruptions.subscribe(() => handleCorruption(context));
     const unsubscribeFromChanges = context.changes.subscribe((tables) => {
       if (tables.includes('settings')) void loadIdleTimeout(context);
     });

@@ -1,0 +1,56 @@
+import * as z from 'zod';
+import { ACTIVITY_TYPES } from '../../domain/activity/activity-record';
+import { BACKUP_KINDS } from '../../domain/backup/restore-plan';
+import { CHAIN_BREAK_CAUSES } from '../../domain/log/log-entry';
+import { organizationSchema } from '../../domain/organizations/organization-schema';
+import { profileSchema } from '../../domain/profiles/writer-profile';
+import { settingsSchema } from '../../domain/settings/settings';
+import { TABLE_BY_ENTITY_TYPE } from '../database/entity-rows';
+import { exportedEntrySchema } from '../hash-chain/exported-entry';
+
+const storedTimestampSchema = z.iso.datetime({ offset: true });
+
+const manifestSchema = z.object({ kind: z.enum(BACKUP_KINDS), created_at: storedTimestampSchema });
+
+/** Starts a deployment's section, which its `entry` and `row` records follow. */
+const sectionSchema = z.object({
+  id: z.string(),
+  name: z.string().nullable(),
+  chain_break: z.object({ seq: z.int().positive(), cause: z.enum(CHAIN_BREAK_CAUSES) }).nullable(),
+});
+
+const rowSchema = z.object({
+  table: z.enum(TABLE_BY_ENTITY_TYPE),
+  columns: z.record(z.string(), z.union([z.string(), z.number(), z.null()])),
+});
+
+export const storedOrganizationSchema = organizationSchema.extend({ id: z.string() });
+
+const activityRecordSchema = z.object({
+  id: z.string(),
+  ts: storedTimestampSchema,
+  type: z.enum(ACTIVITY_TYPES),
+  deployment_id: z.string().nullable(),
+  detail: z.record(z.string(), z.union([z.string(), z.number(), z.boolean(), z.array(z.string())])),
+});
+
+export const backupRecordSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('manifest'), value: manifestSchema }),
+  z.object({ type: z.literal('deployment'), value: sectionSchema }),
+  z.object({ type: z.literal('entry'), value: exportedEntrySchema }),
+  z.object({ type: z.literal('row'), value: rowSchema }),
+  z.object({
+    type: z.literal('profile'),
+    value: profileSchema.extend({ id: z.string(), created_at: storedTimestampSchema }),
+  }),
+  z.object({ type: z.literal('organization'), value: storedOrganizationSchema }),
+  z.object({ type: z.literal('settings'), value: settingsSchema.partial() }),
+  z.object({ type: z.literal('activity_record'), value: activityRecordSchema }),
+]);
+
+export type BackupRecord = z.output<typeof backupRecordSchema>;
+export type Manifest = z.output<typeof manifestSchema>;
+export type DeploymentSection = z.output<typeof sectionSchema>;
+export type BackupRow = z.output<typeof rowSchema>;
+/** The records outside the logs. */
+export type DeviceRecord = Exclude<BackupRecord, { type: 'manifest' | 'deployment' | 'entry' | 'row' }>;

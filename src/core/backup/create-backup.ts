@@ -1,0 +1,34 @@
+import { newPasswordSchema, type NewPasswordInput } from '../../domain/backup/password-schema';
+import { parseInput } from '../../domain/input/parse-input';
+import type { ProgressOptions } from '../../domain/progress';
+import type { CoreContext } from '../context';
+import { listDeployments } from '../deployments/deployment-queries';
+import type { ExportFile } from '../ports/file-store';
+import { ignoreCorruption } from './salvage';
+import { writeBackupFile } from './write-backup';
+
+/** Includes each log whose row in `deployments` was removed or is unreadable. */
+async function listDeploymentIds({ database, checkpoints }: CoreContext): Promise<string[]> {
+  const deployments = await listDeployments(database).catch(ignoreCorruption);
+  const logs = await database
+    .selectFrom('log_entries')
+    .select('deployment_id as id')
+    .distinct()
+    .execute()
+    .catch(ignoreCorruption);
+  const loggedIds = logs?.map(({ id }) => id) ?? checkpoints.listDeploymentIds();
+  return [...new Set([...(deployments ?? []).map(({ id }) => id), ...loggedIds])];
+}
+
+/** Writes every deployment and the device data to a `.brm` file. */
+export function createBackup(
+  context: CoreContext,
+  input: NewPasswordInput,
+  options: ProgressOptions = {},
+): Promise<ExportFile> {
+  return context.trackWork(async () => {
+    const { password } = parseInput(newPasswordSchema, input);
+    const deploymentIds = await listDeploymentIds(context);
+    return writeBackupFile(context, { kind: 'backup', deploymentIds, password }, options);
+  });
+}

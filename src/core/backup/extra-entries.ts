@@ -1,0 +1,77 @@
+import type { ExtraEntry } from '../../domain/backup/restore-plan';
+import { checkInSchema, listVehicles, type CheckInInput } from '../../domain/check-in/check-in-schema';
+import type { UnitFields } from '../../domain/entities/unit';
+import { toUnitDetailsInput } from '../../domain/units/unit-schemas';
+import { findUnitByIdempotencyKey, type CheckInOptions } from '../check-in/check-in-unit';
+import { findDuplicateUnit } from '../check-in/find-duplicate-unit';
+import type { CoreContext } from '../context';
+import { createReplay, replayEntry } from '../hash-chain/replay';
+import { parseEvent, readEntryPages, type StoredEntry } from '../hash-chain/stored-entries';
+import { isEntryIntact } from './compare-logs';
+
+export type MergeDecision =
+  | { mergeAction: Exclude<ExtraEntry['mergeAction'], 'check_in'> }
+  | { mergeAction: 'check_in'; input: CheckInInput; options: CheckInOptions };
+
+const HASH_LENGTH = 64;
+
+/** A merged entry's text ends with the hash of its original. */
+function getCitedHash({ text }: StoredEntry): string {
+  return text.slice(-HASH_LENGTH);
+}
+
+/** The logged fields of the unit that `entry` checks in, with the personal values and without the null ones. */
+function findCheckedInUnit(entry: StoredEntry): UnitFields | undefined {
+  const event = parseEvent(entry.event);
+  if (event?.type !== 'unit_checked_in') return undefined;
+  const replay = createReplay();
+  replayEntry(replay, entry, event);
+  const [unit, ...otherUnits] = replay.entities.units.values();
+  const fields = unit?.fieldValues as UnitFields | undefined;
+  return otherUnits.length === 0 && Array.isArray(fields?.vehicles) ? fields : undefined;
+}
+
+async function decideCheckIn(
+  { database }: CoreContext,
+  entry: StoredEntry,
+  unit: UnitFields,
+): Promise<MergeDecision> {
+  const { deployment_id } = entry;
+  const { data: input } = checkInSchema.safeParse(toUnitDetailsInput(unit));
+  if (!input) return { mergeAction: 'text' };
+  // A terminal's key is kept, because the terminal may deliver the same check-in to this device too.
+  const idempotencyKey = unit.idempotency_key ?? entry.id;
+  if (await findUnitByIdempotencyKey(database, deployment_id, idempotencyKey))
+    return { mergeAction: 'merged' };
+  const candidate = { ...input, id: '', deployment_id, org_id: unit.org_id, vehicles: listVehicles(input) };
+  if (await findDuplicateUnit(database, candidate)) return { mergeAction: 'duplicate_check_in' };
+  return {
+    mergeAction: 'check_in',
+    input,
+    options: { idempotencyKey, sheetKey: unit.sheet_key ?? undefined },
+  };
+}
+
+/** Returns the function that decides what merging an extra entry would do, given the device's current data. */
+export async function createMergeClassifier(
+  context: CoreContext,
+  deploymentId: string,
+  firstDifferingSeq: number,
+): Promise<(entry: StoredEntry) => Promise<MergeDecision>> {
+  const deviceHashes = new Set<string>();
+  const citedHashes = new Set<string>();
+  for await (const page of readEntryPages(context.database, deploymentId, firstDifferingSeq - 1)) {
+    for (const entry of page) {
+      deviceHashes.add(entry.hash);
+      citedHashes.add(getCitedHash(entry));
+    }
+  }
+  return async (entry) => {
+    if (!isEntryIntact(context, entry)) return { mergeAction: 'altered' };
+    // The second condition finds the other device's copies of this device's entries.
+    if (citedHashes.has(entry.hash) || deviceHashes.has(getCitedHash(entry)))
+      return { mergeAction: 'merged' };
+    const unit = findCheckedInUnit(entry);
+    return unit ? decideCheckIn(context, entry, unit) : { mergeAction: 'text' };
+  };
+}

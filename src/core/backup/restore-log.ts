@@ -1,0 +1,156 @@
+import type { Insertable } from 'kysely';
+import type { DeploymentPlan } from '../../domain/backup/restore-plan';
+import { splitIntoChunks } from '../../domain/collections';
+import { createTimeSlicer, type ProgressOptions } from '../../domain/progress';
+import type { CoreContext } from '../context';
+import {
+  ENTITY_TABLES,
+  getDeploymentColumn,
+  ROW_PAGE_SIZE,
+  withUntypedRows,
+  type EntityTable,
+} from '../database/entity-rows';
+import { insertRows } from '../database/insert-rows';
+import type { DatabaseSchema, DatabaseTransaction } from '../database/schema';
+import { getDeploymentState, writeDeploymentState } from '../deployments/deployment-state';
+import { listDifferingRows } from '../hash-chain/compare-rows';
+import { EntryVerifier } from '../hash-chain/entry-verifier';
+import { rebuildRows, reindexLog, reindexUnits } from '../hash-chain/rewrite-log';
+import { insertEntries, readEntryPages } from '../hash-chain/stored-entries';
+import type { BackupRow, DeploymentSection } from './backup-records';
+import type { SectionVisitor } from './read-backup';
+
+interface RestoreScope {
+  context: CoreContext;
+  transaction: DatabaseTransaction;
+  plan: DeploymentPlan;
+  /** Covers the rebuilding of the rows, after the entries are stored. */
+  progress: ProgressOptions;
+}
+
+/** The device's rows that its log does not explain, for example because the last entries were removed. */
+async function readUnloggedRows({
+  transaction,
+  plan,
+  progress: { signal },
+}: RestoreScope): Promise<BackupRow[]> {
+  const replay = await reindexLog(transaction, plan.deploymentId, { signal });
+  const rows: BackupRow[] = [];
+  for (const { table, id } of await listDifferingRows(
+    transaction,
+    plan.deploymentId,
+    replay,
+    createTimeSlicer(signal),
+  )) {
+    const columns = await withUntypedRows(transaction)
+      .selectFrom(table)
+      .selectAll()
+      .where('id', '=', id)
+      .executeTakeFirst();
+    if (columns) rows.push({ table, columns });
+  }
+  return rows;
+}
+
+/** Replaces or adds `rows`. It never overwrites a row of another deployment. */
+async function overlayRows(
+  { transaction, plan: { deploymentId } }: RestoreScope,
+  rows: readonly BackupRow[],
+): Promise<void> {
+  if (rows.length === 0) return;
+  for (const table of ENTITY_TABLES) {
+    const deploymentColumn = getDeploymentColumn(table);
+    const tableRows = rows
+      .filter((row) => row.table === table && row.columns[deploymentColumn] === deploymentId)
+      .map(({ columns }) => columns);
+    for (const page of splitIntoChunks(tableRows, ROW_PAGE_SIZE)) {
+      const ids = page.map(({ id }) => String(id));
+      await withUntypedRows(transaction)
+        .deleteFrom(table)
+        .where(deploymentColumn, '=', deploymentId)
+        .where('id', 'in', ids)
+        .execute();
+      await insertRows(transaction, table, page as Insertable<DatabaseSchema[EntityTable]>[], 'IGNORE');
+    }
+  }
+  await reindexUnits(transaction, deploymentId);
+}
+
+/** True if the file is broken only where the device has intact entries of its own. */
+async function isBreakSuperseded({ context, transaction, plan }: RestoreScope): Promise<boolean> {
+  if (plan.deviceBreak || !plan.fileBreak || plan.fileBreak.seq > plan.deviceHead.seq) return false;
+  const verifier = new EntryVerifier(context.ports.cryptoProvider.computeSha256);
+  verifier.head = plan.deviceHead;
+  for await (const page of readEntryPages(transaction, plan.deploymentId, plan.deviceHead.seq))
+    if (page.some((entry) => verifier.verifyEntry(entry))) return false;
+  return true;
+}
+
+async function createRepairVisitor({ transaction, plan, progress }: RestoreScope): Promise<SectionVisitor> {
+  const { deploymentId, fileHead } = plan;
+  for (const table of ['log_entries', 'log_personal_data'] as const)
+    await transaction
+      .deleteFrom(table)
+      .where('deployment_id', '=', deploymentId)
+      .where('seq', '<=', fileHead.seq)
+      .execute();
+  await writeDeploymentState(transaction, deploymentId, {
+    inherited_break_seq: null,
+    inherited_break_cause: null,
+  });
+  return {
+    visitEntries: (page) => insertEntries(transaction, page),
+    finishSection: () => rebuildRows(transaction, deploymentId, progress),
+  };
+}
+
+async function createAppendVisitor(
+  scope: RestoreScope,
+  { chain_break: declaredBreak }: DeploymentSection,
+): Promise<SectionVisitor> {
+  const { transaction, plan, progress } = scope;
+  const { deploymentId, deviceHead } = plan;
+  const unloggedRows = plan.deviceBreak ? await readUnloggedRows(scope) : [];
+  // Entries that were removed from the database can have left their personal data behind.
+  await transaction
+    .deleteFrom('log_personal_data')
+    .where('deployment_id', '=', deploymentId)
+    .where('seq', '>', deviceHead.seq)
+    .where('seq', '<=', plan.fileHead.seq)
+    .execute();
+
+  async function finishSection(fileRows: BackupRow[]): Promise<void> {
+    if (!declaredBreak || (await isBreakSuperseded(scope))) {
+      await rebuildRows(transaction, deploymentId, progress);
+      return overlayRows(scope, unloggedRows);
+    }
+    // Altered events may not fit the tables. Those beside an unreadable page are genuine and replace unreadable rows.
+    const indexLog = declaredBreak.cause === 'unreadable_page' ? rebuildRows : reindexLog;
+    await indexLog(transaction, deploymentId, progress);
+    await overlayRows(scope, unloggedRows);
+    await overlayRows(scope, fileRows);
+    const { seq, cause } =
+      (await getDeploymentState(transaction, deploymentId)).inheritedBreak ?? declaredBreak;
+    await writeDeploymentState(transaction, deploymentId, {
+      inherited_break_seq: seq,
+      inherited_break_cause: cause,
+    });
+  }
+
+  return {
+    visitEntries: (page) =>
+      insertEntries(
+        transaction,
+        page.filter(({ seq }) => seq > deviceHead.seq),
+      ),
+    finishSection,
+  };
+}
+
+/** The visitor that carries out a plan with the outcome `added`, `extended` or `repaired`. */
+export function createRestoreVisitor(
+  scope: RestoreScope,
+  section: DeploymentSection,
+): Promise<SectionVisitor> {
+  return scope.plan.outcome === 'repaired' ? createRepairVisitor(scope) : createAppendVisitor(scope, section);
+}

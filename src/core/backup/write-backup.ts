@@ -1,0 +1,171 @@
+import type { BackupKind } from '../../domain/backup/restore-plan';
+import { buildFileStem } from '../../domain/exports/file-name';
+import {
+  createTimeSlicer,
+  scaleProgress,
+  throwIfCancelled,
+  type ProgressOptions,
+} from '../../domain/progress';
+import type { Timestamp } from '../../domain/time/timestamp';
+import { backupMessages } from '../../i18n/backup-messages';
+import { insertActivityRecord } from '../activity/activity-records';
+import { getLanguage, getNow, type CoreContext } from '../context';
+import { ENTITY_TABLES } from '../database/entity-rows';
+import { findDeployment } from '../deployments/deployment-queries';
+import { getDeploymentState } from '../deployments/deployment-state';
+import { defineDeviceValue } from '../device-values/device-values';
+import { writeExportFile } from '../exports/write-export-file';
+import { readRowPages } from '../hash-chain/compare-rows';
+import { toExportedEntry } from '../hash-chain/exported-entry';
+import { findChainBreak } from '../hash-chain/find-chain-break';
+import { verifyChain } from '../hash-chain/verify-chain';
+import type { ExportFile } from '../ports/file-store';
+import type { BackupRecord, DeploymentSection } from './backup-records';
+import { encryptChunks } from './encrypted-chunks';
+import { readDeviceRecords } from './read-device-records';
+import { ignoreCorruption, salvageEntryPages } from './salvage';
+
+/** Not derived from the activity records, because a restore adds those of other devices. */
+export const lastBackupTimeValue = defineDeviceValue<Timestamp>('last_backup_at');
+
+/** A chunk ends after the record that reaches this many characters. */
+const CHUNK_TARGET_LENGTH = 128 * 1024;
+const VERIFICATION_PROGRESS_FRACTION = 0.5;
+
+async function verifySection(
+  context: CoreContext,
+  id: string,
+  options: ProgressOptions,
+): Promise<DeploymentSection> {
+  const { chainBreak, verifiedHead } =
+    (await verifyChain(context, id, options).catch(ignoreCorruption)) ??
+    (await findChainBreak(context, id, options));
+  // Unreadable rows are no loss while the whole log is readable, because a restore replays it.
+  const isLogComplete =
+    chainBreak?.cause === 'unreadable_page' &&
+    chainBreak.seq > verifiedHead.seq &&
+    verifiedHead.hash === context.checkpoints.get(id)?.hash;
+  const deployment = await findDeployment(context.database, id).catch(ignoreCorruption);
+  const state = await getDeploymentState(context.database, id).catch(ignoreCorruption);
+  return {
+    id,
+    name: deployment?.name ?? null,
+    chain_break: isLogComplete ? (state?.inheritedBreak ?? null) : chainBreak,
+  };
+}
+
+async function* readSectionRecords(
+  context: CoreContext,
+  deploymentId: string,
+  options: ProgressOptions,
+): AsyncGenerator<BackupRecord[]> {
+  const section = await verifySection(
+    context,
+    deploymentId,
+    scaleProgress(options, 0, VERIFICATION_PROGRESS_FRACTION),
+  );
+  const { onProgress } = scaleProgress(options, VERIFICATION_PROGRESS_FRACTION, 1);
+  const expectedEntryCount = context.checkpoints.get(deploymentId)?.seq ?? Infinity;
+  // An anonymisation or a restore that ran between two pages would leave a log that does not verify.
+  const releaseChainMutex = await context.chainMutex.acquire();
+  try {
+    yield [{ type: 'deployment', value: section }];
+    for await (const page of salvageEntryPages(context, deploymentId)) {
+      yield page.map((entry) => ({ type: 'entry', value: toExportedEntry(entry) }));
+      if (page[0]) onProgress?.(Math.min(1, page[0].seq / expectedEntryCount));
+    }
+    // The rows of a broken log can hold units and changes that its replay lacks.
+    for (const table of section.chain_break ? ENTITY_TABLES : []) {
+      try {
+        for await (const page of readRowPages(context.database, table, deploymentId))
+          yield page.map((columns) => ({ type: 'row', value: { table, columns } }));
+      } catch (error) {
+        ignoreCorruption(error);
+      }
+    }
+  } finally {
+    releaseChainMutex();
+  }
+}
+
+async function* serializeChunks(
+  recordPages: AsyncIterable<BackupRecord[]>,
+  signal: AbortSignal | undefined,
+): AsyncGenerator<string> {
+  const slicer = createTimeSlicer(signal);
+  const serializedRecords: string[] = [];
+  let chunkLength = 0;
+  for await (const records of recordPages) {
+    for (const record of records) {
+      if (chunkLength >= CHUNK_TARGET_LENGTH) {
+        yield `[${serializedRecords.splice(0).join()}]`;
+        chunkLength = 0;
+      }
+      const json = JSON.stringify(record);
+      serializedRecords.push(json);
+      chunkLength += json.length;
+    }
+    if (slicer.isExpired()) await slicer.yieldToEventLoop();
+  }
+  yield `[${serializedRecords.join()}]`;
+}
+
+interface BackupRequest {
+  kind: BackupKind;
+  /** Exactly one for a transfer. */
+  deploymentIds: string[];
+  password: string;
+}
+
+function recordBackup(
+  context: CoreContext,
+  { kind, deploymentIds }: BackupRequest,
+  createdAt: Timestamp,
+): Promise<void> {
+  return context.runTransaction(['activity_records', 'device_values'], async (transaction) => {
+    await insertActivityRecord(context, transaction, {
+      type: 'backup',
+      deployment_id: deploymentIds.length === 1 ? (deploymentIds[0] ?? null) : null,
+      detail: { kind, deployment_ids: deploymentIds },
+    });
+    if (kind === 'backup') await lastBackupTimeValue.write(transaction, createdAt);
+  });
+}
+
+/** Verifies the deployments, writes the `.brm` file and records it. A failed or cancelled run leaves no file. */
+export function writeBackupFile(
+  context: CoreContext,
+  request: BackupRequest,
+  options: ProgressOptions,
+): Promise<ExportFile> {
+  const { kind, deploymentIds, password } = request;
+  const createdAt = getNow(context);
+
+  async function* readRecords(): AsyncGenerator<BackupRecord[]> {
+    yield [{ type: 'manifest', value: { kind, created_at: createdAt } }];
+    for (const [index, deploymentId] of deploymentIds.entries()) {
+      const progress = scaleProgress(
+        options,
+        index / deploymentIds.length,
+        (index + 1) / deploymentIds.length,
+      );
+      yield* readSectionRecords(context, deploymentId, progress);
+    }
+    yield await readDeviceRecords(context.database, kind === 'transfer' ? (deploymentIds[0] ?? null) : null);
+  }
+
+  return writeExportFile(context.ports.fileStore, {
+    // The file name is not encrypted, so it omits the deployment's name.
+    name: `${buildFileStem(null, createdAt, backupMessages[getLanguage(context)].fileTitles[kind])}.brm`,
+    mimeType: 'application/octet-stream',
+    chunks: encryptChunks(
+      context.ports.cryptoProvider,
+      password,
+      serializeChunks(readRecords(), options.signal),
+    ),
+    async beforeClose() {
+      throwIfCancelled(options.signal);
+      await recordBackup(context, request, createdAt).catch(ignoreCorruption);
+    },
+  });
+}

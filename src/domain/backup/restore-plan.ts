@@ -1,0 +1,54 @@
+import type { ChainBreak, ChainHead } from '../log/log-entry';
+import type { Organization } from '../organizations/organization';
+import type { Timestamp } from '../time/timestamp';
+
+export const BACKUP_KINDS = ['backup', 'transfer'] as const;
+export type BackupKind = (typeof BACKUP_KINDS)[number];
+
+type ChangingOutcome = 'added' | 'repaired' | 'extended';
+export type RestoreOutcome = ChangingOutcome | 'anonymised' | 'equal' | 'older' | 'diverged';
+
+/** An entry of a diverged file that the device's log lacks. */
+export interface ExtraEntry {
+  seq: number;
+  occurred_at: Timestamp;
+  subject: string;
+  /** Shortened. */
+  text: string;
+  /**
+   * What merging it does. `duplicate_check_in` adds only the text, because the unit is present. `merged` and `altered`
+   * entries cannot be merged.
+   */
+  mergeAction: 'text' | 'check_in' | 'duplicate_check_in' | 'merged' | 'altered';
+}
+
+export interface Divergence {
+  firstDifferingSeq: number;
+  extraEntries: ExtraEntry[];
+}
+
+/** What a restore would do with one deployment of the file. */
+export interface DeploymentPlan {
+  deploymentId: string;
+  /** Null if neither copy has a readable name. */
+  name: string | null;
+  outcome: RestoreOutcome;
+  fileHead: ChainHead;
+  deviceHead: ChainHead;
+  fileBreak: ChainBreak | null;
+  deviceBreak: ChainBreak | null;
+  /** The organizations as the file's units recorded them. */
+  organizations: Organization[];
+  /** Set for the outcome `diverged`. */
+  divergence: Divergence | null;
+}
+
+export function changesDeployment(
+  plan: DeploymentPlan,
+): plan is DeploymentPlan & { outcome: ChangingOutcome } {
+  return plan.outcome === 'added' || plan.outcome === 'repaired' || plan.outcome === 'extended';
+}
+
+export function isMergeable({ mergeAction }: Pick<ExtraEntry, 'mergeAction'>): boolean {
+  return mergeAction !== 'merged' && mergeAction !== 'altered';
+}

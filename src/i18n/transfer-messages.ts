@@ -1,0 +1,56 @@
+import { defineMessages } from './define-messages';
+
+export const transferMessages = defineMessages({
+  en: {
+    steps: [
+      'Set a password and create the file.',
+      'Send it to the other device, for example by Quick Share, AirDrop or Bluetooth.',
+      'Open “Restore or receive” there and choose the file.',
+    ],
+    transfer: 'Transfer deployment',
+    confirmTitle: 'Transfer now?',
+    confirmMessage:
+      'The transfer is logged. On this device the deployment is then read-only until it is transferred back.',
+    confirm: 'Transfer',
+    archivedTitle: 'This deployment is archived',
+    archivedHint: 'A backup copies archived deployments to another device.',
+    transferredAt: (time: string) => `Transferred on ${time}`,
+    readOnlyHint: 'The logbook is continued on the other device. This copy is read-only.',
+    receive: 'Receive it back',
+    receiveHint: 'Open the transfer file of the other device',
+    createAgain: 'Create the file again',
+    createAgainHint: 'If it did not arrive, or the password is lost',
+    resume: 'Resume on this device',
+    resumeHint: 'If the transfer is off, or the other device has failed',
+    resumeMessage:
+      'Entries made on the other device will be missing here, and it can no longer simply transfer back. They can be carried over one by one from its file. Resuming is logged.',
+    resumeAcknowledgement: 'Nobody is writing on the other device',
+    resumeConfirm: 'Resume',
+  },
+  de: {
+    steps: [
+      'Passwort festlegen und die Datei erstellen.',
+      'Datei an das andere Gerät senden, etwa per Quick Share, AirDrop oder Bluetooth.',
+      'Dort „Wiederherstellen oder empfangen“ öffnen und die Datei wählen.',
+    ],
+    transfer: 'Einsatz übergeben',
+    confirmTitle: 'Jetzt übergeben?',
+    confirmMessage:
+      'Die Übergabe wird im Tagebuch vermerkt. Auf diesem Gerät ist der Einsatz danach bis zur Rückgabe schreibgeschützt.',
+    confirm: 'Übergeben',
+    archivedTitle: 'Dieser Einsatz ist archiviert',
+    archivedHint: 'Archivierte Einsätze gelangen mit einer Sicherung auf ein anderes Gerät.',
+    transferredAt: (time) => `Übergeben am ${time}`,
+    readOnlyHint: 'Das Tagebuch wird auf dem anderen Gerät weitergeführt. Diese Kopie ist schreibgeschützt.',
+    receive: 'Zurücknehmen',
+    receiveHint: 'Übergabedatei des anderen Geräts öffnen',
+    createAgain: 'Datei erneut erstellen',
+    createAgainHint: 'Wenn sie nicht ankam oder das Passwort fehlt',
+    resume: 'Auf diesem Gerät fortsetzen',
+    resumeHint: 'Wenn die Übergabe entfällt oder das andere Gerät ausgefallen ist',
+    resumeMessage:
+      'Einträge des anderen Geräts fehlen dann hier, und eine einfache Rückgabe ist nicht mehr möglich. Sie lassen sich einzeln aus dessen Datei nachtragen. Das Fortsetzen wird im Tagebuch vermerkt.',
+    resumeAcknowledgement: 'Auf dem anderen Gerät schreibt niemand',
+    resumeConfirm: 'Fortsetzen',
+  },
+});

@@ -1,0 +1,62 @@
+import Archive from 'lucide-react-native/icons/archive';
+import { useState, type ReactNode } from 'react';
+import { transferDeployment } from '../../core/transfer/transfer-commands';
+import { shellMessages } from '../../i18n/shell-messages';
+import { transferMessages } from '../../i18n/transfer-messages';
+import { useCoreContext, useDeployment, useMessages } from '../application';
+import { BackupOffer } from '../backup/backup-offer';
+import { EncryptedFileScreen } from '../backup/encrypted-file-screen';
+import { Banner, Row, Screen, Text, Tile, layoutStyles, useConfirm } from '../components';
+import { TerminalWarning } from '../share/terminal-warning';
+import { TransferredView } from './transferred-view';
+
+export function TransferScreen(): ReactNode {
+  const context = useCoreContext();
+  const { deployment, transferredAt } = useDeployment();
+  const messages = useMessages(transferMessages);
+  const title = useMessages(shellMessages).links.transfer;
+  const requestConfirmation = useConfirm();
+  // The deployment is read-only before its file exists; the form stays, with its progress or error, until it is shared.
+  const [isFormOpen, setIsFormOpen] = useState(transferredAt === null);
+
+  if (deployment.status === 'archived') {
+    return (
+      <Screen title={title}>
+        <Banner icon={Archive} title={messages.archivedTitle} message={messages.archivedHint} />
+        <BackupOffer />
+      </Screen>
+    );
+  }
+  if (transferredAt && !isFormOpen)
+    return <TransferredView transferredAt={transferredAt} onCreateAgain={() => setIsFormOpen(true)} />;
+
+  const confirmTransfer = (): Promise<boolean> =>
+    requestConfirmation({
+      title: messages.confirmTitle,
+      message: messages.confirmMessage,
+      confirmLabel: messages.confirm,
+    });
+  return (
+    <EncryptedFileScreen
+      title={title}
+      submitLabel={transferredAt ? messages.createAgain : messages.transfer}
+      confirmSubmission={transferredAt ? undefined : confirmTransfer}
+      createFile={(input, progress) => transferDeployment(context, deployment.id, input, progress)}
+      onShared={() => setIsFormOpen(false)}
+      onBack={transferredAt ? () => setIsFormOpen(false) : undefined}
+    >
+      <TerminalWarning />
+      <Tile>
+        <Text variant="heading">{deployment.name}</Text>
+        {messages.steps.map((step, index) => (
+          <Row key={step} align="flex-start">
+            <Text variant="label">{`${index + 1}.`}</Text>
+            <Text variant="detail" style={layoutStyles.fill}>
+              {step}
+            </Text>
+          </Row>
+        ))}
+      </Tile>
+    </EncryptedFileScreen>
+  );
+}
