@@ -57,9 +57,9 @@ function rewriteDeployment(
       hideWords,
       computeSha256: context.ports.cryptoProvider.computeSha256,
     };
+    const redactedEntryCount = await redactEntries(scope, scaleProgress(options, 0, 0.7));
     await transaction.deleteFrom('log_personal_data').where('deployment_id', '=', deploymentId).execute();
     await transaction.deleteFrom('drafts').where('deployment_id', 'in', [deploymentId, '']).execute();
-    const redactedEntryCount = await redactEntries(scope, scaleProgress(options, 0, 0.7));
     await deletePersonalOrganizations(scope);
     await redactRows(scope, options.signal);
     await transaction

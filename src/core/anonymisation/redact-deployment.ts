@@ -1,4 +1,5 @@
-import { ANONYMISED_PLACEHOLDER } from '../../domain/log/log-entry';
+import { createTermMatcher } from '../../domain/anonymisation/term-matcher';
+import { ANONYMISED_PLACEHOLDER, WORD_PATTERN } from '../../domain/log/log-entry';
 import { PERSONAL_FIELDS } from '../../domain/log/logged-fields';
 import { createTimeSlicer, type ProgressOptions } from '../../domain/progress';
 import { ENTITY_TABLES, withUntypedRows } from '../database/entity-rows';
@@ -6,19 +7,40 @@ import { toSqlValue } from '../database/row-mappers';
 import type { DatabaseTransaction } from '../database/schema';
 import { readRowPages } from '../hash-chain/compare-rows';
 import { redactContent, redactFieldValue } from '../hash-chain/redaction';
-import { getChainHead, readEntryPages } from '../hash-chain/stored-entries';
+import {
+  getChainHead,
+  parseJsonColumn,
+  readEntryPages,
+  type StoredEntry,
+} from '../hash-chain/stored-entries';
 import type { SqlValue } from '../ports/sql-driver';
+
+type WordHider = (text: string) => string;
 
 export interface RedactionScope {
   transaction: DatabaseTransaction;
   deploymentId: string;
-  hideWords: (text: string) => string;
+  hideWords: WordHider;
   computeSha256: (text: string) => string;
 }
 
 const LIST_COLUMNS = new Set(['vehicles', 'items']);
 
-/** Returns the number of changed entries. */
+/** A flagged name is hidden in its own entry even where the term is deselected because it also names a unit. */
+function includeFlaggedNames(entry: StoredEntry, hideWords: WordHider): WordHider {
+  // An event's values must stay equal to the rows, which are redacted by the terms alone.
+  if (entry.flagged_names === null || entry.event !== null) return hideWords;
+  const flaggedNames = createTermMatcher([parseJsonColumn(entry.flagged_names)].flat().map(String));
+  return (text) => {
+    const wordsWithoutFlaggedNames = flaggedNames.hideWords(text).match(WORD_PATTERN) ?? [];
+    let wordIndex = 0;
+    return hideWords(text).replace(WORD_PATTERN, (word) =>
+      wordsWithoutFlaggedNames[wordIndex++] === ANONYMISED_PLACEHOLDER ? ANONYMISED_PLACEHOLDER : word,
+    );
+  };
+}
+
+/** Returns the number of changed entries. It reads the personal data, so it runs before that is deleted. */
 export async function redactEntries(
   { transaction, deploymentId, hideWords, computeSha256 }: RedactionScope,
   { onProgress, signal }: ProgressOptions,
@@ -28,7 +50,7 @@ export async function redactEntries(
   let redactedEntryCount = 0;
   for await (const page of readEntryPages(transaction, deploymentId)) {
     for (const entry of page) {
-      const content = redactContent(entry, hideWords, computeSha256);
+      const content = redactContent(entry, includeFlaggedNames(entry, hideWords), computeSha256);
       if (content) {
         await transaction
           .updateTable('log_entries')
@@ -45,7 +67,7 @@ export async function redactEntries(
   return redactedEntryCount;
 }
 
-function redactColumn(column: string, value: SqlValue, hideWords: RedactionScope['hideWords']): SqlValue {
+function redactColumn(column: string, value: SqlValue, hideWords: WordHider): SqlValue {
   if (typeof value !== 'string') return value;
   if (PERSONAL_FIELDS.has(column)) return ANONYMISED_PLACEHOLDER;
   return toSqlValue(

@@ -32,6 +32,15 @@ function listNameWords(name: string): string[] {
   return words.filter((word) => word.length > 1);
 }
 
+const CALLSIGN_PREFIXES = new Set(
+  SEEDED_ORGANIZATIONS.flatMap(({ callsign_prefixes }) => callsign_prefixes.map(toTermKey)),
+);
+
+/** A known prefix and short numbers, as in "Heros Bonn 22/51". */
+function isCallsign(name: string): boolean {
+  return CALLSIGN_PREFIXES.has(tokenizeText(name)[0] ?? '') && /\d/.test(name) && !/\d{4}/.test(name);
+}
+
 function isFullName(name: string): boolean {
   const words = listNameWords(name).filter((word) => !NON_PERSONAL_TOKENS.has(toTermKey(word)));
   return words.length > 1 && !/\d/.test(name);
@@ -46,9 +55,6 @@ export function deriveTerms(sources: TermSources): Term[] {
   const unitTokens = new Set([...NON_PERSONAL_TOKENS, ...listTokens(sources.unitIdentifiers)]);
   const contextTokens = new Set([...unitTokens, ...listTokens(sources.contextNames)]);
   const { hideWords: hideOrganizations } = createTermMatcher(listOrganizationNames());
-  const callsignPrefixes = new Set(
-    SEEDED_ORGANIZATIONS.flatMap(({ callsign_prefixes }) => callsign_prefixes.map(toTermKey)),
-  );
   const termsByKey = new Map<string, Term>();
 
   function addTerm(text: string, isSelected: boolean): void {
@@ -56,25 +62,26 @@ export function deriveTerms(sources: TermSources): Term[] {
     if (key && !termsByKey.get(key)?.isSelected) termsByKey.set(key, { text, isSelected });
   }
 
-  function addName(name: string, operationalTokens: ReadonlySet<string>): void {
-    const isCallsign =
-      callsignPrefixes.has(tokenizeText(name)[0] ?? '') &&
-      /^\D+(\d{1,3}\D{0,5}){1,4}$/.test(name) &&
-      !/\d{4}/.test(name);
-    const personalTokens = isCallsign
-      ? []
-      : tokenizeText(hideOrganizations(name)).filter(
-          (token) => token.length > 1 && !/^\d+$/.test(token) && !operationalTokens.has(token),
-        );
-    for (const text of [name, ...listNameWords(name)])
+  function addName(name: string, personalTokens: readonly string[]): void {
+    for (const text of [name, ...listNameWords(name)]) {
       addTerm(
         text,
-        tokenizeText(text).some((token) => personalTokens.includes(token)),
+        !isCallsign(name) &&
+          tokenizeText(text).some((token) => /\p{L}/u.test(token) && personalTokens.includes(token)),
       );
+    }
   }
 
-  for (const name of sources.personNames) addName(name, unitTokens);
-  for (const name of sources.correspondents) addName(name, contextTokens);
+  for (const name of sources.personNames)
+    addName(
+      name,
+      tokenizeText(name).filter((token) => !unitTokens.has(token)),
+    );
+  for (const name of sources.correspondents)
+    addName(
+      name,
+      tokenizeText(hideOrganizations(name)).filter((token) => !contextTokens.has(token)),
+    );
   for (const detail of sources.contactDetails) addTerm(detail, true);
   return [...termsByKey.values()];
 }

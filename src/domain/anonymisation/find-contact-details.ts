@@ -1,15 +1,15 @@
 const EMAIL_PATTERN = /[\p{L}\p{N}._%+-]{1,64}@[\p{L}\p{N}-]+(?:\.[\p{L}\p{N}-]+)+/gu;
-const ISO_DATE_PATTERN = /\b(?:19|20)\d\d-[01]\d-[0-3]\d\b/g;
+const DATE_OR_MGRS_PATTERN = /\b(?:(?:19|20)\d\d-[01]\d-[0-3]\d|\d\d?[A-Z] ?[A-Z]{2} \d{5} \d{5})\b/g;
 const STRENGTH_PATTERN = /(?<![\d/])(\d{1,5})\/(\d{1,5})\/(\d{1,5})\/+(\d{1,5})(?![\d/])/g;
 /** Starts with + or 0, has at least 9 digits, and neither starts nor ends inside a number, a date or a time. */
-const PHONE_PATTERN = /(?<![\dA-Za-z]|\d[.,:/-])(?:\+ ?\d|0)(?:[ /()-]{0,3}\d){8,}(?![\dA-Za-z]|[.:]\d)/g;
+const PHONE_PATTERN = /(?<![\dA-Za-z]|\d[.:/-])(?:\+ ?\d|0)(?:[ /()-]{0,3}\d){8,}(?![\dA-Za-z]|[.:]\d)/g;
 
 /** Email addresses and phone numbers. A strength such as 0/12/108/120 is neither. */
 export function findContactDetails(text: string): string[] {
   const emailAddresses = (text.includes('@') && text.match(EMAIL_PATTERN)) || [];
   if (text.search(PHONE_PATTERN) === -1) return emailAddresses;
   const phoneNumbers = text
-    .replace(ISO_DATE_PATTERN, '|')
+    .replace(DATE_OR_MGRS_PATTERN, '|')
     .replace(STRENGTH_PATTERN, (match, leaders, subleaders, crew, total) =>
       Number(leaders) + Number(subleaders) + Number(crew) === Number(total) ? '|' : match,
     )

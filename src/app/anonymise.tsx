@@ -1,0 +1,1 @@
+export { AnonymiseScreen as default } from '../ui/anonymisation/anonymise-screen';

@@ -1,0 +1,1 @@
+export { PersonalDataScreen as default } from '../ui/personal-data/personal-data-screen';

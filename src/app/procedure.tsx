@@ -1,0 +1,1 @@
+export { ProcedureScreen as default } from '../ui/documents/text-document-screen';

@@ -1,0 +1,213 @@
+import { createDecipheriv } from 'node:crypto';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
+import { expect, test } from 'vitest';
+import { createTestDeployment, executeRawSql, TEST_CREDENTIALS } from '../../../test/support/test-context';
+import { createDeploymentExport } from '../../reports/deployment-exports';
+import { verifyLogFile } from '../../reports/json/verify-log-file';
+import { listActivityRecords } from '../activity/activity-records';
+import { announceUnits } from '../announced-units/announcement-commands';
+import { archiveDeployment } from '../archive/archive-deployment';
+import { updateDeployment } from '../deployments/deployment-commands';
+import { getDeployment } from '../deployments/deployment-queries';
+import { saveDraft } from '../drafts/drafts';
+import { runExport } from '../exports/run-export';
+import { handOver } from '../handover/hand-over';
+import { verifyChain } from '../hash-chain/verify-chain';
+import { addLogEntry, correctLogEntry } from '../logbook/entry-commands';
+import { saveMealPlan } from '../meals/save-meal-plan';
+import { createProfile } from '../profiles/profile-commands';
+import { fileSituationReport } from '../situation-reports/file-situation-report';
+import { cancelTask } from '../tasks/closing-commands';
+import { createTask } from '../tasks/task-commands';
+import { voidUnit } from '../units/checkout-commands';
+import { getUnit } from '../units/get-unit';
+import { updateUnit } from '../units/update-unit';
+import { anonymiseDeployment } from './anonymise-deployment';
+import { previewAnonymisation } from './preview-anonymisation';
+
+const NAME = 'Marabel Quöll';
+const PERSONAL_PATTERN = /marabel|qu(ö|oe)ll|1234.?5678|example\.org/i;
+
+const fillFields = (fields) => Object.fromEntries(fields.split(' ').map((field) => [field, NAME]));
+
+/** Every byte of every page, free ones included: AES-256-CBC, with the IV at the start of the 80 reserved bytes. */
+function decryptDatabase(fileBytes) {
+  const pages = [];
+  for (let offset = 0; offset < fileBytes.length; offset += 4096) {
+    const page = fileBytes.subarray(offset, offset + 4096);
+    const decipher = createDecipheriv(
+      'aes-256-cbc',
+      Buffer.from(TEST_CREDENTIALS.keyHex, 'hex'),
+      page.subarray(4016, 4032),
+    );
+    pages.push(decipher.setAutoPadding(false).update(page.subarray(offset === 0 ? 16 : 0, 4016)));
+  }
+  return Buffer.concat(pages);
+}
+
+function listFilesWithPersonalData(dataDirectory) {
+  return readdirSync(dataDirectory, { recursive: true }).filter((fileName) => {
+    const filePath = path.join(dataDirectory, fileName);
+    if (!statSync(filePath).isFile()) return false;
+    const bytes = fileName.endsWith('.db') ? decryptDatabase(readFileSync(filePath)) : readFileSync(filePath);
+    // Hashes and ids are random and could contain the phone number's digits.
+    return PERSONAL_PATTERN.test(fileName + bytes.toString().replace(/[0-9a-f-]{32,}/g, ''));
+  });
+}
+
+async function exportLog(context, deploymentId) {
+  const { uri } = await runExport(
+    context,
+    createDeploymentExport('logbook_json', deploymentId, { language: 'en' }),
+  );
+  return JSON.parse(readFileSync(uri, 'utf8'));
+}
+
+async function typeNameEverywhere({ context, deploymentId, checkInTestUnit }) {
+  await addLogEntry(context, deploymentId, { text: 'QUOELL (marabel@example.org) announces 0171/1234-5678' });
+  await updateDeployment(context, deploymentId, fillFields('name incident_number address'));
+  const unitFields = fillFields('org callsign home_station formation contact_name contact_phone notes');
+  const unit = await checkInTestUnit({
+    ...unitFields,
+    ...fillFields('vehicle plate parking_area station_name'),
+  });
+  await announceUnits(context, deploymentId, [{ ...unitFields, vehicles: [fillFields('type plate')] }]);
+  const task = await createTask(context, deploymentId, {
+    ...fillFields('title description requester destination'),
+    unit_ids: [unit.id],
+  });
+  await fileSituationReport(context, deploymentId, {
+    ...fillFields('recipient medium'),
+    edits: { events: { text: NAME, base_lines: [] } },
+  });
+  await cancelTask(context, deploymentId, task.id, { reason: NAME });
+  await updateUnit(context, deploymentId, unit.id, { callsign: `${NAME} 2`, notes: `Call ${NAME}` });
+  await voidUnit(context, deploymentId, (await checkInTestUnit()).id, { reason: NAME });
+  await correctLogEntry(
+    context,
+    deploymentId,
+    2,
+    fillFields('subject text sender recipient medium control_mark'),
+  );
+  await saveMealPlan(context, deploymentId, {
+    title: NAME,
+    persons: 9,
+    dishes: [{ dish_id: 'pea_stew', serving_count: 1 }],
+    extra_items: [{ name: NAME, quantity: '2', display_unit: 'kg' }],
+  });
+  // Enough rows to split pages, which leaves copies of cells in their unused space.
+  for (let index = 0; index < 150; index++) await checkInTestUnit({ contact_name: NAME });
+  await saveDraft(context, { deploymentId, key: 'entry' }, { text: NAME });
+  return unit;
+}
+
+test('a name typed into every free-text field is gone from all files and exports @req:anonymisation', async () => {
+  const environment = await createTestDeployment();
+  const { context, deploymentId, dataDirectory, ports } = environment;
+  const unit = await typeNameEverywhere(environment);
+  const { master_hash } = await archiveDeployment(context, deploymentId, {});
+  await exportLog(context, deploymentId);
+  expect(listFilesWithPersonalData(dataDirectory)).toHaveLength(2);
+
+  const result = await anonymiseDeployment(context, deploymentId);
+
+  const logFile = await exportLog(context, deploymentId);
+  expect(listFilesWithPersonalData(dataDirectory)).toEqual([]);
+  expect(result).toMatchObject({
+    chainBreak: null,
+    earlierCopies: [{ type: 'export', detail: { kind: 'logbook_json' } }],
+  });
+  expect(await getDeployment(context.database, deploymentId)).toMatchObject({
+    anonymised: true,
+    master_hash,
+  });
+  expect(await getUnit(context.database, deploymentId, unit.id)).toMatchObject({
+    contact_name: '[anonymised]',
+    crew: 8,
+  });
+  expect(await listActivityRecords(context.database, ['anonymised'])).toHaveLength(1);
+
+  const listFailures = (file) =>
+    verifyLogFile(file, ports.cryptoProvider.computeSha256, master_hash).failures;
+  expect(listFailures(logFile)).toEqual([]);
+  const alterations = [
+    (content) => (content.subject = content.subject.replace('Check-in', 'Checkout')),
+    (content) => (content.event.changes[0].field_values.crew = 80),
+  ];
+  for (const alterContent of alterations) {
+    const alteredFile = structuredClone(logFile);
+    expect(alteredFile.entries[3].content).toHaveProperty('redaction_proofs');
+    alterContent(alteredFile.entries[3].content);
+    expect(listFailures(alteredFile)).toMatchObject([{ seq: 4, cause: 'content' }]);
+  }
+});
+
+test('operational data survives a writer named Florian, and a repeat hides further terms @req:anonymisation', async () => {
+  const { context, deploymentId, checkInTestUnit } = await createTestDeployment();
+  await handOver(context, (await createProfile(context, { name: 'Florian' })).id);
+  const unit = await checkInTestUnit({ callsign: 'Florian Sinzig 1/46-1', plate: 'AW-FW 112' });
+  const text =
+    'Florian Sinzig 1/46-1 (AW-FW 112) 1/3/18/22 seit 14.03.2025 08:00 laut Leitstelle und Okonkwo';
+  await addLogEntry(context, deploymentId, { text, sender: 'Leitstelle' });
+  await archiveDeployment(context, deploymentId, {});
+  expect(await previewAnonymisation(context.database, deploymentId)).toContainEqual({
+    text: 'Leitstelle',
+    isSelected: false,
+    entryCount: 1,
+    example: '… seit 14.03.2025 08:00 laut Leitstelle und Okonkwo',
+  });
+
+  await anonymiseDeployment(context, deploymentId);
+  const { entries } = await exportLog(context, deploymentId);
+  expect(entries[1].content.text).not.toMatch(/Florian|Alex/);
+  expect(entries[3].content.text).toBe(text);
+  expect(await getUnit(context.database, deploymentId, unit.id)).toMatchObject({
+    callsign: unit.callsign,
+    vehicles: unit.vehicles,
+  });
+
+  const { chainBreak } = await anonymiseDeployment(context, deploymentId, { terms: ['okonkwo', 'Leader'] });
+  expect(chainBreak).toBeNull();
+  expect((await exportLog(context, deploymentId)).entries[3].content.text).toBe(
+    text.replace('Okonkwo', '[anonymised]'),
+  );
+});
+
+test.each([
+  ["UPDATE log_personal_data SET writer_name = 'Other' WHERE seq = 2", 'personal_data'],
+  ["UPDATE log_entries SET text = 'Altered' WHERE seq = 2", 'content'],
+  ['DELETE FROM log_entries WHERE seq = 2', 'link'],
+])('the break of "%s" survives, and so does the unit', async (statement, cause) => {
+  const { context, deploymentId, dataDirectory, ports, checkInTestUnit } = await createTestDeployment();
+  const unit = await checkInTestUnit({ contact_name: NAME });
+  await archiveDeployment(context, deploymentId, {});
+  await executeRawSql(ports, statement);
+
+  await anonymiseDeployment(context, deploymentId);
+
+  expect((await verifyChain(context, deploymentId)).chainBreak).toEqual({ seq: 2, cause });
+  expect(await getUnit(context.database, deploymentId, unit.id)).toMatchObject({ crew: 8 });
+  expect(listFilesWithPersonalData(dataDirectory)).toEqual([]);
+});
+
+test('an active deployment is refused, and a cancelled run changes nothing', async () => {
+  const { context, deploymentId, checkInTestUnit } = await createTestDeployment();
+  const unit = await checkInTestUnit({ contact_name: NAME });
+  await expect(anonymiseDeployment(context, deploymentId)).rejects.toMatchObject({
+    code: 'deployment_not_archived',
+  });
+  await archiveDeployment(context, deploymentId, {});
+
+  const controller = new AbortController();
+  const options = {
+    signal: controller.signal,
+    onProgress: (fraction) => fraction > 0.5 && controller.abort(),
+  };
+  await expect(anonymiseDeployment(context, deploymentId, options)).rejects.toMatchObject({
+    code: 'cancelled',
+  });
+
+  expect(await getUnit(context.database, deploymentId, unit.id)).toMatchObject({ contact_name: NAME });
+  expect((await verifyChain(context, deploymentId)).chainBreak).toBeNull();
+});

@@ -1,0 +1,75 @@
+import Search from 'lucide-react-native/icons/search';
+import UserSearch from 'lucide-react-native/icons/user-search';
+import { useState, type ReactNode } from 'react';
+import { searchPersonalData } from '../../core/personal-data/search-personal-data';
+import type { PersonalDataSearchResult } from '../../domain/personal-data/personal-data';
+import { documentMessages } from '../../i18n/document-messages';
+import { formatError } from '../../i18n/errors/format-error';
+import { personalDataMessages } from '../../i18n/personal-data-messages';
+import { createPersonalDataJob } from '../../reports/personal-data/personal-data-exports';
+import { useCoreContext, useLanguage, useLongOperation } from '../application';
+import { Button, Columns, EmptyState, ProgressDialog, Screen, TextField, Tile } from '../components';
+import { useStartExport } from '../exports/use-export';
+import { SearchResultList } from './search-result-list';
+
+/** Keeps no draft, because that would store the searched name. */
+export function PersonalDataScreen(): ReactNode {
+  const language = useLanguage();
+  const messages = personalDataMessages[language];
+  const { database } = useCoreContext();
+  const startExport = useStartExport();
+  const [name, setName] = useState('');
+  const [result, setResult] = useState<PersonalDataSearchResult | null>(null);
+  const search = useLongOperation(
+    (progress, query: string) => searchPersonalData(database, query, progress),
+    { onSuccess: setResult, isErrorInline: true },
+  );
+
+  function changeName(nextName: string): void {
+    setName(nextName);
+    setResult(null);
+  }
+
+  function searchName(query: string): void {
+    changeName(query);
+    search.run(query);
+  }
+
+  const footer = result ? (
+    <Columns>
+      <Button
+        label={documentMessages[language].exportJson}
+        onPress={() => startExport(createPersonalDataJob(result, 'json', language))}
+      />
+      <Button
+        label={documentMessages[language].exportPdf}
+        variant="primary"
+        onPress={() => startExport(createPersonalDataJob(result, 'pdf', language))}
+      />
+    </Columns>
+  ) : (
+    <Button label={messages.search} icon={Search} variant="primary" onPress={() => searchName(name)} />
+  );
+  return (
+    <Screen title={messages.title} isScrollable={false} footer={footer}>
+      <Tile>
+        <TextField
+          label={messages.name}
+          value={name}
+          onChange={changeName}
+          onSubmitEditing={() => searchName(name)}
+          autoCapitalize="words"
+          autoCorrect={false}
+          returnKeyType="search"
+          error={search.error ? formatError(search.error.fields?.name ?? search.error, language) : undefined}
+        />
+      </Tile>
+      {result ? (
+        <SearchResultList result={result} onSelectName={searchName} />
+      ) : (
+        <EmptyState icon={UserSearch} title={messages.introTitle} message={messages.intro} />
+      )}
+      <ProgressDialog operation={search} title={messages.searching} isCancellable />
+    </Screen>
+  );
+}
