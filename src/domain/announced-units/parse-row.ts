@@ -10,9 +10,15 @@ import type { ColumnMapping } from './detect-columns';
 
 /** A time of day that passed this recently belongs to a late unit, not to tomorrow. */
 const LATE_ARRIVAL_TOLERANCE_MS = 6 * HOUR_MS;
-const PLACEHOLDER_PATTERN = /^([-–—?./]+|n\/?a|#n\/?[av]|k\.? ?a\.?|null|none|tbd|unknown|unbekannt|offen)$/i;
+const DASH_PATTERN = /^[-–—./]+$/;
+const UNKNOWN_PATTERN = /^(\?+|n\/?a|#n\/?[av]|k\.? ?a\.?|null|none|tbd|unknown|unbekannt|offen)$/i;
 
 type RowValues = Partial<Record<ColumnField, string>>;
+
+/** An empty rank counts as 0, which a dash means and "unknown" does not. */
+function isPlaceholder(field: ColumnField, text: string): boolean {
+  return DASH_PATTERN.test(text) || (UNKNOWN_PATTERN.test(text) && !RANKS.some((rank) => rank === field));
+}
 
 /** A field takes its first filled column; notes collect all of theirs. */
 function collectValues(
@@ -25,7 +31,7 @@ function collectValues(
   mapping.forEach((field, index) => {
     const text = cells[index];
     const header = headerCells[index];
-    if (!field || !text || PLACEHOLDER_PATTERN.test(text)) return;
+    if (!field || !text || isPlaceholder(field, text)) return;
     if (field !== 'notes') values[field] ??= text;
     else noteLines.push(header && matchHeader(header)?.field !== 'notes' ? `${header}: ${text}` : text);
   });
@@ -59,7 +65,7 @@ function getStrengthText(values: RowValues): string | undefined {
   const { strength } = values;
   if (!RANKS.some((rank) => values[rank]) || (strength && !INTEGER_PATTERN.test(strength))) return strength;
   const counts = RANKS.map((rank) => {
-    const text = values[rank] ?? '0';
+    const text = values[rank]?.normalize('NFKC') ?? '0';
     if (!INTEGER_PATTERN.test(text)) throw createFieldError(rank, 'integer_required');
     return parseInt(text, 10);
   });

@@ -7,7 +7,7 @@ import { parseRow } from './parse-row';
 
 const TOTAL_LABEL_PATTERN =
   /^((zwischen|gesamt)?summe|gesamt(stärke)?|insgesamt|(sub|grand )?totals?|sum)\s*(:.*)?$/i;
-const REMARK_PATTERN = /^(#\s|\*|\/\/)|:(\s|$)/;
+const REMARK_PATTERN = /^(#\s|\*|\/\/)|:(\s|$)|^[^\p{L}\p{N}]+$/u;
 
 /** The optional fields whose text must follow a notation. */
 export const PARSED_FIELDS: readonly (ColumnField | null)[] = ['strength', 'expected_at'];

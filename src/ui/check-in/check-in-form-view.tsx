@@ -29,7 +29,7 @@ export function CheckInFormView({ defaultValues, sourceName }: CheckInFormViewPr
   const messages = useMessages(checkInMessages);
   const formMessages = useMessages(checkInFormMessages);
   const { deployment } = useDeployment();
-  const { form, duplicate } = useCheckInForm(defaultValues, sourceName);
+  const { form, savedUnitCount, duplicate } = useCheckInForm(defaultValues, sourceName);
   const { control } = form;
   const arrivalText = useWatch({ control, name: 'occurred_at' })?.text;
   const arrivalLabel = formMessages.fields.occurred_at;
@@ -74,8 +74,9 @@ export function CheckInFormView({ defaultValues, sourceName }: CheckInFormViewPr
       onPress={() => router.replace('/scan')}
     />
   );
+  // The key scrolls back to the top and collapses the details for the next unit of a convoy.
   return (
-    <Screen title={messages.title} actions={scanButton} footer={footer}>
+    <Screen key={savedUnitCount} title={messages.title} actions={scanButton} footer={footer}>
       <OriginNotice form={form} />
       <UnitDetailsFields
         form={form}

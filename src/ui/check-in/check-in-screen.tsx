@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { checkInMessages } from '../../i18n/check-in-messages';
 import { useCoreQuery, useDeployment, useMessages } from '../application';
-import { QueryView, Screen } from '../components';
+import { QueryScreen } from '../components/query-screen';
 import { createCheckInDraft } from './check-in-draft';
 import { CheckInFormView } from './check-in-form-view';
 import { loadAnnouncedDraft, loadPreviousUnitDraft } from './load-check-in-draft';
@@ -30,14 +30,13 @@ export function CheckInScreen(): ReactNode {
     },
   );
   if (isReadOnly) return <ReadOnlyScreen title={title} />;
-
-  const defaultValues = unitId ? prefillQuery.data : createCheckInDraft();
-  const sourceName = unitId ?? source ?? 'manual';
-  if (defaultValues)
-    return <CheckInFormView key={sourceName} defaultValues={defaultValues} sourceName={sourceName} />;
+  if (!unitId)
+    return (
+      <CheckInFormView key={source} defaultValues={createCheckInDraft()} sourceName={source ?? 'manual'} />
+    );
   return (
-    <Screen title={title}>
-      <QueryView query={prefillQuery}>{() => null}</QueryView>
-    </Screen>
+    <QueryScreen title={title} query={prefillQuery}>
+      {(draft) => <CheckInFormView key={unitId} defaultValues={draft} sourceName={unitId} />}
+    </QueryScreen>
   );
 }

@@ -38,7 +38,7 @@ function RankStepper({ label, count, onChange }: RankStepperProps): ReactNode {
         color="secondaryInk"
         numberOfLines={1}
         style={layoutStyles.centeredText}
-      >{`${count} ${label}`}</Text>
+      >{`${label}: ${count}`}</Text>
       <Row gap="gap">
         <Button
           label=""

@@ -21,7 +21,12 @@ import {
   useToast,
   type AppForm,
 } from '../application';
-import { getCheckInDraftKey, type CheckInDraft, type CheckInOrigin } from './check-in-draft';
+import {
+  createCheckInDraft,
+  getCheckInDraftKey,
+  type CheckInDraft,
+  type CheckInOrigin,
+} from './check-in-draft';
 import { useRouteRemoval } from './use-route-removal';
 
 interface SubmitOptions {
@@ -34,6 +39,7 @@ export type CheckInForm = AppForm<CheckInDraft, SubmitOptions>;
 
 interface CheckInFormState {
   form: CheckInForm;
+  savedUnitCount: number;
   duplicate: { error: AppError; onConfirm: () => void; onClose: () => void } | null;
 }
 
@@ -46,6 +52,7 @@ export function useCheckInForm(defaultValues: CheckInDraft, sourceName: string):
   const messages = useMessages(checkInMessages);
   const showToast = useToast();
   const deploymentId = useDeployment().deployment.id;
+  const [savedUnitCount, setSavedUnitCount] = useState(0);
   const [refusal, setRefusal] = useState<{ error: AppError; options: SubmitOptions } | null>(null);
 
   async function submitUnit(values: CheckInDraft, options: SubmitOptions = {}): Promise<Unit | false> {
@@ -71,14 +78,15 @@ export function useCheckInForm(defaultValues: CheckInDraft, sourceName: string):
       message: messages.checkedIn(getUnitLabel(unit), formatStrength(unit)),
       onUndo: () => voidUnit(context, deploymentId, unit.id),
     });
-    const values = form.getValues();
     if (!hasNextUnit) goBack();
-    else if (values.origin?.kind === 'scan') router.replace('/scan');
-    else
-      form.reset(
-        { ...createNextConvoyValues(values), occurred_at: null, origin: null },
-        { keepDefaultValues: true },
-      );
+    else if (sourceName === 'scan') router.replace('/scan');
+    else startNextUnit();
+  }
+
+  function startNextUnit(): void {
+    const nextValues = { ...createCheckInDraft(), ...createNextConvoyValues(form.getValues()) };
+    form.reset(nextValues, { keepDefaultValues: true });
+    setSavedUnitCount((count) => count + 1);
   }
 
   const form: CheckInForm = useAppForm({
@@ -98,6 +106,7 @@ export function useCheckInForm(defaultValues: CheckInDraft, sourceName: string):
 
   return {
     form,
+    savedUnitCount,
     duplicate: refusal && {
       error: refusal.error,
       onConfirm: () => form.submit({ ...refusal.options, confirmsDuplicate: true }),

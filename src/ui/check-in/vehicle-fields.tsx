@@ -79,14 +79,19 @@ function VehicleRow({
   );
 }
 
-/** One row for each vehicle. The type choices follow the row that was edited last. */
+/** A preset decides by itself, and a first vehicle usually has an engine. */
+function needsTrailerChoice({ type, plate }: VehicleFormValues, index: number): boolean {
+  return findVehiclePresets(type).length === 0 && (index > 0 ? Boolean(type || plate) : isTrailerType(type));
+}
+
+/** One row for each vehicle. Only the row whose type was edited last shows choices, which keeps a scanned unit compact. */
 export function VehicleFields({ editor, onPlateTyped }: VehicleFieldsProps): ReactNode {
   const messages = useMessages(checkInFormMessages);
-  const [activeRow, setActiveRow] = useState({ index: 0, typedText: '' });
+  const [activeRow, setActiveRow] = useState({ index: -1, typedText: '' });
   const { organizations, updateValues, getError } = editor;
   const { vehicles } = editor.values;
   const hasSeveralVehicles = vehicles.length > 1;
-  const activeIndex = Math.min(activeRow.index, vehicles.length - 1);
+  const activeIndex = hasSeveralVehicles ? activeRow.index : 0;
   const listError = getError('vehicles');
 
   function appendVehicle(): void {
@@ -117,25 +122,24 @@ export function VehicleFields({ editor, onPlateTyped }: VehicleFieldsProps): Rea
             <VehicleTypeChoices
               editor={editor}
               selectedType={vehicle.type}
+              isFirstVehicle={index === 0}
               query={vehicle.type === activeRow.typedText ? vehicle.type : ''}
               onSelect={(type) =>
                 updateValues((values) => setVehicleType(values, index, type, organizations))
               }
             />
           )}
-          {index > 0 &&
-            !!(vehicle.type || vehicle.plate) &&
-            findVehiclePresets(vehicle.type).length === 0 && (
-              <Checkbox
-                label={messages.trailer}
-                value={vehicle.is_trailer ?? isTrailerType(vehicle.type)}
-                onChange={(is_trailer) =>
-                  updateValues((values) =>
-                    applyDefaults(updateVehicle(values, index, { is_trailer }), organizations),
-                  )
-                }
-              />
-            )}
+          {index === activeIndex && needsTrailerChoice(vehicle, index) && (
+            <Checkbox
+              label={messages.trailer}
+              value={vehicle.is_trailer ?? isTrailerType(vehicle.type)}
+              onChange={(is_trailer) =>
+                updateValues((values) =>
+                  applyDefaults(updateVehicle(values, index, { is_trailer }), organizations),
+                )
+              }
+            />
+          )}
         </Fragment>
       ))}
       {!!listError && <Field label={messages.fields.vehicle} isLabelHidden error={listError} />}

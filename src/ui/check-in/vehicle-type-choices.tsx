@@ -15,6 +15,7 @@ const CHIP_COUNT = 10;
 interface VehicleTypeChoicesProps {
   editor: UnitEditor;
   selectedType: string;
+  isFirstVehicle: boolean;
   query: string;
   onSelect: (type: string) => void;
 }
@@ -22,6 +23,7 @@ interface VehicleTypeChoicesProps {
 export function VehicleTypeChoices({
   editor,
   selectedType,
+  isFirstVehicle,
   query,
   onSelect,
 }: VehicleTypeChoicesProps): ReactNode {
@@ -37,7 +39,9 @@ export function VehicleTypeChoices({
       : findOrganization(values.org, organizations)?.organization.id;
   const recentTypes = recentUnits
     .filter(({ org_id }) => !organizationId || org_id === organizationId)
-    .flatMap(({ vehicles }) => vehicles.flatMap(({ type }) => type || []));
+    .flatMap(({ vehicles }) => vehicles)
+    .filter(({ type, is_trailer }) => type && !(isFirstVehicle && is_trailer))
+    .map(({ type }) => type);
   const listTypes = (text: string): string[] => searchVehicleTypes(text, { organizationId, recentTypes });
 
   return (

@@ -6,6 +6,7 @@ import { Button, TextField } from '../components';
 /** A single change of this length is a paste. A keyboard scanner types, and ends with Enter. */
 const MIN_PASTE_LENGTH = 80;
 
+/** Takes the focus without the on-screen keyboard, so a keyboard scanner needs no tap and the camera stays visible. */
 export function LinkField({ onSubmit }: { onSubmit: (text: string) => void }): ReactNode {
   const messages = useMessages(scanMessages);
   const [text, setText] = useState('');
@@ -19,7 +20,8 @@ export function LinkField({ onSubmit }: { onSubmit: (text: string) => void }): R
     <TextField
       label={messages.linkField}
       placeholder={messages.linkPlaceholder}
-      inputMode="url"
+      autoFocus
+      showSoftInputOnFocus={false}
       autoCapitalize="none"
       submitBehavior="submit"
       blurOnSubmit={false}

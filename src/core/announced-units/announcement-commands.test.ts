@@ -1,0 +1,109 @@
+import { expect, test } from 'vitest';
+import { createTestDeployment } from '../../../test/support/test-context';
+import { verifyChain } from '../hash-chain/verify-chain';
+import { voidUnit } from '../units/checkout-commands';
+import { getForceSummary } from '../units/get-force-summary';
+import { announceUnit } from './announce-unit';
+import { countExpectedUnits, listExpectedUnits, summarizeExpectedUnits } from './announced-unit-queries';
+import { announceUnits, cancelAnnouncements, restoreAnnouncements } from './announcement-commands';
+
+const ANNOUNCEMENT = {
+  org: 'FF',
+  callsign: 'Florian Sinzig 1/46-1',
+  vehicles: [{ type: 'HLF 20', plate: 'AW-FW 46' }],
+  strength: '1/8',
+  formation: 'Zug 1',
+  contact_name: 'Mara Test',
+  contact_phone: '0171 3920012',
+};
+const MANY_ANNOUNCEMENTS = Array.from({ length: 120 }, (_, index) => ({ callsign: `Heros ${index}` }));
+
+async function createAnnouncedDeployment(inputs = [ANNOUNCEMENT]) {
+  const environment = await createTestDeployment();
+  const { context, deploymentId } = environment;
+  const ids = await announceUnits(context, deploymentId, inputs);
+  return { ...environment, ids, countExpected: () => countExpectedUnits(context.database, deploymentId) };
+}
+
+test('announced units are logged and paged, and count toward no strength', async () => {
+  const { context, deploymentId, clock, ids } = await createAnnouncedDeployment([
+    ANNOUNCEMENT,
+    ...MANY_ANNOUNCEMENTS,
+  ]);
+  const { database } = context;
+  const firstPage = await listExpectedUnits(database, deploymentId, { limit: 100 });
+  const lastPage = await listExpectedUnits(database, deploymentId, {
+    limit: 100,
+    cursor: firstPage.nextCursor,
+  });
+
+  expect([...firstPage.items, ...lastPage.items].map(({ id }) => id)).toEqual(ids);
+  expect(lastPage.nextCursor).toBeNull();
+  expect(await summarizeExpectedUnits(database, deploymentId)).toEqual({
+    unitCount: 121,
+    unknownStrengthCount: 120,
+    strength: { leaders: 0, subleaders: 1, crew: 8 },
+  });
+  expect((await getForceSummary(database, deploymentId, clock.getNow())).total.unitCount).toBe(0);
+  expect(JSON.stringify(await database.selectFrom('log_entries').selectAll().execute())).not.toContain(
+    'Mara',
+  );
+  expect((await verifyChain(context, deploymentId)).chainBreak).toBeNull();
+});
+
+test('an invalid or cancelled import announces nothing', async () => {
+  const { context, deploymentId, countExpected } = await createAnnouncedDeployment([]);
+  const controller = new AbortController();
+  const progress = { signal: controller.signal, onProgress: () => controller.abort() };
+  await expect(announceUnits(context, deploymentId, [...MANY_ANNOUNCEMENTS, {}])).rejects.toMatchObject({
+    code: 'invalid_input',
+  });
+  await expect(announceUnits(context, deploymentId, MANY_ANNOUNCEMENTS, progress)).rejects.toMatchObject({
+    code: 'cancelled',
+  });
+  expect(await countExpected()).toBe(0);
+});
+
+test.each([
+  [{ plate: 'aw fw46' }, 0, { formation: 'Zug 1', contact_name: 'Mara Test' }],
+  [{ callsign: 'Fl. Sinzig 01-46-01', contact_name: 'Bea' }, 0, { contact_name: 'Bea', contact_phone: null }],
+  [{ callsign: ANNOUNCEMENT.callsign, org: 'THW' }, 1, { formation: null }],
+  [{ callsign: 'Florian Sinzig 1/46' }, 1, { formation: null }],
+])('the check-in %j leaves %i expected', async (input, expectedCount, expectedFields) => {
+  const { checkInTestUnit, countExpected } = await createAnnouncedDeployment();
+  expect(await checkInTestUnit(input)).toMatchObject(expectedFields);
+  expect(await countExpected()).toBe(expectedCount);
+});
+
+test('a prefilled arrival keeps cleared fields empty, ignores a stale id, and can be undone', async () => {
+  const { context, deploymentId, checkInTestUnit, countExpected, ids } = await createAnnouncedDeployment();
+  const unit = await checkInTestUnit({}, { announcedUnitId: ids[0], isPrefilled: true });
+  expect([unit.contact_name, await countExpected()]).toEqual([null, 0]);
+  for (const announcedUnitId of [ids[0], 'unknown']) {
+    expect((await checkInTestUnit({}, { announcedUnitId })).contact_name).toBeNull();
+  }
+  await voidUnit(context, deploymentId, unit.id);
+  expect(await countExpected()).toBe(1);
+});
+
+test('cancels and restores only expected units', async () => {
+  const { context, deploymentId, checkInTestUnit, countExpected, ids } = await createAnnouncedDeployment([
+    ANNOUNCEMENT,
+    { org: 'THW' },
+  ]);
+  await checkInTestUnit({ plate: 'AW-FW 46' });
+  expect(await cancelAnnouncements(context, deploymentId, 'all')).toEqual([ids[1]]);
+  expect(await restoreAnnouncements(context, deploymentId, ids)).toEqual([ids[1]]);
+  expect(await countExpected()).toBe(1);
+});
+
+test('refuses to announce an expected or present unit', async () => {
+  const { context, deploymentId, checkInTestUnit } = await createAnnouncedDeployment();
+  await expect(announceUnit(context, deploymentId, ANNOUNCEMENT)).rejects.toMatchObject({
+    code: 'announced_unit_duplicate',
+  });
+  await checkInTestUnit({ plate: 'AW-FW 46' });
+  await expect(announceUnit(context, deploymentId, ANNOUNCEMENT)).rejects.toMatchObject({
+    code: 'duplicate_unit',
+  });
+});

@@ -1,0 +1,121 @@
+import { expect, test } from 'vitest';
+import { listSeededOrganizations } from '../organizations/organization';
+import { searchOrganizations } from '../organizations/search-organizations';
+import { searchVehicleTypes } from '../vehicles/search-vehicle-types';
+import { isTrailerType } from '../vehicles/vehicle-presets';
+import { toCheckInInput } from './form-input';
+import {
+  addVehicle,
+  applyDefaults,
+  applySuggestion,
+  removeVehicle,
+  setRankCount,
+  setVehicleType,
+} from './form-updates';
+import { createFormValues, createNextConvoyValues } from './form-values';
+
+const ORGANIZATIONS = listSeededOrganizations('de');
+const EMPTY_VALUES = createFormValues();
+const selectType = (values, type, index = 0) => setVehicleType(values, index, type, ORGANIZATIONS);
+
+test.each([
+  ['LF 20', 'Feuerwehr', '0/1/8'],
+  ['lf20/16', 'Feuerwehr', '0/1/8'],
+  ['GKW', 'Technisches Hilfswerk', '0/2/7'],
+  ['RTW', '', '0/1/1'],
+  ['GW-L', 'Feuerwehr', ''],
+  ['MTW', '', ''],
+  ['Unimog Eigenbau', '', ''],
+])('%s replaces the defaults of another preset with %j and %j', (type, org, strength) => {
+  expect(selectType(selectType(EMPTY_VALUES, 'ELW 1'), type)).toMatchObject({ org, strength });
+});
+
+test('a preset keeps what the user set', () => {
+  const values = { ...EMPTY_VALUES, org: 'Werkfeuerwehr', strength: '0/1/8' };
+  expect(selectType(selectType(values, 'LF 20'), 'GKW')).toMatchObject({
+    org: 'Werkfeuerwehr',
+    strength: '0/1/8',
+  });
+});
+
+test('a callsign prefix outranks the organization of a preset', () => {
+  const values = { ...selectType(EMPTY_VALUES, 'ELW 1'), callsign: 'akkon Bonn 11' };
+  expect(applyDefaults(values, ORGANIZATIONS).org).toBe('Johanniter-Unfall-Hilfe');
+});
+
+test('several vehicles add up, unless one has no usual crew', () => {
+  const values = addVehicle(selectType(EMPTY_VALUES, 'LF 20'));
+  expect(selectType(values, 'ELW 1', 1).strength).toBe('1/2/10');
+  expect(selectType(values, 'Anh Strom', 1).strength).toBe('0/1/8');
+  expect(selectType(values, 'MTW', 1).strength).toBe('');
+  expect(removeVehicle(selectType(values, 'ELW 1', 1), 0, ORGANIZATIONS).strength).toBe('1/1/2');
+});
+
+test('a convoy keeps only organization, home station and formation', () => {
+  const sharedValues = { org: 'Feuerwehr', home_station: 'Sinzig', formation: 'Zug 1' };
+  const values = {
+    ...selectType(EMPTY_VALUES, 'LF 20'),
+    ...sharedValues,
+    callsign: 'Florian 1',
+    contact_name: 'Mara Test',
+  };
+  expect(createNextConvoyValues(values)).toEqual({ ...EMPTY_VALUES, ...sharedValues });
+});
+
+test('steppers continue from typed text and never write an ambiguous one', () => {
+  expect(setRankCount('1/8', 'leaders', 1)).toBe('1/1/8');
+  expect(setRankCount('1/8/8', 'crew', 9)).toBe('1/8/9/18');
+  expect(setRankCount('0/0/1', 'crew', 0)).toBe('');
+});
+
+test('a suggestion keeps a typed strength', () => {
+  const suggestion = { org_name: 'THW', callsign: 'Heros 22/51', leaders: 0, subleaders: 2, crew: 7 };
+  expect(applySuggestion(EMPTY_VALUES, suggestion, ORGANIZATIONS).strength).toBe('0/2/7');
+  expect(applySuggestion({ ...EMPTY_VALUES, strength: '1/5' }, suggestion, ORGANIZATIONS)).toMatchObject({
+    callsign: 'Heros 22/51',
+    strength: '1/5',
+  });
+});
+
+test('reports every invalid field by its form path', () => {
+  const vehicles = [
+    { type: 'x'.repeat(201), plate: '' },
+    { type: '', plate: 'x'.repeat(201) },
+  ];
+  const matchCode = (code) => expect.objectContaining({ code });
+  expect(() => toCheckInInput({ ...EMPTY_VALUES, vehicles, strength: '1/8/9', bed_count: 'many' })).toThrow(
+    expect.objectContaining({
+      fields: {
+        org: matchCode('value_required'),
+        'vehicles.0.type': matchCode('text_too_long'),
+        'vehicles.1.plate': matchCode('text_too_long'),
+        strength: matchCode('strength_ambiguous'),
+        bed_count: matchCode('integer_required'),
+      },
+    }),
+  );
+});
+
+test('searches rank an exact match before recent values and substrings', () => {
+  expect(searchVehicleTypes('lf20', { recentTypes: ['HLF 20'] }).slice(0, 2)).toEqual([
+    'LF 20',
+    'LF 20 KatS',
+  ]);
+  expect(searchVehicleTypes('', { recentTypes: ['Eigenbau', 'gkw'] }).slice(0, 3)).toEqual([
+    'Eigenbau',
+    'GKW',
+    'LF 20',
+  ]);
+  expect(searchOrganizations('johann', ORGANIZATIONS)[0].abbreviation).toBe('JUH');
+});
+
+test.each([
+  ['FwA Licht', true],
+  ['Bootsanhänger', true],
+  ['Command Trailer', true],
+  ['LKW mit Anhänger', false],
+  ['Truck with trailer', false],
+  ['ABC-Erkunder', false],
+])('%s is a trailer: %s', (type, expected) => {
+  expect(isTrailerType(type)).toBe(expected);
+});

@@ -1,0 +1,145 @@
+import { archiveDeployment } from '../../src/core/archive/archive-deployment';
+import { checkOutUnits } from '../../src/core/units/checkout-commands';
+import { expect, test } from '../support/app-fixture';
+import { createTapCounter } from '../support/tap-counter';
+
+const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
+const listUnitRows = async (app) =>
+  (await app.executeRawSql('SELECT * FROM units WHERE voided_at IS NULL ORDER BY unit_number')).rows;
+
+test('acceptance 1: a second ABC123 is created only after confirming @req:duplicate-check', async ({
+  app,
+  page,
+}) => {
+  await app.seedDeployment();
+  await app.openUnlocked('/dashboard');
+  for (let index = 0; index < 2; index++) {
+    await expect(getField(page, 'Plate')).toBeHidden();
+    await getButton(page, 'Check in').click();
+    await getButton(page, 'LF 20').click();
+    await getField(page, 'Plate').fill('ABC123');
+    await getButton(page, 'Check in').click();
+  }
+
+  await expect(page.getByRole('dialog', { name: 'Possible duplicate' })).toContainText('LF 20 (ABC123)');
+  expect(await listUnitRows(app)).toHaveLength(1);
+  await getButton(page, 'Check in anyway').click();
+  await expect(page.getByText('#2 LF 20 (ABC123) checked in')).toBeVisible();
+  expect(await listUnitRows(app)).toHaveLength(2);
+});
+
+test.describe('in German at 390×844', () => {
+  test.use({ locale: 'de', viewport: { width: 390, height: 844 } });
+
+  test('"Feuerwehr, LF 20, ABC123, 1/1/7" takes 5 taps and no scrolling @req:check-in', async ({
+    app,
+    page,
+  }) => {
+    const counter = createTapCounter(page);
+    await app.seedDeployment();
+    await app.openUnlocked('/dashboard');
+    await counter.tapButton(/anmelden$/i);
+    await counter.tapButton('LF 20');
+    await counter.fillField('Kennzeichen', 'ABC123');
+    await counter.fillField('Stärke', '1/1/7');
+    await expect(page.getByTestId('entered-strength')).toHaveText('1/1/7/9');
+    await expect(getButton(page, 'Weitere Angaben')).toBeInViewport({ ratio: 1 });
+    await counter.tapButton('Anmelden');
+
+    await expect(page.getByText('angemeldet, 1/1/7/9')).toBeVisible();
+    expect(counter.tapCount).toBeLessThanOrEqual(5);
+    const [unit] = await listUnitRows(app);
+    expect(unit).toMatchObject({ org_name: 'Feuerwehr', leaders: 1, subleaders: 1, crew: 7 });
+    expect(JSON.parse(unit.vehicles)).toEqual([{ type: 'LF 20', plate: 'ABC123', is_trailer: false }]);
+  });
+});
+
+test('a convoy of 20 vehicles takes at most 85 taps', async ({ app, page }) => {
+  test.slow();
+  const counter = createTapCounter(page);
+  await app.seedDeployment();
+  await app.openUnlocked('/dashboard');
+  await counter.tapButton('Check in');
+  for (let number = 1; number <= 20; number++) {
+    if (number % 2 === 1) await counter.tapButton('LF 20');
+    else await counter.fillField('Vehicle', 'TLF 3000');
+    await counter.fillField('Plate', `AW-FW ${number}`);
+    await counter.fillField('Callsign', `Florian ${number}`);
+    await counter.tapButton('Save and next');
+    await expect(page.getByText(`#${number} Florian ${number} checked in`)).toBeVisible();
+  }
+  await counter.tapButton('Back');
+
+  expect(counter.tapCount).toBeLessThanOrEqual(85);
+  expect((await listUnitRows(app)).map(({ org_name, crew }) => [org_name, crew])).toEqual(
+    Array.from({ length: 20 }, (_, index) => ['Fire service', index % 2 === 0 ? 8 : 2]),
+  );
+  await expect.poll(async () => (await app.executeRawSql('SELECT key FROM drafts')).rows).toEqual([]);
+});
+
+test('invalid input names its field, the draft survives a restart, and a double tap creates one unit', async ({
+  app,
+  page,
+}) => {
+  await app.seedDeployment();
+  await app.openUnlocked('/check-in');
+  await getField(page, 'Strength').fill('1/8/9');
+  await getButton(page, 'More details').click();
+  await getField(page, 'Formation').fill('Zug 1');
+  await getField(page, 'Beds needed').fill('many');
+  await getButton(page, 'Check in').click();
+  await expect(page.getByText('Enter 0/1/8/9 or 1/8/9/18.')).toBeVisible();
+  await expect(page.getByText('This field is required.')).toBeVisible();
+  await expect(getField(page, 'Beds needed')).toHaveAttribute('aria-invalid', 'true');
+  await expect
+    .poll(async () => JSON.stringify(await app.executeRawSql('SELECT value FROM drafts')))
+    .toContain('many');
+
+  await app.openUnlocked('/check-in');
+  await expect(getField(page, 'Strength')).toHaveValue('1/8/9');
+  await getField(page, 'Strength').fill('1/8');
+  await getButton(page, 'Increase Leaders').click();
+  await getButton(page, 'All organizations').click();
+  await page.getByRole('dialog').getByLabel('Search').fill('Deichverband');
+  await getButton(page, 'Use “Deichverband”').click();
+  await getButton(page, 'More details').click();
+  await getField(page, 'Beds needed').fill('4');
+  await page.getByRole('radio', { name: '−30 min' }).click();
+  await getButton(page, 'Save and next').dblclick();
+
+  await expect(page.getByText('checked in, 1/1/8/10')).toBeVisible();
+  await expect(getButton(page, 'More details')).toHaveText(/Zug 1$/);
+  const units = await listUnitRows(app);
+  expect(units).toMatchObject([{ org_name: 'Deichverband', formation: 'Zug 1', bed_count: 4 }]);
+  expect(Date.now() - Date.parse(units[0].checked_in_at)).toBeGreaterThanOrEqual(30 * 60_000);
+  await getButton(page, 'Undo').click();
+  await expect.poll(() => listUnitRows(app)).toEqual([]);
+});
+
+test('a unit that has left is suggested while typing, and can be checked in again', async ({ app, page }) => {
+  const unitId = await app.seedDeployment(async ({ context, deploymentId, checkInTestUnit }) => {
+    const vehicles = { vehicle: 'GKW', plate: 'THW-99001', additional_vehicles: [{ type: 'Anh NEA' }] };
+    const { id } = await checkInTestUnit({ org: 'THW', callsign: 'Heros Sinzig 22/51', ...vehicles });
+    await checkOutUnits(context, deploymentId, { unit_ids: [id] });
+    return id;
+  });
+  await app.openUnlocked('/check-in');
+  await getField(page, 'Plate').fill('thw 990');
+  await getButton(page, /^Heros Sinzig 22\/51/).click();
+  await expect(getField(page, 'Vehicle 2')).toHaveValue('Anh NEA');
+
+  await app.openUnlocked(`/check-in?previousUnitId=${unitId}`);
+  await getButton(page, 'Remove vehicle 2').click();
+  await getButton(page, 'Check in').click();
+  await expect(page.getByText('#2 Heros Sinzig 22/51 checked in')).toBeVisible();
+  const [, unit] = await listUnitRows(app);
+  expect([unit.previous_unit_id, JSON.parse(unit.vehicles).length]).toEqual([unitId, 1]);
+});
+
+test('an archived deployment takes no check-in', async ({ app, page }) => {
+  await app.seedDeployment(({ context, deploymentId }) => archiveDeployment(context, deploymentId, {}));
+  await app.openUnlocked('/check-in');
+  await expect(page.getByText('Deployment sealed')).toBeVisible();
+  await expect(getButton(page, 'Check in')).toBeHidden();
+});

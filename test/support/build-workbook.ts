@@ -1,0 +1,49 @@
+import { strToU8, zipSync } from 'fflate';
+
+const RELATIONSHIPS_URI = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
+const STYLES_XML = '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="22"/></cellXfs></styleSheet>';
+
+function buildCell(value, reference) {
+  if (value === null) return '';
+  if (value instanceof Date)
+    return `<c r="${reference}" s="1"><v>${value.getTime() / 86_400_000 + 25_569}</v></c>`;
+  if (typeof value === 'number') return `<c r="${reference}"><v>${value}</v></c>`;
+  return `<c r="${reference}" t="inlineStr"><is><t>${value}</t></is></c>`;
+}
+
+function buildSheet(rows) {
+  const rowElements = rows.map((cells, rowIndex) => {
+    const cellElements = cells.map((value, index) =>
+      buildCell(value, `${String.fromCharCode(65 + index)}${rowIndex + 1}`),
+    );
+    return `<row r="${rowIndex + 1}">${cellElements.join('')}</row>`;
+  });
+  return `<worksheet><sheetData>${rowElements.join('')}</sheetData></worksheet>`;
+}
+
+/** A minimal XLSX file. A cell is a string without XML markup, a number, a `Date` or null. */
+export function buildWorkbook(rowsBySheetName) {
+  const names = Object.keys(rowsBySheetName);
+  const sheetElements = names.map(
+    (name, index) => `<sheet name="${name}" sheetId="${index + 1}" r:id="s${index}"/>`,
+  );
+  const relationships = [
+    `<Relationship Id="styles" Type="${RELATIONSHIPS_URI}/styles" Target="styles.xml"/>`,
+    ...names.map(
+      (_, index) =>
+        `<Relationship Id="s${index}" Type="${RELATIONSHIPS_URI}/worksheet" Target="s${index}.xml"/>`,
+    ),
+  ];
+  const files = [
+    [
+      'xl/workbook.xml',
+      `<workbook xmlns:r="${RELATIONSHIPS_URI}"><sheets>${sheetElements.join('')}</sheets></workbook>`,
+    ],
+    ['xl/_rels/workbook.xml.rels', `<Relationships>${relationships.join('')}</Relationships>`],
+    ['xl/styles.xml', STYLES_XML],
+    ...names.map((name, index) => [`xl/s${index}.xml`, buildSheet(rowsBySheetName[name])]),
+  ];
+  return Buffer.from(
+    zipSync(Object.fromEntries(files.map(([path, xml]) => [path, strToU8(xml)])), { level: 1 }),
+  );
+}
