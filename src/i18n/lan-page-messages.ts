@@ -4,9 +4,13 @@ import { defineMessages } from './define-messages';
 export const lanPageMessages = defineMessages({
   en: {
     languageName: 'English',
+    dashboard: 'Dashboard',
+    exercise: 'Exercise',
+    archived: 'This deployment has ended and takes no check-ins.',
+    transferred: 'This deployment was transferred to another phone. Scan the QR code there.',
     connecting: 'Connecting to the phone …',
     disconnected: 'No connection to the phone',
-    disconnectedHint: 'It is locked or out of range. This page reconnects by itself.',
+    disconnectedHint: 'The phone is locked or out of range. This page reconnects by itself.',
     dataAge: (time: string, age: string) => `These figures are from ${time}, ${age} old.`,
     openTasks: 'Open tasks',
     statusFilter: 'Show units by status',
@@ -17,13 +21,18 @@ export const lanPageMessages = defineMessages({
     pageRange: (first: number, last: number, total: number) => `${first}–${last} of ${total}`,
     previousPage: 'Previous page',
     nextPage: 'Next page',
-    autoPaging: 'Turn pages',
+    autoPaging: 'Turn pages automatically',
   },
   de: {
     languageName: 'Deutsch',
+    dashboard: 'Übersicht',
+    exercise: 'Übung',
+    archived: 'Dieser Einsatz ist beendet und nimmt keine Anmeldungen an.',
+    transferred: 'Dieser Einsatz wurde an ein anderes Telefon übergeben. Bitte dort den QR-Code scannen.',
     connecting: 'Verbindung zum Telefon wird aufgebaut …',
     disconnected: 'Keine Verbindung zum Telefon',
-    disconnectedHint: 'Es ist gesperrt oder außer Reichweite. Diese Seite verbindet sich von selbst wieder.',
+    disconnectedHint:
+      'Das Telefon ist gesperrt oder außer Reichweite. Diese Seite verbindet sich von selbst wieder.',
     dataAge: (time, age) => `Diese Zahlen sind von ${time}, also ${age} alt.`,
     openTasks: 'Offene Aufträge',
     statusFilter: 'Einheiten nach Status anzeigen',
@@ -34,6 +43,6 @@ export const lanPageMessages = defineMessages({
     pageRange: (first, last, total) => `${first}–${last} von ${total}`,
     previousPage: 'Vorherige Seite',
     nextPage: 'Nächste Seite',
-    autoPaging: 'Selbst blättern',
+    autoPaging: 'Automatisch blättern',
   },
 });

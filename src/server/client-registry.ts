@@ -32,7 +32,10 @@ export interface ClientRegistry {
 }
 
 /** The registry outlives a lock, so it asks for the current context on each write. */
-export async function loadClientRegistry(getOpenContext: () => CoreContext): Promise<ClientRegistry> {
+export async function loadClientRegistry(
+  getOpenContext: () => CoreContext,
+  onChange: () => void,
+): Promise<ClientRegistry> {
   const { ports, database, fileName } = getOpenContext();
   const knownTerminals = await listKnownTerminals(database);
   const clientsByAddress = new Map<string, { localAddress: string; lastContactMs: number }>();
@@ -65,6 +68,7 @@ export async function loadClientRegistry(getOpenContext: () => CoreContext): Pro
     fileName,
     recordClient({ remoteAddress, localAddress }) {
       clientsByAddress.set(remoteAddress, { localAddress, lastContactMs: getNowMs() });
+      onChange();
     },
     recordTerminal(report) {
       const previousRecord = terminalsById.get(report.id);
@@ -74,6 +78,7 @@ export async function loadClientRegistry(getOpenContext: () => CoreContext): Pro
         lastContactMs: getNowMs(),
         hasReconnected: true,
       });
+      onChange();
       if (previousRecord?.deploymentId === report.deploymentId) return;
       for (const terminalId of [...terminalsById.keys()].slice(0, -MAX_TERMINAL_COUNT))
         terminalsById.delete(terminalId);
@@ -81,6 +86,7 @@ export async function loadClientRegistry(getOpenContext: () => CoreContext): Pro
     },
     removeTerminal(terminalId) {
       terminalsById.delete(terminalId);
+      onChange();
       void saveTerminals();
     },
     disconnectAll() {

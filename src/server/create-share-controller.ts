@@ -66,7 +66,7 @@ export function createShareController(
   async function resolveClients(context: CoreContext): Promise<ClientRegistry> {
     if (clients?.fileName !== context.fileName) {
       await endSession();
-      clients = await loadClientRegistry(getOpenContext);
+      clients = await loadClientRegistry(getOpenContext, publishState);
     }
     return clients;
   }
@@ -145,9 +145,6 @@ export function createShareController(
       runOperation(() => {
         manualAddress = parseInput(z.object({ address: serverAddressSchema }), { address }).address;
       }),
-    dismissTerminal(terminalId) {
-      clients?.removeTerminal(terminalId);
-      publishState();
-    },
+    dismissTerminal: (terminalId) => clients?.removeTerminal(terminalId),
   };
 }

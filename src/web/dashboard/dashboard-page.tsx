@@ -4,7 +4,7 @@ import type { LanDeployment } from '../../domain/lan/lan-api';
 import { formatDuration, formatTacticalTime } from '../../domain/time/format-time';
 import { getDurationMs } from '../../domain/time/timestamp';
 import { dashboardMessages } from '../../i18n/dashboard-messages';
-import { shellMessages } from '../../i18n/shell-messages';
+import { lanPageMessages } from '../../i18n/lan-page-messages';
 import { PageHeader } from '../shared/page-header';
 import { useMessages } from '../shared/preferences';
 import type { ServerClock } from '../shared/server-clock';
@@ -49,11 +49,11 @@ export function DashboardPage({
   client: DashboardClient;
   clock: ServerClock;
 }): ComponentChildren {
-  const messages = useMessages(shellMessages);
+  const messages = useMessages(lanPageMessages);
   const { data, failure } = useStoreState(client);
   return (
     <>
-      <PageHeader pageTitle={messages.tabs.dashboard} deployment={data?.summary.deployment}>
+      <PageHeader pageTitle={messages.dashboard} deployment={data?.summary.deployment}>
         {data && <HeaderClocks deployment={data.summary.deployment} clock={clock} />}
       </PageHeader>
       <main>

@@ -4,6 +4,7 @@ import type { LanState } from '../../domain/lan/lan-api';
 import { formatStrength } from '../../domain/units/strength';
 import { dashboardMessages } from '../../i18n/dashboard-messages';
 import { lanPageMessages } from '../../i18n/lan-page-messages';
+import { Banner } from '../shared/banner';
 import { StrengthFigure } from '../shared/figures';
 import { useMessages, usePreferences } from '../shared/preferences';
 
@@ -16,6 +17,9 @@ export function StrengthTiles({ summary }: { summary: LanState }): ComponentChil
   };
   return (
     <>
+      {summary.overdue_unit_count > 0 && (
+        <Banner tone="alarm" title={messages.overdue(summary.overdue_unit_count)} />
+      )}
       <section className="tile">
         <h2 className="caption">{messages.strength}</h2>
         <p

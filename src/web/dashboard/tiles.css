@@ -35,6 +35,10 @@
 
 .counts > * {
   flex: auto;
+  min-width: min-content;
+  display: grid;
+  align-content: space-between;
+  overflow-wrap: normal;
 }
 
 .list-tile {
@@ -95,6 +99,13 @@
   text-align: left;
 }
 
+/* At night a selected key has the same outline, so an abnormal count is filled. */
+[data-theme='night'] .status-filter :is(.alarm, .warning) .row {
+  padding: 0 var(--space-xs);
+  background: var(--alarm);
+  color: var(--on-alarm);
+}
+
 .pager {
   display: flex;
   align-items: center;
@@ -117,6 +128,12 @@
   padding: 0 var(--space-md);
   overflow: hidden;
   background: var(--tile);
+}
+
+.unit-name {
+  display: flex;
+  overflow: hidden;
+  white-space: pre;
 }
 
 .unit .strength {

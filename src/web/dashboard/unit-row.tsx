@@ -16,6 +16,17 @@ function getStatusKey({ status, is_available, is_overdue }: LanUnit): StatusKey 
   return is_available ? 'available' : (status as StatusKey);
 }
 
+/** Truncates before the last word, because the number at the end tells the callsigns of one town apart. */
+function UnitName({ name }: { name: string }): ComponentChildren {
+  const suffix = /( \S{1,12})?$/.exec(name)?.[0] ?? '';
+  return (
+    <span className="fill label unit-name">
+      <span className="truncated">{name.slice(0, name.length - suffix.length)}</span>
+      {suffix}
+    </span>
+  );
+}
+
 export function UnitRow({ unit, clock }: { unit: LanUnit; clock: ServerClock }): ComponentChildren {
   const messages = useMessages(lanPageMessages);
   const statusKey = getStatusKey(unit);
@@ -29,7 +40,7 @@ export function UnitRow({ unit, clock }: { unit: LanUnit; clock: ServerClock }):
       <OrganizationPlate abbreviation={unit.org_abbreviation} color={unit.org_color} />
       <div className="fill">
         <p className="row">
-          <span className="fill label truncated">{getUnitName(unit)}</span>
+          <UnitName name={getUnitName(unit)} />
           <span className={`badge ${tone}`}>
             <Icon />
             {useStatusLabels()[statusKey]}

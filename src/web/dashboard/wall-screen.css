@@ -45,6 +45,11 @@ h1,
   grid-template: minmax(0, 1fr) / var(--summary-width) 1fr;
 }
 
+/* The status filter, which shows the same count, is always in view. */
+.summary .banner {
+  display: none;
+}
+
 .summary {
   overflow-y: auto;
 }
@@ -76,7 +81,7 @@ h1,
   grid-template-rows: repeat(auto-fill, minmax(3.4rem, 1fr));
 }
 
-.unit .label.fill {
+.unit-name {
   font-size: var(--font-heading);
 }
 

@@ -4,11 +4,10 @@ import type { ComponentChildren } from 'preact';
 import { useEffect } from 'preact/hooks';
 import type { LanDeployment } from '../../domain/lan/lan-api';
 import { lanPageMessages } from '../../i18n/lan-page-messages';
-import { shellMessages } from '../../i18n/shell-messages';
 import { themeMessages } from '../../i18n/theme-messages';
 import { THEME_NAMES } from '../../theme/themes';
 import { Banner } from './banner';
-import { usePreferences } from './preferences';
+import { useMessages, usePreferences } from './preferences';
 
 const THEME_ICONS = { light: Sun, dark: Eclipse, night: Moon };
 
@@ -46,7 +45,7 @@ interface PageHeaderProps {
 }
 
 export function PageHeader({ pageTitle, deployment, children }: PageHeaderProps): ComponentChildren {
-  const messages = shellMessages[usePreferences().language];
+  const messages = useMessages(lanPageMessages);
   const deploymentName = deployment?.name;
   useEffect(() => {
     document.title = [pageTitle, deploymentName].filter(Boolean).join(' · ');

@@ -3,7 +3,7 @@ import { Trash2 } from 'lucide-preact';
 import type { ComponentChildren } from 'preact';
 import { useState } from 'preact/hooks';
 import { commonMessages } from '../../i18n/common-messages';
-import { formatError } from '../../i18n/errors/format-error';
+import { formatPageError } from '../shared/format-page-error';
 import { terminalMessages } from '../../i18n/terminal-messages';
 import { Banner } from '../shared/banner';
 import { usePreferences } from '../shared/preferences';
@@ -51,7 +51,7 @@ export function QueueItem({
         <>
           <Banner
             tone="warning"
-            title={formatError(Object.values(rejection.fields ?? {})[0] ?? rejection, language)}
+            title={formatPageError(Object.values(rejection.fields ?? {})[0] ?? rejection, language)}
           />
           <div className="columns">
             <button onClick={() => onEdit(key)}>{messages.edit}</button>

@@ -1,7 +1,7 @@
 /** @jsxImportSource preact */
 import { Wifi, WifiOff } from 'lucide-preact';
 import type { ComponentChildren } from 'preact';
-import { formatError } from '../../i18n/errors/format-error';
+import { formatPageError } from '../shared/format-page-error';
 import { lanPageMessages } from '../../i18n/lan-page-messages';
 import { terminalMessages } from '../../i18n/terminal-messages';
 import { Banner } from '../shared/banner';
@@ -34,7 +34,7 @@ function ConnectionNotice({
   if (isPinRequired) return null;
   if (!failure) return !config && <Banner tone="neutral" title={messages.connecting} />;
   if (failure.error && failure.error.code !== 'app_locked')
-    return <Banner tone="alarm" title={formatError(failure.error, language)} />;
+    return <Banner tone="alarm" title={formatPageError(failure.error, language)} />;
   return (
     <Banner tone="warning" icon={WifiOff} title={messages.disconnected}>
       {config ? terminalMessages[language].offlineHint : messages.disconnectedHint}

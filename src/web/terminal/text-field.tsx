@@ -2,7 +2,7 @@
 import type { ComponentChildren } from 'preact';
 import { useId } from 'preact/hooks';
 import type { ErrorDescriptor } from '../../domain/errors/app-error';
-import { formatError } from '../../i18n/errors/format-error';
+import { formatPageError } from '../shared/format-page-error';
 import { usePreferences } from '../shared/preferences';
 
 interface TextFieldProps {
@@ -22,7 +22,7 @@ export function FieldError({ id, error }: { id?: string; error?: ErrorDescriptor
   return (
     error && (
       <p id={id} className="field-error" role="alert">
-        {formatError(error, language)}
+        {formatPageError(error, language)}
       </p>
     )
   );

@@ -4,7 +4,7 @@ import type { ComponentChildren } from 'preact';
 import { formatStrength } from '../../../domain/units/strength';
 import { getUnitLabel, getUnitName } from '../../../domain/units/unit-labels';
 import { checkInMessages } from '../../../i18n/check-in-messages';
-import { formatError } from '../../../i18n/errors/format-error';
+import { formatPageError } from '../../shared/format-page-error';
 import { terminalMessages } from '../../../i18n/terminal-messages';
 import { Banner } from '../../shared/banner';
 import { usePreferences } from '../../shared/preferences';
@@ -35,6 +35,6 @@ export function SubmissionStatus({
   if (!entry) return null;
   const unitName = getUnitName(describeEntry(entry));
   if (entry.rejection)
-    return <Banner tone="alarm" title={`${unitName}: ${formatError(entry.rejection, language)}`} />;
+    return <Banner tone="alarm" title={`${unitName}: ${formatPageError(entry.rejection, language)}`} />;
   return <Banner tone="warning" icon={Hourglass} title={terminalMessages[language].queued(unitName)} />;
 }

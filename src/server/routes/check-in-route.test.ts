@@ -1,0 +1,88 @@
+import { expect, test } from 'vitest';
+import { startTestServer } from '../../../test/support/test-server';
+import { archiveDeployment } from '../../core/archive/archive-deployment';
+
+const EXAMPLE_BODY =
+  '{"org":"Fire Dept","vehicle":"LF 20","plate":"ABC123","leaders":1,"subleaders":1,"crew":7}';
+
+test('the example body checks a unit in, and a repeat needs confirmation @req:lan-terminal', async () => {
+  const { sendRequest, postCheckIn, listUnits, getContext } = await startTestServer();
+  const response = await sendRequest('/api/checkin', { method: 'POST', body: EXAMPLE_BODY });
+  const [unit] = await listUnits();
+  expect([response.status, response.json]).toEqual([201, { id: unit.id, unit_number: 1 }]);
+  expect(unit).toMatchObject({
+    org_abbreviation: 'FW',
+    vehicles: [{ type: 'LF 20', plate: 'ABC123' }],
+    crew: 7,
+  });
+
+  expect(await postCheckIn({ plate: 'abc-123' })).toMatchObject({
+    status: 409,
+    json: { error: { code: 'duplicate_unit', parameters: { unit_number: 1 } } },
+  });
+  expect(
+    (await postCheckIn({ plate: 'ABC123', confirm_duplicate: true, station_name: 'North gate' })).status,
+  ).toBe(201);
+  const entries = await getContext()
+    .database.selectFrom('log_entries')
+    .select('text')
+    .orderBy('seq')
+    .execute();
+  expect(entries.slice(1)).toEqual([
+    { text: expect.stringContaining('Terminal') },
+    { text: expect.stringContaining('North gate') },
+  ]);
+});
+
+test('concurrent requests with one key create one unit, and only one gets 201', async () => {
+  const { postCheckIn, listUnits } = await startTestServer();
+  const responses = await Promise.all(
+    Array.from({ length: 4 }, () => postCheckIn({ plate: 'ABC123' }, { 'Idempotency-Key': 'key-1' })),
+  );
+  const units = await listUnits();
+  expect(units).toHaveLength(1);
+  expect(responses.map(({ status }) => status).sort()).toEqual([200, 200, 200, 201]);
+  expect(responses.map(({ json }) => json.id)).toEqual(Array(4).fill(units[0].id));
+});
+
+test('checks the idempotency key, the schema, the seal and duplicates in this order', async () => {
+  const { postCheckIn, getContext, deploymentId } = await startTestServer();
+  const getOutcome = async (...request) => {
+    const { status, json } = await postCheckIn(...request);
+    return [status, json.error?.code];
+  };
+  await postCheckIn({ plate: 'ABC123' }, { 'Idempotency-Key': 'key-1' });
+  expect(await getOutcome({ plate: 'ABC123', deployment_id: 'other' })).toEqual([423, 'deployment_mismatch']);
+  await archiveDeployment(getContext(), deploymentId, {});
+  expect(await getOutcome({ crew: -1 }, { 'Idempotency-Key': 'key-1' })).toEqual([200, undefined]);
+  expect(await getOutcome({ crew: -1 })).toEqual([400, 'invalid_input']);
+  expect(await getOutcome({ plate: 'ABC123' })).toEqual([423, 'deployment_sealed']);
+});
+
+test('an invalid body names its fields in the language of the request', async () => {
+  const { postCheckIn, sendRequest, listUnits } = await startTestServer();
+  const { json } = await postCheckIn({ org: ' ', crew: 1000 }, { 'Accept-Language': 'de-DE,de;q=0.9' });
+  expect(json.error.fields).toMatchObject({
+    org: { code: 'value_required' },
+    crew: { message: 'Bitte eine Zahl von 0 bis 999 eingeben.' },
+  });
+  const latin1Body = Buffer.from(EXAMPLE_BODY.replace('Fire Dept', 'Löschzug'), 'latin1');
+  for (const body of ['', '{', 'null', '[]', latin1Body]) {
+    expect((await sendRequest('/api/checkin', { method: 'POST', body })).status).toBe(400);
+  }
+  expect(await listUnits()).toEqual([]);
+});
+
+test('accepts a body of 64 KiB, and refuses one more byte', async () => {
+  const { sendRequest } = await startTestServer();
+  const postBytes = (byteCount) =>
+    sendRequest('/api/checkin', { method: 'POST', body: EXAMPLE_BODY.padEnd(byteCount) });
+  expect(await postBytes(65_537)).toMatchObject({ status: 413, text: expect.stringContaining('64 KiB') });
+  expect((await postBytes(65_536)).status).toBe(201);
+});
+
+test('ignores an announced_unit_id that is not expected', async () => {
+  const { postCheckIn, getContext } = await startTestServer();
+  expect((await postCheckIn({ announced_unit_id: 'unknown' })).status).toBe(201);
+  expect(await getContext().database.selectFrom('announced_units').selectAll().execute()).toEqual([]);
+});

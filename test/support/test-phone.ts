@@ -1,0 +1,72 @@
+import { randomInt } from 'node:crypto';
+import { createNodePorts } from '../../dev/host/node-ports';
+import { generatedAssets } from '../../generated/assets';
+import { checkInUnit } from '../../src/core/check-in/check-in-unit';
+import { createDeployment } from '../../src/core/deployments/deployment-commands';
+import { createProfile } from '../../src/core/profiles/profile-commands';
+import { listUnits } from '../../src/core/units/list-units';
+import { createApplication } from '../../src/create-application';
+import { createEventEmitter } from '../../src/domain/event-emitter';
+import { buildPageUrl } from '../../src/domain/share/share-state';
+import { lowCostCryptoProvider } from './low-cost-crypto';
+import { TEST_PIN } from './test-device';
+
+export const CHECK_IN_BODY = { org: 'Feuerwehr', leaders: 0, subleaders: 1, crew: 8 };
+
+/** The whole application without its UI, sharing a new deployment on a free loopback port. End with `lock.lock()`. */
+export async function startTestPhone(dataDirectory, portOverrides = {}) {
+  const visibilityChanges = createEventEmitter();
+  const ports = {
+    ...createNodePorts(dataDirectory),
+    appStateSource: visibilityChanges,
+    cryptoProvider: lowCostCryptoProvider,
+    ...portOverrides,
+  };
+  const { lock, share } = createApplication(ports, generatedAssets);
+  const getContext = () => lock.getState().context;
+  const getSession = () => share.getState().session;
+  await lock.start();
+  await lock.setUpPin(TEST_PIN);
+  await createProfile(getContext(), { name: 'Alex Example', role: 'Leader' });
+  const { id: deploymentId } = await createDeployment(getContext(), { name: 'Flood' });
+  await startOnStablePort(share, deploymentId);
+
+  function waitForListening(isListening) {
+    return new Promise((resolve) => {
+      const checkState = () => getSession()?.isListening === isListening && resolve(unsubscribe());
+      const unsubscribe = share.subscribe(checkState);
+      checkState();
+    });
+  }
+
+  return {
+    ports,
+    lock,
+    share,
+    deploymentId,
+    getContext,
+    getSession,
+    waitForListening,
+    setVisibility: visibilityChanges.emit,
+    getPageUrl: (pageName) => buildPageUrl(pageName, getSession()),
+    lockPhone: () => lock.lock().then(() => waitForListening(false)),
+    unlockPhone: () => lock.unlockWithPin(TEST_PIN).then(() => waitForListening(true)),
+    checkInTestUnit: (input = {}) => checkInUnit(getContext(), deploymentId, { ...CHECK_IN_BODY, ...input }),
+    listUnits: async (id = deploymentId) =>
+      (await listUnits(getContext().database, id, ports.clock.getNow())).units,
+  };
+}
+
+async function startOnStablePort(share, deploymentId, remainingAttemptCount = 10) {
+  try {
+    await share.startSharing(deploymentId, createStablePort());
+  } catch (error) {
+    if (remainingAttemptCount === 0) throw error;
+    await startOnStablePort(share, deploymentId, remainingAttemptCount - 1);
+  }
+}
+
+/** Below the ephemeral range, so that no outgoing connection takes the port while the phone is locked. */
+export function createStablePort() {
+  return randomInt(20_000, 32_000);
+}

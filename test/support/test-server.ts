@@ -1,0 +1,52 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
+import { onTestFinished } from 'vitest';
+import { createFakeClock } from '../../dev/fakes/fake-clock';
+import { createTemporaryDirectory, START_TIME } from './test-context';
+import { CHECK_IN_BODY, startTestPhone } from './test-phone';
+
+/** A sharing phone with a fake clock, and clients for its loopback port. It is locked when the test ends. */
+export async function startTestServer(portOverrides = {}) {
+  const clock = createFakeClock(START_TIME);
+  const phone = await startTestPhone(createTemporaryDirectory(), { clock, ...portOverrides });
+  onTestFinished(() => phone.share.stopSharing().then(phone.lock.lock));
+  const getOrigin = () => `http://127.0.0.1:${phone.getSession().port}`;
+
+  /** Uses the terminal token unless `token` is given; null sends none. */
+  async function sendRequest(path, { token = phone.getSession().tokens.terminal, headers, ...options } = {}) {
+    const response = await fetch(getOrigin() + path, {
+      ...options,
+      headers: { ...(token && { Authorization: `Bearer ${token}` }), ...headers },
+    });
+    const text = await response.text();
+    const isJson = text && response.headers.get('Content-Type').startsWith('application/json');
+    return {
+      status: response.status,
+      headers: response.headers,
+      text,
+      json: isJson ? JSON.parse(text) : null,
+    };
+  }
+
+  const postCheckIn = (input = {}, headers = {}) =>
+    sendRequest('/api/checkin', {
+      method: 'POST',
+      headers,
+      body: JSON.stringify({ ...CHECK_IN_BODY, ...input }),
+    });
+
+  /** `responsePromise` resolves to all received text once the server has closed the connection. */
+  async function openSocket() {
+    const socket = connect({ port: phone.getSession().port, host: '127.0.0.1', noDelay: true });
+    onTestFinished(() => socket.destroy());
+    const chunks = [];
+    socket.on('data', (chunk) => chunks.push(chunk)).on('error', () => undefined);
+    const responsePromise = new Promise((resolve) =>
+      socket.once('close', () => resolve(Buffer.concat(chunks).toString())),
+    );
+    await once(socket, 'connect');
+    return { socket, responsePromise };
+  }
+
+  return { ...phone, clock, getOrigin, sendRequest, postCheckIn, openSocket };
+}
