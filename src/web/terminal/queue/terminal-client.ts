@@ -49,6 +49,7 @@ export function createTerminalClient(services: PageServices): TerminalClient {
   const changes = createEventEmitter();
   const getStationName = (): string => deviceStorage.readValue(STATION_NAME_KEY) ?? '';
   let deliveries: TerminalState['deliveries'] = [];
+  let wasConnected = false;
 
   function listOwnEntries(): QueueEntry[] {
     return queue
@@ -59,7 +60,9 @@ export function createTerminalClient(services: PageServices): TerminalClient {
   async function sendHeartbeat(): Promise<boolean> {
     // Sampling on each poll tells a clock change apart from the time that passes around it.
     clock.readTime();
-    const report = { station_name: getStationName(), queue_length: String(listOwnEntries().length) };
+    // An entry that is about to be sent on a working connection would only make the leader's warning flicker.
+    const delayedEntries = listOwnEntries().filter(({ rejection }) => rejection || !wasConnected);
+    const report = { station_name: getStationName(), queue_length: String(delayedEntries.length) };
     const serverTime = await connection.refreshConfig(report);
     if (serverTime === null) return false;
     const errorMs = clock.synchronize(serverTime);
@@ -142,6 +145,7 @@ export function createTerminalClient(services: PageServices): TerminalClient {
       }
       // Reports the new queue length, which ends the leader's warning.
       if (answerCount > 0 && !connection.getFailure()) await sendHeartbeat();
+      wasConnected = !connection.getFailure();
       changes.emit();
       return connection.getFailure();
     },
