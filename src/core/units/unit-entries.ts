@@ -30,7 +30,7 @@ export interface UnitUpdate {
 type UnitEventType = keyof (typeof unitLogMessages)['en']['subjects'];
 
 /** Keeps an entry readable, and a checkout of thousands of units at a few dozen entries. */
-const MAX_UNITS_PER_ENTRY = 50;
+export const MAX_UNITS_PER_ENTRY = 50;
 
 export function resolveChangeTime(
   { now }: CommandScope,
