@@ -1,4 +1,5 @@
 import { startAlerts } from './core/alerts/start-alerts';
+import { createRestoreController, type RestoreController } from './core/backup/restore-controller';
 import { createExportController, type ExportController } from './core/exports/export-controller';
 import { createBackgroundVerification } from './core/hash-chain/background-verification';
 import { createLockController } from './core/lock/create-lock-controller';
@@ -20,6 +21,7 @@ export interface Application {
   readonly lock: LockController;
   readonly share: ShareController;
   readonly exports: ExportController;
+  readonly restore: RestoreController;
   readonly complianceReport: ComplianceReport;
 }
 
@@ -33,6 +35,7 @@ export function createApplication(ports: Ports, assets: GeneratedAssets): Applic
     lock,
     share: createShareController(ports, lock, assets.lanPages),
     exports: createExportController(ports.shareSheet, lock),
+    restore: createRestoreController(ports, lock),
     complianceReport: assets.complianceReport,
   };
 }
