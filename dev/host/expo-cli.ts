@@ -23,7 +23,12 @@ export function spawnExpo(
   cliArguments: string[],
   { workingDirectory = PROJECT_DIRECTORY, stdout = 'inherit' }: ExpoOptions = {},
 ): ChildProcess {
-  return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...cliArguments], {
+  const nodeArguments = [
+    '--require',
+    require.resolve('./node-20-polyfills'),
+    require.resolve('expo/bin/cli'),
+  ];
+  return spawn(process.execPath, [...nodeArguments, ...cliArguments], {
     cwd: workingDirectory,
     env: { ...process.env, ...EXPO_ENVIRONMENT },
     stdio: ['ignore', stdout, 'inherit'],
