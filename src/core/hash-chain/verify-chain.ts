@@ -14,8 +14,13 @@ export interface VerificationResult {
   verifiedHead: ChainHead;
 }
 
-function selectEarlierBreak(first: ChainBreak | null, second: ChainBreak | null): ChainBreak | null {
-  return first && (!second || first.seq <= second.seq) ? first : second;
+/** The earlier break. Rows that differ from an already broken log are a consequence, so they never take precedence. */
+function selectReportedBreak(
+  foundBreak: ChainBreak | null,
+  inheritedBreak: ChainBreak | null,
+): ChainBreak | null {
+  if (!foundBreak || !inheritedBreak) return foundBreak ?? inheritedBreak;
+  return foundBreak.cause !== 'row' && foundBreak.seq <= inheritedBreak.seq ? foundBreak : inheritedBreak;
 }
 
 /** Stores the result, with one `tamper_detected` record until the deployment verifies again. */
@@ -56,7 +61,7 @@ export function verifyChain(
       const state = await getDeploymentState(context.database, deploymentId);
       const { chainBreak: foundBreak, verifiedHead } = await findChainBreak(context, deploymentId, options);
       if (!foundBreak && verifiedHead.seq > 0) context.checkpoints.advance(deploymentId, verifiedHead);
-      const chainBreak = selectEarlierBreak(foundBreak, state.inheritedBreak);
+      const chainBreak = selectReportedBreak(foundBreak, state.inheritedBreak);
       // A full or damaged database must not prevent the export or backup that waits for this result.
       await recordVerification(context, deploymentId, chainBreak, state.chainBreak !== null).catch(
         () => undefined,
