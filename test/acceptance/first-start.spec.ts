@@ -5,11 +5,13 @@ test('first start asks for a PIN and a name only, and everything survives a rest
   page,
 }) => {
   await app.openPage();
+  await page.getByRole('button', { name: 'Set up' }).click();
   await app.enterPin();
   await app.enterPin();
   await expect(page.getByText('This app is unofficial and not tied to any relief agency.')).toBeVisible();
   await page.getByRole('textbox', { name: 'Name' }).fill('Kim Example');
-  await page.getByRole('button', { name: 'Continue' }).click();
+  // The second tap lands on the next screen's primary action, which must ignore it.
+  await page.getByRole('button', { name: 'Continue' }).dblclick();
 
   const nameField = page.getByRole('textbox', { name: 'Deployment name' });
   await expect(nameField).toHaveValue(/^Staging area \d{4}-\d\d-\d\d$/);

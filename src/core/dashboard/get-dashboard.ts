@@ -4,6 +4,7 @@ import type { ForceSummary } from '../../domain/units/force-summary';
 import { CATEGORY_KEY_PREFIX } from '../../domain/units/unit-index';
 import { toUnit } from '../database/row-mappers';
 import type { DatabaseReader } from '../database/schema';
+import { findNextDeadlineMs } from '../units/find-next-deadline';
 import { getForceSummary } from '../units/get-force-summary';
 import { buildAvailableCondition, buildOverdueCondition } from '../units/unit-conditions';
 
@@ -49,21 +50,26 @@ export async function countAvailableByCategory(
   return rows.map(({ key, unitCount }) => ({ categoryId: key.slice(CATEGORY_KEY_PREFIX.length), unitCount }));
 }
 
-async function listOverdueUnits(
+async function getOverdueUnits(
   reader: DatabaseReader,
   deploymentId: string,
   now: Date,
   deployWarnMin: number,
-): Promise<Unit[]> {
-  const rows = await reader
+): Promise<OverdueUnits> {
+  const query = reader
     .selectFrom('units')
-    .selectAll()
     .where('deployment_id', '=', deploymentId)
-    .where(buildOverdueCondition(now, deployWarnMin))
+    .where(buildOverdueCondition(now, deployWarnMin));
+  const { unitCount } = await query
+    .select(({ fn }) => fn.countAll<number>().as('unitCount'))
+    .executeTakeFirstOrThrow();
+  if (unitCount === 0) return { unitCount, longestDeployed: [] };
+  const rows = await query
+    .selectAll()
     .orderBy(sql`unixepoch(deployed_since)`)
     .limit(MAX_LISTED_OVERDUE_UNITS)
     .execute();
-  return rows.map(toUnit);
+  return { unitCount, longestDeployed: rows.map(toUnit) };
 }
 
 export async function getDashboard(
@@ -72,26 +78,10 @@ export async function getDashboard(
   now: Date,
   deployWarnMin: number,
 ): Promise<Dashboard> {
-  const deadlineMs = sql`1000 * iif(status = 'resting', unixepoch(rest_until), unixepoch(deployed_since) + ${deployWarnMin * 60})`;
-  const { overdueCount, nextChangeAtMs } = await reader
-    .selectFrom('units')
-    .select([
-      sql<number>`count(*) FILTER (WHERE ${buildOverdueCondition(now, deployWarnMin)})`.as('overdueCount'),
-      sql<number | null>`min(${deadlineMs}) FILTER (WHERE ${deadlineMs} > ${now.getTime()})`.as(
-        'nextChangeAtMs',
-      ),
-    ])
-    .where('deployment_id', '=', deploymentId)
-    .where('status', 'in', ['resting', 'deployed'])
-    .executeTakeFirstOrThrow();
   return {
     summary: await getForceSummary(reader, deploymentId, now),
     availableCategories: await countAvailableByCategory(reader, deploymentId, now),
-    overdue: {
-      unitCount: overdueCount,
-      longestDeployed:
-        overdueCount > 0 ? await listOverdueUnits(reader, deploymentId, now, deployWarnMin) : [],
-    },
-    nextChangeAtMs,
+    overdue: await getOverdueUnits(reader, deploymentId, now, deployWarnMin),
+    nextChangeAtMs: await findNextDeadlineMs(reader, deploymentId, now, deployWarnMin),
   };
 }

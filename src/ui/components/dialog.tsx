@@ -7,6 +7,7 @@ import { commonMessages } from '../../i18n/common-messages';
 import { SPACING, TARGET_SIZES } from '../../theme/scales';
 import { createThemedStyles, useIsScreenFocused, useIsWide, useMessages } from '../application';
 import { IconButton } from './button';
+import { DoubleTapGuard } from './double-tap-guard';
 import { layoutStyles } from './layout';
 import { ScrollIntoViewContext } from './scroll-body';
 import { Surface } from './surface';
@@ -74,11 +75,13 @@ export function Dialog({ title, onClose, actions, isScrollable = true, children 
     >
       <UserActivityView tabIndex={-1} style={styles.scrim}>
         <KeyboardAvoidingView behavior="padding" style={layoutStyles.fill}>
-          <SafeAreaProvider>
-            <SafeAreaView style={[styles.frame, isWide && styles.wideFrame]}>
-              <ScrollIntoViewContext value={null}>{panel}</ScrollIntoViewContext>
-            </SafeAreaView>
-          </SafeAreaProvider>
+          <DoubleTapGuard style={layoutStyles.fill}>
+            <SafeAreaProvider>
+              <SafeAreaView style={[styles.frame, isWide && styles.wideFrame]}>
+                <ScrollIntoViewContext value={null}>{panel}</ScrollIntoViewContext>
+              </SafeAreaView>
+            </SafeAreaProvider>
+          </DoubleTapGuard>
         </KeyboardAvoidingView>
       </UserActivityView>
     </Modal>

@@ -4,6 +4,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../theme/scales';
 import { createThemedStyles } from '../application';
+import { DoubleTapGuard } from './double-tap-guard';
 import { ScrollBody } from './scroll-body';
 import { ToastOutlet } from './toast-outlet';
 
@@ -33,7 +34,7 @@ export function Pane({ footer, isScrollable = true, isFullWidth = true, children
   const footerContent = (
     <View style={widthStyle}>
       <ToastOutlet />
-      {!!footer && <View style={styles.footer}>{footer}</View>}
+      {!!footer && <DoubleTapGuard style={styles.footer}>{footer}</DoubleTapGuard>}
     </View>
   );
   return (

@@ -15,7 +15,7 @@ interface AvailableUnitsTileProps {
 }
 
 const styles = StyleSheet.create({
-  category: { flexGrow: 1, maxWidth: '100%', justifyContent: 'flex-start' },
+  category: { flexGrow: 1, minWidth: '49%', maxWidth: '100%', justifyContent: 'flex-start' },
 });
 
 export function AvailableUnitsTile({ available, categories }: AvailableUnitsTileProps): ReactNode {

@@ -8,6 +8,7 @@ import { useDeployment, useMessages } from '../application';
 import { Button, Pane } from '../components';
 import { WeatherStrip } from '../weather/weather-strip';
 import { DashboardTiles } from './dashboard-tiles';
+import { ReportDueRow } from './report-due-row';
 import { ShortcutTiles } from './shortcut-tiles';
 
 export function DashboardScreen(): ReactNode {
@@ -26,7 +27,14 @@ export function DashboardScreen(): ReactNode {
     <Pane footer={!isReadOnly && checkInButton}>
       <DashboardTiles
         leadingTiles={<AnnouncedUnitsTile />}
-        middleTiles={!isReadOnly && <NotificationPermissionRow isOffer />}
+        middleTiles={
+          !isReadOnly && (
+            <>
+              <ReportDueRow />
+              <NotificationPermissionRow isOffer />
+            </>
+          )
+        }
         trailingTiles={
           <>
             <WeatherStrip />

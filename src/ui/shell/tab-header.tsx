@@ -10,6 +10,11 @@ import { ReportCountdown } from '../situation-reports/report-countdown';
 import { DeploymentBanners } from './deployment-banners';
 import { isTabName } from './routes';
 
+/** Example: `Alex E.` */
+function abbreviateName(name: string): string {
+  return name.replace(/ (\p{L})\p{L}{2}\S*$/u, ' $1.');
+}
+
 const HeaderIndicators = memo(function HeaderIndicators(): ReactNode {
   const messages = useMessages(shellMessages);
   const writerName = useActiveWriter()?.name ?? messages.noWriter;
@@ -20,7 +25,7 @@ const HeaderIndicators = memo(function HeaderIndicators(): ReactNode {
       {hasDeployment && <ReportCountdown />}
       <HeaderIndicator
         icon={UserPen}
-        text={writerName}
+        text={abbreviateName(writerName)}
         label={messages.writer(writerName)}
         onPress={() => router.navigate('/profiles')}
       />

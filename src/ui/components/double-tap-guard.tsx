@@ -1,0 +1,23 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useIsScreenFocused } from '../application';
+
+const DOUBLE_TAP_TIMEOUT_MS = 300;
+
+const styles = StyleSheet.create({ blocked: { pointerEvents: 'box-only' } });
+
+/**
+ * Ignores touches for a moment after it appears. All primary actions share one position, so the second tap of a
+ * double tap would otherwise trigger the action of the next screen or dialog.
+ */
+export function DoubleTapGuard({ style, ...viewProps }: ViewProps): ReactNode {
+  const isFocused = useIsScreenFocused();
+  const [isBlocked, setIsBlocked] = useState(true);
+  if (!isFocused && !isBlocked) setIsBlocked(true);
+  useEffect(() => {
+    if (!isFocused) return;
+    const timeout = setTimeout(() => setIsBlocked(false), DOUBLE_TAP_TIMEOUT_MS);
+    return () => clearTimeout(timeout);
+  }, [isFocused]);
+  return <View {...viewProps} style={[style, isBlocked && styles.blocked]} />;
+}
