@@ -31,7 +31,7 @@ export function appendCheckoutEntries(
 ): Promise<ChangeReceipt> {
   const updates = units.map((unit) => ({
     unit,
-    values: buildCheckoutValues(unit, occurredAt),
+    values: buildCheckoutValues(unit, { occurredAt, now: scope.now }),
     remark: joinLogText([checkInLogMessages[scope.language].strength(formatStrength(unit)), remark]),
   }));
   return appendUnitEntries(scope, 'unit_checked_out', updates, occurredAt);
@@ -81,7 +81,7 @@ export function voidUnit(
     if (unit.voided_at) return { seqs: [] };
     const update = {
       unit,
-      values: buildVoidValues(unit, occurredAt),
+      values: buildVoidValues(unit, { occurredAt, now: scope.now }),
       remark: joinLogText([unitLogMessages[scope.language].voided, reason]),
     };
     return appendUnitEntries(

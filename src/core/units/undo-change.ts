@@ -108,7 +108,11 @@ async function appendUndoEntry(scope: CommandScope, entry: UndoableEntry): Promi
     const values = previousValues.get(unit.id);
     return values
       ? { unit, values }
-      : { unit, values: buildVoidValues(unit, scope.now), remark: messages.voided };
+      : {
+          unit,
+          values: buildVoidValues(unit, { occurredAt: scope.now, now: scope.now }),
+          remark: messages.voided,
+        };
   });
   const otherChanges = entry.changes
     .filter(({ entity_type }) => entity_type !== 'unit')

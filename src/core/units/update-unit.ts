@@ -7,7 +7,7 @@ import { joinLogText } from '../../domain/log/log-text';
 import { pickChangedValues } from '../../domain/log/logged-fields';
 import { formatDateTime } from '../../domain/time/format-time';
 import type { UnitValues } from '../../domain/units/status-transitions';
-import { hasStrengthValues } from '../../domain/units/unit-history';
+import { CORRECTION_EVENT_TYPE, hasStrengthValues } from '../../domain/units/unit-history';
 import { getUnitLabel } from '../../domain/units/unit-labels';
 import { toUnitDetailsInput, unitEditSchema, type UnitEditInput } from '../../domain/units/unit-schemas';
 import { checkInLogMessages } from '../../i18n/check-in-log-messages';
@@ -81,7 +81,7 @@ export function updateUnit(
     if (duplicateUnit && !edit.confirm_duplicate) throw createDuplicateError(duplicateUnit);
 
     const messages = unitLogMessages[language];
-    const eventType = isCorrection ? 'unit_corrected' : 'unit_updated';
+    const eventType = isCorrection ? CORRECTION_EVENT_TYPE : 'unit_updated';
     // These two are listed only where they were corrected, not where they follow another change.
     const { status_since } = edit.status_since ? editedUnit : unit;
     const { strength_since } = edit.strength_since && !startsPeriod ? editedUnit : unit;

@@ -49,3 +49,10 @@ export function getStatusStart(unit: UnitFields, { occurredAt, now }: ChangeTime
   if (hasClockJumpedBack && Date.parse(occurredAt) >= Date.parse(unit.checked_in_at)) return occurredAt;
   return getLaterTimestamp(occurredAt, currentStart);
 }
+
+/** Never before the arrival. If the clock itself predates the arrival, the stay ends with its last recorded change. */
+export function getDepartureTime(unit: UnitFields, { occurredAt, now }: ChangeTime): Timestamp {
+  const hasClockJumpedBack = Date.parse(unit.checked_in_at) > Date.parse(now);
+  const candidates = hasClockJumpedBack ? [unit.status_since, unit.strength_since] : [occurredAt];
+  return candidates.reduce(getLaterTimestamp, unit.checked_in_at);
+}

@@ -1,13 +1,13 @@
 import type { PresentStatus, UnitFields } from '../entities/unit';
 import { pickChangedValues } from '../log/logged-fields';
 import { getLaterTimestamp, type Timestamp } from '../time/timestamp';
-import { getStatusStart, type ChangeTime } from './change-times';
+import { getDepartureTime, getStatusStart, type ChangeTime } from './change-times';
 
 export type UnitValues = Partial<UnitFields>;
 
 const CLEARED_STATUS_VALUES = { prev_status: null, task_id: null, deployed_since: null, rest_until: null };
 
-/** `status` and `status_since` are logged even if unchanged, because together they start a period of the history. */
+/** `status_since` is logged even if it is unchanged, because it starts a period of the history. */
 export function buildStatusValues(
   unit: UnitFields,
   status: PresentStatus,
@@ -55,8 +55,8 @@ export function buildReleaseValues(
   });
 }
 
-export function buildCheckoutValues(unit: UnitFields, occurredAt: Timestamp): UnitValues {
-  const departure = getLaterTimestamp(occurredAt, unit.checked_in_at);
+export function buildCheckoutValues(unit: UnitFields, time: ChangeTime): UnitValues {
+  const departure = getDepartureTime(unit, time);
   return {
     ...pickChangedValues<UnitValues>(unit, CLEARED_STATUS_VALUES),
     status: 'checked_out',
@@ -65,9 +65,9 @@ export function buildCheckoutValues(unit: UnitFields, occurredAt: Timestamp): Un
   };
 }
 
-export function buildVoidValues(unit: UnitFields, occurredAt: Timestamp): UnitValues {
+export function buildVoidValues(unit: UnitFields, time: ChangeTime): UnitValues {
   return {
-    ...(unit.status !== 'checked_out' && buildCheckoutValues(unit, occurredAt)),
-    voided_at: occurredAt,
+    ...(unit.status !== 'checked_out' && buildCheckoutValues(unit, time)),
+    voided_at: time.occurredAt,
   };
 }

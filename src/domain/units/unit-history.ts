@@ -3,6 +3,8 @@ import { getLaterTimestamp, type Timestamp } from '../time/timestamp';
 
 /** Its entry reverts the preceding change of each entity that it lists. */
 export const UNDO_EVENT_TYPE = 'change_undone';
+/** Its entry replaces the current period, where every other entry starts a new one. */
+export const CORRECTION_EVENT_TYPE = 'unit_corrected';
 
 /** What one log entry changed on one unit. */
 export interface UnitChange {
@@ -59,10 +61,9 @@ function startPeriod<Item extends Period>(periods: Item[], period: Item): void {
   periods.push(period);
 }
 
-/** `status_since` with `status` starts a period; alone, it moves the start of the current one. */
-function applyStatusChange(periods: StatusPeriod[], unit: UnitFields, values: Partial<UnitFields>): void {
-  if (!values.status_since || unit.status === 'checked_out') return;
-  if (!values.status) periods.pop();
+function applyStatusChange(periods: StatusPeriod[], unit: UnitFields, change: UnitChange): void {
+  if (!change.fieldValues.status_since || unit.status === 'checked_out') return;
+  if (change.eventType === CORRECTION_EVENT_TYPE) periods.pop();
   startPeriod(periods, {
     start: unit.status_since,
     end: null,
@@ -71,11 +72,9 @@ function applyStatusChange(periods: StatusPeriod[], unit: UnitFields, values: Pa
   });
 }
 
-/** `strength_since` with a strength starts a period; either of them alone corrects the current one. */
-function applyStrengthChange(periods: StrengthPeriod[], unit: UnitFields, values: Partial<UnitFields>): void {
-  const hasStrength = hasStrengthValues(values);
-  if (!hasStrength && !values.strength_since) return;
-  if (!hasStrength || !values.strength_since) periods.pop();
+function applyStrengthChange(periods: StrengthPeriod[], unit: UnitFields, change: UnitChange): void {
+  if (!hasStrengthValues(change.fieldValues) && !change.fieldValues.strength_since) return;
+  if (change.eventType === CORRECTION_EVENT_TYPE) periods.pop();
   const { leaders, subleaders, crew, vehicles } = unit;
   startPeriod(periods, {
     start: unit.strength_since,
@@ -111,10 +110,10 @@ export function buildUnitHistory(changes: readonly UnitChange[]): UnitHistory {
   const unit = {} as UnitFields;
   const statusPeriods: StatusPeriod[] = [];
   const strengthPeriods: StrengthPeriod[] = [];
-  for (const { fieldValues } of removeUndoneChanges(changes)) {
-    Object.assign(unit, fieldValues);
-    applyStatusChange(statusPeriods, unit, fieldValues);
-    applyStrengthChange(strengthPeriods, unit, fieldValues);
+  for (const change of removeUndoneChanges(changes)) {
+    Object.assign(unit, change.fieldValues);
+    applyStatusChange(statusPeriods, unit, change);
+    applyStrengthChange(strengthPeriods, unit, change);
   }
   // `unit_number` is missing if the entry that created the unit was undone, or removed from the file.
   if (!unit.unit_number || unit.voided_at) return { unit, statusPeriods: [], strengthPeriods: [] };
@@ -129,5 +128,7 @@ export function buildUnitHistory(changes: readonly UnitChange[]): UnitHistory {
 export function hasInitialStrength(changes: readonly UnitChange[]): boolean {
   return removeUndoneChanges(changes)
     .slice(1)
-    .every(({ fieldValues }) => !fieldValues.strength_since || !hasStrengthValues(fieldValues));
+    .every(
+      ({ eventType, fieldValues }) => eventType === CORRECTION_EVENT_TYPE || !fieldValues.strength_since,
+    );
 }

@@ -1,0 +1,67 @@
+import { expect, test } from 'vitest';
+import { createUnitScenario, toTestTime } from '../../../test/support/unit-scenario';
+import { listFormations } from './filter-options';
+
+async function listNumbers(scenario, filter) {
+  return (await scenario.listUnits(filter)).units.map(({ unit_number }) => unit_number);
+}
+
+test('finds plates, callsigns and names as people type them @req:unit-list', async () => {
+  const scenario = await createUnitScenario();
+  await scenario.checkInTestUnit({ vehicle: 'LF 20', plate: 'ABC123', contact_name: 'Mara Müller' });
+  await scenario.checkInTestUnit({ org: 'THW', callsign: 'Heros Sinzig 22/51', plate: 'THW-84 217' });
+  await scenario.checkInTestUnits(9);
+
+  for (const search of ['abc 123', 'ABC-123', 'lf20', 'MUELLER', '#1'])
+    expect(await listNumbers(scenario, { search }), search).toEqual([1]);
+  for (const search of ['thw84217', '22-51', '22 51 heros', 'He. Sinzig'])
+    expect(await listNumbers(scenario, { search }), search).toEqual([2]);
+  for (const search of ['%', '_', "'", 'abc 124', 'q '.repeat(5000)])
+    expect(await listNumbers(scenario, { search })).toEqual([]);
+});
+
+test('filters by organization, category and formation @req:unit-list', async () => {
+  const scenario = await createUnitScenario();
+  await scenario.checkInTestUnit({ vehicle: 'LF 20', formation: 'KatS-Zug 1' });
+  const { org_id } = await scenario.checkInTestUnit({ org: 'THW', formation: 'kats zug 1' });
+  await scenario.checkInTestUnit({ org: 'THW', vehicle: 'GKW', formation: 'KatS-Zug 11' });
+
+  expect(await listNumbers(scenario, { orgId: org_id })).toEqual([2, 3]);
+  expect(await listNumbers(scenario, { category: 'personnel' })).toEqual([2]);
+  expect(await listNumbers(scenario, { formation: 'KatS-Zug 1' })).toEqual([1, 2]);
+  expect(await listFormations(scenario.context.database, scenario.deploymentId)).toMatchObject([
+    { name: 'KatS-Zug 11', unitCount: 1 },
+    { name: 'KatS-Zug 1', unitCount: 2 },
+  ]);
+});
+
+test('filters by status, and pages with available units first, longest wait first @req:unit-list', async () => {
+  const scenario = await createUnitScenario();
+  const [defectiveId, deployedId, restingId, departedId, voidedId] = await scenario.checkInTestUnits(6);
+  await scenario.checkInTestUnit({ occurred_at: toTestTime('09:00') });
+  await scenario.changeUnitStatus({ unit_ids: [defectiveId], status: 'not_operational' });
+  await scenario.changeUnitStatus({ unit_ids: [deployedId], status: 'deployed' });
+  await scenario.setRestPeriod({ unit_ids: [restingId], rest_until: toTestTime('20:00') });
+  await scenario.checkOutUnits({ unit_ids: [departedId] });
+  await scenario.voidUnit(voidedId);
+  scenario.setTime('15:59');
+  expect(await listNumbers(scenario, { status: 'overdue' })).toEqual([]);
+  scenario.setTime('16:00');
+
+  const expectedNumbersByStatus = {
+    present: [1, 2, 3, 6, 7],
+    available: [6, 7],
+    resting: [3, 6, 7],
+    overdue: [2],
+    checked_out: [4],
+    voided: [5],
+  };
+  for (const [status, expectedNumbers] of Object.entries(expectedNumbersByStatus)) {
+    expect(await listNumbers(scenario, { status }), status).toEqual(expectedNumbers);
+  }
+  expect(await listNumbers(scenario, { sort: 'availability' })).toEqual([7, 6, 3, 2, 1]);
+  expect(await scenario.listUnits({ sort: 'availability', offset: 1, limit: 2 })).toMatchObject({
+    units: [{ unit_number: 6 }, { unit_number: 3 }],
+    totalCount: 5,
+  });
+});

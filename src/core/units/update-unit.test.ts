@@ -1,0 +1,159 @@
+import { expect, test } from 'vitest';
+import { buildFieldError, createUnitScenario, toTestTime } from '../../../test/support/unit-scenario';
+
+test('"Heros 22/15" edited to "Heros 22/51" stays one unit with its arrival @req:automatic-entries', async () => {
+  const scenario = await createUnitScenario();
+  const unit = await scenario.checkInTestUnit({
+    org: 'THW',
+    callsign: 'Heros 22/15',
+    vehicle: 'GKW',
+    crew: 5,
+  });
+  scenario.setTime('13:00');
+  await scenario.updateUnit(unit.id, { callsign: 'Heros 22/51', crew: 8 });
+
+  expect((await scenario.listUnits({ status: 'all' })).units).toEqual([
+    { ...unit, callsign: 'Heros 22/51', crew: 8 },
+  ]);
+  expect((await scenario.getLastEntry()).text).toBe(
+    'Callsign: Heros 22/15 → Heros 22/51 · Strength: 0/1/5/6 → 0/1/8/9 · applies retroactively',
+  );
+});
+
+test('0/1/80 corrected to 0/1/8 after ten hours gives 90 person-hours and a peak of 9', async () => {
+  const scenario = await createUnitScenario();
+  const { id } = await scenario.checkInTestUnit({ crew: 80 });
+  scenario.setTime('22:00');
+  await scenario.updateUnit(id, { crew: 8, mode: 'correction' });
+
+  expect(await scenario.getPersonHours(id)).toBe(90);
+  expect((await scenario.getUnitHistory(id)).strengthPeriods).toMatchObject([
+    { strength: { subleaders: 1, crew: 8 } },
+  ]);
+});
+
+test('a change counts from its time, which can be corrected in both directions', async () => {
+  const scenario = await createUnitScenario();
+  const { id } = await scenario.checkInTestUnit();
+  scenario.setTime('22:00');
+
+  await scenario.updateUnit(id, { crew: 4, occurred_at: toTestTime('16:00') });
+  expect(await scenario.getPersonHours(id)).toBe(4 * 9 + 6 * 5);
+  await scenario.updateUnit(id, { crew: 3 });
+  expect(await scenario.getPersonHours(id)).toBe(4 * 9 + 6 * 4);
+  await scenario.updateUnit(id, { strength_since: toTestTime('20:00') });
+  expect(await scenario.getPersonHours(id)).toBe(8 * 9 + 2 * 4);
+  await scenario.updateUnit(id, { crew: 1, strength_since: toTestTime('21:00') });
+  expect(await scenario.getPersonHours(id)).toBe(9 * 9 + 1 * 2);
+  await scenario.updateUnit(id, { strength_since: toTestTime('12:00') });
+  expect(await scenario.getPersonHours(id)).toBe(10 * 2);
+});
+
+test('one edit can correct the arrival and the strength together', async () => {
+  const scenario = await createUnitScenario();
+  const { id } = await scenario.checkInTestUnit({ crew: 80 });
+  await scenario.updateUnit(id, { crew: 8, checked_in_at: toTestTime('11:00') });
+  const unit = await scenario.updateUnit(id, { checked_in_at: toTestTime('10:00') });
+
+  expect(unit.status_since).toBe(toTestTime('10:00'));
+  expect(await scenario.getPersonHours(id)).toBe(2 * 9);
+});
+
+test('an earlier arrival extends the state of the check-in, not a change made in the same second', async () => {
+  const scenario = await createUnitScenario();
+  const { id } = await scenario.checkInTestUnit();
+  await scenario.changeUnitStatus({ unit_ids: [id], status: 'deployed' });
+  await scenario.updateUnit(id, { crew: 2, mode: 'change' });
+  scenario.setTime('13:00');
+  await scenario.updateUnit(id, { checked_in_at: toTestTime('11:00') });
+
+  expect(await scenario.listStatusStarts(id)).toEqual(['11:00 resting', '12:00 deployed']);
+  expect(await scenario.getPersonHours(id)).toBe(9 + 3);
+  await expect(scenario.updateUnit(id, { checked_in_at: toTestTime('12:30') })).rejects.toMatchObject(
+    buildFieldError('checked_in_at', 'arrival_after_change'),
+  );
+});
+
+test('a corrected departure restores the periods that a backdated checkout cut off', async () => {
+  const scenario = await createUnitScenario();
+  const { id } = await scenario.checkInTestUnit();
+  scenario.setTime('18:00');
+  await scenario.changeUnitStatus({ unit_ids: [id], status: 'deployed', occurred_at: toTestTime('14:00') });
+  await scenario.checkOutUnits({ unit_ids: [id], occurred_at: toTestTime('13:00') });
+  expect(await scenario.getDeployedMinutes(id)).toBe(0);
+
+  await scenario.updateUnit(id, { checked_out_at: toTestTime('17:00') });
+  expect(await scenario.getDeployedMinutes(id)).toBe(180);
+  await expect(scenario.updateUnit(id, { checked_out_at: toTestTime('11:00') })).rejects.toMatchObject(
+    buildFieldError('checked_out_at', 'time_before_arrival'),
+  );
+  await scenario.updateUnit(id, { checked_in_at: toTestTime('09:00'), checked_out_at: toTestTime('11:00') });
+  expect(await scenario.getPersonHours(id)).toBe(18);
+});
+
+test('the start of the current status can be corrected, and moves the deployment timer', async () => {
+  const scenario = await createUnitScenario();
+  const { id } = await scenario.checkInTestUnit();
+  scenario.setTime('15:00');
+  await scenario.changeUnitStatus({
+    unit_ids: [id],
+    status: 'not_operational',
+    occurred_at: toTestTime('13:00'),
+  });
+  await scenario.changeUnitStatus({ unit_ids: [id], status: 'deployed' });
+
+  for (const time of ['14:00', '14:30']) {
+    expect(await scenario.updateUnit(id, { status_since: toTestTime(time) })).toMatchObject({
+      deployed_since: toTestTime(time),
+    });
+    expect(await scenario.listStatusStarts(id)).toEqual([
+      '12:00 resting',
+      '13:00 not_operational',
+      `${time} deployed`,
+    ]);
+  }
+  await expect(scenario.updateUnit(id, { status_since: toTestTime('12:30') })).rejects.toMatchObject(
+    buildFieldError('status_since', 'time_before_last_change'),
+  );
+});
+
+test('names a changed personal field without its values, and logs no unchanged unit', async () => {
+  const scenario = await createUnitScenario();
+  const { id } = await scenario.checkInTestUnit({ contact_name: 'Mara Test' });
+  await scenario.updateUnit(id, { contact_name: 'Jonas Probe', notes: 'Ask Jonas' });
+  const entry = await scenario.getLastEntry();
+
+  expect(entry.text).toBe('Contact changed · Notes changed');
+  expect(JSON.stringify(entry)).not.toMatch(/Mara|Jonas/);
+  await scenario.updateUnit(id, { contact_name: ' Jonas  Probe ' });
+  expect(await scenario.getLastEntry()).toEqual(entry);
+});
+
+test('an untouched organization keeps its recorded name after a renaming', async () => {
+  const scenario = await createUnitScenario();
+  const { id, org_id } = await scenario.checkInTestUnit({ org: 'Water Board' });
+  await scenario.context.runTransaction([], (transaction) =>
+    transaction.updateTable('organizations').set({ name: 'Dike Board' }).execute(),
+  );
+
+  expect(await scenario.updateUnit(id, { org: 'Water Board', crew: 2 })).toMatchObject({
+    org_id,
+    org_name: 'Water Board',
+  });
+  expect(await scenario.updateUnit(id, { org: 'Dike Board' })).toMatchObject({
+    org_id,
+    org_name: 'Dike Board',
+  });
+});
+
+test('asks about a new duplicate once @req:duplicate-check', async () => {
+  const scenario = await createUnitScenario();
+  await scenario.checkInTestUnit({ plate: 'ABC123' });
+  const { id } = await scenario.checkInTestUnit({ plate: 'XYZ9' });
+
+  await expect(scenario.updateUnit(id, { plate: 'abc-123' })).rejects.toMatchObject({
+    code: 'duplicate_unit',
+  });
+  await scenario.updateUnit(id, { plate: 'abc-123', confirm_duplicate: true });
+  expect(await scenario.updateUnit(id, { callsign: 'Florian 2' })).toMatchObject({ callsign: 'Florian 2' });
+});

@@ -1,0 +1,97 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { createUnitScenario } from '../support/unit-scenario';
+import { createRunState, runStep } from './step-runner';
+import { getCrew, isPresent, sumDeployedMinutes, sumPersonMinutes } from './unit-model';
+import { OPERATIONS } from './unit-operations';
+
+const OPERATION_NAMES = [...Object.keys(OPERATIONS), 'undo'];
+const FREQUENT_OPERATION_NAMES = ['checkIn', 'changeStatus', 'createTask', 'undo'];
+
+function createStepArbitrary(...names) {
+  return fc.record({
+    name: fc.constantFrom(...names),
+    // No advance gives changes in the same second; a negative one is a clock that jumps back.
+    clockMinutes: fc.oneof(
+      { weight: 2, arbitrary: fc.constant(0) },
+      { weight: 7, arbitrary: fc.integer({ min: 1, max: 90 }) },
+      { weight: 1, arbitrary: fc.integer({ min: -300, max: -1 }) },
+    ),
+    backdatingMinutes: fc.oneof(fc.constant(0), fc.nat(120)),
+    unitOffsets: fc.array(fc.nat(3), { minLength: 1, maxLength: 2 }),
+    status: fc.constantFrom('resting', 'deployed', 'not_operational'),
+    crew: fc.integer({ min: 1, max: 20 }),
+    restMinutes: fc.constantFrom(null, 60),
+  });
+}
+
+const sequenceArbitrary = fc.tuple(
+  ...['checkIn', 'checkIn', 'createTask'].map((name) =>
+    createStepArbitrary(name).map((step) => ({ ...step, backdatingMinutes: 0 })),
+  ),
+  fc.array(createStepArbitrary(...OPERATION_NAMES, ...FREQUENT_OPERATION_NAMES), {
+    maxLength: 80,
+    size: 'max',
+  }),
+);
+
+async function expectTotalsToMatch(scenario, { model, now }) {
+  const { total, available, byStatus } = await scenario.getForceSummary();
+  const countUnits = (predicate) => {
+    const units = model.units.filter(predicate);
+    return {
+      unitCount: units.length,
+      strength: { crew: units.reduce((sum, unit) => sum + getCrew(unit), 0) },
+    };
+  };
+  expect(total).toMatchObject(countUnits(isPresent));
+  expect(byStatus.deployed).toMatchObject(countUnits(({ status }) => status === 'deployed'));
+  expect(available).toMatchObject(
+    countUnits(({ status, restUntil }) => status === 'resting' && (restUntil ?? now) <= now),
+  );
+}
+
+/** A model unit has one `taskIndex`, so equal assignments also mean that no unit is on two open tasks. */
+async function expectAssignmentsToMatch(scenario, { model, unitIds, taskIds }) {
+  const openTasks = await scenario.listTasks({ state: 'open' });
+  const assignments = openTasks.flatMap((task) => task.unit_ids.map((unitId) => [unitId, task.id]));
+  const expectedAssignments = model.units.flatMap(({ taskIndex }, index) =>
+    taskIndex === null ? [] : [[unitIds[index], taskIds[taskIndex]]],
+  );
+  expect(assignments.sort()).toEqual(expectedAssignments.sort());
+}
+
+async function expectHistoriesToMatch(scenario, { model, unitIds, now }) {
+  for (const [index, unit] of model.units.entries()) {
+    const unitId = unitIds[index];
+    expect(await scenario.getPersonHours(unitId)).toBeCloseTo(sumPersonMinutes(unit, now) / 60, 6);
+    expect(await scenario.getDeployedMinutes(unitId)).toBe(sumDeployedMinutes(unit, now));
+    const { statusPeriods, strengthPeriods } = await scenario.getUnitHistory(unitId);
+    const negativePeriods = [...statusPeriods, ...strengthPeriods].filter(
+      ({ start, end }) => Date.parse(end) < Date.parse(start),
+    );
+    expect(negativePeriods).toEqual([]);
+  }
+}
+
+test('random command sequences agree with the model @req:task-assignment @req:strength-totals @req:hash-chain', async () => {
+  const acceptedNames = new Set();
+  const property = fc.asyncProperty(sequenceArbitrary, async (steps) => {
+    const scenario = await createUnitScenario();
+    const state = createRunState();
+    for (const step of steps.flat()) {
+      const outcome = await runStep(scenario, state, step);
+      if (outcome === 'accepted') acceptedNames.add(step.name);
+      // Whatever the clock did, only a typed time can be refused.
+      if (step.backdatingMinutes === 0) expect(outcome).not.toMatch(/^time_/);
+      await expectTotalsToMatch(scenario, state);
+      await expectAssignmentsToMatch(scenario, state);
+    }
+    await expectHistoriesToMatch(scenario, state);
+    expect((await scenario.verifyChain()).chainBreak).toBeNull();
+  });
+
+  // Shrinking opens a database for each attempt and takes minutes; remove `endOnFailure` to minimize a failure.
+  await fc.assert(property, { seed: 20250314, numRuns: 25, endOnFailure: true });
+  expect(acceptedNames).toEqual(new Set(OPERATION_NAMES));
+});
