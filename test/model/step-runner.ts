@@ -86,12 +86,13 @@ function predictOutcome(operation, step) {
 }
 
 export function createRunState() {
-  return { model: { units: [], tasks: [] }, now: 0, unitIds: [], taskIds: [], changes: [] };
+  return { model: { units: [], tasks: [] }, now: 0, latestMinute: 0, unitIds: [], taskIds: [], changes: [] };
 }
 
 /** Moves the clock, applies one step to the model and to the core, and returns the outcome on which both agree. */
 export async function runStep(scenario, state, randomStep) {
   state.now += randomStep.clockMinutes;
+  state.latestMinute = Math.max(state.latestMinute, state.now);
   scenario.clock.setNow(toModelTimestamp(state.now));
   const operation = findOperation(state, randomStep);
   const step = resolveStep(state, randomStep);

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { createUnitScenario } from '../support/unit-scenario';
 import { createRunState, runStep } from './step-runner';
 import { getCrew, isPresent, sumDeployedMinutes, sumPersonMinutes } from './unit-model';
-import { OPERATIONS } from './unit-operations';
+import { OPERATIONS, toModelTimestamp } from './unit-operations';
 
 const OPERATION_NAMES = [...Object.keys(OPERATIONS), 'undo'];
 const FREQUENT_OPERATION_NAMES = ['checkIn', 'changeStatus', 'createTask', 'undo'];
@@ -61,7 +61,9 @@ async function expectAssignmentsToMatch(scenario, { model, unitIds, taskIds }) {
   expect(assignments.sort()).toEqual(expectedAssignments.sort());
 }
 
-async function expectHistoriesToMatch(scenario, { model, unitIds, now }) {
+async function expectHistoriesToMatch(scenario, { model, unitIds, latestMinute }) {
+  const now = latestMinute + 60;
+  scenario.clock.setNow(toModelTimestamp(now));
   for (const [index, unit] of model.units.entries()) {
     const unitId = unitIds[index];
     expect(await scenario.getPersonHours(unitId)).toBeCloseTo(sumPersonMinutes(unit, now) / 60, 6);
