@@ -1,4 +1,4 @@
-import { Suspense, useRef, type ComponentType, type ReactNode } from 'react';
+import { useRef, type ComponentType, type ReactNode } from 'react';
 import { Platform, StyleSheet, TurboModuleRegistry, type TurboModule } from 'react-native';
 import { Camera, CameraType, type CameraApi, type CodeFormat } from 'react-native-camera-kit-no-google';
 import type { QrPreviewProps, QrScanner } from '../core/ports/qr-scanner';
@@ -16,18 +16,16 @@ function CameraPreview({ onScan }: QrPreviewProps): ReactNode {
   // `Camera` assigns to its props, which a debug build freezes. With a `ref`, React passes it a copy.
   const cameraRef = useRef<CameraApi>(null);
   return (
-    <Suspense>
-      <Camera
-        ref={cameraRef}
-        style={StyleSheet.absoluteFill}
-        cameraType={CameraType.Back}
-        resizeMode="cover"
-        scanBarcode
-        allowedBarcodeTypes={CODE_FORMATS}
-        scanThrottleDelay={SCAN_INTERVAL_MS}
-        onReadCode={({ nativeEvent }) => onScan(nativeEvent.codeStringValue)}
-      />
-    </Suspense>
+    <Camera
+      ref={cameraRef}
+      style={StyleSheet.absoluteFill}
+      cameraType={CameraType.Back}
+      resizeMode="cover"
+      scanBarcode
+      allowedBarcodeTypes={CODE_FORMATS}
+      scanThrottleDelay={SCAN_INTERVAL_MS}
+      onReadCode={({ nativeEvent }) => onScan(nativeEvent.codeStringValue)}
+    />
   );
 }
 

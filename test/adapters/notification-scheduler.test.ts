@@ -1,31 +1,11 @@
 import { Linking, Platform } from 'react-native';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { createNotificationScheduler } from '../../src/adapters/notification-scheduler';
-
-const system = vi.hoisted(() => ({}));
+import { system } from './fakes/expo-notifications';
 
 vi.mock('react-native', () => ({ Platform: {}, Linking: {} }));
 vi.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'de-DE' }] }));
-vi.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 'high' },
-  SchedulableTriggerInputTypes: { DATE: 'date' },
-  setNotificationHandler: (handler) => (system.handler = handler),
-  setNotificationChannelAsync: async (id, channel) => system.channelsById.set(id, channel),
-  getPermissionsAsync: async () => ({ granted: system.isGranted, canAskAgain: !system.isDenied }),
-  requestPermissionsAsync: async () =>
-    (system.isGranted = Platform.OS === 'ios' || system.channelsById.size > 0),
-  getExactAlarmPermissionsAsync: async () => ({ granted: system.isExact }),
-  requestExactAlarmPermissionsAsync: async () => (system.isExact = true),
-  getAllScheduledNotificationsAsync: async () => [...system.requestsById.values()],
-  cancelScheduledNotificationAsync: async (id) => system.requestsById.delete(id),
-  async scheduleNotificationAsync(request) {
-    const { date } = request.trigger;
-    if (!date) system.shownRequests.push(request);
-    else if (Math.floor(date / 1000) * 1000 > Date.now())
-      system.requestsById.set(request.identifier, request);
-    else if (Platform.OS === 'ios') throw new Error('time interval must be greater than 0');
-  },
-}));
+vi.mock('expo-notifications', () => import('./fakes/expo-notifications'));
 
 const createNotification = (id, triggerAt) => ({ id, title: 'Report due', body: 'Open the app', triggerAt });
 
@@ -35,8 +15,7 @@ describe.each(['android', 'ios'])('on %s', (platform) => {
   beforeEach(() => {
     Platform.OS = platform;
     Linking.openSettings = vi.fn();
-    Object.assign(system, { isGranted: false, isDenied: false, isExact: platform === 'ios' });
-    Object.assign(system, { channelsById: new Map(), requestsById: new Map(), shownRequests: [] });
+    system.reset();
     scheduler = createNotificationScheduler();
   });
 

@@ -3,6 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { WEB_EXPORT_DIRECTORY } from '../../dev/host/export-web-app';
+import { createNodePorts } from '../../dev/host/node-ports';
 import { startHost } from '../../dev/host/start-host';
 import { createProxySource, createStaticSource } from '../../dev/host/web-app-source';
 import { createTestDevice, TEST_PIN } from './test-device';
@@ -12,7 +13,9 @@ const webAppSource = process.env.DEV_SERVER_URL
   : createStaticSource(WEB_EXPORT_DIRECTORY);
 
 async function provideApp(page, locale, runTest) {
-  const device = createTestDevice(await mkdtemp(path.join(tmpdir(), 'staging-area-')), locale);
+  const dataDirectory = await mkdtemp(path.join(tmpdir(), 'staging-area-'));
+  const localeSource = { getLanguageTag: () => locale, getRegionCode: () => null };
+  const device = createTestDevice({ ...createNodePorts(dataDirectory), localeSource });
   const startDeviceHost = () => startHost({ port: 0, ports: device.ports, webAppSource });
   let host = await startDeviceHost();
   const pageErrors = [];
@@ -20,6 +23,7 @@ async function provideApp(page, locale, runTest) {
 
   const app = {
     ...device,
+    dataDirectory,
     page,
     /** Loads the page, which then shows the PIN setup or the lock screen. */
     openPage: (route = '/') => page.goto(host.url + route),
@@ -29,7 +33,8 @@ async function provideApp(page, locale, runTest) {
     },
     async openUnlocked(route = '/') {
       await app.openPage(route);
-      await app.enterPin();
+      await page.getByLabel('PIN', { exact: true }).fill(TEST_PIN);
+      await page.getByTestId('pin-submit').click();
       await expect(page.getByTestId('pin-submit')).toBeHidden();
     },
     /** Kills the page and the host, keeping only the files. Continue with `openPage` or `openUnlocked`. */
@@ -42,7 +47,7 @@ async function provideApp(page, locale, runTest) {
 
   await runTest(app);
   await host.close();
-  await rm(device.dataDirectory, { recursive: true, force: true });
+  await rm(dataDirectory, { recursive: true, force: true });
   expect(pageErrors, 'uncaught errors in the page').toEqual([]);
 }
 

@@ -1,5 +1,4 @@
 import { createFakeClock } from '../../dev/fakes/fake-clock';
-import { createNodePorts } from '../../dev/host/node-ports';
 import { checkInUnit } from '../../src/core/check-in/check-in-unit';
 import { openKeyedConnection } from '../../src/core/database/keyed-connection';
 import { createDeployment } from '../../src/core/deployments/deployment-commands';
@@ -9,14 +8,8 @@ import { createProfile } from '../../src/core/profiles/profile-commands';
 
 export const TEST_PIN = '482915';
 
-/** The storage of one device, with access past the UI. `languageTag` selects the language of seeded entries. */
-export function createTestDevice(dataDirectory, languageTag = 'en') {
-  const nodePorts = createNodePorts(dataDirectory);
-  const ports = {
-    ...nodePorts,
-    localeSource: { ...nodePorts.localeSource, getLanguageTag: () => languageTag },
-  };
-
+/** Access to the storage behind `ports`, past the UI. */
+export function createTestDevice(ports) {
   /**
    * Unlocks the database with `TEST_PIN`, creating it if necessary, and runs `handler` on the real core.
    * `clock` starts at the real time and moves only when told to. Call it while the app is closed or locked.
@@ -62,5 +55,5 @@ export function createTestDevice(dataDirectory, languageTag = 'en') {
     }
   }
 
-  return { dataDirectory, ports, runInCore, seedDeployment, executeRawSql };
+  return { ports, runInCore, seedDeployment, executeRawSql };
 }
