@@ -1,0 +1,186 @@
+import AxeBuilder from '@axe-core/playwright';
+import { updateDeployment } from '../../src/core/deployments/deployment-commands';
+import { checkOutUnits } from '../../src/core/units/checkout-commands';
+import { changeUnitStatus } from '../../src/core/units/status-commands';
+import { captureDownload, pickFile } from '../support/browser-actions';
+import { expect, fillFields, pressButton, test } from '../support/lan-fixture';
+
+test('the terminal validates, suggests, keeps a convoy and asks about duplicates @req:lan-terminal', async ({
+  phone,
+  openLanPage,
+}) => {
+  const earlierUnit = await phone.checkInTestUnit({
+    org: 'THW',
+    callsign: 'Heros Sinzig 22/51',
+    plate: 'THW-8123',
+    home_station: 'Sinzig',
+  });
+  await checkOutUnits(phone.getContext(), phone.deploymentId, { unit_ids: [earlierUnit.id] });
+  const page = await openLanPage(phone.getPageUrl('terminal'));
+  await pressButton(page, 'Check in');
+  await expect(page.getByLabel('Organization', { exact: true })).toHaveAccessibleDescription(
+    'This field is required.',
+  );
+
+  await fillFields(page, { Callsign: 'sinz' });
+  await page.getByRole('button', { name: 'Heros Sinzig 22/51' }).click();
+  await page.getByText('More details').click();
+  await fillFields(page, { Formation: 'TZ 1' });
+  await page.reload();
+  await pressButton(page, 'Save and next');
+  await expect(page.getByText('#2 Heros Sinzig 22/51 checked in')).toBeVisible();
+
+  // A late answer would move the duplicate to the queue, so the wait for it must not time out.
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await fillFields(page, { Plate: 'thw 8123', Strength: '0/1/2' });
+  await pressButton(page, 'Check in');
+  await expect(page.getByRole('dialog', { name: 'Possible duplicate' })).toContainText(
+    '#2 Heros Sinzig 22/51',
+  );
+  await pressButton(page, 'Back to the form');
+  await expect(page.getByText('The phone has every check-in.')).toBeVisible();
+  await pressButton(page, 'Check in');
+  await pressButton(page, 'Check in anyway');
+  await expect(page.getByText('#3 thw 8123 checked in')).toBeVisible();
+  const convoyFields = { org_abbreviation: 'THW', home_station: 'Sinzig', formation: 'TZ 1' };
+  expect(await phone.listUnits()).toMatchObject([convoyFields, { ...convoyFields, callsign: null, crew: 2 }]);
+});
+
+test('the queue survives a closed tab, moves to a new address, and holds a duplicate @req:lan-terminal', async ({
+  phone,
+  openLanPage,
+}) => {
+  await phone.checkInTestUnit({ callsign: 'Florian 1' });
+  const firstTab = await openLanPage(phone.getPageUrl('terminal'));
+  await expect(firstTab.getByText('Connected')).toBeVisible();
+  await phone.lockPhone();
+  await fillFields(firstTab, { Callsign: 'Florian 1', Strength: '0/1/5' });
+  await pressButton(firstTab, 'Check in');
+  await expect(firstTab.getByText('Florian 1 is waiting to be sent')).toBeVisible();
+  await firstTab.close();
+
+  const cachedTab = await openLanPage(phone.getPageUrl('terminal'));
+  await fillFields(cachedTab, { Callsign: 'Florian 2', Strength: '0/1/2' });
+  await pressButton(cachedTab, 'Check in');
+  await expect(cachedTab.getByText('Waiting to be sent (2)')).toBeVisible();
+  const file = await captureDownload(cachedTab, () => pressButton(cachedTab, 'Save to file'));
+  await cachedTab.close();
+
+  await phone.unlockPhone();
+  await phone.share.startSharing(phone.deploymentId, 0);
+  const page = await openLanPage(phone.getPageUrl('terminal'));
+  await pickFile(page, file, () => pressButton(page, 'Load file'));
+  await expect(page.getByText('1 check-in needs a decision')).toBeVisible();
+  await expect(page.getByText('#2 Florian 2')).toBeVisible();
+  await pressButton(page, 'Edit');
+  await fillFields(page, { Callsign: 'Florian 3' });
+  await pressButton(page, 'Save');
+  await expect(page.getByText('The phone has every check-in.')).toBeVisible();
+  expect(await phone.listUnits()).toMatchObject([
+    { crew: 8 },
+    { callsign: 'Florian 2' },
+    { callsign: 'Florian 3', crew: 5 },
+  ]);
+  expect(await page.evaluate(() => JSON.stringify([localStorage, sessionStorage]))).not.toContain('Florian');
+});
+
+test('markup in any field stays text on both pages', async ({ phone, openLanPage }) => {
+  const markup = `"'></script><b id=markup>&amp;</b>`;
+  await updateDeployment(phone.getContext(), phone.deploymentId, { name: markup, incident_number: markup });
+  const terminal = await openLanPage(phone.getPageUrl('terminal'));
+  await terminal.getByText('More details').click();
+  await phone.lockPhone();
+  const labels = [
+    'Station name',
+    'Vehicle',
+    'Plate',
+    'Callsign',
+    'Organization',
+    'Home station',
+    'Formation',
+    'Parking area',
+    'Contact',
+    'Phone',
+    'Notes',
+  ];
+  for (const strength of ['0/0/1', '0/0/2']) {
+    await fillFields(terminal, {
+      ...Object.fromEntries(labels.map((label) => [label, markup])),
+      Strength: strength,
+    });
+    await pressButton(terminal, 'Check in');
+  }
+  await phone.unlockPhone();
+  await pressButton(terminal, 'Review');
+  await expect(terminal.getByRole('dialog')).toContainText(`#1 ${markup}`);
+  await expect(terminal.getByText(`Notes: ${markup}`)).toBeVisible();
+  const dashboard = await openLanPage(phone.getPageUrl('dashboard'));
+  await expect(dashboard.getByText(`#1 · ${markup} (${markup})`)).toBeVisible();
+  for (const page of [terminal, dashboard]) {
+    await expect(page.locator('h1')).toHaveText(markup);
+    await expect(page.locator('#markup')).toHaveCount(0);
+  }
+});
+
+test('a wall screen pages through the units without scrolling, and filters by status @req:lan-dashboard', async ({
+  phone,
+  openLanPage,
+}) => {
+  const units = [];
+  while (units.length < 30)
+    units.push(await phone.checkInTestUnit({ callsign: `Florian ${units.length + 1}/44` }));
+  await changeUnitStatus(phone.getContext(), phone.deploymentId, {
+    unit_ids: [units[4].id],
+    status: 'not_operational',
+  });
+  const page = await openLanPage('about:blank');
+  await page.setViewportSize({ width: 1920, height: 1080 });
+  await page.clock.install();
+  await page.goto(phone.getPageUrl('dashboard'));
+  await expect(page.getByText(/^1–(1\d|2[0-4]) of 30$/)).toBeInViewport();
+  await page.clock.fastForward(12_000);
+  await expect(page.getByText('Florian 30/44')).toBeInViewport({ ratio: 1 });
+  await page.getByRole('button', { name: 'Not operational' }).click();
+  await expect(page.getByRole('region', { name: 'Units' }).getByRole('listitem')).toHaveText([
+    /Florian 5\/44/,
+  ]);
+});
+
+test.describe('on a small German phone in another time zone', () => {
+  test.use({ locale: 'de', viewport: { width: 360, height: 640 }, timezoneId: 'Asia/Tokyo' });
+
+  test('both pages offer both languages and three themes, and pass the accessibility checks', async ({
+    phone,
+    openLanPage,
+  }) => {
+    await phone.checkInTestUnit({ callsign: 'Florian Bad Neuenahr-Ahrweiler 1/46-1', vehicle: 'HLF 20' });
+    for (const pageName of ['dashboard', 'terminal']) {
+      const page = await openLanPage(phone.getPageUrl(pageName));
+      await expect(page.getByText('Stärke', { exact: true })).toBeVisible();
+      expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(360);
+      expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+      await pressButton(page, 'English');
+      for (const [themeName, ink] of Object.entries({
+        Dark: '241, 243, 244',
+        Night: '255, 0, 0',
+        Light: '17, 21, 24',
+      })) {
+        await pressButton(page, `Switch theme to ${themeName}`);
+        await expect(page.locator('body')).toHaveCSS('color', `rgb(${ink})`);
+      }
+      await pressButton(page, 'Deutsch');
+    }
+  });
+
+  test("a typed arrival time is read in the phone's time zone", async ({ phone, openLanPage }) => {
+    const { checked_in_at } = await phone.checkInTestUnit();
+    const page = await openLanPage(phone.getPageUrl('terminal'));
+    await pressButton(page, 'LF 20');
+    await page.getByText('Weitere Angaben').click();
+    await fillFields(page, { Ankunft: checked_in_at.slice(11, 16) });
+    await pressButton(page, 'Anmelden');
+    await expect(page.getByText('#2 LF 20 angemeldet')).toBeVisible();
+    expect((await phone.listUnits())[1].checked_in_at).toContain(checked_in_at.slice(0, 16));
+  });
+});

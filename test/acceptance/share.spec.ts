@@ -1,0 +1,89 @@
+import jsQR from 'jsqr';
+import { expect, fillFields, pressButton, test } from '../support/lan-fixture';
+import { createStablePort } from '../support/test-phone';
+
+async function scanQrCode(page, pageName) {
+  await page.getByRole('radio', { name: pageName }).click();
+  const screenshot = await page.getByRole('img', { name: `QR code for ${pageName}` }).screenshot();
+  const { pixels, width, height } = await page.evaluate(async (base64) => {
+    const image = await createImageBitmap(
+      new Blob([Uint8Array.from(atob(base64), (character) => character.charCodeAt(0))]),
+    );
+    const canvas = new OffscreenCanvas(image.width, image.height).getContext('2d');
+    canvas.drawImage(image, 0, 0);
+    return {
+      pixels: canvas.getImageData(0, 0, image.width, image.height).data.join(),
+      width: image.width,
+      height: image.height,
+    };
+  }, screenshot.toString('base64'));
+  return jsQR(Uint8ClampedArray.from(pixels.split(',')), width, height).data;
+}
+
+test('the QR codes lead to a dashboard and a terminal, which keeps ten check-ins while the phone is locked @req:lan-dashboard @req:lan-terminal @req:lan-lifecycle', async ({
+  app,
+  page,
+  openLanPage,
+}) => {
+  await app.seedDeployment();
+  await app.openUnlocked('/share');
+  await page.getByRole('switch', { name: 'Station PIN' }).click();
+  await page.getByRole('textbox', { name: 'Station PIN' }).fill('4711');
+  await pressButton(page, 'Save');
+  const occupiedPort = new URL(page.url()).port;
+  await fillFields(page, { Port: occupiedPort });
+  await pressButton(page, 'Start server');
+  await expect(page.getByText(`Port ${occupiedPort} is in use. Choose another one.`)).toBeVisible();
+  await fillFields(page, { Port: String(createStablePort()) });
+  await pressButton(page, 'Start server');
+
+  const dashboard = await openLanPage(await scanQrCode(page, 'Dashboard'));
+  const terminal = await openLanPage(await scanQrCode(page, 'Terminal'));
+  await fillFields(terminal, { 'Station name': 'North gate', 'Station PIN': '0000' });
+  await pressButton(terminal, 'Continue');
+  await expect(terminal.getByText('Station PIN incorrect')).toBeVisible();
+  await fillFields(terminal, { 'Station PIN': '4711' });
+  await pressButton(terminal, 'Continue');
+  await pressButton(terminal, 'LF 20');
+  await fillFields(terminal, { Callsign: 'Florian 1/44' });
+  await terminal.getByRole('button', { name: 'Check in', exact: true }).dblclick();
+  await expect(terminal.getByText('#1 Florian 1/44 checked in, 0/1/8/9')).toBeVisible();
+  await expect(dashboard.getByText('Florian 1/44')).toBeVisible();
+  await expect(page.getByText('1 device connected').first()).toBeVisible();
+  await pressButton(page, 'Back');
+  await page.getByRole('tab', { name: 'Units' }).click();
+  await expect(page.getByText('Florian 1/44')).toBeVisible();
+
+  await page.getByRole('tab', { name: 'More' }).click();
+  await pressButton(page, 'Lock now');
+  await expect(dashboard.getByText(/These figures are from \d\d:\d\d, \d+ (s|min) old/)).toBeVisible();
+  await expect(terminal.getByText('No connection to the phone')).toBeVisible();
+  for (let crew = 1; crew <= 10; crew++) {
+    await fillFields(terminal, { Organization: 'THW', Strength: `0/0/${crew}` });
+    await pressButton(terminal, 'Check in');
+  }
+  await expect(
+    terminal.getByRole('region', { name: 'Waiting to be sent (10)' }).getByRole('listitem'),
+  ).toHaveCount(10);
+
+  await app.enterPin();
+  await expect(terminal.getByText('The phone has every check-in.')).toBeVisible();
+  await expect(dashboard.getByText('0/1/63/64')).toBeVisible();
+  const units = await app.executeRawSql('SELECT crew FROM units ORDER BY unit_number');
+  expect(units.map(({ crew }) => crew)).toEqual([8, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10]);
+  expect(await app.executeRawSql("SELECT seq FROM log_entries WHERE text LIKE '%North gate%'")).toHaveLength(
+    11,
+  );
+
+  await page.getByRole('button', { name: /^Server running/ }).click();
+  await pressButton(page, 'Stop server');
+  await pressButton(page.getByRole('dialog'), 'Stop server');
+  await expect(page.getByRole('button', { name: 'Start server' })).toBeVisible();
+  await pressButton(page, 'Back');
+  await expect(page.getByRole('button', { name: 'The entrance is cut off' })).toBeVisible();
+  for (const name of [/^Situation report$/, /^Transfer to another device/, /^Archive deployment/]) {
+    await page.getByRole('button', { name }).click();
+    await expect(page.getByText('North gate: no connection')).toBeVisible();
+    await pressButton(page, 'Back');
+  }
+});
