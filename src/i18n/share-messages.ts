@@ -8,7 +8,7 @@ export const shareMessages = defineMessages({
     port: 'Port',
     start: 'Start server',
     stop: 'Stop server',
-    stopQuestion: 'A terminal is connected. Its check-ins will wait there until the server runs again.',
+    stopQuestion: 'Dashboards stop updating. Check-ins wait on the terminals until the server runs again.',
     running: 'Server running',
     interrupted: 'Server interrupted',
     stopped: 'Server off',
@@ -64,7 +64,8 @@ export const shareMessages = defineMessages({
     port: 'Port',
     start: 'Server starten',
     stop: 'Server stoppen',
-    stopQuestion: 'Ein Terminal ist verbunden. Seine Anmeldungen warten dort, bis der Server wieder läuft.',
+    stopQuestion:
+      'Übersichten werden nicht mehr aktualisiert. Anmeldungen warten im Terminal, bis der Server wieder läuft.',
     running: 'Server läuft',
     interrupted: 'Server unterbrochen',
     stopped: 'Server aus',

@@ -1,6 +1,6 @@
 import Network from 'lucide-react-native/icons/network';
+import Power from 'lucide-react-native/icons/power';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Square from 'lucide-react-native/icons/square';
 import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
 import Wifi from 'lucide-react-native/icons/wifi';
 import { useState, type ReactNode } from 'react';
@@ -55,7 +55,7 @@ export function RunningServerScreen({ title, session, terminals }: RunningServer
     .map(({ stationName }) => stationName ?? messages.pages.terminal);
   const stopServer = useCommand(async () => {
     const question = { title: messages.stop, message: messages.stopQuestion, confirmLabel: messages.stop };
-    if (stationNames.length === 0 || (await confirm(question))) await share.stopSharing();
+    if (await confirm(question)) await share.stopSharing();
   });
   const rotateTokens = useCommand(async () => {
     const question = {
@@ -66,7 +66,7 @@ export function RunningServerScreen({ title, session, terminals }: RunningServer
     if (await confirm({ ...question, isDestructive: true })) await share.rotateTokens();
   });
   return (
-    <Screen title={title} footer={<Button icon={Square} label={messages.stop} onPress={stopServer.run} />}>
+    <Screen title={title} footer={<Button icon={Power} label={messages.stop} onPress={stopServer.run} />}>
       <SessionBanners session={session} />
       {session.address ? (
         <LinkTile session={session} />
