@@ -27,13 +27,13 @@ export function StartServerScreen({ title }: { title: string }): ReactNode {
     async onSubmit(values) {
       await updateSettings(context, values);
       const { server_port } = await getSettings(context.database);
-      // For the notification that the entrance is cut off.
-      await ports.notificationScheduler.requestPermission();
       await share.startSharing(deployment.id, server_port).catch((error) => {
         throw hasErrorCode(error, 'port_unavailable')
           ? createFieldError('server_port', error.code, error.parameters)
           : error;
       });
+      // For the notification that the entrance is cut off.
+      await ports.notificationScheduler.requestPermission();
     },
   });
   return (

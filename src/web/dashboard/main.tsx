@@ -5,7 +5,7 @@ import { PreferencesProvider } from '../shared/preferences';
 import { startDashboardClient } from './dashboard-client';
 import { DashboardPage } from './dashboard-page';
 
-const services = createPageServices();
+const services = createPageServices('tab');
 
 render(
   <PreferencesProvider storage={services.deviceStorage}>

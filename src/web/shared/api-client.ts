@@ -67,7 +67,7 @@ export function createApiClient(origin: string, token: string, storage: JsonStor
     });
     const value = response.status === 304 ? cachedResult?.value : await response.json();
     const serverTime = response.headers.get(LAN_HEADERS.serverTime);
-    // Only a successful response of the phone has the header; a captive portal or another device must not confirm a check-in.
+    // Only the phone's successful responses have this header, so a captive portal cannot confirm a check-in.
     if (!serverTime)
       return value.error?.parameters
         ? { isOk: false, status: response.status, error: value.error }

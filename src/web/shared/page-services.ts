@@ -13,15 +13,17 @@ export interface PageServices {
   clock: ServerClock;
 }
 
-export function createPageServices(): PageServices {
+/** Only the terminal keeps its clock on the device, where queued entries depend on the last sample. */
+export function createPageServices(clockScope: 'device' | 'tab'): PageServices {
   const token = new URLSearchParams(location.search).get(TOKEN_PARAMETER) ?? '';
   const deviceStorage = createJsonStorage(() => localStorage);
+  const tabStorage = createJsonStorage(() => sessionStorage);
   return {
     token,
     sendRequest: createApiClient(location.origin, token, deviceStorage),
     deviceStorage,
-    tabStorage: createJsonStorage(() => sessionStorage),
-    clock: createServerClock(deviceStorage, {
+    tabStorage,
+    clock: createServerClock(clockScope === 'device' ? deviceStorage : tabStorage, {
       getWallMs: () => Date.now(),
       getMonotonicMs: () => performance.now(),
     }),

@@ -5,7 +5,7 @@ export interface Poller {
   pollNow: () => Promise<void>;
 }
 
-/** Runs `poll` now and `intervalMs` after each run, never concurrently. A failure's `Retry-After` extends the pause. */
+/** Runs `poll` now and every `intervalMs`, never concurrently. A failure's `Retry-After` extends the pause. */
 export function startPolling(poll: () => Promise<ApiFailure | null>, intervalMs: number): Poller {
   let lastRun = Promise.resolve();
   let isRunScheduled = false;
@@ -14,12 +14,13 @@ export function startPolling(poll: () => Promise<ApiFailure | null>, intervalMs:
   async function runPoll(): Promise<void> {
     isRunScheduled = false;
     clearTimeout(timer);
+    const nextRunMs = performance.now() + intervalMs;
     let failure: ApiFailure | null = null;
     try {
       failure = await poll();
     } finally {
       const retryAfterMs = Number(failure?.error?.parameters.retry_after_seconds ?? 0) * 1000;
-      timer = setTimeout(pollNow, Math.max(intervalMs, retryAfterMs));
+      timer = setTimeout(pollNow, Math.max(nextRunMs - performance.now(), retryAfterMs));
     }
   }
 

@@ -9,7 +9,7 @@ import { TerminalPage } from './terminal-page';
 
 const POLL_INTERVAL_MS = 2000;
 
-const services = createPageServices();
+const services = createPageServices('device');
 const client = createTerminalClient(services);
 const { pollNow } = startPolling(client.synchronize, POLL_INTERVAL_MS);
 
