@@ -5,6 +5,7 @@ import { GENERAL_ERROR_STATUSES } from './general-errors';
 import { LAN_ERROR_STATUSES } from './lan-errors';
 import { LOCATION_ERROR_STATUSES } from './location-errors';
 import { LOCK_ERROR_STATUSES } from './lock-errors';
+import { LOGBOOK_ERROR_STATUSES } from './logbook-errors';
 import { TIME_ERROR_STATUSES } from './time-errors';
 import { UNIT_ERROR_STATUSES } from './unit-errors';
 
@@ -17,6 +18,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   ...LAN_ERROR_STATUSES,
   ...LOCATION_ERROR_STATUSES,
   ...LOCK_ERROR_STATUSES,
+  ...LOGBOOK_ERROR_STATUSES,
   ...TIME_ERROR_STATUSES,
   ...UNIT_ERROR_STATUSES,
 } as const;

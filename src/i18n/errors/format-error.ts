@@ -9,6 +9,7 @@ import { generalErrorMessages } from './general-error-messages';
 import { lanErrorMessages } from './lan-error-messages';
 import { locationErrorMessages } from './location-error-messages';
 import { lockErrorMessages } from './lock-error-messages';
+import { logbookErrorMessages } from './logbook-error-messages';
 import { timeErrorMessages } from './time-error-messages';
 import { unitErrorMessages } from './unit-error-messages';
 
@@ -21,6 +22,7 @@ export function formatError({ code, parameters }: ErrorDescriptor, language: Lan
     ...lanErrorMessages[language],
     ...locationErrorMessages[language],
     ...lockErrorMessages[language],
+    ...logbookErrorMessages[language],
     ...timeErrorMessages[language],
     ...unitErrorMessages[language],
   };
