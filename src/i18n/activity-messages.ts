@@ -24,6 +24,8 @@ export const activityMessages = defineMessages({
     entry: (seq: string) => `Entry ${seq}`,
     port: (port: string) => `Port ${port}`,
     redactedEntries: (count: number) => `${formatCount(count, 'entry', 'entries')} redacted`,
+    transferCreated: 'Transfer file created',
+    transferReceived: 'Transfer received',
     types: {
       tamper_detected: 'Tampering detected',
       anonymised: 'Anonymised',
@@ -56,6 +58,8 @@ export const activityMessages = defineMessages({
     entry: (seq) => `Eintrag ${seq}`,
     port: (port) => `Port ${port}`,
     redactedEntries: (count) => `${formatCount(count, 'Eintrag', 'Einträge')} geschwärzt`,
+    transferCreated: 'Übergabedatei erstellt',
+    transferReceived: 'Übergabe empfangen',
     types: {
       tamper_detected: 'Manipulation erkannt',
       anonymised: 'Anonymisiert',

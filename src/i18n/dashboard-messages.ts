@@ -44,7 +44,7 @@ export const dashboardMessages = defineMessages({
     nextReport: 'Lagemeldung',
     dueIn: (duration) => `in ${duration}`,
     overdueBy: (duration) => `${duration} überfällig`,
-    checkIn: 'Anmelden',
+    checkIn: 'Einheit anmelden',
     share: 'Teilen',
   },
 });

@@ -28,14 +28,19 @@ export function getSurfaceColors({ colors }: Theme, kind: SurfaceKind): SurfaceC
   return { backgroundColor: colors[background], borderColor: colors[border], color: colors[text] };
 }
 
-/** Like `getSurfaceColors`, but the night theme replaces a bright fill with a thick outline, to limit glare. */
+/**
+ * Like `getSurfaceColors`, except in the night theme: a thick outline replaces a bright fill, to limit glare, and a
+ * tile gets a thin outline, because its fill is too dark to stand out from the ground.
+ */
 export function getLargeSurfaceColors(
   theme: Theme,
   kind: SurfaceKind,
 ): SurfaceColors & { borderWidth?: number } {
   const surface = getSurfaceColors(theme, kind);
-  const { ink, field } = theme.colors;
-  return theme.name === 'night' && surface.backgroundColor === ink
+  if (theme.name !== 'night') return surface;
+  const { ink, field, divider } = theme.colors;
+  if (kind === 'neutral') return { ...surface, borderColor: divider, borderWidth: 1 };
+  return surface.backgroundColor === ink
     ? { backgroundColor: field, borderColor: ink, color: ink, borderWidth: 3 }
     : surface;
 }

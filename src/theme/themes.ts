@@ -10,6 +10,8 @@ export interface ThemeColors {
   ink: string;
   secondaryInk: string;
   border: string;
+  /** Separates areas where the night theme has no visible fill. Elsewhere it equals `ground`. */
+  divider: string;
   primary: string;
   onPrimary: string;
   alarm: string;
@@ -42,6 +44,7 @@ export const THEMES: Readonly<Record<ThemeName, Theme>> = {
       ink: '#111518',
       secondaryInk: '#333B42',
       border: '#66707A',
+      divider: '#CFD3D6',
       primary: '#0B3D6B',
       onPrimary: '#FFFFFF',
       alarm: '#9C0F14',
@@ -63,6 +66,7 @@ export const THEMES: Readonly<Record<ThemeName, Theme>> = {
       ink: '#F1F3F4',
       secondaryInk: '#C2C9CE',
       border: '#7C8791',
+      divider: '#0E1113',
       primary: '#A9D1F5',
       onPrimary: '#06192B',
       alarm: '#FF9A90',
@@ -84,6 +88,7 @@ export const THEMES: Readonly<Record<ThemeName, Theme>> = {
       ink: RED,
       secondaryInk: RED,
       border: '#B00000',
+      divider: '#480000',
       primary: RED,
       onPrimary: BLACK,
       alarm: RED,

@@ -36,7 +36,8 @@ test('a writer is added from a draft that survived a lock and going back, then r
   await clickButton('Edit Bea Renamed');
   await clickButton('Remove writer');
   await clickButton('Remove');
-  await expect(page.getByRole('button', { name: /^Edit / })).toHaveAccessibleName('Edit Alex Example');
+  await expect(page.getByRole('button', { name: 'Edit Alex Example' })).toBeVisible();
+  await expect(page.getByText('Bea Renamed')).toHaveCount(0);
   await clickButton('Back');
   await expect(page.getByTestId('total-strength')).toBeVisible();
 });

@@ -50,12 +50,13 @@ export function ActivityRow({ record, deploymentNames }: ActivityRowProps): Reac
   const language = useLanguage();
   const messages = activityMessages[language];
   const names = listDeploymentIds(record).map((id) => deploymentNames.get(id) ?? messages.missingDeployment);
+  const transferTitle = record.type === 'backup' ? messages.transferCreated : messages.transferReceived;
   const description = [formatDetail(record.detail, language), names.join(', ')].filter(Boolean).join('\n');
   return (
     <ListRow
       testID={`activity-${record.type}`}
       icon={ACTIVITY_ICONS[record.type]}
-      title={messages.types[record.type]}
+      title={record.detail.kind === 'transfer' ? transferTitle : messages.types[record.type]}
       // Audit documents refer to a record by its type code.
       subtitle={`${formatDateTime(record.ts, language)} · ${record.type}`}
     >

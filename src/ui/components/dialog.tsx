@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Modal, Platform, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { commonMessages } from '../../i18n/common-messages';
@@ -39,7 +39,23 @@ const useStyles = createThemedStyles(({ colors }) => ({
   actions: { padding: SPACING.md, gap: SPACING.sm },
 }));
 
-/** Open while it is mounted. On a phone it sits at the bottom, within reach of the thumb. */
+/** iOS refuses to present a modal until the previous one has been dismissed. */
+const IOS_PRESENTATION_DELAY_MS = 100;
+
+function useIsPresentable(): boolean {
+  const [hasDelayElapsed, setHasDelayElapsed] = useState(Platform.OS !== 'ios');
+  useEffect(() => {
+    if (hasDelayElapsed) return;
+    const timeout = setTimeout(() => setHasDelayElapsed(true), IOS_PRESENTATION_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, [hasDelayElapsed]);
+  return useIsScreenFocused() && hasDelayElapsed;
+}
+
+/**
+ * Open while it is mounted. On a phone it sits at the bottom, within reach of the thumb. iOS shows a second dialog
+ * only if it is a descendant of the first.
+ */
 export function Dialog({ title, onClose, actions, isScrollable = true, children }: DialogProps): ReactNode {
   const styles = useStyles();
   const messages = useMessages(commonMessages);
@@ -69,7 +85,7 @@ export function Dialog({ title, onClose, actions, isScrollable = true, children 
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
-      visible={useIsScreenFocused()}
+      visible={useIsPresentable()}
       aria-label={title}
       onRequestClose={() => onClose?.()}
     >

@@ -29,7 +29,6 @@ const styles = StyleSheet.create({
     gap: SPACING.gap,
     paddingHorizontal: SPACING.xs + SPACING.gap,
   },
-  indicatorText: { maxWidth: '100%' },
 });
 
 export function TacticalClock({ variant }: { variant: TextVariant }): ReactNode {
@@ -94,12 +93,7 @@ export function HeaderIndicator({
       style={styles.indicator}
     >
       <Icon icon={icon} size={20} />
-      <Text
-        variant="tag"
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        style={styles.indicatorText}
-      >
+      <Text variant="tag" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {text}
       </Text>
     </Surface>

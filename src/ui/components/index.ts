@@ -19,6 +19,7 @@ export { OrganizationPlate } from './organization-plate';
 export { Pane } from './pane';
 export { PickerSheet } from './picker-sheet';
 export { ProgressBar, ProgressDialog } from './progress';
+export { QueryScreen } from './query-screen';
 export { EmptyState, LoadingState, QueryView } from './query-view';
 export { Screen } from './screen';
 export { SearchField } from './search-field';

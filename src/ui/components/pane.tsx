@@ -22,7 +22,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   pane: { flex: 1, backgroundColor: colors.ground },
   fixedBody: { flex: 1, gap: SPACING.gap },
   limitedWidth: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
-  footer: { padding: SPACING.sm, gap: SPACING.sm, backgroundColor: colors.ground },
+  footer: {
+    padding: SPACING.sm,
+    gap: SPACING.sm,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.ground,
+  },
 }));
 
 /** A screen without its header: the body, the toast and the footer. */

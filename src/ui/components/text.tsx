@@ -26,7 +26,9 @@ const variantStyles = StyleSheet.create({
   display: { fontFamily: condensed, fontSize: FONT_SIZES.display, lineHeight: 62 },
 });
 
-const styles = StyleSheet.create({ text: { flexShrink: 1, fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({
+  text: { flexShrink: 1, maxWidth: '100%', fontVariant: ['tabular-nums'] },
+});
 
 export type TextVariant = keyof typeof variantStyles;
 

@@ -26,7 +26,7 @@ import {
   Chip,
   DraftNotice,
   FormTextField,
-  QueryView,
+  QueryScreen,
   Row,
   Screen,
   SubmitButton,
@@ -101,11 +101,12 @@ export function NewProfileScreen(): ReactNode {
 
 export function EditProfileScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
+  const messages = useMessages(profileMessages);
   // It watches no table: only this screen changes the profile, and a removal must not flash "not found".
   const query = useCoreQuery(['profile', id], [], (reader) => findProfile(reader, id));
   return (
-    <QueryView query={query}>
+    <QueryScreen title={messages.editWriter} query={query}>
       {(profile) => (profile ? <ProfileForm profile={profile} /> : <NotFoundScreen />)}
-    </QueryView>
+    </QueryScreen>
   );
 }

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { updateSettings } from '../../core/settings/settings';
 import type { Settings } from '../../domain/settings/settings';
 import { commonMessages } from '../../i18n/common-messages';
@@ -6,9 +7,9 @@ import { settingsMessages } from '../../i18n/settings-messages';
 import { useAppForm, useCoreContext, useMessages, useSettings } from '../application';
 import {
   Dialog,
-  FormSegmented,
   FormTextField,
   ListRow,
+  Segmented,
   SubmitButton,
   Text,
   type IconComponent,
@@ -35,6 +36,7 @@ function SettingDialog({ name, onClose }: { name: SettingName; onClose: () => vo
     onSubmit: ({ value }) => updateSettings(context, { [name]: value }),
     onSuccess: onClose,
   });
+  const text = useWatch({ control: form.control, name: 'value' });
   const options = PRESET_VALUES[name].map(String).map((value) => ({ value, label: value }));
   return (
     <Dialog
@@ -51,12 +53,12 @@ function SettingDialog({ name, onClose }: { name: SettingName; onClose: () => vo
         selectTextOnFocus
         onSubmitEditing={() => form.submit()}
       />
-      <FormSegmented
-        control={form.control}
-        name="value"
+      <Segmented
         label={messages.presets}
         isLabelHidden
         options={options}
+        value={text}
+        onChange={(value) => form.setValue('value', value)}
       />
     </Dialog>
   );

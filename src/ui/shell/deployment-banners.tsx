@@ -4,14 +4,12 @@ import Send from 'lucide-react-native/icons/send';
 import TrafficCone from 'lucide-react-native/icons/traffic-cone';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 import { shellMessages } from '../../i18n/shell-messages';
 import { SPACING } from '../../theme/scales';
 import { useMessages, useOptionalDeployment } from '../application';
 import { Banner, Icon, Surface, Text } from '../components';
 
 const styles = StyleSheet.create({
-  banners: { gap: SPACING.gap, paddingBottom: SPACING.gap },
   strip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -36,10 +34,9 @@ export function DeploymentBanners(): ReactNode {
   const selection = useOptionalDeployment();
   if (!selection) return null;
   const { deployment, isReadOnly, chainBreak } = selection;
-  if (!deployment.is_exercise && !isReadOnly && !chainBreak) return null;
   const isArchived = deployment.status === 'archived';
   return (
-    <SafeAreaView edges={['left', 'right']} style={styles.banners}>
+    <>
       {deployment.is_exercise && <ExerciseStrip />}
       {chainBreak && (
         <Banner
@@ -63,6 +60,6 @@ export function DeploymentBanners(): ReactNode {
           action={{ label: messages.details, onPress: () => router.navigate('/transfer') }}
         />
       )}
-    </SafeAreaView>
+    </>
   );
 }

@@ -3,9 +3,10 @@ import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { useOptionalDeployment } from '../application';
 import { ScreenFocusContext } from '../application/navigation';
 import { ConfirmProvider } from '../components/confirm-dialog';
+import { ErrorBoundary } from './error-boundary';
 import { NoDeploymentScreen } from './no-deployment-screen';
 import { isTabName, requiresDeployment, TAB_GROUP_NAME } from './routes';
-import { ScreenErrorBoundary } from './screen-error-boundary';
+import { ScreenFailure } from './screen-failure';
 import { useWorkspaceAccess } from './workspace-provider';
 
 interface ScreenLayoutProps {
@@ -23,7 +24,9 @@ function DeploymentGuard({ routeName, children }: ScreenLayoutProps): ReactNode 
 function GuardedScreen({ routeName, children }: ScreenLayoutProps): ReactNode {
   if (useWorkspaceAccess() !== 'unlocked') return null;
   return (
-    <ScreenErrorBoundary isTab={isTabName(routeName)}>
+    <ErrorBoundary
+      renderFallback={(onRetry) => <ScreenFailure isTab={isTabName(routeName)} onRetry={onRetry} />}
+    >
       <ConfirmProvider>
         {requiresDeployment(routeName) ? (
           <DeploymentGuard routeName={routeName}>{children}</DeploymentGuard>
@@ -31,7 +34,7 @@ function GuardedScreen({ routeName, children }: ScreenLayoutProps): ReactNode {
           children
         )}
       </ConfirmProvider>
-    </ScreenErrorBoundary>
+    </ErrorBoundary>
   );
 }
 

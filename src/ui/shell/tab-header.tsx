@@ -1,19 +1,18 @@
 import { router } from 'expo-router';
 import UserPen from 'lucide-react-native/icons/user-pen';
 import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { abbreviateName } from '../../domain/profiles/abbreviate-name';
 import { shellMessages } from '../../i18n/shell-messages';
 import { AlertHost } from '../alerts/alert-host';
 import { useActiveWriter, useMessages, useOptionalDeployment } from '../application';
-import { Header, HeaderIndicator } from '../components';
+import { Column, ErrorBanner, Header, HeaderIndicator } from '../components';
 import { ServerIndicator } from '../share/server-indicator';
 import { ReportCountdown } from '../situation-reports/report-countdown';
 import { DeploymentBanners } from './deployment-banners';
+import { ErrorBoundary } from './error-boundary';
 import { isTabName } from './routes';
-
-/** Example: `Alex E.` */
-function abbreviateName(name: string): string {
-  return name.replace(/ (\p{L})\p{L}{2}\S*$/u, ' $1.');
-}
 
 const HeaderIndicators = memo(function HeaderIndicators(): ReactNode {
   const messages = useMessages(shellMessages);
@@ -33,16 +32,32 @@ const HeaderIndicators = memo(function HeaderIndicators(): ReactNode {
   );
 });
 
-export function TabHeader({ routeName }: { routeName: string }): ReactNode {
-  const messages = useMessages(shellMessages);
+const HeaderBanners = memo(function HeaderBanners(): ReactNode {
+  const { left, right } = useSafeAreaInsets();
   return (
-    <>
-      <Header
-        title={messages.tabs[isTabName(routeName) ? routeName : 'dashboard']}
-        actions={<HeaderIndicators />}
-      />
+    <Column gap="gap" style={{ paddingLeft: left, paddingRight: right }}>
       <DeploymentBanners />
       <AlertHost />
-    </>
+      {/* Adds a gap after the last banner, and none without a banner. */}
+      <View />
+    </Column>
+  );
+});
+
+export function TabHeader({ routeName }: { routeName: string }): ReactNode {
+  const messages = useMessages(shellMessages);
+  const title = messages.tabs[isTabName(routeName) ? routeName : 'dashboard'];
+  return (
+    <ErrorBoundary
+      renderFallback={(onRetry) => (
+        <>
+          <Header title={title} />
+          <ErrorBanner error={{ code: 'unexpected', parameters: {} }} onRetry={onRetry} />
+        </>
+      )}
+    >
+      <Header title={title} actions={<HeaderIndicators />} />
+      <HeaderBanners />
+    </ErrorBoundary>
   );
 }
