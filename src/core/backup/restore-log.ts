@@ -1,6 +1,7 @@
 import type { Insertable } from 'kysely';
 import type { DeploymentPlan } from '../../domain/backup/restore-plan';
 import { splitIntoChunks } from '../../domain/collections';
+import { AppError, hasErrorCode } from '../../domain/errors/app-error';
 import { createTimeSlicer, type ProgressOptions } from '../../domain/progress';
 import type { CoreContext } from '../context';
 import {
@@ -121,7 +122,14 @@ async function createAppendVisitor(
 
   async function finishSection(fileRows: BackupRow[]): Promise<void> {
     if (!declaredBreak || (await isBreakSuperseded(scope))) {
-      await rebuildRows(transaction, deploymentId, progress);
+      await rebuildRows(transaction, deploymentId, progress).catch((cause: unknown) => {
+        if (declaredBreak || !plan.fileBreak || hasErrorCode(cause, 'cancelled')) throw cause;
+        throw new AppError(
+          'backup_damaged',
+          `A log without rows cannot be replayed: seq=${plan.fileBreak.seq}`,
+          { cause },
+        );
+      });
       return overlayRows(scope, unloggedRows);
     }
     // Altered events may not fit the tables. Those beside an unreadable page are genuine and replace unreadable rows.

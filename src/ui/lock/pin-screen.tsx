@@ -7,6 +7,7 @@ import { lockMessages } from '../../i18n/lock-messages';
 import { FONT_SIZES, SPACING } from '../../theme/scales';
 import { useApplication, useClockValue, useCommand, useLanguage } from '../application';
 import {
+  AppMark,
   Banner,
   Columns,
   ErrorBanner,
@@ -23,6 +24,7 @@ import { PinPad } from './pin-pad';
 
 /** Below this window height the pad stands beside the prompt. */
 const MIN_STACKED_LAYOUT_HEIGHT = 520;
+const MIN_APP_MARK_LAYOUT_HEIGHT = 800;
 
 interface PinScreenProps {
   title: string;
@@ -123,6 +125,11 @@ export function PinScreen({
           >
             <Tile style={styles.prompt}>
               <View style={styles.prompt}>
+                {height >= MIN_APP_MARK_LAYOUT_HEIGHT && (
+                  <Row justify="center">
+                    <AppMark />
+                  </Row>
+                )}
                 <Text role="heading" aria-level={2} variant="title" style={layoutStyles.centeredText}>
                   {prompt}
                 </Text>

@@ -1,6 +1,5 @@
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { commonMessages } from '../../i18n/common-messages';
 import { formatError } from '../../i18n/errors/format-error';
 import { lockMessages } from '../../i18n/lock-messages';
 import { useApplication, useCommand, useLanguage } from '../application';
@@ -53,7 +52,6 @@ export function UnlockFlow({ shouldPrompt = false, onReturnToKiosk }: UnlockFlow
     <PinScreen
       title={messages.locked}
       prompt={messages.enterPin}
-      hint={commonMessages[language].appName}
       warning={biometricUnlock.error ? formatError(biometricUnlock.error, language) : undefined}
       submitLabel={messages.unlock}
       onSubmit={lock.unlockWithPin}

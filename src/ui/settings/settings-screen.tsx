@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { settingsMessages } from '../../i18n/settings-messages';
 import { NotificationPermissionRow } from '../alerts/notification-permission-row';
 import { useMessages } from '../application';
+import { BackupAge } from '../backup/backup-age';
 import { Screen, SectionHeader, Tile } from '../components';
 import { LinkRow } from '../shell/link-row';
 import { SettingRow } from './setting-row';
@@ -27,7 +28,9 @@ export function SettingsScreen(): ReactNode {
       <SectionHeader title={sections.security} />
       <SettingRow name="idle_min" icon={Lock} />
       <LinkRow route="security" />
-      <LinkRow route="backup" />
+      <LinkRow route="backup">
+        <BackupAge />
+      </LinkRow>
       <LinkRow route="restore" />
       <SectionHeader title={sections.network} />
       <SettingRow name="server_port" icon={Wifi} />

@@ -1,0 +1,121 @@
+import { expect, test } from 'vitest';
+import { createSourceDevice, createTargetDevice } from '../../../test/support/backup-devices';
+import {
+  createBackupBytes,
+  dumpTables,
+  getChainBreak,
+  listEntries,
+  previewBytes,
+  restoreBytes,
+} from '../../../test/support/test-backups';
+import { executeRawSql } from '../../../test/support/test-context';
+import { anonymiseDeployment } from '../anonymisation/anonymise-deployment';
+import { archiveDeployment } from '../archive/archive-deployment';
+import { addLogEntry, correctLogEntry } from '../logbook/entry-commands';
+import { mergeExtraEntries } from './merge-entries';
+
+/** The spare device continues from a backup that lacks whatever the first device writes afterwards. */
+async function setUpSpareDevice() {
+  const first = await createSourceDevice();
+  const spare = await createTargetDevice(first);
+  await restoreBytes(spare.context, await createBackupBytes(first.context));
+  await addLogEntry(spare.context, first.deploymentId, { text: 'Spare phone in use' });
+  return { first, spare, deploymentId: first.deploymentId };
+}
+
+async function mergeAllEntries(source, { context, deploymentId }) {
+  const { backup, plans } = await previewBytes(context, await createBackupBytes(source.context));
+  const { extraEntries } = plans[0].divergence;
+  const seqs = new Set(extraEntries.map(({ seq }) => seq));
+  const mergedCount = await mergeExtraEntries(context, backup, { deploymentId, seqs });
+  return { mergeActions: extraEntries.map(({ mergeAction }) => mergeAction), mergedCount };
+}
+
+test('appends the picked entries backdated, with their original hashes', async () => {
+  const { first, spare, deploymentId } = await setUpSpareDevice();
+  const details = {
+    callsign: 'Florian 7',
+    contact_name: 'Jo Driver',
+    contact_phone: '0170 1234567',
+    diesel_liters: 80,
+  };
+  const unit = await first.checkInTestUnit({
+    ...details,
+    vehicle: 'LF 20',
+    additional_vehicles: [{ plate: 'AW-8', is_trailer: true }],
+  });
+  await addLogEntry(first.context, deploymentId, { text: 'Not picked' });
+  await correctLogEntry(first.context, deploymentId, 2, { text: 'Plate is AW-11', sender: 'Gate' });
+  const originals = await listEntries(first.context, deploymentId);
+  first.clock.advanceMinutes(90);
+
+  const { backup } = await previewBytes(spare.context, await createBackupBytes(first.context));
+  await mergeExtraEntries(spare.context, backup, { deploymentId, seqs: new Set([2, 5, 7]) });
+  const expectCitation = ({ hash, occurred_at }) => ({
+    occurred_at,
+    text: expect.stringContaining(hash),
+    writer_name: 'Kim Spare',
+  });
+  expect((await listEntries(spare.context, deploymentId)).slice(6)).toMatchObject([
+    expectCitation(originals[4]),
+    { ...expectCitation(originals[6]), kind: 'correction', corrects_id: originals[1].id, sender: 'Gate' },
+  ]);
+  const mergedUnit = await spare.context.database
+    .selectFrom('units')
+    .selectAll()
+    .where('unit_number', '=', 4)
+    .executeTakeFirst();
+  expect(mergedUnit).toMatchObject({
+    ...details,
+    crew: 8,
+    org_id: unit.org_id,
+    checked_in_at: unit.checked_in_at,
+  });
+  expect(JSON.parse(mergedUnit.vehicles)).toEqual(unit.vehicles);
+  expect(await getChainBreak(spare.context, deploymentId)).toBeNull();
+});
+
+test('merges nothing twice, in either direction', async () => {
+  const { first, spare, deploymentId } = await setUpSpareDevice();
+  await first.checkInTestUnit();
+  await addLogEntry(first.context, deploymentId, { text: 'Bridge closed' });
+
+  expect(await mergeAllEntries(first, spare)).toEqual({ mergeActions: ['check_in', 'text'], mergedCount: 2 });
+  expect(await mergeAllEntries(first, spare)).toEqual({ mergeActions: ['merged', 'merged'], mergedCount: 0 });
+  expect(await mergeAllEntries(spare, first)).toEqual({
+    mergeActions: ['text', 'text', 'merged', 'merged'],
+    mergedCount: 2,
+  });
+});
+
+test('counts no unit twice that was also checked in on the spare device, by hand or by a terminal', async () => {
+  const { first, spare } = await setUpSpareDevice();
+  for (const device of [first, spare]) {
+    await device.checkInTestUnit({ plate: 'AW-7' });
+    await device.checkInTestUnit({}, { idempotencyKey: 'delivered-before-merge' });
+    await device.checkInTestUnit({ org: 'Spedition Klein', callsign: 'Kipper 1' });
+  }
+  await first.checkInTestUnit({}, { idempotencyKey: 'delivered-after-merge' });
+
+  const { mergeActions } = await mergeAllEntries(first, spare);
+  expect(mergeActions.slice(0, 2)).toEqual(['duplicate_check_in', 'merged']);
+  await spare.checkInTestUnit({}, { idempotencyKey: 'delivered-after-merge' });
+  expect((await dumpTables(spare.context)).units).toHaveLength(7);
+});
+
+test('does not merge an altered entry', async () => {
+  const { first, spare, deploymentId } = await setUpSpareDevice();
+  for (const text of ['First', 'Second']) await addLogEntry(first.context, deploymentId, { text });
+  await executeRawSql(first.ports, "UPDATE log_entries SET text = 'Altered' WHERE seq = 5");
+  expect(await mergeAllEntries(first, spare)).toEqual({ mergeActions: ['altered', 'text'], mergedCount: 1 });
+});
+
+test('anonymisation removes the name of a merged entry’s original writer', async () => {
+  const { first, spare, deploymentId } = await setUpSpareDevice();
+  await first.checkInTestUnit();
+  await mergeAllEntries(spare, first);
+  expect(JSON.stringify(await dumpTables(first.context))).toContain('Written by Kim Spare');
+  await archiveDeployment(first.context, deploymentId, {});
+  await anonymiseDeployment(first.context, deploymentId);
+  expect(JSON.stringify(await dumpTables(first.context))).not.toContain('Kim');
+});

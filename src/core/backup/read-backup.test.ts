@@ -1,0 +1,194 @@
+import fc from 'fast-check';
+import { createHash } from 'node:crypto';
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { expect, test, vi } from 'vitest';
+import { createSourceDevice, createTargetDevice } from '../../../test/support/backup-devices';
+import {
+  BACKED_UP_TABLES,
+  createBackupBytes,
+  dumpTables,
+  getChainBreak,
+  NEW_PASSWORD_INPUT,
+  PASSWORD,
+  previewBytes,
+  restoreBytes,
+  toPickedFile,
+} from '../../../test/support/test-backups';
+import { AppError } from '../../domain/errors/app-error';
+import { createBackup } from './create-backup';
+import { encryptChunks } from './encrypted-chunks';
+import { openBackup } from './read-backup';
+
+const HEADER_LENGTH = 52;
+const TRAILER_LENGTH = 8;
+const SEED = 20250314;
+
+async function readRecords({ cryptoProvider }, bytes) {
+  const records = [];
+  for await (const { plaintext } of (
+    await openBackup(cryptoProvider, toPickedFile(bytes), PASSWORD)
+  ).readChunks())
+    records.push(...JSON.parse(plaintext));
+  return records;
+}
+
+/** The header, one chunk for each record, and the trailer. */
+async function encryptRecords({ cryptoProvider }, records) {
+  const parts = [];
+  const plaintexts = records.map((record) => JSON.stringify([record]));
+  for await (const part of encryptChunks(cryptoProvider, PASSWORD, plaintexts)) parts.push(part);
+  return parts;
+}
+
+/** `expectRefusal` also asserts that the target's data is unchanged. */
+async function setUpRestore() {
+  const source = await createSourceDevice();
+  const target = await createTargetDevice(source);
+  const bytes = await createBackupBytes(source.context);
+  const tables = [...BACKED_UP_TABLES, 'activity_records'];
+  const expectedDump = await dumpTables(target.context, tables);
+  async function expectRefusal(fileBytes, code, password = PASSWORD) {
+    await expect(restoreBytes(target.context, fileBytes, password)).rejects.toMatchObject({ code });
+    expect(await dumpTables(target.context, tables)).toEqual(expectedDump);
+  }
+  return { ...target, source, bytes, records: await readRecords(target.ports, bytes), expectRefusal };
+}
+
+function flipBit(bytes, offset, bitIndex = 0) {
+  const flippedBytes = Buffer.from(bytes);
+  flippedBytes[offset] ^= 1 << bitIndex;
+  return flippedBytes;
+}
+
+function setHeaderByte(bytes, offset, value) {
+  const editedBytes = Buffer.from(bytes);
+  editedBytes[offset] = value;
+  createHash('sha256').update(editedBytes.subarray(8, 44)).digest().copy(editedBytes, 44, 0, 8);
+  return editedBytes;
+}
+
+function listPaths(value) {
+  if (typeof value !== 'object' || value === null) return [];
+  return Object.keys(value).flatMap((key) => [[key], ...listPaths(value[key]).map((keys) => [key, ...keys])]);
+}
+
+test('a wrong password is refused; NFD and surrounding space are the same password @req:backup', async () => {
+  const { context, bytes, expectRefusal } = await setUpRestore();
+  for (const password of ['', PASSWORD.toLowerCase(), 'Sandsacke-4711'])
+    await expectRefusal(bytes, 'password_incorrect', password);
+  for (const password of [PASSWORD.normalize('NFD'), ` ${PASSWORD}\n`])
+    expect((await previewBytes(context, bytes, password)).plans).toHaveLength(1);
+
+  const file = await createBackup(context, { password: PASSWORD.normalize('NFD'), confirmation: PASSWORD });
+  expect((await previewBytes(context, readFileSync(file.uri))).plans).toEqual([]);
+});
+
+test('a short or unconfirmed password and a cancellation leave no file', async () => {
+  const { context, dataDirectory } = await createSourceDevice();
+  await expect(createBackup(context, { password: 'short', confirmation: 'short' })).rejects.toMatchObject({
+    fields: { password: { code: 'password_too_short' } },
+  });
+  await expect(createBackup(context, { password: PASSWORD, confirmation: 'other' })).rejects.toMatchObject({
+    fields: { confirmation: { code: 'password_mismatch' } },
+  });
+  await expect(
+    createBackup(context, NEW_PASSWORD_INPUT, { signal: AbortSignal.abort() }),
+  ).rejects.toMatchObject({ code: 'cancelled' });
+  expect(readdirSync(path.join(dataDirectory, 'exports'))).toEqual([]);
+  expect(context.chainMutex.isLocked()).toBe(false);
+});
+
+test('foreign, newer and truncated files and excessive scrypt parameters are refused before scrypt runs', async () => {
+  const { ports, bytes, expectRefusal } = await setUpRestore();
+  const deriveScryptKey = vi.fn();
+  ports.cryptoProvider = { ...ports.cryptoProvider, deriveScryptKey };
+  for (const text of ['', 'BRM', '%PDF-1.7'.padEnd(500), '{"format":"staging-area-log"}'])
+    await expectRefusal(Buffer.from(text), 'backup_unrecognized');
+  await expectRefusal(setHeaderByte(bytes, 8, 2), 'backup_too_new');
+  for (const offset of [9, 10, 11])
+    await expectRefusal(setHeaderByte(bytes, offset, 40), 'backup_parameters_unsupported');
+  for (const length of [
+    8,
+    30,
+    HEADER_LENGTH,
+    HEADER_LENGTH + 9,
+    bytes.length - TRAILER_LENGTH,
+    bytes.length - 1,
+  ])
+    await expectRefusal(bytes.subarray(0, length), 'backup_damaged');
+  for (let offset = 0; offset < HEADER_LENGTH; offset++)
+    await expectRefusal(flipBit(bytes, offset), 'backup_damaged');
+  expect(deriveScryptKey).not.toHaveBeenCalled();
+});
+
+test('any flipped bit is reported as damage, never as a wrong password', async () => {
+  const { bytes, expectRefusal } = await setUpRestore();
+  const lengthFieldBits = [0, 1, 2, 3].map((index) => [HEADER_LENGTH + index, 7]);
+  await fc.assert(
+    fc.asyncProperty(fc.nat(bytes.length - 1), fc.nat(7), (offset, bitIndex) =>
+      expectRefusal(flipBit(bytes, offset, bitIndex), 'backup_damaged'),
+    ),
+    { seed: SEED, numRuns: 60, examples: lengthFieldBits },
+  );
+});
+
+test('reordered, removed, repeated and foreign chunks are reported as damage', async () => {
+  const { ports, context, records, expectRefusal } = await setUpRestore();
+  const parts = await encryptRecords(ports, records);
+  const otherParts = await encryptRecords(ports, records);
+  for (let index = 1; index < parts.length - 1; index++) {
+    const replacements = [[], [parts[index], parts[index]], [otherParts[index]]];
+    for (const replacement of replacements)
+      await expectRefusal(Buffer.concat(parts.toSpliced(index, 1, ...replacement)), 'backup_damaged');
+    await expectRefusal(
+      Buffer.concat(parts.toSpliced(index, 2, parts[index + 1], parts[index])),
+      'backup_damaged',
+    );
+  }
+  expect(await restoreBytes(context, Buffer.concat(parts))).toMatchObject({ outcome: 'added' });
+});
+
+test('authentic chunks with records in a wrong order are reported as damage', async () => {
+  const { ports, records, expectRefusal } = await setUpRestore();
+  const [manifest, section, firstEntry, secondEntry] = records;
+  for (const malformedRecords of [
+    [section],
+    [manifest, manifest],
+    [manifest, firstEntry],
+    [manifest, section, secondEntry, firstEntry],
+    [manifest, section, section],
+    [manifest, { type: 'unknown' }],
+  ])
+    await expectRefusal(Buffer.concat(await encryptRecords(ports, malformedRecords)), 'backup_damaged');
+});
+
+test('a fuzzed record is refused whole, or restored with its log either unchanged or reported as broken', async () => {
+  const { source, records } = await setUpRestore();
+  const expectedDump = await dumpTables(source.context);
+  const replacement = fc.oneof(
+    fc.constantFrom(undefined, -1, 2 ** 53, '', '\0', '\ud800'),
+    fc.string(),
+    fc.jsonValue({ maxDepth: 1 }),
+  );
+  await fc.assert(
+    fc.asyncProperty(fc.noBias(fc.constantFrom(...listPaths(records))), replacement, async (keys, value) => {
+      const fuzzedRecords = structuredClone(records);
+      keys.slice(0, -1).reduce((parent, key) => parent[key], fuzzedRecords)[keys.at(-1)] = value;
+      const { ports, context } = await createTargetDevice(source, null);
+      const result = await restoreBytes(
+        context,
+        Buffer.concat(await encryptRecords(ports, fuzzedRecords)),
+      ).catch((error) => error);
+      if (result instanceof Error) {
+        expect(result).toBeInstanceOf(AppError);
+        expect(result.code).toBe('backup_damaged');
+        expect(Object.values(await dumpTables(context, BACKED_UP_TABLES)).flat()).toEqual([]);
+      } else if (!(await getChainBreak(context, source.deploymentId))) {
+        expect(await dumpTables(context)).toEqual(expectedDump);
+      }
+      await context.close();
+    }),
+    { seed: SEED, numRuns: Number(process.env.FUZZ_RUN_COUNT ?? 40) },
+  );
+});

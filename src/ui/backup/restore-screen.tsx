@@ -1,0 +1,34 @@
+import { useSyncExternalStore, type ReactNode } from 'react';
+import { restoreMessages } from '../../i18n/restore-messages';
+import { goBack, useApplication, useMessages } from '../application';
+import { ProgressDialog } from '../components';
+import { RestoreFileStep } from './restore-file-step';
+import { RestorePreviewStep } from './restore-preview-step';
+
+export function RestoreScreen(): ReactNode {
+  const { restore } = useApplication();
+  const messages = useMessages(restoreMessages);
+  const state = useSyncExternalStore(restore.subscribe, restore.getState);
+  const { preview, operation } = state;
+
+  function leaveScreen(): void {
+    restore.discardFile();
+    goBack();
+  }
+
+  return (
+    <>
+      {preview ? (
+        <RestorePreviewStep preview={preview} state={state} onBack={leaveScreen} />
+      ) : (
+        <RestoreFileStep state={state} onBack={leaveScreen} />
+      )}
+      {operation && (
+        <ProgressDialog
+          title={messages.operations[operation.name]}
+          operation={{ isRunning: true, fraction: operation.fraction, cancel: restore.cancelOperation }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,121 @@
+import { addLogEntry } from '../../src/core/logbook/entry-commands';
+import { createProfile } from '../../src/core/profiles/profile-commands';
+import { expect, test } from '../support/app-fixture';
+import { captureDownload, pickFile, setPageVisibility } from '../support/browser-actions';
+import { BACKED_UP_TABLES, createBackupBytes, PASSWORD, restoreBytes } from '../support/test-backups';
+
+const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+const getPasswordField = (page) => page.getByLabel('Password', { exact: true });
+const chooseFile = (page, file) => pickFile(page, file, () => getButton(page, 'Choose file').click());
+
+async function fillNewPassword(page, confirmation = PASSWORD) {
+  await getPasswordField(page).fill(PASSWORD);
+  await page.getByLabel('Repeat password').fill(confirmation);
+}
+
+async function submitPassword(page, password = PASSWORD) {
+  await getPasswordField(page).fill(password);
+  await getButton(page, 'Open').click();
+}
+
+function readTables(app) {
+  return Promise.all(
+    [...BACKED_UP_TABLES, 'activity_records'].map((table) => app.executeRawSql(`SELECT * FROM ${table}`)),
+  );
+}
+
+test('acceptance 9: a wrong password gives "Password incorrect" and changes nothing @req:acceptance-9 @req:backup', async ({
+  app,
+  page,
+}) => {
+  await app.seedDeployment(({ checkInTestUnit }) => checkInTestUnit());
+  await page.clock.install();
+  await app.openUnlocked('/settings');
+  await getButton(page, /^Backup.*No backup yet/).click();
+  await fillNewPassword(page, 'Mistyped-password');
+  await getButton(page, 'Create backup').click();
+  await expect(page.getByText('The two passwords differ.')).toBeVisible();
+  await fillNewPassword(page);
+  const file = await captureDownload(page, () => getButton(page, 'Create backup').click());
+  expect(file.name).toMatch(/_Backup\.brm$/);
+  await getButton(page, 'Back').click();
+  await expect(page.getByText(/Last backup created \d+ min ago/)).toBeVisible();
+  const expectedTables = await readTables(app);
+
+  await getButton(page, 'Restore or receive').click();
+  await chooseFile(page, { name: 'report.pdf', buffer: Buffer.from('%PDF-1.7') });
+  await expect(page.getByText('This is not a backup of this app.')).toBeVisible();
+  await chooseFile(page, file);
+  await expect(page.getByText(file.name)).toBeVisible();
+  // On Android the file picker sends the app to the background.
+  await setPageVisibility(page, 'hidden');
+  await page.clock.fastForward(31_000);
+  await setPageVisibility(page, 'visible');
+  await app.enterPin();
+
+  await submitPassword(page, 'Another-password');
+  await expect(page.getByText('Password incorrect')).toBeVisible();
+  expect(await readTables(app)).toEqual(expectedTables);
+});
+
+test('a transfer makes the sender read-only, and a new device takes the deployment over', async ({
+  app,
+  page,
+  secondApp,
+}) => {
+  await app.seedDeployment(({ checkInTestUnit }) => checkInTestUnit({ callsign: 'Florian 1' }));
+  await app.openUnlocked('/transfer');
+  await fillNewPassword(page);
+  await getButton(page, 'Transfer deployment').click();
+  const file = await captureDownload(page, () => getButton(page, 'Transfer').click());
+  await expect(page.getByText('This copy is read-only.')).toBeVisible();
+
+  const receiverPage = secondApp.page;
+  await secondApp.runInCore(() => undefined);
+  await secondApp.openUnlocked('/restore');
+  await chooseFile(receiverPage, file);
+  await submitPassword(receiverPage);
+  await expect(receiverPage.getByTestId('restore-plan-added')).toContainText('Flood');
+  await getButton(receiverPage, 'Take over').click();
+  await getButton(receiverPage, 'Choose writer').click();
+  await getButton(receiverPage, /^Alex Example/).click();
+  await expect(receiverPage).toHaveURL(/\/dashboard$/);
+  expect(await secondApp.executeRawSql('SELECT callsign FROM units')).toEqual([{ callsign: 'Florian 1' }]);
+
+  await getButton(page, /^Resume on this device/).click();
+  await expect(getButton(page, 'Resume')).toBeDisabled();
+  await page.getByRole('checkbox').click();
+  await getButton(page, 'Resume').click();
+  await expect(getButton(page, /^Check in/)).toBeVisible();
+});
+
+test('after a dead battery the spare device carries the extra entries over', async ({
+  app,
+  page,
+  secondApp: firstDevice,
+}) => {
+  const { deploymentId, earlyBytes, lateBytes } = await firstDevice.seedDeployment(
+    async ({ context, deploymentId, checkInTestUnit }) => {
+      const earlyBytes = await createBackupBytes(context);
+      await checkInTestUnit({ callsign: 'Florian 7' });
+      await addLogEntry(context, deploymentId, { subject: 'Bridge closed' });
+      return { deploymentId, earlyBytes, lateBytes: await createBackupBytes(context) };
+    },
+  );
+  await app.runInCore(async ({ context }) => {
+    await createProfile(context, { name: 'Kim Spare' });
+    await restoreBytes(context, earlyBytes);
+    await addLogEntry(context, deploymentId, { subject: 'Spare phone in use' });
+  });
+
+  await app.openUnlocked('/restore');
+  await chooseFile(page, { name: 'late.brm', buffer: lateBytes });
+  await submitPassword(page);
+  await expect(page.getByTestId('restore-plan-diverged')).toContainText('differ from entry 2 on');
+  await getButton(page, 'Review 2 extra entries').click();
+  await page.getByRole('checkbox', { name: 'Florian 7' }).click();
+  await getButton(page, 'Carry over 1 entry').click();
+  await expect(page.getByTestId('extra-entry-2')).toContainText('Already in this logbook');
+  await expect(page.getByRole('checkbox', { name: 'Bridge closed' })).not.toBeChecked();
+  expect(await app.executeRawSql('SELECT callsign FROM units')).toEqual([{ callsign: 'Florian 7' }]);
+});
