@@ -35,7 +35,7 @@ test('a workbook is imported row by row, and an arrival takes 3 taps', async ({ 
   await expect(page.getByText('#2 Heros Sinzig 22/51 checked in, 0/2/7/9')).toBeVisible();
   await expect(getButton(page, /^Heros Sinzig 22\/51/)).toBeHidden();
   expect(counter.tapCount).toBeLessThanOrEqual(3);
-  expect((await app.executeRawSql('SELECT contact_name FROM units WHERE unit_number = 2')).rows).toEqual([
+  expect(await app.executeRawSql('SELECT contact_name FROM units WHERE unit_number = 2')).toEqual([
     { contact_name: 'Mara Test' },
   ]);
 });

@@ -5,8 +5,8 @@ import { createTapCounter } from '../support/tap-counter';
 
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
-const listUnitRows = async (app) =>
-  (await app.executeRawSql('SELECT * FROM units WHERE voided_at IS NULL ORDER BY unit_number')).rows;
+const listUnitRows = (app) =>
+  app.executeRawSql('SELECT * FROM units WHERE voided_at IS NULL ORDER BY unit_number');
 
 test('acceptance 1: a second ABC123 is created only after confirming @req:duplicate-check', async ({
   app,
@@ -56,7 +56,6 @@ test.describe('in German at 390×844', () => {
 });
 
 test('a convoy of 20 vehicles takes at most 85 taps', async ({ app, page }) => {
-  test.slow();
   const counter = createTapCounter(page);
   await app.seedDeployment();
   await app.openUnlocked('/dashboard');
@@ -75,7 +74,7 @@ test('a convoy of 20 vehicles takes at most 85 taps', async ({ app, page }) => {
   expect((await listUnitRows(app)).map(({ org_name, crew }) => [org_name, crew])).toEqual(
     Array.from({ length: 20 }, (_, index) => ['Fire service', index % 2 === 0 ? 8 : 2]),
   );
-  await expect.poll(async () => (await app.executeRawSql('SELECT key FROM drafts')).rows).toEqual([]);
+  await expect.poll(() => app.executeRawSql('SELECT key FROM drafts')).toEqual([]);
 });
 
 test('invalid input names its field, the draft survives a restart, and a double tap creates one unit', async ({

@@ -52,10 +52,10 @@ test('a sheet scanned with the camera is checked in with 3 taps', async ({ app, 
 
   await expect(page.getByText('checked in, 0/2/7/9')).toBeVisible();
   expect(counter.tapCount).toBeLessThanOrEqual(3);
-  expect((await app.executeRawSql('SELECT * FROM units')).rows).toMatchObject([
+  expect(await app.executeRawSql('SELECT * FROM units')).toMatchObject([
     { org_abbreviation: 'THW', contact_name: 'Mara Test', vegetarian_count: 2, diesel_liters: 300 },
   ]);
-  expect((await app.executeRawSql('SELECT key FROM drafts')).rows).toEqual([]);
+  expect(await app.executeRawSql('SELECT key FROM drafts')).toEqual([]);
 });
 
 test('links and keyboard scans: a newer schema, a second sheet, an exercise and several parts', async ({
@@ -76,7 +76,7 @@ test('links and keyboard scans: a newer schema, a second sheet, an exercise and 
   await pasteLink(getQrTexts('v6-exercise')[0]);
   await expect(page.getByText('Exercise sheet')).toBeVisible();
   await page.getByRole('button', { name: 'Scan' }).click();
-  await expect.poll(async () => (await app.executeRawSql('SELECT key FROM drafts')).rows).toEqual([]);
+  await expect.poll(() => app.executeRawSql('SELECT key FROM drafts')).toEqual([]);
 
   const parts = getQrTexts('segments-unordered-duplicate');
   for (const part of parts.slice(0, -1)) await pasteLink(part);
@@ -92,7 +92,7 @@ test('links and keyboard scans: a newer schema, a second sheet, an exercise and 
   await expect(page.getByRole('dialog')).toContainText('0/1/8/9 → 0/1/5/6');
   await page.getByRole('button', { name: 'Update unit' }).click();
   await expect(page.getByText('#2 LF 20 (XX-FW 113) updated')).toBeVisible();
-  expect((await app.executeRawSql('SELECT crew FROM units ORDER BY unit_number')).rows).toEqual([
+  expect(await app.executeRawSql('SELECT crew FROM units ORDER BY unit_number')).toEqual([
     { crew: 31 },
     { crew: 5 },
   ]);

@@ -7,7 +7,7 @@ import { getSheetKey, toScannedUnit } from '../../domain/scanning/scanned-unit';
 import { findDuplicateUnit } from '../check-in/find-duplicate-unit';
 import { toUnit } from '../database/row-mappers';
 import type { DatabaseReader } from '../database/schema';
-import { listOrganizations } from '../organizations/organization-queries';
+import { listDeploymentOrganizations } from '../organizations/organization-queries';
 
 /** The present unit that `report` describes: by plate or callsign, or else by the sheet it was checked in with. */
 export async function findScannedUnit(
@@ -18,7 +18,7 @@ export async function findScannedUnit(
 ): Promise<Unit | null> {
   const match = findOrganization(
     toScannedUnit(report).org_name ?? '',
-    await listOrganizations(reader, language),
+    await listDeploymentOrganizations(reader, deploymentId, language),
   );
   const duplicateUnit = await findDuplicateUnit(reader, {
     id: '',

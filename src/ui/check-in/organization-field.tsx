@@ -1,14 +1,18 @@
 import List from 'lucide-react-native/icons/list';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { findOrganization, SEEDED_KEYS_BY_ID } from '../../domain/organizations/match-organization';
 import { checkInFormMessages } from '../../i18n/check-in-form-messages';
 import { checkInMessages } from '../../i18n/check-in-messages';
+import { SPACING } from '../../theme/scales';
 import { useMessages } from '../application';
 import { Chip, Field, IconButton, OrganizationPlate, PickerSheet, SelectField } from '../components';
 import { ChipStrip } from './chip-strip';
 import type { UnitEditor } from './use-unit-editor';
 
 const CHIP_COUNT = 8;
+
+const styles = StyleSheet.create({ chip: { gap: 0, paddingHorizontal: SPACING.xs } });
 
 /** Offers recent organizations as chips while empty. The picker lists all and accepts a new name. */
 export function OrganizationField({ editor }: { editor: UnitEditor }): ReactNode {
@@ -43,10 +47,12 @@ export function OrganizationField({ editor }: { editor: UnitEditor }): ReactNode
               <IconButton hasBorder icon={List} label={messages.allOrganizations} onPress={openPicker} />
             }
           >
-            {orderedOrganizations.slice(0, CHIP_COUNT).map(({ id, name, abbreviation }) => (
+            {orderedOrganizations.slice(0, CHIP_COUNT).map(({ id, name, abbreviation, color }) => (
               <Chip
                 key={id}
-                label={abbreviation}
+                label=""
+                leading={<OrganizationPlate abbreviation={abbreviation} color={color} />}
+                style={styles.chip}
                 accessibilityLabel={`${abbreviation}, ${name}`}
                 onPress={() => selectName(name)}
               />
