@@ -1,7 +1,4 @@
-import type { ComponentType } from 'react';
-import type { AppStateSource } from '../../src/core/ports/app-state-source';
-import type { Ports } from '../../src/core/ports/ports';
-import type { QrPreviewProps, QrScanner } from '../../src/core/ports/qr-scanner';
+import type { UiPorts } from '../../src/ui/application/application-context';
 import { fakeDeviceControls } from '../fakes/fake-device-controls';
 import { fakeGeocoder } from '../fakes/fake-location';
 import { createFakeNotificationScheduler } from '../fakes/fake-notification-scheduler';
@@ -10,26 +7,18 @@ import type { HostMethods } from '../rpc/rpc-protocol';
 import { createBlobFileStore, downloadShareSheet, inputFilePicker } from './browser-files';
 import { browserLocationSource } from './browser-location-source';
 import { connectToHost } from './connect-to-host';
+import { createPageVisibilitySource } from './page-visibility-source';
 import { createRelayedSecureStore } from './relayed-secure-store';
 import { createRelayedSqlDriver } from './relayed-sql-driver';
 import { createRelayedTcpListener } from './relayed-tcp-listener';
 import { webcamQrScanner } from './webcam-qr-scanner';
 
-const pageVisibilitySource: AppStateSource = {
-  subscribe(listener) {
-    const reportVisibility = (): void =>
-      listener(document.visibilityState === 'hidden' ? 'background' : 'foreground');
-    document.addEventListener('visibilitychange', reportVisibility);
-    return () => document.removeEventListener('visibilitychange', reportVisibility);
-  },
-};
-
 /** Browser APIs and fakes, and the host's ports for what a browser cannot do. */
-export function createBrowserPorts(): Ports & { qrScanner: QrScanner<ComponentType<QrPreviewProps>> } {
+export function createBrowserPorts(): UiPorts {
   const host: HostMethods = connectToHost(() => tcpListener);
   const tcpListener = createRelayedTcpListener(host);
   return {
-    appStateSource: pageVisibilitySource,
+    appStateSource: createPageVisibilitySource(tcpListener.isListening),
     clock: { getNow: () => new Date() },
     cryptoProvider: { ...nobleCryptoProvider, deriveScryptKey: host.deriveScryptKey },
     deviceControls: fakeDeviceControls,

@@ -8,21 +8,30 @@ interface SocketEvents {
 }
 
 /** Listens on a real socket of the host, which reports its events through the `PageMethods`. */
-export function createRelayedTcpListener(host: TcpMethods): TcpListener & PageMethods {
-  const optionsByServerId: TcpListenOptions[] = [];
+export function createRelayedTcpListener(
+  host: TcpMethods,
+): TcpListener & PageMethods & { isListening: () => boolean } {
+  const optionsByServerId = new Map<number, TcpListenOptions>();
   const eventsBySocketId = new Map<number, SocketEvents>();
+  let nextServerId = 0;
   return {
+    isListening: () => optionsByServerId.size > 0,
     async listen(options) {
-      const serverId = optionsByServerId.push(options) - 1;
+      const serverId = nextServerId++;
+      const port = await host.startServer(serverId, options.port);
+      optionsByServerId.set(serverId, options);
       return {
-        port: await host.startServer(serverId, options.port),
-        close: () => host.closeServer(serverId),
+        port,
+        close() {
+          optionsByServerId.delete(serverId);
+          return host.closeServer(serverId);
+        },
       };
     },
     handleSocketOpen(serverId, socketId, remoteAddress, localAddress) {
       const events: SocketEvents = { data: createEventEmitter(), close: createEventEmitter() };
       eventsBySocketId.set(socketId, events);
-      optionsByServerId[serverId]?.onConnection({
+      optionsByServerId.get(serverId)?.onConnection({
         remoteAddress,
         localAddress,
         onData: events.data.subscribe,
@@ -36,6 +45,9 @@ export function createRelayedTcpListener(host: TcpMethods): TcpListener & PageMe
       eventsBySocketId.get(socketId)?.close.emit();
       eventsBySocketId.delete(socketId);
     },
-    handleServerFailure: (serverId) => optionsByServerId[serverId]?.onFailure(),
+    handleServerFailure(serverId) {
+      optionsByServerId.get(serverId)?.onFailure();
+      optionsByServerId.delete(serverId);
+    },
   };
 }
