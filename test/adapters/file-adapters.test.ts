@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { setImmediate as waitForEvents } from 'node:timers/promises';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { createFilePicker } from '../../src/adapters/file-picker';
 import { fileStore } from '../../src/adapters/file-store';
@@ -15,7 +15,7 @@ vi.mock('expo-file-system', () => import('./fakes/expo-file-system'));
 vi.mock('expo-document-picker', () => ({ getDocumentAsync: vi.fn() }));
 vi.mock('expo-print', () => ({ printToFileAsync: vi.fn() }));
 vi.mock('expo-sharing', () => ({ shareAsync: vi.fn() }));
-vi.mock('react-native', () => ({ Share: { share: vi.fn() } }));
+vi.mock('react-native', () => ({ Platform: {}, Share: { share: vi.fn() } }));
 
 const decodeText = (bytes) => new TextDecoder().decode(bytes);
 
@@ -85,11 +85,23 @@ test('a cancelled picker gives null', async () => {
   expect(await createFilePicker().pickFile()).toBeNull();
 });
 
-test('shares files one after the other, with their MIME type @req:share-sheet', async () => {
+test('Android shares files one after the other, with their MIME type @req:share-sheet', async () => {
+  Platform.OS = 'android';
   shareAsync.mockImplementation(rejectOverlappingCalls());
   const shareSheet = createShareSheet();
   const files = [await writeExport('a.csv'), await writeExport('b.csv')];
   await Promise.all([...files.map(shareSheet.shareFile), shareSheet.shareText('Report 1')]);
   expect(shareAsync.mock.calls).toMatchObject(files.map(({ uri }) => [uri, { mimeType: 'text/csv' }]));
   expect(Share.share).toHaveBeenCalledWith({ message: 'Report 1' });
+});
+
+test('iOS shares the file itself, after the progress dialog has closed', async () => {
+  Platform.OS = 'ios';
+  const file = await writeExport('backup.brm');
+  const eventNames = [];
+  shareAsync.mockImplementation(async () => eventNames.push('sheet opened'));
+  setTimeout(() => eventNames.push('dialog closed'), 50);
+  await createShareSheet().shareFile(file);
+  expect(eventNames).toEqual(['dialog closed', 'sheet opened']);
+  expect(shareAsync).toHaveBeenLastCalledWith(file.uri);
 });
