@@ -79,7 +79,7 @@ test('a transfer makes the sender read-only, and a new device takes the deployme
   await getButton(receiverPage, 'Take over').click();
   await getButton(receiverPage, 'Choose writer').click();
   await getButton(receiverPage, /^Alex Example/).click();
-  await expect(receiverPage).toHaveURL(/\/dashboard$/);
+  await expect(receiverPage).toHaveURL(/\/handover$/);
   expect(await secondApp.executeRawSql('SELECT callsign FROM units')).toEqual([{ callsign: 'Florian 1' }]);
 
   await getButton(page, /^Resume on this device/).click();

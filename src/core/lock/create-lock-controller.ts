@@ -102,7 +102,12 @@ export function createLockController(ports: Ports): LockController {
     createNewDatabase: serializeCalls((pin) => createDatabase(pin, 'locked', 'unavailable')),
     unlockWithPin: serializeCalls((pin) => unlockWith(() => authenticatePin(pin))),
     unlockWithBiometrics: serializeCalls((promptText) =>
-      unlockWith(() => readBiometricCredentials(secureStore, getActiveDatabase().fileName, promptText)),
+      unlockWith(async () => {
+        const { fileName, pinLimiter } = getActiveDatabase();
+        const credentials = await readBiometricCredentials(secureStore, fileName, promptText);
+        await pinLimiter.resetFailureCount();
+        return credentials;
+      }),
     ),
     reportCorruption: () => enterClosedState({ status: 'unavailable', cause: 'database_corrupt' }),
     getPinDelayMs: () => activeDatabase?.pinLimiter.getDelayMs() ?? 0,

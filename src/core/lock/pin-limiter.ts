@@ -6,6 +6,7 @@ const DELAY_MS = 30_000;
 
 export interface PinLimiter {
   getDelayMs(): number;
+  resetFailureCount(): Promise<void>;
   /** Runs `checkPin` unless a delay is running. Any rejection counts as a failure. Calls must not overlap. */
   runAttempt<Result>(checkPin: () => Promise<Result>): Promise<Result>;
 }
@@ -39,6 +40,7 @@ export async function loadPinLimiter(secureStore: SecureStore, fileName: string)
 
   return {
     getDelayMs,
+    resetFailureCount: () => setFailureCount(0),
     async runAttempt(checkPin) {
       const seconds = Math.ceil(getDelayMs() / 1000);
       if (seconds > 0) {

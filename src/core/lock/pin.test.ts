@@ -124,7 +124,9 @@ test('biometrics unlock a disposable copy of the key @req:biometrics', async () 
   await expect(lock.enableBiometrics('000000', 'Enable')).rejects.toMatchObject({ code: 'pin_incorrect' });
   await lock.enableBiometrics(PIN, 'Enable');
   await lock.lock();
+  await failAttempts(lock, 5);
   await lock.unlockWithBiometrics('Unlock');
+  expect(lock.getPinDelayMs()).toBe(0);
   expect(lock.getState().status).toBe('unlocked');
   await lock.lock();
 

@@ -1,0 +1,110 @@
+import { copyFileSync, existsSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { createFakeClock } from '../../dev/fakes/fake-clock';
+import { createNodePorts } from '../../dev/host/node-ports';
+import { announceUnits } from '../../src/core/announced-units/announcement-commands';
+import { anonymiseDeployment } from '../../src/core/anonymisation/anonymise-deployment';
+import { archiveDeployment } from '../../src/core/archive/archive-deployment';
+import { createBackup } from '../../src/core/backup/create-backup';
+import { checkInUnit } from '../../src/core/check-in/check-in-unit';
+import { ENTITY_TABLES } from '../../src/core/database/entity-rows';
+import { createDeployment } from '../../src/core/deployments/deployment-commands';
+import { runExport } from '../../src/core/exports/run-export';
+import { handOver } from '../../src/core/handover/hand-over';
+import { createLockController } from '../../src/core/lock/create-lock-controller';
+import { addLogEntry, correctLogEntry } from '../../src/core/logbook/entry-commands';
+import { saveMealPlan } from '../../src/core/meals/save-meal-plan';
+import { createProfile } from '../../src/core/profiles/profile-commands';
+import { updateSettings } from '../../src/core/settings/settings';
+import { fileSituationReport } from '../../src/core/situation-reports/file-situation-report';
+import { createTask } from '../../src/core/tasks/task-commands';
+import { createDeploymentExport } from '../../src/reports/deployment-exports';
+import { FIXTURE_PASSWORD, FIXTURE_PIN } from './fixture-credentials';
+
+/** Writes every entity type and every kind of entry. */
+async function seedDeployment(context, name, nextWriter) {
+  const { id } = await createDeployment(context, { name, location_lat: 50.5436, location_lon: 7.2475 });
+  await announceUnits(context, id, [{ org: 'THW', callsign: 'Heros 22/51', contact_name: 'Jo Muster' }]);
+  const unit = await checkInUnit(context, id, {
+    org: 'Feuerwehr',
+    callsign: 'Florian Löhndorf 1',
+    vehicle: 'LF 20',
+    plate: 'AW-FL 112',
+    leaders: 1,
+    subleaders: 1,
+    crew: 7,
+    contact_name: 'Mara Test',
+    contact_phone: '+49 171 3920001',
+    notes: 'Größere Pumpe nötig 🚒',
+  });
+  await checkInUnit(
+    context,
+    id,
+    { org: 'Deichwacht', leaders: 0, subleaders: 0, crew: 4 },
+    { idempotencyKey: 'terminal-1' },
+  );
+  context.ports.clock.advanceMinutes(45);
+  await createTask(context, id, { title: 'Pump out the cellar', priority: 'high', unit_ids: [unit.id] });
+  await saveMealPlan(context, id, { persons: 13, dishes: [{ dish_id: 'pea_stew', serving_count: 1 }] });
+  const { seq } = await addLogEntry(context, id, {
+    subject: 'Fuel',
+    text: 'Mara Test asks for 40 l',
+    sender: 'Mara Test',
+    medium: 'Radio',
+  });
+  await correctLogEntry(context, id, seq, { subject: 'Fuel', text: 'Mara Test asks for 400 l' });
+  await handOver(context, nextWriter.id);
+  await fileSituationReport(context, id);
+  context.ports.clock.advanceMinutes(15);
+  return id;
+}
+
+async function formatExpectedRows({ database }) {
+  const lines = [];
+  for (const table of [...ENTITY_TABLES, 'writer_profiles', 'organizations', 'settings'])
+    for (const columns of await database.selectFrom(table).selectAll().execute())
+      lines.push(JSON.stringify({ table, columns }));
+  return `[\n${lines.join(',\n')}\n]\n`;
+}
+
+async function createFixtures(outputDirectory) {
+  if (!outputDirectory || existsSync(outputDirectory))
+    throw new Error(`outputDirectory must be a path that does not exist, received "${outputDirectory}"`);
+  const ports = {
+    ...createNodePorts(path.join(outputDirectory, 'device')),
+    clock: createFakeClock('2025-03-14T12:00:00+01:00'),
+  };
+  const lock = createLockController(ports);
+  await lock.start();
+  await lock.setUpPin(FIXTURE_PIN);
+  const { context } = lock.getState();
+  await updateSettings(context, { deploy_warn_min: 180 });
+  const firstWriter = await createProfile(context, { name: 'Alex Example', role: 'Leader' });
+  const secondWriter = await createProfile(context, { name: 'Kim Beispiel' });
+
+  const anonymisedId = await seedDeployment(context, 'Storm', secondWriter);
+  // The fake clock has passed the idle timeout.
+  lock.recordUserActivity();
+  await archiveDeployment(context, anonymisedId, {});
+  await anonymiseDeployment(context, anonymisedId);
+  const activeId = await seedDeployment(context, 'Flood', firstWriter);
+
+  const filesByName = {
+    'backup.brm': await createBackup(context, { password: FIXTURE_PASSWORD, confirmation: FIXTURE_PASSWORD }),
+    'logbook.json': await runExport(
+      context,
+      createDeploymentExport('logbook_json', activeId, { language: 'en' }),
+    ),
+    'anonymised-logbook.json': await runExport(
+      context,
+      createDeploymentExport('logbook_json', anonymisedId, { language: 'en' }),
+    ),
+  };
+  for (const [name, { uri }] of Object.entries(filesByName))
+    copyFileSync(uri, path.join(outputDirectory, name));
+  writeFileSync(path.join(outputDirectory, 'expected-rows.json'), await formatExpectedRows(context));
+  await lock.lock();
+  await ports.fileStore.deleteCachedFiles();
+}
+
+void createFixtures(process.argv[2]);
