@@ -14,8 +14,8 @@ function toFormPath(inputPath: string): string {
     .replace(/^(leaders|subleaders|crew)$/, 'strength');
 }
 
-/** Renames the paths of the schema's field errors to the form's, for example `plate` to `vehicles.0.plate`. */
-function toFormErrors(fields: FieldErrors = {}): FieldErrors {
+/** Renames the paths of field errors to the form's, for example `plate` to `vehicles.0.plate`. */
+export function toFormErrors(fields: FieldErrors = {}): FieldErrors {
   return Object.fromEntries(Object.entries(fields).map(([path, error]) => [toFormPath(path), error]));
 }
 
