@@ -1,0 +1,76 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native/pure';
+import { readFileSync } from 'node:fs';
+import { DeviceEventEmitter, PermissionsAndroid, Platform } from 'react-native';
+import { Directory, Paths } from '../adapters/fakes/expo-file-system';
+import { vectors } from '../fixtures/eeb-vectors.json';
+import { TEST_PIN } from '../support/test-device';
+import {
+  bootApp,
+  enterPin,
+  lockInBackground,
+  openRoute,
+  pressButton,
+  resizeWindow,
+  setUpPhone,
+} from './phone-app';
+
+setUpPhone();
+
+async function expectStrength(expectedText) {
+  await waitFor(() => expect(screen.getByTestId('total-strength')).toHaveTextContent(expectedText));
+}
+
+async function setUpDeployment() {
+  await pressButton('Set up');
+  await enterPin(TEST_PIN);
+  await enterPin(TEST_PIN);
+  await fireEvent.changeText(await screen.findByLabelText('Name'), 'Kim Example');
+  await pressButton('Continue');
+  await pressButton('Start deployment');
+  await expectStrength('0/0/0/0');
+}
+
+async function checkInAcrossRotationAndLock() {
+  await pressButton('Check in');
+  await pressButton('LF 20');
+  await fireEvent.changeText(screen.getByLabelText('Plate'), 'ABC123');
+  await fireEvent.changeText(screen.getByLabelText('Strength'), '1/1/7');
+  await resizeWindow(844, 390);
+
+  await lockInBackground();
+  expect(screen.queryByDisplayValue('ABC123', { includeHiddenElements: true })).toBeNull();
+  await enterPin(TEST_PIN);
+
+  await screen.findByDisplayValue('ABC123');
+  await resizeWindow(390, 844);
+  await pressButton('Check in');
+  await expectStrength('1/1/7/9');
+}
+
+async function scanCodeAndGoBack() {
+  jest
+    .spyOn(PermissionsAndroid, 'request')
+    .mockImplementation(async (name) => (name === 'android.permission.CAMERA' ? 'granted' : 'denied'));
+  await openRoute('/scan');
+  const camera = await waitFor(() => {
+    const cameras = screen.container.queryAll(({ props }) => props.scanBarcode);
+    expect(cameras).toHaveLength(1);
+    return cameras[0];
+  });
+  await fireEvent(camera, 'readCode', { nativeEvent: { codeStringValue: vectors[0].qr_texts[0] } });
+  await screen.findByDisplayValue('Heros Musterstadt 22/51');
+  await (Platform.OS === 'android'
+    ? act(() => DeviceEventEmitter.emit('hardwareBackPress'))
+    : pressButton('Back'));
+  await expectStrength('1/1/7/9');
+}
+
+test('the production entry point goes from the first start to an encrypted check-in', async () => {
+  await bootApp();
+  await setUpDeployment();
+  await checkInAcrossRotationAndLock();
+  await scanCodeAndGoBack();
+
+  const [databaseFile] = new Directory(Paths.document, 'SQLite').list();
+  expect(readFileSync(databaseFile.filePath, 'latin1')).not.toMatch(/ABC123|SQLite format/);
+});
