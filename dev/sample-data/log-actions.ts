@@ -1,0 +1,64 @@
+import { handOver } from '../../src/core/handover/hand-over';
+import { addLogEntry, correctLogEntry } from '../../src/core/logbook/entry-commands';
+import { saveMealPlan } from '../../src/core/meals/save-meal-plan';
+import { fileSituationReport } from '../../src/core/situation-reports/file-situation-report';
+import { getForceSummary } from '../../src/core/units/get-force-summary';
+import { MINUTE_MS, toTimestamp } from '../../src/domain/time/timestamp';
+import { getStrengthTotal } from '../../src/domain/units/strength';
+import type { Simulation } from './simulation';
+
+export async function logMessage(simulation: Simulation, delayMin = 0): Promise<void> {
+  const { context, deploymentId, random, texts } = simulation;
+  const [place, count] = [random.pickItem(texts.places), random.drawInteger(12, 40)];
+  const messages = texts.messages(place, count);
+  const messageIndex = random.drawInteger(0, messages.length - 1);
+  const route = {
+    sender: random.pickItem(texts.commandPosts),
+    recipient: texts.stagingArea,
+    medium: random.pickItem(texts.media),
+  };
+  const { seq } = await addLogEntry(context, deploymentId, {
+    ...messages[messageIndex],
+    ...route,
+    control_mark: random.drawBoolean(0.4) ? texts.controlMark : null,
+    occurred_at: toTimestamp(context.ports.clock.getNow().getTime() - delayMin * MINUTE_MS),
+  });
+  const correctedMessage = texts.messages(place, count + 10)[messageIndex];
+  const text = `${correctedMessage?.text} ${texts.correctionText}`;
+  simulation.correctableEntry = { seq, correction: { ...correctedMessage, ...route, text } };
+}
+
+export function logBackdatedMessage(simulation: Simulation): Promise<void> {
+  return logMessage(simulation, simulation.random.drawInteger(3, 15));
+}
+
+export async function logContactMessage({ context, deploymentId, texts }: Simulation): Promise<void> {
+  await addLogEntry(context, deploymentId, texts.contactMessage);
+}
+
+export async function correctLastMessage(simulation: Simulation): Promise<false | void> {
+  const { context, deploymentId, correctableEntry } = simulation;
+  if (!correctableEntry) return false;
+  await correctLogEntry(context, deploymentId, correctableEntry.seq, correctableEntry.correction);
+  simulation.correctableEntry = null;
+}
+
+export async function fileReport({ context, deploymentId, texts }: Simulation): Promise<void> {
+  await fileSituationReport(context, deploymentId, {
+    recipient: texts.commandPosts[0],
+    medium: texts.media[0],
+  });
+}
+
+export async function handOverShift({ context, writerIds }: Simulation): Promise<void> {
+  writerIds.push(...writerIds.splice(0, 1));
+  await handOver(context, writerIds[0] as string);
+}
+
+export async function planMeal({ context, deploymentId, random }: Simulation): Promise<void> {
+  const { total } = await getForceSummary(context.database, deploymentId, context.ports.clock.getNow());
+  await saveMealPlan(context, deploymentId, {
+    persons: Math.max(1, getStrengthTotal(total.strength)),
+    dishes: [{ dish_id: random.pickItem(['pea_stew', 'goulash_soup', 'chili_con_carne']), serving_count: 1 }],
+  });
+}

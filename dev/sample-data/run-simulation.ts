@@ -1,0 +1,107 @@
+import type { UnitStatus } from '../../src/domain/entities/unit';
+import { HOUR_MS } from '../../src/domain/time/timestamp';
+import type { FakeClock } from '../fakes/fake-clock';
+import {
+  correctLastMessage,
+  fileReport,
+  handOverShift,
+  logBackdatedMessage,
+  logContactMessage,
+  logMessage,
+  planMeal,
+} from './log-actions';
+import { countUnits, type SampleAction, type Simulation } from './simulation';
+import {
+  changeStrength,
+  checkInNextUnit,
+  checkOutRestingUnit,
+  completeOpenTask,
+  dispatchUnits,
+  openTask,
+  reportDefect,
+  reportRepair,
+} from './unit-actions';
+
+interface SimulationPlan {
+  clock: FakeClock;
+  durationMs: number;
+  unitCount: number;
+  entryCount: number;
+  /** The entries that will follow the simulation, as those of archiving do. */
+  countReservedEntries: () => number;
+}
+
+/** The fraction of the entries after which all units have arrived. */
+const ARRIVAL_FRACTION = 0.6;
+/** The most entries that `FINAL_ACTIONS` append or reserve. */
+const FINAL_ENTRY_COUNT = 8;
+
+async function dispatchOrComplete(simulation: Simulation): Promise<false | void> {
+  return (await dispatchUnits(simulation)) === false ? completeOpenTask(simulation) : undefined;
+}
+
+const ACTION_WEIGHTS: [SampleAction, number][] = [
+  [dispatchOrComplete, 36],
+  [logMessage, 42],
+  [correctLastMessage, 3],
+  [logBackdatedMessage, 7],
+  [changeStrength, 2],
+  [completeOpenTask, 5],
+  [reportDefect, 2],
+  [reportRepair, 2],
+  [checkOutRestingUnit, 1],
+];
+const WEIGHTED_ACTIONS = ACTION_WEIGHTS.flatMap(([action, weight]) =>
+  Array<SampleAction>(weight).fill(action),
+);
+
+function requireStatus(status: UnitStatus, action: SampleAction): SampleAction {
+  return async (simulation) => countUnits(simulation, status) === 0 && action(simulation);
+}
+
+const FINAL_ACTIONS: SampleAction[] = [
+  requireStatus('checked_out', checkOutRestingUnit),
+  requireStatus('not_operational', reportDefect),
+  requireStatus('deployed', dispatchUnits),
+  fileReport,
+  openTask,
+];
+
+export async function runSimulation(simulation: Simulation, plan: SimulationPlan): Promise<void> {
+  const { context, deploymentId, random, units } = simulation;
+  const { clock, durationMs, unitCount } = plan;
+  const entryCount = Math.max(plan.entryCount, unitCount + 2);
+  const startMs = clock.getNow().getTime();
+  const timers = [
+    { action: fileReport, intervalMs: HOUR_MS, runCount: 0 },
+    { action: handOverShift, intervalMs: Math.min(8 * HOUR_MS, 0.4 * durationMs), runCount: 0 },
+    { action: planMeal, intervalMs: Math.min(12 * HOUR_MS, 0.7 * durationMs), runCount: 0 },
+  ];
+  // Each action runs once before the random choice starts, so that a small sample has every kind of entry.
+  const initialActions = ACTION_WEIGHTS.slice(0, -1).map(([action]) => action);
+  const getLastSeq = (): number => context.checkpoints.get(deploymentId)?.seq ?? 0;
+  const countFreeEntries = (): number => entryCount - getLastSeq() - plan.countReservedEntries();
+
+  function selectAction(): SampleAction {
+    const progress = getLastSeq() / entryCount;
+    if (units.length < unitCount * Math.sqrt(Math.min(1, progress / ARRIVAL_FRACTION)))
+      return checkInNextUnit;
+    const elapsedMs = progress * durationMs;
+    const timer = timers.find(({ intervalMs, runCount }) => elapsedMs >= (runCount + 1) * intervalMs);
+    if (!timer) return initialActions.shift() ?? random.pickItem(WEIGHTED_ACTIONS);
+    timer.runCount = Math.floor(elapsedMs / timer.intervalMs);
+    return timer.action;
+  }
+
+  async function runAction(action: SampleAction): Promise<void> {
+    clock.setNow(startMs + Math.min(1, getLastSeq() / (entryCount - 1)) * durationMs);
+    await action(simulation);
+  }
+
+  if (unitCount > 0) await runAction(checkInNextUnit);
+  await runAction(logContactMessage);
+  while (countFreeEntries() > unitCount - units.length + FINAL_ENTRY_COUNT) await runAction(selectAction());
+  while (units.length < unitCount) await runAction(checkInNextUnit);
+  for (const action of FINAL_ACTIONS) if (countFreeEntries() > 1) await runAction(action);
+  while (countFreeEntries() > 0) await runAction(logMessage);
+}

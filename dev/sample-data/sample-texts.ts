@@ -1,0 +1,144 @@
+import { defineMessages } from '../../src/i18n/define-messages';
+
+// All persons, places and events are fictional.
+
+/** The first unit's contact, who is also named in an entry's text. */
+export const SAMPLE_CONTACT_NAME = 'Mara Test';
+
+export const CONTACT_NAMES = [
+  'Jonas Krüger',
+  'Ayşe Yıldız',
+  'Łukasz Wójcik',
+  'Petra Lindner',
+  'Tobias Rehm',
+  'Nele Janßen',
+  'Milan Horvat',
+  'Sabine Müller',
+];
+export const WRITER_NAMES = ['Katrin Vogt', 'Deniz Arslan', 'Henrik Sander'];
+export const TOWN_NAMES = [
+  'Auenfeld',
+  'Birkenrode',
+  'Erlstedt',
+  'Falkenried',
+  'Grünwalde',
+  'Hohenmoor',
+  'Kranichsee',
+  'Lindhorn',
+  'Mühlenau',
+  'Rothenfurt',
+  'Steinwerda',
+  'Weidenbrück',
+];
+
+export const sampleTexts = defineMessages({
+  en: {
+    deploymentName: 'Auenfeld flood',
+    address: 'Fairground, Am Anger 4, Auenfeld',
+    roles: ['Staging area leader', 'Log keeper', 'Deputy leader'],
+    stagingArea: 'Staging area',
+    commandPosts: ['Incident command', 'Dispatch', 'Sector North', 'Sector South', 'Logistics'],
+    media: ['Radio', 'Radio', 'Phone', 'Messenger'],
+    controlMark: 'done',
+    formation: (formationNumber: number) => `Task force ${formationNumber}`,
+    notes: ['Relief needed after 24 hours', 'Carries 500 sandbags', 'Needs a power connection'],
+    places: [
+      'North levee',
+      'Old town bridge',
+      'Sewage works',
+      'Riverside care home',
+      'Station underpass',
+      'Substation East',
+    ],
+    taskTitles: [
+      'Reinforce with sandbags',
+      'Pump out basements',
+      'Support the evacuation',
+      'Light the work site',
+      'Medical standby',
+      'Reconnoitre access roads',
+      'Deliver drinking water',
+    ],
+    contactMessage: {
+      subject: 'Relief requested',
+      text: `${SAMPLE_CONTACT_NAME} asks for relief of the crew before the night shift.`,
+    },
+    correctionText: 'Figure misheard, confirmed on query.',
+    messages: (place: string, count: number) => [
+      { subject: 'Water level', text: `${place}: level up ${count} cm in the last hour, still rising.` },
+      {
+        subject: 'Road closed',
+        text: `${place}: access road flooded. The diversion takes ${count} minutes longer.`,
+      },
+      {
+        subject: 'Sandbags',
+        text: `${count} pallets of filled sandbags are ready for collection. Destination: ${place}.`,
+      },
+      {
+        subject: 'Fuel',
+        text: `The tanker arrives in ${count} minutes. Refuelling by parking area, pumps first.`,
+      },
+      {
+        subject: 'Seepage',
+        text: `${place}: seepage over a length of ${count} m, water runs clear. Adviser is on the way.`,
+      },
+      { subject: 'Accommodation', text: `${count} more camp beds are set up in the sports hall.` },
+    ],
+  },
+  de: {
+    deploymentName: 'Hochwasser Auenfeld',
+    address: 'Festplatz, Am Anger 4, Auenfeld',
+    roles: ['Leitung BR', 'Tagebuchführung', 'Stellv. Leitung BR'],
+    stagingArea: 'BR Festplatz',
+    commandPosts: ['Einsatzleitung', 'Leitstelle', 'Abschnitt Nord', 'Abschnitt Süd', 'Logistik'],
+    media: ['Funk', 'Funk', 'Telefon', 'Melder'],
+    controlMark: 'erledigt',
+    formation: (formationNumber) => `Kontingent ${formationNumber}`,
+    notes: ['Ablösung nach 24 Stunden nötig', 'Führt 500 Sandsäcke mit', 'Benötigt Stromanschluss'],
+    places: [
+      'Norddeich',
+      'Altstadtbrücke',
+      'Klärwerk',
+      'Pflegeheim Uferweg',
+      'Bahnunterführung',
+      'Umspannwerk Ost',
+    ],
+    taskTitles: [
+      'Sandsackverbau',
+      'Keller auspumpen',
+      'Evakuierung unterstützen',
+      'Einsatzstelle ausleuchten',
+      'Sanitätsdienst stellen',
+      'Zufahrten erkunden',
+      'Trinkwasser liefern',
+    ],
+    contactMessage: {
+      subject: 'Ablösung angefordert',
+      text: `${SAMPLE_CONTACT_NAME} bittet um Ablösung der Besatzung vor der Nachtschicht.`,
+    },
+    correctionText: 'Zahl falsch aufgenommen, auf Rückfrage bestätigt.',
+    messages: (place, count) => [
+      {
+        subject: 'Pegelmeldung',
+        text: `${place}: Pegel in der letzten Stunde um ${count} cm gestiegen, weiter steigend.`,
+      },
+      {
+        subject: 'Straßensperrung',
+        text: `${place}: Zufahrt überflutet. Die Umleitung dauert ${count} Minuten länger.`,
+      },
+      {
+        subject: 'Sandsäcke',
+        text: `${count} Paletten gefüllte Sandsäcke stehen zur Abholung bereit. Ziel: ${place}.`,
+      },
+      {
+        subject: 'Betriebsstoff',
+        text: `Tankwagen trifft in ${count} Minuten ein. Betankung nach Stellplätzen, Pumpen zuerst.`,
+      },
+      {
+        subject: 'Sickerstelle',
+        text: `${place}: Sickerstelle auf ${count} m Länge, Wasser klar. Fachberater ist unterwegs.`,
+      },
+      { subject: 'Unterkunft', text: `In der Sporthalle stehen ${count} weitere Feldbetten bereit.` },
+    ],
+  },
+});

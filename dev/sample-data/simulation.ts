@@ -1,0 +1,47 @@
+import type { CoreContext } from '../../src/core/context';
+import type { UnitStatus } from '../../src/domain/entities/unit';
+import type { EntryInput } from '../../src/domain/logbook/entry-schema';
+import type { sampleTexts } from './sample-texts';
+import type { SeededRandom } from './seeded-random';
+
+export interface SimulatedUnit {
+  id: string;
+  status: UnitStatus;
+  crew: number;
+}
+
+interface SimulatedTask {
+  id: string;
+  units: SimulatedUnit[];
+}
+
+/** The generator's copy of the deployment's state, so that choosing an action needs no query. */
+export interface Simulation {
+  context: CoreContext;
+  deploymentId: string;
+  random: SeededRandom;
+  texts: (typeof sampleTexts)['en'];
+  /** The active writer is first. */
+  writerIds: string[];
+  units: SimulatedUnit[];
+  openTasks: SimulatedTask[];
+  /** The last manual entry, unless it is corrected already. */
+  correctableEntry: { seq: number; correction: EntryInput } | null;
+}
+
+/** Appends one entry, or returns false if the state does not allow it. */
+export type SampleAction = (simulation: Simulation) => Promise<false | void>;
+
+export function pickUnits({ units, random }: Simulation, status: UnitStatus, maxCount = 1): SimulatedUnit[] {
+  const offset = random.drawInteger(0, units.length);
+  const pickedUnits: SimulatedUnit[] = [];
+  for (let index = 0; index < units.length && pickedUnits.length < maxCount; index++) {
+    const unit = units[(offset + index) % units.length];
+    if (unit?.status === status) pickedUnits.push(unit);
+  }
+  return pickedUnits;
+}
+
+export function countUnits({ units }: Simulation, status: UnitStatus): number {
+  return units.reduce((count, unit) => count + Number(unit.status === status), 0);
+}

@@ -1,0 +1,113 @@
+import { checkInUnit } from '../../src/core/check-in/check-in-unit';
+import { completeTask } from '../../src/core/tasks/closing-commands';
+import { createTask } from '../../src/core/tasks/task-commands';
+import { checkOutUnits } from '../../src/core/units/checkout-commands';
+import { changeUnitStatus } from '../../src/core/units/status-commands';
+import { updateUnit } from '../../src/core/units/update-unit';
+import { TASK_PRIORITIES } from '../../src/domain/entities/task';
+import type { PresentStatus } from '../../src/domain/entities/unit';
+import { buildCheckInInput } from './sample-units';
+import { countUnits, pickUnits, type SimulatedUnit, type Simulation } from './simulation';
+
+// The highest fraction of the arrived units in each status.
+const MAX_DEPLOYED_FRACTION = 0.4;
+const MAX_NOT_OPERATIONAL_FRACTION = 0.04;
+const MAX_CHECKED_OUT_FRACTION = 0.12;
+
+export async function checkInNextUnit(simulation: Simulation): Promise<void> {
+  const { context, deploymentId, units } = simulation;
+  const { id, status, crew } = await checkInUnit(
+    context,
+    deploymentId,
+    buildCheckInInput(simulation, units.length),
+  );
+  units.push({ id, status, crew });
+}
+
+export async function openTask(simulation: Simulation, units: SimulatedUnit[] = []): Promise<void> {
+  const { context, deploymentId, random, texts } = simulation;
+  const { id } = await createTask(context, deploymentId, {
+    title: random.pickItem(texts.taskTitles),
+    priority: random.pickItem(TASK_PRIORITIES),
+    destination: random.pickItem(texts.places),
+    requester: random.pickItem(texts.commandPosts),
+    unit_ids: units.map((unit) => unit.id),
+  });
+  for (const unit of units) unit.status = 'deployed';
+  simulation.openTasks.push({ id, units });
+}
+
+/** Picks resting units for `status`, unless it has reached `maxFraction`. One unit always stays resting. */
+function pickRestingUnits(
+  simulation: Simulation,
+  status: SimulatedUnit['status'],
+  maxFraction: number,
+  maxCount = 1,
+): SimulatedUnit[] {
+  const freeCount =
+    Math.max(1, Math.floor(maxFraction * simulation.units.length)) - countUnits(simulation, status);
+  return pickUnits(
+    simulation,
+    'resting',
+    Math.min(maxCount, freeCount, countUnits(simulation, 'resting') - 1),
+  );
+}
+
+export async function dispatchUnits(simulation: Simulation): Promise<false | void> {
+  const units = pickRestingUnits(
+    simulation,
+    'deployed',
+    MAX_DEPLOYED_FRACTION,
+    simulation.random.drawInteger(1, 3),
+  );
+  return units.length > 0 && openTask(simulation, units);
+}
+
+export async function completeOpenTask({
+  context,
+  deploymentId,
+  random,
+  openTasks,
+}: Simulation): Promise<false | void> {
+  const [task] = openTasks.splice(random.drawInteger(0, Math.floor(openTasks.length / 2)), 1);
+  if (!task) return false;
+  await completeTask(context, deploymentId, task.id, {
+    rest_period_min: random.drawBoolean(0.3) ? 30 : null,
+  });
+  for (const unit of task.units) unit.status = 'resting';
+}
+
+async function setStatus(
+  { context, deploymentId }: Simulation,
+  [unit]: SimulatedUnit[],
+  status: PresentStatus,
+): Promise<false | void> {
+  if (!unit) return false;
+  await changeUnitStatus(context, deploymentId, { unit_ids: [unit.id], status });
+  unit.status = status;
+}
+
+export function reportDefect(simulation: Simulation): Promise<false | void> {
+  const units = pickRestingUnits(simulation, 'not_operational', MAX_NOT_OPERATIONAL_FRACTION);
+  return setStatus(simulation, units, 'not_operational');
+}
+
+export function reportRepair(simulation: Simulation): Promise<false | void> {
+  return setStatus(simulation, pickUnits(simulation, 'not_operational'), 'resting');
+}
+
+export async function checkOutRestingUnit(simulation: Simulation): Promise<false | void> {
+  const [unit] = pickRestingUnits(simulation, 'checked_out', MAX_CHECKED_OUT_FRACTION);
+  if (!unit) return false;
+  await checkOutUnits(simulation.context, simulation.deploymentId, { unit_ids: [unit.id] });
+  unit.status = 'checked_out';
+}
+
+export async function changeStrength(simulation: Simulation): Promise<false | void> {
+  const { context, deploymentId, random } = simulation;
+  const [unit] = pickUnits(simulation, 'resting');
+  if (!unit) return false;
+  unit.crew += unit.crew > 1 && random.drawBoolean(0.5) ? -1 : 1;
+  const mode = random.drawBoolean(0.7) ? 'change' : 'correction';
+  await updateUnit(context, deploymentId, unit.id, { crew: unit.crew, mode });
+}
