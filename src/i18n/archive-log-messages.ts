@@ -3,7 +3,7 @@ import { defineMessages, formatCount } from './define-messages';
 export const archiveLogMessages = defineMessages({
   en: {
     archived: 'Deployment archived and sealed',
-    onArchiving: 'closed on archiving',
+    onArchiving: 'on archiving',
     end: (time: string) => `End: ${time}`,
     checkedOutUnits: (count: number) => `${formatCount(count, 'unit', 'units')} checked out`,
     closedTasks: (count: number) => `${formatCount(count, 'task', 'tasks')} closed`,
@@ -13,7 +13,7 @@ export const archiveLogMessages = defineMessages({
   },
   de: {
     archived: 'Einsatz archiviert und versiegelt',
-    onArchiving: 'beim Archivieren beendet',
+    onArchiving: 'beim Archivieren',
     end: (time) => `Ende: ${time}`,
     checkedOutUnits: (count) => `${formatCount(count, 'Einheit', 'Einheiten')} abgemeldet`,
     closedTasks: (count) => `${formatCount(count, 'Auftrag', 'Aufträge')} beendet`,

@@ -19,10 +19,9 @@ import type { CoreContext } from '../context';
 import { runCreationCommand, type CommandScope } from '../database/run-command';
 import { appendCreationEntry } from '../deployments/deployment-commands';
 import { getDeployment } from '../deployments/deployment-queries';
+import { MAX_UNITS_PER_ENTRY } from '../units/unit-entries';
 import { getUnitHistories } from '../units/unit-history-queries';
 import { listContinuableUnits } from './successor-queries';
-
-const MAX_UNITS_PER_ENTRY = 25;
 
 async function appendContinuationEntry(
   scope: CommandScope,

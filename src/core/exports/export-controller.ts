@@ -2,6 +2,7 @@ import { hasErrorCode, toAppError, type AppError } from '../../domain/errors/app
 import { createEventEmitter } from '../../domain/event-emitter';
 import type { CoreContext } from '../context';
 import type { LockController } from '../lock/lock-controller';
+import { waitUntilUnlocked } from '../lock/wait-until-unlocked';
 import type { ShareSheet } from '../ports/share-sheet';
 import { runExport, type ExportJob } from './run-export';
 
@@ -21,21 +22,6 @@ export interface ExportController {
 }
 
 const IDLE_STATE: ExportState = { status: 'idle' };
-
-/** Resolves once the database `fileName` is unlocked. Whoever sets up a new database must not receive its files. */
-function waitUntilUnlocked(lock: LockController, fileName: string): Promise<void> {
-  lock.enforceDeadlines();
-  return new Promise((resolve) => {
-    function checkState(): void {
-      const state = lock.getState();
-      if (state.status !== 'unlocked' || state.context.fileName !== fileName) return;
-      unsubscribe();
-      resolve();
-    }
-    const unsubscribe = lock.subscribe(checkState);
-    checkState();
-  });
-}
 
 export function createExportController(shareSheet: ShareSheet, lock: LockController): ExportController {
   const changes = createEventEmitter();

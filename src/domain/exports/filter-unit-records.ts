@@ -1,6 +1,6 @@
+import type { Unit } from '../entities/unit';
 import { foldText } from '../input/text';
 import type { StayFilter } from './export-options';
-import type { UnitRecord } from './log-snapshot';
 
 /** "OV Köln-Porz" and "ov koeln porz" are one home station. */
 export function toHomeStationKey(homeStation: string | null | undefined): string {
@@ -8,7 +8,7 @@ export function toHomeStationKey(homeStation: string | null | undefined): string
 }
 
 /** `unitId` and the stays that repeated check-ins link to it. */
-function listLinkedUnitIds(records: readonly UnitRecord[], unitId: string): string[] {
+function listLinkedUnitIds(records: readonly { unit: Unit }[], unitId: string): string[] {
   const firstIdByUnitId = new Map<string, string>();
   for (const { unit } of records) {
     firstIdByUnitId.set(unit.id, firstIdByUnitId.get(unit.previous_unit_id ?? '') ?? unit.id);
@@ -16,10 +16,10 @@ function listLinkedUnitIds(records: readonly UnitRecord[], unitId: string): stri
   return [...firstIdByUnitId.keys()].filter((id) => firstIdByUnitId.get(id) === firstIdByUnitId.get(unitId));
 }
 
-export function filterUnitRecords(
-  records: readonly UnitRecord[],
+export function filterUnitRecords<Item extends { unit: Unit }>(
+  records: readonly Item[],
   { org_id, home_station, unit_id }: Partial<StayFilter>,
-): UnitRecord[] {
+): Item[] {
   const unitIds = unit_id && listLinkedUnitIds(records, unit_id);
   return records.filter(
     ({ unit }) =>

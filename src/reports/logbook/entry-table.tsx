@@ -1,5 +1,5 @@
 /** @jsxImportSource preact */
-import type { ComponentChildren, VNode } from 'preact';
+import type { VNode } from 'preact';
 import { readSelectedEntries } from '../../core/exports/read-export-entries';
 import type { EntrySummary } from '../../domain/exports/log-snapshot';
 import type { Language } from '../../domain/language';
@@ -10,6 +10,23 @@ import { logbookReportMessages } from '../../i18n/logbook-report-messages';
 import { formatTableTime } from '../format-values';
 import type { ReportTable, TableRow } from '../pdf/pdf-document';
 import type { ReportScope } from '../report-scope';
+
+const CONTROL_FIELDS = ['sender', 'recipient', 'medium', 'control_mark'] as const;
+
+function renderControlFields(entry: LogEntry, language: Language): VNode | null {
+  const labels = logbookReportMessages[language].controlFields;
+  const fields = CONTROL_FIELDS.filter((field) => entry[field]);
+  if (fields.length === 0) return null;
+  return (
+    <div class="fields">
+      {fields.map((field) => (
+        <span key={field}>
+          <span class="caption">{labels[field]}</span> {`${entry[field]} `}
+        </span>
+      ))}
+    </div>
+  );
+}
 
 /** The app's own remarks are framed, so that typed text cannot imitate them. */
 function renderDescription(entry: LogEntry, isBroken: boolean, language: Language): VNode {
@@ -22,24 +39,13 @@ function renderDescription(entry: LogEntry, isBroken: boolean, language: Languag
     <>
       <b>{entry.subject}</b>
       <div class="text">{entry.text}</div>
+      {renderControlFields(entry, language)}
       {remarks.map((remark) => (
         <span key={remark} class="tag">
           {remark}
         </span>
       ))}
     </>
-  );
-}
-
-function renderRoute({ sender, recipient, medium }: LogEntry, language: Language): ComponentChildren {
-  const { from, to, via } = logbookReportMessages[language];
-  return Object.entries({ [from]: sender, [to]: recipient, [via]: medium }).map(
-    ([label, value]) =>
-      value && (
-        <div key={label}>
-          <span class="caption">{label}</span> {value}
-        </div>
-      ),
   );
 }
 
@@ -56,8 +62,6 @@ async function* generateRows(
           entry.seq,
           formatTableTime(entry.occurred_at, snapshot.deployment.started_at, language),
           renderDescription(entry, isBroken, language),
-          renderRoute(entry, language),
-          entry.control_mark,
           entry.writer_name ?? formatWriter(entry, language),
         ],
       };
@@ -73,8 +77,6 @@ export function createEntryTable(scope: ReportScope, selection: readonly EntrySu
       { label: messages.number, widthPercent: 7, isNumeric: true },
       { label: messages.time, widthPercent: 12 },
       { label: messages.description },
-      { label: messages.route, widthPercent: 16 },
-      { label: messages.controlMark, widthPercent: 9 },
       { label: entryMessages[scope.options.language].fields.writer, widthPercent: 14 },
     ],
     rows: generateRows(scope, selection),

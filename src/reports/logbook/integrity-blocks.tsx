@@ -40,8 +40,8 @@ function listCountTiles(entries: readonly EntrySummary[], language: Language): T
   );
   return [
     createFigureTile(reportMessages[language].total, entries.length),
-    createFigureTile(logbookReportMessages[language].backdated, entries.filter(isBackdated).length),
     ...kindTiles,
+    createFigureTile(logbookReportMessages[language].backdated, entries.filter(isBackdated).length),
   ];
 }
 

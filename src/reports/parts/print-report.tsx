@@ -4,6 +4,8 @@ import type { ExportOptions } from '../../domain/exports/export-options';
 import type { LogSnapshot } from '../../domain/exports/log-snapshot';
 import type { Language } from '../../domain/language';
 import { formatLocation } from '../../domain/location/location-values';
+import { formatDateTime, formatUtcOffset } from '../../domain/time/format-time';
+import type { Timestamp } from '../../domain/time/timestamp';
 import { reportMessages } from '../../i18n/report-messages';
 import { formatZonedTime } from '../format-values';
 import type { PdfDocument } from '../pdf/pdf-document';
@@ -32,6 +34,11 @@ export function listTimeRangeTiles({ from, until, language }: ExportOptions): Ti
     : [];
 }
 
+function createTimeTile(label: string, time: Timestamp | null, language: Language): Tile {
+  if (!time) return { label, value: null };
+  return { label: `${label} (${formatUtcOffset(time)})`, value: formatDateTime(time, language) };
+}
+
 function listDeploymentTiles({ deployment, chain, isAnonymised }: LogSnapshot, language: Language): Tile[] {
   const messages = reportMessages[language];
   const { ended_at, predecessor_master_hash } = deployment;
@@ -41,8 +48,8 @@ function listDeploymentTiles({ deployment, chain, isAnonymised }: LogSnapshot, l
     { label: messages.incidentNumber, value: deployment.incident_number },
     { label: messages.status, value: chain.masterHash ? sealedStatus : messages.active },
     { label: messages.stagingArea, value: formatLocation(deployment) || null, width: 'half' },
-    { label: messages.start, value: formatZonedTime(deployment.started_at, language) },
-    { label: messages.end, value: ended_at && formatZonedTime(ended_at, language) },
+    createTimeTile(messages.start, deployment.started_at, language),
+    createTimeTile(messages.end, ended_at, language),
   ];
   if (!predecessor_master_hash) return tiles;
   const value = <span class="hash">{predecessor_master_hash}</span>;

@@ -5,6 +5,7 @@ import { computeForceTotals, countPresentForces } from '../../domain/exports/for
 import { groupByHomeStation, groupByOrganization } from '../../domain/exports/group-units';
 import type { Stay } from '../../domain/exports/stays';
 import type { Language } from '../../domain/language';
+import { joinLogText } from '../../domain/log/log-text';
 import { formatDateTime } from '../../domain/time/format-time';
 import { getStrengthTotal } from '../../domain/units/strength';
 import { reportMessages } from '../../i18n/report-messages';
@@ -66,7 +67,11 @@ function createTotalsTable(
 
   const rows = groupByOrganization(stays).flatMap((organization) => {
     if (!hasHomeStations) return [createRow(organization.name, organization.items)];
-    const stationRows = groupByHomeStation(organization.items).map(({ name, items }) =>
+    const stations = groupByHomeStation(organization.items);
+    if (stations.length === 1) {
+      return [createRow(joinLogText([organization.name, stations[0]?.name]), organization.items, 'group')];
+    }
+    const stationRows = stations.map(({ name, items }) =>
       createRow(<div class="indent">{name || messages.noHomeStation}</div>, items),
     );
     return [createRow(organization.name, organization.items, 'group'), ...stationRows];

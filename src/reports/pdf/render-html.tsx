@@ -7,8 +7,8 @@ import { formatZonedTime } from '../format-values';
 import type { PdfDocument, ReportTable, TableColumn, TableRow } from './pdf-document';
 import { buildStylesheet } from './stylesheet';
 
-/** A row with more HTML than this may continue on the next page, instead of leaving a large gap before it. */
 const LONG_ROW_LENGTH = 1500;
+const LONG_ROW_LINE_COUNT = 10;
 
 export const TABLE_END_HTML = '</tbody></table>';
 
@@ -50,6 +50,11 @@ export function renderTableHeading({ heading }: ReportTable): string {
   return heading ? renderToString(<h2>{heading}</h2>) : '';
 }
 
+/** A long row may continue on the next page, instead of leaving a large gap before it. */
+function isLongRow(html: string): boolean {
+  return html.length > LONG_ROW_LENGTH || html.split('\n').length > LONG_ROW_LINE_COUNT;
+}
+
 export function renderTableRow({ columns }: ReportTable, { cells, variant }: TableRow): string {
   const spannedCount = columns.length - cells.length;
   const cellsHtml = renderToString(
@@ -67,5 +72,5 @@ export function renderTableRow({ columns }: ReportTable, { cells, variant }: Tab
       )}
     </>,
   );
-  return `<tr class="${variant ?? ''}${cellsHtml.length > LONG_ROW_LENGTH ? ' long' : ''}">${cellsHtml}</tr>`;
+  return `<tr class="${variant ?? ''}${isLongRow(cellsHtml) ? ' long' : ''}">${cellsHtml}</tr>`;
 }

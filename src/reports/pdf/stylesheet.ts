@@ -33,6 +33,8 @@ p.note { margin-top: 5pt; }
 .nowrap { white-space: nowrap; }
 .tag { padding: 0 0.35em; border: 0.09em solid; white-space: nowrap; }
 td .tag { display: inline-block; margin: 2pt 3pt 0 0; font-size: 7.5pt; }
+.fields { margin-top: 1pt; }
+.fields > span { margin-right: 7pt; }
 .indent { margin-left: 10pt; }
 .unit-remarks { margin-left: 4%; }
 .new-page { break-before: page; }
@@ -40,9 +42,9 @@ td .tag { display: inline-block; margin: 2pt 3pt 0 0; font-size: 7.5pt; }
 section + table { margin-top: 5pt; }
 table + table { margin-top: 10pt; }
 .tiles { display: flex; flex-wrap: wrap; margin: -0.75pt; break-inside: avoid; }
-.tile { flex: 1 1 23%; min-width: 0; margin: 0.75pt; padding: 4pt 6pt; background: ${TILE}; }
-.tile.half { flex-basis: 48%; }
-.tile.full { flex-basis: 98%; }
+.tile { flex: 1 1 24.9%; min-width: 0; border: 0.75pt solid #FFFFFF; padding: 4pt 5pt; font-size: 9pt; background: ${TILE}; }
+.tile.half { flex-basis: 49.8%; }
+.tile.full { flex-basis: 100%; }
 .tile.fit { flex-basis: auto; }
 .notice { margin: 8pt 0; padding: 5pt 8pt; border: 0.75pt solid; break-inside: avoid; }
 .notice h2 { margin: 0; }

@@ -1,0 +1,1 @@
+export { SuccessorScreen as default } from '../ui/archive/successor-screen';
