@@ -53,6 +53,7 @@ export const restoreMessages = defineMessages({
       actions: {
         text: '',
         check_in: 'Checks the unit in',
+        check_in_and_out: 'Checks the unit in and out again',
         duplicate_check_in: 'Unit is already here: text only',
         merged: 'Already in this logbook',
         altered: 'Fails its integrity check',
@@ -116,6 +117,7 @@ export const restoreMessages = defineMessages({
       actions: {
         text: '',
         check_in: 'Meldet die Einheit an',
+        check_in_and_out: 'Meldet die Einheit an und wieder ab',
         duplicate_check_in: 'Einheit ist schon da: nur Text',
         merged: 'Schon in diesem Tagebuch',
         altered: 'Besteht die Integritätsprüfung nicht',

@@ -1,17 +1,25 @@
 import type { ExtraEntry } from '../../domain/backup/restore-plan';
 import { checkInSchema, listVehicles, type CheckInInput } from '../../domain/check-in/check-in-schema';
-import type { UnitFields } from '../../domain/entities/unit';
+import type { Unit, UnitFields } from '../../domain/entities/unit';
+import type { Timestamp } from '../../domain/time/timestamp';
 import { toUnitDetailsInput } from '../../domain/units/unit-schemas';
 import { findUnitByIdempotencyKey, type CheckInOptions } from '../check-in/check-in-unit';
 import { findDuplicateUnit } from '../check-in/find-duplicate-unit';
 import type { CoreContext } from '../context';
-import { createReplay, replayEntry } from '../hash-chain/replay';
+import { createReplay, replayEntry, type Replay } from '../hash-chain/replay';
 import { parseEvent, readEntryPages, type StoredEntry } from '../hash-chain/stored-entries';
 import { isEntryIntact } from './compare-logs';
 
+interface CheckInRequest {
+  originalUnitId: string;
+  input: CheckInInput;
+  options: CheckInOptions;
+}
+
 export type MergeDecision =
-  | { mergeAction: Exclude<ExtraEntry['mergeAction'], 'check_in'> }
-  | { mergeAction: 'check_in'; input: CheckInInput; options: CheckInOptions };
+  | { mergeAction: Exclude<ExtraEntry['mergeAction'], 'check_in' | 'check_in_and_out'> }
+  | ({ mergeAction: 'check_in' } & CheckInRequest)
+  | ({ mergeAction: 'check_in_and_out'; checkedOutAt: Timestamp } & CheckInRequest);
 
 const HASH_LENGTH = 64;
 
@@ -21,20 +29,23 @@ function getCitedHash({ text }: StoredEntry): string {
 }
 
 /** The logged fields of the unit that `entry` checks in, with the personal values and without the null ones. */
-function findCheckedInUnit(entry: StoredEntry): UnitFields | undefined {
+function findCheckedInUnit(entry: StoredEntry): Unit | undefined {
   const event = parseEvent(entry.event);
   if (event?.type !== 'unit_checked_in') return undefined;
   const replay = createReplay();
   replayEntry(replay, entry, event);
-  const [unit, ...otherUnits] = replay.entities.units.values();
-  const fields = unit?.fieldValues as UnitFields | undefined;
-  return otherUnits.length === 0 && Array.isArray(fields?.vehicles) ? fields : undefined;
+  const [unit, ...otherUnits] = [...replay.entities.units].map(([id, { fieldValues }]) => ({
+    ...(fieldValues as UnitFields),
+    id,
+    deployment_id: entry.deployment_id,
+  }));
+  return otherUnits.length === 0 && Array.isArray(unit?.vehicles) ? unit : undefined;
 }
 
 async function decideCheckIn(
   { database }: CoreContext,
   entry: StoredEntry,
-  unit: UnitFields,
+  unit: Unit,
 ): Promise<MergeDecision> {
   const { deployment_id } = entry;
   const { data: input } = checkInSchema.safeParse(toUnitDetailsInput(unit));
@@ -43,10 +54,17 @@ async function decideCheckIn(
   const idempotencyKey = unit.idempotency_key ?? entry.id;
   if (await findUnitByIdempotencyKey(database, deployment_id, idempotencyKey))
     return { mergeAction: 'merged' };
-  const candidate = { ...input, id: '', deployment_id, org_id: unit.org_id, vehicles: listVehicles(input) };
+  const candidate = {
+    ...input,
+    id: unit.id,
+    deployment_id,
+    org_id: unit.org_id,
+    vehicles: listVehicles(input),
+  };
   if (await findDuplicateUnit(database, candidate)) return { mergeAction: 'duplicate_check_in' };
   return {
     mergeAction: 'check_in',
+    originalUnitId: unit.id,
     input,
     options: { idempotencyKey, sheetKey: unit.sheet_key ?? undefined },
   };
@@ -74,4 +92,16 @@ export async function createMergeClassifier(
     const unit = findCheckedInUnit(entry);
     return unit ? decideCheckIn(context, entry, unit) : { mergeAction: 'text' };
   };
+}
+
+/** Keeps a unit that later left or was voided on the other device out of the strength. `replay` covers the extra entries. */
+export function applyDeparture(decision: MergeDecision, replay: Replay): MergeDecision {
+  if (decision.mergeAction !== 'check_in') return decision;
+  const unit: Partial<UnitFields> | undefined = replay.entities.units.get(
+    decision.originalUnitId,
+  )?.fieldValues;
+  if (unit?.voided_at) return { mergeAction: 'text' };
+  return unit?.checked_out_at
+    ? { ...decision, mergeAction: 'check_in_and_out', checkedOutAt: unit.checked_out_at }
+    : decision;
 }

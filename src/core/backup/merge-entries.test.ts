@@ -12,6 +12,7 @@ import { executeRawSql } from '../../../test/support/test-context';
 import { anonymiseDeployment } from '../anonymisation/anonymise-deployment';
 import { archiveDeployment } from '../archive/archive-deployment';
 import { addLogEntry, correctLogEntry } from '../logbook/entry-commands';
+import { checkOutUnits, voidUnit } from '../units/checkout-commands';
 import { mergeExtraEntries } from './merge-entries';
 
 /** The spare device continues from a backup that lacks whatever the first device writes afterwards. */
@@ -101,6 +102,35 @@ test('counts no unit twice that was also checked in on the spare device, by hand
   expect(mergeActions.slice(0, 2)).toEqual(['duplicate_check_in', 'merged']);
   await spare.checkInTestUnit({}, { idempotencyKey: 'delivered-after-merge' });
   expect((await dumpTables(spare.context)).units).toHaveLength(7);
+});
+
+test('a unit that left or was voided on the first device does not count toward the strength', async () => {
+  const { first, spare, deploymentId } = await setUpSpareDevice();
+  const departedUnit = await first.checkInTestUnit({ plate: 'AW-7' });
+  await voidUnit(first.context, deploymentId, (await first.checkInTestUnit()).id, {});
+  first.clock.advanceMinutes(30);
+  await checkOutUnits(first.context, deploymentId, { unit_ids: [departedUnit.id] });
+  first.clock.advanceMinutes(30);
+  await first.checkInTestUnit({ plate: 'AW-7' });
+
+  expect((await mergeAllEntries(first, spare)).mergeActions).toEqual([
+    'check_in_and_out',
+    'text',
+    'text',
+    'text',
+    'check_in',
+  ]);
+  expect(
+    await spare.context.database
+      .selectFrom('units')
+      .selectAll()
+      .where('unit_number', '>', 3)
+      .orderBy('unit_number')
+      .execute(),
+  ).toMatchObject([
+    { status: 'checked_out', checked_out_at: '2025-03-14T12:30:00+01:00' },
+    { status: 'resting', checked_in_at: '2025-03-14T13:00:00+01:00' },
+  ]);
 });
 
 test('does not merge an altered entry', async () => {

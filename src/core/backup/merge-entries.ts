@@ -1,16 +1,18 @@
 import { isMergeable } from '../../domain/backup/restore-plan';
 import { hasErrorCode } from '../../domain/errors/app-error';
 import { joinLogText } from '../../domain/log/log-text';
-import { throwIfCancelled, type ProgressOptions } from '../../domain/progress';
+import { scaleProgress, throwIfCancelled, type ProgressOptions } from '../../domain/progress';
 import type { Timestamp } from '../../domain/time/timestamp';
 import { formatWriter } from '../../i18n/format-entry';
 import { transferLogMessages } from '../../i18n/transfer-log-messages';
 import { checkInUnit } from '../check-in/check-in-unit';
 import { getLanguage, getNow, type CoreContext } from '../context';
 import { runCommand } from '../database/run-command';
+import { createReplay, replayEntry } from '../hash-chain/replay';
 import type { StoredEntry } from '../hash-chain/stored-entries';
+import { checkOutUnits } from '../units/checkout-commands';
 import { selectMissingEntries } from './compare-logs';
-import { createMergeClassifier, type MergeDecision } from './extra-entries';
+import { applyDeparture, createMergeClassifier, type MergeDecision } from './extra-entries';
 import { readBackup, type OpenBackup } from './read-backup';
 
 function formatCitation(context: CoreContext, { seq, hash }: StoredEntry): string {
@@ -18,13 +20,13 @@ function formatCitation(context: CoreContext, { seq, hash }: StoredEntry): strin
 }
 
 /** The other device's clock may be ahead of this one's. */
-function getOccurrenceTime(context: CoreContext, { occurred_at }: StoredEntry): Timestamp {
+function clampToNow(context: CoreContext, time: Timestamp): Timestamp {
   const now = getNow(context);
-  return Date.parse(occurred_at) < Date.parse(now) ? occurred_at : now;
+  return Date.parse(time) < Date.parse(now) ? time : now;
 }
 
 /** The copy has no event, because the original's changes apply to the other device's rows. */
-function appendTextCopy(context: CoreContext, entry: StoredEntry): Promise<unknown> {
+function appendTextCopy(context: CoreContext, entry: StoredEntry): Promise<void> {
   return runCommand(context, entry.deployment_id, async ({ transaction, language, appendLogEntry }) => {
     const { subject, sender, recipient, medium, control_mark, writer_name } = entry;
     const correctedEntry = await transaction
@@ -36,10 +38,10 @@ function appendTextCopy(context: CoreContext, entry: StoredEntry): Promise<unkno
       transferLogMessages[language].originalWriter(formatWriter(entry, language)),
       formatCitation(context, entry),
     ]);
-    return appendLogEntry({
+    await appendLogEntry({
       kind: correctedEntry ? 'correction' : 'manual',
       corrects_id: correctedEntry?.id,
-      occurred_at: getOccurrenceTime(context, entry),
+      occurred_at: clampToNow(context, entry.occurred_at),
       subject,
       text: `${entry.text}\n${origin}`,
       sender,
@@ -52,19 +54,22 @@ function appendTextCopy(context: CoreContext, entry: StoredEntry): Promise<unkno
   });
 }
 
-async function mergeEntry(
-  context: CoreContext,
-  entry: StoredEntry,
-  decision: MergeDecision,
-): Promise<unknown> {
-  if (decision.mergeAction !== 'check_in') return appendTextCopy(context, entry);
-  const input = { ...decision.input, occurred_at: getOccurrenceTime(context, entry) };
+async function mergeEntry(context: CoreContext, entry: StoredEntry, decision: MergeDecision): Promise<void> {
+  if (!('input' in decision)) return appendTextCopy(context, entry);
+  const input = { ...decision.input, occurred_at: clampToNow(context, entry.occurred_at) };
   const options = { ...decision.options, logRemark: formatCitation(context, entry) };
-  return checkInUnit(context, entry.deployment_id, input, options).catch((error: unknown) => {
+  try {
+    const { id } = await checkInUnit(context, entry.deployment_id, input, options);
+    if (decision.mergeAction === 'check_in') return;
+    await checkOutUnits(context, entry.deployment_id, {
+      unit_ids: [id],
+      occurred_at: clampToNow(context, decision.checkedOutAt),
+    });
+  } catch (error) {
     // The classifier misses a duplicate whose organization was created on both devices.
     if (!hasErrorCode(error, 'duplicate_unit')) throw error;
-    return appendTextCopy(context, entry);
-  });
+    await appendTextCopy(context, entry);
+  }
 }
 
 /**
@@ -77,25 +82,37 @@ export function mergeExtraEntries(
   { deploymentId, seqs }: { deploymentId: string; seqs: ReadonlySet<number> },
   options: ProgressOptions = {},
 ): Promise<number> {
-  let classifyEntry: Awaited<ReturnType<typeof createMergeClassifier>> | undefined;
-  let mergedCount = 0;
+  const extraReplay = createReplay();
+  const pickedEntries: StoredEntry[] = [];
+  let firstDifferingSeq: number | undefined;
 
   async function visitEntries(page: StoredEntry[]): Promise<void> {
     for (const entry of await selectMissingEntries(context.database, deploymentId, page)) {
-      classifyEntry ??= await createMergeClassifier(context, deploymentId, entry.seq);
-      if (!seqs.has(entry.seq)) continue;
-      throwIfCancelled(options.signal);
-      const decision = await classifyEntry(entry);
-      if (!isMergeable(decision)) continue;
-      await mergeEntry(context, entry, decision);
-      mergedCount++;
+      firstDifferingSeq ??= entry.seq;
+      replayEntry(extraReplay, entry);
+      if (seqs.has(entry.seq)) pickedEntries.push(entry);
     }
   }
 
-  return context.trackWork(() =>
-    context.chainMutex.runExclusive(async () => {
-      await readBackup(backup, async ({ id }) => (id === deploymentId ? { visitEntries } : null), options);
-      return mergedCount;
-    }),
-  );
+  async function mergePickedEntries(): Promise<number> {
+    await readBackup(
+      backup,
+      async ({ id }) => (id === deploymentId ? { visitEntries } : null),
+      scaleProgress(options, 0, 0.5),
+    );
+    if (firstDifferingSeq === undefined) return 0;
+    const classifyEntry = await createMergeClassifier(context, deploymentId, firstDifferingSeq);
+    let mergedCount = 0;
+    for (const entry of pickedEntries) {
+      throwIfCancelled(options.signal);
+      const decision = applyDeparture(await classifyEntry(entry), extraReplay);
+      if (!isMergeable(decision)) continue;
+      await mergeEntry(context, entry, decision);
+      mergedCount++;
+      options.onProgress?.(0.5 + (0.5 * mergedCount) / pickedEntries.length);
+    }
+    return mergedCount;
+  }
+
+  return context.trackWork(() => context.chainMutex.runExclusive(mergePickedEntries));
 }

@@ -7,6 +7,7 @@ import { findDeployment } from '../deployments/deployment-queries';
 import { getDeploymentState } from '../deployments/deployment-state';
 import type { Checkpoint } from '../hash-chain/checkpoints';
 import { EntryVerifier } from '../hash-chain/entry-verifier';
+import { createReplay, replayEntry } from '../hash-chain/replay';
 import {
   getChainHead,
   readEntryPages,
@@ -16,7 +17,7 @@ import {
 import { verifyChain } from '../hash-chain/verify-chain';
 import type { BackupRow, DeploymentSection } from './backup-records';
 import { isEntryIntact, selectMissingEntries } from './compare-logs';
-import { createMergeClassifier } from './extra-entries';
+import { applyDeparture, createMergeClassifier, type MergeDecision } from './extra-entries';
 import { listRecordedOrganizations } from './restore-organizations';
 
 const MAX_PREVIEW_TEXT_LENGTH = 240;
@@ -49,7 +50,8 @@ export class DeploymentPlanner {
   private readonly section: DeploymentSection;
   private readonly device: DeviceCopy;
   private readonly verifier: EntryVerifier;
-  private readonly extraEntries: ExtraEntry[] = [];
+  private readonly extraEntries: (Omit<ExtraEntry, 'mergeAction'> & { decision: MergeDecision })[] = [];
+  private readonly extraReplay = createReplay();
   private classifyEntry: Awaited<ReturnType<typeof createMergeClassifier>> | undefined;
   private fileHead: ChainHead = { seq: 0, hash: GENESIS_HASH };
   /** A break that the file's own hashes show, as opposed to the one that its section declares. */
@@ -84,7 +86,11 @@ export class DeploymentPlanner {
   }
 
   async createPlan(rows: readonly BackupRow[], signal?: AbortSignal): Promise<DeploymentPlan> {
-    const { section, device, extraEntries } = this;
+    const { section, device } = this;
+    const extraEntries = this.extraEntries.map(({ decision, ...entry }) => ({
+      ...entry,
+      mergeAction: applyDeparture(decision, this.extraReplay).mergeAction,
+    }));
     this.detectedBreak ??= this.verifier.verifyEnd();
     const outcome = await this.selectOutcome(signal);
     const loggedFields: Partial<Deployment> | undefined = this.verifier.replay.entities.deployments.get(
@@ -114,9 +120,10 @@ export class DeploymentPlanner {
     const { context, section, device } = this;
     const { seq, occurred_at, subject } = entry;
     this.classifyEntry ??= await createMergeClassifier(context, section.id, seq);
-    const { mergeAction } = await this.classifyEntry(entry);
+    const decision = await this.classifyEntry(entry);
+    replayEntry(this.extraReplay, entry);
     const text = entry.text.slice(0, MAX_PREVIEW_TEXT_LENGTH).toWellFormed();
-    this.extraEntries.push({ seq, occurred_at, subject, text, mergeAction });
+    this.extraEntries.push({ seq, occurred_at, subject, text, decision });
     // Up to the checkpoint, a log that contains the checkpoint is the genuine one. Beyond it, nothing decides that.
     if (!device.chainBreak || this.wouldDiscardIntactEntry || seq <= (device.checkpoint?.seq ?? 0)) return;
     const deviceEntry = await selectStoredEntries(context.database, section.id)

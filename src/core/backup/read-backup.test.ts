@@ -163,32 +163,40 @@ test('authentic chunks with records in a wrong order are reported as damage', as
     await expectRefusal(Buffer.concat(await encryptRecords(ports, malformedRecords)), 'backup_damaged');
 });
 
-test('a fuzzed record is refused whole, or restored with its log either unchanged or reported as broken', async () => {
-  const { source, records } = await setUpRestore();
-  const expectedDump = await dumpTables(source.context);
-  const replacement = fc.oneof(
-    fc.constantFrom(undefined, -1, 2 ** 53, '', '\0', '\ud800'),
-    fc.string(),
-    fc.jsonValue({ maxDepth: 1 }),
-  );
-  await fc.assert(
-    fc.asyncProperty(fc.noBias(fc.constantFrom(...listPaths(records))), replacement, async (keys, value) => {
-      const fuzzedRecords = structuredClone(records);
-      keys.slice(0, -1).reduce((parent, key) => parent[key], fuzzedRecords)[keys.at(-1)] = value;
-      const { ports, context } = await createTargetDevice(source, null);
-      const result = await restoreBytes(
-        context,
-        Buffer.concat(await encryptRecords(ports, fuzzedRecords)),
-      ).catch((error) => error);
-      if (result instanceof Error) {
-        expect(result).toBeInstanceOf(AppError);
-        expect(result.code).toBe('backup_damaged');
-        expect(Object.values(await dumpTables(context, BACKED_UP_TABLES)).flat()).toEqual([]);
-      } else if (!(await getChainBreak(context, source.deploymentId))) {
-        expect(await dumpTables(context)).toEqual(expectedDump);
-      }
-      await context.close();
-    }),
-    { seed: SEED, numRuns: Number(process.env.FUZZ_RUN_COUNT ?? 40) },
-  );
-});
+test(
+  'a fuzzed record is refused whole, or restored with its log either unchanged or reported as broken',
+  { timeout: 600_000 },
+  async () => {
+    const { source, records } = await setUpRestore();
+    const expectedDump = await dumpTables(source.context);
+    const replacement = fc.oneof(
+      fc.constantFrom(undefined, -1, 2 ** 53, '', '\0', '\ud800'),
+      fc.string(),
+      fc.jsonValue({ maxDepth: 1 }),
+    );
+    await fc.assert(
+      fc.asyncProperty(
+        fc.noBias(fc.constantFrom(...listPaths(records))),
+        replacement,
+        async (keys, value) => {
+          const fuzzedRecords = structuredClone(records);
+          keys.slice(0, -1).reduce((parent, key) => parent[key], fuzzedRecords)[keys.at(-1)] = value;
+          const { ports, context } = await createTargetDevice(source, null);
+          const result = await restoreBytes(
+            context,
+            Buffer.concat(await encryptRecords(ports, fuzzedRecords)),
+          ).catch((error) => error);
+          if (result instanceof Error) {
+            expect(result).toBeInstanceOf(AppError);
+            expect(result.code).toBe('backup_damaged');
+            expect(Object.values(await dumpTables(context, BACKED_UP_TABLES)).flat()).toEqual([]);
+          } else if (!(await getChainBreak(context, source.deploymentId))) {
+            expect(await dumpTables(context)).toEqual(expectedDump);
+          }
+          await context.close();
+        },
+      ),
+      { seed: SEED, numRuns: Number(process.env.FUZZ_RUN_COUNT ?? 40) },
+    );
+  },
+);

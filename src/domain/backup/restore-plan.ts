@@ -19,7 +19,7 @@ export interface ExtraEntry {
    * What merging it does. `duplicate_check_in` adds only the text, because the unit is present. `merged` and `altered`
    * entries cannot be merged.
    */
-  mergeAction: 'text' | 'check_in' | 'duplicate_check_in' | 'merged' | 'altered';
+  mergeAction: 'text' | 'check_in' | 'check_in_and_out' | 'duplicate_check_in' | 'merged' | 'altered';
 }
 
 export interface Divergence {
