@@ -13,7 +13,7 @@ export const PASSWORD = 'Sandsäcke-4711';
 export const NEW_PASSWORD_INPUT = { password: PASSWORD, confirmation: PASSWORD };
 
 /** The logs and everything that is derived from them. */
-export const DEPLOYMENT_TABLES = [
+const DEPLOYMENT_TABLES = [
   'log_entries',
   'log_personal_data',
   'log_search',
