@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { readStrength, setRankCount } from '../../domain/check-in/form-updates';
 import { RANKS } from '../../domain/check-in/parse-strength';
+import { formatStrength } from '../../domain/units/strength';
 import { checkInFormMessages } from '../../i18n/check-in-form-messages';
 import { checkInMessages } from '../../i18n/check-in-messages';
 import { commonMessages } from '../../i18n/common-messages';
@@ -12,6 +13,9 @@ import { Button, Column, Columns, layoutStyles, Row, StrengthFigure, Text, TextF
 
 /** Digits with a separator: iOS has the slash on its punctuation keyboard, Android the space on its phone pad. */
 const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'phone-pad';
+
+/** A longer strength would wrap inside a number on a 360 dp screen. */
+const MAX_LARGE_FIGURE_LENGTH = 9;
 
 interface StrengthFieldProps {
   /** Text for `parseStrength`. */
@@ -66,7 +70,11 @@ export function StrengthField({ value, onChange, error }: StrengthFieldProps): R
   const strength = readStrength(value);
   const figure = (
     <Column align="center" style={layoutStyles.fill} aria-live="polite">
-      <StrengthFigure strength={strength} variant="figure" testID="entered-strength" />
+      <StrengthFigure
+        strength={strength}
+        variant={formatStrength(strength).length > MAX_LARGE_FIGURE_LENGTH ? 'heading' : 'figure'}
+        testID="entered-strength"
+      />
     </Column>
   );
   return (
