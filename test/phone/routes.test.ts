@@ -18,6 +18,13 @@ const FAILURE_TEXTS = [shellMessages.en.screenFailed, unexpected, storage_failed
 
 let routesByPattern;
 
+function resolveRoute(pattern) {
+  return pattern.replace(/^.*\]/, (prefix) => {
+    if (!routesByPattern[prefix]) throw new Error(`routesByPattern has no value for ${prefix}`);
+    return routesByPattern[prefix];
+  });
+}
+
 /** VoiceOver treats an accessible view as one element, so it cannot reach a control inside it. */
 function listNestedControls() {
   return screen.container
@@ -38,6 +45,7 @@ beforeAll(async () => {
       const task = await createTask(context, deploymentId, { title: 'Fill sandbags', unit_ids: [unit.id] });
       return {
         '/entry/[seq]': '/entry/2',
+        '/export/[kind]': '/export/force_report_pdf',
         '/profile/[id]': `/profile/${writer.id}`,
         '/task/[id]': `/task/${task.id}`,
         '/unit/[id]': `/unit/${unit.id}`,
@@ -56,7 +64,7 @@ describe.each([
   beforeAll(() => resizeWindow(width, height));
 
   test.each(ROUTE_PATTERNS)('%s renders', async (pattern) => {
-    await openRoute(pattern.replace(/^.*\]/, (prefix) => routesByPattern[prefix]));
+    await openRoute(resolveRoute(pattern));
     expect(screen.getAllByRole('heading')[0]).toBeVisible();
     expect(FAILURE_TEXTS.filter((text) => screen.queryAllByText(text).length > 0)).toEqual([]);
     expect(listNestedControls()).toEqual([]);
