@@ -1,16 +1,15 @@
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useEffect, useState, type ReactNode } from 'react';
 import { lockMessages } from '../../i18n/lock-messages';
-import { useMessages, useOptionalDeployment } from '../application';
+import { useMessages } from '../application';
 import { Button, Screen, ThemeSwitchButton } from '../components';
 import { UnlockFlow } from './unlock-flow';
 
-/** An abandoned PIN pad must not replace the dashboard for good. */
+/** An abandoned PIN pad must not hide the dashboard indefinitely. */
 const PIN_PAD_TIMEOUT_MS = 60_000;
 
 export function KioskFlow({ children }: { children: ReactNode }): ReactNode {
   const messages = useMessages(lockMessages);
-  const title = useOptionalDeployment()?.deployment.name ?? messages.locked;
   const [isUnlocking, setIsUnlocking] = useState(false);
   useEffect(() => {
     if (!isUnlocking) return;
@@ -21,7 +20,7 @@ export function KioskFlow({ children }: { children: ReactNode }): ReactNode {
   if (isUnlocking) return <UnlockFlow shouldPrompt onReturnToKiosk={() => setIsUnlocking(false)} />;
   return (
     <Screen
-      title={title}
+      title={messages.locked}
       onBack={null}
       actions={<ThemeSwitchButton />}
       isFullWidth
