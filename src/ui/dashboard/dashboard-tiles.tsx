@@ -1,7 +1,8 @@
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactNode } from 'react';
+import type { Dashboard } from '../../core/dashboard/get-dashboard';
 import { dashboardMessages } from '../../i18n/dashboard-messages';
-import { useDeployment, useMessages } from '../application';
+import { useDeployment, useIsWide, useMessages } from '../application';
 import { Banner, QueryView, TileColumns } from '../components';
 import { AvailableUnitsTile } from './available-units-tile';
 import { DeploymentTiles } from './deployment-tiles';
@@ -20,33 +21,42 @@ interface DashboardTilesProps {
 export function DashboardTiles({ leadingTiles, middleTiles, trailingTiles }: DashboardTilesProps): ReactNode {
   const messages = useMessages(dashboardMessages);
   const { isReadOnly } = useDeployment();
-  return (
-    <QueryView query={useDashboard()}>
-      {({ summary, availableCategories, overdue }) => (
-        <TileColumns
-          first={
-            <>
-              <OverdueUnitsTile overdue={overdue} />
-              <DeploymentTiles />
-              {leadingTiles}
-              <StrengthTiles total={summary.total} />
-              {summary.total.unitCount === 0 ? (
-                <Banner icon={Truck} message={isReadOnly ? messages.noUnitsPresent : messages.noUnits} />
-              ) : (
-                <AvailableUnitsTile available={summary.available} categories={availableCategories} />
-              )}
-              {middleTiles}
-            </>
-          }
-          second={
-            <>
-              {summary.total.unitCount > 0 && <StatusRows summary={summary} />}
-              <OrganizationBars organizations={summary.organizations} />
-              {trailingTiles}
-            </>
-          }
-        />
-      )}
-    </QueryView>
-  );
+  const isWide = useIsWide();
+
+  function renderTiles({ summary, availableCategories, overdue }: Dashboard): ReactNode {
+    const hasUnits = summary.total.unitCount > 0;
+    const breakdownTiles = hasUnits && (
+      <>
+        <StatusRows summary={summary} />
+        <OrganizationBars organizations={summary.organizations} />
+      </>
+    );
+    return (
+      <TileColumns
+        first={
+          <>
+            <OverdueUnitsTile overdue={overdue} />
+            <DeploymentTiles />
+            {leadingTiles}
+            <StrengthTiles total={summary.total} />
+            {isWide && breakdownTiles}
+          </>
+        }
+        second={
+          <>
+            {hasUnits ? (
+              <AvailableUnitsTile available={summary.available} categories={availableCategories} />
+            ) : (
+              <Banner icon={Truck} message={isReadOnly ? messages.noUnitsPresent : messages.noUnits} />
+            )}
+            {middleTiles}
+            {!isWide && breakdownTiles}
+            {trailingTiles}
+          </>
+        }
+      />
+    );
+  }
+
+  return <QueryView query={useDashboard()}>{renderTiles}</QueryView>;
 }

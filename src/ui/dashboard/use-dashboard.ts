@@ -1,5 +1,5 @@
 import { getDashboard, type Dashboard } from '../../core/dashboard/get-dashboard';
-import { useClockValue, useCoreQuery, useDeployment, useSettings, type QueryResult } from '../application';
+import { useCoreQuery, useDeployment, useSettings, type QueryResult } from '../application';
 import { useRefetchAt } from '../units/use-refetch-at';
 
 /** Reloads after a change to a unit, and once when the clock passes `nextChangeAtMs`. */

@@ -26,7 +26,8 @@ const styles = StyleSheet.create({
   rail: { borderRightWidth: 1 },
   tab: { alignItems: 'center', justifyContent: 'center', gap: SPACING.gap },
   barTab: { width: '20%', minHeight: TARGET_SIZES.standard },
-  railTab: { width: 96, minHeight: TARGET_SIZES.large },
+  // A phone in landscape is wide, but too low for five large keys.
+  railTab: { width: 96, height: TARGET_SIZES.large, flexShrink: 1 },
 });
 
 export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps): ReactNode {
