@@ -21,6 +21,9 @@ export interface ExportController {
   cancelExport: () => void;
 }
 
+/** iOS presents the share sheet on the topmost dialog, and would dismiss it together with the progress dialog. */
+const DIALOG_DISMISS_DELAY_MS = 300;
+
 const IDLE_STATE: ExportState = { status: 'idle' };
 
 export function createExportController(shareSheet: ShareSheet, lock: LockController): ExportController {
@@ -51,6 +54,7 @@ export function createExportController(shareSheet: ShareSheet, lock: LockControl
           onProgress: reportProgress,
         });
         setState(IDLE_STATE);
+        await new Promise((resolve) => setTimeout(resolve, DIALOG_DISMISS_DELAY_MS));
         await waitUntilUnlocked(lock, context.fileName);
         await shareSheet.shareFile(file);
       } catch (error) {

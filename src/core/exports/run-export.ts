@@ -4,6 +4,7 @@ import { recordActivity } from '../activity/activity-records';
 import type { CoreContext } from '../context';
 import { verifyChain, type VerificationResult } from '../hash-chain/verify-chain';
 import type { ExportFile } from '../ports/file-store';
+import { ignoreCorruption } from './read-export-entries';
 import { writeExportFile, type FileChunks } from './write-export-file';
 
 export interface ExportContent {
@@ -70,7 +71,7 @@ export function runExport(
         chunks,
         async beforeClose() {
           throwIfCancelled(options.signal);
-          await recordExport(context, job);
+          await recordExport(context, job).catch(ignoreCorruption);
         },
       });
     });

@@ -1,12 +1,14 @@
 import { formatTime } from '../time/format-time';
 import type { Timestamp } from '../time/timestamp';
 
-/** Keeps a name of two parts under the 255 bytes that file systems allow, at four bytes a character. */
-const MAX_PART_LENGTH = 44;
+/** Keeps a name of two parts under the 255 bytes that file systems allow. */
+const MAX_PART_BYTE_COUNT = 80;
 
 function toFileNamePart(text: string): string {
   const words = text.match(/[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu) ?? [];
-  return [...words.join('-')].slice(0, MAX_PART_LENGTH).join('').replace(/-$/, '');
+  const characters = [...words.join('-')];
+  while (new TextEncoder().encode(characters.join('')).length > MAX_PART_BYTE_COUNT) characters.pop();
+  return characters.join('').replace(/-$/, '');
 }
 
 /** A file name without its extension. Example: `Hochwasser-Elbe_2025-03-14_1530_Einsatztagebuch`. */

@@ -1,8 +1,8 @@
 import type { Unit } from '../entities/unit';
 import type { Timestamp } from '../time/timestamp';
-import { sumForceCounts, type ForceCount } from '../units/force-summary';
+import { countForce, sumForceCounts, type ForceCount } from '../units/force-summary';
 import { getStrengthTotal } from '../units/strength';
-import { toForceCount, type CountedStrengthPeriod, type Stay } from './stays';
+import type { CountedStrengthPeriod, Stay } from './stays';
 
 export interface ResourceMinutes {
   durationMin: number;
@@ -60,6 +60,5 @@ export function computeForceTotals(stays: readonly Stay[]): ForceTotals {
 }
 
 export function countPresentForces(items: readonly { unit: Unit }[]): ForceCount {
-  const presentItems = items.filter(({ unit }) => unit.status !== 'checked_out');
-  return sumForceCounts(presentItems.map(({ unit }) => toForceCount(unit, unit.vehicles)));
+  return countForce(items.map(({ unit }) => unit).filter(({ status }) => status !== 'checked_out'));
 }

@@ -1,6 +1,6 @@
-import type { Strength, Unit, Vehicle } from '../entities/unit';
+import type { Unit } from '../entities/unit';
 import { getLaterTimestamp, type Timestamp } from '../time/timestamp';
-import type { ForceCount } from '../units/force-summary';
+import { countForce, type ForceCount } from '../units/force-summary';
 import type { Period, StatusPeriod, StrengthPeriod } from '../units/unit-history';
 import { toEpochMinutes } from './epoch-minutes';
 import type { ExportTimeRange, StayFilter } from './export-options';
@@ -23,11 +23,6 @@ export interface Stay {
   firstPeriod: CountedStrengthPeriod;
   lastPeriod: CountedStrengthPeriod;
   statusPeriods: (StatusPeriod & CountedTime)[];
-}
-
-export function toForceCount(strength: Strength, vehicles: readonly Vehicle[]): ForceCount {
-  const trailerCount = vehicles.filter(({ is_trailer }) => is_trailer).length;
-  return { strength, unitCount: 1, vehicleCount: vehicles.length - trailerCount, trailerCount };
 }
 
 /** `range` is half-open, so adjacent ranges share no minute. */
@@ -53,7 +48,7 @@ export function listStays({ unitRecords, createdAt }: LogSnapshot, filter: Parti
   return filterUnitRecords(unitRecords, filter).flatMap((record): Stay[] => {
     const strengthPeriods = clipPeriods(record.strengthPeriods, filter, createdAt).map((period) => ({
       ...period,
-      ...toForceCount(period.strength, period.vehicles),
+      ...countForce([{ ...period.strength, vehicles: period.vehicles }]),
     }));
     const [firstPeriod, lastPeriod] = [strengthPeriods[0], strengthPeriods.at(-1)];
     if (!firstPeriod || !lastPeriod) return [];

@@ -11,7 +11,7 @@ export const CSV_BYTE_ORDER_MARK = Uint8Array.of(0xff, 0xfe);
 const FORMULA = String.raw`\s*[=+\-@＝＋－＠]`;
 const CONSTANT = String.raw`(?:true|false|wahr|falsch|#[a-z][a-z/0]*[!?]?)$`;
 const MONTH = String.raw`(?:jan|jän|feb|mar|mär|mrz|apr|mai|may|jun|jul|aug|sep|oct|okt|nov|dec|dez)[a-z]*(?![a-z])`;
-const NUMBER_OR_DATE = String.raw`(?=.{1,70}$)(?=.*\d)(?:[\d\s.,:/%()€$£+-]|[eap]m?(?![a-z])|${MONTH})+$`;
+const NUMBER_OR_DATE = String.raw`(?=.{1,70}$)(?=.*\d)(?:[\d\s.,:/%()€$£+-]|(?<=\d ?)[eap]m?(?![a-z])|${MONTH})+$`;
 
 /** Text that a spreadsheet would evaluate or convert, such as `=A1`, `1/44`, `0171 234567` or `MAI 12`. */
 const CONVERTIBLE_TEXT_PATTERN = new RegExp(`^(?:${FORMULA}|${CONSTANT}|${NUMBER_OR_DATE})`, 'i');

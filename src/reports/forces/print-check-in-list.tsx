@@ -11,7 +11,7 @@ import type { ReportScope } from '../report-scope';
 import { listStrengthColumns } from './unit-cells';
 
 /** Fills both sides of one sheet. */
-const BLANK_ROW_COUNT = 22;
+const BLANK_ROW_COUNT = 23;
 
 function createBlankTable(language: Language): ReportTable {
   const messages = forceReportMessages[language];

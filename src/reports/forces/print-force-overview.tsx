@@ -56,7 +56,7 @@ export function printForceOverview(scope: ReportScope): Promise<ExportContent> {
       { label: messages.organizationColumn, widthPercent: 14 },
       { label: messages.vehicleColumn, widthPercent: 15 },
       ...listStrengthColumns(language),
-      { label: reportMessages[language].status, widthPercent: 11 },
+      { label: reportMessages[language].status, widthPercent: 12 },
       { label: messages.since, widthPercent: 10.5 },
       { label: messages.position, widthPercent: 14 },
     ],

@@ -61,6 +61,7 @@ tbody tr:last-child td { border-bottom: 0.5pt solid ${BORDER}; }
 tr { break-inside: avoid; }
 tr.long { break-inside: auto; }
 .numeric { text-align: right; }
+.numeric + .numeric + :not(.numeric) { padding-left: 10pt; }
 tr.group { break-after: avoid; }
 tr.group td { background: ${TILE}; font-weight: 600; }
 tr.detail td { padding-top: 0; border-top: 0; font-size: 8pt; color: ${SECONDARY_INK}; }
@@ -69,7 +70,7 @@ tr.total td { border-top: 1.5pt solid ${INK}; font-weight: 600; }
 tr.alarm td { background: ${TILE}; }
 tr.alarm td:first-child { border-left: 5pt solid ${INK}; }
 tr.compact td { padding-top: 0; padding-bottom: 0; font-size: 8pt; line-height: 1.5; border-color: ${GROUND}; }
-tr.blank td { height: 27pt; border-right: 0.5pt solid ${BORDER}; }
+tr.blank td { height: 27pt; border: solid ${BORDER}; border-width: 0 0.5pt 0.5pt 0; }
 tr.blank td:first-child { border-left: 0.5pt solid ${BORDER}; }
 
 .running-header { display: flex; align-items: baseline; padding-top: 1pt; font-size: 8pt; white-space: nowrap; }

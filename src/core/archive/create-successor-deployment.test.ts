@@ -1,0 +1,80 @@
+import { expect, test } from 'vitest';
+import { readForceTotals } from '../../../test/support/export-files';
+import { createTestDeployment } from '../../../test/support/test-context';
+import { anonymiseDeployment } from '../anonymisation/anonymise-deployment';
+import { verifyChain } from '../hash-chain/verify-chain';
+import { createTask } from '../tasks/task-commands';
+import { checkOutUnits } from '../units/checkout-commands';
+import { listUnits } from '../units/list-units';
+import { archiveDeployment } from './archive-deployment';
+import { createSuccessorDeployment } from './create-successor-deployment';
+
+/** Two units of 9 persons for two hours; the second leaves just before archiving. The clock is one hour later. */
+async function createArchive() {
+  const environment = await createTestDeployment();
+  const { context, deploymentId, clock, checkInTestUnit } = environment;
+  const deployedUnit = await checkInTestUnit({ callsign: 'Florian 1', contact_name: 'Mara Test' });
+  const departedUnit = await checkInTestUnit({ callsign: 'Florian 2' });
+  await createTask(context, deploymentId, { title: 'Levee', unit_ids: [deployedUnit.id] });
+  clock.advanceMinutes(120);
+  await checkOutUnits(context, deploymentId, { unit_ids: [departedUnit.id] });
+  const archive = await archiveDeployment(context, deploymentId);
+  clock.advanceMinutes(60);
+
+  async function createSuccessor(input = {}) {
+    const successor = await createSuccessorDeployment(context, deploymentId, { name: 'Flood 2', ...input });
+    return { ...successor, ...(await listUnits(context.database, successor.id, clock.getNow())) };
+  }
+  return { ...environment, archive, deployedUnit, createSuccessor };
+}
+
+test('a successor cites the master hash and continues the stays without a gap or an overlap @req:sealed-archive', async () => {
+  const { context, deploymentId, archive, deployedUnit, createSuccessor } = await createArchive();
+
+  const successor = await createSuccessor({ includes_units: true });
+
+  expect(successor).toMatchObject({
+    predecessor_master_hash: archive.master_hash,
+    started_at: archive.ended_at,
+    units: [
+      {
+        callsign: 'Florian 1',
+        contact_name: 'Mara Test',
+        status: 'deployed',
+        deployed_since: deployedUnit.checked_in_at,
+      },
+    ],
+  });
+  expect((await readForceTotals({ context, deploymentId })).personMin).toBe(18 * 120);
+  expect((await readForceTotals({ context, deploymentId: successor.id })).personMin).toBe(9 * 60);
+  expect(await verifyChain(context, successor.id)).toMatchObject({ chainBreak: null });
+  expect(await verifyChain(context, deploymentId)).toMatchObject({
+    chainBreak: null,
+    verifiedHead: { hash: archive.master_hash },
+  });
+  expect((await createSuccessor({ includes_units: true })).units).toEqual([]);
+});
+
+test('a successor without units starts now, and none starts before the end', async () => {
+  const { createSuccessor } = await createArchive();
+
+  expect(await createSuccessor()).toMatchObject({ started_at: '2025-03-14T15:00:00+01:00', units: [] });
+  await expect(createSuccessor({ started_at: '2025-03-14T13:59:00+01:00' })).rejects.toMatchObject({
+    fields: { started_at: { code: 'start_before_predecessor_end' } },
+  });
+});
+
+test('the units of an anonymised archive continue without a contact', async () => {
+  const { context, deploymentId, createSuccessor } = await createArchive();
+  await anonymiseDeployment(context, deploymentId);
+
+  expect((await createSuccessor({ includes_units: true })).units).toMatchObject([{ contact_name: null }]);
+});
+
+test('an active deployment has no successor', async () => {
+  const { context, deploymentId } = await createTestDeployment();
+
+  await expect(createSuccessorDeployment(context, deploymentId, { name: 'Flood 2' })).rejects.toMatchObject({
+    code: 'deployment_not_archived',
+  });
+});

@@ -1,0 +1,109 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { exportFile, readForceTotals } from '../../../test/support/export-files';
+import { readPdfPages, readPdfText } from '../../../test/support/read-pdf';
+import { createTestDeployment, START_TIME } from '../../../test/support/test-context';
+import { checkOutUnits, voidUnit } from '../../core/units/checkout-commands';
+import { splitUnit } from '../../core/units/split-unit';
+import { changeUnitStatus } from '../../core/units/status-commands';
+import { updateUnit } from '../../core/units/update-unit';
+import { getDeployedMinutes } from '../../domain/exports/stays';
+import { toTimestamp } from '../../domain/time/timestamp';
+import { formatStrength } from '../../domain/units/strength';
+
+test('0/1/80 corrected to 0/1/8 after ten hours gives 90 person-hours and a peak of 9 @req:force-report-pdf', async () => {
+  const localeSource = { getLanguageTag: () => 'en', getRegionCode: () => 'US' };
+  const environment = await createTestDeployment({ localeSource });
+  const { context, deploymentId, clock, checkInTestUnit } = environment;
+  const unit = await checkInTestUnit({ crew: 80, vehicle: 'LF 20', home_station: 'Auenfeld' });
+  await checkInTestUnit({ org: 'THW', callsign: 'Heros 22/51' });
+  clock.advanceMinutes(600);
+  await updateUnit(context, deploymentId, unit.id, { crew: 8, mode: 'correction' });
+
+  const file = await exportFile(environment, 'force_report_pdf', { org_id: unit.org_id });
+
+  const [page] = await readPdfPages(file.bytes);
+  expect(file.name).toBe('Flood_2025-03-14_2200_Force-verification-report-FW.pdf');
+  expect(page).toMatchObject({ width: 792, height: 612 });
+  expect(page.text).toContain('Auenfeld 1 0/1/8/9 90.00 10.00 0.00');
+  expect(page.text).toContain('Total 1 0/1/8/9 90.00');
+  expect(page.text).toContain('Signature of the staging area leader');
+  expect(page.text).not.toContain('Heros');
+});
+
+/** 12:00 nine persons arrive; 13:00 three of them leave; 14:00 the rest is relieved by five; now is 16:00. */
+async function createRelief() {
+  const environment = await createTestDeployment();
+  const { context, deploymentId, clock, checkInTestUnit } = environment;
+  const unit = await checkInTestUnit({
+    home_station: 'Köln-Porz',
+    vehicle: 'LF 20',
+    additional_vehicles: [{ type: 'Anh' }],
+  });
+  const mistakenUnit = await checkInTestUnit({ crew: 500 });
+  clock.advanceMinutes(30);
+  await changeUnitStatus(context, deploymentId, { unit_ids: [unit.id], status: 'deployed' });
+  clock.advanceMinutes(30);
+  await voidUnit(context, deploymentId, mistakenUnit.id);
+  await updateUnit(context, deploymentId, unit.id, { crew: 5, mode: 'change' });
+  clock.advanceMinutes(60);
+  const reliefUnit = await checkInTestUnit({ home_station: 'koeln porz', crew: 4, callsign: 'Florian 2' });
+  await checkOutUnits(context, deploymentId, { unit_ids: [unit.id] });
+  clock.advanceMinutes(120);
+  return { ...environment, unit, reliefUnit };
+}
+
+test('a change of strength starts a period, a relief does not overlap, and a voided unit does not count @req:force-report-pdf', async () => {
+  const totals = await readForceTotals(await createRelief());
+
+  expect(totals).toMatchObject({
+    personMin: (9 + 6 + 2 * 5) * 60,
+    vehicleMin: 120,
+    trailerMin: 120,
+    peakAt: START_TIME,
+  });
+  expect(formatStrength(totals.peak.strength)).toBe('0/1/8/9');
+  const [stay] = totals.stays;
+  expect(stay.strengthPeriods.map((period) => getDeployedMinutes(stay, period))).toEqual([30, 60]);
+});
+
+test('a split changes neither the hours nor the peak', async () => {
+  const environment = await createRelief();
+  const { context, deploymentId, clock, reliefUnit } = environment;
+  await splitUnit(context, deploymentId, reliefUnit.id, { leaders: 0, subleaders: 0, crew: 2 });
+  clock.advanceMinutes(60);
+
+  const totals = await readForceTotals(environment, { from: reliefUnit.checked_in_at });
+
+  expect(totals.personMin).toBe(5 * 180);
+  expect(formatStrength(totals.peak.strength)).toBe('0/1/4/5');
+});
+
+test('filters ignore the spelling of a home station, and follow a unit that checks in again', async () => {
+  const environment = await createRelief();
+  await environment.checkInTestUnit({}, { previousUnitId: environment.unit.id });
+  const listUnitNumbers = async (filter) =>
+    (await readForceTotals(environment, filter)).stays.map(({ unit }) => unit.unit_number);
+
+  expect(await listUnitNumbers({ home_station: 'KÖLN PORZ' })).toEqual([1, 3]);
+  expect(await listUnitNumbers({ unit_id: environment.unit.id })).toEqual([1, 4]);
+});
+
+test('two adjacent time ranges add up to the whole', async () => {
+  const environment = await createRelief();
+  const property = fc.asyncProperty(fc.integer({ min: -600, max: 16_000 }), async (offsetSeconds) => {
+    const boundary = toTimestamp(Date.parse(START_TIME) + offsetSeconds * 1000);
+    const before = await readForceTotals(environment, { until: boundary });
+    const after = await readForceTotals(environment, { from: boundary });
+    expect(before.personMin + after.personMin).toBe(25 * 60);
+  });
+  await fc.assert(property, { seed: 1, numRuns: 15, examples: [[0], [3600], [7200], [14_400]] });
+});
+
+test('the force overview lists only the present units', async () => {
+  const text = await readPdfText((await exportFile(await createRelief(), 'force_overview_pdf')).bytes);
+
+  expect(text).toContain('Total 1 0 0 0 1 4 5');
+  expect(text).toContain('Florian 2');
+  expect(text).not.toContain('LF 20');
+});
