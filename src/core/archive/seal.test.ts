@@ -112,10 +112,6 @@ test('every command fails with "Deployment sealed" and changes nothing @req:seal
   const unit = await checkInTestUnit();
   const task = await createTask(context, deploymentId, { title: 'Levee', unit_ids: [unit.id] });
   await archiveDeployment(context, deploymentId);
-  // `resumeDeployment` writes only to a transferred deployment.
-  await context.runTransaction([], (transaction) =>
-    writeDeploymentState(transaction, deploymentId, { transferred_at: START_TIME }),
-  );
   const tables = ['log_entries', 'deployments', 'units', 'announced_units', 'tasks', 'meal_plans'];
   const readTables = () => Promise.all(tables.map((table) => executeRawSql(ports, `SELECT * FROM ${table}`)));
   const expectedTables = await readTables();
@@ -129,6 +125,11 @@ test('every command fails with "Deployment sealed" and changes nothing @req:seal
     const commandArguments = Array.isArray(values)
       ? [context, deploymentId, ...values]
       : values(context, deploymentId);
+    // `resumeDeployment` does nothing unless the deployment is transferred.
+    const transferred_at = name === 'resumeDeployment' ? START_TIME : null;
+    await context.runTransaction([], (transaction) =>
+      writeDeploymentState(transaction, deploymentId, { transferred_at }),
+    );
     const outcome = await executeCommand(...commandArguments).then(
       () => 'succeeded',
       (error) => (error.code === 'deployment_sealed' ? formatError(error, 'en') : String(error)),

@@ -33,7 +33,7 @@ function createCountTable(label: string, rows: TableRow[], language: Language): 
 }
 
 function listStatusRows(records: readonly UnitRecord[], now: Date, language: Language): TableRow[] {
-  const availableLabel = <div class="indent">{forceReportMessages[language].ofTheseAvailable}</div>;
+  const availableLabel = <div className="indent">{forceReportMessages[language].ofTheseAvailable}</div>;
   return PRESENT_STATUSES.flatMap((status) => {
     const members = records.filter(({ unit }) => unit.status === status);
     const row = createCountRow(statusMessages[language][status], members);
@@ -70,7 +70,7 @@ export function createPresentForceBlocks(
   };
   if (records.length === 0) return [statusTable];
   const organizationRows = groupByOrganization(records).map(({ name, items }) => createCountRow(name, items));
-  const note = <p class="note">{categoryNote}</p>;
+  const note = <p className="note">{categoryNote}</p>;
   return [
     statusTable,
     createCountTable(messages.organization, organizationRows, language),

@@ -37,7 +37,7 @@ export function printCheckInList(scope: ReportScope): Promise<ExportContent> {
   const messages = reportMessages[language];
   const { checkInListTitle, checkInListNote } = forceReportMessages[language];
   const { strength, unitCount, vehicleCount } = countPresentForces(scope.snapshot.unitRecords);
-  const note = <p class="note">{checkInListNote}</p>;
+  const note = <p className="note">{checkInListNote}</p>;
   return printReport(scope, {
     title: checkInListTitle,
     isLandscape: true,

@@ -18,7 +18,7 @@ function renderWithNote(text: string | null, note: string | null | undefined): V
   return (
     <>
       {text}
-      <div class="note">{note}</div>
+      <div className="note">{note}</div>
     </>
   );
 }

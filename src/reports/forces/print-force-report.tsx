@@ -14,7 +14,7 @@ export function printForceReport(scope: ReportScope): Promise<ExportContent> {
   const stays = listStays(snapshot, options);
   const hasHomeStations = stays.some(({ unit }) => unit.home_station);
   const filterTiles = describeFilters(scope).map(({ label, text }) => ({ label, value: <b>{text}</b> }));
-  const note = <p class="note">{messages.hoursNote}</p>;
+  const note = <p className="note">{messages.hoursNote}</p>;
   return printReport(scope, {
     title: messages.reportTitle,
     subtitle: formatFilterSubtitle(scope),

@@ -48,7 +48,7 @@ function* generateStayRows(scope: ReportScope, stay: Stay): Generator<TableRow> 
     yield { variant: 'detail', cells: [null, label, ...listFigureCells(scope, stay, period)] };
   }
   const remarks = formatStayRemarks(stay, scope.snapshot, language);
-  const remarksCell = <div class="text unit-remarks">{remarks}</div>;
+  const remarksCell = <div className="text unit-remarks">{remarks}</div>;
   if (remarks) yield { variant: 'detail', cells: [remarksCell] };
 }
 

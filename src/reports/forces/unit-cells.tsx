@@ -23,7 +23,7 @@ export function renderUnitCell(unit: Unit): VNode {
   return (
     <>
       <b>{getUnitName(unit)}</b>
-      <div class="note">{[unit.formation, unit.contact_name].filter(Boolean).join(' · ')}</div>
+      <div className="note">{[unit.formation, unit.contact_name].filter(Boolean).join(' · ')}</div>
     </>
   );
 }

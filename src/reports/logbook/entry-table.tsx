@@ -18,10 +18,10 @@ function renderControlFields(entry: LogEntry, language: Language): VNode | null 
   const fields = CONTROL_FIELDS.filter((field) => entry[field]);
   if (fields.length === 0) return null;
   return (
-    <div class="fields">
+    <div className="fields">
       {fields.map((field) => (
         <span key={field}>
-          <span class="caption">{labels[field]}</span> {`${entry[field]} `}
+          <span className="caption">{labels[field]}</span> {`${entry[field]} `}
         </span>
       ))}
     </div>
@@ -38,10 +38,10 @@ function renderDescription(entry: LogEntry, isBroken: boolean, language: Languag
   return (
     <>
       <b>{entry.subject}</b>
-      <div class="text">{entry.text}</div>
+      <div className="text">{entry.text}</div>
       {renderControlFields(entry, language)}
       {remarks.map((remark) => (
-        <span key={remark} class="tag">
+        <span key={remark} className="tag">
           {remark}
         </span>
       ))}

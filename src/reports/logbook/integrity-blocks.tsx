@@ -18,16 +18,16 @@ function listResultTiles({ chain, createdAt, deploymentId }: LogSnapshot, langua
   const { chainBreak, masterHash, head } = chain;
   const result = (
     <>
-      <div class="figure">{chainBreak ? messages.failed : messages.passed}</div>
+      <div className="figure">{chainBreak ? messages.failed : messages.passed}</div>
       {chainBreak ? reportMessages[language].chainBrokenAt(chainBreak.seq) : messages.passedDetail}
     </>
   );
-  const hash = <span class="hash large">{masterHash ?? head.hash}</span>;
+  const hash = <span className="hash large">{masterHash ?? head.hash}</span>;
   return [
     { label: messages.verification, value: result, width: 'full' },
     { label: masterHash ? messages.masterHash : messages.headHash, value: hash, width: 'full' },
     { label: messages.verifiedAt, value: formatZonedTime(createdAt, language), width: 'half' },
-    { label: messages.deploymentId, value: <span class="hash">{deploymentId}</span>, width: 'half' },
+    { label: messages.deploymentId, value: <span className="hash">{deploymentId}</span>, width: 'half' },
   ];
 }
 
@@ -72,7 +72,7 @@ function createHashTable(
 
   function* generateRows(): Generator<TableRow> {
     for (const { seq, ts, kind, hash } of selection) {
-      const hashCell = <div class="hash">{hash}</div>;
+      const hashCell = <div className="hash">{hash}</div>;
       yield {
         variant: seq === snapshot.chain.chainBreak?.seq ? 'alarm' : 'compact',
         cells: [
@@ -110,7 +110,7 @@ export function createIntegrityBlocks(
     <section>
       <h2>{messages.result}</h2>
       <Tiles tiles={listResultTiles(snapshot, language)} />
-      <p class="note">
+      <p className="note">
         {messages.methodText} {snapshot.isAnonymised && messages.anonymisedText}
       </p>
       <h2>{messages.counts}</h2>

@@ -19,9 +19,9 @@ export function printLogbook(scope: ReportScope): Promise<ExportContent> {
   const isExcerpt = Boolean(from ?? until);
   const integrityStart = (
     <>
-      {isExcerpt && <p class="note">{messages.excerptNote(selection.length, snapshot.entries.length)}</p>}
+      {isExcerpt && <p className="note">{messages.excerptNote(selection.length, snapshot.entries.length)}</p>}
       <SignatureLines language={language} />
-      <h1 class="new-page">{messages.integrityTitle}</h1>
+      <h1 className="new-page">{messages.integrityTitle}</h1>
     </>
   );
   return printReport(scope, {

@@ -14,7 +14,7 @@ export function ChainBreakNotice({ chainBreak, language }: ChainBreakNoticeProps
   if (!chainBreak) return null;
   const messages = reportMessages[language];
   return (
-    <div class="notice alarm">
+    <div className="notice alarm">
       <h2>{messages.chainBrokenAt(chainBreak.seq)}</h2>
       <b>{chainBreakCauseMessages[language][chainBreak.cause]}</b> {messages.chainBreakConsequence}
     </div>

@@ -52,7 +52,7 @@ function listDeploymentTiles({ deployment, chain, isAnonymised }: LogSnapshot, l
     createTimeTile(messages.end, ended_at, language),
   ];
   if (!predecessor_master_hash) return tiles;
-  const value = <span class="hash">{predecessor_master_hash}</span>;
+  const value = <span className="hash">{predecessor_master_hash}</span>;
   return [...tiles, { label: messages.predecessorHash, value, width: 'full' }];
 }
 
@@ -64,7 +64,7 @@ export function printReport(scope: ReportScope, report: Report): Promise<ExportC
     <header>
       <h1>
         {report.title}
-        {snapshot.deployment.is_exercise && <span class="tag">{reportMessages[language].exercise}</span>}
+        {snapshot.deployment.is_exercise && <span className="tag">{reportMessages[language].exercise}</span>}
       </h1>
       <ChainBreakNotice chainBreak={snapshot.chain.chainBreak} language={language} />
       <Tiles tiles={[...listDeploymentTiles(snapshot, language), ...(report.extraTiles ?? [])]} />

@@ -6,7 +6,7 @@ import { reportMessages } from '../../i18n/report-messages';
 export function SignatureLines({ language }: { language: Language }): VNode {
   const messages = reportMessages[language];
   return (
-    <div class="signatures note">
+    <div className="signatures note">
       <div>{messages.placeAndDate}</div>
       <div>{messages.logKeeperSignature}</div>
       <div>{messages.leaderSignature}</div>

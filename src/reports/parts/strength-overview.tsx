@@ -16,7 +16,7 @@ import { Tiles, type Tile } from './tiles';
 /** `1/3/9/13` with the total underlined, as on paper forms. */
 export function renderStrength(strength: Strength): VNode {
   return (
-    <span class="nowrap">
+    <span className="nowrap">
       {`${strength.leaders}/${strength.subleaders}/${strength.crew}/`}
       <u>{getStrengthTotal(strength)}</u>
     </span>
@@ -24,7 +24,7 @@ export function renderStrength(strength: Strength): VNode {
 }
 
 export function createFigureTile(label: string, value: ComponentChildren): Tile {
-  return { label, value: <div class="figure">{value}</div>, width: 'fit' };
+  return { label, value: <div className="figure">{value}</div>, width: 'fit' };
 }
 
 function listFigureTiles(stays: readonly Stay[], language: Language): Tile[] {
@@ -72,7 +72,7 @@ function createTotalsTable(
       return [createRow(joinLogText([organization.name, stations[0]?.name]), organization.items, 'group')];
     }
     const stationRows = stations.map(({ name, items }) =>
-      createRow(<div class="indent">{name || messages.noHomeStation}</div>, items),
+      createRow(<div className="indent">{name || messages.noHomeStation}</div>, items),
     );
     return [createRow(organization.name, organization.items, 'group'), ...stationRows];
   });
@@ -106,6 +106,6 @@ export function createStrengthOverview(
       <Tiles tiles={listFigureTiles(stays, language)} />
     </section>
   );
-  const note = <p class="note">{messages.strengthNote}</p>;
+  const note = <p className="note">{messages.strengthNote}</p>;
   return [figures, createTotalsTable(stays, language, hasHomeStations), note];
 }

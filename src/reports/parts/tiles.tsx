@@ -11,10 +11,10 @@ export interface Tile {
 /** Labelled values that fill the page's width, row by row. */
 export function Tiles({ tiles }: { tiles: readonly Tile[] }): VNode {
   return (
-    <div class="tiles">
+    <div className="tiles">
       {tiles.map(({ label, value, width }) => (
-        <div key={label} class={`tile ${width ?? ''}`}>
-          <div class="caption">{label}</div>
+        <div key={label} className={`tile ${width ?? ''}`}>
+          <div className="caption">{label}</div>
           {value ?? '–'}
         </div>
       ))}

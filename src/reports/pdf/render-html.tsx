@@ -20,8 +20,8 @@ export function renderHtmlPage(bodyHtml: string, language: Language, layout: Pag
 export function renderRunningHeader({ title, language, createdAt, deployment }: PdfDocument): string {
   const messages = reportMessages[language];
   return renderToString(
-    <div class="running-header">
-      {deployment?.is_exercise && <span class="tag">{messages.exercise}</span>}
+    <div className="running-header">
+      {deployment?.is_exercise && <span className="tag">{messages.exercise}</span>}
       <b>{title}</b>
       <bdi>{[deployment?.name, deployment?.incident_number].filter(Boolean).join(' · ')}</bdi>
       <span>{`${messages.asOf} ${formatZonedTime(createdAt, language)}`}</span>
@@ -37,7 +37,7 @@ export function renderTableStart({ columns }: ReportTable): string {
   const headerCells = columns.map((column, index) => (
     <th
       key={index}
-      class={getCellClass(column)}
+      className={getCellClass(column)}
       style={{ width: column.widthPercent ? `${column.widthPercent}%` : 'auto' }}
     >
       {column.label}
@@ -65,7 +65,7 @@ export function renderTableRow({ columns }: ReportTable, { cells, variant }: Tab
             {cell}
           </td>
         ) : (
-          <td key={index} class={getCellClass(columns[index + spannedCount])}>
+          <td key={index} className={getCellClass(columns[index + spannedCount])}>
             {cell}
           </td>
         ),
