@@ -1,4 +1,4 @@
-import { defineMessages, formatCount } from './define-messages';
+import { defineMessages } from './define-messages';
 
 export const alertMessages = defineMessages({
   en: {
@@ -7,7 +7,6 @@ export const alertMessages = defineMessages({
       report: { title: 'Situation report due', body: 'Open the app to file it.' },
       deployment_time: { title: 'Deployment time exceeded', body: 'At least one unit is due for relief.' },
     },
-    overdueUnits: (count: number) => `${formatCount(count, 'unit', 'units')} due for relief`,
     snooze: 'Later',
     permissionTitle: 'Reminders while locked',
     permissionGranted: 'On. The phone also reports a due situation report or relief while the app is locked.',
@@ -22,7 +21,6 @@ export const alertMessages = defineMessages({
       report: { title: 'Lagemeldung fällig', body: 'Zum Abgeben die App öffnen.' },
       deployment_time: { title: 'Einsatzzeit überschritten', body: 'Mindestens eine Einheit ist abzulösen.' },
     },
-    overdueUnits: (count) => `${formatCount(count, 'Einheit', 'Einheiten')} ablösen`,
     snooze: 'Später',
     permissionTitle: 'Erinnerungen trotz Sperre',
     permissionGranted: 'An. Das Telefon meldet fällige Lagemeldungen und Ablösungen auch bei gesperrter App.',

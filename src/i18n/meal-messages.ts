@@ -91,7 +91,7 @@ export const mealMessages = defineMessages({
     extraItem: 'Eigener Posten',
     addExtraItem: 'Eigenen Posten hinzufügen',
     quantity: 'Menge',
-    unit: 'Maß',
+    unit: 'Maßeinheit',
     units: { kg: 'kg', l: 'l', piece: 'Stück' },
     personCount: (count) => formatCount(count, 'Person', 'Personen'),
     vegetarianCount: (count) => `${count} vegetarisch`,

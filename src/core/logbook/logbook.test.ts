@@ -139,7 +139,11 @@ test('an anonymised log shows writers by number and role, and the placeholder fo
 
 test.each([
   ['Call from Mara Test about fuel', [], ['Mara Test']],
-  ['Zugführer Tom Berg meldet, Frau Dr. Öztürk-Meyer kommt.', [], ['Öztürk-Meyer', 'Tom Berg']],
+  [
+    'Zugführer Tom Berg meldet, Frau Dr. Öztürk-Meyer kommt. Die Brücke ist frei.',
+    [],
+    ['Öztürk-Meyer', 'Tom Berg'],
+  ],
   ["Sean O'Brien and Mara Test left", ['mara test'], ["Sean O'Brien"]],
 ])('suggests the names in %j', (text, flaggedNames, expected) => {
   expect(suggestNames(text, flaggedNames)).toEqual(expected);

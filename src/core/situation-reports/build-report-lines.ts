@@ -50,7 +50,7 @@ export function buildReportLines(
   recipient: string | null,
   language: Language,
 ): Record<SectionId, string[]> {
-  const { labels } = situationTextMessages[language];
+  const { labels, chainBroken } = situationTextMessages[language];
   const { needs } = mealMessages[language];
   const { deployment, summary, movements, overdue, supply, head, writer, longestWaitingUnit } = situation;
   const categories = situation.availableCategories.map(
@@ -100,7 +100,10 @@ export function buildReportLines(
     closing: [
       formatLine(labels.nextReport, formatTacticalTime(situation.nextReportAt)),
       formatLine(entryMessages[language].fields.writer, writer && formatNameAndRole(writer)),
-      entryMessages[language].chainHead(head.seq, head.hash),
+      joinLogText([
+        entryMessages[language].chainHead(head.seq, head.hash),
+        situation.chainBreak && chainBroken(situation.chainBreak.seq),
+      ]),
     ],
   };
 }

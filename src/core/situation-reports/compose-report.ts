@@ -32,7 +32,7 @@ export function composeReport(situation: Situation, input: ReportInput, language
   const lines = buildReportLines(situation, recipient, language);
   const sections = SECTION_IDS.map((id) => {
     const { edit, outdatedLines } = refreshSectionEdit(edits[id], lines[id]);
-    if (outdatedLines.length > 0) throw createFieldError(`edits.${id}`, 'report_outdated');
+    if (outdatedLines.length > 0) throw createFieldError(`edits.${id}`, 'report_section_outdated');
     return { id, text: edit.text.trim() || '–' };
   });
   const text = sections

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Deployment } from '../../domain/entities/deployment';
 import type { Unit } from '../../domain/entities/unit';
-import type { ChainHead } from '../../domain/log/log-entry';
+import type { ChainBreak, ChainHead } from '../../domain/log/log-entry';
 import type { SupplyNeeds } from '../../domain/meals/supply-needs';
 import type { WriterProfile } from '../../domain/profiles/writer-profile';
 import { getReportDueTime } from '../../domain/situation-reports/report-timer';
@@ -9,6 +9,7 @@ import type { Timestamp } from '../../domain/time/timestamp';
 import { getDashboard, type Dashboard } from '../dashboard/get-dashboard';
 import type { DatabaseReader } from '../database/schema';
 import { getDeployment } from '../deployments/deployment-queries';
+import { getDeploymentState } from '../deployments/deployment-state';
 import { getOpenTasks, type OpenTasks } from '../handover/get-open-tasks';
 import { getChainHead } from '../hash-chain/stored-entries';
 import { listRecentControlValues } from '../logbook/list-recent-control-values';
@@ -29,6 +30,7 @@ export interface Situation extends Dashboard, OpenTasks {
   deployment: Deployment;
   writer: WriterProfile | null;
   head: ChainHead;
+  chainBreak: ChainBreak | null;
   longestWaitingUnit: Unit | null;
   movements: Movements;
   announcedCount: number;
@@ -71,6 +73,7 @@ export async function getSituation(
     deployment,
     writer: await getActiveWriter(reader),
     head: await getChainHead(reader, deploymentId),
+    chainBreak: (await getDeploymentState(reader, deploymentId)).chainBreak,
     longestWaitingUnit: units[0] ?? null,
     movements: await countMovements(reader, deploymentId, lastReport?.seq ?? 0),
     lastAddressing: (await listRecentControlValues(reader, deploymentId, 'report', 1))[0],

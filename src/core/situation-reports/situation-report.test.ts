@@ -1,9 +1,10 @@
 import { describe, expect, test } from 'vitest';
-import { createTestDeployment } from '../../../test/support/test-context';
+import { createTestDeployment, executeRawSql } from '../../../test/support/test-context';
 import { confirmOwnWording, refreshSectionEdit } from '../../domain/situation-reports/section-edit';
 import { getNow } from '../context';
 import { updateDeployment } from '../deployments/deployment-commands';
 import { getChainHead } from '../hash-chain/stored-entries';
+import { verifyChain } from '../hash-chain/verify-chain';
 import { createTask } from '../tasks/task-commands';
 import { checkOutUnits, voidUnit } from '../units/checkout-commands';
 import { changeUnitStatus } from '../units/status-commands';
@@ -109,6 +110,15 @@ describe('fileSituationReport', () => {
     );
   });
 
+  test('an altered log does not block the report, which names the break', async () => {
+    const { context, ports, deploymentId, checkInTestUnit } = await createTestDeployment();
+    await checkInTestUnit();
+    await executeRawSql(ports, 'UPDATE log_entries SET event = substr(event, 2) WHERE seq = 2');
+    await executeRawSql(ports, 'UPDATE deployments SET location_lat = 50, location_lon = 500');
+    await verifyChain(context, deploymentId);
+    expect((await fileSituationReport(context, deploymentId)).text).toMatch(/hash chain broken at no\. 2$/);
+  });
+
   test('its length does not grow with the number of units and tasks', async () => {
     const { context, deploymentId, clock, checkInTestUnit } = await createTestDeployment();
     for (let index = 0; index < 30; index++) {
@@ -156,7 +166,7 @@ describe('an older draft', () => {
 
     await environment.checkInTestUnit({ bed_count: 1 });
     await expect(fileReport(edit)).rejects.toMatchObject({
-      fields: { 'edits.supply': { code: 'report_outdated' } },
+      fields: { 'edits.supply': { code: 'report_section_outdated' } },
     });
     expect((await fileReport(confirmOwnWording(edit))).text).toContain('Meals: 18 persons\nBeds: 12');
   });

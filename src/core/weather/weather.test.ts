@@ -111,8 +111,12 @@ describe('saveForecast', () => {
     [[{ ...STORM, temperature: '' }], 'periods.0.temperature', 'value_required'],
     [[{ ...STORM, temperature: '5-8' }], 'periods.0.temperature', 'decimal_required'],
     [[{ ...STORM, precip_prob: '120' }], 'periods.0.precip_prob', 'number_out_of_range'],
+    [[STORM, STORM], 'periods.0.until', 'value_required'],
     [
-      [STORM, { ...STORM, until: '2025-03-14T18:00:00+01:00' }],
+      [
+        { ...STORM, until: '2025-03-14T20:00:00+01:00' },
+        { ...STORM, until: '2025-03-14T18:00:00+01:00' },
+      ],
       'periods.1.until',
       'period_ends_before_start',
     ],

@@ -6,6 +6,5 @@ export const TIME_ERROR_STATUSES = {
   date_order_ambiguous: 400,
   time_repeated: 400,
   time_skipped: 400,
-  report_outdated: 400,
   period_ends_before_start: 400,
 } as const;

@@ -50,8 +50,8 @@ export function parseGridReference(uppercaseText: string): Coordinates | null {
   return convertReference(Number(zone), band, square.replace(' ', ''), digits);
 }
 
-/** Example: `32U LA 53935 77959`. Null in the polar regions, which have no UTM grid. */
+/** Example: `32U LA 53935 77959`. Null outside the UTM grid, as in the polar regions. */
 export function formatGridReference({ lat, lon }: Coordinates): string | null {
-  if (lat < -80 || lat > 84) return null;
+  if (lat < -80 || lat > 84 || Math.abs(lon) > 180) return null;
   return mgrs.forward([lon, lat]).replace(/([A-Z]{2})(\d{5})/, ' $1 $2 ');
 }

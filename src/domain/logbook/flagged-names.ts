@@ -3,9 +3,10 @@ import { foldText } from '../input/text';
 const NAME_WORD = String.raw`\p{Lu}(?:['’]\p{Lu})?\p{Ll}\p{L}*(?:-\p{Lu}\p{Ll}+)*`;
 const TITLE = String.raw`(?:Herrn?|Hr|Frau|Fr|Familie|Kamerad(?:in)?|Mrs?|Ms|Dr)\.?`;
 const TITLED_NAME_PATTERN = new RegExp(`\\b(?:${TITLE} )+(${NAME_WORD}(?: ${NAME_WORD})?)`, 'gu');
+const ARTICLE = '(?:Der|Die|Das|Den|Dem|Eine?|Keine?|Alle|The)';
 /** In a run of capitalized words, such as "Zugführer Tom Berg", the name comes last. */
 const FULL_NAME_PATTERN = new RegExp(
-  String.raw`(?<![\p{L}-])(${NAME_WORD} ${NAME_WORD})(?![\p{L}-]| \p{Lu}\p{Ll})`,
+  String.raw`(?<![\p{L}-])(?!${ARTICLE} )(${NAME_WORD} ${NAME_WORD})(?![\p{L}-]| \p{Lu}\p{Ll})`,
   'gu',
 );
 const MAX_SUGGESTION_COUNT = 6;

@@ -16,7 +16,7 @@ export const MAX_PERIOD_COUNT = 8;
 
 /** As typed, in the user's units. A period starts where the previous one ends, and the first one now. */
 export interface ForecastPeriodInput {
-  /** Defaults to the end of the outlook. */
+  /** Optional in the last period, where it defaults to the end of the outlook. */
   until?: Timestamp;
   condition: WeatherCondition | null;
   temperature: string;
@@ -48,6 +48,8 @@ export function createForecast(
     wind_speed: allowBlank(createDecimalSchema(0, 400)),
     precip_prob: allowBlank(createIntegerSchema(0, 100)),
   });
+  const openEndedIndex = inputs.slice(0, -1).findIndex(({ until }) => !until);
+  if (openEndedIndex >= 0) throw createFieldError(`periods.${openEndedIndex}.until`, 'value_required');
   const schema = z.object({ periods: z.array(periodSchema).min(1).max(MAX_PERIOD_COUNT) });
   const periods = parseInput(schema, { periods: inputs }).periods.map((period, index, allPeriods) => {
     if (Date.parse(period.until) <= Date.parse(allPeriods[index - 1]?.until ?? now)) {

@@ -11,7 +11,6 @@ export const timeErrorMessages: ErrorCatalog<keyof typeof TIME_ERROR_STATUSES> =
     time_repeated: ({ first, second }) =>
       `The clocks go back, so this time occurs twice. Enter ${first} for the first or ${second} for the second.`,
     time_skipped: 'The clocks go forward and skip this time.',
-    report_outdated: 'The figures have changed since this section was edited. Choose which version applies.',
     period_ends_before_start: 'This period must end after the previous one, and in the future.',
   },
   de: {
@@ -24,8 +23,6 @@ export const timeErrorMessages: ErrorCatalog<keyof typeof TIME_ERROR_STATUSES> =
     time_repeated: ({ first, second }) =>
       `Wegen der Zeitumstellung gibt es diese Uhrzeit zweimal. Bitte ${first} für die erste oder ${second} für die zweite eingeben.`,
     time_skipped: 'Diese Uhrzeit entfällt wegen der Zeitumstellung.',
-    report_outdated:
-      'Die Zahlen haben sich seit der Bearbeitung geändert. Bitte wählen, welche Fassung gilt.',
     period_ends_before_start: 'Dieser Zeitraum muss nach dem vorherigen und in der Zukunft enden.',
   },
 };

@@ -1,4 +1,4 @@
-import { router, usePathname } from 'expo-router';
+import { router } from 'expo-router';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useEffect, type ReactNode } from 'react';
@@ -8,6 +8,7 @@ import { getSnoozeTimes, snoozeAlert } from '../../core/alerts/snooze-alert';
 import { selectDeployment } from '../../core/deployments/deployment-commands';
 import { listActiveAlerts, type Alert } from '../../domain/alerts/active-alerts';
 import { alertMessages } from '../../i18n/alert-messages';
+import { dashboardMessages } from '../../i18n/dashboard-messages';
 import { SPACING, TARGET_SIZES } from '../../theme/scales';
 import {
   useApplication,
@@ -53,6 +54,7 @@ function AlertBar({
 }): ReactNode {
   const context = useCoreContext();
   const messages = useMessages(alertMessages);
+  const { overdue } = useMessages(dashboardMessages);
   const { deviceControls } = useApplication().ports;
   const snooze = useCommand(() => snoozeAlert(context, alert.key));
   const open = useCommand(async () => {
@@ -68,9 +70,7 @@ function AlertBar({
         <Icon icon={BellRing} size={22} />
         <View style={layoutStyles.fill}>
           <Text variant="label">
-            {alert.kind === 'report'
-              ? messages.notifications.report.title
-              : messages.overdueUnits(alert.dueCount)}
+            {alert.kind === 'report' ? messages.notifications.report.title : overdue(alert.dueCount)}
           </Text>
           {!isSelectedDeployment && (
             <Text variant="detail" numberOfLines={1}>
@@ -88,10 +88,7 @@ function AlertBar({
 /** Shows the first due alert as a bar that never blocks the work. A postponed alert returns until it is resolved. */
 export function AlertHost(): ReactNode {
   const selectedId = useOptionalDeployment()?.deployment.id;
-  const pathname = usePathname();
-  const alerts = useActiveAlerts().filter(
-    ({ kind, deploymentId }) => deploymentId !== selectedId || ROUTE_BY_KIND[kind] !== pathname,
-  );
+  const alerts = useActiveAlerts();
   const alert = alerts.find(({ deploymentId }) => deploymentId === selectedId) ?? alerts[0];
   return (
     alert && (

@@ -38,7 +38,7 @@ function OpenTasksTile(): ReactNode {
               </Text>
               <Badge
                 label={priorities[task.priority]}
-                tone={task.priority === 'high' ? 'warning' : 'neutral'}
+                tone={task.priority === 'high' ? 'selected' : 'neutral'}
               />
             </Row>
           ))}

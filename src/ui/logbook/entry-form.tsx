@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 import { useFormState, useWatch, type Control } from 'react-hook-form';
 import { addLogEntry, correctLogEntry } from '../../core/logbook/entry-commands';
 import { MAX_SHORT_TEXT_LENGTH } from '../../domain/input/field-schemas';
+import { createFieldError } from '../../domain/input/parse-input';
 import { joinLogText } from '../../domain/log/log-text';
+import { pickChangedValues } from '../../domain/log/logged-fields';
 import {
   createEntryFormValues,
   toEntryInput,
@@ -42,13 +44,19 @@ export function EntryForm({ title, original }: { title: string; original?: LogEn
   const showToast = useToast();
   const subject =
     original && [title, original.subject].filter(Boolean).join(': ').slice(0, MAX_SHORT_TEXT_LENGTH);
+  const defaultValues = createEntryFormValues(subject, original);
+
+  async function saveEntry(values: EntryFormValues): Promise<{ seq: number }> {
+    if (!original) return addLogEntry(context, deploymentId, toEntryInput(values));
+    const isUnchanged = Object.keys(pickChangedValues(defaultValues, values)).length === 0;
+    if (isUnchanged) throw createFieldError('text', 'correction_unchanged');
+    return correctLogEntry(context, deploymentId, original.seq, toEntryInput(values));
+  }
+
   const form = useAppForm({
-    defaultValues: createEntryFormValues(subject, original),
+    defaultValues,
     draftKey: { deploymentId, key: original ? `correction:${original.seq}` : 'entry' },
-    onSubmit: (values: EntryFormValues) =>
-      original
-        ? correctLogEntry(context, deploymentId, original.seq, toEntryInput(values))
-        : addLogEntry(context, deploymentId, toEntryInput(values)),
+    onSubmit: saveEntry,
     onSuccess({ seq }) {
       showToast({ message: messages.saved(seq) });
       goBack();

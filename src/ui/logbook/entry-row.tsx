@@ -41,6 +41,12 @@ const styles = StyleSheet.create({
   notes: { paddingTop: SPACING.gap },
 });
 
+/** An automatic text often starts with the unit that its subject names; the preview omits that repetition. */
+function buildPreviewText({ kind, subject, text }: LogEntry): string {
+  const [firstPart = '', ...otherParts] = text.slice(0, PREVIEW_LENGTH).split(/\n| · /);
+  return joinLogText([!(kind === 'auto' && subject.endsWith(firstPart)) && firstPart, ...otherParts]);
+}
+
 export const EntryRow = memo(function EntryRow({ entry, isSelected, onOpen }: EntryRowProps): ReactNode {
   const language = useLanguage();
   const { occurred_at, sender, recipient } = entry;
@@ -50,6 +56,7 @@ export const EntryRow = memo(function EntryRow({ entry, isSelected, onOpen }: En
     entry.medium,
     entry.control_mark,
   ]);
+  const previewText = buildPreviewText(entry);
   const backdatingNote = formatBackdatingNote(entry, language);
   const correctionNotes = listCorrectionNotes(entry, language);
   return (
@@ -80,9 +87,9 @@ export const EntryRow = memo(function EntryRow({ entry, isSelected, onOpen }: En
           {entry.subject}
         </Text>
       )}
-      {!!entry.text && (
+      {!!previewText && (
         <Text variant="detail" numberOfLines={entry.kind === 'manual' || entry.kind === 'correction' ? 3 : 2}>
-          {joinLogText(entry.text.slice(0, PREVIEW_LENGTH).split('\n'))}
+          {previewText}
         </Text>
       )}
       {!!controlText && (

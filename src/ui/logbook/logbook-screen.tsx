@@ -23,7 +23,10 @@ export function LogbookScreen(): ReactNode {
   const query = useCoreInfiniteQuery(
     ['entries', deployment.id, filter],
     ['log_entries'],
-    (reader, beforeSeq: number | null) => listLogEntries(reader, deployment.id, filter, beforeSeq),
+    async (reader, beforeSeq: number | null) => ({
+      ...(await listLogEntries(reader, deployment.id, filter, beforeSeq)),
+      filter,
+    }),
   );
   const openEntry = useCallback(
     (seq: number) => (isWide ? setSelectedSeq(seq) : router.navigate(`/entry/${seq}`)),
@@ -68,7 +71,7 @@ export function LogbookScreen(): ReactNode {
           <EntryFilterBar filter={filter} onChange={setFilter} />
           {/* The key starts each new result at its top. */}
           <VirtualList
-            key={JSON.stringify(filter)}
+            key={JSON.stringify(query.firstPage?.filter)}
             query={query}
             getKey={({ seq }) => String(seq)}
             renderItem={renderEntry}

@@ -7,6 +7,7 @@ import { MINUTE_MS } from '../../domain/time/timestamp';
 import { commonMessages } from '../../i18n/common-messages';
 import { situationReportMessages } from '../../i18n/situation-report-messages';
 import { goBack, useClockValue, useCoreQuery, useDeployment, useMessages } from '../application';
+import { BackupOffer } from '../backup/backup-offer';
 import { ReadOnlyScreen } from '../check-in/read-only-screen';
 import { Button, Screen, Text, Tile } from '../components';
 import { QueryScreen } from '../components/query-screen';
@@ -40,6 +41,7 @@ function FiledScreen({ report }: { report: SituationReport }): ReactNode {
         <ReportDueText />
         <ShareTextButton subject={report.subject} text={report.text} />
       </Tile>
+      <BackupOffer />
       <Tile>
         <Text selectable>{report.text}</Text>
       </Tile>
