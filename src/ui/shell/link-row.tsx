@@ -73,12 +73,13 @@ interface LinkRowProps {
 
 /** A menu row that opens `route`. */
 export function LinkRow({ route, ...rowProps }: LinkRowProps): ReactNode {
-  const { links } = useMessages(shellMessages);
+  const { links, archiveDetails } = useMessages(shellMessages);
+  const isArchived = useOptionalDeployment()?.deployment.status === 'archived';
   return (
     <ListRow
       {...rowProps}
       icon={ICONS_BY_ROUTE[route]}
-      title={links[route]}
+      title={route === 'archive' && isArchived ? archiveDetails : links[route]}
       onPress={() => router.navigate(`/${route}`)}
     />
   );

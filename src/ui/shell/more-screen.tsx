@@ -16,7 +16,7 @@ function listDeploymentLinks(selection: DeploymentSelection | null): DeploymentL
     return {
       operation: ['profiles', 'meals'],
       entrance: ['announced'],
-      records: isArchived ? ['exports', 'anonymise', 'successor'] : ['exports', 'transfer'],
+      records: isArchived ? ['exports', 'archive', 'anonymise', 'successor'] : ['exports', 'transfer'],
     };
   }
   return {

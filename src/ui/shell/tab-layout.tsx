@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -10,15 +11,22 @@ import { TabBar } from './tab-bar';
 import { TabHeader } from './tab-header';
 import { useWorkspaceAccess } from './workspace-provider';
 
-/** Removes the safe area insets that the header and the tab bar or rail already cover. */
+/** Hides an inactive tab from screen readers, and removes the safe area insets that the bars already cover. */
 function TabScene({ children }: { children: ReactNode }): ReactNode {
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const remainingInsets = useMemo(
     () => ({ ...insets, top: 0, [isWide ? 'left' : 'bottom']: 0 }),
     [insets, isWide],
   );
-  return <SafeAreaInsetsContext value={remainingInsets}>{children}</SafeAreaInsetsContext>;
+  return (
+    <SafeAreaInsetsContext value={remainingInsets}>
+      <View aria-hidden={!isFocused} style={layoutStyles.fill}>
+        {children}
+      </View>
+    </SafeAreaInsetsContext>
+  );
 }
 
 export function TabLayout(): ReactNode {
