@@ -1,0 +1,71 @@
+import { archiveDeployment } from '../../src/core/archive/archive-deployment';
+import { addLogEntry } from '../../src/core/logbook/entry-commands';
+import { expect, test } from '../support/app-fixture';
+import { captureDownload } from '../support/browser-actions';
+import { readPdfPages } from '../support/read-pdf';
+
+test('acceptance 8: an anonymised contact reads "[anonymised]", verifies and is recorded @req:anonymisation @req:personal-data-export', async ({
+  app,
+  page,
+}) => {
+  const unit = await app.seedDeployment(async ({ context, deploymentId, checkInTestUnit }) => {
+    const checkedInUnit = await checkInTestUnit({ callsign: 'Florian 1', contact_name: 'Mara Test' });
+    await addLogEntry(context, deploymentId, { text: 'Mara Test and Okonkwo report a leak' });
+    await archiveDeployment(context, deploymentId, {});
+    return checkedInUnit;
+  });
+  await app.openUnlocked('/personal-data');
+  await page.getByLabel('Name').fill('MARA TEST');
+  await page.getByRole('button', { name: 'Search all deployments' }).click();
+  await expect(page.getByText('2 entries in 1 deployment')).toBeVisible();
+  const download = await captureDownload(page, () =>
+    page.getByRole('button', { name: 'Export JSON' }).click(),
+  );
+  expect(JSON.parse(download.buffer.toString())).toMatchObject({
+    name: 'Mara Test',
+    deployments: [{ name: 'Flood' }],
+  });
+
+  await app.openUnlocked('/anonymise');
+  await expect(page.getByRole('checkbox', { name: /^Mara Test In 1 entry/ })).toBeChecked();
+  await page.getByLabel('Further name or term').fill('okonkwo');
+  await page.getByRole('button', { name: 'Add term' }).click();
+  await expect(page.getByRole('checkbox', { name: /^okonkwo In 1 entry/ })).toBeChecked();
+  await page.getByRole('button', { name: 'Anonymise deployment' }).click();
+  await page.getByRole('checkbox', { name: 'I understand' }).click();
+  await page.getByRole('button', { name: 'Anonymise', exact: true }).click();
+  await expect(page.getByText('Verification passed')).toBeVisible();
+  await expect(page.getByText('Delete these files')).toBeVisible();
+
+  await app.openUnlocked(`/unit/${unit.id}`);
+  await expect(page.getByText('[anonymised]').first()).toBeVisible();
+  await expect(page.getByText('Mara')).toHaveCount(0);
+  await app.openUnlocked('/activity');
+  await expect(page.getByText(/^Anonymi/).first()).toBeVisible();
+  expect(await app.executeRawSql('SELECT text FROM log_entries WHERE seq = 3')).toEqual([
+    { text: '[anonymised] [anonymised] and [anonymised] report a leak' },
+  ]);
+});
+
+for (const [route, requirementId, expectedTexts] of [
+  [
+    '/privacy',
+    'privacy-section',
+    ['Storage on this device', 'Sharing over the local network', 'Rights of recorded persons'],
+  ],
+  ['/procedure', 'procedure-documentation', ['locks after 5 min', 'Integrity']],
+  ['/compliance', 'compliance-report', ['Master hash', 'Works fully offline']],
+]) {
+  test(`${route} is shown and exports as PDF @req:${requirementId}`, async ({ app, page }) => {
+    await app.seedDeployment();
+    await app.openUnlocked(route);
+    for (const text of expectedTexts) await expect(page.getByText(text).first()).toBeVisible();
+
+    const download = await captureDownload(page, () =>
+      page.getByRole('button', { name: 'Export PDF' }).click(),
+    );
+
+    const pdfText = (await readPdfPages(download.buffer)).map((pdfPage) => pdfPage.text).join(' ');
+    for (const text of expectedTexts) expect(pdfText).toContain(text);
+  });
+}
