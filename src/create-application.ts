@@ -1,4 +1,5 @@
 import { startAlerts } from './core/alerts/start-alerts';
+import { runPendingVacuum } from './core/anonymisation/pending-vacuum';
 import { createRestoreController, type RestoreController } from './core/backup/restore-controller';
 import { createExportController, type ExportController } from './core/exports/export-controller';
 import { createBackgroundVerification } from './core/hash-chain/background-verification';
@@ -30,6 +31,7 @@ export function createApplication(ports: Ports, assets: GeneratedAssets): Applic
   const lock = createLockController(ports);
   runWhileOpen(lock, createBackgroundVerification());
   runWhileOpen(lock, startAlerts);
+  runWhileOpen(lock, (context) => void runPendingVacuum(context));
   return {
     ports,
     lock,

@@ -2,7 +2,12 @@ import { createDecipheriv } from 'node:crypto';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { expect, test } from 'vitest';
-import { createTestDeployment, executeRawSql, TEST_CREDENTIALS } from '../../../test/support/test-context';
+import {
+  createTestDeployment,
+  createTestPorts,
+  executeRawSql,
+  TEST_CREDENTIALS,
+} from '../../../test/support/test-context';
 import { createDeploymentExport } from '../../reports/deployment-exports';
 import { verifyLogFile } from '../../reports/json/verify-log-file';
 import { listActivityRecords } from '../activity/activity-records';
@@ -24,6 +29,7 @@ import { voidUnit } from '../units/checkout-commands';
 import { getUnit } from '../units/get-unit';
 import { updateUnit } from '../units/update-unit';
 import { anonymiseDeployment } from './anonymise-deployment';
+import { runPendingVacuum } from './pending-vacuum';
 import { previewAnonymisation } from './preview-anonymisation';
 
 const NAME = 'Marabel Quöll';
@@ -210,4 +216,25 @@ test('an active deployment is refused, and a cancelled run changes nothing', asy
 
   expect(await getUnit(context.database, deploymentId, unit.id)).toMatchObject({ contact_name: NAME });
   expect((await verifyChain(context, deploymentId)).chainBreak).toBeNull();
+});
+
+test('a failed VACUUM is retried', async () => {
+  const { sqlDriver } = createTestPorts().ports;
+  let vacuumCount = 0;
+  async function openConnection(fileName) {
+    const connection = await sqlDriver.openConnection(fileName);
+    function executeQuery(sql, parameters) {
+      if (sql === 'VACUUM' && ++vacuumCount === 1) throw new Error('database or disk is full');
+      return connection.executeQuery(sql, parameters);
+    }
+    return { ...connection, executeQuery };
+  }
+  const { context, deploymentId } = await createTestDeployment({ sqlDriver: { openConnection } });
+  await archiveDeployment(context, deploymentId, {});
+
+  expect(await anonymiseDeployment(context, deploymentId)).toMatchObject({ chainBreak: null });
+  await runPendingVacuum(context);
+  await runPendingVacuum(context);
+
+  expect(vacuumCount).toBe(2);
 });

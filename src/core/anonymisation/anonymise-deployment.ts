@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import type { ActivityRecord } from '../../domain/activity/activity-record';
 import { createTermMatcher } from '../../domain/anonymisation/term-matcher';
 import { AppError } from '../../domain/errors/app-error';
@@ -11,6 +10,7 @@ import { getDeployment } from '../deployments/deployment-queries';
 import { writeDeploymentState } from '../deployments/deployment-state';
 import { reindexLog, reindexUnits, runLogRewrite } from '../hash-chain/rewrite-log';
 import { verifyChain } from '../hash-chain/verify-chain';
+import { isVacuumPendingValue, runPendingVacuum } from './pending-vacuum';
 import { previewAnonymisation } from './preview-anonymisation';
 import { deletePersonalOrganizations, redactEntries, redactRows } from './redact-deployment';
 
@@ -80,6 +80,7 @@ function rewriteDeployment(
       deployment_id: deploymentId,
       detail: { term_count: terms.length, redacted_entry_count: redactedEntryCount },
     });
+    await isVacuumPendingValue.write(transaction, true);
     return redactedEntryCount;
   });
 }
@@ -108,8 +109,7 @@ export function anonymiseDeployment(
       earlierBreak,
       scaleProgress(options, 0.2, 0.8),
     );
-    // `secure_delete` misses the copies that earlier page splits left in the unused space of live pages.
-    await sql`VACUUM`.execute(context.database);
+    await runPendingVacuum(context);
     // The change is committed, so this step takes no signal.
     const { chainBreak } = await verifyChain(
       context,
