@@ -1,7 +1,7 @@
 import { ANONYMISED_PLACEHOLDER, type LogEntryKind } from '../../domain/log/log-entry';
 import type { LogEntry } from '../../domain/logbook/readable-entry';
 import type { DatabaseReader } from '../database/schema';
-import { parseJsonColumn, readEntryPages, type StoredEntry } from '../hash-chain/stored-entries';
+import { parseJsonColumn, type StoredEntry } from '../hash-chain/stored-entries';
 
 interface CorrectionLink {
   originalSeq: number;
@@ -55,12 +55,4 @@ export async function toLogEntries(
     .orderBy('correction.seq')
     .execute();
   return page.map((entry) => toLogEntry(entry, links));
-}
-
-/** Yields the whole log in ascending order, one page at a time. */
-export async function* readLogEntryPages(
-  reader: DatabaseReader,
-  deploymentId: string,
-): AsyncGenerator<LogEntry[]> {
-  for await (const page of readEntryPages(reader, deploymentId)) yield await toLogEntries(reader, page);
 }

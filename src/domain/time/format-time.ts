@@ -3,20 +3,7 @@ import { MINUTE_MS, type Timestamp } from './timestamp';
 
 // A timestamp is shown as the wall-clock time that was recorded, so a log reads the same in every zone.
 
-export const MONTH_CODES = [
-  'JAN',
-  'FEB',
-  'MAR',
-  'APR',
-  'MAY',
-  'JUN',
-  'JUL',
-  'AUG',
-  'SEP',
-  'OCT',
-  'NOV',
-  'DEC',
-];
+const MONTH_CODES = ['JAN', 'FEB', 'MAR', 'APR', 'MAY', 'JUN', 'JUL', 'AUG', 'SEP', 'OCT', 'NOV', 'DEC'];
 
 /** Example: `141530MAR25`. */
 export function formatTacticalTime(timestamp: Timestamp): string {
