@@ -1,0 +1,105 @@
+import { createProfile } from '../../src/core/profiles/profile-commands';
+import { createTask } from '../../src/core/tasks/task-commands';
+import { expect, test } from '../support/app-fixture';
+import { setPageVisibility } from '../support/browser-actions';
+
+const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
+
+test('acceptance 5: a correction references the original, which stays unchanged @req:corrections @req:manual-entries', async ({
+  app,
+  page,
+}) => {
+  await app.seedDeployment();
+  await app.openUnlocked('/logbook');
+  await getButton(page, 'New entry').click();
+  await getButton(page, 'Save entry').click();
+  await expect(page.getByText('This field is required.')).toBeVisible();
+  await getField(page, 'Subject').fill('Bridge closed');
+  await getField(page, 'Text').fill('Mara Test reports the north bridge');
+  await getButton(page, 'Sender, recipient, control mark').click();
+  await getField(page, 'Sender').fill('HQ');
+  await page.getByRole('radio', { name: 'Radio' }).click();
+  await getButton(page, 'Flag names').click();
+  await getButton(page, 'Flag Mara Test').click();
+  await getButton(page, 'Save entry').click();
+
+  await page.getByTestId('entry-2').click();
+  const originalRows = await app.executeRawSql('SELECT * FROM log_entries WHERE seq = 2');
+  await getButton(page, 'Correct').click();
+  await expect(getField(page, 'Subject')).toHaveValue('Correction of no. 2: Bridge closed');
+  await getButton(page, 'Save correction').click();
+  await expect(page.getByText('Nothing is corrected yet.')).toBeVisible();
+  await getField(page, 'Text').fill('It is the south bridge');
+  await getButton(page, 'Save correction').click();
+  await page.getByRole('button', { name: 'Corrected by no. 3' }).click();
+  await expect(page.getByRole('heading', { name: 'Entry no. 3' })).toBeVisible();
+  await expect(page.getByText('Mara Test', { exact: true })).toBeVisible();
+  await getButton(page, 'Back').click();
+
+  await expect(page.getByTestId('entry-3')).toContainText(/Alex Example.*south bridge.*Corrects no\. 2/);
+  await expect(page.getByTestId('entry-2')).toContainText(/north bridge.*HQ.*Radio.*Corrected by no\. 3/);
+  expect(await app.executeRawSql('SELECT * FROM log_entries WHERE seq = 2')).toEqual(originalRows);
+
+  await page.getByRole('searchbox').fill('BRIDGE');
+  await expect(page.getByTestId(/^entry-\d/)).toHaveCount(2);
+  await getButton(page, 'Filter').click();
+  await page.getByRole('radio', { name: 'Correction' }).click();
+  await expect(page.getByTestId(/^entry-\d/)).toHaveText([/south bridge/]);
+});
+
+test('300 typed characters survive a lock and a reload, and a typed time keeps its meaning', async ({
+  app,
+  page,
+}) => {
+  const text = 'Pegel Müsch 3,20 m, steigend. '.repeat(10);
+  await app.seedDeployment();
+  await page.clock.setFixedTime('2040-03-14T14:20:00+01:00');
+  await app.openUnlocked('/entry/new');
+  await getField(page, 'Time of event').fill('1350');
+  await expect(page.getByText('Today 13:50 · 30 min ago')).toBeVisible();
+  await getField(page, 'Text').fill(text.slice(0, 270));
+  await getField(page, 'Text').pressSequentially(text.slice(270));
+
+  await setPageVisibility(page, 'hidden');
+  await page.clock.setFixedTime('2040-03-15T14:20:00+01:00');
+  await setPageVisibility(page, 'visible');
+  await app.enterPin();
+  await expect(getField(page, 'Text')).toHaveValue(text);
+  await app.restartDevice();
+  await app.openUnlocked('/logbook');
+  await getButton(page, 'New entry').click();
+  await expect(getField(page, 'Text')).toHaveValue(text);
+  await expect(page.getByText('Yesterday 13:50')).toBeVisible();
+
+  await getButton(page, 'Save entry').click();
+  await expect(page.getByTestId('entry-2')).toContainText(
+    /2040-03-14 13:50.*Late entry, recorded 2040-03-15 14:20/,
+  );
+  await expect(page.getByRole('heading', { name: 'Thursday, 2040-03-15' })).toBeVisible();
+  await getButton(page, 'New entry').click();
+  await expect(getField(page, 'Text')).toHaveValue('');
+});
+
+test('acceptance 11: a handover entry names both writers, and the new one is briefed @req:handover', async ({
+  app,
+  page,
+}) => {
+  await app.seedDeployment(async ({ context, deploymentId, clock, checkInTestUnit }) => {
+    await createProfile(context, { name: 'Kim Sample' });
+    clock.advanceMinutes(-300);
+    const unit = await checkInTestUnit({ callsign: 'Florian 1' });
+    await createTask(context, deploymentId, { title: 'Pump cellar', unit_ids: [unit.id] });
+  });
+  await app.openUnlocked('/profiles');
+  await page.getByRole('button', { name: 'Kim Sample Hand over' }).click();
+
+  await expect(page.getByTestId('total-strength')).toHaveText('0/1/8/9');
+  await expect(page.getByTestId('open-tasks')).toContainText('Pump cellar');
+  await expect(page.getByTestId('overdue-units')).toContainText('Florian 1');
+  await expect(page.getByText('Situation report due since')).toBeVisible();
+  await getButton(page, 'Open dashboard').click();
+  await expect(page).toHaveURL(/\/dashboard$/);
+  await page.getByRole('tab', { name: 'Logbook' }).click();
+  await expect(page.getByTestId('entry-4')).toContainText('From Alex Example (Leader) to Kim Sample');
+});
