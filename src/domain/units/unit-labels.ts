@@ -19,8 +19,8 @@ export function getUnitLabel(unit: NamedUnit & Pick<UnitFields, 'unit_number'>):
 
 /** What the unit's name leaves out. Example: `LF 20 (ABC123) +2 · Sinzig`. */
 export function formatUnitSummary(unit: UnitFields): string {
-  const { callsign, vehicles, formation, home_station, org_name } = unit;
+  const { callsign, vehicles, formation, home_station } = unit;
   const firstVehicle = callsign ? formatVehicles(vehicles.slice(0, 1)) : '';
   const vehicleText = vehicles.length > 1 ? `${firstVehicle} +${vehicles.length - 1}`.trim() : firstVehicle;
-  return [vehicleText, formation, home_station].filter(Boolean).join(' · ') || org_name;
+  return [vehicleText, formation, home_station].filter(Boolean).join(' · ');
 }

@@ -2,6 +2,10 @@ export function addUnitIds(selectedIds: readonly string[], addedIds: readonly st
   return [...new Set([...selectedIds, ...addedIds])];
 }
 
+export function removeUnitIds(selectedIds: readonly string[], removedIds: readonly string[]): string[] {
+  return selectedIds.filter((unitId) => !removedIds.includes(unitId));
+}
+
 export function toggleUnitId(selectedIds: readonly string[], unitId: string): string[] {
-  return selectedIds.includes(unitId) ? selectedIds.filter((id) => id !== unitId) : [...selectedIds, unitId];
+  return selectedIds.includes(unitId) ? removeUnitIds(selectedIds, [unitId]) : [...selectedIds, unitId];
 }

@@ -47,7 +47,7 @@ export function AssignUnitsScreen(): ReactNode {
       footer={
         <SubmitButton
           form={form}
-          isLarge
+
           label={messages.assignUnits(field.value.length)}
           isDisabled={field.value.length === 0}
         />

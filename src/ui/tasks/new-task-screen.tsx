@@ -2,7 +2,12 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { createTask } from '../../core/tasks/task-commands';
-import { createTaskFormValues, toTaskInput } from '../../domain/tasks/task-form';
+import { getUnits } from '../../core/units/get-unit';
+import type { Task } from '../../domain/entities/task';
+import { parseInput } from '../../domain/input/parse-input';
+import { createTaskFormValues, toTaskInput, type TaskFormValues } from '../../domain/tasks/task-form';
+import { taskSchema } from '../../domain/tasks/task-schemas';
+import { removeUnitIds } from '../../domain/units/unit-selection';
 import { formatTaskLabel } from '../../i18n/format-task-label';
 import { taskMessages } from '../../i18n/task-messages';
 import { goBack, useAppForm, useCoreContext, useDeployment, useLanguage, useToast } from '../application';
@@ -11,6 +16,7 @@ import { Button, DraftNotice, Screen, SubmitButton } from '../components';
 import { ChosenUnitRows } from './chosen-unit-rows';
 import { OptionalTaskFields, RequiredTaskFields } from './task-fields';
 import { TaskUnitPicker } from './task-unit-picker';
+import { useAvailabilityConfirmation } from './use-availability-confirmation';
 
 /** The route parameter `unitIds` preselects units, separated by commas. */
 export function NewTaskScreen(): ReactNode {
@@ -22,11 +28,26 @@ export function NewTaskScreen(): ReactNode {
   const messages = taskMessages[language];
   const showToast = useToast();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const confirmAvailability = useAvailabilityConfirmation();
+  const preselectedIds = unitIds.split(',').filter(Boolean);
+
+  async function saveTask(values: TaskFormValues): Promise<Task | false> {
+    const input = parseInput(taskSchema, toTaskInput(values));
+    // Preselected units have not passed the picker's question.
+    const unconfirmedIds = input.unit_ids.filter((unitId) => preselectedIds.includes(unitId));
+    const declinedIds = await confirmAvailability(
+      await getUnits(context.database, deploymentId, unconfirmedIds),
+    );
+    if (declinedIds.length === 0) return createTask(context, deploymentId, input);
+    form.setValue('unit_ids', removeUnitIds(input.unit_ids, declinedIds));
+    return false;
+  }
+
   const form = useAppForm({
-    defaultValues: createTaskFormValues({ unit_ids: unitIds.split(',').filter(Boolean) }),
+    defaultValues: createTaskFormValues({ unit_ids: preselectedIds }),
     // Each preselection has its own draft, so that an older draft cannot replace the selected units.
     draftKey: { deploymentId, key: `task-new:${unitIds}` },
-    onSubmit: (values) => createTask(context, deploymentId, toTaskInput(values)),
+    onSubmit: saveTask,
     onSuccess(task) {
       showToast({ message: formatTaskLabel(task, language, 'task_created') });
       goBack();
@@ -40,7 +61,7 @@ export function NewTaskScreen(): ReactNode {
     const footer = (
       <Button
         variant="primary"
-        isLarge
+
         label={messages.acceptUnits(field.value.length)}
         onPress={closePicker}
       />
@@ -52,10 +73,7 @@ export function NewTaskScreen(): ReactNode {
     );
   }
   return (
-    <Screen
-      title={messages.newTask}
-      footer={<SubmitButton form={form} isLarge label={messages.createTask} />}
-    >
+    <Screen title={messages.newTask} footer={<SubmitButton form={form} label={messages.createTask} />}>
       <DraftNotice form={form} />
       <RequiredTaskFields control={form.control} />
       <ChosenUnitRows

@@ -21,7 +21,7 @@ function CompleteButton({ task }: { task: Task }): ReactNode {
     <>
       <Button
         variant="primary"
-        isLarge
+
         icon={Check}
         label={messages.complete}
         onPress={() => setIsDialogOpen(true)}

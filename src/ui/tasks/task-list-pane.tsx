@@ -42,7 +42,7 @@ export function TaskListPane({ openTaskId, onOpenTask }: TaskListPaneProps): Rea
       isScrollable={false}
       footer={
         !isReadOnly && (
-          <Button variant="primary" isLarge icon={Plus} label={messages.newTask} onPress={openTaskForm} />
+          <Button variant="primary" icon={Plus} label={messages.newTask} onPress={openTaskForm} />
         )
       }
     >

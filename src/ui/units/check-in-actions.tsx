@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Plus from 'lucide-react-native/icons/plus';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import type { ReactNode } from 'react';
 import { checkInFormMessages } from '../../i18n/check-in-form-messages';
@@ -22,6 +23,7 @@ export function CheckInActions(): ReactNode {
       <Button
         variant="primary"
         isLarge
+        icon={Plus}
         label={checkIn}
         style={layoutStyles.fill}
         onPress={() => router.navigate('/check-in')}

@@ -26,7 +26,7 @@ function ForceTile({
           <Text
             variant="tag"
             color="secondaryInk"
-          >{`${unitCount(force.unitCount)} · ${vehicleCount(force.vehicleCount)}`}</Text>
+          >{`${unitCount(force.unitCount)}\n${vehicleCount(force.vehicleCount)}`}</Text>
         </>
       )}
     </Tile>

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { UNIT_STATUS_FILTERS } from '../../domain/units/unit-filter';
 import { checkInFormMessages } from '../../i18n/check-in-form-messages';
 import { commonMessages } from '../../i18n/common-messages';
 import { unitListMessages } from '../../i18n/unit-list-messages';
@@ -34,11 +35,11 @@ export function FilterDialog({
       onClose={onClose}
       actions={<Button variant="primary" label={messages.showUnits(matchCount)} onPress={onClose} />}
     >
-      <Segmented
-        label={messages.sort}
-        options={LIST_SORT_ORDERS.map((value) => ({ value, label: messages.sortOrders[value] }))}
-        value={filter.sort}
-        onChange={(sort) => setParameters({ sort })}
+      <ChipGroup
+        label={messages.status}
+        options={UNIT_STATUS_FILTERS.map((value) => ({ value, label: messages.statusFilters[value] }))}
+        value={filter.status}
+        onChange={(status) => setParameters({ status })}
       />
       <QueryView query={optionsQuery}>
         {(options) =>
@@ -55,6 +56,12 @@ export function FilterDialog({
             ))
         }
       </QueryView>
+      <Segmented
+        label={messages.sort}
+        options={LIST_SORT_ORDERS.map((value) => ({ value, label: messages.sortOrders[value] }))}
+        value={filter.sort}
+        onChange={(sort) => setParameters({ sort })}
+      />
     </Dialog>
   );
 }

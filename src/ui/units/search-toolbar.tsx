@@ -16,12 +16,16 @@ interface SearchToolbarProps {
 
 const styles = StyleSheet.create({ toolbar: { padding: SPACING.sm, gap: SPACING.xs } });
 
-/** The tile above a list of units. It is compact, because a small phone has room for only a few rows. */
+/** Compact, because a small phone has room for only a few rows below it. */
+export function ToolbarTile({ children }: { children: ReactNode }): ReactNode {
+  return <Tile style={styles.toolbar}>{children}</Tile>;
+}
+
 export function SearchToolbar({ search, onSearch, actions, children }: SearchToolbarProps): ReactNode {
   const label = useMessages(unitListMessages).search;
   const placeholder = useMessages(commonMessages).search;
   return (
-    <Tile style={styles.toolbar}>
+    <ToolbarTile>
       <Row gap="xs">
         <View style={layoutStyles.fill}>
           <SearchField label={label} placeholder={placeholder} value={search} onChange={onSearch} />
@@ -29,6 +33,6 @@ export function SearchToolbar({ search, onSearch, actions, children }: SearchToo
         {actions}
       </Row>
       {children}
-    </Tile>
+    </ToolbarTile>
   );
 }

@@ -69,14 +69,16 @@ export function TimelineRow({ item, detail }: { item: TimelineItem; detail: Unit
         {formatTime(item.time)}
       </Text>
       <View style={[styles.content, isDeployed && styles.deployedContent]}>
-        <Text variant="label">{title}</Text>
+        <Row justify="space-between" align="flex-start">
+          <Text variant="label">{title}</Text>
+          {item.kind === 'status' && <PeriodDuration period={item.period} />}
+        </Row>
         {!!description && (
           <Text variant="detail" color="secondaryInk">
             {description}
           </Text>
         )}
       </View>
-      {item.kind === 'status' && <PeriodDuration period={item.period} />}
     </Row>
   );
 }

@@ -1,14 +1,13 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import type { Unit } from '../../domain/entities/unit';
 import { addUnitIds, toggleUnitId } from '../../domain/units/unit-selection';
-import { unitListMessages } from '../../i18n/unit-list-messages';
-import { useDeployment, useMessages } from '../application';
-import { Pane, SectionHeader, VirtualList } from '../components';
+import { useDeployment } from '../application';
+import { Pane, VirtualList } from '../components';
 import { CheckInActions } from './check-in-actions';
-import { FilterSummary } from './filter-summary';
 import { SelectionActions } from './selection-actions';
 import { SelectionShortcuts } from './selection-shortcuts';
 import { UnitListEmptyState } from './unit-list-empty-state';
+import { UnitListHeader } from './unit-list-header';
 import { UnitListToolbar } from './unit-list-toolbar';
 import { UnitRow } from './unit-row';
 import { useUnitFilter } from './use-unit-filter';
@@ -21,7 +20,6 @@ interface UnitListPaneProps {
 }
 
 export function UnitListPane({ openUnitId, onOpenUnit }: UnitListPaneProps): ReactNode {
-  const messages = useMessages(unitListMessages);
   const { isReadOnly } = useDeployment();
   const control = useUnitFilter();
   const { filter, hasGroupFilter } = control;
@@ -37,14 +35,6 @@ export function UnitListPane({ openUnitId, onOpenUnit }: UnitListPaneProps): Rea
       onAdd={(addedIds) => setSelectedIds((ids) => addUnitIds(ids ?? [], addedIds))}
       onClear={() => setSelectedIds([])}
     />
-  );
-  const header = (
-    <>
-      {hasGroupFilter && <FilterSummary control={control} />}
-      <SectionHeader
-        title={`${messages.statusFilters[filter.status]} · ${messages.unitCount(pages.totalCount)}`}
-      />
-    </>
   );
   const footer = selectedIds ? (
     <SelectionActions unitIds={selectedIds} onDone={() => setSelectedIds(null)} />
@@ -64,7 +54,7 @@ export function UnitListPane({ openUnitId, onOpenUnit }: UnitListPaneProps): Rea
         // Another filter starts at the top of its list.
         key={JSON.stringify({ ...filter, search: filter.search !== '' })}
         query={pages}
-        header={header}
+        header={<UnitListHeader control={control} matchCount={pages.totalCount} />}
         getKey={({ unit }) => unit.id}
         empty={<UnitListEmptyState isFiltered={isFiltered} onReset={control.resetFilter} />}
         renderItem={(item) => (

@@ -1,11 +1,10 @@
-import Funnel from 'lucide-react-native/icons/funnel';
+import ListFilter from 'lucide-react-native/icons/list-filter';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { UNIT_STATUS_FILTERS } from '../../domain/units/unit-filter';
 import { unitListMessages } from '../../i18n/unit-list-messages';
 import { useDeployment, useMessages } from '../application';
-import { ChipGroup, IconButton } from '../components';
+import { IconButton } from '../components';
 import { FilterDialog } from './filter-dialog';
 import { SearchToolbar } from './search-toolbar';
 import type { UnitFilterControl } from './use-unit-filter';
@@ -13,7 +12,7 @@ import type { UnitFilterControl } from './use-unit-filter';
 interface UnitListToolbarProps {
   control: UnitFilterControl;
   matchCount: number;
-  /** Replaces the status chips in the selection mode. */
+  /** Null outside the selection mode. */
   selectionShortcuts: ReactNode;
   onToggleSelecting: () => void;
 }
@@ -24,7 +23,7 @@ export function UnitListToolbar({
   selectionShortcuts,
   onToggleSelecting,
 }: UnitListToolbarProps): ReactNode {
-  const { filter, hasGroupFilter, setSearch, setParameters } = control;
+  const { filter, hasGroupFilter, setSearch } = control;
   const messages = useMessages(unitListMessages);
   const { isReadOnly } = useDeployment();
   const [isFilterOpen, setIsFilterOpen] = useState(false);
@@ -33,7 +32,7 @@ export function UnitListToolbar({
     <>
       <IconButton
         hasBorder
-        icon={Funnel}
+        icon={ListFilter}
         label={messages.filter}
         isSelected={hasGroupFilter}
         onPress={() => setIsFilterOpen(true)}
@@ -51,16 +50,7 @@ export function UnitListToolbar({
   );
   return (
     <SearchToolbar search={filter.search} onSearch={setSearch} actions={actions}>
-      {selectionShortcuts ?? (
-        <ChipGroup
-          isScrollable
-          isLabelHidden
-          label={messages.status}
-          options={UNIT_STATUS_FILTERS.map((value) => ({ value, label: messages.statusFilters[value] }))}
-          value={filter.status}
-          onChange={(status) => setParameters({ status })}
-        />
-      )}
+      {selectionShortcuts}
       {isFilterOpen && (
         <FilterDialog control={control} matchCount={matchCount} onClose={() => setIsFilterOpen(false)} />
       )}

@@ -24,6 +24,7 @@ export const UnitRow = memo(function UnitRow({
   ...rowProps
 }: UnitRowProps): ReactNode {
   const messages = useMessages(unitListMessages);
+  const summary = formatUnitSummary(unit);
   return (
     <ListRow
       {...rowProps}
@@ -35,7 +36,7 @@ export const UnitRow = memo(function UnitRow({
     >
       <Text variant="detail" color="secondaryInk" numberOfLines={1}>
         <StrengthFigure strength={unit} variant="label" />
-        {` · ${formatUnitSummary(unit)}`}
+        {summary && ` · ${summary}`}
       </Text>
       <UnitBadges unit={unit} taskNumber={taskNumber} />
       {recentDeployedMs !== undefined && (

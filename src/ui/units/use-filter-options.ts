@@ -2,7 +2,12 @@ import { listFormations, listUnitCategories, listUnitOrganizations } from '../..
 import { getCategoryName } from '../../domain/vehicles/vehicle-presets';
 import { useCoreQuery, useDeployment, useLanguage, type QueryResult } from '../application';
 
-type FilterOptions = Record<'org' | 'category' | 'formation', { value: string; label: string }[]>;
+type FilterOptions = Record<
+  'org' | 'category' | 'formation',
+  { value: string; label: string; accessibilityLabel?: string }[]
+>;
+
+const MAX_CHIP_LABEL_LENGTH = 16;
 
 export function useFilterOptions(): QueryResult<FilterOptions> {
   const { id } = useDeployment().deployment;
@@ -12,7 +17,11 @@ export function useFilterOptions(): QueryResult<FilterOptions> {
     const categories = await listUnitCategories(reader, id);
     const formations = await listFormations(reader, id);
     return {
-      org: organizations.map(({ id: value, name }) => ({ value, label: name })),
+      org: organizations.map(({ id: value, name, abbreviation }) => ({
+        value,
+        label: name.length > MAX_CHIP_LABEL_LENGTH ? abbreviation : name,
+        accessibilityLabel: name,
+      })),
       category: categories.map((value) => ({ value, label: getCategoryName(value, language) })),
       formation: formations.map(({ name }) => ({ value: name, label: name })),
     };

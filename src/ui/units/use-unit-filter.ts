@@ -9,6 +9,7 @@ type FilterParameters = Partial<Record<'status' | 'org' | 'category' | 'formatio
 
 export interface UnitFilterControl {
   filter: UnitFilter & { search: string; status: UnitStatusFilter };
+  defaultStatus: UnitStatusFilter;
   /** Whether an organization, a category or a formation is set. */
   hasGroupFilter: boolean;
   setSearch: (text: string) => void;
@@ -40,6 +41,7 @@ export function useUnitFilter(): UnitFilterControl {
 
   return {
     filter: { search, status, orgId: org, category, formation, sort },
+    defaultStatus,
     hasGroupFilter: !!(org || category || formation),
     setSearch,
     setParameters: (changedParameters) => router.setParams(changedParameters),

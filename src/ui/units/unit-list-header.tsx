@@ -1,0 +1,64 @@
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import type { UnitStatusFilter } from '../../domain/units/unit-filter';
+import { getCategoryName } from '../../domain/vehicles/vehicle-presets';
+import { unitListMessages } from '../../i18n/unit-list-messages';
+import { useLanguage, useMessages } from '../application';
+import { IconButton, ListRow, SectionHeader, Segmented } from '../components';
+import { ToolbarTile } from './search-toolbar';
+import { useFilterOptions } from './use-filter-options';
+import type { UnitFilterControl } from './use-unit-filter';
+
+/** The filter dialog offers the other ones. */
+const QUICK_STATUS_FILTERS: readonly UnitStatusFilter[] = ['present', 'available', 'deployed'];
+
+function FilterSummary({ control: { filter, resetFilter } }: { control: UnitFilterControl }): ReactNode {
+  const language = useLanguage();
+  const messages = unitListMessages[language];
+  const names = [
+    messages.statusFilters[filter.status],
+    useFilterOptions().data?.org.find(({ value }) => value === filter.orgId)?.accessibilityLabel,
+    filter.category && getCategoryName(filter.category, language),
+    filter.formation,
+  ];
+  return (
+    <ListRow
+      icon={ListFilter}
+      title={names.filter(Boolean).join(' · ')}
+      action={<IconButton icon={X} label={messages.resetFilter} onPress={resetFilter} />}
+    />
+  );
+}
+
+/** Scrolls with the rows: the most used status filters, or a summary of any other filter, then the count. */
+export function UnitListHeader({
+  control,
+  matchCount,
+}: {
+  control: UnitFilterControl;
+  matchCount: number;
+}): ReactNode {
+  const { filter, defaultStatus, hasGroupFilter, setParameters } = control;
+  const messages = useMessages(unitListMessages);
+  const quickFilters =
+    defaultStatus === 'present' ? QUICK_STATUS_FILTERS : [defaultStatus, 'voided' as const];
+  return (
+    <>
+      {hasGroupFilter || !quickFilters.includes(filter.status) ? (
+        <FilterSummary control={control} />
+      ) : (
+        <ToolbarTile>
+          <Segmented
+            isLabelHidden
+            label={messages.quickFilter}
+            options={quickFilters.map((value) => ({ value, label: messages.statusFilters[value] }))}
+            value={filter.status}
+            onChange={(status) => setParameters({ status })}
+          />
+        </ToolbarTile>
+      )}
+      {matchCount > 0 && <SectionHeader title={messages.unitCount(matchCount)} />}
+    </>
+  );
+}
