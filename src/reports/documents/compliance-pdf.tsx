@@ -21,7 +21,7 @@ function buildRequirementRow(
   const description = (
     <>
       <b>{title[language]}</b>
-      <div class="note">
+      <div className="note">
         {id} · {messages.sources[source]}
       </div>
       {deviation && (
@@ -32,7 +32,7 @@ function buildRequirementRow(
     </>
   );
   const evidenceList = (
-    <div class="note text">
+    <div className="note text">
       {evidence.map((result) => formatEvidence(result, language)).join('\n') || messages.noEvidence}
     </div>
   );
@@ -48,13 +48,13 @@ export function createComplianceJob(report: ComplianceReport, language: Language
     <div>
       <h1>{messages.title}</h1>
       <p>{messages.explanation}</p>
-      {!report.testedAt && <div class="notice alarm">{messages.notRunNotice}</div>}
+      {!report.testedAt && <div className="notice alarm">{messages.notRunNotice}</div>}
       <Tiles
         tiles={[
           ...listReportFacts(report, language).map((fact) => ({ ...fact, width: 'full' as const })),
           ...REQUIREMENT_STATUSES.map((status) => ({
             label: messages.statuses[status],
-            value: <div class="figure">{countRequirements(report, status)}</div>,
+            value: <div className="figure">{countRequirements(report, status)}</div>,
             width: 'fit' as const,
           })),
         ]}

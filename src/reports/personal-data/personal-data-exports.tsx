@@ -39,7 +39,7 @@ function buildDeploymentBlocks(
     const content = (
       <>
         <b>{record.subject}</b>
-        <div class="text">{formatRecordContent(record, language)}</div>
+        <div className="text">{formatRecordContent(record, language)}</div>
       </>
     );
     return {
@@ -80,7 +80,7 @@ function createPdfContent(
           })),
         ]}
       />
-      <p class="note">{messages.redactionLegend}</p>
+      <p className="note">{messages.redactionLegend}</p>
     </div>
   );
   const blocks = [
