@@ -59,8 +59,26 @@ test('a convoy keeps only organization, home station and formation', () => {
     callsign: 'Florian 1',
     contact_name: 'Mara Test',
   };
-  expect(createNextConvoyValues(values)).toEqual({ ...EMPTY_VALUES, ...sharedValues });
+  expect(createNextConvoyValues(values)).toEqual({
+    ...EMPTY_VALUES,
+    ...sharedValues,
+    inherited: { org: 'Feuerwehr', home_station: 'Sinzig' },
+  });
 });
+
+test.each([
+  ['Feuerwehr', 'Heros 22/51', 'Technisches Hilfswerk', ''],
+  ['Feuerwehr', 'Florian 2', 'Feuerwehr', 'Sinzig'],
+  ['Feuerwehr', 'Engine 2', 'Feuerwehr', 'Sinzig'],
+  ['Werkfeuerwehr', 'Florian 2', 'Werkfeuerwehr', 'Sinzig'],
+  ['Deichverband', 'Florian 2', 'Deichverband', 'Sinzig'],
+])(
+  'after a convoy unit of %s, the callsign %s gives %s and %j',
+  (previousOrg, callsign, org, home_station) => {
+    const values = createNextConvoyValues({ ...EMPTY_VALUES, org: previousOrg, home_station: 'Sinzig' });
+    expect(applyDefaults({ ...values, callsign }, ORGANIZATIONS)).toMatchObject({ org, home_station });
+  },
+);
 
 test('steppers continue from typed text and never write an ambiguous one', () => {
   expect(setRankCount('1/8', 'leaders', 1)).toBe('1/1/8');

@@ -1,7 +1,9 @@
 import type { Strength } from '../entities/unit';
+import { findOrganization } from '../organizations/match-organization';
 import {
   findOrganizationByCallsign,
   findSeededOrganization,
+  isForeignCallsign,
   type Organization,
 } from '../organizations/organization';
 import { getStrengthTotal, sumStrengths } from '../units/strength';
@@ -51,11 +53,28 @@ function isSetByUser(values: CheckInFormValues, field: keyof CheckInFormValues['
   return values[field].trim() !== '' && values[field] !== values.defaults[field];
 }
 
-/** Call after a change to the vehicles or the callsign. Keeps an organization or strength that the user set. */
-export function applyDefaults(
+/** "Heros 22/51" after a fire service convoy is not part of it. */
+function dropForeignInheritance(
   values: CheckInFormValues,
   organizations: readonly Organization[],
 ): CheckInFormValues {
+  const { inherited, org, callsign, home_station } = values;
+  if (inherited?.org !== org) return values;
+  if (!isForeignCallsign(callsign, findOrganization(org, organizations)?.organization.id)) return values;
+  return {
+    ...values,
+    inherited: null,
+    org: '',
+    home_station: home_station === inherited.home_station ? '' : home_station,
+  };
+}
+
+/** Call after a change to the vehicles or the callsign. Keeps an organization or strength that the user set. */
+export function applyDefaults(
+  editedValues: CheckInFormValues,
+  organizations: readonly Organization[],
+): CheckInFormValues {
+  const values = dropForeignInheritance(editedValues, organizations);
   const hasUserOrg = isSetByUser(values, 'org');
   const hasUserStrength = isSetByUser(values, 'strength');
   const defaults = {

@@ -34,6 +34,8 @@ export interface CheckInFormValues extends Record<OptionalField, string> {
   strength: string;
   /** The last automatically filled values. A field that differs from them was set by the user. */
   defaults: { org: string; strength: string };
+  /** What "Save and next" copied from the previous unit. */
+  inherited: { org: string; home_station: string } | null;
 }
 
 type SourceField = OptionalField | 'org_name' | 'callsign' | 'leaders' | 'subleaders' | 'crew';
@@ -59,6 +61,7 @@ export function createFormValues(source: FormSource = {}): CheckInFormValues {
         ? formatStrengthInput({ leaders: leaders ?? 0, subleaders: subleaders ?? 0, crew: crew ?? 0 })
         : '',
     defaults: { org: '', strength: '' },
+    inherited: null,
   };
 }
 
@@ -68,5 +71,8 @@ export function createNextConvoyValues({
   home_station,
   formation,
 }: CheckInFormValues): CheckInFormValues {
-  return createFormValues({ org_name: org, home_station, formation });
+  return {
+    ...createFormValues({ org_name: org, home_station, formation }),
+    inherited: org ? { org, home_station } : null,
+  };
 }

@@ -64,14 +64,25 @@ export function findSeededOrganization(
   return organizations.find(({ id }) => id === seededId);
 }
 
+function listCallsignOwners(callsign: string): typeof SEEDED_ORGANIZATIONS {
+  const [firstWord] = (toCallsignKey(callsign) ?? '').split(' ');
+  return SEEDED_ORGANIZATIONS.filter(({ callsign_prefixes }) =>
+    callsign_prefixes.some((prefix: string) => prefix.toLowerCase() === firstWord),
+  );
+}
+
+/** True if the radio prefix belongs to other organizations only. An organization without a prefix can use any. */
+export function isForeignCallsign(callsign: string, organizationId: string | undefined): boolean {
+  const organization = SEEDED_ORGANIZATIONS.find(({ id }) => id === organizationId);
+  if (!organization?.callsign_prefixes.length) return false;
+  const owners = listCallsignOwners(callsign);
+  return owners.length > 0 && !owners.includes(organization);
+}
+
 /** The organization whose radio prefix starts `callsign`: THW for "Heros 22/51". */
 export function findOrganizationByCallsign(
   callsign: string,
   organizations: readonly Organization[],
 ): Organization | undefined {
-  const [firstWord] = (toCallsignKey(callsign) ?? '').split(' ');
-  const seededOrganization = SEEDED_ORGANIZATIONS.find(({ callsign_prefixes }) =>
-    callsign_prefixes.some((prefix: string) => prefix.toLowerCase() === firstWord),
-  );
-  return findSeededOrganization(seededOrganization?.key, organizations);
+  return findSeededOrganization(listCallsignOwners(callsign)[0]?.key, organizations);
 }
