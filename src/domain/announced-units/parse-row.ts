@@ -12,6 +12,8 @@ import type { ColumnMapping } from './detect-columns';
 const LATE_ARRIVAL_TOLERANCE_MS = 6 * HOUR_MS;
 const DASH_PATTERN = /^[-–—./]+$/;
 const UNKNOWN_PATTERN = /^(\?+|n\/?a|#n\/?[av]|k\.? ?a\.?|null|none|tbd|unknown|unbekannt|offen)$/i;
+/** The apostrophe with which a CSV export keeps `1/44` from becoming a date. */
+const TEXT_MARKER_PATTERN = /^'(?!\p{Ll})/u;
 
 type RowValues = Partial<Record<ColumnField, string>>;
 
@@ -29,7 +31,7 @@ function collectValues(
   const values: RowValues = {};
   const noteLines: string[] = [];
   mapping.forEach((field, index) => {
-    const text = cells[index];
+    const text = cells[index]?.replace(TEXT_MARKER_PATTERN, '');
     const header = headerCells[index];
     if (!field || !text || isPlaceholder(field, text)) return;
     if (field !== 'notes') values[field] ??= text;
@@ -38,11 +40,13 @@ function collectValues(
   return { ...values, notes: noteLines.join('\n') };
 }
 
+/** A dash keeps the index of a missing item. */
 function splitList(text: string, separator: RegExp): string[] {
   return text
     .split(separator)
     .map((item) => item.trim())
-    .filter(Boolean);
+    .filter(Boolean)
+    .map((item) => item.replace(DASH_PATTERN, ''));
 }
 
 /** A type such as "Engine, Type 1" is split only if there are several plates or each part is a known type. */

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { exportFile, readCsvRows } from '../../../test/support/export-files';
 import { createTestDeployment, executeRawSql, START_TIME } from '../../../test/support/test-context';
 import { addLogEntry, correctLogEntry } from '../../core/logbook/entry-commands';
+import { parseUnitList } from '../../domain/announced-units/parse-unit-list';
 import { encodeCsvRows } from './encode-csv';
 
 const encodeValue = (value) => readCsvRows(encodeCsvRows([['value'], [value]]))[0].value;
@@ -66,6 +67,39 @@ test('the units CSV is UTF-16LE with tabs and whole minutes', async () => {
       Fahrzeugminuten: '90',
       Kontakt: 'Ayşe Müller',
       Notizen: 'first ¶ =second',
+    },
+  ]);
+});
+
+test.each(['de', 'en'])('the cells of the units CSV in %s import as announced units', async (language) => {
+  const environment = await createTestDeployment();
+  const details = {
+    callsign: '1/44',
+    home_station: 'Sinzig',
+    formation: 'Zug 1',
+    contact_name: 'Ayşe Müller',
+    contact_phone: '+49 171 3920012',
+    notes: 'Winch defective',
+  };
+  const [firstVehicle, ...otherVehicles] = [
+    { type: 'Unimog Eigenbau', plate: '' },
+    { type: 'LF 20', plate: 'AW-FW 12' },
+  ];
+  await environment.checkInTestUnit({
+    ...details,
+    vehicle: firstVehicle.type,
+    additional_vehicles: otherVehicles,
+  });
+  const { bytes } = await exportFile(environment, 'units_csv', { language });
+
+  const { units, errors } = await parseUnitList(Buffer.from(bytes.toString('utf16le')), 'units.csv');
+
+  expect(errors).toEqual([]);
+  expect(units).toMatchObject([
+    {
+      ...details,
+      vehicles: [firstVehicle, ...otherVehicles],
+      strength: { leaders: 0, subleaders: 1, crew: 8 },
     },
   ]);
 });

@@ -3,7 +3,6 @@ import { splitIntoChunks } from '../../domain/collections';
 import { sumResourceMinutes, type ResourceMinutes } from '../../domain/exports/force-totals';
 import { getDeployedMinutes, listStays, type Stay } from '../../domain/exports/stays';
 import { getStrengthTotal } from '../../domain/units/strength';
-import { formatVehicles } from '../../domain/units/unit-labels';
 import { csvMessages } from '../../i18n/csv-messages';
 import { forceReportMessages } from '../../i18n/force-report-messages';
 import { reportMessages } from '../../i18n/report-messages';
@@ -19,6 +18,12 @@ function getHighestTotal({ strengthPeriods }: Stay): number {
   return Math.max(...strengthPeriods.map(({ strength }) => getStrengthTotal(strength)));
 }
 
+/** A dash keeps the lists of types and plates aligned, as the importer expects. */
+function joinVehicleValues({ lastPeriod: { vehicles } }: Stay, field: 'type' | 'plate'): string {
+  const placeholder = vehicles.length > 1 ? '–' : '';
+  return vehicles.map((vehicle) => vehicle[field] || placeholder).join('; ');
+}
+
 function listColumns({ snapshot, options: { language } }: ReportScope): CsvColumn<Stay & ResourceMinutes>[] {
   const labels = { ...reportMessages[language], ...forceReportMessages[language], ...csvMessages[language] };
   return [
@@ -27,7 +32,8 @@ function listColumns({ snapshot, options: { language } }: ReportScope): CsvColum
     [labels.homeStation, ({ unit }) => unit.home_station],
     [labels.formation, ({ unit }) => unit.formation],
     [labels.callsign, ({ unit }) => unit.callsign],
-    [labels.vehicles, ({ lastPeriod }) => formatVehicles(lastPeriod.vehicles)],
+    [labels.vehicles, (stay) => joinVehicleValues(stay, 'type')],
+    [labels.plate, (stay) => joinVehicleValues(stay, 'plate')],
     [labels.vehicleCount, ({ lastPeriod }) => lastPeriod.vehicleCount],
     [labels.trailerCount, ({ lastPeriod }) => lastPeriod.trailerCount],
     [labels.leaders, ({ lastPeriod }) => lastPeriod.strength.leaders],
