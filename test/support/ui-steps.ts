@@ -1,0 +1,35 @@
+// `scope` is a page or a locator. A string `name` matches exactly.
+
+export function getButton(scope, name) {
+  return scope.getByRole('button', { name, exact: true });
+}
+
+export function getField(scope, name) {
+  return scope.getByRole('textbox', { name, exact: true });
+}
+
+export function pressButton(scope, name) {
+  return getButton(scope, name).click();
+}
+
+/** Selects a chip or a segment. */
+export function selectOption(scope, name) {
+  return scope.getByRole('radio', { name, exact: true }).click();
+}
+
+/** `valuesByLabel` maps each field's label to its text. */
+export async function fillFields(scope, valuesByLabel) {
+  for (const [label, value] of Object.entries(valuesByLabel))
+    await scope.getByLabel(label, { exact: true }).filter({ visible: true }).fill(value);
+}
+
+export function openTab(page, name) {
+  return page.getByRole('tab', { name, exact: true }).click();
+}
+
+/** Ticks the acknowledgement of an irreversible action, then confirms it. */
+export async function acknowledgeAndConfirm(page, name) {
+  const dialog = page.getByRole('dialog');
+  await dialog.getByRole('checkbox').click();
+  await pressButton(dialog, name);
+}
