@@ -29,7 +29,7 @@ import Utensils from 'lucide-react-native/icons/utensils';
 import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactNode } from 'react';
 import { shellMessages } from '../../i18n/shell-messages';
-import { useMessages } from '../application';
+import { useMessages, useOptionalDeployment } from '../application';
 import { ListRow } from '../components';
 
 const ICONS_BY_ROUTE = {
