@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { findKnownUnits, type KnownState } from '../../core/announced-units/find-known-units';
 import { parseSheet, type RowResult, type Sheet } from '../../domain/announced-units/parse-sheet';
 import type { ParsedSheet } from '../../domain/announced-units/parse-unit-list';
@@ -8,12 +8,15 @@ import {
   useDeployment,
   useLanguage,
   useLongOperation,
+  useRouteState,
   type OperationProgress,
   type QueryResult,
 } from '../application';
 
 export const ROW_GROUPS = ['selected', 'error', 'skipped'] as const;
 export type RowGroup = (typeof ROW_GROUPS)[number];
+const NO_TOGGLED_ROWS = {};
+
 export type PreviewRow = RowResult & { group: RowGroup; knownState: KnownState | undefined };
 
 export interface SheetPreview {
@@ -31,13 +34,28 @@ function getRowGroup({ kind }: RowResult, isKnown: boolean, isToggled: boolean):
   return kind === 'unit' && isKnown === isToggled ? 'selected' : 'skipped';
 }
 
+interface PreviewEdits {
+  /** The list that the edits belong to. */
+  initialSheets: readonly ParsedSheet[];
+  sheets: readonly ParsedSheet[];
+  sheetIndex: number;
+  toggledRows: Record<string, boolean>;
+}
+
+function usePreviewEdits(
+  initialSheets: readonly ParsedSheet[],
+): [PreviewEdits, (changes: Partial<PreviewEdits>) => void] {
+  const noEdits = { initialSheets, sheets: initialSheets, sheetIndex: 0, toggledRows: NO_TOGGLED_ROWS };
+  const [lastEdits, setEdits] = useRouteState<PreviewEdits>('preview-edits', noEdits);
+  const edits = lastEdits.initialSheets === initialSheets ? lastEdits : noEdits;
+  return [edits, (changes) => setEdits({ ...edits, ...changes })];
+}
+
 export function useImportPreview(initialSheets: readonly ParsedSheet[]): SheetPreview {
   const { clock } = useApplication().ports;
   const language = useLanguage();
   const deploymentId = useDeployment().deployment.id;
-  const [sheets, setSheets] = useState(initialSheets);
-  const [sheetIndex, selectSheet] = useState(0);
-  const [toggledRows, setToggledRows] = useState<Record<string, boolean>>({});
+  const [{ sheets, sheetIndex, toggledRows }, updateEdits] = usePreviewEdits(initialSheets);
   const sheet = sheets[sheetIndex] as ParsedSheet;
 
   const knownQuery = useCoreQuery(
@@ -67,17 +85,19 @@ export function useImportPreview(initialSheets: readonly ParsedSheet[]): SheetPr
   );
   const remapping = useLongOperation(async (progress, changes: Partial<Sheet>) => {
     const results = await parseSheet({ ...sheet, ...changes }, clock.getNow(), progress);
-    setSheets(sheets.map((other) => (other === sheet ? { ...sheet, ...changes, results } : other)));
+    updateEdits({
+      sheets: sheets.map((other) => (other === sheet ? { ...sheet, ...changes, results } : other)),
+    });
   });
 
   return {
     sheet,
     sheetIndex,
-    selectSheet,
+    selectSheet: (index) => updateEdits({ sheetIndex: index }),
     rowsQuery: { ...knownQuery, data: rows },
     toggleRow(rowNumber) {
       const key = `${sheetIndex}:${rowNumber}`;
-      setToggledRows({ ...toggledRows, [key]: !toggledRows[key] });
+      updateEdits({ toggledRows: { ...toggledRows, [key]: !toggledRows[key] } });
     },
     remapping,
   };

@@ -1,13 +1,13 @@
-import { useEffect, useEffectEvent, useState } from 'react';
 import { pickListFile, type ListFile } from '../../core/announced-units/pick-list-file';
-import type { FilePicker } from '../../core/ports/file-picker';
 import { parseUnitList, type ParsedSheet } from '../../domain/announced-units/parse-unit-list';
-import type { AppError } from '../../domain/errors/app-error';
-import { useApplication, useCommand, useLongOperation, type OperationProgress } from '../application';
-import { useRouteRemoval } from '../check-in/use-route-removal';
-
-/** Outlives the screen, which unmounts if the app locks while the system's file picker is open. */
-const openFileByPicker = new WeakMap<FilePicker, Promise<ListFile | null>>();
+import { toAppError, type AppError } from '../../domain/errors/app-error';
+import {
+  useApplication,
+  useCommand,
+  useLongOperation,
+  useRouteState,
+  type OperationProgress,
+} from '../application';
 
 interface UnitListSource {
   /** Null until a list has been read. */
@@ -18,32 +18,33 @@ interface UnitListSource {
   closeList: () => void;
 }
 
+/** The result and the error are route state, because the app can lock while the system's file picker is open. */
 export function useUnitListSource(): UnitListSource {
   const { filePicker, clock } = useApplication().ports;
-  const [sheets, setSheets] = useState<ParsedSheet[] | null>(null);
-  const parsing = useLongOperation(
-    (progress, { bytes, name }: ListFile) => parseUnitList(bytes, name, { ...progress, now: clock.getNow() }),
-    { isErrorInline: true, onSuccess: (list) => setSheets(list.sheets) },
+  const [sheets, setSheets] = useRouteState<ParsedSheet[] | null>('sheets', null);
+  const [error, setError] = useRouteState<AppError | null>('error', null);
+
+  function storeError(cause: unknown): void {
+    const appError = toAppError(cause);
+    if (appError.code !== 'cancelled') setError(appError);
+  }
+
+  const parsing = useLongOperation((progress, { bytes, name }: ListFile) => {
+    setError(null);
+    return parseUnitList(bytes, name, { ...progress, now: clock.getNow() }).then(
+      (list) => setSheets(list.sheets),
+      storeError,
+    );
+  });
+  const picking = useCommand(() =>
+    pickListFile(filePicker).then((file) => file && parsing.run(file), storeError),
   );
-  const picking = useCommand(async (pendingFile: Promise<ListFile | null> = pickListFile(filePicker)) => {
-    openFileByPicker.set(filePicker, pendingFile);
-    const file = await pendingFile;
-    if (file) parsing.run(file);
-  });
-  const reopenFile = useEffectEvent(() => {
-    if (openFileByPicker.has(filePicker)) picking.run(openFileByPicker.get(filePicker));
-  });
-  useEffect(() => reopenFile(), []);
-  useRouteRemoval(() => openFileByPicker.delete(filePicker));
 
   return {
     sheets,
-    parsing,
-    pickFile: () => picking.run(),
+    parsing: { ...parsing, error },
+    pickFile: picking.run,
     readText: (text) => parsing.run({ bytes: new TextEncoder().encode(text), name: '' }),
-    closeList() {
-      openFileByPicker.delete(filePicker);
-      setSheets(null);
-    },
+    closeList: () => setSheets(null),
   };
 }

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import type { AnonymisationResult } from '../../core/anonymisation/anonymise-deployment';
 import { previewAnonymisation } from '../../core/anonymisation/preview-anonymisation';
 import { anonymisationMessages } from '../../i18n/anonymisation-messages';
-import { useCoreQuery, useDeployment, useMessages } from '../application';
+import { useCoreQuery, useDeployment, useMessages, useRouteState } from '../application';
 import { Button, EmptyState, ErrorBanner, ProgressBar, Screen, Tile } from '../components';
 import { AnonymisationResultScreen } from './anonymisation-result-screen';
 import { TermSelectionScreen } from './term-selection-screen';
@@ -14,7 +14,7 @@ export function AnonymiseScreen(): ReactNode {
   const { deployment } = useDeployment();
   const isArchived = deployment.status === 'archived';
   const [fraction, setFraction] = useState(0);
-  const [result, setResult] = useState<AnonymisationResult | null>(null);
+  const [result, setResult] = useRouteState<AnonymisationResult | null>('result', null);
   const preview = useCoreQuery(
     ['anonymisation-preview', deployment.id],
     [],

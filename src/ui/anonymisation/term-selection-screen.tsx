@@ -1,10 +1,10 @@
 import UserX from 'lucide-react-native/icons/user-x';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { anonymiseDeployment, type AnonymisationResult } from '../../core/anonymisation/anonymise-deployment';
 import { countTerms, type CountedTerm } from '../../core/anonymisation/preview-anonymisation';
 import { toTermKey } from '../../domain/anonymisation/term-matcher';
 import { anonymisationMessages } from '../../i18n/anonymisation-messages';
-import { useCoreContext, useDeployment, useLongOperation, useMessages } from '../application';
+import { useCoreContext, useDeployment, useLongOperation, useMessages, useRouteState } from '../application';
 import {
   Badge,
   Button,
@@ -30,10 +30,11 @@ export function TermSelectionScreen({ proposedTerms, onAnonymised }: TermSelecti
   const context = useCoreContext();
   const { deployment } = useDeployment();
   const confirm = useConfirm();
-  const [terms, setTerms] = useState(() =>
+  const [terms, setTerms] = useRouteState(
+    'terms',
     proposedTerms.map((term) => ({ ...term, isProposed: term.isSelected })),
   );
-  const [typedTerm, setTypedTerm] = useState('');
+  const [typedTerm, setTypedTerm] = useRouteState('typed-term', '');
 
   const addition = useLongOperation(async (progress) => {
     const termKey = toTermKey(typedTerm);

@@ -1,5 +1,5 @@
 export { useApplication, useCoreContext, useLockState } from './application-context';
-export { goBack, openDashboard, useIsScreenFocused } from './navigation';
+export { goBack, openDashboard, openTab, useIsScreenFocused } from './navigation';
 export { useAppForm, type AppForm } from './use-app-form';
 export { useCommand, type Command } from './use-command';
 export { useCoreInfiniteQuery, useCoreQuery, type QueryResult } from './use-core-query';
@@ -7,6 +7,7 @@ export { useIsWide } from './use-is-wide';
 export { useLanguage, useMessages } from './use-language';
 export { useLongOperation, type OperationProgress } from './use-long-operation';
 export { useClockValue, useNow } from './use-now';
+export { useRouteState } from './use-route-state';
 export { createThemedStyles, useTheme } from './use-theme';
 export { useToast } from './use-toast';
 export { useActiveWriter, useDeployment, useOptionalDeployment, useSettings } from './workspace-contexts';

@@ -19,3 +19,9 @@ export function openDashboard(): void {
   if (router.canDismiss()) router.dismissAll();
   router.replace('/dashboard');
 }
+
+/** From a stack screen, `router.navigate` would push a second tab navigator. */
+export function openTab(href: string): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate(href);
+}

@@ -1,10 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { isMergeable, type ExtraEntry } from '../../domain/backup/restore-plan';
 import type { AppError } from '../../domain/errors/app-error';
 import { formatDateTime } from '../../domain/time/format-time';
 import { commonMessages } from '../../i18n/common-messages';
 import { restoreMessages } from '../../i18n/restore-messages';
-import { useApplication, useCoreContext, useLanguage } from '../application';
+import { useApplication, useCoreContext, useLanguage, useRouteState } from '../application';
 import { Badge, Banner, Button, ItemList, ListRow, Screen, Text } from '../components';
 import { RestoreError } from './restore-error';
 
@@ -21,7 +21,10 @@ export function MergeStep({ deploymentId, extraEntries, error, onBack }: MergeSt
   const context = useCoreContext();
   const language = useLanguage();
   const messages = restoreMessages[language].merge;
-  const [checkedSeqs, setCheckedSeqs] = useState<ReadonlySet<number>>(new Set());
+  const [checkedSeqs, setCheckedSeqs] = useRouteState<ReadonlySet<number>>(
+    `merge:${deploymentId}`,
+    new Set(),
+  );
   const mergeableSeqs = extraEntries.filter(isMergeable).map(({ seq }) => seq);
   const selectedSeqs = new Set(mergeableSeqs.filter((seq) => checkedSeqs.has(seq)));
   const isAllSelected = selectedSeqs.size === mergeableSeqs.length;

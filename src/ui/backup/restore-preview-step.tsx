@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { RestorePreview } from '../../core/backup/preview-restore';
 import type { RestoreState } from '../../core/backup/restore-controller';
 import { changesDeployment } from '../../domain/backup/restore-plan';
@@ -8,7 +8,14 @@ import { formatDateTime } from '../../domain/time/format-time';
 import { commonMessages } from '../../i18n/common-messages';
 import { restoreMessages } from '../../i18n/restore-messages';
 import { shellMessages } from '../../i18n/shell-messages';
-import { openDashboard, useActiveWriter, useApplication, useCoreContext, useLanguage } from '../application';
+import {
+  openDashboard,
+  useActiveWriter,
+  useApplication,
+  useCoreContext,
+  useLanguage,
+  useRouteState,
+} from '../application';
 import { Banner, Button, Screen, Text, Tile } from '../components';
 import { DeploymentPlanTile } from './deployment-plan-tile';
 import { MergeStep } from './merge-step';
@@ -31,7 +38,7 @@ export function RestorePreviewStep({
   const writer = useActiveWriter();
   const language = useLanguage();
   const messages = restoreMessages[language];
-  const [reviewedId, setReviewedId] = useState<string | null>(null);
+  const [reviewedId, setReviewedId] = useRouteState<string | null>('reviewed-deployment', null);
   const divergence = plans.find(({ deploymentId }) => deploymentId === reviewedId)?.divergence;
 
   function finishRestore(): void {

@@ -11,7 +11,15 @@ import { formatNameAndRole } from '../../i18n/format-entry';
 import { handoverMessages } from '../../i18n/handover-messages';
 import { situationReportMessages } from '../../i18n/situation-report-messages';
 import { taskLogMessages } from '../../i18n/task-log-messages';
-import { openDashboard, useActiveWriter, useCoreQuery, useDeployment, useMessages } from '../application';
+import {
+  openDashboard,
+  openTab,
+  useActiveWriter,
+  useCoreQuery,
+  useDeployment,
+  useMessages,
+} from '../application';
+import { BackupOffer } from '../backup/backup-offer';
 import { Badge, Banner, Button, layoutStyles, QueryView, Row, Screen, Text, Tile } from '../components';
 import { OverdueUnitsTile } from '../dashboard/overdue-units-tile';
 import { StatusRows, StrengthTiles } from '../dashboard/strength-tiles';
@@ -29,7 +37,7 @@ function OpenTasksTile(): ReactNode {
           icon={ClipboardList}
           caption={messages.openTasks(openTaskCount)}
           testID="open-tasks"
-          onPress={() => router.navigate('/tasks')}
+          onPress={() => openTab('/tasks')}
         >
           {urgentTasks.map((task) => (
             <Row key={task.id} align="flex-start">
@@ -80,7 +88,6 @@ export function HandoverScreen(): ReactNode {
   return (
     <Screen
       title={messages.title}
-      onBack={openDashboard}
       footer={<Button variant="primary" label={messages.openDashboard} onPress={openDashboard} />}
     >
       {writer && (
@@ -104,6 +111,7 @@ export function HandoverScreen(): ReactNode {
             <StrengthTiles total={summary.total} />
             <OpenTasksTile />
             <StatusRows summary={summary} />
+            <BackupOffer />
             <ChainHeadTile />
           </>
         )}

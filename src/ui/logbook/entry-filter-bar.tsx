@@ -1,5 +1,5 @@
 import ListFilter from 'lucide-react-native/icons/list-filter';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { listEntryWriters, type EntryFilter } from '../../core/logbook/entry-queries';
 import { MAX_SHORT_TEXT_LENGTH } from '../../domain/input/field-schemas';
 import { LOG_ENTRY_KINDS } from '../../domain/log/log-entry';
@@ -7,7 +7,7 @@ import { commonMessages } from '../../i18n/common-messages';
 import { entryMessages } from '../../i18n/entry-messages';
 import { formatWriter } from '../../i18n/format-entry';
 import { logbookMessages } from '../../i18n/logbook-messages';
-import { useCoreQuery, useDeployment, useLanguage, useMessages } from '../application';
+import { useCoreQuery, useDeployment, useLanguage, useMessages, useRouteState } from '../application';
 import { ChipGroup, Column, IconButton, layoutStyles, Row, SearchField, Tile } from '../components';
 
 interface FilterProps {
@@ -55,7 +55,7 @@ function FilterChips({ filter, onChange }: FilterProps): ReactNode {
 
 export function EntryFilterBar({ filter, onChange }: FilterProps): ReactNode {
   const messages = useMessages(logbookMessages);
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isExpanded, setIsExpanded] = useRouteState('filter-chips', false);
 
   /** Collapsing resets the chips, so that no hidden filter makes entries seem missing. */
   function toggleChips(): void {

@@ -7,7 +7,7 @@ import type { LogEntry } from '../../domain/logbook/readable-entry';
 import { isSameDate } from '../../domain/time/format-time';
 import { formatWeekdayAndDate } from '../../i18n/format-relative-time';
 import { logbookMessages } from '../../i18n/logbook-messages';
-import { useCoreInfiniteQuery, useDeployment, useIsWide, useLanguage } from '../application';
+import { useCoreInfiniteQuery, useDeployment, useIsWide, useLanguage, useRouteState } from '../application';
 import { Button, EmptyState, Pane, SectionHeader, SplitView, VirtualList } from '../components';
 import { CorrectButton, EntryDetail } from './entry-detail';
 import { EntryFilterBar } from './entry-filter-bar';
@@ -18,8 +18,10 @@ export function LogbookScreen(): ReactNode {
   const language = useLanguage();
   const messages = logbookMessages[language];
   const isWide = useIsWide();
-  const [filter, setFilter] = useState<EntryFilter>({});
-  const [selectedSeq, setSelectedSeq] = useState<number | null>(null);
+  const [filter, setFilter] = useRouteState<EntryFilter>('filter', {});
+  const [openedSeq, setOpenedSeq] = useRouteState<number | null>('open-entry', null);
+  const [firstSeq, setFirstSeq] = useState<number | null>(null);
+  const selectedSeq = openedSeq ?? firstSeq;
   const query = useCoreInfiniteQuery(
     ['entries', deployment.id, filter],
     ['log_entries'],
@@ -29,12 +31,12 @@ export function LogbookScreen(): ReactNode {
     }),
   );
   const openEntry = useCallback(
-    (seq: number) => (isWide ? setSelectedSeq(seq) : router.navigate(`/entry/${seq}`)),
-    [isWide],
+    (seq: number) => (isWide ? setOpenedSeq(seq) : router.navigate(`/entry/${seq}`)),
+    [isWide, setOpenedSeq],
   );
   // The first selection is pinned, so that a new entry does not replace the one that is being read.
   const newestSeq = query.data?.[0]?.seq;
-  if (selectedSeq === null && newestSeq !== undefined) setSelectedSeq(newestSeq);
+  if (selectedSeq === null && newestSeq !== undefined) setFirstSeq(newestSeq);
 
   function renderEntry(entry: LogEntry, index: number): ReactNode {
     const newerEntry = query.data?.[index - 1];
@@ -85,7 +87,7 @@ export function LogbookScreen(): ReactNode {
             key={selectedSeq}
             footer={!isReadOnly && <CorrectButton seq={selectedSeq} variant="secondary" />}
           >
-            <EntryDetail seq={selectedSeq} onOpen={setSelectedSeq} />
+            <EntryDetail seq={selectedSeq} onOpen={setOpenedSeq} />
           </Pane>
         )
       }

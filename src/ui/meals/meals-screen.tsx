@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Utensils from 'lucide-react-native/icons/utensils';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { listMealPlans } from '../../core/meals/meal-queries';
 import type { MealPlan } from '../../domain/entities/meal-plan';
 import { formatDateTime } from '../../domain/time/format-time';
 import { formatMealPlanSummary } from '../../i18n/format-meal-plan';
 import { mealMessages } from '../../i18n/meal-messages';
-import { useCoreQuery, useDeployment, useLanguage } from '../application';
+import { useCoreQuery, useDeployment, useLanguage, useRouteState } from '../application';
 import { Button, EmptyState, ListRow, Screen, SectionHeader, VirtualList } from '../components';
 import { MealPlanDialog } from './meal-plan-dialog';
 import { SupplyNeedsTiles } from './supply-needs-tiles';
@@ -16,7 +16,7 @@ export function MealsScreen(): ReactNode {
   const { deployment, isReadOnly } = useDeployment();
   const language = useLanguage();
   const messages = mealMessages[language];
-  const [openPlan, setOpenPlan] = useState<MealPlan | null>(null);
+  const [openPlan, setOpenPlan] = useRouteState<MealPlan | null>('open-plan', null);
   const query = useCoreQuery(['meal-plans', deployment.id], ['meal_plans'], (reader) =>
     listMealPlans(reader, deployment.id),
   );

@@ -7,7 +7,7 @@ import { documentMessages } from '../../i18n/document-messages';
 import { formatError } from '../../i18n/errors/format-error';
 import { personalDataMessages } from '../../i18n/personal-data-messages';
 import { createPersonalDataJob } from '../../reports/personal-data/personal-data-exports';
-import { useCoreContext, useLanguage, useLongOperation } from '../application';
+import { useCoreContext, useLanguage, useLongOperation, useRouteState } from '../application';
 import { Button, Columns, EmptyState, ProgressDialog, Screen, TextField, Tile } from '../components';
 import { useStartExport } from '../exports/use-export';
 import { SearchResultList } from './search-result-list';
@@ -18,7 +18,7 @@ export function PersonalDataScreen(): ReactNode {
   const messages = personalDataMessages[language];
   const { database } = useCoreContext();
   const startExport = useStartExport();
-  const [name, setName] = useState('');
+  const [name, setName] = useRouteState('name', '');
   const [result, setResult] = useState<PersonalDataSearchResult | null>(null);
   const search = useLongOperation(
     (progress, query: string) => searchPersonalData(database, query, progress),

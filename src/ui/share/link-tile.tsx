@@ -1,11 +1,11 @@
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import LogIn from 'lucide-react-native/icons/log-in';
 import Share2 from 'lucide-react-native/icons/share-2';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { LanPageName } from '../../domain/lan/lan-pages';
 import { buildPageUrl, type ShareSessionState } from '../../domain/share/share-state';
 import { shareMessages } from '../../i18n/share-messages';
-import { useApplication, useCommand, useMessages } from '../application';
+import { useApplication, useCommand, useMessages, useRouteState } from '../application';
 import { Button, layoutStyles, Segmented, Text, Tile } from '../components';
 import { QrCode } from './qr-code';
 
@@ -13,7 +13,7 @@ import { QrCode } from './qr-code';
 export function LinkTile({ session }: { session: ShareSessionState }): ReactNode {
   const messages = useMessages(shareMessages);
   const { ports } = useApplication();
-  const [pageName, setPageName] = useState<LanPageName>('dashboard');
+  const [pageName, setPageName] = useRouteState<LanPageName>('page', 'dashboard');
   const url = buildPageUrl(pageName, session);
   const sendLink = useCommand(() => ports.shareSheet.shareText(url));
   return (

@@ -1,7 +1,8 @@
 import { useIsFocused } from 'expo-router';
-import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
 import { useOptionalDeployment } from '../application';
 import { ScreenFocusContext } from '../application/navigation';
+import { createRouteStateStore, RouteStateContext } from '../application/use-route-state';
 import { ConfirmProvider } from '../components/confirm-dialog';
 import { ErrorBoundary } from './error-boundary';
 import { NoDeploymentScreen } from './no-deployment-screen';
@@ -39,12 +40,15 @@ function GuardedScreen({ routeName, children }: ScreenLayoutProps): ReactNode {
 }
 
 function ScreenLayout({ routeName, children }: ScreenLayoutProps): ReactNode {
+  const [routeStateStore] = useState(createRouteStateStore);
   return (
     <ScreenFocusContext value={useIsFocused()}>
       {routeName === TAB_GROUP_NAME ? (
         children
       ) : (
-        <GuardedScreen routeName={routeName}>{children}</GuardedScreen>
+        <RouteStateContext value={routeStateStore}>
+          <GuardedScreen routeName={routeName}>{children}</GuardedScreen>
+        </RouteStateContext>
       )}
     </ScreenFocusContext>
   );

@@ -1,12 +1,19 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { getNow } from '../../core/context';
 import type { SituationReport } from '../../core/situation-reports/compose-report';
 import { getSituation } from '../../core/situation-reports/get-situation';
 import { MINUTE_MS } from '../../domain/time/timestamp';
 import { commonMessages } from '../../i18n/common-messages';
 import { situationReportMessages } from '../../i18n/situation-report-messages';
-import { goBack, useClockValue, useCoreQuery, useDeployment, useMessages } from '../application';
+import {
+  goBack,
+  useClockValue,
+  useCoreQuery,
+  useDeployment,
+  useMessages,
+  useRouteState,
+} from '../application';
 import { BackupOffer } from '../backup/backup-offer';
 import { ReadOnlyScreen } from '../check-in/read-only-screen';
 import { Button, Screen, Text, Tile } from '../components';
@@ -50,7 +57,7 @@ function FiledScreen({ report }: { report: SituationReport }): ReactNode {
 }
 
 export function SituationReportScreen(): ReactNode {
-  const [filedReport, setFiledReport] = useState<SituationReport | null>(null);
+  const [filedReport, setFiledReport] = useRouteState<SituationReport | null>('filed-report', null);
   const { title } = useMessages(situationReportMessages);
   if (useDeployment().isReadOnly) return <ReadOnlyScreen title={title} />;
   return filedReport ? <FiledScreen report={filedReport} /> : <DraftScreen onFiled={setFiledReport} />;

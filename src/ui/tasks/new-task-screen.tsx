@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { createTask } from '../../core/tasks/task-commands';
 import { getUnits } from '../../core/units/get-unit';
@@ -10,7 +10,15 @@ import { taskSchema } from '../../domain/tasks/task-schemas';
 import { removeUnitIds } from '../../domain/units/unit-selection';
 import { formatTaskLabel } from '../../i18n/format-task-label';
 import { taskMessages } from '../../i18n/task-messages';
-import { goBack, useAppForm, useCoreContext, useDeployment, useLanguage, useToast } from '../application';
+import {
+  goBack,
+  useAppForm,
+  useCoreContext,
+  useDeployment,
+  useLanguage,
+  useRouteState,
+  useToast,
+} from '../application';
 import { ReadOnlyScreen } from '../check-in/read-only-screen';
 import { Button, DraftNotice, Screen, SubmitButton } from '../components';
 import { ChosenUnitRows } from './chosen-unit-rows';
@@ -27,7 +35,7 @@ export function NewTaskScreen(): ReactNode {
   const language = useLanguage();
   const messages = taskMessages[language];
   const showToast = useToast();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [isPickerOpen, setIsPickerOpen] = useRouteState('picker', false);
   const confirmAvailability = useAvailabilityConfirmation();
   const preselectedIds = unitIds.split(',').filter(Boolean);
 

@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { TaskDetail } from '../../core/tasks/task-units';
 import type { Task } from '../../domain/entities/task';
 import { taskMessages } from '../../i18n/task-messages';
-import { useDeployment, useMessages } from '../application';
+import { useDeployment, useMessages, useRouteState } from '../application';
 import { Button, ListRow, Pane, QueryView, Screen } from '../components';
 import { CancelTaskDialog } from './cancel-task-dialog';
 import { PastAssignments } from './past-assignments';
@@ -16,7 +16,7 @@ import { useTaskDetail } from './use-task-detail';
 
 function CompleteButton({ task }: { task: Task }): ReactNode {
   const messages = useMessages(taskMessages);
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const [isDialogOpen, setIsDialogOpen] = useRouteState(`complete:${task.id}`, false);
   return (
     <>
       <Button
@@ -33,7 +33,7 @@ function CompleteButton({ task }: { task: Task }): ReactNode {
 
 function CancelRow({ task }: { task: Task }): ReactNode {
   const messages = useMessages(taskMessages);
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const [isDialogOpen, setIsDialogOpen] = useRouteState(`cancel:${task.id}`, false);
   return (
     <>
       <ListRow icon={Ban} title={messages.cancelTask} onPress={() => setIsDialogOpen(true)} />

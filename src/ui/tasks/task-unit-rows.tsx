@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { TaskWithUnits } from '../../core/tasks/task-units';
 import type { Unit } from '../../domain/entities/unit';
 import { getUnitLabel } from '../../domain/units/unit-labels';
 import { taskMessages } from '../../i18n/task-messages';
-import { useMessages } from '../application';
+import { useMessages, useRouteState } from '../application';
 import { IconButton, ListRow } from '../components';
 import { IncrementalList } from '../units/incremental-list';
 import { UnitRow } from '../units/unit-row';
@@ -20,7 +20,7 @@ export function TaskUnitRows({
   isEditable,
 }: TaskWithUnits & { isEditable: boolean }): ReactNode {
   const messages = useMessages(taskMessages);
-  const [unitToRelease, setUnitToRelease] = useState<Unit | null>(null);
+  const [unitToRelease, setUnitToRelease] = useRouteState<Unit | null>(`release:${task.id}`, null);
   return (
     <>
       <UnitSectionHeader units={units} />

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { taskMessages } from '../../i18n/task-messages';
-import { useIsWide, useMessages } from '../application';
+import { useIsWide, useMessages, useRouteState } from '../application';
 import { EmptyState, SplitView } from '../components';
 import { TaskDetailPane } from './task-detail-screen';
 import { TaskListPane } from './task-list-pane';
@@ -10,7 +10,7 @@ import { TaskListPane } from './task-list-pane';
 export function TasksScreen(): ReactNode {
   const messages = useMessages(taskMessages);
   const isWide = useIsWide();
-  const [openTaskId, setOpenTaskId] = useState<string>();
+  const [openTaskId, setOpenTaskId] = useRouteState<string | undefined>('open-task', undefined);
   return (
     <SplitView
       list={

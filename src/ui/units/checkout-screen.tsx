@@ -10,13 +10,13 @@ import { useUnitDialog } from './use-unit-dialog';
 export function CheckoutScreen(): ReactNode {
   const messages = useMessages(unitActionMessages);
   const { deployment, isReadOnly } = useDeployment();
-  const { dialog, openDialog } = useUnitDialog();
+  const { dialog, openDialog } = useUnitDialog('checkout', finishCheckout);
   const form = useAppForm<{ unit_ids: string[] }>({
     defaultValues: { unit_ids: [] },
     draftKey: { deploymentId: deployment.id, key: 'checkout' },
     // The preview runs the command, so the draft stays until that is done.
     async onSubmit({ unit_ids }) {
-      openDialog('checkout', unit_ids, finishCheckout);
+      openDialog('checkout', unit_ids);
       return false;
     },
   });

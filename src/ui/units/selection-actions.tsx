@@ -20,7 +20,7 @@ export function SelectionActions({
 }): ReactNode {
   const messages = useMessages(unitListMessages);
   const { rest, checkOut } = useMessages(unitActionMessages);
-  const { dialog, openDialog } = useUnitDialog();
+  const { dialog, openDialog } = useUnitDialog('selection', onDone);
 
   function openTaskForm(): void {
     router.navigate({ pathname: '/task/new', params: { unitIds: unitIds.join() } });
@@ -28,13 +28,13 @@ export function SelectionActions({
   }
 
   const actions = [
-    { icon: ArrowLeftRight, label: messages.status, onPress: () => openDialog('status', unitIds, onDone) },
-    { icon: BedDouble, label: rest, onPress: () => openDialog('rest', unitIds, onDone) },
+    { icon: ArrowLeftRight, label: messages.status, onPress: () => openDialog('status', unitIds) },
+    { icon: BedDouble, label: rest, onPress: () => openDialog('rest', unitIds) },
     { icon: ClipboardList, label: messages.task, onPress: openTaskForm },
     {
       icon: STATUS_ICONS.checked_out,
       label: checkOut,
-      onPress: () => openDialog('checkout', unitIds, onDone),
+      onPress: () => openDialog('checkout', unitIds),
     },
   ];
   return (

@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import FileText from 'lucide-react-native/icons/file-text';
 import Split from 'lucide-react-native/icons/split';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { Unit } from '../../domain/entities/unit';
 import { getStrengthTotal } from '../../domain/units/strength';
 import { unitActionMessages } from '../../i18n/unit-action-messages';
 import { unitDetailMessages } from '../../i18n/unit-detail-messages';
-import { useDeployment, useMessages } from '../application';
+import { useDeployment, useMessages, useRouteState } from '../application';
 import { ListRow } from '../components';
 import { VoidDialog } from './void-dialog';
 
@@ -16,7 +16,7 @@ export function UnitActionRows({ unit }: { unit: Unit }): ReactNode {
   const messages = useMessages(unitDetailMessages);
   const actionMessages = useMessages(unitActionMessages);
   const { isReadOnly } = useDeployment();
-  const [isVoidDialogOpen, setIsVoidDialogOpen] = useState(false);
+  const [isVoidDialogOpen, setIsVoidDialogOpen] = useRouteState(`void:${unit.id}`, false);
   const canSplit = !isReadOnly && unit.status !== 'checked_out' && getStrengthTotal(unit) > 1;
   return (
     <>

@@ -1,7 +1,7 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import type { Unit } from '../../domain/entities/unit';
 import { addUnitIds, toggleUnitId } from '../../domain/units/unit-selection';
-import { useDeployment } from '../application';
+import { useDeployment, useRouteState } from '../application';
 import { Pane, VirtualList } from '../components';
 import { CheckInActions } from './check-in-actions';
 import { SelectionActions } from './selection-actions';
@@ -25,8 +25,12 @@ export function UnitListPane({ openUnitId, onOpenUnit }: UnitListPaneProps): Rea
   const { filter, hasGroupFilter } = control;
   const pages = useUnitPages(filter);
   // Null outside the selection mode.
-  const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
-  const toggleUnit = useCallback(({ id }: Unit) => setSelectedIds((ids) => toggleUnitId(ids ?? [], id)), []);
+  const [storedIds, setSelectedIds] = useRouteState<string[] | null>('selection', null);
+  const selectedIds = isReadOnly ? null : storedIds;
+  const toggleUnit = useCallback(
+    ({ id }: Unit) => setSelectedIds((ids) => toggleUnitId(ids ?? [], id)),
+    [setSelectedIds],
+  );
 
   const shortcuts = selectedIds && (
     <SelectionShortcuts

@@ -45,7 +45,7 @@ function StatusKeys({ unit }: { unit: Unit }): ReactNode {
 export function UnitStatusTiles({ unit, task }: { unit: Unit; task: Task | undefined }): ReactNode {
   const language = useLanguage();
   const messages = unitActionMessages[language];
-  const { dialog, openDialog } = useUnitDialog();
+  const { dialog, openDialog } = useUnitDialog(unit.id);
   return (
     <>
       <Tile>

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { UNIT_STATUS_FILTERS, type UnitFilter, type UnitStatusFilter } from '../../domain/units/unit-filter';
-import { useDeployment, useIsScreenFocused } from '../application';
+import { useDeployment, useIsScreenFocused, useRouteState } from '../application';
 
 export const LIST_SORT_ORDERS = ['newest', 'number', 'longest_wait'] as const;
 
@@ -28,7 +28,7 @@ export function useUnitFilter(): UnitFilterControl {
   const status = UNIT_STATUS_FILTERS.find((value) => value === parameters.status) ?? defaultStatus;
   const defaultSort = CHRONOLOGICAL_FILTERS.includes(status) ? 'newest' : 'longest_wait';
   const sort = LIST_SORT_ORDERS.find((value) => value === parameters.sort) ?? defaultSort;
-  const [search, setSearch] = useState('');
+  const [search, setSearch] = useRouteState('search', '');
 
   // A link from another screen must show all of its units, so it clears the search.
   const isFocused = useIsScreenFocused();
