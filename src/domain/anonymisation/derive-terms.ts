@@ -26,6 +26,11 @@ function listOrganizationNames(): string[] {
   ]);
 }
 
+/** Adds "Schmitz/ 0171 1234567" for "Schmitz/0171 1234567", where the name is not a word of its own. */
+function addDetachedNames(names: Iterable<string>): Set<string> {
+  return new Set([...names].flatMap((name) => [name, name.replace(/(?<![\d ])(?=\+\d|0\d{3})/g, ' ')]));
+}
+
 /** Words with a digit, initials and the parts of an email address would also match strengths, dates and plates. */
 function listNameWords(name: string): string[] {
   const words = name.replace(/\S*[@\d]\S*/g, ' ').match(/[\p{L}\p{M}'’]+/gu) ?? [];
@@ -72,12 +77,12 @@ export function deriveTerms(sources: TermSources): Term[] {
     }
   }
 
-  for (const name of sources.personNames)
+  for (const name of addDetachedNames(sources.personNames))
     addName(
       name,
       tokenizeText(name).filter((token) => !unitTokens.has(token)),
     );
-  for (const name of sources.correspondents)
+  for (const name of addDetachedNames(sources.correspondents))
     addName(
       name,
       tokenizeText(hideOrganizations(name)).filter((token) => !contextTokens.has(token)),

@@ -22,6 +22,8 @@ test.each([
   [{ contact_name: 'Johannes Adler' }, 'Johannes und Adler', '_ und _'],
   [{ contact_name: 'Kit Command' }, 'Kit called command', '_ called command'],
   [{ writer_name: 'M. T.' }, 'signed M. T. at 5 m', 'signed _ _ at 5 m'],
+  [{ contact_name: 'Schmitz/01711234567', sender: 'Kaya0171/7654321' }, 'Schmitz und Kaya', '_ und _'],
+  [{}, 'call 0171\u00a01234567 or +49\u202f171\u20117654321', 'call _ or _'],
   [{ contact_name: '王' }, '王 called', '_ called'],
   [{ contact_name: 'Florian 0171 1234567' }, 'Florian called', '_ called'],
   [
