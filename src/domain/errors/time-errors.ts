@@ -2,6 +2,7 @@ export const TIME_ERROR_STATUSES = {
   timestamp_invalid: 400,
   time_of_day_missing: 400,
   time_of_day_invalid: 400,
+  time_is_duration: 400,
   date_invalid: 400,
   date_order_ambiguous: 400,
   time_repeated: 400,

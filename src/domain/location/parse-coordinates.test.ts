@@ -38,6 +38,8 @@ describe('parseCoordinates', () => {
   test.each([
     ['', 'coordinates_invalid'],
     ['50,33', 'coordinates_invalid'],
+    ['50,6,9', 'coordinates_invalid'],
+    ['50° 20.136', 'coordinates_invalid'],
     ['N 50.3 S 6.9', 'coordinates_invalid'],
     ['50.3 186.9', 'coordinates_out_of_range'],
     ["50°61' 6°10'", 'coordinates_out_of_range'],

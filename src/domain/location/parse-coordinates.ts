@@ -11,6 +11,8 @@ const SEPARATOR = '(?: ?[,;/] ?| )';
 const SIGNED_PAIR_PATTERN = new RegExp(
   `^(?<firstMark>[+-])?(?<first>${MARKED_ANGLE})${SEPARATOR}(?<secondMark>[+-])?(?<second>${MARKED_ANGLE})$`,
 );
+/** "50,33" and "50° 20.1" can each be one angle, and in "50,6,9" either comma can be the decimal one. */
+const AMBIGUOUS_PAIR_PATTERN = new RegExp(String.raw`^[+-]?\d+(?:(?:,\d+){1,2}°?| ?° ?${NUMBER})$`);
 /** O is the German letter for east. */
 const LETTERED_PAIR_PATTERNS = [
   `(?<firstMark>[NSEOW]) ?(?<first>${ANGLE})${SEPARATOR}?(?<secondMark>[NSEOW]) ?(?<second>${ANGLE})`,
@@ -50,8 +52,7 @@ export function parseCoordinates(text: string): Coordinates {
   const gridCoordinates = parseGridReference(normalizedText);
   if (gridCoordinates) return gridCoordinates;
 
-  // "50,33" is one number with a decimal comma, not the pair 50 and 33.
-  const patterns = /^[+-]?\d+,\d+°?$/.test(normalizedText)
+  const patterns = AMBIGUOUS_PAIR_PATTERN.test(normalizedText)
     ? []
     : [SIGNED_PAIR_PATTERN, ...LETTERED_PAIR_PATTERNS];
   const groups = patterns.map((pattern) => pattern.exec(normalizedText)?.groups).find(Boolean);

@@ -51,6 +51,11 @@ describe('parseTimestamp', () => {
     ['15:3', 'timestamp_invalid'],
     ['14153', 'timestamp_invalid'],
     ['14.03.2025', 'time_of_day_missing'],
+    ['14 March 2025', 'time_of_day_missing'],
+    ['14.03. 2025', 'time_of_day_missing'],
+    ['8h', 'time_is_duration'],
+    ['2 hrs', 'time_is_duration'],
+    ['in 2 Std.', 'time_is_duration'],
     ['2401', 'time_of_day_invalid'],
     ['13:30 pm', 'time_of_day_invalid'],
     ['321200', 'date_invalid'],
@@ -121,6 +126,14 @@ describe('resolveTimestampInput', () => {
     const input = createTimestampInput(timestamp, new Date('2024-10-27T04:00:00+01:00'), 'de');
     expect(input.text).toBe(expectedText);
     expect(resolveTimestampInput(input)).toBe(timestamp.replace(':30+', ':00+'));
+  });
+
+  test.each([
+    ['gestern 22:00', '2025-03-14T23:59:00+01:00', 'past', '2025-03-13T22:00:00+01:00'],
+    ['heute 06:00', '2025-03-15T00:01:00+01:00', 'future', '2025-03-15T06:00:00+01:00'],
+    ['0000', '2025-03-14T23:59:00+01:00', 'past', '2025-03-15T00:00:00+01:00'],
+  ])('the tolerance does not shift the day of %j typed at %s', (text, typedAt, direction, expected) => {
+    expect(resolveTimestampInput({ text, typedAt, direction })).toBe(expected);
   });
 
   test('an unreadable text is an error of its field', () => {

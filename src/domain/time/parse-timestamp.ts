@@ -48,14 +48,20 @@ function createRepeatedTimeError(timestamps: readonly Timestamp[]): AppError {
 
 /**
  * Reads a tactical time (`141530MAR25`, `141530`), a time of day, or a date with a time. Missing date parts give the
- * occurrence nearest to `now` in `direction`. Throws an `AppError` that names the cause.
+ * occurrence nearest to `now` in `direction`, or up to `toleranceMs` against it.
+ * Throws an `AppError` that names the cause.
  */
-export function parseTimestamp(text: string, now: Date, direction: TimeDirection = 'past'): Timestamp {
-  const parts = parseTimestampParts(text);
+export function parseTimestamp(
+  text: string,
+  now: Date,
+  direction: TimeDirection = 'past',
+  toleranceMs = 0,
+): Timestamp {
+  const parts = parseTimestampParts(text, now.getFullYear());
   const sign = direction === 'past' ? -1 : 1;
   const hasFullDate = parts.year !== undefined || parts.dayOffset !== undefined;
   const isInDirection = (instantMs: number): boolean =>
-    hasFullDate || sign * (instantMs - now.getTime()) >= 0;
+    hasFullDate || sign * (instantMs - now.getTime()) >= -toleranceMs;
   const dates = (hasFullDate ? [parts.dayOffset ?? 0] : SEARCH_STEPS.map((step) => sign * step))
     .map((step) => getCandidateDate(parts, now, step))
     .filter((date) => date[0] >= 1970 && isExists(...date));

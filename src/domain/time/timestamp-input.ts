@@ -18,11 +18,11 @@ const WATCH_TOLERANCE_MS = 2 * MINUTE_MS;
 export function resolveTimestampInput(
   input: TimestampInput | undefined,
   fieldPath = 'occurred_at',
+  toleranceMs = WATCH_TOLERANCE_MS,
 ): Timestamp | undefined {
   if (!input?.text.trim()) return undefined;
-  const toleranceMs = input.direction === 'past' ? WATCH_TOLERANCE_MS : -WATCH_TOLERANCE_MS;
   try {
-    return parseTimestamp(input.text, new Date(Date.parse(input.typedAt) + toleranceMs), input.direction);
+    return parseTimestamp(input.text, new Date(input.typedAt), input.direction, toleranceMs);
   } catch (error) {
     const { code, parameters } = toAppError(error);
     throw createFieldError(fieldPath, code, parameters);

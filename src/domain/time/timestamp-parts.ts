@@ -62,6 +62,7 @@ const DATE_PATTERNS = [
 const TIME_PATTERN =
   /^(?<hour>\d\d?)(?:[:.,h ]?(?<minute>\d\d)(?::(?<second>\d\d)(?:\.\d+)?)?)? ?(?:(?<meridiem>[ap])\.?m\.?)? ?(?:(?<zone>z)|(?:utc)?(?<sign>[+-])(?<offsetHours>0\d|1[0-4]):(?<offsetMinutes>00|30|45))?$/;
 const ZONED_TIME_PATTERN = /^(?<hour>\d\d)(?<minute>\d\d) ?(?<zone>[ab])$/;
+const DURATION_PATTERN = /^(?:in |\+)?\d\d? ?(?:h|hrs?|hours?|std|stunden?|min|minute[ns])\.?$/;
 
 function readDate(groups: Groups): Pick<TimestampParts, 'year' | 'month' | 'day' | 'dayOffset'> {
   const { first, second, monthName, dayName } = groups;
@@ -106,17 +107,28 @@ function readTime(groups: Groups): TimestampParts {
   };
 }
 
-export function parseTimestampParts(text: string): TimestampParts {
-  const foldedText = foldText(normalizeSingleLine(text).normalize('NFKC')).replace(
-    / ?(?:uhr|hrs|(?<![a-z])h)$/,
-    '',
-  );
+/** In "14 March 2025" the last number is the year, not 20:25. */
+function endsWithYear({ year, spacedYear, dayName, time }: Groups, referenceYear: number): boolean {
+  return !year && !spacedYear && !dayName && Math.abs(Number(time) - referenceYear) <= 1;
+}
+
+export function parseTimestampParts(text: string, referenceYear: number): TimestampParts {
+  const fullText = foldText(normalizeSingleLine(text).normalize('NFKC'));
+  if (DURATION_PATTERN.test(fullText)) {
+    throw new AppError('time_is_duration', 'Ambiguous timestamp: text can be a duration');
+  }
+  const foldedText = fullText.replace(/ ?(?:uhr|hrs|(?<![a-z])h)$/, '');
   const tacticalGroups = TACTICAL_PATTERN.exec(foldedText)?.groups;
   if (tacticalGroups) return { ...readDate(tacticalGroups), ...readTime(tacticalGroups) };
 
   const dateGroups = DATE_PATTERNS.map((pattern) => pattern.exec(foldedText)?.groups).find(Boolean);
   const timeText = dateGroups ? dateGroups.time : foldedText;
-  if (timeText === undefined) throw new AppError('time_of_day_missing', 'Invalid timestamp: no time of day');
+  if (
+    timeText === undefined ||
+    (dateGroups && foldedText === fullText && endsWithYear(dateGroups, referenceYear))
+  ) {
+    throw new AppError('time_of_day_missing', 'Invalid timestamp: no time of day');
+  }
   const timeGroups = (ZONED_TIME_PATTERN.exec(timeText) ?? TIME_PATTERN.exec(timeText))?.groups;
   // "10:00-11:00" is a range. A negative offset needs the ISO separator, seconds or "UTC".
   const isRange = timeGroups?.sign === '-' && !timeGroups.second && !/\dt\d|utc/.test(foldedText);

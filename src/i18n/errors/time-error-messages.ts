@@ -6,6 +6,7 @@ export const timeErrorMessages: ErrorCatalog<keyof typeof TIME_ERROR_STATUSES> =
     timestamp_invalid: 'Enter a time such as 1530 or 14.3. 15:30.',
     time_of_day_missing: 'Add the time of day, for example 14.3. 15:30.',
     time_of_day_invalid: 'This time does not exist. Hours go up to 23 (12 with am or pm), minutes up to 59.',
+    time_is_duration: 'This looks like a duration. Enter a time of day, such as 0800.',
     date_invalid: 'This date does not exist. Check the day and the month.',
     date_order_ambiguous: 'The order of day and month is unclear. Write day.month., for example 14.3. 15:30.',
     time_repeated: ({ first, second }) =>
@@ -17,6 +18,7 @@ export const timeErrorMessages: ErrorCatalog<keyof typeof TIME_ERROR_STATUSES> =
     timestamp_invalid: 'Bitte eine Zeit wie 1530 oder 14.3. 15:30 eingeben.',
     time_of_day_missing: 'Bitte die Uhrzeit ergänzen, zum Beispiel 14.3. 15:30.',
     time_of_day_invalid: 'Diese Uhrzeit gibt es nicht. Stunden gehen bis 23, Minuten bis 59.',
+    time_is_duration: 'Das sieht wie eine Dauer aus. Bitte eine Uhrzeit wie 0800 eingeben.',
     date_invalid: 'Dieses Datum gibt es nicht. Bitte Tag und Monat prüfen.',
     date_order_ambiguous:
       'Die Reihenfolge von Tag und Monat ist unklar. Bitte Tag.Monat. schreiben, zum Beispiel 14.3. 15:30.',
