@@ -1,7 +1,7 @@
 import { changesDeployment, type DeploymentPlan } from '../../domain/backup/restore-plan';
-import { toCompactKey } from '../../domain/check-in/rank-by-query';
 import type { Unit } from '../../domain/entities/unit';
 import type { Language } from '../../domain/language';
+import { findOrganizationByName } from '../../domain/organizations/match-organization';
 import { SEEDED_ORGANIZATIONS, type Organization } from '../../domain/organizations/organization';
 import { insertRows } from '../database/insert-rows';
 import type { DatabaseTransaction } from '../database/schema';
@@ -23,11 +23,6 @@ export function listRecordedOrganizations(replay: Replay, rows: readonly BackupR
   );
 }
 
-function findByName(organizations: readonly Organization[], name: string): Organization | undefined {
-  const toNameKey = (text: string): string => toCompactKey(text) || text;
-  return organizations.find((organization) => toNameKey(organization.name) === toNameKey(name));
-}
-
 /** Anonymisation deletes an organization that is named after a person; an older backup must not bring it back. */
 function isOnlyInAnonymisedDeployments(organizationId: string, plans: readonly DeploymentPlan[]): boolean {
   const usingPlans = plans.filter(({ organizations }) =>
@@ -47,7 +42,7 @@ async function linkOrganizations(
   const aliases: Record<string, string> = {};
   for (const organization of plan.organizations) {
     if (deviceOrganizations.some(({ id }) => id === organization.id)) continue;
-    const deviceOrganization = findByName(deviceOrganizations, organization.name);
+    const deviceOrganization = findOrganizationByName(organization.name, deviceOrganizations);
     if (deviceOrganization) aliases[deviceOrganization.id] = organization.id;
     else await insertRows(transaction, 'organizations', [organization]);
   }
@@ -65,7 +60,8 @@ export async function restoreOrganizations(
   const newOrganizations = fileOrganizations.filter(({ id, name }) => {
     const isEditedSeed = SEEDED_ORGANIZATIONS.some((seededOrganization) => seededOrganization.id === id);
     return (
-      (isEditedSeed || !findByName(deviceOrganizations, name)) && !isOnlyInAnonymisedDeployments(id, plans)
+      (isEditedSeed || !findOrganizationByName(name, deviceOrganizations)) &&
+      !isOnlyInAnonymisedDeployments(id, plans)
     );
   });
   await insertRows(transaction, 'organizations', newOrganizations, 'IGNORE');

@@ -61,3 +61,32 @@ test.each([
     fields: { [field]: { code } },
   });
 });
+
+test('a callsign without the usual prefix of its organization is a duplicate @req:duplicate-check', async () => {
+  const { checkInTestUnit } = await createTestDeployment();
+  await checkInTestUnit({ callsign: 'Florian Sinzig 1/46-1' });
+  await expect(checkInTestUnit({ callsign: 'Sinzig 1/46-1' })).rejects.toMatchObject({
+    code: 'duplicate_unit',
+  });
+});
+
+test('keeps a company name beside a typed home station', async () => {
+  const { checkInTestUnit } = await createTestDeployment();
+  expect(await checkInTestUnit({ org: 'Firma Müller Bau', home_station: 'Sinzig' })).toMatchObject({
+    home_station: 'Müller Bau, Sinzig',
+  });
+});
+
+test('a dash or a negation counts as no vehicle, and an unknown plate as one', async () => {
+  const { checkInTestUnit } = await createTestDeployment();
+  const additional_vehicles = [
+    { type: 'keins' },
+    { type: 'none', plate: 'n/a' },
+    { type: 'zu Fuß', plate: '-' },
+    { type: 'Kein Fahrzeug' },
+    { plate: 'unbekannt' },
+  ];
+  expect((await checkInTestUnit({ vehicle: '-', plate: '-', additional_vehicles })).vehicles).toMatchObject([
+    { plate: 'unbekannt' },
+  ]);
+});

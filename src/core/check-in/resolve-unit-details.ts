@@ -1,5 +1,6 @@
 import { listVehicles, type UnitDetails } from '../../domain/check-in/check-in-schema';
 import type { UnitFields } from '../../domain/entities/unit';
+import { mergeHomeStations } from '../../domain/organizations/merge-home-stations';
 import type { CommandScope } from '../database/run-command';
 import { resolveOrganization } from '../organizations/resolve-organization';
 
@@ -26,7 +27,7 @@ export async function resolveUnitDetails(
     org_name: organization.name,
     org_abbreviation: organization.abbreviation,
     org_color: organization.color,
-    home_station: fields.home_station ?? homeStation,
+    home_station: mergeHomeStations(homeStation, fields.home_station),
     vehicles: listVehicles(details),
   };
 }

@@ -1,5 +1,6 @@
+import { toCallsignKey } from '../../domain/check-in/callsign-key';
 import { listVehicles, unitDetailsSchema } from '../../domain/check-in/check-in-schema';
-import { toCallsignKey, toPlateKey } from '../../domain/check-in/duplicate-keys';
+import { toPlateKey } from '../../domain/check-in/duplicate-keys';
 import type { Unit } from '../../domain/entities/unit';
 import { AppError } from '../../domain/errors/app-error';
 import { parseInput } from '../../domain/input/parse-input';

@@ -1,6 +1,7 @@
-import { toCallsignKey, toPlateKey } from '../check-in/duplicate-keys';
-import { toCompactKey } from '../check-in/rank-by-query';
+import { toCallsignKey } from '../check-in/callsign-key';
+import { toPlateKey } from '../check-in/duplicate-keys';
 import type { AnnouncedUnitFields } from '../entities/unit';
+import { toCompactKey } from '../input/text';
 import { findOrganization } from '../organizations/match-organization';
 import type { Organization } from '../organizations/organization';
 import { getUnitName } from '../units/unit-labels';

@@ -1,4 +1,4 @@
-import { toCompactKey } from '../check-in/rank-by-query';
+import { toCompactKey } from '../input/text';
 
 /** The recognized headers of each field, most specific first. */
 const HEADERS_BY_FIELD = {

@@ -1,5 +1,6 @@
 import type { VehicleFormValues } from '../check-in/form-values';
 import { createFieldError, parseInput } from '../input/parse-input';
+import { DASH_PATTERN, UNKNOWN_PATTERN } from '../input/placeholders';
 import { resolveTimestampInput } from '../time/timestamp-input';
 import { HOUR_MS, toTimestamp } from '../time/timestamp';
 import { RANKS } from '../check-in/parse-strength';
@@ -10,8 +11,6 @@ import type { ColumnMapping } from './detect-columns';
 
 /** A time of day that passed this recently belongs to a late unit, not to tomorrow. */
 const LATE_ARRIVAL_TOLERANCE_MS = 6 * HOUR_MS;
-const DASH_PATTERN = /^[-–—./]+$/;
-const UNKNOWN_PATTERN = /^(\?+|n\/?a|#n\/?[av]|k\.? ?a\.?|null|none|tbd|unknown|unbekannt|offen)$/i;
 /** The apostrophe with which a CSV export keeps `1/44` from becoming a date. */
 const TEXT_MARKER_PATTERN = /^'(?!\p{Ll})/u;
 
@@ -51,7 +50,7 @@ function splitList(text: string, separator: RegExp): string[] {
 
 /** A type such as "Engine, Type 1" is split only if there are several plates or each part is a known type. */
 function splitVehicles({ vehicle = '', plate = '' }: RowValues): VehicleFormValues[] {
-  const plates = splitList(plate, /[\n;,+]| \/ /);
+  const plates = splitList(plate, /[\n;,+]| \/ |(?<=\d)\/(?=\p{L})/u);
   const types = splitList(vehicle, /[\n;+]|, | \/ /);
   const isList =
     plates.length > 1 || (types.length > 1 && types.every((type) => findVehiclePresets(type).length > 0));
@@ -85,18 +84,16 @@ export function parseRow(
   now: Date,
 ): Announcement {
   const values = collectValues(cells, mapping, headerCells);
-  const arrivalInput = values.expected_at
-    ? {
-        text: values.expected_at,
-        typedAt: toTimestamp(now.getTime() - LATE_ARRIVAL_TOLERANCE_MS),
-        direction: 'future' as const,
-      }
-    : null;
+  const arrivalInput = {
+    text: values.expected_at ?? '',
+    typedAt: toTimestamp(now),
+    direction: 'future' as const,
+  };
   return parseInput(announcementSchema, {
     ...values,
     vehicles: splitVehicles(values),
     // A trailer's row, or a template's unfilled one, has only zeros.
     strength: getStrengthText(values)?.replace(/^[0/ ]+$/, ''),
-    expected_at: resolveTimestampInput(arrivalInput, 'expected_at'),
+    expected_at: resolveTimestampInput(arrivalInput, 'expected_at', LATE_ARRIVAL_TOLERANCE_MS),
   });
 }

@@ -140,6 +140,19 @@ test.each([
   await expect(parseUnitList(bytes, fileName)).rejects.toMatchObject({ name: 'AppError', code });
 });
 
+test('a named day counts from the date of the import, also early in the morning', async () => {
+  const bytes = Buffer.from('Unit;ETA\nA;heute 08:00\nB;morgen 08:00\nC;23:00');
+  const { units } = await parseUnitList(bytes, 'units.csv', { now: new Date('2025-03-14T03:00:00+01:00') });
+  expect(units.map(({ expected_at }) => expected_at)).toEqual(
+    ['14T08:00', '15T08:00', '13T23:00'].map((time) => `2025-03-${time}:00+01:00`),
+  );
+});
+
+test('splits two plates at a slash', async () => {
+  const { units } = await parseText('Unit;Plate\nA;AW-1/AW-2');
+  expect(units[0].vehicles).toMatchObject([{ plate: 'AW-1' }, { plate: 'AW-2' }]);
+});
+
 test('reads a workbook of 10,000 rows', async () => {
   const rows = Array.from({ length: 10_000 }, (_, index) => [`Florian ${index}`]);
   expect((await parseWorkbook({ Units: [['Callsign'], ...rows] })).units).toHaveLength(10_000);

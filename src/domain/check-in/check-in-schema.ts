@@ -9,6 +9,7 @@ import {
   timestampSchema,
 } from '../input/field-schemas';
 import { createIssueOptions } from '../input/parse-input';
+import { isAbsentValue } from '../input/placeholders';
 import { getStrengthTotal } from '../units/strength';
 import { findVehiclePresets, isTrailerType } from '../vehicles/vehicle-presets';
 import { MAX_RANK_COUNT } from './parse-strength';
@@ -75,10 +76,11 @@ export type UnitDetails = z.output<typeof unitDetailsSchema>;
 export type UnitDetailsInput = z.input<typeof unitDetailsSchema>;
 export type CheckInInput = z.input<typeof checkInSchema>;
 
-/** Drops blank rows and the preset for a crew on foot. */
+/** Drops blank rows, rows such as "-" or "none", and the preset for a crew on foot. */
 export function toVehicles(rows: readonly z.output<typeof vehicleSchema>[]): Vehicle[] {
   return rows.flatMap(({ type, plate, is_trailer }) => {
-    if (!plate && (!type || findVehiclePresets(type)[0]?.vehicle_kind === 'none')) return [];
+    const hasType = !isAbsentValue(type) && findVehiclePresets(type ?? '')[0]?.vehicle_kind !== 'none';
+    if (!hasType && isAbsentValue(plate)) return [];
     return { type: type ?? '', plate: plate ?? '', is_trailer: is_trailer ?? isTrailerType(type ?? '') };
   });
 }

@@ -16,6 +16,8 @@ test.each([
   ['plate', 'K.A.', 'k.a.', false],
   ['plate', 'WST-XXX', 'WST-XXX', false],
   ['callsign', '', '', false],
+  ['callsign', 'ohne', 'ohne', false],
+  ['callsign', 'k.A.', 'k. A.', false],
   ['callsign', 'Florian Sinzig 1/46-1', 'Fl. Sinzig 01-46-01', true],
   ['callsign', 'Florian Köln 1-HLF20-1', 'florian  koeln 01 HLF 20 01', true],
   ['callsign', 'Florian Sinzig 1/11-1', 'Florian Sinzig 11/1-1', false],

@@ -1,6 +1,7 @@
 import type { UnitFields } from '../entities/unit';
-import { foldText } from '../input/text';
-import { toCompactKey } from './rank-by-query';
+import { toCompactKey } from '../input/text';
+import { SEEDED_ORGANIZATIONS } from '../organizations/organization';
+import { toCallsignKey } from './callsign-key';
 
 /** Null for a placeholder such as "ohne", "k.A." or "WST-XXX": a real plate has a digit other than 0. */
 export function toPlateKey(plate: string): string | null {
@@ -8,22 +9,10 @@ export function toPlateKey(plate: string): string | null {
   return /[1-9]/.test(key) ? key : null;
 }
 
-const PREFIX_BY_ABBREVIATION = new Map([
-  ['fl', 'florian'],
-  ['flo', 'florian'],
-  ['he', 'heros'],
-  ['rk', 'rotkreuz'],
-]);
-
-/** Ignores case, separators, leading zeros and an abbreviated prefix, and keeps the digit groups apart. */
-export function toCallsignKey(callsign: string): string | null {
-  const tokens = foldText(callsign).match(/\p{L}+|\d+/gu) ?? [];
-  const key = tokens
-    .map(
-      (token, index) => (index === 0 && PREFIX_BY_ABBREVIATION.get(token)) || token.replace(/^0+(?=\d)/, ''),
-    )
-    .join(' ');
-  return key || null;
+/** The organization implies its usual prefix, so people often leave it out. */
+function removeImpliedPrefix(callsignKey: string, organizationId: string): string {
+  const prefix = SEEDED_ORGANIZATIONS.find(({ id }) => id === organizationId)?.callsign_prefixes[0];
+  return prefix ? callsignKey.replace(new RegExp(`^${prefix} `, 'i'), '') : callsignKey;
 }
 
 /** Two present units that share one of these keys are duplicates. */
@@ -34,6 +23,6 @@ export function listDuplicateKeys(unit: Pick<UnitFields, 'org_id' | 'callsign' |
     if (plateKey) keys.add(`plate:${plateKey}`);
   }
   const callsignKey = toCallsignKey(unit.callsign ?? '');
-  if (callsignKey) keys.add(`callsign:${unit.org_id}:${callsignKey}`);
+  if (callsignKey) keys.add(`callsign:${unit.org_id}:${removeImpliedPrefix(callsignKey, unit.org_id)}`);
   return [...keys];
 }

@@ -133,6 +133,11 @@ test.each([
   ['Command Trailer', true],
   ['LKW mit Anhänger', false],
   ['Truck with trailer', false],
+  ['Truck w/ trailer', false],
+  ['GKW+Anhänger', false],
+  ['Pickup & boat', false],
+  ['Tractor-trailer', false],
+  ['Boot', true],
   ['ABC-Erkunder', false],
 ])('%s is a trailer: %s', (type, expected) => {
   expect(isTrailerType(type)).toBe(expected);

@@ -27,6 +27,7 @@ test.each([
   ['1/2/3', '1/2/3/6'],
   ['1/1/2', '1/1/2/4'],
   ['1-2-6', '1/2/6/9'],
+  ['1 - 2 - 6', '1/2/6/9'],
   ['1,2,6,9', '1/2/6/9'],
   ['1.2.6', '1/2/6/9'],
   [' 1/2/6/=9\u00a0', '1/2/6/9'],
@@ -60,7 +61,7 @@ test.each([
     '01:08:00',
     '38749',
   ].map((text) => [text, 'strength_is_date']),
-  ...['6-9', '1,5', '1/2/', 'Gruppe', '1//6/7'].map((text) => [text, 'strength_format']),
+  ...['6-9', '6 - 9', '1/8 + 2', '1,5', '1/2/', 'Gruppe', '1//6/7'].map((text) => [text, 'strength_format']),
   [' ', 'strength_empty'],
 ])('refuses %j with %s @req:strength-rule', (text, code) => {
   expect(() => parseStrength(text)).toThrow(expect.objectContaining({ name: 'AppError', code }));

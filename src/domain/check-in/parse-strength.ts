@@ -21,10 +21,15 @@ function createStrengthError(code: ErrorCode, cause: string, parameters?: ErrorP
   return new AppError(code, `Cannot parse strength: ${cause}`, { parameters });
 }
 
-function parseCounts(text: string): number[] {
+function splitFields(text: string): string[] {
   // With two numbers these separators would be a range or a decimal number.
-  const fields = /^\d+([.,-]\d+){2,}$/.test(text) ? text.split(/[.,-]/) : text.split(/[/\\|:;+ ]/);
-  return fields.map((field, index) => {
+  if (/^\d+([.,-]\d+){2,}$/.test(text)) return text.split(/[.,-]/);
+  // Beside another separator, as in "1/8 + 2", a plus sign adds persons of an unknown rank.
+  return text.split(/^[\d+]+$/.test(text) ? '+' : /[/\\|:; ]/);
+}
+
+function parseCounts(text: string): number[] {
+  return splitFields(text).map((field, index) => {
     if (field === '-' || (field === '' && index === 0)) return 0;
     if (/^-\d+$/.test(field)) {
       throw createStrengthError('strength_out_of_range', 'negative count', { max: MAX_RANK_COUNT });
@@ -72,7 +77,7 @@ export function parseStrength(text: string): Strength {
   if (DATE_PATTERNS.some((pattern) => pattern.test(normalizedText))) {
     throw createStrengthError('strength_is_date', 'ambiguous, the text is a date or time');
   }
-  const compactText = normalizedText.replace(/ ?([/\\|:;+=(),.]) ?/g, '$1');
+  const compactText = normalizedText.replace(/ ?([/\\|:;+=(),.]) ?/g, '$1').replace(/(\d) - (?=\d)/g, '$1-');
   const [, countsText = compactText, totalText] = EXPLICIT_TOTAL_PATTERN.exec(compactText) ?? [];
   const counts = parseCounts(countsText);
   const statedTotal = totalText ? Number(totalText) : counts.length === 4 ? counts.pop() : undefined;

@@ -1,9 +1,4 @@
-import { foldText } from '../input/text';
-
-/** Ignores case, spaces and punctuation: "LF-20" and "lf 20" both give "lf20". */
-export function toCompactKey(text: string): string {
-  return foldText(text).replace(/[^\p{L}\p{N}]/gu, '');
-}
+import { toCompactKey } from '../input/text';
 
 function getMatchRank(keys: readonly string[], queryKey: string): number {
   return [

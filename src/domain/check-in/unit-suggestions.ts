@@ -1,9 +1,9 @@
 import type { AnnouncedUnitFields } from '../entities/unit';
 import { MAX_SHORT_TEXT_LENGTH } from '../input/field-schemas';
-import { foldText, splitSearchTerms } from '../input/text';
+import { foldText, splitSearchTerms, toCompactKey } from '../input/text';
 import { ANONYMISED_PLACEHOLDER } from '../log/log-entry';
-import { toCallsignKey, toPlateKey } from './duplicate-keys';
-import { toCompactKey } from './rank-by-query';
+import { toCallsignKey } from './callsign-key';
+import { toPlateKey } from './duplicate-keys';
 
 export type SuggestedFields = Pick<
   AnnouncedUnitFields,

@@ -1,10 +1,10 @@
 import type { Unit } from '../entities/unit';
-import { foldText } from '../input/text';
+import { splitKeyTokens } from '../input/text';
 import type { StayFilter } from './export-options';
 
 /** "OV Köln-Porz" and "ov koeln porz" are one home station. */
 export function toHomeStationKey(homeStation: string | null | undefined): string {
-  return foldText(homeStation ?? '').replace(/[\s.-]+/g, ' ');
+  return splitKeyTokens(homeStation ?? '').join(' ');
 }
 
 /** `unitId` and the stays that repeated check-ins link to it. */

@@ -32,6 +32,16 @@ export function foldText(text: string): string {
     .replace(/[\u0300-\u036f\u00ad]/g, '');
 }
 
+/** Ignores case, spaces and punctuation: "LF-20" and "lf 20" both give "lf20". */
+export function toCompactKey(text: string): string {
+  return foldText(text).replace(/[^\p{L}\p{N}]/gu, '');
+}
+
+/** The folded runs of letters and of digits: "KatS-Zug1" gives `['kats', 'zug', '1']`. */
+export function splitKeyTokens(text: string): string[] {
+  return foldText(text).match(/\p{L}+|\d+/gu) ?? [];
+}
+
 /** The folded words of a search query; a match must contain all of them. */
 export function splitSearchTerms(query: string): string[] {
   return foldText(normalizeText(query)).split(/\s+/).filter(Boolean);

@@ -1,5 +1,5 @@
-import { toCompactKey } from '../check-in/rank-by-query';
 import { createFieldError } from '../input/parse-input';
+import { toCompactKey } from '../input/text';
 import { SEEDED_ORGANIZATIONS, type Organization } from './organization';
 
 export interface OrganizationMatch {
@@ -27,27 +27,64 @@ export function hasOrganizationName({ id, name }: Organization, text: string): b
   return [name, ...seededNames].map(toMatchKey).includes(toMatchKey(text));
 }
 
-/** The organizations that have `text` as their name, or else as their abbreviation or an alias. */
-function listOrganizationsNamed(text: string, organizations: readonly Organization[]): Organization[] {
+export function findOrganizationByName(
+  text: string,
+  organizations: readonly Organization[],
+): Organization | undefined {
   const key = toMatchKey(text);
-  const namedOrganization = organizations.find(({ name }) => toMatchKey(name) === key);
-  if (namedOrganization) return [namedOrganization];
+  return organizations.find(({ name }) => toMatchKey(name) === key);
+}
+
+function listSeededMatches(key: string, organizations: readonly Organization[]): Organization[] {
   return organizations.filter(({ id }) => SEEDED_KEYS_BY_ID.get(id)?.includes(key));
 }
 
-/** The matches of the longest leading name or alias. More than one means that it is ambiguous. */
-function listMatches(text: string, organizations: readonly Organization[]): OrganizationMatch[] {
-  const words = text.trim().split(/\s+/);
-  for (let wordCount = words.length; wordCount > 0; wordCount--) {
-    const candidates = listOrganizationsNamed(words.slice(0, wordCount).join(' '), organizations);
-    if (candidates.length === 0) continue;
-    const remainder = words.slice(wordCount).join(' ');
-    return candidates.map((organization) => {
-      const repeatsName = listOrganizationsNamed(remainder, organizations).includes(organization);
-      return { organization, homeStation: remainder && !repeatsName ? remainder : null };
-    });
+/** The organizations that have `text` as their name, or else as their abbreviation or an alias. */
+function listOrganizationsNamed(text: string, organizations: readonly Organization[]): Organization[] {
+  const namedOrganization = findOrganizationByName(text, organizations);
+  return namedOrganization ? [namedOrganization] : listSeededMatches(toMatchKey(text), organizations);
+}
+
+/** Ordinary words that also start unrelated names, as in "El Paso Fire Department" or "Red Cross Youth". */
+const WHOLE_TEXT_KEYS = new Set(
+  `andere army command contractor el ema fire k9 kit military mountainrescue other police redcross sonstige tel utility
+  volunteers`.split(/\s+/),
+);
+const LEGAL_FORM_PATTERN = /,? (e\. ?V\.?|eV|gGmbH)(?= |$)/i;
+/** The text continues the name instead of stating a location. */
+const NAME_CONTINUATION_PATTERN = /^(&|\+|(and|und|youth|jugend)\b)/i;
+
+/** Removes what separates a location from the preceding name, as in "(Sinzig)", "- Sinzig" or "of New York". */
+function trimLocation(text: string): string {
+  return text.replace(/^[\s.,:/)–-]+((of|der) )?/, '').replace(/^\(([^()]*)\)/, '$1');
+}
+
+/** The seeded organizations with the longest name or alias that starts `text`, and the rest of `text`. */
+function findLeadingName(
+  text: string,
+  organizations: readonly Organization[],
+): { candidates: Organization[]; remainder: string } | null {
+  for (const word of [...text.matchAll(/[\p{L}\p{M}\p{N}'’]+/gu)].reverse()) {
+    const endIndex = word.index + word[0].length;
+    const key = toMatchKey(text.slice(0, endIndex));
+    const candidates = WHOLE_TEXT_KEYS.has(key) ? [] : listSeededMatches(key, organizations);
+    if (candidates.length > 0) return { candidates, remainder: trimLocation(text.slice(endIndex)) };
   }
-  return [];
+  return null;
+}
+
+/** Matches the whole text, or else a seeded name that a location follows. More than one match means ambiguity. */
+function listMatches(text: string, organizations: readonly Organization[]): OrganizationMatch[] {
+  const namedOrganizations = listOrganizationsNamed(text.trim(), organizations);
+  if (namedOrganizations.length > 0)
+    return namedOrganizations.map((organization) => ({ organization, homeStation: null }));
+  const leadingName = findLeadingName(text.trim().replace(LEGAL_FORM_PATTERN, ''), organizations);
+  if (!leadingName || NAME_CONTINUATION_PATTERN.test(leadingName.remainder)) return [];
+  const secondName = findLeadingName(leadingName.remainder, organizations);
+  return leadingName.candidates.map((organization) => {
+    const { remainder } = secondName?.candidates.includes(organization) ? secondName : leadingName;
+    return { organization, homeStation: remainder || null };
+  });
 }
 
 /** Null for a new organization and for an ambiguous alias. */

@@ -1,5 +1,5 @@
 import organizationData from '../../../assets/data/organizations.json';
-import { toCallsignKey } from '../check-in/duplicate-keys';
+import { toCallsignKey } from '../check-in/callsign-key';
 import type { Language } from '../language';
 
 export interface Organization {

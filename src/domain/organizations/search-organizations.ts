@@ -1,4 +1,5 @@
-import { rankByQuery, toCompactKey } from '../check-in/rank-by-query';
+import { rankByQuery } from '../check-in/rank-by-query';
+import { toCompactKey } from '../input/text';
 import { SEEDED_KEYS_BY_ID } from './match-organization';
 import type { Organization } from './organization';
 

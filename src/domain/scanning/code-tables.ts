@@ -1,5 +1,5 @@
 import codeTables from '../../../assets/data/eeb-code-tables.json';
-import { toCompactKey } from '../check-in/rank-by-query';
+import { toCompactKey } from '../input/text';
 import type { Term } from './byte-reader';
 import type { UnitRecord } from './read-record';
 import type { CallsignRecord } from './record-parts';

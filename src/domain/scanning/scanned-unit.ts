@@ -1,7 +1,7 @@
 import { toVehicles } from '../check-in/check-in-schema';
 import type { FormSource, VehicleFormValues } from '../check-in/form-values';
-import { toCompactKey } from '../check-in/rank-by-query';
 import type { UnitFields } from '../entities/unit';
+import { toCompactKey } from '../input/text';
 import { isCodedTrailerType } from './code-tables';
 import type { EebReport } from './eeb-report';
 import { computeChecksum } from './segments';

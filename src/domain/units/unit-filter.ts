@@ -1,4 +1,5 @@
-import { toCallsignKey, toPlateKey } from '../check-in/duplicate-keys';
+import { toCallsignKey } from '../check-in/callsign-key';
+import { toPlateKey } from '../check-in/duplicate-keys';
 import { splitSearchTerms } from '../input/text';
 
 /** `checked_out` and `all` leave out voided units. */

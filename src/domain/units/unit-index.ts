@@ -1,19 +1,15 @@
-import { listDuplicateKeys, toCallsignKey, toPlateKey } from '../check-in/duplicate-keys';
+import { toCallsignKey } from '../check-in/callsign-key';
+import { listDuplicateKeys, toPlateKey } from '../check-in/duplicate-keys';
 import type { UnitFields } from '../entities/unit';
-import { foldText } from '../input/text';
-import { listVehicleCategories, toVehicleKey } from '../vehicles/vehicle-presets';
+import { foldText, splitKeyTokens, toCompactKey } from '../input/text';
+import { listVehicleCategories } from '../vehicles/vehicle-presets';
 
 export const CATEGORY_KEY_PREFIX = 'category:';
 export const FORMATION_KEY_PREFIX = 'formation:';
 
 /** "KatS-Zug 1" and "kats zug 1" are one formation. */
 export function toFormationKey(formation: string): string {
-  return (
-    FORMATION_KEY_PREFIX +
-    (foldText(formation)
-      .match(/\p{L}+|\d+/gu)
-      ?.join(' ') ?? formation)
-  );
+  return FORMATION_KEY_PREFIX + (splitKeyTokens(formation).join(' ') || formation);
 }
 
 /** The lookup keys of a present unit: its duplicate keys, its vehicle categories and its formation. */
@@ -36,7 +32,7 @@ export function buildUnitSearchText(unit: UnitFields): string {
     unit.parking_area,
     unit.contact_name,
     unit.notes,
-    ...unit.vehicles.flatMap(({ type, plate }) => [type, toVehicleKey(type), plate, toPlateKey(plate)]),
+    ...unit.vehicles.flatMap(({ type, plate }) => [type, toCompactKey(type), plate, toPlateKey(plate)]),
   ];
   return foldText(values.filter(Boolean).join('\n'));
 }

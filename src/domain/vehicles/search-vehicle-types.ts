@@ -1,4 +1,5 @@
-import { rankByQuery, toCompactKey } from '../check-in/rank-by-query';
+import { rankByQuery } from '../check-in/rank-by-query';
+import { toCompactKey } from '../input/text';
 import { SEEDED_ORGANIZATIONS } from '../organizations/organization';
 import { findVehiclePresets, VEHICLE_PRESETS } from './vehicle-presets';
 

@@ -1,43 +1,43 @@
 import presetData from '../../../assets/data/vehicle-presets.json';
 import type { Vehicle } from '../entities/unit';
-import { foldText } from '../input/text';
+import { foldText, toCompactKey } from '../input/text';
 import type { Language } from '../language';
 
 export const VEHICLE_PRESETS = presetData.presets;
 export type VehiclePreset = (typeof VEHICLE_PRESETS)[number];
-
-export function toVehicleKey(type: string): string {
-  return foldText(type).replace(/[^a-z0-9]/g, '');
-}
 
 let presetsByKey: Map<string, VehiclePreset[]> | undefined;
 
 function buildPresetIndex(): Map<string, VehiclePreset[]> {
   const index = new Map<string, VehiclePreset[]>();
   for (const preset of VEHICLE_PRESETS) {
-    const keys = new Set([preset.name.de, preset.name.en, ...preset.variants].map(toVehicleKey));
+    const keys = new Set([preset.name.de, preset.name.en, ...preset.variants].map(toCompactKey));
     for (const key of keys) index.set(key, [...(index.get(key) ?? []), preset]);
   }
-  for (const preset of VEHICLE_PRESETS) index.set(toVehicleKey(preset.abbreviation), [preset]);
+  for (const preset of VEHICLE_PRESETS) index.set(toCompactKey(preset.abbreviation), [preset]);
   return index;
 }
 
 /** More than one result means that `type` is ambiguous, as "GW-L" is. */
 export function findVehiclePresets(type: string): VehiclePreset[] {
   presetsByKey ??= buildPresetIndex();
-  return presetsByKey.get(toVehicleKey(type)) ?? [];
+  return presetsByKey.get(toCompactKey(type)) ?? [];
 }
 
 const UNPOWERED_VEHICLE_KINDS = ['trailer', 'container', 'boat'];
 const TRAILER_NAME_PATTERN =
-  /^(anh|fwa|ab)\b|^(\S*anhaenger|auflieger|abrollbehaelter)|(?<!(with|and|\+) )\b(trailer|boat)$/;
+  /^(anh|fwa|ab|\S*boot)\b|^(\S*anhaenger|auflieger|abrollbehaelter)|(?<!tractor.)\b(trailer|boat)$/;
+const TOWED_PART_PATTERN = /(\b(with|and)\b|[+&/,]).*/;
 
-/** Whether `type` has no road engine, by its preset or else by its name, as in "Anh Strom" or "Command Trailer". */
+/**
+ * Whether `type` has no road engine, by its preset or else by its name, as in "Anh Strom" or "Command Trailer".
+ * A combination such as "GKW+Anhänger" counts as its first part.
+ */
 export function isTrailerType(type: string): boolean {
   const [preset] = findVehiclePresets(type);
   return preset
     ? UNPOWERED_VEHICLE_KINDS.includes(preset.vehicle_kind)
-    : TRAILER_NAME_PATTERN.test(foldText(type).trim());
+    : TRAILER_NAME_PATTERN.test(foldText(type).replace(TOWED_PART_PATTERN, '').trim());
 }
 
 function getVehicleCategory({ type }: Vehicle): string {
