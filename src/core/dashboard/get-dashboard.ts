@@ -30,7 +30,7 @@ export interface Dashboard {
   nextChangeAtMs: number | null;
 }
 
-export async function countAvailableByCategory(
+async function countAvailableByCategory(
   reader: DatabaseReader,
   deploymentId: string,
   now: Date,

@@ -1,7 +1,7 @@
 export { useApplication, useCoreContext, useLockState } from './application-context';
 export { goBack, openDashboard, openTab, useIsScreenFocused } from './navigation';
 export { useAppForm, type AppForm } from './use-app-form';
-export { useCommand, type Command } from './use-command';
+export { useCommand } from './use-command';
 export { useCoreInfiniteQuery, useCoreQuery, type QueryResult } from './use-core-query';
 export { useIsWide } from './use-is-wide';
 export { useLanguage, useMessages } from './use-language';

@@ -8,6 +8,7 @@ import { formatStrength } from '../../domain/units/strength';
 import { checkInFormMessages } from '../../i18n/check-in-form-messages';
 import { checkInMessages } from '../../i18n/check-in-messages';
 import { commonMessages } from '../../i18n/common-messages';
+import { SPACING } from '../../theme/scales';
 import { useMessages } from '../application';
 import { Button, Column, Columns, layoutStyles, Row, StrengthFigure, Text, TextField } from '../components';
 
@@ -30,7 +31,11 @@ interface RankStepperProps {
   onChange: (count: number) => void;
 }
 
-const styles = StyleSheet.create({ key: { flex: 1, minWidth: 0, gap: 0, paddingHorizontal: 0 } });
+const styles = StyleSheet.create({
+  // Six keys of 56 dp fit a 360 dp screen only by extending into the tile's padding.
+  steppers: { marginHorizontal: -SPACING.sm },
+  key: { flex: 1, minWidth: 0, gap: 0, paddingHorizontal: 0 },
+});
 
 /** A third of a row wide, so that the three ranks stand in the order in which they are written. */
 function RankStepper({ label, count, onChange }: RankStepperProps): ReactNode {
@@ -89,7 +94,7 @@ export function StrengthField({ value, onChange, error }: StrengthFieldProps): R
         error={error}
         trailing={figure}
       />
-      <Columns>
+      <Columns gap="xs" style={styles.steppers}>
         {RANKS.map((rank) => (
           <RankStepper
             key={rank}

@@ -20,7 +20,7 @@ export { Pane } from './pane';
 export { PickerSheet } from './picker-sheet';
 export { ProgressBar, ProgressDialog } from './progress';
 export { QueryScreen } from './query-screen';
-export { EmptyState, LoadingState, QueryView } from './query-view';
+export { EmptyState, QueryView } from './query-view';
 export { Screen } from './screen';
 export { SearchField } from './search-field';
 export { SelectField } from './select-field';

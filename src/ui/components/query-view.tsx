@@ -45,7 +45,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
   );
 }
 
-export function LoadingState(): ReactNode {
+function LoadingState(): ReactNode {
   return (
     <View style={styles.state}>
       <Spinner size="large" />
