@@ -348,7 +348,7 @@ export const REQUIREMENTS: readonly Requirement[] = [
     },
     deviation: {
       en: 'Writers’ names, phone numbers and unit notes are removed too, and names are hidden in all free text, flagged or not. Otherwise an anonymised archive would still identify people.',
-      de: 'Auch Namen der Verfasser, Telefonnummern und Notizen zu Einheiten werden entfernt, und Namen werden in allen Freitexten verborgen, markiert oder nicht. Sonst ließe ein anonymisiertes Archiv weiter auf Personen schließen.',
+      de: 'Auch Namen der Verfasser, Telefonnummern und Bemerkungen zu Einheiten werden entfernt, und Namen werden in allen Freitexten verborgen, markiert oder nicht. Sonst ließe ein anonymisiertes Archiv weiter auf Personen schließen.',
     },
   },
   {

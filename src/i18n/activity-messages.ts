@@ -41,16 +41,16 @@ export const activityMessages = defineMessages({
     records: 'Aktivität auf diesem Gerät',
     verifyNow: 'Jetzt prüfen',
     verifying: 'Tagebücher werden geprüft',
-    intact: 'Unverändert',
+    intact: 'Intakt',
     notVerified: 'Noch nicht geprüft',
     brokenAt: (seq) => `Bruch bei Eintrag ${seq}`,
     verifiedAt: (time) => `Geprüft ${time}`,
-    allIntact: 'Alle Tagebücher sind unverändert.',
+    allIntact: 'Alle Tagebücher sind intakt.',
     someBroken: (count) =>
       `${formatCount(count, 'Tagebuch besteht', 'Tagebücher bestehen')} die Prüfung nicht.`,
     breakAdvice:
       'Die Arbeit kann weitergehen, jeder Export weist den Bruch aus. Eine intakte Sicherung repariert das Tagebuch.',
-    restore: 'Sicherung laden',
+    restore: 'Wiederherstellen',
     noRecords: 'Noch keine Aktivität',
     noRecordsHint:
       'Hier erscheinen Sicherungen, Wiederherstellungen, Exporte, Serverstarts, Anonymisierungen und erkannte Manipulationen.',
@@ -59,7 +59,7 @@ export const activityMessages = defineMessages({
     port: (port) => `Port ${port}`,
     redactedEntries: (count) => `${formatCount(count, 'Eintrag', 'Einträge')} geschwärzt`,
     transferCreated: 'Übergabedatei erstellt',
-    transferReceived: 'Übergabe empfangen',
+    transferReceived: 'Geräteübergabe empfangen',
     types: {
       tamper_detected: 'Manipulation erkannt',
       anonymised: 'Anonymisiert',

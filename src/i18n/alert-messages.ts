@@ -5,7 +5,10 @@ export const alertMessages = defineMessages({
     // Shown on the phone's lock screen, so they quote nothing that a user typed.
     notifications: {
       report: { title: 'Situation report due', body: 'Open the app to file it.' },
-      deployment_time: { title: 'Deployment time exceeded', body: 'At least one unit is due for relief.' },
+      deployment_time: {
+        title: 'Relief overdue',
+        body: 'At least one unit has reached the deployment-time warning.',
+      },
     },
     snooze: 'Later',
     permissionTitle: 'Reminders while locked',
@@ -19,7 +22,10 @@ export const alertMessages = defineMessages({
   de: {
     notifications: {
       report: { title: 'Lagemeldung fällig', body: 'Zum Abgeben die App öffnen.' },
-      deployment_time: { title: 'Einsatzzeit überschritten', body: 'Mindestens eine Einheit ist abzulösen.' },
+      deployment_time: {
+        title: 'Ablösung überfällig',
+        body: 'Mindestens eine Einheit hat die Einsatzzeit-Warnung erreicht.',
+      },
     },
     snooze: 'Später',
     permissionTitle: 'Erinnerungen trotz Sperre',

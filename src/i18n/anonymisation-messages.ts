@@ -20,7 +20,7 @@ export const anonymisationMessages = defineMessages({
     confirmTitle: 'Anonymise for good?',
     confirmMessage: (deploymentName: string) =>
       `The personal data of “${deploymentName}” is deleted from this device. The hash chain and the master hash stay valid.`,
-    acknowledgement: 'I understand that this cannot be undone',
+    acknowledgement: 'I understand that this cannot be undone.',
     running: 'Anonymising',
     doneTitle: 'Anonymised',
     done: (entryCount: number) =>
@@ -39,7 +39,7 @@ export const anonymisationMessages = defineMessages({
     title: 'Anonymisieren',
     searching: 'Namen werden gesucht',
     explanation:
-      'Ansprechpersonen, Telefonnummern, Notizen zu Einheiten, Verfasser, Absender, Empfänger und markierte Namen werden immer entfernt. Angehakte Begriffe werden zusätzlich in allen Freitexten verborgen.',
+      'Ansprechpersonen, Telefonnummern, Bemerkungen zu Einheiten, Verfasser, Absender, Empfänger und markierte Namen werden immer entfernt. Angehakte Begriffe werden zusätzlich in allen Freitexten verborgen.',
     addTerm: 'Weiterer Name oder Begriff',
     add: 'Begriff hinzufügen',
     terms: 'Begriffe',
@@ -54,7 +54,7 @@ export const anonymisationMessages = defineMessages({
     confirmTitle: 'Endgültig anonymisieren?',
     confirmMessage: (deploymentName) =>
       `Die personenbezogenen Daten von „${deploymentName}“ werden von diesem Gerät gelöscht. Hashkette und Master-Hash bleiben gültig.`,
-    acknowledgement: 'Mir ist klar, dass sich das nicht rückgängig machen lässt',
+    acknowledgement: 'Mir ist klar, dass das endgültig ist.',
     running: 'Anonymisierung läuft',
     doneTitle: 'Anonymisiert',
     done: (entryCount) =>
@@ -66,7 +66,7 @@ export const anonymisationMessages = defineMessages({
     earlierCopiesHint: 'Diese Dateien überall löschen, wohin sie gesendet oder wo sie gespeichert wurden.',
     noEarlierCopies: 'Dieses Gerät hat von diesem Einsatz keine Sicherung und keinen Export erstellt.',
     backupFile: 'Sicherung oder Übergabedatei',
-    restoredFile: 'Eingelesene Sicherung',
+    restoredFile: 'Wiederhergestellte Datei',
     finish: 'Fertig',
   },
 });

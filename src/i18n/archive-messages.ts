@@ -30,7 +30,7 @@ export const archiveMessages = defineMessages({
     shareHash: 'Share master hash',
     successorTitle: 'Successor deployment',
     successorExplanation: (name: string) =>
-      `For an addendum, or after archiving by mistake. “${name}” stays sealed; the new deployment cites its master hash.`,
+      `For a later addition, or after archiving by mistake. “${name}” stays sealed; the new deployment cites its master hash.`,
     existingSuccessor: (name: string) => `“${name}” already continues this deployment.`,
     open: 'Open',
     name: 'Name',
@@ -38,7 +38,7 @@ export const archiveMessages = defineMessages({
     includeUnits: (count: number) => `Carry over ${formatCount(count, 'unit', 'units')}`,
     includeUnitsHint:
       'The units that archiving checked out are checked in again at the new start. Tasks are not carried over.',
-    createSuccessor: 'Open new deployment',
+    createSuccessor: 'Start successor deployment',
   },
   de: {
     title: 'Einsatz archivieren',
@@ -69,7 +69,7 @@ export const archiveMessages = defineMessages({
     shareHash: 'Master-Hash teilen',
     successorTitle: 'Folgeeinsatz',
     successorExplanation: (name) =>
-      `Für einen Nachtrag oder nach versehentlichem Archivieren. „${name}“ bleibt versiegelt; der neue Einsatz verweist auf dessen Master-Hash.`,
+      `Für spätere Ergänzungen oder nach versehentlichem Archivieren. „${name}“ bleibt versiegelt; der neue Einsatz verweist auf dessen Master-Hash.`,
     existingSuccessor: (name) => `„${name}“ setzt diesen Einsatz bereits fort.`,
     open: 'Öffnen',
     name: 'Name',
@@ -77,6 +77,6 @@ export const archiveMessages = defineMessages({
     includeUnits: (count) => `${formatCount(count, 'Einheit', 'Einheiten')} übernehmen`,
     includeUnitsHint:
       'Die beim Archivieren abgemeldeten Einheiten werden zum neuen Beginn wieder angemeldet. Aufträge werden nicht übernommen.',
-    createSuccessor: 'Folgeeinsatz eröffnen',
+    createSuccessor: 'Folgeeinsatz beginnen',
   },
 });

@@ -14,7 +14,7 @@ export const backupMessages = defineMessages({
     creating: 'Creating the file',
     created: 'File created. Check that it has arrived.',
     hasBreak:
-      'A logbook fails its integrity check. The backup keeps all readable data and states the break. Do not delete earlier backups.',
+      'A logbook fails the verification. The backup keeps all readable data and states the break. Do not delete earlier backups.',
     password: 'Password',
     passwordHint: (minLength: number) =>
       `At least ${minLength} characters. Without it, the file cannot be opened.`,
@@ -35,7 +35,7 @@ export const backupMessages = defineMessages({
     creating: 'Datei wird erstellt',
     created: 'Datei erstellt. Bitte prüfen, ob sie angekommen ist.',
     hasBreak:
-      'Ein Tagebuch besteht die Integritätsprüfung nicht. Die Sicherung enthält alle lesbaren Daten und vermerkt den Bruch. Frühere Sicherungen nicht löschen.',
+      'Ein Tagebuch besteht die Prüfung nicht. Die Sicherung enthält alle lesbaren Daten und vermerkt den Bruch. Frühere Sicherungen nicht löschen.',
     password: 'Passwort',
     passwordHint: (minLength) =>
       `Mindestens ${minLength} Zeichen. Ohne das Passwort lässt sich die Datei nicht öffnen.`,

@@ -7,9 +7,9 @@ export const chainBreakCauseMessages = defineMessages<Record<ChainBreakCause, st
     header: 'The time, kind or hash of the entry was changed.',
     content: 'The content of the entry was changed.',
     personal_data: 'The personal data of the entry was changed or removed.',
-    checkpoint: 'The log lacks the last entry that this device recorded.',
+    checkpoint: 'The logbook lacks the last entry that this device recorded.',
     unreadable_page: 'A part of the database file cannot be read.',
-    row: 'A unit, task or other record differs from the log.',
+    row: 'A unit, task or other record differs from the logbook.',
   },
   de: {
     link: 'Ein Eintrag fehlt, wurde hinzugefügt oder umgestellt.',

@@ -28,7 +28,7 @@ export const csvMessages = defineMessages({
     personMin: 'Personenminuten',
     vehicleMin: 'Fahrzeugminuten',
     trailerMin: 'Anhängerminuten',
-    contactName: 'Kontakt',
+    contactName: 'Ansprechperson',
     contactPhone: 'Telefon',
     corrects: 'Korrigiert Nr.',
     correctedBy: 'Korrigiert durch Nr.',

@@ -5,7 +5,7 @@ export const exportMessages = defineMessages({
     title: 'Exports',
     sections: { evidence: 'Records', operation: 'For the operation', data: 'Data files' },
     descriptions: {
-      logbook_pdf: 'Every entry with its writer, and the integrity pages.',
+      logbook_pdf: 'Every entry with its writer, and the integrity report.',
       force_report_pdf: 'Stays and hours by organization and home station, for cost claims.',
       integrity_pdf: 'Verification result, master hash and the hash of each entry.',
       force_overview_pdf: 'The units that are present now, with their status.',
@@ -31,7 +31,7 @@ export const exportMessages = defineMessages({
     sections: { evidence: 'Nachweise', operation: 'Für den laufenden Einsatz', data: 'Datendateien' },
     descriptions: {
       logbook_pdf: 'Alle Einträge mit Verfasser, dazu der Integritätsnachweis.',
-      force_report_pdf: 'Aufenthalte und Stunden nach Organisation und Standort, zur Abrechnung.',
+      force_report_pdf: 'Aufenthalte und Stunden nach Organisation und Heimatstandort, zur Abrechnung.',
       integrity_pdf: 'Prüfergebnis, Master-Hash und der Hash jedes Eintrags.',
       force_overview_pdf: 'Die derzeit anwesenden Einheiten mit ihrem Status.',
       check_in_list_pdf: 'Vorab drucken, für den Fall eines leeren Akkus.',
@@ -46,7 +46,7 @@ export const exportMessages = defineMessages({
     fromPlaceholder: 'Einsatzbeginn',
     untilPlaceholder: 'Einsatzende oder jetzt',
     organization: 'Organisation',
-    homeStation: 'Standort',
+    homeStation: 'Heimatstandort',
     unit: 'Einheit',
     privacyNotice: 'Die Datei ist unverschlüsselt und kann Namen enthalten.',
     submit: 'Erstellen und teilen',

@@ -14,7 +14,7 @@ export function formatWriter(writer: EntryWriter, language: Language): string {
   return formatNameAndRole({ name, role: writer.writer_role });
 }
 
-/** `Late entry, recorded 14:20`, with the date if it differs from the event's. Null unless backdated. */
+/** `Backdated, recorded 14:20`, with the date if it differs from the event's. Null unless backdated. */
 export function formatBackdatingNote(
   entry: Pick<LogEntry, 'ts' | 'occurred_at'>,
   language: Language,

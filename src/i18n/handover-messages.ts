@@ -6,7 +6,7 @@ export const handoverMessages = defineMessages({
     onDuty: 'Now on duty',
     openTasks: (count: number) => `Open tasks: ${count}`,
     moreTasks: (count: number) => `and ${count} more`,
-    noOverdueUnits: 'No unit is due for relief.',
+    noOverdueUnits: 'No unit is overdue for relief.',
     logState: 'State of the logbook',
     logStateHint: 'Note the hash outside this device. It proves later that nothing up to here was changed.',
     openDashboard: 'Open dashboard',
@@ -14,11 +14,11 @@ export const handoverMessages = defineMessages({
     logText: (previousWriter: string, nextWriter: string) => `From ${previousWriter} to ${nextWriter}`,
   },
   de: {
-    title: 'Lage zur Übergabe',
+    title: 'Lageeinweisung',
     onDuty: 'Jetzt im Dienst',
     openTasks: (count) => `Offene Aufträge: ${count}`,
     moreTasks: (count) => `und ${count} weitere`,
-    noOverdueUnits: 'Keine Einheit ist abzulösen.',
+    noOverdueUnits: 'Keine Ablösung ist überfällig.',
     logState: 'Stand des Einsatztagebuchs',
     logStateHint:
       'Den Hash außerhalb des Geräts notieren. Er belegt später, dass bis hierher nichts geändert wurde.',

@@ -39,7 +39,7 @@ export const logbookMessages = defineMessages({
     correct: 'Korrigieren',
     correctionTitle: (seq) => `Korrektur zu Nr. ${seq}`,
     correctionHint:
-      'Das Original bleibt stehen. Eine Korrektur ändert keine Einheit, keinen Auftrag und keinen Timer.',
+      'Das Original bleibt stehen. Eine Korrektur ändert keine Einheit, keinen Auftrag und keine Frist.',
     saveEntry: 'Eintrag speichern',
     saveCorrection: 'Korrektur speichern',
     saved: (seq) => `Eintrag Nr. ${seq} gespeichert`,

@@ -22,7 +22,7 @@ export const logbookReportMessages = defineMessages({
     headHash: 'Head hash (SHA-256); the master hash is fixed on archiving',
     deploymentId: 'Deployment ID',
     counts: 'Entry counts',
-    backdated: 'Late, of any kind',
+    backdated: 'Backdated, of any kind',
     byWriter: 'Entries by writer',
     role: 'Role',
     firstEntry: 'First no.',

@@ -56,7 +56,7 @@ export const mealMessages = defineMessages({
       persons: 'Personen',
       vegetarian_count: 'Vegetarisch',
       vegan_count: 'Vegan',
-      bed_count: 'Betten',
+      bed_count: 'Schlafplätze',
       diesel_liters: 'Diesel',
       petrol_liters: 'Benzin',
       two_stroke_mix_liters: 'Gemisch',

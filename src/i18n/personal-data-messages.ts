@@ -89,7 +89,7 @@ const fieldLabels = defineMessages<Record<string, string>>({
     flagged_names: 'Markierter Name',
     contact_name: 'Ansprechperson',
     contact_phone: 'Telefon',
-    notes: 'Notizen',
+    notes: 'Bemerkungen',
     requester: 'Angefordert von',
     description: 'Beschreibung',
   },

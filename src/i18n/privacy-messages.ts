@@ -28,23 +28,23 @@ export const privacyDocument = defineMessages<TextDocument>({
       {
         heading: 'Sharing over the local network',
         paragraphs: [
-          'The server is off until you start it. Whoever has the dashboard’s QR code sees the deployment, strengths, callsigns, vehicles and statuses. The terminal’s code also allows check-ins and shows units from earlier deployments as suggestions. Contacts, notes, writers and log text are never sent out.',
+          'The server is off until you start it under “Share dashboard”. Whoever has the dashboard’s QR code sees the deployment, strengths, callsigns, vehicles with their plates and statuses. The terminal’s code also allows check-ins and shows announced units and units from earlier stays as suggestions. Contacts, notes, writers and logbook text are never sent out.',
           'The connection is not encrypted. Use a password-protected hotspot or Wi-Fi: others on the same network could read what is sent, including contacts typed at the terminal. Check-ins that wait for delivery are stored unencrypted in the terminal’s browser.',
         ],
       },
       {
         heading: 'What else can leave the device',
         paragraphs: [
-          'PDF, CSV and JSON exports are not encrypted. Backups and transfers are encrypted with their password. You choose where each file goes. The app deletes its own copies at the next start and on anonymisation.',
+          'PDF, CSV and JSON exports are not encrypted, and neither are entries and situation reports sent with “Share as text”. They can contain names. Backups and transfers are encrypted with their password. You choose where each file goes. The app deletes its own copies at the next start and on anonymisation.',
           'The position is read only when you ask for it. The address lookup sends the coordinates to the operating system’s provider, and runs only from its own button. Weather values are bundled or typed in. Notifications contain no names.',
         ],
       },
       {
         heading: 'Rights of recorded persons',
         paragraphs: [
-          'Access and portability (Articles 15 and 20 GDPR): “Personal data” searches all deployments for a name and exports the result as PDF or JSON, with other known people hidden.',
-          'Rectification (Article 16): edit the unit or add a correction to the logbook. The original entry stays visible as evidence.',
-          'Erasure (Article 17): archive the deployment, then anonymise it. Remove a writer under “Writers”. Earlier backups and exports must be deleted wherever they were sent.',
+          'Access and portability (Articles 15 and 20 GDPR): “Personal data” under “More” searches all deployments for a name and exports the result as PDF or JSON, with other known people hidden.',
+          'Rectification (Article 16): use “Edit unit”, or “Correct” on the logbook entry. The original entry stays visible as evidence.',
+          'Erasure (Article 17): under “More”, choose “Archive deployment” and then “Anonymise”. Remove a writer under “Writers and handover”. Earlier backups and exports must be deleted wherever they were sent.',
           'Requests, objections and questions about the legal basis and the retention period go to the organization that ran the deployment. Anyone can complain to a data protection authority.',
         ],
       },
@@ -62,7 +62,7 @@ export const privacyDocument = defineMessages<TextDocument>({
       {
         heading: 'Was erfasst wird',
         paragraphs: [
-          'Namen und Funktionen der Verfasser, Namen und Telefonnummern der Ansprechpersonen, Notizen zu Einheiten, Absender und Empfänger von Meldungen sowie alles, was in Freitexte geschrieben wird. Auch Funkrufnamen und Kennzeichen können auf eine Person hinweisen.',
+          'Namen und Funktionen der Verfasser, Namen und Telefonnummern der Ansprechpersonen, Bemerkungen zu Einheiten, Absender und Empfänger von Meldungen sowie alles, was in Freitexte geschrieben wird. Auch Funkrufnamen und Kennzeichen können auf eine Person hinweisen.',
           'Aus einem gescannten Erfassungsbogen übernimmt die App die Einheit, ihre Fahrzeuge, eine Ansprechperson und die Personenzahlen. Die Personenliste wird verworfen, Kamerabilder werden nicht gespeichert.',
         ],
       },
@@ -76,23 +76,23 @@ export const privacyDocument = defineMessages<TextDocument>({
       {
         heading: 'Freigabe im lokalen Netz',
         paragraphs: [
-          'Der Server ist aus, bis er gestartet wird. Wer den QR-Code der Übersicht hat, sieht Einsatz, Stärken, Funkrufnamen, Fahrzeuge und Status. Der Code des Terminals erlaubt außerdem Anmeldungen und zeigt Einheiten früherer Einsätze als Vorschläge. Ansprechpersonen, Notizen, Verfasser und Tagebuchtexte werden nie herausgegeben.',
+          'Der Server ist aus, bis er unter „Übersicht teilen“ gestartet wird. Wer den QR-Code der Übersicht hat, sieht Einsatz, Stärken, Funkrufnamen, Fahrzeuge mit Kennzeichen und Status. Der Code des Terminals erlaubt außerdem Anmeldungen und zeigt angekündigte und früher erfasste Einheiten als Vorschläge. Ansprechpersonen, Bemerkungen, Verfasser und Tagebuchtexte werden nie herausgegeben.',
           'Die Verbindung ist unverschlüsselt. Daher nur einen Hotspot oder ein WLAN mit Passwort nutzen: Andere im selben Netz könnten mitlesen, auch am Terminal eingegebene Kontaktdaten. Noch nicht zugestellte Anmeldungen liegen unverschlüsselt im Browser des Terminals.',
         ],
       },
       {
         heading: 'Was das Gerät sonst verlassen kann',
         paragraphs: [
-          'PDF-, CSV- und JSON-Exporte sind unverschlüsselt. Sicherungen und Übergabedateien sind mit ihrem Passwort verschlüsselt. Wohin eine Datei geht, wird beim Teilen gewählt. Eigene Kopien löscht die App beim nächsten Start und beim Anonymisieren.',
-          'Die Position wird nur auf Anforderung gelesen. Die Adresssuche sendet die Koordinaten an den Anbieter des Betriebssystems und läuft nur über ihre eigene Schaltfläche. Wetterwerte sind mitgeliefert oder von Hand eingegeben. Benachrichtigungen enthalten keine Namen.',
+          'PDF-, CSV- und JSON-Exporte sowie mit „Als Text teilen“ gesendete Einträge und Lagemeldungen sind unverschlüsselt und können Namen enthalten. Sicherungen und Übergabedateien sind mit ihrem Passwort verschlüsselt. Wohin eine Datei geht, wird beim Teilen gewählt. Eigene Kopien löscht die App beim nächsten Start und beim Anonymisieren.',
+          'Die Position wird nur auf Anforderung gelesen. Die Adresssuche sendet die Koordinaten an den Anbieter des Betriebssystems und läuft nur über ihre eigene Schaltfläche. Wetterwerte sind mitgeliefert oder von Hand eingegeben. Mitteilungen enthalten keine Namen.',
         ],
       },
       {
         heading: 'Rechte erfasster Personen',
         paragraphs: [
-          'Auskunft und Übertragbarkeit (Art. 15 und 20 DSGVO): „Personenauskunft“ durchsucht alle Einsätze nach einem Namen und exportiert das Ergebnis als PDF oder JSON; andere bekannte Personen werden verborgen.',
-          'Berichtigung (Art. 16): die Einheit bearbeiten oder im Einsatztagebuch eine Korrektur eintragen. Der ursprüngliche Eintrag bleibt als Nachweis sichtbar.',
-          'Löschung (Art. 17): den Einsatz archivieren und dann anonymisieren. Verfasser lassen sich in der Profilliste entfernen. Frühere Sicherungen und Exporte müssen dort gelöscht werden, wohin sie gesendet wurden.',
+          'Auskunft und Übertragbarkeit (Art. 15 und 20 DSGVO): „Personenauskunft“ unter „Mehr“ durchsucht alle Einsätze nach einem Namen und exportiert das Ergebnis als PDF oder JSON; andere bekannte Personen werden verborgen.',
+          'Berichtigung (Art. 16): „Einheit bearbeiten“ wählen oder beim Tagebucheintrag „Korrigieren“. Der ursprüngliche Eintrag bleibt als Nachweis sichtbar.',
+          'Löschung (Art. 17): unter „Mehr“ erst „Einsatz archivieren“, dann „Anonymisieren“ wählen. Ein Profil lässt sich unter „Profile und Schichtübergabe“ entfernen. Frühere Sicherungen und Exporte müssen dort gelöscht werden, wohin sie gesendet wurden.',
           'Anträge, Widersprüche und Fragen zu Rechtsgrundlage und Aufbewahrungsfrist gehen an die Organisation, die den Einsatz geführt hat. Jede Person kann sich bei einer Datenschutzaufsichtsbehörde beschweren.',
         ],
       },

@@ -9,14 +9,14 @@ export const procedureDocument = defineMessages<(settings: Settings, version: st
       {
         heading: 'Purpose and scope',
         paragraphs: [
-          `This document describes how version ${version} of the app records, protects and exports the logbook and the force record of a staging area. The app is unofficial and tied to no relief agency. It works offline, and one device holds a deployment at a time.`,
-          `On this device the app locks after ${settings.idle_min} min without input, a situation report is due every ${settings.report_interval_min} min, and a unit is overdue after ${settings.deploy_warn_min} min deployed.`,
+          `This document describes how version ${version} of the app records, protects and exports the logbook and the force verification report of a staging area. The app is unofficial and tied to no relief agency. It works offline, and one device holds a deployment at a time.`,
+          `On this device the app locks after ${settings.idle_min} min without input, a situation report is due every ${settings.report_interval_min} min, and a unit is overdue for relief after ${settings.deploy_warn_min} min deployed.`,
         ],
       },
       {
         heading: 'Recording',
         paragraphs: [
-          'Every check-in, checkout, change of status, strength or task, handover, situation report and meal plan creates a log entry. The entry and the change are saved together or not at all. Manual entries add sender, recipient, means of transmission and a control mark.',
+          'Every check-in, checkout, change of status, strength or task, handover, situation report and meal plan creates a logbook entry. The entry and the change are saved together or not at all. Manual entries add sender, recipient, means of transmission and a control mark.',
           'Each entry has a running number, its writer, the time of recording and the time of the event. The time of recording comes from the device’s clock and cannot be edited. A backdated entry shows both times. The running number alone gives the order.',
           'The writer is the profile that was selected at the time. All profiles share the app’s PIN, so the app does not prove who held the device; the signature on the printout does. Check-ins from the entrance terminal also name the station.',
         ],
@@ -30,9 +30,9 @@ export const procedureDocument = defineMessages<(settings: Settings, version: st
       {
         heading: 'Integrity',
         paragraphs: [
-          'Each entry has a SHA-256 hash over its own data and the hash of the entry before. The hash of the last entry therefore stands for the whole log. The device’s keystore keeps a copy of it, which exposes removed entries and an older database file.',
-          'After the first unlock and before every export the app recomputes all hashes and compares units, tasks and meal plans with the log. The first difference is recorded in the activity log with its entry number and shown in the app and in the exports. Work can continue.',
-          'The log is tamper-evident, not tamper-proof: whoever controls both the key and the keystore can rewrite the copy on the device. Only a hash kept elsewhere exposes that, so PDFs of a deployment, situation reports and handovers state the latest hash. An auditor can verify an exported logbook.json without the app and compare its master hash with those.',
+          'Each entry has a SHA-256 hash over its own data and the hash of the entry before. The hash of the last entry therefore stands for the whole logbook. The device’s keystore keeps a copy of it, which exposes removed entries and an older database file.',
+          'After the first unlock and before every export the app recomputes all hashes and compares units, tasks and meal plans with the logbook. The first difference is recorded in the activity log with its entry number and shown in the app and in the exports. Work can continue.',
+          'The logbook is tamper-evident, not tamper-proof: whoever controls both the key and the keystore can rewrite the copy on the device. Only a hash kept elsewhere exposes that, so PDFs of a deployment, situation reports and handovers state the latest hash. An auditor can verify an exported logbook.json without the app and compare its master hash with those.',
         ],
       },
       {
@@ -45,7 +45,7 @@ export const procedureDocument = defineMessages<(settings: Settings, version: st
       {
         heading: 'Archiving and anonymisation',
         paragraphs: [
-          'Archiving checks out the remaining units, closes open tasks and seals the deployment. The hash of its last entry is the master hash. An addendum goes into a successor deployment that cites this hash.',
+          'Archiving checks out the remaining units, closes open tasks and seals the deployment. The hash of its last entry is the master hash. A later addition goes into a successor deployment that cites this hash.',
           'Anonymisation is the only change to an archive. It deletes the personal fields, which are stored apart from the entries, and replaces the selected names and contact details in free text with “[anonymised]”. Each word was hashed when it was written, so a word can be hidden but not exchanged, and the master hash stays the same. The app deletes nothing on its own; the organization decides how long to keep a deployment.',
         ],
       },
@@ -65,13 +65,13 @@ export const procedureDocument = defineMessages<(settings: Settings, version: st
         heading: 'Zweck und Geltungsbereich',
         paragraphs: [
           `Dieses Dokument beschreibt, wie Version ${version} der App Einsatztagebuch und Kräftenachweis eines Bereitstellungsraums erfasst, schützt und ausgibt. Die App ist inoffiziell und an keine Hilfsorganisation gebunden. Sie arbeitet offline; ein Einsatz wird jeweils auf einem Gerät geführt.`,
-          `Auf diesem Gerät sperrt die App nach ${settings.idle_min} min ohne Eingabe, eine Lagemeldung ist alle ${settings.report_interval_min} min fällig, und eine Einheit gilt nach ${settings.deploy_warn_min} min im Einsatz als überfällig.`,
+          `Auf diesem Gerät sperrt die App nach ${settings.idle_min} min ohne Eingabe, eine Lagemeldung ist alle ${settings.report_interval_min} min fällig, und die Ablösung einer Einheit ist nach ${settings.deploy_warn_min} min im Einsatz überfällig.`,
         ],
       },
       {
         heading: 'Erfassung',
         paragraphs: [
-          'Jede An- und Abmeldung, jede Änderung von Status, Stärke oder Auftrag, jede Übergabe, Lagemeldung und Verpflegungsplanung erzeugt einen Tagebucheintrag. Eintrag und Änderung werden gemeinsam oder gar nicht gespeichert. Manuelle Einträge enthalten zusätzlich Absender, Empfänger, Übermittlungsweg und Vollzugsvermerk.',
+          'Jede An- und Abmeldung, jede Änderung von Status, Stärke oder Auftrag, jede Schichtübergabe, Lagemeldung und Verpflegungsplanung erzeugt einen Tagebucheintrag. Eintrag und Änderung werden gemeinsam oder gar nicht gespeichert. Manuelle Einträge enthalten zusätzlich Absender, Empfänger, Übermittlungsweg und Kontrollvermerk.',
           'Jeder Eintrag hat eine laufende Nummer, einen Verfasser, die Erfassungszeit und die Ereigniszeit. Die Erfassungszeit stammt von der Geräteuhr und lässt sich nicht bearbeiten. Ein Nachtrag zeigt beide Zeiten. Allein die laufende Nummer bestimmt die Reihenfolge.',
           'Verfasser ist das jeweils gewählte Profil. Alle Profile teilen sich die PIN der App; wer das Gerät bedient hat, belegt daher nicht die App, sondern die Unterschrift auf dem Ausdruck. Anmeldungen vom Terminal nennen zusätzlich die Station.',
         ],
@@ -87,7 +87,7 @@ export const procedureDocument = defineMessages<(settings: Settings, version: st
         paragraphs: [
           'Jeder Eintrag hat einen SHA-256-Hash über seine Daten und den Hash des vorigen Eintrags. Der Hash des letzten Eintrags steht damit für das ganze Tagebuch. Eine Kopie davon im Schlüsselspeicher des Geräts deckt entfernte Einträge und eine ältere Datenbankdatei auf.',
           'Nach dem ersten Entsperren und vor jedem Export berechnet die App alle Hashes neu und vergleicht Einheiten, Aufträge und Verpflegungspläne mit dem Tagebuch. Die erste Abweichung wird mit ihrer laufenden Nummer im Aktivitätsprotokoll vermerkt und in der App und den Exporten angezeigt. Die Arbeit kann weitergehen.',
-          'Das Tagebuch macht Manipulationen erkennbar, verhindert sie aber nicht: Wer Schlüssel und Schlüsselspeicher beherrscht, kann die Kopie auf dem Gerät neu schreiben. Das deckt nur ein anderswo verwahrter Hash auf; deshalb nennen die PDFs eines Einsatzes, Lagemeldungen und Übergaben den jeweils letzten Hash. Eine exportierte logbook.json lässt sich ohne die App prüfen und ihr Master-Hash damit vergleichen.',
+          'Das Tagebuch macht Manipulationen erkennbar, verhindert sie aber nicht: Wer Schlüssel und Schlüsselspeicher beherrscht, kann die Kopie auf dem Gerät neu schreiben. Das deckt nur ein anderswo verwahrter Hash auf; deshalb nennen die PDFs eines Einsatzes, Lagemeldungen und Schichtübergaben den jeweils letzten Hash. Eine exportierte logbook.json lässt sich ohne die App prüfen und ihr Master-Hash damit vergleichen.',
         ],
       },
       {

@@ -2,9 +2,9 @@ import { defineMessages } from './define-messages';
 
 export const profileMessages = defineMessages({
   en: {
-    title: 'Writers',
+    title: 'Writers and handover',
     welcomeTitle: 'Welcome',
-    welcomeQuestion: 'Who keeps the log?',
+    welcomeQuestion: 'Who keeps the logbook?',
     welcomeHint: 'Each entry shows its writer. More writers can be added later.',
     restoreBackup: 'Restore a backup',
     restoreHint: 'Or take over a deployment from another device',
@@ -19,12 +19,12 @@ export const profileMessages = defineMessages({
     editWriter: 'Edit writer',
     editNamedWriter: (name: string) => `Edit ${name}`,
     noWriters: 'No writer yet – add one.',
-    entriesUnchanged: 'Existing log entries keep the name and role that they were written with.',
+    entriesUnchanged: 'Existing logbook entries keep the name and role that they were written with.',
     removeWriter: 'Remove writer',
     confirmRemoval: (name: string) => `Remove ${name}?`,
   },
   de: {
-    title: 'Profile',
+    title: 'Profile und Schichtübergabe',
     welcomeTitle: 'Willkommen',
     welcomeQuestion: 'Wer führt das Einsatztagebuch?',
     welcomeHint: 'Jeder Eintrag zeigt, wer ihn verfasst hat. Weitere Profile lassen sich später anlegen.',

@@ -45,7 +45,7 @@ export const reportMessages = defineMessages({
     strengthNote:
       'Strength: leaders / sub-leaders / crew / total. A stay lasts from a unit’s check-in to its checkout. Peak strength is the most persons present at one time, so the rows do not add up to it.',
     placeAndDate: 'Place, date',
-    logKeeperSignature: 'Signature of the log keeper',
+    logKeeperSignature: 'Signature of the log writer',
     leaderSignature: 'Signature of the staging area leader',
   },
   de: {
@@ -80,8 +80,8 @@ export const reportMessages = defineMessages({
     period: 'Zeitraum',
     fromTime: (time) => `ab ${time}`,
     untilTime: (time) => `bis ${time}`,
-    homeStation: 'Standort',
-    noHomeStation: 'Ohne Standortangabe',
+    homeStation: 'Heimatstandort',
+    noHomeStation: 'Ohne Heimatstandort',
     stays: 'Aufenthalte',
     presentNow: 'Derzeit anwesend',
     peakStrength: 'Höchststärke',

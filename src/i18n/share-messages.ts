@@ -80,7 +80,7 @@ export const shareMessages = defineMessages({
     qrCodeFor: 'QR-Code für',
     pages: { dashboard: 'Übersicht', terminal: 'Terminal' },
     pageHints: {
-      dashboard: 'Nur lesen, ohne Kontakte, Bemerkungen und Tagebuch.',
+      dashboard: 'Nur lesen, ohne Ansprechpersonen, Bemerkungen und Tagebuch.',
       terminal: 'Wer diesen Code hat, kann Einheiten anmelden.',
     },
     sendLink: 'Link senden',

@@ -20,7 +20,8 @@ export const unitDetailMessages = defineMessages({
     editMode: 'New strength or vehicles',
     editModes: { correction: 'Correction', change: 'Change' },
     editModeHints: {
-      correction: 'The old values were a mistake. They are replaced retroactively, in the force report too.',
+      correction:
+        'The old values were a mistake. They are replaced retroactively, in the force verification report too.',
       change: 'Persons or vehicles came or left. The old values count until the time below.',
     },
     changeTime: 'Changed at',
@@ -40,7 +41,7 @@ export const unitDetailMessages = defineMessages({
     releaseHint: 'Ein anderer Status löst die Einheit aus diesem Auftrag.',
     voided: (time) => `Storniert am ${time}. Diese Anmeldung zählt in keiner Summe und keinem Nachweis.`,
     details: 'Angaben',
-    onFoot: 'Kein Fahrzeug',
+    onFoot: 'Ohne Fahrzeug',
     timeline: 'Verlauf',
     totalDeployedTime: 'Einsatzzeit gesamt',
     stayDuration: 'Aufenthalt',
@@ -52,15 +53,15 @@ export const unitDetailMessages = defineMessages({
     proofOfAttendanceHint: 'PDF mit Zeiten und Stärke dieser Einheit',
     edit: 'Einheit bearbeiten',
     editMode: 'Neue Stärke oder Fahrzeuge',
-    editModes: { correction: 'Berichtigung', change: 'Änderung' },
+    editModes: { correction: 'Korrektur', change: 'Änderung' },
     editModeHints: {
       correction: 'Die alten Werte waren falsch. Sie werden rückwirkend ersetzt, auch im Kräftenachweis.',
       change:
         'Personen oder Fahrzeuge sind gekommen oder gegangen. Die alten Werte zählen bis zum Zeitpunkt unten.',
     },
     changeTime: 'Geändert um',
-    correctTimes: 'Zeiten berichtigen',
-    split: 'Einheit teilen',
+    correctTimes: 'Zeiten korrigieren',
+    split: 'Einheit aufteilen',
     splitHint: 'Fahrzeuge und Personen in eine neue Einheit abgeben',
     splitVehicles: 'Fahrzeuge der neuen Einheit',
     splitStrength: 'Stärke der neuen Einheit',

@@ -45,7 +45,7 @@ export const unitListMessages = defineMessages({
     status: 'Status',
     statusFilters: {
       ...statusMessages.de,
-      present: 'Angemeldet',
+      present: 'Anwesend',
       available: 'Verfügbar',
       overdue: 'Überfällig',
       voided: 'Storniert',
@@ -60,7 +60,7 @@ export const unitListMessages = defineMessages({
     overdue: (duration) => `Überfällig ${duration}`,
     restUntil: (time) => `Ruhezeit bis ${time}`,
     recentlyDeployed: (duration) => `Einsatzzeit der letzten 24 h: ${duration}`,
-    emptyTitle: 'Keine Einheit angemeldet',
+    emptyTitle: 'Keine Einheit anwesend',
     emptyMessage: 'Jede Einheit bei ihrer Ankunft anmelden.',
     noMatchTitle: 'Keine passende Einheit',
     noDetailTitle: 'Keine Einheit gewählt',

@@ -35,7 +35,7 @@ test('acceptance 7: adding a unit to an archived deployment shows "Deployment se
 
   await app.openUnlocked('/successor');
   await page.getByRole('switch', { name: 'Carry over 1 unit' }).click();
-  await page.getByRole('button', { name: 'Open new deployment' }).click();
+  await page.getByRole('button', { name: 'Start successor deployment' }).click();
   await expect(page).toHaveURL(/\/dashboard$/);
   await expect(page.getByText('Flood (continued)').first()).toBeVisible();
   await expect(page.getByText('0/1/8/9').first()).toBeVisible();

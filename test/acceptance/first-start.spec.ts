@@ -35,7 +35,7 @@ test('first start asks for a PIN and a name only, and everything survives a rest
 });
 
 for (const [locale, expectedQuestion] of [
-  ['fr-FR', 'Who keeps the log?'],
+  ['fr-FR', 'Who keeps the logbook?'],
   ['de-AT', 'Wer führt das Einsatztagebuch?'],
 ]) {
   test.describe(`device language ${locale}`, () => {

@@ -74,7 +74,7 @@ test('300 typed characters survive a lock and a reload, and a typed time keeps i
 
   await getButton(page, 'Save entry').click();
   await expect(page.getByTestId('entry-2')).toContainText(
-    /2040-03-14 13:50.*Late entry, recorded 2040-03-15 14:20/,
+    /2040-03-14 13:50.*Backdated, recorded 2040-03-15 14:20/,
   );
   await expect(page.getByRole('heading', { name: 'Thursday, 2040-03-15' })).toBeVisible();
   await getButton(page, 'New entry').click();

@@ -68,7 +68,7 @@ describe('fileSituationReport', () => {
 
       6. Open items
       Open tasks: 1 (Pump cellar)
-      Units due for relief: 1 (#2 Heros 2 since 141200MAR25)
+      Units overdue for relief: 1 (#2 Heros 2 since 141200MAR25)
       Announced units: 0
 
       7. Supply needs
@@ -127,7 +127,7 @@ describe('fileSituationReport', () => {
     }
     clock.advanceMinutes(300);
     const { text } = await fileSituationReport(context, deploymentId);
-    expect(text).toMatch(/Open tasks: 30 .*; …\)\nUnits due for relief: 30 .*; …\)/);
+    expect(text).toMatch(/Open tasks: 30 .*; …\)\nUnits overdue for relief: 30 .*; …\)/);
     expect(text.length).toBeLessThan(4000);
 
     const edits = { events: { text: 'z'.repeat(9000), base_lines: [] } };

@@ -83,7 +83,7 @@ export const checkInErrorMessages: ErrorCatalog<keyof typeof CHECK_IN_ERROR_STAT
     import_not_utf8:
       'Diese Datei ist kein UTF-8-Text. In der Tabellenkalkulation „Speichern unter“ und dann „CSV UTF-8“ oder „Excel-Arbeitsmappe (.xlsx)“ wählen.',
     import_format_unsupported:
-      'Diese Datei ist nicht lesbar. Bitte ohne Kennwort als „Excel-Arbeitsmappe (.xlsx)“ oder „CSV UTF-8“ speichern.',
+      'Diese Datei ist nicht lesbar. Bitte ohne Passwort als „Excel-Arbeitsmappe (.xlsx)“ oder „CSV UTF-8“ speichern.',
     import_quote_unclosed: ({ row }) =>
       `In Zeile ${row} steht ein Anführungszeichen falsch oder wird nicht geschlossen. Bitte korrigieren.`,
     import_header_missing:

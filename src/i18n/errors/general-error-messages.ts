@@ -27,7 +27,7 @@ export const generalErrorMessages: ErrorCatalog<keyof typeof GENERAL_ERROR_STATU
     deployment_transferred: 'This deployment was transferred to another device and is read-only here.',
     writer_required: 'Select a writer first.',
     writer_in_use: 'This writer is on duty. Hand over first.',
-    log_immutable: 'Log entries cannot be changed. Add a correction.',
+    log_immutable: 'Logbook entries cannot be changed. Add a correction.',
     deployment_not_archived: 'Archive the deployment first.',
   },
   de: {

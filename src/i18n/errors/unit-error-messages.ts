@@ -42,9 +42,9 @@ export const unitErrorMessages: ErrorCatalog<keyof typeof UNIT_ERROR_STATUSES> =
     time_before_last_change: ({ unit_number, time }) =>
       `Das liegt vor der vorigen Änderung von Einheit #${unit_number} (${formatDateTime(String(time), 'de')}).`,
     time_before_split: ({ time }) =>
-      `Das liegt vor der Teilung der Einheit (${formatDateTime(String(time), 'de')}).`,
+      `Das liegt vor der Aufteilung der Einheit (${formatDateTime(String(time), 'de')}).`,
     time_before_task: ({ time }) =>
       `Das liegt vor der Erteilung des Auftrags (${formatDateTime(String(time), 'de')}).`,
-    time_fixed_by_split: 'Das ist der Zeitpunkt einer Teilung. Er lässt sich nicht ändern.',
+    time_fixed_by_split: 'Das ist der Zeitpunkt einer Aufteilung. Er lässt sich nicht ändern.',
   },
 };

@@ -65,8 +65,8 @@ test('the units CSV is UTF-16LE with tabs and whole minutes', async () => {
       Abfahrt: '',
       Personenminuten: '810',
       Fahrzeugminuten: '90',
-      Kontakt: 'Ayşe Müller',
-      Notizen: 'first ¶ =second',
+      Ansprechperson: 'Ayşe Müller',
+      Bemerkungen: 'first ¶ =second',
     },
   ]);
 });

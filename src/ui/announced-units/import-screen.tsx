@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { announcedUnitMessages } from '../../i18n/announced-unit-messages';
 import { importMessages } from '../../i18n/import-messages';
+import { shellMessages } from '../../i18n/shell-messages';
 import { useAppForm, useDeployment, useMessages } from '../application';
 import { ReadOnlyScreen } from '../check-in/read-only-screen';
 import {
@@ -23,7 +23,7 @@ const PASTE_FIELD_STYLE = { height: 200 };
 
 export function ImportScreen(): ReactNode {
   const messages = useMessages(importMessages);
-  const title = useMessages(announcedUnitMessages).importList;
+  const title = useMessages(shellMessages).links.import;
   const { deployment, isReadOnly } = useDeployment();
   const source = useUnitListSource();
   const pasteForm = useAppForm({
