@@ -33,3 +33,7 @@ export async function acknowledgeAndConfirm(page, name) {
   await dialog.getByRole('checkbox').click();
   await pressButton(dialog, name);
 }
+
+export function getUnitRows(scope) {
+  return scope.getByTestId('unit-row').filter({ visible: true });
+}

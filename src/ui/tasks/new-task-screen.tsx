@@ -75,7 +75,14 @@ export function NewTaskScreen(): ReactNode {
       />
     );
     return (
-      <Screen title={messages.chooseUnits} isScrollable={false} onBack={closePicker} footer={footer}>
+      // The key remounts the footer, whose double-tap guard keeps a second tap on Done from creating the task.
+      <Screen
+        key="picker"
+        title={messages.chooseUnits}
+        isScrollable={false}
+        onBack={closePicker}
+        footer={footer}
+      >
         <TaskUnitPicker selectedIds={field.value} onChange={field.onChange} />
       </Screen>
     );

@@ -1,0 +1,95 @@
+import { createTask } from '../../src/core/tasks/task-commands';
+import { changeUnitStatus, setRestPeriod } from '../../src/core/units/status-commands';
+import { HOUR_MS } from '../../src/domain/time/timestamp';
+import { expect, test } from '../support/app-fixture';
+import { getButton, getUnitRows, openTab, pressButton } from '../support/ui-steps';
+
+test('acceptance 3: a task deploys a resting unit, and its completion restores it @req:acceptance-3 @req:task-assignment @req:tasks', async ({
+  app,
+  page,
+}) => {
+  await app.seedDeployment(({ checkInTestUnit }) => checkInTestUnit({ callsign: 'Florian 1' }));
+  await app.openUnlocked('/tasks');
+
+  await pressButton(page, 'New task');
+  await pressButton(page, 'Choose units');
+  await page.getByRole('checkbox', { name: /Florian 1.*Resting/ }).click();
+  await pressButton(page, 'Done (1)');
+  await pressButton(page, 'Create task');
+  await expect(page.getByLabel('Title')).toHaveAttribute('aria-invalid', 'true');
+  await page.getByLabel('Title').fill('Pump out cellar');
+  await getButton(page, 'Create task').dblclick();
+  await expect(page.getByTestId('task-row')).toHaveText([/Pump out cellar.*Florian 1/]);
+  await openTab(page, 'Units');
+  await expect(getUnitRows(page)).toHaveText([/Deployed.*Task 1/]);
+
+  await openTab(page, 'Tasks');
+  await page.getByTestId('task-row').click();
+  await pressButton(page, 'Complete');
+  await pressButton(page, 'Complete task');
+  await expect(page.getByTestId('task-facts')).toContainText('Completed');
+  await pressButton(page, 'Back');
+  await openTab(page, 'Units');
+  await expect(getUnitRows(page)).toHaveText([/Resting/]);
+
+  await openTab(page, 'Logbook');
+  await expect(page.getByTestId('entry-3')).toHaveText(/Task 1 issued.*Florian 1 · Resting → Deployed/s);
+  await expect(page.getByTestId('entry-4')).toHaveText(/Task 1 completed.*Florian 1 · Deployed → Resting/s);
+});
+
+test('the picker sorts by availability and asks about unavailable units; a release offers a rest @req:tasks', async ({
+  app,
+  page,
+}) => {
+  const task = await app.seedDeployment(async ({ context, deploymentId, clock, checkInTestUnit }) => {
+    const checkIn = async (callsign) => [(await checkInTestUnit({ callsign })).id];
+    const setStatus = (unit_ids, status) => changeUnitStatus(context, deploymentId, { unit_ids, status });
+    clock.advanceMinutes(-180);
+    await setStatus(await checkIn('Defective'), 'not_operational');
+    const rest_until = new Date(Date.now() + 5 * HOUR_MS).toISOString();
+    await setRestPeriod(context, deploymentId, { unit_ids: await checkIn('Asleep'), rest_until });
+    const returnedIds = await checkIn('Returned');
+    await checkIn('Waiting');
+    await setStatus(returnedIds, 'deployed');
+    clock.advanceMinutes(130);
+    await setStatus(returnedIds, 'resting');
+    return createTask(context, deploymentId, { title: 'Dike', unit_ids: await checkIn('Assigned') });
+  });
+  await app.openUnlocked(`/task/${task.id}`);
+
+  await pressButton(page, 'Add units');
+  await expect(getUnitRows(page)).toHaveText([
+    /Waiting.*24 h: 0 min/,
+    /Returned.*24 h: 2 h 10 min/,
+    /Asleep/,
+    /Assigned/,
+    /Defective/,
+  ]);
+  await expect(page.getByRole('checkbox', { name: /Assigned/ })).toBeDisabled();
+  await page.getByRole('checkbox', { name: /Defective/ }).click();
+  await pressButton(page, 'Leave out');
+  await page.getByRole('checkbox', { name: /Asleep/ }).click();
+  await expect(page.getByRole('dialog')).toContainText('#2 Asleep: Rest until');
+  await pressButton(page, 'Take anyway');
+  await pressButton(page, 'Assign 1 unit');
+  await expect(getUnitRows(page)).toHaveText([/Asleep.*Deployed/, /Assigned.*Deployed/]);
+
+  await pressButton(page, 'Release #5 Assigned');
+  await page.getByRole('radio', { name: '4 h' }).click();
+  await pressButton(page, 'Release');
+  await pressButton(page, 'Edit task');
+  await page.getByLabel('Destination').fill('North bridge');
+  await pressButton(page, 'Save');
+  await expect(page.getByTestId('task-facts')).toContainText('North bridge');
+
+  await page.getByTestId('past-assignment').click();
+  await expect(page.getByTestId('unit-heading')).toContainText('Rest until');
+  await pressButton(page, 'Task');
+  await page.getByLabel('Title').fill('Sandbags');
+  await pressButton(page, 'Create task');
+  await pressButton(page, 'Take anyway');
+  await page.getByRole('button', { name: /Task 2: Sandbags/ }).click();
+  await pressButton(page, 'Cancel task');
+  await pressButton(page.getByRole('dialog'), 'Cancel task');
+  await expect(page.getByTestId('task-facts').filter({ visible: true })).toContainText('Cancelled');
+});
