@@ -25,7 +25,7 @@ export function createModelUnit(crew, arrival) {
 
 export const isPresent = (unit) => unit.status !== 'checked_out';
 export const getCrew = (unit) => unit.crewWrites.at(-1).value;
-export const getStatusStart = (unit) => unit.statusWrites.at(-1).minute;
+const getStatusStart = (unit) => unit.statusWrites.at(-1).minute;
 
 /** A bound that lies in the future never refuses. */
 export function refuseIfBefore({ minute, now }, bound, code) {
