@@ -84,6 +84,13 @@ test('a wrong password is refused; NFD and surrounding space are the same passwo
   expect((await previewBytes(context, readFileSync(file.uri))).plans).toEqual([]);
 });
 
+test('typographic and ASCII punctuation are the same password', async () => {
+  const { context } = await createSourceDevice();
+  const password = '„Geht’s“—los';
+  const file = await createBackup(context, { password, confirmation: password });
+  expect((await previewBytes(context, readFileSync(file.uri), `"Geht's"--los`)).plans).toHaveLength(1);
+});
+
 test('a short or unconfirmed password and a cancellation leave no file', async () => {
   const { context, dataDirectory } = await createSourceDevice();
   await expect(createBackup(context, { password: 'short', confirmation: 'short' })).rejects.toMatchObject({

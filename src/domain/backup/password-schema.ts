@@ -4,9 +4,18 @@ import { createIssueOptions } from '../input/parse-input';
 
 export const MIN_PASSWORD_LENGTH = 8;
 
-/** Part of the file format: keyboards differ in how they compose umlauts, and pasting adds surrounding space. */
+/**
+ * Part of the file format. Keyboards differ in how they compose umlauts, pasting adds surrounding space, and iOS
+ * substitutes typographic quotes and dashes only while the password is visible.
+ */
 export function normalizePassword(password: string): string {
-  return password.toWellFormed().normalize('NFC').trim();
+  return password
+    .toWellFormed()
+    .normalize('NFC')
+    .trim()
+    .replace(/[‘’‚‹›]/g, "'")
+    .replace(/[“”„«»]/g, '"')
+    .replace(/[–—]/g, '--');
 }
 
 const passwordSchema = z.string().overwrite(normalizePassword);
