@@ -1,5 +1,9 @@
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
+import {
+  getNotificationStatus,
+  requestNotificationPermission,
+} from '../../core/alerts/notification-permission';
 import { getSettings, updateSettings } from '../../core/settings/settings';
 import { hasErrorCode } from '../../domain/errors/app-error';
 import { createFieldError } from '../../domain/input/parse-input';
@@ -18,7 +22,7 @@ import { TerminalWarning } from './terminal-warning';
 
 export function StartServerScreen({ title }: { title: string }): ReactNode {
   const messages = useMessages(shareMessages);
-  const { share, ports } = useApplication();
+  const { share } = useApplication();
   const context = useCoreContext();
   const { deployment, isReadOnly } = useDeployment();
   const form = useAppForm({
@@ -32,8 +36,9 @@ export function StartServerScreen({ title }: { title: string }): ReactNode {
           ? createFieldError('server_port', error.code, error.parameters)
           : error;
       });
-      // For the notification that the entrance is cut off.
-      await ports.notificationScheduler.requestPermission();
+      // For the notification about a disconnected terminal. After a denial, a request would open the system settings.
+      const { isGranted, isOfferAnswered } = await getNotificationStatus(context);
+      if (!isGranted && !isOfferAnswered) await requestNotificationPermission(context);
     },
   });
   return (
