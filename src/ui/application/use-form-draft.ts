@@ -39,14 +39,19 @@ export function useFormDraft<Values extends FieldValues>(
   useEffect(() => {
     if (!storage) return;
     let canRestore = true;
+    let editedValues: FieldValues | null = null;
     void storage.read().then((draft) => {
       if (!draft || !canRestore) return;
-      reset({ ...getValues(), ...draft }, { keepDefaultValues: true });
+      // The read can wait for a long transaction; what was typed meanwhile takes precedence.
+      reset({ ...getValues(), ...draft, ...editedValues }, { keepDefaultValues: true });
       setIsRestored(true);
     });
     const unsubscribe = subscribe({
       formState: { values: true },
-      callback: ({ values, defaultValues }) => void storage.write(pickEditedValues(values, defaultValues)),
+      callback({ values, defaultValues }) {
+        editedValues = pickEditedValues(values, defaultValues);
+        void storage.write(editedValues);
+      },
     });
     return () => {
       canRestore = false;
