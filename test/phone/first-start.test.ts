@@ -20,6 +20,11 @@ async function expectStrength(expectedText) {
   await waitFor(() => expect(screen.getByTestId('total-strength')).toHaveTextContent(expectedText));
 }
 
+/** iOS has no such button, and ignores the event. */
+async function pressHardwareBack() {
+  await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+}
+
 async function setUpDeployment() {
   await pressButton('Set up');
   await enterPin(TEST_PIN);
@@ -39,6 +44,8 @@ async function checkInAcrossRotationAndLock() {
 
   await lockInBackground();
   expect(screen.queryByDisplayValue('ABC123', { includeHiddenElements: true })).toBeNull();
+  // The lock screen must not pass the button on to the navigator behind it.
+  await pressHardwareBack();
   await enterPin(TEST_PIN);
 
   await screen.findByDisplayValue('ABC123');
@@ -59,9 +66,7 @@ async function scanCodeAndGoBack() {
   });
   await fireEvent(camera, 'readCode', { nativeEvent: { codeStringValue: vectors[0].qr_texts[0] } });
   await screen.findByDisplayValue('Heros Musterstadt 22/51');
-  await (Platform.OS === 'android'
-    ? act(() => DeviceEventEmitter.emit('hardwareBackPress'))
-    : pressButton('Back'));
+  await (Platform.OS === 'android' ? pressHardwareBack() : pressButton('Back'));
   await expectStrength('1/1/7/9');
 }
 

@@ -1,22 +1,10 @@
-import { useEffect, type ReactNode } from 'react';
-import { BackHandler, Platform, View } from 'react-native';
-import { goBack, useIsScreenFocused } from '../application';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { goBack } from '../application';
 import { Header, type HeaderProps } from './header';
 import { layoutStyles } from './layout';
 import { Pane, type PaneProps } from './pane';
-
-/** Makes Android's back button run `onBack`. Without one, the navigator handles the button. */
-function useHardwareBack(onBack: HeaderProps['onBack']): void {
-  const isFocused = useIsScreenFocused();
-  useEffect(() => {
-    if (Platform.OS !== 'android' || !onBack || !isFocused) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onBack, isFocused]);
-}
+import { useSystemBack } from './use-system-back';
 
 export function Screen({
   title,
@@ -25,7 +13,7 @@ export function Screen({
   isFullWidth = false,
   ...paneProps
 }: HeaderProps & PaneProps): ReactNode {
-  useHardwareBack(onBack);
+  useSystemBack(onBack);
   return (
     <View style={layoutStyles.fill}>
       <Header title={title} onBack={onBack === undefined ? goBack : onBack} actions={actions} />
