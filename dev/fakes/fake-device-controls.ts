@@ -3,5 +3,6 @@ import type { DeviceControls } from '../../src/core/ports/device-controls';
 export const fakeDeviceControls: DeviceControls = {
   setKeepAwake: () => undefined,
   protectScreen: () => undefined,
+  setColorScheme: () => undefined,
   playHaptic: () => undefined,
 };

@@ -1,7 +1,7 @@
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 import type { DeviceControls } from '../core/ports/device-controls';
 
 const KEEP_AWAKE_TAG = 'lan-server';
@@ -25,6 +25,7 @@ export const deviceControls: DeviceControls = {
         ? enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
         : preventScreenCaptureAsync(),
     ),
+  setColorScheme: (colorScheme) => Appearance.setColorScheme(colorScheme),
   playHaptic: (kind) =>
     ignoreRejection(kind === 'selection' ? selectionAsync() : notificationAsync(FEEDBACK_TYPES[kind])),
 };

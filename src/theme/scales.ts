@@ -1,4 +1,4 @@
-// All values are density-independent pixels.
+// Lengths are density-independent pixels.
 
 /** `gap` separates abutting tiles. */
 export const SPACING = { gap: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
@@ -13,6 +13,9 @@ export const FONT_SIZES = {
   display: 52,
 } as const;
 
+/** Limits for the system's font scale. `fixedWidth` is for text that cannot wrap, as in bars, plates and figures. */
+export const MAX_FONT_SCALES = { standard: 2, fixedWidth: 1.2 } as const;
+
 /** `large` is for check-in, status and PIN keys. */
 export const TARGET_SIZES = { standard: 56, large: 76 } as const;
 
@@ -20,4 +23,7 @@ export const CONTROL_BORDER = { borderWidth: 1, borderRadius: 2 } as const;
 
 /** From this window width, the tabs become a rail and lists show their detail beside them. */
 export const WIDE_LAYOUT_MIN_WIDTH = 840;
+/** A lower window is a phone in landscape orientation, where the keyboard leaves room for about one field. */
+export const SHORT_WINDOW_MAX_HEIGHT = 520;
+
 export const MAX_CONTENT_WIDTH = 720;

@@ -3,5 +3,7 @@ export interface DeviceControls {
   setKeepAwake(isEnabled: boolean): void;
   /** Hides the app's content in the app switcher. */
   protectScreen(): void;
+  /** Applies to the surfaces that the system draws, such as text selection menus and the share sheet. */
+  setColorScheme(colorScheme: 'auto' | 'light' | 'dark'): void;
   playHaptic(kind: 'selection' | 'success' | 'warning'): void;
 }

@@ -13,6 +13,7 @@ import { Icon, type IconComponent } from './icon';
 import { Surface } from './surface';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { useAnnouncement } from './use-announcement';
 
 export const TONE_ICONS = { neutral: Info, warning: TriangleAlert, alarm: OctagonAlert };
 
@@ -60,7 +61,12 @@ export function Banner({
   action,
 }: BannerProps): ReactNode {
   return (
-    <Surface kind={tone} isLarge role={tone === 'alarm' ? 'alert' : undefined} style={bannerStyles.banner}>
+    <Surface
+      kind={tone}
+      isLarge
+      {...(tone === 'alarm' && { role: 'alert', 'aria-live': 'assertive' })}
+      style={bannerStyles.banner}
+    >
       <Icon icon={icon} size={22} />
       <View style={bannerStyles.content}>
         {!!title && <Text variant="label">{title}</Text>}
@@ -78,7 +84,9 @@ interface ErrorBannerProps {
 
 export function ErrorBanner({ error, onRetry }: ErrorBannerProps): ReactNode {
   const language = useLanguage();
-  if (!error) return null;
+  const message = error && formatError(error, language);
+  useAnnouncement(message);
+  if (!message) return null;
   const action = onRetry && { label: commonMessages[language].retry, onPress: onRetry };
-  return <Banner tone="alarm" message={formatError(error, language)} action={action} />;
+  return <Banner tone="alarm" message={message} action={action} />;
 }

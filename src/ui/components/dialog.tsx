@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactNode } from 'react';
-import { Modal, Platform, ScrollView, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Keyboard, Modal, Platform, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { commonMessages } from '../../i18n/common-messages';
 import { SPACING, TARGET_SIZES } from '../../theme/scales';
@@ -12,6 +12,7 @@ import { layoutStyles } from './layout';
 import { ScrollIntoViewContext } from './scroll-body';
 import { Surface } from './surface';
 import { Text } from './text';
+import { useIsShortWindow } from './use-is-short-window';
 import { useScrollProps } from './use-scroll-props';
 import { UserActivityView } from './user-activity-view';
 
@@ -52,31 +53,48 @@ function useIsPresentable(): boolean {
   return useIsScreenFocused() && hasDelayElapsed;
 }
 
+/** The keyboard of a field behind the dialog would take the dialog's space. */
+function dismissKeyboard(): void {
+  if (Keyboard.isVisible()) Keyboard.dismiss();
+}
+
+function TitleBar({ title, onClose }: DialogProps): ReactNode {
+  const styles = useStyles();
+  const messages = useMessages(commonMessages);
+  return (
+    <Surface kind="bar" style={styles.titleBar}>
+      <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
+        {title}
+      </Text>
+      {onClose && <IconButton icon={X} label={messages.close} onPress={onClose} />}
+    </Surface>
+  );
+}
+
 /**
  * Open while it is mounted. On a phone it sits at the bottom, within reach of the thumb. iOS shows a second dialog
  * only if it is a descendant of the first.
  */
 export function Dialog({ title, onClose, actions, isScrollable = true, children }: DialogProps): ReactNode {
   const styles = useStyles();
-  const messages = useMessages(commonMessages);
   const scrollProps = useScrollProps();
   const isWide = useIsWide();
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+  // The title and the actions would fill the space above the keyboard, and hide the focused field.
+  const showsOnlyBody = useIsShortWindow() && isKeyboardVisible;
+  useEffect(dismissKeyboard, []);
   const panel = (
     <Surface kind="neutral" style={[styles.panel, !isScrollable && layoutStyles.fill]}>
-      <Surface kind="bar" style={styles.titleBar}>
-        <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
-          {title}
-        </Text>
-        {onClose && <IconButton icon={X} label={messages.close} onPress={onClose} />}
-      </Surface>
+      {!showsOnlyBody && <TitleBar title={title} onClose={onClose} />}
       {isScrollable ? (
         <ScrollView {...scrollProps} style={styles.scrollView} contentContainerStyle={styles.scrollContent}>
           {children}
+          {showsOnlyBody && actions}
         </ScrollView>
       ) : (
         <View style={styles.fixedContent}>{children}</View>
       )}
-      {!!actions && <View style={styles.actions}>{actions}</View>}
+      {!showsOnlyBody && !!actions && <View style={styles.actions}>{actions}</View>}
     </Surface>
   );
   return (
@@ -89,7 +107,7 @@ export function Dialog({ title, onClose, actions, isScrollable = true, children 
       aria-label={title}
       onRequestClose={() => onClose?.()}
     >
-      <UserActivityView tabIndex={-1} style={styles.scrim}>
+      <UserActivityView tabIndex={-1} onAccessibilityEscape={onClose} style={styles.scrim}>
         <KeyboardAvoidingView behavior="padding" style={layoutStyles.fill}>
           <DoubleTapGuard style={layoutStyles.fill}>
             <SafeAreaProvider>

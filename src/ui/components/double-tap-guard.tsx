@@ -19,5 +19,6 @@ export function DoubleTapGuard({ style, ...viewProps }: ViewProps): ReactNode {
     const timeout = setTimeout(() => setIsBlocked(false), DOUBLE_TAP_TIMEOUT_MS);
     return () => clearTimeout(timeout);
   }, [isFocused]);
-  return <View {...viewProps} style={[style, isBlocked && styles.blocked]} />;
+  // View flattening would re-parent the children when the block ends, and an input among them would lose its focus.
+  return <View {...viewProps} collapsable={false} style={[style, isBlocked && styles.blocked]} />;
 }

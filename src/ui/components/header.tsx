@@ -5,16 +5,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { formatTacticalTime } from '../../domain/time/format-time';
 import { toTimestamp } from '../../domain/time/timestamp';
 import { commonMessages } from '../../i18n/common-messages';
-import { SPACING, TARGET_SIZES } from '../../theme/scales';
+import { MAX_FONT_SCALES, SPACING, TARGET_SIZES } from '../../theme/scales';
 import type { Tone } from '../../theme/surfaces';
 import { useMessages, useNow } from '../application';
 import { IconButton } from './button';
 import { Icon, type IconComponent } from './icon';
 import { Surface } from './surface';
 import { Text, type TextVariant } from './text';
-
-/** Bars cannot wrap, so their text scales less than body text. */
-export const MAX_BAR_FONT_SCALE = 1.2;
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1 },
@@ -33,7 +30,7 @@ const styles = StyleSheet.create({
 
 export function TacticalClock({ variant }: { variant: TextVariant }): ReactNode {
   return (
-    <Text variant={variant} numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+    <Text variant={variant} numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALES.fixedWidth}>
       {formatTacticalTime(toTimestamp(useNow()))}
     </Text>
   );
@@ -58,7 +55,12 @@ export function Header({ title, onBack, actions }: HeaderProps): ReactNode {
     >
       {onBack && <IconButton icon={ArrowLeft} label={messages.back} onPress={onBack} />}
       <View style={[styles.titles, !onBack && styles.inset]}>
-        <Text role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        <Text
+          role="heading"
+          variant="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.fixedWidth}
+        >
           {title}
         </Text>
         <TacticalClock variant="caption" />
@@ -93,7 +95,7 @@ export function HeaderIndicator({
       style={styles.indicator}
     >
       <Icon icon={icon} size={20} />
-      <Text variant="tag" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+      <Text variant="tag" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALES.fixedWidth}>
         {text}
       </Text>
     </Surface>

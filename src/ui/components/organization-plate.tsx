@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getReadableTextColor } from '../../theme/contrast';
+import { MAX_FONT_SCALES } from '../../theme/scales';
 import { useTheme } from '../application';
 import { Text } from './text';
 
@@ -28,7 +29,7 @@ export function OrganizationPlate({ abbreviation, color, isSmall }: Organization
     <View style={[styles.plate, isSmall && styles.small, plateColors]}>
       <Text
         variant={isSmall || abbreviation.length > 3 ? 'tag' : 'label'}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.fixedWidth}
         style={{ color: isNight ? colors.ink : getReadableTextColor(color) }}
       >
         {abbreviation}

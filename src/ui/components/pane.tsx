@@ -7,9 +7,10 @@ import { createThemedStyles } from '../application';
 import { DoubleTapGuard } from './double-tap-guard';
 import { ScrollBody } from './scroll-body';
 import { ToastOutlet } from './toast-outlet';
+import { useIsShortWindow } from './use-is-short-window';
 
 export interface PaneProps {
-  /** The primary action. In a scrollable pane it stays above the keyboard. */
+  /** The primary action. In a scrollable pane it stays above the keyboard, unless the window is short. */
   footer?: ReactNode;
   /** False for a body that contains a virtualized list. */
   isScrollable?: boolean;
@@ -36,6 +37,7 @@ export function Pane({ footer, isScrollable = true, isFullWidth = true, children
   const styles = useStyles();
   const { bottom, left, right } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const isFooterSticky = !useIsShortWindow();
   const widthStyle = !isFullWidth && styles.limitedWidth;
   const footerContent = (
     <View style={widthStyle}>
@@ -47,10 +49,11 @@ export function Pane({ footer, isScrollable = true, isFullWidth = true, children
     <View style={[styles.pane, { paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}>
       {isScrollable ? (
         <>
-          <ScrollBody keyboardOffset={footerHeight} contentStyle={widthStyle}>
+          <ScrollBody keyboardOffset={isFooterSticky ? footerHeight : 0} contentStyle={widthStyle}>
             {children}
           </ScrollBody>
           <KeyboardStickyView
+            enabled={isFooterSticky}
             offset={{ opened: bottom }}
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
           >

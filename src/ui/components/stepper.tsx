@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { commonMessages } from '../../i18n/common-messages';
-import { FONT_SIZES } from '../../theme/scales';
+import { FONT_SIZES, MAX_FONT_SCALES } from '../../theme/scales';
 import { useMessages } from '../application';
 import { IconButton } from './button';
 import { Field, type FieldProps, type ValueProps } from './field';
@@ -75,6 +75,7 @@ export function Stepper({
             isInvalid={!!error}
             inputMode="numeric"
             selectTextOnFocus
+            maxFontSizeMultiplier={MAX_FONT_SCALES.fixedWidth}
             style={styles.input}
           />
           <IconButton

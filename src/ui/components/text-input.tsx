@@ -1,6 +1,10 @@
-import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
-import { TextInput as NativeTextInput, type TextInputProps as NativeTextInputProps } from 'react-native';
-import { CONTROL_BORDER, FONT_SIZES, SPACING, TARGET_SIZES } from '../../theme/scales';
+import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import {
+  Platform,
+  TextInput as NativeTextInput,
+  type TextInputProps as NativeTextInputProps,
+} from 'react-native';
+import { CONTROL_BORDER, FONT_SIZES, MAX_FONT_SCALES, SPACING, TARGET_SIZES } from '../../theme/scales';
 import { createThemedStyles, useApplication, useTheme } from '../application';
 import type { ValueProps } from './field';
 import { FONT_FAMILIES } from './fonts';
@@ -9,7 +13,6 @@ export interface TextInputProps
   extends Omit<NativeTextInputProps, 'value' | 'onChange' | 'onChangeText'>, ValueProps<string> {
   label: string;
   isInvalid?: boolean;
-  ref?: Ref<ComponentRef<typeof NativeTextInput>>;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
@@ -41,6 +44,7 @@ export function TextInput({
   label,
   onChange,
   isInvalid,
+  selectTextOnFocus,
   onFocus,
   onBlur,
   style,
@@ -50,18 +54,23 @@ export function TextInput({
   const { name, colors } = useTheme();
   const { lock } = useApplication();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<ComponentRef<typeof NativeTextInput>>(null);
+  // Android's `selectTextOnFocus` selects again at the next layout pass, which the first keystroke can cause.
+  const selectsNatively = Platform.OS !== 'android';
   return (
     <NativeTextInput
+      ref={inputRef}
       aria-label={label}
       aria-invalid={isInvalid}
       autoComplete="off"
       autoCorrect={false}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES.standard}
       placeholderTextColor={name === 'night' ? colors.ink : colors.border}
       cursorColor={colors.ink}
       selectionColor={colors.textSelection}
       selectionHandleColor={colors.ink}
       keyboardAppearance={name === 'light' ? 'light' : 'dark'}
+      selectTextOnFocus={selectTextOnFocus && selectsNatively}
       {...inputProps}
       onChangeText={(text) => {
         lock.recordUserActivity();
@@ -69,6 +78,7 @@ export function TextInput({
       }}
       onFocus={(event) => {
         setIsFocused(true);
+        if (selectTextOnFocus && !selectsNatively) inputRef.current?.setSelection(0, inputProps.value.length);
         onFocus?.(event);
       }}
       onBlur={(event) => {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { FONT_SIZES } from '../../theme/scales';
+import { FONT_SIZES, MAX_FONT_SCALES } from '../../theme/scales';
 import type { ThemeColors } from '../../theme/themes';
 import { FONT_FAMILIES } from './fonts';
 import { useForegroundColor } from './foreground-color';
@@ -41,7 +41,7 @@ export function Text({ variant = 'body', color, style, ...textProps }: TextProps
   const isFigure = variant === 'figure' || variant === 'display';
   return (
     <NativeText
-      maxFontSizeMultiplier={isFigure ? 1.2 : 2}
+      maxFontSizeMultiplier={isFigure ? MAX_FONT_SCALES.fixedWidth : MAX_FONT_SCALES.standard}
       {...textProps}
       style={[styles.text, variantStyles[variant], { color: useForegroundColor(color) }, style]}
     />

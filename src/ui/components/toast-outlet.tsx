@@ -10,6 +10,7 @@ import { IconButton } from './button';
 import { Icon } from './icon';
 import { Surface } from './surface';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 /** False in the second pane of a split view, so that a toast appears once. */
 export const ToastOutletContext = createContext(true);
@@ -23,6 +24,7 @@ function ToastBar({ toast: { message, tone = 'neutral', onUndo } }: { toast: Toa
     dismissToast();
     await onUndo?.();
   });
+  useAnnouncement(message);
   return (
     <Surface
       kind={tone === 'neutral' ? 'bar' : tone}

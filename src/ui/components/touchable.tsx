@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import { createThemedStyles } from '../application';
+import { createThemedStyles, useApplication } from '../application';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress' | 'disabled'> {
   onPress: () => void;
@@ -20,6 +20,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
 /** The base of every control: role, pressed and disabled feedback, and a focus ring for keyboard users. */
 export function Touchable({ onPress, isDisabled, style, ...pressableProps }: TouchableProps): ReactNode {
   const styles = useStyles();
+  const { lock } = useApplication();
   const isPointerFocusRef = useRef(false);
   const [hasKeyboardFocus, setHasKeyboardFocus] = useState(false);
   return (
@@ -27,7 +28,11 @@ export function Touchable({ onPress, isDisabled, style, ...pressableProps }: Tou
       role="button"
       {...pressableProps}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={() => {
+        // A screen reader or a keyboard presses without a touch, which `UserActivityView` would record.
+        lock.recordUserActivity();
+        onPress();
+      }}
       onPointerDown={() => void (isPointerFocusRef.current = true)}
       onFocus={() => setHasKeyboardFocus(!isPointerFocusRef.current)}
       onBlur={() => setHasKeyboardFocus(false)}

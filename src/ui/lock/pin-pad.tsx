@@ -2,10 +2,9 @@ import Delete from 'lucide-react-native/icons/delete';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { lockMessages } from '../../i18n/lock-messages';
-import { CONTROL_BORDER, TARGET_SIZES } from '../../theme/scales';
+import { CONTROL_BORDER, MAX_FONT_SCALES, TARGET_SIZES } from '../../theme/scales';
 import { useMessages } from '../application';
 import { Column, Icon, Row, Spinner, Surface, Text } from '../components';
-import { MAX_BAR_FONT_SCALE } from '../components/header';
 
 const KEY_ROWS = [
   ['1', '2', '3'],
@@ -78,7 +77,7 @@ export function PinPad({
               variant="label"
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_FONT_SCALES.fixedWidth}
             >
               {submitLabel}
             </Text>

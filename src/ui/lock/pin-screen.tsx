@@ -19,11 +19,10 @@ import {
   Tile,
 } from '../components';
 import { TextInput } from '../components/text-input';
+import { useIsShortWindow } from '../components/use-is-short-window';
 import { useScrollProps } from '../components/use-scroll-props';
 import { PinPad } from './pin-pad';
 
-/** Below this window height the pad stands beside the prompt. */
-const MIN_STACKED_LAYOUT_HEIGHT = 520;
 const MIN_APP_MARK_LAYOUT_HEIGHT = 800;
 
 interface PinScreenProps {
@@ -67,8 +66,8 @@ export function PinScreen({
 }: PinScreenProps): ReactNode {
   const { lock, ports } = useApplication();
   const language = useLanguage();
-  const { width, height } = useWindowDimensions();
-  const isCompact = height < MIN_STACKED_LAYOUT_HEIGHT && width > height;
+  const { height } = useWindowDimensions();
+  const isCompact = useIsShortWindow();
   const [pin, setPin] = useState('');
   const delaySeconds = useClockValue(() => (isRateLimited ? Math.ceil(lock.getPinDelayMs() / 1000) : 0));
   const submission = useCommand(

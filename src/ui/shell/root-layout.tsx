@@ -15,7 +15,7 @@ import { renderScreenLayout } from './screen-layout';
 import { useWorkspaceAccess, WorkspaceProvider } from './workspace-provider';
 
 const styles = StyleSheet.create({
-  // `display: 'none'` would detach the native screens from their navigator.
+  // `display: 'none'` would detach the native screens from their navigator, as would view flattening.
   hidden: { position: 'absolute', inset: 0, opacity: 0, pointerEvents: 'none' },
   overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
 });
@@ -30,9 +30,19 @@ function toNavigationTheme({ name, colors }: Theme): NavigationTheme {
 
 function RootNavigator(): ReactNode {
   const isUnlocked = useWorkspaceAccess() === 'unlocked';
+  const isNight = useTheme().name === 'night';
   return (
-    <View aria-hidden={!isUnlocked} style={isUnlocked ? layoutStyles.fill : styles.hidden}>
-      <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout} />
+    <View
+      collapsable={false}
+      aria-hidden={!isUnlocked}
+      style={isUnlocked ? layoutStyles.fill : styles.hidden}
+    >
+      {/* The system bars contain white, so the night theme hides them. */}
+      <StatusBar style="light" hidden={isNight} />
+      <Stack
+        screenOptions={{ headerShown: false, navigationBarHidden: isNight, autoHideHomeIndicator: isNight }}
+        screenLayout={renderScreenLayout}
+      />
       {isUnlocked && <ExportDialog />}
     </View>
   );
@@ -45,8 +55,6 @@ export function RootLayout(): ReactNode {
   useEffect(() => void setBackgroundColorAsync(backgroundColor), [backgroundColor]);
   return (
     <ThemeProvider value={toNavigationTheme(theme)}>
-      {/* The status bar's icons are white, so the night theme hides it. */}
-      <StatusBar style="light" hidden={theme.name === 'night'} />
       <UserActivityView style={[layoutStyles.fill, { backgroundColor }]}>
         <WorkspaceProvider>
           <RootNavigator />

@@ -5,6 +5,8 @@ import { createQueryClient } from '../application/query-client';
 import { createTicker } from '../application/ticker';
 import { createToastStore } from '../application/toast-store';
 
+const COLOR_SCHEME_BY_PREFERENCE = { system: 'auto', light: 'light', dark: 'dark', night: 'dark' } as const;
+
 export function startUiApplication(ports: UiPorts, assets: GeneratedAssets): UiApplication {
   const application = createApplication(ports, assets);
   const { lock } = application;
@@ -15,6 +17,11 @@ export function startUiApplication(ports: UiPorts, assets: GeneratedAssets): UiA
   lock.subscribe(() => {
     if (lock.getState().status !== 'unlocked') toasts.dismissToast();
   });
+  themePreference.subscribe(() =>
+    ports.deviceControls.setColorScheme(
+      COLOR_SCHEME_BY_PREFERENCE[themePreference.getPreference() ?? 'system'],
+    ),
+  );
   void themePreference.load();
   void lock.start();
   return { ...application, ports, queryClient, themePreference, toasts, ticker: createTicker() };

@@ -7,10 +7,9 @@ import Truck from 'lucide-react-native/icons/truck';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { shellMessages } from '../../i18n/shell-messages';
-import { SPACING, TARGET_SIZES } from '../../theme/scales';
+import { MAX_FONT_SCALES, SPACING, TARGET_SIZES } from '../../theme/scales';
 import { useIsWide, useMessages } from '../application';
 import { Icon, Surface, Text } from '../components';
-import { MAX_BAR_FONT_SCALE } from '../components/header';
 import { isTabName } from './routes';
 
 export const TAB_ICONS = {
@@ -53,7 +52,7 @@ export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps): Rea
               style={[styles.tab, isWide ? styles.railTab : styles.barTab]}
             >
               <Icon icon={TAB_ICONS[name]} />
-              <Text variant="tag" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+              <Text variant="tag" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALES.fixedWidth}>
                 {messages.tabs[name]}
               </Text>
             </Surface>

@@ -22,7 +22,7 @@ function TabScene({ children }: { children: ReactNode }): ReactNode {
   );
   return (
     <SafeAreaInsetsContext value={remainingInsets}>
-      <View aria-hidden={!isFocused} style={layoutStyles.fill}>
+      <View collapsable={false} aria-hidden={!isFocused} style={layoutStyles.fill}>
         {children}
       </View>
     </SafeAreaInsetsContext>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { CONTROL_BORDER, SPACING, TARGET_SIZES } from '../../theme/scales';
+import { CONTROL_BORDER, MAX_FONT_SCALES, SPACING, TARGET_SIZES } from '../../theme/scales';
 import { Icon, layoutStyles, Surface, Text, type IconComponent } from '../components';
 
 interface ActionKeyProps {
@@ -27,7 +27,11 @@ export function ActionKey({ icon, label, ...pressProps }: ActionKeyProps): React
   return (
     <Surface {...pressProps} kind="control" style={styles.key}>
       <Icon icon={icon} />
-      <Text variant="tag" maxFontSizeMultiplier={1.2} style={layoutStyles.centeredText}>
+      <Text
+        variant="tag"
+        maxFontSizeMultiplier={MAX_FONT_SCALES.fixedWidth}
+        style={layoutStyles.centeredText}
+      >
         {label}
       </Text>
     </Surface>
