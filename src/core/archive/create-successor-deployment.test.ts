@@ -6,6 +6,7 @@ import { verifyChain } from '../hash-chain/verify-chain';
 import { createTask } from '../tasks/task-commands';
 import { checkOutUnits } from '../units/checkout-commands';
 import { listUnits } from '../units/list-units';
+import { setRestPeriod } from '../units/status-commands';
 import { archiveDeployment } from './archive-deployment';
 import { createSuccessorDeployment } from './create-successor-deployment';
 
@@ -77,4 +78,20 @@ test('an active deployment has no successor', async () => {
   await expect(createSuccessorDeployment(context, deploymentId, { name: 'Flood 2' })).rejects.toMatchObject({
     code: 'deployment_not_archived',
   });
+});
+
+test('a rest period that archiving interrupted continues in the successor', async () => {
+  const { context, deploymentId, clock, checkInTestUnit } = await createTestDeployment();
+  const rest_until = '2025-03-14T18:00:00+01:00';
+  await setRestPeriod(context, deploymentId, { unit_ids: [(await checkInTestUnit()).id], rest_until });
+  await archiveDeployment(context, deploymentId);
+
+  const { id } = await createSuccessorDeployment(context, deploymentId, {
+    name: 'Flood 2',
+    includes_units: true,
+  });
+
+  expect((await listUnits(context.database, id, clock.getNow())).units).toMatchObject([
+    { status: 'resting', rest_until },
+  ]);
 });

@@ -19,6 +19,7 @@ import type { CoreContext } from '../context';
 import { runCreationCommand, type CommandScope } from '../database/run-command';
 import { appendCreationEntry } from '../deployments/deployment-commands';
 import { getDeployment } from '../deployments/deployment-queries';
+import { copyOrganizationAliases } from '../transfer/organization-aliases';
 import { MAX_UNITS_PER_ENTRY } from '../units/unit-entries';
 import { getUnitHistories } from '../units/unit-history-queries';
 import { listContinuableUnits } from './successor-queries';
@@ -32,9 +33,7 @@ async function appendContinuationEntry(
   const { language } = scope;
   const unitIds = previousUnits.map(({ id }) => id);
   const histories = await getUnitHistories(scope.transaction, predecessorId, unitIds);
-  const units = previousUnits.map((unit) =>
-    buildContinuedUnit(unit, histories.get(unit.id)?.statusPeriods.at(-1), startedAt),
-  );
+  const units = previousUnits.map((unit) => buildContinuedUnit(unit, histories.get(unit.id), startedAt));
   const lines = units.map((unit) =>
     joinLogText([
       getUnitLabel(unit),
@@ -85,6 +84,7 @@ export function createSuccessorDeployment(
     const messages = archiveLogMessages[scope.language];
     await appendCreationEntry(scope, { ...predecessor, name, started_at: startedAt }, predecessor);
     await scope.appendLogEntry({ subject: messages.successor, text: messages.predecessorHash(master_hash) });
+    await copyOrganizationAliases(transaction, predecessorId, scope.deploymentId);
     const units = includes_units ? await listContinuableUnits(transaction, predecessorId) : [];
     for (const chunk of splitIntoChunks(units, MAX_UNITS_PER_ENTRY)) {
       await appendContinuationEntry(scope, predecessorId, chunk, startedAt);

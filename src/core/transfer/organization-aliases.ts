@@ -1,5 +1,5 @@
 import type { Organization } from '../../domain/organizations/organization';
-import type { DatabaseReader } from '../database/schema';
+import type { DatabaseReader, DatabaseTransaction } from '../database/schema';
 import { defineDeviceValue, type DeviceValue } from '../device-values/device-values';
 
 /**
@@ -21,4 +21,14 @@ export async function applyOrganizationAliases(
     ...organization,
     id: aliases?.[organization.id] ?? organization.id,
   }));
+}
+
+/** For a successor, whose continued units keep their organization ids. */
+export async function copyOrganizationAliases(
+  transaction: DatabaseTransaction,
+  sourceDeploymentId: string,
+  targetDeploymentId: string,
+): Promise<void> {
+  const aliases = await getOrganizationAliasesValue(sourceDeploymentId).read(transaction);
+  if (aliases) await getOrganizationAliasesValue(targetDeploymentId).write(transaction, aliases);
 }

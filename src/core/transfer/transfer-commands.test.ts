@@ -11,6 +11,8 @@ import {
   restoreBytes,
 } from '../../../test/support/test-backups';
 import { executeRawSql } from '../../../test/support/test-context';
+import { archiveDeployment } from '../archive/archive-deployment';
+import { createSuccessorDeployment } from '../archive/create-successor-deployment';
 import { checkInUnit } from '../check-in/check-in-unit';
 import { createDeployment } from '../deployments/deployment-commands';
 import { createProfile } from '../profiles/profile-commands';
@@ -136,4 +138,23 @@ test('an organization that both devices created stays one organization in each d
   expect((await receiver.checkInTestUnit({ org: 'Spedition Klein' })).org_id).toBe(sentUnit.org_id);
   expect((await checkInAtOtherDeployment(receiver, 'Spedition Klein')).org_id).toBe(ownUnit.org_id);
   expect((await dumpTables(receiver.context, ['organizations'])).organizations).toHaveLength(1);
+});
+
+test('the successor of a received deployment keeps the id of an organization that both devices created', async () => {
+  const sender = await createSourceDevice();
+  const receiver = await createTargetDevice(sender);
+  const { context, deploymentId } = receiver;
+  const { org_id } = await sender.checkInTestUnit({ org: 'Spedition Klein' });
+  await checkInAtOtherDeployment(receiver, 'Spedition Klein');
+  await restoreBytes(context, await createTransferBytes(sender));
+  await archiveDeployment(context, deploymentId);
+
+  const { id } = await createSuccessorDeployment(context, deploymentId, {
+    name: 'Flood 2',
+    includes_units: true,
+  });
+
+  expect(
+    await checkInUnit(context, id, { org: 'Spedition Klein', leaders: 0, subleaders: 0, crew: 1 }),
+  ).toMatchObject({ org_id });
 });

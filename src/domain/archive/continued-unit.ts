@@ -1,7 +1,7 @@
 import type { Unit, UnitFields } from '../entities/unit';
 import { ANONYMISED_PLACEHOLDER } from '../log/log-entry';
 import type { Timestamp } from '../time/timestamp';
-import type { StatusPeriod } from '../units/unit-history';
+import type { UnitHistory } from '../units/unit-history';
 
 function omitPlaceholder(value: string | null): string | null {
   return value === ANONYMISED_PLACEHOLDER ? null : value;
@@ -13,10 +13,11 @@ function omitPlaceholder(value: string | null): string | null {
  */
 export function buildContinuedUnit(
   previousUnit: Unit,
-  lastPeriod: StatusPeriod | undefined,
+  history: UnitHistory | undefined,
   startedAt: Timestamp,
 ): UnitFields {
   const { id, deployment_id, ...fields } = previousUnit;
+  const lastPeriod = history?.statusPeriods.at(-1);
   const hasGap = Date.parse(startedAt) > Date.parse(previousUnit.checked_out_at ?? startedAt);
   const status = !lastPeriod || (hasGap && lastPeriod.status === 'deployed') ? 'resting' : lastPeriod.status;
   return {
@@ -25,6 +26,7 @@ export function buildContinuedUnit(
     status_since: startedAt,
     // Keeps the deployment-time warning running; hours are counted from `checked_in_at`.
     deployed_since: lastPeriod && status === 'deployed' ? lastPeriod.start : null,
+    rest_until: status === 'resting' ? (history?.lastRestUntil ?? null) : null,
     strength_since: startedAt,
     checked_in_at: startedAt,
     checked_out_at: null,

@@ -34,6 +34,8 @@ export interface UnitHistory {
   unit: UnitFields;
   statusPeriods: StatusPeriod[];
   strengthPeriods: StrengthPeriod[];
+  /** The `rest_until` that the unit last had while it was present. */
+  lastRestUntil: Timestamp | null;
 }
 
 /** Whether `values` has one of the fields that a strength period holds. */
@@ -110,15 +112,19 @@ export function buildUnitHistory(changes: readonly UnitChange[]): UnitHistory {
   const unit = {} as UnitFields;
   const statusPeriods: StatusPeriod[] = [];
   const strengthPeriods: StrengthPeriod[] = [];
+  let lastRestUntil: Timestamp | null = null;
   for (const change of removeUndoneChanges(changes)) {
     Object.assign(unit, change.fieldValues);
+    if (unit.status !== 'checked_out') lastRestUntil = unit.rest_until ?? null;
     applyStatusChange(statusPeriods, unit, change);
     applyStrengthChange(strengthPeriods, unit, change);
   }
   // `unit_number` is missing if the entry that created the unit was undone, or removed from the file.
-  if (!unit.unit_number || unit.voided_at) return { unit, statusPeriods: [], strengthPeriods: [] };
+  if (!unit.unit_number || unit.voided_at)
+    return { unit, lastRestUntil, statusPeriods: [], strengthPeriods: [] };
   return {
     unit,
+    lastRestUntil,
     statusPeriods: fitPeriodsToStay(statusPeriods, unit),
     strengthPeriods: fitPeriodsToStay(strengthPeriods, unit),
   };
