@@ -2,9 +2,9 @@ import { newPasswordSchema, type NewPasswordInput } from '../../domain/backup/pa
 import { parseInput } from '../../domain/input/parse-input';
 import type { ProgressOptions } from '../../domain/progress';
 import type { CoreContext } from '../context';
+import { ignoreCorruption } from '../database/ignore-corruption';
 import { listDeployments } from '../deployments/deployment-queries';
 import type { ExportFile } from '../ports/file-store';
-import { ignoreCorruption } from './salvage';
 import { writeBackupFile } from './write-backup';
 
 /** Includes each log whose row in `deployments` was removed or is unreadable. */

@@ -1,10 +1,10 @@
 import type { ActivityRecord } from '../../domain/activity/activity-record';
 import type { Settings } from '../../domain/settings/settings';
 import { listActivityRecords } from '../activity/activity-records';
+import { ignoreCorruption } from '../database/ignore-corruption';
 import type { DatabaseReader } from '../database/schema';
 import { parseJsonColumn } from '../hash-chain/stored-entries';
 import { backupRecordSchema, type BackupRecord, type DeviceRecord } from './backup-records';
-import { ignoreCorruption } from './salvage';
 
 /** The settings that govern a running deployment; the others belong to the device. */
 const TRANSFERRED_SETTINGS: (keyof Settings)[] = [

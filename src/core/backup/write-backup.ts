@@ -11,19 +11,19 @@ import { backupMessages } from '../../i18n/backup-messages';
 import { insertActivityRecord } from '../activity/activity-records';
 import { getLanguage, getNow, type CoreContext } from '../context';
 import { ENTITY_TABLES } from '../database/entity-rows';
+import { ignoreCorruption } from '../database/ignore-corruption';
 import { findDeployment } from '../deployments/deployment-queries';
 import { getDeploymentState } from '../deployments/deployment-state';
 import { defineDeviceValue } from '../device-values/device-values';
 import { writeExportFile } from '../exports/write-export-file';
 import { readRowPages } from '../hash-chain/compare-rows';
 import { toExportedEntry } from '../hash-chain/exported-entry';
-import { findChainBreak } from '../hash-chain/find-chain-break';
+import { salvageChainHead, salvageEntryPages } from '../hash-chain/salvage-entries';
 import { verifyChain } from '../hash-chain/verify-chain';
 import type { ExportFile } from '../ports/file-store';
 import type { BackupRecord, DeploymentSection } from './backup-records';
 import { encryptChunks } from './encrypted-chunks';
 import { readDeviceRecords } from './read-device-records';
-import { ignoreCorruption, salvageEntryPages } from './salvage';
 
 /** Not derived from the activity records, because a restore adds those of other devices. */
 export const lastBackupTimeValue = defineDeviceValue<Timestamp>('last_backup_at');
@@ -37,9 +37,7 @@ async function verifySection(
   id: string,
   options: ProgressOptions,
 ): Promise<DeploymentSection> {
-  const { chainBreak, verifiedHead } =
-    (await verifyChain(context, id, options).catch(ignoreCorruption)) ??
-    (await findChainBreak(context, id, options));
+  const { chainBreak, verifiedHead } = await verifyChain(context, id, options);
   // Unreadable rows are no loss while the whole log is readable, because a restore replays it.
   const isLogComplete =
     chainBreak?.cause === 'unreadable_page' &&
@@ -70,7 +68,8 @@ async function* readSectionRecords(
   const releaseChainMutex = await context.chainMutex.acquire();
   try {
     yield [{ type: 'deployment', value: section }];
-    for await (const page of salvageEntryPages(context, deploymentId)) {
+    const head = await salvageChainHead(context, deploymentId);
+    for await (const page of salvageEntryPages(context.database, deploymentId, head?.seq ?? 0)) {
       yield page.map((entry) => ({ type: 'entry', value: toExportedEntry(entry) }));
       if (page[0]) onProgress?.(Math.min(1, page[0].seq / expectedEntryCount));
     }

@@ -11,12 +11,14 @@ import { GENESIS_HASH } from '../../domain/log/log-entry';
 import { createTimeSlicer, type ProgressOptions } from '../../domain/progress';
 import { buildUnitHistory, type UnitChange } from '../../domain/units/unit-history';
 import { getNow, type CoreContext } from '../context';
+import { ignoreCorruption } from '../database/ignore-corruption';
 import { findDeployment } from '../deployments/deployment-queries';
 import { createReplay, isReplayAnonymised, replayEntry, type Replay } from '../hash-chain/replay';
-import { getChainHead, parseEvent, type StoredEntry } from '../hash-chain/stored-entries';
+import { salvageChainHead } from '../hash-chain/salvage-entries';
+import { parseEvent, type StoredEntry } from '../hash-chain/stored-entries';
 import type { VerificationResult } from '../hash-chain/verify-chain';
 import { collectUnitChanges } from '../units/unit-history-queries';
-import { ignoreCorruption, readStoredEntries } from './read-export-entries';
+import { readStoredEntries } from './read-export-entries';
 
 /** The verified head of an intact log; the last stored entry of a broken one. */
 async function findLastSeq(
@@ -25,8 +27,7 @@ async function findLastSeq(
   { chainBreak, verifiedHead }: VerificationResult,
 ): Promise<number> {
   if (!chainBreak) return verifiedHead.seq;
-  const storedHead = await getChainHead(context.database, deploymentId).catch(ignoreCorruption);
-  return (storedHead ?? context.checkpoints.get(deploymentId) ?? verifiedHead).seq;
+  return ((await salvageChainHead(context, deploymentId)) ?? verifiedHead).seq;
 }
 
 function toEntrySummary(entry: StoredEntry): EntrySummary {

@@ -2,9 +2,9 @@ import { getFileExtension, getMimeType, type ExportKind } from '../../domain/exp
 import { scaleProgress, throwIfCancelled, type ProgressOptions } from '../../domain/progress';
 import { recordActivity } from '../activity/activity-records';
 import type { CoreContext } from '../context';
+import { ignoreCorruption } from '../database/ignore-corruption';
 import { verifyChain, type VerificationResult } from '../hash-chain/verify-chain';
 import type { ExportFile } from '../ports/file-store';
-import { ignoreCorruption } from './read-export-entries';
 import { writeExportFile, type FileChunks } from './write-export-file';
 
 export interface ExportContent {

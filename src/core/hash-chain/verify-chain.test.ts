@@ -160,12 +160,7 @@ test('a flipped bit in any page is reported or harmless, and never a false resul
     }
     await context?.close();
   }
-  expect([...outcomes].sort()).toEqual([
-    'database_corrupt',
-    'database_unavailable',
-    'intact',
-    'unreadable_page',
-  ]);
+  expect([...outcomes].sort()).toEqual(['database_unavailable', 'intact', 'unreadable_page']);
 });
 
 test('no user text raises a false alarm @req:hash-chain', async () => {

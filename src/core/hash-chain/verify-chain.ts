@@ -2,6 +2,7 @@ import type { ChainBreak, ChainHead } from '../../domain/log/log-entry';
 import { scaleProgress, type ProgressOptions } from '../../domain/progress';
 import { insertActivityRecord } from '../activity/activity-records';
 import { getNow, type CoreContext } from '../context';
+import { ignoreCorruption } from '../database/ignore-corruption';
 import type { TableName } from '../database/schema';
 import { listDeployments } from '../deployments/deployment-queries';
 import { getDeploymentState, writeDeploymentState } from '../deployments/deployment-state';
@@ -58,12 +59,15 @@ export function verifyChain(
 ): Promise<VerificationResult> {
   return context.trackWork(() =>
     context.chainMutex.runExclusive(async () => {
-      const state = await getDeploymentState(context.database, deploymentId);
+      const state = await getDeploymentState(context.database, deploymentId).catch(ignoreCorruption);
       const { chainBreak: foundBreak, verifiedHead } = await findChainBreak(context, deploymentId, options);
       if (!foundBreak && verifiedHead.seq > 0) context.checkpoints.advance(deploymentId, verifiedHead);
-      const chainBreak = selectReportedBreak(foundBreak, state.inheritedBreak);
+      // An unreadable state may hold an inherited break, so the log cannot be reported as intact.
+      const chainBreak: ChainBreak | null = state
+        ? selectReportedBreak(foundBreak, state.inheritedBreak)
+        : (foundBreak ?? { seq: verifiedHead.seq + 1, cause: 'unreadable_page' });
       // A full or damaged database must not prevent the export or backup that waits for this result.
-      await recordVerification(context, deploymentId, chainBreak, state.chainBreak !== null).catch(
+      await recordVerification(context, deploymentId, chainBreak, Boolean(state?.chainBreak)).catch(
         () => undefined,
       );
       return { chainBreak, verifiedHead: { seq: verifiedHead.seq, hash: verifiedHead.hash } };

@@ -4,8 +4,8 @@ import { splitSearchTerms } from '../../domain/input/text';
 import type { LogEntryKind } from '../../domain/log/log-entry';
 import type { EntryWriter, LogEntry } from '../../domain/logbook/readable-entry';
 import type { DatabaseReader } from '../database/schema';
-import { selectStoredEntries } from '../hash-chain/stored-entries';
-import { toLogEntries } from './to-log-entries';
+import { selectStoredEntries, type StoredEntry } from '../hash-chain/stored-entries';
+import { toLogEntry } from './to-log-entry';
 
 export interface EntryFilter {
   /** An entry matches if it contains every word, or if the text is its number. */
@@ -50,6 +50,21 @@ async function listMatchingSeqs(
   return rows.map(({ seq }) => seq);
 }
 
+/** Maps one page of one deployment's entries, and resolves their correction links with one query. */
+async function resolveLogEntries(reader: DatabaseReader, page: readonly StoredEntry[]): Promise<LogEntry[]> {
+  if (page.length === 0) return [];
+  const originalIds = page.flatMap(({ id, corrects_id }) => (corrects_id ? [id, corrects_id] : [id]));
+  // Ids are unique across deployments. A condition on deployment_id would make SQLite scan the whole log.
+  const links = await reader
+    .selectFrom('log_entries as correction')
+    .innerJoin('log_entries as original', 'original.id', 'correction.corrects_id')
+    .select(['original.seq as originalSeq', 'correction.seq as correctionSeq'])
+    .where('correction.corrects_id', 'in', originalIds)
+    .orderBy('correction.seq')
+    .execute();
+  return page.map((entry) => toLogEntry(entry, links));
+}
+
 /** One page, newest first. */
 export async function listLogEntries(
   reader: DatabaseReader,
@@ -62,7 +77,7 @@ export async function listLogEntries(
     .where('entry.seq', 'in', seqs)
     .orderBy('entry.seq', 'desc')
     .execute();
-  return { items: await toLogEntries(reader, rows), nextCursor: seqs[PAGE_SIZE - 1] ?? null };
+  return { items: await resolveLogEntries(reader, rows), nextCursor: seqs[PAGE_SIZE - 1] ?? null };
 }
 
 export async function getLogEntry(
@@ -71,7 +86,7 @@ export async function getLogEntry(
   seq: number,
 ): Promise<LogEntry> {
   const rows = await selectStoredEntries(reader, deploymentId).where('entry.seq', '=', seq).execute();
-  const [entry] = await toLogEntries(reader, rows);
+  const [entry] = await resolveLogEntries(reader, rows);
   if (!entry) throw new AppError('not_found', `No entry with seq=${seq} in deployment_id=${deploymentId}`);
   return entry;
 }

@@ -1,9 +1,8 @@
 import { ANONYMISED_PLACEHOLDER, type LogEntryKind } from '../../domain/log/log-entry';
 import type { LogEntry } from '../../domain/logbook/readable-entry';
-import type { DatabaseReader } from '../database/schema';
 import { parseJsonColumn, type StoredEntry } from '../hash-chain/stored-entries';
 
-interface CorrectionLink {
+export interface CorrectionLink {
   originalSeq: number;
   correctionSeq: number;
 }
@@ -11,7 +10,7 @@ interface CorrectionLink {
 /** Anonymisation also erases whether these fields were filled, so every such entry shows the placeholder. */
 const KINDS_WITH_CORRESPONDENTS: readonly LogEntryKind[] = ['manual', 'correction', 'report'];
 
-function toLogEntry(entry: StoredEntry, links: readonly CorrectionLink[]): LogEntry {
+export function toLogEntry(entry: StoredEntry, links: readonly CorrectionLink[]): LogEntry {
   const isHidden = entry.personal_salt === null && KINDS_WITH_CORRESPONDENTS.includes(entry.kind);
   const flaggedNames = entry.flagged_names && parseJsonColumn(entry.flagged_names);
   return {
@@ -37,22 +36,4 @@ function toLogEntry(entry: StoredEntry, links: readonly CorrectionLink[]): LogEn
       .map((link) => link.correctionSeq),
     hash: entry.hash,
   };
-}
-
-/** Maps one page of one deployment's entries, and resolves their correction links with one query. */
-export async function toLogEntries(
-  reader: DatabaseReader,
-  page: readonly StoredEntry[],
-): Promise<LogEntry[]> {
-  if (page.length === 0) return [];
-  const originalIds = page.flatMap(({ id, corrects_id }) => (corrects_id ? [id, corrects_id] : [id]));
-  // Ids are unique across deployments. A condition on deployment_id would make SQLite scan the whole log.
-  const links = await reader
-    .selectFrom('log_entries as correction')
-    .innerJoin('log_entries as original', 'original.id', 'correction.corrects_id')
-    .select(['original.seq as originalSeq', 'correction.seq as correctionSeq'])
-    .where('correction.corrects_id', 'in', originalIds)
-    .orderBy('correction.seq')
-    .execute();
-  return page.map((entry) => toLogEntry(entry, links));
 }
