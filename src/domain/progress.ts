@@ -40,3 +40,17 @@ export function scaleProgress(
 ): ProgressOptions {
   return { signal, onProgress: (fraction) => onProgress?.(start + fraction * (end - start)) };
 }
+
+/** The progress of the step at `stepIndex` among `stepCount` equal steps. */
+export function scaleStepProgress(
+  options: ProgressOptions,
+  stepIndex: number,
+  stepCount: number,
+): ProgressOptions {
+  return scaleProgress(options, stepIndex / stepCount, (stepIndex + 1) / stepCount);
+}
+
+/** Limits the updates of a progress display to 100. */
+export function floorToPercent(fraction: number): number {
+  return Math.floor(fraction * 100) / 100;
+}

@@ -1,5 +1,6 @@
 import type { CoreContext } from '../context';
 import { defineDeviceValue } from '../device-values/device-values';
+import { saveDeviceValue } from '../device-values/save-device-value';
 import type { NotificationPermission } from '../ports/notification-scheduler';
 
 export interface NotificationStatus extends NotificationPermission {
@@ -18,9 +19,7 @@ export async function getNotificationStatus(context: CoreContext): Promise<Notif
 
 /** The change event also makes `startAlerts` read the permission again. */
 export function setOfferAnswered(context: CoreContext, isAnswered: boolean): Promise<void> {
-  return context.runTransaction(['device_values'], (transaction) =>
-    isOfferAnsweredValue.write(transaction, isAnswered),
-  );
+  return saveDeviceValue(context, isOfferAnsweredValue, isAnswered);
 }
 
 /** Asks for what is missing: the notification permission, or else Android's exact alarms. */

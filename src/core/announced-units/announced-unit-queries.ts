@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import type { AnnouncedUnit, Strength } from '../../domain/entities/unit';
 import { AppError } from '../../domain/errors/app-error';
-import { buildSearchCondition } from '../check-in/build-search-condition';
 import { toAnnouncedUnit } from '../database/row-mappers';
 import type { DatabaseReader } from '../database/schema';
+import { buildAlternativesCondition } from '../database/search-conditions';
 
 interface ExpectedUnitsOptions {
   /** Search terms, as `listQueryAlternatives` returns them. Undefined lists all. */
@@ -43,7 +43,7 @@ export async function listExpectedUnits(
           .selectFrom('announced_unit_search')
           .select('announced_unit_id')
           .where('announced_unit_search.deployment_id', '=', deploymentId)
-          .where(buildSearchCondition(alternatives)),
+          .where(buildAlternativesCondition(alternatives)),
       )
     : query.where('deployment_id', '=', deploymentId).where('state', '=', 'expected');
   const rows = await filteredQuery.orderBy(rowId).limit(limit).execute();
@@ -82,17 +82,26 @@ export async function summarizeExpectedUnits(
   return { unitCount, unknownStrengthCount, strength };
 }
 
-export async function getAnnouncedUnit(
+export async function findAnnouncedUnit(
   reader: DatabaseReader,
   deploymentId: string,
   announcedUnitId: string,
-): Promise<AnnouncedUnit> {
+): Promise<AnnouncedUnit | null> {
   const row = await reader
     .selectFrom('announced_units')
     .selectAll()
     .where('id', '=', announcedUnitId)
     .where('deployment_id', '=', deploymentId)
     .executeTakeFirst();
-  if (!row) throw new AppError('not_found', `No announced unit with id=${announcedUnitId}`);
-  return toAnnouncedUnit(row);
+  return row ? toAnnouncedUnit(row) : null;
+}
+
+export async function getAnnouncedUnit(
+  reader: DatabaseReader,
+  deploymentId: string,
+  announcedUnitId: string,
+): Promise<AnnouncedUnit> {
+  const unit = await findAnnouncedUnit(reader, deploymentId, announcedUnitId);
+  if (!unit) throw new AppError('not_found', `No announced unit with id=${announcedUnitId}`);
+  return unit;
 }

@@ -15,8 +15,7 @@ import { announcementLogMessages } from '../../i18n/announcement-log-messages';
 import type { CoreContext } from '../context';
 import { toAnnouncedUnit } from '../database/row-mappers';
 import { runCommand, type CommandScope } from '../database/run-command';
-
-const UNIT_COUNT_PER_ENTRY = 50;
+import { MAX_UNITS_PER_ENTRY } from '../units/unit-entries';
 
 type EventType = keyof (typeof announcementLogMessages)['en'];
 
@@ -36,7 +35,7 @@ async function appendEntries<Item>(
 ): Promise<string[]> {
   const slicer = createTimeSlicer(signal);
   const ids: string[] = [];
-  for (const chunk of splitIntoChunks(items, UNIT_COUNT_PER_ENTRY)) {
+  for (const chunk of splitIntoChunks(items, MAX_UNITS_PER_ENTRY)) {
     const changes = chunk.map(toChange);
     await scope.appendLogEntry({
       subject: announcementLogMessages[scope.language][type](changes.length),

@@ -4,10 +4,9 @@ import {
   type IdentifyingFields,
 } from '../../domain/announced-units/announced-unit-identity';
 import type { AnnouncedUnit } from '../../domain/entities/unit';
-import { toAnnouncedUnit } from '../database/row-mappers';
 import type { CommandScope } from '../database/run-command';
 import { listOrganizations } from '../organizations/organization-queries';
-import { listExpectedUnits } from './announced-unit-queries';
+import { findAnnouncedUnit, listExpectedUnits } from './announced-unit-queries';
 
 const CANDIDATE_COUNT = 20;
 
@@ -20,16 +19,10 @@ export async function findAnnouncement(
   unit: IdentifyingFields,
   announcedUnitId: string | undefined,
 ): Promise<AnnouncedUnit | undefined> {
-  const row =
-    announcedUnitId &&
-    (await transaction
-      .selectFrom('announced_units')
-      .selectAll()
-      .where('id', '=', announcedUnitId)
-      .where('deployment_id', '=', deploymentId)
-      .where('state', '=', 'expected')
-      .executeTakeFirst());
-  if (row) return toAnnouncedUnit(row);
+  const selectedUnit = announcedUnitId
+    ? await findAnnouncedUnit(transaction, deploymentId, announcedUnitId)
+    : null;
+  if (selectedUnit?.state === 'expected') return selectedUnit;
 
   const keys = listIdentityKeys(unit);
   if (keys.length === 0) return undefined;

@@ -1,4 +1,4 @@
-import type { ActivityRecord } from '../../domain/activity/activity-record';
+import { listRecordDeploymentIds, type ActivityRecord } from '../../domain/activity/activity-record';
 import { createTermMatcher } from '../../domain/anonymisation/term-matcher';
 import { AppError } from '../../domain/errors/app-error';
 import type { ChainBreak } from '../../domain/log/log-entry';
@@ -8,7 +8,8 @@ import type { CoreContext } from '../context';
 import type { DatabaseReader } from '../database/schema';
 import { getDeployment } from '../deployments/deployment-queries';
 import { writeDeploymentState } from '../deployments/deployment-state';
-import { reindexLog, reindexUnits, runLogRewrite } from '../hash-chain/rewrite-log';
+import { reindexLog, reindexUnits } from '../hash-chain/rebuild-rows';
+import { runLogRewrite } from '../hash-chain/rewrite-log';
 import { verifyChain } from '../hash-chain/verify-chain';
 import { isVacuumPendingValue, runPendingVacuum } from './pending-vacuum';
 import { previewAnonymisation } from './preview-anonymisation';
@@ -37,9 +38,7 @@ async function listDefaultTerms(
 
 async function listEarlierCopies(reader: DatabaseReader, deploymentId: string): Promise<ActivityRecord[]> {
   const records = await listActivityRecords(reader, ['backup', 'export', 'restore']);
-  return records.filter(({ deployment_id, detail }) =>
-    [deployment_id, detail.deployment_ids].flat().includes(deploymentId),
-  );
+  return records.filter((record) => listRecordDeploymentIds(record).includes(deploymentId));
 }
 
 function rewriteDeployment(

@@ -1,15 +1,10 @@
 import { ANONYMISED_PLACEHOLDER, type EntityChange } from '../../domain/log/log-entry';
 import { FREE_TEXT_FIELDS } from '../../domain/log/logged-fields';
-import { createTimeSlicer, type ProgressOptions } from '../../domain/progress';
+import type { ProgressOptions } from '../../domain/progress';
 import type { DatabaseReader } from '../database/schema';
-import {
-  getChainHead,
-  parseEvent,
-  parseJsonColumn,
-  parsePersonalChanges,
-  readEntryPages,
-  type StoredEntry,
-} from '../hash-chain/stored-entries';
+import { parseEvent, parseJsonColumn, parsePersonalChanges } from '../hash-chain/json-columns';
+import { scanEntries } from '../hash-chain/scan-entries';
+import type { StoredEntry } from '../hash-chain/stored-entries';
 
 /** One free-text value of an entry. */
 export interface EntryValue {
@@ -58,19 +53,13 @@ function listEntryValues(entry: StoredEntry): EntryValue[] {
 }
 
 /** Calls `visitEntry` for each entry of a log, in order and in time slices. */
-export async function scanEntryValues(
+export function scanEntryValues(
   reader: DatabaseReader,
   deploymentId: string,
-  { onProgress, signal }: ProgressOptions,
+  options: ProgressOptions,
   visitEntry: (values: EntryValue[], entry: StoredEntry) => void,
 ): Promise<void> {
-  const slicer = createTimeSlicer(signal);
-  const head = await getChainHead(reader, deploymentId);
-  for await (const page of readEntryPages(reader, deploymentId)) {
-    for (const entry of page) {
-      visitEntry(listEntryValues(entry), entry);
-      if (slicer.isExpired()) await slicer.yieldToEventLoop();
-    }
-    onProgress?.(Math.min(1, (page.at(-1)?.seq ?? 0) / head.seq));
-  }
+  return scanEntries(reader, deploymentId, options, {
+    visitEntry: (entry) => visitEntry(listEntryValues(entry), entry),
+  });
 }

@@ -6,13 +6,10 @@ import { ENTITY_TABLES, withUntypedRows } from '../database/entity-rows';
 import { toSqlValue } from '../database/row-mappers';
 import type { DatabaseTransaction } from '../database/schema';
 import { readRowPages } from '../hash-chain/compare-rows';
+import { parseJsonColumn } from '../hash-chain/json-columns';
 import { redactContent, redactFieldValue } from '../hash-chain/redaction';
-import {
-  getChainHead,
-  parseJsonColumn,
-  readEntryPages,
-  type StoredEntry,
-} from '../hash-chain/stored-entries';
+import { scanEntries } from '../hash-chain/scan-entries';
+import type { StoredEntry } from '../hash-chain/stored-entries';
 import type { SqlValue } from '../ports/sql-driver';
 
 type WordHider = (text: string) => string;
@@ -43,27 +40,22 @@ function includeFlaggedNames(entry: StoredEntry, hideWords: WordHider): WordHide
 /** Returns the number of changed entries. It reads the personal data, so it runs before that is deleted. */
 export async function redactEntries(
   { transaction, deploymentId, hideWords, computeSha256 }: RedactionScope,
-  { onProgress, signal }: ProgressOptions,
+  options: ProgressOptions,
 ): Promise<number> {
-  const slicer = createTimeSlicer(signal);
-  const head = await getChainHead(transaction, deploymentId);
   let redactedEntryCount = 0;
-  for await (const page of readEntryPages(transaction, deploymentId)) {
-    for (const entry of page) {
+  await scanEntries(transaction, deploymentId, options, {
+    async visitEntry(entry) {
       const content = redactContent(entry, includeFlaggedNames(entry, hideWords), computeSha256);
-      if (content) {
-        await transaction
-          .updateTable('log_entries')
-          .set(content)
-          .where('deployment_id', '=', deploymentId)
-          .where('seq', '=', entry.seq)
-          .execute();
-        redactedEntryCount++;
-      }
-      if (slicer.isExpired()) await slicer.yieldToEventLoop();
-    }
-    onProgress?.((page.at(-1)?.seq ?? 0) / head.seq);
-  }
+      if (!content) return;
+      await transaction
+        .updateTable('log_entries')
+        .set(content)
+        .where('deployment_id', '=', deploymentId)
+        .where('seq', '=', entry.seq)
+        .execute();
+      redactedEntryCount++;
+    },
+  });
   return redactedEntryCount;
 }
 

@@ -6,8 +6,9 @@ import { toUnitDetailsInput } from '../../domain/units/unit-schemas';
 import { findUnitByIdempotencyKey, type CheckInOptions } from '../check-in/check-in-unit';
 import { findDuplicateUnit } from '../check-in/find-duplicate-unit';
 import type { CoreContext } from '../context';
+import { parseEvent } from '../hash-chain/json-columns';
 import { createReplay, replayEntry, type Replay } from '../hash-chain/replay';
-import { parseEvent, readEntryPages, type StoredEntry } from '../hash-chain/stored-entries';
+import { readEntryPages, type StoredEntry } from '../hash-chain/stored-entries';
 import { isEntryIntact } from './compare-logs';
 
 interface CheckInRequest {

@@ -1,6 +1,6 @@
 import type { DeploymentPlan, ExtraEntry, RestoreOutcome } from '../../domain/backup/restore-plan';
 import type { Deployment } from '../../domain/entities/deployment';
-import { GENESIS_HASH, type ChainBreak, type ChainHead } from '../../domain/log/log-entry';
+import { EMPTY_CHAIN_HEAD, type ChainBreak, type ChainHead } from '../../domain/log/log-entry';
 import { createTimeSlicer } from '../../domain/progress';
 import type { CoreContext } from '../context';
 import { findDeployment } from '../deployments/deployment-queries';
@@ -53,7 +53,7 @@ export class DeploymentPlanner {
   private readonly extraEntries: (Omit<ExtraEntry, 'mergeAction'> & { decision: MergeDecision })[] = [];
   private readonly extraReplay = createReplay();
   private classifyEntry: Awaited<ReturnType<typeof createMergeClassifier>> | undefined;
-  private fileHead: ChainHead = { seq: 0, hash: GENESIS_HASH };
+  private fileHead: ChainHead = EMPTY_CHAIN_HEAD;
   /** A break that the file's own hashes show, as opposed to the one that its section declares. */
   private detectedBreak: ChainBreak | null = null;
   private hasPersonalData = false;

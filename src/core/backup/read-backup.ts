@@ -2,7 +2,8 @@ import * as z from 'zod';
 import { AppError } from '../../domain/errors/app-error';
 import { createTimeSlicer, type ProgressOptions } from '../../domain/progress';
 import { toStoredEntry } from '../hash-chain/exported-entry';
-import { parseJsonColumn, type StoredEntry } from '../hash-chain/stored-entries';
+import { parseJsonColumn } from '../hash-chain/json-columns';
+import { type StoredEntry } from '../hash-chain/stored-entries';
 import type { CryptoProvider } from '../ports/crypto-provider';
 import type { PickedFile } from '../ports/file-picker';
 import {

@@ -1,9 +1,9 @@
-import type { ActivityRecord } from '../../domain/activity/activity-record';
+import { listRecordDeploymentIds, type ActivityRecord } from '../../domain/activity/activity-record';
 import type { Settings } from '../../domain/settings/settings';
 import { listActivityRecords } from '../activity/activity-records';
 import { ignoreCorruption } from '../database/ignore-corruption';
 import type { DatabaseReader } from '../database/schema';
-import { parseJsonColumn } from '../hash-chain/stored-entries';
+import { parseJsonColumn } from '../hash-chain/json-columns';
 import { backupRecordSchema, type BackupRecord, type DeviceRecord } from './backup-records';
 
 /** The settings that govern a running deployment; the others belong to the device. */
@@ -21,9 +21,7 @@ async function readActivityRecords(
   const records = (await listActivityRecords(reader)).reverse();
   if (transferredId === null) return records;
   return records
-    .filter(({ deployment_id, detail }) =>
-      [deployment_id, detail.deployment_ids].flat().includes(transferredId),
-    )
+    .filter((record) => listRecordDeploymentIds(record).includes(transferredId))
     .map((record) =>
       record.detail.deployment_ids
         ? { ...record, detail: { ...record.detail, deployment_ids: [transferredId] } }

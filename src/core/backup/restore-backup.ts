@@ -3,7 +3,12 @@ import { AppError } from '../../domain/errors/app-error';
 import type { Language } from '../../domain/language';
 import type { ChainHead } from '../../domain/log/log-entry';
 import { joinLogText } from '../../domain/log/log-text';
-import { scaleProgress, throwIfCancelled, type ProgressOptions } from '../../domain/progress';
+import {
+  scaleProgress,
+  scaleStepProgress,
+  throwIfCancelled,
+  type ProgressOptions,
+} from '../../domain/progress';
 import { formatDateTime } from '../../domain/time/format-time';
 import { entryMessages } from '../../i18n/entry-messages';
 import { transferLogMessages } from '../../i18n/transfer-log-messages';
@@ -35,7 +40,7 @@ function getPlanProgress(
   plan: DeploymentPlan,
 ): ProgressOptions {
   const index = plans.indexOf(plan);
-  return scaleProgress(options, index / plans.length, (index + 1) / plans.length);
+  return scaleStepProgress(options, index, plans.length);
 }
 
 async function assertPlanIsCurrent(

@@ -1,6 +1,6 @@
 import { hasErrorCode, toAppError, type AppError } from '../../domain/errors/app-error';
 import { createEventEmitter } from '../../domain/event-emitter';
-import { scaleProgress, type ProgressOptions } from '../../domain/progress';
+import { floorToPercent, scaleProgress, type ProgressOptions } from '../../domain/progress';
 import type { CoreContext } from '../context';
 import type { LockController } from '../lock/lock-controller';
 import { runWhileOpen } from '../lock/run-while-open';
@@ -81,7 +81,7 @@ export function createRestoreController(ports: Ports, lock: LockController): Res
     const values = await handler({
       signal: step.signal,
       onProgress(exactFraction) {
-        const fraction = Math.floor(exactFraction * 100) / 100;
+        const fraction = floorToPercent(exactFraction);
         const { operation } = state;
         if (runningStep === step && operation && fraction > operation.fraction)
           updateState({ operation: { ...operation, fraction } });

@@ -16,8 +16,9 @@ import type { DatabaseSchema, DatabaseTransaction } from '../database/schema';
 import { getDeploymentState, writeDeploymentState } from '../deployments/deployment-state';
 import { listDifferingRows } from '../hash-chain/compare-rows';
 import { EntryVerifier } from '../hash-chain/entry-verifier';
-import { rebuildRows, reindexLog, reindexUnits } from '../hash-chain/rewrite-log';
-import { insertEntries, readEntryPages } from '../hash-chain/stored-entries';
+import { rebuildRows, reindexLog, reindexUnits } from '../hash-chain/rebuild-rows';
+import { readEntryPages } from '../hash-chain/stored-entries';
+import { insertEntries } from '../hash-chain/write-entries';
 import type { BackupRow, DeploymentSection } from './backup-records';
 import type { SectionVisitor } from './read-backup';
 

@@ -3,6 +3,7 @@ import { buildFileStem } from '../../domain/exports/file-name';
 import {
   createTimeSlicer,
   scaleProgress,
+  scaleStepProgress,
   throwIfCancelled,
   type ProgressOptions,
 } from '../../domain/progress';
@@ -143,11 +144,7 @@ export function writeBackupFile(
   async function* readRecords(): AsyncGenerator<BackupRecord[]> {
     yield [{ type: 'manifest', value: { kind, created_at: createdAt } }];
     for (const [index, deploymentId] of deploymentIds.entries()) {
-      const progress = scaleProgress(
-        options,
-        index / deploymentIds.length,
-        (index + 1) / deploymentIds.length,
-      );
+      const progress = scaleStepProgress(options, index, deploymentIds.length);
       yield* readSectionRecords(context, deploymentId, progress);
     }
     yield await readDeviceRecords(context.database, kind === 'transfer' ? (deploymentIds[0] ?? null) : null);

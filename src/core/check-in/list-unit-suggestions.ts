@@ -9,7 +9,7 @@ import {
 import { listExpectedUnits } from '../announced-units/announced-unit-queries';
 import { toUnit } from '../database/row-mappers';
 import type { DatabaseReader } from '../database/schema';
-import { buildSearchCondition } from './build-search-condition';
+import { buildAlternativesCondition } from '../database/search-conditions';
 
 const TERMINAL_LIMIT_PER_SOURCE = 300;
 const SUGGESTION_COUNT = 5;
@@ -33,7 +33,7 @@ async function listEarlierSuggestions(
         eb
           .selectFrom('unit_search')
           .select('unit_id')
-          .where(buildSearchCondition(alternatives ?? [])),
+          .where(buildAlternativesCondition(alternatives ?? [])),
       ),
     )
     .orderBy(sql`units.rowid`, 'desc')

@@ -8,6 +8,7 @@ import { formatDateTime } from '../../domain/time/format-time';
 import { deploymentLogMessages } from '../../i18n/deployment-log-messages';
 import type { CoreContext } from '../context';
 import { runCommand, runCreationCommand, type CommandScope } from '../database/run-command';
+import { saveDeviceValue } from '../device-values/save-device-value';
 import { getDeployment, selectedDeploymentIdValue } from './deployment-queries';
 
 type EditableField = keyof DeploymentInput;
@@ -99,7 +100,5 @@ export function updateDeployment(
 }
 
 export function selectDeployment(context: CoreContext, deploymentId: string): Promise<void> {
-  return context.runTransaction(['device_values'], (transaction) =>
-    selectedDeploymentIdValue.write(transaction, deploymentId),
-  );
+  return saveDeviceValue(context, selectedDeploymentIdValue, deploymentId);
 }

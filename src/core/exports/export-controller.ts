@@ -1,5 +1,6 @@
 import { hasErrorCode, toAppError, type AppError } from '../../domain/errors/app-error';
 import { createEventEmitter } from '../../domain/event-emitter';
+import { floorToPercent } from '../../domain/progress';
 import type { CoreContext } from '../context';
 import type { LockController } from '../lock/lock-controller';
 import { waitUntilUnlocked } from '../lock/wait-until-unlocked';
@@ -37,7 +38,7 @@ export function createExportController(shareSheet: ShareSheet, lock: LockControl
   }
 
   function reportProgress(exactFraction: number): void {
-    const fraction = Math.floor(exactFraction * 100) / 100;
+    const fraction = floorToPercent(exactFraction);
     if (state.status === 'running' && fraction > state.fraction) setState({ ...state, fraction });
   }
 

@@ -7,15 +7,16 @@ import {
   type LogSnapshot,
   type UnitRecord,
 } from '../../domain/exports/log-snapshot';
-import { GENESIS_HASH } from '../../domain/log/log-entry';
+import { EMPTY_CHAIN_HEAD } from '../../domain/log/log-entry';
 import { createTimeSlicer, type ProgressOptions } from '../../domain/progress';
 import { buildUnitHistory, type UnitChange } from '../../domain/units/unit-history';
 import { getNow, type CoreContext } from '../context';
 import { ignoreCorruption } from '../database/ignore-corruption';
 import { findDeployment } from '../deployments/deployment-queries';
+import { parseEvent } from '../hash-chain/json-columns';
 import { createReplay, isReplayAnonymised, replayEntry, type Replay } from '../hash-chain/replay';
 import { salvageChainHead } from '../hash-chain/salvage-entries';
-import { parseEvent, type StoredEntry } from '../hash-chain/stored-entries';
+import { type StoredEntry } from '../hash-chain/stored-entries';
 import type { VerificationResult } from '../hash-chain/verify-chain';
 import { collectUnitChanges } from '../units/unit-history-queries';
 import { readStoredEntries } from './read-export-entries';
@@ -85,7 +86,7 @@ export async function readLogSnapshot(
   // A broken log can lack its first or last entries; the row then supplies their values.
   const row = chainBreak && (await findDeployment(context.database, deploymentId).catch(ignoreCorruption));
   const loggedFields = replay.entities.deployments.get(deploymentId)?.fieldValues;
-  const { seq, hash } = entries.at(-1) ?? { seq: 0, hash: GENESIS_HASH };
+  const { seq, hash } = entries.at(-1) ?? EMPTY_CHAIN_HEAD;
   return {
     deploymentId,
     createdAt,

@@ -3,7 +3,7 @@ import { scaleProgress, throwIfCancelled, type ProgressOptions } from '../../dom
 import { recordActivity } from '../activity/activity-records';
 import type { CoreContext } from '../context';
 import { ignoreCorruption } from '../database/ignore-corruption';
-import { verifyChain, type VerificationResult } from '../hash-chain/verify-chain';
+import { verifyChains, type VerificationResult } from '../hash-chain/verify-chain';
 import type { ExportFile } from '../ports/file-store';
 import { writeExportFile, type FileChunks } from './write-export-file';
 
@@ -30,20 +30,6 @@ export interface ExportJob {
 
 const VERIFICATION_PROGRESS_FRACTION = 0.15;
 
-async function verifyDeployments(
-  context: CoreContext,
-  deploymentIds: readonly string[],
-  options: ProgressOptions,
-): Promise<Map<string, VerificationResult>> {
-  const verifications = new Map<string, VerificationResult>();
-  const step = VERIFICATION_PROGRESS_FRACTION / deploymentIds.length;
-  for (const [index, deploymentId] of deploymentIds.entries()) {
-    const progress = scaleProgress(options, index * step, (index + 1) * step);
-    verifications.set(deploymentId, await verifyChain(context, deploymentId, progress));
-  }
-  return verifications;
-}
-
 function recordExport(context: CoreContext, { kind, deploymentIds }: ExportJob): Promise<void> {
   return recordActivity(
     context,
@@ -60,7 +46,11 @@ export function runExport(
   options: ProgressOptions = {},
 ): Promise<ExportFile> {
   return context.trackWork(async () => {
-    const verifications = await verifyDeployments(context, job.deploymentIds, options);
+    const verifications = await verifyChains(
+      context,
+      job.deploymentIds,
+      scaleProgress(options, 0, VERIFICATION_PROGRESS_FRACTION),
+    );
     // An anonymisation that ran meanwhile would leave a file that is half redacted and that it never lists or deletes.
     return context.chainMutex.runExclusive(async () => {
       const progress = scaleProgress(options, VERIFICATION_PROGRESS_FRACTION, 1);

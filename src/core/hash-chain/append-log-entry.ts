@@ -19,7 +19,8 @@ import type { DatabaseReader, DatabaseTransaction } from '../database/schema';
 import type { CryptoProvider } from '../ports/crypto-provider';
 import { serializeContent, serializeHeader, serializePersonalData, toCanonicalJson } from './canonical-parts';
 import { computeRedactableHash } from './redaction';
-import { getChainHead, indexEntries, insertEntries, type StoredEntry } from './stored-entries';
+import { getChainHead, type StoredEntry } from './stored-entries';
+import { indexEntries, insertEntries } from './write-entries';
 
 export interface LogEntryDraft {
   /** Defaults to `auto`. */

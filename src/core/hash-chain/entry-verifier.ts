@@ -1,19 +1,20 @@
 import {
-  GENESIS_HASH,
+  EMPTY_CHAIN_HEAD,
   type ChainBreak,
   type ChainBreakCause,
   type ChainHead,
 } from '../../domain/log/log-entry';
 import { serializeContent, serializeHeader, serializePersonalData } from './canonical-parts';
+import { parseEvent, parseJsonColumn, parsePersonalChanges } from './json-columns';
 import { computeHashFromProofs } from './redaction';
 import { createReplay, replayEntry, type Replay } from './replay';
-import { parseEvent, parseJsonColumn, parsePersonalChanges, type StoredEntry } from './stored-entries';
+import { type StoredEntry } from './stored-entries';
 
 /** Verifies and replays a log entry by entry, wherever it is stored: database, backup or logbook.json. */
 export class EntryVerifier {
   readonly replay: Replay = createReplay();
   /** The last entry that verified. */
-  head: ChainHead = { seq: 0, hash: GENESIS_HASH };
+  head: ChainHead = EMPTY_CHAIN_HEAD;
   /** The first missing personal data or redacted content: a break unless the whole log is anonymised. */
   private firstOmission: ChainBreak | null = null;
   private readonly computeSha256: (text: string) => string;

@@ -1,7 +1,8 @@
 import * as z from 'zod';
 import type { LogEntryKind } from '../../domain/log/log-entry';
 import { serializeHeader, toCanonicalJson } from './canonical-parts';
-import { parseJsonColumn, type StoredEntry } from './stored-entries';
+import { parseJsonColumn } from './json-columns';
+import { type StoredEntry } from './stored-entries';
 
 const optionalText = z.string().optional();
 const optionalJson = z.unknown().optional();

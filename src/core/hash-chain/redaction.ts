@@ -1,7 +1,7 @@
 import { ANONYMISED_PLACEHOLDER, WORD_PATTERN } from '../../domain/log/log-entry';
 import { FREE_TEXT_FIELDS } from '../../domain/log/logged-fields';
 import { serializeContent, type ContentColumns } from './canonical-parts';
-import { parseJsonColumn } from './stored-entries';
+import { parseJsonColumn } from './json-columns';
 
 type HashFunction = (text: string) => string;
 type StringMapper = (text: string, isFreeText: boolean) => string;

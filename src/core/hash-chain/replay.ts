@@ -1,7 +1,8 @@
 import { ARCHIVE_EVENT_TYPE, type EntityChange, type LogEvent } from '../../domain/log/log-entry';
 import { ENTITY_TABLES, TABLE_BY_ENTITY_TYPE, toEntityRow, type EntityTable } from '../database/entity-rows';
 import type { SqlRow } from '../ports/sql-driver';
-import { parseEvent, parsePersonalChanges, type StoredEntry } from './stored-entries';
+import { parseEvent, parsePersonalChanges } from './json-columns';
+import { type StoredEntry } from './stored-entries';
 
 interface ReplayedEntity {
   fieldValues: object;

@@ -1,20 +1,6 @@
-import type { Insertable } from 'kysely';
-import { splitIntoChunks } from '../../domain/collections';
-import { createTimeSlicer, type ProgressOptions } from '../../domain/progress';
 import type { CoreContext } from '../context';
-import {
-  ENTITY_TABLES,
-  getDeploymentColumn,
-  ROW_PAGE_SIZE,
-  withUntypedRows,
-  type EntityTable,
-} from '../database/entity-rows';
-import { insertRows } from '../database/insert-rows';
-import { indexRows, ROW_LOOKUP_TABLES } from '../database/lookup-tables';
-import type { DatabaseSchema, DatabaseTransaction, TableName } from '../database/schema';
-import { readRowPages } from './compare-rows';
-import { createReplay, getReplayedRow, replayEntry, type Replay } from './replay';
-import { getChainHead, indexEntries, readEntryPages } from './stored-entries';
+import { ENTITY_TABLES } from '../database/entity-rows';
+import type { DatabaseTransaction, TableName } from '../database/schema';
 
 const REWRITABLE_TABLES: readonly TableName[] = [
   ...ENTITY_TABLES,
@@ -41,61 +27,4 @@ export function runLogRewrite<Result>(
       context.runTransaction(REWRITABLE_TABLES, (transaction) => handler(transaction.withoutPlugins())),
     ),
   );
-}
-
-/** Rebuilds the log's lookup tables, and returns the replay of the log. */
-export async function reindexLog(
-  transaction: DatabaseTransaction,
-  deploymentId: string,
-  { onProgress, signal }: ProgressOptions = {},
-): Promise<Replay> {
-  const slicer = createTimeSlicer(signal);
-  const replay = createReplay();
-  const head = await getChainHead(transaction, deploymentId);
-  for (const table of ['log_search', 'log_entry_entities'] as const) {
-    await transaction.deleteFrom(table).where('deployment_id', '=', deploymentId).execute();
-  }
-  for await (const page of readEntryPages(transaction, deploymentId)) {
-    for (const entry of page) replayEntry(replay, entry);
-    await indexEntries(transaction, page);
-    onProgress?.((page.at(-1)?.seq ?? 0) / head.seq);
-    if (slicer.isExpired()) await slicer.yieldToEventLoop();
-  }
-  return replay;
-}
-
-/** Rebuilds the units' lookup tables from the stored rows. */
-export async function reindexUnits(transaction: DatabaseTransaction, deploymentId: string): Promise<void> {
-  for (const table of ROW_LOOKUP_TABLES) {
-    await transaction.deleteFrom(table).where('deployment_id', '=', deploymentId).execute();
-  }
-  const slicer = createTimeSlicer();
-  for (const table of ['units', 'announced_units'] as const) {
-    for await (const page of readRowPages(transaction, table, deploymentId)) {
-      await indexRows(transaction, table, deploymentId, page);
-      if (slicer.isExpired()) await slicer.yieldToEventLoop();
-    }
-  }
-}
-
-/** Replaces a deployment's rows with the replay of its log. An entity whose first entry is missing is left out. */
-export async function rebuildRows(
-  transaction: DatabaseTransaction,
-  deploymentId: string,
-  options: ProgressOptions = {},
-): Promise<void> {
-  const replay = await reindexLog(transaction, deploymentId, options);
-  const slicer = createTimeSlicer(options.signal);
-  for (const table of ENTITY_TABLES) {
-    await withUntypedRows(transaction)
-      .deleteFrom(table)
-      .where(getDeploymentColumn(table), '=', deploymentId)
-      .execute();
-    for (const entityIds of splitIntoChunks([...replay.entities[table].keys()], ROW_PAGE_SIZE)) {
-      const rows = entityIds.map((entityId) => getReplayedRow(replay, table, deploymentId, entityId));
-      await insertRows(transaction, table, rows as Insertable<DatabaseSchema[EntityTable]>[], 'IGNORE');
-      if (slicer.isExpired()) await slicer.yieldToEventLoop();
-    }
-  }
-  await reindexUnits(transaction, deploymentId);
 }

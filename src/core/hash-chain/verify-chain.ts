@@ -1,5 +1,5 @@
 import type { ChainBreak, ChainHead } from '../../domain/log/log-entry';
-import { scaleProgress, type ProgressOptions } from '../../domain/progress';
+import { scaleStepProgress, type ProgressOptions } from '../../domain/progress';
 import { insertActivityRecord } from '../activity/activity-records';
 import { getNow, type CoreContext } from '../context';
 import { ignoreCorruption } from '../database/ignore-corruption';
@@ -75,6 +75,19 @@ export function verifyChain(
   );
 }
 
+export async function verifyChains(
+  context: CoreContext,
+  deploymentIds: readonly string[],
+  options: ProgressOptions,
+): Promise<Map<string, VerificationResult>> {
+  const results = new Map<string, VerificationResult>();
+  for (const [index, deploymentId] of deploymentIds.entries()) {
+    const stepOptions = scaleStepProgress(options, index, deploymentIds.length);
+    results.set(deploymentId, await verifyChain(context, deploymentId, stepOptions));
+  }
+  return results;
+}
+
 /** Verifies active deployments first, then archived ones, then those that only a checkpoint still knows. */
 export async function verifyAllChains(
   context: CoreContext,
@@ -82,14 +95,5 @@ export async function verifyAllChains(
 ): Promise<Map<string, VerificationResult>> {
   const storedIds = (await listDeployments(context.database)).map(({ id }) => id);
   const deploymentIds = [...new Set([...storedIds, ...context.checkpoints.listDeploymentIds()])];
-  const results = new Map<string, VerificationResult>();
-  for (const [index, deploymentId] of deploymentIds.entries()) {
-    const stepOptions = scaleProgress(
-      options,
-      index / deploymentIds.length,
-      (index + 1) / deploymentIds.length,
-    );
-    results.set(deploymentId, await verifyChain(context, deploymentId, stepOptions));
-  }
-  return results;
+  return verifyChains(context, deploymentIds, options);
 }

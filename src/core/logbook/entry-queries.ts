@@ -4,6 +4,7 @@ import { splitSearchTerms } from '../../domain/input/text';
 import type { LogEntryKind } from '../../domain/log/log-entry';
 import type { EntryWriter, LogEntry } from '../../domain/logbook/readable-entry';
 import type { DatabaseReader } from '../database/schema';
+import { buildAllTermsCondition } from '../database/search-conditions';
 import { selectStoredEntries, type StoredEntry } from '../hash-chain/stored-entries';
 import { toLogEntry } from './to-log-entry';
 
@@ -33,12 +34,11 @@ async function listMatchingSeqs(
 ): Promise<number[]> {
   const terms = splitSearchTerms(filter.searchText ?? '').slice(0, MAX_SEARCH_TERM_COUNT);
   const entryNumber = Number(/^(?:#|n[or]\.?)? ?(\d{1,9})$/.exec(terms.join(' '))?.[1] ?? 0);
-  const termConditions = terms.map((term) => sql`instr(search_text, ${term}) > 0`);
   const selectSeqs = (table: string, condition: RawBuilder<unknown>): RawBuilder<unknown> =>
     sql`SELECT seq FROM ${sql.table(table)} WHERE deployment_id = ${deploymentId} AND seq < ${beforeSeq} AND (${condition})`;
   const selections = [
     terms.length > 0 &&
-      selectSeqs('log_search', sql`+seq = ${entryNumber} OR ${sql.join(termConditions, sql` AND `)}`),
+      selectSeqs('log_search', sql`+seq = ${entryNumber} OR ${buildAllTermsCondition(terms)}`),
     !!filter.kind && selectSeqs('log_entries', sql`kind = ${filter.kind}`),
     !!filter.writerNumber && selectSeqs('log_entries', sql`writer_number = ${filter.writerNumber}`),
   ].filter((selection) => selection !== false);

@@ -1,6 +1,7 @@
 import { ANONYMISED_PLACEHOLDER, type LogEntryKind } from '../../domain/log/log-entry';
 import type { LogEntry } from '../../domain/logbook/readable-entry';
-import { parseJsonColumn, type StoredEntry } from '../hash-chain/stored-entries';
+import { parseJsonColumn } from '../hash-chain/json-columns';
+import { type StoredEntry } from '../hash-chain/stored-entries';
 
 export interface CorrectionLink {
   originalSeq: number;

@@ -9,7 +9,7 @@ import {
   type PersonalDataSearchResult,
   type PersonRole,
 } from '../../domain/personal-data/personal-data';
-import { scaleProgress, type ProgressOptions } from '../../domain/progress';
+import { scaleStepProgress, type ProgressOptions } from '../../domain/progress';
 import { scanEntryValues } from '../anonymisation/entry-values';
 import type { DatabaseReader } from '../database/schema';
 import { listDeployments } from '../deployments/deployment-queries';
@@ -64,11 +64,7 @@ export async function searchPersonalData(
   const allDeployments = await listDeployments(reader);
   const deployments: DeploymentRecords[] = [];
   for (const [index, deployment] of allDeployments.entries()) {
-    const stepOptions = scaleProgress(
-      options,
-      index / allDeployments.length,
-      (index + 1) / allDeployments.length,
-    );
+    const stepOptions = scaleStepProgress(options, index, allDeployments.length);
     const records = await searchLog(reader, deployment.id, containsName, termSources, stepOptions);
     if (records.length > 0)
       deployments.push({

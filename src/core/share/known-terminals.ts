@@ -2,6 +2,7 @@ import type { TerminalStatus } from '../../domain/share/share-state';
 import type { CoreContext } from '../context';
 import type { DatabaseReader } from '../database/schema';
 import { defineDeviceValue } from '../device-values/device-values';
+import { saveDeviceValue } from '../device-values/save-device-value';
 
 export type KnownTerminal = Pick<TerminalStatus, 'id' | 'deploymentId'>;
 
@@ -15,7 +16,5 @@ export async function listKnownTerminals(reader: DatabaseReader): Promise<KnownT
 /** Stores only the ids: a station's name is typed text and can name a person. */
 export function saveKnownTerminals(context: CoreContext, terminals: readonly KnownTerminal[]): Promise<void> {
   const value = terminals.map(({ id, deploymentId }) => ({ id, deploymentId }));
-  return context.runTransaction(['device_values'], (transaction) =>
-    knownTerminalsValue.write(transaction, value),
-  );
+  return saveDeviceValue(context, knownTerminalsValue, value);
 }

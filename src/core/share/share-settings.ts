@@ -5,7 +5,8 @@ import { stationPinSchema } from '../../domain/share/share-schemas';
 import type { ShareTokens } from '../../domain/share/share-state';
 import type { CoreContext } from '../context';
 import type { DatabaseReader } from '../database/schema';
-import { defineDeviceValue, type DeviceValue } from '../device-values/device-values';
+import { defineDeviceValue } from '../device-values/device-values';
+import { saveDeviceValue } from '../device-values/save-device-value';
 import type { CryptoProvider } from '../ports/crypto-provider';
 
 const SECRET_BYTE_COUNT = 16;
@@ -29,14 +30,6 @@ function createSecret(cryptoProvider: CryptoProvider): string {
   return bytesToHex(cryptoProvider.createRandomBytes(SECRET_BYTE_COUNT));
 }
 
-function writeValue<Value>(
-  context: CoreContext,
-  deviceValue: DeviceValue<Value>,
-  value: Value | null,
-): Promise<void> {
-  return context.runTransaction(['device_values'], (transaction) => deviceValue.write(transaction, value));
-}
-
 export async function getShareSettings(reader: DatabaseReader): Promise<ShareSettings> {
   return {
     stationPinHash: await stationPinHashValue.read(reader),
@@ -47,7 +40,7 @@ export async function getShareSettings(reader: DatabaseReader): Promise<ShareSet
 export async function createShareTokens(context: CoreContext, deploymentId: string): Promise<ShareTokens> {
   const { cryptoProvider } = context.ports;
   const tokens = { viewer: createSecret(cryptoProvider), terminal: createSecret(cryptoProvider) };
-  await writeValue(context, tokensValue, { deploymentId, tokens });
+  await saveDeviceValue(context, tokensValue, { deploymentId, tokens });
   return tokens;
 }
 
@@ -68,7 +61,7 @@ export async function saveStationPin(context: CoreContext, input: string | null)
   const salt = createSecret(cryptoProvider);
   const pinHash =
     stationPin === null ? null : { salt, hash: cryptoProvider.computeSha256(salt + stationPin) };
-  await writeValue(context, stationPinHashValue, pinHash);
+  await saveDeviceValue(context, stationPinHashValue, pinHash);
 }
 
 export function isStationPinCorrect(
@@ -80,5 +73,5 @@ export function isStationPinCorrect(
 }
 
 export function saveKioskEnabled(context: CoreContext, isEnabled: boolean): Promise<void> {
-  return writeValue(context, kioskEnabledValue, isEnabled);
+  return saveDeviceValue(context, kioskEnabledValue, isEnabled);
 }

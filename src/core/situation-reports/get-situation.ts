@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import type { Deployment } from '../../domain/entities/deployment';
 import type { Unit } from '../../domain/entities/unit';
 import type { ChainBreak, ChainHead } from '../../domain/log/log-entry';
@@ -6,6 +5,7 @@ import type { SupplyNeeds } from '../../domain/meals/supply-needs';
 import type { WriterProfile } from '../../domain/profiles/writer-profile';
 import { getReportDueTime } from '../../domain/situation-reports/report-timer';
 import type { Timestamp } from '../../domain/time/timestamp';
+import { countExpectedUnits } from '../announced-units/announced-unit-queries';
 import { getDashboard, type Dashboard } from '../dashboard/get-dashboard';
 import type { DatabaseReader } from '../database/schema';
 import { getDeployment } from '../deployments/deployment-queries';
@@ -39,6 +39,16 @@ export interface Situation extends Dashboard, OpenTasks {
   lastAddressing: { recipient: string | null; medium: string | null } | undefined;
 }
 
+async function countReports(reader: DatabaseReader, deploymentId: string): Promise<number> {
+  const { reportCount } = await reader
+    .selectFrom('log_entries')
+    .select(({ fn }) => fn.countAll<number>().as('reportCount'))
+    .where('deployment_id', '=', deploymentId)
+    .where('kind', '=', 'report')
+    .executeTakeFirstOrThrow();
+  return reportCount;
+}
+
 export async function getSituation(
   reader: DatabaseReader,
   deploymentId: string,
@@ -53,20 +63,11 @@ export async function getSituation(
     sort: 'longest_wait',
     limit: 1,
   });
-  const counts = await reader
-    .selectNoFrom([
-      sql<number>`(SELECT count(*) + 1 FROM log_entries WHERE deployment_id = ${deploymentId} AND kind = 'report')`.as(
-        'reportNumber',
-      ),
-      sql<number>`(SELECT count(*) FROM announced_units WHERE deployment_id = ${deploymentId} AND state = 'expected')`.as(
-        'announcedCount',
-      ),
-    ])
-    .executeTakeFirstOrThrow();
   return {
     ...(await getDashboard(reader, deploymentId, now, deploy_warn_min)),
     ...(await getOpenTasks(reader, deploymentId)),
-    ...counts,
+    reportNumber: (await countReports(reader, deploymentId)) + 1,
+    announcedCount: await countExpectedUnits(reader, deploymentId),
     asOf,
     since: lastReport?.occurred_at ?? deployment.started_at,
     nextReportAt: getReportDueTime(asOf, report_interval_min),

@@ -1,6 +1,6 @@
 import type { LogEvent } from '../../domain/log/log-entry';
 import type { DatabaseReader } from '../database/schema';
-import { parseEvent } from '../hash-chain/stored-entries';
+import { parseEvent } from '../hash-chain/json-columns';
 
 export interface SequencedEvent extends LogEvent {
   seq: number;

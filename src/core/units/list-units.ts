@@ -1,10 +1,11 @@
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Unit } from '../../domain/entities/unit';
 import { MAX_SHORT_TEXT_LENGTH } from '../../domain/input/field-schemas';
-import { listSearchAlternatives, type UnitFilter, type UnitSortOrder } from '../../domain/units/unit-filter';
+import { listTermSpellings, type UnitFilter, type UnitSortOrder } from '../../domain/units/unit-filter';
 import { CATEGORY_KEY_PREFIX, toFormationKey } from '../../domain/units/unit-index';
 import { toUnit } from '../database/row-mappers';
 import type { DatabaseReader, DatabaseSchema } from '../database/schema';
+import { buildSpellingsCondition } from '../database/search-conditions';
 import { getSettings } from '../settings/settings';
 import { buildAvailableCondition, buildOverdueCondition } from './unit-conditions';
 
@@ -45,16 +46,9 @@ function buildStatusCondition(
   }
 }
 
-function buildSearchCondition(deploymentId: string, alternativesByTerm: string[][]): RawBuilder<SqlBool> {
-  const termConditions = alternativesByTerm.map(
-    (spellings) =>
-      sql`(${sql.join(
-        spellings.map((spelling) => sql`instr(search_text, ${spelling})`),
-        sql` OR `,
-      )})`,
-  );
+function buildSearchCondition(deploymentId: string, spellingsByTerm: string[][]): RawBuilder<SqlBool> {
   return sql`id IN (
-    SELECT unit_id FROM unit_search WHERE deployment_id = ${deploymentId} AND ${sql.join(termConditions, sql` AND `)})`;
+    SELECT unit_id FROM unit_search WHERE deployment_id = ${deploymentId} AND ${buildSpellingsCondition(spellingsByTerm)})`;
 }
 
 function selectMatchingUnits(
@@ -76,9 +70,9 @@ function selectMatchingUnits(
       sql<SqlBool>`id IN (SELECT unit_id FROM unit_keys WHERE deployment_id = ${deploymentId} AND key = ${key})`,
     );
   }
-  const alternativesByTerm = listSearchAlternatives(search.slice(0, MAX_SHORT_TEXT_LENGTH));
-  return alternativesByTerm.length > 0
-    ? query.where(buildSearchCondition(deploymentId, alternativesByTerm))
+  const spellingsByTerm = listTermSpellings(search.slice(0, MAX_SHORT_TEXT_LENGTH));
+  return spellingsByTerm.length > 0
+    ? query.where(buildSearchCondition(deploymentId, spellingsByTerm))
     : query;
 }
 

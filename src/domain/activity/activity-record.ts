@@ -24,3 +24,8 @@ export interface ActivityRecord {
   deployment_id: string | null;
   detail: ActivityDetail;
 }
+
+export function listRecordDeploymentIds({ deployment_id, detail }: ActivityRecord): string[] {
+  if (deployment_id !== null) return [deployment_id];
+  return Array.isArray(detail.deployment_ids) ? detail.deployment_ids : [];
+}

@@ -1,5 +1,5 @@
 import { AppError } from '../errors/app-error';
-import { scaleProgress, type ProgressOptions } from '../progress';
+import { scaleStepProgress, type ProgressOptions } from '../progress';
 import type { Announcement } from './announcement-schema';
 import { enforceImportLimit } from './import-limits';
 import { createSheet, parseSheet, type RowError, type RowResult, type Sheet } from './parse-sheet';
@@ -50,11 +50,7 @@ export async function parseUnitList(
 
   const list: UnitList = { units: [], errors: [], sheets: [] };
   for (const [index, sheet] of sheets.entries()) {
-    const results = await parseSheet(
-      sheet,
-      now,
-      scaleProgress(progress, index / sheets.length, (index + 1) / sheets.length),
-    );
+    const results = await parseSheet(sheet, now, scaleStepProgress(progress, index, sheets.length));
     list.sheets.push({ ...sheet, results });
     for (const result of results) {
       if (result.kind === 'unit') list.units.push(result.unit);

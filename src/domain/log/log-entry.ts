@@ -7,7 +7,6 @@ import type { Timestamp } from '../time/timestamp';
 export const ANONYMISED_PLACEHOLDER = '[anonymised]';
 /** The unit of redaction: a maximal run without U+0020 or U+000A. */
 export const WORD_PATTERN = /[^ \n]+/g;
-export const GENESIS_HASH = '0'.repeat(64);
 /** No entry follows this event, and its entry's hash is the master hash. */
 export const ARCHIVE_EVENT_TYPE = 'deployment_archived';
 
@@ -54,11 +53,14 @@ export interface LogHeader {
   prev_hash: string;
 }
 
-/** The last entry of a log; `seq` 0 and the genesis hash for an empty one. */
+/** The last entry of a log. */
 export interface ChainHead {
   seq: number;
   hash: string;
 }
+
+/** Its hash is the `prev_hash` of the first entry. */
+export const EMPTY_CHAIN_HEAD: Readonly<ChainHead> = { seq: 0, hash: '0'.repeat(64) };
 
 export const CHAIN_BREAK_CAUSES = [
   'link',

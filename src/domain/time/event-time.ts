@@ -1,7 +1,8 @@
 import { createFieldError } from '../input/parse-input';
 import { MINUTE_MS, type Timestamp } from './timestamp';
 
-const CLOCK_SKEW_TOLERANCE_MS = 2 * MINUTE_MS;
+/** How far a user's watch or a terminal's clock may differ from the device's. */
+export const CLOCK_SKEW_TOLERANCE_MS = 2 * MINUTE_MS;
 
 /** When an event occurred: `now` by default and within the clock skew tolerance. A later time is a field error. */
 export function resolveEventTime(

@@ -1,6 +1,7 @@
 import { toAppError } from '../errors/app-error';
 import { createFieldError } from '../input/parse-input';
 import type { Language } from '../language';
+import { CLOCK_SKEW_TOLERANCE_MS } from './event-time';
 import { formatDateTime, formatTime, formatUtcOffset } from './format-time';
 import { parseTimestamp, type TimeDirection } from './parse-timestamp';
 import { MINUTE_MS, toTimestamp, type Timestamp } from './timestamp';
@@ -11,14 +12,11 @@ import { MINUTE_MS, toTimestamp, type Timestamp } from './timestamp';
  */
 export type TimestampInput = { text: string; typedAt: Timestamp; direction: TimeDirection } | null;
 
-/** A time read from a watch that is slightly off must not resolve to another day. */
-const WATCH_TOLERANCE_MS = 2 * MINUTE_MS;
-
 /** Undefined for an empty field, which commands read as their default. Throws a field error for `fieldPath`. */
 export function resolveTimestampInput(
   input: TimestampInput | undefined,
   fieldPath = 'occurred_at',
-  toleranceMs = WATCH_TOLERANCE_MS,
+  toleranceMs = CLOCK_SKEW_TOLERANCE_MS,
 ): Timestamp | undefined {
   if (!input?.text.trim()) return undefined;
   try {

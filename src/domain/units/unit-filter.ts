@@ -34,7 +34,7 @@ export interface UnitFilter {
  * For each word of `query`, the spellings of which a unit's search text must contain one. A word with a separator also
  * matches as a plate or callsign with other separators, and `#12` matches that unit number only.
  */
-export function listSearchAlternatives(query: string): string[][] {
+export function listTermSpellings(query: string): string[][] {
   return splitSearchTerms(query).map((term) => {
     if (/^#\d+$/.test(term)) return [`${term}\n`];
     if (!/[^\p{L}\p{N}]/u.test(term)) return [term];

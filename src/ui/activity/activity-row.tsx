@@ -5,7 +5,11 @@ import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import Save from 'lucide-react-native/icons/save';
 import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactNode } from 'react';
-import type { ActivityDetail, ActivityRecord } from '../../domain/activity/activity-record';
+import {
+  listRecordDeploymentIds,
+  type ActivityDetail,
+  type ActivityRecord,
+} from '../../domain/activity/activity-record';
 import type { Language } from '../../domain/language';
 import { formatDateTime } from '../../domain/time/format-time';
 import { activityMessages } from '../../i18n/activity-messages';
@@ -36,11 +40,6 @@ function formatDetail(
   return namesByValue[String(cause ?? kind)];
 }
 
-function listDeploymentIds({ deployment_id, detail }: ActivityRecord): string[] {
-  if (deployment_id !== null) return [deployment_id];
-  return Array.isArray(detail.deployment_ids) ? detail.deployment_ids : [];
-}
-
 interface ActivityRowProps {
   record: ActivityRecord;
   deploymentNames: ReadonlyMap<string, string>;
@@ -49,7 +48,9 @@ interface ActivityRowProps {
 export function ActivityRow({ record, deploymentNames }: ActivityRowProps): ReactNode {
   const language = useLanguage();
   const messages = activityMessages[language];
-  const names = listDeploymentIds(record).map((id) => deploymentNames.get(id) ?? messages.missingDeployment);
+  const names = listRecordDeploymentIds(record).map(
+    (id) => deploymentNames.get(id) ?? messages.missingDeployment,
+  );
   const transferTitle = record.type === 'backup' ? messages.transferCreated : messages.transferReceived;
   const description = [formatDetail(record.detail, language), names.join(', ')].filter(Boolean).join('\n');
   return (

@@ -1,0 +1,36 @@
+import type { EntityChange, LogEvent } from '../../domain/log/log-entry';
+import { TABLE_BY_ENTITY_TYPE } from '../database/entity-rows';
+
+/** Undefined for malformed JSON, which an altered file can hold. */
+export function parseJsonColumn(json: string): unknown {
+  try {
+    return JSON.parse(json);
+  } catch {
+    return undefined;
+  }
+}
+
+function isEntityChange(change: Partial<EntityChange> | null): boolean {
+  return (
+    typeof change?.entity_id === 'string' &&
+    Object.hasOwn(TABLE_BY_ENTITY_TYPE, String(change.entity_type)) &&
+    typeof change.field_values === 'object' &&
+    change.field_values !== null
+  );
+}
+
+function isChangeList(value: unknown): value is EntityChange[] {
+  return Array.isArray(value) && value.every(isEntityChange);
+}
+
+/** Null if the column is null or malformed. */
+export function parseEvent(json: string | null): LogEvent | null {
+  const event = json === null ? null : (parseJsonColumn(json) as LogEvent | null | undefined);
+  return event && typeof event.type === 'string' && isChangeList(event.changes) ? event : null;
+}
+
+/** Null if the column is null or malformed. */
+export function parsePersonalChanges(json: string | null): EntityChange[] | null {
+  const changes = json === null ? null : parseJsonColumn(json);
+  return isChangeList(changes) ? changes : null;
+}
