@@ -21,7 +21,7 @@ test('acceptance 4: a unit deployed for 31 of 30 minutes has the red badge @req:
   const rows = getUnitRows(page);
 
   const badge = rows.filter({ hasText: 'Florian 1' }).getByTestId('overdue-badge');
-  await expect(badge).toHaveText(/^Overdue 3\d min$/);
+  await expect(badge).toHaveText(/^3\d min, overdue$/);
   await expect(badge).toHaveCSS('background-color', 'rgb(156, 15, 20)');
   await expect(rows).toHaveCount(3);
   await expect(page.getByTestId('overdue-badge')).toHaveCount(1);
