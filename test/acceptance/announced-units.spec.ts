@@ -2,12 +2,11 @@ import { expect, test } from '../support/app-fixture';
 import { pickFile } from '../support/browser-actions';
 import { buildWorkbook } from '../support/build-workbook';
 import { createTapCounter } from '../support/tap-counter';
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+import { getButton, pressButton } from '../support/ui-steps';
 
 test('a workbook is imported row by row, and an arrival takes 3 taps', async ({ app, page }) => {
   const chooseFile = (name, buffer) =>
-    pickFile(page, { name, buffer }, () => getButton(page, 'Choose file').click());
+    pickFile(page, { name, buffer }, () => pressButton(page, 'Choose file'));
   await app.seedDeployment(({ checkInTestUnit }) => checkInTestUnit({ plate: 'AW-FW 46' }));
   await app.openUnlocked('/import');
   await chooseFile('units.csv', Buffer.from('Funkrufname;Stärke\nFlorian 1;1/8', 'latin1'));
@@ -23,8 +22,8 @@ test('a workbook is imported row by row, and an arrival takes 3 taps', async ({ 
   await chooseFile('units.xlsx', buildWorkbook({ Units: rows }));
   await expect(page.getByText('This strength looks like a date')).toBeVisible();
   await expect(page.getByRole('checkbox', { name: /Already checked in/ })).not.toBeChecked();
-  await getButton(page, 'Keep unreadable values as notes').click();
-  await getButton(page, 'Import 2 units').click();
+  await pressButton(page, 'Keep unreadable values as notes');
+  await pressButton(page, 'Import 2 units');
   await expect(page.getByText('1 without a strength')).toBeVisible();
 
   const counter = createTapCounter(page);
@@ -46,20 +45,20 @@ test('pasted cells without a header are mapped by hand; a unit is announced, can
 }) => {
   await app.seedDeployment();
   await app.openUnlocked('/announced');
-  await getButton(page, 'Import list').click();
+  await pressButton(page, 'Import list');
   await page.getByLabel('Or paste cells').fill('x\tFlorian 1\ny\tFlorian 2');
-  await getButton(page, 'Show preview').click();
-  await getButton(page, /^Column 2/).click();
+  await pressButton(page, 'Show preview');
+  await pressButton(page, /^Column 2/);
   await page.getByRole('radio', { name: 'Callsign' }).click();
-  await getButton(page, 'Done').click();
-  await getButton(page, 'Import 2 units').click();
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Import 2 units');
 
-  await getButton(page, 'Announce unit').click();
+  await pressButton(page, 'Announce unit');
   await page.getByLabel('Callsign').fill('Heros 22/51');
-  await getButton(page, 'Announce unit').click();
+  await pressButton(page, 'Announce unit');
   await expect(page.getByText('3 units expected')).toBeVisible();
-  await getButton(page, 'No longer expect Florian 1').click();
+  await pressButton(page, 'No longer expect Florian 1');
   await expect(page.getByText('2 units expected')).toBeVisible();
-  await getButton(page, 'Undo').click();
+  await pressButton(page, 'Undo');
   await expect(getButton(page, 'Florian 1')).toBeVisible();
 });

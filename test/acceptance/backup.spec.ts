@@ -3,10 +3,10 @@ import { createProfile } from '../../src/core/profiles/profile-commands';
 import { expect, test } from '../support/app-fixture';
 import { captureDownload, pickFile, setPageVisibility } from '../support/browser-actions';
 import { BACKED_UP_TABLES, createBackupBytes, PASSWORD, restoreBytes } from '../support/test-backups';
+import { getButton, pressButton } from '../support/ui-steps';
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getPasswordField = (page) => page.getByLabel('Password', { exact: true });
-const chooseFile = (page, file) => pickFile(page, file, () => getButton(page, 'Choose file').click());
+const chooseFile = (page, file) => pickFile(page, file, () => pressButton(page, 'Choose file'));
 
 async function fillNewPassword(page, confirmation = PASSWORD) {
   await getPasswordField(page).fill(PASSWORD);
@@ -15,7 +15,7 @@ async function fillNewPassword(page, confirmation = PASSWORD) {
 
 async function submitPassword(page, password = PASSWORD) {
   await getPasswordField(page).fill(password);
-  await getButton(page, 'Open').click();
+  await pressButton(page, 'Open');
 }
 
 function readTables(app) {
@@ -31,18 +31,18 @@ test('acceptance 9: a wrong password gives "Password incorrect" and changes noth
   await app.seedDeployment(({ checkInTestUnit }) => checkInTestUnit());
   await page.clock.install();
   await app.openUnlocked('/settings');
-  await getButton(page, /^Backup.*No backup yet/).click();
+  await pressButton(page, /^Backup.*No backup yet/);
   await fillNewPassword(page, 'Mistyped-password');
-  await getButton(page, 'Create backup').click();
+  await pressButton(page, 'Create backup');
   await expect(page.getByText('The two passwords differ.')).toBeVisible();
   await fillNewPassword(page);
-  const file = await captureDownload(page, () => getButton(page, 'Create backup').click());
+  const file = await captureDownload(page, () => pressButton(page, 'Create backup'));
   expect(file.name).toMatch(/_Backup\.brm$/);
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
   await expect(page.getByText(/Last backup created \d+ min ago/)).toBeVisible();
   const expectedTables = await readTables(app);
 
-  await getButton(page, 'Restore or receive').click();
+  await pressButton(page, 'Restore or receive');
   await chooseFile(page, { name: 'report.pdf', buffer: Buffer.from('%PDF-1.7') });
   await expect(page.getByText('This is not a backup of this app.')).toBeVisible();
   await chooseFile(page, file);
@@ -66,8 +66,8 @@ test('a transfer makes the sender read-only, and a new device takes the deployme
   await app.seedDeployment(({ checkInTestUnit }) => checkInTestUnit({ callsign: 'Florian 1' }));
   await app.openUnlocked('/transfer');
   await fillNewPassword(page);
-  await getButton(page, 'Transfer deployment').click();
-  const file = await captureDownload(page, () => getButton(page, 'Transfer').click());
+  await pressButton(page, 'Transfer deployment');
+  const file = await captureDownload(page, () => pressButton(page, 'Transfer'));
   await expect(page.getByText('This copy is read-only.')).toBeVisible();
 
   const receiverPage = secondApp.page;
@@ -76,16 +76,16 @@ test('a transfer makes the sender read-only, and a new device takes the deployme
   await chooseFile(receiverPage, file);
   await submitPassword(receiverPage);
   await expect(receiverPage.getByTestId('restore-plan-added')).toContainText('Flood');
-  await getButton(receiverPage, 'Take over').click();
-  await getButton(receiverPage, 'Choose writer').click();
-  await getButton(receiverPage, /^Alex Example/).click();
+  await pressButton(receiverPage, 'Take over');
+  await pressButton(receiverPage, 'Choose writer');
+  await pressButton(receiverPage, /^Alex Example/);
   await expect(receiverPage).toHaveURL(/\/handover$/);
   expect(await secondApp.executeRawSql('SELECT callsign FROM units')).toEqual([{ callsign: 'Florian 1' }]);
 
-  await getButton(page, /^Resume on this device/).click();
+  await pressButton(page, /^Resume on this device/);
   await expect(getButton(page, 'Resume')).toBeDisabled();
   await page.getByRole('checkbox').click();
-  await getButton(page, 'Resume').click();
+  await pressButton(page, 'Resume');
   await expect(getButton(page, /^Check in/)).toBeVisible();
 });
 
@@ -112,9 +112,9 @@ test('after a dead battery the spare device carries the extra entries over', asy
   await chooseFile(page, { name: 'late.brm', buffer: lateBytes });
   await submitPassword(page);
   await expect(page.getByTestId('restore-plan-diverged')).toContainText('differ from entry 2 on');
-  await getButton(page, 'Review 2 extra entries').click();
+  await pressButton(page, 'Review 2 extra entries');
   await page.getByRole('checkbox', { name: 'Florian 7' }).click();
-  await getButton(page, 'Carry over 1 entry').click();
+  await pressButton(page, 'Carry over 1 entry');
   await expect(page.getByTestId('extra-entry-2')).toContainText('Already in this logbook');
   await expect(page.getByRole('checkbox', { name: 'Bridge closed' })).not.toBeChecked();
   expect(await app.executeRawSql('SELECT callsign FROM units')).toEqual([{ callsign: 'Florian 7' }]);

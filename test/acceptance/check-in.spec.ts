@@ -2,9 +2,8 @@ import { archiveDeployment } from '../../src/core/archive/archive-deployment';
 import { checkOutUnits } from '../../src/core/units/checkout-commands';
 import { expect, test } from '../support/app-fixture';
 import { createTapCounter } from '../support/tap-counter';
+import { getButton, getField, pressButton } from '../support/ui-steps';
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
-const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
 const listUnitRows = (app) =>
   app.executeRawSql('SELECT * FROM units WHERE voided_at IS NULL ORDER BY unit_number');
 
@@ -16,15 +15,15 @@ test('acceptance 1: a second ABC123 is created only after confirming @req:duplic
   await app.openUnlocked('/dashboard');
   for (let index = 0; index < 2; index++) {
     await expect(getField(page, 'Plate')).toBeHidden();
-    await getButton(page, 'Check in').click();
-    await getButton(page, 'LF 20').click();
+    await pressButton(page, 'Check in');
+    await pressButton(page, 'LF 20');
     await getField(page, 'Plate').fill('ABC123');
-    await getButton(page, 'Check in').click();
+    await pressButton(page, 'Check in');
   }
 
   await expect(page.getByRole('dialog', { name: 'Possible duplicate' })).toContainText('LF 20 (ABC123)');
   expect(await listUnitRows(app)).toHaveLength(1);
-  await getButton(page, 'Check in anyway').click();
+  await pressButton(page, 'Check in anyway');
   await expect(page.getByText('#2 LF 20 (ABC123) checked in')).toBeVisible();
   expect(await listUnitRows(app)).toHaveLength(2);
 });
@@ -84,10 +83,10 @@ test('invalid input names its field, the draft survives a restart, and a double 
   await app.seedDeployment();
   await app.openUnlocked('/check-in');
   await getField(page, 'Strength').fill('1/8/9');
-  await getButton(page, 'More details').click();
+  await pressButton(page, 'More details');
   await getField(page, 'Formation').fill('Zug 1');
   await getField(page, 'Beds needed').fill('many');
-  await getButton(page, 'Check in').click();
+  await pressButton(page, 'Check in');
   await expect(page.getByText('Enter 0/1/8/9 or 1/8/9/18.')).toBeVisible();
   await expect(page.getByText('This field is required.')).toBeVisible();
   await expect(getField(page, 'Beds needed')).toHaveAttribute('aria-invalid', 'true');
@@ -98,11 +97,11 @@ test('invalid input names its field, the draft survives a restart, and a double 
   await app.openUnlocked('/check-in');
   await expect(getField(page, 'Strength')).toHaveValue('1/8/9');
   await getField(page, 'Strength').fill('1/8');
-  await getButton(page, 'Increase Leaders').click();
-  await getButton(page, 'All organizations').click();
+  await pressButton(page, 'Increase Leaders');
+  await pressButton(page, 'All organizations');
   await page.getByRole('dialog').getByLabel('Search').fill('Deichverband');
-  await getButton(page, 'Use “Deichverband”').click();
-  await getButton(page, 'More details').click();
+  await pressButton(page, 'Use “Deichverband”');
+  await pressButton(page, 'More details');
   await getField(page, 'Beds needed').fill('4');
   await page.getByRole('radio', { name: '−30 min' }).click();
   await getButton(page, 'Save and next').dblclick();
@@ -112,7 +111,7 @@ test('invalid input names its field, the draft survives a restart, and a double 
   const units = await listUnitRows(app);
   expect(units).toMatchObject([{ org_name: 'Deichverband', formation: 'Zug 1', bed_count: 4 }]);
   expect(Date.now() - Date.parse(units[0].checked_in_at)).toBeGreaterThanOrEqual(30 * 60_000);
-  await getButton(page, 'Undo').click();
+  await pressButton(page, 'Undo');
   await expect.poll(() => listUnitRows(app)).toEqual([]);
 });
 
@@ -125,12 +124,12 @@ test('a unit that has left is suggested while typing, and can be checked in agai
   });
   await app.openUnlocked('/check-in');
   await getField(page, 'Plate').fill('thw 990');
-  await getButton(page, /^Heros Sinzig 22\/51/).click();
+  await pressButton(page, /^Heros Sinzig 22\/51/);
   await expect(getField(page, 'Vehicle 2')).toHaveValue('Anh NEA');
 
   await app.openUnlocked(`/check-in?previousUnitId=${unitId}`);
-  await getButton(page, 'Remove vehicle 2').click();
-  await getButton(page, 'Check in').click();
+  await pressButton(page, 'Remove vehicle 2');
+  await pressButton(page, 'Check in');
   await expect(page.getByText('#2 Heros Sinzig 22/51 checked in')).toBeVisible();
   const [, unit] = await listUnitRows(app);
   expect([unit.previous_unit_id, JSON.parse(unit.vehicles).length]).toEqual([unitId, 1]);

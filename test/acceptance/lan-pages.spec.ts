@@ -3,7 +3,8 @@ import { updateDeployment } from '../../src/core/deployments/deployment-commands
 import { checkOutUnits } from '../../src/core/units/checkout-commands';
 import { changeUnitStatus } from '../../src/core/units/status-commands';
 import { captureDownload, pickFile } from '../support/browser-actions';
-import { expect, fillFields, pressButton, test } from '../support/lan-fixture';
+import { expect, test } from '../support/lan-fixture';
+import { fillFields, pressButton } from '../support/ui-steps';
 
 test('the terminal validates, suggests, keeps a convoy and asks about duplicates @req:lan-terminal', async ({
   phone,

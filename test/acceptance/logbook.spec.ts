@@ -2,9 +2,7 @@ import { createProfile } from '../../src/core/profiles/profile-commands';
 import { createTask } from '../../src/core/tasks/task-commands';
 import { expect, test } from '../support/app-fixture';
 import { setPageVisibility } from '../support/browser-actions';
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
-const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
+import { getField, pressButton } from '../support/ui-steps';
 
 test('acceptance 5: a correction references the original, which stays unchanged @req:corrections @req:manual-entries', async ({
   app,
@@ -12,30 +10,30 @@ test('acceptance 5: a correction references the original, which stays unchanged 
 }) => {
   await app.seedDeployment();
   await app.openUnlocked('/logbook');
-  await getButton(page, 'New entry').click();
-  await getButton(page, 'Save entry').click();
+  await pressButton(page, 'New entry');
+  await pressButton(page, 'Save entry');
   await expect(page.getByText('This field is required.')).toBeVisible();
   await getField(page, 'Subject').fill('Bridge closed');
   await getField(page, 'Text').fill('Mara Test reports the north bridge');
-  await getButton(page, 'Sender, recipient, control mark').click();
+  await pressButton(page, 'Sender, recipient, control mark');
   await getField(page, 'Sender').fill('HQ');
   await page.getByRole('radio', { name: 'Radio' }).click();
-  await getButton(page, 'Flag names').click();
-  await getButton(page, 'Flag Mara Test').click();
-  await getButton(page, 'Save entry').click();
+  await pressButton(page, 'Flag names');
+  await pressButton(page, 'Flag Mara Test');
+  await pressButton(page, 'Save entry');
 
   await page.getByTestId('entry-2').click();
   const originalRows = await app.executeRawSql('SELECT * FROM log_entries WHERE seq = 2');
-  await getButton(page, 'Correct').click();
+  await pressButton(page, 'Correct');
   await expect(getField(page, 'Subject')).toHaveValue('Correction of no. 2: Bridge closed');
-  await getButton(page, 'Save correction').click();
+  await pressButton(page, 'Save correction');
   await expect(page.getByText('Nothing is corrected yet.')).toBeVisible();
   await getField(page, 'Text').fill('It is the south bridge');
-  await getButton(page, 'Save correction').click();
+  await pressButton(page, 'Save correction');
   await page.getByRole('button', { name: 'Corrected by no. 3' }).click();
   await expect(page.getByRole('heading', { name: 'Entry no. 3' })).toBeVisible();
   await expect(page.getByText('Mara Test', { exact: true })).toBeVisible();
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
 
   await expect(page.getByTestId('entry-3')).toContainText(/Alex Example.*south bridge.*Corrects no\. 2/);
   await expect(page.getByTestId('entry-2')).toContainText(/north bridge.*HQ.*Radio.*Corrected by no\. 3/);
@@ -43,7 +41,7 @@ test('acceptance 5: a correction references the original, which stays unchanged 
 
   await page.getByRole('searchbox').fill('BRIDGE');
   await expect(page.getByTestId(/^entry-\d/)).toHaveCount(2);
-  await getButton(page, 'Filter').click();
+  await pressButton(page, 'Filter');
   await page.getByRole('radio', { name: 'Correction' }).click();
   await expect(page.getByTestId(/^entry-\d/)).toHaveText([/south bridge/]);
 });
@@ -68,16 +66,16 @@ test('300 typed characters survive a lock and a reload, and a typed time keeps i
   await expect(getField(page, 'Text')).toHaveValue(text);
   await app.restartDevice();
   await app.openUnlocked('/logbook');
-  await getButton(page, 'New entry').click();
+  await pressButton(page, 'New entry');
   await expect(getField(page, 'Text')).toHaveValue(text);
   await expect(page.getByText('Yesterday 13:50')).toBeVisible();
 
-  await getButton(page, 'Save entry').click();
+  await pressButton(page, 'Save entry');
   await expect(page.getByTestId('entry-2')).toContainText(
     /2040-03-14 13:50.*Backdated, recorded 2040-03-15 14:20/,
   );
   await expect(page.getByRole('heading', { name: 'Thursday, 2040-03-15' })).toBeVisible();
-  await getButton(page, 'New entry').click();
+  await pressButton(page, 'New entry');
   await expect(getField(page, 'Text')).toHaveValue('');
 });
 
@@ -98,7 +96,7 @@ test('acceptance 11: a handover entry names both writers, and the new one is bri
   await expect(page.getByTestId('open-tasks')).toContainText('Pump cellar');
   await expect(page.getByTestId('overdue-units')).toContainText('Florian 1');
   await expect(page.getByText('Situation report due since')).toBeVisible();
-  await getButton(page, 'Open dashboard').click();
+  await pressButton(page, 'Open dashboard');
   await expect(page).toHaveURL(/\/dashboard$/);
   await page.getByRole('tab', { name: 'Logbook' }).click();
   await expect(page.getByTestId('entry-4')).toContainText('From Alex Example (Leader) to Kim Sample');

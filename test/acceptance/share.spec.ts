@@ -1,24 +1,6 @@
-import jsQR from 'jsqr';
-import { expect, fillFields, pressButton, test } from '../support/lan-fixture';
+import { expect, scanQrCode, test } from '../support/lan-fixture';
 import { createStablePort } from '../support/test-phone';
-
-async function scanQrCode(page, pageName) {
-  await page.getByRole('radio', { name: pageName }).click();
-  const screenshot = await page.getByRole('img', { name: `QR code for ${pageName}` }).screenshot();
-  const { pixels, width, height } = await page.evaluate(async (base64) => {
-    const image = await createImageBitmap(
-      new Blob([Uint8Array.from(atob(base64), (character) => character.charCodeAt(0))]),
-    );
-    const canvas = new OffscreenCanvas(image.width, image.height).getContext('2d');
-    canvas.drawImage(image, 0, 0);
-    return {
-      pixels: canvas.getImageData(0, 0, image.width, image.height).data.join(),
-      width: image.width,
-      height: image.height,
-    };
-  }, screenshot.toString('base64'));
-  return jsQR(Uint8ClampedArray.from(pixels.split(',')), width, height).data;
-}
+import { fillFields, pressButton } from '../support/ui-steps';
 
 test('the QR codes lead to a dashboard and a terminal, which keeps ten check-ins while the phone is locked @req:lan-dashboard @req:lan-terminal @req:lan-lifecycle', async ({
   app,

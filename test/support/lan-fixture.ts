@@ -1,3 +1,4 @@
+import jsQR from 'jsqr';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -51,14 +52,23 @@ export const test = appTest.extend({
   },
 });
 
-export function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-/** `valuesByLabel` maps each field's label to its text. */
-export async function fillFields(page, valuesByLabel) {
-  for (const [label, value] of Object.entries(valuesByLabel))
-    await page.getByLabel(label, { exact: true }).fill(value);
+/** Shows the QR code of a LAN page on the share screen, and returns the URL that it encodes. */
+export async function scanQrCode(page, pageName) {
+  await page.getByRole('radio', { name: pageName }).click();
+  const screenshot = await page.getByRole('img', { name: new RegExp(`^QR.* ${pageName}$`) }).screenshot();
+  const { pixels, width, height } = await page.evaluate(async (base64) => {
+    const image = await createImageBitmap(
+      new Blob([Uint8Array.from(atob(base64), (character) => character.charCodeAt(0))]),
+    );
+    const canvas = new OffscreenCanvas(image.width, image.height).getContext('2d');
+    canvas.drawImage(image, 0, 0);
+    return {
+      pixels: canvas.getImageData(0, 0, image.width, image.height).data.join(),
+      width: image.width,
+      height: image.height,
+    };
+  }, screenshot.toString('base64'));
+  return jsQR(Uint8ClampedArray.from(pixels.split(',')), width, height).data;
 }
 
 export { expect };

@@ -1,11 +1,20 @@
-// `scope` is a page or a locator. A string `name` matches exactly.
+// `scope` is a page or a locator.
+
+/** A visited tab stays in the page as an inert subtree, which Playwright's locators still match. */
+export function filterActiveScreen(locator) {
+  return locator.locator('xpath=self::*[not(ancestor::*[@inert])]').filter({ visible: true });
+}
 
 export function getButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true });
+  return filterActiveScreen(scope.getByRole('button', { name, exact: true }));
 }
 
 export function getField(scope, name) {
-  return scope.getByRole('textbox', { name, exact: true });
+  return filterActiveScreen(scope.getByRole('textbox', { name, exact: true }));
+}
+
+export function getText(scope, text) {
+  return filterActiveScreen(scope.getByText(text));
 }
 
 export function pressButton(scope, name) {
@@ -14,13 +23,17 @@ export function pressButton(scope, name) {
 
 /** Selects a chip or a segment. */
 export function selectOption(scope, name) {
-  return scope.getByRole('radio', { name, exact: true }).click();
+  return filterActiveScreen(scope.getByRole('radio', { name, exact: true })).click();
 }
 
 /** `valuesByLabel` maps each field's label to its text. */
 export async function fillFields(scope, valuesByLabel) {
   for (const [label, value] of Object.entries(valuesByLabel))
-    await scope.getByLabel(label, { exact: true }).filter({ visible: true }).fill(value);
+    await filterActiveScreen(scope.getByLabel(label, { exact: true })).fill(value);
+}
+
+export function toggleCheckbox(scope, name) {
+  return filterActiveScreen(scope.getByRole('checkbox', { name })).click();
 }
 
 export function openTab(page, name) {
