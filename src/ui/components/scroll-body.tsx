@@ -16,7 +16,11 @@ interface ScrollBodyProps {
   children: ReactNode;
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1, gap: SPACING.gap }, container: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  scrollView: { outlineStyle: 'solid', outlineWidth: 0 },
+  content: { flexGrow: 1, gap: SPACING.gap },
+  container: { flexGrow: 1 },
+});
 
 export function ScrollBody({ keyboardOffset, contentStyle, children }: ScrollBodyProps): ReactNode {
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
@@ -39,6 +43,9 @@ export function ScrollBody({ keyboardOffset, contentStyle, children }: ScrollBod
     <KeyboardAwareScrollView
       {...useScrollProps()}
       ref={scrollViewRef}
+      // Lets a keyboard scroll a body that has no control.
+      tabIndex={0}
+      style={styles.scrollView}
       bottomOffset={keyboardOffset + SPACING.xxl}
       extraKeyboardSpace={keyboardOffset}
       contentContainerStyle={styles.container}
