@@ -32,3 +32,7 @@ export function listCorrectionNotes(entry: LogEntry, language: Language): { seq:
   const seq = entry.corrects_seq;
   return seq === null ? notes : [{ seq, text: corrects(seq) }, ...notes];
 }
+
+export function formatSharedText({ subject, text }: Pick<LogEntry, 'subject' | 'text'>): string {
+  return `${subject}\n\n${text}`;
+}

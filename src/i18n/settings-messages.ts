@@ -25,7 +25,6 @@ export const settingsMessages = defineMessages({
     },
     minutes: 'Minutes',
     port: 'Port',
-    presets: 'Common values',
   },
   de: {
     title: 'Einstellungen',
@@ -51,6 +50,5 @@ export const settingsMessages = defineMessages({
     },
     minutes: 'Minuten',
     port: 'Port',
-    presets: 'Übliche Werte',
   },
 });

@@ -37,7 +37,6 @@ export const unitListMessages = defineMessages({
     selectFormation: 'Formation',
     selectedCount: (count: number) => `${count} selected`,
     task: 'Task',
-    showMore: (hiddenCount: number) => `Show more (${hiddenCount})`,
   },
   de: {
     search: 'Einheiten suchen',
@@ -74,6 +73,5 @@ export const unitListMessages = defineMessages({
     selectFormation: 'Verband',
     selectedCount: (count) => `${count} ausgewählt`,
     task: 'Auftrag',
-    showMore: (hiddenCount) => `Weitere anzeigen (${hiddenCount})`,
   },
 });

@@ -20,5 +20,5 @@ test('a meal plan is prefilled from the units, edited and saved @req:meals', asy
   await page.getByRole('button', { name: 'Save plan' }).click();
 
   await page.getByText('50 persons (10 vegetarian) · 2 meals').click();
-  await expect(page.getByRole('dialog')).toContainText(/Sausage\s*88 pcs\s*Bread\s*330 pcs/);
+  await expect(page.getByTestId('meal-plan')).toContainText(/Sausage\s*88 pcs\s*Bread\s*330 pcs/);
 });

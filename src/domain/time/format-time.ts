@@ -38,6 +38,11 @@ export function formatDuration(durationMs: number): string {
   return `${Math.floor(minuteCount / 60)} h ${String(minuteCount % 60).padStart(2, '0')} min`;
 }
 
+/** For a round preset: `30 min` or `4 h`. */
+export function formatMinutes(minuteCount: number): string {
+  return minuteCount % 60 ? `${minuteCount} min` : `${minuteCount / 60} h`;
+}
+
 /** Compares the recorded wall-clock dates. */
 export function isSameDate(first: Timestamp, second: Timestamp): boolean {
   return first.slice(0, 10) === second.slice(0, 10);

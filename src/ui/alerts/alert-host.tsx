@@ -19,8 +19,7 @@ import {
   useMessages,
   useOptionalDeployment,
 } from '../application';
-import { Icon, layoutStyles, Surface, Text, Touchable } from '../components';
-import { bannerStyles, InlineAction } from '../components/banner';
+import { bannerStyles, Icon, InlineAction, layoutStyles, Surface, Text, Touchable } from '../components';
 
 const ROUTE_BY_KIND = { report: '/situation-report', deployment_time: '/units?status=overdue' };
 

@@ -5,9 +5,9 @@ import { createFormValues } from '../../domain/check-in/form-values';
 import { resolveTimestampInput, type TimestampInput } from '../../domain/time/timestamp-input';
 import { announcedUnitMessages } from '../../i18n/announced-unit-messages';
 import { goBack, useAppForm, useCoreContext, useDeployment, useMessages, useToast } from '../application';
-import { ReadOnlyScreen } from '../check-in/read-only-screen';
 import { UnitDetailsFields } from '../check-in/unit-details-fields';
 import { DraftNotice, Screen, SubmitButton } from '../components';
+import { ReadOnlyScreen } from '../shell/read-only-screen';
 import { FormTimestampField } from '../time/timestamp-field';
 
 const OPTIONAL_FIELDS = ['home_station', 'formation', 'contact_name', 'contact_phone', 'notes'] as const;

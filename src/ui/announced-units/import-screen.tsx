@@ -5,7 +5,6 @@ import { useWatch } from 'react-hook-form';
 import { importMessages } from '../../i18n/import-messages';
 import { shellMessages } from '../../i18n/shell-messages';
 import { useAppForm, useDeployment, useMessages } from '../application';
-import { ReadOnlyScreen } from '../check-in/read-only-screen';
 import {
   Button,
   DraftNotice,
@@ -16,6 +15,7 @@ import {
   Text,
   Tile,
 } from '../components';
+import { ReadOnlyScreen } from '../shell/read-only-screen';
 import { ImportPreview } from './import-preview';
 import { useUnitListSource } from './use-unit-list-source';
 

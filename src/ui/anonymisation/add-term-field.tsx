@@ -19,7 +19,6 @@ export function AddTermField({ value, onChange, onAdd }: AddTermFieldProps): Rea
         value={value}
         onChange={onChange}
         onSubmitEditing={onAdd}
-        autoCorrect={false}
         trailing={<IconButton icon={Plus} label={messages.add} onPress={onAdd} />}
       />
     </Tile>

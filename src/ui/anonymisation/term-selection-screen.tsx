@@ -116,8 +116,8 @@ export function TermSelectionScreen({ proposedTerms, onAnonymised }: TermSelecti
           </ListRow>
         )}
       />
-      <ProgressDialog operation={addition} title={messages.searching} isCancellable />
-      <ProgressDialog operation={anonymisation} title={messages.running} isCancellable />
+      <ProgressDialog operation={addition} title={messages.searching} />
+      <ProgressDialog operation={anonymisation} title={messages.running} />
     </Screen>
   );
 }

@@ -7,6 +7,8 @@ export { useIsWide } from './use-is-wide';
 export { useLanguage, useMessages } from './use-language';
 export { useLongOperation, type OperationProgress } from './use-long-operation';
 export { useClockValue, useNow } from './use-now';
+export { useRefetchAt } from './use-refetch-at';
+export { useRouteRemoval } from './use-route-removal';
 export { useRouteState } from './use-route-state';
 export { createThemedStyles, useTheme } from './use-theme';
 export { useToast } from './use-toast';

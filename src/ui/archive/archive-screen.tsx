@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { archiveMessages } from '../../i18n/archive-messages';
 import { useDeployment, useMessages } from '../application';
-import { ReadOnlyScreen } from '../check-in/read-only-screen';
+import { ReadOnlyScreen } from '../shell/read-only-screen';
 import { ArchiveForm } from './archive-form';
 import { ArchiveSummary } from './archive-summary';
 

@@ -1,17 +1,14 @@
 import Lock from 'lucide-react-native/icons/lock';
-import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { formatDateTime } from '../../domain/time/format-time';
 import { archiveMessages } from '../../i18n/archive-messages';
-import { useApplication, useCommand, useDeployment, useLanguage } from '../application';
+import { useDeployment, useLanguage } from '../application';
 import { BackupOffer } from '../backup/backup-offer';
-import { Banner, Button, KeyValue, Screen, Text, Tile } from '../components';
+import { Banner, KeyValue, Screen, ShareTextButton, Text, Tile } from '../components';
 import { LinkRow } from '../shell/link-row';
 
 function MasterHashTile({ name, hash }: { name: string; hash: string }): ReactNode {
   const messages = archiveMessages[useLanguage()];
-  const { shareSheet } = useApplication().ports;
-  const shareCommand = useCommand(() => shareSheet.shareText(`${name}\n${messages.masterHash}: ${hash}`));
   return (
     <Tile caption={messages.masterHash}>
       <Text variant="strong" selectable>
@@ -20,7 +17,7 @@ function MasterHashTile({ name, hash }: { name: string; hash: string }): ReactNo
       <Text variant="detail" color="secondaryInk">
         {messages.masterHashHint}
       </Text>
-      <Button icon={Share} label={messages.shareHash} onPress={shareCommand.run} />
+      <ShareTextButton text={`${name}\n${messages.masterHash}: ${hash}`} label={messages.shareHash} />
     </Tile>
   );
 }

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { listContinuableUnits, listSuccessors } from '../../core/archive/successor-queries';
 import { archiveMessages } from '../../i18n/archive-messages';
 import { useCoreQuery, useDeployment, useMessages } from '../application';
-import { QueryScreen } from '../components/query-screen';
+import { QueryScreen } from '../components';
 import { SuccessorForm } from './successor-form';
 
 export function SuccessorScreen(): ReactNode {

@@ -3,8 +3,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactNode } from 'react';
 import { backupMessages } from '../../i18n/backup-messages';
 import { useMessages } from '../application';
-import { IconButton, TextField } from '../components';
-import type { TextFieldProps } from '../components/text-field';
+import { IconButton, TextField, type TextFieldProps } from '../components';
 
 export function PasswordField(props: TextFieldProps): ReactNode {
   const messages = useMessages(backupMessages);

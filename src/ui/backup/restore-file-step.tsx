@@ -11,13 +11,8 @@ import { Button, EmptyState, ListRow, Screen, Tile } from '../components';
 import { PasswordField } from './password-field';
 import { RestoreError } from './restore-error';
 
-interface RestoreFileStepProps {
-  state: RestoreState;
-  onBack: () => void;
-}
-
 /** Asks for the file, then for its password. */
-export function RestoreFileStep({ state: { file, error }, onBack }: RestoreFileStepProps): ReactNode {
+export function RestoreFileStep({ state: { file, error } }: { state: RestoreState }): ReactNode {
   const { restore } = useApplication();
   const context = useCoreContext();
   const language = useLanguage();
@@ -37,7 +32,7 @@ export function RestoreFileStep({ state: { file, error }, onBack }: RestoreFileS
     </>
   );
   return (
-    <Screen title={shellMessages[language].links.restore} onBack={onBack} footer={footer}>
+    <Screen title={shellMessages[language].links.restore} footer={footer}>
       {file ? (
         <>
           <ListRow icon={FileLock} title={file.name} subtitle={messages.chooseOtherFile} onPress={pickFile} />

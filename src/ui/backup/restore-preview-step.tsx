@@ -24,14 +24,12 @@ import { RestoreError } from './restore-error';
 interface RestorePreviewStepProps {
   preview: RestorePreview;
   state: RestoreState;
-  onBack: () => void;
 }
 
 /** Shows what the restore will do, and afterwards what it did. */
 export function RestorePreviewStep({
   preview: { manifest, plans },
   state: { isRestored, error },
-  onBack,
 }: RestorePreviewStepProps): ReactNode {
   const { restore } = useApplication();
   const context = useCoreContext();
@@ -81,7 +79,7 @@ export function RestorePreviewStep({
     </>
   );
   return (
-    <Screen title={shellMessages[language].links.restore} onBack={onBack} footer={footer}>
+    <Screen title={shellMessages[language].links.restore} footer={footer}>
       <Tile caption={messages.fileHeadings[manifest.kind]} isCompact>
         <Text variant="title">{formatDateTime(manifest.created_at, language)}</Text>
       </Tile>

@@ -1,6 +1,6 @@
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { restoreMessages } from '../../i18n/restore-messages';
-import { goBack, useApplication, useMessages } from '../application';
+import { useApplication, useMessages, useRouteRemoval } from '../application';
 import { ProgressDialog } from '../components';
 import { RestoreFileStep } from './restore-file-step';
 import { RestorePreviewStep } from './restore-preview-step';
@@ -10,19 +10,10 @@ export function RestoreScreen(): ReactNode {
   const messages = useMessages(restoreMessages);
   const state = useSyncExternalStore(restore.subscribe, restore.getState);
   const { preview, operation } = state;
-
-  function leaveScreen(): void {
-    restore.discardFile();
-    goBack();
-  }
-
+  useRouteRemoval(restore.discardFile);
   return (
     <>
-      {preview ? (
-        <RestorePreviewStep preview={preview} state={state} onBack={leaveScreen} />
-      ) : (
-        <RestoreFileStep state={state} onBack={leaveScreen} />
-      )}
+      {preview ? <RestorePreviewStep preview={preview} state={state} /> : <RestoreFileStep state={state} />}
       {operation && (
         <ProgressDialog
           title={messages.operations[operation.name]}

@@ -10,7 +10,6 @@ import { useCommand, useCoreContext, useDeployment, useMessages } from '../appli
 import { Button, FormError, HeaderIndicator, Row, Screen } from '../components';
 import { FormTimestampField } from '../time/timestamp-field';
 import type { CheckInDraft } from './check-in-draft';
-import { DuplicateDialog } from './duplicate-dialog';
 import { loadSuggestedDraft } from './load-check-in-draft';
 import { OriginNotice } from './origin-notice';
 import { UnitDetailsFields } from './unit-details-fields';
@@ -29,7 +28,7 @@ export function CheckInFormView({ defaultValues, sourceName }: CheckInFormViewPr
   const messages = useMessages(checkInMessages);
   const formMessages = useMessages(checkInFormMessages);
   const { deployment } = useDeployment();
-  const { form, savedUnitCount, duplicate } = useCheckInForm(defaultValues, sourceName);
+  const { form, savedUnitCount, duplicateDialog } = useCheckInForm(defaultValues, sourceName);
   const { control } = form;
   const arrivalText = useWatch({ control, name: 'occurred_at' })?.text;
   const arrivalLabel = formMessages.fields.occurred_at;
@@ -83,7 +82,7 @@ export function CheckInFormView({ defaultValues, sourceName }: CheckInFormViewPr
         extraField={arrivalField}
         onSelectSuggestion={sourceName === 'manual' ? suggestionCommand.run : undefined}
       />
-      {duplicate && <DuplicateDialog {...duplicate} />}
+      {duplicateDialog}
     </Screen>
   );
 }

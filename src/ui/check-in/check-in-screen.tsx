@@ -2,11 +2,11 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { checkInMessages } from '../../i18n/check-in-messages';
 import { useCoreQuery, useDeployment, useMessages } from '../application';
-import { QueryScreen } from '../components/query-screen';
+import { QueryScreen } from '../components';
+import { ReadOnlyScreen } from '../shell/read-only-screen';
 import { createCheckInDraft } from './check-in-draft';
 import { CheckInFormView } from './check-in-form-view';
 import { loadAnnouncedDraft, loadPreviousUnitDraft } from './load-check-in-draft';
-import { ReadOnlyScreen } from './read-only-screen';
 
 type CheckInParameters = {
   announcedUnitId?: string;

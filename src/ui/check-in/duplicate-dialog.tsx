@@ -11,7 +11,7 @@ import { Banner, Button, Column, Dialog, KeyValue, StatusBadge, Text } from '../
 interface DuplicateDialogProps {
   /** A `duplicate_unit` error, whose parameters describe the existing unit. */
   error: ErrorDescriptor;
-  confirmLabel?: string;
+  confirmLabel: string;
   onConfirm: () => void;
   /** Also called before `onConfirm`. */
   onClose: () => void;
@@ -41,7 +41,7 @@ export function DuplicateDialog({
   // The last button covers the form's submit button, so the second tap of a double tap must not confirm.
   const actions = (
     <>
-      <Button label={confirmLabel ?? messages.confirmDuplicate} onPress={confirmDuplicate} />
+      <Button label={confirmLabel} onPress={confirmDuplicate} />
       <Button label={messages.openExistingUnit} onPress={openExistingUnit} />
       <Button label={messages.backToForm} variant="primary" isLarge onPress={onClose} />
     </>

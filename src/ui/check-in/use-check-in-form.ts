@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { checkInUnit, type CheckInOptions } from '../../core/check-in/check-in-unit';
 import { voidUnit } from '../../core/units/checkout-commands';
 import { toCheckInInput } from '../../domain/check-in/form-input';
 import { createNextConvoyValues } from '../../domain/check-in/form-values';
 import type { Unit } from '../../domain/entities/unit';
-import { hasErrorCode, type AppError } from '../../domain/errors/app-error';
 import { pickChangedValues } from '../../domain/log/logged-fields';
 import { resolveTimestampInput } from '../../domain/time/timestamp-input';
 import { formatStrength } from '../../domain/units/strength';
@@ -18,6 +17,7 @@ import {
   useCoreContext,
   useDeployment,
   useMessages,
+  useRouteRemoval,
   useToast,
   type AppForm,
 } from '../application';
@@ -27,7 +27,7 @@ import {
   type CheckInDraft,
   type CheckInOrigin,
 } from './check-in-draft';
-import { useRouteRemoval } from './use-route-removal';
+import { useDuplicateConfirmation } from './use-duplicate-confirmation';
 
 interface SubmitOptions {
   /** "Save and next". */
@@ -40,7 +40,7 @@ export type CheckInForm = AppForm<CheckInDraft, SubmitOptions>;
 interface CheckInFormState {
   form: CheckInForm;
   savedUnitCount: number;
-  duplicate: { error: AppError; onConfirm: () => void; onClose: () => void } | null;
+  duplicateDialog: ReactNode;
 }
 
 function toCheckInOptions(origin: CheckInOrigin | null): CheckInOptions {
@@ -53,7 +53,7 @@ export function useCheckInForm(defaultValues: CheckInDraft, sourceName: string):
   const showToast = useToast();
   const deploymentId = useDeployment().deployment.id;
   const [savedUnitCount, setSavedUnitCount] = useState(0);
-  const [refusal, setRefusal] = useState<{ error: AppError; options: SubmitOptions } | null>(null);
+  const { catchDuplicate, duplicateDialog } = useDuplicateConfirmation(messages.confirmDuplicate);
 
   async function submitUnit(values: CheckInDraft, options: SubmitOptions = {}): Promise<Unit | false> {
     const input = {
@@ -62,14 +62,9 @@ export function useCheckInForm(defaultValues: CheckInDraft, sourceName: string):
       confirm_duplicate: options.confirmsDuplicate,
     };
     Keyboard.dismiss();
-    try {
-      return await checkInUnit(context, deploymentId, input, toCheckInOptions(values.origin));
-    } catch (error) {
-      if (!hasErrorCode(error, 'duplicate_unit')) throw error;
-      context.ports.deviceControls.playHaptic('warning');
-      setRefusal({ error, options });
-      return false;
-    }
+    return checkInUnit(context, deploymentId, input, toCheckInOptions(values.origin)).catch((error) =>
+      catchDuplicate(error, () => form.submit({ ...options, confirmsDuplicate: true })),
+    );
   }
 
   function handleSuccess(unit: Unit, { hasNextUnit }: SubmitOptions = {}): void {
@@ -104,13 +99,5 @@ export function useCheckInForm(defaultValues: CheckInDraft, sourceName: string):
     if (hasOnlyConvoyValues || values.origin?.kind === 'scan') form.discardDraft();
   });
 
-  return {
-    form,
-    savedUnitCount,
-    duplicate: refusal && {
-      error: refusal.error,
-      onConfirm: () => form.submit({ ...refusal.options, confirmsDuplicate: true }),
-      onClose: () => setRefusal(null),
-    },
-  };
+  return { form, savedUnitCount, duplicateDialog };
 }

@@ -6,7 +6,7 @@ import { documentMessages } from '../../i18n/document-messages';
 import { createComplianceJob } from '../../reports/documents/compliance-pdf';
 import { useApplication, useLanguage } from '../application';
 import { Banner, Button, ItemList, KeyValue, Screen, Text, Tile } from '../components';
-import { useStartExport } from '../exports/use-export';
+import { useStartExport } from '../exports/use-start-export';
 import { RequirementRow } from './requirement-row';
 
 export function ComplianceScreen(): ReactNode {

@@ -6,12 +6,13 @@ import { Stepper, type StepperProps } from './stepper';
 import { TextField, type TextFieldProps } from './text-field';
 import { Toggle, type ToggleProps } from './toggle';
 
-type BoundProps<Values extends FieldValues, Props> = Omit<Props, 'value' | 'onChange' | 'error'> & {
+export type BoundProps<Values extends FieldValues, Props> = Omit<Props, 'value' | 'onChange' | 'error'> & {
   control: Control<Values>;
   name: Path<Values>;
 };
 
-function useFieldBinding<Values extends FieldValues, Value>(
+/** The `value`, `onChange` and `error` props of the form's field `name`. */
+export function useFieldBinding<Values extends FieldValues, Value>(
   control: Control<Values>,
   name: Path<Values>,
   emptyValue: Value,

@@ -1,17 +1,28 @@
+export { ActionKey } from './action-key';
 export { AppMark } from './app-mark';
 export { Badge, STATUS_ICONS, StatusBadge } from './badge';
-export { Banner, ErrorBanner } from './banner';
-export { Button, IconButton } from './button';
+export { Banner, bannerStyles, ErrorBanner, InlineAction } from './banner';
+export { Button, controlStyles, IconButton } from './button';
 export { Chip, ChipGroup, Segmented } from './chip';
 export { Collapsible } from './collapsible';
 export { useConfirm } from './confirm-dialog';
 export { Dialog } from './dialog';
-export { Field } from './field';
+export { Field, type ValueProps } from './field';
 export { FigureTile, TileRow } from './figure-tile';
-export { FormChipGroup, FormSegmented, FormStepper, FormTextField, FormToggle } from './form-fields';
+export { FormDialog } from './form-dialog';
+export {
+  FormChipGroup,
+  FormSegmented,
+  FormStepper,
+  FormTextField,
+  FormToggle,
+  useFieldBinding,
+  type BoundProps,
+} from './form-fields';
 export { DraftNotice, FormError, SubmitButton } from './form-status';
 export { Header, HeaderIndicator, TacticalClock } from './header';
 export { Icon, type IconComponent } from './icon';
+export { IncrementalList } from './incremental-list';
 export { KeyValue } from './key-value';
 export { Column, Columns, layoutStyles, Row } from './layout';
 export { ListRow } from './list-row';
@@ -24,15 +35,20 @@ export { EmptyState, QueryView } from './query-view';
 export { Screen } from './screen';
 export { SearchField } from './search-field';
 export { SelectField } from './select-field';
+export { ShareTextButton } from './share-text-button';
 export { Spinner } from './spinner';
 export { SplitView, TileColumns } from './split-view';
 export { Stepper } from './stepper';
 export { StrengthFigure } from './strength-figure';
 export { Surface } from './surface';
 export { Text } from './text';
-export { TextField } from './text-field';
-export { ThemeSwitchButton } from './theme-switch-button';
+export { TextField, type TextFieldProps } from './text-field';
+export { TextInput } from './text-input';
+export { THEME_ICONS, ThemeSwitchButton } from './theme-switch-button';
 export { SectionHeader, Tile } from './tile';
 export { Checkbox, Toggle } from './toggle';
 export { Touchable } from './touchable';
+export { useIsShortWindow } from './use-is-short-window';
+export { useScrollProps } from './use-scroll-props';
+export { ValueDialog } from './value-dialog';
 export { ItemList, VirtualList } from './virtual-list';

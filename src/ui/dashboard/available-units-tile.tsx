@@ -5,8 +5,7 @@ import type { ForceCount } from '../../domain/units/force-summary';
 import { getCategoryName } from '../../domain/vehicles/vehicle-presets';
 import { dashboardMessages } from '../../i18n/dashboard-messages';
 import { useLanguage, useMessages } from '../application';
-import { Row, StrengthFigure, Surface, Text, Tile } from '../components';
-import { controlStyles } from '../components/button';
+import { controlStyles, Row, StrengthFigure, Surface, Text, Tile } from '../components';
 import { useLinkHandlerFactory } from './dashboard-links';
 
 interface AvailableUnitsTileProps {

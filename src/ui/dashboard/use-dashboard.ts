@@ -1,6 +1,5 @@
 import { getDashboard, type Dashboard } from '../../core/dashboard/get-dashboard';
-import { useCoreQuery, useDeployment, useSettings, type QueryResult } from '../application';
-import { useRefetchAt } from '../units/use-refetch-at';
+import { useCoreQuery, useDeployment, useRefetchAt, useSettings, type QueryResult } from '../application';
 
 /** Reloads after a change to a unit, and once when the clock passes `nextChangeAtMs`. */
 export function useDashboard(): QueryResult<Dashboard> {

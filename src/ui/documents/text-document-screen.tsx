@@ -8,7 +8,7 @@ import { procedureDocument } from '../../i18n/procedure-messages';
 import { createTextDocumentJob } from '../../reports/documents/text-document-pdf';
 import { useApplication, useLanguage, useMessages, useSettings } from '../application';
 import { Button, Screen, Text, Tile } from '../components';
-import { useStartExport } from '../exports/use-export';
+import { useStartExport } from '../exports/use-start-export';
 
 function TextDocumentScreen({ kind, document }: { kind: ExportKind; document: TextDocument }): ReactNode {
   const language = useLanguage();

@@ -3,7 +3,7 @@ import { commonMessages } from '../../i18n/common-messages';
 import { exportKindMessages } from '../../i18n/export-kind-messages';
 import { useApplication, useMessages } from '../application';
 import { Button, Dialog, ErrorBanner, ProgressDialog } from '../components';
-import { useStartExport } from './use-export';
+import { useStartExport } from './use-start-export';
 
 /** Mounted once in the unlocked app, so that it reappears after a lock. */
 export function ExportDialog(): ReactNode {

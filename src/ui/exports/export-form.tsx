@@ -11,7 +11,7 @@ import { Collapsible, DraftNotice, FormSegmented, Screen, SubmitButton, Text, Ti
 import { FormTimestampField } from '../time/timestamp-field';
 import type { ExportDefinition } from './export-definitions';
 import { UnitFilterFields, type UnitFilter } from './unit-filter-fields';
-import { useStartExport } from './use-export';
+import { useStartExport } from './use-start-export';
 
 interface ExportFormValues {
   language: Language;

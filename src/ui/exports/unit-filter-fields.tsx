@@ -9,14 +9,9 @@ import { getUnitLabel } from '../../domain/units/unit-labels';
 import { commonMessages } from '../../i18n/common-messages';
 import { exportMessages } from '../../i18n/export-messages';
 import { useCoreQuery, useDeployment, useMessages } from '../application';
-import { PickerSheet, QueryView, SelectField, Tile } from '../components';
+import { PickerSheet, QueryView, SelectField, Tile, type ValueProps } from '../components';
 
 export type UnitFilter = Pick<StayFilter, 'org_id' | 'home_station' | 'unit_id'>;
-
-interface FieldProps<Value> {
-  value: Value;
-  onChange: (value: Value) => void;
-}
 
 interface FilterOption {
   value: string | null;
@@ -29,7 +24,7 @@ function FilterField({
   options,
   value,
   onChange,
-}: FieldProps<string | null> & { label: string; options: FilterOption[] }): ReactNode {
+}: ValueProps<string | null> & { label: string; options: FilterOption[] }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const allOptions = [{ value: null, label: useMessages(commonMessages).all }, ...options];
   const text = allOptions.find((option) => option.value === value)?.label ?? '–';
@@ -55,7 +50,7 @@ function FilterTile({
   units,
   value,
   onChange,
-}: FieldProps<UnitFilter> & { units: readonly Unit[] }): ReactNode {
+}: ValueProps<UnitFilter> & { units: readonly Unit[] }): ReactNode {
   const messages = useMessages(exportMessages);
   const records = units.map((unit) => ({ unit }));
   const organizationRecords = filterUnitRecords(records, { org_id: value.org_id });
@@ -94,7 +89,7 @@ function FilterTile({
   );
 }
 
-export function UnitFilterFields(props: FieldProps<UnitFilter>): ReactNode {
+export function UnitFilterFields(props: ValueProps<UnitFilter>): ReactNode {
   const deploymentId = useDeployment().deployment.id;
   const query = useCoreQuery(['export-filter-units', deploymentId], ['units'], (reader, { ports }) =>
     listUnits(reader, deploymentId, ports.clock.getNow(), { status: 'all' }),

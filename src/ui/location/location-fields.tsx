@@ -64,7 +64,6 @@ export function LocationFields<Values extends LocationValues>({
         placeholder={messages.coordinatesExample}
         hint={gpsRequest.isRunning ? messages.locating : position && formatPosition(position)}
         autoCapitalize="characters"
-        autoCorrect={false}
         trailing={
           <Button
             label="GPS"

@@ -15,12 +15,12 @@ import {
   Row,
   Screen,
   Text,
+  TextInput,
   ThemeSwitchButton,
   Tile,
+  useIsShortWindow,
+  useScrollProps,
 } from '../components';
-import { TextInput } from '../components/text-input';
-import { useIsShortWindow } from '../components/use-is-short-window';
-import { useScrollProps } from '../components/use-scroll-props';
 import { PinPad } from './pin-pad';
 
 const MIN_APP_MARK_LAYOUT_HEIGHT = 800;

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
+import type { Control, FieldValues, Path } from 'react-hook-form';
 import { listRecentControlValues } from '../../core/logbook/list-recent-control-values';
 import type { ControlField as ControlFieldName } from '../../domain/logbook/readable-entry';
 import { entryMessages } from '../../i18n/entry-messages';
 import { logbookMessages } from '../../i18n/logbook-messages';
 import { useCoreQuery, useDeployment, useMessages } from '../application';
-import { ChipGroup, Column, TextField } from '../components';
+import { ChipGroup, Column, TextField, useFieldBinding } from '../components';
 
 const RECENT_ENTRY_COUNT = 40;
 const MAX_SUGGESTION_COUNT = 8;
@@ -36,18 +36,13 @@ export function ControlField<Values extends FieldValues>({
   control: Control<Values>;
   name: ControlFieldName & Path<Values>;
 }): ReactNode {
-  const { field, fieldState } = useController({ control, name });
+  const field = useFieldBinding<Values, string>(control, name, '');
   const label = useMessages(entryMessages).fields[name];
   const messages = useMessages(logbookMessages);
   const suggestions = useSuggestions(name);
   return (
     <Column gap="xs">
-      <TextField
-        label={label}
-        value={field.value}
-        onChange={field.onChange}
-        error={fieldState.error?.message}
-      />
+      <TextField label={label} {...field} />
       {suggestions.length > 0 && (
         <ChipGroup<string>
           label={messages.suggestions(label)}

@@ -5,12 +5,11 @@ import { joinLogText } from '../../domain/log/log-text';
 import { CONTROL_FIELDS, isBackdated, type LogEntry } from '../../domain/logbook/readable-entry';
 import { formatDateTime } from '../../domain/time/format-time';
 import { entryMessages } from '../../i18n/entry-messages';
-import { formatWriter, listCorrectionNotes } from '../../i18n/format-entry';
+import { formatSharedText, formatWriter, listCorrectionNotes } from '../../i18n/format-entry';
 import { logbookMessages } from '../../i18n/logbook-messages';
 import { useLanguage, useMessages } from '../application';
-import { Button, Column, KeyValue, QueryView, Text, Tile } from '../components';
+import { Button, Column, KeyValue, QueryView, ShareTextButton, Text, Tile } from '../components';
 import { KIND_ICONS } from './entry-row';
-import { ShareTextButton } from './share-text-button';
 import { useLogEntry } from './use-log-entry';
 
 interface EntryLinkProps {
@@ -34,7 +33,7 @@ function EntryTiles({ entry, onOpen }: EntryLinkProps & { entry: LogEntry }): Re
           </Text>
         )}
         {!!entry.text && <Text selectable>{entry.text}</Text>}
-        {entry.kind === 'report' && <ShareTextButton subject={entry.subject} text={entry.text} />}
+        {entry.kind === 'report' && <ShareTextButton text={formatSharedText(entry)} />}
       </Tile>
       {listCorrectionNotes(entry, language).map(({ seq, text }) => (
         <Tile

@@ -1,12 +1,12 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { useController, useWatch, type Control } from 'react-hook-form';
+import { useWatch, type Control } from 'react-hook-form';
 import type { EntryFormValues } from '../../domain/logbook/entry-form-values';
 import { splitNames, suggestNames } from '../../domain/logbook/flagged-names';
 import { entryMessages } from '../../i18n/entry-messages';
 import { logbookMessages } from '../../i18n/logbook-messages';
 import { useMessages } from '../application';
-import { Chip, Collapsible, Row, TextField } from '../components';
+import { Chip, Collapsible, Row, TextField, useFieldBinding } from '../components';
 
 interface NameSuggestionsProps {
   control: Control<EntryFormValues>;
@@ -36,16 +36,14 @@ function NameSuggestions({ control, names, onChange }: NameSuggestionsProps): Re
 export function FlaggedNamesSection({ control }: { control: Control<EntryFormValues> }): ReactNode {
   const messages = useMessages(logbookMessages);
   const { fields } = useMessages(entryMessages);
-  const { field, fieldState } = useController({ control, name: 'flagged_names' });
+  const field = useFieldBinding<EntryFormValues, string>(control, 'flagged_names', '');
   return (
-    <Collapsible title={messages.flagNames} summary={field.value} hasError={!!fieldState.error}>
+    <Collapsible title={messages.flagNames} summary={field.value} hasError={!!field.error}>
       <TextField
         label={fields.flagged_names}
         hint={messages.flaggedNamesHint}
         autoCapitalize="words"
-        value={field.value}
-        onChange={field.onChange}
-        error={fieldState.error?.message}
+        {...field}
       />
       <NameSuggestions
         control={control}

@@ -2,8 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { logbookMessages } from '../../i18n/logbook-messages';
 import { useDeployment, useMessages } from '../application';
-import { ReadOnlyScreen } from '../check-in/read-only-screen';
-import { QueryScreen } from '../components/query-screen';
+import { QueryScreen } from '../components';
+import { ReadOnlyScreen } from '../shell/read-only-screen';
 import { EntryForm } from './entry-form';
 import { useLogEntry } from './use-log-entry';
 

@@ -9,7 +9,7 @@ import { formatMealPlanSummary } from '../../i18n/format-meal-plan';
 import { mealMessages } from '../../i18n/meal-messages';
 import { useCoreQuery, useDeployment, useLanguage, useRouteState } from '../application';
 import { Button, EmptyState, ListRow, Screen, SectionHeader, VirtualList } from '../components';
-import { MealPlanDialog } from './meal-plan-dialog';
+import { MealPlanScreen } from './meal-plan-screen';
 import { SupplyNeedsTiles } from './supply-needs-tiles';
 
 export function MealsScreen(): ReactNode {
@@ -20,6 +20,7 @@ export function MealsScreen(): ReactNode {
   const query = useCoreQuery(['meal-plans', deployment.id], ['meal_plans'], (reader) =>
     listMealPlans(reader, deployment.id),
   );
+  if (openPlan) return <MealPlanScreen plan={openPlan} onBack={() => setOpenPlan(null)} />;
   const newPlanButton = (
     <Button
       variant="primary"
@@ -54,7 +55,6 @@ export function MealsScreen(): ReactNode {
           />
         )}
       />
-      {openPlan && <MealPlanDialog plan={openPlan} onClose={() => setOpenPlan(null)} />}
     </Screen>
   );
 }

@@ -5,9 +5,16 @@ import { MAX_PERSON_COUNT } from '../../domain/meals/meal-plan-schema';
 import type { SupplyNeeds } from '../../domain/meals/supply-needs';
 import { mealMessages } from '../../i18n/meal-messages';
 import { goBack, useAppForm, useCoreContext, useDeployment, useMessages, useToast } from '../application';
-import { ReadOnlyScreen } from '../check-in/read-only-screen';
-import { DraftNotice, FormStepper, FormTextField, Screen, SubmitButton, Tile } from '../components';
-import { QueryScreen } from '../components/query-screen';
+import {
+  DraftNotice,
+  FormStepper,
+  FormTextField,
+  QueryScreen,
+  Screen,
+  SubmitButton,
+  Tile,
+} from '../components';
+import { ReadOnlyScreen } from '../shell/read-only-screen';
 import { DishFields } from './dish-fields';
 import { ExtraItemFields } from './extra-item-fields';
 import { PortionFields } from './portion-fields';

@@ -9,7 +9,7 @@ import { personalDataMessages } from '../../i18n/personal-data-messages';
 import { createPersonalDataJob } from '../../reports/personal-data/personal-data-exports';
 import { useCoreContext, useLanguage, useLongOperation, useRouteState } from '../application';
 import { Button, Columns, EmptyState, ProgressDialog, Screen, TextField, Tile } from '../components';
-import { useStartExport } from '../exports/use-export';
+import { useStartExport } from '../exports/use-start-export';
 import { SearchResultList } from './search-result-list';
 
 /** Keeps no draft, because that would store the searched name. */
@@ -59,7 +59,6 @@ export function PersonalDataScreen(): ReactNode {
           onChange={changeName}
           onSubmitEditing={() => searchName(name)}
           autoCapitalize="words"
-          autoCorrect={false}
           returnKeyType="search"
           error={search.error ? formatError(search.error.fields?.name ?? search.error, language) : undefined}
         />
@@ -69,7 +68,7 @@ export function PersonalDataScreen(): ReactNode {
       ) : (
         <EmptyState icon={UserSearch} title={messages.introTitle} message={messages.intro} />
       )}
-      <ProgressDialog operation={search} title={messages.searching} isCancellable />
+      <ProgressDialog operation={search} title={messages.searching} />
     </Screen>
   );
 }

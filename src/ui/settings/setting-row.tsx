@@ -1,19 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
 import { updateSettings } from '../../core/settings/settings';
 import type { Settings } from '../../domain/settings/settings';
-import { commonMessages } from '../../i18n/common-messages';
 import { settingsMessages } from '../../i18n/settings-messages';
-import { useAppForm, useCoreContext, useMessages, useSettings } from '../application';
-import {
-  Dialog,
-  FormTextField,
-  ListRow,
-  Segmented,
-  SubmitButton,
-  Text,
-  type IconComponent,
-} from '../components';
+import { useCoreContext, useMessages, useSettings } from '../application';
+import { ListRow, Text, ValueDialog, type IconComponent } from '../components';
 
 type SettingName = keyof Settings;
 
@@ -27,40 +17,19 @@ const PRESET_VALUES: Record<SettingName, number[]> = {
 
 function SettingDialog({ name, onClose }: { name: SettingName; onClose: () => void }): ReactNode {
   const messages = useMessages(settingsMessages);
-  const { save } = useMessages(commonMessages);
   const context = useCoreContext();
-  const form = useAppForm({
-    defaultValues: { value: String(useSettings()[name]) },
-    draftKey: null,
-    mapErrorPath: () => 'value',
-    onSubmit: ({ value }) => updateSettings(context, { [name]: value }),
-    onSuccess: onClose,
-  });
-  const text = useWatch({ control: form.control, name: 'value' });
-  const options = PRESET_VALUES[name].map(String).map((value) => ({ value, label: value }));
+  const settings = useSettings();
   return (
-    <Dialog
+    <ValueDialog
       title={messages.labels[name]}
+      helpText={messages.hints[name]}
+      label={name === 'server_port' ? messages.port : messages.minutes}
+      inputMode="numeric"
+      initialValue={String(settings[name])}
+      presets={PRESET_VALUES[name].map(String)}
+      onSave={(value) => updateSettings(context, { [name]: value })}
       onClose={onClose}
-      actions={<SubmitButton form={form} label={save} />}
-    >
-      <Text color="secondaryInk">{messages.hints[name]}</Text>
-      <FormTextField
-        control={form.control}
-        name="value"
-        label={name === 'server_port' ? messages.port : messages.minutes}
-        inputMode="numeric"
-        selectTextOnFocus
-        onSubmitEditing={() => form.submit()}
-      />
-      <Segmented
-        label={messages.presets}
-        isLabelHidden
-        options={options}
-        value={text}
-        onChange={(value) => form.setValue('value', value)}
-      />
-    </Dialog>
+    />
   );
 }
 

@@ -3,8 +3,7 @@ import { useSyncExternalStore, type ReactNode } from 'react';
 import { themeMessages } from '../../i18n/theme-messages';
 import { THEME_NAMES } from '../../theme/themes';
 import { useApplication, useCommand, useMessages } from '../application';
-import { Segmented } from '../components';
-import { THEME_ICONS } from '../components/theme-switch-button';
+import { Segmented, THEME_ICONS } from '../components';
 
 const PREFERENCES = ['system', ...THEME_NAMES] as const;
 const PREFERENCE_ICONS = { ...THEME_ICONS, system: SunMoon };

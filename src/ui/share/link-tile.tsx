@@ -1,21 +1,18 @@
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import LogIn from 'lucide-react-native/icons/log-in';
-import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import type { LanPageName } from '../../domain/lan/lan-pages';
 import { buildPageUrl, type ShareSessionState } from '../../domain/share/share-state';
 import { shareMessages } from '../../i18n/share-messages';
-import { useApplication, useCommand, useMessages, useRouteState } from '../application';
-import { Button, layoutStyles, Segmented, Text, Tile } from '../components';
+import { useMessages, useRouteState } from '../application';
+import { layoutStyles, Segmented, ShareTextButton, Text, Tile } from '../components';
 import { QrCode } from './qr-code';
 
 /** Shows one code at a time, so that a dashboard viewer's camera never sees the terminal's. */
 export function LinkTile({ session }: { session: ShareSessionState }): ReactNode {
   const messages = useMessages(shareMessages);
-  const { ports } = useApplication();
   const [pageName, setPageName] = useRouteState<LanPageName>('page', 'dashboard');
   const url = buildPageUrl(pageName, session);
-  const sendLink = useCommand(() => ports.shareSheet.shareText(url));
   return (
     <Tile>
       <Segmented
@@ -35,7 +32,7 @@ export function LinkTile({ session }: { session: ShareSessionState }): ReactNode
       <Text variant="detail" color="secondaryInk" selectable style={layoutStyles.centeredText}>
         {url}
       </Text>
-      <Button icon={Share2} label={messages.sendLink} onPress={sendLink.run} />
+      <ShareTextButton text={url} label={messages.sendLink} />
     </Tile>
   );
 }

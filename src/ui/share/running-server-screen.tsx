@@ -8,12 +8,11 @@ import type { ShareSessionState, TerminalStatus } from '../../domain/share/share
 import { formatError } from '../../i18n/errors/format-error';
 import { shareMessages } from '../../i18n/share-messages';
 import { useApplication, useCommand, useDeployment, useLanguage, useMessages } from '../application';
-import { Banner, Button, ListRow, Screen, useConfirm } from '../components';
+import { Banner, Button, ListRow, Screen, useConfirm, ValueDialog } from '../components';
 import { LinkTile } from './link-tile';
 import { OtherDeploymentBanner } from './other-deployment-banner';
 import { ShareOptions } from './share-options';
 import { TerminalWarning } from './terminal-warning';
-import { ValueDialog } from './value-dialog';
 
 interface RunningServerScreenProps {
   title: string;

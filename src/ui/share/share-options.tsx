@@ -2,8 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { getShareSettings } from '../../core/share/share-settings';
 import { shareMessages } from '../../i18n/share-messages';
 import { useApplication, useCommand, useCoreQuery, useMessages, useSettings } from '../application';
-import { QueryView, Tile, Toggle } from '../components';
-import { ValueDialog } from './value-dialog';
+import { QueryView, Tile, Toggle, ValueDialog } from '../components';
 
 /** Both options also apply at once to a running server. */
 export function ShareOptions(): ReactNode {

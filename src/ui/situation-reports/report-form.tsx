@@ -8,7 +8,8 @@ import { fileSituationReport } from '../../core/situation-reports/file-situation
 import { getSituation, type Situation } from '../../core/situation-reports/get-situation';
 import { joinLogText } from '../../domain/log/log-text';
 import { PRECEDENCES, SECTION_IDS } from '../../domain/situation-reports/report-schema';
-import { logbookMessages } from '../../i18n/logbook-messages';
+import { commonMessages } from '../../i18n/common-messages';
+import { formatSharedText } from '../../i18n/format-entry';
 import { situationReportMessages } from '../../i18n/situation-report-messages';
 import { situationTextMessages } from '../../i18n/situation-text-messages';
 import { useAppForm, useCoreContext, useLanguage } from '../application';
@@ -23,7 +24,6 @@ import {
   Tile,
 } from '../components';
 import { ControlField } from '../logbook/control-field';
-import { formatSharedText } from '../logbook/share-text-button';
 import { TerminalWarning } from '../share/terminal-warning';
 import { ReportDueText } from './report-countdown';
 import { ReportSection, type ReportFormValues } from './report-section';
@@ -73,7 +73,7 @@ export function ReportForm({ situation, onFiled }: ReportFormProps): ReactNode {
       actions={
         <IconButton
           icon={Share2}
-          label={logbookMessages[language].shareAsText}
+          label={commonMessages[language].shareAsText}
           onPress={() => form.submit('share')}
         />
       }

@@ -5,6 +5,7 @@ import type { SituationReport } from '../../core/situation-reports/compose-repor
 import { getSituation } from '../../core/situation-reports/get-situation';
 import { MINUTE_MS } from '../../domain/time/timestamp';
 import { commonMessages } from '../../i18n/common-messages';
+import { formatSharedText } from '../../i18n/format-entry';
 import { situationReportMessages } from '../../i18n/situation-report-messages';
 import {
   goBack,
@@ -15,10 +16,8 @@ import {
   useRouteState,
 } from '../application';
 import { BackupOffer } from '../backup/backup-offer';
-import { ReadOnlyScreen } from '../check-in/read-only-screen';
-import { Button, Screen, Text, Tile } from '../components';
-import { QueryScreen } from '../components/query-screen';
-import { ShareTextButton } from '../logbook/share-text-button';
+import { Button, QueryScreen, Screen, ShareTextButton, Text, Tile } from '../components';
+import { ReadOnlyScreen } from '../shell/read-only-screen';
 import { ReportDueText } from './report-countdown';
 import { ReportForm } from './report-form';
 
@@ -46,7 +45,7 @@ function FiledScreen({ report }: { report: SituationReport }): ReactNode {
       <Tile icon={CircleCheck} caption={messages.filed}>
         <Text variant="title">{report.subject}</Text>
         <ReportDueText />
-        <ShareTextButton subject={report.subject} text={report.text} />
+        <ShareTextButton text={formatSharedText(report)} />
       </Tile>
       <BackupOffer />
       <Tile>

@@ -6,9 +6,9 @@ import { resolveTimestampInput, type TimestampInput } from '../../domain/time/ti
 import { taskMessages } from '../../i18n/task-messages';
 import { unitActionMessages } from '../../i18n/unit-action-messages';
 import { goBack, useAppForm, useCoreContext, useDeployment, useMessages } from '../application';
-import { ReadOnlyScreen } from '../check-in/read-only-screen';
 import { DraftNotice, Screen, SubmitButton } from '../components';
-import { CollapsibleTimeField } from '../units/collapsible-time-field';
+import { ReadOnlyScreen } from '../shell/read-only-screen';
+import { CollapsibleTimeField } from '../time/collapsible-time-field';
 import { useChangeToast } from '../units/use-change-toast';
 import { TaskUnitPicker } from './task-unit-picker';
 

@@ -6,9 +6,8 @@ import { formatTaskLabel } from '../../i18n/format-task-label';
 import { taskMessages } from '../../i18n/task-messages';
 import { unitActionMessages } from '../../i18n/unit-action-messages';
 import { useAppForm, useCoreContext, useLanguage } from '../application';
-import { FormTextField, Text } from '../components';
+import { FormDialog, FormTextField, Text } from '../components';
 import { FormTimestampField } from '../time/timestamp-field';
-import { FormDialog } from '../units/form-dialog';
 import { useChangeToast } from '../units/use-change-toast';
 
 export function CancelTaskDialog({ task, onClose }: { task: Task; onClose: () => void }): ReactNode {

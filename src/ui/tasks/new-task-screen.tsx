@@ -19,8 +19,8 @@ import {
   useRouteState,
   useToast,
 } from '../application';
-import { ReadOnlyScreen } from '../check-in/read-only-screen';
 import { Button, DraftNotice, Screen, SubmitButton } from '../components';
+import { ReadOnlyScreen } from '../shell/read-only-screen';
 import { ChosenUnitRows } from './chosen-unit-rows';
 import { OptionalTaskFields, RequiredTaskFields } from './task-fields';
 import { TaskUnitPicker } from './task-unit-picker';

@@ -5,8 +5,7 @@ import { formatTime } from '../../domain/time/format-time';
 import { getUnitLabel } from '../../domain/units/unit-labels';
 import { taskMessages } from '../../i18n/task-messages';
 import { useMessages } from '../application';
-import { ListRow, OrganizationPlate, SectionHeader } from '../components';
-import { IncrementalList } from '../units/incremental-list';
+import { IncrementalList, ListRow, OrganizationPlate, SectionHeader } from '../components';
 import { PeriodDuration } from '../units/timeline-row';
 
 export function PastAssignments({ detail: { task, pastAssignments } }: { detail: TaskDetail }): ReactNode {

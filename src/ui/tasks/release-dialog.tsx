@@ -4,6 +4,7 @@ import { releaseUnits } from '../../core/tasks/assignment-commands';
 import { completeTask } from '../../core/tasks/closing-commands';
 import type { Task } from '../../domain/entities/task';
 import type { Unit } from '../../domain/entities/unit';
+import { formatMinutes } from '../../domain/time/format-time';
 import { resolveTimestampInput, type TimestampInput } from '../../domain/time/timestamp-input';
 import { getUnitLabel } from '../../domain/units/unit-labels';
 import { formatTaskLabel } from '../../i18n/format-task-label';
@@ -11,9 +12,8 @@ import { taskMessages } from '../../i18n/task-messages';
 import { unitActionMessages } from '../../i18n/unit-action-messages';
 import { unitLogMessages } from '../../i18n/unit-log-messages';
 import { useAppForm, useCoreContext, useLanguage, useMessages, useSettings } from '../application';
-import { FormSegmented, Text } from '../components';
+import { FormDialog, FormSegmented, Text } from '../components';
 import { FormTimestampField } from '../time/timestamp-field';
-import { FormDialog } from '../units/form-dialog';
 import { useChangeToast } from '../units/use-change-toast';
 
 interface ReleaseFormValues {
@@ -37,7 +37,7 @@ function RestPeriodField({ control }: { control: Control<ReleaseFormValues> }): 
   const minuteCounts = new Set([useSettings().rest_period_min, ...STANDARD_REST_MINUTES]);
   const options = [...minuteCounts]
     .sort((first, second) => first - second)
-    .map((value) => ({ value, label: value % 60 ? `${value} min` : `${value / 60} h` }));
+    .map((value) => ({ value, label: formatMinutes(value) }));
   const hasRest = useWatch({ control, name: 'rest_period_min' }) > 0;
   return (
     <FormSegmented

@@ -7,9 +7,8 @@ import { commonMessages } from '../../i18n/common-messages';
 import { taskMessages } from '../../i18n/task-messages';
 import { unitDetailMessages } from '../../i18n/unit-detail-messages';
 import { goBack, useAppForm, useCoreContext, useDeployment, useMessages } from '../application';
-import { ReadOnlyScreen } from '../check-in/read-only-screen';
-import { DraftNotice, Screen, SubmitButton } from '../components';
-import { QueryScreen } from '../components/query-screen';
+import { DraftNotice, QueryScreen, Screen, SubmitButton } from '../components';
+import { ReadOnlyScreen } from '../shell/read-only-screen';
 import { OptionalTaskFields, RequiredTaskFields } from './task-fields';
 import { useTaskDetail } from './use-task-detail';
 

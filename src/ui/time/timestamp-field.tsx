@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
+import { formatMinutes } from '../../domain/time/format-time';
 import type { TimeDirection } from '../../domain/time/parse-timestamp';
 import { MINUTE_MS, toTimestamp } from '../../domain/time/timestamp';
 import {
@@ -10,7 +11,7 @@ import {
 import { formatRelativeTime } from '../../i18n/format-relative-time';
 import { timeMessages } from '../../i18n/time-messages';
 import { useApplication, useLanguage, useNow } from '../application';
-import { Column, Segmented, TextField } from '../components';
+import { Column, Segmented, TextField, useFieldBinding, type BoundProps } from '../components';
 
 interface TimestampFieldProps {
   label: string;
@@ -27,12 +28,11 @@ interface TimestampFieldProps {
 const DEFAULT_OFFSET_MINUTES = { past: [0, -5, -15, -30], future: [30, 60, 240, 480] };
 
 function formatOffset(minuteCount: number): string {
-  const magnitude = Math.abs(minuteCount);
-  return (minuteCount < 0 ? '−' : '+') + (magnitude % 60 ? `${magnitude} min` : `${magnitude / 60} h`);
+  return (minuteCount < 0 ? '−' : '+') + formatMinutes(Math.abs(minuteCount));
 }
 
 /** A time as text, with the way it was understood below it. Read its value with `resolveTimestampInput`. */
-export function TimestampField({
+function TimestampField({
   value,
   onChange,
   direction = 'past',
@@ -66,7 +66,6 @@ export function TimestampField({
         hint={value && (timestamp ? formatRelativeTime(timestamp, now, language) : messages.example)}
         keyboardType="numbers-and-punctuation"
         autoCapitalize="none"
-        autoCorrect={false}
         selectTextOnFocus
       />
       {offsetMinutes.length > 0 && (
@@ -89,17 +88,6 @@ export function FormTimestampField<Values extends FieldValues>({
   control,
   name,
   ...props
-}: Omit<TimestampFieldProps, 'value' | 'onChange' | 'error'> & {
-  control: Control<Values>;
-  name: Path<Values>;
-}): ReactNode {
-  const { field, fieldState } = useController({ control, name });
-  return (
-    <TimestampField
-      {...props}
-      value={field.value ?? null}
-      onChange={field.onChange}
-      error={fieldState.error?.message}
-    />
-  );
+}: BoundProps<Values, TimestampFieldProps>): ReactNode {
+  return <TimestampField {...props} {...useFieldBinding<Values, TimestampInput>(control, name, null)} />;
 }

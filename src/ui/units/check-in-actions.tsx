@@ -6,8 +6,7 @@ import type { ReactNode } from 'react';
 import { checkInFormMessages } from '../../i18n/check-in-form-messages';
 import { unitListMessages } from '../../i18n/unit-list-messages';
 import { useMessages } from '../application';
-import { Button, layoutStyles, Row } from '../components';
-import { ActionKey } from './action-key';
+import { ActionKey, Button, layoutStyles, Row } from '../components';
 
 export function CheckInActions(): ReactNode {
   const messages = useMessages(unitListMessages);

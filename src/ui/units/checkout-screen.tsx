@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { unitActionMessages } from '../../i18n/unit-action-messages';
 import { goBack, useAppForm, useDeployment, useMessages } from '../application';
-import { ReadOnlyScreen } from '../check-in/read-only-screen';
 import { DraftNotice, Screen, SubmitButton } from '../components';
+import { ReadOnlyScreen } from '../shell/read-only-screen';
 import { UnitChecklist } from './unit-checklist';
 import { useUnitDialog } from './use-unit-dialog';
 

@@ -6,8 +6,7 @@ import type { ReactNode } from 'react';
 import { unitActionMessages } from '../../i18n/unit-action-messages';
 import { unitListMessages } from '../../i18n/unit-list-messages';
 import { useMessages } from '../application';
-import { Column, Columns, STATUS_ICONS, Text } from '../components';
-import { ActionKey } from './action-key';
+import { ActionKey, Column, Columns, STATUS_ICONS, Text } from '../components';
 import { useUnitDialog } from './use-unit-dialog';
 
 /** The footer of the unit list while several units are being selected. */

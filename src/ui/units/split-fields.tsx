@@ -19,7 +19,7 @@ import {
   Tile,
   TileRow,
 } from '../components';
-import { CollapsibleTimeField } from './collapsible-time-field';
+import { CollapsibleTimeField } from '../time/collapsible-time-field';
 
 export interface SplitFormValues extends Strength {
   callsign: string;

@@ -14,14 +14,13 @@ import { getUnitLabel } from '../../domain/units/unit-labels';
 import { commonMessages } from '../../i18n/common-messages';
 import { unitDetailMessages } from '../../i18n/unit-detail-messages';
 import { goBack, useAppForm, useCoreContext, useDeployment, useMessages, useToast } from '../application';
-import { ReadOnlyScreen } from '../check-in/read-only-screen';
 import { UnitDetailsFields } from '../check-in/unit-details-fields';
-import { DraftNotice, Screen, SubmitButton } from '../components';
+import { useDuplicateConfirmation } from '../check-in/use-duplicate-confirmation';
+import { DraftNotice, QueryScreen, Screen, SubmitButton } from '../components';
+import { ReadOnlyScreen } from '../shell/read-only-screen';
 import { EditModeDialog } from './edit-mode-dialog';
-import { QueryScreen } from '../components/query-screen';
 import { TimeCorrectionFields } from './time-correction-fields';
 import { useUnitDetail } from './unit-queries';
-import { useDuplicateConfirmation } from './use-duplicate-confirmation';
 
 /** The last question that the user has answered. The mode is asked before a duplicate. */
 type Confirmation = 'mode' | 'duplicate';
@@ -31,7 +30,9 @@ function UnitEditForm({ title, detail }: { title: string; detail: UnitDetail }):
   const context = useCoreContext();
   const { save, saved } = useMessages(commonMessages);
   const showToast = useToast();
-  const { catchDuplicate, renderDuplicateDialog } = useDuplicateConfirmation();
+  const { catchDuplicate, duplicateDialog } = useDuplicateConfirmation(
+    useMessages(unitDetailMessages).saveAnyway,
+  );
   const [isModeDialogOpen, setIsModeDialogOpen] = useState(false);
 
   async function saveUnit(values: UnitEditFormValues, confirmation?: Confirmation): Promise<Unit | false> {
@@ -46,7 +47,7 @@ function UnitEditForm({ title, detail }: { title: string; detail: UnitDetail }):
       return await updateUnit(context, unit.deployment_id, unit.id, input);
     } catch (error) {
       setIsModeDialogOpen(toAppError(error).fields?.occurred_at !== undefined);
-      return catchDuplicate(error);
+      return catchDuplicate(error, () => form.submit('duplicate'));
     }
   }
 
@@ -71,7 +72,7 @@ function UnitEditForm({ title, detail }: { title: string; detail: UnitDetail }):
           onClose={() => setIsModeDialogOpen(false)}
         />
       )}
-      {renderDuplicateDialog(() => form.submit('duplicate'))}
+      {duplicateDialog}
     </Screen>
   );
 }

@@ -6,20 +6,19 @@ import { resolveTimestampInput } from '../../domain/time/timestamp-input';
 import { getUnitLabel } from '../../domain/units/unit-labels';
 import { unitDetailMessages } from '../../i18n/unit-detail-messages';
 import { goBack, useAppForm, useCoreContext, useDeployment, useMessages } from '../application';
-import { ReadOnlyScreen } from '../check-in/read-only-screen';
-import { DraftNotice, Screen, SubmitButton } from '../components';
-import { QueryScreen } from '../components/query-screen';
+import { useDuplicateConfirmation } from '../check-in/use-duplicate-confirmation';
+import { DraftNotice, QueryScreen, Screen, SubmitButton } from '../components';
+import { ReadOnlyScreen } from '../shell/read-only-screen';
 import { SplitFields, type SplitFormValues } from './split-fields';
 import { useUnitDetail } from './unit-queries';
 import { UnitRow } from './unit-row';
 import { useChangeToast } from './use-change-toast';
-import { useDuplicateConfirmation } from './use-duplicate-confirmation';
 
 function UnitSplitForm({ unit }: { unit: Unit }): ReactNode {
   const context = useCoreContext();
   const messages = useMessages(unitDetailMessages);
   const showChangeToast = useChangeToast();
-  const { catchDuplicate, renderDuplicateDialog } = useDuplicateConfirmation();
+  const { catchDuplicate, duplicateDialog } = useDuplicateConfirmation(messages.saveAnyway);
 
   async function saveSplit(values: SplitFormValues, confirm_duplicate?: boolean): Promise<void> {
     const input = { ...values, occurred_at: resolveTimestampInput(values.occurred_at), confirm_duplicate };
@@ -38,7 +37,10 @@ function UnitSplitForm({ unit }: { unit: Unit }): ReactNode {
     },
     draftKey: { deploymentId: unit.deployment_id, key: `unit-split:${unit.id}` },
     mapErrorPath: (path) => (path === 'strength' ? 'crew' : path),
-    onSubmit: (values, isDuplicateConfirmed) => saveSplit(values, isDuplicateConfirmed).catch(catchDuplicate),
+    onSubmit: (values, isDuplicateConfirmed) =>
+      saveSplit(values, isDuplicateConfirmed).catch((error): false =>
+        catchDuplicate(error, () => form.submit(true)),
+      ),
     onSuccess: goBack,
   });
   return (
@@ -46,7 +48,7 @@ function UnitSplitForm({ unit }: { unit: Unit }): ReactNode {
       <DraftNotice form={form} />
       <UnitRow unit={unit} />
       <SplitFields control={form.control} unit={unit} />
-      {renderDuplicateDialog(() => form.submit(true))}
+      {duplicateDialog}
     </Screen>
   );
 }

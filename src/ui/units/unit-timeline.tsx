@@ -7,8 +7,7 @@ import { buildUnitTimeline, type TimelineItem } from '../../domain/units/unit-ti
 import { formatWeekdayAndDate } from '../../i18n/format-relative-time';
 import { unitDetailMessages } from '../../i18n/unit-detail-messages';
 import { useClockValue, useLanguage, useMessages } from '../application';
-import { Column, FigureTile, Text, Tile, TileRow } from '../components';
-import { IncrementalList } from './incremental-list';
+import { Column, FigureTile, IncrementalList, Text, Tile, TileRow } from '../components';
 import { TimelineRow } from './timeline-row';
 
 function DurationTiles({ detail: { unit, history } }: { detail: UnitDetail }): ReactNode {

@@ -1,7 +1,12 @@
 import { readUnitListPage, type UnitListItem } from '../../core/units/read-unit-list-page';
 import type { UnitFilter } from '../../domain/units/unit-filter';
-import { useApplication, useCoreInfiniteQuery, useDeployment, type QueryResult } from '../application';
-import { useRefetchAt } from './use-refetch-at';
+import {
+  useApplication,
+  useCoreInfiniteQuery,
+  useDeployment,
+  useRefetchAt,
+  type QueryResult,
+} from '../application';
 
 export interface UnitPages extends QueryResult<UnitListItem[]> {
   loadMore: () => void;

@@ -5,8 +5,7 @@ import { getUnitLabel } from '../../domain/units/unit-labels';
 import { unitActionMessages } from '../../i18n/unit-action-messages';
 import { unitLogMessages } from '../../i18n/unit-log-messages';
 import { useAppForm, useCoreContext, useMessages } from '../application';
-import { Banner, FormTextField, Text } from '../components';
-import { FormDialog } from './form-dialog';
+import { Banner, FormDialog, FormTextField, Text } from '../components';
 import { buildDialogDraftKey } from './unit-dialog-props';
 import { useChangeToast } from './use-change-toast';
 

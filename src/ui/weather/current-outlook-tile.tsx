@@ -13,7 +13,7 @@ import { WeatherOutlookView } from './weather-outlook-view';
 /** What the dashboard shows now, with the source of the typical values. */
 export function CurrentOutlookTile(): ReactNode {
   const context = useCoreContext();
-  const { deployment, isReadOnly } = useDeployment();
+  const { deployment } = useDeployment();
   const messages = useMessages(weatherMessages);
   const confirm = useConfirm();
   const showToast = useToast();
@@ -36,16 +36,14 @@ export function CurrentOutlookTile(): ReactNode {
           {messages.credits[region.country]}
         </Text>
       )}
-      {!isReadOnly && !coordinates && (
+      {!coordinates && (
         <Button
           icon={MapPin}
           label={messages.addCoordinates}
           onPress={() => router.navigate('/deployment/edit')}
         />
       )}
-      {!isReadOnly && query.data?.forecast && (
-        <Button label={messages.removeForecast} onPress={removal.run} />
-      )}
+      {query.data?.forecast && <Button label={messages.removeForecast} onPress={removal.run} />}
     </Tile>
   );
 }

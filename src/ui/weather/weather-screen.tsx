@@ -18,9 +18,8 @@ import {
   useMessages,
   useToast,
 } from '../application';
-import { ReadOnlyScreen } from '../check-in/read-only-screen';
-import { Banner, DraftNotice, Screen, SectionHeader, SubmitButton } from '../components';
-import { QueryScreen } from '../components/query-screen';
+import { Banner, DraftNotice, QueryScreen, Screen, SectionHeader, SubmitButton } from '../components';
+import { ReadOnlyScreen } from '../shell/read-only-screen';
 import { CurrentOutlookTile } from './current-outlook-tile';
 import { PeriodFields } from './period-fields';
 import { useWeatherUnits } from './use-weather';

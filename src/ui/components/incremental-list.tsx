@@ -1,8 +1,8 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
-import { unitListMessages } from '../../i18n/unit-list-messages';
+import { commonMessages } from '../../i18n/common-messages';
 import { useMessages } from '../application';
-import { ListRow } from '../components';
+import { ListRow } from './list-row';
 
 const STEP_SIZE = 20;
 
@@ -14,7 +14,7 @@ interface IncrementalListProps<Item> {
 
 /** For a list inside a scroll view, where it cannot be virtualized: renders more rows on request. */
 export function IncrementalList<Item>({ items, renderItem }: IncrementalListProps<Item>): ReactNode {
-  const messages = useMessages(unitListMessages);
+  const messages = useMessages(commonMessages);
   const [visibleCount, setVisibleCount] = useState(STEP_SIZE);
   return (
     <>

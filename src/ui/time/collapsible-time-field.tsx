@@ -3,7 +3,7 @@ import { useController, type Control, type FieldValues, type Path } from 'react-
 import { timeMessages } from '../../i18n/time-messages';
 import { useMessages } from '../application';
 import { Collapsible } from '../components';
-import { TimestampField } from '../time/timestamp-field';
+import { FormTimestampField } from './timestamp-field';
 
 interface CollapsibleTimeFieldProps<Values extends FieldValues> {
   control: Control<Values>;
@@ -21,12 +21,7 @@ export function CollapsibleTimeField<Values extends FieldValues>({
   const { field, fieldState } = useController({ control, name });
   return (
     <Collapsible title={`${label}: ${field.value?.text ?? messages.now}`} hasError={fieldState.invalid}>
-      <TimestampField
-        label={label}
-        value={field.value ?? null}
-        onChange={field.onChange}
-        error={fieldState.error?.message}
-      />
+      <FormTimestampField control={control} name={name} label={label} />
     </Collapsible>
   );
 }

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useClockValue } from '../application';
+import { useClockValue } from './use-now';
 
 /** Calls `refetch` once when the clock passes `deadlineMs`. */
 export function useRefetchAt(deadlineMs: number | null | undefined, refetch: () => unknown): void {

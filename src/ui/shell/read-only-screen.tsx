@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { checkInMessages } from '../../i18n/check-in-messages';
 import { formatError } from '../../i18n/errors/format-error';
+import { shellMessages } from '../../i18n/shell-messages';
 import { useDeployment, useLanguage, useMessages } from '../application';
 import { Button, EmptyState, Screen } from '../components';
 
-/** Replaces a screen that adds units while the deployment is archived or transferred. */
+/** Replaces a form while the deployment is archived or transferred. */
 export function ReadOnlyScreen({ title }: { title: string }): ReactNode {
   const language = useLanguage();
-  const messages = useMessages(checkInMessages);
+  const messages = useMessages(shellMessages);
   const code =
     useDeployment().deployment.status === 'archived' ? 'deployment_sealed' : 'deployment_transferred';
   const footer = (

@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { CONTROL_BORDER, MAX_FONT_SCALES, SPACING, TARGET_SIZES } from '../../theme/scales';
-import { Icon, layoutStyles, Surface, Text, type IconComponent } from '../components';
+import { Icon, type IconComponent } from './icon';
+import { layoutStyles } from './layout';
+import { Surface } from './surface';
+import { Text } from './text';
 
 interface ActionKeyProps {
   icon: IconComponent;

@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { Dialog, DraftNotice, SubmitButton } from '../components';
+import { Dialog } from './dialog';
+import { DraftNotice, SubmitButton } from './form-status';
 
 interface FormDialogProps extends ComponentProps<typeof Dialog> {
   form: ComponentProps<typeof SubmitButton>['form'];

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import type { MealPlan } from '../../domain/entities/meal-plan';
+import { formatSharedText } from '../../i18n/format-entry';
+import { formatMealPlan, formatMealPlanSummary, formatMealQuantity } from '../../i18n/format-meal-plan';
+import { mealMessages } from '../../i18n/meal-messages';
+import { useLanguage } from '../application';
+import { Column, KeyValue, Screen, ShareTextButton, Text, Tile } from '../components';
+
+/** Not a dialog: iOS does not dismiss a modal that presents a share sheet, so it would cover the lock screen. */
+export function MealPlanScreen({ plan, onBack }: { plan: MealPlan; onBack: () => void }): ReactNode {
+  const language = useLanguage();
+  const sharedText = formatSharedText({
+    subject: mealMessages[language].planSubject(plan.title),
+    text: formatMealPlan(plan, language),
+  });
+  return (
+    <Screen title={plan.title} onBack={onBack} footer={<ShareTextButton text={sharedText} />}>
+      <Tile testID="meal-plan">
+        <Text variant="heading">{formatMealPlanSummary(plan, language)}</Text>
+        <Column gap="xs">
+          {plan.items.map((item, index) => (
+            <KeyValue key={index} label={item.name} value={formatMealQuantity(item, language)} />
+          ))}
+        </Column>
+      </Tile>
+    </Screen>
+  );
+}
