@@ -24,7 +24,7 @@ function VerifyButton(): ReactNode {
   const messages = useMessages(activityMessages);
   const context = useCoreContext();
   const showToast = useToast();
-  const verification = useLongOperation(async (progress) => {
+  const verifyOperation = useLongOperation(async (progress) => {
     const results = await verifyAllChains(context, progress);
     const brokenCount = [...results.values()].filter(({ chainBreak }) => chainBreak).length;
     showToast(
@@ -35,8 +35,8 @@ function VerifyButton(): ReactNode {
   });
   return (
     <>
-      <Button variant="primary" icon={ShieldCheck} label={messages.verifyNow} onPress={verification.run} />
-      <ProgressDialog operation={verification} title={messages.verifying} />
+      <Button variant="primary" icon={ShieldCheck} label={messages.verifyNow} onPress={verifyOperation.run} />
+      <ProgressDialog operation={verifyOperation} title={messages.verifying} />
     </>
   );
 }

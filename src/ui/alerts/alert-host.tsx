@@ -55,8 +55,8 @@ function AlertBar({
   const messages = useMessages(alertMessages);
   const { overdue } = useMessages(dashboardMessages);
   const { deviceControls } = useApplication().ports;
-  const snooze = useCommand(() => snoozeAlert(context, alert.key));
-  const open = useCommand(async () => {
+  const snoozeCommand = useCommand(() => snoozeAlert(context, alert.key));
+  const openCommand = useCommand(async () => {
     if (!isSelectedDeployment) await selectDeployment(context, alert.deploymentId);
     router.navigate(ROUTE_BY_KIND[alert.kind]);
     await snoozeAlert(context, alert.key);
@@ -65,7 +65,7 @@ function AlertBar({
 
   return (
     <Surface kind="alarm" isLarge role="alert" testID="alert-bar" style={bannerStyles.banner}>
-      <Touchable onPress={open.run} style={styles.link}>
+      <Touchable onPress={openCommand.run} style={styles.link}>
         <Icon icon={BellRing} size={22} />
         <View style={layoutStyles.fill}>
           <Text variant="label">
@@ -79,7 +79,7 @@ function AlertBar({
         </View>
         <Icon icon={ChevronRight} size={20} />
       </Touchable>
-      <InlineAction label={messages.snooze} onPress={snooze.run} />
+      <InlineAction label={messages.snooze} onPress={snoozeCommand.run} />
     </Surface>
   );
 }

@@ -23,8 +23,8 @@ export function NotificationPermissionRow({ isOffer = false }: { isOffer?: boole
   const { data: status, refetch } = useCoreQuery(['notification-status'], ['device_values'], () =>
     getNotificationStatus(context),
   );
-  const request = useCommand(() => requestNotificationPermission(context));
-  const decline = useCommand(() => setOfferAnswered(context, true));
+  const requestCommand = useCommand(() => requestNotificationPermission(context));
+  const declineCommand = useCommand(() => setOfferAnswered(context, true));
   // The permission can change in the system settings while the app is in the background.
   useEffect(() => context.ports.appStateSource.subscribe(() => refetch()), [context, refetch]);
 
@@ -36,8 +36,13 @@ export function NotificationPermissionRow({ isOffer = false }: { isOffer?: boole
       <Text variant="detail">{describeStatus(status, messages)}</Text>
       {!isComplete && (
         <Columns>
-          {isOffer && <Button label={messages.declineOffer} onPress={decline.run} />}
-          <Button label={messages.allow} icon={Bell} isBusy={request.isRunning} onPress={request.run} />
+          {isOffer && <Button label={messages.declineOffer} onPress={declineCommand.run} />}
+          <Button
+            label={messages.allow}
+            icon={Bell}
+            isBusy={requestCommand.isRunning}
+            onPress={requestCommand.run}
+          />
         </Columns>
       )}
     </Tile>

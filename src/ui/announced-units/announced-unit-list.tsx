@@ -65,7 +65,7 @@ export function AnnouncedUnitList(): ReactNode {
     (reader, cursor: number | null) =>
       listExpectedUnits(reader, deploymentId, { alternatives, cursor, limit: PAGE_SIZE }),
   );
-  const cancellation = useCommand(async (unit: AnnouncedUnit) => {
+  const cancelCommand = useCommand(async (unit: AnnouncedUnit) => {
     const ids = await cancelAnnouncements(context, deploymentId, [unit.id]);
     showToast({
       message: messages.cancelled(getAnnouncedUnitName(unit)),
@@ -83,7 +83,7 @@ export function AnnouncedUnitList(): ReactNode {
         query={query}
         getKey={({ id }) => id}
         empty={<EmptyState title={noMatches} />}
-        renderItem={(unit) => <AnnouncedUnitRow unit={unit} onCancel={() => cancellation.run(unit)} />}
+        renderItem={(unit) => <AnnouncedUnitRow unit={unit} onCancel={() => cancelCommand.run(unit)} />}
       />
     </>
   );

@@ -25,7 +25,7 @@ function CancelAllButton({ unitCount }: { unitCount: number }): ReactNode {
   const messages = useMessages(announcedUnitMessages);
   const requestConfirmation = useConfirm();
   const { deployment } = useDeployment();
-  const operation = useLongOperation((progress) =>
+  const cancelAllOperation = useLongOperation((progress) =>
     cancelAnnouncements(context, deployment.id, 'all', progress),
   );
 
@@ -39,13 +39,13 @@ function CancelAllButton({ unitCount }: { unitCount: number }): ReactNode {
         isDestructive: true,
       })
     )
-      operation.run();
+      cancelAllOperation.run();
   }
 
   return (
     <>
       <IconButton icon={ListX} label={messages.cancelAll} onPress={cancelAfterConfirmation} />
-      <ProgressDialog operation={operation} title={messages.cancelAll} />
+      <ProgressDialog operation={cancelAllOperation} title={messages.cancelAll} />
     </>
   );
 }

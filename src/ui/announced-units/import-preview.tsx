@@ -27,7 +27,7 @@ export function ImportPreview({ sheets, onBack, onFinish }: ImportPreviewProps):
   const selectedUnits = (rowsQuery.data ?? []).flatMap((row) =>
     row.kind === 'unit' && row.group === 'selected' ? row.unit : [],
   );
-  const importing = useLongOperation(
+  const importOperation = useLongOperation(
     (progress) => announceUnits(context, deployment.id, selectedUnits, progress),
     {
       isErrorInline: true,
@@ -40,12 +40,12 @@ export function ImportPreview({ sheets, onBack, onFinish }: ImportPreviewProps):
   );
   const footer = (
     <>
-      <ErrorBanner error={importing.error} />
+      <ErrorBanner error={importOperation.error} />
       <Button
         variant="primary"
         label={messages.importUnits(selectedUnits.length)}
         isDisabled={selectedUnits.length === 0 || remapping.isRunning}
-        onPress={importing.run}
+        onPress={importOperation.run}
       />
     </>
   );
@@ -66,7 +66,7 @@ export function ImportPreview({ sheets, onBack, onFinish }: ImportPreviewProps):
       )}
       <ColumnMappingRow sheet={preview.sheet} remapping={remapping} />
       <QueryView query={rowsQuery}>{(rows) => <PreviewRowList preview={preview} rows={rows} />}</QueryView>
-      <ProgressDialog operation={importing} title={messages.importing} />
+      <ProgressDialog operation={importOperation} title={messages.importing} />
     </Screen>
   );
 }

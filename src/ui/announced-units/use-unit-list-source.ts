@@ -36,14 +36,14 @@ export function useUnitListSource(): UnitListSource {
       storeError,
     );
   });
-  const picking = useCommand(() =>
+  const pickFileCommand = useCommand(() =>
     pickListFile(filePicker).then((file) => file && parsing.run(file), storeError),
   );
 
   return {
     sheets,
     parsing: { ...parsing, error },
-    pickFile: picking.run,
+    pickFile: pickFileCommand.run,
     readText: (text) => parsing.run({ bytes: new TextEncoder().encode(text), name: '' }),
     closeList: () => setSheets(null),
   };

@@ -29,14 +29,14 @@ export function TermSelectionScreen({ proposedTerms, onAnonymised }: TermSelecti
   const messages = useMessages(anonymisationMessages);
   const context = useCoreContext();
   const { deployment } = useDeployment();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const [terms, setTerms] = useRouteState(
     'terms',
     proposedTerms.map((term) => ({ ...term, isProposed: term.isSelected })),
   );
   const [typedTerm, setTypedTerm] = useRouteState('typed-term', '');
 
-  const addition = useLongOperation(async (progress) => {
+  const addTermOperation = useLongOperation(async (progress) => {
     const termKey = toTermKey(typedTerm);
     if (!termKey) return;
     const addedTerms = await countTerms(
@@ -51,7 +51,7 @@ export function TermSelectionScreen({ proposedTerms, onAnonymised }: TermSelecti
     ]);
     setTypedTerm('');
   });
-  const anonymisation = useLongOperation(
+  const anonymiseOperation = useLongOperation(
     (progress) => {
       // A term that was typed but not yet added is meant to be hidden too.
       const selectedTexts = [
@@ -64,14 +64,14 @@ export function TermSelectionScreen({ proposedTerms, onAnonymised }: TermSelecti
   );
 
   async function confirmAnonymisation(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: messages.confirmTitle,
       message: messages.confirmMessage(deployment.name),
       acknowledgement: messages.acknowledgement,
       confirmLabel: messages.title,
       isDestructive: true,
     });
-    if (isConfirmed) anonymisation.run();
+    if (isConfirmed) anonymiseOperation.run();
   }
 
   return (
@@ -87,7 +87,7 @@ export function TermSelectionScreen({ proposedTerms, onAnonymised }: TermSelecti
         />
       }
     >
-      <AddTermField value={typedTerm} onChange={setTypedTerm} onAdd={() => addition.run()} />
+      <AddTermField value={typedTerm} onChange={setTypedTerm} onAdd={() => addTermOperation.run()} />
       <ItemList
         items={terms}
         getKey={({ text }) => text}
@@ -116,8 +116,8 @@ export function TermSelectionScreen({ proposedTerms, onAnonymised }: TermSelecti
           </ListRow>
         )}
       />
-      <ProgressDialog operation={addition} title={messages.searching} />
-      <ProgressDialog operation={anonymisation} title={messages.running} />
+      <ProgressDialog operation={addTermOperation} title={messages.searching} />
+      <ProgressDialog operation={anonymiseOperation} title={messages.running} />
     </Screen>
   );
 }

@@ -80,7 +80,7 @@ export function useAppForm<Values extends FieldValues, Result = unknown, SubmitO
     if (error.code !== 'cancelled') setSubmitError(formError);
   }
 
-  const submission = useCommand(async (options?: SubmitOptions) => {
+  const submitCommand = useCommand(async (options?: SubmitOptions) => {
     if (isSavedRef.current) return;
     lastOptionsRef.current = options;
     clearErrors();
@@ -99,9 +99,9 @@ export function useAppForm<Values extends FieldValues, Result = unknown, SubmitO
 
   return {
     ...form,
-    submit: submission.run,
-    retrySubmit: () => submission.run(lastOptionsRef.current),
-    isSubmitting: submission.isRunning,
+    submit: submitCommand.run,
+    retrySubmit: () => submitCommand.run(lastOptionsRef.current),
+    isSubmitting: submitCommand.isRunning,
     submitError,
     isDraftRestored: draft.isRestored,
     discardDraft() {

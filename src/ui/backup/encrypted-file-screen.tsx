@@ -47,26 +47,29 @@ export function EncryptedFileScreen({
   const { fileName } = useCoreContext();
   const messages = useMessages(backupMessages);
   const showToast = useToast();
-  const creation = useLongOperation(async (progress, input: NewPasswordInput, clearForm: () => void) => {
-    // A failure waits for the unlock too, because nobody would see its toast.
-    const file = await createFile(input, progress).finally(() => waitUntilUnlocked(lock, fileName));
-    await ports.shareSheet.shareFile(file);
-    clearForm();
-    showToast({ message: messages.created });
-    onShared?.();
-  });
+  const createFileOperation = useLongOperation(
+    async (progress, input: NewPasswordInput, clearForm: () => void) => {
+      // A failure waits for the unlock too, because nobody would see its toast.
+      const file = await createFile(input, progress).finally(() => waitUntilUnlocked(lock, fileName));
+      await ports.shareSheet.shareFile(file);
+      clearForm();
+      showToast({ message: messages.created });
+      onShared?.();
+    },
+  );
   const form = useAppForm({
     defaultValues: { password: '', confirmation: '' },
     draftKey: null,
     async onSubmit(values) {
       const input = parseInput(newPasswordSchema, values);
-      if (!confirmSubmission || (await confirmSubmission())) creation.run(input, () => form.reset());
+      if (!confirmSubmission || (await confirmSubmission()))
+        createFileOperation.run(input, () => form.reset());
     },
   });
 
   return (
     <Screen title={title} onBack={onBack} footer={<SubmitButton form={form} label={submitLabel} />}>
-      <ErrorBanner error={creation.error} />
+      <ErrorBanner error={createFileOperation.error} />
       {children}
       <Tile>
         {(['password', 'confirmation'] as const).map((name) => (
@@ -87,7 +90,7 @@ export function EncryptedFileScreen({
           />
         ))}
       </Tile>
-      <ProgressDialog operation={creation} title={messages.creating} />
+      <ProgressDialog operation={createFileOperation} title={messages.creating} />
     </Screen>
   );
 }

@@ -40,18 +40,14 @@ export function ProgressBar({ fraction, label }: { fraction: number; label: stri
 interface ProgressDialogProps {
   operation: OperationProgress;
   title: string;
-  isCancellable?: boolean;
 }
 
 /** Open while `operation` is running. */
-export function ProgressDialog({ operation, title, isCancellable = true }: ProgressDialogProps): ReactNode {
+export function ProgressDialog({ operation, title }: ProgressDialogProps): ReactNode {
   const messages = useMessages(commonMessages);
   if (!operation.isRunning) return null;
   return (
-    <Dialog
-      title={title}
-      actions={isCancellable && <Button label={messages.cancel} onPress={operation.cancel} />}
-    >
+    <Dialog title={title} actions={<Button label={messages.cancel} onPress={operation.cancel} />}>
       <Row justify="space-between">
         <Text variant="figure">{`${Math.round(operation.fraction * 100)} %`}</Text>
         <Spinner aria-hidden />

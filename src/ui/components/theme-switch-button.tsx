@@ -14,13 +14,13 @@ const NEXT_THEME_NAMES = { light: 'dark', dark: 'night', night: 'light' } as con
 export function ThemeSwitchButton(): ReactNode {
   const messages = useMessages(themeMessages);
   const { name } = useTheme();
-  const command = useCommand(useApplication().themePreference.setPreference);
+  const switchThemeCommand = useCommand(useApplication().themePreference.setPreference);
   const nextName = NEXT_THEME_NAMES[name];
   return (
     <IconButton
       icon={THEME_ICONS[name]}
       label={messages.switchTo(messages.names[nextName])}
-      onPress={() => command.run(nextName)}
+      onPress={() => switchThemeCommand.run(nextName)}
     />
   );
 }

@@ -58,15 +58,15 @@ const OrganizationBar = memo(function OrganizationBar({
 export function OrganizationBars({ organizations }: Pick<ForceSummary, 'organizations'>): ReactNode {
   const messages = useMessages(dashboardMessages);
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
-  const [strongest] = organizations;
-  if (!strongest) return null;
+  const [largestOrganization] = organizations;
+  if (!largestOrganization) return null;
   return (
     <Tile caption={messages.organizations} testID="organization-bars">
       {organizations.slice(0, rowCount).map((organization) => (
         <OrganizationBar
           key={organization.id}
           organization={organization}
-          maxTotal={getStrengthTotal(strongest.strength)}
+          maxTotal={getStrengthTotal(largestOrganization.strength)}
         />
       ))}
       {organizations.length > rowCount && (

@@ -16,7 +16,9 @@ export function DeploymentsScreen(): ReactNode {
   const settingsTitle = useMessages(settingsMessages).title;
   const context = useCoreContext();
   const overviews = useDeploymentOverviews();
-  const selection = useCommand((id: string) => selectDeployment(context, id), { onSuccess: openDashboard });
+  const selectCommand = useCommand((id: string) => selectDeployment(context, id), {
+    onSuccess: openDashboard,
+  });
   return (
     <Screen
       title={messages.title}
@@ -44,7 +46,7 @@ export function DeploymentsScreen(): ReactNode {
               {overviews.data?.[index - 1]?.deployment.status !== status && (
                 <SectionHeader title={messages.statuses[status]} />
               )}
-              <DeploymentRow overview={overview} onPress={() => selection.run(id)} />
+              <DeploymentRow overview={overview} onPress={() => selectCommand.run(id)} />
             </>
           );
         }}

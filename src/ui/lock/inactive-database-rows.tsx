@@ -15,7 +15,7 @@ export function InactiveDatabaseRows(): ReactNode {
   const requestConfirmation = useConfirm();
   const showToast = useToast();
   const { data: databases = [], refetch } = useInactiveDatabases();
-  const erasure = useCommand(async (fileName: string, title: string) => {
+  const eraseCommand = useCommand(async (fileName: string, title: string) => {
     const isConfirmed = await requestConfirmation({
       title: messages.eraseTitle(title),
       message: messages.eraseMessage,
@@ -41,7 +41,7 @@ export function InactiveDatabaseRows(): ReactNode {
             <IconButton
               icon={Trash2}
               label={messages.eraseTitle(title)}
-              onPress={() => erasure.run(fileName, title)}
+              onPress={() => eraseCommand.run(fileName, title)}
             />
           }
         />

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 
 /** What follows the PIN setup of a new database. */
-export type SetupGoal = 'empty' | 'restore';
+export type SetupMode = 'empty' | 'restore';
 
 /** Discards the navigation history, which refers to the previous database's records. */
-export function openStartRoute(goal?: SetupGoal): void {
+export function openStartRoute(setupMode?: SetupMode): void {
   if (router.canDismiss()) router.dismissAll();
-  router.replace(goal === 'restore' ? '/restore' : '/');
+  router.replace(setupMode === 'restore' ? '/restore' : '/');
 }

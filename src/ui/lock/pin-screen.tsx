@@ -70,7 +70,7 @@ export function PinScreen({
   const isCompact = useIsShortWindow();
   const [pin, setPin] = useState('');
   const delaySeconds = useClockValue(() => (isRateLimited ? Math.ceil(lock.getPinDelayMs() / 1000) : 0));
-  const submission = useCommand(
+  const submitCommand = useCommand(
     async () => {
       try {
         validatePin(pin);
@@ -87,7 +87,7 @@ export function PinScreen({
 
   function submitPin(): void {
     // The second tap of a double tap finds the field empty.
-    if (pin !== '' && delaySeconds === 0) submission.run();
+    if (pin !== '' && delaySeconds === 0) submitCommand.run();
   }
 
   function editPin(edit: (currentPin: string) => string): void {
@@ -104,7 +104,7 @@ export function PinScreen({
       const message = formatError({ code: 'pin_delayed', parameters: { seconds: delaySeconds } }, language);
       return <Banner tone="warning" icon={Timer} message={message} />;
     }
-    if (pin === '' && submission.error) return <ErrorBanner error={submission.error} />;
+    if (pin === '' && submitCommand.error) return <ErrorBanner error={submitCommand.error} />;
     if (pin === '' && warning) return <Banner tone="alarm" message={warning} />;
     return (
       <Text variant="detail" color="secondaryInk" style={layoutStyles.centeredText}>
@@ -157,8 +157,8 @@ export function PinScreen({
           <View style={[styles.pad, isCompact && styles.sidePad]}>
             <PinPad
               isCompact={isCompact}
-              isDisabled={delaySeconds > 0 || submission.isRunning}
-              isBusy={submission.isRunning}
+              isDisabled={delaySeconds > 0 || submitCommand.isRunning}
+              isBusy={submitCommand.isRunning}
               submitLabel={submitLabel}
               onDigit={(digit) => editPin((currentPin) => currentPin + digit)}
               onDelete={() => editPin((currentPin) => currentPin.slice(0, -1))}

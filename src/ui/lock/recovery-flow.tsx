@@ -6,7 +6,7 @@ import { lockMessages } from '../../i18n/lock-messages';
 import { useApplication, useCommand, useMessages } from '../application';
 import { Banner, ErrorBanner, ListRow, Screen, SectionHeader, ThemeSwitchButton } from '../components';
 import { NewPinFlow } from './new-pin-flow';
-import { openStartRoute, type SetupGoal } from './open-start-route';
+import { openStartRoute, type SetupMode } from './open-start-route';
 import { useInactiveDatabases } from './use-lock-queries';
 
 interface RecoveryFlowProps {
@@ -22,8 +22,8 @@ export function RecoveryFlow({ title, onBack, children }: RecoveryFlowProps): Re
   const { lock } = useApplication();
   const messages = useMessages(lockMessages).recovery;
   const { data: databases = [], refetch } = useInactiveDatabases();
-  const [goal, setGoal] = useState<SetupGoal | null>(null);
-  const activation = useCommand(lock.activateDatabase, {
+  const [setupMode, setSetupMode] = useState<SetupMode | null>(null);
+  const activateCommand = useCommand(lock.activateDatabase, {
     isErrorInline: true,
     onSuccess() {
       void refetch();
@@ -32,11 +32,11 @@ export function RecoveryFlow({ title, onBack, children }: RecoveryFlowProps): Re
     },
   });
 
-  if (goal) {
+  if (setupMode) {
     return (
       <NewPinFlow
-        onConfirm={(pin) => lock.createNewDatabase(pin).then(() => openStartRoute(goal))}
-        onCancel={() => setGoal(null)}
+        onConfirm={(pin) => lock.createNewDatabase(pin).then(() => openStartRoute(setupMode))}
+        onCancel={() => setSetupMode(null)}
       />
     );
   }
@@ -47,24 +47,24 @@ export function RecoveryFlow({ title, onBack, children }: RecoveryFlowProps): Re
         icon={ArchiveRestore}
         title={messages.restore}
         subtitle={messages.restoreHint}
-        onPress={() => setGoal('restore')}
+        onPress={() => setSetupMode('restore')}
       />
       <ListRow
         icon={FilePlus}
         title={messages.startEmpty}
         subtitle={messages.startEmptyHint}
-        onPress={() => setGoal('empty')}
+        onPress={() => setSetupMode('empty')}
       />
       <Banner message={messages.nothingDeleted} />
       {databases.length > 0 && <SectionHeader title={messages.otherDatabases} />}
-      <ErrorBanner error={activation.error} />
+      <ErrorBanner error={activateCommand.error} />
       {databases.map((database) => (
         <ListRow
           key={database.fileName}
           icon={Database}
           title={database.title}
           subtitle={messages.openHint}
-          onPress={() => activation.run(database.fileName)}
+          onPress={() => activateCommand.run(database.fileName)}
         />
       ))}
     </Screen>

@@ -11,7 +11,7 @@ import { SPACING } from '../../theme/scales';
 import { useApplication, useMessages } from '../application';
 import { AppMark, Banner, Button, ListRow, Screen, Text, ThemeSwitchButton, Tile } from '../components';
 import { NewPinFlow } from './new-pin-flow';
-import { openStartRoute, type SetupGoal } from './open-start-route';
+import { openStartRoute, type SetupMode } from './open-start-route';
 
 const FEATURES = [
   ['forces', Truck],
@@ -27,20 +27,20 @@ export function SetupFlow(): ReactNode {
   const messages = useMessages(lockMessages).intro;
   const { appName } = useMessages(commonMessages);
   const { unofficialNotice } = useMessages(aboutMessages);
-  const [goal, setGoal] = useState<SetupGoal | null>(null);
+  const [setupMode, setSetupMode] = useState<SetupMode | null>(null);
 
-  if (goal) {
+  if (setupMode) {
     return (
       <NewPinFlow
-        onConfirm={(pin) => lock.setUpPin(pin).then(() => openStartRoute(goal))}
-        onCancel={() => setGoal(null)}
+        onConfirm={(pin) => lock.setUpPin(pin).then(() => openStartRoute(setupMode))}
+        onCancel={() => setSetupMode(null)}
       />
     );
   }
   const footer = (
     <>
-      <Button label={messages.restore} icon={ArchiveRestore} onPress={() => setGoal('restore')} />
-      <Button label={messages.setUp} variant="primary" onPress={() => setGoal('empty')} />
+      <Button label={messages.restore} icon={ArchiveRestore} onPress={() => setSetupMode('restore')} />
+      <Button label={messages.setUp} variant="primary" onPress={() => setSetupMode('empty')} />
     </>
   );
   return (

@@ -17,13 +17,13 @@ function useSuggestions(name: ControlFieldName): string[] {
   const { data: rows = [] } = useCoreQuery(['recent-control-values', id], [], (reader) =>
     listRecentControlValues(reader, id, 'manual', RECENT_ENTRY_COUNT),
   );
-  const furtherValues = {
+  const additionalValues = {
     sender: rows.map(({ recipient }) => recipient),
     recipient: rows.map(({ sender }) => sender),
     medium: messages.defaultMedia,
     control_mark: messages.defaultControlMarks,
   }[name];
-  return [...new Set([...rows.map((row) => row[name]), ...furtherValues])]
+  return [...new Set([...rows.map((row) => row[name]), ...additionalValues])]
     .filter((value) => value !== null)
     .slice(0, MAX_SUGGESTION_COUNT);
 }

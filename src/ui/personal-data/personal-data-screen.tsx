@@ -20,7 +20,7 @@ export function PersonalDataScreen(): ReactNode {
   const startExport = useStartExport();
   const [name, setName] = useRouteState('name', '');
   const [result, setResult] = useState<PersonalDataSearchResult | null>(null);
-  const search = useLongOperation(
+  const searchOperation = useLongOperation(
     (progress, query: string) => searchPersonalData(database, query, progress),
     { onSuccess: setResult, isErrorInline: true },
   );
@@ -32,7 +32,7 @@ export function PersonalDataScreen(): ReactNode {
 
   function searchName(query: string): void {
     changeName(query);
-    search.run(query);
+    searchOperation.run(query);
   }
 
   const footer = result ? (
@@ -60,7 +60,11 @@ export function PersonalDataScreen(): ReactNode {
           onSubmitEditing={() => searchName(name)}
           autoCapitalize="words"
           returnKeyType="search"
-          error={search.error ? formatError(search.error.fields?.name ?? search.error, language) : undefined}
+          error={
+            searchOperation.error
+              ? formatError(searchOperation.error.fields?.name ?? searchOperation.error, language)
+              : undefined
+          }
         />
       </Tile>
       {result ? (
@@ -68,7 +72,7 @@ export function PersonalDataScreen(): ReactNode {
       ) : (
         <EmptyState icon={UserSearch} title={messages.introTitle} message={messages.intro} />
       )}
-      <ProgressDialog operation={search} title={messages.searching} />
+      <ProgressDialog operation={searchOperation} title={messages.searching} />
     </Screen>
   );
 }

@@ -39,11 +39,11 @@ function RemoveProfileButton({ profile }: { profile: WriterProfile }): ReactNode
   const messages = useMessages(profileMessages);
   const { remove } = useMessages(commonMessages);
   const context = useCoreContext();
-  const confirm = useConfirm();
-  const removal = useCommand(async () => {
+  const requestConfirmation = useConfirm();
+  const removeCommand = useCommand(async () => {
     const title = messages.confirmRemoval(profile.name);
     if (
-      !(await confirm({
+      !(await requestConfirmation({
         title,
         message: messages.entriesUnchanged,
         confirmLabel: remove,
@@ -56,7 +56,7 @@ function RemoveProfileButton({ profile }: { profile: WriterProfile }): ReactNode
   });
   return (
     <Tile>
-      <Button icon={Trash} label={messages.removeWriter} onPress={removal.run} />
+      <Button icon={Trash} label={messages.removeWriter} onPress={removeCommand.run} />
     </Tile>
   );
 }

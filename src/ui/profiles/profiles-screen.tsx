@@ -35,7 +35,7 @@ export function ProfilesScreen(): ReactNode {
   const selection = useOptionalDeployment();
   const showToast = useToast();
   const profiles = useCoreQuery(['profiles'], ['writer_profiles'], listProfiles);
-  const handover = useCommand(async ({ id, name }: WriterProfile) => {
+  const handoverCommand = useCommand(async ({ id, name }: WriterProfile) => {
     await handOver(context, id);
     if (selection && !selection.isReadOnly) router.replace('/handover');
     else showToast({ message: messages.nowOnDuty(name) });
@@ -47,7 +47,7 @@ export function ProfilesScreen(): ReactNode {
       <ListRow
         title={profile.name}
         subtitle={profile.role}
-        onPress={isActive ? undefined : () => handover.run(profile)}
+        onPress={isActive ? undefined : () => handoverCommand.run(profile)}
         trailing={
           isActive ? (
             <Badge tone="selected" icon={UserPen} label={messages.onDuty} />

@@ -33,7 +33,7 @@ export function SheetUpdateDialog({
   const showToast = useToast();
   const updatedUnit = { ...unit, ...toSheetUpdate(report) };
   const changeTexts = describeUnitEdit(unit, updatedUnit, language);
-  const update = useCommand(
+  const updateCommand = useCommand(
     async (confirm_duplicate: boolean) => {
       await updateUnit(context, unit.deployment_id, unit.id, {
         ...toUnitDetailsInput(updatedUnit),
@@ -46,16 +46,18 @@ export function SheetUpdateDialog({
     { isErrorInline: true },
   );
   const duplicateNumber =
-    update.error?.code === 'duplicate_unit' ? Number(update.error.parameters.unit_number) : null;
+    updateCommand.error?.code === 'duplicate_unit'
+      ? Number(updateCommand.error.parameters.unit_number)
+      : null;
   const actions = (
     <>
       {duplicateNumber === null ? (
-        <ErrorBanner error={update.error} />
+        <ErrorBanner error={updateCommand.error} />
       ) : (
         <Banner
           tone="warning"
           message={messages.duplicateOf(duplicateNumber)}
-          action={{ label: messages.updateAnyway, onPress: () => update.run(true) }}
+          action={{ label: messages.updateAnyway, onPress: () => updateCommand.run(true) }}
         />
       )}
       <Button label={messages.checkInAsNew} onPress={onCheckInAsNew} />
@@ -64,8 +66,8 @@ export function SheetUpdateDialog({
           variant="primary"
           isLarge
           label={messages.updateUnit}
-          isBusy={update.isRunning}
-          onPress={() => update.run(false)}
+          isBusy={updateCommand.isRunning}
+          onPress={() => updateCommand.run(false)}
         />
       ) : (
         <Button variant="primary" isLarge label={messages.continueScanning} onPress={onClose} />

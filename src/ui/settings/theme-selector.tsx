@@ -12,11 +12,18 @@ export function ThemeSelector(): ReactNode {
   const messages = useMessages(themeMessages);
   const { subscribe, getPreference, setPreference } = useApplication().themePreference;
   const preference = useSyncExternalStore(subscribe, getPreference);
-  const command = useCommand(setPreference);
+  const selectThemeCommand = useCommand(setPreference);
   const options = PREFERENCES.map((value) => ({
     value,
     label: messages.names[value],
     icon: PREFERENCE_ICONS[value],
   }));
-  return <Segmented label={messages.theme} options={options} value={preference} onChange={command.run} />;
+  return (
+    <Segmented
+      label={messages.theme}
+      options={options}
+      value={preference}
+      onChange={selectThemeCommand.run}
+    />
+  );
 }

@@ -14,26 +14,26 @@ export function OtherDeploymentBanner({
   const messages = useMessages(shareMessages);
   const { share } = useApplication();
   const { deployment } = useDeployment();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const { data: sharedDeployment } = useCoreQuery(
     ['shared-deployment', deploymentId],
     ['deployments'],
     (reader) => getDeployment(reader, deploymentId),
   );
-  const shareSelected = useCommand(async () => {
-    const question = {
+  const shareSelectedCommand = useCommand(async () => {
+    const confirmOptions = {
       title: deployment.name,
       message: messages.shareSelectedQuestion,
       confirmLabel: messages.shareSelected,
     };
-    if (await confirm(question)) await share.startSharing(deployment.id, port);
+    if (await requestConfirmation(confirmOptions)) await share.startSharing(deployment.id, port);
   });
   if (!sharedDeployment) return null;
   return (
     <Banner
       tone="warning"
       title={messages.sharedDeployment(sharedDeployment.name)}
-      action={{ label: messages.shareSelected, onPress: shareSelected.run }}
+      action={{ label: messages.shareSelected, onPress: shareSelectedCommand.run }}
     />
   );
 }

@@ -46,26 +46,33 @@ function SessionBanners({ session }: { session: ShareSessionState }): ReactNode 
 export function RunningServerScreen({ title, session, terminals }: RunningServerScreenProps): ReactNode {
   const messages = useMessages(shareMessages);
   const { share } = useApplication();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const [isAddressDialogOpen, setIsAddressDialogOpen] = useState(false);
   const openAddressDialog = (): void => setIsAddressDialogOpen(true);
   const stationNames = terminals
     .filter(({ isConnected }) => isConnected)
     .map(({ stationName }) => stationName ?? messages.pages.terminal);
-  const stopServer = useCommand(async () => {
-    const question = { title: messages.stop, message: messages.stopQuestion, confirmLabel: messages.stop };
-    if (await confirm(question)) await share.stopSharing();
+  const stopServerCommand = useCommand(async () => {
+    const confirmOptions = {
+      title: messages.stop,
+      message: messages.stopQuestion,
+      confirmLabel: messages.stop,
+    };
+    if (await requestConfirmation(confirmOptions)) await share.stopSharing();
   });
-  const rotateTokens = useCommand(async () => {
-    const question = {
+  const rotateTokensCommand = useCommand(async () => {
+    const confirmOptions = {
       title: messages.rotateTokens,
       message: messages.rotateTokensQuestion,
       confirmLabel: messages.rotateTokens,
     };
-    if (await confirm({ ...question, isDestructive: true })) await share.rotateTokens();
+    if (await requestConfirmation({ ...confirmOptions, isDestructive: true })) await share.rotateTokens();
   });
   return (
-    <Screen title={title} footer={<Button icon={Power} label={messages.stop} onPress={stopServer.run} />}>
+    <Screen
+      title={title}
+      footer={<Button icon={Power} label={messages.stop} onPress={stopServerCommand.run} />}
+    >
       <SessionBanners session={session} />
       {session.address ? (
         <LinkTile session={session} />
@@ -91,7 +98,7 @@ export function RunningServerScreen({ title, session, terminals }: RunningServer
         icon={RefreshCw}
         title={messages.rotateTokens}
         subtitle={messages.rotateTokensDescription}
-        onPress={rotateTokens.run}
+        onPress={rotateTokensCommand.run}
       />
       {isAddressDialogOpen && (
         <ValueDialog

@@ -11,18 +11,18 @@ function openShareScreen(): void {
   router.navigate('/share');
 }
 
-/** The header cell for the server. It is absent while the server is off and no terminal is cut off. */
+/** The header cell for the server. It is absent while the server is off and no terminal is disconnected. */
 export function ServerIndicator(): ReactNode {
   const messages = useMessages(shareMessages);
   const { session } = useShareState();
-  const isCutOff = useUnsyncedTerminals().some(({ isConnected }) => !isConnected);
-  if (isCutOff || session?.error) {
+  const hasDisconnectedTerminal = useUnsyncedTerminals().some(({ isConnected }) => !isConnected);
+  if (hasDisconnectedTerminal || session?.error) {
     return (
       <HeaderIndicator
         icon={WifiOff}
         tone={session?.error ? 'alarm' : 'warning'}
-        text={isCutOff ? messages.entrance : messages.off}
-        label={isCutOff ? messages.cutOffNotification.title : messages.interrupted}
+        text={hasDisconnectedTerminal ? messages.entrance : messages.off}
+        label={hasDisconnectedTerminal ? messages.cutOffNotification.title : messages.interrupted}
         onPress={openShareScreen}
       />
     );

@@ -11,8 +11,8 @@ export function ShareOptions(): ReactNode {
   const { idle_min } = useSettings();
   const query = useCoreQuery(['share-settings'], ['device_values'], getShareSettings);
   const [isPinDialogOpen, setIsPinDialogOpen] = useState(false);
-  const removePin = useCommand(() => share.setStationPin(null));
-  const setKioskEnabled = useCommand(share.setKioskEnabled);
+  const removePinCommand = useCommand(() => share.setStationPin(null));
+  const kioskCommand = useCommand(share.setKioskEnabled);
   return (
     <QueryView query={query}>
       {({ stationPinHash, isKioskEnabled }) => (
@@ -21,13 +21,13 @@ export function ShareOptions(): ReactNode {
             label={messages.stationPin}
             description={messages.stationPinDescription}
             value={stationPinHash !== null}
-            onChange={(isEnabled) => (isEnabled ? setIsPinDialogOpen(true) : removePin.run())}
+            onChange={(isEnabled) => (isEnabled ? setIsPinDialogOpen(true) : removePinCommand.run())}
           />
           <Toggle
             label={messages.kiosk}
             description={messages.kioskDescription(idle_min)}
             value={isKioskEnabled}
-            onChange={setKioskEnabled.run}
+            onChange={kioskCommand.run}
           />
           {isPinDialogOpen && (
             <ValueDialog

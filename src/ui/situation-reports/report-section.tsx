@@ -31,28 +31,34 @@ const HEIGHT_PER_LINE = 44;
 export function ReportSection({ control, sectionId, lines }: ReportSectionProps): ReactNode {
   const language = useLanguage();
   const messages = situationReportMessages[language];
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const { field, fieldState } = useController({ control, name: `edits.${sectionId}` });
-  const [isTapped, setIsTapped] = useState(false);
+  const [isEditing, setIsEditing] = useState(false);
   const { edit, outdatedLines } = refreshSectionEdit(field.value, lines);
   const title = formatSectionTitle(sectionId, language);
   const hasFigures = lines.length > 0;
 
   async function resetSection(): Promise<void> {
-    if (!(await confirm({ title, message: messages.resetConsequence, confirmLabel: messages.resetSection })))
+    if (
+      !(await requestConfirmation({
+        title,
+        message: messages.resetConsequence,
+        confirmLabel: messages.resetSection,
+      }))
+    )
       return;
     field.onChange(null);
-    setIsTapped(false);
+    setIsEditing(false);
   }
 
-  if (hasFigures && !field.value && !isTapped && !fieldState.error) {
+  if (hasFigures && !field.value && !isEditing && !fieldState.error) {
     return (
       <Tile
         caption={title}
         icon={Pencil}
         isCompact
         testID={`report-${sectionId}`}
-        onPress={() => setIsTapped(true)}
+        onPress={() => setIsEditing(true)}
       >
         <Text>{edit.text}</Text>
       </Tile>
@@ -63,7 +69,7 @@ export function ReportSection({ control, sectionId, lines }: ReportSectionProps)
       <TextField
         label={title}
         multiline
-        autoFocus={isTapped}
+        autoFocus={isEditing}
         value={edit.text}
         onChange={(text) => field.onChange({ ...edit, text })}
         error={fieldState.error?.message}

@@ -21,7 +21,7 @@ import {
 } from '../application';
 import { Button, DraftNotice, Screen, SubmitButton } from '../components';
 import { ReadOnlyScreen } from '../shell/read-only-screen';
-import { ChosenUnitRows } from './chosen-unit-rows';
+import { SelectedUnitRows } from './selected-unit-rows';
 import { OptionalTaskFields, RequiredTaskFields } from './task-fields';
 import { TaskUnitPicker } from './task-unit-picker';
 import { useAvailabilityConfirmation } from './use-availability-confirmation';
@@ -91,7 +91,7 @@ export function NewTaskScreen(): ReactNode {
     <Screen title={messages.newTask} footer={<SubmitButton form={form} label={messages.createTask} />}>
       <DraftNotice form={form} />
       <RequiredTaskFields control={form.control} />
-      <ChosenUnitRows
+      <SelectedUnitRows
         unitIds={field.value}
         onChange={field.onChange}
         onOpenPicker={() => setIsPickerOpen(true)}

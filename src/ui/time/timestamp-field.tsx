@@ -52,8 +52,8 @@ function TimestampField({
 
   function handleOffset(minuteCount: number): void {
     const pressedAt = clock.getNow();
-    const chosenTime = toTimestamp(pressedAt.getTime() + minuteCount * MINUTE_MS);
-    onChange(minuteCount === 0 ? null : createTimestampInput(chosenTime, pressedAt, language, direction));
+    const selectedTime = toTimestamp(pressedAt.getTime() + minuteCount * MINUTE_MS);
+    onChange(minuteCount === 0 ? null : createTimestampInput(selectedTime, pressedAt, language, direction));
   }
 
   return (

@@ -23,7 +23,7 @@ export function TransferredView({ transferredAt, onCreateAgain }: TransferredVie
   const language = useLanguage();
   const messages = transferMessages[language];
   const requestConfirmation = useConfirm();
-  const resumption = useCommand(async () => {
+  const resumeCommand = useCommand(async () => {
     const isConfirmed = await requestConfirmation({
       title: messages.resume,
       message: messages.resumeMessage,
@@ -55,7 +55,12 @@ export function TransferredView({ transferredAt, onCreateAgain }: TransferredVie
         subtitle={messages.createAgainHint}
         onPress={onCreateAgain}
       />
-      <ListRow icon={Play} title={messages.resume} subtitle={messages.resumeHint} onPress={resumption.run} />
+      <ListRow
+        icon={Play}
+        title={messages.resume}
+        subtitle={messages.resumeHint}
+        onPress={resumeCommand.run}
+      />
     </Screen>
   );
 }

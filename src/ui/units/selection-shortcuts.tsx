@@ -31,7 +31,7 @@ export function SelectionShortcuts({
   const { data: formations = [] } = useCoreQuery(['formations', id], ['units'], (reader) =>
     listFormations(reader, id),
   );
-  const selection = useCommand(
+  const selectCommand = useCommand(
     (filter: UnitFilter) => listUnitIds(database, id, ports.clock.getNow(), filter),
     { onSuccess: onAdd },
   );
@@ -39,7 +39,7 @@ export function SelectionShortcuts({
   return (
     <>
       <Columns gap="xs">
-        {listFilter && <Button label={messages.selectAll} onPress={() => selection.run(listFilter)} />}
+        {listFilter && <Button label={messages.selectAll} onPress={() => selectCommand.run(listFilter)} />}
         <Button
           label={messages.selectFormation}
           isDisabled={formations.length === 0}
@@ -55,7 +55,7 @@ export function SelectionShortcuts({
             label: name,
             description: messages.unitCount(unitCount),
           }))}
-          onSelect={(formation) => selection.run({ formation, status: formationStatus })}
+          onSelect={(formation) => selectCommand.run({ formation, status: formationStatus })}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

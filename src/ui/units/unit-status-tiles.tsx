@@ -23,7 +23,7 @@ function StatusKeys({ unit }: { unit: Unit }): ReactNode {
   const context = useCoreContext();
   const language = useLanguage();
   const showChangeToast = useChangeToast();
-  const command = useCommand(async (status: PresentStatus) => {
+  const statusCommand = useCommand(async (status: PresentStatus) => {
     const receipt = await changeUnitStatus(context, unit.deployment_id, { unit_ids: [unit.id], status });
     // The second tap of a double tap changes nothing, and must not replace the toast with the Undo.
     if (receipt.seqs.length > 0)
@@ -35,7 +35,7 @@ function StatusKeys({ unit }: { unit: Unit }): ReactNode {
       label={unitListMessages[language].status}
       options={listStatusOptions(language)}
       value={unit.status as PresentStatus}
-      onChange={command.run}
+      onChange={statusCommand.run}
     />
   );
 }

@@ -27,7 +27,7 @@ export function useUnitDialog(ownerName: string, onDone?: () => void): UnitDialo
     `unit-dialog:${ownerName}`,
     null,
   );
-  const opening = useCommand(async (name: DialogName, unitIds: readonly string[]) => {
+  const openCommand = useCommand(async (name: DialogName, unitIds: readonly string[]) => {
     const selectedUnits = await getUnits(database, deployment.id, unitIds);
     const units = selectedUnits.filter(({ status }) => status !== 'checked_out');
     if (units.length === 0) selectedUnits.forEach(assertUnitPresent);
@@ -44,6 +44,6 @@ export function useUnitDialog(ownerName: string, onDone?: () => void): UnitDialo
     dialog: UnitDialog && (
       <UnitDialog units={request.units} onClose={() => setRequest(null)} onDone={finishDialog} />
     ),
-    openDialog: opening.run,
+    openDialog: openCommand.run,
   };
 }

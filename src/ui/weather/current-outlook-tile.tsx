@@ -15,14 +15,14 @@ export function CurrentOutlookTile(): ReactNode {
   const context = useCoreContext();
   const { deployment } = useDeployment();
   const messages = useMessages(weatherMessages);
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const showToast = useToast();
   const query = useWeatherOutlook();
   const coordinates = getCoordinates(deployment);
   const region = coordinates && query.data?.typical && findClimateRegion(coordinates);
-  const removal = useCommand(async () => {
+  const removeCommand = useCommand(async () => {
     const { removeForecast: title, removeConsequence: message } = messages;
-    if (!(await confirm({ title, message, confirmLabel: title }))) return;
+    if (!(await requestConfirmation({ title, message, confirmLabel: title }))) return;
     await removeForecast(context, deployment.id);
     showToast({ message: messages.forecastRemoved });
     goBack();
@@ -43,7 +43,7 @@ export function CurrentOutlookTile(): ReactNode {
           onPress={() => router.navigate('/deployment/edit')}
         />
       )}
-      {query.data?.forecast && <Button label={messages.removeForecast} onPress={removal.run} />}
+      {query.data?.forecast && <Button label={messages.removeForecast} onPress={removeCommand.run} />}
     </Tile>
   );
 }

@@ -10,14 +10,14 @@ import { useUnits } from '../units/unit-queries';
 import { UnitRow } from '../units/unit-row';
 import { UnitSectionHeader } from './unit-section-header';
 
-interface ChosenUnitRowsProps {
+interface SelectedUnitRowsProps {
   unitIds: readonly string[];
   onChange: (unitIds: string[]) => void;
   onOpenPicker: () => void;
 }
 
 /** The units of a task that is not yet created. */
-export function ChosenUnitRows({ unitIds, onChange, onOpenPicker }: ChosenUnitRowsProps): ReactNode {
+export function SelectedUnitRows({ unitIds, onChange, onOpenPicker }: SelectedUnitRowsProps): ReactNode {
   const messages = useMessages(taskMessages);
   const { data: units = [], error, refetch } = useUnits(unitIds);
   return (
