@@ -27,7 +27,8 @@ export const anonymisationMessages = defineMessages({
       `The personal fields are removed, and words are hidden in ${formatCount(entryCount, 'entry', 'entries')}.`,
     chainIntact: 'Verification passed. The master hash is unchanged.',
     chainBroken: (seq: number) => `The hash chain is broken at entry ${seq}`,
-    profilesNote: 'Writer profiles and other deployments on this device keep their own data.',
+    profilesNote:
+      'Writer profiles, other deployments, and copies of this deployment on other devices keep their own data.',
     earlierCopies: 'Files that may still hold the names',
     earlierCopiesHint: 'Delete these files wherever they were sent or saved.',
     noEarlierCopies: 'This device has made no backup or export of this deployment.',
@@ -61,7 +62,8 @@ export const anonymisationMessages = defineMessages({
       `Die personenbezogenen Felder sind entfernt, und in ${formatCount(entryCount, 'Eintrag', 'Einträgen')} sind Wörter verborgen.`,
     chainIntact: 'Prüfung bestanden. Der Master-Hash ist unverändert.',
     chainBroken: (seq) => `Die Hashkette ist bei Eintrag ${seq} unterbrochen`,
-    profilesNote: 'Profile und andere Einsätze auf diesem Gerät behalten ihre eigenen Daten.',
+    profilesNote:
+      'Profile, andere Einsätze und Kopien dieses Einsatzes auf anderen Geräten behalten ihre eigenen Daten.',
     earlierCopies: 'Dateien, die die Namen noch enthalten können',
     earlierCopiesHint: 'Diese Dateien überall löschen, wohin sie gesendet oder wo sie gespeichert wurden.',
     noEarlierCopies: 'Dieses Gerät hat von diesem Einsatz keine Sicherung und keinen Export erstellt.',

@@ -44,7 +44,7 @@ export const privacyDocument = defineMessages<TextDocument>({
         paragraphs: [
           'Access and portability (Articles 15 and 20 GDPR): “Personal data” under “More” searches all deployments for a name and exports the result as PDF or JSON, with other known people hidden.',
           'Rectification (Article 16): use “Edit unit”, or “Correct” on the logbook entry. The original entry stays visible as evidence.',
-          'Erasure (Article 17): under “More”, choose “Archive deployment” and then “Anonymise”. Remove a writer under “Writers and handover”. Earlier backups and exports must be deleted wherever they were sent.',
+          'Erasure (Article 17): under “More”, choose “Archive deployment” and then “Anonymise”, on every device that holds the deployment. Remove a writer under “Writers and handover”. Earlier backups and exports must be deleted wherever they were sent.',
           'Requests, objections and questions about the legal basis and the retention period go to the organization that ran the deployment. Anyone can complain to a data protection authority.',
         ],
       },
@@ -92,7 +92,7 @@ export const privacyDocument = defineMessages<TextDocument>({
         paragraphs: [
           'Auskunft und Übertragbarkeit (Art. 15 und 20 DSGVO): „Personenauskunft“ unter „Mehr“ durchsucht alle Einsätze nach einem Namen und exportiert das Ergebnis als PDF oder JSON; andere bekannte Personen werden verborgen.',
           'Berichtigung (Art. 16): „Einheit bearbeiten“ wählen oder beim Tagebucheintrag „Korrigieren“. Der ursprüngliche Eintrag bleibt als Nachweis sichtbar.',
-          'Löschung (Art. 17): unter „Mehr“ erst „Einsatz archivieren“, dann „Anonymisieren“ wählen. Ein Profil lässt sich unter „Profile und Schichtübergabe“ entfernen. Frühere Sicherungen und Exporte müssen dort gelöscht werden, wohin sie gesendet wurden.',
+          'Löschung (Art. 17): unter „Mehr“ erst „Einsatz archivieren“, dann „Anonymisieren“ wählen, auf jedem Gerät mit diesem Einsatz. Ein Profil lässt sich unter „Profile und Schichtübergabe“ entfernen. Frühere Sicherungen und Exporte müssen dort gelöscht werden, wohin sie gesendet wurden.',
           'Anträge, Widersprüche und Fragen zu Rechtsgrundlage und Aufbewahrungsfrist gehen an die Organisation, die den Einsatz geführt hat. Jede Person kann sich bei einer Datenschutzaufsichtsbehörde beschweren.',
         ],
       },

@@ -17,7 +17,6 @@ export const restoreMessages = defineMessages({
     nothingChanged: 'No deployment was changed.',
     deviceDataHint:
       'Profiles, organizations, settings and activity records are added where this device lacks them.',
-    chooseWriter: 'Choose writer',
     unnamed: 'Deployment without a name',
     entryCounts: (fileSeq: number, deviceSeq: number) =>
       `Entries: ${fileSeq} in the file, ${deviceSeq} on this device`,
@@ -80,7 +79,6 @@ export const restoreMessages = defineMessages({
     nothingChanged: 'Kein Einsatz wurde verändert.',
     deviceDataHint:
       'Profile, Organisationen, Einstellungen und Aktivitäten werden ergänzt, soweit sie auf diesem Gerät fehlen.',
-    chooseWriter: 'Profil wählen',
     unnamed: 'Einsatz ohne Namen',
     entryCounts: (fileSeq, deviceSeq) => `Einträge: ${fileSeq} in der Datei, ${deviceSeq} auf diesem Gerät`,
     outcomes: {

@@ -26,6 +26,8 @@ export const transferMessages = defineMessages({
       'Entries made on the other device will be missing here, and it can no longer simply transfer back. They can be carried over one by one from its file. Resuming is logged.',
     resumeAcknowledgement: 'Nobody is writing on the other device',
     resumeConfirm: 'Resume',
+    anonymisationHint:
+      'This copy keeps its names. To remove them after the deployment, resume it here, archive it and anonymise it.',
   },
   de: {
     steps: [
@@ -42,7 +44,7 @@ export const transferMessages = defineMessages({
     archivedHint: 'Archivierte Einsätze gelangen mit einer Sicherung auf ein anderes Gerät.',
     transferredAt: (time) => `Übergeben am ${time}`,
     readOnlyHint: 'Das Tagebuch wird auf dem anderen Gerät weitergeführt. Diese Kopie ist schreibgeschützt.',
-    receive: 'Zurücknehmen',
+    receive: 'Rückgabe empfangen',
     receiveHint: 'Übergabedatei des anderen Geräts öffnen',
     createAgain: 'Datei erneut erstellen',
     createAgainHint: 'Wenn sie nicht ankam oder das Passwort fehlt',
@@ -52,5 +54,7 @@ export const transferMessages = defineMessages({
       'Einträge des anderen Geräts fehlen dann hier, und eine einfache Rückgabe ist nicht mehr möglich. Sie lassen sich einzeln aus dessen Datei nachtragen. Das Fortsetzen wird im Tagebuch vermerkt.',
     resumeAcknowledgement: 'Auf dem anderen Gerät schreibt niemand',
     resumeConfirm: 'Fortsetzen',
+    anonymisationHint:
+      'Diese Kopie behält ihre Namen. Um sie nach dem Einsatz zu entfernen, hier fortsetzen, archivieren und anonymisieren.',
   },
 });

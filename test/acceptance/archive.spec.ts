@@ -2,6 +2,7 @@ import { createTask } from '../../src/core/tasks/task-commands';
 import { expect, test } from '../support/app-fixture';
 import { captureDownload } from '../support/browser-actions';
 import { readPdfText } from '../support/read-pdf';
+import { pressButton } from '../support/ui-steps';
 
 test('acceptance 7: adding a unit to an archived deployment shows "Deployment sealed" @req:sealed-archive', async ({
   app,
@@ -29,11 +30,12 @@ test('acceptance 7: adding a unit to an archived deployment shows "Deployment se
   const [{ master_hash }] = await app.executeRawSql('SELECT master_hash FROM deployments');
   await expect(page.getByText(master_hash)).toBeVisible();
 
-  await app.openUnlocked('/check-in');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Check in');
   await expect(page.getByText('Deployment sealed')).toBeVisible();
   expect(await app.executeRawSql('SELECT status FROM units')).toEqual([{ status: 'checked_out' }]);
 
-  await app.openUnlocked('/successor');
+  await pressButton(page, 'Successor deployment');
   await page.getByRole('switch', { name: 'Carry over 1 unit' }).click();
   await page.getByRole('button', { name: 'Start successor deployment' }).click();
   await expect(page).toHaveURL(/\/dashboard$/);

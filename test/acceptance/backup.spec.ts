@@ -77,6 +77,9 @@ test('a transfer makes the sender read-only, and a new device takes the deployme
   await submitPassword(receiverPage);
   await expect(receiverPage.getByTestId('restore-plan-added')).toContainText('Flood');
   await pressButton(receiverPage, 'Take over');
+  await expect(receiverPage.getByText('Deployment taken over')).toBeVisible();
+  await secondApp.openUnlocked();
+  await expect(receiverPage.getByText('Nobody is on duty')).toBeVisible();
   await pressButton(receiverPage, 'Choose writer');
   await pressButton(receiverPage, /^Alex Example/);
   await expect(receiverPage).toHaveURL(/\/handover$/);

@@ -124,7 +124,7 @@ async function createTransferFile(page) {
 async function receiveTransferFile(page, file) {
   await pickFile(page, file, () => pressButton(page, 'Datei wählen'));
   await fillFields(page, { Passwort: PASSWORD });
-  await pressButtons(page, 'Öffnen', 'Übernehmen', 'Profil wählen', /^Łukasz Nowak (?!bearbeiten)/);
+  await pressButtons(page, 'Öffnen', 'Übernehmen', 'Profil wählen', 'Łukasz Nowak Auswählen');
   await expect(getButton(page, /^Offene Aufträge: 1 Deichwache stellen/)).toBeVisible();
   await pressButton(page, 'Zur Übersicht');
   await expect(page.getByTestId('total-strength')).toHaveText(['0/7/40/47']);

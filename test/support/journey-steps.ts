@@ -26,10 +26,14 @@ export async function setUpDevice({ page, openPage }, time, buttonName) {
   await submitPin(page);
 }
 
-export async function idleUntil(page, time) {
-  await setTime(page, time);
+export async function lockByIdling(page) {
   await page.clock.fastForward(DEFAULT_IDLE_MS);
   await expect(page.getByTestId('pin-submit')).toBeVisible();
+}
+
+export async function idleUntil(page, time) {
+  await setTime(page, time);
+  await lockByIdling(page);
 }
 
 export async function unlockDevice(page) {

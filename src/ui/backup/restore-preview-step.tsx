@@ -64,7 +64,7 @@ export function RestorePreviewStep({
       />
       <Button
         variant="primary"
-        label={writer ? commonMessages[language].done : messages.chooseWriter}
+        label={writer ? commonMessages[language].done : shellMessages[language].chooseWriter}
         onPress={finishRestore}
       />
     </>

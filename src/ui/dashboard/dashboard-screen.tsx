@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
 import LogIn from 'lucide-react-native/icons/log-in';
 import type { ReactNode } from 'react';
 import { dashboardMessages } from '../../i18n/dashboard-messages';
@@ -14,17 +15,18 @@ import { ShortcutTiles } from './shortcut-tiles';
 export function DashboardScreen(): ReactNode {
   const messages = useMessages(dashboardMessages);
   const { isReadOnly } = useDeployment();
+  // In a read-only deployment the button leads to the reason, and to the way to record a late arrival.
   const checkInButton = (
     <Button
-      variant="primary"
-      isLarge
-      icon={LogIn}
+      variant={isReadOnly ? 'secondary' : 'primary'}
+      isLarge={!isReadOnly}
+      icon={isReadOnly ? Lock : LogIn}
       label={messages.checkIn}
       onPress={() => router.navigate('/check-in')}
     />
   );
   return (
-    <Pane footer={!isReadOnly && checkInButton}>
+    <Pane footer={checkInButton}>
       <DashboardTiles
         leadingTiles={<AnnouncedUnitsTile />}
         middleTiles={

@@ -52,7 +52,7 @@ export function ProfilesScreen(): ReactNode {
           isActive ? (
             <Badge tone="selected" icon={UserPen} label={messages.onDuty} />
           ) : (
-            <Text variant="label">{messages.handOver}</Text>
+            <Text variant="label">{activeWriter ? messages.handOver : messages.select}</Text>
           )
         }
         action={
@@ -83,7 +83,7 @@ export function ProfilesScreen(): ReactNode {
         query={profiles}
         getKey={({ id }) => id}
         renderItem={renderProfile}
-        header={<Banner message={messages.listHint} />}
+        header={<Banner message={activeWriter ? messages.listHint : messages.welcomeQuestion} />}
         empty={<EmptyState icon={UserPen} title={messages.noWriters} />}
       />
     </Screen>

@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
+import Flag from 'lucide-react-native/icons/flag';
 import Send from 'lucide-react-native/icons/send';
 import TrafficCone from 'lucide-react-native/icons/traffic-cone';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { listWritableDeployments } from '../../core/deployments/list-writable-deployments';
 import { shellMessages } from '../../i18n/shell-messages';
 import { SPACING } from '../../theme/scales';
-import { useMessages, useOptionalDeployment } from '../application';
+import { useActiveWriter, useCoreQuery, useMessages, useOptionalDeployment } from '../application';
 import { Banner, Icon, Surface, Text } from '../components';
 
 const styles = StyleSheet.create({
@@ -17,6 +19,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     padding: SPACING.xs,
   },
+  name: { flexShrink: 1 },
 });
 
 export function ExerciseStrip(): ReactNode {
@@ -28,16 +31,43 @@ export function ExerciseStrip(): ReactNode {
   );
 }
 
+/** An alert can switch the deployment, so each tab names it while there is more than one to write to. */
+function DeploymentNameStrip({ name }: { name: string }): ReactNode {
+  const { data: writableCount = 0 } = useCoreQuery(
+    ['writable-deployment-count'],
+    ['deployments', 'deployment_states'],
+    async (reader) => (await listWritableDeployments(reader)).length,
+  );
+  if (writableCount < 2) return null;
+  return (
+    <Surface kind="bar" testID="deployment-name" style={styles.strip}>
+      <Icon icon={Flag} size={16} />
+      <Text variant="tag" numberOfLines={1} style={styles.name}>
+        {name}
+      </Text>
+    </Surface>
+  );
+}
+
 /** The abnormal states of the selected deployment. */
 export function DeploymentBanners(): ReactNode {
   const messages = useMessages(shellMessages);
   const selection = useOptionalDeployment();
+  const writer = useActiveWriter();
   if (!selection) return null;
   const { deployment, isReadOnly, chainBreak } = selection;
   const isArchived = deployment.status === 'archived';
   return (
     <>
+      <DeploymentNameStrip name={deployment.name} />
       {deployment.is_exercise && <ExerciseStrip />}
+      {!writer && !isReadOnly && (
+        <Banner
+          tone="warning"
+          title={messages.nobodyOnDuty}
+          action={{ label: messages.chooseWriter, onPress: () => router.navigate('/profiles') }}
+        />
+      )}
       {chainBreak && (
         <Banner
           tone="alarm"

@@ -10,14 +10,20 @@ import { Button, EmptyState, Screen } from '../components';
 export function ReadOnlyScreen({ title }: { title: string }): ReactNode {
   const language = useLanguage();
   const messages = useMessages(shellMessages);
-  const code =
-    useDeployment().deployment.status === 'archived' ? 'deployment_sealed' : 'deployment_transferred';
+  const isArchived = useDeployment().deployment.status === 'archived';
+  const code = isArchived ? 'deployment_sealed' : 'deployment_transferred';
   const footer = (
-    <Button
-      variant="primary"
-      label={messages.openDeployments}
-      onPress={() => router.replace('/deployments')}
-    />
+    <>
+      <Button
+        label={isArchived ? messages.links.successor : messages.details}
+        onPress={() => router.replace(isArchived ? '/successor' : '/transfer')}
+      />
+      <Button
+        variant="primary"
+        label={messages.openDeployments}
+        onPress={() => router.replace('/deployments')}
+      />
+    </>
   );
   return (
     <Screen title={title} footer={footer}>

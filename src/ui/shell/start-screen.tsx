@@ -28,6 +28,6 @@ function FirstDeploymentStep(): ReactNode {
 export function StartScreen(): ReactNode {
   const writer = useActiveWriter();
   const selection = useOptionalDeployment();
-  if (!writer) return <WelcomeScreen />;
-  return selection ? <Redirect href="/dashboard" /> : <FirstDeploymentStep />;
+  if (selection) return <Redirect href="/dashboard" />;
+  return writer ? <FirstDeploymentStep /> : <WelcomeScreen />;
 }

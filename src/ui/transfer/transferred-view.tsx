@@ -61,6 +61,7 @@ export function TransferredView({ transferredAt, onCreateAgain }: TransferredVie
         subtitle={messages.resumeHint}
         onPress={resumeCommand.run}
       />
+      <Banner message={messages.anonymisationHint} />
     </Screen>
   );
 }
