@@ -1,5 +1,6 @@
 export { useApplication, useCoreContext, useLockState } from './application-context';
-export { goBack, openDashboard, openTab, useIsScreenFocused } from './navigation';
+export { goBack, openDashboard, openTab } from './navigation';
+export { useFocusListener, useIsScreenFocused } from './screen-focus';
 export { useAppForm, type AppForm } from './use-app-form';
 export { useCommand } from './use-command';
 export { useCoreInfiniteQuery, useCoreQuery, type QueryResult } from './use-core-query';

@@ -1,12 +1,4 @@
 import { router } from 'expo-router';
-import { createContext, use } from 'react';
-
-export const ScreenFocusContext = createContext(true);
-
-/** Unlike the router's `useIsFocused`, it also works outside a navigator, where it is true. */
-export function useIsScreenFocused(): boolean {
-  return use(ScreenFocusContext);
-}
 
 /** Opens the start screen if there is no history, as after a deep link. */
 export function goBack(): void {

@@ -1,10 +1,10 @@
-import { hashKey, keepPreviousData, useInfiniteQuery, useQuery, type QueryKey } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQuery, type QueryKey } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { CoreContext } from '../../core/context';
 import type { DatabaseReader, TableName } from '../../core/database/schema';
 import { toAppError, type AppError } from '../../domain/errors/app-error';
-import { useCoreContext } from './application-context';
-import { useIsScreenFocused } from './navigation';
+import { useApplication, useCoreContext } from './application-context';
+import { useFocusListener, useFocusStore } from './screen-focus';
 
 export interface QueryResult<Data> {
   /** Undefined until the first load has finished. */
@@ -19,7 +19,7 @@ interface QueryOptions {
   keepsPreviousData?: boolean;
 }
 
-/** Reloads after each commit that changes one of `tables`; on a hidden screen, only when it is focused again. */
+/** Reloads when the screen regains the focus, and while it has it, after each commit that changes one of `tables`. */
 export function useCoreQuery<Data>(
   queryKey: QueryKey,
   tables: readonly TableName[],
@@ -27,16 +27,18 @@ export function useCoreQuery<Data>(
   { isEnabled = true, keepsPreviousData = false }: QueryOptions = {},
 ): QueryResult<Data> {
   const context = useCoreContext();
+  const focus = useFocusStore();
   const { data, error, refetch } = useQuery<Data>({
-    queryKey,
+    // Data is neither shared with a hidden screen nor kept unobserved, so a form's default values are never outdated.
+    queryKey: [focus.screenId, ...queryKey],
+    gcTime: 0,
     queryFn: () => loadData(context.database, context),
     meta: { tables },
-    enabled: isEnabled,
-    subscribed: useIsScreenFocused(),
-    // Unobserved data is dropped, so a new form never takes its default values from an outdated result.
-    gcTime: 0,
-    placeholderData: (previousData, previousQuery) =>
-      keepsPreviousData || previousQuery?.queryHash === hashKey(queryKey) ? previousData : undefined,
+    enabled: () => isEnabled && focus.isFocused(),
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+  });
+  useFocusListener((isFocused) => {
+    if (isFocused && isEnabled) void refetch();
   });
   return { data, error: error && toAppError(error), refetch };
 }
@@ -54,21 +56,27 @@ interface InfiniteQueryResult<LoadedPage extends Page<unknown>> extends QueryRes
   loadMore: () => void;
 }
 
-/** The paged form of `useCoreQuery`. `cursor` is null for the first page. */
+/** The paged form of `useCoreQuery`. `cursor` is null for the first page. Unchanged pages do not reload on focus. */
 export function useCoreInfiniteQuery<Cursor, LoadedPage extends Page<Cursor>>(
   queryKey: QueryKey,
   tables: readonly TableName[],
   loadPage: (reader: DatabaseReader, cursor: Cursor | null) => Promise<LoadedPage>,
 ): InfiniteQueryResult<LoadedPage> {
   const { database } = useCoreContext();
+  const { queryClient } = useApplication();
+  const focus = useFocusStore();
   const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => loadPage(database, pageParam as Cursor | null),
     initialPageParam: null as Cursor | null,
     getNextPageParam: (lastPage: LoadedPage) => lastPage.nextCursor,
     meta: { tables },
-    subscribed: useIsScreenFocused(),
+    enabled: focus.isFocused,
     placeholderData: keepPreviousData,
+  });
+  useFocusListener((isFocused) => {
+    const state = queryClient.getQueryState(queryKey);
+    if (isFocused && (state?.status !== 'success' || state.isInvalidated)) void refetch();
   });
   return {
     data: useMemo(() => data?.pages.flatMap(({ items }) => items), [data]),

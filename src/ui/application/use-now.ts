@@ -1,18 +1,22 @@
-import { useSyncExternalStore } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 import { MINUTE_MS } from '../../domain/time/timestamp';
 import { useApplication } from './application-context';
-import { useIsScreenFocused } from './navigation';
-
-function skipSubscription(): () => void {
-  return () => undefined;
-}
+import { useFocusStore } from './screen-focus';
 
 /** Evaluates `selectValue` every second while the screen is focused, and re-renders when its result changes. */
 export function useClockValue<Value extends string | number | boolean | null>(
   selectValue: (now: Date) => Value,
 ): Value {
   const { ticker, ports } = useApplication();
-  const subscribe = useIsScreenFocused() ? ticker.subscribe : skipSubscription;
+  const focus = useFocusStore();
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const notifyIfFocused = (): void => void (focus.isFocused() && onChange());
+      const subscriptions = [ticker.subscribe(notifyIfFocused), focus.subscribe(notifyIfFocused)];
+      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    },
+    [ticker, focus],
+  );
   return useSyncExternalStore(subscribe, () => selectValue(ports.clock.getNow()));
 }
 

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
 import { useOptionalDeployment } from '../application';
-import { ScreenFocusContext } from '../application/navigation';
+import { ScreenFocusProvider } from '../application/screen-focus';
 import { createRouteStateStore, RouteStateContext } from '../application/use-route-state';
 import { ConfirmProvider } from '../components/confirm-dialog';
 import { ErrorBoundary } from './error-boundary';
@@ -42,7 +42,7 @@ function GuardedScreen({ routeName, children }: ScreenLayoutProps): ReactNode {
 function ScreenLayout({ routeName, children }: ScreenLayoutProps): ReactNode {
   const [routeStateStore] = useState(createRouteStateStore);
   return (
-    <ScreenFocusContext value={useIsFocused()}>
+    <ScreenFocusProvider isFocused={useIsFocused()}>
       {routeName === TAB_GROUP_NAME ? (
         children
       ) : (
@@ -50,7 +50,7 @@ function ScreenLayout({ routeName, children }: ScreenLayoutProps): ReactNode {
           <GuardedScreen routeName={routeName}>{children}</GuardedScreen>
         </RouteStateContext>
       )}
-    </ScreenFocusContext>
+    </ScreenFocusProvider>
   );
 }
 

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useRef } from 'react';
 import { UNIT_STATUS_FILTERS, type UnitFilter, type UnitStatusFilter } from '../../domain/units/unit-filter';
-import { useDeployment, useIsScreenFocused, useRouteState } from '../application';
+import { useDeployment, useFocusListener, useRouteState } from '../application';
 
 export const LIST_SORT_ORDERS = ['newest', 'number', 'longest_wait'] as const;
 
@@ -31,13 +31,12 @@ export function useUnitFilter(): UnitFilterControl {
   const [search, setSearch] = useRouteState('search', '');
 
   // A link from another screen must show all of its units, so it clears the search.
-  const isFocused = useIsScreenFocused();
   const filterKey = [status, org, category].join();
-  const [lastRender, setLastRender] = useState({ isFocused, filterKey });
-  if (lastRender.isFocused !== isFocused || lastRender.filterKey !== filterKey) {
-    if (!lastRender.isFocused && lastRender.filterKey !== filterKey) setSearch('');
-    setLastRender({ isFocused, filterKey });
-  }
+  const filterKeyAtBlurRef = useRef(filterKey);
+  useFocusListener((isFocused) => {
+    if (!isFocused) filterKeyAtBlurRef.current = filterKey;
+    else if (filterKey !== filterKeyAtBlurRef.current) setSearch('');
+  });
 
   return {
     filter: { search, status, orgId: org, category, formation, sort },
