@@ -29,8 +29,9 @@ export function useUnitEditor<Values extends CheckInFormValues>(
     updateValues(getChanges) {
       const values = form.getValues();
       for (const [name, value] of Object.entries(pickChangedValues(values, getChanges(values)))) {
-        form.clearErrors(name as keyof CheckInFormValues);
-        form.setValue(name as keyof CheckInFormValues, value);
+        const fieldName = name as keyof CheckInFormValues;
+        if (form.getFieldState(fieldName).invalid) form.clearErrors(fieldName);
+        form.setValue(fieldName, value);
       }
     },
     getError: (path) => (get(errors, path) as FieldError | undefined)?.message,

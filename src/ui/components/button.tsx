@@ -3,6 +3,7 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { CONTROL_BORDER, SPACING, TARGET_SIZES } from '../../theme/scales';
 import { Icon, type IconComponent } from './icon';
 import { layoutStyles } from './layout';
+import { memoizeControl } from './memoize-control';
 import { Spinner } from './spinner';
 import { Surface } from './surface';
 import { Text } from './text';
@@ -45,7 +46,7 @@ export const controlStyles = StyleSheet.create({
   },
 });
 
-export function Button({
+export const Button = memoizeControl(function Button({
   label,
   accessibilityLabel,
   variant = 'secondary',
@@ -77,7 +78,7 @@ export function Button({
       </Text>
     </Surface>
   );
-}
+});
 
 interface IconButtonProps extends Pick<ButtonProps, 'onPress' | 'isDisabled' | 'isSelected'> {
   icon: IconComponent;
@@ -87,7 +88,7 @@ interface IconButtonProps extends Pick<ButtonProps, 'onPress' | 'isDisabled' | '
   hasBorder?: boolean;
 }
 
-export function IconButton({
+export const IconButton = memoizeControl(function IconButton({
   icon,
   label,
   hasBorder,
@@ -103,4 +104,4 @@ export function IconButton({
       style={[controlStyles.square, CONTROL_BORDER]}
     />
   );
-}
+});

@@ -5,6 +5,7 @@ import { controlStyles } from './button';
 import { Field, type FieldProps } from './field';
 import { Icon, type IconComponent } from './icon';
 import { layoutStyles } from './layout';
+import { memoizeControl } from './memoize-control';
 import { Surface } from './surface';
 import { Text } from './text';
 
@@ -44,7 +45,7 @@ const styles = StyleSheet.create({
   },
 });
 
-export function Chip({
+export const Chip = memoizeControl(function Chip({
   label,
   accessibilityLabel,
   icon,
@@ -74,7 +75,7 @@ export function Chip({
       </Text>
     </Surface>
   );
-}
+});
 
 function renderRadioChips<Value>(
   { options, value: selectedValue, onChange, isDisabled }: ChoiceProps<Value>,

@@ -26,6 +26,7 @@ export { IncrementalList } from './incremental-list';
 export { KeyValue } from './key-value';
 export { Column, Columns, layoutStyles, Row } from './layout';
 export { ListRow } from './list-row';
+export { memoizeControl } from './memoize-control';
 export { OrganizationPlate } from './organization-plate';
 export { Pane } from './pane';
 export { PickerSheet } from './picker-sheet';

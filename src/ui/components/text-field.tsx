@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Field, type FieldProps } from './field';
 import { Row } from './layout';
+import { memoizeControl } from './memoize-control';
 import { TextInput, type TextInputProps } from './text-input';
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
@@ -8,7 +9,7 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
   trailing?: ReactNode;
 }
 
-export function TextField({
+export const TextField = memoizeControl(function TextField({
   isLabelHidden,
   error,
   hint,
@@ -23,4 +24,4 @@ export function TextField({
       </Row>
     </Field>
   );
-}
+});

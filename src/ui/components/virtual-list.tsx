@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/scales';
 import type { QueryResult } from '../application';
@@ -15,6 +15,8 @@ interface ItemListProps<Item> {
   empty: ReactNode;
   /** Scrolls with the rows. It remounts when the list becomes empty, so a search field belongs above the list. */
   header?: ReactElement;
+  /** Identifies the filter. A new value scrolls to the top and, unlike a new `key`, recycles the rows. */
+  filterKey?: string;
   onEndReached?: () => void;
 }
 
@@ -27,6 +29,9 @@ const styles = StyleSheet.create({
 // With the default, a row inserted at the top would stay out of view.
 const CONTENT_POSITION = { disabled: true };
 
+/** About two rows beyond each edge of the viewport. */
+const DRAW_DISTANCE = 200;
+
 /** A virtualized list of items that are already in memory. */
 export function ItemList<Item>({
   items,
@@ -34,9 +39,16 @@ export function ItemList<Item>({
   getKey,
   empty,
   header,
+  filterKey,
   ...listProps
 }: ItemListProps<Item>): ReactNode {
   const scrollProps = useScrollProps();
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const shownFilterKeyRef = useRef(filterKey);
+  useEffect(() => {
+    if (filterKey !== shownFilterKeyRef.current) listRef.current?.scrollToTop({ animated: false });
+    shownFilterKeyRef.current = filterKey;
+  }, [filterKey]);
   if (items.length === 0) {
     return (
       <ScrollView {...scrollProps} contentContainerStyle={styles.empty}>
@@ -49,12 +61,14 @@ export function ItemList<Item>({
     <FlashList
       {...scrollProps}
       {...listProps}
+      ref={listRef}
       data={items}
       keyExtractor={getKey}
       renderItem={({ item, index }) => <View style={styles.row}>{renderItem(item, index)}</View>}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       maintainVisibleContentPosition={CONTENT_POSITION}
+      drawDistance={DRAW_DISTANCE}
       onEndReachedThreshold={1}
       onScrollBeginDrag={Keyboard.dismiss}
     />

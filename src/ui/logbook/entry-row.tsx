@@ -4,7 +4,7 @@ import ClockArrowDown from 'lucide-react-native/icons/clock-arrow-down';
 import Cog from 'lucide-react-native/icons/cog';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import FileDiff from 'lucide-react-native/icons/file-diff';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { LogEntryKind } from '../../domain/log/log-entry';
 import { joinLogText } from '../../domain/log/log-text';
@@ -14,7 +14,16 @@ import { entryMessages } from '../../i18n/entry-messages';
 import { formatBackdatingNote, formatWriter, listCorrectionNotes } from '../../i18n/format-entry';
 import { SPACING } from '../../theme/scales';
 import { useLanguage } from '../application';
-import { Badge, Icon, layoutStyles, Row, Surface, Text, type IconComponent } from '../components';
+import {
+  Badge,
+  Icon,
+  layoutStyles,
+  memoizeControl,
+  Row,
+  Surface,
+  Text,
+  type IconComponent,
+} from '../components';
 
 interface EntryRowProps {
   entry: LogEntry;
@@ -47,7 +56,11 @@ function buildPreviewText({ kind, subject, text }: LogEntry): string {
   return joinLogText([!(kind === 'auto' && subject.endsWith(firstPart)) && firstPart, ...otherParts]);
 }
 
-export const EntryRow = memo(function EntryRow({ entry, isSelected, onOpen }: EntryRowProps): ReactNode {
+export const EntryRow = memoizeControl(function EntryRow({
+  entry,
+  isSelected,
+  onOpen,
+}: EntryRowProps): ReactNode {
   const language = useLanguage();
   const { occurred_at, sender, recipient } = entry;
   const kindIcon = KIND_ICONS[entry.kind];

@@ -71,9 +71,8 @@ export function LogbookScreen(): ReactNode {
       list={
         <Pane isScrollable={false} footer={!isReadOnly && newEntryButton}>
           <EntryFilterBar filter={filter} onChange={setFilter} />
-          {/* The key starts each new result at its top. */}
           <VirtualList
-            key={JSON.stringify(query.firstPage?.filter)}
+            filterKey={JSON.stringify(query.firstPage?.filter)}
             query={query}
             getKey={({ seq }) => String(seq)}
             renderItem={renderEntry}

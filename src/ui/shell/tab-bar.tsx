@@ -9,8 +9,8 @@ import { StyleSheet } from 'react-native';
 import { shellMessages } from '../../i18n/shell-messages';
 import { MAX_FONT_SCALES, SPACING, TARGET_SIZES } from '../../theme/scales';
 import { useIsWide, useMessages } from '../application';
-import { Icon, Surface, Text } from '../components';
-import { isTabName } from './routes';
+import { Icon, memoizeControl, Surface, Text } from '../components';
+import { isTabName, type TabName } from './routes';
 
 export const TAB_ICONS = {
   dashboard: LayoutDashboard,
@@ -29,8 +29,37 @@ const styles = StyleSheet.create({
   railTab: { width: 96, height: TARGET_SIZES.large, flexShrink: 1 },
 });
 
-export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps): ReactNode {
+interface TabButtonProps {
+  name: TabName;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+const TabButton = memoizeControl(function TabButton({
+  name,
+  isSelected,
+  onPress,
+}: TabButtonProps): ReactNode {
   const messages = useMessages(shellMessages);
+  const isWide = useIsWide();
+  return (
+    <Surface
+      kind={isSelected ? 'selectedOnBar' : 'bar'}
+      isLarge
+      role="tab"
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={[styles.tab, isWide ? styles.railTab : styles.barTab]}
+    >
+      <Icon icon={TAB_ICONS[name]} />
+      <Text variant="tag" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALES.fixedWidth}>
+        {messages.tabs[name]}
+      </Text>
+    </Surface>
+  );
+});
+
+export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps): ReactNode {
   const isWide = useIsWide();
   const insetStyle = {
     paddingBottom: insets.bottom,
@@ -42,20 +71,12 @@ export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps): Rea
       {state.routes.map(
         ({ key, name }, index) =>
           isTabName(name) && (
-            <Surface
+            <TabButton
               key={name}
-              kind={index === state.index ? 'selectedOnBar' : 'bar'}
-              isLarge
-              role="tab"
-              aria-selected={index === state.index}
+              name={name}
+              isSelected={index === state.index}
               onPress={() => navigateToTab(key)}
-              style={[styles.tab, isWide ? styles.railTab : styles.barTab]}
-            >
-              <Icon icon={TAB_ICONS[name]} />
-              <Text variant="tag" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALES.fixedWidth}>
-                {messages.tabs[name]}
-              </Text>
-            </Surface>
+            />
           ),
       )}
     </Surface>

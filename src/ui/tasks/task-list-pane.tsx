@@ -56,7 +56,7 @@ export function TaskListPane({ openTaskId, onOpenTask }: TaskListPaneProps): Rea
         />
       </Tile>
       <VirtualList
-        key={state}
+        filterKey={state}
         query={query}
         getKey={({ task }) => task.id}
         empty={

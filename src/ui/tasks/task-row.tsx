@@ -4,7 +4,7 @@ import { getUnitName } from '../../domain/units/unit-labels';
 import { taskLogMessages } from '../../i18n/task-log-messages';
 import { taskMessages } from '../../i18n/task-messages';
 import { useLanguage } from '../application';
-import { ListRow, Text } from '../components';
+import { ListRow, memoizeControl, Text } from '../components';
 import { TaskBadges } from './task-badges';
 
 const MAX_NAMED_UNIT_COUNT = 3;
@@ -14,7 +14,11 @@ interface TaskRowProps extends TaskWithUnits {
   onPress: () => void;
 }
 
-export function TaskRow({ task, units, ...rowProps }: TaskRowProps): ReactNode {
+export const TaskRow = memoizeControl(function TaskRow({
+  task,
+  units,
+  ...rowProps
+}: TaskRowProps): ReactNode {
   const language = useLanguage();
   const unitNames = units.slice(0, MAX_NAMED_UNIT_COUNT).map(getUnitName);
   if (units.length > MAX_NAMED_UNIT_COUNT)
@@ -28,4 +32,4 @@ export function TaskRow({ task, units, ...rowProps }: TaskRowProps): ReactNode {
       <TaskBadges task={task} units={units} />
     </ListRow>
   );
-}
+});

@@ -55,8 +55,7 @@ export function UnitListPane({ openUnitId, onOpenUnit }: UnitListPaneProps): Rea
         onToggleSelecting={() => setSelectedIds(selectedIds ? null : [])}
       />
       <VirtualList
-        // Another filter starts at the top of its list.
-        key={JSON.stringify({ ...filter, search: filter.search !== '' })}
+        filterKey={JSON.stringify(filter)}
         query={pages}
         header={<UnitListHeader control={control} matchCount={pages.totalCount} />}
         getKey={({ unit }) => unit.id}

@@ -1,11 +1,11 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { UnitListItem } from '../../core/units/read-unit-list-page';
 import type { Unit } from '../../domain/entities/unit';
 import { formatDuration } from '../../domain/time/format-time';
 import { formatUnitSummary, getUnitLabel } from '../../domain/units/unit-labels';
 import { unitListMessages } from '../../i18n/unit-list-messages';
 import { useMessages } from '../application';
-import { ListRow, OrganizationPlate, StrengthFigure, Text } from '../components';
+import { ListRow, memoizeControl, OrganizationPlate, StrengthFigure, Text } from '../components';
 import { UnitBadges } from './unit-badges';
 
 interface UnitRowProps extends UnitListItem {
@@ -16,7 +16,7 @@ interface UnitRowProps extends UnitListItem {
   isDisabled?: boolean;
 }
 
-export const UnitRow = memo(function UnitRow({
+export const UnitRow = memoizeControl(function UnitRow({
   unit,
   taskNumber,
   recentDeployedMs,
