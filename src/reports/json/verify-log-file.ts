@@ -43,8 +43,16 @@ function verifyMasterHash({ head, replay }: EntryVerifier, masterHash: string | 
   if (masterHash === replay.masterHash) return null;
   const statedHash = `master_hash is ${JSON.stringify(masterHash)}`;
   return replay.masterHash === null
-    ? { seq: head.seq + 1, cause: 'master_hash', description: `${statedHash}, but the archive entry is missing.` }
-    : { seq: head.seq, cause: 'master_hash', description: `${statedHash}, but the last hash is ${head.hash}.` };
+    ? {
+        seq: head.seq + 1,
+        cause: 'master_hash',
+        description: `${statedHash}, but the archive entry is missing.`,
+      }
+    : {
+        seq: head.seq,
+        cause: 'master_hash',
+        description: `${statedHash}, but the last hash is ${head.hash}.`,
+      };
 }
 
 function verifyExpectedHash(head: ChainHead, expectedHash: string | undefined): LogFileFailure | null {

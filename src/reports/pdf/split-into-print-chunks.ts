@@ -5,7 +5,7 @@ import { renderTableHeading, renderTableRow, renderTableStart, TABLE_END_HTML } 
 
 // A print view needs about 200 kB of memory for each row.
 const MAX_CHUNK_ROW_COUNT = 1000;
-const MAX_CHUNK_LENGTH = 500_000;
+const MAX_CHUNK_LENGTH = 200_000;
 
 export interface PrintChunk {
   bodyHtml: string;
