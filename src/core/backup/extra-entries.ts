@@ -1,3 +1,4 @@
+import type * as z from 'zod';
 import type { ExtraEntry } from '../../domain/backup/restore-plan';
 import { checkInSchema, listVehicles, type CheckInInput } from '../../domain/check-in/check-in-schema';
 import type { Unit, UnitFields } from '../../domain/entities/unit';
@@ -43,13 +44,17 @@ function findCheckedInUnit(entry: StoredEntry): Unit | undefined {
   return otherUnits.length === 0 && Array.isArray(unit?.vehicles) ? unit : undefined;
 }
 
+function toMergeInput(unit: UnitFields): z.output<typeof checkInSchema> | undefined {
+  return checkInSchema.safeParse({ ...toUnitDetailsInput(unit), occurred_at: unit.checked_in_at }).data;
+}
+
 async function decideCheckIn(
   { database }: CoreContext,
   entry: StoredEntry,
   unit: Unit,
 ): Promise<MergeDecision> {
   const { deployment_id } = entry;
-  const { data: input } = checkInSchema.safeParse(toUnitDetailsInput(unit));
+  const input = toMergeInput(unit);
   if (!input) return { mergeAction: 'text' };
   // A terminal's key is kept, because the terminal may deliver the same check-in to this device too.
   const idempotencyKey = unit.idempotency_key ?? entry.id;
@@ -95,14 +100,21 @@ export async function createMergeClassifier(
   };
 }
 
-/** Keeps a unit that later left or was voided on the other device out of the strength. `replay` covers the extra entries. */
-export function applyDeparture(decision: MergeDecision, replay: Replay): MergeDecision {
+/** Undefined for a unit that was split: the split is not merged, so its original strength must stay whole. */
+function getEditedInput(unit: UnitFields, unitId: string, replay: Replay): CheckInInput | undefined {
+  for (const { fieldValues } of replay.entities.units.values()) {
+    if ((fieldValues as Partial<UnitFields>).split_from_unit_id === unitId) return undefined;
+  }
+  return toMergeInput(unit);
+}
+
+/** Applies the edits, the checkout or the voiding that followed on the other device. `replay` covers the extra entries. */
+export function applyLaterChanges(decision: MergeDecision, replay: Replay): MergeDecision {
   if (decision.mergeAction !== 'check_in') return decision;
-  const unit: Partial<UnitFields> | undefined = replay.entities.units.get(
-    decision.originalUnitId,
-  )?.fieldValues;
-  if (unit?.voided_at) return { mergeAction: 'text' };
-  return unit?.checked_out_at
-    ? { ...decision, mergeAction: 'check_in_and_out', checkedOutAt: unit.checked_out_at }
-    : decision;
+  const unit = replay.entities.units.get(decision.originalUnitId)?.fieldValues as UnitFields;
+  if (unit.voided_at) return { mergeAction: 'text' };
+  const input = getEditedInput(unit, decision.originalUnitId, replay) ?? decision.input;
+  return unit.checked_out_at
+    ? { ...decision, input, mergeAction: 'check_in_and_out', checkedOutAt: unit.checked_out_at }
+    : { ...decision, input };
 }

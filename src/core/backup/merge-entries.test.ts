@@ -13,6 +13,9 @@ import { anonymiseDeployment } from '../anonymisation/anonymise-deployment';
 import { archiveDeployment } from '../archive/archive-deployment';
 import { addLogEntry, correctLogEntry } from '../logbook/entry-commands';
 import { checkOutUnits, voidUnit } from '../units/checkout-commands';
+import { listUnits } from '../units/list-units';
+import { splitUnit } from '../units/split-unit';
+import { updateUnit } from '../units/update-unit';
 import { mergeExtraEntries } from './merge-entries';
 
 /** The spare device continues from a backup that lacks whatever the first device writes afterwards. */
@@ -131,6 +134,22 @@ test('a unit that left or was voided on the first device does not count toward t
     { status: 'checked_out', checked_out_at: '2025-03-14T12:30:00+01:00' },
     { status: 'resting', checked_in_at: '2025-03-14T13:00:00+01:00' },
   ]);
+});
+
+test('a merged unit has its later corrections, and loses no persons to a later split', async () => {
+  const { first, spare, deploymentId } = await setUpSpareDevice();
+  const correction = { crew: 8, callsign: 'Florian 7', checked_in_at: '2025-03-14T11:30:00+01:00' };
+  await updateUnit(first.context, deploymentId, (await first.checkInTestUnit({ crew: 80 })).id, correction);
+  await splitUnit(first.context, deploymentId, (await first.checkInTestUnit({ crew: 20 })).id, {
+    leaders: 0,
+    subleaders: 0,
+    crew: 5,
+  });
+
+  await mergeAllEntries(first, spare);
+
+  const { units } = await listUnits(spare.context.database, deploymentId, spare.clock.getNow());
+  expect(units.slice(3)).toMatchObject([correction, { crew: 20 }]);
 });
 
 test('does not merge an altered entry', async () => {

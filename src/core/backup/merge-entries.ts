@@ -11,8 +11,8 @@ import { runCommand } from '../database/run-command';
 import { createReplay, replayEntry } from '../hash-chain/replay';
 import type { StoredEntry } from '../hash-chain/stored-entries';
 import { checkOutUnits } from '../units/checkout-commands';
-import { selectMissingEntries } from './compare-logs';
-import { applyDeparture, createMergeClassifier, type MergeDecision } from './extra-entries';
+import { isEntryIntact, selectMissingEntries } from './compare-logs';
+import { applyLaterChanges, createMergeClassifier, type MergeDecision } from './extra-entries';
 import { readBackup, type OpenBackup } from './read-backup';
 
 function formatCitation(context: CoreContext, { seq, hash }: StoredEntry): string {
@@ -56,7 +56,10 @@ function appendTextCopy(context: CoreContext, entry: StoredEntry): Promise<void>
 
 async function mergeEntry(context: CoreContext, entry: StoredEntry, decision: MergeDecision): Promise<void> {
   if (!('input' in decision)) return appendTextCopy(context, entry);
-  const input = { ...decision.input, occurred_at: clampToNow(context, entry.occurred_at) };
+  const input = {
+    ...decision.input,
+    occurred_at: clampToNow(context, decision.input.occurred_at ?? entry.occurred_at),
+  };
   const options = { ...decision.options, logRemark: formatCitation(context, entry) };
   try {
     const { id } = await checkInUnit(context, entry.deployment_id, input, options);
@@ -89,7 +92,7 @@ export function mergeExtraEntries(
   async function visitEntries(page: StoredEntry[]): Promise<void> {
     for (const entry of await selectMissingEntries(context.database, deploymentId, page)) {
       firstDifferingSeq ??= entry.seq;
-      replayEntry(extraReplay, entry);
+      if (isEntryIntact(context, entry)) replayEntry(extraReplay, entry);
       if (seqs.has(entry.seq)) pickedEntries.push(entry);
     }
   }
@@ -105,7 +108,7 @@ export function mergeExtraEntries(
     let mergedCount = 0;
     for (const entry of pickedEntries) {
       throwIfCancelled(options.signal);
-      const decision = applyDeparture(await classifyEntry(entry), extraReplay);
+      const decision = applyLaterChanges(await classifyEntry(entry), extraReplay);
       if (!isMergeable(decision)) continue;
       await mergeEntry(context, entry, decision);
       mergedCount++;

@@ -17,7 +17,7 @@ import {
 import { verifyChain } from '../hash-chain/verify-chain';
 import type { BackupRow, DeploymentSection } from './backup-records';
 import { isEntryIntact, selectMissingEntries } from './compare-logs';
-import { applyDeparture, createMergeClassifier, type MergeDecision } from './extra-entries';
+import { applyLaterChanges, createMergeClassifier, type MergeDecision } from './extra-entries';
 import { listRecordedOrganizations } from './restore-organizations';
 
 const MAX_PREVIEW_TEXT_LENGTH = 240;
@@ -89,7 +89,7 @@ export class DeploymentPlanner {
     const { section, device } = this;
     const extraEntries = this.extraEntries.map(({ decision, ...entry }) => ({
       ...entry,
-      mergeAction: applyDeparture(decision, this.extraReplay).mergeAction,
+      mergeAction: applyLaterChanges(decision, this.extraReplay).mergeAction,
     }));
     this.detectedBreak ??= this.verifier.verifyEnd();
     const outcome = await this.selectOutcome(signal);
@@ -121,7 +121,7 @@ export class DeploymentPlanner {
     const { seq, occurred_at, subject } = entry;
     this.classifyEntry ??= await createMergeClassifier(context, section.id, seq);
     const decision = await this.classifyEntry(entry);
-    replayEntry(this.extraReplay, entry);
+    if (decision.mergeAction !== 'altered') replayEntry(this.extraReplay, entry);
     const text = entry.text.slice(0, MAX_PREVIEW_TEXT_LENGTH).toWellFormed();
     this.extraEntries.push({ seq, occurred_at, subject, text, decision });
     // Up to the checkpoint, a log that contains the checkpoint is the genuine one. Beyond it, nothing decides that.
