@@ -14,6 +14,7 @@ import type { CoreContext } from '../context';
 import { toUnit } from '../database/row-mappers';
 import { runCommand, type CommandScope } from '../database/run-command';
 import type { DatabaseReader } from '../database/schema';
+import { assertAfterPreviousStay } from '../units/adjacent-stays';
 import { getUnit } from '../units/get-unit';
 import { createDuplicateError, findDuplicateUnit } from './find-duplicate-unit';
 import { resolveUnitDetails } from './resolve-unit-details';
@@ -73,6 +74,7 @@ export async function checkInUnit(
 
     const unitId = scope.createId();
     const arrivedAt = resolveEventTime(occurred_at, scope.now);
+    await assertAfterPreviousStay(scope, options.previousUnitId ?? null, arrivedAt);
     const detailFields = await resolveUnitDetails(scope, details);
     const announcement = await findAnnouncement(scope, detailFields, options.announcedUnitId);
     const fields = {

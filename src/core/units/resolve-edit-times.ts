@@ -15,6 +15,7 @@ import { hasInitialStrength } from '../../domain/units/unit-history';
 import type { UnitEdit } from '../../domain/units/unit-schemas';
 import type { CommandScope } from '../database/run-command';
 import { getTask } from '../tasks/task-queries';
+import { assertAfterPreviousStay, assertBeforeNextStay } from './adjacent-stays';
 import { assertUnitPresent } from './get-unit';
 import { getUnitHistory, listUnitChanges } from './unit-history-queries';
 
@@ -82,6 +83,9 @@ export async function resolveEditTimes(
 ): Promise<UnitValues> {
   const { now } = scope;
   const values = await resolveStayValues(scope, unit, edit);
+  if (values.checked_in_at)
+    await assertAfterPreviousStay(scope, unit.previous_unit_id, values.checked_in_at, 'checked_in_at');
+  if (values.checked_out_at) await assertBeforeNextStay(scope, unit.id, values.checked_out_at);
   const editedUnit = { ...unit, ...values };
   if (isTimeEdited(edit.status_since, unit.status_since)) {
     Object.assign(values, await resolveStatusStartValues(scope, editedUnit, edit.status_since));

@@ -157,3 +157,25 @@ test('asks about a new duplicate once @req:duplicate-check', async () => {
   await scenario.updateUnit(id, { plate: 'abc-123', confirm_duplicate: true });
   expect(await scenario.updateUnit(id, { callsign: 'Florian 2' })).toMatchObject({ callsign: 'Florian 2' });
 });
+
+test('two stays of one unit cannot overlap, which would count its hours twice', async () => {
+  const scenario = await createUnitScenario();
+  const { id: previousUnitId } = await scenario.checkInTestUnit();
+  scenario.setTime('18:00');
+  await scenario.checkOutUnits({ unit_ids: [previousUnitId], occurred_at: toTestTime('14:00') });
+  const checkInAgainAt = (time) =>
+    scenario.checkInTestUnit({ occurred_at: toTestTime(time) }, { previousUnitId });
+
+  await expect(checkInAgainAt('13:00')).rejects.toMatchObject(
+    buildFieldError('occurred_at', 'stays_overlap'),
+  );
+  const { id } = await checkInAgainAt('15:00');
+  await expect(scenario.updateUnit(id, { checked_in_at: toTestTime('13:59') })).rejects.toMatchObject(
+    buildFieldError('checked_in_at', 'stays_overlap'),
+  );
+  await expect(
+    scenario.updateUnit(previousUnitId, { checked_out_at: toTestTime('15:01') }),
+  ).rejects.toMatchObject(buildFieldError('checked_out_at', 'stays_overlap'));
+  await scenario.updateUnit(previousUnitId, { checked_out_at: toTestTime('15:00') });
+  expect((await scenario.getPersonHours(previousUnitId)) + (await scenario.getPersonHours(id))).toBe(6 * 9);
+});

@@ -11,6 +11,7 @@ export const UNIT_ERROR_STATUSES = {
   arrival_after_change: 400,
   time_before_arrival: 400,
   time_before_last_change: 400,
+  stays_overlap: 400,
   time_before_split: 400,
   time_before_task: 400,
   time_fixed_by_split: 400,

@@ -19,6 +19,8 @@ export const unitErrorMessages: ErrorCatalog<keyof typeof UNIT_ERROR_STATUSES> =
       `This is before unit #${unit_number} arrived (${formatDateTime(String(time), 'en')}).`,
     time_before_last_change: ({ unit_number, time }) =>
       `This is before the previous change of unit #${unit_number} (${formatDateTime(String(time), 'en')}).`,
+    stays_overlap: ({ unit_number }) =>
+      `This overlaps the unit’s other stay (#${unit_number}). Correct that stay’s time first.`,
     time_before_split: ({ time }) =>
       `This is before the unit was split (${formatDateTime(String(time), 'en')}).`,
     time_before_task: ({ time }) =>
@@ -41,6 +43,8 @@ export const unitErrorMessages: ErrorCatalog<keyof typeof UNIT_ERROR_STATUSES> =
       `Das liegt vor der Ankunft von Einheit #${unit_number} (${formatDateTime(String(time), 'de')}).`,
     time_before_last_change: ({ unit_number, time }) =>
       `Das liegt vor der vorigen Änderung von Einheit #${unit_number} (${formatDateTime(String(time), 'de')}).`,
+    stays_overlap: ({ unit_number }) =>
+      `Das überschneidet sich mit dem anderen Aufenthalt der Einheit (#${unit_number}). Zuerst dort die Zeit korrigieren.`,
     time_before_split: ({ time }) =>
       `Das liegt vor der Aufteilung der Einheit (${formatDateTime(String(time), 'de')}).`,
     time_before_task: ({ time }) =>
