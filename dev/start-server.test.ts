@@ -2,8 +2,8 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { expect, onTestFinished, test } from 'vitest';
 import { readActiveCredentials } from '../src/core/lock/database-files';
+import { CHECK_IN_INPUT } from '../test/support/core-access';
 import { createTestPorts, executeRawSql } from '../test/support/test-context';
-import { CHECK_IN_BODY } from '../test/support/test-phone';
 
 function spawnServer(dataDirectory) {
   const options = ['--port', '0', '--data-directory', dataDirectory, '--station-pin', '4711'];
@@ -22,7 +22,7 @@ test('dev:server prints one JSON line, serves check-ins, and exits with status 1
   const { child, output, closePromise } = spawnServer(dataDirectory);
   await Promise.race([once(child.stdout, 'data'), closePromise]);
   const checkInUrl = JSON.parse(output.stdout).terminal_url.replace('/terminal', '/api/checkin');
-  const request = { method: 'POST', body: JSON.stringify(CHECK_IN_BODY) };
+  const request = { method: 'POST', body: JSON.stringify(CHECK_IN_INPUT) };
   expect((await fetch(checkInUrl, request)).status).toBe(401);
   expect((await fetch(checkInUrl, { ...request, headers: { 'X-Station-Pin': '4711' } })).status).toBe(201);
   child.kill();

@@ -1,5 +1,5 @@
-import { checkInUnit } from '../../src/core/check-in/check-in-unit';
 import { createProfile } from '../../src/core/profiles/profile-commands';
+import { bindCheckIn } from './core-access';
 import { lowCostCryptoProvider } from './low-cost-crypto';
 import { createTestDeployment, createTestPorts, openTestContext } from './test-context';
 
@@ -16,7 +16,11 @@ export async function createTargetDevice({ deploymentId, clock }, writerName = '
   const environment = createTestPorts({ cryptoProvider: lowCostCryptoProvider, clock });
   const context = await openTestContext(environment.ports);
   if (writerName) await createProfile(context, { name: writerName });
-  const checkInTestUnit = (input = {}, options = {}) =>
-    checkInUnit(context, deploymentId, { org: 'THW', leaders: 0, subleaders: 1, crew: 2, ...input }, options);
+  const checkInTestUnit = bindCheckIn(context, deploymentId, {
+    org: 'THW',
+    leaders: 0,
+    subleaders: 1,
+    crew: 2,
+  });
   return { ...environment, context, deploymentId, checkInTestUnit };
 }

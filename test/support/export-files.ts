@@ -14,6 +14,10 @@ export async function exportFile({ context, deploymentId }, kind, options = {}, 
   return { ...file, bytes: readFileSync(file.uri) };
 }
 
+export async function exportLog(environment) {
+  return JSON.parse((await exportFile(environment, 'logbook_json')).bytes);
+}
+
 /** The rows as objects, keyed by column label. */
 export function readCsvRows(bytes) {
   const text = new TextDecoder('utf-16le').decode(bytes);

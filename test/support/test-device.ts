@@ -1,14 +1,11 @@
 import { createFakeClock } from '../../dev/fakes/fake-clock';
-import { checkInUnit } from '../../src/core/check-in/check-in-unit';
-import { openKeyedConnection } from '../../src/core/database/keyed-connection';
-import { createDeployment } from '../../src/core/deployments/deployment-commands';
 import { createLockController } from '../../src/core/lock/create-lock-controller';
 import { readActiveCredentials } from '../../src/core/lock/database-files';
-import { createProfile } from '../../src/core/profiles/profile-commands';
+import { createWriterAndDeployment, executeSqlOnFile } from './core-access';
 
 export const TEST_PIN = '482915';
 
-/** Access to the storage behind `ports`, past the UI. */
+/** Access to the storage behind `ports` that bypasses the UI. */
 export function createTestDevice(ports) {
   /**
    * Unlocks the database with `TEST_PIN`, creating it if necessary, and runs `handler` on the real core.
@@ -30,29 +27,20 @@ export function createTestDevice(ports) {
   function seedDeployment(handler = () => undefined) {
     return runInCore(async ({ context, clock, lock }) => {
       clock.advanceMinutes(-720);
-      const writer = await createProfile(context, { name: 'Alex Example', role: 'Leader' });
-      const { id: deploymentId } = await createDeployment(context, { name: 'Flood' });
+      const deployment = await createWriterAndDeployment(context);
       clock.advanceMinutes(720);
-      const checkInTestUnit = (input = {}, options = {}) =>
-        checkInUnit(
-          context,
-          deploymentId,
-          { org: 'Feuerwehr', leaders: 0, subleaders: 1, crew: 8, ...input },
-          options,
-        );
-      return handler({ context, clock, lock, writer, deploymentId, checkInTestUnit });
+      return handler({ context, clock, lock, ...deployment });
     });
   }
 
-  /** Runs SQL on the active database file, past the service layer. */
+  /** `executeSqlOnFile` for the active database. */
   async function executeRawSql(statement, parameters = []) {
-    const credentials = await readActiveCredentials(ports, TEST_PIN);
-    const connection = await openKeyedConnection(ports.sqlDriver, credentials, () => undefined);
-    try {
-      return await connection.executeQuery(statement, parameters);
-    } finally {
-      await connection.close();
-    }
+    return executeSqlOnFile(
+      ports.sqlDriver,
+      await readActiveCredentials(ports, TEST_PIN),
+      statement,
+      parameters,
+    );
   }
 
   return { ports, runInCore, seedDeployment, executeRawSql };

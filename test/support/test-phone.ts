@@ -1,17 +1,13 @@
 import { randomInt } from 'node:crypto';
 import { createNodePorts } from '../../dev/host/node-ports';
 import { generatedAssets } from '../../generated/assets';
-import { checkInUnit } from '../../src/core/check-in/check-in-unit';
-import { createDeployment } from '../../src/core/deployments/deployment-commands';
-import { createProfile } from '../../src/core/profiles/profile-commands';
 import { listUnits } from '../../src/core/units/list-units';
 import { createApplication } from '../../src/create-application';
 import { createEventEmitter } from '../../src/domain/event-emitter';
 import { buildPageUrl } from '../../src/domain/share/share-state';
+import { bindCheckIn, createWriterAndDeployment } from './core-access';
 import { lowCostCryptoProvider } from './low-cost-crypto';
 import { TEST_PIN } from './test-device';
-
-export const CHECK_IN_BODY = { org: 'Feuerwehr', leaders: 0, subleaders: 1, crew: 8 };
 
 /** The whole application without its UI, sharing a new deployment on a free loopback port. End with `lock.lock()`. */
 export async function startTestPhone(dataDirectory, portOverrides = {}) {
@@ -27,8 +23,7 @@ export async function startTestPhone(dataDirectory, portOverrides = {}) {
   const getSession = () => share.getState().session;
   await lock.start();
   await lock.setUpPin(TEST_PIN);
-  await createProfile(getContext(), { name: 'Alex Example', role: 'Leader' });
-  const { id: deploymentId } = await createDeployment(getContext(), { name: 'Flood' });
+  const { deploymentId } = await createWriterAndDeployment(getContext());
   await startOnStablePort(share, deploymentId);
 
   function waitForListening(isListening) {
@@ -51,7 +46,7 @@ export async function startTestPhone(dataDirectory, portOverrides = {}) {
     getPageUrl: (pageName) => buildPageUrl(pageName, getSession()),
     lockPhone: () => lock.lock().then(() => waitForListening(false)),
     unlockPhone: () => lock.unlockWithPin(TEST_PIN).then(() => waitForListening(true)),
-    checkInTestUnit: (input = {}) => checkInUnit(getContext(), deploymentId, { ...CHECK_IN_BODY, ...input }),
+    checkInTestUnit: (input) => bindCheckIn(getContext(), deploymentId)(input),
     listUnits: async (id = deploymentId) =>
       (await listUnits(getContext().database, id, ports.clock.getNow())).units,
   };

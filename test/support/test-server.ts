@@ -2,8 +2,9 @@ import { once } from 'node:events';
 import { connect } from 'node:net';
 import { onTestFinished } from 'vitest';
 import { createFakeClock } from '../../dev/fakes/fake-clock';
+import { CHECK_IN_INPUT } from './core-access';
 import { createTemporaryDirectory, START_TIME } from './test-context';
-import { CHECK_IN_BODY, startTestPhone } from './test-phone';
+import { startTestPhone } from './test-phone';
 
 /** A sharing phone with a fake clock, and clients for its loopback port. It is locked when the test ends. */
 export async function startTestServer(portOverrides = {}) {
@@ -32,7 +33,7 @@ export async function startTestServer(portOverrides = {}) {
     sendRequest('/api/checkin', {
       method: 'POST',
       headers,
-      body: JSON.stringify({ ...CHECK_IN_BODY, ...input }),
+      body: JSON.stringify({ ...CHECK_IN_INPUT, ...input }),
     });
 
   /** `responsePromise` resolves to all received text once the server has closed the connection. */

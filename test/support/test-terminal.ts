@@ -2,7 +2,7 @@ import { createApiClient } from '../../src/web/shared/api-client';
 import { createJsonStorage } from '../../src/web/shared/json-storage';
 import { createServerClock } from '../../src/web/shared/server-clock';
 import { createTerminalClient } from '../../src/web/terminal/queue/terminal-client';
-import { CHECK_IN_BODY } from './test-phone';
+import { CHECK_IN_INPUT } from './core-access';
 
 /** Web Storage, whose items are its own properties. */
 class FakeStorage {
@@ -46,7 +46,7 @@ export function createTestBrowser(server) {
       }),
     });
     const enqueueUnit = (input) =>
-      client.enqueueCheckIn(client.getState().config.deployment, { ...CHECK_IN_BODY, ...input });
+      client.enqueueCheckIn(client.getState().config.deployment, { ...CHECK_IN_INPUT, ...input });
     return { ...client, enqueueUnit };
   }
 

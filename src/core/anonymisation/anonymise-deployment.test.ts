@@ -2,13 +2,13 @@ import { createDecipheriv } from 'node:crypto';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { expect, test } from 'vitest';
+import { exportLog } from '../../../test/support/export-files';
 import {
   createTestDeployment,
   createTestPorts,
   executeRawSql,
   TEST_CREDENTIALS,
 } from '../../../test/support/test-context';
-import { createDeploymentExport } from '../../reports/deployment-exports';
 import { verifyLogFile } from '../../reports/json/verify-log-file';
 import { listActivityRecords } from '../activity/activity-records';
 import { announceUnits } from '../announced-units/announcement-commands';
@@ -16,7 +16,6 @@ import { archiveDeployment } from '../archive/archive-deployment';
 import { updateDeployment } from '../deployments/deployment-commands';
 import { getDeployment } from '../deployments/deployment-queries';
 import { saveDraft } from '../drafts/drafts';
-import { runExport } from '../exports/run-export';
 import { handOver } from '../handover/hand-over';
 import { verifyChain } from '../hash-chain/verify-chain';
 import { addLogEntry, correctLogEntry } from '../logbook/entry-commands';
@@ -62,14 +61,6 @@ function listFilesWithPersonalData(dataDirectory) {
   });
 }
 
-async function exportLog(context, deploymentId) {
-  const { uri } = await runExport(
-    context,
-    createDeploymentExport('logbook_json', deploymentId, { language: 'en' }),
-  );
-  return JSON.parse(readFileSync(uri, 'utf8'));
-}
-
 async function typeNameEverywhere({ context, deploymentId, checkInTestUnit }) {
   await addLogEntry(context, deploymentId, { text: 'QUOELL (marabel@example.org) announces 0171/1234-5678' });
   await updateDeployment(context, deploymentId, fillFields('name incident_number address'));
@@ -113,12 +104,12 @@ test('a name typed into every free-text field is gone from all files and exports
   const { context, deploymentId, dataDirectory, ports } = environment;
   const unit = await typeNameEverywhere(environment);
   const { master_hash } = await archiveDeployment(context, deploymentId, {});
-  await exportLog(context, deploymentId);
+  await exportLog({ context, deploymentId });
   expect(listFilesWithPersonalData(dataDirectory)).toHaveLength(2);
 
   const result = await anonymiseDeployment(context, deploymentId);
 
-  const logFile = await exportLog(context, deploymentId);
+  const logFile = await exportLog({ context, deploymentId });
   expect(listFilesWithPersonalData(dataDirectory)).toEqual([]);
   expect(result).toMatchObject({
     chainBreak: null,
@@ -165,7 +156,7 @@ test('operational data survives a writer named Florian, and a repeat hides furth
   });
 
   await anonymiseDeployment(context, deploymentId);
-  const { entries } = await exportLog(context, deploymentId);
+  const { entries } = await exportLog({ context, deploymentId });
   expect(entries[1].content.text).not.toMatch(/Florian|Alex/);
   expect(entries[3].content.text).toBe(text);
   expect(await getUnit(context.database, deploymentId, unit.id)).toMatchObject({
@@ -175,7 +166,7 @@ test('operational data survives a writer named Florian, and a repeat hides furth
 
   const { chainBreak } = await anonymiseDeployment(context, deploymentId, { terms: ['okonkwo', 'Leader'] });
   expect(chainBreak).toBeNull();
-  expect((await exportLog(context, deploymentId)).entries[3].content.text).toBe(
+  expect((await exportLog({ context, deploymentId })).entries[3].content.text).toBe(
     text.replace('Okonkwo', '[anonymised]'),
   );
 });

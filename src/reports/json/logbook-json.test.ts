@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { expect, test } from 'vitest';
-import { exportFile } from '../../../test/support/export-files';
+import { exportLog } from '../../../test/support/export-files';
 import {
   createTestDeployment,
   executeRawSql,
@@ -11,12 +11,7 @@ import {
 } from '../../../test/support/test-context';
 import { archiveDeployment } from '../../core/archive/archive-deployment';
 import { addLogEntry } from '../../core/logbook/entry-commands';
-import { logFileSchema } from './log-file';
 import { verifyLogFile } from './verify-log-file';
-
-async function exportLog(environment) {
-  return logFileSchema.parse(JSON.parse((await exportFile(environment, 'logbook_json')).bytes));
-}
 
 /** Five entries: creation, check-in, message, checkout and archiving. */
 async function createArchive() {

@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { CHECK_IN_BODY } from '../../../test/support/test-phone';
+import { CHECK_IN_INPUT } from '../../../test/support/core-access';
 import { startTestServer } from '../../../test/support/test-server';
 
 function installFakeTimers() {
@@ -10,7 +10,7 @@ function installFakeTimers() {
 
 test('a request that arrives byte by byte keeps its umlauts', async () => {
   const { openSocket, getSession, listUnits } = await startTestServer();
-  const body = JSON.stringify({ ...CHECK_IN_BODY, callsign: 'Florian Müllenbach' });
+  const body = JSON.stringify({ ...CHECK_IN_INPUT, callsign: 'Florian Müllenbach' });
   const head = `POST /api/checkin?t=${getSession().tokens.terminal} HTTP/1.1\r\nContent-Length: ${Buffer.byteLength(body)}\r\n\r\n`;
   const { socket, responsePromise } = await openSocket();
   for (const byte of Buffer.from(head + body)) {
