@@ -1,7 +1,7 @@
 import { archiveDeployment } from '../../src/core/archive/archive-deployment';
 import type { CoreContext } from '../../src/core/context';
 import { createDeployment } from '../../src/core/deployments/deployment-commands';
-import { handOver } from '../../src/core/handover/hand-over';
+import { handOverShift } from '../../src/core/handover/hand-over';
 import { createProfile } from '../../src/core/profiles/profile-commands';
 import { listProfiles } from '../../src/core/profiles/profile-queries';
 import { MAX_UNITS_PER_ENTRY } from '../../src/core/units/unit-entries';
@@ -35,7 +35,7 @@ async function createWriters(context: CoreContext, roles: readonly string[]): Pr
     const existingProfile = profiles.find((profile) => profile.name === name);
     writerIds.push((existingProfile ?? (await createProfile(context, { name, role: roles[index] }))).id);
   }
-  await handOver(context, writerIds[0] as string);
+  await handOverShift(context, writerIds[0] as string);
   return writerIds;
 }
 

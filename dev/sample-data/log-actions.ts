@@ -1,4 +1,4 @@
-import { handOver } from '../../src/core/handover/hand-over';
+import { handOverShift } from '../../src/core/handover/hand-over';
 import { addLogEntry, correctLogEntry } from '../../src/core/logbook/entry-commands';
 import { saveMealPlan } from '../../src/core/meals/save-meal-plan';
 import { fileSituationReport } from '../../src/core/situation-reports/file-situation-report';
@@ -50,9 +50,9 @@ export async function fileReport({ context, deploymentId, texts }: Simulation): 
   });
 }
 
-export async function handOverShift({ context, writerIds }: Simulation): Promise<void> {
+export async function performHandover({ context, writerIds }: Simulation): Promise<void> {
   writerIds.push(...writerIds.splice(0, 1));
-  await handOver(context, writerIds[0] as string);
+  await handOverShift(context, writerIds[0] as string);
 }
 
 export async function planMeal({ context, deploymentId, random }: Simulation): Promise<void> {

@@ -4,7 +4,7 @@ import type { FakeClock } from '../fakes/fake-clock';
 import {
   correctLastMessage,
   fileReport,
-  handOverShift,
+  performHandover,
   logBackdatedMessage,
   logContactMessage,
   logMessage,
@@ -74,7 +74,7 @@ export async function runSimulation(simulation: Simulation, plan: SimulationPlan
   const startMs = clock.getNow().getTime();
   const timers = [
     { action: fileReport, intervalMs: HOUR_MS, runCount: 0 },
-    { action: handOverShift, intervalMs: Math.min(8 * HOUR_MS, 0.4 * durationMs), runCount: 0 },
+    { action: performHandover, intervalMs: Math.min(8 * HOUR_MS, 0.4 * durationMs), runCount: 0 },
     { action: planMeal, intervalMs: Math.min(12 * HOUR_MS, 0.7 * durationMs), runCount: 0 },
   ];
   // Each action runs once before the random choice starts, so that a small sample has every kind of entry.

@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 import { startTestServer } from '../../test/support/test-server';
 
-async function collectStatuses(requestCount, sendOne) {
+async function collectStatuses(requestCount, sendNextRequest) {
   const statuses = [];
-  while (statuses.length < requestCount) statuses.push((await sendOne()).status);
+  while (statuses.length < requestCount) statuses.push((await sendNextRequest()).status);
   return statuses;
 }
 

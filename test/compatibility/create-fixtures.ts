@@ -10,7 +10,7 @@ import { checkInUnit } from '../../src/core/check-in/check-in-unit';
 import { ENTITY_TABLES } from '../../src/core/database/entity-rows';
 import { createDeployment } from '../../src/core/deployments/deployment-commands';
 import { runExport } from '../../src/core/exports/run-export';
-import { handOver } from '../../src/core/handover/hand-over';
+import { handOverShift } from '../../src/core/handover/hand-over';
 import { createLockController } from '../../src/core/lock/create-lock-controller';
 import { addLogEntry, correctLogEntry } from '../../src/core/logbook/entry-commands';
 import { saveMealPlan } from '../../src/core/meals/save-meal-plan';
@@ -53,7 +53,7 @@ async function seedDeployment(context, name, nextWriter) {
     medium: 'Radio',
   });
   await correctLogEntry(context, id, seq, { subject: 'Fuel', text: 'Mara Test asks for 400 l' });
-  await handOver(context, nextWriter.id);
+  await handOverShift(context, nextWriter.id);
   await fileSituationReport(context, id);
   context.ports.clock.advanceMinutes(15);
   return id;

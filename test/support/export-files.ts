@@ -6,6 +6,7 @@ import { verifyChain } from '../../src/core/hash-chain/verify-chain';
 import { computeForceTotals } from '../../src/domain/exports/force-totals';
 import { listStays } from '../../src/domain/exports/stays';
 import { createDeploymentExport } from '../../src/reports/deployment-exports';
+import { logFileSchema } from '../../src/reports/json/log-file';
 
 /** Runs an export of a `createTestDeployment` environment, and returns the file with its bytes. */
 export async function exportFile({ context, deploymentId }, kind, options = {}, progress = {}) {
@@ -15,7 +16,7 @@ export async function exportFile({ context, deploymentId }, kind, options = {}, 
 }
 
 export async function exportLog(environment) {
-  return JSON.parse((await exportFile(environment, 'logbook_json')).bytes);
+  return logFileSchema.parse(JSON.parse((await exportFile(environment, 'logbook_json')).bytes));
 }
 
 /** The rows as objects, keyed by column label. */

@@ -78,9 +78,9 @@ describe('notifications', () => {
     const { context, deploymentId, clock, stopAlerts, listTriggerTimes } = await createAlertEnvironment();
     await context.waitUntilIdle();
     clock.advanceMinutes(20);
-    const filing = fileSituationReport(context, deploymentId);
+    const pendingCommand = fileSituationReport(context, deploymentId);
     stopAlerts();
-    await Promise.all([filing, context.close()]);
+    await Promise.all([pendingCommand, context.close()]);
     expect((await listTriggerTimes('report'))[0]).toBe('13:20');
   });
 

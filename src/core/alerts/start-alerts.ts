@@ -37,7 +37,7 @@ async function applyDifference(
 }
 
 /**
- * Keeps the system's local notifications in step with the deadlines. Returns the function that stops the service;
+ * Keeps the system's local notifications synchronized with the deadlines. Returns the function that stops the service;
  * the notifications stay scheduled, so that they arrive while the app is locked.
  */
 export function startAlerts(context: CoreContext): () => void {

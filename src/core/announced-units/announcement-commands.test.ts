@@ -22,7 +22,11 @@ async function createAnnouncedDeployment(inputs = [ANNOUNCEMENT]) {
   const environment = await createTestDeployment();
   const { context, deploymentId } = environment;
   const ids = await announceUnits(context, deploymentId, inputs);
-  return { ...environment, ids, countExpected: () => countExpectedUnits(context.database, deploymentId) };
+  return {
+    ...environment,
+    ids,
+    getExpectedUnitCount: () => countExpectedUnits(context.database, deploymentId),
+  };
 }
 
 test('announced units are logged and paged, and count toward no strength', async () => {
@@ -52,7 +56,7 @@ test('announced units are logged and paged, and count toward no strength', async
 });
 
 test('an invalid or cancelled import announces nothing', async () => {
-  const { context, deploymentId, countExpected } = await createAnnouncedDeployment([]);
+  const { context, deploymentId, getExpectedUnitCount } = await createAnnouncedDeployment([]);
   const controller = new AbortController();
   const progress = { signal: controller.signal, onProgress: () => controller.abort() };
   await expect(announceUnits(context, deploymentId, [...MANY_ANNOUNCEMENTS, {}])).rejects.toMatchObject({
@@ -61,7 +65,7 @@ test('an invalid or cancelled import announces nothing', async () => {
   await expect(announceUnits(context, deploymentId, MANY_ANNOUNCEMENTS, progress)).rejects.toMatchObject({
     code: 'cancelled',
   });
-  expect(await countExpected()).toBe(0);
+  expect(await getExpectedUnitCount()).toBe(0);
 });
 
 test.each([
@@ -70,31 +74,30 @@ test.each([
   [{ callsign: ANNOUNCEMENT.callsign, org: 'THW' }, 1, { formation: null }],
   [{ callsign: 'Florian Sinzig 1/46' }, 1, { formation: null }],
 ])('the check-in %j leaves %i expected', async (input, expectedCount, expectedFields) => {
-  const { checkInTestUnit, countExpected } = await createAnnouncedDeployment();
+  const { checkInTestUnit, getExpectedUnitCount } = await createAnnouncedDeployment();
   expect(await checkInTestUnit(input)).toMatchObject(expectedFields);
-  expect(await countExpected()).toBe(expectedCount);
+  expect(await getExpectedUnitCount()).toBe(expectedCount);
 });
 
 test('a prefilled arrival keeps cleared fields empty, ignores a stale id, and can be undone', async () => {
-  const { context, deploymentId, checkInTestUnit, countExpected, ids } = await createAnnouncedDeployment();
+  const { context, deploymentId, checkInTestUnit, getExpectedUnitCount, ids } =
+    await createAnnouncedDeployment();
   const unit = await checkInTestUnit({}, { announcedUnitId: ids[0], isPrefilled: true });
-  expect([unit.contact_name, await countExpected()]).toEqual([null, 0]);
+  expect([unit.contact_name, await getExpectedUnitCount()]).toEqual([null, 0]);
   for (const announcedUnitId of [ids[0], 'unknown']) {
     expect((await checkInTestUnit({}, { announcedUnitId })).contact_name).toBeNull();
   }
   await voidUnit(context, deploymentId, unit.id);
-  expect(await countExpected()).toBe(1);
+  expect(await getExpectedUnitCount()).toBe(1);
 });
 
 test('cancels and restores only expected units', async () => {
-  const { context, deploymentId, checkInTestUnit, countExpected, ids } = await createAnnouncedDeployment([
-    ANNOUNCEMENT,
-    { org: 'THW' },
-  ]);
+  const { context, deploymentId, checkInTestUnit, getExpectedUnitCount, ids } =
+    await createAnnouncedDeployment([ANNOUNCEMENT, { org: 'THW' }]);
   await checkInTestUnit({ plate: 'AW-FW 46' });
   expect(await cancelAnnouncements(context, deploymentId, 'all')).toEqual([ids[1]]);
   expect(await restoreAnnouncements(context, deploymentId, ids)).toEqual([ids[1]]);
-  expect(await countExpected()).toBe(1);
+  expect(await getExpectedUnitCount()).toBe(1);
 });
 
 test('refuses to announce an expected or present unit', async () => {

@@ -16,7 +16,7 @@ import { archiveDeployment } from '../archive/archive-deployment';
 import { updateDeployment } from '../deployments/deployment-commands';
 import { getDeployment } from '../deployments/deployment-queries';
 import { saveDraft } from '../drafts/drafts';
-import { handOver } from '../handover/hand-over';
+import { handOverShift } from '../handover/hand-over';
 import { verifyChain } from '../hash-chain/verify-chain';
 import { addLogEntry, correctLogEntry } from '../logbook/entry-commands';
 import { saveMealPlan } from '../meals/save-meal-plan';
@@ -61,7 +61,7 @@ function listFilesWithPersonalData(dataDirectory) {
   });
 }
 
-async function typeNameEverywhere({ context, deploymentId, checkInTestUnit }) {
+async function writeNameToAllTextFields({ context, deploymentId, checkInTestUnit }) {
   await addLogEntry(context, deploymentId, { text: 'QUOELL (marabel@example.org) announces 0171/1234-5678' });
   await updateDeployment(context, deploymentId, fillFields('name incident_number address'));
   const unitFields = fillFields('org callsign home_station formation contact_name contact_phone notes');
@@ -102,7 +102,7 @@ async function typeNameEverywhere({ context, deploymentId, checkInTestUnit }) {
 test('a name typed into every free-text field is gone from all files and exports @req:anonymisation', async () => {
   const environment = await createTestDeployment();
   const { context, deploymentId, dataDirectory, ports } = environment;
-  const unit = await typeNameEverywhere(environment);
+  const unit = await writeNameToAllTextFields(environment);
   const { master_hash } = await archiveDeployment(context, deploymentId, {});
   await exportLog({ context, deploymentId });
   expect(listFilesWithPersonalData(dataDirectory)).toHaveLength(2);
@@ -142,7 +142,7 @@ test('a name typed into every free-text field is gone from all files and exports
 
 test('operational data survives a writer named Florian, and a repeat hides further terms @req:anonymisation', async () => {
   const { context, deploymentId, checkInTestUnit } = await createTestDeployment();
-  await handOver(context, (await createProfile(context, { name: 'Florian' })).id);
+  await handOverShift(context, (await createProfile(context, { name: 'Florian' })).id);
   const unit = await checkInTestUnit({ callsign: 'Florian Sinzig 1/46-1', plate: 'AW-FW 112' });
   const text =
     'Florian Sinzig 1/46-1 (AW-FW 112) 1/3/18/22 seit 14.03.2025 08:00 laut Leitstelle und Okonkwo';

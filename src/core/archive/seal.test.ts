@@ -6,7 +6,7 @@ import { createBackupBytes, previewBytes, restoreBytes } from '../../../test/sup
 import { executeRawSql, START_TIME } from '../../../test/support/test-context';
 import { formatError } from '../../i18n/errors/format-error';
 import { writeDeploymentState } from '../deployments/deployment-state';
-import { handOver } from '../handover/hand-over';
+import { handOverShift } from '../handover/hand-over';
 import { addLogEntry } from '../logbook/entry-commands';
 import { createProfile } from '../profiles/profile-commands';
 import { createTask } from '../tasks/task-commands';
@@ -20,10 +20,10 @@ const EXEMPT_COMMANDS = {
   restoreBackup: 'adds only entries that verify, and none verifies after the archive entry',
   createDeployment: 'writes a new deployment',
   createSuccessorDeployment: 'writes a new deployment',
-  handOver: 'skips archived deployments',
+  handOverShift: 'skips archived deployments',
 };
 
-function callsAny(source, functionNames) {
+function callsAnyFunction(source, functionNames) {
   return new RegExp(`\\b(${functionNames.join('|')})\\s*[(<]`).test(source);
 }
 
@@ -36,7 +36,7 @@ function listCommandNames(source) {
     previousSize = writingNames.size;
     for (const declaration of declarations) {
       const [, name] = /(?:function\*?|const|class) \W*(\w+)/.exec(declaration);
-      if (writingNames.has(name) || !callsAny(declaration, [...writingNames])) continue;
+      if (writingNames.has(name) || !callsAnyFunction(declaration, [...writingNames])) continue;
       writingNames.add(name);
       if (declaration.startsWith('export')) commandNames.push(name);
     }
@@ -136,7 +136,7 @@ test('every command fails with "Deployment sealed" and changes nothing @req:seal
     );
     expect.soft(outcome, name).toBe('Deployment sealed');
   }
-  await handOver(context, (await createProfile(context, { name: 'Next Writer' })).id);
+  await handOverShift(context, (await createProfile(context, { name: 'Next Writer' })).id);
 
   expect(await readTables()).toEqual(expectedTables);
 });

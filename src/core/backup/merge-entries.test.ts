@@ -35,7 +35,7 @@ async function mergeAllEntries(source, { context, deploymentId }) {
   return { mergeActions: extraEntries.map(({ mergeAction }) => mergeAction), mergedCount };
 }
 
-test('appends the picked entries backdated, with their original hashes', async () => {
+test('appends the selected entries backdated, with their original hashes', async () => {
   const { first, spare, deploymentId } = await setUpSpareDevice();
   const details = {
     callsign: 'Florian 7',

@@ -86,18 +86,18 @@ export function mergeExtraEntries(
   options: ProgressOptions = {},
 ): Promise<number> {
   const extraReplay = createReplay();
-  const pickedEntries: StoredEntry[] = [];
+  const selectedEntries: StoredEntry[] = [];
   let firstDifferingSeq: number | undefined;
 
   async function visitEntries(page: StoredEntry[]): Promise<void> {
     for (const entry of await selectMissingEntries(context.database, deploymentId, page)) {
       firstDifferingSeq ??= entry.seq;
       if (isEntryIntact(context, entry)) replayEntry(extraReplay, entry);
-      if (seqs.has(entry.seq)) pickedEntries.push(entry);
+      if (seqs.has(entry.seq)) selectedEntries.push(entry);
     }
   }
 
-  async function mergePickedEntries(): Promise<number> {
+  async function mergeSelectedEntries(): Promise<number> {
     await readBackup(
       backup,
       async ({ id }) => (id === deploymentId ? { visitEntries } : null),
@@ -106,16 +106,16 @@ export function mergeExtraEntries(
     if (firstDifferingSeq === undefined) return 0;
     const classifyEntry = await createMergeClassifier(context, deploymentId, firstDifferingSeq);
     let mergedCount = 0;
-    for (const entry of pickedEntries) {
+    for (const entry of selectedEntries) {
       throwIfCancelled(options.signal);
       const decision = applyLaterChanges(await classifyEntry(entry), extraReplay);
       if (!isMergeable(decision)) continue;
       await mergeEntry(context, entry, decision);
       mergedCount++;
-      options.onProgress?.(0.5 + (0.5 * mergedCount) / pickedEntries.length);
+      options.onProgress?.(0.5 + (0.5 * mergedCount) / selectedEntries.length);
     }
     return mergedCount;
   }
 
-  return context.trackWork(() => context.chainMutex.runExclusive(mergePickedEntries));
+  return context.trackWork(() => context.chainMutex.runExclusive(mergeSelectedEntries));
 }

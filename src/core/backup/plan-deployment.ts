@@ -124,7 +124,7 @@ export class DeploymentPlanner {
     if (decision.mergeAction !== 'altered') replayEntry(this.extraReplay, entry);
     const text = entry.text.slice(0, MAX_PREVIEW_TEXT_LENGTH).toWellFormed();
     this.extraEntries.push({ seq, occurred_at, subject, text, decision });
-    // Up to the checkpoint, a log that contains the checkpoint is the genuine one. Beyond it, nothing decides that.
+    // Up to the checkpoint, a log that contains the checkpoint is the genuine one. Beyond it, either log can be.
     if (!device.chainBreak || this.wouldDiscardIntactEntry || seq <= (device.checkpoint?.seq ?? 0)) return;
     const deviceEntry = await selectStoredEntries(context.database, section.id)
       .where('entry.seq', '=', seq)

@@ -112,19 +112,19 @@ test('leaves a diverged deployment unchanged, and lists the extra entries', asyn
   expect(await dumpTables(target.context)).toEqual(expectedDump);
 });
 
-test('changes nothing if either copy is anonymised, and brings no name back', async () => {
+test('changes nothing if either copy is anonymised, and restores no name', async () => {
   const source = await createSourceDevice();
   await source.checkInTestUnit({ org: 'Spedition Mara Test' });
   await archiveDeployment(source.context, source.deploymentId, {});
-  const namedBytes = await createBackupBytes(source.context);
+  const originalBytes = await createBackupBytes(source.context);
   const target = await createTargetDevice(source);
-  await restoreBytes(target.context, namedBytes);
+  await restoreBytes(target.context, originalBytes);
   const { earlierCopies } = await anonymiseDeployment(source.context, source.deploymentId);
   expect(earlierCopies).toMatchObject([{ type: 'backup' }]);
   const anonymisedBytes = await createBackupBytes(source.context);
 
   for (const [{ context }, bytes] of [
-    [source, namedBytes],
+    [source, originalBytes],
     [target, anonymisedBytes],
   ]) {
     const expectedDump = await dumpTables(context, BACKED_UP_TABLES);

@@ -25,7 +25,7 @@ const ALTERATIONS = [
 ];
 
 test.each(ALTERATIONS)(
-  'a good backup repairs the log and keeps later entries after: %s',
+  'an intact backup repairs the log and keeps later entries after: %s',
   async (statement) => {
     const { ports, context, deploymentId, checkInTestUnit } = await createSourceDevice();
     const bytes = await createBackupBytes(context);
@@ -43,10 +43,10 @@ test.each(ALTERATIONS)(
 );
 
 test.each([...ALTERATIONS, 'DELETE FROM deployments'])(
-  'a backup keeps all rows and the break, which a good backup then repairs, after: %s',
+  'a backup keeps all rows and the break, which an intact backup then repairs, after: %s',
   async (statement) => {
     const source = await createSourceDevice();
-    const goodBytes = await createBackupBytes(source.context);
+    const intactBytes = await createBackupBytes(source.context);
     const originalDump = await dumpTables(source.context);
     await executeRawSql(source.ports, statement);
     const expectedBreak = await getChainBreak(source.context, source.deploymentId);
@@ -60,7 +60,7 @@ test.each([...ALTERATIONS, 'DELETE FROM deployments'])(
     expect(await dumpTables(context, tables)).toEqual(await dumpTables(source.context, tables));
     expect(await getChainBreak(context, source.deploymentId)).toEqual(expectedBreak);
 
-    await restoreBytes(context, goodBytes);
+    await restoreBytes(context, intactBytes);
     expect(await dumpTables(context)).toEqual(originalDump);
     expect(await getChainBreak(context, source.deploymentId)).toBeNull();
   },
@@ -112,7 +112,7 @@ test('a diverged file does not replace the intact entries of a broken log that h
   expect(await dumpTables(context)).toEqual(expectedDump);
 });
 
-test('a newer file that is altered only where the device is intact passes no break on', async () => {
+test('a newer file that is altered only where the device is intact propagates no break', async () => {
   const source = await createSourceDevice();
   const { context } = await createTargetDevice(source);
   await restoreBytes(context, await createBackupBytes(source.context));

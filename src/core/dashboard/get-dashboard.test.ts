@@ -7,7 +7,7 @@ import { getDashboard } from './get-dashboard';
 
 const WARNING_MINUTES = 240;
 
-async function createDashboardTest() {
+async function createDashboardEnvironment() {
   const environment = await createTestDeployment();
   const { context, deploymentId, clock } = environment;
   return {
@@ -17,7 +17,7 @@ async function createDashboardTest() {
 }
 
 test('sums the present units in total, by status and by organization, with trailers apart @req:strength-totals @req:organizations', async () => {
-  const { context, deploymentId, checkInTestUnit, loadDashboard } = await createDashboardTest();
+  const { context, deploymentId, checkInTestUnit, loadDashboard } = await createDashboardEnvironment();
   await checkInTestUnit({ vehicle: 'LF 20', leaders: 1, subleaders: 2, crew: 6 });
   const deployedUnit = await checkInTestUnit({
     org: 'THW',
@@ -39,7 +39,7 @@ test('sums the present units in total, by status and by organization, with trail
 });
 
 test('nextChangeAtMs is the end of a rest period, then the moment a unit becomes overdue', async () => {
-  const { context, deploymentId, clock, checkInTestUnit, loadDashboard } = await createDashboardTest();
+  const { context, deploymentId, clock, checkInTestUnit, loadDashboard } = await createDashboardEnvironment();
   const restingUnit = await checkInTestUnit({ vehicle: 'LF 20' });
   const deployedUnit = await checkInTestUnit();
   await setRestPeriod(context, deploymentId, {

@@ -30,7 +30,7 @@ test.each([
       controller.subscribe(() => controller.getState().status !== 'running' && resolve());
     });
 
-    const completion = controller.startExport(
+    const exportPromise = controller.startExport(
       context,
       createJob(() => interruptExport(environment)),
     );
@@ -39,7 +39,7 @@ test.each([
     expect(sharedTexts).toEqual([]);
 
     await lock.unlockWithPin(PIN);
-    await completion;
+    await exportPromise;
     expect(sharedTexts).toEqual(['content']);
   },
 );

@@ -10,7 +10,7 @@ import { createDeployment } from '../deployments/deployment-commands';
 import { listLogEntries } from '../logbook/entry-queries';
 import { createProfile } from '../profiles/profile-commands';
 import { getActiveWriter } from '../profiles/profile-queries';
-import { handOver } from './hand-over';
+import { handOverShift } from './hand-over';
 
 const NEXT_WRITER = { name: 'Kim Sample', role: 'Night shift' };
 
@@ -21,10 +21,9 @@ async function listHandovers(context, deploymentId) {
 test('@req:handover names both writers and the head hash, once for a double tap', async () => {
   const { context, deploymentId } = await createTestDeployment();
   const nextWriter = await createProfile(context, NEXT_WRITER);
-  expect(await Promise.all([handOver(context, nextWriter.id), handOver(context, nextWriter.id)])).toEqual([
-    true,
-    false,
-  ]);
+  expect(
+    await Promise.all([handOverShift(context, nextWriter.id), handOverShift(context, nextWriter.id)]),
+  ).toEqual([true, false]);
 
   const [handover, firstEntry] = (await listLogEntries(context.database, deploymentId)).items;
   expect(handover).toMatchObject({
@@ -40,7 +39,7 @@ test('@req:handover is logged in every writable deployment and skips an archived
   const second = await createDeployment(context, { name: 'Storm' });
   const archived = await createDeployment(context, { name: 'Exercise' });
   await archiveDeployment(context, archived.id, {});
-  await handOver(context, (await createProfile(context, NEXT_WRITER)).id);
+  await handOverShift(context, (await createProfile(context, NEXT_WRITER)).id);
 
   expect(await listHandovers(context, deploymentId)).toHaveLength(1);
   expect(await listHandovers(context, second.id)).toHaveLength(1);
@@ -57,7 +56,7 @@ test('a failed write leaves the writer and every log as they were', async () => 
      BEGIN SELECT RAISE(ABORT, 'disk full'); END`,
   );
 
-  await expect(handOver(context, nextWriter.id)).rejects.toThrow();
+  await expect(handOverShift(context, nextWriter.id)).rejects.toThrow();
   expect(await getActiveWriter(context.database)).toEqual(writer);
   expect(await listHandovers(context, firstId)).toHaveLength(0);
 });
@@ -66,6 +65,6 @@ test('without a deployment it only switches the writer', async () => {
   const context = await openTestContext(createTestPorts().ports);
   await createProfile(context, { name: 'Alex Example' });
   const nextWriter = await createProfile(context, NEXT_WRITER);
-  expect(await handOver(context, nextWriter.id)).toBe(false);
+  expect(await handOverShift(context, nextWriter.id)).toBe(false);
   expect(await getActiveWriter(context.database)).toEqual(nextWriter);
 });

@@ -29,7 +29,7 @@ async function appendHandoverEntry(scope: CommandScope, nextWriter: WriterProfil
  * Makes `nextWriterId` the active writer. The writer applies to the whole device, so the previous one signs a handover
  * entry in every writable deployment. Returns whether any entry was written.
  */
-export function handOver(context: CoreContext, nextWriterId: string): Promise<boolean> {
+export function handOverShift(context: CoreContext, nextWriterId: string): Promise<boolean> {
   return runDeviceCommand(context, async ({ transaction, markChanged, openScope }) => {
     const nextWriter = await findProfile(transaction, nextWriterId);
     if (!nextWriter) throw new AppError('not_found', `No profile with id=${nextWriterId}`);

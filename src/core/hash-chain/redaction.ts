@@ -83,7 +83,7 @@ export function computeHashFromProofs(
     wordCount++;
     const proof = proofs[wordIndex];
     const isHidden = word === ANONYMISED_PLACEHOLDER;
-    // A proof of another length could absorb or donate characters of the word.
+    // With another proof length, characters could move between `proof` and `word` without changing the hash.
     if (typeof proof !== 'string' || !PROOF_PATTERN.test(proof) || (isHidden && !isFreeText)) return word;
     validProofCount++;
     return isHidden ? proof : computeSha256(proof + word);

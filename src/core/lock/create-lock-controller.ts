@@ -23,7 +23,7 @@ import { readWrappedKey, saveWrappedKey, unwrapCredentials } from './wrapped-key
 
 export function createLockController(ports: Ports): LockController {
   const { secureStore } = ports;
-  const { enterClosedState, unlock, ...stateMachine } = createLockStateMachine(ports);
+  const { enterClosedState, unlockDatabase, ...stateMachine } = createLockStateMachine(ports);
   const mutex = new Mutex();
   let activeDatabase: { fileName: string; pinLimiter: PinLimiter } | null = null;
 
@@ -67,7 +67,7 @@ export function createLockController(ports: Ports): LockController {
     validatePin(pin);
     const credentials = await createDatabaseFile(ports, pin);
     await loadActiveDatabase(credentials.fileName);
-    await unlock(credentials);
+    await unlockDatabase(credentials);
   }
 
   function authenticatePin(pin: string): Promise<DatabaseCredentials> {
@@ -75,10 +75,10 @@ export function createLockController(ports: Ports): LockController {
     return pinLimiter.runAttempt(() => unwrapCredentials(ports, fileName, pin));
   }
 
-  async function unlockWith(authenticate: () => Promise<DatabaseCredentials>): Promise<void> {
+  async function unlockWithCredentials(readCredentials: () => Promise<DatabaseCredentials>): Promise<void> {
     try {
-      const credentials = await authenticate();
-      if (stateMachine.getState().status !== 'unlocked') await unlock(credentials);
+      const credentials = await readCredentials();
+      if (stateMachine.getState().status !== 'unlocked') await unlockDatabase(credentials);
     } catch (error) {
       if (hasErrorCode(error, 'database_unavailable'))
         await enterClosedState({ status: 'unavailable', cause: 'database_unavailable' });
@@ -100,9 +100,9 @@ export function createLockController(ports: Ports): LockController {
     }),
     setUpPin: serializeCalls((pin) => createDatabase(pin, 'setup')),
     createNewDatabase: serializeCalls((pin) => createDatabase(pin, 'locked', 'unavailable')),
-    unlockWithPin: serializeCalls((pin) => unlockWith(() => authenticatePin(pin))),
+    unlockWithPin: serializeCalls((pin) => unlockWithCredentials(() => authenticatePin(pin))),
     unlockWithBiometrics: serializeCalls((promptText) =>
-      unlockWith(async () => {
+      unlockWithCredentials(async () => {
         const { fileName, pinLimiter } = getActiveDatabase();
         const credentials = await readBiometricCredentials(secureStore, fileName, promptText);
         await pinLimiter.resetFailureCount();

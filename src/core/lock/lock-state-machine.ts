@@ -18,7 +18,7 @@ interface LockStateMachine extends Pick<
 > {
   enterClosedState: (closedState: ClosedState) => Promise<void>;
   /** Enters `unlocked`, or enters `unavailable` and rethrows. */
-  unlock: (credentials: DatabaseCredentials) => Promise<void>;
+  unlockDatabase: (credentials: DatabaseCredentials) => Promise<void>;
 }
 
 export function createLockStateMachine(ports: Ports): LockStateMachine {
@@ -53,7 +53,7 @@ export function createLockStateMachine(ports: Ports): LockStateMachine {
     }
   }
 
-  async function lock(): Promise<void> {
+  async function lockDatabase(): Promise<void> {
     if ('context' in state) await replaceContext({ status: 'locked' });
     else await contextPool.waitUntilReleased();
   }
@@ -64,7 +64,7 @@ export function createLockStateMachine(ports: Ports): LockStateMachine {
     const backgroundRemainingMs = deadlines.getBackgroundRemainingMs();
     const idleRemainingMs = state.status === 'kiosk' ? 0 : deadlines.getIdleRemainingMs();
     const isIdle = idleRemainingMs <= 0;
-    if (backgroundRemainingMs < 0 || (isIdle && !isKioskEnabled)) return void lock();
+    if (backgroundRemainingMs < 0 || (isIdle && !isKioskEnabled)) return void lockDatabase();
     const timeoutMs = Math.min(backgroundRemainingMs + 1, isIdle ? Infinity : idleRemainingMs);
     if (timeoutMs !== Infinity) deadlineTimer = setTimeout(enforceDeadlines, timeoutMs);
     if (isIdle && state.status === 'unlocked') setState({ status: 'kiosk', context: state.context });
@@ -84,7 +84,7 @@ export function createLockStateMachine(ports: Ports): LockStateMachine {
     void replaceContext({ status: 'unavailable', cause: 'database_corrupt' });
   }
 
-  async function unlock(credentials: DatabaseCredentials): Promise<void> {
+  async function unlockDatabase(credentials: DatabaseCredentials): Promise<void> {
     const context = await contextPool.acquire(credentials).catch(async (error: unknown) => {
       const isTooNew = toAppError(error).code === 'database_too_new';
       await replaceContext({
@@ -117,8 +117,8 @@ export function createLockStateMachine(ports: Ports): LockStateMachine {
     getState: () => state,
     subscribe: stateChanges.subscribe,
     enterClosedState: replaceContext,
-    unlock,
-    lock,
+    unlockDatabase,
+    lock: lockDatabase,
     enforceDeadlines,
     recordUserActivity: deadlines.restartIdleTimeout,
     setKioskEnabled(isEnabled) {

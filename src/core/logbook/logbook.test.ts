@@ -5,7 +5,7 @@ import { formatBackdatingNote, formatWriter, listCorrectionNotes } from '../../i
 import { anonymiseDeployment } from '../anonymisation/anonymise-deployment';
 import { archiveDeployment } from '../archive/archive-deployment';
 import { createDeployment } from '../deployments/deployment-commands';
-import { handOver } from '../handover/hand-over';
+import { handOverShift } from '../handover/hand-over';
 import { createProfile } from '../profiles/profile-commands';
 import { getUnit } from '../units/get-unit';
 import { addLogEntry, correctLogEntry } from './entry-commands';
@@ -105,7 +105,7 @@ describe('listLogEntries', () => {
   test('combines the search with the filters by kind and writer, within one deployment', async () => {
     const { context, deploymentId, addEntry, listSeqs } = await createLogbook();
     await addEntry({ subject: 'Brücke gesperrt', sender: 'Leitstelle' });
-    await handOver(context, (await createProfile(context, { name: 'Kim Sample' })).id);
+    await handOverShift(context, (await createProfile(context, { name: 'Kim Sample' })).id);
     await addEntry({ text: 'BRUECKE frei, Tank 5%' });
     await correctLogEntry(context, deploymentId, 2, { text: 'Andere Brücke' });
     await addLogEntry(context, (await createDeployment(context, { name: 'Other' })).id, {
@@ -126,7 +126,7 @@ describe('listLogEntries', () => {
 test('an anonymised log shows writers by number and role, and the placeholder for sender and recipient', async () => {
   const { context, deploymentId, addEntry, getEntry } = await createLogbook();
   await addEntry({ text: 'Call back', sender: 'Mara Test' });
-  await handOver(context, (await createProfile(context, { name: 'Kim Sample' })).id);
+  await handOverShift(context, (await createProfile(context, { name: 'Kim Sample' })).id);
   await archiveDeployment(context, deploymentId, {});
   await anonymiseDeployment(context, deploymentId, {});
 

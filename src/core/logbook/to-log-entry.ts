@@ -12,7 +12,7 @@ export interface CorrectionLink {
 const KINDS_WITH_CORRESPONDENTS: readonly LogEntryKind[] = ['manual', 'correction', 'report'];
 
 export function toLogEntry(entry: StoredEntry, links: readonly CorrectionLink[]): LogEntry {
-  const isHidden = entry.personal_salt === null && KINDS_WITH_CORRESPONDENTS.includes(entry.kind);
+  const isAnonymised = entry.personal_salt === null && KINDS_WITH_CORRESPONDENTS.includes(entry.kind);
   const flaggedNames = entry.flagged_names && parseJsonColumn(entry.flagged_names);
   return {
     id: entry.id,
@@ -23,8 +23,8 @@ export function toLogEntry(entry: StoredEntry, links: readonly CorrectionLink[])
     kind: entry.kind,
     subject: entry.subject,
     text: entry.text,
-    sender: isHidden ? ANONYMISED_PLACEHOLDER : entry.sender,
-    recipient: isHidden ? ANONYMISED_PLACEHOLDER : entry.recipient,
+    sender: isAnonymised ? ANONYMISED_PLACEHOLDER : entry.sender,
+    recipient: isAnonymised ? ANONYMISED_PLACEHOLDER : entry.recipient,
     medium: entry.medium,
     control_mark: entry.control_mark,
     flagged_names: Array.isArray(flaggedNames) ? flaggedNames.map(String) : [],

@@ -1,6 +1,6 @@
 import { createFieldError, parseInput } from '../../domain/input/parse-input';
 import { hasOrganizationName } from '../../domain/organizations/match-organization';
-import { abbreviateName, type Organization } from '../../domain/organizations/organization';
+import { abbreviateOrganizationName, type Organization } from '../../domain/organizations/organization';
 import { organizationSchema, type OrganizationInput } from '../../domain/organizations/organization-schema';
 import { getLanguage, type CoreContext } from '../context';
 import { listOrganizations } from './organization-queries';
@@ -13,7 +13,7 @@ export async function saveOrganization(
 ): Promise<Organization> {
   const { name, abbreviation, color } = parseInput(organizationSchema, input);
   const id = organizationId ?? context.ports.cryptoProvider.createUuid();
-  const organization = { id, name, abbreviation: abbreviation || abbreviateName(name), color };
+  const organization = { id, name, abbreviation: abbreviation || abbreviateOrganizationName(name), color };
   await context.runTransaction(['organizations'], async (transaction) => {
     const organizations = await listOrganizations(transaction, getLanguage(context));
     const conflict = organizations.find((other) => other.id !== id && hasOrganizationName(other, name));

@@ -39,11 +39,11 @@ export function composeReport(situation: Situation, input: ReportInput, language
     .map((section) => `${formatSectionTitle(section.id, language)}\n${section.text}`)
     .join('\n\n');
   if (text.length > MAX_LONG_TEXT_LENGTH) {
-    const longest = sections.reduce((first, second) =>
+    const longestSection = sections.reduce((first, second) =>
       second.text.length > first.text.length ? second : first,
     );
-    const max = Math.max(0, longest.text.length - (text.length - MAX_LONG_TEXT_LENGTH));
-    throw createFieldError(`edits.${longest.id}`, 'text_too_long', { max });
+    const max = Math.max(0, longestSection.text.length - (text.length - MAX_LONG_TEXT_LENGTH));
+    throw createFieldError(`edits.${longestSection.id}`, 'text_too_long', { max });
   }
   const subject = joinLogText([
     situation.deployment.is_exercise && messages.exercise,

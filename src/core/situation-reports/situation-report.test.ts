@@ -93,13 +93,13 @@ describe('fileSituationReport', () => {
     clock.advanceMinutes(30);
     await checkInTestUnit({ occurred_at: '2025-03-14T11:50:00+01:00' });
     await voidUnit(context, deploymentId, (await checkInTestUnit()).id, {});
-    const dispatch = (unit) =>
+    const dispatchUnit = (unit) =>
       changeUnitStatus(context, deploymentId, { unit_ids: [unit.id], status: 'deployed' });
-    const checkOut = (unit) => checkOutUnits(context, deploymentId, { unit_ids: [unit.id] });
-    await undoChange(context, deploymentId, await dispatch(units[0]));
-    await checkOut(units[0]);
-    await dispatch(units[1]);
-    await undoChange(context, deploymentId, await checkOut(units[1]));
+    const checkOutUnit = (unit) => checkOutUnits(context, deploymentId, { unit_ids: [unit.id] });
+    await undoChange(context, deploymentId, await dispatchUnit(units[0]));
+    await checkOutUnit(units[0]);
+    await dispatchUnit(units[1]);
+    await undoChange(context, deploymentId, await checkOutUnit(units[1]));
     await createTask(context, deploymentId, { title: 'Already deployed', unit_ids: [units[1].id] });
 
     const { subject, text } = await fileSituationReport(context, deploymentId);

@@ -24,19 +24,19 @@ test('completion keeps a defect and restores the other unit @req:task-assignment
 
 test('refuses a second open task for one unit, and writes nothing @req:task-assignment', async () => {
   const scenario = await createUnitScenario();
-  const [freeId, assignedId] = await scenario.checkInTestUnits(2);
+  const [unassignedId, assignedId] = await scenario.checkInTestUnits(2);
   await scenario.createTask({ title: 'First', unit_ids: [assignedId] });
   const emptyTask = await scenario.createTask({ title: 'Second' });
   const expectedError = { code: 'unit_already_assigned', parameters: { unit_number: 2 } };
 
-  await expect(scenario.createTask({ title: 'Third', unit_ids: [freeId, assignedId] })).rejects.toMatchObject(
-    expectedError,
-  );
+  await expect(
+    scenario.createTask({ title: 'Third', unit_ids: [unassignedId, assignedId] }),
+  ).rejects.toMatchObject(expectedError);
   await expect(scenario.assignUnits(emptyTask.id, { unit_ids: [assignedId] })).rejects.toMatchObject(
     expectedError,
   );
   expect(await scenario.listTasks({ state: 'all' })).toHaveLength(2);
-  expect(await scenario.getUnit(freeId)).toMatchObject({ status: 'resting' });
+  expect(await scenario.getUnit(unassignedId)).toMatchObject({ status: 'resting' });
 });
 
 test('a released, a checked-out and a remaining unit each get their own time @req:tasks', async () => {

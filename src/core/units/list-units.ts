@@ -77,12 +77,12 @@ function selectMatchingUnits(
 }
 
 function buildSortExpression(sort: UnitSortOrder, now: Date): RawBuilder<unknown> {
-  const longestWait = sql`unixepoch(coalesce(deployed_since, status_since)), unit_number`;
+  const waitingTimeOrder = sql`unixepoch(coalesce(deployed_since, status_since)), unit_number`;
   return {
     number: sql`unit_number`,
     newest: sql`unit_number DESC`,
-    longest_wait: longestWait,
-    availability: sql`${buildAvailableCondition(now)} DESC, status != 'resting', status != 'deployed', ${longestWait}`,
+    longest_wait: waitingTimeOrder,
+    availability: sql`${buildAvailableCondition(now)} DESC, status != 'resting', status != 'deployed', ${waitingTimeOrder}`,
   }[sort];
 }
 

@@ -68,7 +68,7 @@ test('refuses a time before the arrival or the previous change, but not one in t
   expect(await scenario.getUnit(unit_ids[0])).toMatchObject({ status_since: '2025-03-14T13:00:40+01:00' });
 });
 
-test('after a clock that ran ahead is set right, timers follow the new clock', async () => {
+test('after a clock that ran ahead is corrected, timers follow the new clock', async () => {
   const scenario = await createUnitScenario();
   const unit_ids = await scenario.checkInTestUnits(1);
   scenario.clock.setNow('2030-01-01T00:00:00Z');

@@ -42,14 +42,14 @@ test('a checkout that spans several entries is undone as a whole @req:batch-chec
 test('a checkout cannot be undone once the unit has checked in again', async () => {
   const scenario = await createUnitScenario();
   const unitWithPlate = await scenario.checkInTestUnit({ plate: 'ABC123' });
-  const unitOnFoot = await scenario.checkInTestUnit();
-  const plateReceipt = await scenario.checkOutUnits({ unit_ids: [unitWithPlate.id] });
-  const footReceipt = await scenario.checkOutUnits({ unit_ids: [unitOnFoot.id] });
+  const unitWithoutPlate = await scenario.checkInTestUnit();
+  const receiptWithPlate = await scenario.checkOutUnits({ unit_ids: [unitWithPlate.id] });
+  const receiptWithoutPlate = await scenario.checkOutUnits({ unit_ids: [unitWithoutPlate.id] });
   await scenario.checkInTestUnit({ plate: 'ABC 123' });
-  await scenario.checkInTestUnit({}, { previousUnitId: unitOnFoot.id });
+  await scenario.checkInTestUnit({}, { previousUnitId: unitWithoutPlate.id });
 
-  await expect(scenario.undoChange(plateReceipt)).rejects.toMatchObject({ code: 'undo_conflict' });
-  await expect(scenario.undoChange(footReceipt)).rejects.toMatchObject({ code: 'undo_conflict' });
+  await expect(scenario.undoChange(receiptWithPlate)).rejects.toMatchObject({ code: 'undo_conflict' });
+  await expect(scenario.undoChange(receiptWithoutPlate)).rejects.toMatchObject({ code: 'undo_conflict' });
 });
 
 test('a voided unit counts nowhere until the voiding is undone', async () => {

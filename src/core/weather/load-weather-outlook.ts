@@ -33,9 +33,10 @@ async function refreshCache(
   source: WeatherSource,
 ): Promise<WeatherCache> {
   const now = getNow(context);
-  const stored = await weatherCacheValue.read(context.database);
-  const isUsable = stored?.deployment_id === deploymentId && stored.lat === lat && stored.lon === lon;
-  if (isUsable && getHourIndex(stored.fetched_at) === getHourIndex(now)) return stored;
+  const storedCache = await weatherCacheValue.read(context.database);
+  const isUsable =
+    storedCache?.deployment_id === deploymentId && storedCache.lat === lat && storedCache.lon === lon;
+  if (isUsable && getHourIndex(storedCache.fetched_at) === getHourIndex(now)) return storedCache;
   try {
     const hours = weatherHourSchema.array().parse(await source.getHourly(lat, lon));
     const cache = { deployment_id: deploymentId, lat, lon, fetched_at: now, hours };
@@ -43,7 +44,7 @@ async function refreshCache(
     await context.runTransaction([], (transaction) => weatherCacheValue.write(transaction, cache));
     return cache;
   } catch (error) {
-    if (isUsable) return stored;
+    if (isUsable) return storedCache;
     throw error;
   }
 }

@@ -27,7 +27,7 @@ function listOrganizationNames(): string[] {
 }
 
 /** Adds "Schmitz/ 0171 1234567" for "Schmitz/0171 1234567", where the name is not a word of its own. */
-function addDetachedNames(names: Iterable<string>): Set<string> {
+function includeSeparatedNames(names: Iterable<string>): Set<string> {
   return new Set([...names].flatMap((name) => [name, name.replace(/(?<![\d ])(?=\+\d|0\d{3})/g, ' ')]));
 }
 
@@ -77,12 +77,12 @@ export function deriveTerms(sources: TermSources): Term[] {
     }
   }
 
-  for (const name of addDetachedNames(sources.personNames))
+  for (const name of includeSeparatedNames(sources.personNames))
     addName(
       name,
       tokenizeText(name).filter((token) => !unitTokens.has(token)),
     );
-  for (const name of addDetachedNames(sources.correspondents))
+  for (const name of includeSeparatedNames(sources.correspondents))
     addName(
       name,
       tokenizeText(hideOrganizations(name)).filter((token) => !contextTokens.has(token)),

@@ -68,12 +68,15 @@ test.each([
 });
 
 test('parses every strength that the steppers can format', () => {
-  const count = fc.oneof(fc.nat(9), fc.nat(999));
+  const countArbitrary = fc.oneof(fc.nat(9), fc.nat(999));
   fc.assert(
-    fc.property(fc.record({ leaders: count, subleaders: count, crew: count }), (strength) => {
-      fc.pre(Object.values(strength).some(Boolean));
-      expect(parseStrength(formatStrengthInput(strength))).toEqual(strength);
-    }),
+    fc.property(
+      fc.record({ leaders: countArbitrary, subleaders: countArbitrary, crew: countArbitrary }),
+      (strength) => {
+        fc.pre(Object.values(strength).some(Boolean));
+        expect(parseStrength(formatStrengthInput(strength))).toEqual(strength);
+      },
+    ),
     { seed: 7, numRuns: 2000, examples: [[{ leaders: 1, subleaders: 8, crew: 9 }]] },
   );
 });

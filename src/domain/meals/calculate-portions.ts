@@ -14,7 +14,7 @@ export interface MealComponent {
 }
 
 export function calculateComponents(menu: Menu): MealComponent[] {
-  const sums = new Map<string, { portionCount: number; totalGrams: number }>();
+  const sumsByIngredientId = new Map<string, { portionCount: number; totalGrams: number }>();
   for (const { dish_id, serving_count } of menu.dishes) {
     const dish = getDish(dish_id);
     const groups = [
@@ -24,14 +24,14 @@ export function calculateComponents(menu: Menu): MealComponent[] {
     ].filter(({ personCount }) => personCount > 0);
     for (const { dishId, personCount } of groups) {
       for (const { ingredient_id, per_person_g } of getDish(dishId).portions) {
-        const sum = sums.get(ingredient_id) ?? { portionCount: 0, totalGrams: 0 };
+        const sum = sumsByIngredientId.get(ingredient_id) ?? { portionCount: 0, totalGrams: 0 };
         sum.portionCount += personCount * serving_count;
         sum.totalGrams += personCount * serving_count * per_person_g;
-        sums.set(ingredient_id, sum);
+        sumsByIngredientId.set(ingredient_id, sum);
       }
     }
   }
-  return [...sums].map(([ingredientId, { portionCount, totalGrams }]) => ({
+  return [...sumsByIngredientId].map(([ingredientId, { portionCount, totalGrams }]) => ({
     ingredient: getIngredient(ingredientId),
     portionCount: Math.ceil((portionCount * (100 + menu.reserve_percent)) / 100),
     portionGrams: totalGrams / portionCount,

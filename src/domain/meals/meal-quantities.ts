@@ -7,10 +7,10 @@ export function getUnitWeightGrams({ display_unit, piece_weight_g }: ItemUnit): 
   return display_unit === 'piece' ? (piece_weight_g ?? 1) : 1000;
 }
 
-/** Rounds up to whole pieces, or to 10 g, so that a plan never falls short. */
+/** Rounds up to whole pieces, or to 10 g, so that the result is never below `totalGrams`. */
 export function roundUpTotal(totalGrams: number, unit: ItemUnit): number {
   const stepGrams = unit.display_unit === 'piece' ? getUnitWeightGrams(unit) : 10;
-  // toFixed removes the floating-point excess of products such as 100 * 1.1.
+  // toFixed removes the rounding error of products such as 100 * 1.1.
   return Math.ceil(Number((totalGrams / stepGrams).toFixed(6))) * stepGrams;
 }
 

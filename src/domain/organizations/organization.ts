@@ -42,7 +42,7 @@ export function getNextColor(organizationCount: number): string {
 }
 
 /** The initials of several words, or the start of one. */
-export function abbreviateName(name: string): string {
+export function abbreviateOrganizationName(name: string): string {
   const words = name.match(/[\p{L}\p{N}]+/gu) ?? [name];
   const letters = words.length > 1 ? words.map((word) => [...word][0]) : [...words[0]];
   return letters
@@ -52,7 +52,7 @@ export function abbreviateName(name: string): string {
 }
 
 export function buildOrganization(id: string, name: string, organizationCount: number): Organization {
-  return { id, name, abbreviation: abbreviateName(name), color: getNextColor(organizationCount) };
+  return { id, name, abbreviation: abbreviateOrganizationName(name), color: getNextColor(organizationCount) };
 }
 
 /** The seeded organization with `key`, under its current name in `organizations`. */

@@ -7,7 +7,7 @@ export function createDamagedError(reason: string, cause?: unknown): AppError {
 }
 
 /** A key of a code table, or free text. */
-export type Term = number | string;
+export type CodedValue = number | string;
 
 /** Reads the primitive types of the EEB wire format. Throws `scan_damaged` past the end. */
 export class ByteReader {
@@ -52,7 +52,7 @@ export class ByteReader {
     return new TextDecoder().decode(this.readBytes(this.readVarint()));
   }
 
-  readTerm(): Term {
+  readCodedValue(): CodedValue {
     return this.readVarint() || this.readString();
   }
 

@@ -1,32 +1,34 @@
 import codeTables from '../../../assets/data/eeb-code-tables.json';
 import { toCompactKey } from '../input/text';
-import type { Term } from './byte-reader';
-import type { UnitRecord } from './read-record';
+import type { CodedValue } from './byte-reader';
+import type { EebUnitRecord } from './read-record';
 import type { CallsignRecord } from './record-parts';
 
 const THW_ORGANIZATION_CODE = 1;
 
-interface TermText {
+interface CodeLabel {
   short: string;
   name?: string;
 }
 
-function resolveTerm(term: Term, table: Record<string, TermText>): TermText {
-  return typeof term === 'string' ? { short: term } : (table[term] ?? { short: `#${term}` });
+function resolveCodedValue(value: CodedValue, table: Record<string, CodeLabel>): CodeLabel {
+  return typeof value === 'string' ? { short: value } : (table[value] ?? { short: `#${value}` });
 }
 
-export function getOrganizationLabel({ organizationCode }: UnitRecord): string {
+export function getOrganizationLabel({ organizationCode }: EebUnitRecord): string {
   const labels: Record<string, string> = codeTables.organizations;
   return labels[organizationCode] ?? `#${organizationCode}`;
 }
 
-export function getUnitType({ type, organizationCode }: UnitRecord): TermText {
-  return resolveTerm(type, organizationCode === THW_ORGANIZATION_CODE ? codeTables.thw_unit_types : {});
+export function getUnitType({ type, organizationCode }: EebUnitRecord): CodeLabel {
+  return resolveCodedValue(type, organizationCode === THW_ORGANIZATION_CODE ? codeTables.thw_unit_types : {});
 }
 
-export function getVehicleType(type: Term, { organizationCode }: UnitRecord): string {
-  return resolveTerm(type, organizationCode === THW_ORGANIZATION_CODE ? codeTables.thw_vehicle_types : {})
-    .short;
+export function getVehicleType(type: CodedValue, { organizationCode }: EebUnitRecord): string {
+  return resolveCodedValue(
+    type,
+    organizationCode === THW_ORGANIZATION_CODE ? codeTables.thw_vehicle_types : {},
+  ).short;
 }
 
 export function isCodedTrailerType(type: string): boolean {
@@ -38,7 +40,7 @@ export function isCodedTrailerType(type: string): boolean {
 /** The THW sections of Berlin, Hamburg and Cologne use the city's name and a section number. */
 function listCityCallsignParts(
   numbers: readonly number[],
-  { organizationCode, homeLevel }: UnitRecord,
+  { organizationCode, homeLevel }: EebUnitRecord,
 ): string[] | null {
   const sections = organizationCode === THW_ORGANIZATION_CODE ? codeTables.thw_city_callsigns : [];
   const section =
@@ -52,13 +54,13 @@ function listCityCallsignParts(
   return [section.city, paddedNumbers.join('/')];
 }
 
-export function formatCallsign({ prefix, location, numbers }: CallsignRecord, unit: UnitRecord): string {
+export function formatCallsign({ prefix, location, numbers }: CallsignRecord, unit: EebUnitRecord): string {
   const cityParts = location === null ? listCityCallsignParts(numbers, unit) : null;
   const parts = cityParts ?? [
     location ?? unit.homeLevel.name.trim().replace(/\([^()]*\)$/, ''),
     numbers.join('/'),
   ];
-  return [resolveTerm(prefix, codeTables.callsign_prefixes).short, ...parts]
+  return [resolveCodedValue(prefix, codeTables.callsign_prefixes).short, ...parts]
     .map((part) => part.trim())
     .filter(Boolean)
     .join(' ');

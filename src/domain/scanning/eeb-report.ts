@@ -1,5 +1,5 @@
 import { formatCallsign, getOrganizationLabel, getUnitType, getVehicleType } from './code-tables';
-import type { EebRecord, Mission, UnitRecord } from './read-record';
+import type { EebRecord, Mission, EebUnitRecord } from './read-record';
 import { CONTACT_KIND, type Needs, type VehicleRecord } from './record-parts';
 import { summarizePersonnel, type PersonnelSummary } from './summarize-personnel';
 
@@ -28,25 +28,27 @@ export interface EebReport extends PersonnelSummary {
 const WORD_CHARACTER_PATTERN = /[\p{L}\p{N}]/u;
 
 function containsPhrase(text: string, phrase: string): boolean {
-  const pieces = text.toLowerCase().split(phrase.toLowerCase());
-  return pieces
+  const substrings = text.toLowerCase().split(phrase.toLowerCase());
+  return substrings
     .slice(1)
-    .some((after, index) => !WORD_CHARACTER_PATTERN.test(`${pieces[index]?.slice(-1)}${after.slice(0, 1)}`));
+    .some(
+      (after, index) => !WORD_CHARACTER_PATTERN.test(`${substrings[index]?.slice(-1)}${after.slice(0, 1)}`),
+    );
 }
 
-function getUnitName(unit: UnitRecord): string {
+function buildSheetUnitName(unit: EebUnitRecord): string {
   const { short, name = short } = getUnitType(unit);
   const parts = [
     unit.organizationName?.trim() || getOrganizationLabel(unit),
     unit.homeLevel.name.trim(),
     name.trim(),
   ];
-  let keptParts: string[] = [];
+  let distinctParts: string[] = [];
   for (const part of parts) {
-    if (!part || keptParts.some((keptPart) => containsPhrase(keptPart, part))) continue;
-    keptParts = [...keptParts.filter((keptPart) => !containsPhrase(part, keptPart)), part];
+    if (!part || distinctParts.some((earlierPart) => containsPhrase(earlierPart, part))) continue;
+    distinctParts = [...distinctParts.filter((earlierPart) => !containsPhrase(part, earlierPart)), part];
   }
-  return keptParts.join(' ');
+  return distinctParts.join(' ');
 }
 
 export function buildEebReport(record: EebRecord, isTemplate: boolean): EebReport {
@@ -70,7 +72,7 @@ export function buildEebReport(record: EebRecord, isTemplate: boolean): EebRepor
     is_individual: unit.isIndividual,
     is_counts_only: personnel.isCountsOnly,
     modified_at: record.modifiedAt,
-    unit_name: getUnitName(unit),
+    unit_name: buildSheetUnitName(unit),
     organization: {
       code: unit.organizationCode,
       label: getOrganizationLabel(unit),

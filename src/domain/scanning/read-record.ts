@@ -1,7 +1,7 @@
 import type { Strength } from '../entities/unit';
 import { AppError } from '../errors/app-error';
 import { DAY_MS, MINUTE_MS } from '../time/timestamp';
-import { ByteReader, createDamagedError, type Term } from './byte-reader';
+import { ByteReader, createDamagedError, type CodedValue } from './byte-reader';
 import {
   readLevel,
   readNeeds,
@@ -18,11 +18,11 @@ const MAX_SCHEMA_VERSION = 13;
 const EPOCH_MS = Date.UTC(2020, 0, 1);
 const ZONED_TIME_LENGTH = 3;
 
-export interface UnitRecord {
+export interface EebUnitRecord {
   organizationCode: number;
   organizationName: string | null;
   isIndividual: boolean;
-  type: Term;
+  type: CodedValue;
   siteReference: number | null;
   /** The lowest level of the hierarchy. */
   homeLevel: LevelRecord;
@@ -49,7 +49,7 @@ export interface PersonnelRecord {
 export interface EebRecord {
   version: number;
   modifiedAt: string;
-  unit: UnitRecord;
+  unit: EebUnitRecord;
   mission: Mission;
   personnel: PersonnelRecord;
   vehicles: VehicleRecord[];
@@ -82,14 +82,14 @@ function readHomeLevel(reader: ByteReader): LevelRecord {
   return reader.readList(() => readLevel(reader))[0] ?? { name: legacyName, abbreviation: '' };
 }
 
-function readUnit(reader: ByteReader): UnitRecord {
+function readUnit(reader: ByteReader): EebUnitRecord {
   const organizationCode = reader.readByte();
   const flags = reader.readByte();
   return {
     organizationCode,
     isIndividual: Boolean(flags & 0x04),
     organizationName: flags & 0x01 ? reader.readString() : null,
-    type: reader.readTerm(),
+    type: reader.readCodedValue(),
     siteReference: flags & 0x02 ? reader.readVarint() : null,
     homeLevel: flags & 0x02 ? { name: '', abbreviation: '' } : readHomeLevel(reader),
   };

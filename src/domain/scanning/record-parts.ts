@@ -1,4 +1,4 @@
-import type { ByteReader, Term } from './byte-reader';
+import type { ByteReader, CodedValue } from './byte-reader';
 
 // Fields have no tags or lengths, so each one is read, in wire order, even if it is discarded.
 
@@ -27,14 +27,14 @@ export interface PersonRecord {
 }
 
 export interface CallsignRecord {
-  prefix: Term;
+  prefix: CodedValue;
   /** Null stands for the unit's location. */
   location: string | null;
   numbers: number[];
 }
 
 export interface VehicleRecord {
-  type: Term;
+  type: CodedValue;
   plate: string;
   callsign: CallsignRecord | null;
   special_equipment: string | null;
@@ -53,7 +53,7 @@ export interface Needs {
 
 export function readLevel(reader: ByteReader): LevelRecord {
   const flags = reader.readByte();
-  reader.readTerm(); // level_type
+  reader.readCodedValue(); // level_type
   const name = reader.readString();
   if (flags & 0x01) reader.readDigits(); // phone
   if (flags & 0x02) reader.readString(); // email
@@ -79,16 +79,16 @@ export function readPerson(reader: ByteReader, version: number): PersonRecord {
   const diet = version >= 3 ? reader.readByte() : 0;
   if (version >= 8) reader.readList(() => reader.readByte()); // additional_licenses
   if (version >= 10) reader.readString(); // home_station
-  reader.readList(() => reader.readTerm()); // functions
+  reader.readList(() => reader.readCodedValue()); // functions
   const contacts = reader.readList(() => readContact(reader));
-  reader.readList(() => reader.readTerm()); // qualifications
+  reader.readList(() => reader.readCodedValue()); // qualifications
   return { name, gender: (attributes >> 4) & 0x03, role: attributes >> 6, diet, contacts };
 }
 
 function readCallsign(reader: ByteReader): CallsignRecord {
   const usesUnitLocation = reader.readByte() === 1;
   return {
-    prefix: reader.readTerm(),
+    prefix: reader.readCodedValue(),
     location: usesUnitLocation ? null : reader.readString(),
     numbers: reader.readList(() => reader.readByte()),
   };
@@ -96,7 +96,7 @@ function readCallsign(reader: ByteReader): CallsignRecord {
 
 export function readVehicle(reader: ByteReader): VehicleRecord {
   const flags = reader.readByte();
-  const type = reader.readTerm();
+  const type = reader.readCodedValue();
   if (flags & 0x10) reader.readVarint(); // legacy_plate_number
   return {
     type,

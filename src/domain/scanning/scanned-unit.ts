@@ -28,7 +28,7 @@ function buildNotes({ unit_name, vehicles, notes }: EebReport): string {
   return [unit_name, ...equipmentLines, notes].filter(Boolean).join('\n');
 }
 
-function listVehicles({ vehicles }: EebReport): VehicleFormValues[] {
+function listSheetVehicles({ vehicles }: EebReport): VehicleFormValues[] {
   return vehicles.map(({ type, plate, seat_count }) =>
     seat_count === 0 || isCodedTrailerType(type) ? { type, plate, is_trailer: true } : { type, plate },
   );
@@ -38,7 +38,7 @@ function listVehicles({ vehicles }: EebReport): VehicleFormValues[] {
 export function toSheetUpdate(report: EebReport): Partial<UnitFields> {
   const { total, ...strength } = report.strength;
   const { callsign, needs, diet, contact } = report;
-  const vehicles = toVehicles(listVehicles(report));
+  const vehicles = toVehicles(listSheetVehicles(report));
   return {
     ...(callsign && { callsign }),
     ...(vehicles.length > 0 && { vehicles }),

@@ -21,7 +21,7 @@ interface Climatology {
 
 const MAX_STATION_DISTANCE_METERS = 150_000;
 
-/** An inline require keeps the table out of the start of the app. */
+/** An inline require defers loading the table until its first use. */
 function loadClimatology(): Climatology {
   return require('../../../assets/data/climatology.json');
 }

@@ -32,7 +32,7 @@ export interface Forecast {
   periods: ForecastPeriod[];
 }
 
-function allowBlank(schema: z.ZodType<number>): z.ZodType<number | null> {
+function createOptionalSchema(schema: z.ZodType<number>): z.ZodType<number | null> {
   return z.preprocess((text) => String(text ?? '').trim() || null, schema.nullable());
 }
 
@@ -45,8 +45,8 @@ export function createForecast(
     until: timestampSchema.default(toTimestamp(Date.parse(now) + OUTLOOK_HOUR_COUNT * HOUR_MS)),
     condition: z.enum(WEATHER_CONDITIONS),
     temperature: createDecimalSchema(units.fromCelsius(-60), units.fromCelsius(60)),
-    wind_speed: allowBlank(createDecimalSchema(0, 400)),
-    precip_prob: allowBlank(createIntegerSchema(0, 100)),
+    wind_speed: createOptionalSchema(createDecimalSchema(0, 400)),
+    precip_prob: createOptionalSchema(createIntegerSchema(0, 100)),
   });
   const openEndedIndex = inputs.slice(0, -1).findIndex(({ until }) => !until);
   if (openEndedIndex >= 0) throw createFieldError(`periods.${openEndedIndex}.until`, 'value_required');

@@ -57,7 +57,7 @@ test('a stalled connection is closed after 10 s, while others are served', async
   expect(await listUnits()).toHaveLength(1);
 });
 
-test('the 65th connection is refused with the limit, unless a stalled one can give way', async () => {
+test('the 65th connection is refused with the limit, unless a stalled one can be evicted', async () => {
   const { openSocket, postCheckIn } = await startTestServer();
   installFakeTimers();
   const connections = [];

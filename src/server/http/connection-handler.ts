@@ -6,7 +6,7 @@ import { createRequestParser } from './request-parser';
 
 const MAX_CONNECTION_COUNT = 64;
 const CONNECTION_TIMEOUT_MS = 10_000;
-/** At the connection limit, a connection that has waited this long for its client gives way to a new one. */
+/** At the connection limit, a connection that has waited this long for its client is evicted for a new one. */
 const STALL_THRESHOLD_MS = 1000;
 
 export type ConnectionAddresses = Pick<TcpConnection, 'remoteAddress' | 'localAddress'>;
@@ -52,7 +52,7 @@ function serveConnection(
     connection.end(encodeResponse(response, request?.method));
   }
 
-  async function answerRequest(request: HttpRequest): Promise<void> {
+  async function processRequest(request: HttpRequest): Promise<void> {
     enterPhase('handling');
     const response = await handleRequest(request, {
       remoteAddress: normalizeAddress(connection.remoteAddress),
@@ -66,7 +66,7 @@ function serveConnection(
     if (phase !== 'reading') return;
     try {
       const request = parseChunk(bytes);
-      if (request) void answerRequest(request);
+      if (request) void processRequest(request);
     } catch (error) {
       sendResponse(createErrorResponse(toAppError(error)));
     }

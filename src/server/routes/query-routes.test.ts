@@ -18,10 +18,11 @@ test('the state sums the present units, and its ETag follows each change @req:la
     vehicle_count: 1,
     organizations: [{ abbreviation: 'FW' }, { abbreviation: 'THW' }],
   });
-  const revalidate = () => sendRequest('/api/state', { headers: { 'If-None-Match': headers.get('ETag') } });
-  expect(await revalidate()).toMatchObject({ status: 304, text: '' });
+  const revalidateState = () =>
+    sendRequest('/api/state', { headers: { 'If-None-Match': headers.get('ETag') } });
+  expect(await revalidateState()).toMatchObject({ status: 304, text: '' });
   await updateUnit(getContext(), deploymentId, unit.id, { callsign: 'Florian 2' });
-  expect((await revalidate()).status).toBe(200);
+  expect((await revalidateState()).status).toBe(200);
 });
 
 test('twenty clients share one load of each resource per change', async () => {
@@ -50,16 +51,16 @@ test('cached responses expire when a rest period ends and when a unit becomes ov
     rest_until: '2025-03-14T12:10:00+01:00',
   });
   await changeUnitStatus(getContext(), deploymentId, { unit_ids: [deployedUnit.id], status: 'deployed' });
-  async function getFigures() {
+  async function getAvailabilityValues() {
     const { units } = (await sendRequest('/api/units')).json;
     const state = (await sendRequest('/api/state')).json;
     return [state.available.unit_count, units[0].is_available, state.overdue_unit_count, units[1].is_overdue];
   }
-  expect(await getFigures()).toEqual([0, false, 0, false]);
+  expect(await getAvailabilityValues()).toEqual([0, false, 0, false]);
   clock.advanceMinutes(10);
-  expect(await getFigures()).toEqual([1, true, 0, false]);
+  expect(await getAvailabilityValues()).toEqual([1, true, 0, false]);
   clock.advanceMinutes(20);
-  expect(await getFigures()).toEqual([1, true, 1, true]);
+  expect(await getAvailabilityValues()).toEqual([1, true, 1, true]);
 });
 
 test('units are paged, at most 200 at a time', async () => {

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { saveOrganization } from '../../core/organizations/save-organization';
 import {
-  abbreviateName,
+  abbreviateOrganizationName,
   ORGANIZATION_COLORS,
   SEEDED_ORGANIZATIONS,
   type Organization,
@@ -80,9 +80,11 @@ export function OrganizationDialog({
         control={control}
         name="abbreviation"
         label={messages.abbreviation}
-        placeholder={abbreviateName(name)}
+        placeholder={abbreviateOrganizationName(name)}
         autoCapitalize="characters"
-        trailing={<OrganizationPlate abbreviation={abbreviation || abbreviateName(name)} color={color} />}
+        trailing={
+          <OrganizationPlate abbreviation={abbreviation || abbreviateOrganizationName(name)} color={color} />
+        }
       />
       <FormChipGroup control={control} name="color" label={messages.color} options={colorOptions} />
     </Dialog>

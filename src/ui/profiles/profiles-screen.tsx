@@ -3,7 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import UserPen from 'lucide-react-native/icons/user-pen';
 import type { ReactNode } from 'react';
-import { handOver } from '../../core/handover/hand-over';
+import { handOverShift } from '../../core/handover/hand-over';
 import { listProfiles } from '../../core/profiles/profile-queries';
 import type { WriterProfile } from '../../domain/profiles/writer-profile';
 import { profileMessages } from '../../i18n/profile-messages';
@@ -36,7 +36,7 @@ export function ProfilesScreen(): ReactNode {
   const showToast = useToast();
   const profiles = useCoreQuery(['profiles'], ['writer_profiles'], listProfiles);
   const handoverCommand = useCommand(async ({ id, name }: WriterProfile) => {
-    await handOver(context, id);
+    await handOverShift(context, id);
     if (selection && !selection.isReadOnly) router.replace('/handover');
     else showToast({ message: messages.nowOnDuty(name) });
   });
