@@ -13,6 +13,7 @@ import { buildUnitHistory, type UnitChange } from '../../domain/units/unit-histo
 import { getNow, type CoreContext } from '../context';
 import { ignoreCorruption } from '../database/ignore-corruption';
 import { findDeployment } from '../deployments/deployment-queries';
+import { getDeploymentState } from '../deployments/deployment-state';
 import { parseEvent } from '../hash-chain/json-columns';
 import { createReplay, isReplayAnonymised, replayEntry, type Replay } from '../hash-chain/replay';
 import { salvageChainHead } from '../hash-chain/salvage-entries';
@@ -85,11 +86,13 @@ export async function readLogSnapshot(
   const unitRecords = await buildUnitRecords(deploymentId, replay, changesByUnitId, options.signal);
   // A broken log can lack its first or last entries; the row then supplies their values.
   const row = chainBreak && (await findDeployment(context.database, deploymentId).catch(ignoreCorruption));
+  const state = await getDeploymentState(context.database, deploymentId).catch(ignoreCorruption);
   const loggedFields = replay.entities.deployments.get(deploymentId)?.fieldValues;
   const { seq, hash } = entries.at(-1) ?? EMPTY_CHAIN_HEAD;
   return {
     deploymentId,
     createdAt,
+    transferredAt: state?.transferredAt ?? null,
     chain: { head: { seq, hash }, masterHash: replay.masterHash ?? row?.master_hash ?? null, chainBreak },
     deployment: parseDeploymentFields({ ...row, ...loggedFields }, createdAt),
     isAnonymised: isReplayAnonymised(replay),

@@ -55,6 +55,8 @@ export interface UnitRecord extends UnitHistory {
 export interface LogSnapshot {
   deploymentId: string;
   createdAt: Timestamp;
+  /** Set on the sender's copy, which knows nothing about the time after it. */
+  transferredAt: Timestamp | null;
   chain: ChainState;
   deployment: DeploymentFields;
   isAnonymised: boolean;
@@ -62,4 +64,9 @@ export interface LogSnapshot {
   /** By `unit_number`, without voided units. */
   unitRecords: UnitRecord[];
   tasksById: ReadonlyMap<string, TaskFields>;
+}
+
+/** The time until which open periods count. */
+export function getAsOfTime({ transferredAt, createdAt }: LogSnapshot): Timestamp {
+  return transferredAt ?? createdAt;
 }

@@ -5,7 +5,7 @@ import type { Period, StatusPeriod, StrengthPeriod } from '../units/unit-history
 import { toEpochMinutes } from './epoch-minutes';
 import type { ExportTimeRange, StayFilter } from './export-options';
 import { filterUnitRecords } from './filter-unit-records';
-import type { LogSnapshot } from './log-snapshot';
+import { getAsOfTime, type LogSnapshot } from './log-snapshot';
 
 interface CountedTime {
   end: Timestamp;
@@ -44,15 +44,16 @@ function clipPeriods<Item extends Period>(
   });
 }
 
-export function listStays({ unitRecords, createdAt }: LogSnapshot, filter: Partial<StayFilter> = {}): Stay[] {
-  return filterUnitRecords(unitRecords, filter).flatMap((record): Stay[] => {
-    const strengthPeriods = clipPeriods(record.strengthPeriods, filter, createdAt).map((period) => ({
+export function listStays(snapshot: LogSnapshot, filter: Partial<StayFilter> = {}): Stay[] {
+  const asOf = getAsOfTime(snapshot);
+  return filterUnitRecords(snapshot.unitRecords, filter).flatMap((record): Stay[] => {
+    const strengthPeriods = clipPeriods(record.strengthPeriods, filter, asOf).map((period) => ({
       ...period,
       ...countForce([{ ...period.strength, vehicles: period.vehicles }]),
     }));
     const [firstPeriod, lastPeriod] = [strengthPeriods[0], strengthPeriods.at(-1)];
     if (!firstPeriod || !lastPeriod) return [];
-    const statusPeriods = clipPeriods(record.statusPeriods, filter, createdAt);
+    const statusPeriods = clipPeriods(record.statusPeriods, filter, asOf);
     return [{ unit: record.unit, strengthPeriods, firstPeriod, lastPeriod, statusPeriods }];
   });
 }

@@ -2,7 +2,9 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { exportFile, readForceTotals } from '../../../test/support/export-files';
 import { readPdfPages, readPdfText } from '../../../test/support/read-pdf';
+import { NEW_PASSWORD_INPUT } from '../../../test/support/test-backups';
 import { createTestDeployment, START_TIME } from '../../../test/support/test-context';
+import { transferDeployment } from '../../core/transfer/transfer-commands';
 import { checkOutUnits, voidUnit } from '../../core/units/checkout-commands';
 import { splitUnit } from '../../core/units/split-unit';
 import { changeUnitStatus } from '../../core/units/status-commands';
@@ -106,4 +108,18 @@ test('the force overview lists only the present units', async () => {
   expect(text).toContain('Total 1 0 0 0 1 4 5');
   expect(text).toContain('Florian 2');
   expect(text).not.toContain('LF 20');
+});
+
+test('on a transferred copy the hours end at the transfer', async () => {
+  const environment = await createTestDeployment();
+  const { context, deploymentId, clock, checkInTestUnit } = environment;
+  await checkInTestUnit();
+  clock.advanceMinutes(120);
+  await transferDeployment(context, deploymentId, NEW_PASSWORD_INPUT);
+  clock.advanceMinutes(600);
+
+  const text = await readPdfText((await exportFile(environment, 'force_report_pdf')).bytes);
+
+  expect(text).toContain('Transferred to another device');
+  expect(text).toContain('Total 1 0/1/8/9 18.00');
 });

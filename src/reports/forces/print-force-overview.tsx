@@ -1,6 +1,7 @@
 /** @jsxImportSource preact */
 import type { VNode } from 'preact';
 import type { ExportContent } from '../../core/exports/run-export';
+import { getAsOfTime } from '../../domain/exports/log-snapshot';
 import type { Unit } from '../../domain/entities/unit';
 import { isInRestPeriod } from '../../domain/units/unit-state';
 import { forceReportMessages } from '../../i18n/force-report-messages';
@@ -26,7 +27,7 @@ function renderWithNote(text: string | null, note: string | null | undefined): V
 function createUnitRow({ snapshot, options: { language } }: ReportScope, unit: Unit): TableRow {
   const reference = snapshot.deployment.started_at;
   const task = snapshot.tasksById.get(unit.task_id ?? '');
-  const restUntil = isInRestPeriod(unit, new Date(snapshot.createdAt)) ? unit.rest_until : null;
+  const restUntil = isInRestPeriod(unit, new Date(getAsOfTime(snapshot))) ? unit.rest_until : null;
   const restNote =
     restUntil && forceReportMessages[language].restUntil(formatTableTime(restUntil, reference, language));
   return {
@@ -66,6 +67,6 @@ export function printForceOverview(scope: ReportScope): Promise<ExportContent> {
   return printReport(scope, {
     title: messages.overviewTitle,
     isLandscape: true,
-    blocks: [...createPresentForceBlocks(records, new Date(snapshot.createdAt), language), unitTable],
+    blocks: [...createPresentForceBlocks(records, new Date(getAsOfTime(snapshot)), language), unitTable],
   });
 }

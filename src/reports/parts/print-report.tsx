@@ -1,7 +1,7 @@
 /** @jsxImportSource preact */
 import type { ExportContent } from '../../core/exports/run-export';
 import type { ExportOptions } from '../../domain/exports/export-options';
-import type { LogSnapshot } from '../../domain/exports/log-snapshot';
+import { getAsOfTime, type LogSnapshot } from '../../domain/exports/log-snapshot';
 import type { Language } from '../../domain/language';
 import { formatLocation } from '../../domain/location/location-values';
 import { formatDateTime, formatUtcOffset } from '../../domain/time/format-time';
@@ -39,14 +39,18 @@ function createTimeTile(label: string, time: Timestamp | null, language: Languag
   return { label: `${label} (${formatUtcOffset(time)})`, value: formatDateTime(time, language) };
 }
 
-function listDeploymentTiles({ deployment, chain, isAnonymised }: LogSnapshot, language: Language): Tile[] {
+function listDeploymentTiles(
+  { deployment, chain, isAnonymised, transferredAt }: LogSnapshot,
+  language: Language,
+): Tile[] {
   const messages = reportMessages[language];
   const { ended_at, predecessor_master_hash } = deployment;
   const sealedStatus = isAnonymised ? messages.anonymised : messages.sealed;
+  const openStatus = transferredAt ? messages.transferred : messages.active;
   const tiles: Tile[] = [
     { label: messages.deployment, value: <b>{deployment.name}</b>, width: 'half' },
     { label: messages.incidentNumber, value: deployment.incident_number },
-    { label: messages.status, value: chain.masterHash ? sealedStatus : messages.active },
+    { label: messages.status, value: chain.masterHash ? sealedStatus : openStatus },
     { label: messages.stagingArea, value: formatLocation(deployment) || null, width: 'half' },
     createTimeTile(messages.start, deployment.started_at, language),
     createTimeTile(messages.end, ended_at, language),
@@ -74,7 +78,7 @@ export function printReport(scope: ReportScope, report: Report): Promise<ExportC
   return printPdf(scope, {
     title: [report.title, report.subtitle].filter(Boolean).join(' – '),
     language,
-    createdAt: snapshot.createdAt,
+    createdAt: getAsOfTime(snapshot),
     deployment: snapshot.deployment,
     chain: snapshot.chain,
     isLandscape: report.isLandscape,

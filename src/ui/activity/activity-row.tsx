@@ -53,17 +53,17 @@ export function ActivityRow({ record, deploymentNames }: ActivityRowProps): Reac
   );
   const transferTitle = record.type === 'backup' ? messages.transferCreated : messages.transferReceived;
   const description = [formatDetail(record.detail, language), names.join(', ')].filter(Boolean).join('\n');
+  const isFinding = record.type === 'tamper_detected';
+  const time = formatDateTime(record.ts, language);
   return (
     <ListRow
       testID={`activity-${record.type}`}
       icon={ACTIVITY_ICONS[record.type]}
       title={record.detail.kind === 'transfer' ? transferTitle : messages.types[record.type]}
-      // Audit documents refer to a record by its type code.
-      subtitle={`${formatDateTime(record.ts, language)} · ${record.type}`}
+      // Audit documents refer to a finding by its type code.
+      subtitle={isFinding ? `${time} · ${record.type}` : time}
     >
-      {record.type === 'tamper_detected' && (
-        <Badge tone="alarm" label={messages.entry(String(record.detail.seq))} />
-      )}
+      {isFinding && <Badge tone="alarm" label={messages.entry(String(record.detail.seq))} />}
       {!!description && <Text variant="detail">{description}</Text>}
     </ListRow>
   );

@@ -7,7 +7,7 @@ export { useCoreInfiniteQuery, useCoreQuery, type QueryResult } from './use-core
 export { useIsWide } from './use-is-wide';
 export { useLanguage, useMessages } from './use-language';
 export { useLongOperation, type OperationProgress } from './use-long-operation';
-export { useClockValue, useNow } from './use-now';
+export { useClockValue, useDeploymentClock, useDeploymentClockValue, useNow } from './use-now';
 export { useRefetchAt } from './use-refetch-at';
 export { useRouteRemoval } from './use-route-removal';
 export { useRouteState } from './use-route-state';

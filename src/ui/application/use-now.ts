@@ -2,11 +2,12 @@ import { useCallback, useSyncExternalStore } from 'react';
 import { MINUTE_MS } from '../../domain/time/timestamp';
 import { useApplication } from './application-context';
 import { useFocusStore } from './screen-focus';
+import { useDeployment } from './workspace-contexts';
+
+type ClockValue = string | number | boolean | null;
 
 /** Evaluates `selectValue` every second while the screen is focused, and re-renders when its result changes. */
-export function useClockValue<Value extends string | number | boolean | null>(
-  selectValue: (now: Date) => Value,
-): Value {
+export function useClockValue<Value extends ClockValue>(selectValue: (now: Date) => Value): Value {
   const { ticker, ports } = useApplication();
   const focus = useFocusStore();
   const subscribe = useCallback(
@@ -24,4 +25,17 @@ export function useClockValue<Value extends string | number | boolean | null>(
 export function useNow(resolutionMs = MINUTE_MS): Date {
   useClockValue((now) => Math.floor(now.getTime() / resolutionMs));
   return useApplication().ports.clock.getNow();
+}
+
+/** Returns the time of the selected deployment. It stops at a transfer, because the copy learns nothing after that. */
+export function useDeploymentClock(): () => Date {
+  const { clock } = useApplication().ports;
+  const { transferredAt } = useDeployment();
+  return () => (transferredAt ? new Date(transferredAt) : clock.getNow());
+}
+
+/** `useClockValue` on the clock of `useDeploymentClock`. */
+export function useDeploymentClockValue<Value extends ClockValue>(selectValue: (now: Date) => Value): Value {
+  const getNow = useDeploymentClock();
+  return useClockValue(() => selectValue(getNow()));
 }

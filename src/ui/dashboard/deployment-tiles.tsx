@@ -4,14 +4,14 @@ import { formatLocation } from '../../domain/location/location-values';
 import { formatDuration } from '../../domain/time/format-time';
 import { getDurationMs } from '../../domain/time/timestamp';
 import { dashboardMessages } from '../../i18n/dashboard-messages';
-import { useClockValue, useDeployment, useMessages } from '../application';
+import { useDeployment, useDeploymentClockValue, useMessages } from '../application';
 import { FigureTile, ListRow, TacticalClock, Text, TileRow } from '../components';
 import { useLinkHandlerFactory } from './dashboard-links';
 
 function DeploymentDuration({ deployment: { started_at, ended_at } }: { deployment: Deployment }): ReactNode {
   return (
     <Text variant="title">
-      {useClockValue((now) => formatDuration(getDurationMs(started_at, ended_at ?? now)))}
+      {useDeploymentClockValue((now) => formatDuration(getDurationMs(started_at, ended_at ?? now)))}
     </Text>
   );
 }

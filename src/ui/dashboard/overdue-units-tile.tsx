@@ -6,14 +6,16 @@ import { formatDuration } from '../../domain/time/format-time';
 import { getDurationMs } from '../../domain/time/timestamp';
 import { getUnitLabel } from '../../domain/units/unit-labels';
 import { dashboardMessages } from '../../i18n/dashboard-messages';
-import { useClockValue, useMessages } from '../application';
+import { useDeploymentClockValue, useMessages } from '../application';
 import { layoutStyles, Row, Text, Tile } from '../components';
 import { useLinkHandlerFactory } from './dashboard-links';
 
 function DeployedTime({ unit }: { unit: Unit }): ReactNode {
   const deployedSince = unit.deployed_since ?? unit.status_since;
   return (
-    <Text variant="heading">{useClockValue((now) => formatDuration(getDurationMs(deployedSince, now)))}</Text>
+    <Text variant="heading">
+      {useDeploymentClockValue((now) => formatDuration(getDurationMs(deployedSince, now)))}
+    </Text>
   );
 }
 

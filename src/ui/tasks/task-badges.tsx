@@ -12,7 +12,7 @@ import { getDurationMs } from '../../domain/time/timestamp';
 import { isUnitOverdue } from '../../domain/units/unit-state';
 import { taskLogMessages } from '../../i18n/task-log-messages';
 import { taskMessages } from '../../i18n/task-messages';
-import { useClockValue, useMessages, useSettings } from '../application';
+import { useDeploymentClockValue, useMessages, useSettings } from '../application';
 import { Badge, Row } from '../components';
 
 export const PRIORITY_ICONS = { high: ChevronsUp, medium: Equal, low: ChevronDown };
@@ -22,10 +22,10 @@ export function TaskBadges({ task, units }: TaskWithUnits): ReactNode {
   const { priorities, states } = useMessages(taskLogMessages);
   const { deploy_warn_min } = useSettings();
   const isOpen = task.state === 'open';
-  const duration = useClockValue((now) =>
+  const duration = useDeploymentClockValue((now) =>
     formatDuration(getDurationMs(task.created_at, task.done_at ?? now)),
   );
-  const overdueCount = useClockValue((now) =>
+  const overdueCount = useDeploymentClockValue((now) =>
     isOpen ? units.filter((unit) => isUnitOverdue(unit, now, deploy_warn_min)).length : 0,
   );
   return (

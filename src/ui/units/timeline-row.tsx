@@ -12,7 +12,7 @@ import { formatTaskLabel } from '../../i18n/format-task-label';
 import { statusMessages } from '../../i18n/status-messages';
 import { unitDetailMessages } from '../../i18n/unit-detail-messages';
 import { SPACING } from '../../theme/scales';
-import { createThemedStyles, useClockValue, useLanguage } from '../application';
+import { createThemedStyles, useDeploymentClockValue, useLanguage } from '../application';
 import { Row, Text } from '../components';
 
 const useStyles = createThemedStyles(({ colors }) => ({
@@ -51,7 +51,7 @@ function describeItem(
 }
 
 export function PeriodDuration({ period }: { period: Period }): ReactNode {
-  const duration = useClockValue((now) => formatDuration(getPeriodDurationMs(period, { now })));
+  const duration = useDeploymentClockValue((now) => formatDuration(getPeriodDurationMs(period, { now })));
   return (
     <Text variant="label" style={useStyles().figure}>
       {duration}

@@ -8,13 +8,13 @@ import { DAY_MS } from '../../domain/time/timestamp';
 import { getTimeInStatusMs, isInRestPeriod, isUnitOverdue } from '../../domain/units/unit-state';
 import { taskLogMessages } from '../../i18n/task-log-messages';
 import { unitListMessages } from '../../i18n/unit-list-messages';
-import { useClockValue, useLanguage, useMessages, useSettings } from '../application';
+import { useDeploymentClockValue, useLanguage, useMessages, useSettings } from '../application';
 import { Badge, Row, STATUS_ICONS, StatusBadge, Text } from '../components';
 
 function UnitStatusBadge({ unit }: { unit: Unit }): ReactNode {
   const language = useLanguage();
   const messages = unitListMessages[language];
-  const restEnd = useClockValue((now) => {
+  const restEnd = useDeploymentClockValue((now) => {
     if (!unit.rest_until || !isInRestPeriod(unit, now)) return null;
     const endsWithinDay = Date.parse(unit.rest_until) - now.getTime() < DAY_MS;
     return endsWithinDay ? formatTime(unit.rest_until) : formatDateTime(unit.rest_until, language);
@@ -30,8 +30,8 @@ function UnitStatusBadge({ unit }: { unit: Unit }): ReactNode {
 function TimeInStatusBadge({ unit }: { unit: Unit }): ReactNode {
   const messages = useMessages(unitListMessages);
   const { deploy_warn_min } = useSettings();
-  const duration = useClockValue((now) => formatDuration(getTimeInStatusMs(unit, now)));
-  const isOverdue = useClockValue((now) => isUnitOverdue(unit, now, deploy_warn_min));
+  const duration = useDeploymentClockValue((now) => formatDuration(getTimeInStatusMs(unit, now)));
+  const isOverdue = useDeploymentClockValue((now) => isUnitOverdue(unit, now, deploy_warn_min));
   if (!isOverdue) return <Badge icon={Timer} label={duration} />;
   return (
     <Badge tone="alarm" icon={TriangleAlert} label={messages.overdue(duration)} testID="overdue-badge" />

@@ -6,14 +6,16 @@ import { getDeployedDurationMs } from '../../domain/units/period-durations';
 import { buildUnitTimeline, type TimelineItem } from '../../domain/units/unit-timeline';
 import { formatWeekdayAndDate } from '../../i18n/format-relative-time';
 import { unitDetailMessages } from '../../i18n/unit-detail-messages';
-import { useClockValue, useLanguage, useMessages } from '../application';
+import { useDeploymentClockValue, useLanguage, useMessages } from '../application';
 import { Column, FigureTile, IncrementalList, Text, Tile, TileRow } from '../components';
 import { TimelineRow } from './timeline-row';
 
 function DurationTiles({ detail: { unit, history } }: { detail: UnitDetail }): ReactNode {
   const messages = useMessages(unitDetailMessages);
-  const deployedTime = useClockValue((now) => formatDuration(getDeployedDurationMs(history, { now })));
-  const stayDuration = useClockValue((now) =>
+  const deployedTime = useDeploymentClockValue((now) =>
+    formatDuration(getDeployedDurationMs(history, { now })),
+  );
+  const stayDuration = useDeploymentClockValue((now) =>
     formatDuration(getDurationMs(unit.checked_in_at, unit.checked_out_at ?? now)),
   );
   return (

@@ -1,9 +1,9 @@
 import { readUnitListPage, type UnitListItem } from '../../core/units/read-unit-list-page';
 import type { UnitFilter } from '../../domain/units/unit-filter';
 import {
-  useApplication,
   useCoreInfiniteQuery,
   useDeployment,
+  useDeploymentClock,
   useRefetchAt,
   type QueryResult,
 } from '../application';
@@ -15,12 +15,15 @@ export interface UnitPages extends QueryResult<UnitListItem[]> {
 
 /** Reloads after a change to a unit, and when the clock changes which units match `filter`. */
 export function useUnitPages(filter: UnitFilter): UnitPages {
-  const { clock } = useApplication().ports;
-  const { id } = useDeployment().deployment;
+  const getNow = useDeploymentClock();
+  const {
+    deployment: { id },
+    transferredAt,
+  } = useDeployment();
   const query = useCoreInfiniteQuery(
-    ['unit-pages', id, filter],
+    ['unit-pages', id, transferredAt, filter],
     ['units', 'settings'],
-    (reader, offset: number | null) => readUnitListPage(reader, id, clock.getNow(), filter, offset ?? 0),
+    (reader, offset: number | null) => readUnitListPage(reader, id, getNow(), filter, offset ?? 0),
   );
   useRefetchAt(query.firstPage?.expiresAtMs, query.refetch);
   return { ...query, totalCount: query.firstPage?.totalCount ?? 0 };
