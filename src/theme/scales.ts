@@ -13,8 +13,11 @@ export const FONT_SIZES = {
   display: 52,
 } as const;
 
-/** Limits for the system's font scale. `fixedWidth` is for text that cannot wrap, as in bars, plates and figures. */
-export const MAX_FONT_SCALES = { standard: 2, fixedWidth: 1.2 } as const;
+/**
+ * Limits for the system's font scale. Labels and titles stand in narrow cells, where a larger scale breaks words.
+ * `fixedWidth` is for text that must not wrap, as in bars, plates and figures.
+ */
+export const MAX_FONT_SCALES = { runningText: 2, label: 1.4, fixedWidth: 1.2 } as const;
 
 /** `large` is for check-in, status and PIN keys. */
 export const TARGET_SIZES = { standard: 56, large: 76 } as const;

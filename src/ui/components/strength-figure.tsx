@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Strength } from '../../domain/entities/unit';
 import { getStrengthTotal } from '../../domain/units/strength';
+import { MAX_FONT_SCALES } from '../../theme/scales';
 import { Text, type TextVariant } from './text';
 
 interface StrengthFigureProps {
@@ -14,10 +15,12 @@ const styles = StyleSheet.create({ total: { textDecorationLine: 'underline' } })
 
 /** `1/3/9/13` with the total underlined, as on paper forms. */
 export function StrengthFigure({ strength, variant = 'heading', testID }: StrengthFigureProps): ReactNode {
+  // A line break inside the figure would be read as another number.
+  const textProps = { variant, maxFontSizeMultiplier: MAX_FONT_SCALES.fixedWidth };
   return (
-    <Text variant={variant} testID={testID}>
+    <Text {...textProps} testID={testID}>
       {`${strength.leaders}/${strength.subleaders}/${strength.crew}/`}
-      <Text variant={variant} style={styles.total}>
+      <Text {...textProps} style={styles.total}>
         {getStrengthTotal(strength)}
       </Text>
     </Text>

@@ -64,7 +64,7 @@ export function TextInput({
       aria-invalid={isInvalid}
       autoComplete="off"
       autoCorrect={false}
-      maxFontSizeMultiplier={MAX_FONT_SCALES.standard}
+      maxFontSizeMultiplier={MAX_FONT_SCALES.runningText}
       placeholderTextColor={name === 'night' ? colors.ink : colors.border}
       cursorColor={colors.ink}
       selectionColor={colors.textSelection}

@@ -37,11 +37,17 @@ interface TextProps extends NativeTextProps {
   color?: keyof ThemeColors;
 }
 
+function getMaxFontScale(variant: TextVariant): number {
+  if (variant === 'figure' || variant === 'display') return MAX_FONT_SCALES.fixedWidth;
+  return variantStyles[variant].fontFamily === condensed
+    ? MAX_FONT_SCALES.label
+    : MAX_FONT_SCALES.runningText;
+}
+
 export function Text({ variant = 'body', color, style, ...textProps }: TextProps): ReactNode {
-  const isFigure = variant === 'figure' || variant === 'display';
   return (
     <NativeText
-      maxFontSizeMultiplier={isFigure ? MAX_FONT_SCALES.fixedWidth : MAX_FONT_SCALES.standard}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...textProps}
       style={[styles.text, variantStyles[variant], { color: useForegroundColor(color) }, style]}
     />
