@@ -5,7 +5,7 @@ export interface FakeClock extends Clock {
   advanceMinutes(minuteCount: number): void;
 }
 
-/** A clock that moves only when told to. */
+/** Advances only through `setNow` and `advanceMinutes`. */
 export function createFakeClock(startTime: string | number | Date): FakeClock {
   let nowMs = new Date(startTime).getTime();
   return {

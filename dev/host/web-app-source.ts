@@ -41,9 +41,16 @@ export function createProxySource(serverUrl: string): WebAppSource {
   return {
     handleRequest(request, response) {
       const { method, url, headers } = request;
-      const upstream = sendRequest({ hostname, port, method, path: url, headers, agent: false }, (answer) => {
-        pipeline(answer, response.writeHead(answer.statusCode ?? 502, answer.headers), () => undefined);
-      });
+      const upstream = sendRequest(
+        { hostname, port, method, path: url, headers, agent: false },
+        (upstreamResponse) => {
+          pipeline(
+            upstreamResponse,
+            response.writeHead(upstreamResponse.statusCode ?? 502, upstreamResponse.headers),
+            () => undefined,
+          );
+        },
+      );
       request.pipe(upstream).on('error', () => response.destroy());
     },
     handleUpgrade(request, socket) {

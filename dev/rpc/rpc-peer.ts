@@ -28,7 +28,7 @@ export function createRpcPeer<Remote extends object>(
     });
   }
 
-  async function answerCall(callId: number, runMethod: () => unknown): Promise<void> {
+  async function handleCall(callId: number, runMethod: () => unknown): Promise<void> {
     try {
       sendMessage({ type: 'result', callId, values: [await runMethod()] });
     } catch (error) {
@@ -47,7 +47,7 @@ export function createRpcPeer<Remote extends object>(
       const message = decodeFrame(frame);
       const { callId, values } = message;
       if (message.type === 'call') {
-        void answerCall(callId, () => Reflect.get(localMethods, message.methodName)(...values));
+        void handleCall(callId, () => Reflect.get(localMethods, message.methodName)(...values));
         return;
       }
       const pendingCall = pendingCalls.get(callId);

@@ -23,6 +23,8 @@ test('the terminal validates, suggests, keeps a convoy and asks about duplicates
     'This field is required.',
   );
 
+  await page.getByLabel('Plate').press('Enter');
+  await expect(page.getByLabel('Callsign')).toBeFocused();
   await fillFields(page, { Callsign: 'sinz' });
   await page.getByRole('button', { name: 'Heros Sinzig 22/51' }).click();
   await page.getByText('More details').click();

@@ -7,7 +7,7 @@ import {
   type Organization,
 } from '../organizations/organization';
 import { getStrengthTotal, sumStrengths } from '../units/strength';
-import { findVehiclePresets, isTrailerType } from '../vehicles/vehicle-presets';
+import { findVehiclePresets } from '../vehicles/vehicle-presets';
 import {
   createFormValues,
   OPTIONAL_FIELDS,
@@ -16,12 +16,13 @@ import {
   type VehicleFormValues,
 } from './form-values';
 import { formatStrengthInput, MAX_RANK_COUNT, parseStrength } from './parse-strength';
+import { isTrailer } from './vehicle-choices';
 
 const ZERO_STRENGTH: Strength = { leaders: 0, subleaders: 0, crew: 0 };
 
-function findPresetStrength({ type, is_trailer }: VehicleFormValues): Strength | null {
-  if ((is_trailer ?? isTrailerType(type)) || !type.trim()) return ZERO_STRENGTH;
-  const [preset, ...otherPresets] = findVehiclePresets(type);
+function findPresetStrength(vehicle: VehicleFormValues): Strength | null {
+  if (isTrailer(vehicle) || !vehicle.type.trim()) return ZERO_STRENGTH;
+  const [preset, ...otherPresets] = findVehiclePresets(vehicle.type);
   const isUnanimous = otherPresets.every(
     ({ strength }) => JSON.stringify(strength) === JSON.stringify(preset?.strength),
   );
@@ -87,6 +88,11 @@ export function applyDefaults(
     org: hasUserOrg ? values.org : defaults.org,
     strength: hasUserStrength ? values.strength : defaults.strength,
   };
+}
+
+/** No later default replaces `org`. */
+export function setOrganization(values: CheckInFormValues, org: string): CheckInFormValues {
+  return { ...values, org, defaults: { ...values.defaults, org: '' } };
 }
 
 /** For a tapped preset and for typed text alike. */

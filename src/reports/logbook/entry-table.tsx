@@ -3,15 +3,13 @@ import type { VNode } from 'preact';
 import { readSelectedEntries } from '../../core/exports/read-export-entries';
 import type { EntrySummary } from '../../domain/exports/log-snapshot';
 import type { Language } from '../../domain/language';
-import type { LogEntry } from '../../domain/logbook/readable-entry';
+import { CONTROL_FIELDS, type LogEntry } from '../../domain/logbook/readable-entry';
 import { entryMessages } from '../../i18n/entry-messages';
 import { formatBackdatingNote, formatWriter, listCorrectionNotes } from '../../i18n/format-entry';
 import { logbookReportMessages } from '../../i18n/logbook-report-messages';
 import { formatTableTime } from '../format-values';
 import type { ReportTable, TableRow } from '../pdf/pdf-document';
 import type { ReportScope } from '../report-scope';
-
-const CONTROL_FIELDS = ['sender', 'recipient', 'medium', 'control_mark'] as const;
 
 function renderControlFields(entry: LogEntry, language: Language): VNode | null {
   const labels = logbookReportMessages[language].controlFields;

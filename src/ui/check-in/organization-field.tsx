@@ -1,6 +1,7 @@
 import List from 'lucide-react-native/icons/list';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { setOrganization } from '../../domain/check-in/form-updates';
 import { findOrganization, SEEDED_KEYS_BY_ID } from '../../domain/organizations/match-organization';
 import { checkInFormMessages } from '../../i18n/check-in-form-messages';
 import { checkInMessages } from '../../i18n/check-in-messages';
@@ -27,8 +28,8 @@ export function OrganizationField({ editor }: { editor: UnitEditor }): ReactNode
   );
   const orderedOrganizations = [...new Set([...recentOrganizations, ...organizations])];
   const openPicker = (): void => setIsPickerOpen(true);
-  const selectName = (org: string): void =>
-    updateValues(({ defaults }) => ({ org, defaults: { ...defaults, org: '' } }));
+  const selectOrganization = (org: string): void =>
+    updateValues((currentValues) => setOrganization(currentValues, org));
 
   return (
     <>
@@ -54,7 +55,7 @@ export function OrganizationField({ editor }: { editor: UnitEditor }): ReactNode
                 leading={<OrganizationPlate abbreviation={abbreviation} color={color} />}
                 style={styles.chip}
                 accessibilityLabel={`${abbreviation}, ${name}`}
-                onPress={() => selectName(name)}
+                onPress={() => selectOrganization(name)}
               />
             ))}
           </ChipStrip>
@@ -72,8 +73,8 @@ export function OrganizationField({ editor }: { editor: UnitEditor }): ReactNode
             leading: <OrganizationPlate {...organization} />,
           }))}
           selectedValue={match?.organization.name}
-          onSelect={selectName}
-          onCreate={selectName}
+          onSelect={selectOrganization}
+          onCreate={selectOrganization}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

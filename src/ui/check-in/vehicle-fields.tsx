@@ -9,7 +9,7 @@ import {
   updateVehicle,
 } from '../../domain/check-in/form-updates';
 import type { VehicleFormValues } from '../../domain/check-in/form-values';
-import { findVehiclePresets, isTrailerType } from '../../domain/vehicles/vehicle-presets';
+import { isTrailer, needsTrailerChoice } from '../../domain/check-in/vehicle-choices';
 import { checkInFormMessages } from '../../i18n/check-in-form-messages';
 import { useMessages } from '../application';
 import {
@@ -79,11 +79,6 @@ function VehicleRow({
   );
 }
 
-/** A preset decides by itself, and a first vehicle usually has an engine. */
-function needsTrailerChoice({ type, plate }: VehicleFormValues, index: number): boolean {
-  return findVehiclePresets(type).length === 0 && (index > 0 ? Boolean(type || plate) : isTrailerType(type));
-}
-
 /** One row for each vehicle. Only the row whose type was edited last shows choices, which keeps a scanned unit compact. */
 export function VehicleFields({ editor, onPlateTyped }: VehicleFieldsProps): ReactNode {
   const messages = useMessages(checkInFormMessages);
@@ -132,7 +127,7 @@ export function VehicleFields({ editor, onPlateTyped }: VehicleFieldsProps): Rea
           {index === activeIndex && needsTrailerChoice(vehicle, index) && (
             <Checkbox
               label={messages.trailer}
-              value={vehicle.is_trailer ?? isTrailerType(vehicle.type)}
+              value={isTrailer(vehicle)}
               onChange={(is_trailer) =>
                 updateValues((values) =>
                   applyDefaults(updateVehicle(values, index, { is_trailer }), organizations),

@@ -1,6 +1,6 @@
 import List from 'lucide-react-native/icons/list';
 import { useState, type ReactNode } from 'react';
-import { findOrganization } from '../../domain/organizations/match-organization';
+import { findSelectedOrganizationId } from '../../domain/check-in/vehicle-choices';
 import { searchVehicleTypes } from '../../domain/vehicles/search-vehicle-types';
 import { findVehiclePresets } from '../../domain/vehicles/vehicle-presets';
 import { checkInFormMessages } from '../../i18n/check-in-form-messages';
@@ -32,11 +32,7 @@ export function VehicleTypeChoices({
   const { fields } = useMessages(checkInFormMessages);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { values, organizations, recentUnits } = editor;
-  // An organization that a preset filled in must not reorder the chips under the finger.
-  const organizationId =
-    values.org === values.defaults.org
-      ? undefined
-      : findOrganization(values.org, organizations)?.organization.id;
+  const organizationId = findSelectedOrganizationId(values, organizations);
   const recentTypes = recentUnits
     .filter(({ org_id }) => !organizationId || org_id === organizationId)
     .flatMap(({ vehicles }) => vehicles)

@@ -13,7 +13,7 @@ const CATALOGS: ErrorCatalog<string>[] = [
   timeErrorMessages,
 ];
 
-/** `formatError` without the catalogs that no page can meet, which would count toward the page size. */
+/** `formatError` without the catalogs of codes that no page receives, which would count toward the page size. */
 export function formatPageError({ code, parameters }: ErrorDescriptor, language: Language): string {
   const message =
     CATALOGS.map((catalog) => catalog[language][code]).find(Boolean) ??

@@ -30,7 +30,7 @@ export function QueueItem({
   const closeDialog = (): void => setOpenDialog(null);
   const { key, input, rejection, deployment } = entry;
   const isDuplicate = rejection?.code === 'duplicate_unit';
-  const isForeign = state.config !== null && state.config.deployment_id !== deployment.id;
+  const isForOtherDeployment = state.config !== null && state.config.deployment_id !== deployment.id;
 
   function resubmitEntry(): void {
     closeDialog();
@@ -46,8 +46,8 @@ export function QueueItem({
           <Trash2 />
         </button>
       </div>
-      {isForeign && <Banner tone="warning" title={messages.otherDeployment(deployment.name)} />}
-      {rejection && !isForeign && (
+      {isForOtherDeployment && <Banner tone="warning" title={messages.otherDeployment(deployment.name)} />}
+      {rejection && !isForOtherDeployment && (
         <>
           <Banner
             tone="warning"

@@ -28,6 +28,19 @@ export function FieldError({ id, error }: { id?: string; error?: ErrorDescriptor
   );
 }
 
+/** A preset makes the form valid at once, so Enter submits it only from the last visible input. */
+function focusNextInput(event: KeyboardEvent): void {
+  if (event.key !== 'Enter' || event.isComposing) return;
+  const input = event.target as HTMLInputElement;
+  const visibleInputs = [...(input.form?.querySelectorAll<HTMLElement>('input, textarea') ?? [])].filter(
+    (element) => !element.closest('details:not([open])'),
+  );
+  const nextInput = visibleInputs[visibleInputs.indexOf(input) + 1];
+  if (!nextInput) return;
+  event.preventDefault();
+  nextInput.focus();
+}
+
 export function TextField({
   label,
   onChange,
@@ -42,6 +55,7 @@ export function TextField({
     id,
     // A shared terminal must not remember contacts in the browser's form history.
     autoComplete: 'off',
+    autoCorrect: 'off',
     spellcheck: false,
     'aria-invalid': error !== undefined,
     'aria-describedby': error || hint ? `${id}-description` : undefined,
@@ -54,7 +68,7 @@ export function TextField({
       </label>
       {variant === 'multiline' && <textarea {...controlProps} rows={3} />}
       {variant === 'password' && <input {...controlProps} type="password" />}
-      {!variant && <input {...controlProps} type="text" enterKeyHint="next" />}
+      {!variant && <input {...controlProps} type="text" enterKeyHint="next" onKeyDown={focusNextInput} />}
       <FieldError id={`${id}-description`} error={error} />
       {hint && !error && (
         <p id={`${id}-description`} className="detail">

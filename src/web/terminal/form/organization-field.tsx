@@ -1,5 +1,6 @@
 /** @jsxImportSource preact */
 import type { ComponentChildren } from 'preact';
+import { setOrganization } from '../../../domain/check-in/form-updates';
 import { searchOrganizations } from '../../../domain/organizations/search-organizations';
 import { checkInFormMessages } from '../../../i18n/check-in-form-messages';
 import { useMessages } from '../../shared/preferences';
@@ -13,8 +14,7 @@ export function OrganizationField({
 }): ComponentChildren {
   const { fields } = useMessages(checkInFormMessages);
   const query = config.organizations.some(({ name }) => name === draft.org) ? '' : draft.org;
-  const changeOrganization = (org: string): void =>
-    updateDraft({ org, defaults: { ...draft.defaults, org: '' } });
+  const changeOrganization = (org: string): void => updateDraft(setOrganization(draft, org));
   return (
     <>
       <TextField

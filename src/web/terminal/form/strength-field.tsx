@@ -2,6 +2,7 @@
 import { Minus, Plus } from 'lucide-preact';
 import type { ComponentChildren } from 'preact';
 import { readStrength, setRankCount } from '../../../domain/check-in/form-updates';
+import { RANKS } from '../../../domain/check-in/parse-strength';
 import type { Strength } from '../../../domain/entities/unit';
 import { checkInFormMessages } from '../../../i18n/check-in-form-messages';
 import { checkInMessages } from '../../../i18n/check-in-messages';
@@ -10,8 +11,6 @@ import { StrengthFigure } from '../../shared/figures';
 import { useMessages } from '../../shared/preferences';
 import { TextField } from '../text-field';
 import type { DraftEditor } from './use-draft-editor';
-
-const RANKS = ['leaders', 'subleaders', 'crew'] as const;
 
 export function StrengthField({
   editor: { draft, errors, updateDraft },

@@ -11,7 +11,7 @@ import { usePreferences } from '../../shared/preferences';
 import { describeEntry } from '../describe-entry';
 import type { TerminalState } from '../queue/terminal-client';
 
-/** What has become of the last submitted check-in. */
+/** The state of the last submitted check-in: delivered, rejected or queued. */
 export function SubmissionStatus({
   state,
   entryKey,

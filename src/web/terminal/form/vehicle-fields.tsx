@@ -10,9 +10,13 @@ import {
   updateVehicle,
 } from '../../../domain/check-in/form-updates';
 import type { VehicleFormValues } from '../../../domain/check-in/form-values';
-import { findOrganization } from '../../../domain/organizations/match-organization';
+import {
+  findSelectedOrganizationId,
+  isTrailer,
+  needsTrailerChoice,
+} from '../../../domain/check-in/vehicle-choices';
 import { searchVehicleTypes } from '../../../domain/vehicles/search-vehicle-types';
-import { findVehiclePresets, isTrailerType } from '../../../domain/vehicles/vehicle-presets';
+import { findVehiclePresets } from '../../../domain/vehicles/vehicle-presets';
 import { checkInFormMessages } from '../../../i18n/check-in-form-messages';
 import { useMessages, usePreferences } from '../../shared/preferences';
 import { FieldError, TextField } from '../text-field';
@@ -39,9 +43,7 @@ function TypeChips({
   onSelect,
 }: TypeChipsProps): ComponentChildren {
   const { language } = usePreferences();
-  // Only an organization that the user chose orders the chips, so a tap on one does not move them.
-  const chosenName = draft.org === draft.defaults.org ? '' : draft.org;
-  const organizationId = findOrganization(chosenName, config.organizations)?.organization.id;
+  const organizationId = findSelectedOrganizationId(draft, config.organizations);
   return (
     <div className="chips">
       {searchVehicleTypes(query, { organizationId })
@@ -72,10 +74,11 @@ function VehicleRow({
   const { draft, errors, updateDraft } = editor;
   const { organizations } = editor.config;
   const labelSuffix = index > 0 ? ` ${index + 1}` : '';
-  const isTrailer = vehicle.is_trailer ?? isTrailerType(vehicle.type);
   const changeType = (type: string): void => updateDraft(setVehicleType(draft, index, type, organizations));
   const toggleTrailer = (): void =>
-    updateDraft(applyDefaults(updateVehicle(draft, index, { is_trailer: !isTrailer }), organizations));
+    updateDraft(
+      applyDefaults(updateVehicle(draft, index, { is_trailer: !isTrailer(vehicle) }), organizations),
+    );
   return (
     <>
       <div className="columns vehicle">
@@ -122,8 +125,8 @@ function VehicleRow({
         selectedType={vehicle.type}
         onSelect={changeType}
       />
-      {index > 0 && (vehicle.type || vehicle.plate) && findVehiclePresets(vehicle.type).length === 0 && (
-        <button type="button" aria-pressed={isTrailer} onClick={toggleTrailer}>
+      {needsTrailerChoice(vehicle, index) && (
+        <button type="button" aria-pressed={isTrailer(vehicle)} onClick={toggleTrailer}>
           {messages.trailer}
         </button>
       )}

@@ -14,7 +14,7 @@ const queueFileSchema = z.object({
       key: z.string().regex(/^[0-9a-f]{32}$/),
       deployment: z.object({ id: z.string().min(1), name: z.string() }),
       input: z.custom<QueuedInput>((input) => checkInRequestSchema.safeParse(input).success),
-      // The clock that the bound refers to stays behind at the old address.
+      // `lowerBoundMs` refers to the clock sample in the previous origin's storage.
       arrival: z
         .object({ timeMs: z.number().min(0).max(MAX_DATE_MS) })
         .transform(({ timeMs }) => ({ timeMs, lowerBoundMs: null })),
@@ -22,7 +22,7 @@ const queueFileSchema = z.object({
   ),
 });
 
-/** The entries keep their keys, so loading a file twice, or after its entries were delivered, doubles nothing. */
+/** The entries keep their keys, so loading a file twice, or after its entries were delivered, creates no duplicate. */
 export function encodeQueueFile(entries: readonly QueueEntry[]): string {
   return JSON.stringify({ ...FILE_HEADER, entries }, null, 2);
 }

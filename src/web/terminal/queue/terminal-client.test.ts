@@ -12,7 +12,7 @@ async function startTerminal() {
   return { server, browser, tab: await browser.openConnectedTab(), listCallsigns };
 }
 
-test('two tabs, one opened while the phone is away, deliver each entry once and in order @req:lan-terminal', async () => {
+test('two tabs, one opened while the phone is unreachable, deliver each entry once and in order @req:lan-terminal', async () => {
   const { server, browser, tab, listCallsigns } = await startTerminal();
   await server.lockPhone();
   const secondTab = await browser.openConnectedTab();
@@ -45,7 +45,7 @@ test.each([
   'sleeps 10 min, queues, is set forward, waits 10 min, queues',
   'waits 10 min, reloads, queues, waits 10 min, reloads, queues, reloads',
   'waits 10 min, queues, is set back, sleeps 10 min, reloads, queues',
-])('arrival times stay true if the terminal %s', async (scenario) => {
+])('arrival times stay correct if the terminal %s', async (scenario) => {
   const terminal = await startTerminal();
   await terminal.server.lockPhone();
   for (const eventName of [...scenario.split(', '), 'waits 10 min']) EVENTS[eventName](terminal);
@@ -148,7 +148,7 @@ test('a terminal works with storage disabled', async () => {
   expect(await listCallsigns()).toEqual(['Florian 1']);
 });
 
-test('a saved queue moves to another address, and loading it again doubles nothing', async () => {
+test('a saved queue moves to another address, and loading it again creates no duplicate', async () => {
   const { server, tab } = await startTerminal();
   tab.enqueueUnit({ notes: 'Needs diesel' });
   const fileText = encodeQueueFile(tab.getState().entries);

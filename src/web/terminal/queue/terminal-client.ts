@@ -51,7 +51,7 @@ export function createTerminalClient(services: PageServices): TerminalClient {
   let deliveries: TerminalState['deliveries'] = [];
   let wasConnected = false;
 
-  function listOwnEntries(): QueueEntry[] {
+  function listDeploymentEntries(): QueueEntry[] {
     return queue
       .listEntries()
       .filter(({ deployment }) => deployment.id === connection.getConfig()?.deployment_id);
@@ -61,7 +61,7 @@ export function createTerminalClient(services: PageServices): TerminalClient {
     // Sampling on each poll tells a clock change apart from the time that passes around it.
     clock.readTime();
     // An entry that is about to be sent on a working connection would only make the leader's warning flicker.
-    const delayedEntries = listOwnEntries().filter(({ rejection }) => rejection || !wasConnected);
+    const delayedEntries = listDeploymentEntries().filter(({ rejection }) => rejection || !wasConnected);
     const report = { station_name: getStationName(), queue_length: String(delayedEntries.length) };
     const serverTime = await connection.refreshConfig(report);
     if (serverTime === null) return false;
@@ -73,9 +73,9 @@ export function createTerminalClient(services: PageServices): TerminalClient {
     return true;
   }
 
-  /** Returns whether the phone answered for an entry. */
+  /** Returns whether an entry was sent and the phone responded. */
   async function sendNextEntry(): Promise<boolean> {
-    const entry = listOwnEntries().find(({ rejection }) => !rejection);
+    const entry = listDeploymentEntries().find(({ rejection }) => !rejection);
     if (!entry) return false;
     // The phone's own clock may have been set back since the arrival.
     const result = await connection.sendEntry(entry, Math.min(entry.arrival.timeMs, clock.readTime().timeMs));
@@ -86,7 +86,7 @@ export function createTerminalClient(services: PageServices): TerminalClient {
     } else if (!isRejection(result)) {
       return false;
     } else if (JSON.stringify(queue.findEntry(entry.key)) === JSON.stringify(entry)) {
-      // Otherwise another tab has resubmitted the entry, and this answer refers to its previous content.
+      // Otherwise another tab has resubmitted the entry, and this response refers to its previous content.
       queue.updateEntry(entry.key, { rejection: result.error });
     }
     changes.emit();
@@ -139,12 +139,12 @@ export function createTerminalClient(services: PageServices): TerminalClient {
       changes.emit();
     },
     async synchronize() {
-      let answerCount = 0;
+      let responseCount = 0;
       if (await sendHeartbeat()) {
-        while (await sendNextEntry()) answerCount++;
+        while (await sendNextEntry()) responseCount++;
       }
       // Reports the new queue length, which ends the leader's warning.
-      if (answerCount > 0 && !connection.getFailure()) await sendHeartbeat();
+      if (responseCount > 0 && !connection.getFailure()) await sendHeartbeat();
       wasConnected = !connection.getFailure();
       changes.emit();
       return connection.getFailure();
