@@ -46,7 +46,10 @@ export function createTermSources(): TermSources {
 export function addTermSource(sources: TermSources, field: string, value: string): void {
   const source = SOURCE_BY_FIELD[field];
   if (source) sources[source].add(value);
-  for (const detail of findContactDetails(value)) sources.contactDetails.add(detail);
-  if (field === 'contact_phone' && value.replace(/\D/g, '').length >= MIN_PHONE_DIGIT_COUNT)
-    sources.contactDetails.add(value);
+  const details = findContactDetails(value);
+  const digits = field === 'contact_phone' ? value.replace(/\D/g, '') : '';
+  // No pattern finds the unspaced form of a number that starts with neither + nor 0.
+  if (digits.length >= MIN_PHONE_DIGIT_COUNT)
+    details.push(value, ...(/^\(?[+0]/.test(value) ? [] : [digits]));
+  for (const detail of details) sources.contactDetails.add(detail);
 }

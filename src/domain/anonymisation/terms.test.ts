@@ -24,6 +24,7 @@ test.each([
   [{ writer_name: 'M. T.' }, 'signed M. T. at 5 m', 'signed _ _ at 5 m'],
   [{ contact_name: 'Schmitz/01711234567', sender: 'Kaya0171/7654321' }, 'Schmitz und Kaya', '_ und _'],
   [{}, 'call 0171\u00a01234567 or +49\u202f171\u20117654321', 'call _ or _'],
+  [{ contact_phone: '(555) 123-4567' }, '5551234567, 555.765.4321 or (555) 222-3333', '_ _ or _ _'],
   [{ contact_name: '王' }, '王 called', '_ called'],
   [{ contact_name: 'Florian 0171 1234567' }, 'Florian called', '_ called'],
   [

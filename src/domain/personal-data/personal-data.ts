@@ -56,13 +56,22 @@ export function countRecords({ deployments }: PersonalData): number {
   return deployments.reduce((recordCount, { records }) => recordCount + records.length, 0);
 }
 
-/** True if `text` holds every word of `name`, in any order, so that "Test, Mara" finds "Mara Test". */
+/** Allows for middle names. Words that are further apart belong to two people. */
+const MAX_INTERVENING_WORD_COUNT = 2;
+
+/** True if `text` holds all words of `name` close together, in any order, so that "Test, Mara" finds "Mara Test". */
 export function createNameMatcher(name: string): (text: string) => boolean {
   const nameTokens = new Set(tokenizeText(name));
   const { findMatches } = createTermMatcher(nameTokens);
   return (text) => {
     const matches = findMatches(text);
-    return matches.length > 0 && new Set(matches.map(({ termKey }) => termKey)).size === nameTokens.size;
+    return matches.some(({ firstWordIndex: startIndex }) => {
+      const endIndex = startIndex + nameTokens.size + MAX_INTERVENING_WORD_COUNT;
+      const nearbyMatches = matches.filter(
+        ({ firstWordIndex }) => firstWordIndex >= startIndex && firstWordIndex < endIndex,
+      );
+      return new Set(nearbyMatches.map(({ termKey }) => termKey)).size === nameTokens.size;
+    });
   };
 }
 
