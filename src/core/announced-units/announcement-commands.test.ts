@@ -72,6 +72,8 @@ test.each([
   [{ plate: 'aw fw46' }, 0, { formation: 'Zug 1', contact_name: 'Mara Test' }],
   [{ callsign: 'Fl. Sinzig 01-46-01', contact_name: 'Bea' }, 0, { contact_name: 'Bea', contact_phone: null }],
   [{ callsign: ANNOUNCEMENT.callsign, org: 'THW' }, 1, { formation: null }],
+  [{ callsign: 'Sinzig 1/46-1' }, 0, { formation: 'Zug 1' }],
+  [{ callsign: 'Heros Sinzig 1/46-1' }, 1, { formation: null }],
   [{ callsign: 'Florian Sinzig 1/46' }, 1, { formation: null }],
 ])('the check-in %j leaves %i expected', async (input, expectedCount, expectedFields) => {
   const { checkInTestUnit, getExpectedUnitCount } = await createAnnouncedDeployment();

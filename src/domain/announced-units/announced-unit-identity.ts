@@ -1,5 +1,4 @@
-import { toCallsignKey } from '../check-in/callsign-key';
-import { toPlateKey } from '../check-in/duplicate-keys';
+import { listDuplicateKeys, toPlateKey, toUnprefixedCallsignKey } from '../check-in/duplicate-keys';
 import type { AnnouncedUnitFields } from '../entities/unit';
 import { toCompactKey } from '../input/text';
 import { findOrganization } from '../organizations/match-organization';
@@ -18,7 +17,7 @@ function listPlateKeys({ vehicles }: Pick<IdentifyingFields, 'vehicles'>): strin
 
 /** Two records can describe the same unit only if they share one of these keys. */
 export function listIdentityKeys(unit: Omit<IdentifyingFields, 'org_name'>): string[] {
-  return listPlateKeys(unit).concat(toCallsignKey(unit.callsign ?? '') ?? []);
+  return listPlateKeys(unit).concat(toUnprefixedCallsignKey(unit.callsign ?? '') ?? []);
 }
 
 /** The rule of the duplicate check, except that an unknown organization matches every other. */
@@ -27,15 +26,12 @@ export function isSameUnit(
   second: IdentifyingFields,
   organizations: readonly Organization[],
 ): boolean {
-  const plateKeys = listPlateKeys(first);
-  if (listPlateKeys(second).some((key) => plateKeys.includes(key))) return true;
-  const callsignKey = toCallsignKey(first.callsign ?? '');
-  if (!callsignKey || callsignKey !== toCallsignKey(second.callsign ?? '')) return false;
-  const toOrganizationKey = (name: string): string =>
-    findOrganization(name, organizations)?.organization.id ?? toCompactKey(name);
-  return (
-    !first.org_name ||
-    !second.org_name ||
-    toOrganizationKey(first.org_name) === toOrganizationKey(second.org_name)
-  );
+  const areOrganizationsKnown = Boolean(first.org_name && second.org_name);
+  function listKeys(unit: IdentifyingFields): string[] {
+    const name = (areOrganizationsKnown && unit.org_name) || '';
+    const org_id = findOrganization(name, organizations)?.organization.id ?? toCompactKey(name);
+    return listDuplicateKeys({ ...unit, org_id });
+  }
+  const secondKeys = listKeys(second);
+  return listKeys(first).some((key) => secondKeys.includes(key));
 }

@@ -9,10 +9,22 @@ export function toPlateKey(plate: string): string | null {
   return /[1-9]/.test(key) ? key : null;
 }
 
-/** The organization implies its usual prefix, so people often leave it out. */
+/** By organization id. The organization implies this prefix, so people often leave it out. */
+const USUAL_PREFIXES = new Map(
+  SEEDED_ORGANIZATIONS.flatMap(({ id, callsign_prefixes: [prefix] }) =>
+    prefix ? [[id, `${prefix.toLowerCase()} `]] : [],
+  ),
+);
+const USUAL_PREFIX_PATTERN = new RegExp(`^(${[...USUAL_PREFIXES.values()].join('|')})`);
+
 function removeImpliedPrefix(callsignKey: string, organizationId: string): string {
-  const prefix = SEEDED_ORGANIZATIONS.find(({ id }) => id === organizationId)?.callsign_prefixes[0];
-  return prefix ? callsignKey.replace(new RegExp(`^${prefix} `, 'i'), '') : callsignKey;
+  const prefix = USUAL_PREFIXES.get(organizationId);
+  return prefix && callsignKey.startsWith(prefix) ? callsignKey.slice(prefix.length) : callsignKey;
+}
+
+/** `toCallsignKey` without the usual prefix of any organization, for finding candidates. */
+export function toUnprefixedCallsignKey(callsign: string): string | null {
+  return toCallsignKey(callsign)?.replace(USUAL_PREFIX_PATTERN, '') ?? null;
 }
 
 /** Two present units that share one of these keys are duplicates. */

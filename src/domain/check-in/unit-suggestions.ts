@@ -3,7 +3,7 @@ import { MAX_SHORT_TEXT_LENGTH } from '../input/field-schemas';
 import { foldText, splitSearchTerms, toCompactKey } from '../input/text';
 import { ANONYMISED_PLACEHOLDER } from '../log/log-entry';
 import { toCallsignKey } from './callsign-key';
-import { toPlateKey } from './duplicate-keys';
+import { toPlateKey, toUnprefixedCallsignKey } from './duplicate-keys';
 
 export type SuggestedFields = Pick<
   AnnouncedUnitFields,
@@ -53,6 +53,7 @@ export function buildSuggestionSearchText(unit: SuggestedFields): string {
   const values = [
     unit.callsign,
     toCallsignKey(unit.callsign ?? ''),
+    toUnprefixedCallsignKey(unit.callsign ?? ''),
     unit.org_name,
     unit.home_station,
     unit.formation,
