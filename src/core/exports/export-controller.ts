@@ -22,9 +22,6 @@ export interface ExportController {
   cancelExport: () => void;
 }
 
-/** iOS presents the share sheet on the topmost dialog, and would dismiss it together with the progress dialog. */
-const DIALOG_DISMISS_DELAY_MS = 300;
-
 const IDLE_STATE: ExportState = { status: 'idle' };
 
 export function createExportController(shareSheet: ShareSheet, lock: LockController): ExportController {
@@ -55,7 +52,6 @@ export function createExportController(shareSheet: ShareSheet, lock: LockControl
           onProgress: reportProgress,
         });
         setState(IDLE_STATE);
-        await new Promise((resolve) => setTimeout(resolve, DIALOG_DISMISS_DELAY_MS));
         await waitUntilUnlocked(lock, context.fileName);
         await shareSheet.shareFile(file);
       } catch (error) {

@@ -13,6 +13,7 @@ import { backupMessages } from '../../i18n/backup-messages';
 import {
   useAppForm,
   useApplication,
+  useCommand,
   useCoreContext,
   useLongOperation,
   useMessages,
@@ -47,29 +48,32 @@ export function EncryptedFileScreen({
   const { fileName } = useCoreContext();
   const messages = useMessages(backupMessages);
   const showToast = useToast();
-  const createFileOperation = useLongOperation(
-    async (progress, input: NewPasswordInput, clearForm: () => void) => {
-      // A failure waits for the unlock too, because nobody would see its toast.
-      const file = await createFile(input, progress).finally(() => waitUntilUnlocked(lock, fileName));
-      await ports.shareSheet.shareFile(file);
-      clearForm();
-      showToast({ message: messages.created });
-      onShared?.();
-    },
-  );
   const form = useAppForm({
     defaultValues: { password: '', confirmation: '' },
     draftKey: null,
-    async onSubmit(values) {
+    async onSubmit(values): Promise<void> {
+      if (shareCommand.isRunning) return;
       const input = parseInput(newPasswordSchema, values);
-      if (!confirmSubmission || (await confirmSubmission()))
-        createFileOperation.run(input, () => form.reset());
+      if (!confirmSubmission || (await confirmSubmission())) createFileOperation.run(input);
     },
   });
+  // Runs after the progress dialog has closed: iOS does not dismiss a modal that presents a share sheet.
+  const shareCommand = useCommand(async (file: ExportFile) => {
+    await ports.shareSheet.shareFile(file);
+    form.reset();
+    showToast({ message: messages.created });
+    onShared?.();
+  });
+  const createFileOperation = useLongOperation(
+    // A failure waits for the unlock too, because its toast would expire behind the lock screen.
+    (progress, input: NewPasswordInput) =>
+      createFile(input, progress).finally(() => waitUntilUnlocked(lock, fileName)),
+    { onSuccess: shareCommand.run },
+  );
 
   return (
     <Screen title={title} onBack={onBack} footer={<SubmitButton form={form} label={submitLabel} />}>
-      <ErrorBanner error={createFileOperation.error} />
+      <ErrorBanner error={createFileOperation.error ?? shareCommand.error} />
       {children}
       <Tile>
         {(['password', 'confirmation'] as const).map((name) => (
