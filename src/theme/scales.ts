@@ -14,7 +14,7 @@ export const FONT_SIZES = {
 } as const;
 
 /**
- * Limits for the system's font scale. Labels and titles stand in narrow cells, where a larger scale breaks words.
+ * Limits for the system's font scale. Labels and titles are often in narrow cells, where a larger scale breaks words.
  * `fixedWidth` is for text that must not wrap, as in bars, plates and figures.
  */
 export const MAX_FONT_SCALES = { runningText: 2, label: 1.4, fixedWidth: 1.2 } as const;

@@ -84,7 +84,7 @@ function AlertBar({
   );
 }
 
-/** Shows the first due alert as a bar that never blocks the work. A postponed alert returns until it is resolved. */
+/** Shows the first due alert as a non-modal bar. A snoozed alert returns until it is resolved. */
 export function AlertHost(): ReactNode {
   const selectedId = useOptionalDeployment()?.deployment.id;
   const alerts = useActiveAlerts();

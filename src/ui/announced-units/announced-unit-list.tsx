@@ -71,7 +71,7 @@ export function AnnouncedUnitList(): ReactNode {
       message: messages.cancelled(getAnnouncedUnitName(unit)),
       onUndo: () => restoreAnnouncements(context, deploymentId, ids),
     });
-    // The next row moves under the finger; the second tap of a double tap must not cancel it too.
+    // The next row moves to the same position; the second tap of a double tap must not cancel it too.
     await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS));
   });
   return (

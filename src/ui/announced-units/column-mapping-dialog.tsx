@@ -14,7 +14,7 @@ interface ColumnMappingDialogProps {
   onApply: (mapping: ColumnMapping) => void;
 }
 
-/** The choices open in place, since iOS shows only one modal at a time. */
+/** The options expand inline, since iOS shows only one modal at a time. */
 export function ColumnMappingDialog({
   columns,
   initialMapping,

@@ -1,5 +1,5 @@
 export { useApplication, useCoreContext, useLockState } from './application-context';
-export { goBack, openDashboard, openTab } from './navigation';
+export { goBack, openDashboard, openTab, resetToRoute } from './navigation';
 export { useFocusListener, useIsScreenFocused } from './screen-focus';
 export { useAppForm, type AppForm } from './use-app-form';
 export { useCommand } from './use-command';

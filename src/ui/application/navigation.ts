@@ -6,10 +6,15 @@ export function goBack(): void {
   else router.replace('/');
 }
 
-/** Also clears the history, so that Android's back button does not reopen a finished form. */
-export function openDashboard(): void {
+/** Replaces the whole history with `href`. */
+export function resetToRoute(href: string): void {
   if (router.canDismiss()) router.dismissAll();
-  router.replace('/dashboard');
+  router.replace(href);
+}
+
+/** Clears the history, so that Android's back button does not reopen a finished form. */
+export function openDashboard(): void {
+  resetToRoute('/dashboard');
 }
 
 /** From a stack screen, `router.navigate` would push a second tab navigator. */

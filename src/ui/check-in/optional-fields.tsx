@@ -7,8 +7,7 @@ import {
 import { splitIntoChunks } from '../../domain/collections';
 import { checkInFormMessages } from '../../i18n/check-in-form-messages';
 import { useDeployment, useMessages } from '../application';
-import { Chip, Collapsible, Column, Columns, TextField } from '../components';
-import { ChipStrip } from './chip-strip';
+import { Chip, ChipStrip, Collapsible, Column, Columns, TextField } from '../components';
 import type { UnitEditor } from './use-unit-editor';
 
 const RECENT_VALUE_COUNT = 5;

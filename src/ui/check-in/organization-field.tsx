@@ -7,8 +7,15 @@ import { checkInFormMessages } from '../../i18n/check-in-form-messages';
 import { checkInMessages } from '../../i18n/check-in-messages';
 import { SPACING } from '../../theme/scales';
 import { useMessages } from '../application';
-import { Chip, Field, IconButton, OrganizationPlate, PickerSheet, SelectField } from '../components';
-import { ChipStrip } from './chip-strip';
+import {
+  Chip,
+  ChipStrip,
+  Field,
+  IconButton,
+  OrganizationPlate,
+  PickerSheet,
+  SelectField,
+} from '../components';
 import type { UnitEditor } from './use-unit-editor';
 
 const CHIP_COUNT = 8;

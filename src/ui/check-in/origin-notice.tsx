@@ -9,7 +9,7 @@ import { SheetWarnings } from '../scanning/sheet-warnings';
 import { createCheckInDraft } from './check-in-draft';
 import type { CheckInForm } from './use-check-in-form';
 
-/** Says where the form's values came from. */
+/** Shows the `origin` of prefilled values, or else the draft notice. */
 export function OriginNotice({ form }: { form: CheckInForm }): ReactNode {
   const messages = useMessages(checkInMessages);
   const origin = useWatch({ control: form.control, name: 'origin' });

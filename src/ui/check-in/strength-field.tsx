@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
   key: { flex: 1, minWidth: 0, gap: 0, paddingHorizontal: 0 },
 });
 
-/** A third of a row wide, so that the three ranks stand in the order in which they are written. */
+/** A third of a row wide, so that the three ranks appear in the order of the notation. */
 function RankStepper({ label, count, onChange }: RankStepperProps): ReactNode {
   const messages = useMessages(commonMessages);
   return (

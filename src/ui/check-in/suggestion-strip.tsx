@@ -6,8 +6,7 @@ import type { UnitSuggestion } from '../../domain/check-in/unit-suggestions';
 import { formatVehicles } from '../../domain/units/unit-labels';
 import { checkInFormMessages } from '../../i18n/check-in-form-messages';
 import { useCoreQuery, useDeployment, useMessages } from '../application';
-import { Chip } from '../components';
-import { ChipStrip } from './chip-strip';
+import { Chip, ChipStrip } from '../components';
 
 const ICON_BY_SOURCE = { announced: CalendarClock, earlier: RotateCcw };
 

@@ -91,7 +91,7 @@ export function useCheckInForm(defaultValues: CheckInDraft, sourceName: string):
     onSuccess: handleSuccess,
   });
 
-  // Leaving ends a convoy, and an abandoned scan must not leave its contact behind.
+  // Removing the route ends a convoy, and the draft of a cancelled scan must not retain its contact.
   useRouteRemoval(() => {
     const values = form.getValues();
     const hasOnlyConvoyValues =

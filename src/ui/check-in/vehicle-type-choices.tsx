@@ -6,8 +6,7 @@ import { findVehiclePresets } from '../../domain/vehicles/vehicle-presets';
 import { checkInFormMessages } from '../../i18n/check-in-form-messages';
 import { checkInMessages } from '../../i18n/check-in-messages';
 import { useLanguage, useMessages } from '../application';
-import { Chip, IconButton, PickerSheet } from '../components';
-import { ChipStrip } from './chip-strip';
+import { Chip, ChipStrip, IconButton, PickerSheet } from '../components';
 import type { UnitEditor } from './use-unit-editor';
 
 const CHIP_COUNT = 10;

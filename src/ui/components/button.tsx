@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { CONTROL_BORDER, SPACING, TARGET_SIZES } from '../../theme/scales';
+import { CONTROL_BORDER, MAX_FONT_SCALES, SPACING, TARGET_SIZES } from '../../theme/scales';
 import { Icon, type IconComponent } from './icon';
 import { layoutStyles } from './layout';
 import { memoizeControl } from './memoize-control';
@@ -72,6 +72,7 @@ export const Button = memoizeControl(function Button({
       {isBusy ? <Spinner aria-hidden /> : icon && <Icon icon={icon} />}
       <Text
         variant={variant === 'secondary' ? 'label' : emphasizedTextVariant}
+        maxFontSizeMultiplier={isLarge ? MAX_FONT_SCALES.fixedWidth : MAX_FONT_SCALES.label}
         style={layoutStyles.centeredText}
       >
         {label}
@@ -84,7 +85,7 @@ interface IconButtonProps extends Pick<ButtonProps, 'onPress' | 'isDisabled' | '
   icon: IconComponent;
   /** The accessible name. */
   label: string;
-  /** Draws it as a key, to stand beside fields and buttons. */
+  /** Adds the border and background of a control, for use beside fields and buttons. */
   hasBorder?: boolean;
 }
 

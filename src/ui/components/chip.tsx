@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { SPACING } from '../../theme/scales';
 import { controlStyles } from './button';
+import { ChipStrip } from './chip-strip';
 import { Field, type FieldProps } from './field';
 import { Icon, type IconComponent } from './icon';
 import { layoutStyles } from './layout';
@@ -105,17 +106,7 @@ export function ChipGroup<Value>(props: ChoiceProps<Value> & { isScrollable?: bo
       {renderRadioChips(props)}
     </View>
   );
-  return (
-    <Field {...props}>
-      {props.isScrollable ? (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
-          {chips}
-        </ScrollView>
-      ) : (
-        chips
-      )}
-    </Field>
-  );
+  return <Field {...props}>{props.isScrollable ? <ChipStrip>{chips}</ChipStrip> : chips}</Field>;
 }
 
 /** A single choice among two to four options of equal width. */

@@ -72,8 +72,8 @@ function TitleBar({ title, onClose }: DialogProps): ReactNode {
 }
 
 /**
- * Open while it is mounted. On a phone it sits at the bottom, within reach of the thumb. iOS shows a second dialog
- * only if it is a descendant of the first.
+ * Open while it is mounted. In the narrow layout it is aligned to the bottom. iOS shows a second dialog only if it is a
+ * descendant of the first, and does not dismiss a dialog that presents a share sheet or a file picker.
  */
 export function Dialog({ title, onClose, actions, isScrollable = true, children }: DialogProps): ReactNode {
   const styles = useStyles();

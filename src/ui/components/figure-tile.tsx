@@ -5,7 +5,7 @@ import { Tile } from './tile';
 
 interface FigureTileProps {
   caption: string;
-  /** A number or a string is set as a figure. */
+  /** A number or a string is rendered with the `figure` variant. */
   value: ReactNode;
   testID?: string;
 }

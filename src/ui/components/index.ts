@@ -4,6 +4,7 @@ export { Badge, STATUS_ICONS, StatusBadge } from './badge';
 export { Banner, bannerStyles, ErrorBanner, InlineAction } from './banner';
 export { Button, controlStyles, IconButton } from './button';
 export { Chip, ChipGroup, Segmented } from './chip';
+export { ChipStrip } from './chip-strip';
 export { Collapsible } from './collapsible';
 export { useConfirm } from './confirm-dialog';
 export { Dialog } from './dialog';

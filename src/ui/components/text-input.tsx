@@ -32,7 +32,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     outlineOffset: -2,
     outlineColor: colors.ink,
   },
-  // Weight tells a value from a placeholder, also in the night theme with its single text color.
+  // The font weight distinguishes a value from a placeholder, also in the night theme with its single text color.
   filled: { fontFamily: FONT_FAMILIES.semibold },
   multiline: { minHeight: 2 * TARGET_SIZES.standard, paddingVertical: SPACING.md, textAlignVertical: 'top' },
   focused: { outlineWidth: 2 },

@@ -12,7 +12,7 @@ interface TileProps extends ViewProps {
   caption?: string;
   icon?: IconComponent;
   tone?: Tone;
-  /** Sets the content close under the caption, as a figure needs. */
+  /** Reduces the gap between the children, as for a figure under its caption. */
   isCompact?: boolean;
   onPress?: () => void;
 }

@@ -4,7 +4,7 @@ import { ExerciseStrip } from '../shell/deployment-banners';
 import { DashboardLinksContext } from './dashboard-links';
 import { DashboardTiles } from './dashboard-tiles';
 
-/** The dashboard behind the PIN: no link, no command and no personal data. */
+/** The dashboard of the `kiosk` lock state: no link, no command and no personal data. */
 export function KioskDashboard(): ReactNode {
   const selection = useOptionalDeployment();
   if (!selection) return null;

@@ -45,7 +45,7 @@ function FilterField({
   );
 }
 
-/** Each field offers what the fields above it leave, and clears those below it. */
+/** Each field's options are filtered by the preceding fields, and a change resets the following ones. */
 function FilterTile({
   units,
   value,

@@ -13,7 +13,7 @@ import { KIND_ICONS } from './entry-row';
 import { useLogEntry } from './use-log-entry';
 
 interface EntryLinkProps {
-  /** Opens the other side of a correction. */
+  /** Opens the linked original or correction. */
   onOpen: (seq: number) => void;
 }
 

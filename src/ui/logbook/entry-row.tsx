@@ -40,7 +40,7 @@ export const KIND_ICONS: Record<LogEntryKind, IconComponent | undefined> = {
   report: ClipboardList,
 };
 
-/** Exceeds what three lines can show, and spares a row the layout of a long text. */
+/** Exceeds what three lines can show, and limits the text layout work of a row. */
 const PREVIEW_LENGTH = 300;
 
 const styles = StyleSheet.create({

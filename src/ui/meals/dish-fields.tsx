@@ -44,7 +44,7 @@ export function DishFields({ control }: { control: Control<MealFormValues> }): R
   const { value: servings, onChange } = useController({ control, name: 'dishes' }).field;
   const { errors } = useFormState({ control });
   const dietCounts = useWatch({ control, name: ['vegetarian_count', 'vegan_count'] });
-  // The length of the list stands for a new dish.
+  // `pickerIndex === servings.length` appends a dish.
   const [pickerIndex, setPickerIndex] = useState<number | null>(null);
 
   function setServing(

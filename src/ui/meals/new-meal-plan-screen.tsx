@@ -18,7 +18,7 @@ import { ReadOnlyScreen } from '../shell/read-only-screen';
 import { DishFields } from './dish-fields';
 import { ExtraItemFields } from './extra-item-fields';
 import { PortionFields } from './portion-fields';
-import { useSupplyNeeds } from './supply-needs-tiles';
+import { useSupplyNeeds } from './use-supply-needs';
 
 function MealPlanForm({ needs }: { needs: SupplyNeeds }): ReactNode {
   const context = useCoreContext();

@@ -1,16 +1,11 @@
 import type { ReactNode } from 'react';
-import { getSupplyNeeds } from '../../core/meals/meal-queries';
-import { FUEL_FIELDS, type SupplyNeeds } from '../../domain/meals/supply-needs';
+import { FUEL_FIELDS } from '../../domain/meals/supply-needs';
 import { mealMessages } from '../../i18n/meal-messages';
-import { useCoreQuery, useDeployment, useMessages, type QueryResult } from '../application';
+import { useMessages } from '../application';
 import { FigureTile, KeyValue, QueryView, SectionHeader, Tile, TileRow } from '../components';
+import { useSupplyNeeds } from './use-supply-needs';
 
 const HEAD_COUNT_FIELDS = ['persons', 'vegetarian_count', 'vegan_count'] as const;
-
-export function useSupplyNeeds(): QueryResult<SupplyNeeds> {
-  const { id } = useDeployment().deployment;
-  return useCoreQuery(['supply-needs', id], ['units'], (reader) => getSupplyNeeds(reader, id));
-}
 
 export function SupplyNeedsTiles(): ReactNode {
   const messages = useMessages(mealMessages);

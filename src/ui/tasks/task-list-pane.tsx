@@ -20,8 +20,8 @@ interface TaskListPaneProps {
 export function TaskListPane({ openTaskId, onOpenTask }: TaskListPaneProps): ReactNode {
   const messages = useMessages(taskMessages);
   const { deployment, isReadOnly } = useDeployment();
-  const [chosenState, setChosenState] = useState<(typeof LIST_STATES)[number]>();
-  const state = chosenState ?? (deployment.status === 'archived' ? 'closed' : 'open');
+  const [selectedState, setSelectedState] = useState<(typeof LIST_STATES)[number]>();
+  const state = selectedState ?? (deployment.status === 'archived' ? 'closed' : 'open');
   const query = useCoreInfiniteQuery(
     ['task-pages', deployment.id, state],
     ['tasks', 'units'],
@@ -33,7 +33,7 @@ export function TaskListPane({ openTaskId, onOpenTask }: TaskListPaneProps): Rea
   );
 
   function openTaskForm(): void {
-    setChosenState(undefined);
+    setSelectedState(undefined);
     router.navigate('/task/new');
   }
 
@@ -52,7 +52,7 @@ export function TaskListPane({ openTaskId, onOpenTask }: TaskListPaneProps): Rea
           label={messages.listFilter}
           options={LIST_STATES.map((value) => ({ value, label: messages.listFilters[value] }))}
           value={state}
-          onChange={setChosenState}
+          onChange={setSelectedState}
         />
       </Tile>
       <VirtualList

@@ -16,7 +16,7 @@ function getStatusKey({ status, is_available, is_overdue }: LanUnit): StatusKey 
   return is_available ? 'available' : (status as StatusKey);
 }
 
-/** Truncates before the last word, because the number at the end tells the callsigns of one town apart. */
+/** Truncates before the last word, because the number at the end distinguishes the callsigns of one town. */
 function UnitName({ name }: { name: string }): ComponentChildren {
   const suffix = /( \S{1,12})?$/.exec(name)?.[0] ?? '';
   return (

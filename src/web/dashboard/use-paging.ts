@@ -9,7 +9,7 @@ interface Paging {
   setPageIndex: (pageIndex: number) => void;
 }
 
-/** With `isAutomatic`, advances by itself, since nobody can scroll a wall screen. */
+/** With `isAutomatic`, advances every `AUTO_PAGING_INTERVAL_MS`, for a display without an input device. */
 export function usePaging(itemCount: number, pageSize: number, isAutomatic: boolean): Paging {
   const [storedIndex, setStoredIndex] = useState(0);
   const pageCount = Math.max(1, Math.ceil(itemCount / pageSize));

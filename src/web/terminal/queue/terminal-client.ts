@@ -58,7 +58,7 @@ export function createTerminalClient(services: PageServices): TerminalClient {
   }
 
   async function sendHeartbeat(): Promise<boolean> {
-    // Sampling on each poll tells a clock change apart from the time that passes around it.
+    // Sampling on each poll distinguishes a clock change from elapsed time.
     clock.readTime();
     // An entry that is about to be sent on a working connection would only make the leader's warning flicker.
     const delayedEntries = listDeploymentEntries().filter(({ rejection }) => rejection || !wasConnected);

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { layoutStyles, Row } from '../components';
+import { layoutStyles, Row } from './layout';
 
 interface ChipStripProps {
   children: ReactNode;
-  /** Stays in view beside the chips. */
+  /** Rendered beside the scroll view. */
   trailing?: ReactNode;
 }
 
