@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native/pure';
+import { shareAsync } from 'expo-sharing';
 import { readFileSync } from 'node:fs';
 import { DeviceEventEmitter, PermissionsAndroid, Platform } from 'react-native';
 import { Directory, Paths } from '../adapters/fakes/expo-file-system';
@@ -70,11 +71,23 @@ async function scanCodeAndGoBack() {
   await expectStrength('1/1/7/9');
 }
 
+/** iOS does not dismiss a modal that presents the share sheet, so it would cover the lock screen. */
+async function shareBackupWithoutModal() {
+  shareAsync.mockReturnValue(new Promise(() => undefined));
+  await openRoute('/backup');
+  for (const label of ['Password', 'Repeat password'])
+    await fireEvent.changeText(screen.getByLabelText(label), 'Sandbags-4711');
+  await pressButton('Create backup');
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  await waitFor(() => expect(screen.container.queryAll(({ props }) => props.onRequestClose)).toHaveLength(0));
+}
+
 test('the production entry point goes from the first start to an encrypted check-in', async () => {
   await bootApp();
   await setUpDeployment();
   await checkInAcrossRotationAndLock();
   await scanCodeAndGoBack();
+  await shareBackupWithoutModal();
 
   const [databaseFile] = new Directory(Paths.document, 'SQLite').list();
   expect(readFileSync(databaseFile.filePath, 'latin1')).not.toMatch(/ABC123|SQLite format/);

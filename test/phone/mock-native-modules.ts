@@ -6,6 +6,7 @@ jest.mock('expo-file-system', () => jest.requireActual('../adapters/fakes/expo-f
 jest.mock('expo-location/next', () => ({}));
 jest.mock('expo-notifications', () => jest.requireActual('../adapters/fakes/expo-notifications'));
 jest.mock('expo-secure-store', () => jest.requireActual('../adapters/fakes/expo-secure-store'));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-sqlite', () => jest.requireActual('../adapters/fakes/expo-sqlite'));
 jest.mock('react-native-quick-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('react-native-keyboard-controller', () =>
