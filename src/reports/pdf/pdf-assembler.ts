@@ -1,4 +1,4 @@
-import { PDFDocument, StandardFonts, type PDFFont, type PDFPage } from '@cantoo/pdf-lib';
+import { PDFDocument, StandardFonts, type PDFPage } from '@cantoo/pdf-lib';
 import type { PageLayout } from '../../core/ports/pdf-printer';
 import { createTimeSlicer, type ProgressOptions } from '../../domain/progress';
 import { reportMessages } from '../../i18n/report-messages';
@@ -17,30 +17,39 @@ interface PdfAssembler {
   finishDocument(runningHeaderBytes: Uint8Array, options: ProgressOptions): Promise<Uint8Array>;
 }
 
-type FooterFonts = Record<'text' | 'hash', PDFFont>;
-
 /** Standard fonts encode Windows-1252 only, so the footer holds no text that a user typed or that a file can alter. */
-function drawFooter(
-  page: PDFPage,
-  pageLabel: string,
-  { chain, language }: PdfDocument,
-  { margins }: PageLayout,
-  fonts: FooterFonts,
-): void {
-  const messages = reportMessages[language];
-  const options = { x: margins.left, y: FOOTER_BASELINE, size: FOOTER_FONT_SIZE };
-  const labelWidth = fonts.text.widthOfTextAtSize(pageLabel, FOOTER_FONT_SIZE);
-  page.setFont(fonts.text);
-  page.drawText(pageLabel, { ...options, x: page.getWidth() - margins.right - labelWidth });
+function drawChainFooter(page: PDFPage, { chain, language }: PdfDocument, { margins }: PageLayout): void {
   if (!chain) return;
+  const messages = reportMessages[language];
   const hashLabel = messages[chain.masterHash === chain.head.hash ? 'masterHashAt' : 'headHashAt'](
     chain.head.seq,
   );
   const breakLabel = chain.chainBreak
     ? ` · ${messages.chainBrokenAt(chain.chainBreak.seq).toUpperCase()}`
     : '';
+  const options = { x: margins.left, size: FOOTER_FONT_SIZE };
+  page.setFont(page.doc.embedStandardFont(StandardFonts.Helvetica));
   page.drawText(hashLabel + breakLabel, { ...options, y: FOOTER_BASELINE + FOOTER_LINE_HEIGHT });
-  page.drawText(chain.head.hash.replace(/[^ -~]/g, '?'), { ...options, font: fonts.hash });
+  page.setFont(page.doc.embedStandardFont(StandardFonts.CourierBold));
+  page.drawText(chain.head.hash.replace(/[^ -~]/g, '?'), { ...options, y: FOOTER_BASELINE });
+}
+
+/** What all pages have in common, as one page that they reference instead of each holding its operators. */
+async function createStampPage(
+  document: PdfDocument,
+  layout: PageLayout,
+  runningHeaderBytes: Uint8Array,
+): Promise<PDFPage> {
+  const headerPage = (await PDFDocument.load(runningHeaderBytes)).getPage(0);
+  const { width, height } = headerPage.getSize();
+  const contentTop = height - layout.margins.top;
+  const pdf = await PDFDocument.create({ updateMetadata: false });
+  const page = pdf.addPage([width, height]);
+  const headerBox = { left: 0, right: width, top: contentTop, bottom: contentTop - RUNNING_HEADER_HEIGHT };
+  page.drawPage(await pdf.embedPage(headerPage, headerBox), { y: contentTop + RUNNING_HEADER_GAP });
+  drawChainFooter(page, document, layout);
+  await pdf.flush();
+  return page;
 }
 
 export async function createPdfAssembler(document: PdfDocument, layout: PageLayout): Promise<PdfAssembler> {
@@ -56,23 +65,16 @@ export async function createPdfAssembler(document: PdfDocument, layout: PageLayo
     },
     async finishDocument(runningHeaderBytes, { onProgress, signal }) {
       const slicer = createTimeSlicer(signal);
-      const headerPage = (await PDFDocument.load(runningHeaderBytes)).getPage(0);
-      const contentTop = headerPage.getHeight() - layout.margins.top;
-      const runningHeader = await pdf.embedPage(headerPage, {
-        left: 0,
-        right: headerPage.getWidth(),
-        top: contentTop,
-        bottom: contentTop - RUNNING_HEADER_HEIGHT,
-      });
-      const fonts = {
-        text: pdf.embedStandardFont(StandardFonts.Helvetica),
-        hash: pdf.embedStandardFont(StandardFonts.CourierBold),
-      };
+      const stamp = await pdf.embedPage(await createStampPage(document, layout, runningHeaderBytes));
+      const font = pdf.embedStandardFont(StandardFonts.Helvetica);
       const pages = pdf.getPages();
       for (const [index, page] of pages.entries()) {
-        page.drawPage(runningHeader, { y: contentTop + RUNNING_HEADER_GAP });
         const pageLabel = reportMessages[document.language].page(index + 1, pages.length);
-        drawFooter(page, pageLabel, document, layout, fonts);
+        const x =
+          page.getWidth() - layout.margins.right - font.widthOfTextAtSize(pageLabel, FOOTER_FONT_SIZE);
+        page.drawPage(stamp);
+        page.setFont(font);
+        page.drawText(pageLabel, { x, y: FOOTER_BASELINE, size: FOOTER_FONT_SIZE });
         onProgress?.(index / pages.length);
         if (slicer.isExpired()) await slicer.yieldToEventLoop();
       }
