@@ -9,6 +9,7 @@ import { formatSharedText, formatWriter, listCorrectionNotes } from '../../i18n/
 import { logbookMessages } from '../../i18n/logbook-messages';
 import { useLanguage, useMessages } from '../application';
 import { Button, Column, KeyValue, QueryView, ShareTextButton, Text, Tile } from '../components';
+import { EntryEntityLinks } from './entry-entity-links';
 import { KIND_ICONS } from './entry-row';
 import { useLogEntry } from './use-log-entry';
 
@@ -58,6 +59,7 @@ function EntryTiles({ entry, onOpen }: EntryLinkProps & { entry: LogEntry }): Re
           <KeyValue label={fields.flagged_names} value={entry.flagged_names.join(', ')} />
         </Column>
       </Tile>
+      {entry.kind === 'auto' && <EntryEntityLinks seq={entry.seq} />}
       <Tile caption={fields.hash} isCompact>
         <Text variant="label" selectable testID="entry-hash">
           {entry.hash}
