@@ -1,14 +1,16 @@
 import { expect, test } from '../support/app-fixture';
-import { downloadWithButton, pressButtons, resumeAt, setUpDevice } from '../support/journey-steps';
+import { resumeAt, setUpDevice } from '../support/device-steps';
 import { readPdfText } from '../support/read-pdf';
 import {
   acknowledgeAndConfirm,
+  downloadWithButton,
   fillFields,
   getButton,
   getField,
   getText,
   openTab,
   pressButton,
+  pressButtons,
   selectOption,
   toggleCheckbox,
 } from '../support/ui-steps';
@@ -79,18 +81,19 @@ async function shareFiledReport(page, expectedStrength) {
 }
 
 async function correctStrength(page) {
-  await openTab(page, 'Units');
-  await pressButtons(page, /Rotkreuz 83\/2/, 'Edit unit');
+  await openTab(page, 'Logbook');
+  await pressButtons(page, /Check-in: #12/, '#12 Rotkreuz 83/2', 'Edit unit');
   await fillFields(page, { Strength: '0/1/1' });
   await pressButton(page, 'Save');
   await selectOption(page, 'Correction');
   await pressButton(page.getByRole('dialog'), 'Save');
   await expect(getButton(page, 'Edit unit')).toBeVisible();
   await pressButton(page, 'Back');
+  await expect(getButton(page, 'Correct')).toBeVisible();
+  await pressButton(page, 'Back');
 }
 
 async function addInterruptedEntry(page) {
-  await openTab(page, 'Logbook');
   await pressButton(page, 'New entry');
   await fillFields(page, { Subject: 'Hydrant 7 is dry' });
   await resumeAt(page, '09:20');

@@ -2,23 +2,18 @@ import { createHash } from 'node:crypto';
 import { logFileSchema } from '../../src/reports/json/log-file';
 import { verifyLogFile } from '../../src/reports/json/verify-log-file';
 import { pickFile } from '../support/browser-actions';
-import {
-  downloadWithButton,
-  idleUntil,
-  pressButtons,
-  resumeAt,
-  setUpDevice,
-  unlockDevice,
-} from '../support/journey-steps';
+import { idleUntil, resumeAt, setUpDevice, unlockDevice } from '../support/device-steps';
 import { expect, scanQrCode, test } from '../support/lan-fixture';
 import { createStablePort } from '../support/test-phone';
 import {
   acknowledgeAndConfirm,
+  downloadWithButton,
   fillFields,
   getButton,
   getText,
   openTab,
   pressButton,
+  pressButtons,
 } from '../support/ui-steps';
 
 const PASSWORD = 'Sandsack-Pegel-7';

@@ -1,7 +1,15 @@
 import { createDeployment } from '../../src/core/deployments/deployment-commands';
 import { expect, test } from '../support/app-fixture';
-import { lockByIdling, pressButtons, unlockDevice } from '../support/journey-steps';
-import { fillFields, getButton, getField, getText, pressButton, toggleCheckbox } from '../support/ui-steps';
+import { lockByIdling, unlockDevice } from '../support/device-steps';
+import {
+  fillFields,
+  getButton,
+  getField,
+  getText,
+  pressButton,
+  pressButtons,
+  toggleCheckbox,
+} from '../support/ui-steps';
 
 async function lockAndUnlock(page) {
   await lockByIdling(page);

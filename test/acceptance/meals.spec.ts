@@ -1,22 +1,22 @@
 import { expect, test } from '../support/app-fixture';
+import { getField } from '../support/ui-steps';
 
 test('a meal plan is prefilled from the units, edited and saved @req:meals', async ({ app, page }) => {
   await app.seedDeployment(async ({ checkInTestUnit }) => {
     await checkInTestUnit({ crew: 29, vegetarian_count: 10, bed_count: 30, diesel_liters: 120 });
     await checkInTestUnit({ crew: 19, diesel_liters: 80 });
   });
-  const getField = (name) => page.getByRole('textbox', { name, exact: true });
   await app.openUnlocked('/meals');
   await expect(page.getByTestId('beds-and-fuel')).toContainText(/Beds\s*30\s*Diesel\s*200 l/);
   await page.getByRole('button', { name: 'New meal plan' }).click();
-  await expect(getField('Persons')).toHaveValue('50');
-  await getField('Meals per person').fill('2');
-  await expect(getField('Sausage: Total (pcs)')).toHaveValue('88');
+  await expect(getField(page, 'Persons')).toHaveValue('50');
+  await getField(page, 'Meals per person').fill('2');
+  await expect(getField(page, 'Sausage: Total (pcs)')).toHaveValue('88');
 
-  await getField('Bread: Total (pcs)').fill('1.200');
+  await getField(page, 'Bread: Total (pcs)').fill('1.200');
   await page.getByRole('button', { name: 'Save plan' }).click();
   await expect(page.getByText('Thousands or decimals?')).toBeVisible();
-  await getField('Bread: Portion (g)').fill('150');
+  await getField(page, 'Bread: Portion (g)').fill('150');
   await page.getByRole('button', { name: 'Save plan' }).click();
 
   await page.getByText('50 persons (10 vegetarian) · 2 meals').click();

@@ -1,4 +1,5 @@
 import { expect, test } from '../support/app-fixture';
+import { pressButton } from '../support/ui-steps';
 
 test('a writer is added from a draft that survived a lock and going back, then renamed and removed', async ({
   app,
@@ -7,10 +8,9 @@ test('a writer is added from a draft that survived a lock and going back, then r
   await app.seedDeployment();
   await page.clock.install();
   await app.openUnlocked();
-  const clickButton = (name) => page.getByRole('button', { name, exact: true }).click();
   const nameField = page.getByRole('textbox', { name: 'Name' });
-  await clickButton('Writer: Alex Example');
-  await clickButton('Add writer');
+  await pressButton(page, 'Writer: Alex Example');
+  await pressButton(page, 'Add writer');
   await nameField.pressSequentially('Bea Sample');
 
   await page.clock.fastForward('06:00');
@@ -18,26 +18,26 @@ test('a writer is added from a draft that survived a lock and going back, then r
   expect(await page.content()).not.toMatch(/Alex Example|Bea Sample|Flood/);
   await app.enterPin();
   await expect(nameField).toHaveValue('Bea Sample');
-  await clickButton('Back');
-  await clickButton('Add writer');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Add writer');
   await expect(nameField).toHaveValue('Bea Sample');
-  await clickButton('Save');
+  await pressButton(page, 'Save');
 
-  await clickButton('Edit Bea Sample');
+  await pressButton(page, 'Edit Bea Sample');
   await nameField.fill('Mistyped');
-  await clickButton('Back');
-  await clickButton('Edit Bea Sample');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Edit Bea Sample');
   await expect(nameField).toHaveValue('Mistyped');
-  await clickButton('Discard');
+  await pressButton(page, 'Discard');
   await expect(nameField).toHaveValue('Bea Sample');
   await nameField.fill('Bea Renamed');
-  await clickButton('Save');
+  await pressButton(page, 'Save');
 
-  await clickButton('Edit Bea Renamed');
-  await clickButton('Remove writer');
-  await clickButton('Remove');
+  await pressButton(page, 'Edit Bea Renamed');
+  await pressButton(page, 'Remove writer');
+  await pressButton(page, 'Remove');
   await expect(page.getByRole('button', { name: 'Edit Alex Example' })).toBeVisible();
   await expect(page.getByText('Bea Renamed')).toHaveCount(0);
-  await clickButton('Back');
+  await pressButton(page, 'Back');
   await expect(page.getByTestId('total-strength')).toBeVisible();
 });

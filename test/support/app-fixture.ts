@@ -6,6 +6,7 @@ import { WEB_EXPORT_DIRECTORY } from '../../dev/host/export-web-app';
 import { createNodePorts } from '../../dev/host/node-ports';
 import { startHost } from '../../dev/host/start-host';
 import { createProxySource, createStaticSource } from '../../dev/host/web-app-source';
+import { unlockDevice } from './device-steps';
 import { createTestDevice, TEST_PIN } from './test-device';
 
 const webAppSource = process.env.DEV_SERVER_URL
@@ -33,9 +34,7 @@ async function provideApp(page, locale, runTest) {
     },
     async openUnlocked(route = '/') {
       await app.openPage(route);
-      await page.getByLabel('PIN', { exact: true }).fill(TEST_PIN);
-      await page.getByTestId('pin-submit').click();
-      await expect(page.getByTestId('pin-submit')).toBeHidden();
+      await unlockDevice(page);
     },
     /** Kills the page and the host, keeping only the files. Continue with `openPage` or `openUnlocked`. */
     async restartDevice() {

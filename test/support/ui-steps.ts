@@ -1,7 +1,9 @@
+import { captureDownload } from './browser-actions';
+
 // `scope` is a page or a locator.
 
 /** A visited tab stays in the page as an inert subtree, which Playwright's locators still match. */
-export function filterActiveScreen(locator) {
+function filterActiveScreen(locator) {
   return locator.locator('xpath=self::*[not(ancestor::*[@inert])]').filter({ visible: true });
 }
 
@@ -49,4 +51,13 @@ export async function acknowledgeAndConfirm(page, name) {
 
 export function getUnitRows(scope) {
   return scope.getByTestId('unit-row').filter({ visible: true });
+}
+
+/** Presses one button after the other. */
+export async function pressButtons(page, ...names) {
+  for (const name of names) await pressButton(page, name);
+}
+
+export function downloadWithButton(page, name) {
+  return captureDownload(page, () => pressButton(page, name));
 }

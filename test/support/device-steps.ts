@@ -1,5 +1,4 @@
 import { expect } from '@playwright/test';
-import { captureDownload } from './browser-actions';
 import { TEST_PIN } from './test-device';
 import { fillFields, pressButton } from './ui-steps';
 
@@ -10,7 +9,7 @@ function setTime(page, time) {
   return page.clock.setFixedTime(new Date(`2026-07-15T${time}:00+02:00`));
 }
 
-export async function submitPin(page) {
+async function submitPin(page) {
   await fillFields(page, { PIN: TEST_PIN });
   await page.getByTestId('pin-submit').click();
 }
@@ -45,13 +44,4 @@ export async function unlockDevice(page) {
 export async function resumeAt(page, time) {
   await idleUntil(page, time);
   await unlockDevice(page);
-}
-
-/** Presses one button after the other. */
-export async function pressButtons(page, ...names) {
-  for (const name of names) await pressButton(page, name);
-}
-
-export function downloadWithButton(page, name) {
-  return captureDownload(page, () => pressButton(page, name));
 }
