@@ -3,7 +3,8 @@ const DATE_OR_MGRS_PATTERN = /\b(?:(?:19|20)\d\d-[01]\d-[0-3]\d|\d\d?[A-Z] ?[A-Z
 const STRENGTH_PATTERN = /(?<![\d/])(\d{1,5})\/(\d{1,5})\/(\d{1,5})\/+(\d{1,5})(?![\d/])/g;
 /** Starts with + or 0, has at least 9 digits, and neither starts nor ends inside a number, a date or a time. */
 const PHONE_PATTERN = /(?<![\dA-Za-z]|\d[.:/-])(?:\+ ?\d|0)(?:[ /()-]{0,3}\d){8,}(?![\dA-Za-z]|[.:]\d)/g;
-const NORTH_AMERICAN_PHONE_PATTERN = /\b[2-9]\d\d(?:\) ?|[-.])\d{3}[-.]\d{4}\b/g;
+/** The North American form, and an area code followed by dots. */
+const GROUPED_PHONE_PATTERN = /\b[2-9]\d\d(?:\) ?|[-.])\d{3}[-.]\d{4}\b|(?<!\d\.?)0\d{2,4}\.\d(?:\.?\d){5,}/g;
 /** Address books and word processors write phone numbers with these instead of spaces and hyphens. */
 const TYPOGRAPHIC_SEPARATOR_PATTERN = /[\u00a0\u2009\u202f\u2010-\u2015]/g;
 
@@ -13,7 +14,7 @@ export function findContactDetails(text: string): string[] {
   const plainText = text.replace(TYPOGRAPHIC_SEPARATOR_PATTERN, (separator) =>
     separator.trim() ? '-' : ' ',
   );
-  const details = [...emailAddresses, ...(plainText.match(NORTH_AMERICAN_PHONE_PATTERN) ?? [])];
+  const details = [...emailAddresses, ...(plainText.match(GROUPED_PHONE_PATTERN) ?? [])];
   if (plainText.search(PHONE_PATTERN) === -1) return details;
   const phoneNumbers = plainText
     .replace(DATE_OR_MGRS_PATTERN, '|')

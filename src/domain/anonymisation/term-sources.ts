@@ -32,6 +32,9 @@ const SOURCE_BY_FIELD: Readonly<Record<string, keyof TermSources>> = {
 };
 
 const MIN_PHONE_DIGIT_COUNT = 5;
+/** A capitalized word that is no label of a phone number. */
+const NAME_IN_PHONE_PATTERN =
+  /(?<!\p{L})(?!(?:Tel|Telefon|Handy|Mobile?|Festnetz|Funk|Kanal|Privat|Wache|Keine?|Unbekannt|Phone|Cell|Radio|Office|Ext|None|Unknown)(?!\p{L}))\p{Lu}\p{Ll}{2,}/gu;
 
 export function createTermSources(): TermSources {
   return {
@@ -46,6 +49,8 @@ export function createTermSources(): TermSources {
 export function addTermSource(sources: TermSources, field: string, value: string): void {
   const source = SOURCE_BY_FIELD[field];
   if (source) sources[source].add(value);
+  if (field === 'contact_phone')
+    for (const name of value.match(NAME_IN_PHONE_PATTERN) ?? []) sources.correspondents.add(name);
   const details = findContactDetails(value);
   const digits = field === 'contact_phone' ? value.replace(/\D/g, '') : '';
   // No pattern finds the unspaced form of a number that starts with neither + nor 0.

@@ -40,6 +40,7 @@ test.each([
     'Heros Bonn 22/51, 1/3/18/22',
   ],
   [{ sender: 'Leitstelle, Herr Kaya' }, 'Leitstelle meldet über Kaya', 'Leitstelle meldet über _'],
+  [{ contact_phone: 'Handy Schmitz 0171 1234567' }, 'Schmitz hat kein Handy', '_ hat kein Handy'],
   [{ contact_phone: '55 123' }, 'call 55-123 or mara@example.org.', 'call _ or _'],
 ])('the default terms of %j hide the right words @req:anonymisation', (fieldValues, text, expected) => {
   expect(hideDefaultTerms(fieldValues, text)).toBe(expected);
@@ -53,6 +54,7 @@ test.each([
   ['0171 1234567 1/3/18/22', ['0171 1234567']],
   ['0171 1234567 2025-03-14', ['0171 1234567']],
   ['0171 1234567,0172 7654321', ['0171 1234567', '0172 7654321']],
+  ['Tel.0171.1234567', ['0171.1234567']],
   ['0/12/108/120', []],
   ['01-46-01 0/1/8/9', []],
   ['2025-03-14 08:00 03.04.2025 0800 141530MAR25', []],
