@@ -1,3 +1,4 @@
+import { useId } from 'react';
 import { get, useFormState, useWatch, type FieldError, type UseFormReturn } from 'react-hook-form';
 import { listRecentUnits } from '../../core/check-in/list-recent-units';
 import type { CheckInFormValues } from '../../domain/check-in/form-values';
@@ -25,7 +26,8 @@ export function useUnitEditor<Values extends CheckInFormValues>(
   return {
     values: useWatch({ control: form.control }) as CheckInFormValues,
     organizations: useOrganizations(),
-    recentUnits: useCoreQuery(['recent-units'], ['units'], listRecentUnits).data ?? [],
+    // Read once per mount, so that a check-in at a terminal does not reorder the chips of an open form.
+    recentUnits: useCoreQuery(['recent-units', useId()], [], listRecentUnits).data ?? [],
     updateValues(getChanges) {
       const values = form.getValues();
       for (const [name, value] of Object.entries(pickChangedValues(values, getChanges(values)))) {

@@ -10,6 +10,7 @@ import type { Tone } from '../../theme/surfaces';
 import { useMessages, useNow } from '../application';
 import { IconButton } from './button';
 import { Icon, type IconComponent } from './icon';
+import { memoizeControl } from './memoize-control';
 import { Surface } from './surface';
 import { Text, type TextVariant } from './text';
 
@@ -80,7 +81,7 @@ interface HeaderIndicatorProps {
   onPress: () => void;
 }
 
-export function HeaderIndicator({
+export const HeaderIndicator = memoizeControl(function HeaderIndicator({
   icon,
   text,
   label,
@@ -100,4 +101,4 @@ export function HeaderIndicator({
       </Text>
     </Surface>
   );
-}
+});

@@ -8,6 +8,7 @@ import { useMessages } from '../application';
 import { IconButton } from './button';
 import { Icon } from './icon';
 import { Row } from './layout';
+import { memoizeControl } from './memoize-control';
 import { TextInput, type TextInputProps } from './text-input';
 
 const styles = StyleSheet.create({
@@ -17,7 +18,7 @@ const styles = StyleSheet.create({
   clearButton: { position: 'absolute', right: 0 },
 });
 
-export function SearchField(inputProps: TextInputProps): ReactNode {
+export const SearchField = memoizeControl(function SearchField(inputProps: TextInputProps): ReactNode {
   const messages = useMessages(commonMessages);
   const hasText = inputProps.value !== '';
   return (
@@ -40,4 +41,4 @@ export function SearchField(inputProps: TextInputProps): ReactNode {
       )}
     </Row>
   );
-}
+});

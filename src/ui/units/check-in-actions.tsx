@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Plus from 'lucide-react-native/icons/plus';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { checkInFormMessages } from '../../i18n/check-in-form-messages';
 import { unitListMessages } from '../../i18n/unit-list-messages';
 import { useMessages } from '../application';
 import { ActionKey, Button, layoutStyles, Row } from '../components';
 
-export function CheckInActions(): ReactNode {
+export const CheckInActions = memo(function CheckInActions(): ReactNode {
   const messages = useMessages(unitListMessages);
   const { checkIn } = useMessages(checkInFormMessages);
   return (
@@ -29,4 +29,4 @@ export function CheckInActions(): ReactNode {
       />
     </Row>
   );
-}
+});
