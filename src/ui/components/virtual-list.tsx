@@ -3,6 +3,7 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/scales';
 import type { QueryResult } from '../application';
+import { ListCell } from './list-cell';
 import { QueryView } from './query-view';
 import { useScrollProps } from './use-scroll-props';
 
@@ -65,6 +66,7 @@ export function ItemList<Item>({
       data={items}
       keyExtractor={getKey}
       renderItem={({ item, index }) => <View style={styles.row}>{renderItem(item, index)}</View>}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       maintainVisibleContentPosition={CONTENT_POSITION}
