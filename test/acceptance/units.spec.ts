@@ -1,3 +1,4 @@
+import { createDeployment } from '../../src/core/deployments/deployment-commands';
 import { updateSettings } from '../../src/core/settings/settings';
 import { changeUnitStatus } from '../../src/core/units/status-commands';
 import { expect, test } from '../support/app-fixture';
@@ -44,6 +45,24 @@ test('acceptance 4: a unit deployed for 31 of 30 minutes has the red badge @req:
   await selectOption(page, 'Present');
   await page.getByRole('searchbox').fill('abc 123');
   await expect(rows).toHaveText([/Florian 2/]);
+});
+
+test("one deployment's filter does not apply to the next", async ({ app, page }) => {
+  await app.seedDeployment(async ({ context, checkInTestUnit }) => {
+    await checkInTestUnit({ callsign: 'Florian 1' });
+    await createDeployment(context, { name: 'Storm' });
+  });
+  await app.openUnlocked('/units');
+  await selectOption(page, 'Deployed');
+  await openTab(page, 'More');
+  await pressButton(page, /^Deployments/);
+  await pressButton(page, /^Flood/);
+  await openTab(page, 'Units');
+  await expect(getUnitRows(page)).toHaveText([/Florian 1.*Resting/]);
+
+  await openTab(page, 'Dashboard');
+  await pressButton(page, /^Deployed/);
+  await expect(page.getByRole('radio', { name: 'Deployed' })).toBeChecked();
 });
 
 test('a status key applies at once, and can be undone and backdated @req:unit-status', async ({

@@ -1,6 +1,5 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../theme/scales';
 import { useIsWide } from '../application';
 import { layoutStyles } from './layout';
@@ -16,14 +15,9 @@ const styles = StyleSheet.create({
 /** Shows `detail` beside `list` in the wide layout, and only `list` otherwise. */
 export function SplitView({ list, detail }: { list: ReactNode; detail: ReactNode }): ReactNode {
   const isWide = useIsWide();
-  const insets = useSafeAreaInsets();
-  // Each half has a safe area inset at its outer edge only.
-  const listInsets = useMemo(() => (isWide ? { ...insets, right: 0 } : insets), [insets, isWide]);
   return (
     <View style={styles.split}>
-      <View style={styles.list}>
-        <SafeAreaInsetsContext value={listInsets}>{list}</SafeAreaInsetsContext>
-      </View>
+      <View style={styles.list}>{list}</View>
       {isWide && (
         <View style={styles.detail}>
           <ToastOutletContext value={false}>{detail}</ToastOutletContext>

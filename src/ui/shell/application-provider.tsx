@@ -4,7 +4,7 @@ import { useSyncExternalStore, type ReactNode } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { resolveLanguage } from '../../domain/language';
-import { WIDE_LAYOUT_MIN_WIDTH } from '../../theme/scales';
+import { SHORT_WINDOW_MAX_HEIGHT, WIDE_LAYOUT_MIN_WIDTH } from '../../theme/scales';
 import { THEMES } from '../../theme/themes';
 import { ApplicationContext, type UiApplication } from '../application/application-context';
 import { WideLayoutContext } from '../application/use-is-wide';
@@ -23,7 +23,8 @@ export function ApplicationProvider({ application, children }: ApplicationProvid
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const preference = useSyncExternalStore(themePreference.subscribe, themePreference.getPreference);
   const systemThemeName = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const isWide = useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
+  const { width, height } = useWindowDimensions();
+  const isWide = width >= WIDE_LAYOUT_MIN_WIDTH && height >= SHORT_WINDOW_MAX_HEIGHT;
   const language = useSyncExternalStore(
     (listener) => ports.appStateSource.subscribe(listener),
     () => resolveLanguage(ports.localeSource.getLanguageTag()),

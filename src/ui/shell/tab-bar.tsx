@@ -8,9 +8,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { shellMessages } from '../../i18n/shell-messages';
 import { MAX_FONT_SCALES, SPACING, TARGET_SIZES } from '../../theme/scales';
-import { useIsWide, useMessages } from '../application';
+import { useMessages } from '../application';
 import { Icon, memoizeControl, Surface, Text } from '../components';
 import { isTabName, type TabName } from './routes';
+import { useHasTabRail } from './use-has-tab-rail';
 
 export const TAB_ICONS = {
   dashboard: LayoutDashboard,
@@ -25,7 +26,7 @@ const styles = StyleSheet.create({
   rail: { borderRightWidth: 1 },
   tab: { alignItems: 'center', justifyContent: 'center', gap: SPACING.gap },
   barTab: { width: '20%', minHeight: TARGET_SIZES.standard },
-  // A phone in landscape is wide, but too low for five large keys.
+  // A short window is too low for five large keys.
   railTab: { width: 96, height: TARGET_SIZES.large, flexShrink: 1 },
 });
 
@@ -41,7 +42,7 @@ const TabButton = memoizeControl(function TabButton({
   onPress,
 }: TabButtonProps): ReactNode {
   const messages = useMessages(shellMessages);
-  const isWide = useIsWide();
+  const hasRail = useHasTabRail();
   return (
     <Surface
       kind={isSelected ? 'selectedOnBar' : 'bar'}
@@ -49,7 +50,7 @@ const TabButton = memoizeControl(function TabButton({
       role="tab"
       aria-selected={isSelected}
       onPress={onPress}
-      style={[styles.tab, isWide ? styles.railTab : styles.barTab]}
+      style={[styles.tab, hasRail ? styles.railTab : styles.barTab]}
     >
       <Icon icon={TAB_ICONS[name]} />
       <Text variant="tag" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALES.fixedWidth}>
@@ -60,14 +61,14 @@ const TabButton = memoizeControl(function TabButton({
 });
 
 export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps): ReactNode {
-  const isWide = useIsWide();
+  const hasRail = useHasTabRail();
   const insetStyle = {
     paddingBottom: insets.bottom,
     paddingLeft: insets.left,
-    paddingRight: isWide ? 0 : insets.right,
+    paddingRight: hasRail ? 0 : insets.right,
   };
   return (
-    <Surface kind="bar" role="tablist" style={[isWide ? styles.rail : styles.bar, insetStyle]}>
+    <Surface kind="bar" role="tablist" style={[hasRail ? styles.rail : styles.bar, insetStyle]}>
       {state.routes.map(
         ({ key, name }, index) =>
           isTabName(name) && (

@@ -3,22 +3,22 @@ import { Tabs } from 'expo-router/js-tabs';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsWide } from '../application';
 import { layoutStyles } from '../components';
 import { TAB_NAMES } from './routes';
 import { renderScreenLayout } from './screen-layout';
 import { TabBar } from './tab-bar';
 import { TabHeader } from './tab-header';
+import { useHasTabRail } from './use-has-tab-rail';
 import { useWorkspaceAccess } from './workspace-provider';
 
 /** Hides an inactive tab from screen readers, and removes the safe area insets that the bars already cover. */
 function TabScene({ children }: { children: ReactNode }): ReactNode {
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
-  const isWide = useIsWide();
+  const hasRail = useHasTabRail();
   const remainingInsets = useMemo(
-    () => ({ ...insets, top: 0, [isWide ? 'left' : 'bottom']: 0 }),
-    [insets, isWide],
+    () => ({ ...insets, top: 0, [hasRail ? 'left' : 'bottom']: 0 }),
+    [insets, hasRail],
   );
   return (
     <SafeAreaInsetsContext value={remainingInsets}>
@@ -30,11 +30,11 @@ function TabScene({ children }: { children: ReactNode }): ReactNode {
 }
 
 export function TabLayout(): ReactNode {
-  const isWide = useIsWide();
+  const hasRail = useHasTabRail();
   const isUnlocked = useWorkspaceAccess() === 'unlocked';
   return (
     <Tabs
-      screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+      screenOptions={{ headerShown: false, tabBarPosition: hasRail ? 'left' : 'bottom' }}
       tabBar={(props) => isUnlocked && <TabBar {...props} />}
       screenLayout={(props) => <TabScene>{renderScreenLayout(props)}</TabScene>}
       layout={({ state, children }) => (

@@ -4,7 +4,7 @@ import { commonMessages } from '../../i18n/common-messages';
 import { unitListMessages } from '../../i18n/unit-list-messages';
 import { SPACING } from '../../theme/scales';
 import { useMessages } from '../application';
-import { layoutStyles, Row, SearchField, Tile } from '../components';
+import { layoutStyles, Row, SearchField, Tile, useIsShortWindow } from '../components';
 
 interface SearchToolbarProps {
   search: string;
@@ -24,6 +24,7 @@ export function ToolbarTile({ children }: { children: ReactNode }): ReactNode {
 export function SearchToolbar({ search, onSearch, actions, children }: SearchToolbarProps): ReactNode {
   const label = useMessages(unitListMessages).search;
   const placeholder = useMessages(commonMessages).search;
+  const isSingleRow = useIsShortWindow();
   return (
     <ToolbarTile>
       <Row gap="xs">
@@ -31,8 +32,9 @@ export function SearchToolbar({ search, onSearch, actions, children }: SearchToo
           <SearchField label={label} placeholder={placeholder} value={search} onChange={onSearch} />
         </View>
         {actions}
+        {isSingleRow && !!children && <View style={layoutStyles.fill}>{children}</View>}
       </Row>
-      {children}
+      {!isSingleRow && children}
     </ToolbarTile>
   );
 }

@@ -2,7 +2,7 @@ import { useCallback, type ReactNode } from 'react';
 import type { Unit } from '../../domain/entities/unit';
 import { addUnitIds, toggleUnitId } from '../../domain/units/unit-selection';
 import { useDeployment, useRouteState } from '../application';
-import { Pane, VirtualList } from '../components';
+import { Pane, useIsShortWindow, VirtualList } from '../components';
 import { CheckInActions } from './check-in-actions';
 import { SelectionActions } from './selection-actions';
 import { SelectionShortcuts } from './selection-shortcuts';
@@ -46,6 +46,8 @@ export function UnitListPane({ openUnitId, onOpenUnit }: UnitListPaneProps): Rea
     <CheckInActions />
   );
   const isFiltered = hasGroupFilter || filter.search !== '' || filter.status !== 'present';
+  // In a short window the header would fill the viewport; the filter dialog has the same options.
+  const hasHeader = !useIsShortWindow() || hasGroupFilter || filter.status !== control.defaultStatus;
   return (
     <Pane isScrollable={false} footer={!isReadOnly && footer}>
       <UnitListToolbar
@@ -57,7 +59,7 @@ export function UnitListPane({ openUnitId, onOpenUnit }: UnitListPaneProps): Rea
       <VirtualList
         filterKey={JSON.stringify(filter)}
         query={pages}
-        header={<UnitListHeader control={control} matchCount={pages.totalCount} />}
+        header={hasHeader ? <UnitListHeader control={control} matchCount={pages.totalCount} /> : undefined}
         getKey={({ unit }) => unit.id}
         empty={<UnitListEmptyState isFiltered={isFiltered} onReset={control.resetFilter} />}
         renderItem={(item) => (

@@ -49,11 +49,13 @@ export function UnitListToolbar({
     </>
   );
   return (
-    <SearchToolbar search={filter.search} onSearch={setSearch} actions={actions}>
-      {selectionShortcuts}
+    <>
+      <SearchToolbar search={filter.search} onSearch={setSearch} actions={actions}>
+        {selectionShortcuts}
+      </SearchToolbar>
       {isFilterOpen && (
         <FilterDialog control={control} matchCount={matchCount} onClose={() => setIsFilterOpen(false)} />
       )}
-    </SearchToolbar>
+    </>
   );
 }

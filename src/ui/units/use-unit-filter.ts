@@ -19,12 +19,19 @@ export interface UnitFilterControl {
 
 const CHRONOLOGICAL_FILTERS: readonly UnitStatusFilter[] = ['present', 'checked_out', 'voided'];
 
-/** The filter lives in the route's parameters, so the dashboard can link to one and it survives a lock. */
+const EMPTY_PARAMETERS: FilterParameters = { status: '', org: '', category: '', formation: '', sort: '' };
+
+/** The filter is stored in the route's parameters, so the dashboard can link to one and it survives a lock. */
 export function useUnitFilter(): UnitFilterControl {
-  const parameters = useLocalSearchParams<FilterParameters>();
+  const { deployment } = useDeployment();
+  const { deploymentId = deployment.id, ...routeParameters } = useLocalSearchParams<
+    FilterParameters & { deploymentId?: string }
+  >();
+  // The tab keeps its parameters when another deployment is selected.
+  const parameters: FilterParameters = deploymentId === deployment.id ? routeParameters : EMPTY_PARAMETERS;
   const { org, category, formation } = parameters;
   // Archiving checks every unit out.
-  const defaultStatus = useDeployment().deployment.status === 'archived' ? 'checked_out' : 'present';
+  const defaultStatus = deployment.status === 'archived' ? 'checked_out' : 'present';
   const status = UNIT_STATUS_FILTERS.find((value) => value === parameters.status) ?? defaultStatus;
   const defaultSort = CHRONOLOGICAL_FILTERS.includes(status) ? 'newest' : 'longest_wait';
   const sort = LIST_SORT_ORDERS.find((value) => value === parameters.sort) ?? defaultSort;
@@ -43,10 +50,11 @@ export function useUnitFilter(): UnitFilterControl {
     defaultStatus,
     hasGroupFilter: !!(org || category || formation),
     setSearch,
-    setParameters: (changedParameters) => router.setParams(changedParameters),
+    setParameters: (changedParameters) =>
+      router.setParams({ ...parameters, ...changedParameters, deploymentId: deployment.id }),
     resetFilter() {
       setSearch('');
-      router.setParams({ status: '', org: '', category: '', formation: '', sort: '' });
+      router.setParams(EMPTY_PARAMETERS);
     },
   };
 }
