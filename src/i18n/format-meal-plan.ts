@@ -1,7 +1,7 @@
 import { formatDecimal } from '../domain/decimal';
 import type { MealItem, MealPlanFields } from '../domain/entities/meal-plan';
+import { joinTextParts } from '../domain/join-text-parts';
 import type { Language } from '../domain/language';
-import { joinLogText } from '../domain/log/log-text';
 import { getDisplayQuantity } from '../domain/meals/meal-quantities';
 import { mealMessages } from './meal-messages';
 
@@ -26,7 +26,7 @@ export function formatHeadCount(
 }
 
 export function formatMealPlanSummary(plan: MealPlanFields, language: Language): string {
-  return joinLogText([
+  return joinTextParts([
     formatHeadCount(plan, language),
     plan.meals > 0 && mealMessages[language].mealCount(plan.meals),
   ]);

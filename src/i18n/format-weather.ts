@@ -1,5 +1,5 @@
+import { joinTextParts } from '../domain/join-text-parts';
 import type { Language } from '../domain/language';
-import { joinLogText } from '../domain/log/log-text';
 import { getCondition, type WeatherHour } from '../domain/weather/weather-hour';
 import { formatTemperature, formatWindSpeed, type WeatherUnits } from '../domain/weather/weather-units';
 import { weatherMessages } from './weather-messages';
@@ -11,7 +11,7 @@ export function formatWeather(
   language: Language,
 ): string {
   const messages = weatherMessages[language];
-  return joinLogText([
+  return joinTextParts([
     messages.conditions[getCondition(code)],
     formatTemperature(temp_c, units),
     wind_ms !== null && messages.windValue(formatWindSpeed(wind_ms, units)),

@@ -8,7 +8,7 @@ import { enforceImportLimit } from '../../domain/announced-units/import-limits';
 import { splitIntoChunks } from '../../domain/collections';
 import type { AnnouncedUnitFields } from '../../domain/entities/unit';
 import { parseInput } from '../../domain/input/parse-input';
-import { joinLogText } from '../../domain/log/log-text';
+import { joinTextParts } from '../../domain/join-text-parts';
 import { omitNullValues } from '../../domain/log/logged-fields';
 import { createTimeSlicer, type ProgressOptions } from '../../domain/progress';
 import { announcementLogMessages } from '../../i18n/announcement-log-messages';
@@ -39,7 +39,7 @@ async function appendEntries<Item>(
     const changes = chunk.map(toChange);
     await scope.appendLogEntry({
       subject: announcementLogMessages[scope.language][type](changes.length),
-      text: joinLogText(changes.map(({ unit }) => getAnnouncedUnitName(unit))),
+      text: joinTextParts(changes.map(({ unit }) => getAnnouncedUnitName(unit))),
       event: {
         type,
         changes: changes.map(({ id, values }) => ({

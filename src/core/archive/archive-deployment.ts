@@ -2,8 +2,8 @@ import { archiveSchema, type ArchiveInput } from '../../domain/archive/archive-s
 import type { Deployment } from '../../domain/entities/deployment';
 import type { Unit } from '../../domain/entities/unit';
 import { parseInput } from '../../domain/input/parse-input';
+import { joinTextParts } from '../../domain/join-text-parts';
 import { ARCHIVE_EVENT_TYPE, type EntityChange } from '../../domain/log/log-entry';
-import { joinLogText } from '../../domain/log/log-text';
 import { formatDateTime } from '../../domain/time/format-time';
 import type { Timestamp } from '../../domain/time/timestamp';
 import { archiveLogMessages } from '../../i18n/archive-log-messages';
@@ -56,7 +56,7 @@ export function archiveDeployment(
     ];
     await scope.appendLogEntry({
       subject: messages.archived,
-      text: joinLogText([
+      text: joinTextParts([
         messages.end(formatDateTime(endedAt, scope.language)),
         units.length > 0 && messages.checkedOutUnits(units.length),
         taskCount > 0 && messages.closedTasks(taskCount),

@@ -5,7 +5,7 @@ import type { Deployment } from '../../domain/entities/deployment';
 import type { Unit } from '../../domain/entities/unit';
 import { AppError } from '../../domain/errors/app-error';
 import { parseInput } from '../../domain/input/parse-input';
-import { joinLogText } from '../../domain/log/log-text';
+import { joinTextParts } from '../../domain/join-text-parts';
 import { omitNullValues } from '../../domain/log/logged-fields';
 import { resolveEventTime } from '../../domain/time/event-time';
 import { getLaterTimestamp, type Timestamp } from '../../domain/time/timestamp';
@@ -35,7 +35,7 @@ async function appendContinuationEntry(
   const histories = await getUnitHistories(scope.transaction, predecessorId, unitIds);
   const units = previousUnits.map((unit) => buildContinuedUnit(unit, histories.get(unit.id), startedAt));
   const lines = units.map((unit) =>
-    joinLogText([
+    joinTextParts([
       getUnitLabel(unit),
       unit.org_name,
       formatVehicles(unit.vehicles),

@@ -1,6 +1,6 @@
 import { isMergeable } from '../../domain/backup/restore-plan';
 import { hasErrorCode } from '../../domain/errors/app-error';
-import { joinLogText } from '../../domain/log/log-text';
+import { joinTextParts } from '../../domain/join-text-parts';
 import { scaleProgress, throwIfCancelled, type ProgressOptions } from '../../domain/progress';
 import type { Timestamp } from '../../domain/time/timestamp';
 import { formatWriter } from '../../i18n/format-entry';
@@ -34,7 +34,7 @@ function appendTextCopy(context: CoreContext, entry: StoredEntry): Promise<void>
       .select('id')
       .where('id', '=', entry.corrects_id ?? '')
       .executeTakeFirst();
-    const origin = joinLogText([
+    const origin = joinTextParts([
       transferLogMessages[language].originalWriter(formatWriter(entry, language)),
       formatCitation(context, entry),
     ]);

@@ -1,8 +1,8 @@
 import { changesDeployment, type DeploymentPlan } from '../../domain/backup/restore-plan';
 import { AppError } from '../../domain/errors/app-error';
+import { joinTextParts } from '../../domain/join-text-parts';
 import type { Language } from '../../domain/language';
 import type { ChainHead } from '../../domain/log/log-entry';
-import { joinLogText } from '../../domain/log/log-text';
 import {
   scaleProgress,
   scaleStepProgress,
@@ -63,7 +63,7 @@ function buildTakeoverEntry(
   const messages = transferLogMessages[language];
   return {
     subject: messages.takeoverSubjects[kind],
-    text: joinLogText([
+    text: joinTextParts([
       messages.fileState(formatDateTime(created_at, language)),
       entryMessages[language].chainHead(head.seq, head.hash),
       kind === 'backup' && messages.laterEntriesMissing,

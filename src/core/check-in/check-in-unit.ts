@@ -2,8 +2,8 @@ import { fillFromAnnouncement } from '../../domain/announced-units/fill-from-ann
 import { checkInSchema, type CheckInInput } from '../../domain/check-in/check-in-schema';
 import type { Unit } from '../../domain/entities/unit';
 import { parseInput } from '../../domain/input/parse-input';
+import { joinTextParts } from '../../domain/join-text-parts';
 import type { EntityChange } from '../../domain/log/log-entry';
-import { joinLogText } from '../../domain/log/log-text';
 import { omitNullValues } from '../../domain/log/logged-fields';
 import { resolveEventTime } from '../../domain/time/event-time';
 import { formatStrength } from '../../domain/units/strength';
@@ -110,7 +110,7 @@ export async function checkInUnit(
     const messages = checkInLogMessages[scope.language];
     await scope.appendLogEntry({
       subject: messages.subject(getUnitLabel(fields)),
-      text: joinLogText([
+      text: joinTextParts([
         fields.org_name,
         fields.home_station,
         formatVehicles(fields.vehicles),

@@ -1,8 +1,9 @@
 import { deploymentSchema, type DeploymentInput } from '../../domain/deployments/deployment-schema';
 import type { Deployment, DeploymentFields } from '../../domain/entities/deployment';
 import { parseInput } from '../../domain/input/parse-input';
+import { joinTextParts } from '../../domain/join-text-parts';
 import type { Language } from '../../domain/language';
-import { formatValueChange, joinLogText } from '../../domain/log/log-text';
+import { formatValueChange } from '../../domain/log/log-text';
 import { omitNullValues, pickChangedValues } from '../../domain/log/logged-fields';
 import { formatDateTime } from '../../domain/time/format-time';
 import { deploymentLogMessages } from '../../i18n/deployment-log-messages';
@@ -41,7 +42,7 @@ export async function appendCreationEntry(
   const statedFields = EDITABLE_FIELDS.filter((field) => fields[field] !== null && fields[field] !== false);
   await scope.appendLogEntry({
     subject: messages.created,
-    text: joinLogText(
+    text: joinTextParts(
       statedFields.map((field) => `${messages.fields[field]}: ${formatField(fields, field, scope.language)}`),
     ),
     event: {
@@ -90,7 +91,7 @@ export function updateDeployment(
     if (descriptions.length === 0) return;
     await appendLogEntry({
       subject: messages.updated,
-      text: joinLogText(descriptions),
+      text: joinTextParts(descriptions),
       event: {
         type: 'deployment_updated',
         changes: [{ entity_type: 'deployment', entity_id: deploymentId, field_values: changedValues }],

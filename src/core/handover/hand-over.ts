@@ -1,5 +1,5 @@
 import { AppError } from '../../domain/errors/app-error';
-import { joinLogText } from '../../domain/log/log-text';
+import { joinTextParts } from '../../domain/join-text-parts';
 import type { WriterProfile } from '../../domain/profiles/writer-profile';
 import { entryMessages } from '../../i18n/entry-messages';
 import { formatNameAndRole } from '../../i18n/format-entry';
@@ -16,7 +16,7 @@ async function appendHandoverEntry(scope: CommandScope, nextWriter: WriterProfil
   await scope.appendLogEntry({
     kind: 'handover',
     subject: messages.logSubject,
-    text: joinLogText([
+    text: joinTextParts([
       messages.logText(formatNameAndRole(scope.writer), formatNameAndRole(nextWriter)),
       entryMessages[scope.language].chainHead(head.seq, head.hash),
     ]),

@@ -1,8 +1,8 @@
 import { PRESENT_STATUSES, type Unit } from '../../domain/entities/unit';
 import { normalizeSingleLine } from '../../domain/input/text';
+import { joinTextParts } from '../../domain/join-text-parts';
 import type { Language } from '../../domain/language';
 import { formatLocation } from '../../domain/location/location-values';
-import { joinLogText } from '../../domain/log/log-text';
 import { FUEL_FIELDS } from '../../domain/meals/supply-needs';
 import type { SectionId } from '../../domain/situation-reports/report-schema';
 import { formatTacticalTime } from '../../domain/time/format-time';
@@ -31,7 +31,7 @@ function formatExamples(totalCount: number, examples: readonly string[]): string
 function formatForces(forces: ForceCount, language: Language): string {
   const messages = situationTextMessages[language];
   if (forces.unitCount === 0) return messages.none;
-  return joinLogText([
+  return joinTextParts([
     formatStrength(forces.strength),
     messages.unitCount(forces.unitCount),
     messages.vehicleCount(forces.vehicleCount),
@@ -61,7 +61,7 @@ export function buildReportLines(
   const fuels = FUEL_FIELDS.map((field) => supply[field] > 0 && `${supply[field]} l ${needs[field]}`);
   return {
     header: [
-      formatLine(labels.from, joinLogText([deployment.name, deployment.incident_number])),
+      formatLine(labels.from, joinTextParts([deployment.name, deployment.incident_number])),
       formatLine(labels.to, normalizeSingleLine(recipient ?? '')),
       formatLine(labels.asOf, formatTacticalTime(situation.asOf)),
     ],
@@ -77,7 +77,7 @@ export function buildReportLines(
     ],
     available: [
       formatLine(labels.available, formatForces(summary.available, language)),
-      formatLine(labels.categories, joinLogText(categories)),
+      formatLine(labels.categories, joinTextParts(categories)),
       formatLine(labels.longestWait, longestWaitingUnit && formatUnitSince(longestWaitingUnit, language)),
     ],
     movements: [
@@ -94,13 +94,13 @@ export function buildReportLines(
     supply: [
       formatLine(labels.meals, formatHeadCount(supply, language)),
       formatLine(needs.bed_count, supply.bed_count),
-      formatLine(labels.fuel, joinLogText(fuels)),
+      formatLine(labels.fuel, joinTextParts(fuels)),
     ],
     events: [],
     closing: [
       formatLine(labels.nextReport, formatTacticalTime(situation.nextReportAt)),
       formatLine(entryMessages[language].fields.writer, writer && formatNameAndRole(writer)),
-      joinLogText([
+      joinTextParts([
         entryMessages[language].chainHead(head.seq, head.hash),
         situation.chainBreak && chainBroken(situation.chainBreak.seq),
       ]),

@@ -1,7 +1,7 @@
 import { MAX_LONG_TEXT_LENGTH } from '../../domain/input/field-schemas';
 import { createFieldError, parseInput } from '../../domain/input/parse-input';
+import { joinTextParts } from '../../domain/join-text-parts';
 import type { Language } from '../../domain/language';
-import { joinLogText } from '../../domain/log/log-text';
 import {
   reportSchema,
   SECTION_IDS,
@@ -45,7 +45,7 @@ export function composeReport(situation: Situation, input: ReportInput, language
     const max = Math.max(0, longestSection.text.length - (text.length - MAX_LONG_TEXT_LENGTH));
     throw createFieldError(`edits.${longestSection.id}`, 'text_too_long', { max });
   }
-  const subject = joinLogText([
+  const subject = joinTextParts([
     situation.deployment.is_exercise && messages.exercise,
     precedence !== 'routine' && messages.precedences[precedence].toUpperCase(),
     messages.subject(situation.reportNumber),

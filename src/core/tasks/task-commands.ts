@@ -1,7 +1,8 @@
 import type { Task, TaskFields } from '../../domain/entities/task';
 import { parseInput } from '../../domain/input/parse-input';
+import { joinTextParts } from '../../domain/join-text-parts';
 import type { Language } from '../../domain/language';
-import { formatValueChange, joinLogText } from '../../domain/log/log-text';
+import { formatValueChange } from '../../domain/log/log-text';
 import { omitNullValues, pickChangedValues } from '../../domain/log/logged-fields';
 import {
   taskEditSchema,
@@ -57,7 +58,7 @@ export function createTask(context: CoreContext, deploymentId: string, input: Ta
       task,
       values: omitNullValues(fields),
       occurredAt: time.occurredAt,
-      text: joinLogText(
+      text: joinTextParts(
         statedFields.map((field) => `${labels[field]}: ${formatField(task, field, scope.language)}`),
       ),
       unitUpdates: buildAssignmentUpdates(units, task.id, time),
@@ -81,7 +82,7 @@ export function updateTask(
     const values = pickChangedValues(task, details);
     const editedTask = { ...task, ...values };
     const labels = taskLogMessages[language].fields;
-    const text = joinLogText(
+    const text = joinTextParts(
       DESCRIBED_FIELDS.filter((field) => field in values).map((field) =>
         formatValueChange(
           labels[field],

@@ -1,7 +1,7 @@
 import type { Unit } from '../../domain/entities/unit';
 import { parseInput } from '../../domain/input/parse-input';
+import { joinTextParts } from '../../domain/join-text-parts';
 import type { EntityChange } from '../../domain/log/log-entry';
-import { joinLogText } from '../../domain/log/log-text';
 import type { Timestamp } from '../../domain/time/timestamp';
 import { assertNotBeforeArrival } from '../../domain/units/change-times';
 import { buildCheckoutValues, buildVoidValues } from '../../domain/units/status-transitions';
@@ -32,7 +32,7 @@ export function appendCheckoutEntries(
   const updates = units.map((unit) => ({
     unit,
     values: buildCheckoutValues(unit, { occurredAt, now: scope.now }),
-    remark: joinLogText([checkInLogMessages[scope.language].strength(formatStrength(unit)), remark]),
+    remark: joinTextParts([checkInLogMessages[scope.language].strength(formatStrength(unit)), remark]),
   }));
   return appendUnitEntries(scope, 'unit_checked_out', updates, occurredAt);
 }
@@ -82,7 +82,7 @@ export function voidUnit(
     const update = {
       unit,
       values: buildVoidValues(unit, { occurredAt, now: scope.now }),
-      remark: joinLogText([unitLogMessages[scope.language].voided, reason]),
+      remark: joinTextParts([unitLogMessages[scope.language].voided, reason]),
     };
     return appendUnitEntries(
       scope,

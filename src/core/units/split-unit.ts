@@ -1,8 +1,9 @@
 import type { Unit } from '../../domain/entities/unit';
 import { parseInput } from '../../domain/input/parse-input';
+import { joinTextParts } from '../../domain/join-text-parts';
 import type { Language } from '../../domain/language';
 import type { EntityChange } from '../../domain/log/log-entry';
-import { formatValueChange, joinLogText } from '../../domain/log/log-text';
+import { formatValueChange } from '../../domain/log/log-text';
 import { omitNullValues } from '../../domain/log/logged-fields';
 import { buildSplitValues } from '../../domain/units/split-values';
 import { formatStrength } from '../../domain/units/strength';
@@ -20,12 +21,12 @@ import { resolveChangeTime, type ChangeReceipt } from './unit-entries';
 
 function describeSplit(unit: Unit, remainder: Unit, child: Unit, language: Language): string {
   const messages = unitLogMessages[language];
-  const childLine = joinLogText([
+  const childLine = joinTextParts([
     messages.splitOff(getUnitLabel(child)),
     formatVehicles(child.vehicles),
     checkInLogMessages[language].strength(formatStrength(child)),
   ]);
-  const remainderLine = joinLogText([
+  const remainderLine = joinTextParts([
     getUnitLabel(remainder),
     formatValueChange(messages.fields.strength, formatStrength(unit), formatStrength(remainder)),
   ]);

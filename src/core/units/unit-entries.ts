@@ -1,8 +1,8 @@
 import { splitIntoChunks } from '../../domain/collections';
 import type { Unit } from '../../domain/entities/unit';
+import { joinTextParts } from '../../domain/join-text-parts';
 import type { Language } from '../../domain/language';
 import type { EntityChange } from '../../domain/log/log-entry';
-import { joinLogText } from '../../domain/log/log-text';
 import { resolveEventTime } from '../../domain/time/event-time';
 import { formatDateTime } from '../../domain/time/format-time';
 import type { Timestamp } from '../../domain/time/timestamp';
@@ -47,7 +47,7 @@ export function toUnitChange({ unit, values }: UnitUpdate): EntityChange {
 export function describeUnitUpdate({ unit, values, remark }: UnitUpdate, language: Language): string {
   const statusNames = statusMessages[language];
   const { status = unit.status, rest_until } = values;
-  return joinLogText([
+  return joinTextParts([
     getUnitLabel(unit),
     status === unit.status ? statusNames[status] : `${statusNames[unit.status]} → ${statusNames[status]}`,
     rest_until && unitLogMessages[language].restUntil(formatDateTime(rest_until, language)),
@@ -79,7 +79,7 @@ export async function appendUnitEntries(
     }));
     const lines = chunk.map((update) => {
       const task = tasks.find(({ id }) => id === taskIdByUnitId.get(update.unit.id));
-      return joinLogText([
+      return joinTextParts([
         describeUnitUpdate(update, scope.language),
         task && messages.releasedFrom(task.task_number),
       ]);

@@ -4,7 +4,7 @@ import { toPlateKey } from '../../domain/check-in/duplicate-keys';
 import type { Unit } from '../../domain/entities/unit';
 import { AppError } from '../../domain/errors/app-error';
 import { parseInput } from '../../domain/input/parse-input';
-import { joinLogText } from '../../domain/log/log-text';
+import { joinTextParts } from '../../domain/join-text-parts';
 import { pickChangedValues } from '../../domain/log/logged-fields';
 import { formatDateTime } from '../../domain/time/format-time';
 import type { UnitValues } from '../../domain/units/status-transitions';
@@ -88,7 +88,7 @@ export function updateUnit(
     const { strength_since } = edit.strength_since && !startsPeriod ? editedUnit : unit;
     await scope.appendLogEntry({
       subject: `${messages.subjects[eventType]}: ${getUnitLabel(editedUnit)}`,
-      text: joinLogText([
+      text: joinTextParts([
         ...describeUnitEdit(unit, { ...editedUnit, status_since, strength_since }, language),
         startsPeriod && messages.validFrom(formatDateTime(editedUnit.strength_since, language)),
         isCorrection && hasStrengthValues(values) && messages.retroactive,

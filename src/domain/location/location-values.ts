@@ -1,6 +1,7 @@
 import type { DeploymentFields } from '../entities/deployment';
 import { toAppError } from '../errors/app-error';
 import { createFieldError } from '../input/parse-input';
+import { joinTextParts } from '../join-text-parts';
 import type { Coordinates } from './coordinates';
 import { formatGridReference } from './grid-reference';
 import { parseCoordinates } from './parse-coordinates';
@@ -31,7 +32,7 @@ export function getCoordinates({ location_lat, location_lon }: DeploymentLocatio
 export function formatLocation(location: DeploymentLocation): string {
   const coordinates = getCoordinates(location);
   const position = coordinates && (formatGridReference(coordinates) ?? formatCoordinates(coordinates));
-  return [location.address, position].filter(Boolean).join(' · ');
+  return joinTextParts([location.address, position]);
 }
 
 export function createLocationValues(location?: DeploymentLocation): LocationValues {

@@ -1,4 +1,5 @@
 import type { UnitFields, Vehicle } from '../entities/unit';
+import { joinTextParts } from '../join-text-parts';
 
 /** Example: `LF 20 (ABC123), Anh`. */
 export function formatVehicles(vehicles: readonly Vehicle[]): string {
@@ -22,5 +23,5 @@ export function formatUnitSummary(unit: UnitFields): string {
   const { callsign, vehicles, formation, home_station } = unit;
   const firstVehicle = callsign ? formatVehicles(vehicles.slice(0, 1)) : '';
   const vehicleText = vehicles.length > 1 ? `${firstVehicle} +${vehicles.length - 1}`.trim() : firstVehicle;
-  return [vehicleText, formation, home_station].filter(Boolean).join(' · ');
+  return joinTextParts([vehicleText, formation, home_station]);
 }

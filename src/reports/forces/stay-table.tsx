@@ -3,6 +3,7 @@ import type { ComponentChildren } from 'preact';
 import { sumResourceMinutes } from '../../domain/exports/force-totals';
 import { groupByHomeStation, groupByOrganization } from '../../domain/exports/group-units';
 import { getDeployedMinutes, type CountedStrengthPeriod, type Stay } from '../../domain/exports/stays';
+import { joinTextParts } from '../../domain/join-text-parts';
 import type { Language } from '../../domain/language';
 import { forceReportMessages } from '../../i18n/force-report-messages';
 import { reportMessages } from '../../i18n/report-messages';
@@ -66,7 +67,7 @@ function* generateRows(scope: ReportScope, stays: readonly Stay[]): Generator<Ta
   const { language } = scope.options;
   for (const organization of groupByOrganization(stays)) {
     for (const { name, items } of groupByHomeStation(organization.items)) {
-      yield createSumRow([organization.name, name].filter(Boolean).join(' · '), items, language, 'group');
+      yield createSumRow(joinTextParts([organization.name, name]), items, language, 'group');
       for (const stay of items) yield* generateStayRows(scope, stay);
     }
   }

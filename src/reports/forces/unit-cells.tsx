@@ -1,6 +1,7 @@
 /** @jsxImportSource preact */
 import type { ComponentChildren, VNode } from 'preact';
 import type { Strength, Unit, Vehicle } from '../../domain/entities/unit';
+import { joinTextParts } from '../../domain/join-text-parts';
 import type { Language } from '../../domain/language';
 import { getStrengthTotal } from '../../domain/units/strength';
 import { formatVehicles, getUnitName } from '../../domain/units/unit-labels';
@@ -23,7 +24,7 @@ export function renderUnitCell(unit: Unit): VNode {
   return (
     <>
       <b>{getUnitName(unit)}</b>
-      <div className="note">{[unit.formation, unit.contact_name].filter(Boolean).join(' · ')}</div>
+      <div className="note">{joinTextParts([unit.formation, unit.contact_name])}</div>
     </>
   );
 }

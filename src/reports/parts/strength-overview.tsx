@@ -4,8 +4,8 @@ import type { Strength } from '../../domain/entities/unit';
 import { computeForceTotals, countPresentForces } from '../../domain/exports/force-totals';
 import { groupByHomeStation, groupByOrganization } from '../../domain/exports/group-units';
 import type { Stay } from '../../domain/exports/stays';
+import { joinTextParts } from '../../domain/join-text-parts';
 import type { Language } from '../../domain/language';
-import { joinLogText } from '../../domain/log/log-text';
 import { formatDateTime } from '../../domain/time/format-time';
 import { getStrengthTotal } from '../../domain/units/strength';
 import { reportMessages } from '../../i18n/report-messages';
@@ -69,7 +69,7 @@ function createTotalsTable(
     if (!hasHomeStations) return [createRow(organization.name, organization.items)];
     const stations = groupByHomeStation(organization.items);
     if (stations.length === 1) {
-      return [createRow(joinLogText([organization.name, stations[0]?.name]), organization.items, 'group')];
+      return [createRow(joinTextParts([organization.name, stations[0]?.name]), organization.items, 'group')];
     }
     const stationRows = stations.map(({ name, items }) =>
       createRow(<div className="indent">{name || messages.noHomeStation}</div>, items),

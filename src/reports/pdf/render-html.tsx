@@ -1,6 +1,7 @@
 /** @jsxImportSource preact */
 import { renderToString } from 'preact-render-to-string';
 import type { PageLayout } from '../../core/ports/pdf-printer';
+import { joinTextParts } from '../../domain/join-text-parts';
 import type { Language } from '../../domain/language';
 import { reportMessages } from '../../i18n/report-messages';
 import { formatZonedTime } from '../format-values';
@@ -23,7 +24,7 @@ export function renderRunningHeader({ title, language, createdAt, deployment }: 
     <div className="running-header">
       {deployment?.is_exercise && <span className="tag">{messages.exercise}</span>}
       <b>{title}</b>
-      <bdi>{[deployment?.name, deployment?.incident_number].filter(Boolean).join(' · ')}</bdi>
+      <bdi>{joinTextParts([deployment?.name, deployment?.incident_number])}</bdi>
       <span>{`${messages.asOf} ${formatZonedTime(createdAt, language)}`}</span>
     </div>,
   );

@@ -1,5 +1,6 @@
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import type { ReactNode } from 'react';
+import { joinTextParts } from '../../domain/join-text-parts';
 import { formatError } from '../../i18n/errors/format-error';
 import { importMessages } from '../../i18n/import-messages';
 import { useLanguage, useMessages } from '../application';
@@ -15,7 +16,7 @@ interface PreviewRowViewProps {
 }
 
 function ValueList({ values }: { values: readonly (string | null)[] }): ReactNode {
-  const text = values.filter(Boolean).join(' · ');
+  const text = joinTextParts(values);
   return (
     !!text && (
       <Text variant="detail" color="secondaryInk" numberOfLines={3}>

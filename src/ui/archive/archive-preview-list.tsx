@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import type { ArchivePreview } from '../../core/archive/archive-preview';
 import type { Task } from '../../domain/entities/task';
 import type { Unit } from '../../domain/entities/unit';
-import { joinLogText } from '../../domain/log/log-text';
+import { joinTextParts } from '../../domain/join-text-parts';
 import { formatStrength } from '../../domain/units/strength';
 import { getUnitLabel } from '../../domain/units/unit-labels';
 import { archiveMessages } from '../../i18n/archive-messages';
@@ -31,7 +31,7 @@ function PreviewRow({ item }: { item: PreviewItem }): ReactNode {
     <ListRow
       leading={<OrganizationPlate abbreviation={item.org_abbreviation} color={item.org_color} />}
       title={getUnitLabel(item)}
-      subtitle={joinLogText([formatStrength(item), statusNames[item.status]])}
+      subtitle={joinTextParts([formatStrength(item), statusNames[item.status]])}
     />
   );
 }

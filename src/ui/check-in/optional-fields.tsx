@@ -5,6 +5,7 @@ import {
   type OptionalField,
 } from '../../domain/check-in/form-values';
 import { splitIntoChunks } from '../../domain/collections';
+import { joinTextParts } from '../../domain/join-text-parts';
 import { checkInFormMessages } from '../../i18n/check-in-form-messages';
 import { useDeployment, useMessages } from '../application';
 import { Chip, ChipStrip, Collapsible, Column, Columns, TextField } from '../components';
@@ -80,7 +81,7 @@ export function OptionalFields({ editor, fields, extraField }: OptionalFieldsPro
   return (
     <Collapsible
       title={messages.moreDetails}
-      summary={summaryParts.filter(Boolean).join(' · ')}
+      summary={joinTextParts(summaryParts)}
       hasError={extraField?.hasError || fields.some(getError)}
     >
       {extraField?.element}

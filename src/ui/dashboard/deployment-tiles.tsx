@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import type { Deployment } from '../../domain/entities/deployment';
+import { joinTextParts } from '../../domain/join-text-parts';
 import { formatLocation } from '../../domain/location/location-values';
 import { formatDuration } from '../../domain/time/format-time';
 import { getDurationMs } from '../../domain/time/timestamp';
@@ -24,7 +25,7 @@ export const DeploymentTiles = memo(function DeploymentTiles(): ReactNode {
     <>
       <ListRow
         title={deployment.name}
-        subtitle={[deployment.incident_number, formatLocation(deployment)].filter(Boolean).join(' · ')}
+        subtitle={joinTextParts([deployment.incident_number, formatLocation(deployment)])}
         onPress={createLinkHandler('/deployments')}
       />
       <TileRow>

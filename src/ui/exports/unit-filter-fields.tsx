@@ -4,7 +4,7 @@ import type { Unit } from '../../domain/entities/unit';
 import type { StayFilter } from '../../domain/exports/export-options';
 import { filterUnitRecords } from '../../domain/exports/filter-unit-records';
 import { groupByHomeStation, groupByOrganization } from '../../domain/exports/group-units';
-import { joinLogText } from '../../domain/log/log-text';
+import { joinTextParts } from '../../domain/join-text-parts';
 import { getUnitLabel } from '../../domain/units/unit-labels';
 import { commonMessages } from '../../i18n/common-messages';
 import { exportMessages } from '../../i18n/export-messages';
@@ -80,7 +80,7 @@ function FilterTile({
         options={stationRecords.map(({ unit }) => ({
           value: unit.id,
           label: getUnitLabel(unit),
-          description: joinLogText([unit.org_name, unit.home_station]),
+          description: joinTextParts([unit.org_name, unit.home_station]),
         }))}
         value={value.unit_id}
         onChange={(unit_id) => onChange({ ...value, unit_id })}

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import FileDiff from 'lucide-react-native/icons/file-diff';
 import type { ReactNode } from 'react';
-import { joinLogText } from '../../domain/log/log-text';
+import { joinTextParts } from '../../domain/join-text-parts';
 import { CONTROL_FIELDS, isBackdated, type LogEntry } from '../../domain/logbook/readable-entry';
 import { formatDateTime } from '../../domain/time/format-time';
 import { entryMessages } from '../../i18n/entry-messages';
@@ -25,7 +25,7 @@ function EntryTiles({ entry, onOpen }: EntryLinkProps & { entry: LogEntry }): Re
     <>
       <Tile
         icon={KIND_ICONS[entry.kind]}
-        caption={joinLogText([entryNumber(entry.seq), kinds[entry.kind]])}
+        caption={joinTextParts([entryNumber(entry.seq), kinds[entry.kind]])}
         testID="entry-content"
       >
         {!!entry.subject && (

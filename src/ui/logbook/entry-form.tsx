@@ -3,7 +3,7 @@ import { useFormState, useWatch, type Control } from 'react-hook-form';
 import { addLogEntry, correctLogEntry } from '../../core/logbook/entry-commands';
 import { MAX_SHORT_TEXT_LENGTH } from '../../domain/input/field-schemas';
 import { createFieldError } from '../../domain/input/parse-input';
-import { joinLogText } from '../../domain/log/log-text';
+import { joinTextParts } from '../../domain/join-text-parts';
 import { pickChangedValues } from '../../domain/log/logged-fields';
 import {
   createEntryFormValues,
@@ -25,7 +25,7 @@ function ControlFieldsSection({ control }: { control: Control<EntryFormValues> }
   return (
     <Collapsible
       title={useMessages(logbookMessages).controlFields}
-      summary={joinLogText(useWatch({ control, name: CONTROL_FIELDS }))}
+      summary={joinTextParts(useWatch({ control, name: CONTROL_FIELDS }))}
       hasError={CONTROL_FIELDS.some((name) => errors[name])}
     >
       {CONTROL_FIELDS.map((name) => (

@@ -6,8 +6,8 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import FileDiff from 'lucide-react-native/icons/file-diff';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { joinTextParts } from '../../domain/join-text-parts';
 import type { LogEntryKind } from '../../domain/log/log-entry';
-import { joinLogText } from '../../domain/log/log-text';
 import type { LogEntry } from '../../domain/logbook/readable-entry';
 import { formatDateTime, formatTime, isSameDate } from '../../domain/time/format-time';
 import { entryMessages } from '../../i18n/entry-messages';
@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
 /** An automatic text often starts with the unit that its subject names; the preview omits that repetition. */
 function buildPreviewText({ kind, subject, text }: LogEntry): string {
   const [firstPart = '', ...otherParts] = text.slice(0, PREVIEW_LENGTH).split(/\n| · /);
-  return joinLogText([!(kind === 'auto' && subject.endsWith(firstPart)) && firstPart, ...otherParts]);
+  return joinTextParts([!(kind === 'auto' && subject.endsWith(firstPart)) && firstPart, ...otherParts]);
 }
 
 export const EntryRow = memoizeControl(function EntryRow({
@@ -64,7 +64,7 @@ export const EntryRow = memoizeControl(function EntryRow({
   const language = useLanguage();
   const { occurred_at, sender, recipient } = entry;
   const kindIcon = KIND_ICONS[entry.kind];
-  const controlText = joinLogText([
+  const controlText = joinTextParts([
     (sender || recipient) && `${sender ?? '–'} → ${recipient ?? '–'}`,
     entry.medium,
     entry.control_mark,

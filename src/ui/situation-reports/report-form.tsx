@@ -6,7 +6,7 @@ import { buildReportLines } from '../../core/situation-reports/build-report-line
 import { composeReport, type SituationReport } from '../../core/situation-reports/compose-report';
 import { fileSituationReport } from '../../core/situation-reports/file-situation-report';
 import { getSituation, type Situation } from '../../core/situation-reports/get-situation';
-import { joinLogText } from '../../domain/log/log-text';
+import { joinTextParts } from '../../domain/join-text-parts';
 import { PRECEDENCES, SECTION_IDS } from '../../domain/situation-reports/report-schema';
 import { commonMessages } from '../../i18n/common-messages';
 import { formatSharedText } from '../../i18n/format-entry';
@@ -89,7 +89,7 @@ export function ReportForm({ situation, onFiled }: ReportFormProps): ReactNode {
       </Tile>
       <Collapsible
         title={messages.addressing}
-        summary={joinLogText([recipient, medium, precedences[precedence]])}
+        summary={joinTextParts([recipient, medium, precedences[precedence]])}
         hasError={!!(form.formState.errors.recipient ?? form.formState.errors.medium)}
       >
         <ControlField control={control} name="recipient" />

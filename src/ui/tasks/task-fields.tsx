@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useFormState, useWatch, type Control } from 'react-hook-form';
 import { TASK_PRIORITIES } from '../../domain/entities/task';
+import { joinTextParts } from '../../domain/join-text-parts';
 import type { TaskFormValues } from '../../domain/tasks/task-form';
 import { taskLogMessages } from '../../i18n/task-log-messages';
 import { taskMessages } from '../../i18n/task-messages';
@@ -45,7 +46,7 @@ export function OptionalTaskFields({
   const { fields } = useMessages(taskLogMessages);
   const { errors } = useFormState({ control });
   const [destination, requester, description, time] = useWatch({ control, name: OPTIONAL_FIELD_NAMES });
-  const valueSummary = [time?.text, destination, requester, description].filter(Boolean).join(' · ');
+  const valueSummary = joinTextParts([time?.text, destination, requester, description]);
   return (
     <Collapsible
       title={messages.moreDetails}

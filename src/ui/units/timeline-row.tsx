@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { UnitDetail } from '../../core/units/get-unit-detail';
+import { joinTextParts } from '../../domain/join-text-parts';
 import type { Language } from '../../domain/language';
 import { formatDuration, formatTime } from '../../domain/time/format-time';
 import { getPeriodDurationMs } from '../../domain/units/period-durations';
@@ -44,9 +45,7 @@ function describeItem(
   const arrivalTitle = parentUnit ? messages.splitFrom(getUnitLabel(parentUnit)) : messages.checkedIn;
   return {
     title: item.kind === 'arrival' ? arrivalTitle : messages.strengthChanged,
-    description: [formatStrength(item.period.strength), formatVehicles(item.period.vehicles)]
-      .filter(Boolean)
-      .join(' · '),
+    description: joinTextParts([formatStrength(item.period.strength), formatVehicles(item.period.vehicles)]),
   };
 }
 

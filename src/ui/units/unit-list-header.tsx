@@ -1,6 +1,7 @@
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
+import { joinTextParts } from '../../domain/join-text-parts';
 import type { UnitStatusFilter } from '../../domain/units/unit-filter';
 import { getCategoryName } from '../../domain/vehicles/vehicle-presets';
 import { unitListMessages } from '../../i18n/unit-list-messages';
@@ -25,7 +26,7 @@ function FilterSummary({ control: { filter, resetFilter } }: { control: UnitFilt
   return (
     <ListRow
       icon={ListFilter}
-      title={names.filter(Boolean).join(' · ')}
+      title={joinTextParts(names)}
       action={<IconButton icon={X} label={messages.resetFilter} onPress={resetFilter} />}
     />
   );

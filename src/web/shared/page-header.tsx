@@ -2,6 +2,7 @@
 import { Eclipse, Moon, Sun } from 'lucide-preact';
 import type { ComponentChildren } from 'preact';
 import { useEffect } from 'preact/hooks';
+import { joinTextParts } from '../../domain/join-text-parts';
 import type { LanDeployment } from '../../domain/lan/lan-api';
 import { lanPageMessages } from '../../i18n/lan-page-messages';
 import { themeMessages } from '../../i18n/theme-messages';
@@ -48,16 +49,14 @@ export function PageHeader({ pageTitle, deployment, children }: PageHeaderProps)
   const messages = useMessages(lanPageMessages);
   const deploymentName = deployment?.name;
   useEffect(() => {
-    document.title = [pageTitle, deploymentName].filter(Boolean).join(' · ');
+    document.title = joinTextParts([pageTitle, deploymentName]);
   }, [pageTitle, deploymentName]);
   return (
     <header>
       <div className="bar">
         <div className="titles">
           <h1>{deploymentName ?? pageTitle}</h1>
-          {deployment && (
-            <p className="caption">{[pageTitle, deployment.incident_number].filter(Boolean).join(' · ')}</p>
-          )}
+          {deployment && <p className="caption">{joinTextParts([pageTitle, deployment.incident_number])}</p>}
         </div>
         {children}
         <PreferenceButtons />

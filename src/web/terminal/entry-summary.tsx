@@ -1,6 +1,7 @@
 /** @jsxImportSource preact */
 import type { ComponentChildren } from 'preact';
 import { OPTIONAL_FIELDS } from '../../domain/check-in/form-values';
+import { joinTextParts } from '../../domain/join-text-parts';
 import { formatTime } from '../../domain/time/format-time';
 import { formatVehicles, getUnitLabel, getUnitName } from '../../domain/units/unit-labels';
 import { checkInFormMessages } from '../../i18n/check-in-form-messages';
@@ -30,9 +31,7 @@ export function EntrySummary({ entry, clock, isDetailed }: EntrySummaryProps): C
         </span>
         <StrengthFigure strength={unit} />
       </p>
-      <p className="detail">
-        {[arrivalTime, unit.org, formatVehicles(unit.vehicles)].filter(Boolean).join(' · ')}
-      </p>
+      <p className="detail">{joinTextParts([arrivalTime, unit.org, formatVehicles(unit.vehicles)])}</p>
       {OPTIONAL_FIELDS.filter((field) => isDetailed && unit[field] !== null).map((field) => (
         <p key={field} className="detail">{`${fields[field]}: ${unit[field]}`}</p>
       ))}

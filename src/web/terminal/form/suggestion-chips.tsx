@@ -2,6 +2,7 @@
 import type { ComponentChildren } from 'preact';
 import { useMemo } from 'preact/hooks';
 import { matchSuggestions, type UnitSuggestion } from '../../../domain/check-in/unit-suggestions';
+import { joinTextParts } from '../../../domain/join-text-parts';
 import { formatVehicles, getUnitName } from '../../../domain/units/unit-labels';
 import { checkInFormMessages } from '../../../i18n/check-in-form-messages';
 import { useMessages } from '../../shared/preferences';
@@ -33,7 +34,7 @@ export function SuggestionChips({ query, suggestions, onSelect }: SuggestionChip
             onClick={() => onSelect(suggestion, unitName)}
           >
             {unitName}
-            <span className="detail">{details.filter(Boolean).join(' · ')}</span>
+            <span className="detail">{joinTextParts(details)}</span>
           </button>
         );
       })}
