@@ -1,14 +1,14 @@
 import * as z from 'zod';
 import { ACTIVITY_TYPES } from '../../domain/activity/activity-record';
 import { BACKUP_KINDS } from '../../domain/backup/restore-plan';
+import { storedTimestampSchema } from '../../domain/input/field-schemas';
 import { CHAIN_BREAK_CAUSES } from '../../domain/log/log-entry';
 import { organizationSchema } from '../../domain/organizations/organization-schema';
 import { profileSchema } from '../../domain/profiles/writer-profile';
 import { settingsSchema } from '../../domain/settings/settings';
+import { forecastSchema } from '../../domain/weather/forecast';
 import { TABLE_BY_ENTITY_TYPE } from '../database/entity-rows';
 import { exportedEntrySchema } from '../hash-chain/exported-entry';
-
-const storedTimestampSchema = z.iso.datetime({ offset: true });
 
 const manifestSchema = z.object({ kind: z.enum(BACKUP_KINDS), created_at: storedTimestampSchema });
 
@@ -17,6 +17,8 @@ const sectionSchema = z.object({
   id: z.string(),
   name: z.string().nullable(),
   chain_break: z.object({ seq: z.int().positive(), cause: z.enum(CHAIN_BREAK_CAUSES) }).nullable(),
+  /** Null if there is none; omitted if it is unknown. */
+  forecast: forecastSchema.nullish(),
 });
 
 const rowSchema = z.object({

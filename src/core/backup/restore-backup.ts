@@ -25,6 +25,7 @@ import type { LogEntryDraft } from '../hash-chain/append-log-entry';
 import { runLogRewrite } from '../hash-chain/rewrite-log';
 import { getChainHead } from '../hash-chain/stored-entries';
 import { verifyChain } from '../hash-chain/verify-chain';
+import { writeForecast } from '../weather/weather-values';
 import type { DeploymentSection, Manifest } from './backup-records';
 import type { RestorePreview } from './preview-restore';
 import { readBackup, type SectionVisitor } from './read-backup';
@@ -109,6 +110,9 @@ async function applyPreview(
   async function createVisitor(section: DeploymentSection): Promise<SectionVisitor | null> {
     const plan = plans.find(({ deploymentId }) => deploymentId === section.id);
     if (!plan) return null;
+    // Each change of the forecast is logged, so the longer log has the current one.
+    if (section.forecast !== undefined && plan.fileHead.seq > plan.deviceHead.seq)
+      await writeForecast(transaction, section.id, section.forecast);
     const planProgress = getPlanProgress(options, plans, plan);
     const progress = scaleProgress(planProgress, INSERT_PROGRESS_FRACTION, 1);
     const visitor = await createRestoreVisitor({ context, transaction, plan, progress }, section);

@@ -8,6 +8,7 @@ import {
   type ProgressOptions,
 } from '../../domain/progress';
 import type { Timestamp } from '../../domain/time/timestamp';
+import { forecastSchema } from '../../domain/weather/forecast';
 import { backupMessages } from '../../i18n/backup-messages';
 import { insertActivityRecord } from '../activity/activity-records';
 import { getLanguage, getNow, type CoreContext } from '../context';
@@ -22,6 +23,7 @@ import { toExportedEntry } from '../hash-chain/exported-entry';
 import { salvageChainHead, salvageEntryPages } from '../hash-chain/salvage-entries';
 import { verifyChain } from '../hash-chain/verify-chain';
 import type { ExportFile } from '../ports/file-store';
+import { getForecastValue } from '../weather/weather-values';
 import type { BackupRecord, DeploymentSection } from './backup-records';
 import { encryptChunks } from './encrypted-chunks';
 import { readDeviceRecords } from './read-device-records';
@@ -46,10 +48,15 @@ async function verifySection(
     verifiedHead.hash === context.checkpoints.get(id)?.hash;
   const deployment = await findDeployment(context.database, id).catch(ignoreCorruption);
   const state = await getDeploymentState(context.database, id).catch(ignoreCorruption);
+  // An unreadable or altered forecast must block neither the backup nor its restore.
+  const forecast = await getForecastValue(id)
+    .read(context.database)
+    .catch(() => undefined);
   return {
     id,
     name: deployment?.name ?? null,
     chain_break: isLogComplete ? (state?.inheritedBreak ?? null) : chainBreak,
+    forecast: forecastSchema.nullable().safeParse(forecast).data,
   };
 }
 

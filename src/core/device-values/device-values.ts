@@ -1,6 +1,6 @@
 import type { DatabaseReader, DatabaseTransaction } from '../database/schema';
 
-/** A JSON value in the table `device_values`: encrypted, and outside the log and the backup. */
+/** A JSON value in the table `device_values`: encrypted, and outside the log. A backup holds only the forecasts. */
 export interface DeviceValue<Value> {
   read(reader: DatabaseReader): Promise<Value | null>;
   write(transaction: DatabaseTransaction, value: Value | null): Promise<void>;

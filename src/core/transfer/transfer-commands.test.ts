@@ -17,6 +17,8 @@ import { checkInUnit } from '../check-in/check-in-unit';
 import { createDeployment } from '../deployments/deployment-commands';
 import { createProfile } from '../profiles/profile-commands';
 import { updateSettings } from '../settings/settings';
+import { removeForecast, saveForecast } from '../weather/forecast-commands';
+import { getForecastValue } from '../weather/weather-values';
 import { resumeDeployment, transferDeployment } from './transfer-commands';
 
 const READ_ONLY_ERROR = { code: 'deployment_transferred' };
@@ -157,4 +159,24 @@ test('the successor of a received deployment keeps the id of an organization tha
   expect(
     await checkInUnit(context, id, { org: 'Spedition Klein', leaders: 0, subleaders: 0, crew: 1 }),
   ).toMatchObject({ org_id });
+});
+
+test('the forecast and its removal follow the longer log through a backup and a transfer', async () => {
+  const deviceA = await createSourceDevice();
+  const deviceB = await createTargetDevice(deviceA);
+  const { deploymentId } = deviceA;
+  const readForecast = ({ context }) => getForecastValue(deploymentId).read(context.database);
+  await saveForecast(deviceA.context, deploymentId, [
+    { condition: 'heavy_rain', temperature: '7,5', wind_speed: '72', precip_prob: '' },
+  ]);
+  const backupBytes = await createBackupBytes(deviceA.context);
+  await restoreBytes(deviceB.context, backupBytes);
+  expect((await readForecast(deviceB)).periods).toMatchObject([{ code: 65, temp_c: 7.5, wind_ms: 20 }]);
+  expect(await readForecast(deviceB)).toEqual(await readForecast(deviceA));
+
+  await removeForecast(deviceB.context, deploymentId);
+  await restoreBytes(deviceB.context, backupBytes);
+  expect(await readForecast(deviceB)).toBeNull();
+  await restoreBytes(deviceA.context, await createTransferBytes(deviceB));
+  expect(await readForecast(deviceA)).toBeNull();
 });

@@ -5,11 +5,10 @@ import { formatWeather } from '../../i18n/format-weather';
 import { weatherMessages } from '../../i18n/weather-messages';
 import type { CoreContext } from '../context';
 import { runCommand, type CommandScope } from '../database/run-command';
-import { getForecastValue, weatherCacheValue } from './weather-values';
+import { writeForecast } from './weather-values';
 
-async function writeForecast(scope: CommandScope, forecast: Forecast | null): Promise<void> {
-  await getForecastValue(scope.deploymentId).write(scope.transaction, forecast);
-  await weatherCacheValue.write(scope.transaction, null);
+async function replaceForecast(scope: CommandScope, forecast: Forecast | null): Promise<void> {
+  await writeForecast(scope.transaction, scope.deploymentId, forecast);
   scope.markChanged('device_values');
 }
 
@@ -29,13 +28,13 @@ export function saveForecast(
         `${messages.until} ${formatDateTime(period.until, language)}: ${formatWeather(period, units, language)}`,
     );
     await scope.appendLogEntry({ subject: messages.forecastSaved, text: lines.join('\n') });
-    await writeForecast(scope, forecast);
+    await replaceForecast(scope, forecast);
   });
 }
 
 export function removeForecast(context: CoreContext, deploymentId: string): Promise<void> {
   return runCommand(context, deploymentId, async (scope) => {
     await scope.appendLogEntry({ subject: weatherMessages[scope.language].forecastRemoved, text: '' });
-    await writeForecast(scope, null);
+    await replaceForecast(scope, null);
   });
 }

@@ -32,3 +32,6 @@ export function createIntegerSchema(min: number, max: number): z.ZodType<number,
       ),
     );
 }
+
+/** Validates a timestamp that the app wrote, and keeps its offset. */
+export const storedTimestampSchema = z.iso.datetime({ offset: true });

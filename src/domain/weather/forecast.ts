@@ -1,12 +1,13 @@
 import * as z from 'zod';
 import { createDecimalSchema } from '../decimal';
-import { createIntegerSchema, timestampSchema } from '../input/field-schemas';
+import { createIntegerSchema, storedTimestampSchema, timestampSchema } from '../input/field-schemas';
 import { createFieldError, parseInput } from '../input/parse-input';
 import { HOUR_MS, toTimestamp, type Timestamp } from '../time/timestamp';
 import {
   CODE_BY_CONDITION,
   OUTLOOK_HOUR_COUNT,
   WEATHER_CONDITIONS,
+  weatherHourSchema,
   type WeatherCondition,
   type WeatherHour,
 } from './weather-hour';
@@ -24,13 +25,15 @@ export interface ForecastPeriodInput {
   precip_prob: string;
 }
 
-export type ForecastPeriod = Omit<WeatherHour, 'time' | 'is_typical'> & { until: Timestamp };
+/** A forecast that the user received and typed in, as stored. */
+export const forecastSchema = z.object({
+  entered_at: storedTimestampSchema,
+  periods: z.array(
+    weatherHourSchema.omit({ time: true, is_typical: true }).extend({ until: storedTimestampSchema }),
+  ),
+});
 
-/** A forecast that the user received and typed in. */
-export interface Forecast {
-  entered_at: Timestamp;
-  periods: ForecastPeriod[];
-}
+export type Forecast = z.output<typeof forecastSchema>;
 
 function createOptionalSchema(schema: z.ZodType<number>): z.ZodType<number | null> {
   return z.preprocess((text) => String(text ?? '').trim() || null, schema.nullable());
