@@ -27,7 +27,7 @@ export const forceReportMessages = defineMessages({
     notes: 'Notes',
     noStays: 'No unit matches this selection.',
     hoursNote:
-      'Hours are the strength, or the number of vehicles without trailers, times the whole minutes present, in any status. A change of strength or vehicles starts a new period; a correction applies retroactively. Units still present count until the time in the page header. Voided check-ins are left out. Totals are rounded after adding.',
+      'Hours are the strength, or the number of vehicles without trailers, times the whole minutes present, in any status. A split or a change of strength or vehicles starts a new period; a correction applies from the start of its period. Units still present count until the time in the page header. Voided check-ins are left out. Totals are rounded after adding.',
     noPresentUnits: 'No unit is present.',
     ofTheseAvailable: 'Of these available',
     category: 'Vehicle category',
@@ -69,7 +69,7 @@ export const forceReportMessages = defineMessages({
     notes: 'Bemerkungen',
     noStays: 'Keine Einheit entspricht dieser Auswahl.',
     hoursNote:
-      'Stunden sind die Stärke bzw. die Zahl der Fahrzeuge ohne Anhänger mal die Anwesenheit in ganzen Minuten, unabhängig vom Status. Eine Änderung von Stärke oder Fahrzeugen beginnt einen neuen Abschnitt; eine Korrektur gilt rückwirkend. Noch anwesende Einheiten zählen bis zum Stand im Seitenkopf. Stornierte Anmeldungen entfallen. Summen werden erst nach dem Addieren gerundet.',
+      'Stunden sind die Stärke bzw. die Zahl der Fahrzeuge ohne Anhänger mal die Anwesenheit in ganzen Minuten, unabhängig vom Status. Eine Teilung oder eine Änderung von Stärke oder Fahrzeugen beginnt einen neuen Abschnitt; eine Korrektur gilt ab Beginn ihres Abschnitts. Noch anwesende Einheiten zählen bis zum Stand im Seitenkopf. Stornierte Anmeldungen entfallen. Summen werden erst nach dem Addieren gerundet.',
     noPresentUnits: 'Keine Einheit ist anwesend.',
     ofTheseAvailable: 'Davon verfügbar',
     category: 'Fahrzeugart',

@@ -21,7 +21,7 @@ export const unitDetailMessages = defineMessages({
     editModes: { correction: 'Correction', change: 'Change' },
     editModeHints: {
       correction:
-        'The old values were a mistake. They are replaced retroactively, in the force verification report too.',
+        'The old values were a mistake. They are replaced back to the arrival, or to the last change or split, in the force verification report too.',
       change: 'Persons or vehicles came or left. The old values count until the time below.',
     },
     changeTime: 'Changed at',
@@ -55,7 +55,8 @@ export const unitDetailMessages = defineMessages({
     editMode: 'Neue Stärke oder Fahrzeuge',
     editModes: { correction: 'Korrektur', change: 'Änderung' },
     editModeHints: {
-      correction: 'Die alten Werte waren falsch. Sie werden rückwirkend ersetzt, auch im Kräftenachweis.',
+      correction:
+        'Die alten Werte waren falsch. Sie werden rückwirkend ab Ankunft bzw. letzter Änderung oder Teilung ersetzt, auch im Kräftenachweis.',
       change:
         'Personen oder Fahrzeuge sind gekommen oder gegangen. Die alten Werte zählen bis zum Zeitpunkt unten.',
     },

@@ -16,7 +16,7 @@ test('"Heros 22/15" edited to "Heros 22/51" stays one unit with its arrival @req
     { ...unit, callsign: 'Heros 22/51', crew: 8 },
   ]);
   expect((await scenario.getLastEntry()).text).toBe(
-    'Callsign: Heros 22/15 → Heros 22/51 · Strength: 0/1/5/6 → 0/1/8/9 · applies retroactively',
+    'Callsign: Heros 22/15 → Heros 22/51 · Strength: 0/1/5/6 → 0/1/8/9 · applies retroactively from 2025-03-14 12:00',
   );
 });
 

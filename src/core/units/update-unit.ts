@@ -86,12 +86,13 @@ export function updateUnit(
     // These two are listed only where they were corrected, not where they follow another change.
     const { status_since } = edit.status_since ? editedUnit : unit;
     const { strength_since } = edit.strength_since && !startsPeriod ? editedUnit : unit;
+    const strengthStart = formatDateTime(editedUnit.strength_since, language);
     await scope.appendLogEntry({
       subject: `${messages.subjects[eventType]}: ${getUnitLabel(editedUnit)}`,
       text: joinTextParts([
         ...describeUnitEdit(unit, { ...editedUnit, status_since, strength_since }, language),
-        startsPeriod && messages.validFrom(formatDateTime(editedUnit.strength_since, language)),
-        isCorrection && hasStrengthValues(values) && messages.retroactive,
+        startsPeriod && messages.validFrom(strengthStart),
+        isCorrection && hasStrengthValues(values) && messages.retroactiveFrom(strengthStart),
         duplicateUnit && checkInLogMessages[language].duplicateConfirmed(getUnitLabel(duplicateUnit)),
       ]),
       occurred_at: time.occurredAt,
