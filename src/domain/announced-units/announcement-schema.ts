@@ -1,5 +1,10 @@
 import * as z from 'zod';
-import { MAX_VEHICLE_COUNT, toVehicles, vehicleSchema } from '../check-in/check-in-schema';
+import {
+  MAX_VEHICLE_COUNT,
+  TOO_MANY_VEHICLES_ISSUE,
+  toVehicles,
+  vehicleSchema,
+} from '../check-in/check-in-schema';
 import { parseStrength } from '../check-in/parse-strength';
 import { toAppError } from '../errors/app-error';
 import {
@@ -34,12 +39,9 @@ export const announcementSchema = z
     callsign: optionalShortTextSchema,
     vehicles: z
       .array(vehicleSchema)
-      .refine(
-        ({ length }) => length <= MAX_VEHICLE_COUNT,
-        createIssueOptions('too_many_vehicles', { max: MAX_VEHICLE_COUNT }),
-      )
       .default([])
-      .transform(toVehicles),
+      .transform(toVehicles)
+      .refine(({ length }) => length <= MAX_VEHICLE_COUNT, TOO_MANY_VEHICLES_ISSUE),
     strength: optionalStrengthSchema,
     home_station: optionalShortTextSchema,
     formation: optionalShortTextSchema,

@@ -9,8 +9,10 @@ const HEADERS_BY_FIELD = {
     'Fahrzeugtyp, Vehicle type, Fahrzeugart, Fzg-Typ, Kfz-Typ, Apparatus type, Resource type, Fahrzeug, Fahrzeuge, Vehicle, Vehicles, Typ, Type, Fzg, Kfz, Apparatus, Unit type, Klassifizierung, Kind, Art',
   plate:
     'Kennzeichen, Plate, Kfz-Kennzeichen, Amtliches Kennzeichen, Amtl. Kennzeichen, Fahrzeugkennzeichen, Kfz-Kennz, Kennz, Nummernschild, Plates, License plate, Licence plate, Number plate, Plate number, Registration, Registration number, Reg',
+  quantity:
+    'Anzahl Fahrzeuge, Fahrzeuganzahl, Anzahl Fzg, Number of vehicles, Vehicle count, Anzahl, Quantity, Anz, Qty, Stück, Stückzahl, Stk, Menge, Count',
   strength:
-    'Stärke, Strength, Personalstärke, Mannschaftsstärke, Besatzung, Gesamtstärke, Personal, Personen, Personnel, Staffing, Crew size, Gesamt, Total',
+    'Stärke, Strength, Personalstärke, Mannschaftsstärke, Besatzung, Gesamtstärke, Personal, Personen, Personnel, Staffing, Crew size, Anzahl Personen, Personenzahl, Gesamt, Total',
   leaders: 'Führer, Leaders, Leader, Führungskräfte, Fü, F, Officers',
   subleaders: 'Unterführer, Sub-leaders, Sub-leader, UFü, UF',
   crew: 'Mannschaft, Crew, Helfer, Helfende, Einsatzkräfte, Mannschaften, He, M',

@@ -7,7 +7,7 @@ export type Rows = readonly (readonly string[])[];
 /** The field that each column fills; null for an ignored column. */
 export type ColumnMapping = readonly (ColumnField | null)[];
 
-const IDENTIFYING_FIELDS: readonly ColumnField[] = ['callsign', 'org', 'vehicle', 'plate'];
+export const IDENTIFYING_FIELDS: readonly ColumnField[] = ['callsign', 'org', 'vehicle', 'plate'];
 
 /** The number of different fields that `cells` name, or 0 if none of them identifies a unit. */
 export function scoreHeaderRow(cells: readonly string[]): number {

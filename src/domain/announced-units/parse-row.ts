@@ -1,13 +1,17 @@
+import { MAX_VEHICLE_COUNT } from '../check-in/check-in-schema';
 import type { VehicleFormValues } from '../check-in/form-values';
 import { createFieldError, parseInput } from '../input/parse-input';
 import { DASH_PATTERN, UNKNOWN_PATTERN } from '../input/placeholders';
 import { resolveTimestampInput } from '../time/timestamp-input';
 import { HOUR_MS, toTimestamp } from '../time/timestamp';
 import { RANKS } from '../check-in/parse-strength';
+import { parseVehicleTypes } from '../vehicles/parse-vehicle-types';
+import { splitList, splitPlates, zipVehicles } from '../vehicles/split-vehicle-row';
 import { findVehiclePresets } from '../vehicles/vehicle-presets';
 import { announcementSchema, type Announcement } from './announcement-schema';
 import { matchHeader, type ColumnField } from './column-fields';
 import type { ColumnMapping } from './detect-columns';
+import { isDittoMark } from './row-structure';
 
 /** A time of day that passed this recently belongs to a late unit, not to tomorrow. */
 const LATE_ARRIVAL_TOLERANCE_MS = 6 * HOUR_MS;
@@ -33,35 +37,46 @@ function collectValues(
     const text = cells[index]?.replace(TEXT_MARKER_PATTERN, '');
     const header = headerCells[index];
     if (!field || !text || isPlaceholder(field, text)) return;
+    if (isDittoMark(text)) throw createFieldError(field, 'import_ditto_unresolved');
     if (field !== 'notes') values[field] ??= text;
     else noteLines.push(header && matchHeader(header)?.field !== 'notes' ? `${header}: ${text}` : text);
   });
   return { ...values, notes: noteLines.join('\n') };
 }
 
-/** A dash keeps the index of a missing item. */
-function splitList(text: string, separator: RegExp): string[] {
-  return text
-    .split(separator)
-    .map((item) => item.trim())
-    .filter(Boolean)
-    .map((item) => item.replace(DASH_PATTERN, ''));
-}
+const INTEGER_PATTERN = /^\d+([.,]0{1,2})?$/;
 
 /** A type such as "Engine, Type 1" is split only if there are several plates or each part is a known type. */
-function splitVehicles({ vehicle = '', plate = '' }: RowValues): VehicleFormValues[] {
-  const plates = splitList(plate, /[\n;,+]| \/ |(?<=\d)\/(?=\p{L})/u);
-  const types = splitList(vehicle, /[\n;+]|, | \/ /);
-  const isList =
-    plates.length > 1 || (types.length > 1 && types.every((type) => findVehiclePresets(type).length > 0));
-  if (!isList) return [{ type: vehicle, plate }];
-  return Array.from({ length: Math.max(types.length, plates.length) }, (_, index) => ({
-    type: types[index] ?? '',
-    plate: plates[index] ?? '',
-  }));
+function splitTypes(text: string, plateCount: number): string[] {
+  const types = splitList(text, /[\n;+]|, | \/ /)
+    .slice(0, MAX_VEHICLE_COUNT + 1)
+    .flatMap(parseVehicleTypes);
+  const isList = plateCount > 1 || types.every((type) => findVehiclePresets(type).length > 0);
+  return isList ? types : parseVehicleTypes(text);
 }
 
-const INTEGER_PATTERN = /^\d+([.,]0{1,2})?$/;
+function parseQuantity(text: string): number {
+  const digits = text.normalize('NFKC').replace(/ ?([x×]|stk\.?|stück)$/i, '');
+  if (!INTEGER_PATTERN.test(digits)) throw createFieldError('quantity', 'integer_required');
+  const quantity = parseInt(digits, 10);
+  if (quantity < 1 || quantity > MAX_VEHICLE_COUNT)
+    throw createFieldError('quantity', 'number_out_of_range', { min: 1, max: MAX_VEHICLE_COUNT });
+  return quantity;
+}
+
+/** A quantity repeats the row's only type. Beside one vehicle's plate or callsign it may count persons instead. */
+function listRowVehicles(values: RowValues): VehicleFormValues[] {
+  const plates = splitPlates(values.plate ?? '');
+  const types = splitTypes(values.vehicle ?? '', plates.length);
+  const quantity = parseQuantity(values.quantity ?? '1');
+  if (quantity === 1 || quantity === types.length) return zipVehicles(types, plates);
+  const mayCountPersons =
+    plates.length > 0
+      ? plates.length !== quantity
+      : /\d/.test(values.callsign ?? '') && !getStrengthText(values);
+  if (types.length !== 1 || mayCountPersons) throw createFieldError('quantity', 'import_quantity_ambiguous');
+  return zipVehicles(Array<string[]>(quantity).fill(types).flat(), plates);
+}
 
 /** Beside rank columns, a single number in the strength column is their total. */
 function getStrengthText(values: RowValues): string | undefined {
@@ -91,7 +106,7 @@ export function parseRow(
   };
   return parseInput(announcementSchema, {
     ...values,
-    vehicles: splitVehicles(values),
+    vehicles: listRowVehicles(values),
     // A trailer's row, or a template's unfilled one, has only zeros.
     strength: getStrengthText(values)?.replace(/^[0/ ]+$/, ''),
     expected_at: resolveTimestampInput(arrivalInput, 'expected_at', LATE_ARRIVAL_TOLERANCE_MS),

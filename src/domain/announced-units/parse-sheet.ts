@@ -4,13 +4,10 @@ import type { Announcement } from './announcement-schema';
 import { COLUMN_FIELDS, type ColumnField } from './column-fields';
 import { detectColumnMapping, findHeaderRowIndex, type ColumnMapping, type Rows } from './detect-columns';
 import { parseRow } from './parse-row';
-
-const TOTAL_LABEL_PATTERN =
-  /^((zwischen|gesamt)?summe|gesamt(stärke)?|insgesamt|(sub|grand )?totals?|sum)\s*(:.*)?$/i;
-const REMARK_PATTERN = /^(#\s|\*|\/\/)|:(\s|$)|^[^\p{L}\p{N}]+$/u;
+import { isHeadingOrTotal, resolveDittoMarks } from './row-structure';
 
 /** The optional fields whose text must follow a notation. */
-export const PARSED_FIELDS: readonly (ColumnField | null)[] = ['strength', 'expected_at'];
+export const PARSED_FIELDS: readonly (ColumnField | null)[] = ['strength', 'quantity', 'expected_at'];
 
 export interface Sheet {
   /** Empty for CSV and pasted cells. */
@@ -45,9 +42,7 @@ function findStructureError(
   { rows, headerRowIndex, mapping }: Sheet,
 ): RowError['code'] | null {
   if (!mapping.some(Boolean)) return 'import_header_missing';
-  const [firstText = '', secondText] = cells.filter(Boolean);
-  if (TOTAL_LABEL_PATTERN.test(firstText) || (!secondText && REMARK_PATTERN.test(firstText)))
-    return 'import_not_a_unit';
+  if (isHeadingOrTotal(cells, mapping)) return 'import_not_a_unit';
   return cells.slice(rows[headerRowIndex]?.length ?? Infinity).some(Boolean) ? 'import_extra_cells' : null;
 }
 
@@ -89,6 +84,10 @@ function classifyRow(cells: readonly string[], rowIndex: number, sheet: Sheet, n
   }
 }
 
+function isDataRow(result: RowResult): boolean {
+  return result.kind === 'unit' || (result.kind === 'error' && result.error.code !== 'import_not_a_unit');
+}
+
 /** One result for each row that is not empty. */
 export async function parseSheet(
   sheet: Sheet,
@@ -97,9 +96,13 @@ export async function parseSheet(
 ): Promise<RowResult[]> {
   const slicer = createTimeSlicer(signal);
   const results: RowResult[] = [];
+  let previousCells: string[] = [];
   for (const [rowIndex, cells] of sheet.rows.entries()) {
     if (!cells.some(Boolean)) continue;
-    results.push(classifyRow(cells, rowIndex, sheet, now));
+    const resolvedCells = resolveDittoMarks(cells, previousCells);
+    const result = classifyRow(resolvedCells, rowIndex, sheet, now);
+    results.push(result);
+    if (isDataRow(result)) previousCells = resolvedCells;
     if (!slicer.isExpired()) continue;
     onProgress?.(rowIndex / sheet.rows.length);
     await slicer.yieldToEventLoop();

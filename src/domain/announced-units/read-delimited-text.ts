@@ -14,12 +14,24 @@ function findDelimiter(text: string): string | undefined {
   return DELIMITERS[scores.indexOf(Math.max(1, ...scores))];
 }
 
+/**
+ * Replaces each cell that is one bare quotation mark with U+3003. Two of them would otherwise enclose a valid quoted
+ * cell and merge their rows. A quoted cell is skipped if at least one of its marks adjoins its text.
+ */
+function replaceBareQuotes(text: string, delimiter: string): string {
+  const cellCharacter = `[^${delimiter}\\n]`;
+  const content = '[^"]*(?:""[^"]*)*';
+  const quotedCell = `"(?! *(?!${cellCharacter}))${content}"|"${content}(?<=[^${delimiter}\\n ])"`;
+  const pattern = new RegExp(`(?<!${cellCharacter})(?:(${quotedCell})|") *(?!${cellCharacter})`, 'g');
+  return text.replace(pattern, (match, quotedText) => (quotedText ? match : '〃'));
+}
+
 /** Splits CSV, or cells copied from a spreadsheet. */
 export function readDelimitedText(text: string): Rows {
   const normalizedText = text.replace(/\r\n?/g, '\n').replace(/\n$/, '');
-  const { data, errors } = Papa.parse<string[]>(normalizedText, {
-    delimiter: findDelimiter(normalizedText) ?? DELIMITERS.find((delimiter) => text.includes(delimiter)),
-  });
+  const delimiter =
+    findDelimiter(normalizedText) ?? DELIMITERS.find((candidate) => text.includes(candidate)) ?? ',';
+  const { data, errors } = Papa.parse<string[]>(replaceBareQuotes(normalizedText, delimiter), { delimiter });
   // A stray quote merges the following rows into one cell.
   const quoteError = errors.find(({ type }) => type === 'Quotes');
   if (!quoteError) return data;

@@ -11,10 +11,13 @@ import {
 import { createIssueOptions } from '../input/parse-input';
 import { isAbsentValue } from '../input/placeholders';
 import { getStrengthTotal } from '../units/strength';
+import { isAmbiguousVehicleText } from '../vehicles/parse-vehicle-types';
+import { splitVehicleRow } from '../vehicles/split-vehicle-row';
 import { findVehiclePresets, isTrailerType } from '../vehicles/vehicle-presets';
 import { MAX_RANK_COUNT } from './parse-strength';
 
 export const MAX_VEHICLE_COUNT = 50;
+export const TOO_MANY_VEHICLES_ISSUE = createIssueOptions('too_many_vehicles', { max: MAX_VEHICLE_COUNT });
 
 const rankCountSchema = createIntegerSchema(0, MAX_RANK_COUNT);
 const personCountSchema = createIntegerSchema(0, 3 * MAX_RANK_COUNT)
@@ -23,7 +26,9 @@ const personCountSchema = createIntegerSchema(0, 3 * MAX_RANK_COUNT)
 const literCountSchema = createIntegerSchema(0, 99_999).nullable().default(null);
 
 export const vehicleSchema = z.object({
-  type: shortTextSchema.nullish(),
+  type: shortTextSchema
+    .refine((text) => !isAmbiguousVehicleText(text), createIssueOptions('vehicle_type_ambiguous'))
+    .nullish(),
   plate: shortTextSchema.nullish(),
   /** Defaults to whether the preset that `type` names has no engine. */
   is_trailer: z.boolean().optional(),
@@ -39,10 +44,7 @@ export const unitDetailsSchema = z
     is_trailer: vehicleSchema.shape.is_trailer,
     additional_vehicles: z
       .array(vehicleSchema)
-      .refine(
-        (vehicles) => vehicles.length < MAX_VEHICLE_COUNT,
-        createIssueOptions('too_many_vehicles', { max: MAX_VEHICLE_COUNT }),
-      )
+      .refine(({ length }) => length < MAX_VEHICLE_COUNT, TOO_MANY_VEHICLES_ISSUE)
       .default([]),
     leaders: rankCountSchema,
     subleaders: rankCountSchema,
@@ -63,7 +65,12 @@ export const unitDetailsSchema = z
   .refine((strength: Strength) => getStrengthTotal(strength) >= 1, {
     ...createIssueOptions('strength_empty'),
     path: ['strength'],
-  });
+  })
+  .refine(
+    ({ vehicle, plate, additional_vehicles }) =>
+      toVehicles([{ type: vehicle, plate }, ...additional_vehicles]).length <= MAX_VEHICLE_COUNT,
+    { ...TOO_MANY_VEHICLES_ISSUE, path: ['additional_vehicles'] },
+  );
 
 export const checkInSchema = unitDetailsSchema.safeExtend({
   /** The arrival; defaults to now. */
@@ -76,13 +83,15 @@ export type UnitDetails = z.output<typeof unitDetailsSchema>;
 export type UnitDetailsInput = z.input<typeof unitDetailsSchema>;
 export type CheckInInput = z.input<typeof checkInSchema>;
 
-/** Drops blank rows, rows such as "-" or "none", and the preset for a crew on foot. */
+/** Splits a row such as "2x RTW". Drops blank rows, rows such as "-" or "none", and the preset for a crew on foot. */
 export function toVehicles(rows: readonly z.output<typeof vehicleSchema>[]): Vehicle[] {
-  return rows.flatMap(({ type, plate, is_trailer }) => {
-    const hasType = !isAbsentValue(type) && findVehiclePresets(type ?? '')[0]?.vehicle_kind !== 'none';
-    if (!hasType && isAbsentValue(plate)) return [];
-    return { type: type ?? '', plate: plate ?? '', is_trailer: is_trailer ?? isTrailerType(type ?? '') };
-  });
+  return rows
+    .flatMap((row) => splitVehicleRow({ ...row, type: row.type ?? '', plate: row.plate ?? '' }))
+    .flatMap(({ type, plate, is_trailer }) => {
+      const hasType = !isAbsentValue(type) && findVehiclePresets(type)[0]?.vehicle_kind !== 'none';
+      if (!hasType && isAbsentValue(plate)) return [];
+      return { type, plate, is_trailer: is_trailer ?? isTrailerType(type) };
+    });
 }
 
 export function listVehicles({ vehicle, plate, is_trailer, additional_vehicles }: UnitDetails): Vehicle[] {

@@ -23,6 +23,7 @@ test.each([
   ['lf20/16', 'Feuerwehr', '0/1/8'],
   ['GKW', 'Technisches Hilfswerk', '0/2/7'],
   ['RTW', '', '0/1/1'],
+  ['2x LF 20 + Anhänger', 'Feuerwehr', '0/2/16'],
   ['GW-L', 'Feuerwehr', ''],
   ['MTW', '', ''],
   ['Unimog Eigenbau', '', ''],

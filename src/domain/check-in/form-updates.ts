@@ -7,6 +7,7 @@ import {
   type Organization,
 } from '../organizations/organization';
 import { getStrengthTotal, sumStrengths } from '../units/strength';
+import { splitVehicleRow } from '../vehicles/split-vehicle-row';
 import { findVehiclePresets } from '../vehicles/vehicle-presets';
 import {
   createFormValues,
@@ -31,7 +32,7 @@ function findPresetStrength(vehicle: VehicleFormValues): Strength | null {
 
 /** Empty if one vehicle has no usual crew, since a partial sum would undercount the unit. */
 function getDefaultStrength(vehicles: readonly VehicleFormValues[]): string {
-  const strengths = vehicles.map(findPresetStrength);
+  const strengths = vehicles.flatMap(splitVehicleRow).map(findPresetStrength);
   if (!strengths.every((strength) => strength !== null)) return '';
   const sum = sumStrengths(strengths);
   return getStrengthTotal(sum) > 0 ? formatStrengthInput(sum) : '';
@@ -42,6 +43,7 @@ function getDefaultOrganizationName(
   organizations: readonly Organization[],
 ): string {
   const presetKind = values.vehicles
+    .flatMap(splitVehicleRow)
     .map(({ type }) => findVehiclePresets(type)[0]?.organization_kind)
     .find((kind) => kind === 'fire' || kind === 'thw');
   const organization =

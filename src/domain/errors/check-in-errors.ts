@@ -9,6 +9,7 @@ export const CHECK_IN_ERROR_STATUSES = {
   strength_total_mismatch: 400,
   strength_total_only: 400,
   too_many_vehicles: 400,
+  vehicle_type_ambiguous: 400,
   scan_damaged: 400,
   scan_incomplete: 400,
   scan_keyboard_layout: 400,
@@ -28,4 +29,6 @@ export const CHECK_IN_ERROR_STATUSES = {
   import_header_missing: 400,
   import_extra_cells: 400,
   import_not_a_unit: 400,
+  import_ditto_unresolved: 400,
+  import_quantity_ambiguous: 400,
 } as const;

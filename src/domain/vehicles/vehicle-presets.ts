@@ -26,7 +26,7 @@ export function findVehiclePresets(type: string): VehiclePreset[] {
 
 const UNPOWERED_VEHICLE_KINDS = ['trailer', 'container', 'boat'];
 const TRAILER_NAME_PATTERN =
-  /^(anh|fwa|ab|\S*boot)\b|^(\S*anhaenger|auflieger|abrollbehaelter)|(?<!tractor.)\b(trailer|boat)$/;
+  /^(anh|fwa|ab|\S*boot)\b|^(\S*anhaenger(?!.?kupplung)|auflieger|abrollbehaelter)|(?<!tractor.)\b(trailer|boat)$/;
 const TOWED_PART_PATTERN = /(\b(with|and)\b|[+&/,]).*/;
 
 /**

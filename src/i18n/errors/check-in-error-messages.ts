@@ -20,6 +20,8 @@ export const checkInErrorMessages: ErrorCatalog<keyof typeof CHECK_IN_ERROR_STAT
       `${total} is only a total. Split it into leaders/sub-leaders/crew, for example ${formatExampleSplit(total)}.`,
     strength_empty: 'The strength must be at least 1 person.',
     too_many_vehicles: ({ max }) => `A unit can have at most ${max} vehicles.`,
+    vehicle_type_ambiguous:
+      'The part after “+” can be a vehicle or equipment. Enter a vehicle separately, or write “with” for equipment.',
     scan_damaged: 'The code is damaged or cut off. Scan it again, or enter the unit by hand.',
     scan_incomplete: ({ missing, count }) => `This code has ${count} parts. Still missing: ${missing}.`,
     scan_keyboard_layout:
@@ -46,7 +48,11 @@ export const checkInErrorMessages: ErrorCatalog<keyof typeof CHECK_IN_ERROR_STAT
       'No header row with a column such as Callsign, Vehicle or Plate was found. Assign the columns.',
     import_extra_cells:
       'This row has more cells than the header. Put values that contain the separator in quotation marks.',
-    import_not_a_unit: 'This row is a heading or a total, not a unit.',
+    import_not_a_unit:
+      'This row looks like a heading or a total. If it is a unit, add its vehicle, callsign or organization.',
+    import_ditto_unresolved: 'There is no value above this ditto mark. Write the value out.',
+    import_quantity_ambiguous:
+      'It is unclear whether this number counts vehicles. List one type and each plate, or assign the column to another field.',
   },
   de: {
     duplicate_unit: 'Diese Einheit ist bereits angemeldet.',
@@ -62,6 +68,8 @@ export const checkInErrorMessages: ErrorCatalog<keyof typeof CHECK_IN_ERROR_STAT
       `${total} ist nur die Gesamtstärke. Bitte in Führer/Unterführer/Mannschaft aufteilen, zum Beispiel ${formatExampleSplit(total)}.`,
     strength_empty: 'Die Stärke muss mindestens 1 Person betragen.',
     too_many_vehicles: ({ max }) => `Eine Einheit kann höchstens ${max} Fahrzeuge haben.`,
+    vehicle_type_ambiguous:
+      'Nach „+“ kann ein Fahrzeug oder Ausstattung gemeint sein. Fahrzeuge einzeln eintragen, bei Ausstattung „mit“ schreiben.',
     scan_damaged:
       'Der Code ist beschädigt oder abgeschnitten. Erneut scannen oder die Einheit von Hand erfassen.',
     scan_incomplete: ({ missing, count }) => `Dieser Code hat ${count} Teile. Es fehlen noch: ${missing}.`,
@@ -90,6 +98,10 @@ export const checkInErrorMessages: ErrorCatalog<keyof typeof CHECK_IN_ERROR_STAT
       'Keine Kopfzeile mit einer Spalte wie Funkrufname, Fahrzeug oder Kennzeichen gefunden. Bitte die Spalten zuordnen.',
     import_extra_cells:
       'Diese Zeile hat mehr Zellen als die Kopfzeile. Werte mit Trennzeichen bitte in Anführungszeichen setzen.',
-    import_not_a_unit: 'Diese Zeile ist eine Überschrift oder Summe, keine Einheit.',
+    import_not_a_unit:
+      'Diese Zeile sieht wie eine Überschrift oder Summe aus. Bei einer Einheit Fahrzeug, Funkrufname oder Organisation ergänzen.',
+    import_ditto_unresolved: 'Über diesem Wiederholungszeichen steht kein Wert. Bitte den Wert ausschreiben.',
+    import_quantity_ambiguous:
+      'Es ist unklar, ob diese Zahl Fahrzeuge zählt. Einen Typ und alle Kennzeichen angeben oder die Spalte anders zuordnen.',
   },
 };
