@@ -34,9 +34,17 @@ function reinterpretSingleRank(matches: (HeaderMatch | undefined)[]): (HeaderMat
   );
 }
 
+/** "Vehicles" names a count if every cell below it is a small number or blank. */
+function matchColumn(headerCell: string, columnIndex: number, dataRows: Rows): HeaderMatch | undefined {
+  const isVehicleCount =
+    /^(fahrzeuge|vehicles|fzg|kfz)\W*$/i.test(headerCell) &&
+    dataRows.every((cells) => /^\d{0,2}$/.test(cells[columnIndex] ?? ''));
+  return isVehicleCount ? { field: 'quantity', rank: 0 } : matchHeader(headerCell);
+}
+
 /** Of several columns for one field, the most specific fills it and the others become notes. */
-export function detectColumnMapping(headerCells: readonly string[]): ColumnMapping {
-  const matches = reinterpretSingleRank(headerCells.map(matchHeader));
+export function detectColumnMapping(headerCells: readonly string[], dataRows: Rows): ColumnMapping {
+  const matches = reinterpretSingleRank(headerCells.map((cell, index) => matchColumn(cell, index, dataRows)));
   const bestColumnByField = new Map<ColumnField, { index: number; rank: number }>();
   matches.forEach((match, index) => {
     const bestColumn = match && bestColumnByField.get(match.field);

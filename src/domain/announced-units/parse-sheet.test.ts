@@ -59,3 +59,12 @@ test.each([
     errors: [],
   });
 });
+
+test('a column "Fahrzeuge" holds types, or counts if all its cells are numbers', async () => {
+  async function parseTypes(text) {
+    const { units } = await parseUnitList(Buffer.from(text), 'units.csv');
+    return units[0].vehicles.map(({ type }) => type);
+  }
+  expect(await parseTypes('Funkrufname;Fahrzeuge\nA 1;RTW')).toEqual(['RTW']);
+  expect(await parseTypes('Funkrufname;Fahrzeuge;Typ;Stärke\nA 1;2;RTW;0/2/2')).toEqual(['RTW', 'RTW']);
+});

@@ -34,7 +34,12 @@ export type RowResult = { rowNumber: number } & (
 export function createSheet(name: string, untrimmedRows: Rows): Sheet {
   const rows = untrimmedRows.map((cells) => cells.map((cell) => cell.replace(/[\u200b\u001a]/g, '').trim()));
   const headerRowIndex = findHeaderRowIndex(rows);
-  return { name, rows, headerRowIndex, mapping: detectColumnMapping(rows[headerRowIndex] ?? []) };
+  return {
+    name,
+    rows,
+    headerRowIndex,
+    mapping: detectColumnMapping(rows[headerRowIndex] ?? [], rows.slice(headerRowIndex + 1)),
+  };
 }
 
 function findStructureError(
