@@ -34,12 +34,12 @@ function createFaultyListener() {
     return { ...connection, ...[{ onData: cutRequest }, { end: cutResponse }][kind] };
   }
 
-  const listen = (options) =>
+  const startListener = (options) =>
     createNodeTcpListener('127.0.0.1').listen({
       ...options,
       onConnection: (connection) => options.onConnection(injectFault(connection)),
     });
-  return { listen, counts };
+  return { listen: startListener, counts };
 }
 
 async function runTerminal(server, terminalIndex) {

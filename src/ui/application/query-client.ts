@@ -16,11 +16,11 @@ export function createQueryClient(lock: LockController): QueryClient {
   });
 
   async function invalidateTables(changedTables: readonly TableName[]): Promise<void> {
-    const predicate = ({ meta }: Query): boolean =>
+    const readsChangedTable = ({ meta }: Query): boolean =>
       meta?.tables.some((table) => changedTables.includes(table)) ?? false;
     // Invalidation alone does not restart a first fetch, which may have read rows before the commit.
-    await queryClient.cancelQueries({ predicate });
-    await queryClient.invalidateQueries({ predicate });
+    await queryClient.cancelQueries({ predicate: readsChangedTable });
+    await queryClient.invalidateQueries({ predicate: readsChangedTable });
   }
 
   runWhileOpen(lock, (context) => {
