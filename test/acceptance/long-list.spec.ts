@@ -1,0 +1,33 @@
+import { expect, test } from '../support/app-fixture';
+import { getUnitRows, pressButton, selectOption } from '../support/ui-steps';
+
+const MAX_RENDERED_ROW_COUNT = 15;
+
+test('a long list renders few rows, keeps its position behind a detail, and starts a search at its top', async ({
+  app,
+  page,
+}) => {
+  await app.seedDeployment(async ({ checkInTestUnit }) => {
+    for (let unitNumber = 1; unitNumber <= 30; unitNumber++)
+      await checkInTestUnit({ callsign: `Florian ${unitNumber}` });
+  });
+  await app.openUnlocked('/units');
+  const rows = getUnitRows(page);
+  const getRow = (unitNumber) => rows.filter({ hasText: `#${unitNumber} Florian` });
+
+  await getRow(30).hover();
+  // The list's height is an estimate until all rows have been measured.
+  await expect(async () => {
+    await page.mouse.wheel(0, 10_000);
+    await expect(getRow(1)).toBeInViewport({ ratio: 0.9, timeout: 1000 });
+  }).toPass({ timeout: 30_000 });
+  await getRow(3).click();
+  await selectOption(page, 'Not operational');
+  await pressButton(page, 'Back');
+  await expect(getRow(3)).toContainText('Not operational');
+  await expect(getRow(3)).toBeInViewport();
+  expect(await rows.count()).toBeLessThanOrEqual(MAX_RENDERED_ROW_COUNT);
+
+  await page.getByRole('searchbox').fill('Florian');
+  await expect(getRow(30)).toBeInViewport();
+});
