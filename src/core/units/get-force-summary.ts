@@ -1,14 +1,32 @@
-import { sql } from 'kysely';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import { PRESENT_STATUSES } from '../../domain/entities/unit';
 import { sumForceCounts, type ForceSummary } from '../../domain/units/force-summary';
 import { getStrengthTotal } from '../../domain/units/strength';
 import type { DatabaseReader } from '../database/schema';
 import { buildAvailableCondition } from './unit-conditions';
 
-export async function getForceSummary(
+export function getForceSummary(
   reader: DatabaseReader,
   deploymentId: string,
   now: Date,
+): Promise<ForceSummary> {
+  return summarizeUnits(reader, deploymentId, now, sql`status IN (${sql.join(PRESENT_STATUSES)})`);
+}
+
+/** Includes checked-out units. Each stay counts once, with its last strength. */
+export function getAttendanceSummary(
+  reader: DatabaseReader,
+  deploymentId: string,
+  now: Date,
+): Promise<Pick<ForceSummary, 'total' | 'organizations'>> {
+  return summarizeUnits(reader, deploymentId, now, sql`voided_at IS NULL`);
+}
+
+async function summarizeUnits(
+  reader: DatabaseReader,
+  deploymentId: string,
+  now: Date,
+  condition: Expression<SqlBool>,
 ): Promise<ForceSummary> {
   const rows = await reader
     .selectFrom('units')
@@ -31,7 +49,7 @@ export async function getForceSummary(
       ),
     ])
     .where('deployment_id', '=', deploymentId)
-    .where('status', 'in', PRESENT_STATUSES)
+    .where(condition)
     .groupBy(['org_id', 'status', 'isAvailable'])
     .orderBy('lastUnitNumber')
     .execute();

@@ -8,13 +8,14 @@ import { AnnouncedUnitsTile } from '../announced-units/announced-units-tile';
 import { useDeployment, useMessages } from '../application';
 import { Button, Pane } from '../components';
 import { WeatherStrip } from '../weather/weather-strip';
+import { ArchiveTiles } from './archive-tiles';
 import { DashboardTiles } from './dashboard-tiles';
 import { ReportDueRow } from './report-due-row';
 import { ShortcutTiles } from './shortcut-tiles';
 
 export function DashboardScreen(): ReactNode {
   const messages = useMessages(dashboardMessages);
-  const { isReadOnly } = useDeployment();
+  const { deployment, isReadOnly } = useDeployment();
   // In a read-only deployment the button leads to the reason, and to the way to record a late arrival.
   const checkInButton = (
     <Button
@@ -25,6 +26,13 @@ export function DashboardScreen(): ReactNode {
       onPress={() => router.navigate('/check-in')}
     />
   );
+  if (deployment.status === 'archived') {
+    return (
+      <Pane footer={checkInButton}>
+        <ArchiveTiles />
+      </Pane>
+    );
+  }
   return (
     <Pane footer={checkInButton}>
       <DashboardTiles

@@ -11,12 +11,12 @@ import { useLinkHandlerFactory } from './dashboard-links';
 /** More characters at the display size overflow a 360 dp screen. */
 const MAX_DISPLAY_LENGTH = 13;
 
-export function StrengthTiles({ total }: { total: ForceCount }): ReactNode {
+export function StrengthTiles({ total, caption }: { total: ForceCount; caption?: string }): ReactNode {
   const messages = useMessages(dashboardMessages);
   const variant = formatStrength(total.strength).length > MAX_DISPLAY_LENGTH ? 'figure' : 'display';
   return (
     <>
-      <Tile caption={messages.strength} isCompact>
+      <Tile caption={caption ?? messages.strength} isCompact>
         <StrengthFigure strength={total.strength} variant={variant} testID="total-strength" />
         <Text variant="detail" color="secondaryInk">
           {messages.strengthLegend}
