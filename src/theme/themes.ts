@@ -9,6 +9,7 @@ export interface ThemeColors {
   onBar: string;
   ink: string;
   secondaryInk: string;
+  placeholder: string;
   border: string;
   /** Separates areas where the night theme has no visible fill. Elsewhere it equals `ground`. */
   divider: string;
@@ -43,6 +44,7 @@ export const THEMES: Readonly<Record<ThemeName, Theme>> = {
       onBar: '#F4F6F7',
       ink: '#111518',
       secondaryInk: '#333B42',
+      placeholder: '#505962',
       border: '#66707A',
       divider: '#CFD3D6',
       primary: '#0B3D6B',
@@ -65,6 +67,7 @@ export const THEMES: Readonly<Record<ThemeName, Theme>> = {
       onBar: '#F4F6F7',
       ink: '#F1F3F4',
       secondaryInk: '#C2C9CE',
+      placeholder: '#9BA5AD',
       border: '#7C8791',
       divider: '#0E1113',
       primary: '#A9D1F5',
@@ -87,6 +90,7 @@ export const THEMES: Readonly<Record<ThemeName, Theme>> = {
       onBar: RED,
       ink: RED,
       secondaryInk: RED,
+      placeholder: RED,
       border: '#B00000',
       divider: '#480000',
       primary: RED,

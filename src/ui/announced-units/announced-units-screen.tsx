@@ -8,7 +8,6 @@ import { announcedUnitMessages } from '../../i18n/announced-unit-messages';
 import { useCoreContext, useCoreQuery, useDeployment, useLongOperation, useMessages } from '../application';
 import {
   Button,
-  Columns,
   EmptyState,
   IconButton,
   ListRow,
@@ -57,10 +56,10 @@ export function AnnouncedUnitsScreen(): ReactNode {
     summarizeExpectedUnits(reader, deployment.id),
   );
   const footer = (
-    <Columns>
+    <>
       <Button label={messages.announceUnit} onPress={() => router.navigate('/announced/new')} />
       <Button variant="primary" label={messages.importList} onPress={() => router.navigate('/import')} />
-    </Columns>
+    </>
   );
   return (
     <Screen

@@ -19,7 +19,7 @@ export function AddTermField({ value, onChange, onAdd }: AddTermFieldProps): Rea
         value={value}
         onChange={onChange}
         onSubmitEditing={onAdd}
-        trailing={<IconButton icon={Plus} label={messages.add} onPress={onAdd} />}
+        trailing={<IconButton hasBorder icon={Plus} label={messages.add} onPress={onAdd} />}
       />
     </Tile>
   );

@@ -1,7 +1,7 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { readStrength, setRankCount } from '../../domain/check-in/form-updates';
 import { RANKS } from '../../domain/check-in/parse-strength';
 import { formatStrength } from '../../domain/units/strength';
@@ -16,7 +16,10 @@ import { Button, Column, Columns, layoutStyles, Row, StrengthFigure, Text, TextF
 const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'phone-pad';
 
 /** A longer strength would wrap inside a number on a 360 dp screen. */
-const MAX_LARGE_FIGURE_LENGTH = 9;
+const MAX_LARGE_FIGURE_LENGTH = 8;
+
+/** From this window width, the keys fit inside the tile's padding with a gap between the ranks. */
+const MIN_SPACED_STEPPERS_WIDTH = 390;
 
 interface StrengthFieldProps {
   /** Text for `parseStrength`. */
@@ -33,7 +36,7 @@ interface RankStepperProps {
 
 const styles = StyleSheet.create({
   // Six keys of 56 dp fit a 360 dp screen only by extending into the tile's padding.
-  steppers: { marginHorizontal: -SPACING.sm },
+  narrowSteppers: { marginHorizontal: -SPACING.sm },
   key: { flex: 1, minWidth: 0, gap: 0, paddingHorizontal: 0 },
 });
 
@@ -72,6 +75,7 @@ function RankStepper({ label, count, onChange }: RankStepperProps): ReactNode {
 export function StrengthField({ value, onChange, error }: StrengthFieldProps): ReactNode {
   const { strengthPlaceholder } = useMessages(checkInMessages);
   const { fields } = useMessages(checkInFormMessages);
+  const isNarrow = useWindowDimensions().width < MIN_SPACED_STEPPERS_WIDTH;
   const strength = readStrength(value);
   const figure = (
     <Column align="center" style={layoutStyles.fill} aria-live="polite">
@@ -94,7 +98,7 @@ export function StrengthField({ value, onChange, error }: StrengthFieldProps): R
         error={error}
         trailing={figure}
       />
-      <Columns gap="xs" style={styles.steppers}>
+      <Columns gap={isNarrow ? 'xs' : 'md'} style={isNarrow && styles.narrowSteppers}>
         {RANKS.map((rank) => (
           <RankStepper
             key={rank}

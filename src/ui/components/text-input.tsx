@@ -65,7 +65,7 @@ export function TextInput({
       autoComplete="off"
       autoCorrect={false}
       maxFontSizeMultiplier={MAX_FONT_SCALES.runningText}
-      placeholderTextColor={name === 'night' ? colors.ink : colors.border}
+      placeholderTextColor={colors.placeholder}
       cursorColor={colors.ink}
       selectionColor={colors.textSelection}
       selectionHandleColor={colors.ink}

@@ -50,10 +50,10 @@ export function SetupFlow(): ReactNode {
         <Text variant="figure">{appName}</Text>
         <Text color="secondaryInk">{messages.tagline}</Text>
       </Tile>
-      <Banner message={unofficialNotice} />
       {FEATURES.map(([name, icon]) => (
         <ListRow key={name} icon={icon} {...messages[name]} />
       ))}
+      <Banner message={unofficialNotice} />
     </Screen>
   );
 }

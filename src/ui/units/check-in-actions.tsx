@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import Plus from 'lucide-react-native/icons/plus';
+import LogIn from 'lucide-react-native/icons/log-in';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import { memo, type ReactNode } from 'react';
 import { checkInFormMessages } from '../../i18n/check-in-form-messages';
@@ -22,7 +22,7 @@ export const CheckInActions = memo(function CheckInActions(): ReactNode {
       <Button
         variant="primary"
         isLarge
-        icon={Plus}
+        icon={LogIn}
         label={checkIn}
         style={layoutStyles.fill}
         onPress={() => router.navigate('/check-in')}

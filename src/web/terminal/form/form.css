@@ -111,6 +111,14 @@ textarea {
   min-width: 0;
 }
 
+/* Six keys of 56 px fit a 360 px screen only by extending into the tile's padding. */
+@media (max-width: 389px) {
+  .columns.steppers {
+    gap: var(--space-xs);
+    margin-inline: calc(-1 * var(--space-sm));
+  }
+}
+
 summary {
   min-height: var(--target-standard);
   padding: 0 var(--space-md);

@@ -36,10 +36,10 @@ export function StrengthField({
           <StrengthFigure strength={strength} />
         </p>
       </div>
-      <div className="columns">
+      <div className="columns steppers">
         {RANKS.map((rank) => (
           <div key={rank} className="stepper">
-            <p className="label detail">{`${strength[rank]} ${fields[rank]}`}</p>
+            <p className="label detail">{`${fields[rank]}: ${strength[rank]}`}</p>
             <button
               type="button"
               aria-label={decrease(fields[rank])}
