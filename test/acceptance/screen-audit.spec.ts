@@ -1,66 +1,116 @@
-import { createTask } from '../../src/core/tasks/task-commands';
+import { archiveDeployment } from '../../src/core/archive/archive-deployment';
+import { updateSettings } from '../../src/core/settings/settings';
+import { voidUnit } from '../../src/core/units/checkout-commands';
+import { lockMessages } from '../../src/i18n/lock-messages';
 import { shellMessages } from '../../src/i18n/shell-messages';
-import { expect, test } from '../support/app-fixture';
+import { ROUTE_PATTERNS, seedRouteParameters } from '../support/app-routes';
+import { expect, test } from '../support/lan-fixture';
 import { listScreenFaults } from '../support/screen-audit';
+import { pressButton, selectOption } from '../support/ui-steps';
 
-const { links, tabs, notFound, error } = shellMessages.de;
-const SETTINGS_ROUTES = ['security', 'privacy', 'procedure', 'compliance', 'about'];
-const ARCHIVE_ROUTES = ['anonymise', 'successor'];
-const MENU_ROUTES = Object.keys(links).filter(
-  (route) => ![...SETTINGS_ROUTES, ...ARCHIVE_ROUTES].includes(route),
-);
-
-const BUTTON_NAMES_BY_TAB = {
-  dashboard: ['Einheit anmelden'],
-  units: ['Florian Adenau'],
-  tasks: ['Keller auspumpen', 'Neuer Auftrag'],
-  logbook: ['Keller auspumpen', 'Neuer Eintrag'],
-  more: MENU_ROUTES.map((route) => links[route]),
+const { notFound, error, links } = shellMessages.de;
+const ARCHIVE_ROUTES = ['/anonymise', '/successor'];
+const ACTIVE_ROUTES = ROUTE_PATTERNS.filter((pattern) => !['/', ...ARCHIVE_ROUTES].includes(pattern));
+const LIGHT_THEME_ROUTES = ['/dashboard', '/units', '/tasks', '/logbook', '/more', '/check-in', '/unit/[id]'];
+const PIN_KEY_PATTERN = /^pin-/;
+const LARGE_TARGET_PATTERNS = {
+  '/dashboard': /^Einheit anmelden$/,
+  '/units': /^Anmelden$/,
+  '/check-in': /^Anmelden$/,
+  '/unit/[id]': /^Status: /,
 };
+
+async function auditScreen(page, screenName, options) {
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  expect.soft(await listScreenFaults(page, options), screenName).toEqual([]);
+}
+
+/** Navigates without a page load, and returns the title, which must differ from that of the previous screen. */
+async function openRoute(page, route) {
+  const heading = page.getByRole('banner').getByRole('heading');
+  const previousTitle = await heading.textContent();
+  await page.evaluate((url) => {
+    history.pushState(null, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, route);
+  await expect(heading).not.toHaveText(previousTitle);
+  return heading.textContent();
+}
+
+async function auditRoutes(page, patterns, { resolveRoute = (pattern) => pattern, isNight } = {}) {
+  for (const pattern of patterns) {
+    const title = await openRoute(page, resolveRoute(pattern));
+    expect(title, pattern).not.toBe(error);
+    expect(title === notFound, pattern).toBe(pattern === '/+not-found');
+    await auditScreen(page, pattern, { isNight, largeTargetPattern: LARGE_TARGET_PATTERNS[pattern] });
+  }
+}
 
 test.use({ locale: 'de', viewport: { width: 360, height: 640 } });
 
-test('every menu link opens a screen that is accessible, has 56 dp targets and is red only at night @req:themes', async ({
-  app,
-  page,
-}) => {
-  test.slow();
-  await app.seedDeployment(async ({ context, deploymentId, checkInTestUnit }) => {
-    const unit = await checkInTestUnit({ callsign: 'Florian Adenau 1/44', vehicle: 'LF 20' });
-    await checkInTestUnit({ org: 'THW', vehicle: 'GKW' });
-    await createTask(context, deploymentId, { title: 'Keller auspumpen', unit_ids: [unit.id] });
+test.describe('axe, target sizes and night colors', () => {
+  test('the first start @req:themes', async ({ app, page }) => {
+    await app.ports.secureStore.setItem('theme', 'night');
+    await app.openPage();
+    await expect(page.getByText(lockMessages.de.intro.tagline)).toBeVisible();
+    await auditScreen(page, 'introduction');
+    await pressButton(page, lockMessages.de.intro.setUp);
+    await app.enterPin();
+    await auditScreen(page, 'new PIN', { largeTargetPattern: PIN_KEY_PATTERN });
+    await app.enterPin();
+    await expect(page.getByRole('textbox', { name: 'Name' })).toBeVisible();
+    await auditScreen(page, '/');
   });
-  await app.ports.secureStore.setItem('theme', 'night');
-  await app.openUnlocked();
 
-  async function auditScreen(screenName) {
-    await expect(page.getByRole('progressbar')).toHaveCount(0);
-    expect([notFound, error]).not.toContain(
-      await page.getByRole('banner').getByRole('heading').textContent(),
-    );
-    expect.soft(await listScreenFaults(page), screenName).toEqual([]);
-  }
+  test('the lock screen and every route of an active deployment @req:themes', async ({ app, page }) => {
+    test.slow();
+    const resolveRoute = await app.seedDeployment(async (scope) => {
+      // `openRoute` is no user activity, so it does not restart the idle timeout.
+      await updateSettings(scope.context, { idle_min: 120 });
+      await scope.checkInTestUnit({ org: 'THW', vehicle: 'GKW' });
+      return seedRouteParameters(scope);
+    });
+    await app.ports.secureStore.setItem('theme', 'night');
+    await app.openPage('/settings');
+    await expect(page.getByTestId('pin-submit')).toBeVisible();
+    await auditScreen(page, 'lock', { largeTargetPattern: PIN_KEY_PATTERN });
+    await app.enterPin();
+    await page.getByRole('button', { name: 'Einsatzzeit-Warnung' }).click();
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await auditScreen(page, 'dialog');
+    await pressButton(page, 'Schließen');
+    await auditRoutes(page, ACTIVE_ROUTES, { resolveRoute });
 
-  async function auditLinkedScreens(buttonNames) {
-    for (const name of buttonNames) {
-      const button = await page.getByRole('main').getByRole('button', { name }).first().elementHandle();
-      await button.click();
-      await button.waitForElementState('hidden');
-      await auditScreen(name);
-      await page.getByRole('button', { name: 'Zurück', exact: true }).click();
-      await button.waitForElementState('visible');
+    expect(await openRoute(page, '/settings')).toBe(links.settings);
+    await selectOption(page, 'Hell');
+    await auditRoutes(page, LIGHT_THEME_ROUTES, { resolveRoute, isNight: false });
+  });
+
+  test('the routes of an archive, whose dashboard totals the units that attended @req:themes', async ({
+    app,
+    page,
+  }) => {
+    await app.seedDeployment(async ({ context, deploymentId, checkInTestUnit }) => {
+      await checkInTestUnit({ vehicle: 'LF 20', contact_name: 'Kim Example' });
+      await checkInTestUnit({ org: 'THW', crew: 3 });
+      await voidUnit(context, deploymentId, (await checkInTestUnit()).id, {});
+      await archiveDeployment(context, deploymentId);
+    });
+    await app.ports.secureStore.setItem('theme', 'night');
+    await app.openUnlocked('/dashboard');
+    await expect(page.getByTestId('total-strength')).toHaveText('0/2/11/13');
+    await auditScreen(page, '/dashboard');
+    await auditRoutes(page, ['/archive', ...ARCHIVE_ROUTES]);
+  });
+
+  test('both LAN pages @req:themes', async ({ phone, openLanPage }) => {
+    await phone.checkInTestUnit({ callsign: 'Florian 1', vehicle: 'LF 20' });
+    for (const [pageName, largeTargetPattern] of [['dashboard'], ['terminal', /^Anmelden$/]]) {
+      const page = await openLanPage(phone.getPageUrl(pageName));
+      await expect(page.getByText('Stärke', { exact: true })).toBeVisible();
+      for (const name of [/Dunkel/, /Nacht/]) await page.getByRole('button', { name }).click();
+      await auditScreen(page, pageName, { largeTargetPattern });
+      await page.getByRole('button', { name: /Hell/ }).click();
     }
-  }
-
-  for (const [tabName, buttonNames] of Object.entries(BUTTON_NAMES_BY_TAB)) {
-    await page.getByRole('tab', { name: tabs[tabName] }).click();
-    await expect(page.getByRole('tab', { selected: true })).toHaveText(tabs[tabName]);
-    await auditScreen(tabName);
-    await auditLinkedScreens(buttonNames);
-  }
-  await page.getByRole('button', { name: links.settings }).click();
-  await auditLinkedScreens(SETTINGS_ROUTES.map((route) => links[route]));
-  await page.getByRole('button', { name: 'Einsatzzeit-Warnung' }).click();
-  await expect(page.getByRole('dialog')).toBeVisible();
-  await auditScreen('dialog');
+  });
 });

@@ -1,8 +1,13 @@
 import AxeBuilder from '@axe-core/playwright';
 import { TARGET_SIZES } from '../../src/theme/scales';
 
+const TARGET_SELECTOR =
+  'a, button, input, select, summary, textarea, [role=button], [role=checkbox], [role=radio], [role=switch], [role=tab]';
+
 async function listSeriousViolations(page) {
-  const { violations } = await new AxeBuilder({ page })
+  // Parsing axe costs more than running it, so it is injected once per page load.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
+  const { violations } = await new AxeBuilder({ page, axeSource })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
     .analyze();
@@ -11,18 +16,24 @@ async function listSeriousViolations(page) {
     .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
 }
 
-function listSmallTargets(page) {
-  return page
-    .locator('button, input, textarea, [role=checkbox], [role=radio], [role=switch], [role=tab]')
-    .evaluateAll(
-      (elements, minSize) =>
-        elements.flatMap((element) => {
-          const { offsetWidth, offsetHeight, ariaLabel, textContent } = element;
-          const isTooSmall = offsetWidth > 0 && Math.min(offsetWidth, offsetHeight) < minSize;
-          return isTooSmall ? [`${ariaLabel ?? textContent}: ${offsetWidth}x${offsetHeight}`] : [];
-        }),
-      TARGET_SIZES.standard,
-    );
+async function listSmallTargets(page, largeTargetPattern) {
+  const targets = await page.locator(TARGET_SELECTOR).evaluateAll((elements) =>
+    elements.map((element) => {
+      const { offsetWidth, offsetHeight } = element.closest('label') ?? element;
+      const name = element.dataset.testid ?? element.ariaLabel ?? element.textContent;
+      const groupName = element.closest('[role=radiogroup]')?.ariaLabel;
+      return { name: groupName ? `${groupName}: ${name}` : name, width: offsetWidth, height: offsetHeight };
+    }),
+  );
+  const visibleTargets = targets.filter(({ width }) => width > 0);
+  const isLarge = ({ name }) => largeTargetPattern?.test(name);
+  if (largeTargetPattern && !visibleTargets.some(isLarge)) return [`no target matches ${largeTargetPattern}`];
+  return visibleTargets
+    .filter(
+      (target) =>
+        Math.min(target.width, target.height) < TARGET_SIZES[isLarge(target) ? 'large' : 'standard'],
+    )
+    .map(({ name, width, height }) => `${name}: ${width}x${height}`);
 }
 
 async function countGreenOrBluePixels(page) {
@@ -39,12 +50,15 @@ async function countGreenOrBluePixels(page) {
   }, screenshot.toString('base64'));
 }
 
-/** Returns one line per fault of the visible screen, which must be in the night theme. */
-export async function listScreenFaults(page) {
-  const pixelCount = await countGreenOrBluePixels(page);
+/**
+ * Returns one line per fault of the visible screen. `largeTargetPattern` matches the test id or the name of the
+ * targets that must have the large size.
+ */
+export async function listScreenFaults(page, { isNight = true, largeTargetPattern } = {}) {
+  const pixelCount = isNight ? await countGreenOrBluePixels(page) : 0;
   return [
     ...(await listSeriousViolations(page)),
-    ...(await listSmallTargets(page)),
+    ...(await listSmallTargets(page, largeTargetPattern)),
     ...(pixelCount > 0 ? [`${pixelCount} green or blue pixels`] : []),
   ];
 }

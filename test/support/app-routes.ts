@@ -1,0 +1,28 @@
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+import { createTask } from '../../src/core/tasks/task-commands';
+
+export const ROUTE_PATTERNS = readdirSync('src/app', { recursive: true })
+  .filter((filePath) => filePath.endsWith('.tsx') && !filePath.endsWith('_layout.tsx'))
+  .map((filePath) => `/${filePath.replaceAll(path.sep, '/').replace(/\(\w+\)\/|(\/?index)?\.tsx$/g, '')}`);
+
+/** A handler for `seedDeployment`. Returns a function that fills in the parameter of a route pattern. */
+export async function seedRouteParameters({ context, deploymentId, writer, checkInTestUnit }) {
+  const unit = await checkInTestUnit({
+    callsign: 'Florian 1',
+    vehicles: [{ type: 'LF 20', plate: 'ABC123' }],
+  });
+  const task = await createTask(context, deploymentId, { title: 'Fill sandbags', unit_ids: [unit.id] });
+  const routesByPattern = {
+    '/entry/[seq]': '/entry/2',
+    '/export/[kind]': '/export/force_report_pdf',
+    '/profile/[id]': `/profile/${writer.id}`,
+    '/task/[id]': `/task/${task.id}`,
+    '/unit/[id]': `/unit/${unit.id}`,
+  };
+  return (pattern) =>
+    pattern.replace(/^.*\]/, (prefix) => {
+      if (!routesByPattern[prefix]) throw new Error(`routesByPattern has no value for ${prefix}`);
+      return routesByPattern[prefix];
+    });
+}
