@@ -1,4 +1,5 @@
 import { expect, test } from '../support/app-fixture';
+import { fillFields, getUnitRows, openTab, pressButton } from '../support/ui-steps';
 
 test('first start asks for a PIN and a name only, and everything survives a restart @req:deployments @req:unofficial-notice', async ({
   app,
@@ -26,12 +27,19 @@ test('first start asks for a PIN and a name only, and everything survives a rest
   await nameField.fill('Flood drill');
   await page.getByRole('button', { name: 'Start deployment' }).click();
   await expect(page.getByTestId('total-strength')).toHaveText('0/0/0/0');
+  await pressButton(page, 'Check in');
+  await pressButton(page, 'LF 20');
+  await fillFields(page, { Callsign: 'Florian 1/44' });
+  await pressButton(page, 'Check in');
+  await expect(page.getByTestId('total-strength')).toHaveText('0/1/8/9');
 
   await app.restartDevice();
   await app.openUnlocked();
   await expect(page.getByRole('button', { name: 'Writer: Kim Example' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Flood drill' })).toBeVisible();
   await expect(page.getByText('Exercise', { exact: true })).toBeVisible();
+  await openTab(page, 'Units');
+  await expect(getUnitRows(page)).toHaveText([/Florian 1\/44.*0\/1\/8\/9.*LF 20/]);
 });
 
 for (const [locale, expectedQuestion] of [

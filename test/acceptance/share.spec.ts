@@ -69,3 +69,33 @@ test('the QR codes lead to a dashboard and a terminal, which keeps ten check-ins
     await pressButton(page, 'Back');
   }
 });
+
+test('after the idle timeout, kiosk mode shows a read-only dashboard and keeps serving @req:lan-lifecycle @req:idle-lock', async ({
+  app,
+  page,
+  openLanPage,
+}) => {
+  await app.seedDeployment(({ checkInTestUnit }) => checkInTestUnit({ vehicle: 'LF 20' }));
+  await page.clock.install();
+  await app.openUnlocked('/share');
+  await page.getByRole('switch', { name: 'Kiosk mode' }).click();
+  await fillFields(page, { Port: String(createStablePort()) });
+  await pressButton(page, 'Start server');
+  const terminalUrl = await scanQrCode(page, 'Terminal');
+
+  await page.clock.fastForward('05:00');
+  await expect(page.getByRole('heading', { name: 'Locked' })).toBeVisible();
+  await expect(page.getByTestId('total-strength')).toHaveText('0/1/8/9');
+  // The button without text switches the theme.
+  await expect(page.getByRole('button')).toHaveText(['', 'Unlock']);
+  await expect(page.getByRole('tab')).toHaveCount(0);
+
+  const terminal = await openLanPage(terminalUrl);
+  await fillFields(terminal, { Organization: 'THW', Strength: '0/0/3' });
+  await pressButton(terminal, 'Check in');
+  await expect(page.getByTestId('total-strength')).toHaveText('0/1/11/12');
+
+  await pressButton(page, 'Unlock');
+  await app.enterPin();
+  await expect(page.getByRole('button', { name: 'Stop server' })).toBeVisible();
+});

@@ -93,3 +93,26 @@ test('the picker sorts by availability and asks about unavailable units; a relea
   await pressButton(page.getByRole('dialog'), 'Cancel task');
   await expect(page.getByTestId('task-facts').filter({ visible: true })).toContainText('Cancelled');
 });
+
+test('a whole formation is selected for a task @req:task-assignment', async ({ app, page }) => {
+  await app.seedDeployment(async ({ checkInTestUnit }) => {
+    await checkInTestUnit({ callsign: 'Florian 1', formation: 'Convoy North' });
+    await checkInTestUnit({ callsign: 'Florian 2', formation: 'Convoy South' });
+    await checkInTestUnit({ callsign: 'Florian 3', formation: 'Convoy North' });
+  });
+  await app.openUnlocked('/tasks');
+
+  await pressButton(page, 'New task');
+  await page.getByLabel('Title').fill('Secure the dike');
+  await pressButton(page, 'Choose units');
+  await pressButton(page, 'Formation');
+  await page.getByRole('dialog', { name: 'Formation' }).getByText('Convoy North').click();
+  await pressButton(page, 'Done (2)');
+  await pressButton(page, 'Create task');
+  await openTab(page, 'Units');
+  await expect(getUnitRows(page)).toHaveText([
+    /Florian 3.*Task 1/,
+    /Florian 2.*Resting/,
+    /Florian 1.*Task 1/,
+  ]);
+});
