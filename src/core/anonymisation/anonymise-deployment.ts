@@ -8,7 +8,7 @@ import type { CoreContext } from '../context';
 import type { DatabaseReader } from '../database/schema';
 import { getDeployment } from '../deployments/deployment-queries';
 import { writeDeploymentState } from '../deployments/deployment-state';
-import { reindexLog, reindexUnits } from '../hash-chain/rebuild-rows';
+import { reindexUnits } from '../hash-chain/rebuild-rows';
 import { runLogRewrite } from '../hash-chain/rewrite-log';
 import { verifyChain } from '../hash-chain/verify-chain';
 import { isVacuumPendingValue, runPendingVacuum } from './pending-vacuum';
@@ -56,7 +56,7 @@ function rewriteDeployment(
       hideWords,
       computeSha256: context.ports.cryptoProvider.computeSha256,
     };
-    const redactedEntryCount = await redactEntries(scope, scaleProgress(options, 0, 0.7));
+    const redactedEntryCount = await redactEntries(scope, scaleProgress(options, 0, 0.9));
     await transaction.deleteFrom('log_personal_data').where('deployment_id', '=', deploymentId).execute();
     await transaction.deleteFrom('drafts').where('deployment_id', 'in', [deploymentId, '']).execute();
     await deletePersonalOrganizations(scope);
@@ -66,7 +66,6 @@ function rewriteDeployment(
       .set({ anonymised: 1 })
       .where('id', '=', deploymentId)
       .execute();
-    await reindexLog(transaction, deploymentId, scaleProgress(options, 0.7, 1));
     await reindexUnits(transaction, deploymentId);
     // Deleting altered personal data would otherwise make the log verify again.
     await writeDeploymentState(transaction, deploymentId, {

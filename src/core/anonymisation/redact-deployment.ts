@@ -10,6 +10,7 @@ import { parseJsonColumn } from '../hash-chain/json-columns';
 import { redactContent, redactFieldValue } from '../hash-chain/redaction';
 import { scanEntries } from '../hash-chain/scan-entries';
 import type { StoredEntry } from '../hash-chain/stored-entries';
+import { indexEntryTexts } from '../hash-chain/write-entries';
 import type { SqlValue } from '../ports/sql-driver';
 
 type WordHider = (text: string) => string;
@@ -37,15 +38,20 @@ function includeFlaggedNames(entry: StoredEntry, hideWords: WordHider): WordHide
   };
 }
 
-/** Returns the number of changed entries. It reads the personal data, so it runs before that is deleted. */
+/**
+ * Redacts the entries and their search text, and returns the number of changed entries. It reads the personal data, so
+ * it runs before that is deleted.
+ */
 export async function redactEntries(
   { transaction, deploymentId, hideWords, computeSha256 }: RedactionScope,
   options: ProgressOptions,
 ): Promise<number> {
   let redactedEntryCount = 0;
+  await transaction.deleteFrom('log_search').where('deployment_id', '=', deploymentId).execute();
   await scanEntries(transaction, deploymentId, options, {
     async visitEntry(entry) {
       const content = redactContent(entry, includeFlaggedNames(entry, hideWords), computeSha256);
+      Object.assign(entry, content, { sender: null, recipient: null });
       if (!content) return;
       await transaction
         .updateTable('log_entries')
@@ -55,6 +61,7 @@ export async function redactEntries(
         .execute();
       redactedEntryCount++;
     },
+    finishPage: (redactedPage) => indexEntryTexts(transaction, redactedPage),
   });
   return redactedEntryCount;
 }

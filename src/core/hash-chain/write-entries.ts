@@ -4,8 +4,8 @@ import type { DatabaseTransaction, LogEntryRow } from '../database/schema';
 import { parseEvent } from './json-columns';
 import type { StoredEntry } from './stored-entries';
 
-/** Writes the rows of `log_search` and `log_entry_entities`. */
-export async function indexEntries(
+/** Writes the rows of `log_search`. */
+export async function indexEntryTexts(
   transaction: DatabaseTransaction,
   entries: readonly StoredEntry[],
 ): Promise<void> {
@@ -18,10 +18,18 @@ export async function indexEntries(
       ),
     }),
   );
+  await insertRows(transaction, 'log_search', searchRows, 'IGNORE');
+}
+
+/** Writes the rows of `log_search` and `log_entry_entities`. */
+export async function indexEntries(
+  transaction: DatabaseTransaction,
+  entries: readonly StoredEntry[],
+): Promise<void> {
   const entityRows = entries.flatMap(({ deployment_id, seq, event }) =>
     (parseEvent(event)?.changes ?? []).map(({ entity_id }) => ({ deployment_id, seq, entity_id })),
   );
-  await insertRows(transaction, 'log_search', searchRows, 'IGNORE');
+  await indexEntryTexts(transaction, entries);
   await insertRows(transaction, 'log_entry_entities', entityRows, 'IGNORE');
 }
 
