@@ -14,6 +14,7 @@ export default defineConfig({
   test: {
     include: ['{src,dev,scripts,test}/**/*.test.{ts,tsx}'],
     exclude: ['**/node_modules/**', 'test/phone/**'],
+    maxWorkers: '100%',
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },
