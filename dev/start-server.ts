@@ -54,6 +54,8 @@ async function startServer(): Promise<void> {
     generatedAssets,
   );
   const context = await unlockDatabase(lock);
+  // The options of this run replace the session that the previous run stored.
+  await share.stopSharing();
   await assertChainsIntact(context);
   await share.setStationPin(stationPin);
   // Without a screen there is no user activity, and only kiosk mode serves past the idle timeout.

@@ -28,7 +28,7 @@ export const privacyDocument = defineMessages<TextDocument>({
       {
         heading: 'Sharing over the local network',
         paragraphs: [
-          'The server is off until you start it under “Share dashboard”. Whoever has the dashboard’s QR code sees the deployment, strengths, callsigns, vehicles with their plates and statuses. The terminal’s code also allows check-ins and shows announced units and units from earlier stays as suggestions. Contacts, notes, writers and logbook text are never sent out.',
+          'The server is off until you start it under “Share dashboard”. It then runs whenever the app is unlocked, until you stop it. Whoever has the dashboard’s QR code sees the deployment, strengths, callsigns, vehicles with their plates and statuses. The terminal’s code also allows check-ins and shows announced units and units from earlier stays as suggestions. Contacts, notes, writers and logbook text are never sent out.',
           'The connection is not encrypted. Use a password-protected hotspot or Wi-Fi: others on the same network could read what is sent, including contacts typed at the terminal. Check-ins that wait for delivery are stored unencrypted in the terminal’s browser.',
         ],
       },
@@ -76,7 +76,7 @@ export const privacyDocument = defineMessages<TextDocument>({
       {
         heading: 'Freigabe im lokalen Netz',
         paragraphs: [
-          'Der Server ist aus, bis er unter „Übersicht teilen“ gestartet wird. Wer den QR-Code der Übersicht hat, sieht Einsatz, Stärken, Funkrufnamen, Fahrzeuge mit Kennzeichen und Status. Der Code des Terminals erlaubt außerdem Anmeldungen und zeigt angekündigte und früher erfasste Einheiten als Vorschläge. Ansprechpersonen, Bemerkungen, Verfasser und Tagebuchtexte werden nie herausgegeben.',
+          'Der Server ist aus, bis er unter „Übersicht teilen“ gestartet wird. Danach läuft er bei entsperrter App, bis er gestoppt wird. Wer den QR-Code der Übersicht hat, sieht Einsatz, Stärken, Funkrufnamen, Fahrzeuge mit Kennzeichen und Status. Der Code des Terminals erlaubt außerdem Anmeldungen und zeigt angekündigte und früher erfasste Einheiten als Vorschläge. Ansprechpersonen, Bemerkungen, Verfasser und Tagebuchtexte werden nie herausgegeben.',
           'Die Verbindung ist unverschlüsselt. Daher nur einen Hotspot oder ein WLAN mit Passwort nutzen: Andere im selben Netz könnten mitlesen, auch am Terminal eingegebene Kontaktdaten. Noch nicht zugestellte Anmeldungen liegen unverschlüsselt im Browser des Terminals.',
         ],
       },

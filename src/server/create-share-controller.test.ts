@@ -9,7 +9,7 @@ import { archiveDeployment } from '../core/archive/archive-deployment';
 import { createDeployment } from '../core/deployments/deployment-commands';
 import { writeDeploymentState } from '../core/deployments/deployment-state';
 import { createApplication } from '../create-application';
-import { listUnsyncedTerminals } from '../domain/share/share-state';
+import { buildPageUrl, listUnsyncedTerminals } from '../domain/share/share-state';
 
 const POLL_OPTIONS = { timeout: 60_000 };
 
@@ -21,6 +21,16 @@ async function occupyPort(port) {
   });
   onTestFinished(server.close);
   return server;
+}
+
+/** Returns a second, locked application on the same files. */
+async function restartApp({ ports, lock, getSession }) {
+  await lock.lock();
+  await expect.poll(() => getSession()?.isListening, POLL_OPTIONS).toBeFalsy();
+  const application = createApplication(ports, generatedAssets);
+  onTestFinished(application.lock.lock);
+  await application.lock.start();
+  return application;
 }
 
 test('a lock and the background stop the server, which returns with the same port and tokens @req:lan-lifecycle', async () => {
@@ -129,20 +139,48 @@ test('a cut-off terminal causes a notification, and a warning until its queue is
   expect(listWarnings()).toEqual([]);
 });
 
-test('after a restart of the app the server is off, and the warning remains until it is dismissed @req:lan-lifecycle', async () => {
-  const { ports, deploymentId, sendRequest, lockPhone } = await startTestServer();
-  await sendRequest('/api/terminal-config', { headers: { 'X-Terminal-Id': 'terminal-1' } });
-  await lockPhone();
-  const { lock, share } = createApplication(ports, generatedAssets);
-  onTestFinished(lock.lock);
-  await lock.start();
+test('after a restart of the app and an unlock, the server has the same links and station PIN @req:lan-lifecycle', async () => {
+  const server = await startTestServer();
+  await server.share.setStationPin('4711');
+  await server.share.setAddress('172.20.10.1');
+  const { share, lock } = await restartApp(server);
+  await expect(server.sendRequest('/api/state')).rejects.toThrow();
+
   await lock.unlockWithPin(TEST_PIN);
-  await expect
-    .poll(share.getState, POLL_OPTIONS)
-    .toMatchObject({ session: null, terminals: [{ deploymentId, isConnected: false }] });
-  share.dismissTerminal('terminal-1');
-  expect(share.getState().terminals).toEqual([]);
+  await expect.poll(() => share.getState().session?.isListening, POLL_OPTIONS).toBe(true);
+  expect(buildPageUrl('terminal', share.getState().session)).toBe(server.getPageUrl('terminal'));
+  expect((await server.postCheckIn()).status).toBe(401);
+  expect((await server.postCheckIn({}, { 'X-Station-Pin': '4711' })).status).toBe(201);
+  expect(await listActivityRecords(lock.getState().context.database, ['server_start'])).toHaveLength(2);
 });
+
+test('a port that is in use after a restart of the app is reported', async () => {
+  const server = await startTestServer();
+  const { share, lock } = await restartApp(server);
+  await occupyPort(server.getSession().port);
+  await lock.unlockWithPin(TEST_PIN);
+  await expect.poll(() => share.getState().session?.error?.code, POLL_OPTIONS).toBe('port_unavailable');
+});
+
+test.for([
+  ['a stop', ({ share }) => share.stopSharing()],
+  ['archiving', ({ getContext, deploymentId }) => archiveDeployment(getContext(), deploymentId, {})],
+])(
+  'after %s and a restart of the app the server is off, and the warning remains until it is dismissed @req:lan-lifecycle',
+  async ([, endSharing]) => {
+    const server = await startTestServer();
+    await server.sendRequest('/api/terminal-config', { headers: { 'X-Terminal-Id': 'terminal-1' } });
+    await endSharing(server);
+    const { share, lock } = await restartApp(server);
+    await lock.unlockWithPin(TEST_PIN);
+    await expect.poll(share.getState, POLL_OPTIONS).toMatchObject({
+      session: null,
+      terminals: [{ deploymentId: server.deploymentId, isConnected: false }],
+    });
+    share.dismissTerminal('terminal-1');
+    expect(share.getState().terminals).toEqual([]);
+  },
+);
 
 test('opening another database ends the session', async () => {
   const { lock, share, sendRequest, lockPhone } = await startTestServer();

@@ -6,6 +6,7 @@ import type { LockController } from '../core/lock/lock-controller';
 import { runWhileOpen } from '../core/lock/run-while-open';
 import type { Ports } from '../core/ports/ports';
 import { createShareTokens, saveKioskEnabled, saveStationPin } from '../core/share/share-settings';
+import { findResumableSession, saveStoredSession } from '../core/share/stored-session';
 import { AppError } from '../domain/errors/app-error';
 import { createEventEmitter } from '../domain/event-emitter';
 import { parseInput } from '../domain/input/parse-input';
@@ -15,12 +16,17 @@ import type { ShareState } from '../domain/share/share-state';
 import { loadClientRegistry, type ClientRegistry } from './client-registry';
 import { createRateLimiter } from './rate-limiter';
 import type { ShareController } from './share-controller';
-import { startShareSession, type ShareSession } from './share-session';
+import { createShareSession, type ShareSession } from './share-session';
 
 export type { ShareController };
 
 /** How often a session refreshes its clients and the phone's address, and retries a failed restart. */
 const REFRESH_INTERVAL_MS = 2000;
+
+function recordServerStart(context: CoreContext, session: ShareSession): Promise<void> {
+  const { deploymentId, port } = session.getState();
+  return recordActivity(context, { type: 'server_start', deployment_id: deploymentId, detail: { port } });
+}
 
 export function createShareController(
   ports: Ports,
@@ -29,7 +35,7 @@ export function createShareController(
 ): ShareController {
   const mutex = new Mutex();
   const changes = createEventEmitter();
-  const rateLimiter = createRateLimiter(ports.clock);
+  const services = { ports, lock, lanPages, rateLimiter: createRateLimiter(ports.clock) };
   let state: ShareState = { session: null, terminals: [] };
   let openContext: CoreContext | null = null;
   let isInForeground = true;
@@ -62,12 +68,40 @@ export function createShareController(
     lock.setKioskEnabled(false);
   }
 
-  /** A session and its terminals belong to one database file. */
-  async function resolveClients(context: CoreContext): Promise<ClientRegistry> {
-    if (clients?.fileName !== context.fileName) {
+  async function stopSession(): Promise<void> {
+    // In this order, because ending a session in kiosk mode closes the database.
+    try {
+      if (session && openContext) await saveStoredSession(openContext, null);
+    } finally {
       await endSession();
-      clients = await loadClientRegistry(getOpenContext, publishState);
     }
+  }
+
+  async function storeSession(): Promise<void> {
+    if (!session) return;
+    const { deploymentId, port } = session.getState();
+    await saveStoredSession(getOpenContext(), { deploymentId, port, manualAddress });
+  }
+
+  /** A session and its terminals belong to one database file. Both are loaded when that file is first opened. */
+  async function resolveClients(context: CoreContext): Promise<ClientRegistry> {
+    if (clients?.fileName === context.fileName) return clients;
+    await endSession();
+    const loadedClients = await loadClientRegistry(getOpenContext, publishState);
+    const storedSession = await findResumableSession(context);
+    if (storedSession) {
+      const { deploymentId, port } = storedSession;
+      session = await createShareSession(context, {
+        ...services,
+        deploymentId,
+        port,
+        clients: loadedClients,
+      });
+      manualAddress = storedSession.manualAddress;
+      // A full disk must not keep the dashboards offline.
+      await recordServerStart(context, session.getState()).catch(() => undefined);
+    }
+    clients = loadedClients;
     return clients;
   }
 
@@ -106,11 +140,15 @@ export function createShareController(
 
   async function startSession(deploymentId: string, port: number): Promise<void> {
     const context = getOpenContext();
-    await endSession();
-    const options = { ports, lock, lanPages, rateLimiter, deploymentId, port };
-    session = await startShareSession(context, { ...options, clients: await resolveClients(context) });
-    const detail = { port: session.getState().port };
-    await recordActivity(context, { type: 'server_start', deployment_id: deploymentId, detail });
+    const options = { ...services, deploymentId, port, clients: await resolveClients(context) };
+    await stopSession();
+    const newSession = await createShareSession(context, options);
+    await newSession.resume(context);
+    const { error } = newSession.getState();
+    if (error) throw error;
+    session = newSession;
+    await storeSession();
+    await recordServerStart(context, session.getState());
   }
 
   runWhileOpen(lock, (context) => {
@@ -136,7 +174,7 @@ export function createShareController(
       }
       await runOperation(() => startSession(deploymentId, port));
     },
-    stopSharing: () => runOperation(endSession),
+    stopSharing: () => runOperation(stopSession),
     rotateTokens: () =>
       updateSettings((context) => session && createShareTokens(context, session.getState().deploymentId)),
     setStationPin: (stationPin) => updateSettings((context) => saveStationPin(context, stationPin)),
@@ -144,6 +182,7 @@ export function createShareController(
     setAddress: (address) =>
       runOperation(() => {
         manualAddress = parseInput(z.object({ address: serverAddressSchema }), { address }).address;
+        return storeSession();
       }),
     dismissTerminal: (terminalId) => clients?.removeTerminal(terminalId),
   };

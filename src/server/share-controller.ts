@@ -5,8 +5,9 @@ export interface ShareController {
   getState: () => ShareState;
   subscribe: (listener: () => void) => () => void;
   /**
-   * Shares a deployment in place of the current one, until `stopSharing`. Selecting another deployment in the app does
-   * not change what is shared, and an archived or transferred one stays readable. Port 0 takes a free port.
+   * Shares a deployment in place of the current one, until `stopSharing`, also across a restart of the app.
+   * Selecting another deployment does not change what is shared. An archived or transferred one stays readable until
+   * the app restarts. Port 0 takes a free port.
    */
   startSharing: (deploymentId: string, port: number) => Promise<void>;
   stopSharing: () => Promise<void>;

@@ -25,7 +25,7 @@ interface ShareSessionOptions {
 /** One shared deployment, whose server closes and reopens with the same port and tokens. Calls must not overlap. */
 export interface ShareSession {
   getState(): Omit<ShareSessionState, 'address'>;
-  /** Listens again unless it still does. A failure is reported in the state. */
+  /** Listens unless it already does. A failure is reported in the state. */
   resume(context: CoreContext): Promise<void>;
   suspend(): Promise<void>;
   reloadSettings(context: CoreContext): Promise<void>;
@@ -41,7 +41,8 @@ async function loadSettings(
   };
 }
 
-export async function startShareSession(
+/** The new session is suspended. */
+export async function createShareSession(
   initialContext: CoreContext,
   options: ShareSessionOptions,
 ): Promise<ShareSession> {
@@ -73,7 +74,6 @@ export async function startShareSession(
     await Promise.all([closePromise, clients.disconnectAll() && showCutOffNotification(ports)]);
   }
 
-  await openServer(initialContext);
   return {
     getState: () => ({
       deploymentId,
