@@ -99,7 +99,7 @@ export function createShareController(
       });
       manualAddress = storedSession.manualAddress;
       // A full disk must not keep the dashboards offline.
-      await recordServerStart(context, session.getState()).catch(() => undefined);
+      await recordServerStart(context, session).catch(() => undefined);
     }
     clients = loadedClients;
     return clients;
@@ -148,7 +148,7 @@ export function createShareController(
     if (error) throw error;
     session = newSession;
     await storeSession();
-    await recordServerStart(context, session.getState());
+    await recordServerStart(context, session);
   }
 
   runWhileOpen(lock, (context) => {
