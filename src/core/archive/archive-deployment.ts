@@ -1,9 +1,11 @@
 import { archiveSchema, type ArchiveInput } from '../../domain/archive/archive-schemas';
+import { splitIntoChunks } from '../../domain/collections';
 import type { Deployment } from '../../domain/entities/deployment';
 import type { Unit } from '../../domain/entities/unit';
 import { parseInput } from '../../domain/input/parse-input';
 import { joinTextParts } from '../../domain/join-text-parts';
 import { ARCHIVE_EVENT_TYPE, type EntityChange } from '../../domain/log/log-entry';
+import { createTimeSlicer } from '../../domain/progress';
 import { formatDateTime } from '../../domain/time/format-time';
 import type { Timestamp } from '../../domain/time/timestamp';
 import { archiveLogMessages } from '../../i18n/archive-log-messages';
@@ -14,22 +16,29 @@ import { appendTaskClosingEntry } from '../tasks/closing-commands';
 import { listTasks } from '../tasks/task-queries';
 import { appendCheckoutEntries } from '../units/checkout-commands';
 import { listUnits } from '../units/list-units';
+import { MAX_UNITS_PER_ENTRY } from '../units/unit-entries';
 import { resolveEndTime } from './resolve-end-time';
 
 /** A task with units is completed; a request that no unit served is cancelled. Returns their count. */
 async function closeOpenTasks(scope: CommandScope, occurredAt: Timestamp): Promise<number> {
   const tasks = await listTasks(scope.transaction, scope.deploymentId, { state: 'open' });
   const reason = archiveLogMessages[scope.language].onArchiving;
+  const slicer = createTimeSlicer();
   for (const task of tasks) {
     const state = task.unit_ids.length > 0 ? 'done' : 'cancelled';
     await appendTaskClosingEntry(scope, task, { state, occurredAt, reason });
+    if (slicer.isExpired()) await slicer.yieldToEventLoop();
   }
   return tasks.length;
 }
 
 async function checkOutPresentUnits(scope: CommandScope, occurredAt: Timestamp): Promise<Unit[]> {
   const { units } = await listUnits(scope.transaction, scope.deploymentId, new Date(scope.now));
-  await appendCheckoutEntries(scope, units, occurredAt, archiveLogMessages[scope.language].onArchiving);
+  const slicer = createTimeSlicer();
+  for (const chunk of splitIntoChunks(units, MAX_UNITS_PER_ENTRY)) {
+    await appendCheckoutEntries(scope, chunk, occurredAt, archiveLogMessages[scope.language].onArchiving);
+    if (slicer.isExpired()) await slicer.yieldToEventLoop();
+  }
   return units;
 }
 
