@@ -29,7 +29,7 @@ import { getUnit } from '../units/get-unit';
 import { updateUnit } from '../units/update-unit';
 import { anonymiseDeployment } from './anonymise-deployment';
 import { runPendingVacuum } from './pending-vacuum';
-import { previewAnonymisation } from './preview-anonymisation';
+import { countTerms, previewAnonymisation } from './preview-anonymisation';
 
 const NAME = 'Marabel Quöll';
 const PERSONAL_PATTERN = /marabel|qu(ö|oe)ll|1234.?5678|example\.org/i;
@@ -228,4 +228,15 @@ test('a failed VACUUM is retried', async () => {
   await runPendingVacuum(context);
 
   expect(vacuumCount).toBe(2);
+});
+
+test('a term counts once for each entry, also if texts repeat', async () => {
+  const { context, deploymentId } = await createTestDeployment();
+  for (const text of ['Kaya called Kaya', 'Kaya called Kaya', 'No name'])
+    await addLogEntry(context, deploymentId, { subject: text.slice(0, 11), text, sender: 'Kaya' });
+  const terms = ['Kaya', 'Okonkwo'].map((text) => ({ text, isSelected: true }));
+  expect(await countTerms(context.database, deploymentId, terms)).toMatchObject([
+    { entryCount: 2, example: 'Kaya called' },
+    { entryCount: 0, example: null },
+  ]);
 });

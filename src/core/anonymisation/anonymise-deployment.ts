@@ -5,6 +5,7 @@ import type { ChainBreak } from '../../domain/log/log-entry';
 import { scaleProgress, type ProgressOptions } from '../../domain/progress';
 import { insertActivityRecord, listActivityRecords } from '../activity/activity-records';
 import type { CoreContext } from '../context';
+import { runWithLargePageCache } from '../database/page-cache';
 import type { DatabaseReader } from '../database/schema';
 import { getDeployment } from '../deployments/deployment-queries';
 import { writeDeploymentState } from '../deployments/deployment-state';
@@ -83,41 +84,49 @@ function rewriteDeployment(
   });
 }
 
+async function runAnonymisation(
+  context: CoreContext,
+  deploymentId: string,
+  options: AnonymisationOptions,
+): Promise<AnonymisationResult> {
+  const { status } = await getDeployment(context.database, deploymentId);
+  if (status !== 'archived')
+    throw new AppError('deployment_not_archived', `status is "${status}", expected "archived"`);
+  const terms = options.terms ?? (await listDefaultTerms(context.database, deploymentId, options.signal));
+  const { chainBreak: earlierBreak } = await verifyChain(
+    context,
+    deploymentId,
+    scaleProgress(options, 0, 0.2),
+  );
+  await context.ports.fileStore.deleteCachedFiles();
+  const redactedEntryCount = await rewriteDeployment(
+    context,
+    deploymentId,
+    terms,
+    earlierBreak,
+    scaleProgress(options, 0.2, 0.8),
+  );
+  await runPendingVacuum(context);
+  // The change is committed, so this step takes no signal.
+  const { chainBreak } = await verifyChain(
+    context,
+    deploymentId,
+    scaleProgress({ onProgress: options.onProgress }, 0.8, 1),
+  );
+  return {
+    redactedEntryCount,
+    chainBreak,
+    earlierCopies: await listEarlierCopies(context.database, deploymentId),
+  };
+}
+
 /** Removes an archived deployment's personal data in one transaction. It can be repeated with further terms. */
 export function anonymiseDeployment(
   context: CoreContext,
   deploymentId: string,
   options: AnonymisationOptions = {},
 ): Promise<AnonymisationResult> {
-  return context.trackWork(async () => {
-    const { status } = await getDeployment(context.database, deploymentId);
-    if (status !== 'archived')
-      throw new AppError('deployment_not_archived', `status is "${status}", expected "archived"`);
-    const terms = options.terms ?? (await listDefaultTerms(context.database, deploymentId, options.signal));
-    const { chainBreak: earlierBreak } = await verifyChain(
-      context,
-      deploymentId,
-      scaleProgress(options, 0, 0.2),
-    );
-    await context.ports.fileStore.deleteCachedFiles();
-    const redactedEntryCount = await rewriteDeployment(
-      context,
-      deploymentId,
-      terms,
-      earlierBreak,
-      scaleProgress(options, 0.2, 0.8),
-    );
-    await runPendingVacuum(context);
-    // The change is committed, so this step takes no signal.
-    const { chainBreak } = await verifyChain(
-      context,
-      deploymentId,
-      scaleProgress({ onProgress: options.onProgress }, 0.8, 1),
-    );
-    return {
-      redactedEntryCount,
-      chainBreak,
-      earlierCopies: await listEarlierCopies(context.database, deploymentId),
-    };
-  });
+  return context.trackWork(() =>
+    runWithLargePageCache(context.database, () => runAnonymisation(context, deploymentId, options)),
+  );
 }

@@ -4,7 +4,7 @@ import type { ProgressOptions } from '../../domain/progress';
 import type { DatabaseReader } from '../database/schema';
 import { parseEvent, parseJsonColumn, parsePersonalChanges } from '../hash-chain/json-columns';
 import { scanEntries } from '../hash-chain/scan-entries';
-import type { StoredEntry } from '../hash-chain/stored-entries';
+import type { PartialEntry } from '../hash-chain/stored-entries';
 
 /** One free-text value of an entry. */
 export interface EntryValue {
@@ -18,8 +18,18 @@ export interface EntryValue {
 
 const CONTENT_COLUMNS = ['subject', 'text', 'medium', 'control_mark', 'writer_role'] as const;
 const PERSONAL_COLUMNS = ['writer_name', 'sender', 'recipient'] as const;
+const SCANNED_COLUMNS = [
+  ...CONTENT_COLUMNS,
+  ...PERSONAL_COLUMNS,
+  'occurred_at',
+  'event',
+  'flagged_names',
+  'changes',
+] as const;
 
-function listEntryValues(entry: StoredEntry): EntryValue[] {
+type ScannedEntry = PartialEntry<(typeof SCANNED_COLUMNS)[number]>;
+
+function listEntryValues(entry: ScannedEntry): EntryValue[] {
   const values: EntryValue[] = [];
 
   function addValue(
@@ -33,14 +43,15 @@ function listEntryValues(entry: StoredEntry): EntryValue[] {
   }
 
   function addFields(fields: object, isPersonalData: boolean, entityId: string): void {
-    for (const [field, value] of Object.entries(fields)) {
+    for (const field in fields) {
+      const value: unknown = fields[field as keyof object];
       if (typeof value === 'object' && value !== null) addFields(value, isPersonalData, entityId);
       else if (FREE_TEXT_FIELDS.has(field)) addValue(field, value, isPersonalData, entityId);
     }
   }
 
   function addChanges(changes: readonly EntityChange[] | null | undefined, isPersonalData: boolean): void {
-    for (const change of changes ?? []) addFields(change.field_values, isPersonalData, change.entity_id);
+    changes?.forEach((change) => addFields(change.field_values, isPersonalData, change.entity_id));
   }
 
   for (const column of CONTENT_COLUMNS) addValue(column, entry[column], false);
@@ -57,9 +68,10 @@ export function scanEntryValues(
   reader: DatabaseReader,
   deploymentId: string,
   options: ProgressOptions,
-  visitEntry: (values: EntryValue[], entry: StoredEntry) => void,
+  visitEntry: (values: EntryValue[], entry: ScannedEntry) => void,
 ): Promise<void> {
   return scanEntries(reader, deploymentId, options, {
+    columns: SCANNED_COLUMNS,
     visitEntry: (entry) => visitEntry(listEntryValues(entry), entry),
   });
 }

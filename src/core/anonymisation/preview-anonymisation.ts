@@ -1,7 +1,7 @@
 import { deriveTerms, listGenitiveTerms, type Term } from '../../domain/anonymisation/derive-terms';
 import { createTermMatcher, formatMatchExcerpt, toTermKey } from '../../domain/anonymisation/term-matcher';
-import { addTermSource, createTermSources } from '../../domain/anonymisation/term-sources';
-import { scaleProgress, type ProgressOptions } from '../../domain/progress';
+import { addTermSource, createTermSources, type TermSources } from '../../domain/anonymisation/term-sources';
+import { createTimeSlicer, scaleProgress, type ProgressOptions } from '../../domain/progress';
 import type { DatabaseReader } from '../database/schema';
 import { listProfiles } from '../profiles/profile-queries';
 import { scanEntryValues } from './entry-values';
@@ -12,28 +12,73 @@ export interface CountedTerm extends Term {
   example: string | null;
 }
 
+/** Each distinct text that anonymisation redacts instead of deleting it, in order of first occurrence. */
+type SeqsByText = Map<string, number[]>;
+
+const SCAN_PROGRESS_FRACTION = 0.8;
+
+async function collectTexts(
+  reader: DatabaseReader,
+  deploymentId: string,
+  options: ProgressOptions,
+  sources?: TermSources,
+): Promise<SeqsByText> {
+  const seqsByText: SeqsByText = new Map();
+  await scanEntryValues(
+    reader,
+    deploymentId,
+    scaleProgress(options, 0, SCAN_PROGRESS_FRACTION),
+    (values, { seq }) => {
+      for (const { field, value, isPersonalData } of values) {
+        if (sources) addTermSource(sources, field, value);
+        if (isPersonalData) continue;
+        const seqs = seqsByText.get(value);
+        if (seqs) seqs.push(seq);
+        else seqsByText.set(value, [seq]);
+      }
+    },
+  );
+  return seqsByText;
+}
+
+async function countTermsInTexts(
+  seqsByText: SeqsByText,
+  terms: readonly Term[],
+  options: ProgressOptions,
+): Promise<CountedTerm[]> {
+  const { onProgress, signal } = scaleProgress(options, SCAN_PROGRESS_FRACTION, 1);
+  const slicer = createTimeSlicer(signal);
+  const termsByKey = new Map(terms.map((term) => [toTermKey(term.text), term]));
+  const { findMatches } = createTermMatcher(termsByKey.keys());
+  const occurrencesByKey = new Map<string, { example: string; seqs: Set<number> }>();
+  let textCount = 0;
+  for (const [text, seqs] of seqsByText) {
+    for (const match of findMatches(text)) {
+      const occurrences = occurrencesByKey.get(match.termKey) ?? {
+        example: formatMatchExcerpt(text, match),
+        seqs: new Set(),
+      };
+      for (const seq of seqs) occurrences.seqs.add(seq);
+      occurrencesByKey.set(match.termKey, occurrences);
+    }
+    textCount++;
+    if (!slicer.isExpired()) continue;
+    onProgress?.(textCount / seqsByText.size);
+    await slicer.yieldToEventLoop();
+  }
+  return [...termsByKey].map(([key, term]) => {
+    const { example = null, seqs } = occurrencesByKey.get(key) ?? {};
+    return { ...term, entryCount: seqs?.size ?? 0, example };
+  });
+}
+
 export async function countTerms(
   reader: DatabaseReader,
   deploymentId: string,
   terms: readonly Term[],
   options: ProgressOptions = {},
 ): Promise<CountedTerm[]> {
-  const termsByKey = new Map<string, CountedTerm>(
-    terms.map((term) => [toTermKey(term.text), { ...term, entryCount: 0, example: null }]),
-  );
-  const { findMatches } = createTermMatcher(termsByKey.keys());
-  await scanEntryValues(reader, deploymentId, options, (values) => {
-    const matchedTerms = new Set<CountedTerm>();
-    for (const { value, isPersonalData } of values) {
-      for (const match of isPersonalData ? [] : findMatches(value)) {
-        const term = termsByKey.get(match.termKey) as CountedTerm;
-        term.example ??= formatMatchExcerpt(value, match);
-        matchedTerms.add(term);
-      }
-    }
-    for (const term of matchedTerms) term.entryCount++;
-  });
-  return [...termsByKey.values()];
+  return countTermsInTexts(await collectTexts(reader, deploymentId, options), terms, options);
 }
 
 /** The proposed terms: those that need a decision first, then by frequency. */
@@ -43,19 +88,12 @@ export async function previewAnonymisation(
   options: ProgressOptions = {},
 ): Promise<CountedTerm[]> {
   const sources = createTermSources();
-  await scanEntryValues(reader, deploymentId, scaleProgress(options, 0, 0.5), (values) => {
-    for (const { field, value } of values) addTermSource(sources, field, value);
-  });
+  const seqsByText = await collectTexts(reader, deploymentId, options, sources);
   const recordedKeys = new Set(deriveTerms(sources).map(({ text }) => toTermKey(text)));
   // Writers who wrote nothing here, and genitives, are listed only if the text mentions them.
   for (const { name } of await listProfiles(reader)) sources.personNames.add(name);
   const terms = deriveTerms(sources);
-  const countedTerms = await countTerms(
-    reader,
-    deploymentId,
-    [...listGenitiveTerms(terms), ...terms],
-    scaleProgress(options, 0.5, 1),
-  );
+  const countedTerms = await countTermsInTexts(seqsByText, [...listGenitiveTerms(terms), ...terms], options);
   const getRank = ({ entryCount, isSelected }: CountedTerm): number =>
     entryCount > 0 ? Number(isSelected) : 2;
   return countedTerms

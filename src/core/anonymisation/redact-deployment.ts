@@ -1,17 +1,18 @@
 import { createTermMatcher } from '../../domain/anonymisation/term-matcher';
 import { ANONYMISED_PLACEHOLDER, WORD_PATTERN } from '../../domain/log/log-entry';
-import { PERSONAL_FIELDS } from '../../domain/log/logged-fields';
+import { FREE_TEXT_FIELDS, PERSONAL_FIELDS } from '../../domain/log/logged-fields';
 import { createTimeSlicer, type ProgressOptions } from '../../domain/progress';
-import { ENTITY_TABLES, withUntypedRows } from '../database/entity-rows';
+import { ENTITY_TABLES } from '../database/entity-rows';
 import { toSqlValue } from '../database/row-mappers';
 import type { DatabaseTransaction } from '../database/schema';
+import { updateRows } from '../database/update-rows';
 import { readRowPages } from '../hash-chain/compare-rows';
 import { parseJsonColumn } from '../hash-chain/json-columns';
 import { redactContent, redactFieldValue } from '../hash-chain/redaction';
 import { scanEntries } from '../hash-chain/scan-entries';
-import type { StoredEntry } from '../hash-chain/stored-entries';
-import { indexEntryTexts } from '../hash-chain/write-entries';
-import type { SqlValue } from '../ports/sql-driver';
+import type { PartialEntry } from '../hash-chain/stored-entries';
+import { INDEXED_COLUMNS, indexEntryTexts } from '../hash-chain/write-entries';
+import type { SqlRow, SqlValue } from '../ports/sql-driver';
 
 type WordHider = (text: string) => string;
 
@@ -25,7 +26,10 @@ export interface RedactionScope {
 const LIST_COLUMNS = new Set(['vehicles', 'items']);
 
 /** A flagged name is hidden in its own entry even where the term is deselected because it also names a unit. */
-function includeFlaggedNames(entry: StoredEntry, hideWords: WordHider): WordHider {
+function includeFlaggedNames(
+  entry: PartialEntry<'event' | 'flagged_names'>,
+  hideWords: WordHider,
+): WordHider {
   // An event's values must stay equal to the rows, which are redacted by the terms alone.
   if (entry.flagged_names === null || entry.event !== null) return hideWords;
   const flaggedNames = createTermMatcher([parseJsonColumn(entry.flagged_names)].flat().map(String));
@@ -46,22 +50,21 @@ export async function redactEntries(
   { transaction, deploymentId, hideWords, computeSha256 }: RedactionScope,
   options: ProgressOptions,
 ): Promise<number> {
+  const changedRows: SqlRow[] = [];
   let redactedEntryCount = 0;
   await transaction.deleteFrom('log_search').where('deployment_id', '=', deploymentId).execute();
   await scanEntries(transaction, deploymentId, options, {
-    async visitEntry(entry) {
+    columns: [...INDEXED_COLUMNS, 'salt', 'writer_role', 'redaction_proofs', 'flagged_names'],
+    visitEntry(entry) {
       const content = redactContent(entry, includeFlaggedNames(entry, hideWords), computeSha256);
       Object.assign(entry, content, { sender: null, recipient: null });
-      if (!content) return;
-      await transaction
-        .updateTable('log_entries')
-        .set(content)
-        .where('deployment_id', '=', deploymentId)
-        .where('seq', '=', entry.seq)
-        .execute();
-      redactedEntryCount++;
+      if (content) changedRows.push({ ...content, deployment_id: deploymentId, seq: entry.seq });
     },
-    finishPage: (redactedPage) => indexEntryTexts(transaction, redactedPage),
+    async finishPage(redactedPage) {
+      redactedEntryCount += changedRows.length;
+      await updateRows(transaction, 'log_entries', ['deployment_id', 'seq'], changedRows.splice(0));
+      await indexEntryTexts(transaction, redactedPage);
+    },
   });
   return redactedEntryCount;
 }
@@ -72,6 +75,18 @@ function redactColumn(column: string, value: SqlValue, hideWords: WordHider): Sq
   return toSqlValue(
     redactFieldValue(column, LIST_COLUMNS.has(column) ? JSON.parse(value) : value, hideWords),
   );
+}
+
+/** The `id` and the redacted text columns of each row of `page` that changes. */
+function redactPage(page: readonly SqlRow[], hideWords: WordHider): SqlRow[] {
+  const columns = Object.keys(page[0] ?? {}).filter(
+    (column) => FREE_TEXT_FIELDS.has(column) || LIST_COLUMNS.has(column),
+  );
+  return page.flatMap((row) => {
+    const redactedRow: SqlRow = { id: String(row.id) };
+    for (const column of columns) redactedRow[column] = redactColumn(column, row[column] ?? null, hideWords);
+    return columns.some((column) => redactedRow[column] !== row[column]) ? [redactedRow] : [];
+  });
 }
 
 /**
@@ -85,19 +100,8 @@ export async function redactRows(
   const slicer = createTimeSlicer(signal);
   for (const table of ENTITY_TABLES) {
     for await (const page of readRowPages(transaction, table, deploymentId)) {
-      for (const row of page) {
-        const changedColumns = Object.entries(row)
-          .map(([column, value]) => [column, redactColumn(column, value, hideWords)] as const)
-          .filter(([column, value]) => value !== row[column]);
-        if (changedColumns.length > 0) {
-          await withUntypedRows(transaction)
-            .updateTable(table)
-            .set(Object.fromEntries(changedColumns))
-            .where('id', '=', String(row.id))
-            .execute();
-        }
-        if (slicer.isExpired()) await slicer.yieldToEventLoop();
-      }
+      await updateRows(transaction, table, ['id'], redactPage(page, hideWords));
+      if (slicer.isExpired()) await slicer.yieldToEventLoop();
     }
   }
 }

@@ -33,7 +33,6 @@ import { restoreDeviceRecords } from './restore-device-records';
 import { createRestoreVisitor } from './restore-log';
 
 const WRITE_PROGRESS_FRACTION = 0.8;
-const INSERT_PROGRESS_FRACTION = 0.6;
 
 function getPlanProgress(
   options: ProgressOptions,
@@ -113,16 +112,8 @@ async function applyPreview(
     // Each change of the forecast is logged, so the longer log has the current one.
     if (section.forecast !== undefined && plan.fileHead.seq > plan.deviceHead.seq)
       await writeForecast(transaction, section.id, section.forecast);
-    const planProgress = getPlanProgress(options, plans, plan);
-    const progress = scaleProgress(planProgress, INSERT_PROGRESS_FRACTION, 1);
-    const visitor = await createRestoreVisitor({ context, transaction, plan, progress }, section);
-    return {
-      ...visitor,
-      visitEntries(page) {
-        planProgress.onProgress?.((INSERT_PROGRESS_FRACTION * (page[0]?.seq ?? 0)) / plan.fileHead.seq);
-        return visitor.visitEntries(page);
-      },
-    };
+    const progress = getPlanProgress(options, plans, plan);
+    return createRestoreVisitor({ context, transaction, plan, progress }, section);
   }
 
   for (const plan of plans) await assertPlanIsCurrent(transaction, plan);

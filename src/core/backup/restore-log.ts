@@ -2,7 +2,7 @@ import type { Insertable } from 'kysely';
 import type { DeploymentPlan } from '../../domain/backup/restore-plan';
 import { splitIntoChunks } from '../../domain/collections';
 import { AppError, hasErrorCode } from '../../domain/errors/app-error';
-import { createTimeSlicer, type ProgressOptions } from '../../domain/progress';
+import { createTimeSlicer, scaleProgress, type ProgressOptions } from '../../domain/progress';
 import type { CoreContext } from '../context';
 import {
   ENTITY_TABLES,
@@ -17,8 +17,9 @@ import { getDeploymentState, writeDeploymentState } from '../deployments/deploym
 import { listDifferingRows } from '../hash-chain/compare-rows';
 import { EntryVerifier } from '../hash-chain/entry-verifier';
 import { rebuildRows, reindexLog, reindexUnits } from '../hash-chain/rebuild-rows';
-import { readEntryPages } from '../hash-chain/stored-entries';
-import { insertEntries } from '../hash-chain/write-entries';
+import { replayEntry, type Replay } from '../hash-chain/replay';
+import { readEntryPages, type StoredEntry } from '../hash-chain/stored-entries';
+import { indexEntries, insertEntries } from '../hash-chain/write-entries';
 import type { BackupRow, DeploymentSection } from './backup-records';
 import type { SectionVisitor } from './read-backup';
 
@@ -26,17 +27,24 @@ interface RestoreScope {
   context: CoreContext;
   transaction: DatabaseTransaction;
   plan: DeploymentPlan;
-  /** Covers the rebuilding of the rows, after the entries are stored. */
   progress: ProgressOptions;
 }
 
+const REPAIR_INSERT_PROGRESS_FRACTION = 0.6;
+
+function reportPageProgress(
+  { onProgress }: ProgressOptions,
+  plan: DeploymentPlan,
+  page: readonly StoredEntry[],
+): void {
+  onProgress?.((page[0]?.seq ?? 0) / plan.fileHead.seq);
+}
+
 /** The device's rows that its log does not explain, for example because the last entries were removed. */
-async function readUnloggedRows({
-  transaction,
-  plan,
-  progress: { signal },
-}: RestoreScope): Promise<BackupRow[]> {
-  const replay = await reindexLog(transaction, plan.deploymentId, { signal });
+async function readUnloggedRows(
+  { transaction, plan, progress: { signal } }: RestoreScope,
+  replay: Replay,
+): Promise<BackupRow[]> {
   const rows: BackupRow[] = [];
   for (const { table, id } of await listDifferingRows(
     transaction,
@@ -101,8 +109,18 @@ async function createRepairVisitor({ transaction, plan, progress }: RestoreScope
     inherited_break_cause: null,
   });
   return {
-    visitEntries: (page) => insertEntries(transaction, page),
-    finishSection: () => rebuildRows(transaction, deploymentId, progress),
+    visitEntries(page) {
+      reportPageProgress(scaleProgress(progress, 0, REPAIR_INSERT_PROGRESS_FRACTION), plan, page);
+      return insertEntries(transaction, page);
+    },
+    async finishSection() {
+      const replay = await reindexLog(
+        transaction,
+        deploymentId,
+        scaleProgress(progress, REPAIR_INSERT_PROGRESS_FRACTION, 1),
+      );
+      await rebuildRows(transaction, deploymentId, replay, progress.signal);
+    },
   };
 }
 
@@ -112,7 +130,9 @@ async function createAppendVisitor(
 ): Promise<SectionVisitor> {
   const { transaction, plan, progress } = scope;
   const { deploymentId, deviceHead } = plan;
-  const unloggedRows = plan.deviceBreak ? await readUnloggedRows(scope) : [];
+  const { signal } = progress;
+  const replay = await reindexLog(transaction, deploymentId, { signal });
+  const unloggedRows = plan.deviceBreak ? await readUnloggedRows(scope, replay) : [];
   // Entries that were removed from the database can have left their personal data behind.
   await transaction
     .deleteFrom('log_personal_data')
@@ -123,7 +143,7 @@ async function createAppendVisitor(
 
   async function finishSection(fileRows: BackupRow[]): Promise<void> {
     if (!declaredBreak || (await isBreakSuperseded(scope))) {
-      await rebuildRows(transaction, deploymentId, progress).catch((cause: unknown) => {
+      await rebuildRows(transaction, deploymentId, replay, signal).catch((cause: unknown) => {
         if (declaredBreak || !plan.fileBreak || hasErrorCode(cause, 'cancelled')) throw cause;
         throw new AppError(
           'backup_damaged',
@@ -134,8 +154,8 @@ async function createAppendVisitor(
       return overlayRows(scope, unloggedRows);
     }
     // Altered events may not fit the tables. Those beside an unreadable page are genuine and replace unreadable rows.
-    const indexLog = declaredBreak.cause === 'unreadable_page' ? rebuildRows : reindexLog;
-    await indexLog(transaction, deploymentId, progress);
+    if (declaredBreak.cause === 'unreadable_page')
+      await rebuildRows(transaction, deploymentId, replay, signal);
     await overlayRows(scope, unloggedRows);
     await overlayRows(scope, fileRows);
     const { seq, cause } =
@@ -147,11 +167,13 @@ async function createAppendVisitor(
   }
 
   return {
-    visitEntries: (page) =>
-      insertEntries(
-        transaction,
-        page.filter(({ seq }) => seq > deviceHead.seq),
-      ),
+    async visitEntries(page) {
+      reportPageProgress(progress, plan, page);
+      const newEntries = page.filter(({ seq }) => seq > deviceHead.seq);
+      await insertEntries(transaction, newEntries);
+      await indexEntries(transaction, newEntries);
+      for (const entry of newEntries) replayEntry(replay, entry);
+    },
     finishSection,
   };
 }

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import {
   createTestDeployment,
@@ -8,8 +9,11 @@ import {
 } from '../../../test/support/test-context';
 import { openContext } from '../context';
 import { getChainHead } from '../hash-chain/stored-entries';
+import { insertRows } from './insert-rows';
 import { migrateDatabase, MIGRATIONS } from './migrate-database';
+import { runWithLargePageCache } from './page-cache';
 import { runCommand } from './run-command';
+import { updateRows } from './update-rows';
 
 test.each(['log_entries', 'log_personal_data'])(
   'updates and deletes of %s are refused @req:immutable-log',
@@ -91,4 +95,36 @@ test('a failed migration is rolled back whole', async () => {
   });
   expect(await executeRawSql(ports, "SELECT name FROM sqlite_master WHERE name = 'added'")).toEqual([]);
   expect(await executeRawSql(ports, 'PRAGMA user_version')).toEqual([{ user_version: MIGRATIONS.length }]);
+});
+
+test('updateRows changes only the rows whose whole key matches, across several statements', async () => {
+  const { context } = await createTestDeployment();
+  const createDrafts = (deployment_id, prefix) =>
+    Array.from({ length: 1500 }, (_, index) => ({
+      deployment_id,
+      key: String(index),
+      value: prefix + index,
+    }));
+  await context.runTransaction([], async (transaction) => {
+    await insertRows(transaction, 'drafts', [...createDrafts('a', 'old'), ...createDrafts('b', 'old')]);
+    await updateRows(transaction, 'drafts', ['key', 'deployment_id'], createDrafts('a', 'new'));
+  });
+  expect(await context.database.selectFrom('drafts').selectAll().execute()).toEqual([
+    ...createDrafts('a', 'new'),
+    ...createDrafts('b', 'old'),
+  ]);
+});
+
+test('runWithLargePageCache restores cache_size after a failure', async () => {
+  const { database } = (await createTestDeployment()).context;
+  const getCacheKib = async () => -(await sql`PRAGMA cache_size`.execute(database)).rows[0].cache_size;
+  const defaultKib = await getCacheKib();
+  let enlargedKib;
+  const promise = runWithLargePageCache(database, async () => {
+    enlargedKib = await getCacheKib();
+    throw new Error('work failed');
+  });
+  await expect(promise).rejects.toThrow('work failed');
+  expect(enlargedKib).toBeGreaterThan(defaultKib);
+  expect(await getCacheKib()).toBe(defaultKib);
 });

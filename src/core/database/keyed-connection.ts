@@ -1,5 +1,6 @@
 import { AppError } from '../../domain/errors/app-error';
 import type { SqlConnection, SqlDriver } from '../ports/sql-driver';
+import { DEFAULT_CACHE_PRAGMA } from './page-cache';
 
 export interface DatabaseCredentials {
   /** Unique for each database, because checkpoints are stored under it. */
@@ -26,7 +27,7 @@ async function applyKey(connection: SqlConnection, keyHex: string): Promise<void
     'foreign_keys = ON',
     'secure_delete = ON',
     'temp_store = MEMORY',
-    'cache_size = -16000',
+    DEFAULT_CACHE_PRAGMA,
   ]) {
     await connection.executeQuery(`PRAGMA ${pragma}`, []);
   }

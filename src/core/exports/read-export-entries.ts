@@ -3,20 +3,27 @@ import type { LogEntry } from '../../domain/logbook/readable-entry';
 import { createTimeSlicer, type ProgressOptions } from '../../domain/progress';
 import type { DatabaseReader } from '../database/schema';
 import { salvageEntryPages } from '../hash-chain/salvage-entries';
-import type { StoredEntry } from '../hash-chain/stored-entries';
+import type { EntryColumn, PartialEntry } from '../hash-chain/stored-entries';
 import { toLogEntry, type CorrectionLink } from '../logbook/to-log-entry';
 
 /** Yields every readable entry up to `lastSeq` in non-empty pages, whether or not it verifies. */
-export async function* readStoredEntries(
+export async function* readStoredEntries<Column extends EntryColumn = EntryColumn>(
   reader: DatabaseReader,
   deploymentId: string,
   lastSeq: number,
   { onProgress, signal }: ProgressOptions,
-): AsyncGenerator<StoredEntry[]> {
+  columns?: readonly Column[],
+): AsyncGenerator<PartialEntry<Column>[]> {
   const slicer = createTimeSlicer(signal);
   let entryCount = 0;
   // An altered file can hold a `seq` below 1.
-  for await (const page of salvageEntryPages(reader, deploymentId, lastSeq, Number.MIN_SAFE_INTEGER)) {
+  for await (const page of salvageEntryPages(
+    reader,
+    deploymentId,
+    lastSeq,
+    Number.MIN_SAFE_INTEGER,
+    columns,
+  )) {
     const entries = page.filter(({ seq }) => seq <= lastSeq);
     if (entries.length > 0) yield entries;
     entryCount += entries.length;

@@ -15,12 +15,30 @@ import { ignoreCorruption } from '../database/ignore-corruption';
 import { findDeployment } from '../deployments/deployment-queries';
 import { getDeploymentState } from '../deployments/deployment-state';
 import { parseEvent } from '../hash-chain/json-columns';
-import { createReplay, isReplayAnonymised, replayEntry, type Replay } from '../hash-chain/replay';
+import {
+  createReplay,
+  isReplayAnonymised,
+  REPLAYED_COLUMNS,
+  replayEntry,
+  type Replay,
+} from '../hash-chain/replay';
 import { salvageChainHead } from '../hash-chain/salvage-entries';
-import { type StoredEntry } from '../hash-chain/stored-entries';
+import type { PartialEntry } from '../hash-chain/stored-entries';
 import type { VerificationResult } from '../hash-chain/verify-chain';
 import { collectUnitChanges } from '../units/unit-history-queries';
 import { readStoredEntries } from './read-export-entries';
+
+const SNAPSHOT_COLUMNS = [
+  ...REPLAYED_COLUMNS,
+  'id',
+  'ts',
+  'occurred_at',
+  'kind',
+  'corrects_id',
+  'writer_number',
+  'writer_name',
+  'writer_role',
+] as const;
 
 /** The verified head of an intact log; the last stored entry of a broken one. */
 async function findLastSeq(
@@ -32,7 +50,7 @@ async function findLastSeq(
   return ((await salvageChainHead(context, deploymentId)) ?? verifiedHead).seq;
 }
 
-function toEntrySummary(entry: StoredEntry): EntrySummary {
+function toEntrySummary(entry: PartialEntry<(typeof SNAPSHOT_COLUMNS)[number]>): EntrySummary {
   const { id, seq, ts, occurred_at, kind, corrects_id, hash, writer_number, writer_name, writer_role } =
     entry;
   return { id, seq, ts, occurred_at, kind, corrects_id, hash, writer_number, writer_name, writer_role };
@@ -73,12 +91,12 @@ export async function readLogSnapshot(
   const replay = createReplay();
   const changesByUnitId = new Map<string, UnitChange[]>();
   const entries: EntrySummary[] = [];
-  for await (const page of readStoredEntries(context.database, deploymentId, lastSeq, options)) {
+  const pages = readStoredEntries(context.database, deploymentId, lastSeq, options, SNAPSHOT_COLUMNS);
+  for await (const page of pages) {
     for (const entry of page) {
       entries.push(toEntrySummary(entry));
-      // The replay mutates the values that it parses, so the unit changes need their own copy.
-      replayEntry(replay, entry);
       const event = parseEvent(entry.event);
+      replayEntry(replay, entry, event);
       if (event) collectUnitChanges(changesByUnitId, event);
     }
   }

@@ -27,9 +27,11 @@ function serializeJsonMember(key: string, json: string | null): string {
   return json === null ? '' : `,"${key}":${json}`;
 }
 
-export function serializeHeader(header: LogHeader): string {
-  // `JSON.stringify` keeps this key order and omits undefined values.
-  return JSON.stringify({
+/** `JSON.stringify` keeps this key order and omits undefined values. */
+export function toCanonicalHeader(
+  header: LogHeader,
+): Omit<LogHeader, 'corrects_id'> & { corrects_id?: string } {
+  return {
     content_hash: header.content_hash,
     corrects_id: header.corrects_id ?? undefined,
     deployment_id: header.deployment_id,
@@ -42,7 +44,11 @@ export function serializeHeader(header: LogHeader): string {
     seq: header.seq,
     ts: header.ts,
     writer_number: header.writer_number,
-  });
+  };
+}
+
+export function serializeHeader(header: LogHeader): string {
+  return JSON.stringify(toCanonicalHeader(header));
 }
 
 export function serializeContent(content: ContentColumns): string {

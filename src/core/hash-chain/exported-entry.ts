@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import type { LogEntryKind } from '../../domain/log/log-entry';
-import { serializeHeader, toCanonicalJson } from './canonical-parts';
+import { toCanonicalHeader, toCanonicalJson } from './canonical-parts';
 import { parseJsonColumn } from './json-columns';
 import { type StoredEntry } from './stored-entries';
 
@@ -60,7 +60,7 @@ function exportJsonColumn(json: string | null): unknown {
 /** Absent values are undefined, which `JSON.stringify` omits. */
 export function toExportedEntry(entry: StoredEntry): ExportedEntry {
   return {
-    header: JSON.parse(serializeHeader(entry)),
+    header: toCanonicalHeader(entry),
     content: {
       salt: entry.salt ?? undefined,
       subject: entry.subject,

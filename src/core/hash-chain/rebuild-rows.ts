@@ -12,9 +12,9 @@ import { insertRows } from '../database/insert-rows';
 import { indexRows, ROW_LOOKUP_TABLES } from '../database/lookup-tables';
 import type { DatabaseSchema, DatabaseTransaction } from '../database/schema';
 import { readRowPages } from './compare-rows';
-import { createReplay, getReplayedRow, replayEntry, type Replay } from './replay';
+import { createReplay, getReplayedRow, REPLAYED_COLUMNS, replayEntry, type Replay } from './replay';
 import { scanEntries } from './scan-entries';
-import { indexEntries } from './write-entries';
+import { INDEXED_COLUMNS, indexEntries } from './write-entries';
 
 /** Rebuilds the log's lookup tables, and returns the replay of the log. */
 export async function reindexLog(
@@ -27,6 +27,7 @@ export async function reindexLog(
     await transaction.deleteFrom(table).where('deployment_id', '=', deploymentId).execute();
   }
   await scanEntries(transaction, deploymentId, options, {
+    columns: [...new Set([...INDEXED_COLUMNS, ...REPLAYED_COLUMNS])],
     visitEntry: (entry) => replayEntry(replay, entry),
     finishPage: (page) => indexEntries(transaction, page),
   });
@@ -47,14 +48,14 @@ export async function reindexUnits(transaction: DatabaseTransaction, deploymentI
   }
 }
 
-/** Replaces a deployment's rows with the replay of its log. An entity whose first entry is missing is left out. */
+/** Replaces a deployment's rows with `replay`. An entity whose first entry is missing is left out. */
 export async function rebuildRows(
   transaction: DatabaseTransaction,
   deploymentId: string,
-  options: ProgressOptions = {},
+  replay: Replay,
+  signal?: AbortSignal,
 ): Promise<void> {
-  const replay = await reindexLog(transaction, deploymentId, options);
-  const slicer = createTimeSlicer(options.signal);
+  const slicer = createTimeSlicer(signal);
   for (const table of ENTITY_TABLES) {
     await withUntypedRows(transaction)
       .deleteFrom(table)

@@ -9,6 +9,7 @@ type RedactableContent = ContentColumns & { redaction_proofs: string | null };
 
 const PROOF_PATTERN = /^[0-9a-f]{64}$/;
 
+/** Replaces the strings inside `value` in place, in canonical order. */
 function mapEventStrings(
   value: unknown,
   mapString: StringMapper,
@@ -16,16 +17,14 @@ function mapEventStrings(
   isInFieldValues = false,
 ): unknown {
   if (typeof value === 'string') return mapString(value, isInFieldValues && FREE_TEXT_FIELDS.has(key));
+  if (typeof value !== 'object' || value === null) return value;
   if (Array.isArray(value))
     return value.map((item) => mapEventStrings(item, mapString, key, isInFieldValues));
-  if (typeof value !== 'object' || value === null) return value;
-  // No prototype, so that a key named `__proto__` is kept and hashed like any other.
-  const mapped: Record<string, unknown> = Object.create(null);
-  for (const childKey of Object.keys(value).sort()) {
-    const child = (value as Record<string, unknown>)[childKey];
-    mapped[childKey] = mapEventStrings(child, mapString, childKey, isInFieldValues || key === 'field_values');
-  }
-  return mapped;
+  const members = value as Record<string, unknown>;
+  const areFieldValues = isInFieldValues || key === 'field_values';
+  for (const childKey of Object.keys(members).sort())
+    members[childKey] = mapEventStrings(members[childKey], mapString, childKey, areFieldValues);
+  return members;
 }
 
 function mapEventColumn(json: string, mapString: StringMapper): string {
@@ -46,13 +45,20 @@ function mapContentStrings(content: ContentColumns, mapString: StringMapper): Co
   };
 }
 
+function isSingleWord(text: string): boolean {
+  return text !== '' && !text.includes(' ') && !text.includes('\n');
+}
+
 function mapContentWords(
   content: ContentColumns,
   mapWord: (word: string, wordIndex: number, isFreeText: boolean) => string,
 ): ContentColumns {
   let wordIndex = 0;
   return mapContentStrings(content, (text, isFreeText) =>
-    text.replace(WORD_PATTERN, (word) => mapWord(word, wordIndex++, isFreeText)),
+    // Most strings of an event are ids, enums and timestamps, for which the pattern would be the larger cost.
+    isSingleWord(text)
+      ? mapWord(text, wordIndex++, isFreeText)
+      : text.replace(WORD_PATTERN, (word) => mapWord(word, wordIndex++, isFreeText)),
   );
 }
 
@@ -126,7 +132,7 @@ export function redactContent(
   return { ...redactedContent, redaction_proofs: JSON.stringify(proofs) };
 }
 
-/** Applies `hideWords` to the value of a logged field, as `redactContent` does inside an event. */
+/** Applies `hideWords` to the value of a logged field, as `redactContent` does inside an event. Mutates `value`. */
 export function redactFieldValue(
   field: string,
   value: unknown,

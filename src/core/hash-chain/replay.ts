@@ -2,7 +2,9 @@ import { ARCHIVE_EVENT_TYPE, type EntityChange, type LogEvent } from '../../doma
 import { ENTITY_TABLES, TABLE_BY_ENTITY_TYPE, toEntityRow, type EntityTable } from '../database/entity-rows';
 import type { SqlRow } from '../ports/sql-driver';
 import { parseEvent, parsePersonalChanges } from './json-columns';
-import { type StoredEntry } from './stored-entries';
+import type { PartialEntry } from './stored-entries';
+
+export const REPLAYED_COLUMNS = ['event', 'changes', 'hash', 'personal_salt'] as const;
 
 interface ReplayedEntity {
   fieldValues: object;
@@ -30,7 +32,7 @@ function mergeChanges(replay: Replay, changes: readonly EntityChange[], seq: num
       Object.assign(entity.fieldValues, change.field_values);
       entity.lastSeq = seq;
     } else {
-      entities.set(change.entity_id, { fieldValues: change.field_values, lastSeq: seq });
+      entities.set(change.entity_id, { fieldValues: { ...change.field_values }, lastSeq: seq });
     }
   }
 }
@@ -38,7 +40,7 @@ function mergeChanges(replay: Replay, changes: readonly EntityChange[], seq: num
 /** A plain merge with no business rule, so that it keeps working when the rules change. */
 export function replayEntry(
   replay: Replay,
-  entry: StoredEntry,
+  entry: PartialEntry<(typeof REPLAYED_COLUMNS)[number]>,
   event: LogEvent | null = parseEvent(entry.event),
   personalChanges: EntityChange[] | null = parsePersonalChanges(entry.changes),
 ): void {

@@ -2,7 +2,13 @@ import type { ChainHead } from '../../domain/log/log-entry';
 import type { CoreContext } from '../context';
 import { ignoreCorruption } from '../database/ignore-corruption';
 import type { DatabaseReader } from '../database/schema';
-import { getChainHead, readEntryPages, selectStoredEntries, type StoredEntry } from './stored-entries';
+import {
+  getChainHead,
+  readEntryPages,
+  selectStoredEntries,
+  type EntryColumn,
+  type PartialEntry,
+} from './stored-entries';
 
 /** The number of entries that are read one by one after a failed query, before paging resumes. */
 const SINGLE_READ_COUNT = 200;
@@ -18,16 +24,17 @@ export async function salvageChainHead(
 }
 
 /** `readEntryPages` without the entries on unreadable database pages. No single read goes beyond `headSeq`. */
-export async function* salvageEntryPages(
+export async function* salvageEntryPages<Column extends EntryColumn = EntryColumn>(
   reader: DatabaseReader,
   deploymentId: string,
   headSeq: number,
   afterSeq = 0,
-): AsyncGenerator<StoredEntry[]> {
+  columns?: readonly Column[],
+): AsyncGenerator<PartialEntry<Column>[]> {
   let lastSeq = afterSeq;
   do {
     try {
-      for await (const page of readEntryPages(reader, deploymentId, lastSeq)) {
+      for await (const page of readEntryPages(reader, deploymentId, lastSeq, columns)) {
         lastSeq = page.at(-1)?.seq ?? lastSeq;
         yield page;
       }
@@ -38,7 +45,7 @@ export async function* salvageEntryPages(
     lastSeq = Math.max(lastSeq, 0);
     const resumeSeq = Math.min(headSeq, lastSeq + SINGLE_READ_COUNT);
     while (lastSeq < resumeSeq) {
-      const query = selectStoredEntries(reader, deploymentId).where('entry.seq', '=', ++lastSeq);
+      const query = selectStoredEntries(reader, deploymentId, columns).where('entry.seq', '=', ++lastSeq);
       yield (await query.execute().catch(ignoreCorruption)) ?? [];
     }
   } while (lastSeq < headSeq);

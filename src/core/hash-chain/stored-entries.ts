@@ -1,4 +1,4 @@
-import type { Nullable, SelectQueryBuilder } from 'kysely';
+import type { Nullable, SelectExpression, SelectQueryBuilder } from 'kysely';
 import { EMPTY_CHAIN_HEAD, type ChainHead } from '../../domain/log/log-entry';
 import type { DatabaseReader, DatabaseSchema, LogEntryRow, PersonalDataColumns } from '../database/schema';
 
@@ -7,47 +7,69 @@ export type StoredEntry = LogEntryRow & {
   [Column in Exclude<keyof PersonalDataColumns, 'salt'> | 'personal_salt']: string | null;
 };
 
+export type EntryColumn = Exclude<keyof StoredEntry, 'seq'>;
+export type PartialEntry<Column extends EntryColumn> = Pick<StoredEntry, Column | 'seq'>;
+
 const PAGE_SIZE = 200;
+
+/** For the names that both tables have. */
+const QUALIFIED_COLUMNS: Partial<Record<EntryColumn, string>> = {
+  deployment_id: 'entry.deployment_id',
+  salt: 'entry.salt',
+  personal_salt: 'personal.salt as personal_salt',
+};
+
+const PERSONAL_DATA_COLUMNS: readonly EntryColumn[] = [
+  'personal_salt',
+  'writer_id',
+  'writer_name',
+  'sender',
+  'recipient',
+  'flagged_names',
+  'changes',
+];
 
 type JoinedSchema = DatabaseSchema & {
   entry: LogEntryRow;
   personal: Nullable<DatabaseSchema['log_personal_data']>;
 };
+type JoinedTable = 'entry' | 'personal';
 
-/** Selects a deployment's entries as `entry`, joined with their personal data as `personal`. */
-export function selectStoredEntries(
+function toSelection(column: EntryColumn): SelectExpression<JoinedSchema, JoinedTable> {
+  return (QUALIFIED_COLUMNS[column] ?? column) as SelectExpression<JoinedSchema, JoinedTable>;
+}
+
+/**
+ * Selects a deployment's entries as `entry`, joined with their personal data as `personal`: `seq` and `columns`, which
+ * defaults to all.
+ */
+export function selectStoredEntries<Column extends EntryColumn = EntryColumn>(
   reader: DatabaseReader,
   deploymentId: string,
-): SelectQueryBuilder<JoinedSchema, 'entry' | 'personal', StoredEntry> {
-  return reader
+  columns?: readonly Column[],
+): SelectQueryBuilder<JoinedSchema, JoinedTable, PartialEntry<Column>> {
+  const query = reader
     .selectFrom('log_entries as entry')
     .leftJoin('log_personal_data as personal', (join) =>
       join
         .onRef('personal.deployment_id', '=', 'entry.deployment_id')
         .onRef('personal.seq', '=', 'entry.seq'),
     )
-    .selectAll('entry')
-    .select([
-      'personal.salt as personal_salt',
-      'writer_id',
-      'writer_name',
-      'sender',
-      'recipient',
-      'flagged_names',
-      'changes',
-    ])
-    .where('entry.deployment_id', '=', deploymentId);
+    .where('entry.deployment_id', '=', deploymentId)
+    .select((columns ?? PERSONAL_DATA_COLUMNS).map(toSelection));
+  return (columns ? query.select('entry.seq') : query.selectAll('entry')).$castTo<PartialEntry<Column>>();
 }
 
 /** Yields the entries after `afterSeq` in order, one page at a time. */
-export async function* readEntryPages(
+export async function* readEntryPages<Column extends EntryColumn = EntryColumn>(
   reader: DatabaseReader,
   deploymentId: string,
   afterSeq = 0,
-): AsyncGenerator<StoredEntry[]> {
-  const query = selectStoredEntries(reader, deploymentId).orderBy('entry.seq').limit(PAGE_SIZE);
+  columns?: readonly Column[],
+): AsyncGenerator<PartialEntry<Column>[]> {
+  const query = selectStoredEntries(reader, deploymentId, columns).orderBy('entry.seq').limit(PAGE_SIZE);
   for (let lastSeq: number | undefined = afterSeq; lastSeq !== undefined;) {
-    const page: StoredEntry[] = await query.where('entry.seq', '>', lastSeq).execute();
+    const page = (await query.where('entry.seq', '>', lastSeq).execute()) as PartialEntry<Column>[];
     lastSeq = page[PAGE_SIZE - 1]?.seq;
     if (page.length > 0) yield page;
   }

@@ -2,12 +2,26 @@ import { foldText } from '../../domain/input/text';
 import { insertRows } from '../database/insert-rows';
 import type { DatabaseTransaction, LogEntryRow } from '../database/schema';
 import { parseEvent } from './json-columns';
-import type { StoredEntry } from './stored-entries';
+import type { PartialEntry, StoredEntry } from './stored-entries';
+
+/** The sources of `log_search` and `log_entry_entities`. */
+export const INDEXED_COLUMNS = [
+  'deployment_id',
+  'subject',
+  'text',
+  'sender',
+  'recipient',
+  'medium',
+  'control_mark',
+  'event',
+] as const;
+
+type IndexedEntry = PartialEntry<(typeof INDEXED_COLUMNS)[number]>;
 
 /** Writes the rows of `log_search`. */
 export async function indexEntryTexts(
   transaction: DatabaseTransaction,
-  entries: readonly StoredEntry[],
+  entries: readonly IndexedEntry[],
 ): Promise<void> {
   const searchRows = entries.map(
     ({ deployment_id, seq, subject, text, sender, recipient, medium, control_mark }) => ({
@@ -24,7 +38,7 @@ export async function indexEntryTexts(
 /** Writes the rows of `log_search` and `log_entry_entities`. */
 export async function indexEntries(
   transaction: DatabaseTransaction,
-  entries: readonly StoredEntry[],
+  entries: readonly IndexedEntry[],
 ): Promise<void> {
   const entityRows = entries.flatMap(({ deployment_id, seq, event }) =>
     (parseEvent(event)?.changes ?? []).map(({ entity_id }) => ({ deployment_id, seq, entity_id })),

@@ -7,10 +7,13 @@ const PHONE_PATTERN = /(?<![\dA-Za-z]|\d[.:/-])(?:\+ ?\d|0)(?:[ /()-]{0,3}\d){8,
 const GROUPED_PHONE_PATTERN = /\b[2-9]\d\d(?:\) ?|[-.])\d{3}[-.]\d{4}\b|(?<!\d\.?)0\d{2,4}\.\d(?:\.?\d){5,}/g;
 /** Address books and word processors write phone numbers with these instead of spaces and hyphens. */
 const TYPOGRAPHIC_SEPARATOR_PATTERN = /[\u00a0\u2009\u202f\u2010-\u2015]/g;
+/** Every phone pattern needs this many digits this close together. Times and most callsigns have fewer. */
+const DIGIT_SEQUENCE_PATTERN = /\d(?:[^\w:]{0,3}\d){8}/;
 
 /** Email addresses and phone numbers. A strength such as 0/12/108/120 is neither. */
 export function findContactDetails(text: string): string[] {
   const emailAddresses = (text.includes('@') && text.match(EMAIL_PATTERN)) || [];
+  if (!DIGIT_SEQUENCE_PATTERN.test(text)) return emailAddresses;
   const plainText = text.replace(TYPOGRAPHIC_SEPARATOR_PATTERN, (separator) =>
     separator.trim() ? '-' : ' ',
   );

@@ -1,5 +1,6 @@
 import { foldText } from '../input/text';
 import { ANONYMISED_PLACEHOLDER, WORD_PATTERN } from '../log/log-entry';
+import { memoizeByText } from '../memoize-by-text';
 
 /** The folded runs of letters and digits: "Müller," and "(MUELLER)" both give `['mueller']`. */
 export function tokenizeText(text: string): string[] {
@@ -23,34 +24,54 @@ export interface TermMatcher {
   hideWords: (text: string) => string;
 }
 
-/** A term matches where its tokens follow each other, whatever separates them, and never inside a longer token. */
-export function createTermMatcher(terms: Iterable<string>): TermMatcher {
-  const isCompleteByPrefix = new Map<string, boolean>();
+/** A trie of tokens. `termKey` is set where a term ends. */
+interface TermNode {
+  termKey?: string;
+  children: Map<string, TermNode>;
+}
+
+function buildTermTrie(terms: Iterable<string>): TermNode {
+  const root: TermNode = { children: new Map() };
   for (const term of terms) {
     const tokens = tokenizeText(term);
-    for (let tokenCount = 1; tokenCount <= tokens.length; tokenCount++) {
-      const prefix = tokens.slice(0, tokenCount).join(' ');
-      isCompleteByPrefix.set(prefix, isCompleteByPrefix.get(prefix) === true || tokenCount === tokens.length);
+    let node = root;
+    for (const token of tokens) {
+      const child = node.children.get(token) ?? { children: new Map() };
+      node.children.set(token, child);
+      node = child;
     }
+    node.termKey = tokens.join(' ');
   }
+  return root;
+}
+
+/** A term matches where its tokens follow each other, whatever separates them, and never inside a longer token. */
+export function createTermMatcher(terms: Iterable<string>): TermMatcher {
+  const root = buildTermTrie(terms);
   // A log repeats few distinct words, and folding dominates the cost.
-  const tokensByWord = new Map<string, string[]>();
+  const tokenizeWord = memoizeByText(tokenizeText);
 
   function findMatches(text: string): TermMatch[] {
     const matches: TermMatch[] = [];
-    let partialMatches: TermMatch[] = [];
-    text.match(WORD_PATTERN)?.forEach((word, wordIndex) => {
-      let tokens = tokensByWord.get(word);
-      if (!tokens) tokensByWord.set(word, (tokens = tokenizeText(word)));
-      for (const token of tokens) {
-        if (partialMatches.length === 0 && !isCompleteByPrefix.has(token)) continue;
-        partialMatches = partialMatches
-          .map((match) => ({ ...match, termKey: `${match.termKey} ${token}`, lastWordIndex: wordIndex }))
-          .concat({ termKey: token, firstWordIndex: wordIndex, lastWordIndex: wordIndex })
-          .filter(({ termKey }) => isCompleteByPrefix.has(termKey));
-        matches.push(...partialMatches.filter(({ termKey }) => isCompleteByPrefix.get(termKey)));
+    const words = text.match(WORD_PATTERN) ?? [];
+    let partialMatches: { node: TermNode; firstWordIndex: number }[] = [];
+    // Index loops: in an interpreter, `for...of` allocates an iterator for each word.
+    for (let wordIndex = 0; wordIndex < words.length; wordIndex++) {
+      const tokens = tokenizeWord(words[wordIndex] as string);
+      for (let tokenIndex = 0; tokenIndex < tokens.length; tokenIndex++) {
+        const token = tokens[tokenIndex] as string;
+        if (partialMatches.length === 0 && !root.children.has(token)) continue;
+        const candidates = partialMatches;
+        candidates.push({ node: root, firstWordIndex: wordIndex });
+        partialMatches = [];
+        for (const { node: parent, firstWordIndex } of candidates) {
+          const node = parent.children.get(token);
+          if (!node) continue;
+          if (node.termKey) matches.push({ termKey: node.termKey, firstWordIndex, lastWordIndex: wordIndex });
+          if (node.children.size > 0) partialMatches.push({ node, firstWordIndex });
+        }
       }
-    });
+    }
     return matches;
   }
 
@@ -67,7 +88,7 @@ export function createTermMatcher(terms: Iterable<string>): TermMatcher {
     );
   }
 
-  return { findMatches, hideWords };
+  return { findMatches, hideWords: memoizeByText(hideWords) };
 }
 
 const CONTEXT_WORD_COUNT = 4;

@@ -3,6 +3,8 @@ import { createTermMatcher, tokenizeText } from '../anonymisation/term-matcher';
 import type { TermSources } from '../anonymisation/term-sources';
 import { requiredShortTextSchema } from '../input/field-schemas';
 import { createIssueOptions } from '../input/parse-input';
+import { foldText } from '../input/text';
+import { memoizeByText } from '../memoize-by-text';
 import type { WriterProfile } from '../profiles/writer-profile';
 import type { Timestamp } from '../time/timestamp';
 
@@ -63,7 +65,10 @@ const MAX_INTERVENING_WORD_COUNT = 2;
 export function createNameMatcher(name: string): (text: string) => boolean {
   const nameTokens = new Set(tokenizeText(name));
   const { findMatches } = createTermMatcher(nameTokens);
-  return (text) => {
+  const [firstToken = ''] = nameTokens;
+  return memoizeByText((text) => {
+    // A substring search rejects most texts without splitting them into words.
+    if (!foldText(text).includes(firstToken)) return false;
     const matches = findMatches(text);
     return matches.some(({ firstWordIndex: startIndex }) => {
       const endIndex = startIndex + nameTokens.size + MAX_INTERVENING_WORD_COUNT;
@@ -72,7 +77,7 @@ export function createNameMatcher(name: string): (text: string) => boolean {
       );
       return new Set(nearbyMatches.map(({ termKey }) => termKey)).size === nameTokens.size;
     });
-  };
+  });
 }
 
 /** Equal for two names with the same words. */
