@@ -21,9 +21,10 @@ export const unitDetailMessages = defineMessages({
     editModes: { correction: 'Correction', change: 'Change' },
     editModeHints: {
       correction:
-        'The old values were a mistake. They are replaced back to the arrival, or to the last change or split, in the force verification report too.',
+        'The old values were a mistake. They are replaced back to the arrival or the last change, in the force verification report too.',
       change: 'Persons or vehicles came or left. The old values count until the time below.',
     },
+    alsoCorrected: 'Also corrected',
     changeTime: 'Changed at',
     correctTimes: 'Correct times',
     split: 'Split unit',
@@ -56,10 +57,11 @@ export const unitDetailMessages = defineMessages({
     editModes: { correction: 'Korrektur', change: 'Änderung' },
     editModeHints: {
       correction:
-        'Die alten Werte waren falsch. Sie werden rückwirkend ab Ankunft bzw. letzter Änderung oder Teilung ersetzt, auch im Kräftenachweis.',
+        'Die alten Werte waren falsch. Sie werden rückwirkend ab Ankunft bzw. letzter Änderung ersetzt, auch im Kräftenachweis.',
       change:
         'Personen oder Fahrzeuge sind gekommen oder gegangen. Die alten Werte zählen bis zum Zeitpunkt unten.',
     },
+    alsoCorrected: 'Wird mitkorrigiert',
     changeTime: 'Geändert um',
     correctTimes: 'Zeiten korrigieren',
     split: 'Einheit aufteilen',

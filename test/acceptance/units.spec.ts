@@ -137,6 +137,13 @@ test('a unit is edited, split and voided beside the list on a tablet @req:duplic
   await expect(rows.filter({ hasText: '#3 MTW' })).toContainText('0/0/3/3');
   await expect(rows.filter({ hasText: '#1' })).toContainText('0/1/5/6');
 
+  await pressButton(page, 'Edit unit');
+  await page.getByRole('textbox', { name: 'Strength' }).fill('0/1/4');
+  await pressButton(page, 'Save');
+  await expect(page.getByRole('dialog')).toContainText('before the split · Strength: 0/1/8/9 → 0/1/7/8');
+  await pressButton(page.getByRole('dialog'), 'Save');
+  await expect(page.getByTestId('timeline-row').last()).toHaveText(/Checked in.*0\/1\/7\/8/);
+
   await rows.filter({ hasText: '#2' }).click();
   await page.getByRole('button', { name: /^Void check-in/ }).click();
   await pressButton(page.getByRole('dialog'), 'Void check-in');

@@ -66,6 +66,32 @@ export function checkOutModelUnit(unit, { minute }) {
   });
 }
 
+/** Where the parent of the unit at `childIndex` recorded its split; null if a backdated change superseded that write. */
+function findSplitWrite({ units }, childIndex) {
+  const { crewWrites } = units[units[childIndex].parentIndex];
+  const writes = crewWrites.filter(
+    (write, index) => index === 0 || crewWrites.slice(index).every(({ minute }) => minute >= write.minute),
+  );
+  const index = writes.findIndex((write) => write.childIndex === childIndex);
+  return index < 0 ? null : { write: writes[index], previousWrite: writes[index - 1] };
+}
+
+/** A split conserves the crew: the write before it is the sum of its parts, in which a voided unit counts 0. */
+export function conserveCrew(model, childIndex) {
+  const split = childIndex !== undefined && findSplitWrite(model, childIndex);
+  if (!split) return;
+  const child = model.units[childIndex];
+  const crew = split.write.value + (child.isVoided ? 0 : child.crewWrites[0].value);
+  if (crew === split.previousWrite.value) return;
+  split.previousWrite.value = crew;
+  conserveCrew(model, split.previousWrite.childIndex);
+}
+
+export function hasReturnedCrew(model, childIndex) {
+  const split = model.units[childIndex].parentIndex !== null && findSplitWrite(model, childIndex);
+  return Boolean(split) && split.write.value > split.write.remainder;
+}
+
 function sumOverStay(unit, writes, now, getWeight) {
   if (unit.isVoided) return 0;
   let sum = 0;

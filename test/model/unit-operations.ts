@@ -3,8 +3,10 @@ import {
   assignModelUnit,
   checkOutModelUnit,
   checkStatusTime,
+  conserveCrew,
   createModelUnit,
   getCrew,
+  hasReturnedCrew,
   isPresent,
   refuseIf,
   refuseIfBefore,
@@ -83,16 +85,21 @@ export const OPERATIONS = {
   },
   voidUnit: {
     isUndoable: true,
-    updateModel({ units: [unit], time }) {
+    updateModel({ model, units: [unit], time }) {
+      if (unit.isVoided) return;
       if (isPresent(unit)) checkOutModelUnit(unit, time);
       unit.isVoided = true;
+      const unitIndex = model.units.indexOf(unit);
+      if (hasReturnedCrew(model, unitIndex)) conserveCrew(model, unitIndex);
     },
     runCommand: (scenario, { unitId, selection }) => scenario.voidUnit(unitId, selection),
   },
   correctStrength: {
-    updateModel({ units: [unit], crew }) {
+    updateModel({ model, units: [unit], crew }) {
       refuseIf(unit.isVoided, 'unit_voided');
+      if (crew === getCrew(unit)) return;
       unit.crewWrites.at(-1).value = crew;
+      conserveCrew(model, unit.crewWrites.at(-1).childIndex);
     },
     runCommand: (scenario, { unitId, crew }) => scenario.updateUnit(unitId, { crew }),
   },
@@ -120,8 +127,12 @@ export const OPERATIONS = {
       refuseIfBefore(time, unit.crewWrites.at(-1).minute, 'time_before_last_change');
       refuseIf(getCrew(unit) <= 2, getCrew(unit) < 2 ? 'number_out_of_range' : 'split_remainder_empty');
       const minute = Math.max(time.minute, unit.crewWrites.at(-1).minute);
-      unit.crewWrites.push({ minute, value: getCrew(unit) - 2 });
-      const writes = { statusWrites: unit.statusWrites.slice(-1), crewWrites: [{ minute, value: 2 }] };
+      const [childIndex, remainder] = [model.units.length, getCrew(unit) - 2];
+      unit.crewWrites.push({ minute, value: remainder, remainder, childIndex });
+      const writes = {
+        statusWrites: unit.statusWrites.slice(-1),
+        crewWrites: [{ minute, value: 2, childIndex }],
+      };
       model.units.push({ ...unit, ...writes, arrival: minute, parentIndex: model.units.indexOf(unit) });
     },
     runCommand: (scenario, { unitId, selection }) =>

@@ -10,12 +10,17 @@ export function parseJsonColumn(json: string): unknown {
   }
 }
 
+function hasFieldValues(item: { field_values?: unknown } | null): boolean {
+  return typeof item?.field_values === 'object' && item.field_values !== null;
+}
+
 function isEntityChange(change: Partial<EntityChange> | null): boolean {
+  const periods = change?.corrected_periods;
   return (
     typeof change?.entity_id === 'string' &&
     Object.hasOwn(TABLE_BY_ENTITY_TYPE, String(change.entity_type)) &&
-    typeof change.field_values === 'object' &&
-    change.field_values !== null
+    hasFieldValues(change) &&
+    (periods === undefined || (Array.isArray(periods) && periods.every(hasFieldValues)))
   );
 }
 

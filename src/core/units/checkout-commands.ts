@@ -17,6 +17,7 @@ import { unitLogMessages } from '../../i18n/unit-log-messages';
 import type { CoreContext } from '../context';
 import { runCommand, type CommandScope } from '../database/run-command';
 import { getPresentUnits, getUnit } from './get-unit';
+import { listVoidCorrections } from './period-corrections';
 import { appendUnitEntries, resolveChangeTime, type ChangeReceipt } from './unit-entries';
 
 /**
@@ -79,9 +80,11 @@ export function voidUnit(
     const { occurredAt } = resolveChangeTime(scope, occurred_at);
     const unit = await getUnit(scope.transaction, deploymentId, unitId);
     if (unit.voided_at) return { seqs: [] };
+    const values = buildVoidValues(unit, { occurredAt, now: scope.now });
     const update = {
       unit,
-      values: buildVoidValues(unit, { occurredAt, now: scope.now }),
+      values,
+      corrections: await listVoidCorrections(scope.transaction, unit, values, scope.language),
       remark: joinTextParts([unitLogMessages[scope.language].voided, reason]),
     };
     return appendUnitEntries(

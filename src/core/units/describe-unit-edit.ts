@@ -1,5 +1,5 @@
 import { OPTIONAL_FIELDS } from '../../domain/check-in/form-values';
-import type { Unit } from '../../domain/entities/unit';
+import type { UnitFields } from '../../domain/entities/unit';
 import type { Language } from '../../domain/language';
 import { formatValueChange } from '../../domain/log/log-text';
 import { PERSONAL_FIELDS } from '../../domain/log/logged-fields';
@@ -22,7 +22,7 @@ const DESCRIBED_FIELDS = [
 
 /** Null or empty if the unit has no value. */
 function formatUnitField(
-  unit: Unit,
+  unit: UnitFields,
   field: (typeof DESCRIBED_FIELDS)[number],
   language: Language,
 ): string | null {
@@ -47,7 +47,7 @@ function formatUnitField(
 }
 
 /** One old → new text for each field that differs. A personal field is named without its values. */
-export function describeUnitEdit(unit: Unit, editedUnit: Unit, language: Language): string[] {
+export function describeUnitEdit(unit: UnitFields, editedUnit: UnitFields, language: Language): string[] {
   const messages = unitLogMessages[language];
   return DESCRIBED_FIELDS.flatMap((field) => {
     const oldText = formatUnitField(unit, field, language);

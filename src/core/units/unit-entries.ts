@@ -14,6 +14,7 @@ import { statusMessages } from '../../i18n/status-messages';
 import { unitLogMessages } from '../../i18n/unit-log-messages';
 import type { CommandScope } from '../database/run-command';
 import { getTasks } from '../tasks/task-queries';
+import { attachPeriodCorrections, type DescribedCorrection } from './period-corrections';
 
 /** The entries that a command appended, for `undoChange`. Empty if the command changed nothing. */
 export interface ChangeReceipt {
@@ -25,6 +26,7 @@ export interface UnitUpdate {
   values: UnitValues;
   /** Appended to the unit's line in the entry's text. */
   remark?: string;
+  corrections?: DescribedCorrection[];
 }
 
 type UnitEventType = keyof (typeof unitLogMessages)['en']['subjects'];
@@ -85,11 +87,13 @@ export async function appendUnitEntries(
       ]);
     });
     const units = chunk.map(({ unit }) => unit);
+    const corrections = chunk.flatMap((update) => update.corrections ?? []);
+    const unitChanges = attachPeriodCorrections(chunk.map(toUnitChange), corrections);
     const { seq } = await scope.appendLogEntry({
       subject: `${messages.subjects[eventType]}: ${formatUnitGroup(units, scope.language)}`,
-      text: lines.join('\n'),
+      text: [...lines, ...corrections.map(({ text }) => text)].join('\n'),
       occurred_at: occurredAt,
-      event: { type: eventType, changes: [...chunk.map(toUnitChange), ...taskChanges, ...relatedChanges] },
+      event: { type: eventType, changes: [...unitChanges, ...taskChanges, ...relatedChanges] },
     });
     seqs.push(seq);
   }

@@ -1,15 +1,36 @@
+import type { ForceValues } from '../../domain/entities/unit';
 import type { LogEvent } from '../../domain/log/log-entry';
-import { buildUnitHistory, type UnitChange, type UnitHistory } from '../../domain/units/unit-history';
+import {
+  buildUnitHistory,
+  type SplitRecord,
+  type UnitChange,
+  type UnitHistory,
+} from '../../domain/units/unit-history';
 import type { DatabaseReader } from '../database/schema';
 import { listEntityEvents } from './entity-events';
 
 type ChangesByUnitId = Map<string, UnitChange[]>;
 
+function toSplitRecord({ type, changes: [parent, child] }: LogEvent): SplitRecord | undefined {
+  if (type !== 'unit_split' || !parent || !child) return undefined;
+  return {
+    parentId: parent.entity_id,
+    childId: child.entity_id,
+    remainder: parent.field_values as ForceValues,
+  };
+}
+
 export function collectUnitChanges(changesByUnitId: ChangesByUnitId, event: LogEvent): ChangesByUnitId {
-  for (const { entity_type, entity_id, field_values } of event.changes) {
+  const split = toSplitRecord(event);
+  for (const { entity_type, entity_id, field_values, corrected_periods } of event.changes) {
     if (entity_type !== 'unit') continue;
     const changes = changesByUnitId.get(entity_id) ?? [];
-    changes.push({ eventType: event.type, fieldValues: field_values });
+    changes.push({
+      eventType: event.type,
+      fieldValues: field_values,
+      correctedPeriods: corrected_periods,
+      split,
+    });
     changesByUnitId.set(entity_id, changes);
   }
   return changesByUnitId;

@@ -19,6 +19,7 @@ import type { CoreContext } from '../context';
 import { runCommand, type CommandScope } from '../database/run-command';
 import { describeUnitEdit } from './describe-unit-edit';
 import { getUnit } from './get-unit';
+import { attachPeriodCorrections, listPeriodCorrections } from './period-corrections';
 import { resolveEditTimes } from './resolve-edit-times';
 import { resolveChangeTime, toUnitChange } from './unit-entries';
 
@@ -87,16 +88,23 @@ export function updateUnit(
     const { status_since } = edit.status_since ? editedUnit : unit;
     const { strength_since } = edit.strength_since && !startsPeriod ? editedUnit : unit;
     const strengthStart = formatDateTime(editedUnit.strength_since, language);
+    const corrections = isCorrection
+      ? await listPeriodCorrections(scope.transaction, unit, values, language)
+      : [];
+    const editLine = joinTextParts([
+      ...describeUnitEdit(unit, { ...editedUnit, status_since, strength_since }, language),
+      startsPeriod && messages.validFrom(strengthStart),
+      isCorrection && hasStrengthValues(values) && messages.retroactiveFrom(strengthStart),
+      duplicateUnit && checkInLogMessages[language].duplicateConfirmed(getUnitLabel(duplicateUnit)),
+    ]);
     await scope.appendLogEntry({
       subject: `${messages.subjects[eventType]}: ${getUnitLabel(editedUnit)}`,
-      text: joinTextParts([
-        ...describeUnitEdit(unit, { ...editedUnit, status_since, strength_since }, language),
-        startsPeriod && messages.validFrom(strengthStart),
-        isCorrection && hasStrengthValues(values) && messages.retroactiveFrom(strengthStart),
-        duplicateUnit && checkInLogMessages[language].duplicateConfirmed(getUnitLabel(duplicateUnit)),
-      ]),
+      text: [editLine, ...corrections.map(({ text }) => text)].join('\n'),
       occurred_at: time.occurredAt,
-      event: { type: eventType, changes: [toUnitChange({ unit, values })] },
+      event: {
+        type: eventType,
+        changes: attachPeriodCorrections([toUnitChange({ unit, values })], corrections),
+      },
     });
     return editedUnit;
   });

@@ -13,6 +13,11 @@ export interface Vehicle {
   is_trailer: boolean;
 }
 
+/** What the force report counts by the hour. */
+export interface ForceValues extends Strength {
+  vehicles: Vehicle[];
+}
+
 export const PRESENT_STATUSES = ['resting', 'deployed', 'not_operational'] as const;
 export type PresentStatus = (typeof PRESENT_STATUSES)[number];
 export type UnitStatus = PresentStatus | 'checked_out';

@@ -1,7 +1,7 @@
 import type { DeploymentFields } from '../entities/deployment';
 import type { MealPlanFields } from '../entities/meal-plan';
 import type { TaskFields } from '../entities/task';
-import type { AnnouncedUnitFields, UnitFields } from '../entities/unit';
+import type { AnnouncedUnitFields, ForceValues, UnitFields } from '../entities/unit';
 import type { Timestamp } from '../time/timestamp';
 
 export const ANONYMISED_PLACEHOLDER = '[anonymised]';
@@ -23,12 +23,21 @@ interface FieldsByEntityType {
 
 export type EntityType = keyof FieldsByEntityType;
 
+/** New values for one of a unit's earlier strength periods. */
+export interface PeriodCorrection {
+  /** Among the unit's periods before they are fitted to its stay. */
+  period_index: number;
+  field_values: Partial<ForceValues>;
+}
+
 /** The first change of an entity creates it. A list is replaced whole. */
 export type EntityChange = {
   [Type in EntityType]: {
     entity_type: Type;
     entity_id: string;
     field_values: Partial<FieldsByEntityType[Type]>;
+    /** Only on a unit. It changes the history and not the row. */
+    corrected_periods?: PeriodCorrection[];
   };
 }[EntityType];
 

@@ -1,10 +1,11 @@
+import { toVehicles } from '../check-in/check-in-schema';
 import { toCheckInInput } from '../check-in/form-input';
 import { readStrength } from '../check-in/form-updates';
 import { createFormValues, type CheckInFormValues } from '../check-in/form-values';
-import type { UnitFields } from '../entities/unit';
+import type { ForceValues, UnitFields } from '../entities/unit';
+import { pickChangedValues } from '../log/logged-fields';
 import { resolveTimestampInput, type TimestampInput } from '../time/timestamp-input';
-import { formatStrength } from './strength';
-import { formatVehicles } from './unit-labels';
+import { hasStrengthValues } from './unit-history';
 import type { UnitEdit, UnitEditInput } from './unit-schemas';
 
 export type CorrectableTime = 'checked_in_at' | 'checked_out_at' | 'strength_since';
@@ -26,15 +27,15 @@ export function createEditFormValues(unit: UnitFields): UnitEditFormValues {
   };
 }
 
-/** Whether `values` differ from `unit` in what the force report counts by the hour. */
+export function pickChangedForceValues(unit: UnitFields, values: CheckInFormValues): Partial<ForceValues> {
+  return pickChangedValues<ForceValues>(unit, {
+    ...readStrength(values.strength),
+    vehicles: toVehicles(values.vehicles),
+  });
+}
+
 export function hasForceChange(unit: UnitFields, values: CheckInFormValues): boolean {
-  const vehicles = values.vehicles
-    .filter(({ type, plate }) => type || plate)
-    .map((vehicle) => ({ ...vehicle, is_trailer: false }));
-  return (
-    formatStrength(readStrength(values.strength)) !== formatStrength(unit) ||
-    formatVehicles(vehicles) !== formatVehicles(unit.vehicles)
-  );
+  return hasStrengthValues(pickChangedForceValues(unit, values));
 }
 
 /** The input of `updateUnit`. Throws `invalid_input` with the fields by form path. */

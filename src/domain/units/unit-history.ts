@@ -1,4 +1,5 @@
-import type { PresentStatus, Strength, UnitFields, Vehicle } from '../entities/unit';
+import type { ForceValues, PresentStatus, Strength, UnitFields, Vehicle } from '../entities/unit';
+import type { PeriodCorrection } from '../log/log-entry';
 import { getLaterTimestamp, type Timestamp } from '../time/timestamp';
 
 /** Its entry reverts the preceding change of each entity that it lists. */
@@ -6,10 +7,20 @@ export const UNDO_EVENT_TYPE = 'change_undone';
 /** Its entry replaces the current period, where every other entry starts a new one. */
 export const CORRECTION_EVENT_TYPE = 'unit_corrected';
 
+export interface SplitRecord {
+  parentId: string;
+  childId: string;
+  /** What the split left with the parent, without later corrections. */
+  remainder: ForceValues;
+}
+
 /** What one log entry changed on one unit. */
 export interface UnitChange {
   eventType: string;
   fieldValues: Partial<UnitFields>;
+  correctedPeriods?: PeriodCorrection[];
+  /** Set for both units of a split. */
+  split?: SplitRecord;
 }
 
 export interface Period {
@@ -26,6 +37,8 @@ export interface StatusPeriod extends Period {
 export interface StrengthPeriod extends Period {
   strength: Strength;
   vehicles: Vehicle[];
+  /** The split that started the period. */
+  split?: SplitRecord;
 }
 
 /** Each list covers the stay in order, with no gap or overlap. Both are empty for a voided unit. */
@@ -74,15 +87,23 @@ function applyStatusChange(periods: StatusPeriod[], unit: UnitFields, change: Un
   });
 }
 
+export function applyPeriodCorrection(periods: StrengthPeriod[], correction: PeriodCorrection): void {
+  const period = periods[correction.period_index];
+  if (!period) return;
+  const { vehicles = period.vehicles, ...strength } = correction.field_values;
+  periods[correction.period_index] = { ...period, strength: { ...period.strength, ...strength }, vehicles };
+}
+
 function applyStrengthChange(periods: StrengthPeriod[], unit: UnitFields, change: UnitChange): void {
   if (!hasStrengthValues(change.fieldValues) && !change.fieldValues.strength_since) return;
-  if (change.eventType === CORRECTION_EVENT_TYPE) periods.pop();
+  const replacedPeriod = change.eventType === CORRECTION_EVENT_TYPE ? periods.pop() : undefined;
   const { leaders, subleaders, crew, vehicles } = unit;
   startPeriod(periods, {
     start: unit.strength_since,
     end: null,
     strength: { leaders, subleaders, crew },
     vehicles,
+    split: change.fieldValues.strength_since ? change.split : replacedPeriod?.split,
   });
 }
 
@@ -107,8 +128,8 @@ function fitPeriodsToStay<Item extends Period>(periods: readonly Item[], unit: U
   return nonEmptyPeriods.length > 0 ? nonEmptyPeriods : fittedPeriods.slice(-1);
 }
 
-/** Derives a unit's periods from its logged `changes`, given in `seq` order. */
-export function buildUnitHistory(changes: readonly UnitChange[]): UnitHistory {
+/** The periods as logged: without an `end`, not fitted to the stay, and also for a voided unit. */
+export function replayUnitChanges(changes: readonly UnitChange[]): UnitHistory {
   const unit = {} as UnitFields;
   const statusPeriods: StatusPeriod[] = [];
   const strengthPeriods: StrengthPeriod[] = [];
@@ -118,7 +139,15 @@ export function buildUnitHistory(changes: readonly UnitChange[]): UnitHistory {
     if (unit.status !== 'checked_out') lastRestUntil = unit.rest_until ?? null;
     applyStatusChange(statusPeriods, unit, change);
     applyStrengthChange(strengthPeriods, unit, change);
+    for (const correction of change.correctedPeriods ?? [])
+      applyPeriodCorrection(strengthPeriods, correction);
   }
+  return { unit, lastRestUntil, statusPeriods, strengthPeriods };
+}
+
+/** Derives a unit's periods from its logged `changes`, given in `seq` order. */
+export function buildUnitHistory(changes: readonly UnitChange[]): UnitHistory {
+  const { unit, lastRestUntil, statusPeriods, strengthPeriods } = replayUnitChanges(changes);
   // `unit_number` is missing if the entry that created the unit was undone, or removed from the file.
   if (!unit.unit_number || unit.voided_at)
     return { unit, lastRestUntil, statusPeriods: [], strengthPeriods: [] };

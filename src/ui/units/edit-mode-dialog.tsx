@@ -1,23 +1,39 @@
 import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
+import { listPeriodCorrections } from '../../core/units/period-corrections';
+import type { ForceValues, Unit } from '../../domain/entities/unit';
 import type { UnitEditFormValues } from '../../domain/units/edit-form';
 import { commonMessages } from '../../i18n/common-messages';
 import { unitDetailMessages } from '../../i18n/unit-detail-messages';
-import { useMessages } from '../application';
-import { Button, Dialog, FormSegmented } from '../components';
+import { useCoreQuery, useLanguage, useMessages } from '../application';
+import { Banner, Button, Dialog, FormSegmented } from '../components';
 import { FormTimestampField } from '../time/timestamp-field';
 
 interface EditModeDialogProps {
+  unit: Unit;
+  changedValues: Partial<ForceValues>;
   control: Control<UnitEditFormValues>;
   onSave: () => void;
   onClose: () => void;
 }
 
 /** The answer decides the person-hours in the force report, so it is asked on saving, where it cannot be overlooked. */
-export function EditModeDialog({ control, onSave, onClose }: EditModeDialogProps): ReactNode {
+export function EditModeDialog({
+  unit,
+  changedValues,
+  control,
+  onSave,
+  onClose,
+}: EditModeDialogProps): ReactNode {
   const messages = useMessages(unitDetailMessages);
   const { save } = useMessages(commonMessages);
   const mode = useWatch({ control, name: 'mode' });
+  const language = useLanguage();
+  const { data: corrections } = useCoreQuery(
+    ['period-corrections', unit.id, changedValues],
+    ['units'],
+    (reader) => listPeriodCorrections(reader, unit, changedValues, language),
+  );
   return (
     <Dialog
       title={messages.editMode}
@@ -32,6 +48,10 @@ export function EditModeDialog({ control, onSave, onClose }: EditModeDialogProps
         hint={messages.editModeHints[mode]}
         options={Object.entries(messages.editModes).map(([value, label]) => ({ value, label }))}
       />
+      {mode === 'correction' &&
+        corrections?.map(({ text }, index) => (
+          <Banner key={index} title={messages.alsoCorrected} message={text} />
+        ))}
       {mode === 'change' && (
         <FormTimestampField control={control} name="occurred_at" label={messages.changeTime} />
       )}

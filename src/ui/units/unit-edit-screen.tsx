@@ -7,6 +7,7 @@ import { toAppError } from '../../domain/errors/app-error';
 import {
   createEditFormValues,
   hasForceChange,
+  pickChangedForceValues,
   toUnitEditInput,
   type UnitEditFormValues,
 } from '../../domain/units/edit-form';
@@ -67,6 +68,8 @@ function UnitEditForm({ title, detail }: { title: string; detail: UnitDetail }):
       <TimeCorrectionFields control={form.control} detail={detail} />
       {isModeDialogOpen && (
         <EditModeDialog
+          unit={unit}
+          changedValues={pickChangedForceValues(unit, form.getValues())}
           control={form.control}
           onSave={() => form.submit('mode')}
           onClose={() => setIsModeDialogOpen(false)}
