@@ -1,5 +1,6 @@
 import { MAX_VEHICLE_COUNT } from '../check-in/check-in-schema';
 import type { VehicleFormValues } from '../check-in/form-values';
+import { CSV_LINE_BREAK_MARKER } from '../exports/export-kind';
 import { createFieldError, parseInput } from '../input/parse-input';
 import { DASH_PATTERN, UNKNOWN_PATTERN } from '../input/placeholders';
 import { resolveTimestampInput } from '../time/timestamp-input';
@@ -7,7 +8,7 @@ import { HOUR_MS, toTimestamp } from '../time/timestamp';
 import { RANKS } from '../check-in/parse-strength';
 import { parseVehicleTypes } from '../vehicles/parse-vehicle-types';
 import { splitList, splitPlates, zipVehicles } from '../vehicles/split-vehicle-row';
-import { findVehiclePresets } from '../vehicles/vehicle-presets';
+import { findVehiclePresets, isTrailerType } from '../vehicles/vehicle-presets';
 import { announcementSchema, type Announcement } from './announcement-schema';
 import { matchHeader, type ColumnField } from './column-fields';
 import type { ColumnMapping } from './detect-columns';
@@ -34,7 +35,7 @@ function collectValues(
   const values: RowValues = {};
   const noteLines: string[] = [];
   mapping.forEach((field, index) => {
-    const text = cells[index]?.replace(TEXT_MARKER_PATTERN, '');
+    const text = cells[index]?.replace(TEXT_MARKER_PATTERN, '').replaceAll(CSV_LINE_BREAK_MARKER, '\n');
     const header = headerCells[index];
     if (!field || !text || isPlaceholder(field, text)) return;
     if (isDittoMark(text)) throw createFieldError(field, 'import_ditto_unresolved');
@@ -55,21 +56,26 @@ function splitTypes(text: string, plateCount: number): string[] {
   return isList ? types : parseVehicleTypes(text);
 }
 
-function parseQuantity(text: string): number {
+function parseQuantity(text: string, min: number): number {
   const digits = text.normalize('NFKC').replace(/ ?([x×]|stk\.?|stück)$/i, '');
   if (!INTEGER_PATTERN.test(digits)) throw createFieldError('quantity', 'integer_required');
   const quantity = parseInt(digits, 10);
-  if (quantity < 1 || quantity > MAX_VEHICLE_COUNT)
-    throw createFieldError('quantity', 'number_out_of_range', { min: 1, max: MAX_VEHICLE_COUNT });
+  if (quantity < min || quantity > MAX_VEHICLE_COUNT)
+    throw createFieldError('quantity', 'number_out_of_range', { min, max: MAX_VEHICLE_COUNT });
   return quantity;
 }
 
-/** A quantity repeats the row's only type. Beside one vehicle's plate or callsign it may count persons instead. */
+/**
+ * A quantity repeats the row's only type, or counts its listed vehicles, with or without the trailers. Beside one
+ * vehicle's plate or callsign it may count persons instead.
+ */
 function listRowVehicles(values: RowValues): VehicleFormValues[] {
   const plates = splitPlates(values.plate ?? '');
   const types = splitTypes(values.vehicle ?? '', plates.length);
-  const quantity = parseQuantity(values.quantity ?? '1');
-  if (quantity === 1 || quantity === types.length) return zipVehicles(types, plates);
+  const vehicles = zipVehicles(types, plates);
+  const motorVehicleCount = vehicles.filter(({ type }) => !isTrailerType(type)).length;
+  const quantity = parseQuantity(values.quantity ?? '1', Math.min(motorVehicleCount, 1));
+  if (quantity === 1 || (quantity >= motorVehicleCount && quantity <= types.length)) return vehicles;
   const mayCountPersons =
     plates.length > 0
       ? plates.length !== quantity

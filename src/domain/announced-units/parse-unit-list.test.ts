@@ -42,6 +42,8 @@ test.each([
     toCsv([HEADER, ...ROWS], { delimiter }),
   ]),
   ['a byte order mark', `\ufeff${CLEAN_CSV}`],
+  ['UTF-16LE', Buffer.from(`\ufeff${CLEAN_CSV}`, 'utf16le')],
+  ['UTF-16BE', Buffer.from(`\ufeff${CLEAN_CSV}`, 'utf16le').swap16()],
   ['titles', `sep=;\nKräfte, Stand 14.03., 12 Uhr\nOrganisation;Landkreis\n\n${CLEAN_CSV}`],
   ['empty rows', toCsv([[], HEADER, ['', '', ''], ROWS[0], [' '], ROWS[1], []])],
   ['upper case headers', toCsv([HEADER.map((cell) => cell.toUpperCase()), ...ROWS])],
@@ -128,7 +130,7 @@ function buildOversizedWorkbook() {
 
 test.each([
   ['import_not_utf8', 'a.csv', Buffer.from(CLEAN_CSV, 'latin1')],
-  ['import_not_utf8', 'a.txt', Buffer.from(`\ufeff${CLEAN_CSV}`, 'utf16le')],
+  ['import_not_utf8', 'a.txt', Buffer.from(CLEAN_CSV, 'utf16le')],
   ['import_quote_unclosed', 'a.csv', Buffer.from('Callsign,Notes\nA,"open\nB,x')],
   ['import_empty', 'a.csv', Buffer.from(toCsv([HEADER]))],
   ['import_format_unsupported', 'a.xls', Buffer.of(0xd0, 0xcf)],

@@ -3,7 +3,7 @@ import { scaleStepProgress, type ProgressOptions } from '../progress';
 import type { Announcement } from './announcement-schema';
 import { enforceImportLimit } from './import-limits';
 import { createSheet, parseSheet, type RowError, type RowResult, type Sheet } from './parse-sheet';
-import { decodeUtf8, readDelimitedText } from './read-delimited-text';
+import { decodeText, readDelimitedText } from './read-delimited-text';
 import { readWorkbook } from './read-workbook';
 
 export interface ParsedSheet extends Sheet {
@@ -27,7 +27,7 @@ async function readSheets(bytes: Uint8Array, fileName: string): Promise<Sheet[]>
   if (/\.(xlsb?|ods|numbers|pdf|docx?|jpe?g|png|zip|brm)$/i.test(fileName)) {
     throw new AppError('import_format_unsupported', 'Unsupported file type; expected CSV or XLSX');
   }
-  if (!/\.xls[xm]$/i.test(fileName)) return [createSheet('', readDelimitedText(decodeUtf8(bytes)))];
+  if (!/\.xls[xm]$/i.test(fileName)) return [createSheet('', readDelimitedText(decodeText(bytes)))];
   return (await readWorkbook(bytes)).map(({ name, rows }) => createSheet(name, rows));
 }
 

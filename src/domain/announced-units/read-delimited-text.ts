@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { decode } from 'whatwg-encoding';
 import { AppError } from '../errors/app-error';
 import { HEADER_SEARCH_ROW_COUNT, scoreHeaderRow, type Rows } from './detect-columns';
 
@@ -39,10 +40,10 @@ export function readDelimitedText(text: string): Rows {
   throw new AppError('import_quote_unclosed', `Malformed quotes in row=${row}`, { parameters: { row } });
 }
 
-export function decodeUtf8(bytes: Uint8Array): string {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch (cause) {
-    throw new AppError('import_not_utf8', 'File is not valid UTF-8; save it as CSV UTF-8 or XLSX', { cause });
-  }
+/** Reads UTF-8, and UTF-16 with a byte order mark, as Excel and the CSV export write it. */
+export function decodeText(bytes: Uint8Array): string {
+  const text = decode(bytes, 'UTF-8');
+  if (text.includes('\ufffd'))
+    throw new AppError('import_not_utf8', 'File is not valid UTF-8 or UTF-16; save it as CSV UTF-8 or XLSX');
+  return text;
 }

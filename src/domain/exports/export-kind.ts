@@ -23,3 +23,6 @@ export function getFileExtension(kind: ExportKind): keyof typeof MIME_TYPE_BY_EX
 export function getMimeType(kind: ExportKind): string {
   return MIME_TYPE_BY_EXTENSION[getFileExtension(kind)];
 }
+
+/** Stands for a line break in an exported CSV cell. */
+export const CSV_LINE_BREAK_MARKER = ' ¶ ';

@@ -71,7 +71,7 @@ test('the units CSV is UTF-16LE with tabs and whole minutes', async () => {
   ]);
 });
 
-test.each(['de', 'en'])('the cells of the units CSV in %s import as announced units', async (language) => {
+test.each(['de', 'en'])('the units CSV in %s imports as announced units', async (language) => {
   const environment = await createTestDeployment();
   const details = {
     callsign: '1/44',
@@ -79,20 +79,22 @@ test.each(['de', 'en'])('the cells of the units CSV in %s import as announced un
     formation: 'Zug 1',
     contact_name: 'Ayşe Müller',
     contact_phone: '+49 171 3920012',
-    notes: 'Winch defective',
+    notes: 'Winch defective\nNeeds diesel',
   };
   const [firstVehicle, ...otherVehicles] = [
     { type: 'Unimog Eigenbau', plate: '' },
     { type: 'LF 20', plate: 'AW-FW 12' },
+    { type: 'Anh NEA', plate: '', is_trailer: true },
   ];
   await environment.checkInTestUnit({
     ...details,
     vehicle: firstVehicle.type,
     additional_vehicles: otherVehicles,
   });
+  await environment.checkInTestUnit({ callsign: 'On foot' });
   const { bytes } = await exportFile(environment, 'units_csv', { language });
 
-  const { units, errors } = await parseUnitList(Buffer.from(bytes.toString('utf16le')), 'units.csv');
+  const { units, errors } = await parseUnitList(bytes, 'units.csv');
 
   expect(errors).toEqual([]);
   expect(units).toMatchObject([
@@ -101,6 +103,7 @@ test.each(['de', 'en'])('the cells of the units CSV in %s import as announced un
       vehicles: [firstVehicle, ...otherVehicles],
       strength: { leaders: 0, subleaders: 1, crew: 8 },
     },
+    { callsign: 'On foot', vehicles: [] },
   ]);
 });
 

@@ -1,5 +1,6 @@
 import { Buffer } from 'buffer';
 import Papa from 'papaparse';
+import { CSV_LINE_BREAK_MARKER } from '../../domain/exports/export-kind';
 
 // Excel splits a UTF-8 file at the list separator of its locale, which is ";" in German and "," in English. It splits
 // a UTF-16LE file at tabs in every locale. Numbers must be integers, because the decimal separator differs too.
@@ -18,7 +19,7 @@ const CONVERTIBLE_TEXT_PATTERN = new RegExp(`^(?:${FORMULA}|${CONSTANT}|${NUMBER
 
 /** Some Excel versions end the record at a line break, even within quotes. */
 function replaceLineBreaks(value: CsvValue): CsvValue {
-  return typeof value === 'string' ? value.replace(/\r\n?|\n/g, ' ¶ ') : value;
+  return typeof value === 'string' ? value.replace(/\r\n?|\n/g, CSV_LINE_BREAK_MARKER) : value;
 }
 
 /** Convertible text gets a leading apostrophe. `rows` must not be empty. */
