@@ -83,6 +83,8 @@ test('links and keyboard scans: a newer schema, a second sheet, an exercise and 
   await expect(page.getByText('6 of 7 parts read')).toBeVisible();
   await pasteLink(parts.at(-1));
   await expect(page.getByTestId('entered-strength')).toHaveText('1/8/31/40');
+  await page.getByRole('button', { name: /^More details/ }).click();
+  await page.getByRole('textbox', { name: 'Formation' }).fill('Convoy North');
   await page.getByRole('button', { name: 'Save and next' }).click();
 
   await pasteSheet({ version: 11 });
@@ -92,8 +94,8 @@ test('links and keyboard scans: a newer schema, a second sheet, an exercise and 
   await expect(page.getByRole('dialog')).toContainText('0/1/8/9 → 0/1/5/6');
   await page.getByRole('button', { name: 'Update unit' }).click();
   await expect(page.getByText('#2 LF 20 (XX-FW 113) updated')).toBeVisible();
-  expect(await app.executeRawSql('SELECT crew FROM units ORDER BY unit_number')).toEqual([
-    { crew: 31 },
-    { crew: 5 },
+  expect(await app.executeRawSql('SELECT crew, formation FROM units ORDER BY unit_number')).toEqual([
+    { crew: 31, formation: 'Convoy North' },
+    { crew: 5, formation: 'Convoy North' },
   ]);
 });

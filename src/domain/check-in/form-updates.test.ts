@@ -8,6 +8,7 @@ import {
   addVehicle,
   applyDefaults,
   applySuggestion,
+  inheritConvoy,
   removeVehicle,
   setRankCount,
   setVehicleType,
@@ -142,4 +143,19 @@ test.each([
   ['ABC-Erkunder', false],
 ])('%s is a trailer: %s', (type, expected) => {
   expect(isTrailerType(type)).toBe(expected);
+});
+
+test.each([
+  [{}, 'FF', 'Sinzig'],
+  [{ org_name: 'Feuerwehr' }, 'Feuerwehr', 'Sinzig'],
+  [{ home_station: 'Remagen' }, 'FF', 'Remagen'],
+  [{ org_name: 'THW' }, 'THW', ''],
+  [{ callsign: 'Heros 22/51' }, 'Technisches Hilfswerk', ''],
+])('in a fire service convoy, the sheet %j gives %s and %j', (sheet, org, home_station) => {
+  const convoyValues = createNextConvoyValues({ org: 'FF', home_station: 'Sinzig', formation: 'Zug 1' });
+  expect(inheritConvoy(sheet, convoyValues, ORGANIZATIONS)).toEqual({
+    org,
+    home_station,
+    formation: 'Zug 1',
+  });
 });

@@ -13,6 +13,7 @@ import {
   createFormValues,
   OPTIONAL_FIELDS,
   type CheckInFormValues,
+  type Convoy,
   type FormSource,
   type VehicleFormValues,
 } from './form-values';
@@ -56,14 +57,21 @@ function isSetByUser(values: CheckInFormValues, field: keyof CheckInFormValues['
   return values[field].trim() !== '' && values[field] !== values.defaults[field];
 }
 
-/** "Heros 22/51" after a fire service convoy is not part of it. */
+/** After a fire service convoy, "Heros 22/51" or a unit whose `statedOrg` is THW is not from the same station. */
 function dropForeignInheritance(
   values: CheckInFormValues,
   organizations: readonly Organization[],
+  statedOrg = '',
 ): CheckInFormValues {
   const { inherited, org, callsign, home_station } = values;
   if (inherited?.org !== org) return values;
-  if (!isForeignCallsign(callsign, findOrganization(org, organizations)?.organization.id)) return values;
+  const getOrganizationId = (name: string): string =>
+    findOrganization(name, organizations)?.organization.id ?? name;
+  const organizationId = getOrganizationId(org);
+  const isForeign = statedOrg
+    ? getOrganizationId(statedOrg) !== organizationId
+    : isForeignCallsign(callsign, organizationId);
+  if (!isForeign) return values;
   return {
     ...values,
     inherited: null,
@@ -162,12 +170,22 @@ export function applySuggestion(
   organizations: readonly Organization[],
 ): CheckInFormValues {
   const suggestedValues = createFormValues(suggestion);
-  const nextValues = { ...values };
+  const nextValues = { ...dropForeignInheritance(values, organizations, suggestedValues.org) };
   for (const field of OPTIONAL_FIELDS) nextValues[field] ||= suggestedValues[field];
   for (const field of ['org', 'callsign', 'home_station', 'formation'] as const) {
-    nextValues[field] = suggestedValues[field] || values[field];
+    nextValues[field] = suggestedValues[field] || nextValues[field];
   }
   if (suggestion.vehicles?.length) nextValues.vehicles = suggestedValues.vehicles;
   if (!isSetByUser(values, 'strength')) nextValues.strength = suggestedValues.strength;
   return applyDefaults(nextValues, organizations);
+}
+
+/** The organization, home station and formation of `source`, with those of `convoyValues` where it states none. */
+export function inheritConvoy(
+  source: FormSource,
+  convoyValues: CheckInFormValues,
+  organizations: readonly Organization[],
+): Convoy {
+  const { org, home_station, formation } = applySuggestion(convoyValues, source, organizations);
+  return { org, home_station, formation };
 }

@@ -65,12 +65,11 @@ export function createFormValues(source: FormSource = {}): CheckInFormValues {
   };
 }
 
-/** The form after "Save and next": a convoy shares organization, home station and formation. */
-export function createNextConvoyValues({
-  org,
-  home_station,
-  formation,
-}: CheckInFormValues): CheckInFormValues {
+/** What the units of a convoy share. */
+export type Convoy = Pick<CheckInFormValues, 'org' | 'home_station' | 'formation'>;
+
+/** The form after "Save and next". */
+export function createNextConvoyValues({ org, home_station, formation }: Convoy): CheckInFormValues {
   return {
     ...createFormValues({ org_name: org, home_station, formation }),
     inherited: org ? { org, home_station } : null,

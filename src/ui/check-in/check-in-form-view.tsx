@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
@@ -10,6 +9,7 @@ import { useCommand, useCoreContext, useDeployment, useMessages } from '../appli
 import { Button, FormError, HeaderIndicator, Row, Screen } from '../components';
 import { FormTimestampField } from '../time/timestamp-field';
 import type { CheckInDraft } from './check-in-draft';
+import { openScanner } from './convoy-parameters';
 import { loadSuggestedDraft } from './load-check-in-draft';
 import { OriginNotice } from './origin-notice';
 import { UnitDetailsFields } from './unit-details-fields';
@@ -70,7 +70,7 @@ export function CheckInFormView({ defaultValues, sourceName }: CheckInFormViewPr
       icon={ScanQrCode}
       text={messages.scan}
       label={messages.scan}
-      onPress={() => router.replace('/scan')}
+      onPress={() => openScanner(form.getValues())}
     />
   );
   // The key scrolls back to the top and collapses the details for the next unit of a convoy.

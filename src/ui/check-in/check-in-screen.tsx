@@ -6,6 +6,7 @@ import { QueryScreen } from '../components';
 import { ReadOnlyScreen } from '../shell/read-only-screen';
 import { createCheckInDraft } from './check-in-draft';
 import { CheckInFormView } from './check-in-form-view';
+import { useConvoyValues } from './convoy-parameters';
 import { loadAnnouncedDraft, loadPreviousUnitDraft } from './load-check-in-draft';
 
 type CheckInParameters = {
@@ -19,6 +20,7 @@ export function CheckInScreen(): ReactNode {
   const { title } = useMessages(checkInMessages);
   const { announcedUnitId, previousUnitId, source } = useLocalSearchParams<CheckInParameters>();
   const { deployment, isReadOnly } = useDeployment();
+  const convoyValues = useConvoyValues();
   const unitId = announcedUnitId ?? previousUnitId;
   const loadDraft = announcedUnitId ? loadAnnouncedDraft : loadPreviousUnitDraft;
   const prefillQuery = useCoreQuery(
@@ -32,7 +34,11 @@ export function CheckInScreen(): ReactNode {
   if (isReadOnly) return <ReadOnlyScreen title={title} />;
   if (!unitId)
     return (
-      <CheckInFormView key={source} defaultValues={createCheckInDraft()} sourceName={source ?? 'manual'} />
+      <CheckInFormView
+        key={source}
+        defaultValues={{ ...createCheckInDraft(), ...convoyValues }}
+        sourceName={source ?? 'manual'}
+      />
     );
   return (
     <QueryScreen title={title} query={prefillQuery}>

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { checkInUnit, type CheckInOptions } from '../../core/check-in/check-in-unit';
@@ -27,6 +26,7 @@ import {
   type CheckInDraft,
   type CheckInOrigin,
 } from './check-in-draft';
+import { continueConvoy } from './convoy-parameters';
 import { useDuplicateConfirmation } from './use-duplicate-confirmation';
 
 interface SubmitOptions {
@@ -74,7 +74,7 @@ export function useCheckInForm(defaultValues: CheckInDraft, sourceName: string):
       onUndo: () => voidUnit(context, deploymentId, unit.id),
     });
     if (!hasNextUnit) goBack();
-    else if (sourceName === 'scan') router.replace('/scan');
+    else if (sourceName === 'scan') continueConvoy('/scan', form.getValues());
     else startNextUnit();
   }
 

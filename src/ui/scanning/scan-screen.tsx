@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import type { ReactNode } from 'react';
 import { scanMessages } from '../../i18n/scan-messages';
 import { useDeployment, useMessages } from '../application';
+import { continueConvoy, useConvoyValues } from '../check-in/convoy-parameters';
 import { Badge, Banner, Button, ErrorBanner, ProgressBar, Row, Screen, Text, Tile } from '../components';
 import { ReadOnlyScreen } from '../shell/read-only-screen';
 import { CameraView } from './camera-view';
@@ -39,11 +39,16 @@ export function ScanScreen(): ReactNode {
   const messages = useMessages(scanMessages);
   const { isReadOnly } = useDeployment();
   const { receivedParts, match, ...scanner } = useSheetScanner();
+  const convoyValues = useConvoyValues();
   if (isReadOnly) return <ReadOnlyScreen title={messages.title} />;
   const footer = (
     <>
       <ErrorBanner error={scanner.error} />
-      <Button icon={PenLine} label={messages.enterByHand} onPress={() => router.replace('/check-in')} />
+      <Button
+        icon={PenLine}
+        label={messages.enterByHand}
+        onPress={() => continueConvoy('/check-in', convoyValues)}
+      />
     </>
   );
   return (

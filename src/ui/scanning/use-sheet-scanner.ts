@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 import { saveDraft } from '../../core/drafts/drafts';
+import { listOrganizations } from '../../core/organizations/organization-queries';
 import { findScannedUnit } from '../../core/scanning/find-scanned-unit';
+import { inheritConvoy } from '../../domain/check-in/form-updates';
 import type { Unit } from '../../domain/entities/unit';
 import type { AppError } from '../../domain/errors/app-error';
 import type { EebReport } from '../../domain/scanning/eeb-report';
@@ -9,6 +11,7 @@ import { addScannedText, INITIAL_SCAN_STATE } from '../../domain/scanning/scan-s
 import { getSheetKey, toScannedUnit } from '../../domain/scanning/scanned-unit';
 import { useApplication, useCommand, useCoreContext, useDeployment, useLanguage } from '../application';
 import { createCheckInDraft, getCheckInDraftKey } from '../check-in/check-in-draft';
+import { useConvoyValues } from '../check-in/convoy-parameters';
 
 interface SheetScanner {
   receivedParts: readonly boolean[];
@@ -27,19 +30,22 @@ export function useSheetScanner(): SheetScanner {
   const { lock } = useApplication();
   const language = useLanguage();
   const deploymentId = useDeployment().deployment.id;
+  const convoyValues = useConvoyValues();
   const [scanState, setScanState] = useState(INITIAL_SCAN_STATE);
   const [match, setMatch] = useState<SheetScanner['match']>(null);
   // Several codes of one camera frame arrive before the next render.
   const latestRef = useRef({ scanState, cameraText: '' });
 
   async function prefillForm(report: EebReport): Promise<void> {
-    const draft = createCheckInDraft(toScannedUnit(report), {
+    const unit = toScannedUnit(report);
+    const convoy = inheritConvoy(unit, convoyValues, await listOrganizations(context.database, language));
+    const draft = createCheckInDraft(unit, {
       kind: 'scan',
       sheetKey: getSheetKey(report),
       isExercise: report.is_exercise,
       isTemplate: report.is_template,
     });
-    await saveDraft(context, getCheckInDraftKey(deploymentId, 'scan'), draft);
+    await saveDraft(context, getCheckInDraftKey(deploymentId, 'scan'), { ...draft, ...convoy });
     router.replace('/check-in?source=scan');
   }
 
