@@ -3,6 +3,7 @@ import {
   listIdentityKeys,
   type IdentifyingFields,
 } from '../../domain/announced-units/announced-unit-identity';
+import { listEquivalentKeys } from '../../domain/check-in/callsign-designators';
 import type { AnnouncedUnit } from '../../domain/entities/unit';
 import type { CommandScope } from '../database/run-command';
 import { listOrganizations } from '../organizations/organization-queries';
@@ -24,7 +25,7 @@ export async function findAnnouncement(
     : null;
   if (selectedUnit?.state === 'expected') return selectedUnit;
 
-  const keys = listIdentityKeys(unit);
+  const keys = listIdentityKeys(unit).flatMap(listEquivalentKeys);
   if (keys.length === 0) return undefined;
   const alternatives = keys.map((key) => [`\n${key}\n`]);
   const { items } = await listExpectedUnits(transaction, deploymentId, {

@@ -4,6 +4,7 @@ import {
   type IdentifyingFields,
 } from '../../domain/announced-units/announced-unit-identity';
 import type { Announcement } from '../../domain/announced-units/announcement-schema';
+import { listEquivalentKeys } from '../../domain/check-in/callsign-designators';
 import type { Language } from '../../domain/language';
 import { createTimeSlicer } from '../../domain/progress';
 import type { DatabaseReader } from '../database/schema';
@@ -45,6 +46,7 @@ export async function findKnownUnits(
   const organizations = await listOrganizations(reader, language);
   for (const announcement of announcements) {
     const knownUnit = listIdentityKeys(announcement)
+      .flatMap(listEquivalentKeys)
       .flatMap((key) => unitsByKey.get(key) ?? [])
       .find((unit) => isSameUnit(unit, { ...announcement, org_name: announcement.org }, organizations));
     if (knownUnit) stateByAnnouncement.set(announcement, knownUnit.state);

@@ -1,3 +1,4 @@
+import { listEquivalentKeys } from '../../domain/check-in/callsign-designators';
 import { listDuplicateKeys } from '../../domain/check-in/duplicate-keys';
 import type { Unit } from '../../domain/entities/unit';
 import { AppError } from '../../domain/errors/app-error';
@@ -11,7 +12,7 @@ export async function findDuplicateUnit(
   reader: DatabaseReader,
   unit: Pick<Unit, 'id' | 'deployment_id' | 'org_id' | 'callsign' | 'vehicles'>,
 ): Promise<Unit | null> {
-  const keys = listDuplicateKeys(unit);
+  const keys = listDuplicateKeys(unit).flatMap(listEquivalentKeys);
   if (keys.length === 0) return null;
   const match = await reader
     .selectFrom('unit_keys')

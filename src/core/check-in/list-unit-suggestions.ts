@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { listEquivalentKeys } from '../../domain/check-in/callsign-designators';
 import { listDuplicateKeys } from '../../domain/check-in/duplicate-keys';
 import {
   listQueryAlternatives,
@@ -41,7 +42,10 @@ async function listEarlierSuggestions(
     .execute();
   const candidates = rows.map(toUnit).map((unit) => {
     const suggestion = toUnitSuggestion(unit, 'earlier');
-    return { suggestion, keys: listDuplicateKeys({ ...suggestion, org_id: unit.org_id }) };
+    return {
+      suggestion,
+      keys: listDuplicateKeys({ ...suggestion, org_id: unit.org_id }).flatMap(listEquivalentKeys),
+    };
   });
   const presentKeys = await reader
     .selectFrom('unit_keys')

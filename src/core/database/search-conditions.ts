@@ -12,7 +12,7 @@ function buildTermCondition(term: string): Condition {
   return sql`instr(search_text, ${term})`;
 }
 
-export function buildAllTermsCondition(terms: readonly string[]): Condition {
+function buildAllTermsCondition(terms: readonly string[]): Condition {
   return joinConditions(terms.map(buildTermCondition), 'AND');
 }
 

@@ -1,10 +1,11 @@
 import { sql, type RawBuilder } from 'kysely';
+import { expandDesignatorTerms } from '../../domain/check-in/callsign-designators';
 import { AppError } from '../../domain/errors/app-error';
 import { splitSearchTerms } from '../../domain/input/text';
 import type { LogEntryKind } from '../../domain/log/log-entry';
 import type { EntryWriter, LogEntry } from '../../domain/logbook/readable-entry';
 import type { DatabaseReader } from '../database/schema';
-import { buildAllTermsCondition } from '../database/search-conditions';
+import { buildSpellingsCondition } from '../database/search-conditions';
 import { selectStoredEntries, type StoredEntry } from '../hash-chain/stored-entries';
 import { toLogEntry } from './to-log-entry';
 
@@ -38,7 +39,10 @@ async function listMatchingSeqs(
     sql`SELECT seq FROM ${sql.table(table)} WHERE deployment_id = ${deploymentId} AND seq < ${beforeSeq} AND (${condition})`;
   const selections = [
     terms.length > 0 &&
-      selectSeqs('log_search', sql`+seq = ${entryNumber} OR ${buildAllTermsCondition(terms)}`),
+      selectSeqs(
+        'log_search',
+        sql`+seq = ${entryNumber} OR ${buildSpellingsCondition(expandDesignatorTerms(terms))}`,
+      ),
     !!filter.kind && selectSeqs('log_entries', sql`kind = ${filter.kind}`),
     !!filter.writerNumber && selectSeqs('log_entries', sql`writer_number = ${filter.writerNumber}`),
   ].filter((selection) => selection !== false);

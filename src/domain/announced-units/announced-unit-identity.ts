@@ -1,3 +1,4 @@
+import { listEquivalentKeys } from '../check-in/callsign-designators';
 import { listDuplicateKeys, toPlateKey, toUnprefixedCallsignKey } from '../check-in/duplicate-keys';
 import type { AnnouncedUnitFields } from '../entities/unit';
 import { toCompactKey } from '../input/text';
@@ -15,7 +16,7 @@ function listPlateKeys({ vehicles }: Pick<IdentifyingFields, 'vehicles'>): strin
   return vehicles.flatMap(({ plate }) => toPlateKey(plate) ?? []);
 }
 
-/** Two records can describe the same unit only if they share one of these keys. */
+/** Two records can describe the same unit only if one of these keys is equivalent in both. */
 export function listIdentityKeys(unit: Omit<IdentifyingFields, 'org_name'>): string[] {
   return listPlateKeys(unit).concat(toUnprefixedCallsignKey(unit.callsign ?? '') ?? []);
 }
@@ -32,6 +33,6 @@ export function isSameUnit(
     const org_id = findOrganization(name, organizations)?.organization.id ?? toCompactKey(name);
     return listDuplicateKeys({ ...unit, org_id });
   }
-  const secondKeys = listKeys(second);
+  const secondKeys = listKeys(second).flatMap(listEquivalentKeys);
   return listKeys(first).some((key) => secondKeys.includes(key));
 }

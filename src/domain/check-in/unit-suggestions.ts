@@ -2,6 +2,7 @@ import type { AnnouncedUnitFields } from '../entities/unit';
 import { MAX_SHORT_TEXT_LENGTH } from '../input/field-schemas';
 import { foldText, splitSearchTerms, toCompactKey } from '../input/text';
 import { ANONYMISED_PLACEHOLDER } from '../log/log-entry';
+import { listDesignatorSpellings, listEquivalentKeys } from './callsign-designators';
 import { toCallsignKey } from './callsign-key';
 import { toPlateKey, toUnprefixedCallsignKey } from './duplicate-keys';
 
@@ -66,7 +67,10 @@ export function buildSuggestionSearchText(unit: SuggestedFields): string {
 export function listQueryAlternatives(query: string): string[][] {
   const compactKey = toCompactKey(query);
   if (compactKey.length < MIN_QUERY_LENGTH || query.length > MAX_SHORT_TEXT_LENGTH) return [];
-  return [splitSearchTerms(query), [compactKey], [toCallsignKey(query) ?? compactKey]];
+  const callsignKey = toCallsignKey(query) ?? compactKey;
+  const spellings = /^[a-z]+ \d+$/.test(callsignKey) ? listDesignatorSpellings(callsignKey) : [];
+  const callsignTerms = spellings.length > 0 ? spellings : listEquivalentKeys(callsignKey);
+  return [splitSearchTerms(query), [compactKey], ...callsignTerms.map((term) => [term])];
 }
 
 /** The first `limit` suggestions that match a typed callsign, plate or home station. */

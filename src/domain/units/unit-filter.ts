@@ -1,3 +1,4 @@
+import { expandDesignatorTerms } from '../check-in/callsign-designators';
 import { toCallsignKey } from '../check-in/callsign-key';
 import { toPlateKey } from '../check-in/duplicate-keys';
 import { splitSearchTerms } from '../input/text';
@@ -35,9 +36,10 @@ export interface UnitFilter {
  * matches as a plate or callsign with other separators, and `#12` matches that unit number only.
  */
 export function listTermSpellings(query: string): string[][] {
-  return splitSearchTerms(query).map((term) => {
+  return expandDesignatorTerms(splitSearchTerms(query)).map((spellings) => {
+    const [term] = spellings;
     if (/^#\d+$/.test(term)) return [`${term}\n`];
-    if (!/[^\p{L}\p{N}]/u.test(term)) return [term];
-    return [term, toPlateKey(term), toCallsignKey(term)].filter((spelling) => spelling !== null);
+    if (!/[^\p{L}\p{N}]/u.test(term)) return spellings;
+    return [...spellings, toPlateKey(term), toCallsignKey(term)].filter((spelling) => spelling !== null);
   });
 }
