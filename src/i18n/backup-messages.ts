@@ -7,7 +7,7 @@ export const backupMessages = defineMessages({
     noBackup: 'No backup yet',
     age: (duration: string) => `${duration} ago`,
     ageSummary: (duration: string) => `Last backup created ${duration} ago`,
-    days: (dayCount: number) => `${dayCount} days`,
+    days: (dayCount: number) => `${dayCount}\u00a0days`,
     explanation:
       'One encrypted file with all deployments, profiles and settings. Keep it on another device, so that work can go on there if this one fails.',
     create: 'Create backup',
@@ -17,7 +17,7 @@ export const backupMessages = defineMessages({
       'A logbook fails the verification. The backup keeps all readable data and states the break. Do not delete earlier backups.',
     password: 'Password',
     passwordHint: (minLength: number) =>
-      `At least ${minLength} characters. Without it, the file cannot be opened.`,
+      `At least ${minLength}\u00a0characters. Without it, the file cannot be opened.`,
     confirmation: 'Repeat password',
     showPassword: 'Show characters',
     hidePassword: 'Hide characters',
@@ -28,7 +28,7 @@ export const backupMessages = defineMessages({
     noBackup: 'Noch keine Sicherung',
     age: (duration) => `vor ${duration}`,
     ageSummary: (duration) => `Letzte Sicherung vor ${duration} erstellt`,
-    days: (dayCount) => `${dayCount} Tagen`,
+    days: (dayCount) => `${dayCount}\u00a0Tagen`,
     explanation:
       'Eine verschlüsselte Datei mit allen Einsätzen, Profilen und Einstellungen. Auf einem anderen Gerät ablegen, damit es dort weitergeht, wenn dieses ausfällt.',
     create: 'Sicherung erstellen',
@@ -38,7 +38,7 @@ export const backupMessages = defineMessages({
       'Ein Tagebuch besteht die Prüfung nicht. Die Sicherung enthält alle lesbaren Daten und vermerkt den Bruch. Frühere Sicherungen nicht löschen.',
     password: 'Passwort',
     passwordHint: (minLength) =>
-      `Mindestens ${minLength} Zeichen. Ohne das Passwort lässt sich die Datei nicht öffnen.`,
+      `Mindestens ${minLength}\u00a0Zeichen. Ohne das Passwort lässt sich die Datei nicht öffnen.`,
     confirmation: 'Passwort wiederholen',
     showPassword: 'Zeichen anzeigen',
     hidePassword: 'Zeichen verbergen',

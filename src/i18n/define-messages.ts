@@ -1,3 +1,4 @@
+import { formatQuantity } from '../domain/format-quantity';
 import type { Language } from '../domain/language';
 
 export type Catalog<Messages> = Readonly<Record<Language, Messages>>;
@@ -12,5 +13,5 @@ export function defineMessages<Messages>(catalog: {
 
 /** German and English share one plural rule, and Hermes has no `Intl.PluralRules`. */
 export function formatCount(count: number, singular: string, plural: string): string {
-  return `${count} ${count === 1 ? singular : plural}`;
+  return formatQuantity(count, count === 1 ? singular : plural);
 }

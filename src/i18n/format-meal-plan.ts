@@ -1,5 +1,6 @@
 import { formatDecimal } from '../domain/decimal';
 import type { MealItem, MealPlanFields } from '../domain/entities/meal-plan';
+import { formatQuantity } from '../domain/format-quantity';
 import { joinTextParts } from '../domain/join-text-parts';
 import type { Language } from '../domain/language';
 import { getDisplayQuantity } from '../domain/meals/meal-quantities';
@@ -9,7 +10,10 @@ type HeadCount = Pick<MealPlanFields, 'persons' | 'vegetarian_count' | 'vegan_co
 
 /** Examples: `8.8 kg`, `110 pcs`. */
 export function formatMealQuantity(item: MealItem, language: Language): string {
-  return `${formatDecimal(getDisplayQuantity(item), language)} ${mealMessages[language].units[item.display_unit]}`;
+  const { units, singlePiece } = mealMessages[language];
+  const quantity = formatDecimal(getDisplayQuantity(item), language);
+  const isSinglePiece = item.display_unit === 'piece' && quantity === '1';
+  return formatQuantity(quantity, isSinglePiece ? singlePiece : units[item.display_unit]);
 }
 
 /** Example: `100 persons (8 vegetarian, 2 vegan)`. */

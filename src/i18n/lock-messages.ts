@@ -25,7 +25,7 @@ export const lockMessages = defineMessages({
     newPin: {
       title: 'New PIN',
       choose: 'Choose a PIN',
-      hint: (minLength: number) => `At least ${minLength} digits. Without it, the data cannot be read.`,
+      hint: (minLength: number) => `At least ${minLength}\u00a0digits. Without it, the data cannot be read.`,
       repeat: 'Repeat the PIN',
       repeatHint: 'Everyone who uses this device needs it.',
       mismatch: 'The two PINs differed. Please start again.',
@@ -78,7 +78,7 @@ export const lockMessages = defineMessages({
     newPin: {
       title: 'Neue PIN',
       choose: 'PIN festlegen',
-      hint: (minLength) => `Mindestens ${minLength} Ziffern. Ohne sie sind die Daten nicht lesbar.`,
+      hint: (minLength) => `Mindestens ${minLength}\u00a0Ziffern. Ohne sie sind die Daten nicht lesbar.`,
       repeat: 'PIN wiederholen',
       repeatHint: 'Alle, die dieses Gerät nutzen, brauchen sie.',
       mismatch: 'Die beiden PINs waren verschieden. Bitte neu beginnen.',

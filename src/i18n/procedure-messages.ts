@@ -10,7 +10,7 @@ export const procedureDocument = defineMessages<(settings: Settings, version: st
         heading: 'Purpose and scope',
         paragraphs: [
           `This document describes how version ${version} of the app records, protects and exports the logbook and the force verification report of a staging area. The app is unofficial and tied to no relief agency. It works offline, and one device holds a deployment at a time.`,
-          `On this device the app locks after ${settings.idle_min} min without input, a situation report is due every ${settings.report_interval_min} min, and a unit is overdue for relief after ${settings.deploy_warn_min} min deployed.`,
+          `On this device the app locks after ${settings.idle_min}\u00a0min without input, a situation report is due every ${settings.report_interval_min}\u00a0min, and a unit is overdue for relief after ${settings.deploy_warn_min}\u00a0min deployed.`,
         ],
       },
       {
@@ -65,7 +65,7 @@ export const procedureDocument = defineMessages<(settings: Settings, version: st
         heading: 'Zweck und Geltungsbereich',
         paragraphs: [
           `Dieses Dokument beschreibt, wie Version ${version} der App Einsatztagebuch und Kräftenachweis eines Bereitstellungsraums erfasst, schützt und ausgibt. Die App ist inoffiziell und an keine Hilfsorganisation gebunden. Sie arbeitet offline; ein Einsatz wird jeweils auf einem Gerät geführt.`,
-          `Auf diesem Gerät sperrt die App nach ${settings.idle_min} min ohne Eingabe, eine Lagemeldung ist alle ${settings.report_interval_min} min fällig, und die Ablösung einer Einheit ist nach ${settings.deploy_warn_min} min im Einsatz überfällig.`,
+          `Auf diesem Gerät sperrt die App nach ${settings.idle_min}\u00a0min ohne Eingabe, eine Lagemeldung ist alle ${settings.report_interval_min}\u00a0min fällig, und die Ablösung einer Einheit ist nach ${settings.deploy_warn_min}\u00a0min im Einsatz überfällig.`,
         ],
       },
       {

@@ -10,7 +10,8 @@ export const scanMessages = defineMessages({
     linkPlaceholder: 'Paste or scan here',
     readLink: 'Read',
     enterByHand: 'Enter by hand',
-    progress: (receivedCount: number, partCount: number) => `${receivedCount} of ${partCount} parts read`,
+    progress: (receivedCount: number, partCount: number) =>
+      `${receivedCount} of ${partCount}\u00a0parts read`,
     exerciseTitle: 'Exercise sheet',
     exerciseWarning: 'This deployment is real. Check the unit’s details.',
     templateTitle: 'Template',
@@ -34,7 +35,7 @@ export const scanMessages = defineMessages({
     linkPlaceholder: 'Hier einfügen oder scannen',
     readLink: 'Lesen',
     enterByHand: 'Von Hand erfassen',
-    progress: (receivedCount, partCount) => `${receivedCount} von ${partCount} Teilen gelesen`,
+    progress: (receivedCount, partCount) => `${receivedCount} von ${partCount}\u00a0Teilen gelesen`,
     exerciseTitle: 'Übungsbogen',
     exerciseWarning: 'Dies ist ein echter Einsatz. Bitte die Angaben prüfen.',
     templateTitle: 'Vorlage',

@@ -40,7 +40,7 @@ export const shareMessages = defineMessages({
     stationPinHint: 'At least 4 digits. Do not use the app’s PIN.',
     kiosk: 'Kiosk mode',
     kioskDescription: (idleMinutes: number) =>
-      `After ${idleMinutes} min without input, show only the dashboard and keep serving. Otherwise the app locks and the server pauses.`,
+      `After ${idleMinutes}\u00a0min without input, show only the dashboard and keep serving. Otherwise the app locks and the server pauses.`,
     rotateTokens: 'New QR codes',
     rotateTokensDescription: 'Makes all earlier links invalid.',
     rotateTokensQuestion:
@@ -98,7 +98,7 @@ export const shareMessages = defineMessages({
     stationPinHint: 'Mindestens 4 Ziffern. Nicht die PIN der App verwenden.',
     kiosk: 'Kioskmodus',
     kioskDescription: (idleMinutes) =>
-      `Nach ${idleMinutes} min ohne Eingabe nur die Übersicht zeigen und den Server weiterlaufen lassen. Sonst sperrt sich die App und der Server pausiert.`,
+      `Nach ${idleMinutes}\u00a0min ohne Eingabe nur die Übersicht zeigen und den Server weiterlaufen lassen. Sonst sperrt sich die App und der Server pausiert.`,
     rotateTokens: 'Neue QR-Codes',
     rotateTokensDescription: 'Macht alle bisherigen Links ungültig.',
     rotateTokensQuestion:

@@ -86,6 +86,6 @@ export const situationTextMessages = defineMessages({
     unitSince: (unitLabel, time) => `${unitLabel} seit ${time}`,
     unitCount: (count) => formatCount(count, 'Einheit', 'Einheiten'),
     vehicleCount: (count) => formatCount(count, 'Fahrzeug', 'Fahrzeuge'),
-    trailerCount: (count) => `${count} Anhänger`,
+    trailerCount: (count) => `${count}\u00a0Anhänger`,
   },
 });

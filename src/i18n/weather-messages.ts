@@ -11,7 +11,7 @@ export const weatherMessages = defineMessages({
     typicalExplanation: 'Long-term means. They never show a storm or heavy rain.',
     cacheAge: (age: string) => `Cache age ${age}`,
     station: (name: string, elevationMeters: number) =>
-      `Station ${name}, ${elevationMeters} m above sea level, without correction for elevation.`,
+      `Station ${name}, ${elevationMeters}\u00a0m above sea level, without correction for elevation.`,
     credits: {
       DE: 'Data basis: Deutscher Wetterdienst, test reference years 2010, single values averaged.',
       US: 'Data basis: National Renewable Energy Laboratory (NREL), TMY3, single values averaged.',
@@ -19,7 +19,7 @@ export const weatherMessages = defineMessages({
     precipitationShort: 'Rain %',
     typicalHour: (time: string, values: string) => `Typical at ${time}: ${values}`,
     windValue: (speed: string) => `wind ${speed}`,
-    precipitationValue: (percent: number) => `precipitation ${percent} %`,
+    precipitationValue: (percent: number) => `precipitation ${percent}\u00a0%`,
     enterForecast: 'Enter forecast',
     editForecast: 'Change forecast',
     addCoordinates: 'Add coordinates',
@@ -61,7 +61,7 @@ export const weatherMessages = defineMessages({
     typicalExplanation: 'Langjährige Mittel. Sturm oder Starkregen zeigen sie nie.',
     cacheAge: (age) => `Datenalter ${age}`,
     station: (name, elevationMeters) =>
-      `Station ${name}, ${elevationMeters} m über dem Meer, ohne Höhenkorrektur.`,
+      `Station ${name}, ${elevationMeters}\u00a0m über dem Meer, ohne Höhenkorrektur.`,
     credits: {
       DE: 'Datenbasis: Deutscher Wetterdienst, Testreferenzjahre 2010, Einzelwerte gemittelt.',
       US: 'Datenbasis: National Renewable Energy Laboratory (NREL), TMY3, Einzelwerte gemittelt.',
@@ -69,7 +69,7 @@ export const weatherMessages = defineMessages({
     precipitationShort: 'Regen %',
     typicalHour: (time, values) => `Typisch um ${time}: ${values}`,
     windValue: (speed) => `Wind ${speed}`,
-    precipitationValue: (percent) => `Niederschlag ${percent} %`,
+    precipitationValue: (percent) => `Niederschlag ${percent}\u00a0%`,
     enterForecast: 'Vorhersage eintragen',
     editForecast: 'Vorhersage ändern',
     addCoordinates: 'Koordinaten ergänzen',

@@ -19,7 +19,7 @@ test('acceptance 2: units with 1/2/6 and 0/1/3 show as 1/3/9/13 @req:acceptance-
   await expect(page.getByTestId('vehicle-count')).toHaveText('2');
   await expect(page.getByTestId('organization-bars')).toContainText('Fire service1/3/9/13');
   await expect(page.getByRole('banner')).toContainText(/\d{6}[A-Z]{3}\d\d/);
-  await expect(page.getByText(/^12 h \d\d min$/)).toBeVisible();
+  await expect(page.getByText(/^12\sh \d\d\smin$/)).toBeVisible();
 });
 
 test('the dashboard updates by itself when a rest period ends and a unit becomes overdue', async ({
@@ -40,11 +40,11 @@ test('the dashboard updates by itself when a rest period ends and a unit becomes
   await page.clock.install();
   await app.openUnlocked();
   const categoryButtons = page.getByTestId('available-units').getByRole('button');
-  await expect(categoryButtons).toHaveText(['1Ambulances']);
+  await expect(categoryButtons).toHaveText(['1Ambulance']);
   await expect(page.getByTestId('overdue-units')).toBeHidden();
 
   await page.clock.fastForward('21:00');
-  await expect(categoryButtons).toHaveText(['1Ambulances', '1Engines']);
+  await expect(categoryButtons).toHaveText(['1Ambulance', '1Engine']);
   await expect(page.getByTestId('overdue-units')).toContainText('Heros 22/51');
 
   await categoryButtons.last().click();

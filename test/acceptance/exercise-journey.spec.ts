@@ -75,7 +75,7 @@ async function fileDueReport(page, time) {
 
 async function shareFiledReport(page, expectedStrength) {
   const { buffer } = await downloadWithButton(page, 'Share as text');
-  expect(buffer.toString()).toContain(`Total: ${expectedStrength} · 12 units · 12 vehicles`);
+  expect(buffer.toString()).toContain(`Total: ${expectedStrength} · 12\u00a0units · 12\u00a0vehicles`);
   await pressButton(page, 'Done');
   await expect(page.getByTestId('alert-bar')).toBeHidden();
 }
@@ -104,7 +104,7 @@ async function addInterruptedEntry(page) {
 
 async function relieveOverdueUnits(page) {
   await pressButton(page.getByTestId('alert-bar'), '2 units overdue for relief');
-  await pressButtons(page, /Florian 41.*2 h 05 min/, /^Task 1: Lay the supply line/, 'Complete');
+  await pressButtons(page, /Florian 41.*2\sh 05\smin/, /^Task 1: Lay the supply line/, 'Complete');
   await selectOption(page, '1 h');
   await resumeAt(page, '10:45');
   await pressButton(page, 'Complete task');

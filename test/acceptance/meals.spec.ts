@@ -10,7 +10,7 @@ test('a meal plan is prefilled from the units, edited, and saved by a retry afte
     await checkInTestUnit({ crew: 19, diesel_liters: 80 });
   });
   await app.openUnlocked('/meals');
-  await expect(page.getByTestId('beds-and-fuel')).toContainText(/Beds\s*30\s*Diesel\s*200 l/);
+  await expect(page.getByTestId('beds-and-fuel')).toContainText(/Beds\s*30\s*Diesel\s*200\sl/);
   await page.getByRole('button', { name: 'New meal plan' }).click();
   await expect(getField(page, 'Persons')).toHaveValue('50');
   await getField(page, 'Meals per person').fill('2');
@@ -30,7 +30,7 @@ test('a meal plan is prefilled from the units, edited, and saved by a retry afte
   await pressButton(page, 'Try again');
 
   await page.getByText('50 persons (10 vegetarian) · 2 meals').click();
-  await expect(page.getByTestId('meal-plan')).toContainText(/Sausage\s*88 pcs\s*Bread\s*330 pcs/);
+  await expect(page.getByTestId('meal-plan')).toContainText(/Sausage\s*88\spcs\s*Bread\s*330\spcs/);
 
   // A null item throws during rendering. Saving a second plan reloads the list.
   await app.executeRawSql("UPDATE meal_plans SET items = '[null]'");

@@ -27,10 +27,10 @@ test('acceptance 8: an anonymised contact reads "[anonymised]", verifies and is 
   });
 
   await app.openUnlocked('/anonymise');
-  await expect(page.getByRole('checkbox', { name: /^Mara Test In 1 entry/ })).toBeChecked();
+  await expect(page.getByRole('checkbox', { name: /^Mara Test In 1\sentry/ })).toBeChecked();
   await page.getByLabel('Further name or term').fill('okonkwo');
   await page.getByRole('button', { name: 'Add term' }).click();
-  await expect(page.getByRole('checkbox', { name: /^okonkwo In 1 entry/ })).toBeChecked();
+  await expect(page.getByRole('checkbox', { name: /^okonkwo In 1\sentry/ })).toBeChecked();
   await page.getByRole('button', { name: 'Anonymise deployment' }).click();
   await page.getByRole('checkbox', { name: 'I understand' }).click();
   await page.getByRole('button', { name: 'Anonymise', exact: true }).click();

@@ -59,8 +59,8 @@ test('the picker sorts by availability and asks about unavailable units; a relea
 
   await pressButton(page, 'Add units');
   await expect(getUnitRows(page)).toHaveText([
-    /Waiting.*24 h: 0 min/,
-    /Returned.*24 h: 2 h 10 min/,
+    /Waiting.*24 h: 0\smin/,
+    /Returned.*24 h: 2\sh 10\smin/,
     /Asleep/,
     /Assigned/,
     /Defective/,

@@ -22,7 +22,7 @@ test('acceptance 4: a unit deployed for 31 of 30 minutes has the red badge @req:
   const rows = getUnitRows(page);
 
   const badge = rows.filter({ hasText: 'Florian 1' }).getByTestId('overdue-badge');
-  await expect(badge).toHaveText(/^3\d min, overdue$/);
+  await expect(badge).toHaveText(/^3\d\smin, overdue$/);
   await expect(badge).toHaveCSS('background-color', 'rgb(156, 15, 20)');
   await expect(rows).toHaveCount(3);
   await expect(page.getByTestId('overdue-badge')).toHaveCount(1);
@@ -79,7 +79,7 @@ test('a status key applies at once, and can be undone and backdated @req:unit-st
   await page.getByRole('radio', { name: 'Not operational' }).dblclick();
   await expect(heading).toContainText('Not operational');
   await pressButton(page, 'Undo');
-  await expect(heading).toHaveText(/Resting.*2 h 0\d min/);
+  await expect(heading).toHaveText(/Resting.*2\sh 0\d\smin/);
 
   await selectOption(page, 'Deployed');
   await expect(heading).toContainText('Deployed');
@@ -89,7 +89,7 @@ test('a status key applies at once, and can be undone and backdated @req:unit-st
   await expect(page.getByRole('dialog')).toContainText('This is before unit #1 arrived');
   await selectOption(page, '−30 min');
   await pressButton(page, 'Set status');
-  await expect(page.getByTestId('total-deployed-time')).toHaveText(/^3\d min$/);
+  await expect(page.getByTestId('total-deployed-time')).toHaveText(/^3\d\smin$/);
 
   await pressButton(page, 'Rest');
   await selectOption(page, '+8 h');

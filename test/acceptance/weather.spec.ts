@@ -13,7 +13,7 @@ test('acceptance 12: offline, the dashboard loads and shows the weather cache ag
   await page.clock.setFixedTime('2040-03-14T15:30:00+01:00');
   await app.openUnlocked('/dashboard');
   const strip = page.getByTestId('weather-strip');
-  await expect(strip).toContainText(/Typical values, not a forecast[^]*Cache age 0 min/);
+  await expect(strip).toContainText(/Typical values, not a forecast[^]*Cache age 0\smin/);
   await expect(strip.getByRole('img', { name: 'Typical at' })).toHaveCount(24);
   await page.clock.setFixedTime('2040-03-14T15:34:00+01:00');
   await expect(strip).toContainText('Cache age 4 min');

@@ -20,18 +20,18 @@ describe('buildMealPlan', () => {
     expect(
       getQuantities({ reserve_percent: 10, dishes: [{ dish_id: 'pea_stew', serving_count: 2 }] }),
     ).toMatchObject({
-      'Split peas, dry': '17.6 kg',
-      'Vegetable stock': '88 l',
-      Sausage: '220 pcs',
+      'Split peas, dry': '17.6\u00a0kg',
+      'Vegetable stock': '88\u00a0l',
+      Sausage: '220\u00a0pcs',
     });
   });
 
   test('vegetarians and vegans get their own dish, and shared ingredients are summed', () => {
     expect(getQuantities({ vegetarian_count: 8, vegan_count: 2 })).toMatchObject({
-      Sausage: '90 pcs',
-      'Potatoes, peeled': '12.6 kg',
-      'Vegetables, trimmed': '2 kg',
-      Bread: '200 pcs',
+      Sausage: '90\u00a0pcs',
+      'Potatoes, peeled': '12.6\u00a0kg',
+      'Vegetables, trimmed': '2\u00a0kg',
+      Bread: '200\u00a0pcs',
     });
   });
 
@@ -49,7 +49,7 @@ describe('buildMealPlan', () => {
       { dish_id: 'pea_stew', serving_count: 3 },
       { dish_id: 'cold_drinks', serving_count: 1 },
     ];
-    expect(getQuantities({ dishes })['Drinking water']).toBe('200 l');
+    expect(getQuantities({ dishes })['Drinking water']).toBe('200\u00a0l');
     expect(buildMealPlan({ ...STEW, dishes }, 'en').meals).toBe(3);
   });
 
@@ -60,9 +60,12 @@ describe('buildMealPlan', () => {
       bacon: { field: 'total', quantity: '0', portion_count: 100 },
       rice: { field: 'total', quantity: 'not on the menu', portion_count: 100 },
     };
-    expect(getQuantities({ edits })).toMatchObject({ 'Split peas, dry': '9.25 kg', Sausage: '137 pcs' });
+    expect(getQuantities({ edits })).toMatchObject({
+      'Split peas, dry': '9.25\u00a0kg',
+      Sausage: '137\u00a0pcs',
+    });
     expect(getQuantities({ edits })).not.toHaveProperty('Bacon');
-    expect(getQuantities({ edits, persons: 150 }).Sausage).toBe('206 pcs');
+    expect(getQuantities({ edits, persons: 150 }).Sausage).toBe('206\u00a0pcs');
   });
 
   test.each([
@@ -89,7 +92,9 @@ test('@req:meals a saved plan is listed, logged and covered by the chain', async
   expect(await listMealPlans(context.database, deploymentId)).toEqual([plan]);
   const { subject, text } = await getLogEntry(context.database, deploymentId, 2);
   expect(subject).toBe('Verpflegungsplan: Erbseneintopf mit Bockwurst');
-  expect(text).toMatch(/^100 Personen · 1 Mahlzeit\nErbsen, getrocknet: 8,8 kg\n[^]*Löffel: 120 Stück$/);
+  expect(text).toMatch(
+    /^100\u00a0Personen · 1\u00a0Mahlzeit\nErbsen, getrocknet: 8,8\u00a0kg\n[^]*Löffel: 120\u00a0Stück$/,
+  );
   expect((await verifyChain(context, deploymentId)).chainBreak).toBeNull();
 });
 

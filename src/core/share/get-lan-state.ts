@@ -43,7 +43,10 @@ export async function getLanState(
     available: toLanForceCount(summary.available),
     available_categories: availableCategories.map(({ categoryId, unitCount }) => ({
       id: categoryId,
-      name: { en: getCategoryName(categoryId, 'en'), de: getCategoryName(categoryId, 'de') },
+      name: {
+        en: getCategoryName(categoryId, 'en', unitCount),
+        de: getCategoryName(categoryId, 'de', unitCount),
+      },
       unit_count: unitCount,
     })),
     statuses: {

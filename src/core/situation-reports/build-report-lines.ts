@@ -1,4 +1,5 @@
 import { PRESENT_STATUSES, type Unit } from '../../domain/entities/unit';
+import { formatQuantity } from '../../domain/format-quantity';
 import { normalizeSingleLine } from '../../domain/input/text';
 import { joinTextParts } from '../../domain/join-text-parts';
 import type { Language } from '../../domain/language';
@@ -53,12 +54,14 @@ export function buildReportLines(
   const { labels, chainBroken } = situationTextMessages[language];
   const { needs } = mealMessages[language];
   const { deployment, summary, movements, overdue, supply, head, writer, longestWaitingUnit } = situation;
-  const categories = situation.availableCategories.map(
-    ({ categoryId, unitCount }) => `${unitCount} × ${getCategoryName(categoryId, language)}`,
+  const categories = situation.availableCategories.map(({ categoryId, unitCount }) =>
+    formatQuantity(formatQuantity(unitCount, '×'), getCategoryName(categoryId, language, unitCount)),
   );
   const taskTitles = situation.urgentTasks.map(({ title }) => title);
   const overdueLabels = overdue.longestDeployed.map((unit) => formatUnitSince(unit, language));
-  const fuels = FUEL_FIELDS.map((field) => supply[field] > 0 && `${supply[field]} l ${needs[field]}`);
+  const fuels = FUEL_FIELDS.map(
+    (field) => supply[field] > 0 && `${formatQuantity(supply[field], 'l')} ${needs[field]}`,
+  );
   return {
     header: [
       formatLine(labels.from, joinTextParts([deployment.name, deployment.incident_number])),

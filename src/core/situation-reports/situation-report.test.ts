@@ -50,14 +50,14 @@ describe('fileSituationReport', () => {
       Free capacity: –
 
       3. Strength and vehicles
-      Total: 0/2/11/13 · 2 units · 1 vehicle
-      Resting: 0/1/8/9 · 1 unit · 1 vehicle
-      Deployed: 0/1/3/4 · 1 unit · 0 vehicles
+      Total: 0/2/11/13 · 2\u00a0units · 1\u00a0vehicle
+      Resting: 0/1/8/9 · 1\u00a0unit · 1\u00a0vehicle
+      Deployed: 0/1/3/4 · 1\u00a0unit · 0\u00a0vehicles
       Not operational: none
 
       4. Available now
-      Available: 0/1/8/9 · 1 unit · 1 vehicle
-      By category: 1 × Engines
+      Available: 0/1/8/9 · 1\u00a0unit · 1\u00a0vehicle
+      By category: 1\u00a0×\u00a0Engine
       Longest wait: #1 Florian 1 since 141200MAR25
 
       5. Movements
@@ -72,9 +72,9 @@ describe('fileSituationReport', () => {
       Announced units: 0
 
       7. Supply needs
-      Meals: 13 persons (1 vegan)
+      Meals: 13\u00a0persons (1\u00a0vegan)
       Beds: 0
-      Fuel: 80 l Diesel
+      Fuel: 80\u00a0l Diesel
 
       8. Special events and requests
       –
@@ -152,7 +152,7 @@ describe('an older draft', () => {
       edits: { strength },
     });
     expect(text).toContain(
-      'Own staff: 4\nTotal: 0/2/16/18 · 2 units · 0 vehicles (counted)\nResting: 0/2/16/18',
+      'Own staff: 4\nTotal: 0/2/16/18 · 2\u00a0units · 0\u00a0vehicles (counted)\nResting: 0/2/16/18',
     );
   });
 
@@ -168,6 +168,6 @@ describe('an older draft', () => {
     await expect(fileReport(edit)).rejects.toMatchObject({
       fields: { 'edits.supply': { code: 'report_section_outdated' } },
     });
-    expect((await fileReport(confirmOwnWording(edit))).text).toContain('Meals: 18 persons\nBeds: 12');
+    expect((await fileReport(confirmOwnWording(edit))).text).toContain('Meals: 18\u00a0persons\nBeds: 12');
   });
 });

@@ -43,7 +43,7 @@ test('a batch keeps the timer of a unit that already has the status @req:unit-st
 
   expect(await Promise.all(unit_ids.map(scenario.getDeployedMinutes))).toEqual([60, 20, 20]);
   expect(await scenario.getLastEntry()).toMatchObject({
-    subject: 'Statuswechsel: 2 Einheiten',
+    subject: 'Statuswechsel: 2\u00a0Einheiten',
     text: '#2 Feuerwehr · In Ruhe → Im Einsatz\n#3 Feuerwehr · In Ruhe → Im Einsatz',
   });
   expect(await scenario.changeUnitStatus({ unit_ids, status: 'deployed' })).toEqual({ seqs: [] });

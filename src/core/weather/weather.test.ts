@@ -50,7 +50,7 @@ describe('loadWeatherOutlook', () => {
     await saveForecast(context, deployment.id, [{ ...STORM, until: '2025-03-14T18:00:00+01:00' }]);
     expect((await loadWeatherOutlook(context, deployment)).forecast.hours).toHaveLength(6);
     expect((await getLogEntry(context.database, deployment.id, 3)).text).toBe(
-      'Until 2025-03-14 18:00: Heavy rain · 8 °C · wind 72 km/h · precipitation 95 %',
+      'Until 2025-03-14 18:00: Heavy rain · 8\u00a0°C · wind 72\u00a0km/h · precipitation 95\u00a0%',
     );
 
     clock.advanceMinutes(120);

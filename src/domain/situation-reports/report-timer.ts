@@ -1,3 +1,4 @@
+import { formatQuantity } from '../format-quantity';
 import { MINUTE_MS, toTimestamp, type Timestamp } from '../time/timestamp';
 
 /** `startedAt` is the time of the last report, or the start of the deployment. */
@@ -13,6 +14,6 @@ export function getRemainingMinutes(dueAt: Timestamp, now: Date): number {
 
 /** Examples: `42 min`, `1:30 h`. */
 export function formatCountdown(minuteCount: number): string {
-  if (minuteCount <= 60) return `${minuteCount} min`;
-  return `${Math.floor(minuteCount / 60)}:${String(minuteCount % 60).padStart(2, '0')} h`;
+  if (minuteCount <= 60) return formatQuantity(minuteCount, 'min');
+  return formatQuantity(`${Math.floor(minuteCount / 60)}:${String(minuteCount % 60).padStart(2, '0')}`, 'h');
 }

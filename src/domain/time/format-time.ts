@@ -1,3 +1,4 @@
+import { formatQuantity } from '../format-quantity';
 import type { Language } from '../language';
 import { MINUTE_MS, type Timestamp } from './timestamp';
 
@@ -34,13 +35,14 @@ export function formatUtcOffset(timestamp: Timestamp): string {
 /** Examples: `31 min`, `4 h 05 min`, `73 h 00 min`. */
 export function formatDuration(durationMs: number): string {
   const minuteCount = Math.max(0, Math.floor(durationMs / MINUTE_MS));
-  if (minuteCount < 60) return `${minuteCount} min`;
-  return `${Math.floor(minuteCount / 60)} h ${String(minuteCount % 60).padStart(2, '0')} min`;
+  if (minuteCount < 60) return formatQuantity(minuteCount, 'min');
+  const paddedMinutes = String(minuteCount % 60).padStart(2, '0');
+  return `${formatQuantity(Math.floor(minuteCount / 60), 'h')} ${formatQuantity(paddedMinutes, 'min')}`;
 }
 
 /** For a round preset: `30 min` or `4 h`. */
 export function formatMinutes(minuteCount: number): string {
-  return minuteCount % 60 ? `${minuteCount} min` : `${minuteCount / 60} h`;
+  return minuteCount % 60 ? formatQuantity(minuteCount, 'min') : formatQuantity(minuteCount / 60, 'h');
 }
 
 /** Compares the recorded wall-clock dates. */

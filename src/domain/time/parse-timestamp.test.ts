@@ -155,6 +155,6 @@ describe('time display', () => {
   });
 
   test('a duration is not negative after the clock was set back', () => {
-    expect(formatDuration(getDurationMs('2025-03-14T17:00:00+01:00', NOW))).toBe('0 min');
+    expect(formatDuration(getDurationMs('2025-03-14T17:00:00+01:00', NOW))).toBe('0\u00a0min');
   });
 });

@@ -55,6 +55,8 @@ export function listVehicleCategories(vehicles: readonly Vehicle[]): string[] {
   return [...categories];
 }
 
-export function getCategoryName(categoryId: string, language: Language): string {
-  return presetData.categories.find(({ id }) => id === categoryId)?.name[language] ?? categoryId;
+/** In the singular if it follows a `unitCount` of 1. */
+export function getCategoryName(categoryId: string, language: Language, unitCount?: number): string {
+  const category = presetData.categories.find(({ id }) => id === categoryId);
+  return ((unitCount === 1 && category?.singular_name) || category?.name)?.[language] ?? categoryId;
 }

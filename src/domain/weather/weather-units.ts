@@ -1,3 +1,5 @@
+import { formatQuantity } from '../format-quantity';
+
 /** The units that weather is typed and shown in. It is stored in degrees Celsius and meters per second. */
 export interface WeatherUnits {
   temperatureUnit: string;
@@ -29,9 +31,9 @@ export function getWeatherUnits(regionCode: string | null): WeatherUnits {
 }
 
 export function formatTemperature(celsius: number, units: WeatherUnits): string {
-  return `${Math.round(units.fromCelsius(celsius))} ${units.temperatureUnit}`;
+  return formatQuantity(Math.round(units.fromCelsius(celsius)), units.temperatureUnit);
 }
 
 export function formatWindSpeed(metersPerSecond: number, units: WeatherUnits): string {
-  return `${Math.round(metersPerSecond * units.speedFactor)} ${units.speedUnit}`;
+  return formatQuantity(Math.round(metersPerSecond * units.speedFactor), units.speedUnit);
 }

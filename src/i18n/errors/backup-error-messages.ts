@@ -3,7 +3,7 @@ import type { ErrorCatalog } from './error-catalog';
 
 export const backupErrorMessages: ErrorCatalog<keyof typeof BACKUP_ERROR_STATUSES> = {
   en: {
-    password_too_short: ({ min }) => `Use at least ${min} characters.`,
+    password_too_short: ({ min }) => `Use at least ${min}\u00a0characters.`,
     password_mismatch: 'The two passwords differ.',
     password_incorrect: 'Password incorrect',
     backup_unrecognized: 'This is not a backup of this app. Choose a file that ends in .brm.',
@@ -14,7 +14,7 @@ export const backupErrorMessages: ErrorCatalog<keyof typeof BACKUP_ERROR_STATUSE
     restore_preview_outdated: 'A deployment has changed in the meantime. Check the preview again.',
   },
   de: {
-    password_too_short: ({ min }) => `Bitte mindestens ${min} Zeichen verwenden.`,
+    password_too_short: ({ min }) => `Bitte mindestens ${min}\u00a0Zeichen verwenden.`,
     password_mismatch: 'Die beiden Passwörter sind verschieden.',
     password_incorrect: 'Passwort falsch',
     backup_unrecognized: 'Das ist keine Sicherung dieser App. Bitte eine Datei mit der Endung .brm wählen.',

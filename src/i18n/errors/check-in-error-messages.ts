@@ -19,25 +19,26 @@ export const checkInErrorMessages: ErrorCatalog<keyof typeof CHECK_IN_ERROR_STAT
     strength_total_only: ({ total }) =>
       `${total} is only a total. Split it into leaders/sub-leaders/crew, for example ${formatExampleSplit(total)}.`,
     strength_empty: 'The strength must be at least 1 person.',
-    too_many_vehicles: ({ max }) => `A unit can have at most ${max} vehicles.`,
+    too_many_vehicles: ({ max }) => `A unit can have at most ${max}\u00a0vehicles.`,
     vehicle_type_ambiguous:
       'The part after “+” can be a vehicle or equipment. Enter a vehicle separately, or write “with” for equipment.',
     scan_damaged: 'The code is damaged or cut off. Scan it again, or enter the unit by hand.',
-    scan_incomplete: ({ missing, count }) => `This code has ${count} parts. Still missing: ${missing}.`,
+    scan_incomplete: ({ missing, count }) => `This code has ${count}\u00a0parts. Still missing: ${missing}.`,
     scan_keyboard_layout:
       'The scanner types with a different keyboard layout than this device. Set both to the same layout.',
     scan_not_recognized: 'This is not the code of a unit registration sheet (Erfassungsbogen).',
-    scan_too_large: ({ max }) => `The sheet is larger than ${max} KiB when unpacked. Enter the unit by hand.`,
+    scan_too_large: ({ max }) =>
+      `The sheet is larger than ${max}\u00a0KiB when unpacked. Enter the unit by hand.`,
     scan_version_unsupported: ({ version, max }) =>
       `This sheet has the newer format ${version}; the app reads up to ${max}. Enter the unit by hand and update the app later.`,
     organization_name_taken: ({ name }) => `This name already stands for ${name}.`,
     announced_unit_unnamed: 'A callsign, vehicle, plate or organization is required.',
     announced_unit_duplicate: 'This unit is already announced.',
     import_empty: 'The list is empty.',
-    import_file_too_large: ({ max }) => `The file is larger than ${max} MiB. Split the list.`,
+    import_file_too_large: ({ max }) => `The file is larger than ${max}\u00a0MiB. Split the list.`,
     import_unpacked_too_large: ({ max }) =>
-      `The workbook is larger than ${max} MiB when unpacked. Save the list alone, as CSV UTF-8.`,
-    import_too_many_rows: ({ max }) => `The list has more than ${max} rows. Split it.`,
+      `The workbook is larger than ${max}\u00a0MiB when unpacked. Save the list alone, as CSV UTF-8.`,
+    import_too_many_rows: ({ max }) => `The list has more than ${max}\u00a0rows. Split it.`,
     import_not_utf8:
       'This file is not UTF-8 text. In the spreadsheet program choose Save As and then “CSV UTF-8” or “Excel Workbook (.xlsx)”.',
     import_format_unsupported:
@@ -67,27 +68,29 @@ export const checkInErrorMessages: ErrorCatalog<keyof typeof CHECK_IN_ERROR_STAT
     strength_total_only: ({ total }) =>
       `${total} ist nur die Gesamtstärke. Bitte in Führer/Unterführer/Mannschaft aufteilen, zum Beispiel ${formatExampleSplit(total)}.`,
     strength_empty: 'Die Stärke muss mindestens 1 Person betragen.',
-    too_many_vehicles: ({ max }) => `Eine Einheit kann höchstens ${max} Fahrzeuge haben.`,
+    too_many_vehicles: ({ max }) => `Eine Einheit kann höchstens ${max}\u00a0Fahrzeuge haben.`,
     vehicle_type_ambiguous:
       'Nach „+“ kann ein Fahrzeug oder Ausstattung gemeint sein. Fahrzeuge einzeln eintragen, bei Ausstattung „mit“ schreiben.',
     scan_damaged:
       'Der Code ist beschädigt oder abgeschnitten. Erneut scannen oder die Einheit von Hand erfassen.',
-    scan_incomplete: ({ missing, count }) => `Dieser Code hat ${count} Teile. Es fehlen noch: ${missing}.`,
+    scan_incomplete: ({ missing, count }) =>
+      `Dieser Code hat ${count}\u00a0Teile. Es fehlen noch: ${missing}.`,
     scan_keyboard_layout:
       'Der Handscanner nutzt ein anderes Tastaturlayout als dieses Gerät. Bitte beide gleich einstellen.',
     scan_not_recognized: 'Das ist kein Code eines Einheiten-Erfassungsbogens.',
     scan_too_large: ({ max }) =>
-      `Der Bogen ist entpackt größer als ${max} KiB. Bitte die Einheit von Hand erfassen.`,
+      `Der Bogen ist entpackt größer als ${max}\u00a0KiB. Bitte die Einheit von Hand erfassen.`,
     scan_version_unsupported: ({ version, max }) =>
       `Dieser Bogen hat das neuere Format ${version}, die App liest bis ${max}. Bitte die Einheit von Hand erfassen und die App später aktualisieren.`,
     organization_name_taken: ({ name }) => `Dieser Name steht bereits für ${name}.`,
     announced_unit_unnamed: 'Funkrufname, Fahrzeug, Kennzeichen oder Organisation fehlt.',
     announced_unit_duplicate: 'Diese Einheit ist bereits angekündigt.',
     import_empty: 'Die Liste ist leer.',
-    import_file_too_large: ({ max }) => `Die Datei ist größer als ${max} MiB. Bitte die Liste aufteilen.`,
+    import_file_too_large: ({ max }) =>
+      `Die Datei ist größer als ${max}\u00a0MiB. Bitte die Liste aufteilen.`,
     import_unpacked_too_large: ({ max }) =>
-      `Die Arbeitsmappe ist entpackt größer als ${max} MiB. Bitte nur die Liste als CSV UTF-8 speichern.`,
-    import_too_many_rows: ({ max }) => `Die Liste hat mehr als ${max} Zeilen. Bitte aufteilen.`,
+      `Die Arbeitsmappe ist entpackt größer als ${max}\u00a0MiB. Bitte nur die Liste als CSV UTF-8 speichern.`,
+    import_too_many_rows: ({ max }) => `Die Liste hat mehr als ${max}\u00a0Zeilen. Bitte aufteilen.`,
     import_not_utf8:
       'Diese Datei ist kein UTF-8-Text. In der Tabellenkalkulation „Speichern unter“ und dann „CSV UTF-8“ oder „Excel-Arbeitsmappe (.xlsx)“ wählen.',
     import_format_unsupported:

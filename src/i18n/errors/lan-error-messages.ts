@@ -7,7 +7,7 @@ export const lanErrorMessages: ErrorCatalog<keyof typeof LAN_ERROR_STATUSES> = {
     json_invalid: 'The request body is not a JSON object in UTF-8.',
     address_invalid: 'Enter an address such as 192.168.1.20, without the port.',
     queue_file_invalid: 'This file is not a queue that a terminal saved.',
-    station_pin_format: ({ min, max }) => `Enter ${min} to ${max} digits.`,
+    station_pin_format: ({ min, max }) => `Enter ${min} to ${max}\u00a0digits.`,
     token_required: 'Scan the QR code on the leader’s phone to open this page.',
     token_invalid: 'This link is no longer valid. Scan the QR code on the leader’s phone again.',
     station_pin_required: 'Enter the station PIN.',
@@ -19,7 +19,7 @@ export const lanErrorMessages: ErrorCatalog<keyof typeof LAN_ERROR_STATUSES> = {
     body_too_large: ({ max_kib }) => `The request is larger than ${max_kib} KiB.`,
     deployment_mismatch: 'This check-in belongs to another deployment.',
     rate_limited: ({ retry_after_seconds }) =>
-      `Too many failed attempts. Try again in ${retry_after_seconds} s.`,
+      `Too many failed attempts. Try again in ${retry_after_seconds}\u00a0s.`,
     headers_too_large: ({ max_kib }) => `The request headers are larger than ${max_kib} KiB.`,
     port_unavailable: ({ port }) => `Port ${port} is in use. Choose another one.`,
     too_many_connections: ({ max }) => `The phone serves at most ${max} connections at once. Try again.`,
@@ -29,7 +29,7 @@ export const lanErrorMessages: ErrorCatalog<keyof typeof LAN_ERROR_STATUSES> = {
     json_invalid: 'Der Inhalt der Anfrage ist kein JSON-Objekt in UTF-8.',
     address_invalid: 'Bitte eine Adresse wie 192.168.1.20 eingeben, ohne den Port.',
     queue_file_invalid: 'Diese Datei ist keine gespeicherte Warteschlange eines Terminals.',
-    station_pin_format: ({ min, max }) => `Bitte ${min} bis ${max} Ziffern eingeben.`,
+    station_pin_format: ({ min, max }) => `Bitte ${min} bis ${max}\u00a0Ziffern eingeben.`,
     token_required: 'Zum Öffnen dieser Seite den QR-Code auf dem Telefon der Leitung scannen.',
     token_invalid: 'Dieser Link gilt nicht mehr. Bitte den QR-Code auf dem Telefon der Leitung neu scannen.',
     station_pin_required: 'Bitte die Stations-PIN eingeben.',
@@ -42,7 +42,7 @@ export const lanErrorMessages: ErrorCatalog<keyof typeof LAN_ERROR_STATUSES> = {
     body_too_large: ({ max_kib }) => `Die Anfrage ist größer als ${max_kib} KiB.`,
     deployment_mismatch: 'Diese Anmeldung gehört zu einem anderen Einsatz.',
     rate_limited: ({ retry_after_seconds }) =>
-      `Zu viele Fehlversuche. Bitte in ${retry_after_seconds} s erneut versuchen.`,
+      `Zu viele Fehlversuche. Bitte in ${retry_after_seconds}\u00a0s erneut versuchen.`,
     headers_too_large: ({ max_kib }) => `Die Kopfzeilen der Anfrage sind größer als ${max_kib} KiB.`,
     port_unavailable: ({ port }) => `Port ${port} ist belegt. Bitte einen anderen wählen.`,
     too_many_connections: ({ max }) =>

@@ -40,7 +40,7 @@ export function AvailableUnitsTile({ available, categories }: AvailableUnitsTile
                 style={[controlStyles.key, styles.category]}
               >
                 <Text variant="title">{unitCount}</Text>
-                <Text variant="label">{getCategoryName(categoryId, language)}</Text>
+                <Text variant="label">{getCategoryName(categoryId, language, unitCount)}</Text>
               </Surface>
             ))}
           </Row>

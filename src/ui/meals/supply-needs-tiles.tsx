@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { formatQuantity } from '../../domain/format-quantity';
 import { FUEL_FIELDS } from '../../domain/meals/supply-needs';
 import { mealMessages } from '../../i18n/meal-messages';
 import { useMessages } from '../application';
@@ -22,7 +23,7 @@ export function SupplyNeedsTiles(): ReactNode {
           <Tile isCompact testID="beds-and-fuel">
             <KeyValue label={messages.needs.bed_count} value={needs.bed_count} />
             {FUEL_FIELDS.map((field) => (
-              <KeyValue key={field} label={messages.needs[field]} value={`${needs[field]} l`} />
+              <KeyValue key={field} label={messages.needs[field]} value={formatQuantity(needs[field], 'l')} />
             ))}
           </Tile>
         </>

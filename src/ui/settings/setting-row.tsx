@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { updateSettings } from '../../core/settings/settings';
+import { formatQuantity } from '../../domain/format-quantity';
 import type { Settings } from '../../domain/settings/settings';
 import { settingsMessages } from '../../i18n/settings-messages';
 import { useCoreContext, useMessages, useSettings } from '../application';
@@ -43,7 +44,9 @@ export function SettingRow({ name, icon }: { name: SettingName; icon: IconCompon
       <ListRow
         icon={icon}
         title={labels[name]}
-        trailing={<Text variant="heading">{name === 'server_port' ? value : `${value} min`}</Text>}
+        trailing={
+          <Text variant="heading">{name === 'server_port' ? value : formatQuantity(value, 'min')}</Text>
+        }
         onPress={() => setIsEditing(true)}
       />
       {isEditing && <SettingDialog name={name} onClose={() => setIsEditing(false)} />}

@@ -1,6 +1,7 @@
 /** @jsxImportSource preact */
 import { WifiOff } from 'lucide-preact';
 import type { ComponentChildren } from 'preact';
+import { formatQuantity } from '../../domain/format-quantity';
 import { formatDuration, formatTime } from '../../domain/time/format-time';
 import { getDurationMs, type Timestamp } from '../../domain/time/timestamp';
 import { formatPageError } from '../shared/format-page-error';
@@ -28,7 +29,7 @@ export function ConnectionNotice({ receivedAt, failure, clock }: ConnectionNotic
   );
   if (!failure && ageSeconds < STALE_AGE_SECONDS)
     return !receivedAt && <Banner tone="neutral" title={messages.connecting} />;
-  const age = ageSeconds < 60 ? `${ageSeconds} s` : formatDuration(ageSeconds * 1000);
+  const age = ageSeconds < 60 ? formatQuantity(ageSeconds, 's') : formatDuration(ageSeconds * 1000);
   return (
     <Banner tone="alarm" icon={WifiOff} title={messages.disconnected}>
       {receivedAt && <strong>{messages.dataAge(formatTime(receivedAt), age)} </strong>}

@@ -54,7 +54,7 @@ export function AvailableTile({ summary }: { summary: LanState }): ComponentChil
         <ul className="categories">
           {summary.available_categories.map(({ id, name, unit_count }) => (
             <li key={id} className="label">
-              <span className="figure">{unit_count}</span> {name[language]}
+              <span className="figure">{unit_count}</span>&nbsp;{name[language]}
             </li>
           ))}
         </ul>
