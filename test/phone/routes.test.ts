@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native/pure';
+import { act, isHiddenFromAccessibility, screen } from '@testing-library/react-native/pure';
 import { router } from 'expo-router';
 import { createDevicePorts } from '../../src/adapters/device-ports';
 import { generalErrorMessages } from '../../src/i18n/errors/general-error-messages';
@@ -12,12 +12,29 @@ const FAILURE_TEXTS = [shellMessages.en.screenFailed, unexpected, storage_failed
 
 let resolveRoute;
 
+const listControls = () =>
+  screen.container.queryAll(({ type, props }) => type === 'TextInput' || props.onClick);
+const getControlName = ({ props }) => props.accessibilityLabel ?? props['aria-label'] ?? props.role;
+
 /** VoiceOver treats an accessible view as one element, so it cannot reach a control inside it. */
 function listNestedControls() {
-  return screen.container
-    .queryAll(({ type, props }) => type === 'TextInput' || props.onClick)
+  return listControls()
     .filter((control) => listAncestors(control).some(({ props }) => props.accessible))
-    .map(({ props }) => props.accessibilityLabel ?? props['aria-label'] ?? props.role);
+    .map(getControlName);
+}
+
+/** The library's mock renders plain views, so its components are identified by their props. */
+const avoidsKeyboard = ({ props }) =>
+  props.bottomOffset !== undefined || (props.enabled && (props.offset || props.automaticOffset));
+
+function listControlsBehindKeyboard() {
+  return listControls()
+    .filter(
+      (control) =>
+        !listAncestors(control).some((view) => view.props.role === 'banner' || avoidsKeyboard(view)),
+    )
+    .filter((control) => !isHiddenFromAccessibility(control))
+    .map(getControlName);
 }
 
 setUpPhone();
@@ -40,6 +57,8 @@ describe.each([
     expect(screen.getAllByRole('heading')[0]).toBeVisible();
     expect(FAILURE_TEXTS.filter((text) => screen.queryAllByText(text).length > 0)).toEqual([]);
     expect(listNestedControls()).toEqual([]);
+    const isTab = screen.queryAllByRole('tab').length > 0;
+    if (!isTab) expect(listControlsBehindKeyboard()).toEqual([]);
     await act(() => router.dismissTo('/dashboard'));
   });
 });

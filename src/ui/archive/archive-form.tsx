@@ -51,13 +51,13 @@ export function ArchiveForm(): ReactNode {
       <DraftNotice form={form} />
       <Tile>
         <Text variant="heading">{deployment.name}</Text>
-        <Text>{messages.explanation}</Text>
         <FormTimestampField
           control={form.control}
           name="ended_at"
           label={messages.endedAt}
           offsetMinutes={[]}
         />
+        <Text>{messages.explanation}</Text>
       </Tile>
       <BackupOffer />
     </>

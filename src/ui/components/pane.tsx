@@ -1,22 +1,31 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../theme/scales';
 import { createThemedStyles } from '../application';
 import { DoubleTapGuard } from './double-tap-guard';
+import { layoutStyles } from './layout';
 import { ScrollBody } from './scroll-body';
 import { ToastOutlet } from './toast-outlet';
 import { useIsShortWindow } from './use-is-short-window';
 
 export interface PaneProps {
-  /** The primary action. In a scrollable pane it stays above the keyboard, unless the window is short. */
+  /** The primary action. */
   footer?: ReactNode;
   /** False for a body that contains a virtualized list. */
   isScrollable?: boolean;
   /** False limits the content to `MAX_CONTENT_WIDTH`. */
   isFullWidth?: boolean;
   children?: ReactNode;
+}
+
+interface KeyboardProps {
+  /**
+   * Keeps the footer of a non-scrollable pane above the keyboard, as a scrollable pane always does, unless the window is
+   * short. The tabs omit it: while the keyboard is open, their search results need the space.
+   */
+  avoidsKeyboard?: boolean;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
@@ -33,7 +42,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
 }));
 
 /** A screen without its header: the body, the toast and the footer. */
-export function Pane({ footer, isScrollable = true, isFullWidth = true, children }: PaneProps): ReactNode {
+export function Pane({
+  footer,
+  isScrollable = true,
+  isFullWidth = true,
+  avoidsKeyboard = false,
+  children,
+}: PaneProps & KeyboardProps): ReactNode {
   const styles = useStyles();
   const { bottom, left, right } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -44,6 +59,12 @@ export function Pane({ footer, isScrollable = true, isFullWidth = true, children
       <ToastOutlet />
       {!!footer && <DoubleTapGuard style={styles.footer}>{footer}</DoubleTapGuard>}
     </View>
+  );
+  const fixedContent = (
+    <>
+      <View style={[styles.fixedBody, widthStyle]}>{children}</View>
+      {footerContent}
+    </>
   );
   return (
     <View style={[styles.pane, { paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}>
@@ -60,11 +81,17 @@ export function Pane({ footer, isScrollable = true, isFullWidth = true, children
             {footerContent}
           </KeyboardStickyView>
         </>
+      ) : avoidsKeyboard ? (
+        <KeyboardAvoidingView
+          behavior="padding"
+          automaticOffset
+          enabled={isFooterSticky}
+          style={layoutStyles.fill}
+        >
+          {fixedContent}
+        </KeyboardAvoidingView>
       ) : (
-        <>
-          <View style={[styles.fixedBody, widthStyle]}>{children}</View>
-          {footerContent}
-        </>
+        fixedContent
       )}
     </View>
   );

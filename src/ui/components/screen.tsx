@@ -18,7 +18,7 @@ export function Screen({
     <View style={layoutStyles.fill}>
       <Header title={title} onBack={onBack === undefined ? goBack : onBack} actions={actions} />
       <View role="main" style={layoutStyles.fill}>
-        <Pane {...paneProps} isFullWidth={isFullWidth} />
+        <Pane {...paneProps} isFullWidth={isFullWidth} avoidsKeyboard />
       </View>
     </View>
   );

@@ -45,7 +45,6 @@ export function ValueDialog({
       onClose={onClose}
       actions={<SubmitButton form={form} label={messages.save} />}
     >
-      {!!helpText && <Text color="secondaryInk">{helpText}</Text>}
       <FormTextField
         {...fieldProps}
         control={form.control}
@@ -63,6 +62,8 @@ export function ValueDialog({
           options={presets.map((value) => ({ value, label: value }))}
         />
       )}
+      {/* Last, because the keyboard leaves room for about one field. */}
+      {!!helpText && <Text color="secondaryInk">{helpText}</Text>}
     </Dialog>
   );
 }
