@@ -40,7 +40,7 @@ export const dashboardMessages = defineMessages({
     noUnits: 'Noch keine Einheiten. Die erste beim Eintreffen anmelden.',
     noUnitsPresent: 'Keine Einheiten anwesend.',
     inRestPeriod: (count) => `${count} in Ruhezeit`,
-    overdue: (count) => `Ablösung überfällig: ${formatCount(count, 'Einheit', 'Einheiten')}`,
+    overdue: (count) => `${formatCount(count, 'Ablösung', 'Ablösungen')} überfällig`,
     organizations: 'Organisationen',
     showAll: (count) => `Alle ${count} anzeigen`,
     nextReport: 'Lagemeldung',

@@ -1,6 +1,7 @@
 import { updateSettings } from '../../src/core/settings/settings';
 import { changeUnitStatus, setRestPeriod } from '../../src/core/units/status-commands';
 import { expect, test } from '../support/app-fixture';
+import { pressButton } from '../support/ui-steps';
 
 test('acceptance 2: units with 1/2/6 and 0/1/3 show as 1/3/9/13 @req:acceptance-2 @req:strength-totals @req:tactical-clock', async ({
   app,
@@ -46,6 +47,12 @@ test('the dashboard updates by itself when a rest period ends and a unit becomes
   await page.clock.fastForward('21:00');
   await expect(categoryButtons).toHaveText(['1Ambulance', '1Engine']);
   await expect(page.getByTestId('overdue-units')).toContainText('Heros 22/51');
+  // The first alert is the due situation report.
+  await pressButton(page, 'Later');
+  await expect(page.getByTestId('alert-bar')).toContainText('1 unit overdue for relief');
+  await expect(page.getByText('1 unit overdue for relief')).toHaveCount(1);
+  await pressButton(page, 'Later');
+  await expect(page.getByTestId('overdue-units')).toContainText('1 unit overdue for relief');
 
   await categoryButtons.last().click();
   await expect(page.getByRole('button', { name: 'Florian 1/44' })).toBeVisible();

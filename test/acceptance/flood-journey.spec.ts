@@ -94,7 +94,7 @@ async function handOverShift(page, name) {
 }
 
 async function completeTaskFromBriefing(page) {
-  await expect(getText(page, 'Ablösung überfällig: 4 Einheiten')).toBeVisible();
+  await expect(getText(page, '4 Ablösungen überfällig')).toBeVisible();
   await pressButton(page, /^Offene Aufträge: 1/);
   await pressButtons(page, /^Keller bei Okonkwo/, 'Abschließen', 'Auftrag abschließen');
   await expect(page.getByRole('dialog')).toBeHidden();

@@ -3,23 +3,21 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DEADLINE_TABLES, listDeadlines } from '../../core/alerts/list-deadlines';
-import { getSnoozeTimes, snoozeAlert } from '../../core/alerts/snooze-alert';
+import { snoozeAlert } from '../../core/alerts/snooze-alert';
 import { selectDeployment } from '../../core/deployments/deployment-commands';
-import { listActiveAlerts, type Alert } from '../../domain/alerts/active-alerts';
+import type { Alert } from '../../domain/alerts/active-alerts';
 import { alertMessages } from '../../i18n/alert-messages';
 import { dashboardMessages } from '../../i18n/dashboard-messages';
-import { SPACING, TARGET_SIZES } from '../../theme/scales';
+import { MAX_FONT_SCALES, SPACING, TARGET_SIZES } from '../../theme/scales';
 import {
   useApplication,
-  useClockValue,
   useCommand,
   useCoreContext,
-  useCoreQuery,
   useMessages,
   useOptionalDeployment,
 } from '../application';
 import { bannerStyles, Icon, InlineAction, layoutStyles, Surface, Text, Touchable } from '../components';
+import { useShownAlert } from './use-shown-alert';
 
 const ROUTE_BY_KIND = { report: '/situation-report', deployment_time: '/units?status=overdue' };
 
@@ -32,17 +30,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
   },
 });
-
-function useActiveAlerts(): Alert[] {
-  const { data: deadlines } = useCoreQuery(['deadlines'], DEADLINE_TABLES, listDeadlines);
-  const { data: snoozeTimes } = useCoreQuery(['snooze-times'], ['device_values'], getSnoozeTimes);
-  // As JSON the list compares by value, so a clock tick renders only when an alert starts or ends.
-  return JSON.parse(
-    useClockValue((now) =>
-      JSON.stringify(deadlines && snoozeTimes ? listActiveAlerts(deadlines, snoozeTimes, now) : []),
-    ),
-  );
-}
 
 function AlertBar({
   alert,
@@ -68,7 +55,7 @@ function AlertBar({
       <Touchable onPress={openCommand.run} style={styles.link}>
         <Icon icon={BellRing} size={22} />
         <View style={layoutStyles.fill}>
-          <Text variant="label">
+          <Text variant="label" maxFontSizeMultiplier={MAX_FONT_SCALES.fixedWidth}>
             {alert.kind === 'report' ? messages.notifications.report.title : overdue(alert.dueCount)}
           </Text>
           {!isSelectedDeployment && (
@@ -87,8 +74,7 @@ function AlertBar({
 /** Shows the first due alert as a non-modal bar. A snoozed alert returns until it is resolved. */
 export function AlertHost(): ReactNode {
   const selectedId = useOptionalDeployment()?.deployment.id;
-  const alerts = useActiveAlerts();
-  const alert = alerts.find(({ deploymentId }) => deploymentId === selectedId) ?? alerts[0];
+  const alert = useShownAlert();
   return (
     alert && (
       <AlertBar key={alert.key} alert={alert} isSelectedDeployment={alert.deploymentId === selectedId} />

@@ -36,6 +36,7 @@ export function DashboardScreen(): ReactNode {
   return (
     <Pane footer={checkInButton}>
       <DashboardTiles
+        isBelowAlertBar
         leadingTiles={<AnnouncedUnitsTile />}
         middleTiles={
           !isReadOnly && (

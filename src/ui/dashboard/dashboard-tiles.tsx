@@ -7,7 +7,7 @@ import { Banner, QueryView, TileColumns } from '../components';
 import { AvailableUnitsTile } from './available-units-tile';
 import { DeploymentTiles } from './deployment-tiles';
 import { OrganizationBars } from './organization-bars';
-import { OverdueUnitsTile } from './overdue-units-tile';
+import { OverdueUnitsBelowAlertBar, OverdueUnitsTile } from './overdue-units-tile';
 import { StatusRows, StrengthTiles } from './strength-tiles';
 import { useDashboard } from './use-dashboard';
 
@@ -16,12 +16,19 @@ interface DashboardTilesProps {
   leadingTiles?: ReactNode;
   middleTiles?: ReactNode;
   trailingTiles?: ReactNode;
+  isBelowAlertBar?: boolean;
 }
 
-export function DashboardTiles({ leadingTiles, middleTiles, trailingTiles }: DashboardTilesProps): ReactNode {
+export function DashboardTiles({
+  leadingTiles,
+  middleTiles,
+  trailingTiles,
+  isBelowAlertBar,
+}: DashboardTilesProps): ReactNode {
   const messages = useMessages(dashboardMessages);
   const { isReadOnly } = useDeployment();
   const isWide = useIsWide();
+  const OverdueTile = isBelowAlertBar ? OverdueUnitsBelowAlertBar : OverdueUnitsTile;
 
   function renderTiles({ summary, availableCategories, overdue }: Dashboard): ReactNode {
     const hasUnits = summary.total.unitCount > 0;
@@ -35,7 +42,7 @@ export function DashboardTiles({ leadingTiles, middleTiles, trailingTiles }: Das
       <TileColumns
         first={
           <>
-            <OverdueUnitsTile overdue={overdue} />
+            {overdue.unitCount > 0 && <OverdueTile overdue={overdue} />}
             <DeploymentTiles />
             {leadingTiles}
             <StrengthTiles total={summary.total} />

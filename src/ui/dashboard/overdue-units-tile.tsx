@@ -6,7 +6,8 @@ import { formatDuration } from '../../domain/time/format-time';
 import { getDurationMs } from '../../domain/time/timestamp';
 import { getUnitLabel } from '../../domain/units/unit-labels';
 import { dashboardMessages } from '../../i18n/dashboard-messages';
-import { useDeploymentClockValue, useMessages } from '../application';
+import { useShownAlert } from '../alerts/use-shown-alert';
+import { useDeployment, useDeploymentClockValue, useMessages } from '../application';
 import { layoutStyles, Row, Text, Tile } from '../components';
 import { useLinkHandlerFactory } from './dashboard-links';
 
@@ -21,8 +22,10 @@ function DeployedTime({ unit }: { unit: Unit }): ReactNode {
 
 export function OverdueUnitsTile({
   overdue: { unitCount, longestDeployed },
+  isCaptionHidden = false,
 }: {
   overdue: OverdueUnits;
+  isCaptionHidden?: boolean;
 }): ReactNode {
   const messages = useMessages(dashboardMessages);
   const createLinkHandler = useLinkHandlerFactory();
@@ -31,14 +34,14 @@ export function OverdueUnitsTile({
     <Tile
       tone="alarm"
       icon={ClockAlert}
-      caption={messages.overdue(unitCount)}
+      caption={isCaptionHidden ? undefined : messages.overdue(unitCount)}
       isCompact
       testID="overdue-units"
       onPress={createLinkHandler('/units?status=overdue')}
     >
       {longestDeployed.map((unit) => (
         <Row key={unit.id}>
-          <Text variant="strong" numberOfLines={1} style={layoutStyles.fill}>
+          <Text variant="label" numberOfLines={2} style={layoutStyles.fill}>
             {getUnitLabel(unit)}
           </Text>
           <DeployedTime unit={unit} />
@@ -46,4 +49,12 @@ export function OverdueUnitsTile({
       ))}
     </Tile>
   );
+}
+
+/** Omits the caption while the alert bar above it shows the same text. */
+export function OverdueUnitsBelowAlertBar({ overdue }: { overdue: OverdueUnits }): ReactNode {
+  const { id } = useDeployment().deployment;
+  const alert = useShownAlert();
+  const isAlertShown = alert?.kind === 'deployment_time' && alert.deploymentId === id;
+  return <OverdueUnitsTile overdue={overdue} isCaptionHidden={isAlertShown} />;
 }
