@@ -94,6 +94,11 @@ test('after the idle timeout, kiosk mode shows a read-only dashboard and keeps s
   await fillFields(terminal, { Organization: 'THW', Strength: '0/0/3' });
   await pressButton(terminal, 'Check in');
   await expect(page.getByTestId('total-strength')).toHaveText('0/1/11/12');
+  await expect(page.getByText('Situation report due')).toBeVisible();
+  await expect(page.getByText('The entrance is cut off')).toBeHidden();
+  await terminal.close();
+  await page.clock.fastForward('00:20');
+  await expect(page.getByText('The entrance is cut off')).toBeVisible();
 
   await pressButton(page, 'Unlock');
   await app.enterPin();

@@ -48,7 +48,6 @@ export function RunningServerScreen({ title, session, terminals }: RunningServer
   const { share } = useApplication();
   const requestConfirmation = useConfirm();
   const [isAddressDialogOpen, setIsAddressDialogOpen] = useState(false);
-  const openAddressDialog = (): void => setIsAddressDialogOpen(true);
   const stationNames = terminals
     .filter(({ isConnected }) => isConnected)
     .map(({ stationName }) => stationName ?? messages.pages.terminal);
@@ -77,21 +76,16 @@ export function RunningServerScreen({ title, session, terminals }: RunningServer
       {session.address ? (
         <LinkTile session={session} />
       ) : (
-        <Banner
-          tone="warning"
-          title={messages.addressUnknown}
-          message={messages.addressUnknownHint}
-          action={{ label: messages.enterAddress, onPress: openAddressDialog }}
-        />
+        <Banner tone="warning" title={messages.addressUnknown} message={messages.addressUnknownHint} />
       )}
       {stationNames.length > 0 && (
         <ListRow icon={TabletSmartphone} title={messages.terminals} subtitle={stationNames.join(', ')} />
       )}
       <ListRow
         icon={Network}
-        title={messages.address}
+        title={session.address ? messages.address : messages.enterAddress}
         subtitle={session.address}
-        onPress={openAddressDialog}
+        onPress={() => setIsAddressDialogOpen(true)}
       />
       <ShareOptions />
       <ListRow

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { shareMessages } from '../../i18n/share-messages';
 import { useMessages } from '../application';
 import { HeaderIndicator } from '../components';
-import { useShareState, useUnsyncedTerminals } from './use-share-state';
+import { useHasDisconnectedTerminal, useShareState } from './use-share-state';
 
 function openShareScreen(): void {
   router.navigate('/share');
@@ -15,7 +15,7 @@ function openShareScreen(): void {
 export function ServerIndicator(): ReactNode {
   const messages = useMessages(shareMessages);
   const { session } = useShareState();
-  const hasDisconnectedTerminal = useUnsyncedTerminals().some(({ isConnected }) => !isConnected);
+  const hasDisconnectedTerminal = useHasDisconnectedTerminal();
   if (hasDisconnectedTerminal || session?.error) {
     return (
       <HeaderIndicator

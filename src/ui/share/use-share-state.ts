@@ -13,3 +13,7 @@ export function useUnsyncedTerminals(): TerminalStatus[] {
   const selection = useOptionalDeployment();
   return selection && !selection.isReadOnly ? listUnsyncedTerminals(state, selection.deployment.id) : [];
 }
+
+export function useHasDisconnectedTerminal(): boolean {
+  return useUnsyncedTerminals().some(({ isConnected }) => !isConnected);
+}

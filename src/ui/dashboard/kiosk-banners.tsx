@@ -1,0 +1,32 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { alertMessages } from '../../i18n/alert-messages';
+import { shareMessages } from '../../i18n/share-messages';
+import { useMessages } from '../application';
+import { Banner } from '../components';
+import { useHasDisconnectedTerminal, useShareState } from '../share/use-share-state';
+import { useReportTimer } from '../situation-reports/use-report-timer';
+
+/** What the header above the tabs would report. A station's name is omitted, because it can name a person. */
+export function KioskBanners(): ReactNode {
+  const { notifications } = useMessages(alertMessages);
+  const messages = useMessages(shareMessages);
+  const isReportDue = useReportTimer()?.isDue;
+  const { session } = useShareState();
+  const hasDisconnectedTerminal = useHasDisconnectedTerminal();
+  return (
+    <>
+      {isReportDue && <Banner tone="alarm" icon={BellRing} title={notifications.report.title} />}
+      {session?.error && <Banner tone="alarm" icon={WifiOff} title={messages.interrupted} />}
+      {hasDisconnectedTerminal && (
+        <Banner
+          tone="warning"
+          icon={WifiOff}
+          title={messages.cutOffNotification.title}
+          message={messages.cutOffHint}
+        />
+      )}
+    </>
+  );
+}
