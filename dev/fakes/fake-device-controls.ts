@@ -4,5 +4,6 @@ export const fakeDeviceControls: DeviceControls = {
   setKeepAwake: () => undefined,
   protectScreen: () => undefined,
   setColorScheme: () => undefined,
+  openSystemSettings: () => undefined,
   playHaptic: () => undefined,
 };

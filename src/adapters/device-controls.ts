@@ -1,7 +1,7 @@
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
-import { Appearance, Platform } from 'react-native';
+import { Appearance, Linking, Platform } from 'react-native';
 import type { DeviceControls } from '../core/ports/device-controls';
 
 const KEEP_AWAKE_TAG = 'lan-server';
@@ -26,6 +26,7 @@ export const deviceControls: DeviceControls = {
         : preventScreenCaptureAsync(),
     ),
   setColorScheme: (colorScheme) => Appearance.setColorScheme(colorScheme),
+  openSystemSettings: () => ignoreRejection(Linking.openSettings()),
   playHaptic: (kind) =>
     ignoreRejection(kind === 'selection' ? selectionAsync() : notificationAsync(FEEDBACK_TYPES[kind])),
 };

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native/pure';
 import { shareAsync } from 'expo-sharing';
 import { readFileSync } from 'node:fs';
-import { DeviceEventEmitter, PermissionsAndroid, Platform } from 'react-native';
+import { DeviceEventEmitter, Linking, NativeModules, PermissionsAndroid, Platform } from 'react-native';
 import { Directory, Paths } from '../adapters/fakes/expo-file-system';
 import { vectors } from '../fixtures/eeb-vectors.json';
 import { TEST_PIN } from '../support/test-device';
@@ -55,11 +55,24 @@ async function checkInAcrossRotationAndLock() {
   await expectStrength('1/1/7/9');
 }
 
-async function scanCodeAndGoBack() {
+function setCameraPermission(isGranted) {
+  NativeModules.RNCameraKitModule.requestDeviceCameraAuthorization.mockResolvedValue(isGranted);
   jest
     .spyOn(PermissionsAndroid, 'request')
-    .mockImplementation(async (name) => (name === 'android.permission.CAMERA' ? 'granted' : 'denied'));
+    .mockImplementation(async (name) =>
+      isGranted && name === 'android.permission.CAMERA' ? 'granted' : 'denied',
+    );
+}
+
+async function grantCameraPermissionInSettings() {
+  setCameraPermission(false);
+  Linking.openSettings.mockImplementation(async () => setCameraPermission(true));
   await openRoute('/scan');
+  await pressButton('Open settings');
+  await pressButton('Try again');
+}
+
+async function scanCodeAndGoBack() {
   const camera = await waitFor(() => {
     const cameras = screen.container.queryAll(({ props }) => props.scanBarcode);
     expect(cameras).toHaveLength(1);
@@ -86,6 +99,7 @@ test('the production entry point goes from the first start to an encrypted check
   await bootApp();
   await setUpDeployment();
   await checkInAcrossRotationAndLock();
+  await grantCameraPermissionInSettings();
   await scanCodeAndGoBack();
   await shareBackupWithoutModal();
 

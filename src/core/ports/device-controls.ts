@@ -5,5 +5,7 @@ export interface DeviceControls {
   protectScreen(): void;
   /** Applies to the surfaces that the system draws, such as text selection menus and the share sheet. */
   setColorScheme(colorScheme: 'auto' | 'light' | 'dark'): void;
+  /** Opens the system's page for the app, where a denied permission can be granted. */
+  openSystemSettings(): void;
   playHaptic(kind: 'selection' | 'success' | 'warning'): void;
 }

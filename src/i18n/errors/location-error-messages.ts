@@ -3,7 +3,8 @@ import type { ErrorCatalog } from './error-catalog';
 
 export const locationErrorMessages: ErrorCatalog<keyof typeof LOCATION_ERROR_STATUSES> = {
   en: {
-    location_permission_denied: 'Location access is off. Type the location.',
+    location_permission_denied:
+      'Location access is off. Allow it in the phone’s settings, or type the location.',
     location_unavailable: 'No position was found. Try again outdoors or type the location.',
     address_not_found: 'No address was found. The lookup needs a network; type the address instead.',
     coordinates_invalid: 'Enter coordinates such as 50.3356, 6.9475 or 32U LA 539 779.',
@@ -13,7 +14,8 @@ export const locationErrorMessages: ErrorCatalog<keyof typeof LOCATION_ERROR_STA
     grid_square_invalid: 'This grid square does not lie in this grid zone. Check the letters.',
   },
   de: {
-    location_permission_denied: 'Der Standortzugriff ist aus. Bitte den Ort eintippen.',
+    location_permission_denied:
+      'Der Standortzugriff ist aus. Bitte in den Einstellungen des Telefons erlauben oder den Ort eintippen.',
     location_unavailable: 'Keine Position gefunden. Bitte im Freien erneut versuchen oder den Ort eintippen.',
     address_not_found: 'Keine Adresse gefunden. Die Suche braucht Netz; bitte die Adresse eintippen.',
     coordinates_invalid: 'Bitte Koordinaten wie 50,3356 6,9475 oder 32U LA 539 779 eingeben.',

@@ -1,4 +1,5 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -6,7 +7,7 @@ import type { QrPreviewProps } from '../../core/ports/qr-scanner';
 import { commonMessages } from '../../i18n/common-messages';
 import { scanMessages } from '../../i18n/scan-messages';
 import { createThemedStyles, useApplication, useIsScreenFocused, useMessages } from '../application';
-import { Button, EmptyState } from '../components';
+import { Banner, Button, EmptyState, Row } from '../components';
 
 const useStyles = createThemedStyles(({ name, colors }) => ({
   camera: {
@@ -22,11 +23,14 @@ const useStyles = createThemedStyles(({ name, colors }) => ({
   viewfinder: { width: 220, height: 220, borderWidth: 3, borderColor: colors.warning, pointerEvents: 'none' },
 }));
 
-export function CameraView({ onScan }: QrPreviewProps): ReactNode {
+export function CameraView({
+  onScan,
+  hasInstruction,
+}: QrPreviewProps & { hasInstruction: boolean }): ReactNode {
   const styles = useStyles();
   const messages = useMessages(scanMessages);
   const { retry } = useMessages(commonMessages);
-  const { qrScanner } = useApplication().ports;
+  const { qrScanner, deviceControls } = useApplication().ports;
   const isFocused = useIsScreenFocused();
   const permission = useQuery({
     queryKey: ['camera-permission'],
@@ -34,22 +38,30 @@ export function CameraView({ onScan }: QrPreviewProps): ReactNode {
     gcTime: 0,
   });
   if (!permission.isPending && !permission.data) {
-    const retryButton = <Button label={retry} onPress={permission.refetch} />;
+    const buttons = (
+      <Row isWrapping justify="center">
+        <Button label={messages.openSettings} onPress={() => deviceControls.openSystemSettings()} />
+        <Button label={retry} onPress={permission.refetch} />
+      </Row>
+    );
     return (
       <EmptyState
         icon={CameraOff}
         title={messages.cameraUnavailable}
         message={messages.cameraUnavailableHint}
-        action={retryButton}
+        action={buttons}
       />
     );
   }
   return (
-    <View style={styles.camera}>
-      <View style={styles.image}>
-        {permission.data && isFocused && <qrScanner.Preview onScan={onScan} />}
+    <>
+      <View style={styles.camera}>
+        <View style={styles.image}>
+          {permission.data && isFocused && <qrScanner.Preview onScan={onScan} />}
+        </View>
+        <View style={styles.viewfinder} />
       </View>
-      <View style={styles.viewfinder} />
-    </View>
+      {hasInstruction && <Banner icon={QrCode} message={messages.instruction} />}
+    </>
   );
 }

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { scanMessages } from '../../i18n/scan-messages';
 import { useDeployment, useMessages } from '../application';
 import { continueConvoy, useConvoyValues } from '../check-in/convoy-parameters';
-import { Badge, Banner, Button, ErrorBanner, ProgressBar, Row, Screen, Text, Tile } from '../components';
+import { Badge, Button, ErrorBanner, ProgressBar, Row, Screen, Text, Tile } from '../components';
 import { ReadOnlyScreen } from '../shell/read-only-screen';
 import { CameraView } from './camera-view';
 import { LinkField } from './link-field';
@@ -53,12 +53,8 @@ export function ScanScreen(): ReactNode {
   );
   return (
     <Screen title={messages.title} footer={footer}>
-      <CameraView onScan={scanner.addCameraText} />
-      {receivedParts.length > 0 ? (
-        <PartProgress receivedParts={receivedParts} />
-      ) : (
-        <Banner icon={QrCode} message={messages.instruction} />
-      )}
+      <CameraView onScan={scanner.addCameraText} hasInstruction={receivedParts.length === 0} />
+      {receivedParts.length > 0 && <PartProgress receivedParts={receivedParts} />}
       <Tile>
         <LinkField onSubmit={scanner.addText} />
       </Tile>
