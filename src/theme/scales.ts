@@ -15,9 +15,15 @@ export const FONT_SIZES = {
 
 /**
  * Limits for the system's font scale. Labels and titles are often in narrow cells, where a larger scale breaks words.
- * `fixedWidth` is for text that must not wrap, as in bars, plates and figures.
+ * `fixedWidth` is for text that must not wrap, as in bars and plates. A `figure` is already twice the body size.
  */
-export const MAX_FONT_SCALES = { runningText: 2, label: 1.4, fixedWidth: 1.2 } as const;
+export const MAX_FONT_SCALES = {
+  runningText: 2,
+  label: 1.4,
+  caption: 1.3,
+  fixedWidth: 1.2,
+  figure: 1,
+} as const;
 
 /** `large` is for check-in, status and PIN keys. */
 export const TARGET_SIZES = { standard: 56, large: 76 } as const;

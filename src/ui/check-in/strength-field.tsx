@@ -8,7 +8,7 @@ import { formatStrength } from '../../domain/units/strength';
 import { checkInFormMessages } from '../../i18n/check-in-form-messages';
 import { checkInMessages } from '../../i18n/check-in-messages';
 import { commonMessages } from '../../i18n/common-messages';
-import { SPACING } from '../../theme/scales';
+import { MAX_FONT_SCALES, SPACING } from '../../theme/scales';
 import { useMessages } from '../application';
 import { Button, Column, Columns, layoutStyles, Row, StrengthFigure, Text, TextField } from '../components';
 
@@ -49,6 +49,8 @@ function RankStepper({ label, count, onChange }: RankStepperProps): ReactNode {
         variant="tag"
         color="secondaryInk"
         numberOfLines={1}
+        ellipsizeMode="middle"
+        maxFontSizeMultiplier={MAX_FONT_SCALES.fixedWidth}
         style={layoutStyles.centeredText}
       >{`${label}: ${count}`}</Text>
       <Row gap="gap">

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { CONTROL_BORDER, MAX_FONT_SCALES, SPACING, TARGET_SIZES } from '../../theme/scales';
 import { Icon, type IconComponent } from './icon';
 import { layoutStyles } from './layout';
@@ -11,6 +11,7 @@ interface ActionKeyProps {
   label: string;
   onPress: () => void;
   isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
 const styles = StyleSheet.create({
@@ -21,14 +22,15 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
-    padding: SPACING.xs,
+    paddingHorizontal: SPACING.gap,
+    paddingVertical: SPACING.xs,
   },
 });
 
 /** A square key with its label below the icon, for a footer with several actions. */
-export function ActionKey({ icon, label, ...pressProps }: ActionKeyProps): ReactNode {
+export function ActionKey({ icon, label, style, ...pressProps }: ActionKeyProps): ReactNode {
   return (
-    <Surface {...pressProps} kind="control" style={styles.key}>
+    <Surface {...pressProps} kind="control" style={[styles.key, style]}>
       <Icon icon={icon} />
       <Text
         variant="tag"

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import { SPACING } from '../../theme/scales';
 import { controlStyles } from './button';
 import { ChipStrip } from './chip-strip';
@@ -44,6 +44,7 @@ const styles = StyleSheet.create({
     gap: SPACING.gap,
     paddingHorizontal: SPACING.gap,
   },
+  contentWidth: { flexBasis: 'auto' },
 });
 
 export const Chip = memoizeControl(function Chip({
@@ -109,12 +110,21 @@ export function ChipGroup<Value>(props: ChoiceProps<Value> & { isScrollable?: bo
   return <Field {...props}>{props.isScrollable ? <ChipStrip>{chips}</ChipStrip> : chips}</Field>;
 }
 
-/** A single choice among two to four options of equal width. */
+/** A single choice among two to four options of equal width. With an enlarged font they wrap instead. */
 export function Segmented<Value>(props: ChoiceProps<Value> & { isLarge?: boolean }): ReactNode {
+  const isWrapping = useWindowDimensions().fontScale > 1;
   return (
     <Field {...props}>
-      <View role="radiogroup" aria-label={props.label} style={styles.segments}>
-        {renderRadioChips(props, [styles.segment, props.isLarge && controlStyles.large])}
+      <View
+        role="radiogroup"
+        aria-label={props.label}
+        style={[styles.segments, isWrapping && layoutStyles.wrapping]}
+      >
+        {renderRadioChips(props, [
+          styles.segment,
+          isWrapping && styles.contentWidth,
+          props.isLarge && controlStyles.large,
+        ])}
       </View>
     </Field>
   );

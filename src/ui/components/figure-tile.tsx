@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { layoutStyles, Row } from './layout';
+import { StyleSheet } from 'react-native';
+import { Row } from './layout';
 import { Text } from './text';
 import { Tile } from './tile';
 
@@ -10,10 +11,15 @@ interface FigureTileProps {
   testID?: string;
 }
 
+const styles = StyleSheet.create({ tile: { flexGrow: 1, minWidth: '30%', maxWidth: '100%' } });
+
 /** A caption above a large figure, for a `TileRow`. */
 export function FigureTile({ caption, value, testID }: FigureTileProps): ReactNode {
   return (
-    <Tile caption={caption} isCompact style={layoutStyles.fill}>
+    <Tile isCompact style={styles.tile}>
+      <Text variant="caption" color="secondaryInk">
+        {caption}
+      </Text>
       {typeof value === 'object' ? (
         value
       ) : (
@@ -25,9 +31,10 @@ export function FigureTile({ caption, value, testID }: FigureTileProps): ReactNo
   );
 }
 
+/** Wraps if a long value or a large font needs more than the row's width. */
 export function TileRow({ children }: { children: ReactNode }): ReactNode {
   return (
-    <Row gap="gap" align="stretch">
+    <Row gap="gap" align="stretch" isWrapping>
       {children}
     </Row>
   );

@@ -37,8 +37,9 @@ interface TextProps extends NativeTextProps {
   color?: keyof ThemeColors;
 }
 
-function getMaxFontScale(variant: TextVariant): number {
-  if (variant === 'figure' || variant === 'display') return MAX_FONT_SCALES.fixedWidth;
+export function getMaxFontScale(variant: TextVariant): number {
+  if (variant === 'figure' || variant === 'display') return MAX_FONT_SCALES.figure;
+  if (variant === 'caption') return MAX_FONT_SCALES.caption;
   return variantStyles[variant].fontFamily === condensed
     ? MAX_FONT_SCALES.label
     : MAX_FONT_SCALES.runningText;

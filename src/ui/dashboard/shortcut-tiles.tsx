@@ -4,6 +4,7 @@ import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactNode } from 'react';
 import { dashboardMessages } from '../../i18n/dashboard-messages';
 import { shellMessages } from '../../i18n/shell-messages';
+import { MAX_FONT_SCALES } from '../../theme/scales';
 import { useMessages } from '../application';
 import { Column, Icon, layoutStyles, Text, Tile, TileRow, type IconComponent } from '../components';
 import { TAB_ICONS } from '../shell/tab-bar';
@@ -23,7 +24,9 @@ function ShortcutTile({
     <Tile style={layoutStyles.fill} onPress={() => router.navigate(href)}>
       <Column gap="gap" align="center">
         <Icon icon={icon} />
-        <Text variant="label">{label}</Text>
+        <Text variant="label" maxFontSizeMultiplier={MAX_FONT_SCALES.fixedWidth}>
+          {label}
+        </Text>
       </Column>
     </Tile>
   );

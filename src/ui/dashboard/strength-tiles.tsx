@@ -9,7 +9,7 @@ import { FigureTile, ListRow, STATUS_ICONS, StrengthFigure, Text, Tile, TileRow 
 import { useLinkHandlerFactory } from './dashboard-links';
 
 /** More characters at the display size overflow a 360 dp screen. */
-const MAX_DISPLAY_LENGTH = 13;
+const MAX_DISPLAY_LENGTH = 12;
 
 export function StrengthTiles({ total, caption }: { total: ForceCount; caption?: string }): ReactNode {
   const messages = useMessages(dashboardMessages);

@@ -55,6 +55,7 @@ function FilterChips({ filter, onChange }: FilterProps): ReactNode {
 
 export function EntryFilterBar({ filter, onChange }: FilterProps): ReactNode {
   const messages = useMessages(logbookMessages);
+  const placeholder = useMessages(commonMessages).search;
   const [isExpanded, setIsExpanded] = useRouteState('filter-chips', false);
 
   /** Collapsing resets the chips, so that no hidden filter makes entries seem missing. */
@@ -69,6 +70,7 @@ export function EntryFilterBar({ filter, onChange }: FilterProps): ReactNode {
         <Column style={layoutStyles.fill}>
           <SearchField
             label={messages.search}
+            placeholder={placeholder}
             maxLength={MAX_SHORT_TEXT_LENGTH}
             value={filter.searchText ?? ''}
             onChange={(searchText) => onChange({ ...filter, searchText })}

@@ -3,10 +3,18 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import LogIn from 'lucide-react-native/icons/log-in';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { checkInFormMessages } from '../../i18n/check-in-form-messages';
 import { unitListMessages } from '../../i18n/unit-list-messages';
+import { SPACING } from '../../theme/scales';
 import { useMessages } from '../application';
-import { ActionKey, Button, layoutStyles, Row } from '../components';
+import { ActionKey, Button, Row } from '../components';
+
+// With this padding, the German labels fit a 360 dp screen at the largest font scale.
+const styles = StyleSheet.create({
+  announced: { paddingHorizontal: SPACING.xs },
+  checkIn: { flex: 1, gap: SPACING.xs, paddingHorizontal: SPACING.gap },
+});
 
 export const CheckInActions = memo(function CheckInActions(): ReactNode {
   const messages = useMessages(unitListMessages);
@@ -16,6 +24,7 @@ export const CheckInActions = memo(function CheckInActions(): ReactNode {
       <ActionKey
         icon={CalendarClock}
         label={messages.announced}
+        style={styles.announced}
         onPress={() => router.navigate('/announced')}
       />
       <ActionKey icon={ScanQrCode} label={messages.scan} onPress={() => router.navigate('/scan')} />
@@ -24,7 +33,7 @@ export const CheckInActions = memo(function CheckInActions(): ReactNode {
         isLarge
         icon={LogIn}
         label={checkIn}
-        style={layoutStyles.fill}
+        style={styles.checkIn}
         onPress={() => router.navigate('/check-in')}
       />
     </Row>

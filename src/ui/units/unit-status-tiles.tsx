@@ -3,6 +3,7 @@ import BedDouble from 'lucide-react-native/icons/bed-double';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import ClockArrowDown from 'lucide-react-native/icons/clock-arrow-down';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { changeUnitStatus } from '../../core/units/status-commands';
 import type { Task } from '../../domain/entities/task';
 import type { PresentStatus, Unit } from '../../domain/entities/unit';
@@ -13,10 +14,12 @@ import { unitActionMessages } from '../../i18n/unit-action-messages';
 import { unitDetailMessages } from '../../i18n/unit-detail-messages';
 import { unitListMessages } from '../../i18n/unit-list-messages';
 import { useCommand, useCoreContext, useLanguage } from '../application';
-import { ActionKey, Columns, ListRow, Segmented, STATUS_ICONS, Tile } from '../components';
+import { ActionKey, ListRow, Row, Segmented, STATUS_ICONS, Tile } from '../components';
 import { listStatusOptions } from './status-options';
 import { useChangeToast } from './use-change-toast';
 import { useUnitDialog } from './use-unit-dialog';
+
+const styles = StyleSheet.create({ actionKey: { flexGrow: 1 } });
 
 /** The keys apply at once, and the toast offers Undo. */
 function StatusKeys({ unit }: { unit: Unit }): ReactNode {
@@ -45,6 +48,20 @@ export function UnitStatusTiles({ unit, task }: { unit: Unit; task: Task | undef
   const language = useLanguage();
   const messages = unitActionMessages[language];
   const { dialog, openDialog } = useUnitDialog(unit.id);
+  const actions = [
+    { icon: ClockArrowDown, label: messages.backdate, onPress: () => openDialog('status', [unit.id]) },
+    { icon: BedDouble, label: messages.rest, onPress: () => openDialog('rest', [unit.id]) },
+    {
+      icon: ClipboardList,
+      label: unitListMessages[language].task,
+      onPress: () => router.navigate(task ? `/task/${task.id}` : `/task/new?unitIds=${unit.id}`),
+    },
+    {
+      icon: STATUS_ICONS.checked_out,
+      label: messages.checkOut,
+      onPress: () => openDialog('checkout', [unit.id]),
+    },
+  ];
   return (
     <>
       <Tile>
@@ -59,24 +76,11 @@ export function UnitStatusTiles({ unit, task }: { unit: Unit; task: Task | undef
         />
       )}
       <Tile>
-        <Columns gap="xs">
-          <ActionKey
-            icon={ClockArrowDown}
-            label={messages.backdate}
-            onPress={() => openDialog('status', [unit.id])}
-          />
-          <ActionKey icon={BedDouble} label={messages.rest} onPress={() => openDialog('rest', [unit.id])} />
-          <ActionKey
-            icon={ClipboardList}
-            label={unitListMessages[language].task}
-            onPress={() => router.navigate(task ? `/task/${task.id}` : `/task/new?unitIds=${unit.id}`)}
-          />
-          <ActionKey
-            icon={STATUS_ICONS.checked_out}
-            label={messages.checkOut}
-            onPress={() => openDialog('checkout', [unit.id])}
-          />
-        </Columns>
+        <Row gap="xs" align="stretch" isWrapping>
+          {actions.map((action) => (
+            <ActionKey key={action.label} {...action} style={styles.actionKey} />
+          ))}
+        </Row>
       </Tile>
       {dialog}
     </>
