@@ -23,7 +23,7 @@ const CONTENT_FACTORIES = {
   units_csv: createUnitsCsv,
   logbook_csv: createLogbookCsv,
   logbook_json: createLogbookJson,
-} satisfies Partial<Record<ExportKind, (scope: ReportScope) => ExportContent | Promise<ExportContent>>>;
+} satisfies Partial<Record<ExportKind, (scope: ReportScope) => ExportContent>>;
 
 export type DeploymentExportKind = keyof typeof CONTENT_FACTORIES;
 

@@ -25,7 +25,7 @@ export interface ExportJob {
   /** The deployments whose data the file holds; empty for a general document. */
   deploymentIds: readonly string[];
   /** Runs under `chainMutex`, so it must not call `verifyChain` or `runLogRewrite`. */
-  createContent: (scope: ExportScope) => Promise<ExportContent>;
+  createContent: (scope: ExportScope) => ExportContent | Promise<ExportContent>;
 }
 
 const VERIFICATION_PROGRESS_FRACTION = 0.15;

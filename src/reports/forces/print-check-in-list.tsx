@@ -32,7 +32,7 @@ function createBlankTable(language: Language): ReportTable {
   return { columns, rows: Array.from({ length: BLANK_ROW_COUNT }, () => blankRow) };
 }
 
-export function printCheckInList(scope: ReportScope): Promise<ExportContent> {
+export function printCheckInList(scope: ReportScope): ExportContent {
   const { language } = scope.options;
   const messages = reportMessages[language];
   const { checkInListTitle, checkInListNote } = forceReportMessages[language];

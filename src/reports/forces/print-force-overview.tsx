@@ -44,7 +44,7 @@ function createUnitRow({ snapshot, options: { language } }: ReportScope, unit: U
   };
 }
 
-export function printForceOverview(scope: ReportScope): Promise<ExportContent> {
+export function printForceOverview(scope: ReportScope): ExportContent {
   const { snapshot } = scope;
   const { language } = scope.options;
   const messages = forceReportMessages[language];

@@ -8,7 +8,7 @@ import type { ReportScope } from '../report-scope';
 import { describeFilters, formatFilterSubtitle } from './describe-filters';
 import { createStayTable } from './stay-table';
 
-export function printForceReport(scope: ReportScope): Promise<ExportContent> {
+export function printForceReport(scope: ReportScope): ExportContent {
   const { snapshot, options } = scope;
   const messages = forceReportMessages[options.language];
   const stays = listStays(snapshot, options);

@@ -11,7 +11,7 @@ import type { ReportScope } from '../report-scope';
 import { createEntryTable } from './entry-table';
 import { createIntegrityBlocks } from './integrity-blocks';
 
-export function printLogbook(scope: ReportScope): Promise<ExportContent> {
+export function printLogbook(scope: ReportScope): ExportContent {
   const { snapshot, options } = scope;
   const { language, from, until } = options;
   const messages = logbookReportMessages[language];
@@ -37,7 +37,7 @@ export function printLogbook(scope: ReportScope): Promise<ExportContent> {
   });
 }
 
-export function printIntegrityReport(scope: ReportScope): Promise<ExportContent> {
+export function printIntegrityReport(scope: ReportScope): ExportContent {
   const { snapshot } = scope;
   const { language } = scope.options;
   return printReport(scope, {

@@ -61,7 +61,7 @@ function listDeploymentTiles(
 }
 
 /** Prints `report` with its title, the chain-break notice, the deployment's header data and the signature lines. */
-export function printReport(scope: ReportScope, report: Report): Promise<ExportContent> {
+export function printReport(scope: ReportScope, report: Report): ExportContent {
   const { snapshot } = scope;
   const { language } = scope.options;
   const header = (

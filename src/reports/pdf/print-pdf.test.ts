@@ -1,9 +1,22 @@
-import { readFileSync } from 'node:fs';
+import { PDFDocument } from '@cantoo/pdf-lib';
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { readPdfPages } from '../../../test/support/read-pdf';
 import { createTestPorts, openTestContext, START_TIME } from '../../../test/support/test-context';
 import { runExport } from '../../core/exports/run-export';
 import { printPdf } from './print-pdf';
+
+function exportTable(context, values, options) {
+  const table = {
+    columns: [{ label: 'Value' }],
+    rows: values.map((value) => ({ cells: [value], variant: 'compact' })),
+  };
+  const document = { title: 'List', language: 'en', createdAt: START_TIME, blocks: [table] };
+  const createContent = (scope) => printPdf(scope, document);
+  return runExport(context, { kind: 'procedure_pdf', deploymentIds: [], createContent }, options);
+}
 
 test('a long table of no deployment is printed in chunks and numbered as one document', async () => {
   const { ports } = createTestPorts();
@@ -16,17 +29,8 @@ test('a long table of no deployment is printed in chunks and numbered as one doc
   };
   const context = await openTestContext({ ...ports, pdfPrinter });
   const values = Array.from({ length: 1001 }, (_, index) => `row${index}.`);
-  const table = {
-    columns: [{ label: 'Value' }],
-    rows: values.map((value) => ({ cells: [value], variant: 'compact' })),
-  };
-  const document = { title: 'List', language: 'en', createdAt: START_TIME, blocks: [table] };
 
-  const file = await runExport(context, {
-    kind: 'procedure_pdf',
-    deploymentIds: [],
-    createContent: (scope) => printPdf(scope, document),
-  });
+  const file = await exportTable(context, values);
 
   const pages = await readPdfPages(readFileSync(file.uri));
   expect(printedRowCounts).toEqual([0, 1000, 1]);
@@ -34,3 +38,30 @@ test('a long table of no deployment is printed in chunks and numbered as one doc
   expect(pages.at(-1).text).toContain('Value row1000.');
   expect(pages.at(-1).text).toContain(`Page ${pages.length} / ${pages.length}`);
 });
+
+test.each(['print_failed', 'cancelled'])(
+  '%s in a later chunk leaves no file and no running print call',
+  async (code) => {
+    const { ports, dataDirectory } = createTestPorts();
+    const pdf = await PDFDocument.create();
+    pdf.addPage().drawText('Page');
+    const controller = new AbortController();
+    const events = [];
+    async function printHtml(html) {
+      events.push('start');
+      const isSecondChunk = html.includes('row1000.');
+      if (isSecondChunk && code === 'cancelled') controller.abort();
+      await sleep(50);
+      events.push('end');
+      if (isSecondChunk && code === 'print_failed') throw new Error('Out of memory');
+      return pdf.save();
+    }
+    const context = await openTestContext({ ...ports, pdfPrinter: { printHtml } });
+    const values = Array.from({ length: 3001 }, (_, index) => `row${index}.`);
+
+    await expect(exportTable(context, values, { signal: controller.signal })).rejects.toMatchObject({ code });
+
+    expect(events).toEqual(['start', 'end', 'start', 'end', 'start', 'end']);
+    expect(readdirSync(path.join(dataDirectory, 'exports'))).toEqual([]);
+  },
+);

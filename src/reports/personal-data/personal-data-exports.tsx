@@ -60,11 +60,7 @@ function buildDeploymentBlocks(
   return [heading, { columns, rows }];
 }
 
-function createPdfContent(
-  scope: ExportScope,
-  personalData: PersonalData,
-  language: Language,
-): Promise<ExportContent> {
+function createPdfContent(scope: ExportScope, personalData: PersonalData, language: Language): ExportContent {
   const messages = personalDataMessages[language];
   const { name, profiles, deployments } = personalData;
   const summary = (
