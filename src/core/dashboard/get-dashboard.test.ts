@@ -38,6 +38,17 @@ test('sums the present units in total, by status and by organization, with trail
   expect(availableCategories).toEqual([{ categoryId: 'engine', unitCount: 1 }]);
 });
 
+test('counts each trailer of a unit, and no typed text that resembles the stored flag', async () => {
+  const { checkInTestUnit, loadDashboard } = await createDashboardEnvironment();
+  const trailer = { type: 'Anhänger 🚤', is_trailer: true };
+  await checkInTestUnit({
+    vehicle: 'GKW',
+    plate: '"is_trailer":true',
+    additional_vehicles: [trailer, trailer],
+  });
+  expect((await loadDashboard()).summary.total).toMatchObject({ vehicleCount: 1, trailerCount: 2 });
+});
+
 test('nextChangeAtMs is the end of a rest period, then the moment a unit becomes overdue', async () => {
   const { context, deploymentId, clock, checkInTestUnit, loadDashboard } = await createDashboardEnvironment();
   const restingUnit = await checkInTestUnit({ vehicle: 'LF 20' });

@@ -5,6 +5,11 @@ import { getStrengthTotal } from '../../domain/units/strength';
 import type { DatabaseReader } from '../database/schema';
 import { buildAvailableCondition } from './unit-conditions';
 
+/** Stored JSON has no white space and escapes the quotes within strings, so this occurs once for each trailer. */
+const TRAILER_MEMBER = '"is_trailer":true';
+/** Counts in the text: `json_each` would take as long as the rest of the query. */
+const TRAILER_COUNT = sql`(length(vehicles) - length(replace(vehicles, ${TRAILER_MEMBER}, ''))) / length(${TRAILER_MEMBER})`;
+
 export function getForceSummary(
   reader: DatabaseReader,
   deploymentId: string,
@@ -44,9 +49,7 @@ async function summarizeUnits(
       fn.sum<number>('crew').as('crew'),
       fn.countAll<number>().as('unitCount'),
       sql<number>`sum(json_array_length(vehicles))`.as('vehicleAndTrailerCount'),
-      sql<number>`sum((SELECT count(*) FROM json_each(vehicles) WHERE type = 'object' AND value ->> 'is_trailer'))`.as(
-        'trailerCount',
-      ),
+      sql<number>`sum(${TRAILER_COUNT})`.as('trailerCount'),
     ])
     .where('deployment_id', '=', deploymentId)
     .where(condition)
