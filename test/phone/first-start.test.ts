@@ -1,13 +1,23 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native/pure';
 import { shareAsync } from 'expo-sharing';
 import { readFileSync } from 'node:fs';
-import { DeviceEventEmitter, Linking, NativeModules, PermissionsAndroid, Platform } from 'react-native';
+import {
+  DeviceEventEmitter,
+  Linking,
+  NativeModules,
+  PermissionsAndroid,
+  Platform,
+  ScrollView,
+  TextInput,
+} from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { Directory, Paths } from '../adapters/fakes/expo-file-system';
 import { vectors } from '../fixtures/eeb-vectors.json';
 import { TEST_PIN } from '../support/test-device';
 import {
   bootApp,
   enterPin,
+  listAncestors,
   lockInBackground,
   openRoute,
   pressButton,
@@ -84,6 +94,20 @@ async function scanCodeAndGoBack() {
   await expectStrength('1/1/7/9');
 }
 
+/** Jest computes no layout, so the field's position and the keyboard are simulated. */
+async function openKeyboardInDialog() {
+  await openRoute('/security');
+  await pressButton(/^Lock when idle/);
+  const field = await screen.findByDisplayValue('5');
+  const dialogBody = listAncestors(field).find(({ type }) => type === 'RCTScrollView');
+  const focusedInput = { measureLayout: (_content, onSuccess) => onSuccess(0, 232) };
+  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValueOnce(focusedInput);
+  KeyboardController.isVisible.mockReturnValueOnce(true);
+  await fireEvent(dialogBody, 'layout');
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 200 });
+  await pressButton('Close');
+}
+
 /** iOS does not dismiss a modal that presents the share sheet, so it would cover the lock screen. */
 async function shareBackupWithoutModal() {
   shareAsync.mockReturnValue(new Promise(() => undefined));
@@ -101,6 +125,7 @@ test('the production entry point goes from the first start to an encrypted check
   await checkInAcrossRotationAndLock();
   await grantCameraPermissionInSettings();
   await scanCodeAndGoBack();
+  await openKeyboardInDialog();
   await shareBackupWithoutModal();
 
   const [databaseFile] = new Directory(Paths.document, 'SQLite').list();

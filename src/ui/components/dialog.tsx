@@ -1,19 +1,19 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactNode } from 'react';
-import { Keyboard, Modal, Platform, ScrollView, View } from 'react-native';
+import { Keyboard, Modal, Platform, View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { commonMessages } from '../../i18n/common-messages';
 import { SPACING, TARGET_SIZES } from '../../theme/scales';
 import { createThemedStyles, useIsScreenFocused, useIsWide, useMessages } from '../application';
 import { IconButton } from './button';
+import { DialogScrollView } from './dialog-scroll-view';
 import { DoubleTapGuard } from './double-tap-guard';
 import { layoutStyles } from './layout';
 import { ScrollIntoViewContext } from './scroll-body';
 import { Surface } from './surface';
 import { Text } from './text';
 import { useIsShortWindow } from './use-is-short-window';
-import { useScrollProps } from './use-scroll-props';
 import { UserActivityView } from './user-activity-view';
 
 interface DialogProps {
@@ -34,8 +34,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   panel: { width: '100%', maxWidth: 520, flexShrink: 1, borderWidth: 1 },
   titleBar: { minHeight: TARGET_SIZES.standard, flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
-  scrollView: { flexGrow: 0 },
-  scrollContent: { padding: SPACING.md, gap: SPACING.md },
   fixedContent: { flex: 1, gap: SPACING.gap, backgroundColor: colors.ground },
   actions: { padding: SPACING.md, gap: SPACING.sm },
 }));
@@ -77,7 +75,6 @@ function TitleBar({ title, onClose }: DialogProps): ReactNode {
  */
 export function Dialog({ title, onClose, actions, isScrollable = true, children }: DialogProps): ReactNode {
   const styles = useStyles();
-  const scrollProps = useScrollProps();
   const isWide = useIsWide();
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   // The title and the actions would fill the space above the keyboard, and hide the focused field.
@@ -87,10 +84,10 @@ export function Dialog({ title, onClose, actions, isScrollable = true, children 
     <Surface kind="neutral" style={[styles.panel, !isScrollable && layoutStyles.fill]}>
       {!showsOnlyBody && <TitleBar title={title} onClose={onClose} />}
       {isScrollable ? (
-        <ScrollView {...scrollProps} style={styles.scrollView} contentContainerStyle={styles.scrollContent}>
+        <DialogScrollView>
           {children}
           {showsOnlyBody && actions}
-        </ScrollView>
+        </DialogScrollView>
       ) : (
         <View style={styles.fixedContent}>{children}</View>
       )}

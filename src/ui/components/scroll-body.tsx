@@ -1,5 +1,5 @@
 import { createContext, useCallback, useRef, type ComponentRef, type ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ScrollView, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { SPACING } from '../../theme/scales';
 import { useScrollProps } from './use-scroll-props';
@@ -22,6 +22,16 @@ const styles = StyleSheet.create({
   container: { flexGrow: 1 },
 });
 
+/** Leaves room for a label above `view`. `content` is the scroll view's only child. */
+export function scrollToDescendant(
+  scrollView: Pick<ComponentRef<typeof ScrollView>, 'scrollTo'> | null,
+  content: ViewInstance | null,
+  view: ViewInstance,
+): void {
+  if (!content) return;
+  view.measureLayout(content, (_left, top) => scrollView?.scrollTo({ y: Math.max(0, top - SPACING.xxl) }));
+}
+
 export function ScrollBody({ keyboardOffset, contentStyle, children }: ScrollBodyProps): ReactNode {
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<ViewInstance>(null);
@@ -32,10 +42,7 @@ export function ScrollBody({ keyboardOffset, contentStyle, children }: ScrollBod
     isScrollPendingRef.current = true;
     requestAnimationFrame(() => {
       isScrollPendingRef.current = false;
-      if (!contentRef.current) return;
-      view.measureLayout(contentRef.current, (_left, top) =>
-        scrollViewRef.current?.scrollTo({ y: Math.max(0, top - SPACING.xxl) }),
-      );
+      scrollToDescendant(scrollViewRef.current, contentRef.current, view);
     });
   }, []);
 
