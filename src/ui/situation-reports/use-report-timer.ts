@@ -5,6 +5,8 @@ import { MINUTE_MS } from '../../domain/time/timestamp';
 import { situationReportMessages } from '../../i18n/situation-report-messages';
 import { useClockValue, useCoreQuery, useDeployment, useMessages, useSettings } from '../application';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface ReportTimer {
   remainingMinutes: number;
   isDue: boolean;
@@ -27,6 +29,6 @@ export function useReportTimer(): ReportTimer | null {
 
   const isDue = remainingMinutes <= 0;
   const describe = isDue ? messages.dueSince : messages.dueAt;
-  const duration = formatDuration(Math.abs(remainingMinutes) * MINUTE_MS);
+  const duration = formatDuration(Math.abs(remainingMinutes) * MINUTE_MS).replaceAll(' ', NO_BREAK_SPACE);
   return { remainingMinutes, isDue, description: describe(formatTime(dueAt), duration) };
 }

@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { listFormations } from '../../core/units/filter-options';
 import { listUnitIds } from '../../core/units/list-units';
 import type { UnitFilter } from '../../domain/units/unit-filter';
 import { unitListMessages } from '../../i18n/unit-list-messages';
 import { useCommand, useCoreContext, useCoreQuery, useDeployment, useMessages } from '../application';
-import { Button, Columns, PickerSheet } from '../components';
+import { Button, PickerSheet, Row } from '../components';
 
 interface SelectionShortcutsProps {
   /** The units that "All" selects. Without it, only formations are offered. */
@@ -15,6 +16,8 @@ interface SelectionShortcutsProps {
   onAdd: (unitIds: string[]) => void;
   onClear: () => void;
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });
 
 /** Selects a whole formation or every listed unit, also beyond the loaded pages. */
 export function SelectionShortcuts({
@@ -38,15 +41,27 @@ export function SelectionShortcuts({
   if (!listFilter && formations.length === 0) return null;
   return (
     <>
-      <Columns gap="xs">
-        {listFilter && <Button label={messages.selectAll} onPress={() => selectCommand.run(listFilter)} />}
+      <Row gap="xs" isWrapping>
+        {listFilter && (
+          <Button
+            label={messages.selectAll}
+            style={styles.button}
+            onPress={() => selectCommand.run(listFilter)}
+          />
+        )}
         <Button
           label={messages.selectFormation}
+          style={styles.button}
           isDisabled={formations.length === 0}
           onPress={() => setIsPickerOpen(true)}
         />
-        <Button label={messages.selectNone} isDisabled={!hasSelection} onPress={onClear} />
-      </Columns>
+        <Button
+          label={messages.selectNone}
+          style={styles.button}
+          isDisabled={!hasSelection}
+          onPress={onClear}
+        />
+      </Row>
       {isPickerOpen && (
         <PickerSheet
           title={messages.selectFormation}
