@@ -4,9 +4,9 @@ import { createTextResponse, type HttpResponse } from './http/http-message';
 
 const MAX_RESOURCE_COUNT = 32;
 
-// A query that took 5 ms runs again 200 ms later at the earliest. Requests wait for it, so no response is stale, and
-// polling clients take only a small share of the database connection however often check-ins invalidate the result.
-const RELOAD_DELAY_FACTOR = 40;
+// A query that took 5 ms runs again 20 ms later at the earliest. Requests wait for it, so no response is stale, and
+// polling clients take about a fifth of the database connection however often check-ins invalidate the result.
+const RELOAD_DELAY_FACTOR = 4;
 const MAX_RELOAD_DELAY_MS = 500;
 
 interface ResourceDefinition<Value> {
