@@ -1,9 +1,10 @@
 import { Mutex } from 'async-mutex';
+import type { Kysely } from 'kysely';
 import { createEventEmitter, type EventEmitter } from '../domain/event-emitter';
 import { resolveLanguage, type Language } from '../domain/language';
 import { toTimestamp, type Timestamp } from '../domain/time/timestamp';
 import { openDatabase, type DatabaseCredentials } from './database/open-database';
-import type { DatabaseReader, DatabaseTransaction, TableName } from './database/schema';
+import type { DatabaseReader, DatabaseSchema, DatabaseTransaction, TableName } from './database/schema';
 import { loadCheckpointStore, type CheckpointStore } from './hash-chain/checkpoints';
 import type { Ports } from './ports/ports';
 
@@ -27,6 +28,11 @@ export interface CoreContext {
     changedTables: Iterable<TableName>,
     handler: (transaction: DatabaseTransaction) => Promise<Result>,
   ): Promise<Result>;
+  /** `runTransaction` for a single statement, which is atomic without BEGIN and COMMIT. */
+  runStatement(
+    changedTable: TableName,
+    buildStatement: (database: Kysely<DatabaseSchema>) => { execute(): Promise<unknown> },
+  ): Promise<void>;
   /** Wraps work of several steps, such as an export, so that `close` waits for it. */
   trackWork<Result>(work: () => Promise<Result>): Promise<Result>;
   waitUntilIdle(): Promise<void>;
@@ -72,6 +78,10 @@ export async function openContext(ports: Ports, credentials: DatabaseCredentials
       const tables = [...changedTables];
       if (tables.length > 0) changes.emit(tables);
       return result;
+    },
+    async runStatement(changedTable, buildStatement) {
+      await trackWork(() => buildStatement(database).execute());
+      changes.emit([changedTable]);
     },
     async close() {
       await waitUntilIdle();

@@ -1,16 +1,23 @@
+import type { SelectQueryBuilder } from 'kysely';
 import type { Deployment } from '../../domain/entities/deployment';
 import { toDeployment } from '../database/row-mappers';
-import type { DatabaseReader } from '../database/schema';
+import type { DatabaseReader, DatabaseSchema } from '../database/schema';
 
 /** The deployments that are neither archived nor transferred to another device. */
-export async function listWritableDeployments(reader: DatabaseReader): Promise<Deployment[]> {
-  const rows = await reader
+export function selectWritableDeployments(
+  reader: DatabaseReader,
+): SelectQueryBuilder<DatabaseSchema, 'deployments', object> {
+  return reader
     .selectFrom('deployments')
-    .leftJoin('deployment_states', 'deployment_states.deployment_id', 'deployments.id')
-    .selectAll('deployments')
     .where('status', '=', 'active')
-    .where('transferred_at', 'is', null)
-    .orderBy('id')
-    .execute();
-  return rows.map(toDeployment);
+    .where(
+      'id',
+      'not in',
+      reader.selectFrom('deployment_states').select('deployment_id').where('transferred_at', 'is not', null),
+    )
+    .orderBy('id');
+}
+
+export async function listWritableDeployments(reader: DatabaseReader): Promise<Deployment[]> {
+  return (await selectWritableDeployments(reader).selectAll().execute()).map(toDeployment);
 }

@@ -22,20 +22,13 @@ export async function saveDraft(
   { deploymentId, key }: DraftKey,
   value: unknown,
 ): Promise<void> {
-  await context.runTransaction(['drafts'], (transaction) =>
-    transaction
-      .replaceInto('drafts')
-      .values({ deployment_id: deploymentId, key, value: JSON.stringify(value) })
-      .execute(),
+  await context.runStatement('drafts', (database) =>
+    database.replaceInto('drafts').values({ deployment_id: deploymentId, key, value: JSON.stringify(value) }),
   );
 }
 
 export async function deleteDraft(context: CoreContext, { deploymentId, key }: DraftKey): Promise<void> {
-  await context.runTransaction(['drafts'], (transaction) =>
-    transaction
-      .deleteFrom('drafts')
-      .where('deployment_id', '=', deploymentId)
-      .where('key', '=', key)
-      .execute(),
+  await context.runStatement('drafts', (database) =>
+    database.deleteFrom('drafts').where('deployment_id', '=', deploymentId).where('key', '=', key),
   );
 }

@@ -1,12 +1,12 @@
-import { DEADLINE_TABLES, listDeadlines } from '../../core/alerts/list-deadlines';
 import { getSnoozeTimes } from '../../core/alerts/snooze-alert';
 import { listActiveAlerts, type Alert } from '../../domain/alerts/active-alerts';
 import { useClockValue, useCoreQuery, useOptionalDeployment } from '../application';
+import { useDeadlines } from './use-deadlines';
 
 /** The alert that the bar above the tabs shows: the first due one, preferably of the selected deployment. */
 export function useShownAlert(): Alert | undefined {
   const selectedId = useOptionalDeployment()?.deployment.id;
-  const { data: deadlines } = useCoreQuery(['deadlines'], DEADLINE_TABLES, listDeadlines);
+  const deadlines = useDeadlines();
   const { data: snoozeTimes } = useCoreQuery(['snooze-times'], ['device_values'], getSnoozeTimes);
   // As JSON the list compares by value, so a clock tick renders only when an alert starts or ends.
   const alerts: Alert[] = JSON.parse(

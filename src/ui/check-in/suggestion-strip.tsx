@@ -20,7 +20,7 @@ export function SuggestionStrip({ query, onSelect }: SuggestionStripProps): Reac
   const deploymentId = useDeployment().deployment.id;
   const { data: suggestions = [] } = useCoreQuery(
     ['unit-suggestions', deploymentId, query],
-    ['units', 'announced_units'],
+    ['announced_units'],
     (reader) => searchUnitSuggestions(reader, deploymentId, query),
     { keepsPreviousData: true },
   );

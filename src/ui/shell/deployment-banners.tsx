@@ -5,10 +5,10 @@ import Send from 'lucide-react-native/icons/send';
 import TrafficCone from 'lucide-react-native/icons/traffic-cone';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { listWritableDeployments } from '../../core/deployments/list-writable-deployments';
 import { shellMessages } from '../../i18n/shell-messages';
 import { SPACING } from '../../theme/scales';
-import { useActiveWriter, useCoreQuery, useMessages, useOptionalDeployment } from '../application';
+import { useDeadlines } from '../alerts/use-deadlines';
+import { useActiveWriter, useMessages, useOptionalDeployment } from '../application';
 import { Banner, Icon, Surface, Text } from '../components';
 
 const styles = StyleSheet.create({
@@ -33,11 +33,7 @@ export function ExerciseStrip(): ReactNode {
 
 /** An alert can switch the deployment, so each tab names it while there is more than one to write to. */
 function DeploymentNameStrip({ name }: { name: string }): ReactNode {
-  const { data: writableCount = 0 } = useCoreQuery(
-    ['writable-deployment-count'],
-    ['deployments', 'deployment_states'],
-    async (reader) => (await listWritableDeployments(reader)).length,
-  );
+  const writableCount = useDeadlines()?.length ?? 0;
   if (writableCount < 2) return null;
   return (
     <Surface kind="bar" testID="deployment-name" style={styles.strip}>
