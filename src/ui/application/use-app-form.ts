@@ -55,6 +55,7 @@ export function useAppForm<Values extends FieldValues, Result = unknown, SubmitO
   const draft = useFormDraft(form, draftKey);
   const [submitError, setSubmitError] = useState<ErrorDescriptor | null>(null);
   const isSavedRef = useRef(false);
+  const hasFailedRef = useRef(false);
   const lastOptionsRef = useRef<SubmitOptions>(undefined);
 
   useEffect(
@@ -71,6 +72,7 @@ export function useAppForm<Values extends FieldValues, Result = unknown, SubmitO
   );
 
   function showError(error: AppError): void {
+    hasFailedRef.current = true;
     let formError: ErrorDescriptor = error;
     for (const [path, descriptor] of Object.entries(error.fields ?? {})) {
       const name = mapErrorPath(path) as Path<Values>;
@@ -80,10 +82,12 @@ export function useAppForm<Values extends FieldValues, Result = unknown, SubmitO
     if (error.code !== 'cancelled') setSubmitError(formError);
   }
 
-  const submitCommand = useCommand(async (options?: SubmitOptions) => {
+  async function submitValues(options?: SubmitOptions): Promise<void> {
     if (isSavedRef.current) return;
     lastOptionsRef.current = options;
-    clearErrors();
+    // `clearErrors` renders the form even if it has no error.
+    if (hasFailedRef.current) clearErrors();
+    hasFailedRef.current = false;
     setSubmitError(null);
     try {
       const result = await onSubmit(form.getValues(), options);
@@ -95,7 +99,9 @@ export function useAppForm<Values extends FieldValues, Result = unknown, SubmitO
     } catch (error) {
       showError(toAppError(error));
     }
-  });
+  }
+
+  const submitCommand = useCommand(submitValues, { isRunningDelayed: true });
 
   return {
     ...form,

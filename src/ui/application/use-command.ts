@@ -4,10 +4,15 @@ import { formatError } from '../../i18n/errors/format-error';
 import { useLanguage } from './use-language';
 import { useToast } from './use-toast';
 
+/** Work that finishes sooner shows no spinner, which would only flicker. */
+export const SPINNER_DELAY_MS = 200;
+
 export interface CommandOptions<Result> {
   onSuccess?: (result: Result) => void;
   /** The caller renders `error` itself. Otherwise a failure is shown as a toast. */
   isErrorInline?: boolean;
+  /** Sets `isRunning` only after `SPINNER_DELAY_MS`, so that a quick command causes no render. */
+  isRunningDelayed?: boolean;
 }
 
 export interface Command<Arguments extends unknown[]> {
@@ -20,7 +25,7 @@ export interface Command<Arguments extends unknown[]> {
 
 export function useCommand<Arguments extends unknown[], Result>(
   execute: (...commandArguments: Arguments) => Promise<Result>,
-  { onSuccess, isErrorInline = false }: CommandOptions<Result> = {},
+  { onSuccess, isErrorInline = false, isRunningDelayed = false }: CommandOptions<Result> = {},
 ): Command<Arguments> {
   const language = useLanguage();
   const showToast = useToast();
@@ -32,7 +37,8 @@ export function useCommand<Arguments extends unknown[], Result>(
   async function runExclusively(commandArguments: Arguments): Promise<void> {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
-    setIsRunning(true);
+    setIsRunning(!isRunningDelayed);
+    const timeout = setTimeout(() => setIsRunning(true), SPINNER_DELAY_MS);
     setError(null);
     try {
       const result = await execute(...commandArguments);
@@ -43,6 +49,7 @@ export function useCommand<Arguments extends unknown[], Result>(
       setError(appError);
       if (!isErrorInline) showToast({ message: formatError(appError, language), tone: 'alarm' });
     } finally {
+      clearTimeout(timeout);
       isRunningRef.current = false;
       setIsRunning(false);
     }

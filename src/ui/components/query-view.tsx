@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { commonMessages } from '../../i18n/common-messages';
 import { SPACING } from '../../theme/scales';
-import type { QueryResult } from '../application';
+import { useMessages, type QueryResult } from '../application';
+import { SPINNER_DELAY_MS } from '../application/use-command';
 import { ErrorBanner } from './banner';
 import { Icon, type IconComponent } from './icon';
 import { layoutStyles } from './layout';
@@ -46,9 +48,14 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
 }
 
 function LoadingState(): ReactNode {
+  const [hasSpinner, setHasSpinner] = useState(false);
+  useEffect(() => {
+    const timeout = setTimeout(() => setHasSpinner(true), SPINNER_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, []);
   return (
-    <View style={styles.state}>
-      <Spinner size="large" />
+    <View accessible role="progressbar" aria-label={useMessages(commonMessages).loading} style={styles.state}>
+      {hasSpinner && <Spinner aria-hidden size="large" />}
     </View>
   );
 }

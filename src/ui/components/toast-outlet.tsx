@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
-import { createContext, use, useSyncExternalStore, type ReactNode } from 'react';
+import { createContext, use, useDeferredValue, useSyncExternalStore, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { commonMessages } from '../../i18n/common-messages';
 import { useApplication, useCommand, useIsScreenFocused, useMessages } from '../application';
@@ -45,7 +45,8 @@ function ToastBar({ toast: { message, tone = 'neutral', onUndo } }: { toast: Toa
 
 function CurrentToast(): ReactNode {
   const { toasts } = useApplication();
-  const toast = useSyncExternalStore(toasts.subscribe, toasts.getToast);
+  // Deferred like a navigation, so that a form that closes after saving does not render the toast first.
+  const toast = useDeferredValue(useSyncExternalStore(toasts.subscribe, toasts.getToast));
   return toast && <ToastBar toast={toast} />;
 }
 
