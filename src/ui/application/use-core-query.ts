@@ -38,7 +38,8 @@ export function useCoreQuery<Data>(
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
   useFocusListener((isFocused) => {
-    if (isFocused && isEnabled) void refetch();
+    // Several components can observe one query, and share its reload.
+    if (isFocused && isEnabled) void refetch({ cancelRefetch: false });
   });
   return { data, error: error && toAppError(error), refetch };
 }
@@ -56,7 +57,10 @@ interface InfiniteQueryResult<LoadedPage extends Page<unknown>> extends QueryRes
   loadMore: () => void;
 }
 
-/** The paged form of `useCoreQuery`. `cursor` is null for the first page. Unchanged pages do not reload on focus. */
+/**
+ * The paged form of `useCoreQuery`. `cursor` is null for the first page, which loads without the focus too, so that a
+ * preloaded tab has its rows. Unchanged pages do not reload on focus.
+ */
 export function useCoreInfiniteQuery<Cursor, LoadedPage extends Page<Cursor>>(
   queryKey: QueryKey,
   tables: readonly TableName[],
@@ -71,7 +75,7 @@ export function useCoreInfiniteQuery<Cursor, LoadedPage extends Page<Cursor>>(
     initialPageParam: null as Cursor | null,
     getNextPageParam: (lastPage: LoadedPage) => lastPage.nextCursor,
     meta: { tables },
-    enabled: focus.isFocused,
+    enabled: ({ state }) => focus.isFocused() || state.data === undefined,
     placeholderData: keepPreviousData,
   });
   useFocusListener((isFocused) => {

@@ -44,7 +44,7 @@ const HeaderBanners = memo(function HeaderBanners(): ReactNode {
   );
 });
 
-export function TabHeader({ routeName }: { routeName: string }): ReactNode {
+export const TabHeader = memo(function TabHeader({ routeName }: { routeName: string }): ReactNode {
   const messages = useMessages(shellMessages);
   const title = messages.tabs[isTabName(routeName) ? routeName : 'dashboard'];
   return (
@@ -60,4 +60,4 @@ export function TabHeader({ routeName }: { routeName: string }): ReactNode {
       <HeaderBanners />
     </ErrorBoundary>
   );
-}
+});
