@@ -1,5 +1,5 @@
 import { expect, test } from '../support/app-fixture';
-import { getUnitRows, pressButton, selectOption } from '../support/ui-steps';
+import { fillFields, getUnitRows, pressButton, selectOption } from '../support/ui-steps';
 
 const MAX_RENDERED_ROW_COUNT = 15;
 
@@ -30,4 +30,20 @@ test('a long list renders few rows, keeps its position behind a detail, and star
 
   await page.getByRole('searchbox').fill('Florian');
   await expect(getRow(30)).toBeInViewport();
+});
+
+test('the unit list is preloaded behind the dashboard, and shows a check-in made before its first visit', async ({
+  app,
+  page,
+}) => {
+  await app.seedDeployment(({ checkInTestUnit }) => checkInTestUnit({ callsign: 'Florian 1' }));
+  await app.openUnlocked();
+  await expect(page.locator('[aria-hidden="true"]').getByTestId('unit-row')).toHaveCount(1);
+
+  await pressButton(page, 'Check in');
+  await fillFields(page, { Callsign: 'Florian 2', Strength: '0/1/8' });
+  await pressButton(page, 'Check in');
+  await page.getByRole('tab', { name: 'Units' }).click();
+  await expect(getUnitRows(page).filter({ hasText: 'Florian 2' })).toBeInViewport();
+  await expect(getUnitRows(page)).toHaveCount(2);
 });

@@ -38,7 +38,7 @@ test('the QR codes lead to a dashboard and a terminal, which keeps ten check-ins
 
   await page.getByRole('tab', { name: 'More' }).click();
   await pressButton(page, 'Lock now');
-  await expect(dashboard.getByText(/These figures are from \d\d:\d\d, \d+ (s|min) old/)).toBeVisible();
+  await expect(dashboard.getByText(/These figures are from \d\d:\d\d, \d+\s(s|min) old/)).toBeVisible();
   await expect(terminal.getByText('No connection to the phone')).toBeVisible();
   for (let crew = 1; crew <= 10; crew++) {
     await fillFields(terminal, { Organization: 'THW', Strength: `0/0/${crew}` });
