@@ -116,7 +116,7 @@ test('after a dead battery the spare device carries the extra entries over', asy
   await submitPassword(page);
   await expect(page.getByTestId('restore-plan-diverged')).toContainText('differ from entry 2 on');
   await pressButton(page, 'Review 2 extra entries');
-  await page.getByRole('checkbox', { name: 'Florian 7' }).click();
+  await page.getByRole('checkbox', { name: 'Bridge closed' }).click();
   await pressButton(page, 'Carry over 1 entry');
   await expect(page.getByTestId('extra-entry-2')).toContainText('Already in this logbook');
   await expect(page.getByRole('checkbox', { name: 'Bridge closed' })).not.toBeChecked();

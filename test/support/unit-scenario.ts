@@ -40,9 +40,12 @@ function bindArguments(functions, ...leadingArguments) {
   );
 }
 
-/** `createTestDeployment`, with the unit and task functions bound to its deployment. */
 export async function createUnitScenario(options) {
-  const environment = await createTestDeployment(options);
+  return bindUnitScenario(await createTestDeployment(options));
+}
+
+/** `environment`, with the unit and task functions bound to its deployment. */
+export function bindUnitScenario(environment) {
   const { context, deploymentId, clock } = environment;
   const { database } = context;
   const readHistory = (unitId) => getUnitHistory(database, deploymentId, unitId);

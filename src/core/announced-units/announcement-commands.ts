@@ -79,7 +79,7 @@ const TRANSITIONS = {
   announcements_restored: { oldState: 'cancelled', newState: 'expected' },
 } as const;
 
-async function changeStates(
+export async function changeAnnouncementStates(
   scope: CommandScope,
   type: keyof typeof TRANSITIONS,
   ids: readonly string[] | 'all',
@@ -112,7 +112,7 @@ export function cancelAnnouncements(
   progress: ProgressOptions = {},
 ): Promise<string[]> {
   return runCommand(context, deploymentId, (scope) =>
-    changeStates(scope, 'announcements_cancelled', ids, progress),
+    changeAnnouncementStates(scope, 'announcements_cancelled', ids, progress),
   );
 }
 
@@ -121,5 +121,7 @@ export function restoreAnnouncements(
   deploymentId: string,
   ids: readonly string[],
 ): Promise<string[]> {
-  return runCommand(context, deploymentId, (scope) => changeStates(scope, 'announcements_restored', ids, {}));
+  return runCommand(context, deploymentId, (scope) =>
+    changeAnnouncementStates(scope, 'announcements_restored', ids, {}),
+  );
 }

@@ -1,4 +1,9 @@
-import type { DeploymentPlan, ExtraEntry, RestoreOutcome } from '../../domain/backup/restore-plan';
+import type {
+  DeploymentPlan,
+  Divergence,
+  ExtraEntry,
+  RestoreOutcome,
+} from '../../domain/backup/restore-plan';
 import type { Deployment } from '../../domain/entities/deployment';
 import { EMPTY_CHAIN_HEAD, type ChainBreak, type ChainHead } from '../../domain/log/log-entry';
 import { createTimeSlicer } from '../../domain/progress';
@@ -7,7 +12,6 @@ import { findDeployment } from '../deployments/deployment-queries';
 import { getDeploymentState } from '../deployments/deployment-state';
 import type { Checkpoint } from '../hash-chain/checkpoints';
 import { EntryVerifier } from '../hash-chain/entry-verifier';
-import { createReplay, replayEntry } from '../hash-chain/replay';
 import {
   getChainHead,
   readEntryPages,
@@ -15,9 +19,11 @@ import {
   type StoredEntry,
 } from '../hash-chain/stored-entries';
 import { verifyChain } from '../hash-chain/verify-chain';
+import { toBranchEntry, type BranchEntry } from '../merge/branch-entry';
+import { classifyEntry } from '../merge/classify-entry';
+import { createMergeState } from '../merge/merge-state';
 import type { BackupRow, DeploymentSection } from './backup-records';
 import { isEntryIntact, selectMissingEntries } from './compare-logs';
-import { applyLaterChanges, createMergeClassifier, type MergeDecision } from './extra-entries';
 import { listRecordedOrganizations } from './restore-organizations';
 
 const MAX_PREVIEW_TEXT_LENGTH = 240;
@@ -50,9 +56,9 @@ export class DeploymentPlanner {
   private readonly section: DeploymentSection;
   private readonly device: DeviceCopy;
   private readonly verifier: EntryVerifier;
-  private readonly extraEntries: (Omit<ExtraEntry, 'mergeAction'> & { decision: MergeDecision })[] = [];
-  private readonly extraReplay = createReplay();
-  private classifyEntry: Awaited<ReturnType<typeof createMergeClassifier>> | undefined;
+  /** `intactEntry` is null for an altered entry. */
+  private readonly extraEntries: (Omit<ExtraEntry, 'mergeAction'> & { intactEntry: BranchEntry | null })[] =
+    [];
   private fileHead: ChainHead = EMPTY_CHAIN_HEAD;
   /** A break that the file's own hashes show, as opposed to the one that its section declares. */
   private detectedBreak: ChainBreak | null = null;
@@ -87,10 +93,6 @@ export class DeploymentPlanner {
 
   async createPlan(rows: readonly BackupRow[], signal?: AbortSignal): Promise<DeploymentPlan> {
     const { section, device } = this;
-    const extraEntries = this.extraEntries.map(({ decision, ...entry }) => ({
-      ...entry,
-      mergeAction: applyLaterChanges(decision, this.extraReplay).mergeAction,
-    }));
     this.detectedBreak ??= this.verifier.verifyEnd();
     const outcome = await this.selectOutcome(signal);
     const loggedFields: Partial<Deployment> | undefined = this.verifier.replay.entities.deployments.get(
@@ -106,9 +108,19 @@ export class DeploymentPlanner {
       fileBreak: section.chain_break ?? this.detectedBreak,
       deviceBreak: device.chainBreak,
       organizations: listRecordedOrganizations(this.verifier.replay, rows),
-      divergence:
-        outcome === 'diverged' ? { firstDifferingSeq: extraEntries[0]?.seq ?? 1, extraEntries } : null,
+      divergence: outcome === 'diverged' ? await this.describeDivergence() : null,
     };
+  }
+
+  private async describeDivergence(): Promise<Divergence> {
+    const firstDifferingSeq = this.extraEntries[0]?.seq ?? 1;
+    const intactEntries = this.extraEntries.flatMap(({ intactEntry }) => intactEntry ?? []);
+    const state = await createMergeState(this.context, this.section.id, firstDifferingSeq, intactEntries);
+    const extraEntries = this.extraEntries.map(({ intactEntry, ...entry }): ExtraEntry => ({
+      ...entry,
+      mergeAction: intactEntry ? classifyEntry(state, intactEntry) : 'altered',
+    }));
+    return { firstDifferingSeq, extraEntries };
   }
 
   private verifyEntry(entry: StoredEntry): ChainBreak | null {
@@ -119,11 +131,9 @@ export class DeploymentPlanner {
   private async addExtraEntry(entry: StoredEntry): Promise<void> {
     const { context, section, device } = this;
     const { seq, occurred_at, subject } = entry;
-    this.classifyEntry ??= await createMergeClassifier(context, section.id, seq);
-    const decision = await this.classifyEntry(entry);
-    if (decision.mergeAction !== 'altered') replayEntry(this.extraReplay, entry);
+    const intactEntry = isEntryIntact(context, entry) ? toBranchEntry(entry) : null;
     const text = entry.text.slice(0, MAX_PREVIEW_TEXT_LENGTH).toWellFormed();
-    this.extraEntries.push({ seq, occurred_at, subject, text, decision });
+    this.extraEntries.push({ seq, occurred_at, subject, text, intactEntry });
     // Up to the checkpoint, a log that contains the checkpoint is the genuine one. Beyond it, either log can be.
     if (!device.chainBreak || this.wouldDiscardIntactEntry || seq <= (device.checkpoint?.seq ?? 0)) return;
     const deviceEntry = await selectStoredEntries(context.database, section.id)

@@ -4,10 +4,10 @@ import { floorToPercent, scaleProgress, type ProgressOptions } from '../../domai
 import type { CoreContext } from '../context';
 import type { LockController } from '../lock/lock-controller';
 import { runWhileOpen } from '../lock/run-while-open';
+import { mergeExtraEntries } from '../merge/merge-entries';
 import type { PickedFile } from '../ports/file-picker';
 import type { Ports } from '../ports/ports';
 import { readHeader } from './encrypted-chunks';
-import { mergeExtraEntries } from './merge-entries';
 import { previewRestore, type RestorePreview } from './preview-restore';
 import { openBackup } from './read-backup';
 import { restoreBackup } from './restore-backup';

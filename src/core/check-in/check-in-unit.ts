@@ -30,8 +30,6 @@ export interface CheckInOptions {
   isPrefilled?: boolean;
   /** Identifies the scanned registration sheet. */
   sheetKey?: string;
-  /** Appended to the entry's text. */
-  logRemark?: string;
 }
 
 export async function findUnitByIdempotencyKey(
@@ -57,73 +55,79 @@ export async function getNextUnitNumber({ transaction, deploymentId }: CommandSc
   return (row?.lastNumber ?? 0) + 1;
 }
 
+/** `checkInUnit` inside another command. */
+export async function appendCheckInEntry(
+  scope: CommandScope,
+  input: CheckInInput,
+  options: CheckInOptions,
+): Promise<Unit> {
+  const { occurred_at, confirm_duplicate, station_name, ...details } = parseInput(checkInSchema, input);
+  const { transaction, deploymentId } = scope;
+  const earlierUnit =
+    options.idempotencyKey &&
+    (await findUnitByIdempotencyKey(transaction, deploymentId, options.idempotencyKey));
+  if (earlierUnit) return earlierUnit;
+
+  const unitId = scope.createId();
+  const arrivedAt = resolveEventTime(occurred_at, scope.now);
+  await assertAfterPreviousStay(scope, options.previousUnitId ?? null, arrivedAt);
+  const detailFields = await resolveUnitDetails(scope, details);
+  const announcement = await findAnnouncement(scope, detailFields, options.announcedUnitId);
+  const fields = {
+    ...(announcement && !options.isPrefilled
+      ? fillFromAnnouncement(detailFields, announcement)
+      : detailFields),
+    unit_number: await getNextUnitNumber(scope),
+    status: 'resting' as const,
+    status_since: arrivedAt,
+    strength_since: arrivedAt,
+    checked_in_at: arrivedAt,
+    idempotency_key: options.idempotencyKey ?? null,
+    sheet_key: options.sheetKey ?? null,
+    previous_unit_id: options.previousUnitId ?? null,
+  };
+  const duplicateUnit = await findDuplicateUnit(transaction, {
+    ...fields,
+    id: unitId,
+    deployment_id: deploymentId,
+  });
+  if (duplicateUnit && !confirm_duplicate) throw createDuplicateError(duplicateUnit);
+
+  const changes: EntityChange[] = [
+    { entity_type: 'unit', entity_id: unitId, field_values: omitNullValues(fields) },
+  ];
+  if (announcement) {
+    changes.push({
+      entity_type: 'announced_unit',
+      entity_id: announcement.id,
+      field_values: { state: 'arrived', unit_id: unitId },
+    });
+  }
+  const messages = checkInLogMessages[scope.language];
+  await scope.appendLogEntry({
+    subject: messages.subject(getUnitLabel(fields)),
+    text: joinTextParts([
+      fields.org_name,
+      fields.home_station,
+      formatVehicles(fields.vehicles),
+      messages.strength(formatStrength(fields)),
+      fields.formation,
+      announcement && messages.announced,
+      station_name && messages.station(station_name),
+      duplicateUnit && messages.duplicateConfirmed(getUnitLabel(duplicateUnit)),
+    ]),
+    occurred_at: arrivedAt,
+    event: { type: 'unit_checked_in', changes },
+  });
+  return getUnit(transaction, deploymentId, unitId);
+}
+
 /** The one check-in path of the form, the terminal, the scanner and the import. Throws `duplicate_unit` unless confirmed. */
-export async function checkInUnit(
+export function checkInUnit(
   context: CoreContext,
   deploymentId: string,
   input: CheckInInput,
   options: CheckInOptions = {},
 ): Promise<Unit> {
-  const { occurred_at, confirm_duplicate, station_name, ...details } = parseInput(checkInSchema, input);
-  return runCommand(context, deploymentId, async (scope) => {
-    const { transaction } = scope;
-    const earlierUnit =
-      options.idempotencyKey &&
-      (await findUnitByIdempotencyKey(transaction, deploymentId, options.idempotencyKey));
-    if (earlierUnit) return earlierUnit;
-
-    const unitId = scope.createId();
-    const arrivedAt = resolveEventTime(occurred_at, scope.now);
-    await assertAfterPreviousStay(scope, options.previousUnitId ?? null, arrivedAt);
-    const detailFields = await resolveUnitDetails(scope, details);
-    const announcement = await findAnnouncement(scope, detailFields, options.announcedUnitId);
-    const fields = {
-      ...(announcement && !options.isPrefilled
-        ? fillFromAnnouncement(detailFields, announcement)
-        : detailFields),
-      unit_number: await getNextUnitNumber(scope),
-      status: 'resting' as const,
-      status_since: arrivedAt,
-      strength_since: arrivedAt,
-      checked_in_at: arrivedAt,
-      idempotency_key: options.idempotencyKey ?? null,
-      sheet_key: options.sheetKey ?? null,
-      previous_unit_id: options.previousUnitId ?? null,
-    };
-    const duplicateUnit = await findDuplicateUnit(transaction, {
-      ...fields,
-      id: unitId,
-      deployment_id: deploymentId,
-    });
-    if (duplicateUnit && !confirm_duplicate) throw createDuplicateError(duplicateUnit);
-
-    const changes: EntityChange[] = [
-      { entity_type: 'unit', entity_id: unitId, field_values: omitNullValues(fields) },
-    ];
-    if (announcement) {
-      changes.push({
-        entity_type: 'announced_unit',
-        entity_id: announcement.id,
-        field_values: { state: 'arrived', unit_id: unitId },
-      });
-    }
-    const messages = checkInLogMessages[scope.language];
-    await scope.appendLogEntry({
-      subject: messages.subject(getUnitLabel(fields)),
-      text: joinTextParts([
-        fields.org_name,
-        fields.home_station,
-        formatVehicles(fields.vehicles),
-        messages.strength(formatStrength(fields)),
-        fields.formation,
-        announcement && messages.announced,
-        station_name && messages.station(station_name),
-        duplicateUnit && messages.duplicateConfirmed(getUnitLabel(duplicateUnit)),
-        options.logRemark,
-      ]),
-      occurred_at: arrivedAt,
-      event: { type: 'unit_checked_in', changes },
-    });
-    return getUnit(transaction, deploymentId, unitId);
-  });
+  return runCommand(context, deploymentId, (scope) => appendCheckInEntry(scope, input, options));
 }

@@ -39,3 +39,13 @@ export function parsePersonalChanges(json: string | null): EntityChange[] | null
   const changes = json === null ? null : parseJsonColumn(json);
   return isChangeList(changes) ? changes : null;
 }
+
+/** The event of an entry, with the values of its personal data instead of the placeholders. */
+export function parseUnmaskedEvent(entry: { event: string | null; changes: string | null }): LogEvent | null {
+  const event = parseEvent(entry.event);
+  for (const { entity_id, field_values } of parsePersonalChanges(entry.changes) ?? []) {
+    const change = event?.changes.find((candidate) => candidate.entity_id === entity_id);
+    if (change) Object.assign(change.field_values, field_values);
+  }
+  return event;
+}

@@ -10,11 +10,12 @@ import {
   type TaskEditInput,
   type TaskInput,
 } from '../../domain/tasks/task-schemas';
+import type { Timestamp } from '../../domain/time/timestamp';
 import { taskLogMessages } from '../../i18n/task-log-messages';
 import type { CoreContext } from '../context';
 import { runCommand, type CommandScope } from '../database/run-command';
 import { getPresentUnits } from '../units/get-unit';
-import { resolveChangeTime } from '../units/unit-entries';
+import { resolveChangeTime, type UnitUpdate } from '../units/unit-entries';
 import { appendTaskEntry, getOpenTask, resolveTaskChangeTime } from './task-entries';
 import { buildAssignmentUpdates } from './task-unit-updates';
 
@@ -37,34 +38,77 @@ async function getNextTaskNumber({ transaction, deploymentId }: CommandScope): P
   return (row?.lastNumber ?? 0) + 1;
 }
 
+/** `createTask` inside another command. `unitUpdates` assign the units to the task `id`. */
+export async function appendTaskCreationEntry(
+  scope: CommandScope,
+  { id, ...details }: Pick<Task, 'id' | 'unit_ids' | (typeof DESCRIBED_FIELDS)[number]>,
+  occurredAt: Timestamp,
+  unitUpdates: readonly UnitUpdate[],
+): Promise<Task> {
+  const fields: TaskFields = {
+    ...details,
+    task_number: await getNextTaskNumber(scope),
+    state: 'open',
+    created_at: occurredAt,
+    done_at: null,
+  };
+  const task = { ...fields, id, deployment_id: scope.deploymentId };
+  const labels = taskLogMessages[scope.language].fields;
+  const statedFields = DESCRIBED_FIELDS.filter((field) => field !== 'title' && task[field] !== null);
+  await appendTaskEntry(scope, {
+    eventType: 'task_created',
+    task,
+    values: omitNullValues(fields),
+    occurredAt,
+    text: joinTextParts(
+      statedFields.map((field) => `${labels[field]}: ${formatField(task, field, scope.language)}`),
+    ),
+    unitUpdates,
+  });
+  return task;
+}
+
 /** Sets the units to Deployed. A task without units is an open request. */
 export function createTask(context: CoreContext, deploymentId: string, input: TaskInput): Promise<Task> {
   return runCommand(context, deploymentId, async (scope) => {
     const { occurred_at, ...details } = parseInput(taskSchema, input);
     const time = resolveChangeTime(scope, occurred_at);
     const units = await getPresentUnits(scope.transaction, deploymentId, details.unit_ids);
-    const fields: TaskFields = {
-      ...details,
-      task_number: await getNextTaskNumber(scope),
-      state: 'open',
-      created_at: time.occurredAt,
-      done_at: null,
-    };
-    const task = { ...fields, id: scope.createId(), deployment_id: deploymentId };
-    const labels = taskLogMessages[scope.language].fields;
-    const statedFields = DESCRIBED_FIELDS.filter((field) => field !== 'title' && task[field] !== null);
-    await appendTaskEntry(scope, {
-      eventType: 'task_created',
-      task,
-      values: omitNullValues(fields),
-      occurredAt: time.occurredAt,
-      text: joinTextParts(
-        statedFields.map((field) => `${labels[field]}: ${formatField(task, field, scope.language)}`),
-      ),
-      unitUpdates: buildAssignmentUpdates(units, task.id, time),
-    });
-    return task;
+    const id = scope.createId();
+    return appendTaskCreationEntry(
+      scope,
+      { ...details, id },
+      time.occurredAt,
+      buildAssignmentUpdates(units, id, time),
+    );
   });
+}
+
+/** `updateTask` inside another command. */
+export async function appendTaskEditEntry(
+  scope: CommandScope,
+  taskId: string,
+  input: TaskEditInput,
+): Promise<Task> {
+  const { language } = scope;
+  const task = await getOpenTask(scope, taskId);
+  const { occurred_at, ...details } = parseInput(taskEditSchema, { ...task, ...input });
+  const { occurredAt } = resolveTaskChangeTime(scope, task, occurred_at);
+  const values = pickChangedValues(task, details);
+  const editedTask = { ...task, ...values };
+  const labels = taskLogMessages[language].fields;
+  const text = joinTextParts(
+    DESCRIBED_FIELDS.filter((field) => field in values).map((field) =>
+      formatValueChange(
+        labels[field],
+        formatField(task, field, language),
+        formatField(editedTask, field, language),
+      ),
+    ),
+  );
+  if (text)
+    await appendTaskEntry(scope, { eventType: 'task_updated', task: editedTask, values, occurredAt, text });
+  return editedTask;
 }
 
 /** Logs each changed field of an open task as old → new. A field that `input` omits keeps its value. */
@@ -74,25 +118,5 @@ export function updateTask(
   taskId: string,
   input: TaskEditInput,
 ): Promise<Task> {
-  return runCommand(context, deploymentId, async (scope) => {
-    const { language } = scope;
-    const task = await getOpenTask(scope, taskId);
-    const { occurred_at, ...details } = parseInput(taskEditSchema, { ...task, ...input });
-    const { occurredAt } = resolveTaskChangeTime(scope, task, occurred_at);
-    const values = pickChangedValues(task, details);
-    const editedTask = { ...task, ...values };
-    const labels = taskLogMessages[language].fields;
-    const text = joinTextParts(
-      DESCRIBED_FIELDS.filter((field) => field in values).map((field) =>
-        formatValueChange(
-          labels[field],
-          formatField(task, field, language),
-          formatField(editedTask, field, language),
-        ),
-      ),
-    );
-    if (text)
-      await appendTaskEntry(scope, { eventType: 'task_updated', task: editedTask, values, occurredAt, text });
-    return editedTask;
-  });
+  return runCommand(context, deploymentId, (scope) => appendTaskEditEntry(scope, taskId, input));
 }

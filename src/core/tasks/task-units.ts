@@ -39,9 +39,12 @@ export async function getTaskDetail(
 ): Promise<TaskDetail> {
   const task = await getTask(reader, deploymentId, taskId);
   const changes = (await listEntityEvents(reader, deploymentId, [taskId])).flatMap((event) => event.changes);
-  const loggedUnitIds = changes.flatMap((change) =>
-    change.entity_type === 'task' && change.entity_id === taskId ? (change.field_values.unit_ids ?? []) : [],
-  );
+  const loggedUnitIds = changes.flatMap((change) => {
+    if (change.inserted_status?.task_id === taskId) return change.entity_id;
+    return change.entity_type === 'task' && change.entity_id === taskId
+      ? (change.field_values.unit_ids ?? [])
+      : [];
+  });
   const currentUnitIds = new Set(task.unit_ids);
   const unitIds = [...new Set([...loggedUnitIds, ...currentUnitIds])];
   const units = await getUnits(reader, deploymentId, unitIds);

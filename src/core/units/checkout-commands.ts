@@ -68,6 +68,32 @@ async function buildAnnouncementResets(scope: CommandScope, unitId: string): Pro
   }));
 }
 
+/** `voidUnit` inside another command. */
+export async function appendVoidEntry(
+  scope: CommandScope,
+  unitId: string,
+  input: VoidInput,
+): Promise<ChangeReceipt> {
+  const { reason, occurred_at } = parseInput(voidSchema, input);
+  const { occurredAt } = resolveChangeTime(scope, occurred_at);
+  const unit = await getUnit(scope.transaction, scope.deploymentId, unitId);
+  if (unit.voided_at) return { seqs: [] };
+  const values = buildVoidValues(unit, { occurredAt, now: scope.now });
+  const update = {
+    unit,
+    values,
+    corrections: await listVoidCorrections(scope.transaction, unit, values, scope.language),
+    remark: joinTextParts([unitLogMessages[scope.language].voided, reason]),
+  };
+  return appendUnitEntries(
+    scope,
+    'unit_voided',
+    [update],
+    occurredAt,
+    await buildAnnouncementResets(scope, unitId),
+  );
+}
+
 /** Removes a mistaken check-in from every total and report. If the unit was announced, it is expected again. */
 export function voidUnit(
   context: CoreContext,
@@ -75,24 +101,5 @@ export function voidUnit(
   unitId: string,
   input: VoidInput = {},
 ): Promise<ChangeReceipt> {
-  return runCommand(context, deploymentId, async (scope) => {
-    const { reason, occurred_at } = parseInput(voidSchema, input);
-    const { occurredAt } = resolveChangeTime(scope, occurred_at);
-    const unit = await getUnit(scope.transaction, deploymentId, unitId);
-    if (unit.voided_at) return { seqs: [] };
-    const values = buildVoidValues(unit, { occurredAt, now: scope.now });
-    const update = {
-      unit,
-      values,
-      corrections: await listVoidCorrections(scope.transaction, unit, values, scope.language),
-      remark: joinTextParts([unitLogMessages[scope.language].voided, reason]),
-    };
-    return appendUnitEntries(
-      scope,
-      'unit_voided',
-      [update],
-      occurredAt,
-      await buildAnnouncementResets(scope, unitId),
-    );
-  });
+  return runCommand(context, deploymentId, (scope) => appendVoidEntry(scope, unitId, input));
 }

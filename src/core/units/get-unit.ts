@@ -14,8 +14,8 @@ export async function getUnit(reader: DatabaseReader, deploymentId: string, unit
   return toUnit(row);
 }
 
-/** The units with `unitIds`, which must be distinct, ordered by `unit_number`. */
-export async function getUnits(
+/** Ordered by `unit_number`. Skips ids that the deployment does not have. */
+export async function findUnits(
   reader: DatabaseReader,
   deploymentId: string,
   unitIds: readonly string[],
@@ -27,7 +27,16 @@ export async function getUnits(
     .where('id', 'in', unitIds)
     .orderBy('unit_number')
     .execute();
-  const units = rows.filter((row) => row.deployment_id === deploymentId).map(toUnit);
+  return rows.filter((row) => row.deployment_id === deploymentId).map(toUnit);
+}
+
+/** The units with `unitIds`, which must be distinct, ordered by `unit_number`. */
+export async function getUnits(
+  reader: DatabaseReader,
+  deploymentId: string,
+  unitIds: readonly string[],
+): Promise<Unit[]> {
+  const units = await findUnits(reader, deploymentId, unitIds);
   if (units.length < unitIds.length) {
     throw new AppError(
       'not_found',

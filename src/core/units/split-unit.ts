@@ -14,7 +14,7 @@ import { unitLogMessages } from '../../i18n/unit-log-messages';
 import { getNextUnitNumber } from '../check-in/check-in-unit';
 import { createDuplicateError, findDuplicateUnit } from '../check-in/find-duplicate-unit';
 import type { CoreContext } from '../context';
-import { runCommand } from '../database/run-command';
+import { runCommand, type CommandScope } from '../database/run-command';
 import { getTask } from '../tasks/task-queries';
 import { assertUnitPresent, getUnit } from './get-unit';
 import { resolveChangeTime, type ChangeReceipt } from './unit-entries';
@@ -33,6 +33,46 @@ function describeSplit(unit: Unit, remainder: Unit, child: Unit, language: Langu
   return `${childLine}\n${remainderLine}`;
 }
 
+/** `splitUnit` inside another command. */
+export async function appendSplitEntry(
+  scope: CommandScope,
+  unitId: string,
+  input: SplitInput,
+): Promise<ChangeReceipt & { newUnit: Unit }> {
+  const { transaction, language, deploymentId } = scope;
+  const split = parseInput(splitSchema, input);
+  const unit = await getUnit(transaction, deploymentId, unitId);
+  assertUnitPresent(unit);
+  const time = resolveChangeTime(scope, split.occurred_at);
+  const { parentValues, childValues } = buildSplitValues(unit, split, time);
+  childValues.unit_number = await getNextUnitNumber(scope);
+  const child = { ...unit, ...childValues, id: scope.createId() };
+
+  // The plates only move, so the callsign alone can be a new duplicate.
+  const duplicateUnit = await findDuplicateUnit(transaction, { ...child, vehicles: [] });
+  if (duplicateUnit && !split.confirm_duplicate) throw createDuplicateError(duplicateUnit);
+
+  const changes: EntityChange[] = [
+    { entity_type: 'unit', entity_id: unit.id, field_values: parentValues },
+    { entity_type: 'unit', entity_id: child.id, field_values: omitNullValues(childValues) },
+  ];
+  if (unit.task_id) {
+    const { id, unit_ids } = await getTask(transaction, deploymentId, unit.task_id);
+    changes.push({
+      entity_type: 'task',
+      entity_id: id,
+      field_values: { unit_ids: [...unit_ids, child.id] },
+    });
+  }
+  const { seq } = await scope.appendLogEntry({
+    subject: `${unitLogMessages[language].subjects.unit_split}: ${getUnitLabel(unit)}`,
+    text: describeSplit(unit, { ...unit, ...parentValues }, child, language),
+    occurred_at: time.occurredAt,
+    event: { type: 'unit_split', changes },
+  });
+  return { seqs: [seq], newUnit: await getUnit(transaction, deploymentId, child.id) };
+}
+
 /** Moves vehicles and strength into a new unit with the same status, waiting time and task. */
 export function splitUnit(
   context: CoreContext,
@@ -40,38 +80,5 @@ export function splitUnit(
   unitId: string,
   input: SplitInput,
 ): Promise<ChangeReceipt & { newUnit: Unit }> {
-  return runCommand(context, deploymentId, async (scope) => {
-    const { transaction, language } = scope;
-    const split = parseInput(splitSchema, input);
-    const unit = await getUnit(transaction, deploymentId, unitId);
-    assertUnitPresent(unit);
-    const time = resolveChangeTime(scope, split.occurred_at);
-    const { parentValues, childValues } = buildSplitValues(unit, split, time);
-    childValues.unit_number = await getNextUnitNumber(scope);
-    const child = { ...unit, ...childValues, id: scope.createId() };
-
-    // The plates only move, so the callsign alone can be a new duplicate.
-    const duplicateUnit = await findDuplicateUnit(transaction, { ...child, vehicles: [] });
-    if (duplicateUnit && !split.confirm_duplicate) throw createDuplicateError(duplicateUnit);
-
-    const changes: EntityChange[] = [
-      { entity_type: 'unit', entity_id: unit.id, field_values: parentValues },
-      { entity_type: 'unit', entity_id: child.id, field_values: omitNullValues(childValues) },
-    ];
-    if (unit.task_id) {
-      const { id, unit_ids } = await getTask(transaction, deploymentId, unit.task_id);
-      changes.push({
-        entity_type: 'task',
-        entity_id: id,
-        field_values: { unit_ids: [...unit_ids, child.id] },
-      });
-    }
-    const { seq } = await scope.appendLogEntry({
-      subject: `${unitLogMessages[language].subjects.unit_split}: ${getUnitLabel(unit)}`,
-      text: describeSplit(unit, { ...unit, ...parentValues }, child, language),
-      occurred_at: time.occurredAt,
-      event: { type: 'unit_split', changes },
-    });
-    return { seqs: [seq], newUnit: await getUnit(transaction, deploymentId, child.id) };
-  });
+  return runCommand(context, deploymentId, (scope) => appendSplitEntry(scope, unitId, input));
 }

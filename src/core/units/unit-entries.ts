@@ -2,7 +2,7 @@ import { splitIntoChunks } from '../../domain/collections';
 import type { Unit } from '../../domain/entities/unit';
 import { joinTextParts } from '../../domain/join-text-parts';
 import type { Language } from '../../domain/language';
-import type { EntityChange } from '../../domain/log/log-entry';
+import type { EntityChange, InsertedStatus } from '../../domain/log/log-entry';
 import { resolveEventTime } from '../../domain/time/event-time';
 import { formatDateTime } from '../../domain/time/format-time';
 import type { Timestamp } from '../../domain/time/timestamp';
@@ -27,6 +27,7 @@ export interface UnitUpdate {
   /** Appended to the unit's line in the entry's text. */
   remark?: string;
   corrections?: DescribedCorrection[];
+  insertedStatus?: InsertedStatus;
 }
 
 type UnitEventType = keyof (typeof unitLogMessages)['en']['subjects'];
@@ -41,13 +42,22 @@ export function resolveChangeTime(
   return { occurredAt: resolveEventTime(statedTime, now), now };
 }
 
-export function toUnitChange({ unit, values }: UnitUpdate): EntityChange {
-  return { entity_type: 'unit', entity_id: unit.id, field_values: values };
+export function toUnitChange({ unit, values, insertedStatus }: UnitUpdate): EntityChange {
+  return { entity_type: 'unit', entity_id: unit.id, field_values: values, inserted_status: insertedStatus };
 }
 
 /** Example: `#3 Heros 22/51 · Resting → Deployed`. */
-export function describeUnitUpdate({ unit, values, remark }: UnitUpdate, language: Language): string {
+export function describeUnitUpdate(
+  { unit, values, remark, insertedStatus }: UnitUpdate,
+  language: Language,
+): string {
   const statusNames = statusMessages[language];
+  if (insertedStatus)
+    return joinTextParts([
+      getUnitLabel(unit),
+      statusNames[insertedStatus.status],
+      unitLogMessages[language].untilNextChange,
+    ]);
   const { status = unit.status, rest_until } = values;
   return joinTextParts([
     getUnitLabel(unit),

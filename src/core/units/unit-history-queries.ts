@@ -22,13 +22,14 @@ function toSplitRecord({ type, changes: [parent, child] }: LogEvent): SplitRecor
 
 export function collectUnitChanges(changesByUnitId: ChangesByUnitId, event: LogEvent): ChangesByUnitId {
   const split = toSplitRecord(event);
-  for (const { entity_type, entity_id, field_values, corrected_periods } of event.changes) {
+  for (const { entity_type, entity_id, field_values, corrected_periods, inserted_status } of event.changes) {
     if (entity_type !== 'unit') continue;
     const changes = changesByUnitId.get(entity_id) ?? [];
     changes.push({
       eventType: event.type,
       fieldValues: field_values,
       correctedPeriods: corrected_periods,
+      insertedStatus: inserted_status,
       split,
     });
     changesByUnitId.set(entity_id, changes);

@@ -55,6 +55,58 @@ async function findNewDuplicate(scope: CommandScope, unit: Unit, editedUnit: Uni
   });
 }
 
+/** `updateUnit` inside another command. */
+export async function appendUnitEditEntry(
+  scope: CommandScope,
+  unitId: string,
+  input: UnitEditInput,
+): Promise<Unit> {
+  const { language, deploymentId } = scope;
+  const edit = parseInput(unitEditSchema, input);
+  const unit = await getUnit(scope.transaction, deploymentId, unitId);
+  if (unit.voided_at) throw new AppError('unit_voided', `Unit is read-only: voided_at=${unit.voided_at}`);
+
+  const time = resolveChangeTime(scope, edit.occurred_at);
+  const isCorrection = edit.mode ? edit.mode === 'correction' : !edit.occurred_at;
+  const detailValues = await resolveChangedDetails(scope, unit, input);
+  const startsPeriod = hasStrengthValues(detailValues) && !isCorrection;
+  const values = {
+    ...detailValues,
+    ...(await resolveEditTimes(scope, unit, edit, startsPeriod ? time : null)),
+  };
+  if (Object.keys(values).length === 0) return unit;
+
+  const editedUnit = { ...unit, ...values };
+  const duplicateUnit = await findNewDuplicate(scope, unit, editedUnit);
+  if (duplicateUnit && !edit.confirm_duplicate) throw createDuplicateError(duplicateUnit);
+
+  const messages = unitLogMessages[language];
+  const eventType = isCorrection ? CORRECTION_EVENT_TYPE : 'unit_updated';
+  // These two are listed only where they were corrected, not where they follow another change.
+  const { status_since } = edit.status_since ? editedUnit : unit;
+  const { strength_since } = edit.strength_since && !startsPeriod ? editedUnit : unit;
+  const strengthStart = formatDateTime(editedUnit.strength_since, language);
+  const corrections = isCorrection
+    ? await listPeriodCorrections(scope.transaction, unit, values, language)
+    : [];
+  const editLine = joinTextParts([
+    ...describeUnitEdit(unit, { ...editedUnit, status_since, strength_since }, language),
+    startsPeriod && messages.validFrom(strengthStart),
+    isCorrection && hasStrengthValues(values) && messages.retroactiveFrom(strengthStart),
+    duplicateUnit && checkInLogMessages[language].duplicateConfirmed(getUnitLabel(duplicateUnit)),
+  ]);
+  await scope.appendLogEntry({
+    subject: `${messages.subjects[eventType]}: ${getUnitLabel(editedUnit)}`,
+    text: [editLine, ...corrections.map(({ text }) => text)].join('\n'),
+    occurred_at: time.occurredAt,
+    event: {
+      type: eventType,
+      changes: attachPeriodCorrections([toUnitChange({ unit, values })], corrections),
+    },
+  });
+  return editedUnit;
+}
+
 /** Logs each changed field as old → new. A field that `input` omits keeps its value. Throws `duplicate_unit` unless confirmed. */
 export function updateUnit(
   context: CoreContext,
@@ -62,50 +114,5 @@ export function updateUnit(
   unitId: string,
   input: UnitEditInput,
 ): Promise<Unit> {
-  return runCommand(context, deploymentId, async (scope) => {
-    const { language } = scope;
-    const edit = parseInput(unitEditSchema, input);
-    const unit = await getUnit(scope.transaction, deploymentId, unitId);
-    if (unit.voided_at) throw new AppError('unit_voided', `Unit is read-only: voided_at=${unit.voided_at}`);
-
-    const time = resolveChangeTime(scope, edit.occurred_at);
-    const isCorrection = edit.mode ? edit.mode === 'correction' : !edit.occurred_at;
-    const detailValues = await resolveChangedDetails(scope, unit, input);
-    const startsPeriod = hasStrengthValues(detailValues) && !isCorrection;
-    const values = {
-      ...detailValues,
-      ...(await resolveEditTimes(scope, unit, edit, startsPeriod ? time : null)),
-    };
-    if (Object.keys(values).length === 0) return unit;
-
-    const editedUnit = { ...unit, ...values };
-    const duplicateUnit = await findNewDuplicate(scope, unit, editedUnit);
-    if (duplicateUnit && !edit.confirm_duplicate) throw createDuplicateError(duplicateUnit);
-
-    const messages = unitLogMessages[language];
-    const eventType = isCorrection ? CORRECTION_EVENT_TYPE : 'unit_updated';
-    // These two are listed only where they were corrected, not where they follow another change.
-    const { status_since } = edit.status_since ? editedUnit : unit;
-    const { strength_since } = edit.strength_since && !startsPeriod ? editedUnit : unit;
-    const strengthStart = formatDateTime(editedUnit.strength_since, language);
-    const corrections = isCorrection
-      ? await listPeriodCorrections(scope.transaction, unit, values, language)
-      : [];
-    const editLine = joinTextParts([
-      ...describeUnitEdit(unit, { ...editedUnit, status_since, strength_since }, language),
-      startsPeriod && messages.validFrom(strengthStart),
-      isCorrection && hasStrengthValues(values) && messages.retroactiveFrom(strengthStart),
-      duplicateUnit && checkInLogMessages[language].duplicateConfirmed(getUnitLabel(duplicateUnit)),
-    ]);
-    await scope.appendLogEntry({
-      subject: `${messages.subjects[eventType]}: ${getUnitLabel(editedUnit)}`,
-      text: [editLine, ...corrections.map(({ text }) => text)].join('\n'),
-      occurred_at: time.occurredAt,
-      event: {
-        type: eventType,
-        changes: attachPeriodCorrections([toUnitChange({ unit, values })], corrections),
-      },
-    });
-    return editedUnit;
-  });
+  return runCommand(context, deploymentId, (scope) => appendUnitEditEntry(scope, unitId, input));
 }

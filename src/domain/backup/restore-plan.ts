@@ -8,6 +8,13 @@ export type BackupKind = (typeof BACKUP_KINDS)[number];
 type ChangingOutcome = 'added' | 'repaired' | 'extended';
 export type RestoreOutcome = ChangingOutcome | 'anonymised' | 'equal' | 'older' | 'diverged';
 
+/**
+ * What merging an entry does. `duplicate_check_in` adds no unit, because this device has it. A `conflict` was merged
+ * before, without some of its changes.
+ */
+export type MergeAction =
+  'text' | 'change' | 'check_in' | 'duplicate_check_in' | 'merged' | 'conflict' | 'altered';
+
 /** An entry of a diverged file that the device's log lacks. */
 export interface ExtraEntry {
   seq: number;
@@ -15,11 +22,7 @@ export interface ExtraEntry {
   subject: string;
   /** Shortened. */
   text: string;
-  /**
-   * What merging it does. `duplicate_check_in` adds only the text, because the unit is present. `merged` and `altered`
-   * entries cannot be merged.
-   */
-  mergeAction: 'text' | 'check_in' | 'check_in_and_out' | 'duplicate_check_in' | 'merged' | 'altered';
+  mergeAction: MergeAction;
 }
 
 export interface Divergence {
@@ -50,5 +53,5 @@ export function changesDeployment(
 }
 
 export function isMergeable({ mergeAction }: Pick<ExtraEntry, 'mergeAction'>): boolean {
-  return mergeAction !== 'merged' && mergeAction !== 'altered';
+  return !['merged', 'conflict', 'altered'].includes(mergeAction);
 }

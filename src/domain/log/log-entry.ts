@@ -1,7 +1,7 @@
 import type { DeploymentFields } from '../entities/deployment';
 import type { MealPlanFields } from '../entities/meal-plan';
 import type { TaskFields } from '../entities/task';
-import type { AnnouncedUnitFields, ForceValues, UnitFields } from '../entities/unit';
+import type { AnnouncedUnitFields, ForceValues, PresentStatus, UnitFields } from '../entities/unit';
 import type { Timestamp } from '../time/timestamp';
 
 export const ANONYMISED_PLACEHOLDER = '[anonymised]';
@@ -30,14 +30,20 @@ export interface PeriodCorrection {
   field_values: Partial<ForceValues>;
 }
 
+/** A status period that starts before the unit's last one, or before its departure. */
+export interface InsertedStatus extends Pick<UnitFields, 'status_since' | 'task_id'> {
+  status: PresentStatus;
+}
+
 /** The first change of an entity creates it. A list is replaced whole. */
 export type EntityChange = {
   [Type in EntityType]: {
     entity_type: Type;
     entity_id: string;
     field_values: Partial<FieldsByEntityType[Type]>;
-    /** Only on a unit. It changes the history and not the row. */
+    /** This and `inserted_status` change a unit's history, and not its row. */
     corrected_periods?: PeriodCorrection[];
+    inserted_status?: InsertedStatus;
   };
 }[EntityType];
 

@@ -1,5 +1,5 @@
 import type { ForceValues, PresentStatus, Strength, UnitFields, Vehicle } from '../entities/unit';
-import type { PeriodCorrection } from '../log/log-entry';
+import type { InsertedStatus, PeriodCorrection } from '../log/log-entry';
 import { getLaterTimestamp, type Timestamp } from '../time/timestamp';
 
 /** Its entry reverts the preceding change of each entity that it lists. */
@@ -19,6 +19,7 @@ export interface UnitChange {
   eventType: string;
   fieldValues: Partial<UnitFields>;
   correctedPeriods?: PeriodCorrection[];
+  insertedStatus?: InsertedStatus;
   /** Set for both units of a split. */
   split?: SplitRecord;
 }
@@ -51,9 +52,11 @@ export interface UnitHistory {
   lastRestUntil: Timestamp | null;
 }
 
-/** Whether `values` has one of the fields that a strength period holds. */
+/** The fields that a strength period holds. */
+export const FORCE_FIELDS: readonly string[] = ['leaders', 'subleaders', 'crew', 'vehicles'];
+
 export function hasStrengthValues(values: Partial<UnitFields>): boolean {
-  return ['leaders', 'subleaders', 'crew', 'vehicles'].some((field) => field in values);
+  return FORCE_FIELDS.some((field) => field in values);
 }
 
 function removeUndoneChanges(changes: readonly UnitChange[]): UnitChange[] {
@@ -65,14 +68,19 @@ function removeUndoneChanges(changes: readonly UnitChange[]): UnitChange[] {
   return remainingChanges;
 }
 
+/** The index of the first period, other than the initial one, that starts after `time`; else the length. */
+function findLaterIndex(periods: readonly Period[], time: Timestamp): number {
+  const timeMs = Date.parse(time);
+  const laterIndex = periods.findIndex(({ start }, index) => index > 0 && Date.parse(start) > timeMs);
+  return laterIndex < 0 ? periods.length : laterIndex;
+}
+
 /**
  * Drops the periods that start after `period`. The first one always stays, as does one that starts in the same second:
  * it has no duration now, but gains one if the arrival is corrected to an earlier time.
  */
 function startPeriod<Item extends Period>(periods: Item[], period: Item): void {
-  const startMs = Date.parse(period.start);
-  const laterIndex = periods.findIndex(({ start }, index) => index > 0 && Date.parse(start) > startMs);
-  if (laterIndex > 0) periods.length = laterIndex;
+  periods.length = findLaterIndex(periods, period.start);
   periods.push(period);
 }
 
@@ -84,6 +92,18 @@ function applyStatusChange(periods: StatusPeriod[], unit: UnitFields, change: Un
     end: null,
     status: unit.status,
     taskId: unit.task_id ?? null,
+  });
+}
+
+function insertStatusPeriod(
+  periods: StatusPeriod[],
+  { status, status_since, task_id }: InsertedStatus,
+): void {
+  periods.splice(findLaterIndex(periods, status_since), 0, {
+    start: status_since,
+    end: null,
+    status,
+    taskId: task_id,
   });
 }
 
@@ -138,6 +158,7 @@ export function replayUnitChanges(changes: readonly UnitChange[]): UnitHistory {
     Object.assign(unit, change.fieldValues);
     if (unit.status !== 'checked_out') lastRestUntil = unit.rest_until ?? null;
     applyStatusChange(statusPeriods, unit, change);
+    if (change.insertedStatus) insertStatusPeriod(statusPeriods, change.insertedStatus);
     applyStrengthChange(strengthPeriods, unit, change);
     for (const correction of change.correctedPeriods ?? [])
       applyPeriodCorrection(strengthPeriods, correction);

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { isMergeable, type ExtraEntry } from '../../domain/backup/restore-plan';
+import { isMergeable, type ExtraEntry, type MergeAction } from '../../domain/backup/restore-plan';
 import type { AppError } from '../../domain/errors/app-error';
 import { formatDateTime } from '../../domain/time/format-time';
 import { commonMessages } from '../../i18n/common-messages';
 import { restoreMessages } from '../../i18n/restore-messages';
+import type { Tone } from '../../theme/surfaces';
 import { useApplication, useCoreContext, useLanguage, useRouteState } from '../application';
 import { Badge, Banner, Button, ItemList, ListRow, Screen, Text } from '../components';
 import { RestoreError } from './restore-error';
@@ -15,17 +16,24 @@ interface MergeStepProps {
   onBack: () => void;
 }
 
+const BADGE_TONES: Partial<Record<MergeAction, Tone>> = { altered: 'alarm', conflict: 'warning' };
+
+function isConflict({ mergeAction }: ExtraEntry): boolean {
+  return mergeAction === 'conflict';
+}
+
 /** Lets the user pick the entries of a diverged file to append. */
 export function MergeStep({ deploymentId, extraEntries, error, onBack }: MergeStepProps): ReactNode {
   const { restore } = useApplication();
   const context = useCoreContext();
   const language = useLanguage();
   const messages = restoreMessages[language].merge;
+  const mergeableSeqs = extraEntries.filter(isMergeable).map(({ seq }) => seq);
+  const conflicts = extraEntries.filter(isConflict);
   const [checkedSeqs, setCheckedSeqs] = useRouteState<ReadonlySet<number>>(
     `merge:${deploymentId}`,
-    new Set(),
+    new Set(mergeableSeqs),
   );
-  const mergeableSeqs = extraEntries.filter(isMergeable).map(({ seq }) => seq);
   const selectedSeqs = new Set(mergeableSeqs.filter((seq) => checkedSeqs.has(seq)));
   const isAllSelected = selectedSeqs.size === mergeableSeqs.length;
 
@@ -50,10 +58,7 @@ export function MergeStep({ deploymentId, extraEntries, error, onBack }: MergeSt
           </Text>
         )}
         {mergeAction !== 'text' && (
-          <Badge
-            label={messages.actions[mergeAction]}
-            tone={mergeAction === 'altered' ? 'alarm' : 'neutral'}
-          />
+          <Badge label={messages.actions[mergeAction]} tone={BADGE_TONES[mergeAction] ?? 'neutral'} />
         )}
       </ListRow>
     );
@@ -61,7 +66,8 @@ export function MergeStep({ deploymentId, extraEntries, error, onBack }: MergeSt
 
   const header = (
     <>
-      <Banner message={messages.hint} />
+      {conflicts.length > 0 && <Banner tone="warning" message={messages.conflicts(conflicts.length)} />}
+      {mergeableSeqs.length > 0 && <Banner message={messages.hint} />}
       {mergeableSeqs.length > 1 && (
         <ListRow
           title={messages.selectAll}
@@ -88,7 +94,7 @@ export function MergeStep({ deploymentId, extraEntries, error, onBack }: MergeSt
   return (
     <Screen title={messages.title} onBack={onBack} footer={footer} isScrollable={false}>
       <ItemList
-        items={extraEntries}
+        items={[...conflicts, ...extraEntries.filter((entry) => !isConflict(entry))]}
         renderItem={renderEntry}
         getKey={({ seq }) => String(seq)}
         header={header}

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createSourceDevice, createTargetDevice } from '../../../test/support/backup-devices';
+import { mergeAllEntries, setUpSpareDevice } from '../../../test/support/diverged-devices';
 import {
   createBackupBytes,
   dumpTables,
@@ -17,23 +17,6 @@ import { listUnits } from '../units/list-units';
 import { splitUnit } from '../units/split-unit';
 import { updateUnit } from '../units/update-unit';
 import { mergeExtraEntries } from './merge-entries';
-
-/** The spare device continues from a backup that lacks whatever the first device writes afterwards. */
-async function setUpSpareDevice() {
-  const first = await createSourceDevice();
-  const spare = await createTargetDevice(first);
-  await restoreBytes(spare.context, await createBackupBytes(first.context));
-  await addLogEntry(spare.context, first.deploymentId, { text: 'Spare phone in use' });
-  return { first, spare, deploymentId: first.deploymentId };
-}
-
-async function mergeAllEntries(source, { context, deploymentId }) {
-  const { backup, plans } = await previewBytes(context, await createBackupBytes(source.context));
-  const { extraEntries } = plans[0].divergence;
-  const seqs = new Set(extraEntries.map(({ seq }) => seq));
-  const mergedCount = await mergeExtraEntries(context, backup, { deploymentId, seqs });
-  return { mergeActions: extraEntries.map(({ mergeAction }) => mergeAction), mergedCount };
-}
 
 test('appends the selected entries backdated, with their original hashes', async () => {
   const { first, spare, deploymentId } = await setUpSpareDevice();
@@ -117,10 +100,10 @@ test('a unit that left or was voided on the first device does not count toward t
   await first.checkInTestUnit({ plate: 'AW-7' });
 
   expect((await mergeAllEntries(first, spare)).mergeActions).toEqual([
-    'check_in_and_out',
-    'text',
-    'text',
-    'text',
+    'check_in',
+    'check_in',
+    'change',
+    'change',
     'check_in',
   ]);
   expect(
@@ -132,11 +115,12 @@ test('a unit that left or was voided on the first device does not count toward t
       .execute(),
   ).toMatchObject([
     { status: 'checked_out', checked_out_at: '2025-03-14T12:30:00+01:00' },
+    { voided_at: '2025-03-14T12:00:00+01:00' },
     { status: 'resting', checked_in_at: '2025-03-14T13:00:00+01:00' },
   ]);
 });
 
-test('a merged unit has its later corrections, and loses no persons to a later split', async () => {
+test('a merged unit has its later corrections and splits', async () => {
   const { first, spare, deploymentId } = await setUpSpareDevice();
   const correction = { crew: 8, callsign: 'Florian 7', checked_in_at: '2025-03-14T11:30:00+01:00' };
   await updateUnit(first.context, deploymentId, (await first.checkInTestUnit({ crew: 80 })).id, correction);
@@ -149,7 +133,7 @@ test('a merged unit has its later corrections, and loses no persons to a later s
   await mergeAllEntries(first, spare);
 
   const { units } = await listUnits(spare.context.database, deploymentId, spare.clock.getNow());
-  expect(units.slice(3)).toMatchObject([correction, { crew: 20 }]);
+  expect(units.slice(3)).toMatchObject([correction, { crew: 15 }, { crew: 5 }]);
 });
 
 test('does not merge an altered entry', async () => {
@@ -161,10 +145,20 @@ test('does not merge an altered entry', async () => {
 
 test('anonymisation removes the name of a merged entry’s original writer', async () => {
   const { first, spare, deploymentId } = await setUpSpareDevice();
-  await first.checkInTestUnit();
+  for (const device of [first, spare]) await device.checkInTestUnit();
   await mergeAllEntries(spare, first);
   expect(JSON.stringify(await dumpTables(first.context))).toContain('Written by Kim Spare');
   await archiveDeployment(first.context, deploymentId, {});
   await anonymiseDeployment(first.context, deploymentId);
   expect(JSON.stringify(await dumpTables(first.context))).not.toContain('Kim');
+});
+
+test('voiding a split-off unit does not void the parent whose earlier period it corrects', async () => {
+  const { first, spare, unitIds } = await setUpSpareDevice();
+  const { newUnit } = await first.splitUnit(unitIds[0], { leaders: 0, subleaders: 0, crew: 2 });
+  await first.updateUnit(unitIds[0], { crew: 8 });
+  await first.voidUnit(newUnit.id);
+
+  await mergeAllEntries(first, spare);
+  expect((await spare.listUnits()).units.map(({ crew }) => crew)).toEqual([8, 8, 8]);
 });

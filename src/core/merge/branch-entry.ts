@@ -1,0 +1,60 @@
+import type { EntityChange, EntityType } from '../../domain/log/log-entry';
+import { parseUnmaskedEvent } from '../hash-chain/json-columns';
+import type { PartialEntry, StoredEntry } from '../hash-chain/stored-entries';
+
+// A branch is the part of a log, on this device or in a file, that follows the last entry that both have.
+
+export const BRANCH_COLUMNS = ['hash', 'ts', 'occurred_at', 'text', 'event', 'changes'] as const;
+
+/** The event of a text copy whose original's changes could not all be applied. */
+export const CONFLICT_EVENT_TYPE = 'merge_conflicted';
+
+export interface BranchEntry extends Pick<StoredEntry, 'seq' | 'hash' | 'ts' | 'occurred_at'> {
+  /** A merged entry's text ends with the hash of its original. Empty for another entry. */
+  citedHash: string;
+  /** Empty without an event. */
+  eventType: string;
+  /** With the real personal values. */
+  changes: EntityChange[];
+}
+
+export type ChangeOf<Type extends EntityType> = Extract<EntityChange, { entity_type: Type }>;
+
+const HASH_LENGTH = 64;
+
+export function toBranchEntry(entry: PartialEntry<(typeof BRANCH_COLUMNS)[number]>): BranchEntry {
+  const { seq, hash, ts, occurred_at } = entry;
+  const event = parseUnmaskedEvent(entry);
+  const textEnd = entry.text.slice(-HASH_LENGTH);
+  const citedHash = /^[0-9a-f]{64}$/.test(textEnd) ? textEnd : '';
+  return {
+    seq,
+    hash,
+    ts,
+    occurred_at,
+    citedHash,
+    eventType: event?.type ?? '',
+    changes: event?.changes ?? [],
+  };
+}
+
+export function listChanges<Type extends EntityType>(
+  { changes }: BranchEntry,
+  entityType: Type,
+): ChangeOf<Type>[] {
+  return changes.filter((change): change is ChangeOf<Type> => change.entity_type === entityType);
+}
+
+/** The id of the unit or task that `changes` create. */
+export function findCreatedId(changes: readonly EntityChange[] = []): string | undefined {
+  return changes.find(({ field_values }) => 'unit_number' in field_values || 'task_number' in field_values)
+    ?.entity_id;
+}
+
+/** Adds the units that `entry` lists for a task. */
+export function collectTaskUnitIds(unitIdsByTaskId: Map<string, string[]>, entry: BranchEntry): void {
+  for (const { entity_id, field_values } of listChanges(entry, 'task'))
+    unitIdsByTaskId.set(entity_id, [
+      ...new Set([...(unitIdsByTaskId.get(entity_id) ?? []), ...(field_values.unit_ids ?? [])]),
+    ]);
+}

@@ -1,0 +1,53 @@
+import type { MergeAction } from '../../domain/backup/restore-plan';
+import { UNDO_EVENT_TYPE } from '../../domain/units/unit-history';
+import type { StoredEntry } from '../hash-chain/stored-entries';
+import { findCreatedId, type BranchEntry } from './branch-entry';
+import { mergeAnnouncements, mergeAnnouncementStates, mergeRecord } from './merge-records';
+import type { MergeState } from './merge-state';
+import { mergeStatusChange } from './merge-statuses';
+import { mergeCheckIn, mergeCheckout, mergeVoiding } from './merge-stays';
+import type { MergeStep } from './merge-step';
+import { mergeAssignment, mergeRelease, mergeTaskCreation, mergeTaskEdit } from './merge-tasks';
+import { mergeSplit, mergeUnitEdit } from './merge-unit-edits';
+
+type MergeHandler = (step: MergeStep, original: StoredEntry) => Promise<void> | void;
+
+/** By event type. Any other entry is copied as text. */
+export const MERGE_HANDLERS = new Map<string, MergeHandler>([
+  ['unit_checked_in', mergeCheckIn],
+  ['unit_checked_out', mergeCheckout],
+  ['unit_voided', mergeVoiding],
+  ['unit_corrected', mergeUnitEdit],
+  ['unit_updated', mergeUnitEdit],
+  ['unit_split', mergeSplit],
+  ['unit_status_changed', mergeStatusChange],
+  ['unit_rest_changed', mergeStatusChange],
+  ['task_created', mergeTaskCreation],
+  ['task_updated', mergeTaskEdit],
+  ['task_units_assigned', mergeAssignment],
+  ['task_units_released', mergeRelease],
+  ['task_completed', mergeRelease],
+  ['task_cancelled', mergeRelease],
+  ['units_announced', mergeAnnouncements],
+  ['announcements_cancelled', mergeAnnouncementStates],
+  ['announcements_restored', mergeAnnouncementStates],
+  ['meal_plan_saved', mergeRecord],
+  ['deployment_updated', mergeRecord],
+  // An undo that is not inert reverts an entry that both devices have.
+  [UNDO_EVENT_TYPE, ({ reportConflict }) => reportConflict()],
+]);
+
+/** What merging the intact `entry` does. */
+export function classifyEntry(
+  { file, device, deviceIdByFileId, retypedIds }: MergeState,
+  entry: BranchEntry,
+): MergeAction {
+  if (device.conflictedHashes.has(entry.hash)) return 'conflict';
+  // `citedHash` finds the other device's copies of this device's entries.
+  if (device.createdIdByHash.has(entry.hash) || device.createdIdByHash.has(entry.citedHash)) return 'merged';
+  const createdId = findCreatedId(entry.changes) ?? '';
+  if (deviceIdByFileId.has(createdId) && !retypedIds.has(createdId)) return 'merged';
+  if (file.inertSeqs.has(entry.seq) || !MERGE_HANDLERS.has(entry.eventType)) return 'text';
+  if (entry.eventType !== 'unit_checked_in') return 'change';
+  return retypedIds.has(createdId) ? 'duplicate_check_in' : 'check_in';
+}

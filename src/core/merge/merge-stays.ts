@@ -1,0 +1,82 @@
+import type { UnitFields } from '../../domain/entities/unit';
+import { hasErrorCode } from '../../domain/errors/app-error';
+import type { Timestamp } from '../../domain/time/timestamp';
+import { toUnitDetailsInput } from '../../domain/units/unit-schemas';
+import { appendCheckInEntry } from '../check-in/check-in-unit';
+import { appendCheckoutEntries, appendVoidEntry } from '../units/checkout-commands';
+import { getUnit } from '../units/get-unit';
+import { appendUnitEditEntry } from '../units/update-unit';
+import { listChanges } from './branch-entry';
+import { toDeviceId, type MergeState } from './merge-state';
+import { clampToNow, listChangedUnits, type MergeStep } from './merge-step';
+
+function hasLeftInFile(state: MergeState, unitId: string, time: Timestamp): boolean {
+  return [...state.file.valuesById].some(
+    ([fileId, { checked_out_at }]) =>
+      toDeviceId(state, fileId) === unitId && Date.parse(checked_out_at ?? '') <= Date.parse(time),
+  );
+}
+
+/** A unit that was entered again by hand takes the earlier arrival. */
+async function mergeArrival({ scope }: MergeStep, unitId: string, arrival: Timestamp): Promise<void> {
+  const unit = await getUnit(scope.transaction, scope.deploymentId, unitId);
+  if (Date.parse(arrival) < Date.parse(unit.checked_in_at))
+    await appendUnitEditEntry(scope, unitId, { checked_in_at: arrival });
+}
+
+export async function mergeCheckIn(step: MergeStep): Promise<void> {
+  const { scope, state, entry } = step;
+  const [change] = listChanges(entry, 'unit');
+  if (!change) return;
+  const fields = change.field_values as UnitFields;
+  const arrival = clampToNow(scope, fields.checked_in_at);
+  const retypedUnitId = state.deviceIdByFileId.get(change.entity_id);
+  if (retypedUnitId)
+    return mergeArrival(
+      step,
+      retypedUnitId,
+      state.file.valuesById.get(change.entity_id)?.checked_in_at ?? arrival,
+    );
+
+  const input = { ...toUnitDetailsInput(fields), occurred_at: arrival };
+  const options = {
+    // A terminal may deliver the same check-in to this device too.
+    idempotencyKey: fields.idempotency_key ?? undefined,
+    sheetKey: fields.sheet_key ?? undefined,
+    announcedUnitId: listChanges(entry, 'announced_unit')[0]?.entity_id,
+  };
+  try {
+    await appendCheckInEntry(scope, input, options);
+  } catch (error) {
+    if (!hasErrorCode(error, 'duplicate_unit')) throw error;
+    const duplicateId = String(error.parameters.unit_id);
+    if (hasLeftInFile(state, duplicateId, arrival)) {
+      // The unit returned in the file, and its earlier stay still continues on this device.
+      state.deviceIdByFileId.set(change.entity_id, duplicateId);
+      return step.reportConflict();
+    }
+    // The duplicate is a later stay, or was confirmed on the other device.
+    await appendCheckInEntry(scope, { ...input, confirm_duplicate: true }, options);
+  }
+}
+
+/** A unit that this device checked out too takes the earlier departure. */
+export async function mergeCheckout(step: MergeStep): Promise<void> {
+  const { scope, state, occurredAt } = step;
+  const departureMs = Date.parse(occurredAt);
+  const presentUnits = [];
+  for (const { unit } of await listChangedUnits(step)) {
+    if ((state.device.lastSeenMsById.get(unit.id) ?? 0) > departureMs) step.reportConflict();
+    else if (!unit.checked_out_at) presentUnits.push(unit);
+    else if (Date.parse(unit.checked_out_at) > departureMs)
+      await appendUnitEditEntry(scope, unit.id, { checked_out_at: occurredAt });
+  }
+  await appendCheckoutEntries(scope, presentUnits, occurredAt);
+}
+
+export async function mergeVoiding(step: MergeStep): Promise<void> {
+  for (const { unit } of await listChangedUnits(step)) {
+    if (step.state.device.lastSeenMsById.has(unit.id)) step.reportConflict();
+    else await appendVoidEntry(step.scope, unit.id, { occurred_at: step.occurredAt });
+  }
+}

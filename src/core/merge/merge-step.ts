@@ -1,0 +1,41 @@
+import type { Unit } from '../../domain/entities/unit';
+import type { Timestamp } from '../../domain/time/timestamp';
+import type { UnitValues } from '../../domain/units/status-transitions';
+import type { CommandScope } from '../database/run-command';
+import { findUnits } from '../units/get-unit';
+import { listChanges, type BranchEntry } from './branch-entry';
+import { toDeviceId, type MergeState } from './merge-state';
+
+/** The merge of one of the file's entries. */
+export interface MergeStep {
+  /** Each entry appended through it cites the original. */
+  scope: CommandScope;
+  state: MergeState;
+  entry: BranchEntry;
+  occurredAt: Timestamp;
+  /** Records that a part of the entry is left out, because it contradicts this device's data. */
+  reportConflict: () => void;
+}
+
+/** The other device's clock may be ahead of this one's. */
+export function clampToNow({ now }: CommandScope, time: Timestamp): Timestamp {
+  return Date.parse(time) < Date.parse(now) ? time : now;
+}
+
+/** This device's units that the entry changes, without voided ones. A missing unit is a conflict. */
+export async function listChangedUnits(step: MergeStep): Promise<{ unit: Unit; loggedValues: UnitValues }[]> {
+  const { scope, state, entry } = step;
+  const changes = listChanges(entry, 'unit')
+    .map(({ entity_id, field_values, inserted_status }) => ({
+      entity_id,
+      field_values: inserted_status ?? field_values,
+    }))
+    // A change with only `corrected_periods` is derived again.
+    .filter(({ field_values }) => Object.keys(field_values).length > 0);
+  const unitIds = changes.map(({ entity_id }) => toDeviceId(state, entity_id));
+  const units = await findUnits(scope.transaction, scope.deploymentId, unitIds);
+  if (units.length < unitIds.length) step.reportConflict();
+  return units
+    .filter(({ voided_at }) => !voided_at)
+    .map((unit) => ({ unit, loggedValues: changes[unitIds.indexOf(unit.id)]?.field_values ?? {} }));
+}
