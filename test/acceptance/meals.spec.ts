@@ -31,6 +31,10 @@ test('a meal plan is prefilled from the units, edited, and saved by a retry afte
 
   await page.getByText('50 persons (10 vegetarian) · 2 meals').click();
   await expect(page.getByTestId('meal-plan')).toContainText(/Sausage\s*88\spcs\s*Bread\s*330\spcs/);
+  await pressButton(page, 'Edit meal plan');
+  await getField(page, 'Persons').fill('60');
+  await pressButton(page, 'Save plan');
+  await expect(page.getByTestId('meal-plan')).toContainText(/Sausage\s*110\spcs\s*Bread\s*396\spcs/);
 
   // A null item throws during rendering. Saving a second plan reloads the list.
   await app.executeRawSql("UPDATE meal_plans SET items = '[null]'");

@@ -1,5 +1,6 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
+import { saveMealPlan } from '../../src/core/meals/save-meal-plan';
 import { createTask } from '../../src/core/tasks/task-commands';
 
 export const ROUTE_PATTERNS = readdirSync('src/app', { recursive: true })
@@ -13,9 +14,12 @@ export async function seedRouteParameters({ context, deploymentId, writer, check
     vehicles: [{ type: 'LF 20', plate: 'ABC123' }],
   });
   const task = await createTask(context, deploymentId, { title: 'Fill sandbags', unit_ids: [unit.id] });
+  const dishes = [{ dish_id: 'pea_stew', serving_count: 1 }];
+  const plan = await saveMealPlan(context, deploymentId, { persons: 9, dishes });
   const routesByPattern = {
     '/entry/[seq]': '/entry/2',
     '/export/[kind]': '/export/force_report_pdf',
+    '/meal-plan/[id]': `/meal-plan/${plan.id}`,
     '/profile/[id]': `/profile/${writer.id}`,
     '/task/[id]': `/task/${task.id}`,
     '/unit/[id]': `/unit/${unit.id}`,

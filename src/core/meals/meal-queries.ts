@@ -1,9 +1,11 @@
 import { sql } from 'kysely';
-import type { MealPlan } from '../../domain/entities/meal-plan';
+import type { MealPlan, MealPlanFields, MealPlanWithMenu } from '../../domain/entities/meal-plan';
 import { PRESENT_STATUSES } from '../../domain/entities/unit';
+import { AppError } from '../../domain/errors/app-error';
 import type { SupplyNeeds } from '../../domain/meals/supply-needs';
 import { toMealPlan } from '../database/row-mappers';
 import type { DatabaseReader } from '../database/schema';
+import { listEntityEvents } from '../units/entity-events';
 
 export function getSupplyNeeds(reader: DatabaseReader, deploymentId: string): Promise<SupplyNeeds> {
   // A unit's diet counts can exceed its strength after people have left it.
@@ -35,4 +37,16 @@ export async function listMealPlans(reader: DatabaseReader, deploymentId: string
     .orderBy(sql`rowid`, 'desc')
     .execute();
   return rows.map(toMealPlan);
+}
+
+/** Reads the plan's last log entry, which lists all of its fields. */
+export async function getSavedMealPlan(
+  reader: DatabaseReader,
+  deploymentId: string,
+  planId: string,
+): Promise<MealPlanWithMenu> {
+  const change = (await listEntityEvents(reader, deploymentId, [planId])).at(-1)?.changes[0];
+  if (change?.entity_type !== 'meal_plan')
+    throw new AppError('not_found', `No meal plan with id=${planId} in deployment_id=${deploymentId}`);
+  return { ...(change.field_values as MealPlanFields), menu: change.menu };
 }

@@ -2,10 +2,11 @@ import { describe, expect, test } from 'vitest';
 import { createTestDeployment } from '../../../test/support/test-context';
 import { buildMealPlan } from '../../domain/meals/build-meal-plan';
 import { DISHES } from '../../domain/meals/dishes';
+import { restoreMealFormValues } from '../../domain/meals/meal-form-values';
 import { formatMealQuantity } from '../../i18n/format-meal-plan';
 import { verifyChain } from '../hash-chain/verify-chain';
 import { getLogEntry } from '../logbook/entry-queries';
-import { getSupplyNeeds, listMealPlans } from './meal-queries';
+import { getSavedMealPlan, getSupplyNeeds, listMealPlans } from './meal-queries';
 import { saveMealPlan } from './save-meal-plan';
 
 const STEW = { persons: 100, reserve_percent: 0, dishes: [{ dish_id: 'pea_stew', serving_count: 1 }] };
@@ -118,4 +119,26 @@ test('supply needs sum persons, diets, beds and fuel', async () => {
     petrol_liters: 20,
     two_stroke_mix_liters: 0,
   });
+});
+
+test('@req:meals an edited plan replaces the saved one, and keeps its edited portions and own items', async () => {
+  const { context, deploymentId } = await createTestDeployment();
+  const input = {
+    ...STEW,
+    edits: { bread: { field: 'portion', quantity: '72,5', portion_count: 100 } },
+    extra_items: [{ name: 'Mustard', quantity: '1', display_unit: 'piece' }],
+  };
+  const { id } = await saveMealPlan(context, deploymentId, input);
+  const values = restoreMealFormValues(await getSavedMealPlan(context.database, deploymentId, id), 'de');
+  await saveMealPlan(context, deploymentId, { ...values, persons: 200 }, id);
+
+  const { items } = buildMealPlan({ ...input, persons: 200 }, 'en');
+  expect(await listMealPlans(context.database, deploymentId)).toMatchObject([{ id, persons: 200, items }]);
+  expect(getQuantities(values)).toMatchObject({ Bread: '145\u00a0pcs', Mustard: '1\u00a0pc' });
+  expect((await verifyChain(context, deploymentId)).chainBreak).toBeNull();
+});
+
+test('a plan without a logged menu is edited as a list of own items', () => {
+  const values = restoreMealFormValues({ ...buildMealPlan(STEW, 'en'), menu: undefined }, 'en');
+  expect(getQuantities(values)).toEqual(getQuantities());
 });

@@ -22,3 +22,17 @@ export interface MealPlan extends MealPlanFields {
   id: string;
   deployment_id: string;
 }
+
+/** The inputs of a plan that its fields do not hold. Only its log entry records them, and they have no free text. */
+export interface MealPlanMenu {
+  reserve_percent: number;
+  dishes: { dish_id: string; serving_count: number }[];
+  /** By ingredient id. */
+  edits: Record<string, { field: 'portion' | 'total'; quantity: number; portion_count: number }>;
+  /** The user's own items are the last of the plan's `items`. */
+  extra_item_count: number;
+  has_default_title: boolean;
+}
+
+/** `menu` is missing for a plan without dishes, and for one that was saved before menus were logged. */
+export type MealPlanWithMenu = Omit<MealPlanFields, 'saved_at'> & { menu?: MealPlanMenu };

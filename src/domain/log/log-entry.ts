@@ -1,5 +1,5 @@
 import type { DeploymentFields } from '../entities/deployment';
-import type { MealPlanFields } from '../entities/meal-plan';
+import type { MealPlanFields, MealPlanMenu } from '../entities/meal-plan';
 import type { TaskFields } from '../entities/task';
 import type { AnnouncedUnitFields, ForceValues, PresentStatus, UnitFields } from '../entities/unit';
 import type { Timestamp } from '../time/timestamp';
@@ -44,6 +44,7 @@ export type EntityChange = {
     /** This and `inserted_status` change a unit's history, and not its row. */
     corrected_periods?: PeriodCorrection[];
     inserted_status?: InsertedStatus;
+    menu?: MealPlanMenu;
   };
 }[EntityType];
 

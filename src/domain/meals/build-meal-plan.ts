@@ -1,4 +1,4 @@
-import type { MealItem, MealPlanFields } from '../entities/meal-plan';
+import type { MealItem, MealPlanWithMenu } from '../entities/meal-plan';
 import { createFieldError, parseInput } from '../input/parse-input';
 import type { Language } from '../language';
 import { calculateComponents, toMealItem } from './calculate-portions';
@@ -13,7 +13,7 @@ function buildDefaultTitle(names: readonly string[]): string {
 }
 
 /** Calculates the items and applies the edits. An item with a quantity of 0 is left out. */
-export function buildMealPlan(input: MealPlanInput, language: Language): Omit<MealPlanFields, 'saved_at'> {
+export function buildMealPlan(input: MealPlanInput, language: Language): MealPlanWithMenu {
   const components = calculateComponents(parseInput(menuSchema, input));
   // The edit of an ingredient that has left the menu has no field that could show its error.
   const currentEdits = Object.entries(input.edits ?? {}).filter(([ingredientId]) =>
@@ -35,6 +35,13 @@ export function buildMealPlan(input: MealPlanInput, language: Language): Omit<Me
   const [firstItem] = items;
   if (!firstItem) throw createFieldError('dishes', 'value_required');
   const dishNames = plan.dishes.map(({ dish_id }) => getDish(dish_id).name[language]);
+  const menu = {
+    reserve_percent: plan.reserve_percent,
+    dishes: plan.dishes,
+    edits: plan.edits,
+    extra_item_count: extraItems.filter((item) => items.includes(item)).length,
+    has_default_title: plan.title === null,
+  };
   return {
     title: plan.title ?? (buildDefaultTitle(dishNames) || firstItem.name),
     persons: plan.persons,
@@ -42,5 +49,6 @@ export function buildMealPlan(input: MealPlanInput, language: Language): Omit<Me
     vegan_count: plan.vegan_count,
     meals: mealCount,
     items,
+    menu: plan.dishes.length > 0 ? menu : undefined,
   };
 }

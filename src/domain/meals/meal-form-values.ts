@@ -1,5 +1,8 @@
-import type { MealItem } from '../entities/meal-plan';
+import { formatDecimal } from '../decimal';
+import type { MealItem, MealPlanWithMenu } from '../entities/meal-plan';
+import type { Language } from '../language';
 import { DEFAULT_RESERVE_PERCENT, type Menu, type PortionEditInput } from './meal-plan-schema';
+import { getDisplayQuantity } from './meal-quantities';
 import type { SupplyNeeds } from './supply-needs';
 
 export interface MealFormValues extends Menu {
@@ -23,5 +26,32 @@ export function createMealFormValues({
     dishes: [{ dish_id: 'pea_stew', serving_count: 1 }],
     edits: {},
     extra_items: [],
+  };
+}
+
+/** The form of a saved plan. Without a menu, all its items become the user's own. */
+export function restoreMealFormValues(
+  { menu, ...plan }: MealPlanWithMenu,
+  language: Language,
+): MealFormValues {
+  const extraItems = menu ? plan.items.slice(plan.items.length - menu.extra_item_count) : plan.items;
+  return {
+    title: menu?.has_default_title ? '' : plan.title,
+    persons: plan.persons,
+    vegetarian_count: plan.vegetarian_count,
+    vegan_count: plan.vegan_count,
+    reserve_percent: menu?.reserve_percent ?? DEFAULT_RESERVE_PERCENT,
+    dishes: menu?.dishes ?? [],
+    edits: Object.fromEntries(
+      Object.entries(menu?.edits ?? {}).map(([ingredientId, edit]) => [
+        ingredientId,
+        { ...edit, quantity: formatDecimal(edit.quantity, language) },
+      ]),
+    ),
+    extra_items: extraItems.map((item) => ({
+      name: item.name,
+      quantity: formatDecimal(getDisplayQuantity(item), language),
+      display_unit: item.display_unit,
+    })),
   };
 }

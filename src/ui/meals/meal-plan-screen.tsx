@@ -1,10 +1,12 @@
+import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import type { MealPlan } from '../../domain/entities/meal-plan';
 import { formatSharedText } from '../../i18n/format-entry';
 import { formatMealPlan, formatMealPlanSummary, formatMealQuantity } from '../../i18n/format-meal-plan';
 import { mealMessages } from '../../i18n/meal-messages';
-import { useLanguage } from '../application';
-import { Column, KeyValue, Screen, ShareTextButton, Text, Tile } from '../components';
+import { useDeployment, useLanguage } from '../application';
+import { Column, IconButton, KeyValue, Screen, ShareTextButton, Text, Tile } from '../components';
 
 /** Not a dialog: iOS does not dismiss a modal that presents a share sheet, so it would cover the lock screen. */
 export function MealPlanScreen({ plan, onBack }: { plan: MealPlan; onBack: () => void }): ReactNode {
@@ -13,8 +15,20 @@ export function MealPlanScreen({ plan, onBack }: { plan: MealPlan; onBack: () =>
     subject: mealMessages[language].planSubject(plan.title),
     text: formatMealPlan(plan, language),
   });
+  const editButton = !useDeployment().isReadOnly && (
+    <IconButton
+      icon={Pencil}
+      label={mealMessages[language].editPlan}
+      onPress={() => router.navigate(`/meal-plan/${plan.id}`)}
+    />
+  );
   return (
-    <Screen title={plan.title} onBack={onBack} footer={<ShareTextButton text={sharedText} />}>
+    <Screen
+      title={plan.title}
+      onBack={onBack}
+      actions={editButton}
+      footer={<ShareTextButton text={sharedText} />}
+    >
       <Tile testID="meal-plan">
         <Text variant="heading">{formatMealPlanSummary(plan, language)}</Text>
         <Column gap="xs">

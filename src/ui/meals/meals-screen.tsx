@@ -3,7 +3,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import Utensils from 'lucide-react-native/icons/utensils';
 import type { ReactNode } from 'react';
 import { listMealPlans } from '../../core/meals/meal-queries';
-import type { MealPlan } from '../../domain/entities/meal-plan';
 import { formatDateTime } from '../../domain/time/format-time';
 import { formatMealPlanSummary } from '../../i18n/format-meal-plan';
 import { mealMessages } from '../../i18n/meal-messages';
@@ -16,11 +15,12 @@ export function MealsScreen(): ReactNode {
   const { deployment, isReadOnly } = useDeployment();
   const language = useLanguage();
   const messages = mealMessages[language];
-  const [openPlan, setOpenPlan] = useRouteState<MealPlan | null>('open-plan', null);
+  const [openPlanId, setOpenPlanId] = useRouteState<string | null>('open-plan', null);
   const query = useCoreQuery(['meal-plans', deployment.id], ['meal_plans'], (reader) =>
     listMealPlans(reader, deployment.id),
   );
-  if (openPlan) return <MealPlanScreen plan={openPlan} onBack={() => setOpenPlan(null)} />;
+  const openPlan = query.data?.find(({ id }) => id === openPlanId);
+  if (openPlan) return <MealPlanScreen plan={openPlan} onBack={() => setOpenPlanId(null)} />;
   const newPlanButton = (
     <Button
       variant="primary"
@@ -51,7 +51,7 @@ export function MealsScreen(): ReactNode {
           <ListRow
             title={plan.title}
             subtitle={`${formatMealPlanSummary(plan, language)}\n${formatDateTime(plan.saved_at, language)}`}
-            onPress={() => setOpenPlan(plan)}
+            onPress={() => setOpenPlanId(plan.id)}
           />
         )}
       />

@@ -1,0 +1,1 @@
+export { EditMealPlanScreen as default } from '../../ui/meals/edit-meal-plan-screen';
