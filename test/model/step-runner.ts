@@ -34,6 +34,7 @@ function createUndoOperation(change, laterChanges) {
       for (const [listName, index] of change.entities) {
         const snapshot = change.before[listName][index];
         if (snapshot) model[listName][index] = structuredClone(snapshot);
+        else if (listName === 'tasks') model.tasks[index].isOpen = false;
         else checkOutModelUnit(Object.assign(model.units[index], { isVoided: true }), time);
       }
     },

@@ -95,6 +95,7 @@ export const OPERATIONS = {
     runCommand: (scenario, { unitId, selection }) => scenario.voidUnit(unitId, selection),
   },
   correctStrength: {
+    isUndoable: true,
     updateModel({ model, units: [unit], crew }) {
       refuseIf(unit.isVoided, 'unit_voided');
       if (crew === getCrew(unit)) return;
@@ -104,6 +105,7 @@ export const OPERATIONS = {
     runCommand: (scenario, { unitId, crew }) => scenario.updateUnit(unitId, { crew }),
   },
   changeStrength: {
+    isUndoable: true,
     updateModel({ model, units: [unit], crew, time }) {
       refuseIf(unit.isVoided, 'unit_voided');
       if (crew === getCrew(unit)) return;
@@ -139,6 +141,7 @@ export const OPERATIONS = {
       scenario.splitUnit(unitId, { ...selection, ...toStrength(2) }),
   },
   createTask: {
+    isUndoable: true,
     updateModel({ model, units, time }) {
       checkPresent(units);
       for (const unit of units) assignModelUnit(unit, model.tasks.length, time);

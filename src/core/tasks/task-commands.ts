@@ -15,7 +15,7 @@ import { taskLogMessages } from '../../i18n/task-log-messages';
 import type { CoreContext } from '../context';
 import { runCommand, type CommandScope } from '../database/run-command';
 import { getPresentUnits } from '../units/get-unit';
-import { resolveChangeTime, type UnitUpdate } from '../units/unit-entries';
+import { resolveChangeTime, type ChangeReceipt, type UnitUpdate } from '../units/unit-entries';
 import { appendTaskEntry, getOpenTask, resolveTaskChangeTime } from './task-entries';
 import { buildAssignmentUpdates } from './task-unit-updates';
 
@@ -44,7 +44,7 @@ export async function appendTaskCreationEntry(
   { id, ...details }: Pick<Task, 'id' | 'unit_ids' | (typeof DESCRIBED_FIELDS)[number]>,
   occurredAt: Timestamp,
   unitUpdates: readonly UnitUpdate[],
-): Promise<Task> {
+): Promise<Task & ChangeReceipt> {
   const fields: TaskFields = {
     ...details,
     task_number: await getNextTaskNumber(scope),
@@ -55,7 +55,7 @@ export async function appendTaskCreationEntry(
   const task = { ...fields, id, deployment_id: scope.deploymentId };
   const labels = taskLogMessages[scope.language].fields;
   const statedFields = DESCRIBED_FIELDS.filter((field) => field !== 'title' && task[field] !== null);
-  await appendTaskEntry(scope, {
+  const receipt = await appendTaskEntry(scope, {
     eventType: 'task_created',
     task,
     values: omitNullValues(fields),
@@ -65,11 +65,15 @@ export async function appendTaskCreationEntry(
     ),
     unitUpdates,
   });
-  return task;
+  return { ...task, ...receipt };
 }
 
 /** Sets the units to Deployed. A task without units is an open request. */
-export function createTask(context: CoreContext, deploymentId: string, input: TaskInput): Promise<Task> {
+export function createTask(
+  context: CoreContext,
+  deploymentId: string,
+  input: TaskInput,
+): Promise<Task & ChangeReceipt> {
   return runCommand(context, deploymentId, async (scope) => {
     const { occurred_at, ...details } = parseInput(taskSchema, input);
     const time = resolveChangeTime(scope, occurred_at);

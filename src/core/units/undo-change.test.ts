@@ -6,7 +6,7 @@ test('undo appends an entry that puts the unit back on its task with its timer @
   const scenario = await createUnitScenario();
   const { id } = await scenario.checkInTestUnit({ callsign: 'Florian 1', contact_name: 'Mara Test' });
   scenario.setTime('13:00');
-  const task = await scenario.createTask({ title: 'Pump', unit_ids: [id] });
+  const { seqs, ...task } = await scenario.createTask({ title: 'Pump', unit_ids: [id] });
   const expectedUnit = await scenario.getUnit(id);
   scenario.setTime('14:00');
   const receipt = await scenario.changeUnitStatus({ unit_ids: [id], status: 'resting' });
@@ -26,7 +26,7 @@ test('undo appends an entry that puts the unit back on its task with its timer @
 test('a checkout that spans several entries is undone as a whole @req:batch-checkout', async () => {
   const scenario = await createUnitScenario();
   const unit_ids = await scenario.checkInTestUnits(MAX_UNITS_PER_ENTRY + 2);
-  const task = await scenario.createTask({ title: 'Dike', unit_ids });
+  const { seqs, ...task } = await scenario.createTask({ title: 'Dike', unit_ids });
   const expectedPage = await scenario.listUnits();
 
   const receipt = await scenario.checkOutUnits({ unit_ids });
@@ -64,4 +64,38 @@ test('a voided unit counts nowhere until the voiding is undone', async () => {
   await scenario.undoChange(receipt);
   expect(await scenario.getUnit(unit.id)).toEqual(unit);
   expect(await scenario.getPersonHours(unit.id)).toBe(9);
+});
+
+test.each(['correction', 'change'])(
+  'undoing a %s restores the contact and the hours before a split',
+  async (mode) => {
+    const scenario = await createUnitScenario();
+    const { id } = await scenario.checkInTestUnit({ contact_name: 'Mara Test' });
+    scenario.setTime('13:00');
+    await scenario.splitUnit(id, { leaders: 0, subleaders: 0, crew: 2 });
+    const expectedUnit = await scenario.getUnit(id);
+    await scenario.undoChange(
+      await scenario.updateUnit(id, { mode, crew: 1, contact_name: 'Jo', notes: 'Wet' }),
+    );
+    scenario.setTime('14:00');
+
+    expect(await scenario.getUnit(id)).toEqual(expectedUnit);
+    expect(await scenario.getPersonHours(id)).toBe(9 + 7);
+    const entry = await scenario.getLastEntry();
+    expect(entry.text).toContain('Strength: 0/1/1/2 → 0/1/6/7');
+    expect(JSON.stringify(entry)).not.toContain('Mara');
+    expect((await scenario.verifyChain()).chainBreak).toBeNull();
+  },
+);
+
+test('undoing the creation of a task cancels it and restores the waiting time', async () => {
+  const scenario = await createUnitScenario();
+  const unit = await scenario.checkInTestUnit();
+  scenario.setTime('13:00');
+  const task = await scenario.createTask({ title: 'Pump', unit_ids: [unit.id] });
+  await scenario.undoChange(task);
+
+  expect(await scenario.getUnit(unit.id)).toEqual(unit);
+  expect(await scenario.listStatusStarts(unit.id)).toEqual(['12:00 resting']);
+  expect(await scenario.getTask(task.id)).toMatchObject({ state: 'cancelled', unit_ids: [] });
 });

@@ -1,5 +1,6 @@
 import type { Unit } from '../../domain/entities/unit';
 import { AppError } from '../../domain/errors/app-error';
+import { joinTextParts } from '../../domain/join-text-parts';
 import type { EntityChange } from '../../domain/log/log-entry';
 import { buildVoidValues } from '../../domain/units/status-transitions';
 import { UNDO_EVENT_TYPE } from '../../domain/units/unit-history';
@@ -9,17 +10,20 @@ import type { CoreContext } from '../context';
 import { runCommand, type CommandScope } from '../database/run-command';
 import { parseEvent } from '../hash-chain/json-columns';
 import { getChainHead } from '../hash-chain/stored-entries';
+import { describeUnitEdit } from './describe-unit-edit';
 import { listEntityEvents, type SequencedEvent } from './entity-events';
 import { getUnits } from './get-unit';
 import { describeUnitUpdate, toUnitChange, type ChangeReceipt, type UnitUpdate } from './unit-entries';
 
-/** None of these changes a personal field, whose earlier value the events do not hold. */
+const EDIT_EVENT_TYPES = ['unit_corrected', 'unit_updated'];
 const UNDOABLE_EVENT_TYPES: ReadonlySet<string> = new Set([
+  ...EDIT_EVENT_TYPES,
   'unit_status_changed',
   'unit_rest_changed',
   'unit_checked_out',
   'unit_voided',
   'unit_split',
+  'task_created',
   'task_units_assigned',
   'task_units_released',
   'task_completed',
@@ -86,7 +90,9 @@ async function readPreviousValues(scope: CommandScope, entry: UndoableEntry): Pr
   const fieldsByEntityId = new Map(
     entry.changes.map((change) => [change.entity_id, Object.keys(change.field_values)]),
   );
-  const events = await listEntityEvents(scope.transaction, scope.deploymentId, [...fieldsByEntityId.keys()]);
+  const events = await listEntityEvents(scope.transaction, scope.deploymentId, [...fieldsByEntityId.keys()], {
+    isUnmasked: true,
+  });
   const valuesByEntityId = new Map<string, object>();
   for (const { entity_id, field_values } of events
     .filter(({ seq }) => seq < entry.seq)
@@ -107,6 +113,12 @@ async function appendUndoEntry(scope: CommandScope, entry: UndoableEntry): Promi
   const previousValues = await readPreviousValues(scope, entry);
   const updates = entry.units.map((unit): UnitUpdate => {
     const values = previousValues.get(unit.id);
+    if (EDIT_EVENT_TYPES.includes(entry.type) && values)
+      return {
+        unit,
+        values,
+        remark: joinTextParts(describeUnitEdit(unit, { ...unit, ...values }, scope.language)),
+      };
     return values
       ? { unit, values }
       : {
@@ -115,9 +127,14 @@ async function appendUndoEntry(scope: CommandScope, entry: UndoableEntry): Promi
           remark: messages.voided,
         };
   });
+  // Only the creation of a task has no previous values.
+  const cancellation = { state: 'cancelled', done_at: scope.now, unit_ids: [] };
   const otherChanges = entry.changes
     .filter(({ entity_type }) => entity_type !== 'unit')
-    .map((change): EntityChange => ({ ...change, field_values: previousValues.get(change.entity_id) ?? {} }));
+    .map((change): EntityChange => ({
+      ...change,
+      field_values: previousValues.get(change.entity_id) ?? cancellation,
+    }));
   await scope.appendLogEntry({
     subject: messages.undone(entry.subject),
     text: [

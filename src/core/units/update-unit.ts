@@ -21,7 +21,7 @@ import { describeUnitEdit } from './describe-unit-edit';
 import { getUnit } from './get-unit';
 import { attachPeriodCorrections, listPeriodCorrections } from './period-corrections';
 import { resolveEditTimes } from './resolve-edit-times';
-import { resolveChangeTime, toUnitChange } from './unit-entries';
+import { resolveChangeTime, toUnitChange, type ChangeReceipt } from './unit-entries';
 
 async function resolveChangedDetails(
   scope: CommandScope,
@@ -60,7 +60,7 @@ export async function appendUnitEditEntry(
   scope: CommandScope,
   unitId: string,
   input: UnitEditInput,
-): Promise<Unit> {
+): Promise<Unit & ChangeReceipt> {
   const { language, deploymentId } = scope;
   const edit = parseInput(unitEditSchema, input);
   const unit = await getUnit(scope.transaction, deploymentId, unitId);
@@ -74,7 +74,7 @@ export async function appendUnitEditEntry(
     ...detailValues,
     ...(await resolveEditTimes(scope, unit, edit, startsPeriod ? time : null)),
   };
-  if (Object.keys(values).length === 0) return unit;
+  if (Object.keys(values).length === 0) return { ...unit, seqs: [] };
 
   const editedUnit = { ...unit, ...values };
   const duplicateUnit = await findNewDuplicate(scope, unit, editedUnit);
@@ -95,7 +95,7 @@ export async function appendUnitEditEntry(
     isCorrection && hasStrengthValues(values) && messages.retroactiveFrom(strengthStart),
     duplicateUnit && checkInLogMessages[language].duplicateConfirmed(getUnitLabel(duplicateUnit)),
   ]);
-  await scope.appendLogEntry({
+  const { seq } = await scope.appendLogEntry({
     subject: `${messages.subjects[eventType]}: ${getUnitLabel(editedUnit)}`,
     text: [editLine, ...corrections.map(({ text }) => text)].join('\n'),
     occurred_at: time.occurredAt,
@@ -104,7 +104,7 @@ export async function appendUnitEditEntry(
       changes: attachPeriodCorrections([toUnitChange({ unit, values })], corrections),
     },
   });
-  return editedUnit;
+  return { ...editedUnit, seqs: [seq] };
 }
 
 /** Logs each changed field as old → new. A field that `input` omits keeps its value. Throws `duplicate_unit` unless confirmed. */
@@ -113,6 +113,6 @@ export function updateUnit(
   deploymentId: string,
   unitId: string,
   input: UnitEditInput,
-): Promise<Unit> {
+): Promise<Unit & ChangeReceipt> {
   return runCommand(context, deploymentId, (scope) => appendUnitEditEntry(scope, unitId, input));
 }

@@ -9,8 +9,9 @@ import { toTimestamp } from '../../domain/time/timestamp';
 import { getUnitLabel } from '../../domain/units/unit-labels';
 import { toUnitDetailsInput } from '../../domain/units/unit-schemas';
 import { scanMessages } from '../../i18n/scan-messages';
-import { goBack, useCommand, useCoreContext, useLanguage, useMessages, useToast } from '../application';
+import { goBack, useCommand, useCoreContext, useLanguage, useMessages } from '../application';
 import { Banner, Button, Column, Dialog, ErrorBanner, Text } from '../components';
+import { useChangeToast } from '../units/use-change-toast';
 import { SheetWarnings } from './sheet-warnings';
 
 interface SheetUpdateDialogProps {
@@ -30,17 +31,17 @@ export function SheetUpdateDialog({
   const context = useCoreContext();
   const language = useLanguage();
   const messages = useMessages(scanMessages);
-  const showToast = useToast();
+  const showChangeToast = useChangeToast();
   const updatedUnit = { ...unit, ...toSheetUpdate(report) };
   const changeTexts = describeUnitEdit(unit, updatedUnit, language);
   const updateCommand = useCommand(
     async (confirm_duplicate: boolean) => {
-      await updateUnit(context, unit.deployment_id, unit.id, {
+      const receipt = await updateUnit(context, unit.deployment_id, unit.id, {
         ...toUnitDetailsInput(updatedUnit),
         mode: 'change',
         confirm_duplicate,
       });
-      showToast({ message: messages.updated(getUnitLabel(updatedUnit)) });
+      showChangeToast(messages.updated(getUnitLabel(updatedUnit)), receipt);
       goBack();
     },
     { isErrorInline: true },

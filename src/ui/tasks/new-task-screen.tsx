@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { createTask } from '../../core/tasks/task-commands';
 import { getUnits } from '../../core/units/get-unit';
+import type { ChangeReceipt } from '../../core/units/unit-entries';
 import type { Task } from '../../domain/entities/task';
 import { parseInput } from '../../domain/input/parse-input';
 import { createTaskFormValues, toTaskInput, type TaskFormValues } from '../../domain/tasks/task-form';
@@ -17,10 +18,10 @@ import {
   useDeployment,
   useLanguage,
   useRouteState,
-  useToast,
 } from '../application';
 import { Button, DraftNotice, Screen, SubmitButton } from '../components';
 import { ReadOnlyScreen } from '../shell/read-only-screen';
+import { useChangeToast } from '../units/use-change-toast';
 import { SelectedUnitRows } from './selected-unit-rows';
 import { OptionalTaskFields, RequiredTaskFields } from './task-fields';
 import { TaskUnitPicker } from './task-unit-picker';
@@ -34,12 +35,12 @@ export function NewTaskScreen(): ReactNode {
   const deploymentId = deployment.id;
   const language = useLanguage();
   const messages = taskMessages[language];
-  const showToast = useToast();
+  const showChangeToast = useChangeToast();
   const [isPickerOpen, setIsPickerOpen] = useRouteState('picker', false);
   const confirmAvailability = useAvailabilityConfirmation();
   const preselectedIds = unitIds.split(',').filter(Boolean);
 
-  async function saveTask(values: TaskFormValues): Promise<Task | false> {
+  async function saveTask(values: TaskFormValues): Promise<(Task & ChangeReceipt) | false> {
     const input = parseInput(taskSchema, toTaskInput(values));
     // Preselected units have not passed the picker's question.
     const unconfirmedIds = input.unit_ids.filter((unitId) => preselectedIds.includes(unitId));
@@ -57,7 +58,7 @@ export function NewTaskScreen(): ReactNode {
     draftKey: { deploymentId, key: `task-new:${unitIds}` },
     onSubmit: saveTask,
     onSuccess(task) {
-      showToast({ message: formatTaskLabel(task, language, 'task_created') });
+      showChangeToast(formatTaskLabel(task, language, 'task_created'), task);
       goBack();
     },
   });

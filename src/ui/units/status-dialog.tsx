@@ -9,7 +9,7 @@ import { formatUnitGroup } from '../../i18n/format-unit-group';
 import { statusMessages } from '../../i18n/status-messages';
 import { unitActionMessages } from '../../i18n/unit-action-messages';
 import { unitListMessages } from '../../i18n/unit-list-messages';
-import { useAppForm, useCoreContext, useDeployment, useLanguage, useToast } from '../application';
+import { useAppForm, useCoreContext, useDeployment, useLanguage } from '../application';
 import { FormDialog, FormSegmented, Text } from '../components';
 import { FormTimestampField } from '../time/timestamp-field';
 import { listStatusOptions } from './status-options';
@@ -28,7 +28,6 @@ export function StatusDialog({ units, onClose, onDone }: UnitDialogProps): React
   const deploymentId = useDeployment().deployment.id;
   const language = useLanguage();
   const messages = unitActionMessages[language];
-  const showToast = useToast();
   const showChangeToast = useChangeToast();
   const singleUnit = units.length === 1 ? units[0] : undefined;
   const groupLabel = formatUnitGroup(units, language);
@@ -37,8 +36,8 @@ export function StatusDialog({ units, onClose, onDone }: UnitDialogProps): React
     if (!status) throw createFieldError('status', 'value_required');
     const statedTime = resolveTimestampInput(occurred_at);
     if (singleUnit?.status === status && statedTime) {
-      await updateUnit(context, deploymentId, singleUnit.id, { status_since: statedTime });
-      return showToast({ message: `${groupLabel}: ${messages.statusTimeCorrected}` });
+      const receipt = await updateUnit(context, deploymentId, singleUnit.id, { status_since: statedTime });
+      return showChangeToast(`${groupLabel}: ${messages.statusTimeCorrected}`, receipt);
     }
     const input = { unit_ids: units.map(({ id }) => id), status, occurred_at: statedTime };
     showChangeToast(

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import type { UnitDetail } from '../../core/units/get-unit-detail';
+import type { ChangeReceipt } from '../../core/units/unit-entries';
 import { updateUnit } from '../../core/units/update-unit';
 import type { Unit } from '../../domain/entities/unit';
 import { toAppError } from '../../domain/errors/app-error';
@@ -14,7 +15,7 @@ import {
 import { getUnitLabel } from '../../domain/units/unit-labels';
 import { commonMessages } from '../../i18n/common-messages';
 import { unitDetailMessages } from '../../i18n/unit-detail-messages';
-import { goBack, useAppForm, useCoreContext, useDeployment, useMessages, useToast } from '../application';
+import { goBack, useAppForm, useCoreContext, useDeployment, useMessages } from '../application';
 import { UnitDetailsFields } from '../check-in/unit-details-fields';
 import { useDuplicateConfirmation } from '../check-in/use-duplicate-confirmation';
 import { DraftNotice, QueryScreen, Screen, SubmitButton } from '../components';
@@ -22,6 +23,7 @@ import { ReadOnlyScreen } from '../shell/read-only-screen';
 import { EditModeDialog } from './edit-mode-dialog';
 import { TimeCorrectionFields } from './time-correction-fields';
 import { useUnitDetail } from './unit-queries';
+import { useChangeToast } from './use-change-toast';
 
 /** The last question that the user has answered. The mode is asked before a duplicate. */
 type Confirmation = 'mode' | 'duplicate';
@@ -30,13 +32,16 @@ function UnitEditForm({ title, detail }: { title: string; detail: UnitDetail }):
   const { unit } = detail;
   const context = useCoreContext();
   const { save, saved } = useMessages(commonMessages);
-  const showToast = useToast();
+  const showChangeToast = useChangeToast();
   const { catchDuplicate, duplicateDialog } = useDuplicateConfirmation(
     useMessages(unitDetailMessages).saveAnyway,
   );
   const [isModeDialogOpen, setIsModeDialogOpen] = useState(false);
 
-  async function saveUnit(values: UnitEditFormValues, confirmation?: Confirmation): Promise<Unit | false> {
+  async function saveUnit(
+    values: UnitEditFormValues,
+    confirmation?: Confirmation,
+  ): Promise<(Unit & ChangeReceipt) | false> {
     if (!confirmation && hasForceChange(unit, values)) {
       // Throws for an invalid field, which the dialog would cover.
       toUnitEditInput(unit, { ...values, occurred_at: null });
@@ -56,8 +61,8 @@ function UnitEditForm({ title, detail }: { title: string; detail: UnitDetail }):
     defaultValues: createEditFormValues(unit),
     draftKey: { deploymentId: unit.deployment_id, key: `unit-edit:${unit.id}` },
     onSubmit: saveUnit,
-    onSuccess(editedUnit: Unit) {
-      showToast({ message: `${saved}: ${getUnitLabel(editedUnit)}` });
+    onSuccess(editedUnit: Unit & ChangeReceipt) {
+      showChangeToast(`${saved}: ${getUnitLabel(editedUnit)}`, editedUnit);
       goBack();
     },
   });
