@@ -4,6 +4,7 @@ export const fakeDeviceControls: DeviceControls = {
   setKeepAwake: () => undefined,
   protectScreen: () => undefined,
   setColorScheme: () => undefined,
+  setNavigationBarScheme: () => undefined,
   openSystemSettings: () => undefined,
   playHaptic: () => undefined,
 };

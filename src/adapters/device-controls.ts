@@ -1,5 +1,6 @@
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { NavigationBar } from 'expo-navigation-bar';
 import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { Appearance, Linking, Platform } from 'react-native';
 import type { DeviceControls } from '../core/ports/device-controls';
@@ -26,6 +27,10 @@ export const deviceControls: DeviceControls = {
         : preventScreenCaptureAsync(),
     ),
   setColorScheme: (colorScheme) => Appearance.setColorScheme(colorScheme),
+  setNavigationBarScheme(colorScheme) {
+    // The style is the color of the buttons.
+    if (Platform.OS === 'android') NavigationBar.setStyle(colorScheme === 'light' ? 'dark' : 'light');
+  },
   openSystemSettings: () => ignoreRejection(Linking.openSettings()),
   playHaptic: (kind) =>
     ignoreRejection(kind === 'selection' ? selectionAsync() : notificationAsync(FEEDBACK_TYPES[kind])),

@@ -29,6 +29,7 @@ vi.mock('expo-haptics', () => ({
   NotificationFeedbackType: {},
 }));
 vi.mock('expo-keep-awake', () => createRejectingModule('activateKeepAwakeAsync', 'deactivateKeepAwake'));
+vi.mock('expo-navigation-bar', () => ({}));
 vi.mock('expo-screen-capture', () =>
   createRejectingModule('enableAppSwitcherProtectionAsync', 'preventScreenCaptureAsync'),
 );

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native/pure';
+import { NavigationBar } from 'expo-navigation-bar';
 import { shareAsync } from 'expo-sharing';
 import { readFileSync } from 'node:fs';
 import {
@@ -108,6 +109,13 @@ async function openKeyboardInDialog() {
   await pressButton('Close');
 }
 
+async function switchThemes() {
+  const setStyle = jest.spyOn(NavigationBar, 'setStyle');
+  await openRoute('/settings');
+  for (const name of ['Night', 'Light', 'Dark']) await fireEvent.press(screen.getByRole('radio', { name }));
+  expect(setStyle.mock.calls.flat()).toEqual(Platform.OS === 'android' ? ['light', 'dark', 'light'] : []);
+}
+
 /** iOS does not dismiss a modal that presents the share sheet, so it would cover the lock screen. */
 async function shareBackupWithoutModal() {
   shareAsync.mockReturnValue(new Promise(() => undefined));
@@ -126,6 +134,7 @@ test('the production entry point goes from the first start to an encrypted check
   await grantCameraPermissionInSettings();
   await scanCodeAndGoBack();
   await openKeyboardInDialog();
+  await switchThemes();
   await shareBackupWithoutModal();
 
   const [databaseFile] = new Directory(Paths.document, 'SQLite').list();

@@ -5,6 +5,8 @@ export interface DeviceControls {
   protectScreen(): void;
   /** Applies to the surfaces that the system draws, such as text selection menus and the share sheet. */
   setColorScheme(colorScheme: 'auto' | 'light' | 'dark'): void;
+  /** Android picks the bar's colors once, from the system's color scheme at launch. */
+  setNavigationBarScheme(colorScheme: 'light' | 'dark'): void;
   /** Opens the system's page for the app, where a denied permission can be granted. */
   openSystemSettings(): void;
   playHaptic(kind: 'selection' | 'success' | 'warning'): void;

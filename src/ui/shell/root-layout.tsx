@@ -5,7 +5,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Theme } from '../../theme/themes';
-import { useTheme } from '../application';
+import { useApplication, useTheme } from '../application';
 import { layoutStyles } from '../components';
 import { UserActivityView } from '../components/user-activity-view';
 import { KioskDashboard } from '../dashboard/kiosk-dashboard';
@@ -51,8 +51,11 @@ function RootNavigator(): ReactNode {
 export function RootLayout(): ReactNode {
   const theme = useTheme();
   const backgroundColor = theme.colors.ground;
+  const { deviceControls } = useApplication().ports;
+  const colorScheme = theme.name === 'light' ? 'light' : 'dark';
   useEffect(() => hideSplashScreen(), []);
   useEffect(() => void setBackgroundColorAsync(backgroundColor), [backgroundColor]);
+  useEffect(() => deviceControls.setNavigationBarScheme(colorScheme), [deviceControls, colorScheme]);
   return (
     <ThemeProvider value={toNavigationTheme(theme)}>
       <UserActivityView style={[layoutStyles.fill, { backgroundColor }]}>
