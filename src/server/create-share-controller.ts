@@ -6,7 +6,7 @@ import type { LockController } from '../core/lock/lock-controller';
 import { runWhileOpen } from '../core/lock/run-while-open';
 import type { Ports } from '../core/ports/ports';
 import { createShareTokens, saveKioskEnabled, saveStationPin } from '../core/share/share-settings';
-import { findResumableSession, saveStoredSession } from '../core/share/stored-session';
+import { loadResumableSession, saveStoredSession } from '../core/share/stored-session';
 import { AppError } from '../domain/errors/app-error';
 import { createEventEmitter } from '../domain/event-emitter';
 import { parseInput } from '../domain/input/parse-input';
@@ -88,7 +88,7 @@ export function createShareController(
     if (clients?.fileName === context.fileName) return clients;
     await endSession();
     const loadedClients = await loadClientRegistry(getOpenContext, publishState);
-    const storedSession = await findResumableSession(context);
+    const storedSession = await loadResumableSession(context);
     if (storedSession) {
       const { deploymentId, port } = storedSession;
       session = await createShareSession(context, {

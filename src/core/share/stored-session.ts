@@ -16,10 +16,12 @@ export function saveStoredSession(context: CoreContext, session: StoredSession |
   return saveDeviceValue(context, storedSessionValue, session);
 }
 
-/** Null once the deployment is archived or transferred: a forgotten session must not serve it on another network. */
-export async function findResumableSession({ database }: CoreContext): Promise<StoredSession | null> {
-  const session = await storedSessionValue.read(database);
+/** Discards the session of an archived or transferred deployment, which must not be served on another network. */
+export async function loadResumableSession(context: CoreContext): Promise<StoredSession | null> {
+  const session = await storedSessionValue.read(context.database);
   if (!session) return null;
-  const deployments = await listWritableDeployments(database);
-  return deployments.some(({ id }) => id === session.deploymentId) ? session : null;
+  const deployments = await listWritableDeployments(context.database);
+  if (deployments.some(({ id }) => id === session.deploymentId)) return session;
+  await saveStoredSession(context, null);
+  return null;
 }
