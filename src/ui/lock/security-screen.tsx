@@ -56,7 +56,6 @@ export function SecurityScreen(): ReactNode {
       />
     );
   }
-  const isUnsupported = biometricsStatus === 'unsupported';
   return (
     <Screen
       title={links.security}
@@ -65,15 +64,19 @@ export function SecurityScreen(): ReactNode {
       }
     >
       <ListRow icon={KeyRound} title={messages.changePin} onPress={() => setStep({ name: 'changePin' })} />
-      <Tile>
-        <Toggle
-          label={messages.biometrics}
-          description={isUnsupported ? messages.biometricsUnsupported : messages.biometricsHint}
-          value={biometricsStatus === 'enabled'}
-          isDisabled={isUnsupported || !biometricsStatus}
-          onChange={(isEnabled) => (isEnabled ? setStep({ name: 'biometrics' }) : disableBiometrics())}
-        />
-      </Tile>
+      {biometricsStatus === 'unsupported' ? (
+        <ListRow title={messages.biometrics} subtitle={messages.biometricsUnsupported} />
+      ) : (
+        <Tile>
+          <Toggle
+            label={messages.biometrics}
+            description={messages.biometricsHint}
+            value={biometricsStatus === 'enabled'}
+            isDisabled={!biometricsStatus}
+            onChange={(isEnabled) => (isEnabled ? setStep({ name: 'biometrics' }) : disableBiometrics())}
+          />
+        </Tile>
+      )}
       <SettingRow name="idle_min" icon={Timer} />
       <Banner message={messages.backgroundRule} />
       <InactiveDatabaseRows />

@@ -1,6 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { searchPersonalData } from '../../core/personal-data/search-personal-data';
 import type { PersonalDataSearchResult } from '../../domain/personal-data/personal-data';
 import { documentMessages } from '../../i18n/document-messages';
@@ -8,9 +9,20 @@ import { formatError } from '../../i18n/errors/format-error';
 import { personalDataMessages } from '../../i18n/personal-data-messages';
 import { createPersonalDataJob } from '../../reports/personal-data/personal-data-exports';
 import { useCoreContext, useLanguage, useLongOperation, useRouteState } from '../application';
-import { Button, Columns, EmptyState, ProgressDialog, Screen, TextField, Tile } from '../components';
+import {
+  Button,
+  Columns,
+  EmptyState,
+  ProgressDialog,
+  Screen,
+  TextField,
+  Tile,
+  useScrollProps,
+} from '../components';
 import { useStartExport } from '../exports/use-start-export';
 import { SearchResultList } from './search-result-list';
+
+const styles = StyleSheet.create({ intro: { flexGrow: 1 } });
 
 /** Keeps no draft, because that would store the searched name. */
 export function PersonalDataScreen(): ReactNode {
@@ -18,6 +30,7 @@ export function PersonalDataScreen(): ReactNode {
   const messages = personalDataMessages[language];
   const { database } = useCoreContext();
   const startExport = useStartExport();
+  const scrollProps = useScrollProps();
   const [name, setName] = useRouteState('name', '');
   const [result, setResult] = useState<PersonalDataSearchResult | null>(null);
   const searchOperation = useLongOperation(
@@ -70,7 +83,9 @@ export function PersonalDataScreen(): ReactNode {
       {result ? (
         <SearchResultList result={result} onSelectName={searchName} />
       ) : (
-        <EmptyState icon={UserSearch} title={messages.introTitle} message={messages.intro} />
+        <ScrollView {...scrollProps} contentContainerStyle={styles.intro}>
+          <EmptyState icon={UserSearch} title={messages.introTitle} message={messages.intro} />
+        </ScrollView>
       )}
       <ProgressDialog operation={searchOperation} title={messages.searching} />
     </Screen>

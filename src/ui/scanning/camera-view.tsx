@@ -7,7 +7,7 @@ import type { QrPreviewProps } from '../../core/ports/qr-scanner';
 import { commonMessages } from '../../i18n/common-messages';
 import { scanMessages } from '../../i18n/scan-messages';
 import { createThemedStyles, useApplication, useIsScreenFocused, useMessages } from '../application';
-import { Banner, Button, EmptyState, Row } from '../components';
+import { Banner, Button, Column, EmptyState } from '../components';
 
 const useStyles = createThemedStyles(({ name, colors }) => ({
   camera: {
@@ -39,10 +39,10 @@ export function CameraView({
   });
   if (!permission.isPending && !permission.data) {
     const buttons = (
-      <Row isWrapping justify="center">
+      <Column>
         <Button label={messages.openSettings} onPress={() => deviceControls.openSystemSettings()} />
         <Button label={retry} onPress={permission.refetch} />
-      </Row>
+      </Column>
     );
     return (
       <EmptyState
