@@ -95,6 +95,11 @@ test.each([
   ['a changed word', 3, (content) => (content.text = content.text.replace('called', 'left'))],
   ['a changed number', 2, (content) => (content.event.changes[0].field_values.crew = 80)],
   ['a removed space', 3, (content) => (content.text = content.text.replace('  ', ' '))],
+  [
+    'an added __proto__ key',
+    2,
+    (content) => Object.defineProperty(content.event, '__proto__', { value: 1, enumerable: true }),
+  ],
   ['a surplus proof', 3, (content) => content.redaction_proofs.push('0'.repeat(64))],
   [
     'a character moved into its proof',
