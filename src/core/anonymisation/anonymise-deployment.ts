@@ -84,14 +84,11 @@ function rewriteDeployment(
   });
 }
 
-async function runAnonymisation(
+async function verifyAndRewriteDeployment(
   context: CoreContext,
   deploymentId: string,
   options: AnonymisationOptions,
-): Promise<AnonymisationResult> {
-  const { status } = await getDeployment(context.database, deploymentId);
-  if (status !== 'archived')
-    throw new AppError('deployment_not_archived', `status is "${status}", expected "archived"`);
+): Promise<number> {
   const terms = options.terms ?? (await listDefaultTerms(context.database, deploymentId, options.signal));
   const { chainBreak: earlierBreak } = await verifyChain(
     context,
@@ -99,25 +96,7 @@ async function runAnonymisation(
     scaleProgress(options, 0, 0.2),
   );
   await context.ports.fileStore.deleteCachedFiles();
-  const redactedEntryCount = await rewriteDeployment(
-    context,
-    deploymentId,
-    terms,
-    earlierBreak,
-    scaleProgress(options, 0.2, 0.8),
-  );
-  await runPendingVacuum(context);
-  // The change is committed, so this step takes no signal.
-  const { chainBreak } = await verifyChain(
-    context,
-    deploymentId,
-    scaleProgress({ onProgress: options.onProgress }, 0.8, 1),
-  );
-  return {
-    redactedEntryCount,
-    chainBreak,
-    earlierCopies: await listEarlierCopies(context.database, deploymentId),
-  };
+  return rewriteDeployment(context, deploymentId, terms, earlierBreak, scaleProgress(options, 0.2, 0.8));
 }
 
 /** Removes an archived deployment's personal data in one transaction. It can be repeated with further terms. */
@@ -126,7 +105,25 @@ export function anonymiseDeployment(
   deploymentId: string,
   options: AnonymisationOptions = {},
 ): Promise<AnonymisationResult> {
-  return context.trackWork(() =>
-    runWithLargePageCache(context.database, () => runAnonymisation(context, deploymentId, options)),
-  );
+  return context.trackWork(async () => {
+    const { status } = await getDeployment(context.database, deploymentId);
+    if (status !== 'archived')
+      throw new AppError('deployment_not_archived', `status is "${status}", expected "archived"`);
+    // `VACUUM` copies the whole file to memory, so the cache shrinks before it.
+    const redactedEntryCount = await runWithLargePageCache(context.database, () =>
+      verifyAndRewriteDeployment(context, deploymentId, options),
+    );
+    await runPendingVacuum(context);
+    // The change is committed, so this step takes no signal.
+    const { chainBreak } = await verifyChain(
+      context,
+      deploymentId,
+      scaleProgress({ onProgress: options.onProgress }, 0.8, 1),
+    );
+    return {
+      redactedEntryCount,
+      chainBreak,
+      earlierCopies: await listEarlierCopies(context.database, deploymentId),
+    };
+  });
 }
