@@ -1,5 +1,6 @@
 /** Jest's runtime is CommonJS, so packages that ship only ES modules are transformed too. */
 const ES_MODULE_PACKAGES = [
+  '@exodus',
   '@noble',
   '@shopify',
   'canonicalize',

@@ -1,5 +1,5 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import Papa from 'papaparse';
-import { decode } from 'whatwg-encoding';
 import { AppError } from '../errors/app-error';
 import { HEADER_SEARCH_ROW_COUNT, scoreHeaderRow, type Rows } from './detect-columns';
 
@@ -42,7 +42,7 @@ export function readDelimitedText(text: string): Rows {
 
 /** Reads UTF-8, and UTF-16 with a byte order mark, as Excel and the CSV export write it. */
 export function decodeText(bytes: Uint8Array): string {
-  const text = decode(bytes, 'UTF-8');
+  const text = legacyHookDecode(bytes);
   if (text.includes('\ufffd'))
     throw new AppError('import_not_utf8', 'File is not valid UTF-8 or UTF-16; save it as CSV UTF-8 or XLSX');
   return text;
