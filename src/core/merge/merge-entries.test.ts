@@ -6,6 +6,7 @@ import {
   getChainBreak,
   listEntries,
   previewBytes,
+  restoreBytes,
 } from '../../../test/support/test-backups';
 import { executeRawSql } from '../../../test/support/test-context';
 import { anonymiseDeployment } from '../anonymisation/anonymise-deployment';
