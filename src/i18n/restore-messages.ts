@@ -48,6 +48,7 @@ export const restoreMessages = defineMessages({
       hint: 'Selected entries are applied with their original times, and cite the original. Newer entries on this device take precedence.',
       conflicts: (count: number) =>
         `${formatCount(count, 'entry conflicts', 'entries conflict')} with the data on this device. Check the units and tasks named below.`,
+      similarHint: 'A similar unit was checked in on this device. Select this entry if it is another unit.',
       selectAll: 'Select all',
       entryCaption: (seq: number, time: string) => `No. ${seq} · ${time}`,
       submit: (count: number) => `Carry over ${formatCount(count, 'entry', 'entries')}`,
@@ -56,6 +57,7 @@ export const restoreMessages = defineMessages({
         check_in: 'Checks the unit in',
         change: 'Applies the change',
         duplicate_check_in: 'Adds no second unit',
+        similar_check_in: 'Possible duplicate',
         merged: 'Already in this logbook',
         conflict: 'Not applied in full',
         altered: 'Fails the verification',
@@ -114,6 +116,8 @@ export const restoreMessages = defineMessages({
       hint: 'Gewählte Einträge werden mit ihrer ursprünglichen Zeit übernommen und verweisen auf das Original. Neuere Einträge auf diesem Gerät haben Vorrang.',
       conflicts: (count) =>
         `${formatCount(count, 'Eintrag widerspricht', 'Einträge widersprechen')} den Daten auf diesem Gerät. Bitte die unten genannten Einheiten und Aufträge prüfen.`,
+      similarHint:
+        'Auf diesem Gerät wurde eine ähnliche Einheit angemeldet. Auswählen, wenn es eine andere ist.',
       selectAll: 'Alle auswählen',
       entryCaption: (seq, time) => `Nr. ${seq} · ${time}`,
       submit: (count) => `${formatCount(count, 'Eintrag', 'Einträge')} nachtragen`,
@@ -122,6 +126,7 @@ export const restoreMessages = defineMessages({
         check_in: 'Meldet die Einheit an',
         change: 'Übernimmt die Änderung',
         duplicate_check_in: 'Legt keine zweite Einheit an',
+        similar_check_in: 'Möglicherweise doppelt',
         merged: 'Schon in diesem Tagebuch',
         conflict: 'Nicht vollständig übernommen',
         altered: 'Besteht die Prüfung nicht',

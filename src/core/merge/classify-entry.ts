@@ -39,7 +39,7 @@ export const MERGE_HANDLERS = new Map<string, MergeHandler>([
 
 /** What merging the intact `entry` does. */
 export function classifyEntry(
-  { file, device, deviceIdByFileId, retypedIds }: MergeState,
+  { file, device, deviceIdByFileId, retypedIds, similarIds }: MergeState,
   entry: BranchEntry,
 ): MergeAction {
   if (device.conflictedHashes.has(entry.hash)) return 'conflict';
@@ -49,5 +49,6 @@ export function classifyEntry(
   if (deviceIdByFileId.has(createdId) && !retypedIds.has(createdId)) return 'merged';
   if (file.inertSeqs.has(entry.seq) || !MERGE_HANDLERS.has(entry.eventType)) return 'text';
   if (entry.eventType !== 'unit_checked_in') return 'change';
+  if (similarIds.has(createdId)) return 'similar_check_in';
   return retypedIds.has(createdId) ? 'duplicate_check_in' : 'check_in';
 }

@@ -1,10 +1,12 @@
 import { isSameUnit, listIdentityKeys } from '../../domain/announced-units/announced-unit-identity';
 import { listEquivalentKeys } from '../../domain/check-in/callsign-designators';
+import { toPlateKey } from '../../domain/check-in/duplicate-keys';
 import type { Task, TaskFields } from '../../domain/entities/task';
 import type { Unit, UnitFields } from '../../domain/entities/unit';
 import { toCompactKey } from '../../domain/input/text';
 import type { Organization } from '../../domain/organizations/organization';
 import type { Timestamp } from '../../domain/time/timestamp';
+import { getStrengthTotal } from '../../domain/units/strength';
 
 // Users enter missing units and tasks again on the spare device, so the same one can exist in both branches.
 
@@ -12,12 +14,19 @@ function isBefore(start: Timestamp, end: Timestamp | null | undefined): boolean 
   return !end || Date.parse(start) < Date.parse(end);
 }
 
+function hasOverlappingStay(first: UnitFields, second: UnitFields): boolean {
+  return (
+    isBefore(first.checked_in_at, second.checked_out_at) &&
+    isBefore(second.checked_in_at, first.checked_out_at)
+  );
+}
+
 /** Returns a function that finds the same unit with an overlapping stay in `units`, and each of them only once. */
 export function createUnitMatcher(
   units: readonly Unit[],
   organizations: readonly Organization[],
 ): (fileUnit: UnitFields) => Unit | undefined {
-  const unmatchedUnits = new Set(units.filter(({ voided_at }) => !voided_at));
+  const unmatchedUnits = new Set(units);
   const unitsByKey = new Map<string, Unit[]>();
   for (const unit of unmatchedUnits)
     for (const key of listIdentityKeys(unit)) unitsByKey.set(key, [...(unitsByKey.get(key) ?? []), unit]);
@@ -27,11 +36,32 @@ export function createUnitMatcher(
       .flatMap((key) => unitsByKey.get(key) ?? [])
       .find(
         (unit) =>
-          isBefore(unit.checked_in_at, fileUnit.checked_out_at) &&
-          isBefore(fileUnit.checked_in_at, unit.checked_out_at) &&
+          hasOverlappingStay(unit, fileUnit) &&
           isSameUnit(unit, fileUnit, organizations) &&
           unmatchedUnits.delete(unit),
       );
+}
+
+function toSimilarityKey(unit: UnitFields): string {
+  return [
+    getStrengthTotal(unit),
+    ...unit.vehicles.map(({ type }) => toCompactKey(type)).filter(Boolean),
+  ].join();
+}
+
+function hasPlate({ vehicles }: UnitFields): boolean {
+  return vehicles.some(({ plate }) => toPlateKey(plate));
+}
+
+/** Whether the two may be one unit: they agree, but have neither two callsigns nor two plates to compare. */
+export function isSimilarUnit(unit: Unit, fileUnit: UnitFields): boolean {
+  return (
+    !(unit.callsign && fileUnit.callsign) &&
+    (unit.org_id === fileUnit.org_id || unit.org_name === fileUnit.org_name) &&
+    !(hasPlate(unit) && hasPlate(fileUnit)) &&
+    hasOverlappingStay(unit, fileUnit) &&
+    toSimilarityKey(unit) === toSimilarityKey(fileUnit)
+  );
 }
 
 /** The same title, an overlapping time, and a common unit or else destination. `unit_ids` are this device's ids in both. */

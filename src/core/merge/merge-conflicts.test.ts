@@ -1,5 +1,9 @@
 import { expect, test } from 'vitest';
-import { mergeAndListConflicts, setUpSpareDevice } from '../../../test/support/diverged-devices';
+import {
+  mergeAllEntries,
+  mergeAndListConflicts,
+  setUpSpareDevice,
+} from '../../../test/support/diverged-devices';
 import { toTestTime } from '../../../test/support/unit-scenario';
 import { listExpectedUnits } from '../announced-units/announced-unit-queries';
 import { announceUnits, cancelAnnouncements } from '../announced-units/announcement-commands';
@@ -147,4 +151,16 @@ test('announced units, meal plans and deployment details are merged, and archivi
     status: 'active',
   });
   expect((await spare.listUnits()).totalCount).toBe(4);
+});
+
+test('one check-in without a plate or callsign to compare is a possible duplicate of each similar unit', async () => {
+  const { first, spare } = await setUpSpareDevice();
+  const details = { org: 'THW', vehicle: 'GKW', crew: 8 };
+  for (const values of [{ callsign: 'Heros 2' }, { crew: 5 }, { plate: 'THW-1' }, { plate: 'THW-2' }])
+    await first.checkInTestUnit({ ...details, ...values });
+  await spare.checkInTestUnit({ ...details, callsign: 'Heros 1' });
+
+  const { mergeActions } = await mergeAllEntries(first, spare);
+  expect(mergeActions).toEqual(['check_in', 'check_in', 'similar_check_in', 'check_in']);
+  expect((await spare.listUnits({ search: 'GKW' })).totalCount).toBe(5);
 });

@@ -8,7 +8,7 @@ import { findUnits } from '../units/get-unit';
 import { findCreatedId, type BranchEntry } from './branch-entry';
 import { hasOwnChange, readDeviceBranch, type DeviceBranch } from './device-branch';
 import { createFileBranch, type FileBranch } from './file-branch';
-import { createUnitMatcher, isSameTask } from './match-retyped-entities';
+import { createUnitMatcher, isSameTask, isSimilarUnit } from './match-retyped-entities';
 
 export interface MergeState {
   file: FileBranch;
@@ -17,6 +17,8 @@ export interface MergeState {
   deviceIdByFileId: Map<string, string>;
   /** The keys of `deviceIdByFileId` that were also entered by hand on this device. */
   retypedIds: Set<string>;
+  /** The file's units that resemble one entered on this device. Only the user can tell whether they are the same. */
+  similarIds: Set<string>;
 }
 
 export function toDeviceId({ deviceIdByFileId }: MergeState, fileId: string): string {
@@ -65,12 +67,18 @@ async function linkRetypedEntities(
     linkedIds.add(deviceId);
   }
 
-  const matchUnit = createUnitMatcher(
-    await findUnits(database, deploymentId, listOwnIds('unit_number')),
-    await listOrganizations(database, getLanguage(context)),
+  const units = (await findUnits(database, deploymentId, listOwnIds('unit_number'))).filter(
+    ({ voided_at }) => !voided_at,
   );
-  for (const [id, values] of unlinkedEntities)
-    if (values.unit_number) linkEntity(id, matchUnit(values as UnitFields)?.id);
+  const fileUnits = unlinkedEntities.filter(([, { unit_number }]) => unit_number) as [string, UnitFields][];
+  const matchUnit = createUnitMatcher(units, await listOrganizations(database, getLanguage(context)));
+  for (const [id, fileUnit] of fileUnits) linkEntity(id, matchUnit(fileUnit)?.id);
+  for (const [id, fileUnit] of fileUnits.filter(([fileId]) => !deviceIdByFileId.has(fileId))) {
+    const similarUnit = units.find((unit) => !linkedIds.has(unit.id) && isSimilarUnit(unit, fileUnit));
+    if (!similarUnit) continue;
+    state.similarIds.add(id);
+    linkedIds.add(similarUnit.id);
+  }
 
   const tasks = (await getTasks(database, deploymentId, listOwnIds('task_number'))).map((task) => ({
     ...task,
@@ -95,6 +103,7 @@ export async function createMergeState(
     device: await readDeviceBranch(context.database, deploymentId, firstDifferingSeq),
     deviceIdByFileId: new Map(),
     retypedIds: new Set(),
+    similarIds: new Set(),
   };
   await linkCopiedEntities(context, deploymentId, state);
   await linkRetypedEntities(context, deploymentId, state);

@@ -9,11 +9,18 @@ type ChangingOutcome = 'added' | 'repaired' | 'extended';
 export type RestoreOutcome = ChangingOutcome | 'anonymised' | 'equal' | 'older' | 'diverged';
 
 /**
- * What merging an entry does. `duplicate_check_in` adds no unit, because this device has it. A `conflict` was merged
- * before, without some of its changes.
+ * What merging an entry does. `duplicate_check_in` adds no unit, because this device has it; `similar_check_in` adds one
+ * that it may have. A `conflict` was merged before, without some of its changes.
  */
 export type MergeAction =
-  'text' | 'change' | 'check_in' | 'duplicate_check_in' | 'merged' | 'conflict' | 'altered';
+  | 'text'
+  | 'change'
+  | 'check_in'
+  | 'duplicate_check_in'
+  | 'similar_check_in'
+  | 'merged'
+  | 'conflict'
+  | 'altered';
 
 /** An entry of a diverged file that the device's log lacks. */
 export interface ExtraEntry {

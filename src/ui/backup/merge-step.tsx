@@ -16,7 +16,11 @@ interface MergeStepProps {
   onBack: () => void;
 }
 
-const BADGE_TONES: Partial<Record<MergeAction, Tone>> = { altered: 'alarm', conflict: 'warning' };
+const BADGE_TONES: Partial<Record<MergeAction, Tone>> = {
+  altered: 'alarm',
+  conflict: 'warning',
+  similar_check_in: 'warning',
+};
 
 function isConflict({ mergeAction }: ExtraEntry): boolean {
   return mergeAction === 'conflict';
@@ -32,7 +36,9 @@ export function MergeStep({ deploymentId, extraEntries, error, onBack }: MergeSt
   const conflicts = extraEntries.filter(isConflict);
   const [checkedSeqs, setCheckedSeqs] = useRouteState<ReadonlySet<number>>(
     `merge:${deploymentId}`,
-    new Set(mergeableSeqs),
+    new Set(
+      extraEntries.filter(({ mergeAction }) => mergeAction !== 'similar_check_in').map(({ seq }) => seq),
+    ),
   );
   const selectedSeqs = new Set(mergeableSeqs.filter((seq) => checkedSeqs.has(seq)));
   const isAllSelected = selectedSeqs.size === mergeableSeqs.length;
@@ -60,6 +66,7 @@ export function MergeStep({ deploymentId, extraEntries, error, onBack }: MergeSt
         {mergeAction !== 'text' && (
           <Badge label={messages.actions[mergeAction]} tone={BADGE_TONES[mergeAction] ?? 'neutral'} />
         )}
+        {mergeAction === 'similar_check_in' && <Text variant="detail">{messages.similarHint}</Text>}
       </ListRow>
     );
   }
