@@ -45,6 +45,11 @@ test('acceptance 4: a unit deployed for 31 of 30 minutes has the red badge @req:
   await selectOption(page, 'Present');
   await page.getByRole('searchbox').fill('abc 123');
   await expect(rows).toHaveText([/Florian 2/]);
+
+  // So does an alert, although the list keeps the focus.
+  await pressButton(page, 'Later');
+  await pressButton(page, /overdue for relief$/);
+  await expect(rows).toHaveText([/Florian 1/]);
 });
 
 test("one deployment's filter does not apply to the next", async ({ app, page }) => {

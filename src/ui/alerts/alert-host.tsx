@@ -19,8 +19,6 @@ import {
 import { bannerStyles, Icon, InlineAction, layoutStyles, Surface, Text, Touchable } from '../components';
 import { useShownAlert } from './use-shown-alert';
 
-const ROUTE_BY_KIND = { report: '/situation-report', deployment_time: '/units?status=overdue' };
-
 const styles = StyleSheet.create({
   link: {
     flex: 1,
@@ -30,6 +28,10 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
   },
 });
+
+function getAlertRoute({ kind, deploymentId }: Alert): string {
+  return kind === 'report' ? '/situation-report' : `/units?status=overdue&deploymentId=${deploymentId}`;
+}
 
 function AlertBar({
   alert,
@@ -45,7 +47,7 @@ function AlertBar({
   const snoozeCommand = useCommand(() => snoozeAlert(context, alert.key));
   const openCommand = useCommand(async () => {
     if (!isSelectedDeployment) await selectDeployment(context, alert.deploymentId);
-    router.navigate(ROUTE_BY_KIND[alert.kind]);
+    router.navigate(getAlertRoute(alert));
     await snoozeAlert(context, alert.key);
   });
   useEffect(() => deviceControls.playHaptic('warning'), [deviceControls, alert.dueCount]);

@@ -1,11 +1,17 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import { useRef } from 'react';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useEffect } from 'react';
 import { UNIT_STATUS_FILTERS, type UnitFilter, type UnitStatusFilter } from '../../domain/units/unit-filter';
-import { useDeployment, useFocusListener, useRouteState } from '../application';
+import { useDeployment, useRouteState } from '../application';
 
 export const LIST_SORT_ORDERS = ['newest', 'number', 'longest_wait'] as const;
 
 type FilterParameters = Partial<Record<'status' | 'org' | 'category' | 'formation' | 'sort', string>>;
+
+type RouteParameters = FilterParameters & {
+  deploymentId?: string;
+  /** Missing after a link, because navigating replaces all parameters. */
+  keepsSearch?: 'true';
+};
 
 export interface UnitFilterControl {
   filter: UnitFilter & { search: string; status: UnitStatusFilter };
@@ -24,9 +30,12 @@ const EMPTY_PARAMETERS: FilterParameters = { status: '', org: '', category: '', 
 /** The filter is stored in the route's parameters, so the dashboard can link to one and it survives a lock. */
 export function useUnitFilter(): UnitFilterControl {
   const { deployment } = useDeployment();
-  const { deploymentId = deployment.id, ...routeParameters } = useLocalSearchParams<
-    FilterParameters & { deploymentId?: string }
-  >();
+  const {
+    deploymentId = deployment.id,
+    keepsSearch,
+    ...routeParameters
+  } = useLocalSearchParams<RouteParameters>();
+  const navigation = useNavigation<{ setParams: (parameters: RouteParameters) => void }>();
   // The tab keeps its parameters when another deployment is selected.
   const parameters: FilterParameters = deploymentId === deployment.id ? routeParameters : EMPTY_PARAMETERS;
   const { org, category, formation } = parameters;
@@ -37,13 +46,13 @@ export function useUnitFilter(): UnitFilterControl {
   const sort = LIST_SORT_ORDERS.find((value) => value === parameters.sort) ?? defaultSort;
   const [search, setSearch] = useRouteState('search', '');
 
-  // A link from another screen must show all of its units, so it clears the search.
-  const filterKey = [status, org, category].join();
-  const filterKeyAtBlurRef = useRef(filterKey);
-  useFocusListener((isFocused) => {
-    if (!isFocused) filterKeyAtBlurRef.current = filterKey;
-    else if (filterKey !== filterKeyAtBlurRef.current) setSearch('');
-  });
+  // A link must show all of its units, so it clears the search.
+  const isNewLink = !!parameters.status && !keepsSearch;
+  useEffect(() => {
+    if (!isNewLink) return;
+    setSearch('');
+    navigation.setParams({ deploymentId, keepsSearch: 'true' });
+  }, [isNewLink, setSearch, navigation, deploymentId]);
 
   return {
     filter: { search, status, orgId: org, category, formation, sort },
@@ -51,10 +60,15 @@ export function useUnitFilter(): UnitFilterControl {
     hasGroupFilter: !!(org || category || formation),
     setSearch,
     setParameters: (changedParameters) =>
-      router.setParams({ ...parameters, ...changedParameters, deploymentId: deployment.id }),
+      navigation.setParams({
+        ...parameters,
+        ...changedParameters,
+        deploymentId: deployment.id,
+        keepsSearch: 'true',
+      }),
     resetFilter() {
       setSearch('');
-      router.setParams(EMPTY_PARAMETERS);
+      navigation.setParams(EMPTY_PARAMETERS);
     },
   };
 }
