@@ -16,7 +16,7 @@ test('finds plates, callsigns and names as people type them @req:unit-list', asy
     expect(await listNumbers(scenario, { search }), search).toEqual([1]);
   for (const search of ['thw84217', '22-51', '22 51 heros', 'He. Sinzig'])
     expect(await listNumbers(scenario, { search }), search).toEqual([2]);
-  for (const search of ['%', '_', "'", 'abc 124', 'q '.repeat(5000)])
+  for (const search of ['%', '_', "' OR 1=1", 'abc 124', 'q '.repeat(5000)])
     expect(await listNumbers(scenario, { search })).toEqual([]);
 });
 

@@ -1,4 +1,5 @@
 import { toAppError, type ErrorDescriptor } from '../errors/app-error';
+import { normalizeText } from '../input/text';
 import { createTimeSlicer, type ProgressOptions } from '../progress';
 import type { Announcement } from './announcement-schema';
 import { COLUMN_FIELDS, type ColumnField } from './column-fields';
@@ -32,7 +33,9 @@ export type RowResult = { rowNumber: number } & (
 );
 
 export function createSheet(name: string, untrimmedRows: Rows): Sheet {
-  const rows = untrimmedRows.map((cells) => cells.map((cell) => cell.replace(/[\u200b\u001a]/g, '').trim()));
+  const rows = untrimmedRows.map((cells) =>
+    cells.map((cell) => normalizeText(cell.replaceAll('\u001a', ''))),
+  );
   const headerRowIndex = findHeaderRowIndex(rows);
   return {
     name,

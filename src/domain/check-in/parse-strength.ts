@@ -1,6 +1,7 @@
 import type { Strength } from '../entities/unit';
 import { AppError, type ErrorParameters } from '../errors/app-error';
 import type { ErrorCode } from '../errors/error-codes';
+import { normalizeSingleLine } from '../input/text';
 import { formatStrength, getStrengthTotal } from '../units/strength';
 
 export const RANKS = ['leaders', 'subleaders', 'crew'] as const;
@@ -68,11 +69,7 @@ function validateStrength(strength: Strength, statedTotal: number | undefined): 
 
 /** Reads "1/2/6", "1/2/6/9", "1 2 6 = 9" or the short form "1/8" (sub-leaders/crew). Throws an `AppError`. */
 export function parseStrength(text: string): Strength {
-  const normalizedText = text
-    .normalize('NFKC')
-    .replace(/[\u2010-\u2015\u2212]/g, '-')
-    .replace(/\s+/g, ' ')
-    .trim();
+  const normalizedText = normalizeSingleLine(text.normalize('NFKC')).replace(/[\u2010-\u2015\u2212]/g, '-');
   if (!normalizedText) throw createStrengthError('strength_empty', 'text is empty');
   if (DATE_PATTERNS.some((pattern) => pattern.test(normalizedText))) {
     throw createStrengthError('strength_is_date', 'ambiguous, the text is a date or time');

@@ -23,8 +23,9 @@ export const timestampSchema = z
 export function createIntegerSchema(min: number, max: number): z.ZodType<number, number | string> {
   return z
     .union([z.number(), z.string()])
-    .refine((value) => /^\s*-?\d+\s*$/.test(String(value)), createIssueOptions('integer_required'))
-    .transform((value) => Number(value) + 0)
+    .transform((value) => normalizeText(String(value)))
+    .refine((text) => /^-?\d+$/.test(text), createIssueOptions('integer_required'))
+    .transform((text) => Number(text) + 0)
     .pipe(
       z.custom<number>(
         (value) => Number(value) >= min && Number(value) <= max,

@@ -1,6 +1,15 @@
+/** Zero-width spaces and direction marks, which messengers and contact apps add to copied text. Joiners shape letters and stay. */
+const INVISIBLE_MARK_PATTERN = /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+
 /** Well-formed, NFC and free of U+0000, so that the stored text equals the hashed text on every platform. */
 export function normalizeText(text: string): string {
-  return text.replaceAll('\0', '').toWellFormed().replace(/\r\n?/g, '\n').normalize('NFC').trim();
+  return text
+    .replaceAll('\0', '')
+    .replace(INVISIBLE_MARK_PATTERN, '')
+    .toWellFormed()
+    .replace(/\r\n?/g, '\n')
+    .normalize('NFC')
+    .trim();
 }
 
 export function normalizeSingleLine(text: string): string {
@@ -42,7 +51,10 @@ export function splitKeyTokens(text: string): string[] {
   return foldText(text).match(/\p{L}+|\d+/gu) ?? [];
 }
 
+/** White space, a comma that ends a word, and quotation marks, whose form depends on the keyboard. */
+const TERM_SEPARATOR_PATTERN = /[\s'‘’‚"“”„]|,(?!\d)/;
+
 /** The folded words of a search query; a match must contain all of them. */
 export function splitSearchTerms(query: string): string[] {
-  return foldText(normalizeText(query)).split(/\s+/).filter(Boolean);
+  return foldText(normalizeText(query)).split(TERM_SEPARATOR_PATTERN).filter(Boolean);
 }
