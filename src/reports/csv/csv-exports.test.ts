@@ -27,6 +27,10 @@ test('text that a spreadsheet would evaluate or convert gets an apostrophe', () 
   expect(values.map(encodeValue)).toEqual(values.map((value) => `'${value}`));
 });
 
+test('a no-break space becomes a space, so that a spreadsheet filter finds the text', () => {
+  expect(encodeValue('Checkout: 3\u00a0units')).toBe('Checkout: 3 units');
+});
+
 test('other text is unchanged', () => {
   const values = [
     'Florian 1/44',

@@ -17,15 +17,17 @@ const NUMBER_OR_DATE = String.raw`(?=.{1,70}$)(?=.*\d)(?:[\d\s.,:/%()€$£+-]|(
 /** Text that a spreadsheet would evaluate or convert, such as `=A1`, `1/44`, `0171 234567` or `MAI 12`. */
 const CONVERTIBLE_TEXT_PATTERN = new RegExp(`^(?:${FORMULA}|${CONSTANT}|${NUMBER_OR_DATE})`, 'i');
 
-/** Some Excel versions end the record at a line break, even within quotes. */
-function replaceLineBreaks(value: CsvValue): CsvValue {
-  return typeof value === 'string' ? value.replace(/\r\n?|\n/g, CSV_LINE_BREAK_MARKER) : value;
+/** Some Excel versions end the record at a line break, even within quotes, and a typed space does not find U+00A0. */
+function replaceWhiteSpace(value: CsvValue): CsvValue {
+  return typeof value === 'string'
+    ? value.replace(/\r\n?|\n/g, CSV_LINE_BREAK_MARKER).replaceAll('\u00a0', ' ')
+    : value;
 }
 
 /** Convertible text gets a leading apostrophe. `rows` must not be empty. */
 export function encodeCsvRows(rows: CsvValue[][]): Uint8Array {
   const text = Papa.unparse(
-    rows.map((row) => row.map(replaceLineBreaks)),
+    rows.map((row) => row.map(replaceWhiteSpace)),
     { delimiter: '\t', escapeFormulae: CONVERTIBLE_TEXT_PATTERN },
   );
   return new Uint8Array(Buffer.from(`${text}\r\n`, 'utf16le'));
