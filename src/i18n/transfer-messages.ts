@@ -27,7 +27,7 @@ export const transferMessages = defineMessages({
     resumeAcknowledgement: 'Nobody is writing on the other device',
     resumeConfirm: 'Resume',
     anonymisationHint:
-      'This copy keeps its names. To remove them after the deployment, resume it here, archive it and anonymise it.',
+      'This copy keeps its names. Once the other device has archived the deployment, restore its backup here, then anonymise it. If it is already anonymised there, resume this copy, archive it and anonymise it.',
   },
   de: {
     steps: [
@@ -55,6 +55,6 @@ export const transferMessages = defineMessages({
     resumeAcknowledgement: 'Auf dem anderen Gerät schreibt niemand',
     resumeConfirm: 'Fortsetzen',
     anonymisationHint:
-      'Diese Kopie behält ihre Namen. Um sie nach dem Einsatz zu entfernen, hier fortsetzen, archivieren und anonymisieren.',
+      'Diese Kopie behält ihre Namen. Sobald das andere Gerät den Einsatz archiviert hat, dessen Sicherung hier wiederherstellen und dann anonymisieren. Ist er dort schon anonymisiert, diese Kopie fortsetzen, archivieren und anonymisieren.',
   },
 });

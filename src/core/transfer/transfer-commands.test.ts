@@ -11,10 +11,12 @@ import {
   restoreBytes,
 } from '../../../test/support/test-backups';
 import { executeRawSql } from '../../../test/support/test-context';
+import { anonymiseDeployment } from '../anonymisation/anonymise-deployment';
 import { archiveDeployment } from '../archive/archive-deployment';
 import { createSuccessorDeployment } from '../archive/create-successor-deployment';
 import { checkInUnit } from '../check-in/check-in-unit';
 import { createDeployment } from '../deployments/deployment-commands';
+import { getDeployment } from '../deployments/deployment-queries';
 import { createProfile } from '../profiles/profile-commands';
 import { updateSettings } from '../settings/settings';
 import { removeForecast, saveForecast } from '../weather/forecast-commands';
@@ -89,6 +91,35 @@ test('the sender stays read-only after its own file and the receiver’s backup,
     { subject: 'Resumed on the sending device' },
   ]);
   expect((await sender.checkInTestUnit()).unit_number).toBe(5);
+});
+
+async function restoreArchive(sender, receiver) {
+  await restoreBytes(sender.context, await createBackupBytes(receiver.context));
+}
+
+async function resumeAndArchive({ context, deploymentId }) {
+  await resumeDeployment(context, deploymentId);
+  await archiveDeployment(context, deploymentId);
+}
+
+test.each([
+  ['restoring the receiver’s archive', restoreArchive, 1],
+  ['resuming and archiving it', resumeAndArchive, 2],
+])('the sender’s copy can be anonymised after %s', async (_description, archiveCopy, expectedHashCount) => {
+  const sender = await createSourceDevice();
+  const receiver = await createTargetDevice(sender);
+  await restoreBytes(receiver.context, await createTransferBytes(sender));
+  await archiveDeployment(receiver.context, receiver.deploymentId);
+  await archiveCopy(sender, receiver);
+  expect(JSON.stringify(await dumpTables(sender.context))).toContain('Mara');
+
+  expect(await anonymiseDeployment(sender.context, sender.deploymentId)).toMatchObject({ chainBreak: null });
+
+  expect(JSON.stringify(await dumpTables(sender.context))).not.toMatch(/mara/i);
+  const archives = await Promise.all(
+    [sender, receiver].map(({ context, deploymentId }) => getDeployment(context.database, deploymentId)),
+  );
+  expect(new Set(archives.map(({ master_hash }) => master_hash)).size).toBe(expectedHashCount);
 });
 
 test('an invalid password logs nothing, and a failed file can be created again without a second entry', async () => {
