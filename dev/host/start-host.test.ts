@@ -1,10 +1,10 @@
 import { once } from 'node:events';
 import { mkdirSync, writeFileSync } from 'node:fs';
-import { get } from 'node:http';
+import { createServer, get } from 'node:http';
 import { connect } from 'node:net';
 import path from 'node:path';
 import { buffer, text } from 'node:stream/consumers';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { WebSocket } from 'ws';
 import { createTestPorts } from '../../test/support/test-context';
 import { createRelayedSqlDriver } from '../browser/relayed-sql-driver';
@@ -95,4 +95,20 @@ test('serves the page for a route through the proxy, and no file outside the exp
   const requestPath = async (urlPath) => (await once(get(proxyHost.url, { path: urlPath }), 'response'))[0];
   expect(await text(await requestPath('/unit/7'))).toBe('page');
   expect((await requestPath('/../private.txt')).statusCode).toBe(404);
+});
+
+test('the proxy discards the response to a request that the browser has aborted', async () => {
+  const devServer = createServer().listen(0, '127.0.0.1');
+  onTestFinished(() => void devServer.close());
+  await once(devServer, 'listening');
+  const source = createProxySource(`http://127.0.0.1:${devServer.address().port}`);
+  const handleRequest = vi.spyOn(source, 'handleRequest');
+  const request = get((await startTestHost(source)).url).on('error', () => undefined);
+  const [, upstreamResponse] = await once(devServer, 'request');
+  request.destroy();
+  await once(handleRequest.mock.calls[0][1], 'close');
+
+  upstreamResponse.write('bundle');
+
+  await expect.poll(() => upstreamResponse.destroyed).toBe(true);
 });

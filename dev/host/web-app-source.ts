@@ -44,6 +44,8 @@ export function createProxySource(serverUrl: string): WebAppSource {
       const upstream = sendRequest(
         { hostname, port, method, path: url, headers, agent: false },
         (upstreamResponse) => {
+          // `pipeline` throws for a destroyed destination, which a reload during bundling leaves behind.
+          if (response.destroyed) return void upstreamResponse.destroy();
           pipeline(
             upstreamResponse,
             response.writeHead(upstreamResponse.statusCode ?? 502, upstreamResponse.headers),
