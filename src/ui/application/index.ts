@@ -1,6 +1,6 @@
 export { useApplication, useCoreContext, useLockState } from './application-context';
 export { goBack, openDashboard, openTab, resetToRoute } from './navigation';
-export { useFocusListener, useIsScreenFocused } from './screen-focus';
+export { useIsScreenFocused } from './screen-focus';
 export { useAppForm, type AppForm } from './use-app-form';
 export { useCommand } from './use-command';
 export { useCoreInfiniteQuery, useCoreQuery, type QueryResult } from './use-core-query';
