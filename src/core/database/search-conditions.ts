@@ -21,10 +21,28 @@ export function buildAlternativesCondition(alternatives: readonly (readonly stri
   return joinConditions([sql`FALSE`, ...alternatives.map(buildAllTermsCondition)], 'OR');
 }
 
-/** True if the text contains one spelling of each term. */
-export function buildSpellingsCondition(spellingsByTerm: readonly (readonly string[])[]): Condition {
-  return joinConditions(
-    spellingsByTerm.map((spellings) => joinConditions(spellings.map(buildTermCondition), 'OR')),
-    'AND',
+/**
+ * Each substring costs a pass over the text, and "T1" has 45 spellings. They are therefore grouped by their last letter
+ * and number, and a group is compared only if one GLOB pattern finds that ending.
+ */
+function buildAnySpellingCondition([term = '', ...spellings]: readonly string[]): Condition {
+  const conditionsByPattern = new Map<string, Condition[]>();
+  for (const spelling of spellings.filter((candidate) => !candidate.includes(term))) {
+    const ending = /[a-z][ -]?\d+$/.exec(spelling)?.[0] ?? '';
+    const pattern = `*${ending.replace(/[ -]/, '[ -]')}*`;
+    conditionsByPattern.set(pattern, [
+      ...(conditionsByPattern.get(pattern) ?? []),
+      buildTermCondition(spelling),
+    ]);
+  }
+  const groupConditions = [...conditionsByPattern].map(
+    ([pattern, conditions]) =>
+      sql<SqlBool>`search_text GLOB ${pattern} AND ${joinConditions(conditions, 'OR')}`,
   );
+  return joinConditions([buildTermCondition(term), ...groupConditions], 'OR');
+}
+
+/** True if the text contains one spelling of each term. The first spelling is the term as typed. */
+export function buildSpellingsCondition(spellingsByTerm: readonly (readonly string[])[]): Condition {
+  return joinConditions(spellingsByTerm.map(buildAnySpellingCondition), 'AND');
 }
