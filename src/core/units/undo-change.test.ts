@@ -99,3 +99,11 @@ test('undoing the creation of a task cancels it and restores the waiting time', 
   expect(await scenario.listStatusStarts(unit.id)).toEqual(['12:00 resting']);
   expect(await scenario.getTask(task.id)).toMatchObject({ state: 'cancelled', unit_ids: [] });
 });
+
+test('an edit cannot be undone once another unit has checked in with the previous plate', async () => {
+  const scenario = await createUnitScenario();
+  const { id } = await scenario.checkInTestUnit({ plate: 'AW-1' });
+  const receipt = await scenario.updateUnit(id, { plate: 'AW-2' });
+  await scenario.checkInTestUnit({ plate: 'AW-1' });
+  await expect(scenario.undoChange(receipt)).rejects.toMatchObject({ code: 'undo_conflict' });
+});

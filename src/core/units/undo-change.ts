@@ -55,15 +55,20 @@ async function getUndoableEntry(
   return { ...event, seq, subject: row.subject, units: await getUnits(transaction, deploymentId, unitIds) };
 }
 
-/** A checked-out unit has also changed if it was checked in again: the undo would count it twice. */
+/** A unit has also changed if another now has the plate or callsign that it released: the undo would count it twice. */
 async function assertUnchangedSince(
   scope: CommandScope,
   entry: UndoableEntry,
   lastSeq: number,
 ): Promise<void> {
   const entityIds = entry.changes.map(({ entity_id }) => entity_id);
+  const previousValues = await readPreviousValues(scope, entry);
   for (const unit of entry.units) {
-    const duplicateUnit = unit.status === 'checked_out' && (await findDuplicateUnit(scope.transaction, unit));
+    if (unit.status !== 'checked_out' && !EDIT_EVENT_TYPES.includes(entry.type)) continue;
+    const duplicateUnit = await findDuplicateUnit(scope.transaction, {
+      ...unit,
+      ...previousValues.get(unit.id),
+    });
     if (duplicateUnit) entityIds.push(duplicateUnit.id);
   }
   const successors = await scope.transaction
