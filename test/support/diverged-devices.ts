@@ -20,9 +20,10 @@ async function previewExtraEntries(source, target) {
   return { backup, extraEntries: plans[0].divergence.extraEntries };
 }
 
-export async function mergeAllEntries(source, target) {
+/** `isSelected` receives each extra entry and its index. */
+export async function mergeEntries(source, target, isSelected = () => true) {
   const { backup, extraEntries } = await previewExtraEntries(source, target);
-  const seqs = new Set(extraEntries.map(({ seq }) => seq));
+  const seqs = new Set(extraEntries.filter(isSelected).map(({ seq }) => seq));
   const mergedCount = await mergeExtraEntries(target.context, backup, {
     deploymentId: target.deploymentId,
     seqs,
@@ -32,7 +33,7 @@ export async function mergeAllEntries(source, target) {
 
 /** Merges everything, and returns the subjects of the entries that a second preview marks as conflicts. */
 export async function mergeAndListConflicts(source, target) {
-  await mergeAllEntries(source, target);
+  await mergeEntries(source, target);
   const { extraEntries } = await previewExtraEntries(source, target);
   return extraEntries.filter(({ mergeAction }) => mergeAction === 'conflict').map(({ subject }) => subject);
 }

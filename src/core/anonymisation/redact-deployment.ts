@@ -27,13 +27,14 @@ const LIST_COLUMNS = new Set(['vehicles', 'items']);
 
 /** A flagged name is hidden in its own entry even where the term is deselected because it also names a unit. */
 function includeFlaggedNames(
-  entry: PartialEntry<'event' | 'flagged_names'>,
+  entry: PartialEntry<'text' | 'event' | 'flagged_names'>,
   hideWords: WordHider,
 ): WordHider {
-  // An event's values must stay equal to the rows, which are redacted by the terms alone.
-  if (entry.flagged_names === null || entry.event !== null) return hideWords;
+  if (entry.flagged_names === null) return hideWords;
   const flaggedNames = createTermMatcher([parseJsonColumn(entry.flagged_names)].flat().map(String));
   return (text) => {
+    // An event's values must stay equal to the rows, which are redacted by the terms alone.
+    if (entry.event !== null && text !== entry.text) return hideWords(text);
     const wordsWithoutFlaggedNames = flaggedNames.hideWords(text).match(WORD_PATTERN) ?? [];
     let wordIndex = 0;
     return hideWords(text).replace(WORD_PATTERN, (word) =>

@@ -21,7 +21,7 @@ import {
 import { verifyChain } from '../hash-chain/verify-chain';
 import { toBranchEntry, type BranchEntry } from '../merge/branch-entry';
 import { classifyEntry } from '../merge/classify-entry';
-import { createMergeState } from '../merge/merge-state';
+import { createMergeState } from '../merge/create-merge-state';
 import type { BackupRow, DeploymentSection } from './backup-records';
 import { isEntryIntact, selectMissingEntries } from './compare-logs';
 import { listRecordedOrganizations } from './restore-organizations';

@@ -1,15 +1,28 @@
 import type { EntityChange, EntityType } from '../../domain/log/log-entry';
+import { transferLogMessages } from '../../i18n/transfer-log-messages';
 import { parseUnmaskedEvent } from '../hash-chain/json-columns';
 import type { PartialEntry, StoredEntry } from '../hash-chain/stored-entries';
 
 // A branch is the part of a log, on this device or in a file, that follows the last entry that both have.
 
-export const BRANCH_COLUMNS = ['hash', 'ts', 'occurred_at', 'text', 'event', 'changes'] as const;
+export const BRANCH_COLUMNS = [
+  'id',
+  'corrects_id',
+  'hash',
+  'ts',
+  'occurred_at',
+  'text',
+  'event',
+  'changes',
+] as const;
 
 /** The event of a text copy whose original's changes could not all be applied. */
 export const CONFLICT_EVENT_TYPE = 'merge_conflicted';
 
-export interface BranchEntry extends Pick<StoredEntry, 'seq' | 'hash' | 'ts' | 'occurred_at'> {
+export interface BranchEntry extends Pick<
+  StoredEntry,
+  'id' | 'corrects_id' | 'seq' | 'hash' | 'ts' | 'occurred_at'
+> {
   /** A merged entry's text ends with the hash of its original. Empty for another entry. */
   citedHash: string;
   /** Empty without an event. */
@@ -20,19 +33,21 @@ export interface BranchEntry extends Pick<StoredEntry, 'seq' | 'hash' | 'ts' | '
 
 export type ChangeOf<Type extends EntityType> = Extract<EntityChange, { entity_type: Type }>;
 
-const HASH_LENGTH = 64;
+/** A hash alone is no citation: a handover ends with one too. */
+function findCitedHash(text: string): string {
+  const [, seq, hash = ''] = / (\d+) \D+ ([0-9a-f]{64})$/.exec(text) ?? [];
+  const isCitation = Object.values(transferLogMessages).some(({ citation }) =>
+    text.endsWith(`${citation(Number(seq))} ${hash}`),
+  );
+  return isCitation ? hash : '';
+}
 
 export function toBranchEntry(entry: PartialEntry<(typeof BRANCH_COLUMNS)[number]>): BranchEntry {
-  const { seq, hash, ts, occurred_at } = entry;
+  const { id, corrects_id, seq, hash, ts, occurred_at } = entry;
   const event = parseUnmaskedEvent(entry);
-  const textEnd = entry.text.slice(-HASH_LENGTH);
-  const citedHash = /^[0-9a-f]{64}$/.test(textEnd) ? textEnd : '';
   return {
-    seq,
-    hash,
-    ts,
-    occurred_at,
-    citedHash,
+    ...{ id, corrects_id, seq, hash, ts, occurred_at },
+    citedHash: findCitedHash(entry.text),
     eventType: event?.type ?? '',
     changes: event?.changes ?? [],
   };

@@ -5,7 +5,8 @@ import type { CommandScope } from '../database/run-command';
 import type { LogEntryDraft } from '../hash-chain/append-log-entry';
 import type { StoredEntry } from '../hash-chain/stored-entries';
 import { CONFLICT_EVENT_TYPE } from './branch-entry';
-import { clampToNow } from './merge-step';
+import { findDeviceIds } from './device-branch';
+import { clampToNow, type MergeStep } from './merge-step';
 
 /** Backdates `draft` to `original`, and ends its text with the original's writer, `seq` and hash. */
 export function citeOriginal(
@@ -27,24 +28,27 @@ export function citeOriginal(
   };
 }
 
+/** The id of the file's entry `entryId` on this device: of its copy, of its original, or of a common entry. */
+async function findDeviceEntryId({ scope, state }: MergeStep, entryId: string): Promise<string | undefined> {
+  const fileEntry = state.file.entryById.get(entryId);
+  if (fileEntry) return findDeviceIds(state.device, fileEntry)?.entryId;
+  const query = scope.transaction.selectFrom('log_entries').select('id').where('id', '=', entryId);
+  return (await query.executeTakeFirst())?.id;
+}
+
 /** A copy of `original` that changes no row. */
 export async function buildTextCopy(
-  { transaction, language }: CommandScope,
+  step: MergeStep,
   original: StoredEntry,
   hasConflict: boolean,
 ): Promise<LogEntryDraft> {
   const { subject, text, sender, recipient, medium, control_mark } = original;
-  const correctedEntry = await transaction
-    .selectFrom('log_entries')
-    .select('id')
-    .where('id', '=', original.corrects_id ?? '')
-    .executeTakeFirst();
+  const corrects_id = original.corrects_id && (await findDeviceEntryId(step, original.corrects_id));
   return {
-    ...{ subject, text, sender, recipient, medium, control_mark },
-    kind: correctedEntry ? 'correction' : 'manual',
-    corrects_id: correctedEntry?.id,
+    ...{ subject, text, sender, recipient, medium, control_mark, corrects_id },
+    kind: corrects_id ? 'correction' : 'manual',
     ...(hasConflict && {
-      text: `${text}\n${transferLogMessages[language].conflict}`,
+      text: `${text}\n${transferLogMessages[step.scope.language].conflict}`,
       event: { type: CONFLICT_EVENT_TYPE, changes: [] },
     }),
   };

@@ -2,6 +2,7 @@ import type { MergeAction } from '../../domain/backup/restore-plan';
 import { UNDO_EVENT_TYPE } from '../../domain/units/unit-history';
 import type { StoredEntry } from '../hash-chain/stored-entries';
 import { findCreatedId, type BranchEntry } from './branch-entry';
+import { isCopy } from './file-branch';
 import { mergeAnnouncements, mergeAnnouncementStates, mergeRecord } from './merge-records';
 import type { MergeState } from './merge-state';
 import { mergeStatusChange } from './merge-statuses';
@@ -43,8 +44,8 @@ export function classifyEntry(
   entry: BranchEntry,
 ): MergeAction {
   if (device.conflictedHashes.has(entry.hash)) return 'conflict';
-  // `citedHash` finds the other device's copies of this device's entries.
-  if (device.createdIdByHash.has(entry.hash) || device.createdIdByHash.has(entry.citedHash)) return 'merged';
+  if (device.idsByHash.has(entry.hash)) return 'merged';
+  if (isCopy(file, entry) && device.idsByHash.has(entry.citedHash)) return 'merged';
   const createdId = findCreatedId(entry.changes) ?? '';
   if (deviceIdByFileId.has(createdId) && !retypedIds.has(createdId)) return 'merged';
   if (file.inertSeqs.has(entry.seq) || !MERGE_HANDLERS.has(entry.eventType)) return 'text';

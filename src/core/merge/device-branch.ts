@@ -8,12 +8,19 @@ import {
   toBranchEntry,
   type BranchEntry,
 } from './branch-entry';
+import type { FileBranch } from './file-branch';
+
+export interface DeviceIds {
+  entryId: string;
+  /** The unit or task that the entry created. */
+  createdId: string | undefined;
+}
 
 export interface DeviceBranch {
-  /** Has the hash of each entry and of each merged original. The value is the unit or task that the entry created. */
-  createdIdByHash: Map<string, string | undefined>;
+  /** Has the hash of each entry and of each merged original. */
+  idsByHash: Map<string, DeviceIds>;
   conflictedHashes: Set<string>;
-  /** By entity id, the fields that were set on this device, and not by a merge. */
+  /** By entity id, the fields that were set on this device, neither by a merge nor known to the file. */
   ownFieldsById: Map<string, Set<string>>;
   /** By entity id, the latest `occurred_at` at which an entry of this device shows a unit to be present. */
   lastSeenMsById: Map<string, number>;
@@ -30,22 +37,22 @@ const INDIRECT_EVENT_TYPES = [
   'task_cancelled',
 ];
 
-function addEntry(branch: DeviceBranch, entry: BranchEntry): void {
-  const { createdIdByHash, ownFieldsById, lastSeenMsById } = branch;
+function addEntry(branch: DeviceBranch, entry: BranchEntry, file: FileBranch): void {
+  const { idsByHash, ownFieldsById, lastSeenMsById } = branch;
   const { hash, citedHash, eventType, changes } = entry;
-  const createdId = findCreatedId(changes);
-  createdIdByHash.set(hash, createdId);
+  const ids = { entryId: entry.id, createdId: findCreatedId(changes) };
+  idsByHash.set(hash, ids);
   if (citedHash) {
-    createdIdByHash.set(citedHash, createdIdByHash.get(citedHash) ?? createdId);
+    if (ids.createdId || !idsByHash.has(citedHash)) idsByHash.set(citedHash, ids);
     if (eventType === CONFLICT_EVENT_TYPE) branch.conflictedHashes.add(citedHash);
+    else if (changes.length > 0) branch.conflictedHashes.delete(citedHash);
     return;
   }
   collectTaskUnitIds(branch.unitIdsByTaskId, entry);
+  const isAppliedInFile = file.copyByHash.get(hash)?.eventType === eventType;
   for (const { entity_id, field_values } of changes) {
-    ownFieldsById.set(
-      entity_id,
-      new Set([...(ownFieldsById.get(entity_id) ?? []), ...Object.keys(field_values)]),
-    );
+    const fields = isAppliedInFile ? [] : Object.keys(field_values);
+    ownFieldsById.set(entity_id, new Set([...(ownFieldsById.get(entity_id) ?? []), ...fields]));
     if (!INDIRECT_EVENT_TYPES.includes(eventType))
       lastSeenMsById.set(
         entity_id,
@@ -58,17 +65,23 @@ export async function readDeviceBranch(
   reader: DatabaseReader,
   deploymentId: string,
   firstDifferingSeq: number,
+  file: FileBranch,
 ): Promise<DeviceBranch> {
   const branch: DeviceBranch = {
-    createdIdByHash: new Map(),
+    idsByHash: new Map(),
     conflictedHashes: new Set(),
     ownFieldsById: new Map(),
     lastSeenMsById: new Map(),
     unitIdsByTaskId: new Map(),
   };
   for await (const page of readEntryPages(reader, deploymentId, firstDifferingSeq - 1, BRANCH_COLUMNS))
-    for (const entry of page) addEntry(branch, toBranchEntry(entry));
+    for (const entry of page) addEntry(branch, toBranchEntry(entry), file);
   return branch;
+}
+
+/** Finds this device's copy of `fileEntry`, or its original. */
+export function findDeviceIds({ idsByHash }: DeviceBranch, fileEntry: BranchEntry): DeviceIds | undefined {
+  return idsByHash.get(fileEntry.hash) ?? idsByHash.get(fileEntry.citedHash);
 }
 
 export function hasOwnChange(

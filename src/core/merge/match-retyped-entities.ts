@@ -14,7 +14,7 @@ function isBefore(start: Timestamp, end: Timestamp | null | undefined): boolean 
   return !end || Date.parse(start) < Date.parse(end);
 }
 
-function hasOverlappingStay(first: UnitFields, second: UnitFields): boolean {
+export function hasOverlappingStay(first: UnitFields, second: UnitFields): boolean {
   return (
     isBefore(first.checked_in_at, second.checked_out_at) &&
     isBefore(second.checked_in_at, first.checked_out_at)

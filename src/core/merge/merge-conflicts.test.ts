@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import {
-  mergeAllEntries,
+  mergeEntries,
   mergeAndListConflicts,
   setUpSpareDevice,
 } from '../../../test/support/diverged-devices';
@@ -160,7 +160,53 @@ test('one check-in without a plate or callsign to compare is a possible duplicat
     await first.checkInTestUnit({ ...details, ...values });
   await spare.checkInTestUnit({ ...details, callsign: 'Heros 1' });
 
-  const { mergeActions } = await mergeAllEntries(first, spare);
+  const { mergeActions } = await mergeEntries(first, spare);
   expect(mergeActions).toEqual(['check_in', 'check_in', 'similar_check_in', 'check_in']);
   expect((await spare.listUnits({ search: 'GKW' })).totalCount).toBe(5);
+});
+
+test('a return is a new stay, unless the spare device used or checked out the first stay afterwards', async () => {
+  const { first, spare } = await setUpSpareDevice((device) => device.checkInTestUnit());
+  const unitIds = (await first.listUnits()).units.map(({ id }) => id);
+  first.setTime('13:00');
+  await first.voidUnit(unitIds[2]);
+  await first.checkOutUnits({ unit_ids: unitIds.toSpliced(2, 1) });
+  first.setTime('14:00');
+  await first.checkInTestUnit({ plate: 'AW-1' }, { previousUnitId: unitIds[0] });
+  await first.checkInTestUnit({ plate: 'AW-2' });
+  await first.checkInTestUnit({ plate: 'AW-3', occurred_at: toTestTime('12:00') });
+  await first.checkInTestUnit({}, { previousUnitId: unitIds[3] });
+  spare.setTime('15:00');
+  await spare.checkOutUnits({ unit_ids: [unitIds[1]] });
+  await spare.changeUnitStatus({ unit_ids: unitIds.slice(2), status: 'deployed' });
+
+  expect(await mergeAndListConflicts(first, spare)).toHaveLength(2);
+  expect((await spare.listUnits({ status: 'all' })).units).toMatchObject([
+    { checked_out_at: toTestTime('13:00') },
+    { checked_out_at: toTestTime('15:00') },
+    { status: 'deployed' },
+    { status: 'deployed' },
+    { status: 'resting', previous_unit_id: unitIds[0] },
+  ]);
+});
+
+test('an edit does not confirm a duplicate of a unit that was entered on the spare device', async () => {
+  const { first, spare, unitIds } = await setUpSpareDevice();
+  await first.updateUnit(unitIds[0], { plate: 'AW-11' });
+  await spare.checkInTestUnit({ plate: 'AW-11' });
+
+  expect(await mergeAndListConflicts(first, spare)).toEqual(['Unit corrected: #1 AW-11']);
+});
+
+test('an assignment does not outlast a task that the spare device closed', async () => {
+  const { first, spare, unitIds } = await setUpSpareDevice((device) => device.createTask({ title: 'Dike' }));
+  const [{ id }] = await first.listTasks({ state: 'open' });
+  await first.assignUnits(id, { unit_ids: [unitIds[0]] });
+  spare.setTime('13:00');
+  await spare.cancelTask(id);
+  spare.setTime('18:00');
+  await spare.checkOutUnits({ unit_ids: [unitIds[0]] });
+
+  expect(await mergeAndListConflicts(first, spare)).toHaveLength(1);
+  expect(await spare.getDeployedMinutes(unitIds[0])).toBe(0);
 });

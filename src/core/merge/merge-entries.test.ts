@@ -1,17 +1,19 @@
 import { expect, test } from 'vitest';
-import { mergeAllEntries, setUpSpareDevice } from '../../../test/support/diverged-devices';
+import { mergeEntries, setUpSpareDevice } from '../../../test/support/diverged-devices';
 import {
   createBackupBytes,
   dumpTables,
   getChainBreak,
   listEntries,
   previewBytes,
-  restoreBytes,
 } from '../../../test/support/test-backups';
 import { executeRawSql } from '../../../test/support/test-context';
+import { announceUnits } from '../announced-units/announcement-commands';
 import { anonymiseDeployment } from '../anonymisation/anonymise-deployment';
 import { archiveDeployment } from '../archive/archive-deployment';
+import { handOverShift } from '../handover/hand-over';
 import { addLogEntry, correctLogEntry } from '../logbook/entry-commands';
+import { createProfile } from '../profiles/profile-commands';
 import { checkOutUnits, voidUnit } from '../units/checkout-commands';
 import { listUnits } from '../units/list-units';
 import { splitUnit } from '../units/split-unit';
@@ -67,9 +69,9 @@ test('merges nothing twice, in either direction', async () => {
   await first.checkInTestUnit();
   await addLogEntry(first.context, deploymentId, { text: 'Bridge closed' });
 
-  expect(await mergeAllEntries(first, spare)).toEqual({ mergeActions: ['check_in', 'text'], mergedCount: 2 });
-  expect(await mergeAllEntries(first, spare)).toEqual({ mergeActions: ['merged', 'merged'], mergedCount: 0 });
-  expect(await mergeAllEntries(spare, first)).toEqual({
+  expect(await mergeEntries(first, spare)).toEqual({ mergeActions: ['check_in', 'text'], mergedCount: 2 });
+  expect(await mergeEntries(first, spare)).toEqual({ mergeActions: ['merged', 'merged'], mergedCount: 0 });
+  expect(await mergeEntries(spare, first)).toEqual({
     mergeActions: ['text', 'text', 'merged', 'merged'],
     mergedCount: 2,
   });
@@ -84,7 +86,7 @@ test('counts no unit twice that was also checked in on the spare device, by hand
   }
   await first.checkInTestUnit({}, { idempotencyKey: 'delivered-after-merge' });
 
-  const { mergeActions } = await mergeAllEntries(first, spare);
+  const { mergeActions } = await mergeEntries(first, spare);
   expect(mergeActions.slice(0, 2)).toEqual(['duplicate_check_in', 'merged']);
   await spare.checkInTestUnit({}, { idempotencyKey: 'delivered-after-merge' });
   expect((await dumpTables(spare.context)).units).toHaveLength(7);
@@ -99,7 +101,7 @@ test('a unit that left or was voided on the first device does not count toward t
   first.clock.advanceMinutes(30);
   await first.checkInTestUnit({ plate: 'AW-7' });
 
-  expect((await mergeAllEntries(first, spare)).mergeActions).toEqual([
+  expect((await mergeEntries(first, spare)).mergeActions).toEqual([
     'check_in',
     'check_in',
     'change',
@@ -130,7 +132,7 @@ test('a merged unit has its later corrections and splits', async () => {
     crew: 5,
   });
 
-  await mergeAllEntries(first, spare);
+  await mergeEntries(first, spare);
 
   const { units } = await listUnits(spare.context.database, deploymentId, spare.clock.getNow());
   expect(units.slice(3)).toMatchObject([correction, { crew: 15 }, { crew: 5 }]);
@@ -140,17 +142,20 @@ test('does not merge an altered entry', async () => {
   const { first, spare, deploymentId } = await setUpSpareDevice();
   for (const text of ['First', 'Second']) await addLogEntry(first.context, deploymentId, { text });
   await executeRawSql(first.ports, "UPDATE log_entries SET text = 'Altered' WHERE seq = 5");
-  expect(await mergeAllEntries(first, spare)).toEqual({ mergeActions: ['altered', 'text'], mergedCount: 1 });
+  expect(await mergeEntries(first, spare)).toEqual({ mergeActions: ['altered', 'text'], mergedCount: 1 });
 });
 
-test('anonymisation removes the name of a merged entry’s original writer', async () => {
+test('anonymisation removes the name of a merged entry’s original writer, even one that is in a callsign', async () => {
   const { first, spare, deploymentId } = await setUpSpareDevice();
   for (const device of [first, spare]) await device.checkInTestUnit();
-  await mergeAllEntries(spare, first);
+  await handOverShift(spare.context, (await createProfile(spare.context, { name: 'Florian' })).id);
+  await spare.checkInTestUnit({ callsign: 'Florian 7' });
+  await mergeEntries(spare, first);
   expect(JSON.stringify(await dumpTables(first.context))).toContain('Written by Kim Spare');
   await archiveDeployment(first.context, deploymentId, {});
   await anonymiseDeployment(first.context, deploymentId);
-  expect(JSON.stringify(await dumpTables(first.context))).not.toContain('Kim');
+  expect(JSON.stringify(await dumpTables(first.context))).not.toMatch(/Kim|by Florian/);
+  expect(await getChainBreak(first.context, deploymentId)).toBeNull();
 });
 
 test('voiding a split-off unit does not void the parent whose earlier period it corrects', async () => {
@@ -159,6 +164,16 @@ test('voiding a split-off unit does not void the parent whose earlier period it 
   await first.updateUnit(unitIds[0], { crew: 8 });
   await first.voidUnit(newUnit.id);
 
-  await mergeAllEntries(first, spare);
+  await mergeEntries(first, spare);
   expect((await spare.listUnits()).units.map(({ crew }) => crew)).toEqual([8, 8, 8]);
+});
+
+test('a field that was cleared in the check-in form is not filled from the announcement', async () => {
+  const { first, spare, deploymentId } = await setUpSpareDevice();
+  const announcement = { callsign: 'Heros 1', contact_name: 'Jo Driver' };
+  const [announcedUnitId] = await announceUnits(first.context, deploymentId, [announcement]);
+  await first.checkInTestUnit({ callsign: 'Heros 1' }, { announcedUnitId, isPrefilled: true });
+
+  await mergeEntries(first, spare);
+  expect((await spare.listUnits()).units[3]).toMatchObject({ callsign: 'Heros 1', contact_name: null });
 });

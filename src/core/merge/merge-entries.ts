@@ -1,18 +1,19 @@
-import { isMergeable, type MergeAction } from '../../domain/backup/restore-plan';
 import { toAppError } from '../../domain/errors/app-error';
 import { UNIT_ERROR_STATUSES } from '../../domain/errors/unit-errors';
-import { scaleProgress, throwIfCancelled, type ProgressOptions } from '../../domain/progress';
+import { createTimeSlicer, scaleProgress, type ProgressOptions } from '../../domain/progress';
 import { isEntryIntact, selectMissingEntries } from '../backup/compare-logs';
 import { readBackup, type OpenBackup } from '../backup/read-backup';
 import type { CoreContext } from '../context';
 import { runCommand, type CommandScope } from '../database/run-command';
-import type { LogEntryDraft } from '../hash-chain/append-log-entry';
 import type { StoredEntry } from '../hash-chain/stored-entries';
 import { findCreatedId, toBranchEntry, type BranchEntry } from './branch-entry';
 import { buildTextCopy, citeOriginal } from './cite-original';
-import { classifyEntry, MERGE_HANDLERS } from './classify-entry';
-import { createMergeState, type MergeState } from './merge-state';
+import { MERGE_HANDLERS } from './classify-entry';
+import { createMergeState } from './create-merge-state';
+import type { DeviceIds } from './device-branch';
+import type { MergeState } from './merge-state';
 import { clampToNow } from './merge-step';
+import { createEntryPlanner, type EntryPlan } from './plan-entry-merge';
 
 /** Their reason is only in the text, which is therefore copied too. */
 const EVENT_TYPES_WITH_REASON = ['unit_voided', 'task_cancelled'];
@@ -23,33 +24,38 @@ function isRefusal(error: unknown): boolean {
   return code === 'invalid_input' || code === 'not_found' || code in UNIT_ERROR_STATUSES;
 }
 
-/** One command. It copies the text if it applies none of the changes, or not all. */
+/** One command that applies `changes`. It copies the text if it applies none of the original's changes, or not all. */
 function appendMergedEntries(
   context: CoreContext,
   state: MergeState,
   original: StoredEntry,
-  action: MergeAction,
+  { action, changes }: EntryPlan,
 ): Promise<void> {
   return runCommand(context, original.deployment_id, async (commandScope) => {
-    const entry = toBranchEntry(original);
-    const drafts: LogEntryDraft[] = [];
+    const originalEntry = toBranchEntry(original);
+    const entry = { ...originalEntry, changes };
+    const appendedIds: DeviceIds[] = [];
     let hasConflict = action === 'conflict';
     const scope: CommandScope = {
       ...commandScope,
-      appendLogEntry(draft) {
-        drafts.push(draft);
-        return commandScope.appendLogEntry(citeOriginal(commandScope, draft, original));
+      async appendLogEntry(draft) {
+        const appendedEntry = await commandScope.appendLogEntry(citeOriginal(commandScope, draft, original));
+        appendedIds.push({ entryId: appendedEntry.id, createdId: findCreatedId(draft.event?.changes) });
+        return appendedEntry;
       },
     };
     const reportConflict = (): void => void (hasConflict = true);
     const step = { scope, state, entry, occurredAt: clampToNow(scope, entry.occurred_at), reportConflict };
-    if (action !== 'text' && action !== 'conflict')
-      await MERGE_HANDLERS.get(entry.eventType)?.(step, original);
-    if (hasConflict || drafts.length === 0 || EVENT_TYPES_WITH_REASON.includes(entry.eventType))
-      await scope.appendLogEntry(await buildTextCopy(scope, original, hasConflict));
+    if (action !== 'text' && action !== 'conflict') {
+      if (changes.length < originalEntry.changes.length) reportConflict();
+      if (changes.length > 0) await MERGE_HANDLERS.get(entry.eventType)?.(step, original);
+    }
+    if (hasConflict || appendedIds.length === 0 || EVENT_TYPES_WITH_REASON.includes(entry.eventType))
+      await scope.appendLogEntry(await buildTextCopy(step, original, hasConflict));
 
-    const [fileId, deviceId] = [findCreatedId(entry.changes), findCreatedId(drafts[0]?.event?.changes)];
-    if (fileId && deviceId) state.deviceIdByFileId.set(fileId, deviceId);
+    const [fileId, deviceIds] = [findCreatedId(changes), appendedIds[0]];
+    if (deviceIds) state.device.idsByHash.set(original.hash, deviceIds);
+    if (fileId && deviceIds?.createdId) state.deviceIdByFileId.set(fileId, deviceIds.createdId);
   });
 }
 
@@ -63,16 +69,13 @@ export function mergeExtraEntries(
   { deploymentId, seqs }: { deploymentId: string; seqs: ReadonlySet<number> },
   options: ProgressOptions = {},
 ): Promise<number> {
-  const branchEntries: BranchEntry[] = [];
-  const selectedEntries: StoredEntry[] = [];
+  const originalByEntry = new Map<BranchEntry, StoredEntry>();
   let firstDifferingSeq: number | undefined;
 
   async function visitEntries(page: StoredEntry[]): Promise<void> {
     for (const entry of await selectMissingEntries(context.database, deploymentId, page)) {
       firstDifferingSeq ??= entry.seq;
-      if (!isEntryIntact(context, entry)) continue;
-      branchEntries.push(toBranchEntry(entry));
-      if (seqs.has(entry.seq)) selectedEntries.push(entry);
+      if (isEntryIntact(context, entry)) originalByEntry.set(toBranchEntry(entry), entry);
     }
   }
 
@@ -83,18 +86,22 @@ export function mergeExtraEntries(
       scaleProgress(options, 0, 0.5),
     );
     if (firstDifferingSeq === undefined) return 0;
-    const state = await createMergeState(context, deploymentId, firstDifferingSeq, branchEntries);
+    const state = await createMergeState(context, deploymentId, firstDifferingSeq, [
+      ...originalByEntry.keys(),
+    ]);
+    const planEntry = createEntryPlanner(state);
+    const slicer = createTimeSlicer(options.signal);
     let mergedCount = 0;
-    for (const entry of selectedEntries) {
-      throwIfCancelled(options.signal);
-      const mergeAction = classifyEntry(state, toBranchEntry(entry));
-      if (!isMergeable({ mergeAction })) continue;
-      await appendMergedEntries(context, state, entry, mergeAction).catch((error: unknown) => {
+    for (const [entry, original] of originalByEntry) {
+      if (slicer.isExpired()) await slicer.yieldToEventLoop();
+      const plan = planEntry(entry, seqs.has(entry.seq));
+      if (!plan) continue;
+      await appendMergedEntries(context, state, original, plan).catch((error: unknown) => {
         if (!isRefusal(error)) throw error;
-        return appendMergedEntries(context, state, entry, 'conflict');
+        return appendMergedEntries(context, state, original, { action: 'conflict', changes: [] });
       });
       mergedCount++;
-      options.onProgress?.(0.5 + (0.5 * mergedCount) / selectedEntries.length);
+      options.onProgress?.(0.5 + 0.5 * Math.min(1, mergedCount / seqs.size));
     }
     return mergedCount;
   }

@@ -1,4 +1,5 @@
 import type { PresentStatus, Unit } from '../../domain/entities/unit';
+import type { Timestamp } from '../../domain/time/timestamp';
 import {
   buildAssignmentValues,
   buildStatusValues,
@@ -15,7 +16,8 @@ import { listChangedUnits, type MergeStep } from './merge-step';
 export interface TaskTransition {
   taskId: string;
   isAssignment: boolean;
-  isTaskOpen: boolean;
+  /** Null for an open task. */
+  doneAt: Timestamp | null;
 }
 
 async function findPeriodAtEntry(
@@ -65,9 +67,10 @@ async function buildStatusUpdate(
   if (!isRecorded && !loggedValues.status) return 'conflict';
   const expectedTaskId = transition?.isAssignment ? null : transition?.taskId;
   if (!isRecorded && transition && period.taskId !== expectedTaskId) return 'conflict';
+  const doneAt = task_id && transition?.doneAt;
+  if (doneAt && (!period.end || Date.parse(period.end) > Date.parse(doneAt))) return 'conflict';
   if (period.end)
     return { unit, values: {}, insertedStatus: { status, status_since: step.occurredAt, task_id } };
-  if (task_id && !transition?.isTaskOpen) return 'conflict';
   if (unit.rest_until && hasOwnChange(step.state.device, unit.id, ['rest_until'])) return 'conflict';
   const remark =
     !loggedValues.status && !loggedValues.rest_until && unitLogMessages[step.scope.language].restEnded;

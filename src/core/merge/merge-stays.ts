@@ -1,5 +1,4 @@
 import type { UnitFields } from '../../domain/entities/unit';
-import { hasErrorCode } from '../../domain/errors/app-error';
 import type { Timestamp } from '../../domain/time/timestamp';
 import { toUnitDetailsInput } from '../../domain/units/unit-schemas';
 import { appendCheckInEntry } from '../check-in/check-in-unit';
@@ -7,14 +6,17 @@ import { appendCheckoutEntries, appendVoidEntry } from '../units/checkout-comman
 import { getUnit } from '../units/get-unit';
 import { appendUnitEditEntry } from '../units/update-unit';
 import { listChanges } from './branch-entry';
-import { toDeviceId, type MergeState } from './merge-state';
-import { clampToNow, listChangedUnits, type MergeStep } from './merge-step';
+import { toDeviceId } from './merge-state';
+import { appendWithDuplicateCheck, clampToNow, listChangedUnits, type MergeStep } from './merge-step';
 
-function hasLeftInFile(state: MergeState, unitId: string, time: Timestamp): boolean {
-  return [...state.file.valuesById].some(
-    ([fileId, { checked_out_at }]) =>
-      toDeviceId(state, fileId) === unitId && Date.parse(checked_out_at ?? '') <= Date.parse(time),
-  );
+/** Whether one of the file's earlier entries checked out or voided the unit. */
+function hasLeftInFile({ state, entry: { seq } }: MergeStep, unitId: string): boolean {
+  return state.file.entries
+    .filter((entry) => entry.seq < seq && !state.file.inertSeqs.has(entry.seq))
+    .flatMap((entry) => listChanges(entry, 'unit'))
+    .some(
+      ({ entity_id, field_values }) => field_values.checked_out_at && toDeviceId(state, entity_id) === unitId,
+    );
 }
 
 /** A unit that was entered again by hand takes the earlier arrival. */
@@ -43,21 +45,16 @@ export async function mergeCheckIn(step: MergeStep): Promise<void> {
     // A terminal may deliver the same check-in to this device too.
     idempotencyKey: fields.idempotency_key ?? undefined,
     sheetKey: fields.sheet_key ?? undefined,
+    previousUnitId: fields.previous_unit_id ? toDeviceId(state, fields.previous_unit_id) : undefined,
     announcedUnitId: listChanges(entry, 'announced_unit')[0]?.entity_id,
+    isPrefilled: true,
   };
-  try {
-    await appendCheckInEntry(scope, input, options);
-  } catch (error) {
-    if (!hasErrorCode(error, 'duplicate_unit')) throw error;
-    const duplicateId = String(error.parameters.unit_id);
-    if (hasLeftInFile(state, duplicateId, arrival)) {
-      // The unit returned in the file, and its earlier stay still continues on this device.
-      state.deviceIdByFileId.set(change.entity_id, duplicateId);
-      return step.reportConflict();
-    }
-    // The duplicate is a later stay, or was confirmed on the other device.
-    await appendCheckInEntry(scope, { ...input, confirm_duplicate: true }, options);
-  }
+  // A duplicate that has not left in the file is a later stay, or was confirmed on the other device.
+  await appendWithDuplicateCheck(
+    step,
+    (confirm_duplicate) => appendCheckInEntry(scope, { ...input, confirm_duplicate }, options),
+    (duplicateId) => hasLeftInFile(step, duplicateId),
+  );
 }
 
 /** A unit that this device checked out too takes the earlier departure. */

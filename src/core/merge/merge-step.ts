@@ -1,4 +1,5 @@
 import type { Unit } from '../../domain/entities/unit';
+import { hasErrorCode } from '../../domain/errors/app-error';
 import type { Timestamp } from '../../domain/time/timestamp';
 import type { UnitValues } from '../../domain/units/status-transitions';
 import type { CommandScope } from '../database/run-command';
@@ -20,6 +21,21 @@ export interface MergeStep {
 /** The other device's clock may be ahead of this one's. */
 export function clampToNow({ now }: CommandScope, time: Timestamp): Timestamp {
   return Date.parse(time) < Date.parse(now) ? time : now;
+}
+
+/** Calls `appendEntry`, and again with the confirmation if it finds a duplicate for which `isConflict` is false. */
+export async function appendWithDuplicateCheck(
+  step: MergeStep,
+  appendEntry: (confirm_duplicate: boolean) => Promise<unknown>,
+  isConflict: (duplicateId: string) => boolean,
+): Promise<void> {
+  try {
+    await appendEntry(false);
+  } catch (error) {
+    if (!hasErrorCode(error, 'duplicate_unit')) throw error;
+    if (isConflict(String(error.parameters.unit_id))) step.reportConflict();
+    else await appendEntry(true);
+  }
 }
 
 /** This device's units that the entry changes, without voided ones. A missing unit is a conflict. */

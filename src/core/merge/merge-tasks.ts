@@ -34,7 +34,7 @@ export async function mergeAssignment(step: MergeStep): Promise<void> {
   const unitUpdates = await listStatusUpdates(step, {
     taskId: task.id,
     isAssignment: true,
-    isTaskOpen: task.state === 'open',
+    doneAt: task.done_at,
   });
   if (unitUpdates.length === 0) return;
   const values = { unit_ids: [...task.unit_ids, ...listCurrentUnitIds(unitUpdates)] };
@@ -44,10 +44,10 @@ export async function mergeAssignment(step: MergeStep): Promise<void> {
 export async function mergeTaskCreation(step: MergeStep): Promise<void> {
   const { scope, state, entry } = step;
   const [change] = listChanges(entry, 'task');
-  if (!change || state.retypedIds.has(change.entity_id)) return mergeAssignment(step);
+  if (!change || state.deviceIdByFileId.has(change.entity_id)) return mergeAssignment(step);
   const { occurred_at, ...details } = parseInput(taskSchema, change.field_values);
   const id = scope.createId();
-  const unitUpdates = await listStatusUpdates(step, { taskId: id, isAssignment: true, isTaskOpen: true });
+  const unitUpdates = await listStatusUpdates(step, { taskId: id, isAssignment: true, doneAt: null });
   await appendTaskCreationEntry(
     scope,
     { ...details, id, unit_ids: listCurrentUnitIds(unitUpdates) },
@@ -60,11 +60,14 @@ export async function mergeTaskCreation(step: MergeStep): Promise<void> {
 export async function mergeRelease(step: MergeStep): Promise<void> {
   const { scope, occurredAt } = step;
   const { task, loggedValues } = await getChangedTask(step);
-  const isTaskOpen = task.state === 'open';
-  const unitUpdates = await listStatusUpdates(step, { taskId: task.id, isAssignment: false, isTaskOpen });
+  const unitUpdates = await listStatusUpdates(step, {
+    taskId: task.id,
+    isAssignment: false,
+    doneAt: task.done_at,
+  });
   const releasedIds = listCurrentUnitIds(unitUpdates);
   const remainingIds = task.unit_ids.filter((unitId) => !releasedIds.includes(unitId));
-  const closingState = isTaskOpen ? loggedValues.state : undefined;
+  const closingState = task.state === 'open' ? loggedValues.state : undefined;
   if (closingState && remainingIds.length === 0) {
     const values = {
       state: closingState,

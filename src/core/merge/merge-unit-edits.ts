@@ -3,14 +3,14 @@ import { pickChangedValues } from '../../domain/log/logged-fields';
 import type { UnitValues } from '../../domain/units/status-transitions';
 import { CORRECTION_EVENT_TYPE, FORCE_FIELDS } from '../../domain/units/unit-history';
 import { formatVehicles } from '../../domain/units/unit-labels';
-import { toUnitDetailsInput } from '../../domain/units/unit-schemas';
+import { toUnitDetailsInput, type UnitEditInput } from '../../domain/units/unit-schemas';
 import { getUnit } from '../units/get-unit';
 import { appendSplitEntry } from '../units/split-unit';
 import { appendUnitEditEntry } from '../units/update-unit';
 import { listChanges } from './branch-entry';
 import { hasOwnChange } from './device-branch';
 import { toDeviceId } from './merge-state';
-import { listChangedUnits, type MergeStep } from './merge-step';
+import { appendWithDuplicateCheck, listChangedUnits, type MergeStep } from './merge-step';
 
 /** After a split that this device lacks, the file's strength and vehicles describe only a part of `unit`. */
 function lacksEarlierSplit({ state, entry }: MergeStep, unit: Unit): boolean {
@@ -43,12 +43,16 @@ export async function mergeUnitEdit(step: MergeStep): Promise<void> {
     );
     const mergedFields = changedFields.filter(([field]) => !isFieldConflicting(step, unit, field));
     if (mergedFields.length < changedFields.length) step.reportConflict();
-    await appendUnitEditEntry(step.scope, unit.id, {
+    const input: UnitEditInput = {
       ...toUnitDetailsInput({ ...unit, ...Object.fromEntries(mergedFields) }),
       mode: step.entry.eventType === CORRECTION_EVENT_TYPE ? 'correction' : 'change',
       occurred_at: step.occurredAt,
-      confirm_duplicate: true,
-    });
+    };
+    await appendWithDuplicateCheck(
+      step,
+      (confirm_duplicate) => appendUnitEditEntry(step.scope, unit.id, { ...input, confirm_duplicate }),
+      (duplicateId) => hasOwnChange(step.state.device, duplicateId, ['callsign', 'vehicles']),
+    );
   }
 }
 
