@@ -15,6 +15,7 @@ export const transferLogMessages = defineMessages({
     laterEntriesMissing: 'Entries made on the original device after that are missing here.',
     conflict: 'Not applied in full, because it conflicts with the data on this device.',
     originalWriter: (writer: string) => `Written by ${writer}`,
+    // A merge recognizes earlier copies by this wording in each language, so it must not change.
     citation: (seq: number) => `Carried over from another device, there no. ${seq} with hash`,
   },
   de: {

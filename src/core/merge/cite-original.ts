@@ -4,7 +4,7 @@ import { transferLogMessages } from '../../i18n/transfer-log-messages';
 import type { CommandScope } from '../database/run-command';
 import type { LogEntryDraft } from '../hash-chain/append-log-entry';
 import type { StoredEntry } from '../hash-chain/stored-entries';
-import { CONFLICT_EVENT_TYPE } from './branch-entry';
+import { CONFLICT_EVENT_TYPE, listChanges, toBranchEntry } from './branch-entry';
 import { findDeviceIds } from './device-branch';
 import { clampToNow, type MergeStep } from './merge-step';
 
@@ -24,7 +24,11 @@ export function citeOriginal(
     occurred_at: clampToNow(scope, original.occurred_at),
     text: `${draft.text}\n${citation}`,
     // Anonymisation must find the original writer's name in the text.
-    flagged_names: [...JSON.parse(original.flagged_names ?? '[]'), original.writer_name].filter(Boolean),
+    flagged_names: [
+      ...JSON.parse(original.flagged_names ?? '[]'),
+      ...(draft.flagged_names ?? []),
+      original.writer_name,
+    ].filter(Boolean),
   };
 }
 
@@ -47,6 +51,10 @@ export async function buildTextCopy(
   return {
     ...{ subject, text, sender, recipient, medium, control_mark, corrects_id },
     kind: corrects_id ? 'correction' : 'manual',
+    // Anonymisation must find a contact's name in a callsign, although the copy has no contact.
+    flagged_names: listChanges(toBranchEntry(original), 'unit').flatMap(
+      ({ field_values }) => field_values.contact_name ?? [],
+    ),
     ...(hasConflict && {
       text: `${text}\n${transferLogMessages[step.scope.language].conflict}`,
       event: { type: CONFLICT_EVENT_TYPE, changes: [] },

@@ -29,6 +29,14 @@ async function linkCopiedEntities(
   }
 }
 
+/** The check-in of a unit that was split later includes the split-off part, so it takes that part's link. */
+function findUnlinkedAncestorId(state: MergeState, fileId: string): string {
+  const { valuesById } = state.file;
+  const parentId = valuesById.get(fileId)?.split_from_unit_id ?? '';
+  const isUnlinked = valuesById.get(parentId)?.unit_number && !state.deviceIdByFileId.has(parentId);
+  return isUnlinked ? findUnlinkedAncestorId(state, parentId) : fileId;
+}
+
 async function linkRetypedEntities(
   context: CoreContext,
   deploymentId: string,
@@ -58,7 +66,8 @@ async function linkRetypedEntities(
   const fileUnits = unlinkedEntities.filter(([, { unit_number }]) => unit_number) as [string, UnitFields][];
   const organizations = await listOrganizations(database, getLanguage(context));
   const matchUnit = createUnitMatcher(units, organizations);
-  for (const [id, fileUnit] of fileUnits) linkEntity(id, matchUnit(fileUnit)?.id);
+  for (const [id, fileUnit] of fileUnits)
+    linkEntity(findUnlinkedAncestorId(state, id), matchUnit(fileUnit)?.id);
   await linkReturnedUnits(database, deploymentId, state, organizations);
   for (const [id, fileUnit] of fileUnits.filter(([fileId]) => !deviceIdByFileId.has(fileId))) {
     const similarUnit = units.find((unit) => !linkedIds.has(unit.id) && isSimilarUnit(unit, fileUnit));

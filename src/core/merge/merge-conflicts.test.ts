@@ -210,3 +210,13 @@ test('an assignment does not outlast a task that the spare device closed', async
   expect(await mergeAndListConflicts(first, spare)).toHaveLength(1);
   expect(await spare.getDeployedMinutes(unitIds[0])).toBe(0);
 });
+
+test('a unit that was entered again is not added, even if a split has since moved its plate', async () => {
+  const { first, spare } = await setUpSpareDevice();
+  const { id } = await first.checkInTestUnit({ plate: 'AW-7' });
+  await first.splitUnit(id, { vehicle_indexes: [0], leaders: 0, subleaders: 0, crew: 2 });
+  await spare.checkInTestUnit({ plate: 'AW-7' });
+
+  expect(await mergeAndListConflicts(first, spare)).toEqual(['Unit split: #4 AW-7']);
+  expect((await spare.listUnits()).totalCount).toBe(4);
+});

@@ -145,16 +145,17 @@ test('does not merge an altered entry', async () => {
   expect(await mergeEntries(first, spare)).toEqual({ mergeActions: ['altered', 'text'], mergedCount: 1 });
 });
 
-test('anonymisation removes the name of a merged entry’s original writer, even one that is in a callsign', async () => {
+test('anonymisation removes a merged entry’s writer and contact, even if a callsign has their name', async () => {
   const { first, spare, deploymentId } = await setUpSpareDevice();
-  for (const device of [first, spare]) await device.checkInTestUnit();
+  await first.checkInTestUnit({ plate: 'AW-7' });
+  await spare.checkInTestUnit({ plate: 'AW-7', callsign: 'Kipper Udo Pfandl', contact_name: 'Udo Pfandl' });
   await handOverShift(spare.context, (await createProfile(spare.context, { name: 'Florian' })).id);
   await spare.checkInTestUnit({ callsign: 'Florian 7' });
   await mergeEntries(spare, first);
   expect(JSON.stringify(await dumpTables(first.context))).toContain('Written by Kim Spare');
   await archiveDeployment(first.context, deploymentId, {});
   await anonymiseDeployment(first.context, deploymentId);
-  expect(JSON.stringify(await dumpTables(first.context))).not.toMatch(/Kim|by Florian/);
+  expect(JSON.stringify(await dumpTables(first.context))).not.toMatch(/Kim|Pfandl|by Florian/);
   expect(await getChainBreak(first.context, deploymentId)).toBeNull();
 });
 
