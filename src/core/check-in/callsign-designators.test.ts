@@ -63,7 +63,12 @@ test('an announced unit is suggested, recognized and marked as arrived with an a
     expect(listCallsigns(await searchUnitSuggestions(database, deploymentId, callsign))).toEqual(
       expectedCallsigns,
     );
-    const knownUnits = await findKnownUnits(database, deploymentId, [{ org: 'FF', callsign, vehicles: [] }], 'en');
+    const knownUnits = await findKnownUnits(
+      database,
+      deploymentId,
+      [{ org: 'FF', callsign, vehicles: [] }],
+      'en',
+    );
     expect(knownUnits.size, callsign).toBe(expectedDuplicate ? 1 : 0);
   }
   for (const callsign of ['E12', 'T1']) await checkInTestUnit({ callsign });
