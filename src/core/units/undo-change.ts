@@ -33,12 +33,11 @@ const UNDOABLE_EVENT_TYPES: ReadonlySet<string> = new Set([
 interface UndoableEntry extends SequencedEvent {
   subject: string;
   units: Unit[];
+  previousValues: Map<string, object>;
 }
 
-async function getUndoableEntry(
-  { transaction, deploymentId }: CommandScope,
-  seq: number,
-): Promise<UndoableEntry> {
+async function getUndoableEntry(scope: CommandScope, seq: number): Promise<UndoableEntry> {
+  const { transaction, deploymentId } = scope;
   const row = await transaction
     .selectFrom('log_entries')
     .select(['subject', 'event'])
@@ -52,7 +51,9 @@ async function getUndoableEntry(
   const unitIds = event.changes
     .filter(({ entity_type }) => entity_type === 'unit')
     .map(({ entity_id }) => entity_id);
-  return { ...event, seq, subject: row.subject, units: await getUnits(transaction, deploymentId, unitIds) };
+  const units = await getUnits(transaction, deploymentId, unitIds);
+  const previousValues = await readPreviousValues(scope, { ...event, seq });
+  return { ...event, seq, subject: row.subject, units, previousValues };
 }
 
 /** A unit has also changed if another now has the plate or callsign that it released: the undo would count it twice. */
@@ -62,12 +63,11 @@ async function assertUnchangedSince(
   lastSeq: number,
 ): Promise<void> {
   const entityIds = entry.changes.map(({ entity_id }) => entity_id);
-  const previousValues = await readPreviousValues(scope, entry);
   for (const unit of entry.units) {
     if (unit.status !== 'checked_out' && !EDIT_EVENT_TYPES.includes(entry.type)) continue;
     const duplicateUnit = await findDuplicateUnit(scope.transaction, {
       ...unit,
-      ...previousValues.get(unit.id),
+      ...entry.previousValues.get(unit.id),
     });
     if (duplicateUnit) entityIds.push(duplicateUnit.id);
   }
@@ -91,7 +91,7 @@ async function assertUnchangedSince(
 }
 
 /** By entity id, the values that the fields changed by `entry` had before it. An entity that it created is missing. */
-async function readPreviousValues(scope: CommandScope, entry: UndoableEntry): Promise<Map<string, object>> {
+async function readPreviousValues(scope: CommandScope, entry: SequencedEvent): Promise<Map<string, object>> {
   const fieldsByEntityId = new Map(
     entry.changes.map((change) => [change.entity_id, Object.keys(change.field_values)]),
   );
@@ -115,7 +115,7 @@ async function readPreviousValues(scope: CommandScope, entry: UndoableEntry): Pr
 
 async function appendUndoEntry(scope: CommandScope, entry: UndoableEntry): Promise<void> {
   const messages = unitLogMessages[scope.language];
-  const previousValues = await readPreviousValues(scope, entry);
+  const { previousValues } = entry;
   const updates = entry.units.map((unit): UnitUpdate => {
     const values = previousValues.get(unit.id);
     if (EDIT_EVENT_TYPES.includes(entry.type) && values)
