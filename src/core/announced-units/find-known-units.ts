@@ -1,10 +1,9 @@
 import {
+  createIdentityIndex,
   isSameUnit,
-  listIdentityKeys,
   type IdentifyingFields,
 } from '../../domain/announced-units/announced-unit-identity';
 import type { Announcement } from '../../domain/announced-units/announcement-schema';
-import { listEquivalentKeys } from '../../domain/check-in/callsign-designators';
 import type { Language } from '../../domain/language';
 import { createTimeSlicer } from '../../domain/progress';
 import type { DatabaseReader } from '../database/schema';
@@ -37,17 +36,15 @@ export async function findKnownUnits(
   if (rows.length === 0) return stateByAnnouncement;
 
   const slicer = createTimeSlicer();
-  const unitsByKey = new Map<string, (IdentifyingFields & { state: KnownState })[]>();
+  const identityIndex = createIdentityIndex<IdentifyingFields & { state: KnownState }>();
   for (const row of rows) {
-    const unit = { ...row, vehicles: JSON.parse(row.vehicles) };
-    for (const key of listIdentityKeys(unit)) unitsByKey.set(key, [...(unitsByKey.get(key) ?? []), unit]);
+    identityIndex.addUnit({ ...row, vehicles: JSON.parse(row.vehicles) });
     if (slicer.isExpired()) await slicer.yieldToEventLoop();
   }
   const organizations = await listOrganizations(reader, language);
   for (const announcement of announcements) {
-    const knownUnit = listIdentityKeys(announcement)
-      .flatMap(listEquivalentKeys)
-      .flatMap((key) => unitsByKey.get(key) ?? [])
+    const knownUnit = identityIndex
+      .listCandidates(announcement)
       .find((unit) => isSameUnit(unit, { ...announcement, org_name: announcement.org }, organizations));
     if (knownUnit) stateByAnnouncement.set(announcement, knownUnit.state);
     if (slicer.isExpired()) await slicer.yieldToEventLoop();

@@ -1,5 +1,4 @@
-import { isSameUnit, listIdentityKeys } from '../../domain/announced-units/announced-unit-identity';
-import { listEquivalentKeys } from '../../domain/check-in/callsign-designators';
+import { createIdentityIndex, isSameUnit } from '../../domain/announced-units/announced-unit-identity';
 import { toPlateKey } from '../../domain/check-in/duplicate-keys';
 import type { Task, TaskFields } from '../../domain/entities/task';
 import type { Unit, UnitFields } from '../../domain/entities/unit';
@@ -27,13 +26,11 @@ export function createUnitMatcher(
   organizations: readonly Organization[],
 ): (fileUnit: UnitFields) => Unit | undefined {
   const unmatchedUnits = new Set(units);
-  const unitsByKey = new Map<string, Unit[]>();
-  for (const unit of unmatchedUnits)
-    for (const key of listIdentityKeys(unit)) unitsByKey.set(key, [...(unitsByKey.get(key) ?? []), unit]);
+  const identityIndex = createIdentityIndex<Unit>();
+  for (const unit of units) identityIndex.addUnit(unit);
   return (fileUnit) =>
-    listIdentityKeys(fileUnit)
-      .flatMap(listEquivalentKeys)
-      .flatMap((key) => unitsByKey.get(key) ?? [])
+    identityIndex
+      .listCandidates(fileUnit)
       .find(
         (unit) =>
           hasOverlappingStay(unit, fileUnit) &&

@@ -21,6 +21,25 @@ export function listIdentityKeys(unit: Omit<IdentifyingFields, 'org_name'>): str
   return listPlateKeys(unit).concat(toUnprefixedCallsignKey(unit.callsign ?? '') ?? []);
 }
 
+interface IdentityIndex<Item> {
+  addUnit(unit: Item): void;
+  /** The added units that share an equivalent key with `unit`, once for each such key. */
+  listCandidates(unit: Omit<IdentifyingFields, 'org_name'>): Item[];
+}
+
+export function createIdentityIndex<Item extends IdentifyingFields>(): IdentityIndex<Item> {
+  const unitsByKey = new Map<string, Item[]>();
+  return {
+    addUnit(unit) {
+      for (const key of listIdentityKeys(unit)) unitsByKey.set(key, [...(unitsByKey.get(key) ?? []), unit]);
+    },
+    listCandidates: (unit) =>
+      listIdentityKeys(unit)
+        .flatMap(listEquivalentKeys)
+        .flatMap((key) => unitsByKey.get(key) ?? []),
+  };
+}
+
 /** The rule of the duplicate check, except that an unknown organization matches every other. */
 export function isSameUnit(
   first: IdentifyingFields,
