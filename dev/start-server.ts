@@ -1,13 +1,14 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { generatedAssets } from '../generated/assets';
+import { createCommandExecutor } from '../src/core/commands/execute-command';
 import type { CoreContext } from '../src/core/context';
-import { createDeployment } from '../src/core/deployments/deployment-commands';
 import { listWritableDeployments } from '../src/core/deployments/list-writable-deployments';
 import { verifyAllChains } from '../src/core/hash-chain/verify-chain';
 import { createProfile } from '../src/core/profiles/profile-commands';
 import { getActiveWriter } from '../src/core/profiles/profile-queries';
 import { createApplication } from '../src/create-application';
+import { getEntityId } from '../src/domain/commands/command-request';
 import { DEFAULT_SETTINGS } from '../src/domain/settings/settings';
 import { buildPageUrl } from '../src/domain/share/share-state';
 import { unlockDatabase } from './development-pin';
@@ -44,7 +45,10 @@ async function resolveDeploymentId(context: CoreContext): Promise<string> {
   if (!(await getActiveWriter(context.database)))
     await createProfile(context, { name: 'Development writer' });
   const [deployment] = await listWritableDeployments(context.database);
-  return (deployment ?? (await createDeployment(context, { name: 'Staging area' }))).id;
+  return (
+    deployment?.id ??
+    getEntityId(await createCommandExecutor(context)('createDeployment', { name: 'Staging area' }))
+  );
 }
 
 async function startServer(): Promise<void> {

@@ -1,10 +1,9 @@
-import { archiveDeployment } from '../../src/core/archive/archive-deployment';
+import { createCommandExecutor } from '../../src/core/commands/execute-command';
 import type { CoreContext } from '../../src/core/context';
-import { createDeployment } from '../../src/core/deployments/deployment-commands';
-import { handOverShift } from '../../src/core/handover/hand-over';
 import { createProfile } from '../../src/core/profiles/profile-commands';
 import { listProfiles } from '../../src/core/profiles/profile-queries';
 import { MAX_UNITS_PER_ENTRY } from '../../src/core/units/unit-entries';
+import { getEntityId } from '../../src/domain/commands/command-request';
 import type { Language } from '../../src/domain/language';
 import { HOUR_MS, MINUTE_MS } from '../../src/domain/time/timestamp';
 import { createFakeClock } from '../fakes/fake-clock';
@@ -35,23 +34,26 @@ async function createWriters(context: CoreContext, roles: readonly string[]): Pr
     const existingProfile = profiles.find((profile) => profile.name === name);
     writerIds.push((existingProfile ?? (await createProfile(context, { name, role: roles[index] }))).id);
   }
-  await handOverShift(context, writerIds[0] as string);
+  await createCommandExecutor(context)('handOverShift', { writer_id: writerIds[0] as string });
   return writerIds;
 }
 
 async function startSimulation(context: CoreContext, language: Language, seed: number): Promise<Simulation> {
   const texts = sampleTexts[language];
   const writerIds = await createWriters(context, texts.roles);
-  const { id: deploymentId } = await createDeployment(context, {
-    name: texts.deploymentName,
-    incident_number: `${context.ports.clock.getNow().getFullYear()}-0417`,
-    address: texts.address,
-    location_lat: 51.8462,
-    location_lon: 12.2387,
-  });
+  const deploymentId = getEntityId(
+    await createCommandExecutor(context)('createDeployment', {
+      name: texts.deploymentName,
+      incident_number: `${context.ports.clock.getNow().getFullYear()}-0417`,
+      address: texts.address,
+      location_lat: 51.8462,
+      location_lon: 12.2387,
+    }),
+  );
   const random = createSeededRandom(seed);
   return {
     context,
+    executeCommand: createCommandExecutor(context, deploymentId),
     deploymentId,
     random,
     texts,
@@ -83,6 +85,7 @@ export async function createSampleDeployment(context: CoreContext, options: Samp
   const countReservedEntries = (): number => (isArchived ? countArchivingEntries(simulation, unitCount) : 0);
   await runSimulation(simulation, { clock, durationMs, unitCount, entryCount, countReservedEntries });
   clock.setNow(endMs);
-  if (isArchived) await archiveDeployment(sampleContext, simulation.deploymentId);
+  if (isArchived)
+    await createCommandExecutor(sampleContext, simulation.deploymentId)('archiveDeployment', {});
   return simulation.deploymentId;
 }

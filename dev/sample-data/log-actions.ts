@@ -1,14 +1,12 @@
-import { handOverShift } from '../../src/core/handover/hand-over';
-import { addLogEntry, correctLogEntry } from '../../src/core/logbook/entry-commands';
-import { saveMealPlan } from '../../src/core/meals/save-meal-plan';
-import { fileSituationReport } from '../../src/core/situation-reports/file-situation-report';
+import { createCommandExecutor } from '../../src/core/commands/execute-command';
 import { getForceSummary } from '../../src/core/units/get-force-summary';
+import { getLastSeq } from '../../src/domain/commands/command-request';
 import { MINUTE_MS, toTimestamp } from '../../src/domain/time/timestamp';
 import { getStrengthTotal } from '../../src/domain/units/strength';
 import type { Simulation } from './simulation';
 
 export async function logMessage(simulation: Simulation, delayMin = 0): Promise<void> {
-  const { context, deploymentId, random, texts } = simulation;
+  const { context, executeCommand, random, texts } = simulation;
   const [place, count] = [random.pickItem(texts.places), random.drawInteger(12, 40)];
   const messages = texts.messages(place, count);
   const messageIndex = random.drawInteger(0, messages.length - 1);
@@ -17,7 +15,7 @@ export async function logMessage(simulation: Simulation, delayMin = 0): Promise<
     recipient: texts.stagingArea,
     medium: random.pickItem(texts.media),
   };
-  const { seq } = await addLogEntry(context, deploymentId, {
+  const receipt = await executeCommand('addLogEntry', {
     ...messages[messageIndex],
     ...route,
     control_mark: random.drawBoolean(0.4) ? texts.controlMark : null,
@@ -25,26 +23,32 @@ export async function logMessage(simulation: Simulation, delayMin = 0): Promise<
   });
   const correctedMessage = texts.messages(place, count + 10)[messageIndex];
   const text = `${correctedMessage?.text} ${texts.correctionText}`;
-  simulation.correctableEntry = { seq, correction: { ...correctedMessage, ...route, text } };
+  simulation.correctableEntry = {
+    seq: getLastSeq(receipt),
+    correction: { ...correctedMessage, ...route, text },
+  };
 }
 
 export function logBackdatedMessage(simulation: Simulation): Promise<void> {
   return logMessage(simulation, simulation.random.drawInteger(3, 15));
 }
 
-export async function logContactMessage({ context, deploymentId, texts }: Simulation): Promise<void> {
-  await addLogEntry(context, deploymentId, texts.contactMessage);
+export async function logContactMessage({ executeCommand, texts }: Simulation): Promise<void> {
+  await executeCommand('addLogEntry', texts.contactMessage);
 }
 
 export async function correctLastMessage(simulation: Simulation): Promise<false | void> {
-  const { context, deploymentId, correctableEntry } = simulation;
+  const { executeCommand, correctableEntry } = simulation;
   if (!correctableEntry) return false;
-  await correctLogEntry(context, deploymentId, correctableEntry.seq, correctableEntry.correction);
+  await executeCommand('correctLogEntry', {
+    ...correctableEntry.correction,
+    original_seq: correctableEntry.seq,
+  });
   simulation.correctableEntry = null;
 }
 
-export async function fileReport({ context, deploymentId, texts }: Simulation): Promise<void> {
-  await fileSituationReport(context, deploymentId, {
+export async function fileReport({ executeCommand, texts }: Simulation): Promise<void> {
+  await executeCommand('fileSituationReport', {
     recipient: texts.commandPosts[0],
     medium: texts.media[0],
   });
@@ -52,12 +56,12 @@ export async function fileReport({ context, deploymentId, texts }: Simulation): 
 
 export async function performHandover({ context, writerIds }: Simulation): Promise<void> {
   writerIds.push(...writerIds.splice(0, 1));
-  await handOverShift(context, writerIds[0] as string);
+  await createCommandExecutor(context)('handOverShift', { writer_id: writerIds[0] as string });
 }
 
-export async function planMeal({ context, deploymentId, random }: Simulation): Promise<void> {
+export async function planMeal({ context, deploymentId, executeCommand, random }: Simulation): Promise<void> {
   const { total } = await getForceSummary(context.database, deploymentId, context.ports.clock.getNow());
-  await saveMealPlan(context, deploymentId, {
+  await executeCommand('saveMealPlan', {
     persons: Math.max(1, getStrengthTotal(total.strength)),
     dishes: [{ dish_id: random.pickItem(['pea_stew', 'goulash_soup', 'chili_con_carne']), serving_count: 1 }],
   });

@@ -1,3 +1,4 @@
+import type { CommandExecutor } from '../../src/core/commands/execute-command';
 import type { CoreContext } from '../../src/core/context';
 import type { UnitStatus } from '../../src/domain/entities/unit';
 import type { EntryInput } from '../../src/domain/logbook/entry-schema';
@@ -19,6 +20,7 @@ interface SimulatedTask {
 export interface Simulation {
   context: CoreContext;
   deploymentId: string;
+  executeCommand: CommandExecutor;
   random: SeededRandom;
   texts: (typeof sampleTexts)['en'];
   /** The active writer is first. */

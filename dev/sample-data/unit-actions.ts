@@ -1,9 +1,4 @@
-import { checkInUnit } from '../../src/core/check-in/check-in-unit';
-import { completeTask } from '../../src/core/tasks/closing-commands';
-import { createTask } from '../../src/core/tasks/task-commands';
-import { checkOutUnits } from '../../src/core/units/checkout-commands';
-import { changeUnitStatus } from '../../src/core/units/status-commands';
-import { updateUnit } from '../../src/core/units/update-unit';
+import { getEntityId } from '../../src/domain/commands/command-request';
 import { TASK_PRIORITIES } from '../../src/domain/entities/task';
 import type { PresentStatus } from '../../src/domain/entities/unit';
 import { buildCheckInInput } from './sample-units';
@@ -15,18 +10,15 @@ const MAX_NOT_OPERATIONAL_FRACTION = 0.04;
 const MAX_CHECKED_OUT_FRACTION = 0.12;
 
 export async function checkInNextUnit(simulation: Simulation): Promise<void> {
-  const { context, deploymentId, units } = simulation;
-  const { id, status, crew } = await checkInUnit(
-    context,
-    deploymentId,
-    buildCheckInInput(simulation, units.length),
-  );
-  units.push({ id, status, crew });
+  const { executeCommand, units } = simulation;
+  const input = buildCheckInInput(simulation, units.length);
+  const id = getEntityId(await executeCommand('checkInUnit', input));
+  units.push({ id, status: 'resting', crew: Number(input.crew) });
 }
 
 export async function openTask(simulation: Simulation, units: SimulatedUnit[] = []): Promise<void> {
-  const { context, deploymentId, random, texts } = simulation;
-  const { id } = await createTask(context, deploymentId, {
+  const { executeCommand, random, texts } = simulation;
+  const receipt = await executeCommand('createTask', {
     title: random.pickItem(texts.taskTitles),
     priority: random.pickItem(TASK_PRIORITIES),
     destination: random.pickItem(texts.places),
@@ -34,7 +26,7 @@ export async function openTask(simulation: Simulation, units: SimulatedUnit[] = 
     unit_ids: units.map((unit) => unit.id),
   });
   for (const unit of units) unit.status = 'deployed';
-  simulation.openTasks.push({ id, units });
+  simulation.openTasks.push({ id: getEntityId(receipt), units });
 }
 
 /** Picks resting units for `status`, unless it has reached `maxFraction`. One unit always stays resting. */
@@ -64,26 +56,26 @@ export async function dispatchUnits(simulation: Simulation): Promise<false | voi
 }
 
 export async function completeOpenTask({
-  context,
-  deploymentId,
+  executeCommand,
   random,
   openTasks,
 }: Simulation): Promise<false | void> {
   const [task] = openTasks.splice(random.drawInteger(0, Math.floor(openTasks.length / 2)), 1);
   if (!task) return false;
-  await completeTask(context, deploymentId, task.id, {
+  await executeCommand('completeTask', {
     rest_period_min: random.drawBoolean(0.3) ? 30 : null,
+    task_id: task.id,
   });
   for (const unit of task.units) unit.status = 'resting';
 }
 
 async function setStatus(
-  { context, deploymentId }: Simulation,
+  { executeCommand }: Simulation,
   [unit]: SimulatedUnit[],
   status: PresentStatus,
 ): Promise<false | void> {
   if (!unit) return false;
-  await changeUnitStatus(context, deploymentId, { unit_ids: [unit.id], status });
+  await executeCommand('changeUnitStatus', { unit_ids: [unit.id], status });
   unit.status = status;
 }
 
@@ -99,15 +91,21 @@ export function reportRepair(simulation: Simulation): Promise<false | void> {
 export async function checkOutRestingUnit(simulation: Simulation): Promise<false | void> {
   const [unit] = pickRestingUnits(simulation, 'checked_out', MAX_CHECKED_OUT_FRACTION);
   if (!unit) return false;
-  await checkOutUnits(simulation.context, simulation.deploymentId, { unit_ids: [unit.id] });
+  await simulation.executeCommand('checkOutUnits', {
+    unit_ids: [unit.id],
+  });
   unit.status = 'checked_out';
 }
 
 export async function changeStrength(simulation: Simulation): Promise<false | void> {
-  const { context, deploymentId, random } = simulation;
+  const { executeCommand, random } = simulation;
   const [unit] = pickUnits(simulation, 'resting');
   if (!unit) return false;
   unit.crew += unit.crew > 1 && random.drawBoolean(0.5) ? -1 : 1;
   const mode = random.drawBoolean(0.7) ? 'change' : 'correction';
-  await updateUnit(context, deploymentId, unit.id, { crew: unit.crew, mode });
+  await executeCommand('updateUnit', {
+    crew: unit.crew,
+    mode,
+    unit_id: unit.id,
+  });
 }

@@ -19,11 +19,11 @@ export interface CoreContext {
   readonly changes: EventEmitter<readonly TableName[]>;
   /** Emits when a page of the file turns out to be unreadable. */
   readonly corruptions: EventEmitter<void>;
-  /** Held by `runCommand` from the start of its transaction until the checkpoint has moved. */
+  /** Held by a command from the start of its transaction until the checkpoint has moved. */
   readonly commandMutex: Mutex;
   /** Keeps verification apart from anonymisation and restore, which rewrite stored entries. */
   readonly chainMutex: Mutex;
-  /** For data outside the log. A deployment's rows change through `runCommand` only. */
+  /** For data outside the log. A deployment's rows change through `executeCommand` only. */
   runTransaction<Result>(
     changedTables: Iterable<TableName>,
     handler: (transaction: DatabaseTransaction) => Promise<Result>,

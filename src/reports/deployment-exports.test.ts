@@ -1,12 +1,11 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { expect, test } from 'vitest';
+import { archiveDeployment, correctLogEntry } from '../../test/support/commands';
 import { exportFile, readCsvRows } from '../../test/support/export-files';
 import { createTestDeployment } from '../../test/support/test-context';
 import { listActivityRecords } from '../core/activity/activity-records';
-import { archiveDeployment } from '../core/archive/archive-deployment';
 import { runExport } from '../core/exports/run-export';
-import { correctLogEntry } from '../core/logbook/entry-commands';
 import { createDeploymentExport } from './deployment-exports';
 
 /** Commits a check-in, a correction and the archiving between the export's verification and its first read. */

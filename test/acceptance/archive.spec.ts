@@ -1,6 +1,6 @@
-import { createTask } from '../../src/core/tasks/task-commands';
 import { expect, test } from '../support/app-fixture';
 import { captureDownload } from '../support/browser-actions';
+import { createTask } from '../support/commands';
 import { readPdfText } from '../support/read-pdf';
 import { pressButton } from '../support/ui-steps';
 

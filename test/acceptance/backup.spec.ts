@@ -1,7 +1,7 @@
-import { addLogEntry } from '../../src/core/logbook/entry-commands';
 import { createProfile } from '../../src/core/profiles/profile-commands';
 import { expect, test } from '../support/app-fixture';
 import { captureDownload, pickFile, setPageVisibility } from '../support/browser-actions';
+import { addLogEntry } from '../support/commands';
 import { BACKED_UP_TABLES, createBackupBytes, PASSWORD, restoreBytes } from '../support/test-backups';
 import { getButton, pressButton } from '../support/ui-steps';
 

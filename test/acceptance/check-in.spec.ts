@@ -1,6 +1,5 @@
-import { archiveDeployment } from '../../src/core/archive/archive-deployment';
-import { checkOutUnits } from '../../src/core/units/checkout-commands';
 import { expect, test } from '../support/app-fixture';
+import { archiveDeployment, checkOutUnits } from '../support/commands';
 import { createTapCounter } from '../support/tap-counter';
 import { getButton, getField, pressButton } from '../support/ui-steps';
 

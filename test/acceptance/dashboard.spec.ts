@@ -1,6 +1,6 @@
 import { updateSettings } from '../../src/core/settings/settings';
-import { changeUnitStatus, setRestPeriod } from '../../src/core/units/status-commands';
 import { expect, test } from '../support/app-fixture';
+import { changeUnitStatus, setRestPeriod } from '../support/commands';
 import { pressButton } from '../support/ui-steps';
 
 test('acceptance 2: units with 1/2/6 and 0/1/3 show as 1/3/9/13 @req:acceptance-2 @req:strength-totals @req:tactical-clock', async ({

@@ -1,5 +1,5 @@
-import { createDeployment } from '../../src/core/deployments/deployment-commands';
 import { expect, test } from '../support/app-fixture';
+import { createDeployment } from '../support/commands';
 import { lockByIdling, unlockDevice } from '../support/device-steps';
 import {
   fillFields,

@@ -1,8 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
-import { updateDeployment } from '../../src/core/deployments/deployment-commands';
-import { checkOutUnits } from '../../src/core/units/checkout-commands';
-import { changeUnitStatus } from '../../src/core/units/status-commands';
 import { captureDownload, pickFile } from '../support/browser-actions';
+import { changeUnitStatus, checkOutUnits, updateDeployment } from '../support/commands';
 import { expect, test } from '../support/lan-fixture';
 import { fillFields, pressButton } from '../support/ui-steps';
 

@@ -1,7 +1,7 @@
 import { createProfile } from '../../src/core/profiles/profile-commands';
-import { createTask } from '../../src/core/tasks/task-commands';
 import { expect, test } from '../support/app-fixture';
 import { setPageVisibility } from '../support/browser-actions';
+import { createTask } from '../support/commands';
 import { getField, pressButton } from '../support/ui-steps';
 
 test('acceptance 5: a correction references the original, which stays unchanged @req:corrections @req:manual-entries', async ({

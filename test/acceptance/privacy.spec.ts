@@ -1,7 +1,6 @@
-import { archiveDeployment } from '../../src/core/archive/archive-deployment';
-import { addLogEntry } from '../../src/core/logbook/entry-commands';
 import { expect, test } from '../support/app-fixture';
 import { captureDownload } from '../support/browser-actions';
+import { addLogEntry, archiveDeployment } from '../support/commands';
 import { readPdfPages } from '../support/read-pdf';
 
 test('acceptance 8: an anonymised contact reads "[anonymised]", verifies and is recorded @req:anonymisation @req:personal-data-export', async ({

@@ -1,9 +1,8 @@
-import { archiveDeployment } from '../../src/core/archive/archive-deployment';
 import { updateSettings } from '../../src/core/settings/settings';
-import { voidUnit } from '../../src/core/units/checkout-commands';
 import { lockMessages } from '../../src/i18n/lock-messages';
 import { shellMessages } from '../../src/i18n/shell-messages';
 import { ROUTE_PATTERNS, seedRouteParameters } from '../support/app-routes';
+import { archiveDeployment, voidUnit } from '../support/commands';
 import { expect, test } from '../support/lan-fixture';
 import { listScreenFaults } from '../support/screen-audit';
 import { pressButton, selectOption } from '../support/ui-steps';

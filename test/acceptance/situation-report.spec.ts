@@ -1,6 +1,6 @@
-import { checkInUnit } from '../../src/core/check-in/check-in-unit';
 import { expect, test } from '../support/app-fixture';
 import { captureDownload } from '../support/browser-actions';
+import { checkInUnit } from '../support/commands';
 
 test('a due report is drafted, restored with current figures, shared and filed @req:situation-report', async ({
   app,

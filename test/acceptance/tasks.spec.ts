@@ -1,7 +1,6 @@
-import { createTask } from '../../src/core/tasks/task-commands';
-import { changeUnitStatus, setRestPeriod } from '../../src/core/units/status-commands';
 import { HOUR_MS } from '../../src/domain/time/timestamp';
 import { expect, test } from '../support/app-fixture';
+import { changeUnitStatus, createTask, setRestPeriod } from '../support/commands';
 import { getButton, getUnitRows, openTab, pressButton } from '../support/ui-steps';
 
 test('acceptance 3: a task deploys a resting unit, and its completion restores it @req:acceptance-3 @req:task-assignment @req:tasks', async ({

@@ -1,7 +1,6 @@
-import { createDeployment } from '../../src/core/deployments/deployment-commands';
 import { updateSettings } from '../../src/core/settings/settings';
-import { changeUnitStatus } from '../../src/core/units/status-commands';
 import { expect, test } from '../support/app-fixture';
+import { changeUnitStatus, createDeployment } from '../support/commands';
 import { getUnitRows, openTab, pressButton, selectOption } from '../support/ui-steps';
 
 test('acceptance 4: a unit deployed for 31 of 30 minutes has the red badge @req:acceptance-4 @req:deployment-warning @req:unit-list', async ({

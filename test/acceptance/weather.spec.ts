@@ -1,6 +1,6 @@
-import { updateDeployment } from '../../src/core/deployments/deployment-commands';
 import { expect, test } from '../support/app-fixture';
 import { goOffline } from '../support/browser-actions';
+import { updateDeployment } from '../support/commands';
 
 test('acceptance 12: offline, the dashboard loads and shows the weather cache age @req:weather @req:offline', async ({
   app,

@@ -2,23 +2,26 @@ import { copyFileSync, existsSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { createFakeClock } from '../../dev/fakes/fake-clock';
 import { createNodePorts } from '../../dev/host/node-ports';
-import { announceUnits } from '../../src/core/announced-units/announcement-commands';
 import { anonymiseDeployment } from '../../src/core/anonymisation/anonymise-deployment';
-import { archiveDeployment } from '../../src/core/archive/archive-deployment';
 import { createBackup } from '../../src/core/backup/create-backup';
-import { checkInUnit } from '../../src/core/check-in/check-in-unit';
 import { ENTITY_TABLES } from '../../src/core/database/entity-rows';
-import { createDeployment } from '../../src/core/deployments/deployment-commands';
 import { runExport } from '../../src/core/exports/run-export';
-import { handOverShift } from '../../src/core/handover/hand-over';
 import { createLockController } from '../../src/core/lock/create-lock-controller';
-import { addLogEntry, correctLogEntry } from '../../src/core/logbook/entry-commands';
-import { saveMealPlan } from '../../src/core/meals/save-meal-plan';
 import { createProfile } from '../../src/core/profiles/profile-commands';
 import { updateSettings } from '../../src/core/settings/settings';
-import { fileSituationReport } from '../../src/core/situation-reports/file-situation-report';
-import { createTask } from '../../src/core/tasks/task-commands';
 import { createDeploymentExport } from '../../src/reports/deployment-exports';
+import {
+  addLogEntry,
+  announceUnits,
+  archiveDeployment,
+  checkInUnit,
+  correctLogEntry,
+  createDeployment,
+  createTask,
+  fileSituationReport,
+  handOverShift,
+  saveMealPlan,
+} from '../support/commands';
 import { FIXTURE_PASSWORD, FIXTURE_PIN } from './fixture-credentials';
 
 /** Writes every entity type and every kind of entry. */
@@ -37,12 +40,13 @@ async function seedDeployment(context, name, nextWriter) {
     contact_phone: '+49 171 3920001',
     notes: 'Größere Pumpe nötig 🚒',
   });
-  await checkInUnit(
-    context,
-    id,
-    { org: 'Deichwacht', leaders: 0, subleaders: 0, crew: 4 },
-    { idempotencyKey: 'terminal-1' },
-  );
+  await checkInUnit(context, id, {
+    org: 'Deichwacht',
+    leaders: 0,
+    subleaders: 0,
+    crew: 4,
+    idempotency_key: 'terminal-1',
+  });
   context.ports.clock.advanceMinutes(45);
   await createTask(context, id, { title: 'Pump out the cellar', priority: 'high', unit_ids: [unit.id] });
   await saveMealPlan(context, id, { persons: 13, dishes: [{ dish_id: 'pea_stew', serving_count: 1 }] });

@@ -1,10 +1,8 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { expect, test } from 'vitest';
-import { checkInUnit } from '../../src/core/check-in/check-in-unit';
-import { createDeployment } from '../../src/core/deployments/deployment-commands';
-import { addLogEntry } from '../../src/core/logbook/entry-commands';
 import { createProfile } from '../../src/core/profiles/profile-commands';
+import { addLogEntry, checkInUnit, createDeployment } from '../support/commands';
 import { createBackupBytes, dumpTables, getChainBreak, restoreBytes } from '../support/test-backups';
 import { PIN, setUpTestLock, startLockController } from '../support/test-lock';
 import { copyDataDirectory } from './device-state';

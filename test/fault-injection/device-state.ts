@@ -1,17 +1,14 @@
+import { sql } from 'kysely';
 import { copyFileSync, cpSync } from 'node:fs';
 import path from 'node:path';
-import { sql } from 'kysely';
 import { expect } from 'vitest';
-import { archiveDeployment } from '../../src/core/archive/archive-deployment';
 import { createBackup } from '../../src/core/backup/create-backup';
-import { checkInUnit } from '../../src/core/check-in/check-in-unit';
 import { MIGRATIONS } from '../../src/core/database/migrate-database';
-import { createDeployment } from '../../src/core/deployments/deployment-commands';
 import { verifyAllChains } from '../../src/core/hash-chain/verify-chain';
 import { createLockController } from '../../src/core/lock/create-lock-controller';
 import { readActiveCredentials } from '../../src/core/lock/database-files';
-import { addLogEntry } from '../../src/core/logbook/entry-commands';
 import { createProfile } from '../../src/core/profiles/profile-commands';
+import { addLogEntry, archiveDeployment, checkInUnit, createDeployment } from '../support/commands';
 import { BACKED_UP_TABLES } from '../support/test-backups';
 import { createTemporaryDirectory, executeRawSql } from '../support/test-context';
 import {

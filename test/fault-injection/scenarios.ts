@@ -6,10 +6,10 @@ import { anonymiseDeployment } from '../../src/core/anonymisation/anonymise-depl
 import { previewRestore } from '../../src/core/backup/preview-restore';
 import { openBackup } from '../../src/core/backup/read-backup';
 import { restoreBackup } from '../../src/core/backup/restore-backup';
-import { checkInUnit } from '../../src/core/check-in/check-in-unit';
+import { createCommandExecutor } from '../../src/core/commands/execute-command';
 import { migrateDatabase, MIGRATIONS } from '../../src/core/database/migrate-database';
 import { createLockController } from '../../src/core/lock/create-lock-controller';
-import { checkOutUnits } from '../../src/core/units/checkout-commands';
+import { checkOutUnits } from '../support/commands';
 import { lowCostCryptoProvider } from '../support/low-cost-crypto';
 
 /** The PIN at index n is valid after n changes. */
@@ -51,7 +51,7 @@ export const SCENARIOS = {
   'check-in': {
     stepCount: 3,
     runStep: ({ context, seedData }, stepIndex) =>
-      checkInUnit(context, seedData.activeId, {
+      createCommandExecutor(context, seedData.activeId)('checkInUnit', {
         ...UNIT_INPUT,
         org: `Haulier${stepIndex}`,
         plate: `AW-N ${stepIndex + 1}`,

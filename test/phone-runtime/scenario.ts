@@ -1,25 +1,27 @@
 import { generatedAssets } from '../../generated/assets';
-import { announceUnits } from '../../src/core/announced-units/announcement-commands';
 import { anonymiseDeployment } from '../../src/core/anonymisation/anonymise-deployment';
-import { archiveDeployment } from '../../src/core/archive/archive-deployment';
 import { createBackup } from '../../src/core/backup/create-backup';
 import { previewRestore } from '../../src/core/backup/preview-restore';
 import { openBackup } from '../../src/core/backup/read-backup';
 import { restoreBackup } from '../../src/core/backup/restore-backup';
 import { openContext } from '../../src/core/context';
-import { createDeployment } from '../../src/core/deployments/deployment-commands';
 import { runExport } from '../../src/core/exports/run-export';
 import { verifyChain } from '../../src/core/hash-chain/verify-chain';
-import { addLogEntry } from '../../src/core/logbook/entry-commands';
 import { createProfile } from '../../src/core/profiles/profile-commands';
-import { fileSituationReport } from '../../src/core/situation-reports/file-situation-report';
-import { createTask } from '../../src/core/tasks/task-commands';
 import { createApplication } from '../../src/create-application';
 import { parseUnitList } from '../../src/domain/announced-units/parse-unit-list';
 import { formatGridReference } from '../../src/domain/location/grid-reference';
 import { decodeEebReport } from '../../src/domain/scanning/decode-eeb-report';
 import { createDeploymentExport } from '../../src/reports/deployment-exports';
 import { vectors } from '../fixtures/eeb-vectors.json';
+import {
+  addLogEntry,
+  announceUnits,
+  archiveDeployment,
+  createDeployment,
+  createTask,
+  fileSituationReport,
+} from '../support/commands';
 
 const PASSWORD = 'Hochwasser-Übung 2025';
 

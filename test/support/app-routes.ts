@@ -1,7 +1,6 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
-import { saveMealPlan } from '../../src/core/meals/save-meal-plan';
-import { createTask } from '../../src/core/tasks/task-commands';
+import { createTask, saveMealPlan } from './commands';
 
 export const ROUTE_PATTERNS = readdirSync('src/app', { recursive: true })
   .filter((filePath) => filePath.endsWith('.tsx') && !filePath.endsWith('_layout.tsx'))

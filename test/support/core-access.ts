@@ -1,7 +1,6 @@
-import { checkInUnit } from '../../src/core/check-in/check-in-unit';
 import { openKeyedConnection } from '../../src/core/database/keyed-connection';
-import { createDeployment } from '../../src/core/deployments/deployment-commands';
 import { createProfile } from '../../src/core/profiles/profile-commands';
+import { checkInUnit, createDeployment } from './commands';
 
 // Imports no test runner, so Vitest, Playwright and Jest can all use it.
 

@@ -1,6 +1,6 @@
-import { addLogEntry } from '../../src/core/logbook/entry-commands';
 import { mergeExtraEntries } from '../../src/core/merge/merge-entries';
 import { createSourceDevice, createTargetDevice } from './backup-devices';
+import { addLogEntry } from './commands';
 import { createBackupBytes, previewBytes, restoreBytes } from './test-backups';
 import { bindUnitScenario } from './unit-scenario';
 

@@ -1,5 +1,5 @@
-import { readFileSync } from 'node:fs';
 import { sql } from 'kysely';
+import { readFileSync } from 'node:fs';
 import { createBackup } from '../../src/core/backup/create-backup';
 import { previewRestore } from '../../src/core/backup/preview-restore';
 import { openBackup } from '../../src/core/backup/read-backup';
@@ -8,6 +8,7 @@ import { ENTITY_TABLES } from '../../src/core/database/entity-rows';
 import { ROW_LOOKUP_TABLES } from '../../src/core/database/lookup-tables';
 import { selectStoredEntries } from '../../src/core/hash-chain/stored-entries';
 import { verifyChain } from '../../src/core/hash-chain/verify-chain';
+import { LOG_LOOKUP_TABLES } from '../../src/core/hash-chain/write-entries';
 
 export const PASSWORD = 'Sandsäcke-4711';
 export const NEW_PASSWORD_INPUT = { password: PASSWORD, confirmation: PASSWORD };
@@ -16,8 +17,7 @@ export const NEW_PASSWORD_INPUT = { password: PASSWORD, confirmation: PASSWORD }
 const DEPLOYMENT_TABLES = [
   'log_entries',
   'log_personal_data',
-  'log_search',
-  'log_entry_entities',
+  ...LOG_LOOKUP_TABLES,
   ...ENTITY_TABLES,
   ...ROW_LOOKUP_TABLES,
 ];

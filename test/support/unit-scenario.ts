@@ -1,21 +1,28 @@
 import { verifyChain } from '../../src/core/hash-chain/verify-chain';
-import { assignUnits, releaseUnits } from '../../src/core/tasks/assignment-commands';
-import { cancelTask, completeTask } from '../../src/core/tasks/closing-commands';
-import { createTask, updateTask } from '../../src/core/tasks/task-commands';
 import { getTask, listTasks } from '../../src/core/tasks/task-queries';
-import { checkOutUnits, voidUnit } from '../../src/core/units/checkout-commands';
 import { getForceSummary } from '../../src/core/units/get-force-summary';
 import { getUnit } from '../../src/core/units/get-unit';
 import { listUnits } from '../../src/core/units/list-units';
-import { splitUnit } from '../../src/core/units/split-unit';
-import { changeUnitStatus, setRestPeriod } from '../../src/core/units/status-commands';
-import { undoChange } from '../../src/core/units/undo-change';
 import { getUnitHistory } from '../../src/core/units/unit-history-queries';
-import { updateUnit } from '../../src/core/units/update-unit';
 import { formatTime } from '../../src/domain/time/format-time';
 import { HOUR_MS, MINUTE_MS } from '../../src/domain/time/timestamp';
 import { getDeployedDurationMs, getPeriodDurationMs } from '../../src/domain/units/period-durations';
 import { getStrengthTotal } from '../../src/domain/units/strength';
+import {
+  assignUnits,
+  cancelTask,
+  changeUnitStatus,
+  checkOutUnits,
+  completeTask,
+  createTask,
+  releaseUnits,
+  setRestPeriod,
+  splitUnit,
+  undoChange,
+  updateTask,
+  updateUnit,
+  voidUnit,
+} from './commands';
 import { createTestDeployment, START_TIME } from './test-context';
 
 const UNIT_COMMANDS = {

@@ -1,14 +1,17 @@
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import {
+  addLogEntry,
+  archiveDeployment,
+  changeUnitStatus,
+  correctLogEntry,
+  createDeployment,
+  fileSituationReport,
+} from '../../../test/support/commands';
 import { createTestDeployment } from '../../../test/support/test-context';
 import { listActiveAlerts } from '../../domain/alerts/active-alerts';
 import { formatTime } from '../../domain/time/format-time';
 import { toTimestamp } from '../../domain/time/timestamp';
-import { archiveDeployment } from '../archive/archive-deployment';
-import { createDeployment } from '../deployments/deployment-commands';
-import { addLogEntry, correctLogEntry } from '../logbook/entry-commands';
 import { updateSettings } from '../settings/settings';
-import { fileSituationReport } from '../situation-reports/file-situation-report';
-import { changeUnitStatus } from '../units/status-commands';
 import { listDeadlines } from './list-deadlines';
 import { getNotificationStatus, requestNotificationPermission } from './notification-permission';
 import { getSnoozeTimes, snoozeAlert } from './snooze-alert';

@@ -1,11 +1,15 @@
 import { expect, test } from 'vitest';
+import {
+  announceUnit,
+  announceUnits,
+  cancelAnnouncements,
+  restoreAnnouncements,
+  voidUnit,
+} from '../../../test/support/commands';
 import { createTestDeployment } from '../../../test/support/test-context';
 import { verifyChain } from '../hash-chain/verify-chain';
-import { voidUnit } from '../units/checkout-commands';
 import { getForceSummary } from '../units/get-force-summary';
-import { announceUnit } from './announce-unit';
 import { countExpectedUnits, listExpectedUnits, summarizeExpectedUnits } from './announced-unit-queries';
-import { announceUnits, cancelAnnouncements, restoreAnnouncements } from './announcement-commands';
 
 const ANNOUNCEMENT = {
   org: 'FF',
@@ -84,10 +88,10 @@ test.each([
 test('a prefilled arrival keeps cleared fields empty, ignores a stale id, and can be undone', async () => {
   const { context, deploymentId, checkInTestUnit, getExpectedUnitCount, ids } =
     await createAnnouncedDeployment();
-  const unit = await checkInTestUnit({}, { announcedUnitId: ids[0], isPrefilled: true });
+  const unit = await checkInTestUnit({ announced_unit_id: ids[0], is_prefilled: true });
   expect([unit.contact_name, await getExpectedUnitCount()]).toEqual([null, 0]);
   for (const announcedUnitId of [ids[0], 'unknown']) {
-    expect((await checkInTestUnit({}, { announcedUnitId })).contact_name).toBeNull();
+    expect((await checkInTestUnit({ announced_unit_id: announcedUnitId })).contact_name).toBeNull();
   }
   await voidUnit(context, deploymentId, unit.id);
   expect(await getExpectedUnitCount()).toBe(1);

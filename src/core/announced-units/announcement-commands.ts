@@ -1,21 +1,29 @@
 import { sql } from 'kysely';
+import * as z from 'zod';
 import {
   getAnnouncedUnitName,
   type IdentifyingFields,
 } from '../../domain/announced-units/announced-unit-identity';
-import { announcementSchema, type AnnouncementInput } from '../../domain/announced-units/announcement-schema';
+import {
+  announcementSchema,
+  type Announcement,
+  type AnnouncementInput,
+} from '../../domain/announced-units/announcement-schema';
 import { enforceImportLimit } from '../../domain/announced-units/import-limits';
 import { splitIntoChunks } from '../../domain/collections';
 import type { AnnouncedUnitFields } from '../../domain/entities/unit';
+import { AppError } from '../../domain/errors/app-error';
+import { createDeferredSchema } from '../../domain/input/field-schemas';
 import { parseInput } from '../../domain/input/parse-input';
 import { joinTextParts } from '../../domain/join-text-parts';
 import { omitNullValues } from '../../domain/log/logged-fields';
-import { createTimeSlicer, type ProgressOptions } from '../../domain/progress';
+import { createTimeSlicer } from '../../domain/progress';
 import { announcementLogMessages } from '../../i18n/announcement-log-messages';
-import type { CoreContext } from '../context';
+import { type CommandScope } from '../commands/command-transaction';
+import { defineCommand } from '../commands/define-command';
 import { toAnnouncedUnit } from '../database/row-mappers';
-import { runCommand, type CommandScope } from '../database/run-command';
 import { MAX_UNITS_PER_ENTRY } from '../units/unit-entries';
+import { findKnownUnits } from './find-known-units';
 
 type EventType = keyof (typeof announcementLogMessages)['en'];
 
@@ -25,16 +33,15 @@ interface AnnouncementChange {
   values: Partial<AnnouncedUnitFields>;
 }
 
-/** Returns the ids of the changed units. */
 async function appendEntries<Item>(
   scope: CommandScope,
   type: EventType,
   items: readonly Item[],
   toChange: (item: Item) => AnnouncementChange,
-  { signal, onProgress }: ProgressOptions,
-): Promise<string[]> {
+): Promise<void> {
+  const { signal, onProgress } = scope.progress;
   const slicer = createTimeSlicer(signal);
-  const ids: string[] = [];
+  let changeCount = 0;
   for (const chunk of splitIntoChunks(items, MAX_UNITS_PER_ENTRY)) {
     const changes = chunk.map(toChange);
     await scope.appendLogEntry({
@@ -49,30 +56,47 @@ async function appendEntries<Item>(
         })),
       },
     });
-    ids.push(...changes.map(({ id }) => id));
-    onProgress?.(ids.length / items.length);
+    changeCount += changes.length;
+    onProgress?.(changeCount / items.length);
     if (slicer.isExpired()) await slicer.yieldToEventLoop();
   }
-  return ids;
 }
 
-/** Announces all of `inputs` or none, and returns their ids. Announced units count toward no strength. */
-export async function announceUnits(
-  context: CoreContext,
-  deploymentId: string,
-  inputs: readonly AnnouncementInput[],
-  progress: ProgressOptions = {},
-): Promise<string[]> {
-  enforceImportLimit('import_too_many_rows', inputs.length);
-  return runCommand(context, deploymentId, (scope) => {
-    function toChange(input: AnnouncementInput): AnnouncementChange {
-      const { org, strength, ...fields } = parseInput(announcementSchema, input);
-      const unit = { ...fields, ...strength, org_name: org, state: 'expected' as const };
-      return { id: scope.createId(), unit, values: omitNullValues(unit) };
-    }
-    return appendEntries(scope, 'units_announced', inputs, toChange, progress);
-  });
+function toNewAnnouncement(
+  scope: CommandScope,
+  { org, strength, ...fields }: Announcement,
+): AnnouncementChange {
+  const unit = { ...fields, ...strength, org_name: org, state: 'expected' as const };
+  return { id: scope.createId(), unit, values: omitNullValues(unit) };
 }
+
+const ERROR_CODE_BY_STATE = { expected: 'announced_unit_duplicate', present: 'duplicate_unit' } as const;
+
+/** Announces one typed unit. Refuses a unit that is already expected or present. */
+const announceUnit = defineCommand({
+  inputSchema: announcementSchema,
+  scope: 'deployment',
+  accessLevel: 'leader',
+  async handleCommand(scope, announcement) {
+    const { transaction, deploymentId, language } = scope;
+    const [state] = (await findKnownUnits(transaction, deploymentId, [announcement], language)).values();
+    if (state) throw new AppError(ERROR_CODE_BY_STATE[state], `Unit is already ${state}`);
+    await appendEntries(scope, 'units_announced', [announcement], (item) => toNewAnnouncement(scope, item));
+  },
+});
+
+/** Announces all of `units` or none. Announced units count toward no strength. */
+const announceUnits = defineCommand({
+  inputSchema: z.object({ units: z.array(createDeferredSchema<AnnouncementInput>()) }),
+  scope: 'deployment',
+  accessLevel: 'leader',
+  handleCommand(scope, { units }) {
+    enforceImportLimit('import_too_many_rows', units.length);
+    return appendEntries(scope, 'units_announced', units, (input) =>
+      toNewAnnouncement(scope, parseInput(announcementSchema, input)),
+    );
+  },
+});
 
 const TRANSITIONS = {
   announcements_cancelled: { oldState: 'expected', newState: 'cancelled' },
@@ -83,8 +107,7 @@ export async function changeAnnouncementStates(
   scope: CommandScope,
   type: keyof typeof TRANSITIONS,
   ids: readonly string[] | 'all',
-  progress: ProgressOptions,
-): Promise<string[]> {
+): Promise<void> {
   const { oldState, newState } = TRANSITIONS[type];
   const rows = await scope.transaction
     .selectFrom('announced_units')
@@ -95,33 +118,33 @@ export async function changeAnnouncementStates(
       query.where('id', 'in', sql<string>`(SELECT value FROM json_each(${JSON.stringify(ids)}))`),
     )
     .execute();
-  return appendEntries(
-    scope,
-    type,
-    rows,
-    (row) => ({ id: row.id, unit: toAnnouncedUnit(row), values: { state: newState } }),
-    progress,
-  );
+  return appendEntries(scope, type, rows, (row) => ({
+    id: row.id,
+    unit: toAnnouncedUnit(row),
+    values: { state: newState },
+  }));
 }
 
-/** Skips units that are no longer expected. Returns the ids for `restoreAnnouncements`. */
-export function cancelAnnouncements(
-  context: CoreContext,
-  deploymentId: string,
-  ids: readonly string[] | 'all',
-  progress: ProgressOptions = {},
-): Promise<string[]> {
-  return runCommand(context, deploymentId, (scope) =>
-    changeAnnouncementStates(scope, 'announcements_cancelled', ids, progress),
-  );
-}
+/** Skips units that are no longer expected. */
+const cancelAnnouncements = defineCommand({
+  inputSchema: z.object({ announced_unit_ids: z.union([z.array(z.string()), z.literal('all')]) }),
+  scope: 'deployment',
+  accessLevel: 'leader',
+  handleCommand: (scope, { announced_unit_ids }) =>
+    changeAnnouncementStates(scope, 'announcements_cancelled', announced_unit_ids),
+});
 
-export function restoreAnnouncements(
-  context: CoreContext,
-  deploymentId: string,
-  ids: readonly string[],
-): Promise<string[]> {
-  return runCommand(context, deploymentId, (scope) =>
-    changeAnnouncementStates(scope, 'announcements_restored', ids, {}),
-  );
-}
+const restoreAnnouncements = defineCommand({
+  inputSchema: z.object({ announced_unit_ids: z.array(z.string()) }),
+  scope: 'deployment',
+  accessLevel: 'leader',
+  handleCommand: (scope, { announced_unit_ids }) =>
+    changeAnnouncementStates(scope, 'announcements_restored', announced_unit_ids),
+});
+
+export const ANNOUNCEMENT_COMMANDS = {
+  announceUnit,
+  announceUnits,
+  cancelAnnouncements,
+  restoreAnnouncements,
+};

@@ -5,7 +5,7 @@ import {
 } from '../../domain/announced-units/announced-unit-identity';
 import { listEquivalentKeys } from '../../domain/check-in/callsign-designators';
 import type { AnnouncedUnit } from '../../domain/entities/unit';
-import type { CommandScope } from '../database/run-command';
+import type { CommandScope } from '../commands/command-transaction';
 import { listOrganizations } from '../organizations/organization-queries';
 import { findAnnouncedUnit, listExpectedUnits } from './announced-unit-queries';
 

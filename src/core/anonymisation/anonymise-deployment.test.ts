@@ -2,6 +2,20 @@ import { createDecipheriv } from 'node:crypto';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { expect, test } from 'vitest';
+import {
+  addLogEntry,
+  announceUnits,
+  archiveDeployment,
+  cancelTask,
+  correctLogEntry,
+  createTask,
+  fileSituationReport,
+  handOverShift,
+  saveMealPlan,
+  updateDeployment,
+  updateUnit,
+  voidUnit,
+} from '../../../test/support/commands';
 import { exportLog } from '../../../test/support/export-files';
 import {
   createTestDeployment,
@@ -11,22 +25,11 @@ import {
 } from '../../../test/support/test-context';
 import { verifyLogFile } from '../../reports/json/verify-log-file';
 import { listActivityRecords } from '../activity/activity-records';
-import { announceUnits } from '../announced-units/announcement-commands';
-import { archiveDeployment } from '../archive/archive-deployment';
-import { updateDeployment } from '../deployments/deployment-commands';
 import { getDeployment } from '../deployments/deployment-queries';
 import { saveDraft } from '../drafts/drafts';
-import { handOverShift } from '../handover/hand-over';
 import { verifyChain } from '../hash-chain/verify-chain';
-import { addLogEntry, correctLogEntry } from '../logbook/entry-commands';
-import { saveMealPlan } from '../meals/save-meal-plan';
 import { createProfile } from '../profiles/profile-commands';
-import { fileSituationReport } from '../situation-reports/file-situation-report';
-import { cancelTask } from '../tasks/closing-commands';
-import { createTask } from '../tasks/task-commands';
-import { voidUnit } from '../units/checkout-commands';
 import { getUnit } from '../units/get-unit';
-import { updateUnit } from '../units/update-unit';
 import { anonymiseDeployment } from './anonymise-deployment';
 import { runPendingVacuum } from './pending-vacuum';
 import { countTerms, previewAnonymisation } from './preview-anonymisation';

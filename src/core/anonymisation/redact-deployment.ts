@@ -7,7 +7,7 @@ import { toSqlValue } from '../database/row-mappers';
 import type { DatabaseTransaction } from '../database/schema';
 import { updateRows } from '../database/update-rows';
 import { readRowPages } from '../hash-chain/compare-rows';
-import { parseJsonColumn } from '../hash-chain/json-columns';
+import { parseEvent, parseJsonColumn } from '../hash-chain/json-columns';
 import { redactContent, redactFieldValue } from '../hash-chain/redaction';
 import { scanEntries } from '../hash-chain/scan-entries';
 import type { PartialEntry } from '../hash-chain/stored-entries';
@@ -32,9 +32,10 @@ function includeFlaggedNames(
 ): WordHider {
   if (entry.flagged_names === null) return hideWords;
   const flaggedNames = createTermMatcher([parseJsonColumn(entry.flagged_names)].flat().map(String));
+  const hasChanges = Boolean(parseEvent(entry.event)?.changes.length);
   return (text) => {
     // An event's values must stay equal to the rows, which are redacted by the terms alone.
-    if (entry.event !== null && text !== entry.text) return hideWords(text);
+    if (hasChanges && text !== entry.text) return hideWords(text);
     const wordsWithoutFlaggedNames = flaggedNames.hideWords(text).match(WORD_PATTERN) ?? [];
     let wordIndex = 0;
     return hideWords(text).replace(WORD_PATTERN, (word) =>

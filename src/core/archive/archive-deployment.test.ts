@@ -1,12 +1,10 @@
 import { expect, test } from 'vitest';
+import { archiveDeployment, checkOutUnits, createTask, voidUnit } from '../../../test/support/commands';
 import { createTestDeployment } from '../../../test/support/test-context';
 import { getDeployment } from '../deployments/deployment-queries';
 import { verifyChain } from '../hash-chain/verify-chain';
-import { createTask } from '../tasks/task-commands';
 import { listTasks } from '../tasks/task-queries';
-import { checkOutUnits, voidUnit } from '../units/checkout-commands';
 import { getUnit } from '../units/get-unit';
-import { archiveDeployment } from './archive-deployment';
 
 test('archiving closes units and tasks at the end time, and the last hash is the master hash @req:sealed-archive', async () => {
   const { context, deploymentId, clock, checkInTestUnit } = await createTestDeployment();

@@ -1,17 +1,14 @@
-import { archiveSchema, type ArchiveInput } from '../../domain/archive/archive-schemas';
+import { archiveSchema } from '../../domain/archive/archive-schemas';
 import { splitIntoChunks } from '../../domain/collections';
-import type { Deployment } from '../../domain/entities/deployment';
 import type { Unit } from '../../domain/entities/unit';
-import { parseInput } from '../../domain/input/parse-input';
 import { joinTextParts } from '../../domain/join-text-parts';
 import { ARCHIVE_EVENT_TYPE, type EntityChange } from '../../domain/log/log-entry';
 import { createTimeSlicer } from '../../domain/progress';
 import { formatDateTime } from '../../domain/time/format-time';
 import type { Timestamp } from '../../domain/time/timestamp';
 import { archiveLogMessages } from '../../i18n/archive-log-messages';
-import type { CoreContext } from '../context';
-import { runCommand, type CommandScope } from '../database/run-command';
-import { getDeployment } from '../deployments/deployment-queries';
+import { type CommandScope } from '../commands/command-transaction';
+import { defineCommand } from '../commands/define-command';
 import { appendTaskClosingEntry } from '../tasks/closing-commands';
 import { listTasks } from '../tasks/task-queries';
 import { appendCheckoutEntries } from '../units/checkout-commands';
@@ -43,21 +40,19 @@ async function checkOutPresentUnits(scope: CommandScope, occurredAt: Timestamp):
 }
 
 /** Closes the open tasks and checks out the present units at the end time, then seals the log. */
-export function archiveDeployment(
-  context: CoreContext,
-  deploymentId: string,
-  input: ArchiveInput = {},
-): Promise<Deployment> {
-  return runCommand(context, deploymentId, async (scope, deployment) => {
+export const archiveDeployment = defineCommand({
+  inputSchema: archiveSchema,
+  scope: 'deployment',
+  accessLevel: 'leader',
+  async handleCommand(scope, { ended_at }, deployment) {
     const messages = archiveLogMessages[scope.language];
-    const { ended_at } = parseInput(archiveSchema, input);
     const endedAt = await resolveEndTime(scope.transaction, deployment, ended_at, scope.now);
     const taskCount = await closeOpenTasks(scope, endedAt);
     const units = await checkOutPresentUnits(scope, endedAt);
     const changes: EntityChange[] = [
       {
         entity_type: 'deployment',
-        entity_id: deploymentId,
+        entity_id: scope.deploymentId,
         field_values: { status: 'archived', ended_at: endedAt },
       },
       // Empty changes name the units that archiving checked out, for `createSuccessorDeployment`.
@@ -72,6 +67,5 @@ export function archiveDeployment(
       ]),
       event: { type: ARCHIVE_EVENT_TYPE, changes },
     });
-    return getDeployment(scope.transaction, deploymentId);
-  });
-}
+  },
+});

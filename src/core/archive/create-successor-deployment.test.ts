@@ -1,14 +1,16 @@
 import { expect, test } from 'vitest';
+import {
+  archiveDeployment,
+  checkOutUnits,
+  createSuccessorDeployment,
+  createTask,
+  setRestPeriod,
+} from '../../../test/support/commands';
 import { readForceTotals } from '../../../test/support/export-files';
 import { createTestDeployment } from '../../../test/support/test-context';
 import { anonymiseDeployment } from '../anonymisation/anonymise-deployment';
 import { verifyChain } from '../hash-chain/verify-chain';
-import { createTask } from '../tasks/task-commands';
-import { checkOutUnits } from '../units/checkout-commands';
 import { listUnits } from '../units/list-units';
-import { setRestPeriod } from '../units/status-commands';
-import { archiveDeployment } from './archive-deployment';
-import { createSuccessorDeployment } from './create-successor-deployment';
 
 /** Two units of 9 persons for two hours; the second leaves just before archiving. The clock is one hour later. */
 async function createArchive() {

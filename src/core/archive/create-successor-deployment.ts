@@ -1,28 +1,35 @@
-import { successorSchema, type SuccessorInput } from '../../domain/archive/archive-schemas';
+import { successorSchema } from '../../domain/archive/archive-schemas';
 import { buildContinuedUnit } from '../../domain/archive/continued-unit';
 import { splitIntoChunks } from '../../domain/collections';
-import type { Deployment } from '../../domain/entities/deployment';
+import { requireConfirmation } from '../../domain/commands/confirmations';
 import type { Unit } from '../../domain/entities/unit';
 import { AppError } from '../../domain/errors/app-error';
-import { parseInput } from '../../domain/input/parse-input';
 import { joinTextParts } from '../../domain/join-text-parts';
 import { omitNullValues } from '../../domain/log/logged-fields';
 import { resolveEventTime } from '../../domain/time/event-time';
-import { getLaterTimestamp, type Timestamp } from '../../domain/time/timestamp';
+import { getLaterTimestamp, HOUR_MS, type Timestamp } from '../../domain/time/timestamp';
 import { assertNotBefore } from '../../domain/units/change-times';
 import { formatStrength } from '../../domain/units/strength';
 import { formatVehicles, getUnitLabel } from '../../domain/units/unit-labels';
 import { archiveLogMessages } from '../../i18n/archive-log-messages';
 import { checkInLogMessages } from '../../i18n/check-in-log-messages';
 import { statusMessages } from '../../i18n/status-messages';
-import type { CoreContext } from '../context';
-import { runCreationCommand, type CommandScope } from '../database/run-command';
+import { type CommandScope } from '../commands/command-transaction';
+import { defineCommand } from '../commands/define-command';
 import { appendCreationEntry } from '../deployments/deployment-commands';
 import { getDeployment } from '../deployments/deployment-queries';
 import { copyOrganizationAliases } from '../transfer/organization-aliases';
 import { MAX_UNITS_PER_ENTRY } from '../units/unit-entries';
 import { getUnitHistories } from '../units/unit-history-queries';
 import { listContinuableUnits } from './successor-queries';
+
+/** Up to this gap after the predecessor's end, its units' stays continue without a question. */
+const MAX_UNCONFIRMED_GAP_MS = HOUR_MS;
+
+function resolveContinuationTime(scope: CommandScope, ended_at: Timestamp): Timestamp {
+  if (Date.parse(scope.now) - Date.parse(ended_at) <= MAX_UNCONFIRMED_GAP_MS) return ended_at;
+  return requireConfirmation(scope, 'successor_gap', { ended_at }) === 'start_now' ? scope.now : ended_at;
+}
 
 async function appendContinuationEntry(
   scope: CommandScope,
@@ -58,22 +65,26 @@ async function appendContinuationEntry(
   });
 }
 
-/** Opens and selects a deployment that cites the master hash of the archived `predecessorId`, which stays unchanged. */
-export function createSuccessorDeployment(
-  context: CoreContext,
-  predecessorId: string,
-  input: SuccessorInput,
-): Promise<Deployment> {
-  return runCreationCommand(context, context.ports.cryptoProvider.createUuid(), async (scope) => {
+/** Opens and selects a deployment that cites the master hash of the archived predecessor, which stays unchanged. */
+export const createSuccessorDeployment = defineCommand({
+  inputSchema: successorSchema,
+  scope: 'device',
+  accessLevel: 'leader',
+  async handleCommand(
+    { openCreationScope },
+    { predecessor_id: predecessorId, name, includes_units, started_at },
+  ) {
+    const scope = await openCreationScope();
     const { transaction, now } = scope;
-    const { name, includes_units, started_at } = parseInput(successorSchema, input);
     const predecessor = await getDeployment(transaction, predecessorId);
     const { ended_at, master_hash } = predecessor;
     if (!ended_at || !master_hash) {
       throw new AppError('deployment_not_archived', `predecessorId=${predecessorId} has no master_hash`);
     }
     const occurredAt =
-      started_at || !includes_units ? resolveEventTime(started_at, now, 'started_at') : ended_at;
+      started_at || !includes_units
+        ? resolveEventTime(started_at, now, 'started_at')
+        : resolveContinuationTime(scope, ended_at);
     assertNotBefore(
       { occurredAt, now },
       { time: ended_at, code: 'start_before_predecessor_end' },
@@ -83,12 +94,15 @@ export function createSuccessorDeployment(
 
     const messages = archiveLogMessages[scope.language];
     await appendCreationEntry(scope, { ...predecessor, name, started_at: startedAt }, predecessor);
-    await scope.appendLogEntry({ subject: messages.successor, text: messages.predecessorHash(master_hash) });
+    await scope.appendLogEntry({
+      subject: messages.successor,
+      text: messages.predecessorHash(master_hash),
+      event: { type: 'predecessor_cited', changes: [] },
+    });
     await copyOrganizationAliases(transaction, predecessorId, scope.deploymentId);
     const units = includes_units ? await listContinuableUnits(transaction, predecessorId) : [];
     for (const chunk of splitIntoChunks(units, MAX_UNITS_PER_ENTRY)) {
       await appendContinuationEntry(scope, predecessorId, chunk, startedAt);
     }
-    return getDeployment(transaction, scope.deploymentId);
-  });
-}
+  },
+});

@@ -1,5 +1,6 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { createSourceDevice, createTargetDevice } from '../../../test/support/backup-devices';
+import { addLogEntry, archiveDeployment, createDeployment } from '../../../test/support/commands';
 import {
   BACKED_UP_TABLES,
   createBackupBytes,
@@ -11,11 +12,8 @@ import {
 } from '../../../test/support/test-backups';
 import { listActivityRecords } from '../activity/activity-records';
 import { anonymiseDeployment } from '../anonymisation/anonymise-deployment';
-import { archiveDeployment } from '../archive/archive-deployment';
 import { openContext } from '../context';
-import { createDeployment } from '../deployments/deployment-commands';
 import { getSelectedDeployment } from '../deployments/deployment-queries';
-import { addLogEntry } from '../logbook/entry-commands';
 import { createProfile } from '../profiles/profile-commands';
 import { listProfiles } from '../profiles/profile-queries';
 import { getSettings, updateSettings } from '../settings/settings';

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { createSourceDevice, createTargetDevice } from '../../../test/support/backup-devices';
+import { changeUnitStatus } from '../../../test/support/commands';
 import {
   createBackupBytes,
   dumpTables,
@@ -8,7 +9,6 @@ import {
 } from '../../../test/support/test-backups';
 import { executeRawSql } from '../../../test/support/test-context';
 import { listActivityRecords } from '../activity/activity-records';
-import { changeUnitStatus } from '../units/status-commands';
 
 const ALTER_TEXT = "UPDATE log_entries SET text = 'Altered' WHERE seq = 2";
 const REMOVE_LAST_ENTRIES = 'DELETE FROM log_entries WHERE seq > 2';

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
+import { announceUnits } from '../../../test/support/commands';
 import { createUnitScenario } from '../../../test/support/unit-scenario';
 import { countExpectedUnits } from '../announced-units/announced-unit-queries';
-import { announceUnits } from '../announced-units/announcement-commands';
 import { findKnownUnits } from '../announced-units/find-known-units';
 import { listLogEntries } from '../logbook/entry-queries';
 import { findDuplicateUnit } from './find-duplicate-unit';

@@ -1,7 +1,6 @@
 import { fillFromAnnouncement } from '../../domain/announced-units/fill-from-announcement';
-import { checkInSchema, type CheckInInput } from '../../domain/check-in/check-in-schema';
+import { checkInCommandSchema, type CheckIn } from '../../domain/check-in/check-in-schema';
 import type { Unit } from '../../domain/entities/unit';
-import { parseInput } from '../../domain/input/parse-input';
 import { joinTextParts } from '../../domain/join-text-parts';
 import type { EntityChange } from '../../domain/log/log-entry';
 import { omitNullValues } from '../../domain/log/logged-fields';
@@ -10,27 +9,14 @@ import { formatStrength } from '../../domain/units/strength';
 import { formatVehicles, getUnitLabel } from '../../domain/units/unit-labels';
 import { checkInLogMessages } from '../../i18n/check-in-log-messages';
 import { findAnnouncement } from '../announced-units/find-announcement';
-import type { CoreContext } from '../context';
+import { type CommandScope } from '../commands/command-transaction';
+import { defineCommand } from '../commands/define-command';
 import { toUnit } from '../database/row-mappers';
-import { runCommand, type CommandScope } from '../database/run-command';
 import type { DatabaseReader } from '../database/schema';
 import { assertAfterPreviousStay } from '../units/adjacent-stays';
 import { getUnit } from '../units/get-unit';
 import { createDuplicateError, findDuplicateUnit } from './find-duplicate-unit';
 import { resolveUnitDetails } from './resolve-unit-details';
-
-/** Where a check-in comes from; not user input. */
-export interface CheckInOptions {
-  /** A repeated key returns the first check-in's unit and writes nothing. */
-  idempotencyKey?: string;
-  previousUnitId?: string;
-  /** Marked as arrived in the same entry. Without it, an announced unit is found by plate or callsign. */
-  announcedUnitId?: string;
-  /** The form showed all fields of that announced unit, so the empty ones are not filled from it. */
-  isPrefilled?: boolean;
-  /** Identifies the scanned registration sheet. */
-  sheetKey?: string;
-}
 
 export async function findUnitByIdempotencyKey(
   reader: DatabaseReader,
@@ -56,35 +42,29 @@ export async function getNextUnitNumber({ transaction, deploymentId }: CommandSc
 }
 
 /** `checkInUnit` inside another command. */
-export async function appendCheckInEntry(
-  scope: CommandScope,
-  input: CheckInInput,
-  options: CheckInOptions,
-): Promise<Unit> {
-  const { occurred_at, confirm_duplicate, station_name, ...details } = parseInput(checkInSchema, input);
+export async function appendCheckInEntry(scope: CommandScope, input: CheckIn): Promise<Unit> {
+  const { idempotency_key, previous_unit_id, announced_unit_id, is_prefilled, sheet_key, ...checkIn } = input;
+  const { occurred_at, confirm_duplicate, station_name, ...details } = checkIn;
   const { transaction, deploymentId } = scope;
   const earlierUnit =
-    options.idempotencyKey &&
-    (await findUnitByIdempotencyKey(transaction, deploymentId, options.idempotencyKey));
+    idempotency_key && (await findUnitByIdempotencyKey(transaction, deploymentId, idempotency_key));
   if (earlierUnit) return earlierUnit;
 
   const unitId = scope.createId();
   const arrivedAt = resolveEventTime(occurred_at, scope.now);
-  await assertAfterPreviousStay(scope, options.previousUnitId ?? null, arrivedAt);
+  await assertAfterPreviousStay(scope, previous_unit_id, arrivedAt);
   const detailFields = await resolveUnitDetails(scope, details);
-  const announcement = await findAnnouncement(scope, detailFields, options.announcedUnitId);
+  const announcement = await findAnnouncement(scope, detailFields, announced_unit_id ?? undefined);
   const fields = {
-    ...(announcement && !options.isPrefilled
-      ? fillFromAnnouncement(detailFields, announcement)
-      : detailFields),
+    ...(announcement && !is_prefilled ? fillFromAnnouncement(detailFields, announcement) : detailFields),
     unit_number: await getNextUnitNumber(scope),
     status: 'resting' as const,
     status_since: arrivedAt,
     strength_since: arrivedAt,
     checked_in_at: arrivedAt,
-    idempotency_key: options.idempotencyKey ?? null,
-    sheet_key: options.sheetKey ?? null,
-    previous_unit_id: options.previousUnitId ?? null,
+    idempotency_key,
+    sheet_key: sheet_key ?? null,
+    previous_unit_id,
   };
   const duplicateUnit = await findDuplicateUnit(transaction, {
     ...fields,
@@ -123,11 +103,9 @@ export async function appendCheckInEntry(
 }
 
 /** The one check-in path of the form, the terminal, the scanner and the import. Throws `duplicate_unit` unless confirmed. */
-export function checkInUnit(
-  context: CoreContext,
-  deploymentId: string,
-  input: CheckInInput,
-  options: CheckInOptions = {},
-): Promise<Unit> {
-  return runCommand(context, deploymentId, (scope) => appendCheckInEntry(scope, input, options));
-}
+export const checkInUnit = defineCommand({
+  inputSchema: checkInCommandSchema,
+  scope: 'deployment',
+  accessLevel: 'terminal',
+  handleCommand: appendCheckInEntry,
+});

@@ -1,11 +1,13 @@
 import { expect, test } from 'vitest';
+import {
+  announceUnits,
+  archiveDeployment,
+  checkInUnit,
+  createDeployment,
+  voidUnit,
+} from '../../../test/support/commands';
 import { createTestDeployment } from '../../../test/support/test-context';
-import { announceUnits } from '../announced-units/announcement-commands';
 import { anonymiseDeployment } from '../anonymisation/anonymise-deployment';
-import { archiveDeployment } from '../archive/archive-deployment';
-import { createDeployment } from '../deployments/deployment-commands';
-import { voidUnit } from '../units/checkout-commands';
-import { checkInUnit } from './check-in-unit';
 import { listTerminalSuggestions, searchUnitSuggestions } from './list-unit-suggestions';
 
 const PERSONAL_VALUES = { contact_name: 'Mara Test', contact_phone: '0171 3920012', notes: 'Allergy' };

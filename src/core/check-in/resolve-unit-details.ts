@@ -1,7 +1,7 @@
 import { listVehicles, type UnitDetails } from '../../domain/check-in/check-in-schema';
 import type { UnitFields } from '../../domain/entities/unit';
 import { mergeHomeStations } from '../../domain/organizations/merge-home-stations';
-import type { CommandScope } from '../database/run-command';
+import type { CommandScope } from '../commands/command-transaction';
 import { resolveOrganization } from '../organizations/resolve-organization';
 
 export type UnitDetailFields = Pick<

@@ -1,8 +1,7 @@
 import { expect, test } from 'vitest';
+import { changeUnitStatus, checkOutUnits, setRestPeriod } from '../../../test/support/commands';
 import { createTestDeployment } from '../../../test/support/test-context';
 import { formatStrength } from '../../domain/units/strength';
-import { checkOutUnits } from '../units/checkout-commands';
-import { changeUnitStatus, setRestPeriod } from '../units/status-commands';
 import { getDashboard } from './get-dashboard';
 
 const WARNING_MINUTES = 240;

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { runInCommandScope } from '../../../test/support/commands';
 import {
   createTestDeployment,
   createTestPorts,
@@ -12,7 +13,6 @@ import { getChainHead } from '../hash-chain/stored-entries';
 import { insertRows } from './insert-rows';
 import { migrateDatabase, MIGRATIONS } from './migrate-database';
 import { runWithLargePageCache } from './page-cache';
-import { runCommand } from './run-command';
 import { updateRows } from './update-rows';
 
 test.each(['log_entries', 'log_personal_data'])(
@@ -27,7 +27,7 @@ test.each(['log_entries', 'log_personal_data'])(
     ];
     for (const buildQuery of queryBuilders) {
       await expect(
-        runCommand(context, deploymentId, ({ transaction }) => buildQuery(transaction).execute()),
+        runInCommandScope(context, deploymentId, ({ transaction }) => buildQuery(transaction).execute()),
       ).rejects.toMatchObject({ code: 'log_immutable' });
     }
   },
@@ -38,8 +38,8 @@ test('a failed command leaves no entry, checkpoint or change event', async () =>
   const changeEvents = [];
   context.changes.subscribe((tables) => changeEvents.push(tables));
 
-  const command = runCommand(context, deploymentId, async (scope) => {
-    await scope.appendLogEntry({ subject: 'First', text: '' });
+  const command = runInCommandScope(context, deploymentId, async (scope) => {
+    await scope.appendLogEntry({ subject: 'First', text: '', event: { type: 'entry_added', changes: [] } });
     throw new Error('handler failed');
   });
 

@@ -1,10 +1,12 @@
 import { sql, type Kysely } from 'kysely';
 import { AppError } from '../../domain/errors/app-error';
+import { reindexDatabase } from '../hash-chain/rebuild-rows';
 import { CREATE_TABLES } from './migrations/001-create-tables';
+import { ADD_DISPATCH_AND_RELATIONS } from './migrations/002-add-dispatch-and-relations';
 import type { DatabaseSchema } from './schema';
 
 /** The statements at index n upgrade `user_version` n to n + 1. A released migration never changes. */
-export const MIGRATIONS: readonly (readonly string[])[] = [CREATE_TABLES];
+export const MIGRATIONS: readonly (readonly string[])[] = [CREATE_TABLES, ADD_DISPATCH_AND_RELATIONS];
 
 /** `kysely/migration` is not used because its dynamic import does not compile to Hermes bytecode. */
 export async function migrateDatabase(
@@ -25,6 +27,8 @@ export async function migrateDatabase(
       for (const statement of [...statements, `PRAGMA user_version = ${index + 1}`]) {
         await sql.raw(statement).execute(transaction);
       }
+      // A release can derive the lookup tables differently, and its code needs the last schema.
+      if (index === migrations.length - 1) await reindexDatabase(transaction);
     });
   }
 }

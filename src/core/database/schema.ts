@@ -47,7 +47,7 @@ export interface DeploymentStateRow {
   deployment_id: string;
   /** Set while the deployment is read-only because it was sent to another device. */
   transferred_at: Timestamp | null;
-  /** A `LogEntryDraft` as JSON, which `runCommand` appends before the next command's entries. */
+  /** A `LogEntryDraft` as JSON, which is appended before the next command's entries. */
   pending_entry: string | null;
   /** The result of the last verification. */
   verified_at: Timestamp | null;
@@ -77,6 +77,8 @@ export interface DatabaseSchema {
   // Lookup tables, derived from the tables above and reported as changed with them.
   log_search: EntryKey & { search_text: string };
   log_entry_entities: EntryKey & { entity_id: string };
+  /** `target` is an event's `command_id`, its `resolves_seq` in decimal, or the hash of its `origin`. */
+  log_relations: EntryKey & { relation_type: 'command_id' | 'resolves_seq' | 'origin'; target: string };
   unit_keys: { deployment_id: string; key: string; unit_id: string };
   unit_search: { deployment_id: string; unit_id: string; search_text: string };
   announced_unit_search: { deployment_id: string; announced_unit_id: string; search_text: string };

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { createDeployment, updateDeployment } from '../../../test/support/commands';
 import {
   createTestDeployment,
   createTestPorts,
@@ -7,7 +8,7 @@ import {
 } from '../../../test/support/test-context';
 import { createDeploymentFormValues, toDeploymentInput } from '../../domain/deployments/deployment-form';
 import { verifyChain } from '../hash-chain/verify-chain';
-import { createDeployment, selectDeployment, updateDeployment } from './deployment-commands';
+import { selectDeployment } from './deployment-commands';
 import { getDeployment } from './deployment-queries';
 import { getDeploymentSelection, listDeploymentOverviews } from './get-selection';
 

@@ -1,5 +1,6 @@
 import { deploymentSchema, type DeploymentInput } from '../../domain/deployments/deployment-schema';
 import type { Deployment, DeploymentFields } from '../../domain/entities/deployment';
+import { createDeferredSchema } from '../../domain/input/field-schemas';
 import { parseInput } from '../../domain/input/parse-input';
 import { joinTextParts } from '../../domain/join-text-parts';
 import type { Language } from '../../domain/language';
@@ -7,10 +8,11 @@ import { formatValueChange } from '../../domain/log/log-text';
 import { omitNullValues, pickChangedValues } from '../../domain/log/logged-fields';
 import { formatDateTime } from '../../domain/time/format-time';
 import { deploymentLogMessages } from '../../i18n/deployment-log-messages';
+import { type CommandScope } from '../commands/command-transaction';
+import { defineCommand } from '../commands/define-command';
 import type { CoreContext } from '../context';
-import { runCommand, runCreationCommand, type CommandScope } from '../database/run-command';
 import { saveDeviceValue } from '../device-values/save-device-value';
-import { getDeployment, selectedDeploymentIdValue } from './deployment-queries';
+import { selectedDeploymentIdValue } from './deployment-queries';
 
 type EditableField = keyof DeploymentInput;
 
@@ -56,20 +58,20 @@ export async function appendCreationEntry(
   scope.markChanged('device_values');
 }
 
-export function createDeployment(context: CoreContext, input: DeploymentInput): Promise<Deployment> {
-  return runCreationCommand(context, context.ports.cryptoProvider.createUuid(), async (scope) => {
-    await appendCreationEntry(scope, input);
-    return getDeployment(scope.transaction, scope.deploymentId);
-  });
-}
+export const createDeployment = defineCommand({
+  inputSchema: deploymentSchema,
+  scope: 'device',
+  accessLevel: 'leader',
+  handleCommand: async ({ openCreationScope }, input) =>
+    appendCreationEntry(await openCreationScope(), input),
+});
 
 /** Logs each changed field as old → new. A field that `input` omits keeps its value. */
-export function updateDeployment(
-  context: CoreContext,
-  deploymentId: string,
-  input: Partial<DeploymentInput>,
-): Promise<void> {
-  return runCommand(context, deploymentId, async ({ appendLogEntry, language }, deployment) => {
+export const updateDeployment = defineCommand({
+  inputSchema: createDeferredSchema<Partial<DeploymentInput>>(),
+  scope: 'deployment',
+  accessLevel: 'leader',
+  async handleCommand({ appendLogEntry, deploymentId, language }, input, deployment) {
     const messages = deploymentLogMessages[language];
     const { started_at = deployment.started_at, ...values } = parseInput(deploymentSchema, {
       ...deployment,
@@ -97,8 +99,8 @@ export function updateDeployment(
         changes: [{ entity_type: 'deployment', entity_id: deploymentId, field_values: changedValues }],
       },
     });
-  });
-}
+  },
+});
 
 export function selectDeployment(context: CoreContext, deploymentId: string): Promise<void> {
   return saveDeviceValue(context, selectedDeploymentIdValue, deploymentId);

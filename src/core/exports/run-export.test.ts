@@ -1,6 +1,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { expect, test } from 'vitest';
+import { correctLogEntry } from '../../../test/support/commands';
 import { exportFile, readCsvRows } from '../../../test/support/export-files';
 import {
   createTestDeployment,
@@ -9,7 +10,6 @@ import {
   TEST_CREDENTIALS,
 } from '../../../test/support/test-context';
 import { verifyChain } from '../hash-chain/verify-chain';
-import { correctLogEntry } from '../logbook/entry-commands';
 
 test.each([
   ['log_entries_by_id', 'intact'],

@@ -1,16 +1,14 @@
 import { expect, test } from 'vitest';
+import { archiveDeployment, createDeployment, handOverShift } from '../../../test/support/commands';
 import {
   createTestDeployment,
   createTestPorts,
   executeRawSql,
   openTestContext,
 } from '../../../test/support/test-context';
-import { archiveDeployment } from '../archive/archive-deployment';
-import { createDeployment } from '../deployments/deployment-commands';
 import { listLogEntries } from '../logbook/entry-queries';
 import { createProfile } from '../profiles/profile-commands';
 import { getActiveWriter } from '../profiles/profile-queries';
-import { handOverShift } from './hand-over';
 
 const NEXT_WRITER = { name: 'Kim Sample', role: 'Night shift' };
 
@@ -23,7 +21,7 @@ test('@req:handover names both writers and the head hash, once for a double tap'
   const nextWriter = await createProfile(context, NEXT_WRITER);
   expect(
     await Promise.all([handOverShift(context, nextWriter.id), handOverShift(context, nextWriter.id)]),
-  ).toEqual([true, false]);
+  ).toMatchObject([{ seqs: [2] }, { seqs: [] }]);
 
   const [handover, firstEntry] = (await listLogEntries(context.database, deploymentId)).items;
   expect(handover).toMatchObject({
@@ -65,6 +63,6 @@ test('without a deployment it only switches the writer', async () => {
   const context = await openTestContext(createTestPorts().ports);
   await createProfile(context, { name: 'Alex Example' });
   const nextWriter = await createProfile(context, NEXT_WRITER);
-  expect(await handOverShift(context, nextWriter.id)).toBe(false);
+  expect(await handOverShift(context, nextWriter.id)).toMatchObject({ seqs: [] });
   expect(await getActiveWriter(context.database)).toEqual(nextWriter);
 });

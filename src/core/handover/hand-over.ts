@@ -1,11 +1,12 @@
+import * as z from 'zod';
 import { AppError } from '../../domain/errors/app-error';
 import { joinTextParts } from '../../domain/join-text-parts';
 import type { WriterProfile } from '../../domain/profiles/writer-profile';
 import { entryMessages } from '../../i18n/entry-messages';
 import { formatNameAndRole } from '../../i18n/format-entry';
 import { handoverMessages } from '../../i18n/handover-messages';
-import type { CoreContext } from '../context';
-import { runDeviceCommand, type CommandScope } from '../database/run-command';
+import { type CommandScope } from '../commands/command-transaction';
+import { defineCommand } from '../commands/define-command';
 import { listWritableDeployments } from '../deployments/list-writable-deployments';
 import { getChainHead } from '../hash-chain/stored-entries';
 import { activeWriterIdValue, findProfile, getActiveWriter } from '../profiles/profile-queries';
@@ -15,6 +16,7 @@ async function appendHandoverEntry(scope: CommandScope, nextWriter: WriterProfil
   const head = await getChainHead(scope.transaction, scope.deploymentId);
   await scope.appendLogEntry({
     kind: 'handover',
+    event: { type: 'shift_handed_over', changes: [] },
     subject: messages.logSubject,
     text: joinTextParts([
       messages.logText(formatNameAndRole(scope.writer), formatNameAndRole(nextWriter)),
@@ -26,20 +28,22 @@ async function appendHandoverEntry(scope: CommandScope, nextWriter: WriterProfil
 }
 
 /**
- * Makes `nextWriterId` the active writer. The writer applies to the whole device, so the previous one signs a handover
- * entry in every writable deployment. Returns whether any entry was written.
+ * Makes `writer_id` the active writer. The writer applies to the whole device, so the previous one signs a handover
+ * entry in every writable deployment.
  */
-export function handOverShift(context: CoreContext, nextWriterId: string): Promise<boolean> {
-  return runDeviceCommand(context, async ({ transaction, markChanged, openScope }) => {
+export const handOverShift = defineCommand({
+  inputSchema: z.object({ writer_id: z.string() }),
+  scope: 'device',
+  accessLevel: 'leader',
+  async handleCommand({ transaction, markChanged, openScope }, { writer_id: nextWriterId }) {
     const nextWriter = await findProfile(transaction, nextWriterId);
     if (!nextWriter) throw new AppError('not_found', `No profile with id=${nextWriterId}`);
     const previousWriter = await getActiveWriter(transaction);
-    if (previousWriter?.id === nextWriterId) return false;
+    if (previousWriter?.id === nextWriterId) return;
 
     const deployments = previousWriter ? await listWritableDeployments(transaction) : [];
     for (const { id } of deployments) await appendHandoverEntry((await openScope(id)).scope, nextWriter);
     await activeWriterIdValue.write(transaction, nextWriterId);
     markChanged('device_values');
-    return deployments.length > 0;
-  });
-}
+  },
+});

@@ -22,6 +22,8 @@ import { computeRedactableHash } from './redaction';
 import { getChainHead, type StoredEntry } from './stored-entries';
 import { indexEntries, insertEntries } from './write-entries';
 
+export type EntryAuthor = Pick<WriterProfile, 'id' | 'name' | 'role'>;
+
 export interface LogEntryDraft {
   /** Defaults to `auto`. */
   kind?: LogEntryKind;
@@ -29,7 +31,7 @@ export interface LogEntryDraft {
   subject: string;
   text: string;
   /** With the real values: personal ones are moved to `personal_data.changes`. */
-  event?: LogEvent;
+  event: LogEvent;
   /** Defaults to the time of recording. */
   occurred_at?: Timestamp;
   sender?: string | null;
@@ -39,7 +41,7 @@ export interface LogEntryDraft {
   corrects_id?: string | null;
   flagged_names?: readonly string[];
   /** Defaults to the active writer. */
-  writer?: WriterProfile;
+  writer?: EntryAuthor;
 }
 
 export interface AppendedEntry extends ChainHead {
@@ -51,7 +53,7 @@ interface AppendTarget {
   cryptoProvider: CryptoProvider;
   deploymentId: string;
   now: Timestamp;
-  writer: WriterProfile;
+  writer: EntryAuthor;
   previous: ChainHead;
 }
 
@@ -100,7 +102,8 @@ function splitPersonalValues(changes: readonly EntityChange[]): {
       ([field, value]) => PERSONAL_FIELDS.has(field) && value !== null,
     );
     if (personalValues.length === 0) return change;
-    personalChanges.push({ ...change, field_values: Object.fromEntries(personalValues) });
+    const { entity_type, entity_id } = change;
+    personalChanges.push({ entity_type, entity_id, field_values: Object.fromEntries(personalValues) });
     const placeholders = Object.fromEntries(personalValues.map(([field]) => [field, ANONYMISED_PLACEHOLDER]));
     return { ...change, field_values: { ...change.field_values, ...placeholders } };
   });
@@ -110,11 +113,11 @@ function splitPersonalValues(changes: readonly EntityChange[]): {
 function buildEntry(
   target: AppendTarget,
   draft: LogEntryDraft,
-  writer: WriterProfile,
+  writer: EntryAuthor,
   writerNumber: number,
 ): StoredEntry {
   const { computeSha256, createRandomBytes, createUuid } = target.cryptoProvider;
-  const { maskedChanges, personalChanges } = splitPersonalValues(draft.event?.changes ?? []);
+  const { maskedChanges, personalChanges } = splitPersonalValues(draft.event.changes);
   const content = {
     salt: bytesToHex(createRandomBytes(SALT_BYTE_COUNT)),
     subject: draft.subject,
@@ -122,7 +125,7 @@ function buildEntry(
     medium: draft.medium ?? null,
     control_mark: draft.control_mark ?? null,
     writer_role: writer.role,
-    event: toCanonicalJson(draft.event ? { type: draft.event.type, changes: maskedChanges } : null),
+    event: toCanonicalJson({ ...draft.event, changes: maskedChanges }),
   };
   const personalData = {
     personal_salt: bytesToHex(createRandomBytes(SALT_BYTE_COUNT)),
@@ -160,7 +163,7 @@ function normalizeDraft(draft: LogEntryDraft): LogEntryDraft {
   return JSON.parse(toCanonicalJson(JSON.parse(json)) as string);
 }
 
-/** Called by `runCommand` only. */
+/** Called by `runCommandTransaction` only. */
 export async function appendLogEntry(target: AppendTarget, rawDraft: LogEntryDraft): Promise<AppendedEntry> {
   const { transaction, deploymentId } = target;
   const draft = normalizeDraft(rawDraft);
@@ -173,8 +176,8 @@ export async function appendLogEntry(target: AppendTarget, rawDraft: LogEntryDra
   );
   await insertEntries(transaction, [entry]);
   await indexEntries(transaction, [entry]);
-  await applyChanges(transaction, deploymentId, draft.event?.changes ?? []);
-  if (draft.event?.type === ARCHIVE_EVENT_TYPE) {
+  await applyChanges(transaction, deploymentId, draft.event.changes);
+  if (draft.event.type === ARCHIVE_EVENT_TYPE) {
     await transaction
       .updateTable('deployments')
       .set({ master_hash: entry.hash })

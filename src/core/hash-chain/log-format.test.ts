@@ -1,15 +1,16 @@
 import canonicalize from 'canonicalize';
+import { hash } from 'node:crypto';
 import { expect, test } from 'vitest';
 import vectors from '../../../test/fixtures/log-format-vectors.json';
 import { createTestPorts, openTestContext } from '../../../test/support/test-context';
-import { runCreationCommand } from '../database/run-command';
 import { createProfile } from '../profiles/profile-commands';
+import { appendLogEntry } from './append-log-entry';
 import { serializeContent, serializeHeader, serializePersonalData } from './canonical-parts';
 import { EntryVerifier } from './entry-verifier';
 import { toExportedEntry, toStoredEntry } from './exported-entry';
 import { computeHashFromProofs, redactContent } from './redaction';
-import { readEntryPages } from './stored-entries';
-import { hash } from 'node:crypto';
+import { getChainHead, readEntryPages } from './stored-entries';
+import { insertEntries } from './write-entries';
 
 // The vectors were computed by a separate implementation of docs/log-format.md. Stored hashes cannot be migrated,
 // so a failure here means that the code is wrong, never the vectors.
@@ -45,14 +46,23 @@ test('appendLogEntry reproduces the version 1 vectors @req:hash-chain', async ()
   ports.cryptoProvider.createUuid = () => `00000000-0000-4000-8000-${String(++uuidCount).padStart(12, '0')}`;
   ports.cryptoProvider.createRandomBytes = (byteCount) => new Uint8Array(byteCount).fill(++saltCount);
   const context = await openTestContext(ports);
-  await createProfile(context, { name: 'Alex Example', role: 'Leader' });
+  const writer = await createProfile(context, { name: 'Alex Example', role: 'Leader' });
   const deploymentId = vectors.entries[0].header.deployment_id;
 
-  for (const { header, content, personal_data } of structuredClone(vectors.entries)) {
+  for (const entry of structuredClone(vectors.entries)) {
+    const { header, content, personal_data } = entry;
     if (personal_data.changes) content.event.changes[0].field_values.contact_name = 'Mara Test';
-    await runCreationCommand(context, deploymentId, (scope) =>
-      scope.appendLogEntry({ ...header, ...content, ...personal_data }),
-    );
+    await context.runTransaction([], async (transaction) => {
+      // Only earlier releases write an entry without an event.
+      if (!content.event) {
+        uuidCount++;
+        saltCount += 2;
+        return insertEntries(transaction, [toStoredEntry(entry)]);
+      }
+      const previous = await getChainHead(transaction, deploymentId);
+      const target = { ...ports, transaction, deploymentId, now: header.ts, writer, previous };
+      await appendLogEntry(target, { ...header, ...content, ...personal_data });
+    });
   }
 
   const { value: entries } = await readEntryPages(context.database, deploymentId).next();

@@ -14,7 +14,7 @@ import type { DatabaseSchema, DatabaseTransaction } from '../database/schema';
 import { readRowPages } from './compare-rows';
 import { createReplay, getReplayedRow, REPLAYED_COLUMNS, replayEntry, type Replay } from './replay';
 import { scanEntries } from './scan-entries';
-import { INDEXED_COLUMNS, indexEntries } from './write-entries';
+import { INDEXED_COLUMNS, indexEntries, LOG_LOOKUP_TABLES } from './write-entries';
 
 /** Rebuilds the log's lookup tables, and returns the replay of the log. */
 export async function reindexLog(
@@ -23,7 +23,7 @@ export async function reindexLog(
   options: ProgressOptions = {},
 ): Promise<Replay> {
   const replay = createReplay();
-  for (const table of ['log_search', 'log_entry_entities'] as const) {
+  for (const table of LOG_LOOKUP_TABLES) {
     await transaction.deleteFrom(table).where('deployment_id', '=', deploymentId).execute();
   }
   await scanEntries(transaction, deploymentId, options, {
@@ -45,6 +45,14 @@ export async function reindexUnits(transaction: DatabaseTransaction, deploymentI
       await indexRows(transaction, table, deploymentId, page);
       if (slicer.isExpired()) await slicer.yieldToEventLoop();
     }
+  }
+}
+
+/** Rebuilds every lookup table of every deployment. */
+export async function reindexDatabase(transaction: DatabaseTransaction): Promise<void> {
+  for (const { id } of await transaction.selectFrom('deployments').select('id').execute()) {
+    await reindexLog(transaction, id);
+    await reindexUnits(transaction, id);
   }
 }
 

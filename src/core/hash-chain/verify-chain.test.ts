@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { expect, test } from 'vitest';
+import { checkInUnit, runInCommandScope } from '../../../test/support/commands';
 import {
   createTestDeployment,
   executeRawSql,
@@ -9,8 +10,6 @@ import {
   TEST_CREDENTIALS,
 } from '../../../test/support/test-context';
 import { listActivityRecords } from '../activity/activity-records';
-import { checkInUnit } from '../check-in/check-in-unit';
-import { runCommand } from '../database/run-command';
 import { verifyAllChains, verifyChain } from './verify-chain';
 
 const SEED = 20250314;
@@ -196,9 +195,10 @@ test('no user text raises a false alarm @req:hash-chain', async () => {
         notes: text,
         confirm_duplicate: true,
       });
-      await runCommand(context, deploymentId, (scope) =>
+      await runInCommandScope(context, deploymentId, (scope) =>
         scope.appendLogEntry({
           kind: 'manual',
+          event: { type: 'entry_added', changes: [] },
           subject: text,
           text,
           sender: text,

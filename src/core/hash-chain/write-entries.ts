@@ -1,10 +1,13 @@
 import { foldText } from '../../domain/input/text';
 import { insertRows } from '../database/insert-rows';
-import type { DatabaseTransaction, LogEntryRow } from '../database/schema';
+import type { DatabaseSchema, DatabaseTransaction, LogEntryRow } from '../database/schema';
 import { parseEvent } from './json-columns';
 import type { PartialEntry, StoredEntry } from './stored-entries';
 
-/** The sources of `log_search` and `log_entry_entities`. */
+/** The lookup tables that are derived from the log's entries. */
+export const LOG_LOOKUP_TABLES = ['log_search', 'log_entry_entities', 'log_relations'] as const;
+
+/** The sources of `LOG_LOOKUP_TABLES`. */
 export const INDEXED_COLUMNS = [
   'deployment_id',
   'subject',
@@ -35,16 +38,29 @@ export async function indexEntryTexts(
   await insertRows(transaction, 'log_search', searchRows, 'IGNORE');
 }
 
-/** Writes the rows of `log_search` and `log_entry_entities`. */
+/** Writes the rows of `LOG_LOOKUP_TABLES`. */
 export async function indexEntries(
   transaction: DatabaseTransaction,
   entries: readonly IndexedEntry[],
 ): Promise<void> {
-  const entityRows = entries.flatMap(({ deployment_id, seq, event }) =>
-    (parseEvent(event)?.changes ?? []).map(({ entity_id }) => ({ deployment_id, seq, entity_id })),
-  );
+  const entityRows: DatabaseSchema['log_entry_entities'][] = [];
+  const relationRows: DatabaseSchema['log_relations'][] = [];
+  for (const entry of entries) {
+    const { deployment_id, seq } = entry;
+    const event = parseEvent(entry.event);
+    if (!event) continue;
+    for (const { entity_id } of event.changes) entityRows.push({ deployment_id, seq, entity_id });
+    const relations = [
+      ['command_id', event.command_id],
+      ['resolves_seq', event.resolves_seq],
+      ['origin', event.origin?.hash],
+    ] as const;
+    for (const [relation_type, target] of relations)
+      if (target) relationRows.push({ deployment_id, seq, relation_type, target: String(target) });
+  }
   await indexEntryTexts(transaction, entries);
   await insertRows(transaction, 'log_entry_entities', entityRows, 'IGNORE');
+  await insertRows(transaction, 'log_relations', relationRows, 'IGNORE');
 }
 
 /** Stores `entries` as they are. The caller indexes them and applies their changes. */

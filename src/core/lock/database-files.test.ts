@@ -1,9 +1,9 @@
 import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { expect, test, vi } from 'vitest';
+import { createDeployment } from '../../../test/support/commands';
 import { executeRawSql } from '../../../test/support/test-context';
 import { PIN, setUpTestLock, startLockController } from '../../../test/support/test-lock';
-import { createDeployment } from '../deployments/deployment-commands';
 import { listDeployments } from '../deployments/deployment-queries';
 import { createProfile } from '../profiles/profile-commands';
 import { readActiveCredentials } from './database-files';

@@ -1,10 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { afterEach, expect, test, vi } from 'vitest';
-import { PIN, setUpTestLock, startLockController } from '../../../test/support/test-lock';
+import { checkInUnit, createDeployment } from '../../../test/support/commands';
 import { createTestPorts } from '../../../test/support/test-context';
-import { checkInUnit } from '../check-in/check-in-unit';
-import { createDeployment } from '../deployments/deployment-commands';
+import { PIN, setUpTestLock, startLockController } from '../../../test/support/test-lock';
 import { createProfile } from '../profiles/profile-commands';
 import { readActiveCredentials } from './database-files';
 

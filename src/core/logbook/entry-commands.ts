@@ -1,50 +1,52 @@
+import * as z from 'zod';
 import { AppError } from '../../domain/errors/app-error';
-import { parseInput } from '../../domain/input/parse-input';
-import { entrySchema, type EntryInput } from '../../domain/logbook/entry-schema';
+import { entrySchema } from '../../domain/logbook/entry-schema';
 import { resolveEventTime } from '../../domain/time/event-time';
-import type { CoreContext } from '../context';
-import { runCommand, type CommandScope } from '../database/run-command';
+import { type CommandScope } from '../commands/command-transaction';
+import { defineCommand } from '../commands/define-command';
 import type { AppendedEntry } from '../hash-chain/append-log-entry';
 
 function appendTypedEntry(
   scope: CommandScope,
-  input: EntryInput,
+  values: z.output<typeof entrySchema>,
   originalId?: string,
 ): Promise<AppendedEntry> {
-  const values = parseInput(entrySchema, input);
   return scope.appendLogEntry({
     ...values,
     kind: originalId ? 'correction' : 'manual',
+    event: { type: originalId ? 'entry_corrected' : 'entry_added', changes: [] },
     corrects_id: originalId,
     occurred_at: resolveEventTime(values.occurred_at, scope.now),
   });
 }
 
-export function addLogEntry(
-  context: CoreContext,
-  deploymentId: string,
-  input: EntryInput,
-): Promise<AppendedEntry> {
-  return runCommand(context, deploymentId, (scope) => appendTypedEntry(scope, input));
-}
+const addLogEntry = defineCommand({
+  inputSchema: entrySchema,
+  scope: 'deployment',
+  accessLevel: 'desk',
+  handleCommand: (scope, values) => appendTypedEntry(scope, values),
+});
 
-/** Appends an entry that references the one at `originalSeq`. It has no event, so it changes no unit and no timer. */
-export function correctLogEntry(
-  context: CoreContext,
-  deploymentId: string,
-  originalSeq: number,
-  input: EntryInput,
-): Promise<AppendedEntry> {
-  return runCommand(context, deploymentId, async (scope) => {
+/** Appends an entry that references the one at `original_seq`. It changes no unit and no timer. */
+const correctLogEntry = defineCommand({
+  inputSchema: entrySchema.safeExtend({ original_seq: z.int() }),
+  scope: 'deployment',
+  accessLevel: 'desk',
+  async handleCommand(scope, { original_seq: originalSeq, ...input }) {
     const original = await scope.transaction
       .selectFrom('log_entries')
       .select('id')
-      .where('deployment_id', '=', deploymentId)
+      .where('deployment_id', '=', scope.deploymentId)
       .where('seq', '=', originalSeq)
       .executeTakeFirst();
     if (!original) {
-      throw new AppError('not_found', `No entry with seq=${originalSeq} in deployment_id=${deploymentId}`);
+      throw new AppError(
+        'not_found',
+        `No entry with seq=${originalSeq} in deployment_id=${scope.deploymentId}`,
+      );
     }
     return appendTypedEntry(scope, input, original.id);
-  });
-}
+  },
+});
+
+export const ENTRY_COMMANDS = { addLogEntry, correctLogEntry };

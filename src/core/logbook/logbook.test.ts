@@ -1,14 +1,17 @@
 import { describe, expect, test } from 'vitest';
+import {
+  addLogEntry,
+  archiveDeployment,
+  correctLogEntry,
+  createDeployment,
+  handOverShift,
+} from '../../../test/support/commands';
 import { createTestDeployment, START_TIME } from '../../../test/support/test-context';
 import { suggestNames } from '../../domain/logbook/flagged-names';
 import { formatBackdatingNote, formatWriter, listCorrectionNotes } from '../../i18n/format-entry';
 import { anonymiseDeployment } from '../anonymisation/anonymise-deployment';
-import { archiveDeployment } from '../archive/archive-deployment';
-import { createDeployment } from '../deployments/deployment-commands';
-import { handOverShift } from '../handover/hand-over';
 import { createProfile } from '../profiles/profile-commands';
 import { getUnit } from '../units/get-unit';
-import { addLogEntry, correctLogEntry } from './entry-commands';
 import { getLogEntry, listEntryWriters, listLogEntries } from './entry-queries';
 
 async function createLogbook() {

@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { saveMealPlan } from '../../../test/support/commands';
 import { createTestDeployment } from '../../../test/support/test-context';
 import { buildMealPlan } from '../../domain/meals/build-meal-plan';
 import { DISHES } from '../../domain/meals/dishes';
@@ -7,7 +8,6 @@ import { formatMealQuantity } from '../../i18n/format-meal-plan';
 import { verifyChain } from '../hash-chain/verify-chain';
 import { getLogEntry } from '../logbook/entry-queries';
 import { getSavedMealPlan, getSupplyNeeds, listMealPlans } from './meal-queries';
-import { saveMealPlan } from './save-meal-plan';
 
 const STEW = { persons: 100, reserve_percent: 0, dishes: [{ dish_id: 'pea_stew', serving_count: 1 }] };
 
@@ -130,7 +130,7 @@ test('@req:meals an edited plan replaces the saved one, and keeps its edited por
   };
   const { id } = await saveMealPlan(context, deploymentId, input);
   const values = restoreMealFormValues(await getSavedMealPlan(context.database, deploymentId, id), 'de');
-  await saveMealPlan(context, deploymentId, { ...values, persons: 200 }, id);
+  await saveMealPlan(context, deploymentId, { ...values, persons: 200, plan_id: id });
 
   const { items } = buildMealPlan({ ...input, persons: 200 }, 'en');
   expect(await listMealPlans(context.database, deploymentId)).toMatchObject([{ id, persons: 200, items }]);

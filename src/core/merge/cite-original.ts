@@ -1,7 +1,7 @@
 import { joinTextParts } from '../../domain/join-text-parts';
 import { formatWriter } from '../../i18n/format-entry';
 import { transferLogMessages } from '../../i18n/transfer-log-messages';
-import type { CommandScope } from '../database/run-command';
+import type { CommandScope } from '../commands/command-transaction';
 import type { LogEntryDraft } from '../hash-chain/append-log-entry';
 import type { StoredEntry } from '../hash-chain/stored-entries';
 import { CONFLICT_EVENT_TYPE, listChanges, toBranchEntry } from './branch-entry';
@@ -55,9 +55,9 @@ export async function buildTextCopy(
     flagged_names: listChanges(toBranchEntry(original), 'unit').flatMap(
       ({ field_values }) => field_values.contact_name ?? [],
     ),
+    event: { type: hasConflict ? CONFLICT_EVENT_TYPE : 'entry_copied', changes: [] },
     ...(hasConflict && {
       text: `${text}\n${transferLogMessages[step.scope.language].conflict}`,
-      event: { type: CONFLICT_EVENT_TYPE, changes: [] },
     }),
   };
 }

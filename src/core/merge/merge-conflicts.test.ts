@@ -1,17 +1,20 @@
 import { expect, test } from 'vitest';
 import {
-  mergeEntries,
+  announceUnits,
+  archiveDeployment,
+  cancelAnnouncements,
+  saveMealPlan,
+  updateDeployment,
+} from '../../../test/support/commands';
+import {
   mergeAndListConflicts,
+  mergeEntries,
   setUpSpareDevice,
 } from '../../../test/support/diverged-devices';
 import { toTestTime } from '../../../test/support/unit-scenario';
 import { listExpectedUnits } from '../announced-units/announced-unit-queries';
-import { announceUnits, cancelAnnouncements } from '../announced-units/announcement-commands';
-import { archiveDeployment } from '../archive/archive-deployment';
-import { updateDeployment } from '../deployments/deployment-commands';
 import { getDeployment } from '../deployments/deployment-queries';
 import { listMealPlans } from '../meals/meal-queries';
-import { saveMealPlan } from '../meals/save-meal-plan';
 import { getTaskDetail } from '../tasks/task-units';
 
 test('a task that ended before the spare device used its units enters only their histories', async () => {
@@ -172,10 +175,10 @@ test('a return is a new stay, unless the spare device used or checked out the fi
   await first.voidUnit(unitIds[2]);
   await first.checkOutUnits({ unit_ids: unitIds.toSpliced(2, 1) });
   first.setTime('14:00');
-  await first.checkInTestUnit({ plate: 'AW-1' }, { previousUnitId: unitIds[0] });
+  await first.checkInTestUnit({ plate: 'AW-1', previous_unit_id: unitIds[0] });
   await first.checkInTestUnit({ plate: 'AW-2' });
   await first.checkInTestUnit({ plate: 'AW-3', occurred_at: toTestTime('12:00') });
-  await first.checkInTestUnit({}, { previousUnitId: unitIds[3] });
+  await first.checkInTestUnit({ previous_unit_id: unitIds[3] });
   spare.setTime('15:00');
   await spare.checkOutUnits({ unit_ids: [unitIds[1]] });
   await spare.changeUnitStatus({ unit_ids: unitIds.slice(2), status: 'deployed' });

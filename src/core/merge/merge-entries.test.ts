@@ -1,4 +1,15 @@
 import { expect, test } from 'vitest';
+import {
+  addLogEntry,
+  announceUnits,
+  archiveDeployment,
+  checkOutUnits,
+  correctLogEntry,
+  handOverShift,
+  splitUnit,
+  updateUnit,
+  voidUnit,
+} from '../../../test/support/commands';
 import { mergeEntries, setUpSpareDevice } from '../../../test/support/diverged-devices';
 import {
   createBackupBytes,
@@ -8,16 +19,9 @@ import {
   previewBytes,
 } from '../../../test/support/test-backups';
 import { executeRawSql } from '../../../test/support/test-context';
-import { announceUnits } from '../announced-units/announcement-commands';
 import { anonymiseDeployment } from '../anonymisation/anonymise-deployment';
-import { archiveDeployment } from '../archive/archive-deployment';
-import { handOverShift } from '../handover/hand-over';
-import { addLogEntry, correctLogEntry } from '../logbook/entry-commands';
 import { createProfile } from '../profiles/profile-commands';
-import { checkOutUnits, voidUnit } from '../units/checkout-commands';
 import { listUnits } from '../units/list-units';
-import { splitUnit } from '../units/split-unit';
-import { updateUnit } from '../units/update-unit';
 import { mergeExtraEntries } from './merge-entries';
 
 test('appends the selected entries backdated, with their original hashes', async () => {
@@ -81,14 +85,14 @@ test('counts no unit twice that was also checked in on the spare device, by hand
   const { first, spare } = await setUpSpareDevice();
   for (const device of [first, spare]) {
     await device.checkInTestUnit({ plate: 'AW-7' });
-    await device.checkInTestUnit({}, { idempotencyKey: 'delivered-before-merge' });
+    await device.checkInTestUnit({ idempotency_key: 'delivered-before-merge' });
     await device.checkInTestUnit({ org: 'Spedition Klein', callsign: 'Kipper 1' });
   }
-  await first.checkInTestUnit({}, { idempotencyKey: 'delivered-after-merge' });
+  await first.checkInTestUnit({ idempotency_key: 'delivered-after-merge' });
 
   const { mergeActions } = await mergeEntries(first, spare);
   expect(mergeActions.slice(0, 2)).toEqual(['duplicate_check_in', 'merged']);
-  await spare.checkInTestUnit({}, { idempotencyKey: 'delivered-after-merge' });
+  await spare.checkInTestUnit({ idempotency_key: 'delivered-after-merge' });
   expect((await dumpTables(spare.context)).units).toHaveLength(7);
 });
 
@@ -173,7 +177,11 @@ test('a field that was cleared in the check-in form is not filled from the annou
   const { first, spare, deploymentId } = await setUpSpareDevice();
   const announcement = { callsign: 'Heros 1', contact_name: 'Jo Driver' };
   const [announcedUnitId] = await announceUnits(first.context, deploymentId, [announcement]);
-  await first.checkInTestUnit({ callsign: 'Heros 1' }, { announcedUnitId, isPrefilled: true });
+  await first.checkInTestUnit({
+    callsign: 'Heros 1',
+    announced_unit_id: announcedUnitId,
+    is_prefilled: true,
+  });
 
   await mergeEntries(first, spare);
   expect((await spare.listUnits()).units[3]).toMatchObject({ callsign: 'Heros 1', contact_name: null });

@@ -3,8 +3,8 @@ import { UNIT_ERROR_STATUSES } from '../../domain/errors/unit-errors';
 import { createTimeSlicer, scaleProgress, type ProgressOptions } from '../../domain/progress';
 import { isEntryIntact, selectMissingEntries } from '../backup/compare-logs';
 import { readBackup, type OpenBackup } from '../backup/read-backup';
+import { runCommandTransaction, type CommandScope } from '../commands/command-transaction';
 import type { CoreContext } from '../context';
-import { runCommand, type CommandScope } from '../database/run-command';
 import type { StoredEntry } from '../hash-chain/stored-entries';
 import { findCreatedId, toBranchEntry, type BranchEntry } from './branch-entry';
 import { buildTextCopy, citeOriginal } from './cite-original';
@@ -31,7 +31,8 @@ function appendMergedEntries(
   original: StoredEntry,
   { action, changes }: EntryPlan,
 ): Promise<void> {
-  return runCommand(context, original.deployment_id, async (commandScope) => {
+  return runCommandTransaction(context, {}, async ({ openScope }) => {
+    const { scope: commandScope } = await openScope(original.deployment_id);
     const originalEntry = toBranchEntry(original);
     const entry = { ...originalEntry, changes };
     const appendedIds: DeviceIds[] = [];

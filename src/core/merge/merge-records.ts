@@ -1,5 +1,6 @@
 import { announcementSchema } from '../../domain/announced-units/announcement-schema';
 import { parseInput } from '../../domain/input/parse-input';
+import type { EventType } from '../../domain/log/event-type';
 import { changeAnnouncementStates } from '../announced-units/announcement-commands';
 import { findKnownUnits } from '../announced-units/find-known-units';
 import type { StoredEntry } from '../hash-chain/stored-entries';
@@ -27,7 +28,7 @@ export async function mergeRecord(
     subject,
     text,
     occurred_at: step.occurredAt,
-    event: { type: step.entry.eventType, changes },
+    event: { type: step.entry.eventType as EventType, changes },
   });
 }
 
@@ -52,5 +53,5 @@ export async function mergeAnnouncements(step: MergeStep, original: EntryText): 
 export async function mergeAnnouncementStates({ scope, entry }: MergeStep): Promise<void> {
   const eventType = entry.eventType as 'announcements_cancelled' | 'announcements_restored';
   const ids = entry.changes.map(({ entity_id }) => entity_id);
-  await changeAnnouncementStates(scope, eventType, ids, {});
+  await changeAnnouncementStates(scope, eventType, ids);
 }

@@ -1,4 +1,6 @@
+import { checkInCommandSchema } from '../../domain/check-in/check-in-schema';
 import type { UnitFields } from '../../domain/entities/unit';
+import { parseInput } from '../../domain/input/parse-input';
 import type { Timestamp } from '../../domain/time/timestamp';
 import { toUnitDetailsInput } from '../../domain/units/unit-schemas';
 import { appendCheckInEntry } from '../check-in/check-in-unit';
@@ -40,19 +42,18 @@ export async function mergeCheckIn(step: MergeStep): Promise<void> {
       state.file.valuesById.get(change.entity_id)?.checked_in_at ?? arrival,
     );
 
-  const input = { ...toUnitDetailsInput(fields), occurred_at: arrival };
-  const options = {
-    // A terminal may deliver the same check-in to this device too.
-    idempotencyKey: fields.idempotency_key ?? undefined,
-    sheetKey: fields.sheet_key ?? undefined,
-    previousUnitId: fields.previous_unit_id ? toDeviceId(state, fields.previous_unit_id) : undefined,
-    announcedUnitId: listChanges(entry, 'announced_unit')[0]?.entity_id,
-    isPrefilled: true,
-  };
+  // It keeps `idempotency_key`, because a terminal may deliver the same check-in to this device too.
+  const input = parseInput(checkInCommandSchema, {
+    ...toUnitDetailsInput(fields),
+    occurred_at: arrival,
+    previous_unit_id: fields.previous_unit_id && toDeviceId(state, fields.previous_unit_id),
+    announced_unit_id: listChanges(entry, 'announced_unit')[0]?.entity_id,
+    is_prefilled: true,
+  });
   // A duplicate that has not left in the file is a later stay, or was confirmed on the other device.
   await appendWithDuplicateCheck(
     step,
-    (confirm_duplicate) => appendCheckInEntry(scope, { ...input, confirm_duplicate }, options),
+    (confirm_duplicate) => appendCheckInEntry(scope, { ...input, confirm_duplicate }),
     (duplicateId) => hasLeftInFile(step, duplicateId),
   );
 }

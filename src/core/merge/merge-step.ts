@@ -2,7 +2,7 @@ import type { Unit } from '../../domain/entities/unit';
 import { hasErrorCode } from '../../domain/errors/app-error';
 import type { Timestamp } from '../../domain/time/timestamp';
 import type { UnitValues } from '../../domain/units/status-transitions';
-import type { CommandScope } from '../database/run-command';
+import type { CommandScope } from '../commands/command-transaction';
 import { findUnits } from '../units/get-unit';
 import { listChanges, type BranchEntry } from './branch-entry';
 import { toDeviceId, type MergeState } from './merge-state';

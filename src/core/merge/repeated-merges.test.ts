@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { addLogEntry, correctLogEntry, handOverShift } from '../../../test/support/commands';
 import {
   mergeAndListConflicts,
   mergeEntries,
@@ -6,8 +7,6 @@ import {
 } from '../../../test/support/diverged-devices';
 import { listEntries } from '../../../test/support/test-backups';
 import { toTestTime } from '../../../test/support/unit-scenario';
-import { handOverShift } from '../handover/hand-over';
-import { addLogEntry, correctLogEntry } from '../logbook/entry-commands';
 import { createProfile } from '../profiles/profile-commands';
 
 test('an entry that ends with a hash is no copy', async () => {

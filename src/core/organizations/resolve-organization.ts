@@ -1,6 +1,6 @@
 import { matchOrganization, type OrganizationMatch } from '../../domain/organizations/match-organization';
 import { buildOrganization } from '../../domain/organizations/organization';
-import type { CommandScope } from '../database/run-command';
+import type { CommandScope } from '../commands/command-transaction';
 import { listDeploymentOrganizations } from './organization-queries';
 
 /** Finds the organization that `text` names, or creates it. */

@@ -1,16 +1,19 @@
 import { describe, expect, test } from 'vitest';
+import {
+  changeUnitStatus,
+  checkOutUnits,
+  createTask,
+  fileSituationReport,
+  undoChange,
+  updateDeployment,
+  voidUnit,
+} from '../../../test/support/commands';
 import { createTestDeployment, executeRawSql } from '../../../test/support/test-context';
 import { confirmOwnWording, refreshSectionEdit } from '../../domain/situation-reports/section-edit';
 import { getNow } from '../context';
-import { updateDeployment } from '../deployments/deployment-commands';
 import { getChainHead } from '../hash-chain/stored-entries';
 import { verifyChain } from '../hash-chain/verify-chain';
-import { createTask } from '../tasks/task-commands';
-import { checkOutUnits, voidUnit } from '../units/checkout-commands';
-import { changeUnitStatus } from '../units/status-commands';
-import { undoChange } from '../units/undo-change';
 import { buildReportLines } from './build-report-lines';
-import { fileSituationReport } from './file-situation-report';
 import { getSituation } from './get-situation';
 
 async function editSection({ context, deploymentId }, sectionId, changeText) {

@@ -1,15 +1,9 @@
 import type { Task } from '../../domain/entities/task';
-import { parseInput } from '../../domain/input/parse-input';
-import {
-  taskCancellationSchema,
-  taskCompletionSchema,
-  type TaskCancellationInput,
-  type TaskCompletionInput,
-} from '../../domain/tasks/task-schemas';
+import { taskCancellationSchema, taskCompletionSchema } from '../../domain/tasks/task-schemas';
 import { getLaterTimestamp, type Timestamp } from '../../domain/time/timestamp';
 import { assertNotBeforeStatusStart } from '../../domain/units/change-times';
-import type { CoreContext } from '../context';
-import { runCommand, type CommandScope } from '../database/run-command';
+import { type CommandScope } from '../commands/command-transaction';
+import { defineCommand } from '../commands/define-command';
 import { getUnits } from '../units/get-unit';
 import type { ChangeReceipt } from '../units/unit-entries';
 import { appendTaskEntry, getOpenTask, resolveTaskChangeTime } from './task-entries';
@@ -55,26 +49,18 @@ async function closeTask(
   return appendTaskClosingEntry(scope, task, { ...closing, occurredAt: time.occurredAt });
 }
 
-export function completeTask(
-  context: CoreContext,
-  deploymentId: string,
-  taskId: string,
-  input: TaskCompletionInput = {},
-): Promise<ChangeReceipt> {
-  return runCommand(context, deploymentId, (scope) => {
-    const { occurred_at, rest_period_min } = parseInput(taskCompletionSchema, input);
-    return closeTask(scope, taskId, occurred_at, { state: 'done', restPeriodMin: rest_period_min });
-  });
-}
+export const completeTask = defineCommand({
+  inputSchema: taskCompletionSchema,
+  scope: 'deployment',
+  accessLevel: 'leader',
+  handleCommand: (scope, { task_id, occurred_at, rest_period_min }) =>
+    closeTask(scope, task_id, occurred_at, { state: 'done', restPeriodMin: rest_period_min }),
+});
 
-export function cancelTask(
-  context: CoreContext,
-  deploymentId: string,
-  taskId: string,
-  input: TaskCancellationInput = {},
-): Promise<ChangeReceipt> {
-  return runCommand(context, deploymentId, (scope) => {
-    const { occurred_at, reason } = parseInput(taskCancellationSchema, input);
-    return closeTask(scope, taskId, occurred_at, { state: 'cancelled', reason });
-  });
-}
+export const cancelTask = defineCommand({
+  inputSchema: taskCancellationSchema,
+  scope: 'deployment',
+  accessLevel: 'leader',
+  handleCommand: (scope, { task_id, occurred_at, reason }) =>
+    closeTask(scope, task_id, occurred_at, { state: 'cancelled', reason }),
+});

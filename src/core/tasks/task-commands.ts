@@ -1,4 +1,5 @@
 import type { Task, TaskFields } from '../../domain/entities/task';
+import { createDeferredSchema } from '../../domain/input/field-schemas';
 import { parseInput } from '../../domain/input/parse-input';
 import { joinTextParts } from '../../domain/join-text-parts';
 import type { Language } from '../../domain/language';
@@ -6,14 +7,14 @@ import { formatValueChange } from '../../domain/log/log-text';
 import { omitNullValues, pickChangedValues } from '../../domain/log/logged-fields';
 import {
   taskEditSchema,
+  taskIdSchema,
   taskSchema,
   type TaskEditInput,
-  type TaskInput,
 } from '../../domain/tasks/task-schemas';
 import type { Timestamp } from '../../domain/time/timestamp';
 import { taskLogMessages } from '../../i18n/task-log-messages';
-import type { CoreContext } from '../context';
-import { runCommand, type CommandScope } from '../database/run-command';
+import { type CommandScope } from '../commands/command-transaction';
+import { defineCommand } from '../commands/define-command';
 import { getPresentUnits } from '../units/get-unit';
 import { resolveChangeTime, type ChangeReceipt, type UnitUpdate } from '../units/unit-entries';
 import { appendTaskEntry, getOpenTask, resolveTaskChangeTime } from './task-entries';
@@ -41,7 +42,7 @@ async function getNextTaskNumber({ transaction, deploymentId }: CommandScope): P
 /** `createTask` inside another command. `unitUpdates` assign the units to the task `id`. */
 export async function appendTaskCreationEntry(
   scope: CommandScope,
-  { id, ...details }: Pick<Task, 'id' | 'unit_ids' | (typeof DESCRIBED_FIELDS)[number]>,
+  { id, ...details }: Omit<Task, 'deployment_id' | 'task_number' | 'state' | 'created_at' | 'done_at'>,
   occurredAt: Timestamp,
   unitUpdates: readonly UnitUpdate[],
 ): Promise<Task & ChangeReceipt> {
@@ -69,15 +70,13 @@ export async function appendTaskCreationEntry(
 }
 
 /** Sets the units to Deployed. A task without units is an open request. */
-export function createTask(
-  context: CoreContext,
-  deploymentId: string,
-  input: TaskInput,
-): Promise<Task & ChangeReceipt> {
-  return runCommand(context, deploymentId, async (scope) => {
-    const { occurred_at, ...details } = parseInput(taskSchema, input);
+export const createTask = defineCommand({
+  inputSchema: taskSchema,
+  scope: 'deployment',
+  accessLevel: 'leader',
+  async handleCommand(scope, { occurred_at, ...details }) {
     const time = resolveChangeTime(scope, occurred_at);
-    const units = await getPresentUnits(scope.transaction, deploymentId, details.unit_ids);
+    const units = await getPresentUnits(scope.transaction, scope.deploymentId, details.unit_ids);
     const id = scope.createId();
     return appendTaskCreationEntry(
       scope,
@@ -85,8 +84,8 @@ export function createTask(
       time.occurredAt,
       buildAssignmentUpdates(units, id, time),
     );
-  });
-}
+  },
+});
 
 /** `updateTask` inside another command. */
 export async function appendTaskEditEntry(
@@ -116,11 +115,9 @@ export async function appendTaskEditEntry(
 }
 
 /** Logs each changed field of an open task as old → new. A field that `input` omits keeps its value. */
-export function updateTask(
-  context: CoreContext,
-  deploymentId: string,
-  taskId: string,
-  input: TaskEditInput,
-): Promise<Task> {
-  return runCommand(context, deploymentId, (scope) => appendTaskEditEntry(scope, taskId, input));
-}
+export const updateTask = defineCommand({
+  inputSchema: createDeferredSchema<TaskEditInput>().and(taskIdSchema),
+  scope: 'deployment',
+  accessLevel: 'leader',
+  handleCommand: (scope, { task_id, ...input }) => appendTaskEditEntry(scope, task_id, input),
+});

@@ -3,7 +3,7 @@ import { AppError } from '../../domain/errors/app-error';
 import type { Timestamp } from '../../domain/time/timestamp';
 import { assertNotBefore, type ChangeTime } from '../../domain/units/change-times';
 import { formatTaskLabel, type TaskEventType } from '../../i18n/format-task-label';
-import type { CommandScope } from '../database/run-command';
+import type { CommandScope } from '../commands/command-transaction';
 import {
   describeUnitUpdate,
   resolveChangeTime,

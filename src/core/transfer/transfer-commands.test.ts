@@ -2,6 +2,15 @@ import { readFileSync } from 'node:fs';
 import { expect, test, vi } from 'vitest';
 import { createSourceDevice, createTargetDevice } from '../../../test/support/backup-devices';
 import {
+  archiveDeployment,
+  checkInUnit,
+  createDeployment,
+  createSuccessorDeployment,
+  removeForecast,
+  resumeDeployment,
+  saveForecast,
+} from '../../../test/support/commands';
+import {
   createBackupBytes,
   dumpTables,
   getChainBreak,
@@ -12,16 +21,11 @@ import {
 } from '../../../test/support/test-backups';
 import { executeRawSql } from '../../../test/support/test-context';
 import { anonymiseDeployment } from '../anonymisation/anonymise-deployment';
-import { archiveDeployment } from '../archive/archive-deployment';
-import { createSuccessorDeployment } from '../archive/create-successor-deployment';
-import { checkInUnit } from '../check-in/check-in-unit';
-import { createDeployment } from '../deployments/deployment-commands';
 import { getDeployment } from '../deployments/deployment-queries';
 import { createProfile } from '../profiles/profile-commands';
 import { updateSettings } from '../settings/settings';
-import { removeForecast, saveForecast } from '../weather/forecast-commands';
 import { getForecastValue } from '../weather/weather-values';
-import { resumeDeployment, transferDeployment } from './transfer-commands';
+import { transferDeployment } from './transfer-deployment';
 
 const READ_ONLY_ERROR = { code: 'deployment_transferred' };
 

@@ -1,7 +1,7 @@
 import type { Unit } from '../../domain/entities/unit';
 import type { Timestamp } from '../../domain/time/timestamp';
 import { assertNotBefore } from '../../domain/units/change-times';
-import type { CommandScope } from '../database/run-command';
+import type { CommandScope } from '../commands/command-transaction';
 
 // Two stays of one unit must not overlap, or the force report would count the same hours twice.
 

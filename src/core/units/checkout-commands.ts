@@ -1,3 +1,4 @@
+import * as z from 'zod';
 import type { Unit } from '../../domain/entities/unit';
 import { parseInput } from '../../domain/input/parse-input';
 import { joinTextParts } from '../../domain/join-text-parts';
@@ -6,16 +7,11 @@ import type { Timestamp } from '../../domain/time/timestamp';
 import { assertNotBeforeArrival } from '../../domain/units/change-times';
 import { buildCheckoutValues, buildVoidValues } from '../../domain/units/status-transitions';
 import { formatStrength } from '../../domain/units/strength';
-import {
-  unitSelectionSchema,
-  voidSchema,
-  type UnitSelectionInput,
-  type VoidInput,
-} from '../../domain/units/unit-schemas';
+import { unitSelectionSchema, voidSchema, type VoidInput } from '../../domain/units/unit-schemas';
 import { checkInLogMessages } from '../../i18n/check-in-log-messages';
 import { unitLogMessages } from '../../i18n/unit-log-messages';
-import type { CoreContext } from '../context';
-import { runCommand, type CommandScope } from '../database/run-command';
+import { type CommandScope } from '../commands/command-transaction';
+import { defineCommand } from '../commands/define-command';
 import { getPresentUnits, getUnit } from './get-unit';
 import { listVoidCorrections } from './period-corrections';
 import { appendUnitEntries, resolveChangeTime, type ChangeReceipt } from './unit-entries';
@@ -39,19 +35,17 @@ export function appendCheckoutEntries(
 }
 
 /** Releases the units from their tasks. */
-export function checkOutUnits(
-  context: CoreContext,
-  deploymentId: string,
-  input: UnitSelectionInput,
-): Promise<ChangeReceipt> {
-  return runCommand(context, deploymentId, async (scope) => {
-    const { unit_ids, occurred_at } = parseInput(unitSelectionSchema, input);
+export const checkOutUnits = defineCommand({
+  inputSchema: unitSelectionSchema,
+  scope: 'deployment',
+  accessLevel: 'terminal',
+  async handleCommand(scope, { unit_ids, occurred_at }) {
     const time = resolveChangeTime(scope, occurred_at);
-    const units = await getPresentUnits(scope.transaction, deploymentId, unit_ids);
+    const units = await getPresentUnits(scope.transaction, scope.deploymentId, unit_ids);
     for (const unit of units) assertNotBeforeArrival(unit, time);
     return appendCheckoutEntries(scope, units, time.occurredAt);
-  });
-}
+  },
+});
 
 async function buildAnnouncementResets(scope: CommandScope, unitId: string): Promise<EntityChange[]> {
   const rows = await scope.transaction
@@ -95,11 +89,9 @@ export async function appendVoidEntry(
 }
 
 /** Removes a mistaken check-in from every total and report. If the unit was announced, it is expected again. */
-export function voidUnit(
-  context: CoreContext,
-  deploymentId: string,
-  unitId: string,
-  input: VoidInput = {},
-): Promise<ChangeReceipt> {
-  return runCommand(context, deploymentId, (scope) => appendVoidEntry(scope, unitId, input));
-}
+export const voidUnit = defineCommand({
+  inputSchema: voidSchema.extend({ unit_id: z.string() }),
+  scope: 'deployment',
+  accessLevel: 'leader',
+  handleCommand: (scope, { unit_id, ...input }) => appendVoidEntry(scope, unit_id, input),
+});

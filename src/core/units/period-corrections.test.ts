@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
+import { archiveDeployment } from '../../../test/support/commands';
 import { dumpTables } from '../../../test/support/test-backups';
 import { createUnitScenario, toTestTime } from '../../../test/support/unit-scenario';
 import { formatStrength } from '../../domain/units/strength';
 import { formatVehicles } from '../../domain/units/unit-labels';
 import { anonymiseDeployment } from '../anonymisation/anonymise-deployment';
-import { archiveDeployment } from '../archive/archive-deployment';
 
 const FULL_STRENGTH = { leaders: 1, subleaders: 2, crew: 9 };
 

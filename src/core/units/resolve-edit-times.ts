@@ -13,7 +13,7 @@ import {
 import type { UnitValues } from '../../domain/units/status-transitions';
 import { hasInitialStrength } from '../../domain/units/unit-history';
 import type { UnitEdit } from '../../domain/units/unit-schemas';
-import type { CommandScope } from '../database/run-command';
+import type { CommandScope } from '../commands/command-transaction';
 import { getTask } from '../tasks/task-queries';
 import { assertAfterPreviousStay, assertBeforeNextStay } from './adjacent-stays';
 import { assertUnitPresent } from './get-unit';

@@ -1,3 +1,4 @@
+import * as z from 'zod';
 import type { Unit } from '../../domain/entities/unit';
 import { parseInput } from '../../domain/input/parse-input';
 import { joinTextParts } from '../../domain/join-text-parts';
@@ -13,8 +14,8 @@ import { checkInLogMessages } from '../../i18n/check-in-log-messages';
 import { unitLogMessages } from '../../i18n/unit-log-messages';
 import { getNextUnitNumber } from '../check-in/check-in-unit';
 import { createDuplicateError, findDuplicateUnit } from '../check-in/find-duplicate-unit';
-import type { CoreContext } from '../context';
-import { runCommand, type CommandScope } from '../database/run-command';
+import { type CommandScope } from '../commands/command-transaction';
+import { defineCommand } from '../commands/define-command';
 import { getTask } from '../tasks/task-queries';
 import { assertUnitPresent, getUnit } from './get-unit';
 import { resolveChangeTime, type ChangeReceipt } from './unit-entries';
@@ -74,11 +75,9 @@ export async function appendSplitEntry(
 }
 
 /** Moves vehicles and strength into a new unit with the same status, waiting time and task. */
-export function splitUnit(
-  context: CoreContext,
-  deploymentId: string,
-  unitId: string,
-  input: SplitInput,
-): Promise<ChangeReceipt & { newUnit: Unit }> {
-  return runCommand(context, deploymentId, (scope) => appendSplitEntry(scope, unitId, input));
-}
+export const splitUnit = defineCommand({
+  inputSchema: splitSchema.extend({ unit_id: z.string() }),
+  scope: 'deployment',
+  accessLevel: 'leader',
+  handleCommand: (scope, { unit_id, ...input }) => appendSplitEntry(scope, unit_id, input),
+});

@@ -46,7 +46,10 @@ test('a batch keeps the timer of a unit that already has the status @req:unit-st
     subject: 'Statuswechsel: 2\u00a0Einheiten',
     text: '#2 Feuerwehr · In Ruhe → Im Einsatz\n#3 Feuerwehr · In Ruhe → Im Einsatz',
   });
-  expect(await scenario.changeUnitStatus({ unit_ids, status: 'deployed' })).toEqual({ seqs: [] });
+  expect(await scenario.changeUnitStatus({ unit_ids, status: 'deployed' })).toEqual({
+    seqs: [],
+    entity_ids: [],
+  });
 });
 
 test('refuses a time before the arrival or the previous change, but not one in the same minute', async () => {

@@ -46,7 +46,7 @@ test('a checkout cannot be undone once the unit has checked in again', async () 
   const receiptWithPlate = await scenario.checkOutUnits({ unit_ids: [unitWithPlate.id] });
   const receiptWithoutPlate = await scenario.checkOutUnits({ unit_ids: [unitWithoutPlate.id] });
   await scenario.checkInTestUnit({ plate: 'ABC 123' });
-  await scenario.checkInTestUnit({}, { previousUnitId: unitWithoutPlate.id });
+  await scenario.checkInTestUnit({ previous_unit_id: unitWithoutPlate.id });
 
   await expect(scenario.undoChange(receiptWithPlate)).rejects.toMatchObject({ code: 'undo_conflict' });
   await expect(scenario.undoChange(receiptWithoutPlate)).rejects.toMatchObject({ code: 'undo_conflict' });

@@ -1,3 +1,4 @@
+import * as z from 'zod';
 import type { Unit } from '../../domain/entities/unit';
 import { AppError } from '../../domain/errors/app-error';
 import { joinTextParts } from '../../domain/join-text-parts';
@@ -6,14 +7,14 @@ import { buildVoidValues } from '../../domain/units/status-transitions';
 import { UNDO_EVENT_TYPE } from '../../domain/units/unit-history';
 import { unitLogMessages } from '../../i18n/unit-log-messages';
 import { findDuplicateUnit } from '../check-in/find-duplicate-unit';
-import type { CoreContext } from '../context';
-import { runCommand, type CommandScope } from '../database/run-command';
+import { type CommandScope } from '../commands/command-transaction';
+import { defineCommand } from '../commands/define-command';
 import { parseEvent } from '../hash-chain/json-columns';
 import { getChainHead } from '../hash-chain/stored-entries';
 import { describeUnitEdit } from './describe-unit-edit';
 import { listEntityEvents, type SequencedEvent } from './entity-events';
 import { getUnits } from './get-unit';
-import { describeUnitUpdate, toUnitChange, type ChangeReceipt, type UnitUpdate } from './unit-entries';
+import { describeUnitUpdate, toUnitChange, type UnitUpdate } from './unit-entries';
 
 const EDIT_EVENT_TYPES = ['unit_corrected', 'unit_updated'];
 const UNDOABLE_EVENT_TYPES: ReadonlySet<string> = new Set([
@@ -151,17 +152,16 @@ async function appendUndoEntry(scope: CommandScope, entry: UndoableEntry): Promi
 }
 
 /** Appends a compensating entry for each entry of `receipt`. Throws `undo_conflict` if a unit or task has changed since. */
-export function undoChange(
-  context: CoreContext,
-  deploymentId: string,
-  receipt: ChangeReceipt,
-): Promise<void> {
-  return runCommand(context, deploymentId, async (scope) => {
+export const undoChange = defineCommand({
+  inputSchema: z.object({ seqs: z.array(z.int()) }),
+  scope: 'deployment',
+  accessLevel: 'leader',
+  async handleCommand(scope, receipt) {
     const entries: UndoableEntry[] = [];
     for (const seq of receipt.seqs) entries.push(await getUndoableEntry(scope, seq));
     const lastSeq = Math.max(...receipt.seqs);
-    const head = await getChainHead(scope.transaction, deploymentId);
+    const head = await getChainHead(scope.transaction, scope.deploymentId);
     if (head.seq > lastSeq) for (const entry of entries) await assertUnchangedSince(scope, entry, lastSeq);
     for (const entry of entries.toReversed()) await appendUndoEntry(scope, entry);
-  });
-}
+  },
+});

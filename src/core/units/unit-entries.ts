@@ -12,7 +12,7 @@ import { getUnitLabel } from '../../domain/units/unit-labels';
 import { formatUnitGroup } from '../../i18n/format-unit-group';
 import { statusMessages } from '../../i18n/status-messages';
 import { unitLogMessages } from '../../i18n/unit-log-messages';
-import type { CommandScope } from '../database/run-command';
+import type { CommandScope } from '../commands/command-transaction';
 import { getTasks } from '../tasks/task-queries';
 import { attachPeriodCorrections, type DescribedCorrection } from './period-corrections';
 

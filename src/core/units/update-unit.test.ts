@@ -164,7 +164,7 @@ test('two stays of one unit cannot overlap, which would count its hours twice', 
   scenario.setTime('18:00');
   await scenario.checkOutUnits({ unit_ids: [previousUnitId], occurred_at: toTestTime('14:00') });
   const checkInAgainAt = (time) =>
-    scenario.checkInTestUnit({ occurred_at: toTestTime(time) }, { previousUnitId });
+    scenario.checkInTestUnit({ occurred_at: toTestTime(time), previous_unit_id: previousUnitId });
 
   await expect(checkInAgainAt('13:00')).rejects.toMatchObject(
     buildFieldError('occurred_at', 'stays_overlap'),

@@ -1,8 +1,10 @@
+import * as z from 'zod';
 import { toCallsignKey } from '../../domain/check-in/callsign-key';
 import { listVehicles, unitDetailsSchema } from '../../domain/check-in/check-in-schema';
 import { toPlateKey } from '../../domain/check-in/duplicate-keys';
 import type { Unit } from '../../domain/entities/unit';
 import { AppError } from '../../domain/errors/app-error';
+import { createDeferredSchema } from '../../domain/input/field-schemas';
 import { parseInput } from '../../domain/input/parse-input';
 import { joinTextParts } from '../../domain/join-text-parts';
 import { pickChangedValues } from '../../domain/log/logged-fields';
@@ -15,8 +17,8 @@ import { checkInLogMessages } from '../../i18n/check-in-log-messages';
 import { unitLogMessages } from '../../i18n/unit-log-messages';
 import { createDuplicateError, findDuplicateUnit } from '../check-in/find-duplicate-unit';
 import { resolveUnitDetails } from '../check-in/resolve-unit-details';
-import type { CoreContext } from '../context';
-import { runCommand, type CommandScope } from '../database/run-command';
+import { type CommandScope } from '../commands/command-transaction';
+import { defineCommand } from '../commands/define-command';
 import { describeUnitEdit } from './describe-unit-edit';
 import { getUnit } from './get-unit';
 import { attachPeriodCorrections, listPeriodCorrections } from './period-corrections';
@@ -108,11 +110,9 @@ export async function appendUnitEditEntry(
 }
 
 /** Logs each changed field as old → new. A field that `input` omits keeps its value. Throws `duplicate_unit` unless confirmed. */
-export function updateUnit(
-  context: CoreContext,
-  deploymentId: string,
-  unitId: string,
-  input: UnitEditInput,
-): Promise<Unit & ChangeReceipt> {
-  return runCommand(context, deploymentId, (scope) => appendUnitEditEntry(scope, unitId, input));
-}
+export const updateUnit = defineCommand({
+  inputSchema: createDeferredSchema<UnitEditInput>().and(z.object({ unit_id: z.string() })),
+  scope: 'deployment',
+  accessLevel: 'leader',
+  handleCommand: (scope, { unit_id, ...input }) => appendUnitEditEntry(scope, unit_id, input),
+});

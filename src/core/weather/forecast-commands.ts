@@ -1,10 +1,12 @@
+import * as z from 'zod';
+import { createDeferredSchema } from '../../domain/input/field-schemas';
 import { formatDateTime } from '../../domain/time/format-time';
 import { createForecast, type Forecast, type ForecastPeriodInput } from '../../domain/weather/forecast';
 import { getWeatherUnits } from '../../domain/weather/weather-units';
 import { formatWeather } from '../../i18n/format-weather';
 import { weatherMessages } from '../../i18n/weather-messages';
-import type { CoreContext } from '../context';
-import { runCommand, type CommandScope } from '../database/run-command';
+import { type CommandScope } from '../commands/command-transaction';
+import { defineCommand } from '../commands/define-command';
 import { writeForecast } from './weather-values';
 
 async function replaceForecast(scope: CommandScope, forecast: Forecast | null): Promise<void> {
@@ -13,28 +15,38 @@ async function replaceForecast(scope: CommandScope, forecast: Forecast | null): 
 }
 
 /** Replaces the deployment's forecast and logs it, since later decisions rest on it. */
-export function saveForecast(
-  context: CoreContext,
-  deploymentId: string,
-  periods: readonly ForecastPeriodInput[],
-): Promise<void> {
-  const units = getWeatherUnits(context.ports.localeSource.getRegionCode());
-  return runCommand(context, deploymentId, async (scope) => {
+export const saveForecast = defineCommand({
+  inputSchema: z.object({ periods: z.array(createDeferredSchema<ForecastPeriodInput>()) }),
+  scope: 'deployment',
+  accessLevel: 'leader',
+  async handleCommand(scope, { periods }) {
     const { language } = scope;
+    const units = getWeatherUnits(scope.regionCode);
     const messages = weatherMessages[language];
     const forecast = createForecast(periods, units, scope.now);
     const lines = forecast.periods.map(
       (period) =>
         `${messages.until} ${formatDateTime(period.until, language)}: ${formatWeather(period, units, language)}`,
     );
-    await scope.appendLogEntry({ subject: messages.forecastSaved, text: lines.join('\n') });
+    await scope.appendLogEntry({
+      subject: messages.forecastSaved,
+      text: lines.join('\n'),
+      event: { type: 'forecast_saved', changes: [] },
+    });
     await replaceForecast(scope, forecast);
-  });
-}
+  },
+});
 
-export function removeForecast(context: CoreContext, deploymentId: string): Promise<void> {
-  return runCommand(context, deploymentId, async (scope) => {
-    await scope.appendLogEntry({ subject: weatherMessages[scope.language].forecastRemoved, text: '' });
+export const removeForecast = defineCommand({
+  inputSchema: z.object({}),
+  scope: 'deployment',
+  accessLevel: 'leader',
+  async handleCommand(scope) {
+    await scope.appendLogEntry({
+      subject: weatherMessages[scope.language].forecastRemoved,
+      text: '',
+      event: { type: 'forecast_removed', changes: [] },
+    });
     await replaceForecast(scope, null);
-  });
-}
+  },
+});

@@ -1,11 +1,10 @@
 import { describe, expect, test } from 'vitest';
 import { createFakeClock } from '../../../dev/fakes/fake-clock';
 import { createFakeWeatherSource } from '../../../dev/fakes/fake-weather-source';
+import { removeForecast, saveForecast, updateDeployment } from '../../../test/support/commands';
 import { createTestDeployment, START_TIME } from '../../../test/support/test-context';
-import { updateDeployment } from '../deployments/deployment-commands';
 import { getDeployment } from '../deployments/deployment-queries';
 import { getLogEntry } from '../logbook/entry-queries';
-import { removeForecast, saveForecast } from './forecast-commands';
 import { loadWeatherOutlook } from './load-weather-outlook';
 import { createWeatherSource } from './weather-source';
 

@@ -7,12 +7,10 @@ export const archiveSchema = z.object({
 });
 
 export const successorSchema = z.object({
+  predecessor_id: z.string(),
   name: requiredShortTextSchema,
   /** Whether the units that archiving checked out are checked in again. */
   includes_units: z.boolean().default(false),
-  /** Defaults to the predecessor's end with units, so that their stays have no gap, and to now without. */
+  /** Defaults to the predecessor's end with units, which is a question after a long gap, and to now without. */
   started_at: timestampSchema.nullish(),
 });
-
-export type ArchiveInput = z.input<typeof archiveSchema>;
-export type SuccessorInput = z.input<typeof successorSchema>;

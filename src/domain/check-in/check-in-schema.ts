@@ -51,6 +51,9 @@ export const unitDetailsSchema = z
     crew: rankCountSchema,
     home_station: optionalShortTextSchema,
     formation: optionalShortTextSchema,
+    unit_type: optionalShortTextSchema,
+    available_until: timestampSchema.nullable().default(null),
+    request_number: optionalShortTextSchema,
     parking_area: optionalShortTextSchema,
     contact_name: optionalShortTextSchema,
     contact_phone: optionalShortTextSchema,
@@ -79,8 +82,22 @@ export const checkInSchema = unitDetailsSchema.safeExtend({
   station_name: optionalShortTextSchema,
 });
 
+/** `checkInSchema` with the check-in's source, which is not user input. */
+export const checkInCommandSchema = checkInSchema.safeExtend({
+  /** A repeated key writes nothing. */
+  idempotency_key: optionalShortTextSchema,
+  previous_unit_id: optionalShortTextSchema,
+  /** Marked as arrived in the same entry. Without it, an announced unit is found by plate or callsign. */
+  announced_unit_id: optionalShortTextSchema,
+  /** The form showed all fields of that announced unit, so the empty ones are not filled from it. */
+  is_prefilled: z.boolean().default(false),
+  /** Identifies the scanned registration sheet. */
+  sheet_key: z.string().nullish(),
+});
+
 export type UnitDetails = z.output<typeof unitDetailsSchema>;
 export type UnitDetailsInput = z.input<typeof unitDetailsSchema>;
+export type CheckIn = z.output<typeof checkInCommandSchema>;
 export type CheckInInput = z.input<typeof checkInSchema>;
 
 /** Splits a row such as "2x RTW". Drops blank rows, rows such as "-" or "none", and the preset for a crew on foot. */

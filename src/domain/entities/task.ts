@@ -15,6 +15,13 @@ export interface TaskFields {
   unit_ids: string[];
   created_at: Timestamp;
   done_at: Timestamp | null;
+  /** When the units are needed. */
+  due_at: Timestamp | null;
+  required_count: number | null;
+  required_category: string | null;
+  planned_end_at: Timestamp | null;
+  reporting_contact: string | null;
+  radio_channel: string | null;
 }
 
 export interface Task extends TaskFields {

@@ -28,6 +28,12 @@ interface UnitDescription {
   vehicles: Vehicle[];
   home_station: string | null;
   formation: string | null;
+  /** Example: `Bergungsgruppe`, `Type 3 engine`. */
+  unit_type: string | null;
+  /** When the unit must leave. */
+  available_until: Timestamp | null;
+  request_number: string | null;
+  parking_area: string | null;
   contact_name: string | null;
   contact_phone: string | null;
   notes: string | null;
@@ -49,11 +55,14 @@ export interface UnitFields extends UnitDescription, Strength {
   rest_until: Timestamp | null;
   /** The open task that the unit is on. */
   task_id: string | null;
+  /** The open task that the unit is reserved for. */
+  reserved_task_id: string | null;
+  /** Why the unit is not operational. */
+  status_reason: string | null;
   checked_in_at: Timestamp;
   checked_out_at: Timestamp | null;
   /** Set on a mistaken check-in, which has the status `checked_out` and counts in no report. */
   voided_at: Timestamp | null;
-  parking_area: string | null;
   vegetarian_count: number | null;
   vegan_count: number | null;
   bed_count: number | null;

@@ -3,6 +3,7 @@ export const GENERAL_ERROR_STATUSES = {
   cancelled: 400,
   not_found: 404,
   invalid_input: 400,
+  confirmation_required: 409,
   value_required: 400,
   value_invalid: 400,
   integer_required: 400,

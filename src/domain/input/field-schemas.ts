@@ -36,3 +36,8 @@ export function createIntegerSchema(min: number, max: number): z.ZodType<number,
 
 /** Validates a timestamp that the app wrote, and keeps its offset. */
 export const storedTimestampSchema = z.iso.datetime({ offset: true });
+
+/** Accepts any object. For input that its command validates, because that needs stored data or several time slices. */
+export function createDeferredSchema<Input extends object>(): z.ZodType<Input, Input> {
+  return z.custom<Input>((value) => typeof value === 'object' && value !== null);
+}

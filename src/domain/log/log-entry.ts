@@ -3,6 +3,7 @@ import type { MealPlanFields, MealPlanMenu } from '../entities/meal-plan';
 import type { TaskFields } from '../entities/task';
 import type { AnnouncedUnitFields, ForceValues, PresentStatus, UnitFields } from '../entities/unit';
 import type { Timestamp } from '../time/timestamp';
+import type { EventType } from './event-type';
 
 export const ANONYMISED_PLACEHOLDER = '[anonymised]';
 /** The unit of redaction: a maximal run without U+0020 or U+000A. */
@@ -49,9 +50,14 @@ export type EntityChange = {
 }[EntityType];
 
 export interface LogEvent {
-  /** Entity and past participle in snake_case, for example `unit_checked_in`. */
-  type: string;
+  type: EventType;
   changes: EntityChange[];
+  /** Shared by all entries of one command. */
+  command_id?: string;
+  /** The open entry that this one closes. */
+  resolves_seq?: number;
+  /** The entry of another device's log that a merge repeated as this one. */
+  origin?: ChainHead;
 }
 
 export interface LogHeader {

@@ -1,7 +1,12 @@
 import canonicalize from 'canonicalize';
 
 /** Their values are in `personal_data.changes`; the event holds the placeholder. */
-export const PERSONAL_FIELDS: ReadonlySet<string> = new Set(['contact_name', 'contact_phone', 'notes']);
+export const PERSONAL_FIELDS: ReadonlySet<string> = new Set([
+  'contact_name',
+  'contact_phone',
+  'notes',
+  'reporting_contact',
+]);
 
 /**
  * The keys, at any depth of `field_values`, whose words anonymisation may hide. All others are ids, enums or
@@ -21,9 +26,13 @@ export const FREE_TEXT_FIELDS: ReadonlySet<string> = new Set([
   'org_name',
   'parking_area',
   'plate',
+  'radio_channel',
+  'request_number',
   'requester',
+  'status_reason',
   'title',
   'type',
+  'unit_type',
 ]);
 
 /** A missing field of a new entity replays as null, so its first change need not list null values. */

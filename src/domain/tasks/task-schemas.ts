@@ -5,6 +5,7 @@ import {
   optionalLongTextSchema,
   optionalShortTextSchema,
   requiredShortTextSchema,
+  timestampSchema,
 } from '../input/field-schemas';
 import { eventTimeSchema, unitIdsSchema, unitSelectionSchema } from '../units/unit-schemas';
 
@@ -14,6 +15,12 @@ export const taskEditSchema = eventTimeSchema.extend({
   destination: optionalShortTextSchema,
   requester: optionalShortTextSchema,
   description: optionalLongTextSchema,
+  due_at: timestampSchema.nullable().default(null),
+  required_count: createIntegerSchema(1, 9999).nullable().default(null),
+  required_category: optionalShortTextSchema,
+  planned_end_at: timestampSchema.nullable().default(null),
+  reporting_contact: optionalShortTextSchema,
+  radio_channel: optionalShortTextSchema,
 });
 
 export const taskSchema = taskEditSchema.extend({ unit_ids: unitIdsSchema.default([]) });
@@ -21,12 +28,14 @@ export const taskSchema = taskEditSchema.extend({ unit_ids: unitIdsSchema.defaul
 /** The rest period starts at `occurred_at`. */
 const restPeriodShape = { rest_period_min: createIntegerSchema(1, 1440).nullish() };
 
-export const taskCompletionSchema = eventTimeSchema.extend(restPeriodShape);
-export const unitReleaseSchema = unitSelectionSchema.extend(restPeriodShape);
-export const taskCancellationSchema = eventTimeSchema.extend({ reason: optionalShortTextSchema });
+export const taskIdSchema = z.object({ task_id: z.string() });
+export const assignmentSchema = unitSelectionSchema.extend(taskIdSchema.shape);
+export const unitReleaseSchema = assignmentSchema.extend(restPeriodShape);
+export const taskCompletionSchema = eventTimeSchema.extend({ ...taskIdSchema.shape, ...restPeriodShape });
+export const taskCancellationSchema = eventTimeSchema.extend({
+  ...taskIdSchema.shape,
+  reason: optionalShortTextSchema,
+});
 
 export type TaskInput = z.input<typeof taskSchema>;
 export type TaskEditInput = Partial<z.input<typeof taskEditSchema>>;
-export type TaskCompletionInput = z.input<typeof taskCompletionSchema>;
-export type UnitReleaseInput = z.input<typeof unitReleaseSchema>;
-export type TaskCancellationInput = z.input<typeof taskCancellationSchema>;

@@ -48,9 +48,6 @@ export const unitEditSchema = eventTimeSchema.extend({
   confirm_duplicate: z.boolean().default(false),
 });
 
-export type UnitSelectionInput = z.input<typeof unitSelectionSchema>;
-export type StatusChangeInput = z.input<typeof statusChangeSchema>;
-export type RestPeriodInput = z.input<typeof restPeriodSchema>;
 export type VoidInput = z.input<typeof voidSchema>;
 export type SplitInput = z.input<typeof splitSchema>;
 export type Split = z.output<typeof splitSchema>;

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
+import { addLogEntry, correctLogEntry } from '../../../test/support/commands';
 import { exportFile, readCsvRows } from '../../../test/support/export-files';
 import { createTestDeployment, executeRawSql, START_TIME } from '../../../test/support/test-context';
-import { addLogEntry, correctLogEntry } from '../../core/logbook/entry-commands';
 import { parseUnitList } from '../../domain/announced-units/parse-unit-list';
 import { encodeCsvRows } from './encode-csv';
 

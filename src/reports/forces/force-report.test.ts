@@ -1,14 +1,17 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import {
+  changeUnitStatus,
+  checkOutUnits,
+  splitUnit,
+  updateUnit,
+  voidUnit,
+} from '../../../test/support/commands';
 import { exportFile, readForceTotals } from '../../../test/support/export-files';
 import { readPdfPages, readPdfText } from '../../../test/support/read-pdf';
 import { NEW_PASSWORD_INPUT } from '../../../test/support/test-backups';
 import { createTestDeployment, START_TIME } from '../../../test/support/test-context';
-import { transferDeployment } from '../../core/transfer/transfer-commands';
-import { checkOutUnits, voidUnit } from '../../core/units/checkout-commands';
-import { splitUnit } from '../../core/units/split-unit';
-import { changeUnitStatus } from '../../core/units/status-commands';
-import { updateUnit } from '../../core/units/update-unit';
+import { transferDeployment } from '../../core/transfer/transfer-deployment';
 import { getDeployedMinutes } from '../../domain/exports/stays';
 import { toTimestamp } from '../../domain/time/timestamp';
 import { formatStrength } from '../../domain/units/strength';
@@ -83,7 +86,7 @@ test('a split changes neither the hours nor the peak', async () => {
 
 test('filters ignore the spelling of a home station, and follow a unit that checks in again', async () => {
   const environment = await createRelief();
-  await environment.checkInTestUnit({}, { previousUnitId: environment.unit.id });
+  await environment.checkInTestUnit({ previous_unit_id: environment.unit.id });
   const listUnitNumbers = async (filter) =>
     (await readForceTotals(environment, filter)).stays.map(({ unit }) => unit.unit_number);
 

@@ -2,6 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { expect, test } from 'vitest';
+import { addLogEntry, archiveDeployment } from '../../../test/support/commands';
 import { exportLog } from '../../../test/support/export-files';
 import {
   createTestDeployment,
@@ -9,8 +10,6 @@ import {
   openTestContext,
   TEST_CREDENTIALS,
 } from '../../../test/support/test-context';
-import { archiveDeployment } from '../../core/archive/archive-deployment';
-import { addLogEntry } from '../../core/logbook/entry-commands';
 import { verifyLogFile } from './verify-log-file';
 
 /** Five entries: creation, check-in, message, checkout and archiving. */

@@ -1,10 +1,13 @@
 import { expect, test } from 'vitest';
+import {
+  addLogEntry,
+  archiveDeployment,
+  correctLogEntry,
+  updateDeployment,
+} from '../../../test/support/commands';
 import { exportFile } from '../../../test/support/export-files';
 import { readPdfPages } from '../../../test/support/read-pdf';
 import { createTestDeployment, executeRawSql } from '../../../test/support/test-context';
-import { archiveDeployment } from '../../core/archive/archive-deployment';
-import { updateDeployment } from '../../core/deployments/deployment-commands';
-import { addLogEntry, correctLogEntry } from '../../core/logbook/entry-commands';
 
 test('the logbook PDF holds every entry and every hash @req:logbook-pdf @req:integrity-page', async () => {
   const environment = await createTestDeployment({ language: 'de' });

@@ -1,13 +1,11 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
+import { addLogEntry, createDeployment, updateUnit } from '../../../test/support/commands';
 import { readPdfPages } from '../../../test/support/read-pdf';
 import { createTestDeployment } from '../../../test/support/test-context';
 import { listActivityRecords } from '../../core/activity/activity-records';
-import { createDeployment } from '../../core/deployments/deployment-commands';
 import { runExport } from '../../core/exports/run-export';
-import { addLogEntry } from '../../core/logbook/entry-commands';
 import { searchPersonalData } from '../../core/personal-data/search-personal-data';
-import { updateUnit } from '../../core/units/update-unit';
 import { createPersonalDataJob } from './personal-data-exports';
 
 async function createTwoDeployments() {

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
+import { archiveDeployment } from '../../../test/support/commands';
 import { startTestServer } from '../../../test/support/test-server';
-import { archiveDeployment } from '../../core/archive/archive-deployment';
 
 const EXAMPLE_BODY =
   '{"org":"Fire Dept","vehicle":"LF 20","plate":"ABC123","leaders":1,"subleaders":1,"crew":7}';

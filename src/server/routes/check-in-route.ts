@@ -1,5 +1,8 @@
 import { Mutex } from 'async-mutex';
-import { checkInUnit, findUnitByIdempotencyKey } from '../../core/check-in/check-in-unit';
+import { findUnitByIdempotencyKey } from '../../core/check-in/check-in-unit';
+import { createCommandExecutor } from '../../core/commands/execute-command';
+import { getUnit } from '../../core/units/get-unit';
+import { getEntityId } from '../../domain/commands/command-request';
 import type { Unit } from '../../domain/entities/unit';
 import { AppError } from '../../domain/errors/app-error';
 import { parseInput } from '../../domain/input/parse-input';
@@ -33,21 +36,18 @@ async function handleCheckIn(
     idempotencyKey && (await findUnitByIdempotencyKey(context.database, deploymentId, idempotencyKey));
   if (earlierUnit) return createReceiptResponse(200, earlierUnit);
 
-  const { deployment_id, announced_unit_id, ...input } = parseInput(
-    checkInRequestSchema,
-    parseJsonBody(request.body),
-  );
+  const { deployment_id, ...input } = parseInput(checkInRequestSchema, parseJsonBody(request.body));
   if (deployment_id !== null && deployment_id !== deploymentId) {
     throw new AppError(
       'deployment_mismatch',
       `deployment_id differs from the shared deployment ${deploymentId}`,
     );
   }
-  const unit = await checkInUnit(context, deploymentId, input, {
-    idempotencyKey: idempotencyKey ?? undefined,
-    announcedUnitId: announced_unit_id ?? undefined,
+  const receipt = await createCommandExecutor(context, deploymentId)('checkInUnit', {
+    ...input,
+    idempotency_key: idempotencyKey,
   });
-  return createReceiptResponse(201, unit);
+  return createReceiptResponse(201, await getUnit(context.database, deploymentId, getEntityId(receipt)));
 }
 
 export function createCheckInRoute(): Route {

@@ -1,10 +1,8 @@
 import { expect, test, vi } from 'vitest';
+import { changeUnitStatus, checkOutUnits, setRestPeriod, updateUnit } from '../../../test/support/commands';
 import { lowCostCryptoProvider } from '../../../test/support/low-cost-crypto';
 import { startTestServer } from '../../../test/support/test-server';
 import { updateSettings } from '../../core/settings/settings';
-import { checkOutUnits } from '../../core/units/checkout-commands';
-import { changeUnitStatus, setRestPeriod } from '../../core/units/status-commands';
-import { updateUnit } from '../../core/units/update-unit';
 
 test('the state sums the present units, and its ETag follows each change @req:lan-dashboard', async () => {
   const { sendRequest, checkInTestUnit, getContext, deploymentId } = await startTestServer();

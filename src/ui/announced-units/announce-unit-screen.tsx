@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
-import { announceUnit } from '../../core/announced-units/announce-unit';
 import { createFormValues } from '../../domain/check-in/form-values';
 import { resolveTimestampInput, type TimestampInput } from '../../domain/time/timestamp-input';
 import { announcedUnitMessages } from '../../i18n/announced-unit-messages';
-import { goBack, useAppForm, useCoreContext, useDeployment, useMessages, useToast } from '../application';
+import { goBack, useAppForm, useDeployment, useMessages, useToast } from '../application';
 import { UnitDetailsFields } from '../check-in/unit-details-fields';
+import { useCommandExecutor } from '../commands/use-command-executor';
 import { DraftNotice, Screen, SubmitButton } from '../components';
 import { ReadOnlyScreen } from '../shell/read-only-screen';
 import { FormTimestampField } from '../time/timestamp-field';
@@ -13,7 +13,7 @@ import { FormTimestampField } from '../time/timestamp-field';
 const OPTIONAL_FIELDS = ['home_station', 'formation', 'contact_name', 'contact_phone', 'notes'] as const;
 
 export function AnnounceUnitScreen(): ReactNode {
-  const context = useCoreContext();
+  const executeCommand = useCommandExecutor();
   const messages = useMessages(announcedUnitMessages);
   const showToast = useToast();
   const { deployment, isReadOnly } = useDeployment();
@@ -21,7 +21,7 @@ export function AnnounceUnitScreen(): ReactNode {
     defaultValues: { ...createFormValues(), expected_at: null as TimestampInput },
     draftKey: { deploymentId: deployment.id, key: 'announced-unit' },
     onSubmit: (values) =>
-      announceUnit(context, deployment.id, {
+      executeCommand('announceUnit', {
         ...values,
         expected_at: resolveTimestampInput(values.expected_at, 'expected_at'),
       }),

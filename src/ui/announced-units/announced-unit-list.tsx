@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { listExpectedUnits } from '../../core/announced-units/announced-unit-queries';
-import { cancelAnnouncements, restoreAnnouncements } from '../../core/announced-units/announcement-commands';
 import { getAnnouncedUnitName } from '../../domain/announced-units/announced-unit-identity';
 import { listQueryAlternatives } from '../../domain/check-in/unit-suggestions';
 import type { AnnouncedUnit } from '../../domain/entities/unit';
@@ -10,13 +9,13 @@ import { announcedUnitMessages } from '../../i18n/announced-unit-messages';
 import { commonMessages } from '../../i18n/common-messages';
 import {
   useCommand,
-  useCoreContext,
   useCoreInfiniteQuery,
   useDeployment,
   useLanguage,
   useMessages,
   useToast,
 } from '../application';
+import { useCommandExecutor } from '../commands/use-command-executor';
 import {
   EmptyState,
   IconButton,
@@ -51,7 +50,7 @@ function AnnouncedUnitRow({ unit, onCancel }: { unit: AnnouncedUnit; onCancel: (
 }
 
 export function AnnouncedUnitList(): ReactNode {
-  const context = useCoreContext();
+  const executeCommand = useCommandExecutor();
   const messages = useMessages(announcedUnitMessages);
   const { search, noMatches } = useMessages(commonMessages);
   const showToast = useToast();
@@ -66,10 +65,10 @@ export function AnnouncedUnitList(): ReactNode {
       listExpectedUnits(reader, deploymentId, { alternatives, cursor, limit: PAGE_SIZE }),
   );
   const cancelCommand = useCommand(async (unit: AnnouncedUnit) => {
-    const ids = await cancelAnnouncements(context, deploymentId, [unit.id]);
+    const { entity_ids } = await executeCommand('cancelAnnouncements', { announced_unit_ids: [unit.id] });
     showToast({
       message: messages.cancelled(getAnnouncedUnitName(unit)),
-      onUndo: () => restoreAnnouncements(context, deploymentId, ids),
+      onUndo: () => executeCommand('restoreAnnouncements', { announced_unit_ids: entity_ids }),
     });
     // The next row moves to the same position; the second tap of a double tap must not cancel it too.
     await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS));

@@ -3,9 +3,9 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ListX from 'lucide-react-native/icons/list-x';
 import type { ReactNode } from 'react';
 import { summarizeExpectedUnits } from '../../core/announced-units/announced-unit-queries';
-import { cancelAnnouncements } from '../../core/announced-units/announcement-commands';
 import { announcedUnitMessages } from '../../i18n/announced-unit-messages';
-import { useCoreContext, useCoreQuery, useDeployment, useLongOperation, useMessages } from '../application';
+import { useCoreQuery, useDeployment, useLongOperation, useMessages } from '../application';
+import { useCommandExecutor } from '../commands/use-command-executor';
 import {
   Button,
   EmptyState,
@@ -20,12 +20,12 @@ import {
 import { AnnouncedUnitList } from './announced-unit-list';
 
 function CancelAllButton({ unitCount }: { unitCount: number }): ReactNode {
-  const context = useCoreContext();
+  const executeCommand = useCommandExecutor();
   const messages = useMessages(announcedUnitMessages);
   const requestConfirmation = useConfirm();
   const { deployment } = useDeployment();
   const cancelAllOperation = useLongOperation((progress) =>
-    cancelAnnouncements(context, deployment.id, 'all', progress),
+    executeCommand('cancelAnnouncements', { announced_unit_ids: 'all' }, { progress }),
   );
 
   async function cancelAfterConfirmation(): Promise<void> {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { announceUnits } from '../../core/announced-units/announcement-commands';
 import type { ParsedSheet } from '../../domain/announced-units/parse-unit-list';
 import { announcedUnitMessages } from '../../i18n/announced-unit-messages';
 import { importMessages } from '../../i18n/import-messages';
-import { useCoreContext, useDeployment, useLongOperation, useMessages, useToast } from '../application';
+import { useDeployment, useLongOperation, useMessages, useToast } from '../application';
+import { useCommandExecutor } from '../commands/use-command-executor';
 import { Button, ChipGroup, ErrorBanner, ProgressDialog, QueryView, Screen, Tile } from '../components';
 import { ColumnMappingRow } from './column-mapping-row';
 import { PreviewRowList } from './preview-row-list';
@@ -17,7 +17,7 @@ interface ImportPreviewProps {
 }
 
 export function ImportPreview({ sheets, onBack, onFinish }: ImportPreviewProps): ReactNode {
-  const context = useCoreContext();
+  const executeCommand = useCommandExecutor();
   const messages = useMessages(importMessages);
   const { importList, announced } = useMessages(announcedUnitMessages);
   const showToast = useToast();
@@ -28,11 +28,11 @@ export function ImportPreview({ sheets, onBack, onFinish }: ImportPreviewProps):
     row.kind === 'unit' && row.group === 'selected' ? row.unit : [],
   );
   const importOperation = useLongOperation(
-    (progress) => announceUnits(context, deployment.id, selectedUnits, progress),
+    (progress) => executeCommand('announceUnits', { units: selectedUnits }, { progress }),
     {
       isErrorInline: true,
-      onSuccess(ids) {
-        showToast({ message: announced(ids.length) });
+      onSuccess({ entity_ids }) {
+        showToast({ message: announced(entity_ids.length) });
         if (sheetIndex + 1 < sheets.length) preview.selectSheet(sheetIndex + 1);
         else onFinish();
       },

@@ -1,6 +1,5 @@
 import Archive from 'lucide-react-native/icons/archive';
 import type { ReactNode } from 'react';
-import { archiveDeployment } from '../../core/archive/archive-deployment';
 import { previewArchive } from '../../core/archive/archive-preview';
 import { resolveEndTime } from '../../core/archive/resolve-end-time';
 import { getNow } from '../../core/context';
@@ -9,6 +8,7 @@ import { resolveTimestampInput, type TimestampInput } from '../../domain/time/ti
 import { archiveMessages } from '../../i18n/archive-messages';
 import { useAppForm, useCoreContext, useCoreQuery, useDeployment, useLanguage } from '../application';
 import { BackupOffer } from '../backup/backup-offer';
+import { useCommandExecutor } from '../commands/use-command-executor';
 import { DraftNotice, QueryView, Screen, SubmitButton, Text, Tile, useConfirm } from '../components';
 import { TerminalWarning } from '../share/terminal-warning';
 import { FormTimestampField } from '../time/timestamp-field';
@@ -18,6 +18,7 @@ export function ArchiveForm(): ReactNode {
   const language = useLanguage();
   const messages = archiveMessages[language];
   const context = useCoreContext();
+  const executeCommand = useCommandExecutor();
   const requestConfirmation = useConfirm();
   const { deployment } = useDeployment();
   const query = useCoreQuery(['archive-preview', deployment.id], ['units', 'tasks'], (reader, { ports }) =>
@@ -41,7 +42,7 @@ export function ArchiveForm(): ReactNode {
         confirmLabel: messages.confirm,
         isDestructive: true,
       });
-      return isConfirmed && archiveDeployment(context, deployment.id, { ended_at: statedTime });
+      return isConfirmed && executeCommand('archiveDeployment', { ended_at: statedTime });
     },
   });
 

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { createSuccessorDeployment } from '../../core/archive/create-successor-deployment';
 import { selectDeployment } from '../../core/deployments/deployment-commands';
 import type { Deployment } from '../../domain/entities/deployment';
 import { MAX_SHORT_TEXT_LENGTH } from '../../domain/input/field-schemas';
@@ -15,6 +14,7 @@ import {
   useLanguage,
   useMessages,
 } from '../application';
+import { useCommandExecutor } from '../commands/use-command-executor';
 import {
   Banner,
   DraftNotice,
@@ -45,7 +45,7 @@ function SuccessorBanner({ successor }: { successor: Deployment }): ReactNode {
 export function SuccessorForm({ predecessor, successors, unitCount }: SuccessorFormProps): ReactNode {
   const language = useLanguage();
   const messages = archiveMessages[language];
-  const context = useCoreContext();
+  const executeCommand = useCommandExecutor();
   const { id, name, ended_at } = predecessor;
   const suffixedName = name.replace(messages.successorSuffix, '') + messages.successorSuffix;
   const form = useAppForm<{ name: string; includes_units: boolean; started_at: TimestampInput }>({
@@ -56,9 +56,10 @@ export function SuccessorForm({ predecessor, successors, unitCount }: SuccessorF
     },
     draftKey: { deploymentId: id, key: 'successor' },
     onSubmit: ({ started_at, ...values }) =>
-      createSuccessorDeployment(context, id, {
+      executeCommand('createSuccessorDeployment', {
         ...values,
         started_at: resolveTimestampInput(started_at, 'started_at'),
+        predecessor_id: id,
       }),
     onSuccess: openDashboard,
   });

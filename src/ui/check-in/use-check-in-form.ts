@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import { checkInUnit, type CheckInOptions } from '../../core/check-in/check-in-unit';
-import { voidUnit } from '../../core/units/checkout-commands';
+import { getUnit } from '../../core/units/get-unit';
+import type { CheckIn } from '../../domain/check-in/check-in-schema';
 import { toCheckInInput } from '../../domain/check-in/form-input';
 import { createNextConvoyValues } from '../../domain/check-in/form-values';
+import { getEntityId } from '../../domain/commands/command-request';
 import type { Unit } from '../../domain/entities/unit';
 import { pickChangedValues } from '../../domain/log/logged-fields';
 import { resolveTimestampInput } from '../../domain/time/timestamp-input';
@@ -20,6 +21,7 @@ import {
   useToast,
   type AppForm,
 } from '../application';
+import { useCommandExecutor } from '../commands/use-command-executor';
 import {
   createCheckInDraft,
   getCheckInDraftKey,
@@ -43,12 +45,15 @@ interface CheckInFormState {
   duplicateDialog: ReactNode;
 }
 
-function toCheckInOptions(origin: CheckInOrigin | null): CheckInOptions {
-  return { ...origin, isPrefilled: origin?.kind === 'announced' };
+function toOriginInput(origin: CheckInOrigin | null): Partial<CheckIn> {
+  if (origin?.kind === 'announced') return { announced_unit_id: origin.announcedUnitId, is_prefilled: true };
+  if (origin?.kind === 'previous') return { previous_unit_id: origin.previousUnitId };
+  return { sheet_key: origin?.sheetKey };
 }
 
 export function useCheckInForm(defaultValues: CheckInDraft, sourceName: string): CheckInFormState {
   const context = useCoreContext();
+  const executeCommand = useCommandExecutor();
   const messages = useMessages(checkInMessages);
   const showToast = useToast();
   const deploymentId = useDeployment().deployment.id;
@@ -62,16 +67,16 @@ export function useCheckInForm(defaultValues: CheckInDraft, sourceName: string):
       confirm_duplicate: options.confirmsDuplicate,
     };
     Keyboard.dismiss();
-    return checkInUnit(context, deploymentId, input, toCheckInOptions(values.origin)).catch((error) =>
-      catchDuplicate(error, () => form.submit({ ...options, confirmsDuplicate: true })),
-    );
+    return executeCommand('checkInUnit', { ...input, ...toOriginInput(values.origin) })
+      .then((receipt) => getUnit(context.database, deploymentId, getEntityId(receipt)))
+      .catch((error) => catchDuplicate(error, () => form.submit({ ...options, confirmsDuplicate: true })));
   }
 
   function handleSuccess(unit: Unit, { hasNextUnit }: SubmitOptions = {}): void {
     context.ports.deviceControls.playHaptic('success');
     showToast({
       message: messages.checkedIn(getUnitLabel(unit), formatStrength(unit)),
-      onUndo: () => voidUnit(context, deploymentId, unit.id),
+      onUndo: () => executeCommand('voidUnit', { unit_id: unit.id }),
     });
     if (!hasNextUnit) goBack();
     else if (sourceName === 'scan') continueConvoy('/scan', form.getValues());

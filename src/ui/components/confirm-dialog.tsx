@@ -7,49 +7,59 @@ import { Dialog } from './dialog';
 import { Text } from './text';
 import { Checkbox } from './toggle';
 
-interface ConfirmOptions {
+interface QuestionOptions {
   title: string;
   /** States the consequences. */
   message: string;
-  confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
-  /** For an irreversible action: the label of a checkbox that enables the confirm button. */
+  /** For an irreversible action: the label of a checkbox that enables the answers. */
   acknowledgement?: string;
 }
 
-interface ConfirmRequest extends ConfirmOptions {
-  onAnswer: (isConfirmed: boolean) => void;
+interface ChoiceOptions extends QuestionOptions {
+  /** By answer. Of several answers, none is emphasized. */
+  answerLabels: Readonly<Record<string, string>>;
 }
 
-type RequestConfirmation = (options: ConfirmOptions) => Promise<boolean>;
+interface ChoiceRequest extends ChoiceOptions {
+  onAnswer: (answer: string | null) => void;
+}
 
-const ConfirmContext = createContext<RequestConfirmation | null>(null);
+/** Resolves to null if the user cancels. */
+type RequestChoice = (options: ChoiceOptions) => Promise<string | null>;
+
+const ConfirmContext = createContext<RequestChoice | null>(null);
 
 function ConfirmDialog({
   title,
   message,
-  confirmLabel,
+  answerLabels,
   cancelLabel,
   isDestructive,
   acknowledgement,
   onAnswer,
-}: ConfirmRequest): ReactNode {
+}: ChoiceRequest): ReactNode {
   const messages = useMessages(commonMessages);
   const [isAcknowledged, setIsAcknowledged] = useState(false);
+  const answers = Object.entries(answerLabels);
+  const emphasizedVariant = isDestructive ? 'destructive' : 'primary';
   const actions = (
     <>
-      <Button label={cancelLabel ?? messages.cancel} onPress={() => onAnswer(false)} />
-      <Button
-        label={confirmLabel}
-        variant={isDestructive ? 'destructive' : 'primary'}
-        isDisabled={acknowledgement !== undefined && !isAcknowledged}
-        onPress={() => onAnswer(true)}
-      />
+      <Button label={cancelLabel ?? messages.cancel} onPress={() => onAnswer(null)} />
+      {answers.map(([answer, label]) => (
+        <Button
+          key={answer}
+          label={label}
+          variant={answers.length === 1 ? emphasizedVariant : undefined}
+          isDisabled={acknowledgement !== undefined && !isAcknowledged}
+          onPress={() => onAnswer(answer)}
+        />
+      ))}
     </>
   );
   return (
-    <Dialog title={title} onClose={() => onAnswer(false)} actions={actions}>
+    <Dialog title={title} onClose={() => onAnswer(null)} actions={actions}>
       <Text>{message}</Text>
       {acknowledgement !== undefined && (
         <Checkbox label={acknowledgement} value={isAcknowledged} onChange={setIsAcknowledged} />
@@ -59,14 +69,14 @@ function ConfirmDialog({
 }
 
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactNode {
-  const [request, setRequest] = useState<ConfirmRequest | null>(null);
-  const requestConfirmation = useCallback<RequestConfirmation>(async (options) => {
-    const isConfirmed = await new Promise<boolean>((onAnswer) => setRequest({ ...options, onAnswer }));
+  const [request, setRequest] = useState<ChoiceRequest | null>(null);
+  const requestChoice = useCallback<RequestChoice>(async (options) => {
+    const answer = await new Promise<string | null>((onAnswer) => setRequest({ ...options, onAnswer }));
     setRequest(null);
-    return isConfirmed;
+    return answer;
   }, []);
   return (
-    <ConfirmContext value={requestConfirmation}>
+    <ConfirmContext value={requestChoice}>
       {children}
       {request && <ConfirmDialog key={request.title} {...request} />}
     </ConfirmContext>
@@ -74,6 +84,13 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
 }
 
 /** The promise stays pending if the app locks before the user answers. */
-export function useConfirm(): RequestConfirmation {
+export function useChoice(): RequestChoice {
   return useRequiredContext(ConfirmContext, 'ConfirmContext');
+}
+
+/** `useChoice` with one answer. */
+export function useConfirm(): (options: QuestionOptions & { confirmLabel: string }) => Promise<boolean> {
+  const requestChoice = useChoice();
+  return async ({ confirmLabel, ...options }) =>
+    (await requestChoice({ ...options, answerLabels: { confirmed: confirmLabel } })) !== null;
 }

@@ -6,7 +6,7 @@ export { Button, controlStyles, IconButton } from './button';
 export { Chip, ChipGroup, Segmented } from './chip';
 export { ChipStrip } from './chip-strip';
 export { Collapsible } from './collapsible';
-export { useConfirm } from './confirm-dialog';
+export { useChoice, useConfirm } from './confirm-dialog';
 export { Dialog } from './dialog';
 export { Field, type ValueProps } from './field';
 export { FigureTile, TileRow } from './figure-tile';

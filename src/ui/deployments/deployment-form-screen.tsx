@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { createDeployment, updateDeployment } from '../../core/deployments/deployment-commands';
+import { getNow } from '../../core/context';
 import { createDeploymentFormValues, toDeploymentInput } from '../../domain/deployments/deployment-form';
 import type { Deployment } from '../../domain/entities/deployment';
 import { formatDate, formatDateTime } from '../../domain/time/format-time';
-import { deploymentMessages } from '../../i18n/deployment-messages';
 import { commonMessages } from '../../i18n/common-messages';
-import { getNow } from '../../core/context';
+import { deploymentMessages } from '../../i18n/deployment-messages';
 import {
   goBack,
   openDashboard,
@@ -14,6 +13,7 @@ import {
   useDeployment,
   useLanguage,
 } from '../application';
+import { useCommandExecutor } from '../commands/use-command-executor';
 import { DraftNotice, FormTextField, FormToggle, Screen, SubmitButton, Tile } from '../components';
 import { LocationFields } from '../location/location-fields';
 import { FormTimestampField } from '../time/timestamp-field';
@@ -27,6 +27,7 @@ interface DeploymentFormProps {
 
 export function DeploymentForm({ deployment, onBack, onSaved }: DeploymentFormProps): ReactNode {
   const context = useCoreContext();
+  const executeCommand = useCommandExecutor();
   const language = useLanguage();
   const messages = deploymentMessages[language];
   const form = useAppForm({
@@ -37,7 +38,9 @@ export function DeploymentForm({ deployment, onBack, onSaved }: DeploymentFormPr
     draftKey: { deploymentId: deployment?.id ?? '', key: 'deployment' },
     async onSubmit(values) {
       const input = toDeploymentInput(values);
-      await (deployment ? updateDeployment(context, deployment.id, input) : createDeployment(context, input));
+      await (deployment
+        ? executeCommand('updateDeployment', input)
+        : executeCommand('createDeployment', input));
     },
     onSuccess: onSaved,
   });

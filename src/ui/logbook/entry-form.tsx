@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useFormState, useWatch, type Control } from 'react-hook-form';
-import { addLogEntry, correctLogEntry } from '../../core/logbook/entry-commands';
+import { getLastSeq, type CommandReceipt } from '../../domain/commands/command-request';
 import { MAX_SHORT_TEXT_LENGTH } from '../../domain/input/field-schemas';
 import { createFieldError } from '../../domain/input/parse-input';
 import { joinTextParts } from '../../domain/join-text-parts';
@@ -13,7 +13,8 @@ import {
 import { CONTROL_FIELDS, type LogEntry } from '../../domain/logbook/readable-entry';
 import { entryMessages } from '../../i18n/entry-messages';
 import { logbookMessages } from '../../i18n/logbook-messages';
-import { goBack, useAppForm, useCoreContext, useDeployment, useMessages, useToast } from '../application';
+import { goBack, useAppForm, useDeployment, useMessages, useToast } from '../application';
+import { useCommandExecutor } from '../commands/use-command-executor';
 import { Banner, Collapsible, DraftNotice, FormTextField, Screen, SubmitButton, Tile } from '../components';
 import { FormTimestampField } from '../time/timestamp-field';
 import { ControlField } from './control-field';
@@ -37,7 +38,7 @@ function ControlFieldsSection({ control }: { control: Control<EntryFormValues> }
 
 /** With `original`, the new entry is its correction. */
 export function EntryForm({ title, original }: { title: string; original?: LogEntry }): ReactNode {
-  const context = useCoreContext();
+  const executeCommand = useCommandExecutor();
   const deploymentId = useDeployment().deployment.id;
   const messages = useMessages(logbookMessages);
   const { fields } = useMessages(entryMessages);
@@ -46,19 +47,19 @@ export function EntryForm({ title, original }: { title: string; original?: LogEn
     original && [title, original.subject].filter(Boolean).join(': ').slice(0, MAX_SHORT_TEXT_LENGTH);
   const defaultValues = createEntryFormValues(subject, original);
 
-  async function saveEntry(values: EntryFormValues): Promise<{ seq: number }> {
-    if (!original) return addLogEntry(context, deploymentId, toEntryInput(values));
+  async function saveEntry(values: EntryFormValues): Promise<CommandReceipt> {
+    if (!original) return executeCommand('addLogEntry', toEntryInput(values));
     const isUnchanged = Object.keys(pickChangedValues(defaultValues, values)).length === 0;
     if (isUnchanged) throw createFieldError('text', 'correction_unchanged');
-    return correctLogEntry(context, deploymentId, original.seq, toEntryInput(values));
+    return executeCommand('correctLogEntry', { ...toEntryInput(values), original_seq: original.seq });
   }
 
   const form = useAppForm({
     defaultValues,
     draftKey: { deploymentId, key: original ? `correction:${original.seq}` : 'entry' },
     onSubmit: saveEntry,
-    onSuccess({ seq }) {
-      showToast({ message: messages.saved(seq) });
+    onSuccess(receipt) {
+      showToast({ message: messages.saved(getLastSeq(receipt)) });
       goBack();
     },
     mapErrorPath: (path) => path.replace(/\.\d+$/, ''),

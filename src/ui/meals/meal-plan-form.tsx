@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { saveMealPlan } from '../../core/meals/save-meal-plan';
 import type { MealFormValues } from '../../domain/meals/meal-form-values';
 import { MAX_PERSON_COUNT } from '../../domain/meals/meal-plan-schema';
 import { mealMessages } from '../../i18n/meal-messages';
-import { goBack, useAppForm, useCoreContext, useDeployment, useMessages, useToast } from '../application';
+import { goBack, useAppForm, useDeployment, useMessages, useToast } from '../application';
+import { useCommandExecutor } from '../commands/use-command-executor';
 import { DraftNotice, FormStepper, FormTextField, Screen, SubmitButton, Tile } from '../components';
 import { DishFields } from './dish-fields';
 import { ExtraItemFields } from './extra-item-fields';
@@ -17,14 +17,14 @@ interface MealPlanFormProps {
 }
 
 export function MealPlanForm({ title, defaultValues, planId }: MealPlanFormProps): ReactNode {
-  const context = useCoreContext();
+  const executeCommand = useCommandExecutor();
   const deploymentId = useDeployment().deployment.id;
   const messages = useMessages(mealMessages);
   const showToast = useToast();
   const form = useAppForm({
     defaultValues,
     draftKey: { deploymentId, key: planId ? `meal-plan:${planId}` : 'meal-plan' },
-    onSubmit: (values: MealFormValues) => saveMealPlan(context, deploymentId, values, planId),
+    onSubmit: (values: MealFormValues) => executeCommand('saveMealPlan', { ...values, plan_id: planId }),
     onSuccess() {
       showToast({ message: messages.planSaved });
       goBack();

@@ -3,19 +3,18 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import UserPen from 'lucide-react-native/icons/user-pen';
 import type { ReactNode } from 'react';
-import { handOverShift } from '../../core/handover/hand-over';
 import { listProfiles } from '../../core/profiles/profile-queries';
 import type { WriterProfile } from '../../domain/profiles/writer-profile';
 import { profileMessages } from '../../i18n/profile-messages';
 import {
   useActiveWriter,
   useCommand,
-  useCoreContext,
   useCoreQuery,
   useMessages,
   useOptionalDeployment,
   useToast,
 } from '../application';
+import { useCommandExecutor } from '../commands/use-command-executor';
 import {
   Badge,
   Banner,
@@ -30,13 +29,13 @@ import {
 
 export function ProfilesScreen(): ReactNode {
   const messages = useMessages(profileMessages);
-  const context = useCoreContext();
+  const executeCommand = useCommandExecutor();
   const activeWriter = useActiveWriter();
   const selection = useOptionalDeployment();
   const showToast = useToast();
   const profiles = useCoreQuery(['profiles'], ['writer_profiles'], listProfiles);
   const handoverCommand = useCommand(async ({ id, name }: WriterProfile) => {
-    await handOverShift(context, id);
+    await executeCommand('handOverShift', { writer_id: id });
     if (selection && !selection.isReadOnly) router.replace('/handover');
     else showToast({ message: messages.nowOnDuty(name) });
   });

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { describeUnitEdit } from '../../core/units/describe-unit-edit';
-import { updateUnit } from '../../core/units/update-unit';
 import type { Unit } from '../../domain/entities/unit';
 import type { EebReport } from '../../domain/scanning/eeb-report';
 import { toSheetUpdate } from '../../domain/scanning/scanned-unit';
@@ -9,7 +8,8 @@ import { toTimestamp } from '../../domain/time/timestamp';
 import { getUnitLabel } from '../../domain/units/unit-labels';
 import { toUnitDetailsInput } from '../../domain/units/unit-schemas';
 import { scanMessages } from '../../i18n/scan-messages';
-import { goBack, useCommand, useCoreContext, useLanguage, useMessages } from '../application';
+import { goBack, useCommand, useLanguage, useMessages } from '../application';
+import { useCommandExecutor } from '../commands/use-command-executor';
 import { Banner, Button, Column, Dialog, ErrorBanner, Text } from '../components';
 import { useChangeToast } from '../units/use-change-toast';
 import { SheetWarnings } from './sheet-warnings';
@@ -28,7 +28,7 @@ export function SheetUpdateDialog({
   onCheckInAsNew,
   onClose,
 }: SheetUpdateDialogProps): ReactNode {
-  const context = useCoreContext();
+  const executeCommand = useCommandExecutor();
   const language = useLanguage();
   const messages = useMessages(scanMessages);
   const showChangeToast = useChangeToast();
@@ -36,10 +36,11 @@ export function SheetUpdateDialog({
   const changeTexts = describeUnitEdit(unit, updatedUnit, language);
   const updateCommand = useCommand(
     async (confirm_duplicate: boolean) => {
-      const receipt = await updateUnit(context, unit.deployment_id, unit.id, {
+      const receipt = await executeCommand('updateUnit', {
         ...toUnitDetailsInput(updatedUnit),
         mode: 'change',
         confirm_duplicate,
+        unit_id: unit.id,
       });
       showChangeToast(messages.updated(getUnitLabel(updatedUnit)), receipt);
       goBack();

@@ -2,10 +2,11 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { getNow } from '../../core/context';
+import { getLogEntry } from '../../core/logbook/entry-queries';
 import { buildReportLines } from '../../core/situation-reports/build-report-lines';
 import { composeReport, type SituationReport } from '../../core/situation-reports/compose-report';
-import { fileSituationReport } from '../../core/situation-reports/file-situation-report';
 import { getSituation, type Situation } from '../../core/situation-reports/get-situation';
+import { getLastSeq } from '../../domain/commands/command-request';
 import { joinTextParts } from '../../domain/join-text-parts';
 import { PRECEDENCES, SECTION_IDS } from '../../domain/situation-reports/report-schema';
 import { commonMessages } from '../../i18n/common-messages';
@@ -13,6 +14,7 @@ import { formatSharedText } from '../../i18n/format-entry';
 import { situationReportMessages } from '../../i18n/situation-report-messages';
 import { situationTextMessages } from '../../i18n/situation-text-messages';
 import { useAppForm, useCoreContext, useLanguage } from '../application';
+import { useCommandExecutor } from '../commands/use-command-executor';
 import {
   Collapsible,
   DraftNotice,
@@ -37,6 +39,7 @@ const NO_EDITS = Object.fromEntries(SECTION_IDS.map((id) => [id, null])) as Repo
 
 export function ReportForm({ situation, onFiled }: ReportFormProps): ReactNode {
   const context = useCoreContext();
+  const executeCommand = useCommandExecutor();
   const language = useLanguage();
   const messages = situationReportMessages[language];
   const { subject, precedences } = situationTextMessages[language];
@@ -51,6 +54,11 @@ export function ReportForm({ situation, onFiled }: ReportFormProps): ReactNode {
     return false;
   }
 
+  async function fileReport(values: ReportFormValues): Promise<SituationReport> {
+    const receipt = await executeCommand('fileSituationReport', values);
+    return getLogEntry(context.database, deploymentId, getLastSeq(receipt));
+  }
+
   const form = useAppForm<ReportFormValues, SituationReport, 'share'>({
     defaultValues: {
       recipient: situation.lastAddressing?.recipient ?? '',
@@ -59,8 +67,7 @@ export function ReportForm({ situation, onFiled }: ReportFormProps): ReactNode {
       edits: NO_EDITS,
     },
     draftKey: { deploymentId, key: 'situation-report' },
-    onSubmit: (values, action) =>
-      action === 'share' ? shareDraft(values) : fileSituationReport(context, deploymentId, values),
+    onSubmit: (values, action) => (action === 'share' ? shareDraft(values) : fileReport(values)),
     onSuccess: onFiled,
   });
   const { control } = form;

@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { assignUnits } from '../../core/tasks/assignment-commands';
 import { resolveTimestampInput, type TimestampInput } from '../../domain/time/timestamp-input';
 import { taskMessages } from '../../i18n/task-messages';
 import { unitActionMessages } from '../../i18n/unit-action-messages';
-import { goBack, useAppForm, useCoreContext, useDeployment, useMessages } from '../application';
+import { goBack, useAppForm, useDeployment, useMessages } from '../application';
+import { useCommandExecutor } from '../commands/use-command-executor';
 import { DraftNotice, Screen, SubmitButton } from '../components';
 import { ReadOnlyScreen } from '../shell/read-only-screen';
 import { CollapsibleTimeField } from '../time/collapsible-time-field';
@@ -14,7 +14,7 @@ import { TaskUnitPicker } from './task-unit-picker';
 
 export function AssignUnitsScreen(): ReactNode {
   const taskId = useLocalSearchParams<{ id: string }>().id;
-  const context = useCoreContext();
+  const executeCommand = useCommandExecutor();
   const { deployment, isReadOnly } = useDeployment();
   const deploymentId = deployment.id;
   const messages = useMessages(taskMessages);
@@ -27,7 +27,7 @@ export function AssignUnitsScreen(): ReactNode {
       const input = { unit_ids, occurred_at: resolveTimestampInput(occurred_at) };
       showChangeToast(
         messages.unitsAssigned(unit_ids.length),
-        await assignUnits(context, deploymentId, taskId, input),
+        await executeCommand('assignUnits', { ...input, task_id: taskId }),
       );
     },
     onSuccess: goBack,

@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
-import { cancelTask } from '../../core/tasks/closing-commands';
 import type { Task } from '../../domain/entities/task';
 import { resolveTimestampInput, type TimestampInput } from '../../domain/time/timestamp-input';
 import { formatTaskLabel } from '../../i18n/format-task-label';
 import { taskMessages } from '../../i18n/task-messages';
 import { unitActionMessages } from '../../i18n/unit-action-messages';
-import { useAppForm, useCoreContext, useLanguage } from '../application';
+import { useAppForm, useLanguage } from '../application';
+import { useCommandExecutor } from '../commands/use-command-executor';
 import { FormDialog, FormTextField, Text } from '../components';
 import { FormTimestampField } from '../time/timestamp-field';
 import { useChangeToast } from '../units/use-change-toast';
 
 export function CancelTaskDialog({ task, onClose }: { task: Task; onClose: () => void }): ReactNode {
-  const context = useCoreContext();
+  const executeCommand = useCommandExecutor();
   const language = useLanguage();
   const messages = taskMessages[language];
   const labels = unitActionMessages[language];
@@ -20,9 +20,10 @@ export function CancelTaskDialog({ task, onClose }: { task: Task; onClose: () =>
     defaultValues: { reason: '', occurred_at: null as TimestampInput },
     draftKey: { deploymentId: task.deployment_id, key: `task-cancel:${task.id}` },
     onSubmit: ({ reason, occurred_at }) =>
-      cancelTask(context, task.deployment_id, task.id, {
+      executeCommand('cancelTask', {
         reason,
         occurred_at: resolveTimestampInput(occurred_at),
+        task_id: task.id,
       }),
     onSuccess(receipt) {
       showChangeToast(formatTaskLabel(task, language, 'task_cancelled'), receipt);

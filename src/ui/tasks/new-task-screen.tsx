@@ -1,9 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { createTask } from '../../core/tasks/task-commands';
+import { getTask } from '../../core/tasks/task-queries';
 import { getUnits } from '../../core/units/get-unit';
 import type { ChangeReceipt } from '../../core/units/unit-entries';
+import { getEntityId } from '../../domain/commands/command-request';
 import type { Task } from '../../domain/entities/task';
 import { parseInput } from '../../domain/input/parse-input';
 import { createTaskFormValues, toTaskInput, type TaskFormValues } from '../../domain/tasks/task-form';
@@ -19,6 +20,7 @@ import {
   useLanguage,
   useRouteState,
 } from '../application';
+import { useCommandExecutor } from '../commands/use-command-executor';
 import { Button, DraftNotice, Screen, SubmitButton } from '../components';
 import { ReadOnlyScreen } from '../shell/read-only-screen';
 import { useChangeToast } from '../units/use-change-toast';
@@ -31,6 +33,7 @@ import { useAvailabilityConfirmation } from './use-availability-confirmation';
 export function NewTaskScreen(): ReactNode {
   const { unitIds = '' } = useLocalSearchParams<{ unitIds?: string }>();
   const context = useCoreContext();
+  const executeCommand = useCommandExecutor();
   const { deployment, isReadOnly } = useDeployment();
   const deploymentId = deployment.id;
   const language = useLanguage();
@@ -47,7 +50,10 @@ export function NewTaskScreen(): ReactNode {
     const declinedIds = await confirmAvailability(
       await getUnits(context.database, deploymentId, unconfirmedIds),
     );
-    if (declinedIds.length === 0) return createTask(context, deploymentId, input);
+    if (declinedIds.length === 0) {
+      const receipt = await executeCommand('createTask', input);
+      return { ...(await getTask(context.database, deploymentId, getEntityId(receipt))), ...receipt };
+    }
     form.setValue('unit_ids', removeUnitIds(input.unit_ids, declinedIds));
     return false;
   }

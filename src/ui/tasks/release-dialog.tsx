@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
-import { releaseUnits } from '../../core/tasks/assignment-commands';
-import { completeTask } from '../../core/tasks/closing-commands';
 import type { Task } from '../../domain/entities/task';
 import type { Unit } from '../../domain/entities/unit';
 import { formatMinutes } from '../../domain/time/format-time';
@@ -11,7 +9,8 @@ import { formatTaskLabel } from '../../i18n/format-task-label';
 import { taskMessages } from '../../i18n/task-messages';
 import { unitActionMessages } from '../../i18n/unit-action-messages';
 import { unitLogMessages } from '../../i18n/unit-log-messages';
-import { useAppForm, useCoreContext, useLanguage, useMessages, useSettings } from '../application';
+import { useAppForm, useLanguage, useMessages, useSettings } from '../application';
+import { useCommandExecutor } from '../commands/use-command-executor';
 import { FormDialog, FormSegmented, Text } from '../components';
 import { FormTimestampField } from '../time/timestamp-field';
 import { useChangeToast } from '../units/use-change-toast';
@@ -52,7 +51,7 @@ function RestPeriodField({ control }: { control: Control<ReleaseFormValues> }): 
 
 export function ReleaseDialog({ task, unit, onClose }: ReleaseDialogProps): ReactNode {
   const { id, deployment_id } = task;
-  const context = useCoreContext();
+  const executeCommand = useCommandExecutor();
   const language = useLanguage();
   const messages = taskMessages[language];
   const showChangeToast = useChangeToast();
@@ -63,13 +62,13 @@ export function ReleaseDialog({ task, unit, onClose }: ReleaseDialogProps): Reac
       occurred_at: resolveTimestampInput(values.occurred_at),
     };
     if (unit) {
-      const receipt = await releaseUnits(context, deployment_id, id, { ...input, unit_ids: [unit.id] });
+      const receipt = await executeCommand('releaseUnits', { ...input, unit_ids: [unit.id], task_id: id });
       showChangeToast(
         `${getUnitLabel(unit)}: ${unitLogMessages[language].releasedFrom(task.task_number)}`,
         receipt,
       );
     } else {
-      const receipt = await completeTask(context, deployment_id, id, input);
+      const receipt = await executeCommand('completeTask', { ...input, task_id: id });
       showChangeToast(formatTaskLabel(task, language, 'task_completed'), receipt);
     }
   }

@@ -1,25 +1,25 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { updateTask } from '../../core/tasks/task-commands';
 import type { Task } from '../../domain/entities/task';
 import { createTaskFormValues, toTaskInput } from '../../domain/tasks/task-form';
 import { commonMessages } from '../../i18n/common-messages';
 import { taskMessages } from '../../i18n/task-messages';
 import { unitDetailMessages } from '../../i18n/unit-detail-messages';
-import { goBack, useAppForm, useCoreContext, useDeployment, useMessages } from '../application';
+import { goBack, useAppForm, useDeployment, useMessages } from '../application';
+import { useCommandExecutor } from '../commands/use-command-executor';
 import { DraftNotice, QueryScreen, Screen, SubmitButton } from '../components';
 import { ReadOnlyScreen } from '../shell/read-only-screen';
 import { OptionalTaskFields, RequiredTaskFields } from './task-fields';
 import { useTaskDetail } from './use-task-detail';
 
 function TaskEditForm({ title, task }: { title: string; task: Task }): ReactNode {
-  const context = useCoreContext();
+  const executeCommand = useCommandExecutor();
   const { save } = useMessages(commonMessages);
   const { changeTime } = useMessages(unitDetailMessages);
   const form = useAppForm({
     defaultValues: createTaskFormValues(task),
     draftKey: { deploymentId: task.deployment_id, key: `task-edit:${task.id}` },
-    onSubmit: (values) => updateTask(context, task.deployment_id, task.id, toTaskInput(values)),
+    onSubmit: (values) => executeCommand('updateTask', { ...toTaskInput(values), task_id: task.id }),
     onSuccess: goBack,
   });
   return (

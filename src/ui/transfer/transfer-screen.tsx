@@ -1,12 +1,12 @@
 import Archive from 'lucide-react-native/icons/archive';
 import { useState, type ReactNode } from 'react';
-import { transferDeployment } from '../../core/transfer/transfer-commands';
+import { transferDeployment } from '../../core/transfer/transfer-deployment';
 import { shellMessages } from '../../i18n/shell-messages';
 import { transferMessages } from '../../i18n/transfer-messages';
 import { useCoreContext, useDeployment, useMessages } from '../application';
 import { BackupOffer } from '../backup/backup-offer';
 import { EncryptedFileScreen } from '../backup/encrypted-file-screen';
-import { Banner, Row, Screen, Text, Tile, layoutStyles, useConfirm } from '../components';
+import { Banner, layoutStyles, Row, Screen, Text, Tile, useConfirm } from '../components';
 import { TerminalWarning } from '../share/terminal-warning';
 import { TransferredView } from './transferred-view';
 

@@ -4,12 +4,12 @@ import Play from 'lucide-react-native/icons/play';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
-import { resumeDeployment } from '../../core/transfer/transfer-commands';
 import { formatDateTime } from '../../domain/time/format-time';
 import type { Timestamp } from '../../domain/time/timestamp';
 import { shellMessages } from '../../i18n/shell-messages';
 import { transferMessages } from '../../i18n/transfer-messages';
-import { openDashboard, useCommand, useCoreContext, useDeployment, useLanguage } from '../application';
+import { openDashboard, useCommand, useDeployment, useLanguage } from '../application';
+import { useCommandExecutor } from '../commands/use-command-executor';
 import { Banner, ListRow, Screen, useConfirm } from '../components';
 
 interface TransferredViewProps {
@@ -18,7 +18,7 @@ interface TransferredViewProps {
 }
 
 export function TransferredView({ transferredAt, onCreateAgain }: TransferredViewProps): ReactNode {
-  const context = useCoreContext();
+  const executeCommand = useCommandExecutor();
   const { deployment } = useDeployment();
   const language = useLanguage();
   const messages = transferMessages[language];
@@ -32,7 +32,7 @@ export function TransferredView({ transferredAt, onCreateAgain }: TransferredVie
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await resumeDeployment(context, deployment.id);
+    await executeCommand('resumeDeployment', { deployment_id: deployment.id });
     openDashboard();
   });
   return (

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { checkOutUnits } from '../../core/units/checkout-commands';
 import { resolveTimestampInput, type TimestampInput } from '../../domain/time/timestamp-input';
 import { formatUnitGroup } from '../../i18n/format-unit-group';
 import { statusMessages } from '../../i18n/status-messages';
 import { unitActionMessages } from '../../i18n/unit-action-messages';
-import { useAppForm, useCoreContext, useDeployment, useLanguage } from '../application';
+import { useAppForm, useDeployment, useLanguage } from '../application';
+import { useCommandExecutor } from '../commands/use-command-executor';
 import { FormDialog, ItemList } from '../components';
 import { CollapsibleTimeField } from '../time/collapsible-time-field';
 import { CheckoutTotals } from './checkout-totals';
@@ -15,7 +15,7 @@ import { useChangeToast } from './use-change-toast';
 
 /** The preview of a checkout, and its confirmation. */
 export function CheckoutDialog({ units, onClose, onDone }: UnitDialogProps): ReactNode {
-  const context = useCoreContext();
+  const executeCommand = useCommandExecutor();
   const deploymentId = useDeployment().deployment.id;
   const language = useLanguage();
   const messages = unitActionMessages[language];
@@ -24,7 +24,7 @@ export function CheckoutDialog({ units, onClose, onDone }: UnitDialogProps): Rea
     defaultValues: { occurred_at: null as TimestampInput },
     draftKey: buildDialogDraftKey(deploymentId, 'unit-checkout', units),
     async onSubmit({ occurred_at }) {
-      const receipt = await checkOutUnits(context, deploymentId, {
+      const receipt = await executeCommand('checkOutUnits', {
         unit_ids: units.map(({ id }) => id),
         occurred_at: resolveTimestampInput(occurred_at),
       });

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { setRestPeriod } from '../../core/units/status-commands';
 import { createFieldError } from '../../domain/input/parse-input';
 import { formatDateTime } from '../../domain/time/format-time';
 import { resolveTimestampInput, type TimestampInput } from '../../domain/time/timestamp-input';
@@ -7,7 +6,8 @@ import { isInRestPeriod } from '../../domain/units/unit-state';
 import { formatUnitGroup } from '../../i18n/format-unit-group';
 import { unitActionMessages } from '../../i18n/unit-action-messages';
 import { unitLogMessages } from '../../i18n/unit-log-messages';
-import { useAppForm, useClockValue, useCoreContext, useDeployment, useLanguage } from '../application';
+import { useAppForm, useClockValue, useDeployment, useLanguage } from '../application';
+import { useCommandExecutor } from '../commands/use-command-executor';
 import { Button, Column, FormDialog, Text } from '../components';
 import { FormTimestampField } from '../time/timestamp-field';
 import { TaskReleaseWarning } from './task-release-warning';
@@ -17,7 +17,7 @@ import { useChangeToast } from './use-change-toast';
 type RestFormValues = Record<'rest_until' | 'occurred_at', TimestampInput>;
 
 export function RestDialog({ units, onClose, onDone }: UnitDialogProps): ReactNode {
-  const context = useCoreContext();
+  const executeCommand = useCommandExecutor();
   const deploymentId = useDeployment().deployment.id;
   const language = useLanguage();
   const messages = unitActionMessages[language];
@@ -28,7 +28,7 @@ export function RestDialog({ units, onClose, onDone }: UnitDialogProps): ReactNo
   async function saveRestPeriod(values: RestFormValues, action?: 'end'): Promise<void> {
     const rest_until = action === 'end' ? null : resolveTimestampInput(values.rest_until, 'rest_until');
     if (rest_until === undefined) throw createFieldError('rest_until', 'value_required');
-    const receipt = await setRestPeriod(context, deploymentId, {
+    const receipt = await executeCommand('setRestPeriod', {
       unit_ids: units.map(({ id }) => id),
       rest_until,
       occurred_at: resolveTimestampInput(values.occurred_at),

@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { changeUnitStatus } from '../../core/units/status-commands';
-import { updateUnit } from '../../core/units/update-unit';
 import type { PresentStatus } from '../../domain/entities/unit';
 import { createFieldError } from '../../domain/input/parse-input';
 import { resolveTimestampInput, type TimestampInput } from '../../domain/time/timestamp-input';
@@ -9,7 +7,8 @@ import { formatUnitGroup } from '../../i18n/format-unit-group';
 import { statusMessages } from '../../i18n/status-messages';
 import { unitActionMessages } from '../../i18n/unit-action-messages';
 import { unitListMessages } from '../../i18n/unit-list-messages';
-import { useAppForm, useCoreContext, useDeployment, useLanguage } from '../application';
+import { useAppForm, useDeployment, useLanguage } from '../application';
+import { useCommandExecutor } from '../commands/use-command-executor';
 import { FormDialog, FormSegmented, Text } from '../components';
 import { FormTimestampField } from '../time/timestamp-field';
 import { listStatusOptions } from './status-options';
@@ -24,7 +23,7 @@ interface StatusFormValues {
 
 /** A status change with a time. For one unit that keeps its status, the time corrects that status's start. */
 export function StatusDialog({ units, onClose, onDone }: UnitDialogProps): ReactNode {
-  const context = useCoreContext();
+  const executeCommand = useCommandExecutor();
   const deploymentId = useDeployment().deployment.id;
   const language = useLanguage();
   const messages = unitActionMessages[language];
@@ -36,13 +35,16 @@ export function StatusDialog({ units, onClose, onDone }: UnitDialogProps): React
     if (!status) throw createFieldError('status', 'value_required');
     const statedTime = resolveTimestampInput(occurred_at);
     if (singleUnit?.status === status && statedTime) {
-      const receipt = await updateUnit(context, deploymentId, singleUnit.id, { status_since: statedTime });
+      const receipt = await executeCommand('updateUnit', {
+        status_since: statedTime,
+        unit_id: singleUnit.id,
+      });
       return showChangeToast(`${groupLabel}: ${messages.statusTimeCorrected}`, receipt);
     }
     const input = { unit_ids: units.map(({ id }) => id), status, occurred_at: statedTime };
     showChangeToast(
       `${groupLabel}: ${statusMessages[language][status]}`,
-      await changeUnitStatus(context, deploymentId, input),
+      await executeCommand('changeUnitStatus', input),
     );
   }
 

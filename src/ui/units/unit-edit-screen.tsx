@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { getUnit } from '../../core/units/get-unit';
 import type { UnitDetail } from '../../core/units/get-unit-detail';
 import type { ChangeReceipt } from '../../core/units/unit-entries';
-import { updateUnit } from '../../core/units/update-unit';
 import type { Unit } from '../../domain/entities/unit';
 import { toAppError } from '../../domain/errors/app-error';
 import {
@@ -18,6 +18,7 @@ import { unitDetailMessages } from '../../i18n/unit-detail-messages';
 import { goBack, useAppForm, useCoreContext, useDeployment, useMessages } from '../application';
 import { UnitDetailsFields } from '../check-in/unit-details-fields';
 import { useDuplicateConfirmation } from '../check-in/use-duplicate-confirmation';
+import { useCommandExecutor } from '../commands/use-command-executor';
 import { DraftNotice, QueryScreen, Screen, SubmitButton } from '../components';
 import { ReadOnlyScreen } from '../shell/read-only-screen';
 import { EditModeDialog } from './edit-mode-dialog';
@@ -31,6 +32,7 @@ type Confirmation = 'mode' | 'duplicate';
 function UnitEditForm({ title, detail }: { title: string; detail: UnitDetail }): ReactNode {
   const { unit } = detail;
   const context = useCoreContext();
+  const executeCommand = useCommandExecutor();
   const { save, saved } = useMessages(commonMessages);
   const showChangeToast = useChangeToast();
   const { catchDuplicate, duplicateDialog } = useDuplicateConfirmation(
@@ -50,7 +52,8 @@ function UnitEditForm({ title, detail }: { title: string; detail: UnitDetail }):
     }
     try {
       const input = { ...toUnitEditInput(unit, values), confirm_duplicate: confirmation === 'duplicate' };
-      return await updateUnit(context, unit.deployment_id, unit.id, input);
+      const receipt = await executeCommand('updateUnit', { ...input, unit_id: unit.id });
+      return { ...(await getUnit(context.database, unit.deployment_id, unit.id)), ...receipt };
     } catch (error) {
       setIsModeDialogOpen(toAppError(error).fields?.occurred_at !== undefined);
       return catchDuplicate(error, () => form.submit('duplicate'));

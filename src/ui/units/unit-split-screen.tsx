@@ -1,12 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { splitUnit } from '../../core/units/split-unit';
+import { getUnit } from '../../core/units/get-unit';
+import { getEntityId } from '../../domain/commands/command-request';
 import type { Unit } from '../../domain/entities/unit';
 import { resolveTimestampInput } from '../../domain/time/timestamp-input';
 import { getUnitLabel } from '../../domain/units/unit-labels';
 import { unitDetailMessages } from '../../i18n/unit-detail-messages';
 import { goBack, useAppForm, useCoreContext, useDeployment, useMessages } from '../application';
 import { useDuplicateConfirmation } from '../check-in/use-duplicate-confirmation';
+import { useCommandExecutor } from '../commands/use-command-executor';
 import { DraftNotice, QueryScreen, Screen, SubmitButton } from '../components';
 import { ReadOnlyScreen } from '../shell/read-only-screen';
 import { SplitFields, type SplitFormValues } from './split-fields';
@@ -16,14 +18,16 @@ import { useChangeToast } from './use-change-toast';
 
 function UnitSplitForm({ unit }: { unit: Unit }): ReactNode {
   const context = useCoreContext();
+  const executeCommand = useCommandExecutor();
   const messages = useMessages(unitDetailMessages);
   const showChangeToast = useChangeToast();
   const { catchDuplicate, duplicateDialog } = useDuplicateConfirmation(messages.saveAnyway);
 
   async function saveSplit(values: SplitFormValues, confirm_duplicate?: boolean): Promise<void> {
     const input = { ...values, occurred_at: resolveTimestampInput(values.occurred_at), confirm_duplicate };
-    const receipt = await splitUnit(context, unit.deployment_id, unit.id, input);
-    showChangeToast(messages.splitDone(getUnitLabel(receipt.newUnit)), receipt);
+    const receipt = await executeCommand('splitUnit', { ...input, unit_id: unit.id });
+    const newUnit = await getUnit(context.database, unit.deployment_id, getEntityId(receipt, 1));
+    showChangeToast(messages.splitDone(getUnitLabel(newUnit)), receipt);
   }
 
   const form = useAppForm<SplitFormValues, void, boolean>({

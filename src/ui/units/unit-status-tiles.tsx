@@ -4,16 +4,16 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import ClockArrowDown from 'lucide-react-native/icons/clock-arrow-down';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { changeUnitStatus } from '../../core/units/status-commands';
 import type { Task } from '../../domain/entities/task';
 import type { PresentStatus, Unit } from '../../domain/entities/unit';
 import { getUnitLabel } from '../../domain/units/unit-labels';
-import { statusMessages } from '../../i18n/status-messages';
 import { formatTaskLabel } from '../../i18n/format-task-label';
+import { statusMessages } from '../../i18n/status-messages';
 import { unitActionMessages } from '../../i18n/unit-action-messages';
 import { unitDetailMessages } from '../../i18n/unit-detail-messages';
 import { unitListMessages } from '../../i18n/unit-list-messages';
-import { useCommand, useCoreContext, useLanguage } from '../application';
+import { useCommand, useLanguage } from '../application';
+import { useCommandExecutor } from '../commands/use-command-executor';
 import { ActionKey, ListRow, Row, Segmented, STATUS_ICONS, Tile } from '../components';
 import { listStatusOptions } from './status-options';
 import { useChangeToast } from './use-change-toast';
@@ -23,11 +23,11 @@ const styles = StyleSheet.create({ actionKey: { flexGrow: 1 } });
 
 /** The keys apply at once, and the toast offers Undo. */
 function StatusKeys({ unit }: { unit: Unit }): ReactNode {
-  const context = useCoreContext();
+  const executeCommand = useCommandExecutor();
   const language = useLanguage();
   const showChangeToast = useChangeToast();
   const statusCommand = useCommand(async (status: PresentStatus) => {
-    const receipt = await changeUnitStatus(context, unit.deployment_id, { unit_ids: [unit.id], status });
+    const receipt = await executeCommand('changeUnitStatus', { unit_ids: [unit.id], status });
     // The second tap of a double tap changes nothing, and must not replace the toast with the Undo.
     if (receipt.seqs.length > 0)
       showChangeToast(`${getUnitLabel(unit)}: ${statusMessages[language][status]}`, receipt);

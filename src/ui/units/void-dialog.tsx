@@ -1,23 +1,23 @@
 import type { ReactNode } from 'react';
-import { voidUnit } from '../../core/units/checkout-commands';
 import type { Unit } from '../../domain/entities/unit';
 import { getUnitLabel } from '../../domain/units/unit-labels';
 import { unitActionMessages } from '../../i18n/unit-action-messages';
 import { unitLogMessages } from '../../i18n/unit-log-messages';
-import { useAppForm, useCoreContext, useMessages } from '../application';
+import { useAppForm, useMessages } from '../application';
+import { useCommandExecutor } from '../commands/use-command-executor';
 import { Banner, FormDialog, FormTextField, Text } from '../components';
 import { buildDialogDraftKey } from './unit-dialog-props';
 import { useChangeToast } from './use-change-toast';
 
 export function VoidDialog({ unit, onClose }: { unit: Unit; onClose: () => void }): ReactNode {
-  const context = useCoreContext();
+  const executeCommand = useCommandExecutor();
   const messages = useMessages(unitActionMessages);
   const { subjects } = useMessages(unitLogMessages);
   const showChangeToast = useChangeToast();
   const form = useAppForm({
     defaultValues: { reason: '' },
     draftKey: buildDialogDraftKey(unit.deployment_id, 'unit-void', [unit]),
-    onSubmit: (values) => voidUnit(context, unit.deployment_id, unit.id, values),
+    onSubmit: (values) => executeCommand('voidUnit', { ...values, unit_id: unit.id }),
     onSuccess(receipt) {
       showChangeToast(`${subjects.unit_voided}: ${getUnitLabel(unit)}`, receipt);
       onClose();

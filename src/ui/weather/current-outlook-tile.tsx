@@ -1,18 +1,18 @@
 import { router } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
-import { removeForecast } from '../../core/weather/forecast-commands';
 import { getCoordinates } from '../../domain/location/location-values';
 import { findClimateRegion } from '../../domain/weather/climatology';
 import { weatherMessages } from '../../i18n/weather-messages';
-import { goBack, useCommand, useCoreContext, useDeployment, useMessages, useToast } from '../application';
+import { goBack, useCommand, useDeployment, useMessages, useToast } from '../application';
+import { useCommandExecutor } from '../commands/use-command-executor';
 import { Button, QueryView, Text, Tile, useConfirm } from '../components';
 import { useWeatherOutlook } from './use-weather';
 import { WeatherOutlookView } from './weather-outlook-view';
 
 /** What the dashboard shows now, with the source of the typical values. */
 export function CurrentOutlookTile(): ReactNode {
-  const context = useCoreContext();
+  const executeCommand = useCommandExecutor();
   const { deployment } = useDeployment();
   const messages = useMessages(weatherMessages);
   const requestConfirmation = useConfirm();
@@ -23,7 +23,7 @@ export function CurrentOutlookTile(): ReactNode {
   const removeCommand = useCommand(async () => {
     const { removeForecast: title, removeConsequence: message } = messages;
     if (!(await requestConfirmation({ title, message, confirmLabel: title }))) return;
-    await removeForecast(context, deployment.id);
+    await executeCommand('removeForecast', {});
     showToast({ message: messages.forecastRemoved });
     goBack();
   });

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { saveForecast } from '../../core/weather/forecast-commands';
 import { getForecastValue } from '../../core/weather/weather-values';
 import type { Forecast } from '../../domain/weather/forecast';
 import {
@@ -18,6 +17,7 @@ import {
   useMessages,
   useToast,
 } from '../application';
+import { useCommandExecutor } from '../commands/use-command-executor';
 import { Banner, DraftNotice, QueryScreen, Screen, SectionHeader, SubmitButton } from '../components';
 import { ReadOnlyScreen } from '../shell/read-only-screen';
 import { CurrentOutlookTile } from './current-outlook-tile';
@@ -26,6 +26,7 @@ import { useWeatherUnits } from './use-weather';
 
 function ForecastForm({ forecast }: { forecast: Forecast | null }): ReactNode {
   const context = useCoreContext();
+  const executeCommand = useCommandExecutor();
   const deploymentId = useDeployment().deployment.id;
   const language = useLanguage();
   const messages = weatherMessages[language];
@@ -38,7 +39,8 @@ function ForecastForm({ forecast }: { forecast: Forecast | null }): ReactNode {
       language,
     ),
     draftKey: { deploymentId, key: 'forecast' },
-    onSubmit: (values: ForecastFormValues) => saveForecast(context, deploymentId, toPeriodInputs(values)),
+    onSubmit: (values: ForecastFormValues) =>
+      executeCommand('saveForecast', { periods: toPeriodInputs(values) }),
     onSuccess() {
       showToast({ message: messages.forecastSaved });
       goBack();

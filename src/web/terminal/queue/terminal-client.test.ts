@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
+import { createDeployment } from '../../../../test/support/commands';
 import { startTestServer } from '../../../../test/support/test-server';
 import { createTestBrowser } from '../../../../test/support/test-terminal';
-import { createDeployment } from '../../../core/deployments/deployment-commands';
 import { encodeQueueFile } from './queue-file';
 
 async function startTerminal() {

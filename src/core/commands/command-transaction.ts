@@ -1,20 +1,22 @@
 import type { Deployment } from '../../domain/entities/deployment';
 import { AppError } from '../../domain/errors/app-error';
 import type { Language } from '../../domain/language';
-import type { WriterProfile } from '../../domain/profiles/writer-profile';
+import type { ProgressOptions } from '../../domain/progress';
 import type { Timestamp } from '../../domain/time/timestamp';
 import { getLanguage, getNow, type CoreContext } from '../context';
+import { TABLE_BY_ENTITY_TYPE } from '../database/entity-rows';
+import type { DatabaseTransaction, TableName } from '../database/schema';
 import { getDeployment } from '../deployments/deployment-queries';
 import { getDeploymentState, writeDeploymentState } from '../deployments/deployment-state';
 import {
   appendLogEntry,
   findAppendPosition,
   type AppendedEntry,
+  type EntryAuthor,
   type LogEntryDraft,
 } from '../hash-chain/append-log-entry';
 import { getActiveWriter } from '../profiles/profile-queries';
-import { TABLE_BY_ENTITY_TYPE } from './entity-rows';
-import type { DatabaseTransaction, TableName } from './schema';
+import type { CommandEntry } from './command-receipts';
 
 export interface CommandScope {
   /** For reads, and for writes to device data. Name the written table in `markChanged`. */
@@ -22,24 +24,40 @@ export interface CommandScope {
   readonly deploymentId: string;
   readonly now: Timestamp;
   readonly language: Language;
-  readonly writer: WriterProfile;
+  readonly regionCode: string | null;
+  readonly writer: EntryAuthor;
+  /** The request's `base_seq`. */
+  readonly baseSeq: number | undefined;
+  /** Read through `requireConfirmation`. */
+  readonly confirmations: readonly string[];
+  readonly progress: ProgressOptions;
   createId: () => string;
   /** Appends the entry and applies its event's changes to the rows. */
   appendLogEntry: (draft: LogEntryDraft) => Promise<AppendedEntry>;
   markChanged: (table: TableName) => void;
 }
 
-interface DeviceCommandScope {
+export interface DeviceCommandScope {
   readonly transaction: DatabaseTransaction;
   markChanged: (table: TableName) => void;
   /** Checks the seal. The deployment is as it was before the command. */
   openScope: (deploymentId: string) => Promise<{ scope: CommandScope; deployment: Deployment }>;
   /** For a deployment that its first entry is about to create. */
-  openCreationScope: (deploymentId: string) => Promise<CommandScope>;
+  openCreationScope: () => Promise<CommandScope>;
 }
 
+interface TransactionOptions extends Partial<
+  Pick<CommandScope, 'writer' | 'baseSeq' | 'confirmations' | 'progress'>
+> {
+  /** Logged in the event of each entry. */
+  commandId?: string;
+  onEntry?: (entry: CommandEntry) => void;
+}
+
+/** `appendPendingEntry` appends an entry that is no part of the command. */
 async function prepareDeployment(
   scope: CommandScope,
+  appendPendingEntry: CommandScope['appendLogEntry'],
 ): Promise<{ scope: CommandScope; deployment: Deployment }> {
   const { transaction, deploymentId } = scope;
   const deployment = await getDeployment(transaction, deploymentId);
@@ -52,16 +70,17 @@ async function prepareDeployment(
     );
   }
   if (state.pendingEntry) {
-    await scope.appendLogEntry(JSON.parse(state.pendingEntry));
+    await appendPendingEntry(JSON.parse(state.pendingEntry));
     await writeDeploymentState(transaction, deploymentId, { pending_entry: null });
     scope.markChanged('deployment_states');
   }
   return { scope, deployment };
 }
 
-/** One serialized transaction that can write to the logs of several deployments. */
-export function runDeviceCommand<Result>(
+/** One serialized transaction that can write to the logs of several deployments. For `executeCommand` and the merge. */
+export function runCommandTransaction<Result>(
   context: CoreContext,
+  { commandId, baseSeq, confirmations = [], progress = {}, onEntry, ...options }: TransactionOptions,
   handler: (scope: DeviceCommandScope) => Promise<Result>,
 ): Promise<Result> {
   const { cryptoProvider } = context.ports;
@@ -69,33 +88,57 @@ export function runDeviceCommand<Result>(
   const lastEntryByDeploymentId = new Map<string, AppendedEntry>();
   const markChanged = (table: TableName): void => void changedTables.add(table);
 
+  async function appendEntry(
+    { transaction, deploymentId, now, writer }: CommandScope,
+    draft: LogEntryDraft,
+  ): Promise<AppendedEntry> {
+    const previous =
+      lastEntryByDeploymentId.get(deploymentId) ??
+      (await findAppendPosition(transaction, deploymentId, context.checkpoints.get(deploymentId)));
+    const entry = await appendLogEntry(
+      { transaction, cryptoProvider, deploymentId, now, writer, previous },
+      draft,
+    );
+    lastEntryByDeploymentId.set(deploymentId, entry);
+    markChanged('log_entries');
+    for (const change of draft.event.changes) markChanged(TABLE_BY_ENTITY_TYPE[change.entity_type]);
+    return entry;
+  }
+
   async function createScope(transaction: DatabaseTransaction, deploymentId: string): Promise<CommandScope> {
-    const writer = await getActiveWriter(transaction);
+    const writer = options.writer ?? (await getActiveWriter(transaction));
     if (!writer) throw new AppError('writer_required', 'No writer profile is active');
-    const now = getNow(context);
-    return {
+    const scope: CommandScope = {
       transaction,
       deploymentId,
-      now,
+      now: getNow(context),
       language: getLanguage(context),
+      regionCode: context.ports.localeSource.getRegionCode(),
       writer,
+      baseSeq,
+      confirmations,
+      progress,
       createId: cryptoProvider.createUuid,
       markChanged,
       async appendLogEntry(draft) {
-        const previous =
-          lastEntryByDeploymentId.get(deploymentId) ??
-          (await findAppendPosition(transaction, deploymentId, context.checkpoints.get(deploymentId)));
-        const entry = await appendLogEntry(
-          { transaction, cryptoProvider, deploymentId, now, writer, previous },
-          draft,
-        );
-        lastEntryByDeploymentId.set(deploymentId, entry);
-        markChanged('log_entries');
-        for (const change of draft.event?.changes ?? [])
-          markChanged(TABLE_BY_ENTITY_TYPE[change.entity_type]);
+        const event = { command_id: commandId, ...draft.event };
+        const entry = await appendEntry(scope, { ...draft, event });
+        onEntry?.({ seq: entry.seq, event });
         return entry;
       },
     };
+    return scope;
+  }
+
+  async function openScope(
+    transaction: DatabaseTransaction,
+    deploymentId: string,
+  ): ReturnType<DeviceCommandScope['openScope']> {
+    const scope = await createScope(transaction, deploymentId);
+    // The device's writer restored the deployment, also if a station's command is the first to follow.
+    return prepareDeployment(scope, async (draft) =>
+      appendEntry({ ...scope, writer: (await getActiveWriter(transaction)) ?? scope.writer }, draft),
+    );
   }
 
   return context.trackWork(() =>
@@ -104,8 +147,8 @@ export function runDeviceCommand<Result>(
         handler({
           transaction,
           markChanged,
-          openScope: async (deploymentId) => prepareDeployment(await createScope(transaction, deploymentId)),
-          openCreationScope: (deploymentId) => createScope(transaction, deploymentId),
+          openScope: (deploymentId) => openScope(transaction, deploymentId),
+          openCreationScope: () => createScope(transaction, cryptoProvider.createUuid()),
         }),
       );
       for (const [deploymentId, { seq, hash }] of lastEntryByDeploymentId)
@@ -113,30 +156,4 @@ export function runDeviceCommand<Result>(
       return result;
     }),
   );
-}
-
-/** `runCommand` without the seal check, for the command whose first entry creates the deployment. */
-export function runCreationCommand<Result>(
-  context: CoreContext,
-  deploymentId: string,
-  handler: (scope: CommandScope) => Promise<Result>,
-): Promise<Result> {
-  return runDeviceCommand(context, async ({ openCreationScope }) =>
-    handler(await openCreationScope(deploymentId)),
-  );
-}
-
-/**
- * The way to change a deployment: one serialized transaction that checks the seal, appends the log entries and
- * applies their changes. `handler` receives the deployment as it was before the command.
- */
-export function runCommand<Result>(
-  context: CoreContext,
-  deploymentId: string,
-  handler: (scope: CommandScope, deployment: Deployment) => Promise<Result>,
-): Promise<Result> {
-  return runDeviceCommand(context, async ({ openScope }) => {
-    const { scope, deployment } = await openScope(deploymentId);
-    return handler(scope, deployment);
-  });
 }

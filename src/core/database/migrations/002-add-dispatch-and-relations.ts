@@ -1,0 +1,32 @@
+function addColumns(table: string, columnDefinitions: readonly string[]): string[] {
+  return columnDefinitions.map((definition) => `ALTER TABLE ${table} ADD COLUMN ${definition}`);
+}
+
+export const ADD_DISPATCH_AND_RELATIONS: readonly string[] = [
+  ...addColumns('units', [
+    'unit_type TEXT',
+    'available_until TEXT',
+    'request_number TEXT',
+    'reserved_task_id TEXT',
+    'status_reason TEXT',
+  ]),
+  ...addColumns('announced_units', [
+    'unit_type TEXT',
+    'available_until TEXT',
+    'request_number TEXT',
+    'parking_area TEXT',
+  ]),
+  ...addColumns('tasks', [
+    'due_at TEXT',
+    'required_count INTEGER',
+    'required_category TEXT',
+    'planned_end_at TEXT',
+    'reporting_contact TEXT',
+    'radio_channel TEXT',
+  ]),
+
+  `CREATE TABLE log_relations (
+    relation_type TEXT NOT NULL, target TEXT NOT NULL, deployment_id TEXT NOT NULL, seq INTEGER NOT NULL,
+    PRIMARY KEY (relation_type, target, deployment_id, seq)
+  ) STRICT, WITHOUT ROWID`,
+];

@@ -1,0 +1,3 @@
+export const ARCHIVE_CONFIRMATIONS = {
+  successor_gap: ['start_at_end', 'start_now'],
+} as const;

@@ -1,0 +1,13 @@
+import type { ConfirmationAnswer, ConfirmationReason } from '../../domain/commands/confirmations';
+import type { ErrorParameters } from '../../domain/errors/app-error';
+import type { Catalog } from '../define-messages';
+
+export interface ConfirmationText<Answer extends string = string> {
+  title: string;
+  message: string;
+  answerLabels: Record<Answer, string>;
+}
+
+export type ConfirmationCatalog<Reasons extends ConfirmationReason> = Catalog<{
+  [Reason in Reasons]: (parameters: ErrorParameters) => ConfirmationText<ConfirmationAnswer<Reason>>;
+}>;

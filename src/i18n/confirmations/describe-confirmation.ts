@@ -1,0 +1,13 @@
+import type { ConfirmationReason } from '../../domain/commands/confirmations';
+import type { ErrorParameters } from '../../domain/errors/app-error';
+import type { Language } from '../../domain/language';
+import { archiveConfirmationMessages } from './archive-confirmation-messages';
+import type { ConfirmationText } from './confirmation-catalog';
+
+/** `parameters` are those of a `confirmation_required` error. */
+export function describeConfirmation(parameters: ErrorParameters, language: Language): ConfirmationText {
+  const messages: Record<ConfirmationReason, (parameters: ErrorParameters) => ConfirmationText> = {
+    ...archiveConfirmationMessages[language],
+  };
+  return messages[parameters.reason as ConfirmationReason](parameters);
+}
