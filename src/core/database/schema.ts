@@ -4,6 +4,7 @@ import type { Deployment } from '../../domain/entities/deployment';
 import type { MealPlan } from '../../domain/entities/meal-plan';
 import type { Task } from '../../domain/entities/task';
 import type { AnnouncedUnit, Unit } from '../../domain/entities/unit';
+import type { LiveBackup } from '../../domain/live-backup/live-backup';
 import type { ChainBreakCause, LogHeader } from '../../domain/log/log-entry';
 import type { Organization } from '../../domain/organizations/organization';
 import type { WriterProfile } from '../../domain/profiles/writer-profile';
@@ -93,6 +94,7 @@ export interface DatabaseSchema {
   // Device data that no backup holds.
   deployment_states: DeploymentStateRow;
   device_values: { key: string; value: string };
+  live_backups: LiveBackup;
   drafts: { deployment_id: string; key: string; value: string };
 }
 

@@ -2,6 +2,7 @@ export const BACKUP_ERROR_STATUSES = {
   password_too_short: 400,
   password_mismatch: 400,
   password_incorrect: 401,
+  backup_password_required: 409,
   backup_unrecognized: 400,
   backup_damaged: 400,
   backup_too_new: 400,

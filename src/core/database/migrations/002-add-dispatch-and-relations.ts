@@ -29,4 +29,8 @@ export const ADD_DISPATCH_AND_RELATIONS: readonly string[] = [
     relation_type TEXT NOT NULL, target TEXT NOT NULL, deployment_id TEXT NOT NULL, seq INTEGER NOT NULL,
     PRIMARY KEY (relation_type, target, deployment_id, seq)
   ) STRICT, WITHOUT ROWID`,
+  `CREATE TABLE live_backups (
+    deployment_id TEXT NOT NULL, station_id TEXT NOT NULL, station_name TEXT, status TEXT NOT NULL,
+    stream_id TEXT NOT NULL, confirmed_seq INTEGER NOT NULL, confirmed_at TEXT, PRIMARY KEY (deployment_id, station_id)
+  ) STRICT, WITHOUT ROWID`,
 ];

@@ -1,0 +1,21 @@
+import type { Timestamp } from '../time/timestamp';
+
+/**
+ * `storage_failed`: the station cannot store segments. `deleted`: its operator has deleted the copy. `ended`: the
+ * leader has ended the live backup, and the station has not yet reported the deletion.
+ */
+export type LiveBackupStatus = 'active' | 'storage_failed' | 'deleted' | 'ended';
+
+/** What the phone knows about one station's copy of one deployment. */
+export interface LiveBackup {
+  deployment_id: string;
+  station_id: string;
+  /** Typed text, which anonymisation removes. */
+  station_name: string | null;
+  status: LiveBackupStatus;
+  /** A copy with another `stream_id` is not continued. */
+  stream_id: string;
+  /** The last entry of the station's last complete copy; 0 before the first one. */
+  confirmed_seq: number;
+  confirmed_at: Timestamp | null;
+}
