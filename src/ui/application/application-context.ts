@@ -6,6 +6,7 @@ import type { Ports } from '../../core/ports/ports';
 import type { QrPreviewProps, QrScanner } from '../../core/ports/qr-scanner';
 import type { ThemePreferenceStore } from '../../core/preferences/theme-preference';
 import type { Application } from '../../create-application';
+import type { RepeatedTapStore } from './repeated-tap-store';
 import type { Ticker } from './ticker';
 import type { ToastStore } from './toast-store';
 
@@ -17,6 +18,7 @@ export interface UiApplication extends Application {
   readonly themePreference: ThemePreferenceStore;
   readonly ticker: Ticker;
   readonly toasts: ToastStore;
+  readonly repeatedTaps: RepeatedTapStore;
 }
 
 export const ApplicationContext = createContext<UiApplication | null>(null);

@@ -1,8 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useIsScreenFocused } from '../application';
-
-const DOUBLE_TAP_TIMEOUT_MS = 300;
+import { DOUBLE_TAP_TIMEOUT_MS } from '../application/repeated-tap-store';
 
 const styles = StyleSheet.create({ blocked: { pointerEvents: 'box-only' } });
 

@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { useApplication } from '../application';
 
-/** Restarts the idle timeout on each touch inside it, without becoming the responder. */
+/** Records each touch inside it and restarts the idle timeout, without becoming the responder. */
 export function UserActivityView(viewProps: ViewProps): ReactNode {
-  const { lock } = useApplication();
+  const { lock, repeatedTaps } = useApplication();
   return (
     <View
       {...viewProps}
-      onStartShouldSetResponderCapture={() => {
+      onStartShouldSetResponderCapture={({ nativeEvent }) => {
+        repeatedTaps.recordTouch(nativeEvent);
         lock.recordUserActivity();
         return false;
       }}

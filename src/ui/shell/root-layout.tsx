@@ -1,6 +1,5 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider, type Theme as NavigationTheme } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +10,7 @@ import { UserActivityView } from '../components/user-activity-view';
 import { KioskDashboard } from '../dashboard/kiosk-dashboard';
 import { ExportDialog } from '../exports/export-dialog';
 import { LockGate } from '../lock/lock-gate';
+import { RepeatedTapOverlay } from './repeated-tap-overlay';
 import { renderScreenLayout } from './screen-layout';
 import { useWorkspaceAccess, WorkspaceProvider } from './workspace-provider';
 
@@ -38,12 +38,18 @@ function RootNavigator(): ReactNode {
       style={isUnlocked ? layoutStyles.fill : styles.hidden}
     >
       {/* The system bars contain white, so the night theme hides them. */}
-      <StatusBar style="light" hidden={isNight} />
       <Stack
-        screenOptions={{ headerShown: false, navigationBarHidden: isNight, autoHideHomeIndicator: isNight }}
+        screenOptions={{
+          headerShown: false,
+          statusBarStyle: 'light',
+          statusBarHidden: isNight,
+          navigationBarHidden: isNight,
+          autoHideHomeIndicator: isNight,
+        }}
         screenLayout={renderScreenLayout}
       />
       {isUnlocked && <ExportDialog />}
+      <RepeatedTapOverlay />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
-import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
-import { useOptionalDeployment } from '../application';
+import { Fragment, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useApplication, useOptionalDeployment } from '../application';
 import { ScreenFocusProvider } from '../application/screen-focus';
 import { createRouteStateStore, RouteStateContext } from '../application/use-route-state';
 import { ConfirmProvider } from '../components/confirm-dialog';
@@ -41,8 +41,13 @@ function GuardedScreen({ routeName, children }: ScreenLayoutProps): ReactNode {
 
 function ScreenLayout({ routeName, children }: ScreenLayoutProps): ReactNode {
   const [routeStateStore] = useState(createRouteStateStore);
+  const { repeatedTaps } = useApplication();
+  const isFocused = useIsFocused();
+  useLayoutEffect(() => {
+    if (isFocused) repeatedTaps.blockRepeatedTap();
+  }, [isFocused, repeatedTaps]);
   return (
-    <ScreenFocusProvider isFocused={useIsFocused()}>
+    <ScreenFocusProvider isFocused={isFocused}>
       {routeName === TAB_GROUP_NAME ? (
         children
       ) : (

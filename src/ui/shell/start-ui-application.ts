@@ -2,6 +2,7 @@ import { createThemePreferenceStore } from '../../core/preferences/theme-prefere
 import { createApplication, type GeneratedAssets } from '../../create-application';
 import type { UiApplication, UiPorts } from '../application/application-context';
 import { createQueryClient } from '../application/query-client';
+import { createRepeatedTapStore } from '../application/repeated-tap-store';
 import { createTicker } from '../application/ticker';
 import { createToastStore } from '../application/toast-store';
 
@@ -24,5 +25,13 @@ export function startUiApplication(ports: UiPorts, assets: GeneratedAssets): UiA
   );
   void themePreference.load();
   void lock.start();
-  return { ...application, ports, queryClient, themePreference, toasts, ticker: createTicker() };
+  return {
+    ...application,
+    ports,
+    queryClient,
+    themePreference,
+    toasts,
+    ticker: createTicker(),
+    repeatedTaps: createRepeatedTapStore(),
+  };
 }
