@@ -43,6 +43,8 @@ module.exports = defineConfig([
         ...[
           { property: 'toSorted' },
           { object: 'Array', property: 'fromAsync' },
+          { object: 'RegExp', property: 'escape' },
+          { object: 'Symbol', property: 'dispose' },
           { object: 'Intl', property: 'PluralRules' },
           { object: 'Intl', property: 'RelativeTimeFormat' },
           { object: 'Intl', property: 'ListFormat' },

@@ -23,17 +23,19 @@ function scanFrame(video: HTMLVideoElement): string | undefined {
   return decodeQrCode(context.getImageData(0, 0, width, height).data, width, height)?.data;
 }
 
-function WebcamPreview({ onScan }: QrPreviewProps): ReactNode {
+function WebcamPreview({ onScan, onError }: QrPreviewProps): ReactNode {
   const videoRef = useRef<HTMLVideoElement>(null);
   const reportCode = useEffectEvent(() => {
     const text = videoRef.current && scanFrame(videoRef.current);
     if (text) onScan(text);
   });
+  const reportError = useEffectEvent(onError);
 
   useEffect(() => {
     const opening = openCamera();
     void opening.then((stream) => {
-      if (videoRef.current) videoRef.current.srcObject = stream;
+      if (!stream) reportError();
+      else if (videoRef.current) videoRef.current.srcObject = stream;
     });
     const timer = setInterval(() => reportCode(), SCAN_INTERVAL_MS);
     return () => {

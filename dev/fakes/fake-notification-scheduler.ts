@@ -13,7 +13,13 @@ export function createFakeNotificationScheduler(): FakeNotificationScheduler {
     requestPermission: async () => undefined,
     requestExactAlarms: async () => undefined,
     scheduleNotification: async (notification) => void notificationsById.set(notification.id, notification),
-    cancelNotification: async (id) => void notificationsById.delete(id),
+    // A notification without `triggerAt` has been shown, so only a dismissal removes it.
+    async cancelNotification(id) {
+      if (notificationsById.get(id)?.triggerAt) notificationsById.delete(id);
+    },
+    async dismissNotification(id) {
+      if (!notificationsById.get(id)?.triggerAt) notificationsById.delete(id);
+    },
     listScheduledIds: async () => [...notificationsById.keys()],
   };
 }

@@ -54,6 +54,10 @@ function listAndroidPermissions(appManifest: string): string[] {
 function checkAndroidProject(directory: string): void {
   const manifest = readText(directory, 'app/src/main/AndroidManifest.xml');
   assert.match(readText(directory, 'gradle.properties'), /^expo\.sqlite\.useSQLCipher=true$/m);
+  assert.match(
+    readText(directory, 'build.gradle'),
+    /camera-kit-no-google[^]*android\.compileSdk = [^]*expo-root-project/,
+  );
   assert.match(manifest, /android:allowBackup="false"/);
   // `allowBackup` does not cover device-to-device transfer; these rules leave the database out of it.
   assert.match(manifest, /android:dataExtractionRules="@xml\/secure_store_data_extraction_rules"/);
@@ -78,6 +82,8 @@ function checkIosProject(directory: string): void {
     /TARGETED_DEVICE_FAMILY = "1,2"/,
   );
   assert.doesNotMatch(readText(directory, 'StagingArea/StagingArea.entitlements'), /<key>/);
+  // react-native-screens can style the status bar only with this key.
+  assert.match(infoPlist, /UIViewControllerBasedStatusBarAppearance<\/key>\s*<true/);
   assert.doesNotMatch(infoPlist, /UIFileSharingEnabled|UIBackgroundModes/);
   checkUsageDescriptions(infoPlist.matchAll(/<key>(\w+UsageDescription\w*)<\/key>\s*<\w+>([^<]*)/g), 'en');
   checkUsageDescriptions(germanStrings.matchAll(/"(\w+UsageDescription)" = "(.*)";/g), 'de');
@@ -87,7 +93,7 @@ function checkIosProject(directory: string): void {
 export async function checkNativeProjects(): Promise<void> {
   const workingDirectory = mkdtempSync(path.join(tmpdir(), 'staging-area-prebuild-'));
   try {
-    for (const name of ['app.json', 'package.json', 'assets']) {
+    for (const name of ['app.json', 'package.json', 'assets', 'plugins']) {
       cpSync(path.join(PROJECT_DIRECTORY, name), path.join(workingDirectory, name), { recursive: true });
     }
     symlinkSync(MODULES_DIRECTORY, path.join(workingDirectory, 'node_modules'), 'junction');

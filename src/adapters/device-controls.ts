@@ -2,8 +2,9 @@ import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'exp
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { NavigationBar } from 'expo-navigation-bar';
 import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
-import { Appearance, Linking, Platform } from 'react-native';
+import { Appearance, AppState, Linking, Platform } from 'react-native';
 import type { DeviceControls } from '../core/ports/device-controls';
+import { isTimeZoneOutdated } from './time-zone';
 
 const KEEP_AWAKE_TAG = 'lan-server';
 const MAX_BLUR_INTENSITY = 1;
@@ -17,15 +18,20 @@ function ignoreRejection(promise: Promise<void>): void {
   promise.catch(() => undefined);
 }
 
+function protectScreen(): void {
+  if (Platform.OS === 'ios') return ignoreRejection(enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY));
+  // A recreated Activity has no FLAG_SECURE, and the module skips a key that it has seen.
+  let keyCount = 0;
+  const setSecureFlag = (): void => ignoreRejection(preventScreenCaptureAsync(`activity-${keyCount++}`));
+  setSecureFlag();
+  AppState.addEventListener('change', (state) => state === 'active' && setSecureFlag());
+}
+
 export const deviceControls: DeviceControls = {
   setKeepAwake: (isEnabled) =>
     ignoreRejection(isEnabled ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG)),
-  protectScreen: () =>
-    ignoreRejection(
-      Platform.OS === 'ios'
-        ? enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
-        : preventScreenCaptureAsync(),
-    ),
+  protectScreen,
+  isTimeZoneOutdated,
   setColorScheme: (colorScheme) => Appearance.setColorScheme(colorScheme),
   setNavigationBarScheme(colorScheme) {
     // The style is the color of the buttons.

@@ -5,13 +5,17 @@ import { requestAndroidPermission } from './android-permission';
 
 /** From Android 17 on, incoming connections time out without the permission. iOS needs none to listen. */
 const FIRST_RESTRICTED_API_LEVEL = 37;
+/** iOS reports its last `en` interface, which can be a USB link with such an address. */
+const LINK_LOCAL_PREFIX = '169.254.';
 
 async function readAddress(): Promise<string | null> {
-  // The module reports the default network, which on a hotspot is the mobile one.
-  const { type } = await getNetworkStateAsync();
-  if (type !== NetworkStateType.WIFI && type !== NetworkStateType.ETHERNET) return null;
+  // Android reports the default network's address. That is the mobile one on a hotspot, or on a Wi-Fi without internet.
+  if (Platform.OS === 'android') {
+    const { type } = await getNetworkStateAsync();
+    if (type !== NetworkStateType.WIFI && type !== NetworkStateType.ETHERNET) return null;
+  }
   const address = await getIpAddressAsync();
-  return address === '0.0.0.0' ? null : address;
+  return address === '0.0.0.0' || address.startsWith(LINK_LOCAL_PREFIX) ? null : address;
 }
 
 export const localNetwork: LocalNetwork = {

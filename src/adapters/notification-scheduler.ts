@@ -62,6 +62,7 @@ export function createNotificationScheduler(): NotificationScheduler {
       });
     },
     cancelNotification: Notifications.cancelScheduledNotificationAsync,
+    dismissNotification: Notifications.dismissNotificationAsync,
     listScheduledIds: async () =>
       (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
   };

@@ -12,7 +12,7 @@ interface CameraKitModule extends TurboModule {
   requestDeviceCameraAuthorization(): Promise<boolean>;
 }
 
-function CameraPreview({ onScan }: QrPreviewProps): ReactNode {
+function CameraPreview({ onScan, onError }: QrPreviewProps): ReactNode {
   // `Camera` assigns to its props, which a debug build freezes. With a `ref`, React passes it a copy.
   const cameraRef = useRef<CameraApi>(null);
   return (
@@ -24,6 +24,7 @@ function CameraPreview({ onScan }: QrPreviewProps): ReactNode {
       scanBarcode
       allowedBarcodeTypes={CODE_FORMATS}
       scanThrottleDelay={SCAN_INTERVAL_MS}
+      onError={() => onError()}
       onReadCode={({ nativeEvent }) => onScan(nativeEvent.codeStringValue)}
     />
   );

@@ -14,5 +14,5 @@ export async function showCutOffNotification({ notificationScheduler, localeSour
 }
 
 export async function cancelCutOffNotification({ notificationScheduler }: Ports): Promise<void> {
-  await notificationScheduler.cancelNotification(NOTIFICATION_ID).catch(() => undefined);
+  await notificationScheduler.dismissNotification(NOTIFICATION_ID).catch(() => undefined);
 }

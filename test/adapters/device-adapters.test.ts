@@ -1,4 +1,4 @@
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 import { getIpAddressAsync, getNetworkStateAsync } from 'expo-network';
 import { AppState, PermissionsAndroid, Platform } from 'react-native';
 import { expect, test, vi } from 'vitest';
@@ -8,15 +8,17 @@ import { localNetwork } from '../../src/adapters/local-network';
 import { localeSource } from '../../src/adapters/locale-source';
 
 // Plain functions, because `vi.fn` marks a rejection as handled; Vitest fails the run on an unhandled one.
-const { calledNames, createRejectingModule } = vi.hoisted(() => {
+const { calledNames, firstArguments, createRejectingModule } = vi.hoisted(() => {
   const calledNames = [];
-  const rejectCall = async (name) => {
+  const firstArguments = [];
+  const rejectCall = async (name, firstArgument) => {
+    firstArguments.push(firstArgument);
     calledNames.push(name);
     throw new Error(`${name}: no current activity`);
   };
   const createRejectingModule = (...names) =>
-    Object.fromEntries(names.map((name) => [name, () => rejectCall(name)]));
-  return { calledNames, createRejectingModule };
+    Object.fromEntries(names.map((name) => [name, (firstArgument) => rejectCall(name, firstArgument)]));
+  return { calledNames, firstArguments, createRejectingModule };
 });
 
 vi.mock('react-native', () => ({
@@ -33,7 +35,7 @@ vi.mock('expo-navigation-bar', () => ({}));
 vi.mock('expo-screen-capture', () =>
   createRejectingModule('enableAppSwitcherProtectionAsync', 'preventScreenCaptureAsync'),
 );
-vi.mock('expo-localization', () => ({ getLocales: vi.fn() }));
+vi.mock('expo-localization', () => ({ getCalendars: vi.fn(), getLocales: vi.fn() }));
 vi.mock('expo-network', () => ({
   getIpAddressAsync: vi.fn(),
   getNetworkStateAsync: vi.fn(),
@@ -84,12 +86,15 @@ test.each([
 });
 
 test.each([
-  ['WIFI', '192.168.1.10', '192.168.1.10'],
-  ['ETHERNET', '10.0.0.5', '10.0.0.5'],
-  ['CELLULAR', '100.70.1.2', null],
-  ['WIFI', '0.0.0.0', null],
-  ['WIFI', new Error('getifaddrs failed'), null],
-])('on %s with %s, the LAN address is %s', async (type, result, expectedAddress) => {
+  ['android', 'WIFI', '192.168.1.10', '192.168.1.10'],
+  ['android', 'ETHERNET', '10.0.0.5', '10.0.0.5'],
+  ['android', 'CELLULAR', '100.70.1.2', null],
+  ['android', 'WIFI', '0.0.0.0', null],
+  ['ios', 'CELLULAR', '192.168.1.10', '192.168.1.10'],
+  ['ios', 'CELLULAR', '169.254.7.1', null],
+  ['ios', 'WIFI', new Error('getifaddrs failed'), null],
+])('on %s and %s with %s, the LAN address is %s', async (OS, type, result, expectedAddress) => {
+  Platform.OS = OS;
   getNetworkStateAsync.mockResolvedValue({ type });
   getIpAddressAsync.mockImplementation(() => (result instanceof Error ? Promise.reject(result) : result));
   expect(await localNetwork.getAddress()).toBe(expectedAddress);
@@ -103,4 +108,26 @@ test('follows a change of language without a restart', () => {
     getLocales.mockReturnValue([{ languageTag, regionCode }]);
     expect([localeSource.getLanguageTag(), localeSource.getRegionCode()]).toEqual([languageTag, regionCode]);
   }
+});
+
+test('Android sets FLAG_SECURE with a new key on each return, since the Activity can be a new one', () => {
+  Platform.OS = 'android';
+  firstArguments.length = 0;
+  deviceControls.protectScreen();
+  const [, emitState] = AppState.addEventListener.mock.lastCall;
+  for (const state of ['background', 'active', 'background', 'active']) emitState(state);
+  expect(calledNames.splice(0)).toEqual(Array(3).fill('preventScreenCaptureAsync'));
+  expect(new Set(firstArguments).size).toBe(3);
+});
+
+test.each([
+  ['Europe/Berlin', false],
+  ['Europe/Vienna', false],
+  ['Europe/London', true],
+  ['Asia/Kolkata', true],
+  ['No/Such_Zone', false],
+  [null, false],
+])('with the system in %s, a runtime in Europe/Berlin is outdated: %s', (timeZone, isOutdated) => {
+  getCalendars.mockReturnValue([{ timeZone }]);
+  expect(deviceControls.isTimeZoneOutdated()).toBe(isOutdated);
 });

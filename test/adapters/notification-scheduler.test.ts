@@ -54,4 +54,12 @@ describe.each(['android', 'ios'])('on %s', (platform) => {
     await scheduler.scheduleNotification(createNotification('late', new Date()));
     expect(system.shownRequests.map(({ identifier }) => identifier)).toEqual(['immediate', 'late']);
   });
+
+  test('only a dismissal removes a notification that has been shown', async () => {
+    await scheduler.scheduleNotification(createNotification('immediate', null));
+    await scheduler.cancelNotification('immediate');
+    expect(system.shownRequests).toHaveLength(1);
+    await scheduler.dismissNotification('immediate');
+    expect(system.shownRequests).toEqual([]);
+  });
 });

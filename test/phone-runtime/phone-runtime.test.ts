@@ -17,6 +17,8 @@ async function bundleScenario() {
     platform: 'neutral',
     conditions: ['react-native'],
     mainFields: ['react-native', 'browser', 'main'],
+    // Turns a literal with the `v` flag into a constructor call, which `restrictGlobals` refuses.
+    supported: { 'regexp-set-notation': false },
     format: 'iife',
     globalName: 'scenario',
     bundle: true,

@@ -10,7 +10,18 @@ const ITERATOR_PROTOTYPE = Object.getPrototypeOf(Object.getPrototypeOf([].values
 
 /** Built-ins of V8 that Hermes lacks, or is not known to have. */
 const MISSING_PROPERTIES = [
-  [globalThis, ['Atomics', 'Iterator', 'SharedArrayBuffer', 'Temporal', 'WebAssembly']],
+  [
+    globalThis,
+    [
+      'AsyncDisposableStack',
+      'Atomics',
+      'DisposableStack',
+      'Iterator',
+      'SharedArrayBuffer',
+      'Temporal',
+      'WebAssembly',
+    ],
+  ],
   [Array, ['fromAsync']],
   [Array.prototype, ['toSorted']],
   [
@@ -26,9 +37,29 @@ const MISSING_PROPERTIES = [
     ],
   ],
   [ITERATOR_PROTOTYPE, Object.getOwnPropertyNames(ITERATOR_PROTOTYPE)],
+  [ArrayBuffer.prototype, ['resize', 'transfer', 'transferToFixedLength']],
+  [RegExp, ['escape']],
+  [Object.getPrototypeOf(Uint8Array.prototype), ['toSorted']],
   [Uint8Array, ['fromBase64', 'fromHex']],
   [Uint8Array.prototype, ['toBase64', 'toHex']],
 ];
+
+/** `Symbol.dispose` and `Symbol.asyncDispose` cannot be deleted, so a copy of the constructor omits them. */
+function createRestrictedSymbol(NativeSymbol) {
+  const { dispose, asyncDispose, ...descriptors } = Object.getOwnPropertyDescriptors(NativeSymbol);
+  return Object.defineProperties((description) => NativeSymbol(description), descriptors);
+}
+
+function createRestrictedRegExp(NativeRegExp) {
+  function createPattern([source, flags]) {
+    if (flags?.includes('v')) throw new SyntaxError(`Hermes does not implement flags=${flags}`);
+    return new NativeRegExp(source, flags);
+  }
+  return new Proxy(NativeRegExp, {
+    apply: (_target, _receiver, parameters) => createPattern(parameters),
+    construct: (_target, parameters) => createPattern(parameters),
+  });
+}
 
 /** Irreversibly reduces this process's globals to the phone's. Load every Node module first. */
 export function restrictGlobals() {
@@ -41,6 +72,8 @@ export function restrictGlobals() {
     Blob: function Blob() {
       throw new Error('React Native cannot create a Blob from bytes');
     },
+    RegExp: createRestrictedRegExp(RegExp),
+    Symbol: createRestrictedSymbol(Symbol),
     navigator: { product: 'ReactNative' },
     process: { env: { NODE_ENV: 'production' } },
     self: globalThis,

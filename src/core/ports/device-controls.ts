@@ -1,8 +1,10 @@
 /** Best-effort device features: no method throws. */
 export interface DeviceControls {
   setKeepAwake(isEnabled: boolean): void;
-  /** Hides the app's content in the app switcher. */
+  /** Hides the app's content in the app switcher until the process ends. */
   protectScreen(): void;
+  /** Whether local times differ from the system's, because its time zone changed after the app had started. */
+  isTimeZoneOutdated(): boolean;
   /** Applies to the surfaces that the system draws, such as text selection menus and the share sheet. */
   setColorScheme(colorScheme: 'auto' | 'light' | 'dark'): void;
   /** Android picks the bar's colors once, from the system's color scheme at launch. */

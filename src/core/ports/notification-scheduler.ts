@@ -20,6 +20,9 @@ export interface NotificationScheduler {
   requestExactAlarms(): Promise<void>;
   /** Replaces a scheduled notification with the same `id`. */
   scheduleNotification(notification: LocalNotification): Promise<void>;
+  /** Removes a notification that is still scheduled. */
   cancelNotification(id: string): Promise<void>;
+  /** Removes a notification that has been shown. */
+  dismissNotification(id: string): Promise<void>;
   listScheduledIds(): Promise<string[]>;
 }

@@ -1,6 +1,8 @@
 export interface QrPreviewProps {
   /** Fires repeatedly while a code is in view. */
   onScan: (text: string) => void;
+  /** Fires if the camera cannot start, for example because another app uses it. */
+  onError: () => void;
 }
 
 /** `Component` is the UI framework's component type, which the core does not import. */

@@ -1,7 +1,7 @@
+import { useQuery } from '@tanstack/react-query';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import QrCode from 'lucide-react-native/icons/qr-code';
-import { useQuery } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { QrPreviewProps } from '../../core/ports/qr-scanner';
 import { commonMessages } from '../../i18n/common-messages';
@@ -26,7 +26,7 @@ const useStyles = createThemedStyles(({ name, colors }) => ({
 export function CameraView({
   onScan,
   hasInstruction,
-}: QrPreviewProps & { hasInstruction: boolean }): ReactNode {
+}: Pick<QrPreviewProps, 'onScan'> & { hasInstruction: boolean }): ReactNode {
   const styles = useStyles();
   const messages = useMessages(scanMessages);
   const { retry } = useMessages(commonMessages);
@@ -37,11 +37,18 @@ export function CameraView({
     queryFn: () => qrScanner.requestPermission(),
     gcTime: 0,
   });
-  if (!permission.isPending && !permission.data) {
+  const [hasFailed, setHasFailed] = useState(false);
+
+  function retryCamera(): void {
+    setHasFailed(false);
+    void permission.refetch();
+  }
+
+  if (hasFailed || (!permission.isPending && !permission.data)) {
     const buttons = (
       <Column>
         <Button label={messages.openSettings} onPress={() => deviceControls.openSystemSettings()} />
-        <Button label={retry} onPress={permission.refetch} />
+        <Button label={retry} onPress={retryCamera} />
       </Column>
     );
     return (
@@ -57,7 +64,9 @@ export function CameraView({
     <>
       <View style={styles.camera}>
         <View style={styles.image}>
-          {permission.data && isFocused && <qrScanner.Preview onScan={onScan} />}
+          {permission.data && isFocused && (
+            <qrScanner.Preview onScan={onScan} onError={() => setHasFailed(true)} />
+          )}
         </View>
         <View style={styles.viewfinder} />
       </View>

@@ -3,12 +3,12 @@ import Archive from 'lucide-react-native/icons/archive';
 import Flag from 'lucide-react-native/icons/flag';
 import Send from 'lucide-react-native/icons/send';
 import TrafficCone from 'lucide-react-native/icons/traffic-cone';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { shellMessages } from '../../i18n/shell-messages';
 import { SPACING } from '../../theme/scales';
 import { useDeadlines } from '../alerts/use-deadlines';
-import { useActiveWriter, useMessages, useOptionalDeployment } from '../application';
+import { useActiveWriter, useApplication, useMessages, useOptionalDeployment } from '../application';
 import { Banner, Icon, Surface, Text } from '../components';
 
 const styles = StyleSheet.create({
@@ -45,6 +45,21 @@ function DeploymentNameStrip({ name }: { name: string }): ReactNode {
   );
 }
 
+function TimeZoneBanner(): ReactNode {
+  const messages = useMessages(shellMessages);
+  const { appStateSource, deviceControls } = useApplication().ports;
+  const [isOutdated, setIsOutdated] = useState(() => deviceControls.isTimeZoneOutdated());
+  useEffect(
+    () => appStateSource.subscribe(() => setIsOutdated(deviceControls.isTimeZoneOutdated())),
+    [appStateSource, deviceControls],
+  );
+  return (
+    isOutdated && (
+      <Banner tone="warning" title={messages.timeZoneChanged} message={messages.timeZoneChangedHint} />
+    )
+  );
+}
+
 /** The abnormal states of the selected deployment. */
 export function DeploymentBanners(): ReactNode {
   const messages = useMessages(shellMessages);
@@ -57,6 +72,7 @@ export function DeploymentBanners(): ReactNode {
     <>
       <DeploymentNameStrip name={deployment.name} />
       {deployment.is_exercise && <ExerciseStrip />}
+      <TimeZoneBanner />
       {!writer && !isReadOnly && (
         <Banner
           tone="warning"

@@ -23,6 +23,8 @@ export const getExactAlarmPermissionsAsync = async () => ({ granted: system.isEx
 export const requestExactAlarmPermissionsAsync = async () => (system.isExact = true);
 export const getAllScheduledNotificationsAsync = async () => [...system.requestsById.values()];
 export const cancelScheduledNotificationAsync = async (id) => system.requestsById.delete(id);
+export const dismissNotificationAsync = async (id) =>
+  (system.shownRequests = system.shownRequests.filter(({ identifier }) => identifier !== id));
 
 export async function requestPermissionsAsync() {
   system.isGranted = Platform.OS === 'ios' || system.channelsById.size > 0;
