@@ -8,7 +8,17 @@ import { computeSourceHash } from '../source-hash';
 export const VITEST_REPORT_PATH = '.cache/vitest-results.json';
 export const PLAYWRIGHT_REPORT_PATH = '.cache/playwright-results.json';
 const TEST_RUN_PATH = 'test-results/test-run.json';
-const SOURCE_PATHS = ['app.json', 'assets', 'dev', 'index.ts', 'package-lock.json', 'scripts', 'src', 'test'];
+const SOURCE_PATHS = [
+  'app.json',
+  'assets',
+  'dev',
+  'index.ts',
+  'package-lock.json',
+  'plugins',
+  'scripts',
+  'src',
+  'test',
+];
 
 export interface TestRun {
   sourceHash: string;

@@ -1,14 +1,19 @@
 import { expect, test } from '../support/app-fixture';
 import { getUnitRows } from '../support/ui-steps';
 
-/** react-native-web measures a resized view in a timeout of 0 ms, whose callback checks `isConnected`. */
+/** Holds back the timers that a ResizeObserver's callback starts, which deliver the layout events. */
 function deferLayoutEvents() {
-  const { setTimeout } = window;
+  const { setTimeout, ResizeObserver } = window;
   window.deferredCallbacks = [];
-  window.setTimeout = (callback, delayMs, ...callbackArguments) =>
-    delayMs === 0 && String(callback).includes('isConnected')
-      ? window.deferredCallbacks.push(callback)
-      : setTimeout(callback, delayMs, ...callbackArguments);
+  window.ResizeObserver = class extends ResizeObserver {
+    constructor(onResize) {
+      super((...callbackArguments) => {
+        window.setTimeout = (callback) => window.deferredCallbacks.push(callback);
+        onResize(...callbackArguments);
+        window.setTimeout = setTimeout;
+      });
+    }
+  };
 }
 
 test('a layout event that arrives after the list has shrunk throws no error', async ({ app, page }) => {
