@@ -3,13 +3,16 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import * as z from 'zod';
+import { SHORT_HASH_LENGTH } from '../src/domain/log/short-hash';
 import { logFileSchema, type LogFile } from '../src/reports/json/log-file';
 import { verifyLogFile, type LogFileVerification } from '../src/reports/json/verify-log-file';
 
 const USAGE = `Usage: npm run verify-log -- FILE [--expected-hash HASH]
 
 Verifies the hash chain of an exported logbook.json.
-  --expected-hash HASH  also require the last entry to have this hash, such as the one on a signed PDF
+  --expected-hash HASH  64 digits, as on a signed PDF: the last entry must have this hash
+                        ${SHORT_HASH_LENGTH} digits, as in a situation report or handover: an entry's hash must start with them
+                        Put groups of digits in quotation marks.
 Exit status: 0 intact, 1 broken, 2 not verifiable.`;
 
 function computeSha256(text: string): string {
@@ -17,9 +20,12 @@ function computeSha256(text: string): string {
 }
 
 function parseExpectedHash(text: string | undefined): string | undefined {
-  const hash = text?.replace(/\s/g, '').toLowerCase();
-  if (hash === undefined || /^[0-9a-f]{64}$/.test(hash)) return hash;
-  throw new Error(`--expected-hash must be 64 hex digits, got ${JSON.stringify(text)}`);
+  const hash = text?.replace(/[\s-]/g, '').toLowerCase();
+  if (hash === undefined) return undefined;
+  if (/^[0-9a-f]+$/.test(hash) && [SHORT_HASH_LENGTH, 64].includes(hash.length)) return hash;
+  throw new Error(
+    `--expected-hash must be ${SHORT_HASH_LENGTH} or 64 hex digits, got ${JSON.stringify(text)}`,
+  );
 }
 
 function readLogFile(filePath: string): LogFile {
@@ -33,7 +39,16 @@ function readLogFile(filePath: string): LogFile {
   }
 }
 
-function formatVerification({ failures, head, isArchived, isAnonymised }: LogFileVerification): string[] {
+function formatComparison({ head, expectedHashSeq }: LogFileVerification): string {
+  if (expectedHashSeq === null) {
+    return 'Compare this hash with one kept elsewhere: only that exposes a log that was rewritten as a whole.';
+  }
+  const coverage = expectedHashSeq === head.seq ? 'every entry' : 'no later entry';
+  return `The expected hash is that of seq ${expectedHashSeq}, so it covers ${coverage}.`;
+}
+
+function formatVerification(verification: LogFileVerification): string[] {
+  const { failures, head, isArchived, isAnonymised } = verification;
   if (failures.length > 0) {
     return failures.map(({ seq, cause, description }) => `BROKEN at seq ${seq} (${cause}): ${description}`);
   }
@@ -43,7 +58,7 @@ function formatVerification({ failures, head, isArchived, isAnonymised }: LogFil
     `INTACT: seq 1 to ${head.seq} verified.`,
     `The deployment is ${isArchived ? archiveState : 'not archived, so later entries can exist'}.`,
     `${hashName}: ${head.hash}`,
-    'Compare this hash with one kept elsewhere: only that exposes a log that was rewritten as a whole.',
+    formatComparison(verification),
   ];
 }
 

@@ -1,3 +1,4 @@
+import { formatShortHash } from '../domain/log/short-hash';
 import { defineMessages } from './define-messages';
 
 /** The terms that the screens and the exports use for a log entry. */
@@ -29,7 +30,7 @@ export const entryMessages = defineMessages({
     backdated: (recordedAt: string) => `Backdated, recorded ${recordedAt}`,
     corrects: (seq: number) => `Corrects no. ${seq}`,
     correctedBy: (seq: number) => `Corrected by no. ${seq}`,
-    chainHead: (seq: number, hash: string) => `Logbook up to no. ${seq}, hash ${hash}`,
+    chainHead: (seq: number, hash: string) => `Logbook up to no. ${seq}, hash ${formatShortHash(hash)}`,
   },
   de: {
     kinds: {
@@ -58,6 +59,6 @@ export const entryMessages = defineMessages({
     backdated: (recordedAt) => `Nachtrag, erfasst ${recordedAt}`,
     corrects: (seq) => `Korrigiert Nr. ${seq}`,
     correctedBy: (seq) => `Korrigiert durch Nr. ${seq}`,
-    chainHead: (seq, hash) => `Einsatztagebuch bis Nr. ${seq}, Hash ${hash}`,
+    chainHead: (seq, hash) => `Einsatztagebuch bis Nr. ${seq}, Hash ${formatShortHash(hash)}`,
   },
 });

@@ -29,7 +29,7 @@ test('a due report is drafted, restored with current figures, shared and filed @
     page.getByRole('button', { name: 'Share as text' }).click(),
   );
   expect(buffer.toString()).toMatch(
-    /^Situation report no\. 1\n[^]*Total: 1\/1\/11\/13[^]*Own staff: 4[^]*hash [0-9a-f]{64}$/,
+    /^Situation report no\. 1\n[^]*Total: 1\/1\/11\/13[^]*Own staff: 4[^]*hash( [0-9a-f]{4}){5}$/,
   );
 
   await page.getByRole('button', { name: 'File report' }).click();

@@ -6,6 +6,7 @@ import {
   executeRawSql,
   openTestContext,
 } from '../../../test/support/test-context';
+import { formatShortHash } from '../../domain/log/short-hash';
 import { listLogEntries } from '../logbook/entry-queries';
 import { createProfile } from '../profiles/profile-commands';
 import { getActiveWriter } from '../profiles/profile-queries';
@@ -27,7 +28,7 @@ test('@req:handover names both writers and the head hash, once for a double tap'
   expect(handover).toMatchObject({
     kind: 'handover',
     writer_name: 'Alex Example',
-    text: `From Alex Example (Leader) to Kim Sample (Night shift) · Logbook up to no. 1, hash ${firstEntry.hash}`,
+    text: `From Alex Example (Leader) to Kim Sample (Night shift) · Logbook up to no. 1, hash ${formatShortHash(firstEntry.hash)}`,
   });
   expect(await getActiveWriter(context.database)).toEqual(nextWriter);
 });

@@ -9,6 +9,7 @@ import {
   voidUnit,
 } from '../../../test/support/commands';
 import { createTestDeployment, executeRawSql } from '../../../test/support/test-context';
+import { formatShortHash } from '../../domain/log/short-hash';
 import { confirmOwnWording, refreshSectionEdit } from '../../domain/situation-reports/section-edit';
 import { getNow } from '../context';
 import { getChainHead } from '../hash-chain/stored-entries';
@@ -42,7 +43,7 @@ describe('fileSituationReport', () => {
       precedence: 'flash',
     });
     expect(subject).toBe('EXERCISE · FLASH · Situation report no. 1');
-    expect(text.replace(head.hash, '<head hash>')).toMatchInlineSnapshot(`
+    expect(text.replace(formatShortHash(head.hash), '<head hash>')).toMatchInlineSnapshot(`
       "1. Report
       From: Flood
       To: HQ

@@ -8,7 +8,8 @@ export interface UnitGroup<Item> {
   items: Item[];
 }
 
-function groupItems<Item>(
+/** The groups are sorted by name. */
+export function groupItems<Item>(
   items: readonly Item[],
   getKey: (item: Item) => string,
   getName: (item: Item) => string,

@@ -10,6 +10,7 @@ import {
   openTestContext,
   TEST_CREDENTIALS,
 } from '../../../test/support/test-context';
+import { formatShortHash } from '../../domain/log/short-hash';
 import { verifyLogFile } from './verify-log-file';
 
 /** Five entries: creation, check-in, message, checkout and archiving. */
@@ -45,6 +46,8 @@ test('each alteration of logbook.json is reported with its seq @req:hash-chain @
   expect(listFailures((copy) => (copy.chain_break = { seq: 2, cause: 'row' }))).toEqual(['2 row']);
   const truncateLog = (copy) => Object.assign(copy, { master_hash: null, entries: copy.entries.slice(0, 3) });
   expect(listFailures(truncateLog, log.master_hash)).toEqual(['3 expected_hash']);
+  expect(listFailures(truncateLog, log.entries[1].hash.slice(0, 20))).toEqual([]);
+  expect(listFailures(truncateLog, log.entries[3].hash.slice(0, 20))).toEqual(['3 expected_hash']);
 });
 
 test('the export of a broken log holds every stored entry and the break', async () => {
@@ -79,8 +82,9 @@ test('an unreadable database page costs only its own entries', async () => {
 
 test('verify-log exits with 0 only for an intact file, also with a BOM and other indentation', async () => {
   const environment = await createArchive();
-  const json = JSON.stringify(await exportLog(environment), null, '\t');
-  function runVerifyLog(text) {
+  const log = await exportLog(environment);
+  const json = JSON.stringify(log, null, '\t');
+  function runVerifyLog(text, ...options) {
     const filePath = path.join(environment.dataDirectory, 'logbook.json');
     writeFileSync(filePath, text);
     const { status, stdout, stderr } = spawnSync(process.execPath, [
@@ -88,11 +92,15 @@ test('verify-log exits with 0 only for an intact file, also with a BOM and other
       'tsx',
       'scripts/verify-log.ts',
       filePath,
+      ...options,
     ]);
     return `${status} ${stdout}${stderr}`;
   }
 
   expect(runVerifyLog(`\ufeff${json.replaceAll('\n', '\r\n')}`)).toMatch(/^0 INTACT: seq 1 to 5/);
+  expect(runVerifyLog(json, '--expected-hash', formatShortHash(log.entries[2].hash).toUpperCase())).toMatch(
+    /^0 INTACT.*that of seq 3, so it covers no later entry/s,
+  );
   expect(runVerifyLog(json.replace('gesperrt', 'frei'))).toMatch(/^1 BROKEN at seq 3 \(content\)/);
   expect(runVerifyLog(json.slice(0, -10))).toMatch(/^2 .*Cannot read/s);
 });

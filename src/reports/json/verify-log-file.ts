@@ -2,6 +2,7 @@ import { EntryVerifier } from '../../core/hash-chain/entry-verifier';
 import { exportedEntrySchema, toStoredEntry } from '../../core/hash-chain/exported-entry';
 import { isReplayAnonymised } from '../../core/hash-chain/replay';
 import type { ChainBreak, ChainBreakCause, ChainHead } from '../../domain/log/log-entry';
+import { SHORT_HASH_LENGTH } from '../../domain/log/short-hash';
 import { chainBreakCauseMessages } from '../../i18n/chain-messages';
 import type { LogFile } from './log-file';
 
@@ -16,6 +17,8 @@ export interface LogFileVerification {
   failures: LogFileFailure[];
   /** The last entry that verified. */
   head: ChainHead;
+  /** The entry that has `expectedHash`; null if none was given or found. */
+  expectedHashSeq: number | null;
   isArchived: boolean;
   isAnonymised: boolean;
 }
@@ -55,28 +58,44 @@ function verifyMasterHash({ head, replay }: EntryVerifier, masterHash: string | 
       };
 }
 
-function verifyExpectedHash(head: ChainHead, expectedHash: string | undefined): LogFileFailure | null {
-  if (expectedHash === undefined || expectedHash === head.hash) return null;
-  const description = `Expected ${expectedHash}, but the last hash is ${head.hash}.`;
+/** `entries` have verified. A short hash is cited while the log continues, so it can be that of any entry. */
+function findExpectedHashSeq(
+  entries: readonly unknown[],
+  head: ChainHead,
+  expectedHash: string,
+): number | null {
+  if (expectedHash.length !== SHORT_HASH_LENGTH) return expectedHash === head.hash ? head.seq : null;
+  const index = entries.findIndex((entry) => (entry as { hash: string }).hash.startsWith(expectedHash));
+  return index < 0 ? null : index + 1;
+}
+
+function describeHashMismatch(head: ChainHead, expectedHash: string): LogFileFailure {
+  const description =
+    expectedHash.length === SHORT_HASH_LENGTH
+      ? `No entry has a hash that starts with ${expectedHash}.`
+      : `Expected ${expectedHash}, but the last hash is ${head.hash}.`;
   return { seq: head.seq, cause: 'expected_hash', description };
 }
 
-/** Verifies the file on its own. `expectedHash` is a master hash or head hash that was kept elsewhere. */
+/** Verifies the file on its own. `expectedHash` is a master hash, head hash or short hash that was kept elsewhere. */
 export function verifyLogFile(
   file: LogFile,
   computeSha256: (text: string) => string,
   expectedHash?: string,
 ): LogFileVerification {
   const verifier = new EntryVerifier(computeSha256);
-  const foundFailure =
-    verifyEntries(verifier, file.entries) ??
-    verifyMasterHash(verifier, file.master_hash) ??
-    verifyExpectedHash(verifier.head, expectedHash);
+  let foundFailure = verifyEntries(verifier, file.entries) ?? verifyMasterHash(verifier, file.master_hash);
+  let expectedHashSeq: number | null = null;
+  if (!foundFailure && expectedHash !== undefined) {
+    expectedHashSeq = findExpectedHashSeq(file.entries, verifier.head, expectedHash);
+    if (expectedHashSeq === null) foundFailure = describeHashMismatch(verifier.head, expectedHash);
+  }
   const reportedFailure =
     file.chain_break && describeBreak(file.chain_break, 'The exporting device reported in chain_break: ');
   return {
     failures: [foundFailure, reportedFailure].filter((failure) => failure !== null),
     head: verifier.head,
+    expectedHashSeq,
     isArchived: verifier.replay.masterHash !== null,
     isAnonymised: isReplayAnonymised(verifier.replay),
   };
