@@ -1,12 +1,13 @@
 import { sql } from 'kysely';
-import { listEquivalentKeys } from '../../domain/check-in/callsign-designators';
-import { listDuplicateKeys } from '../../domain/check-in/duplicate-keys';
 import {
   listQueryAlternatives,
   matchSuggestions,
   toUnitSuggestion,
   type UnitSuggestion,
 } from '../../domain/check-in/unit-suggestions';
+import { matchUnit } from '../../domain/identity/match-unit';
+import { listQueryKeys, parseUnitIdentity, type UnitRecord } from '../../domain/identity/unit-identity';
+import { createUnitIndex } from '../../domain/identity/unit-match-index';
 import { listExpectedUnits } from '../announced-units/announced-unit-queries';
 import { toUnit } from '../database/row-mappers';
 import type { DatabaseReader } from '../database/schema';
@@ -40,27 +41,28 @@ async function listEarlierSuggestions(
     .orderBy(sql`units.rowid`, 'desc')
     .limit(rowLimit)
     .execute();
-  const candidates = rows.map(toUnit).map((unit) => {
-    const suggestion = toUnitSuggestion(unit, 'earlier');
-    return {
-      suggestion,
-      keys: listDuplicateKeys({ ...suggestion, org_id: unit.org_id }).flatMap(listEquivalentKeys),
-    };
-  });
-  const presentKeys = await reader
-    .selectFrom('unit_keys')
-    .select('key')
-    .where('deployment_id', '=', deploymentId)
-    .where(
-      'key',
-      'in',
-      candidates.flatMap(({ keys }) => keys),
+  const candidates = rows
+    .map(toUnit)
+    .map((unit) => ({ ...toUnitSuggestion(unit, 'earlier'), org_id: unit.org_id }))
+    .map((record) => ({ record, keys: listQueryKeys(parseUnitIdentity(record)) }))
+    .filter(({ keys }) => keys.length > 0);
+  const presentRows = await reader
+    .selectFrom('units')
+    .selectAll()
+    .where('status', '!=', 'checked_out')
+    .where('id', 'in', (eb) =>
+      eb
+        .selectFrom('unit_keys')
+        .select('unit_id')
+        .where('unit_keys.deployment_id', '=', deploymentId)
+        .where('key', 'in', [...new Set(candidates.flatMap(({ keys }) => keys))]),
     )
     .execute();
-  const seenKeys = new Set(presentKeys.map(({ key }) => key));
-  return candidates.flatMap(({ suggestion, keys }) => {
-    if (keys.length === 0 || keys.some((key) => seenKeys.has(key))) return [];
-    for (const key of keys) seenKeys.add(key);
+  const seenUnits = createUnitIndex<UnitRecord>(presentRows.map(toUnit));
+  return candidates.flatMap(({ record }) => {
+    if (matchUnit(record, seenUnits).verdict === 'match') return [];
+    seenUnits.addUnit(record);
+    const { org_id, ...suggestion } = record;
     return suggestion;
   });
 }

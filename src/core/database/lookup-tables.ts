@@ -1,5 +1,6 @@
 import { buildSuggestionSearchText } from '../../domain/check-in/unit-suggestions';
 import type { AnnouncedUnit, Unit } from '../../domain/entities/unit';
+import { listIndexKeys, parseUnitIdentity } from '../../domain/identity/unit-identity';
 import { buildUnitSearchText, listUnitKeys } from '../../domain/units/unit-index';
 import type { SqlRow } from '../ports/sql-driver';
 import { insertRows } from './insert-rows';
@@ -32,13 +33,15 @@ async function indexAnnouncedUnits(
   deployment_id: string,
   units: readonly AnnouncedUnit[],
 ): Promise<void> {
-  const searchRows = units
-    .filter(({ state }) => state === 'expected')
-    .map((unit) => ({
-      deployment_id,
-      announced_unit_id: unit.id,
-      search_text: buildSuggestionSearchText(unit),
-    }));
+  const expectedUnits = units.filter(({ state }) => state === 'expected');
+  const keyRows = expectedUnits.flatMap((unit) =>
+    listIndexKeys(parseUnitIdentity(unit)).map((key) => ({ deployment_id, key, unit_id: unit.id })),
+  );
+  const searchRows = expectedUnits.map((unit) => ({
+    deployment_id,
+    announced_unit_id: unit.id,
+    search_text: buildSuggestionSearchText(unit),
+  }));
   const unitIds = units.map(({ id }) => id);
   await transaction
     .deleteFrom('announced_unit_search')
@@ -46,6 +49,8 @@ async function indexAnnouncedUnits(
     .where('announced_unit_id', 'in', unitIds)
     .execute();
   await insertRows(transaction, 'announced_unit_search', searchRows);
+  await transaction.deleteFrom('unit_keys').where('unit_id', 'in', unitIds).execute();
+  await insertRows(transaction, 'unit_keys', keyRows);
 }
 
 /** Replaces the lookup rows of one page of `rows`, in which a null column may be absent. */

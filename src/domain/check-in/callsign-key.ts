@@ -14,7 +14,7 @@ const PREFIX_BY_ABBREVIATION = new Map([
  */
 export function toCallsignKey(callsign: string): string | null {
   if (isAbsentValue(callsign) || UNKNOWN_PATTERN.test(callsign)) return null;
-  const key = splitKeyTokens(callsign)
+  const key = splitKeyTokens(callsign.normalize('NFKC'))
     .map(
       (token, index) => (index === 0 && PREFIX_BY_ABBREVIATION.get(token)) || token.replace(/^0+(?=\d)/, ''),
     )

@@ -1,29 +1,18 @@
 import * as z from 'zod';
 import type { Strength, Vehicle } from '../entities/unit';
-import {
-  createIntegerSchema,
-  optionalLongTextSchema,
-  optionalShortTextSchema,
-  requiredShortTextSchema,
-  shortTextSchema,
-  timestampSchema,
-} from '../input/field-schemas';
+import { optionalShortTextSchema, shortTextSchema, timestampSchema } from '../input/field-schemas';
 import { createIssueOptions } from '../input/parse-input';
 import { isAbsentValue } from '../input/placeholders';
 import { getStrengthTotal } from '../units/strength';
 import { isAmbiguousVehicleText } from '../vehicles/parse-vehicle-types';
 import { splitVehicleRow } from '../vehicles/split-vehicle-row';
 import { findVehiclePresets, isTrailerType } from '../vehicles/vehicle-presets';
-import { MAX_RANK_COUNT } from './parse-strength';
+import { OPTIONAL_FIELDS } from './form-values';
+import { RANKS } from './parse-strength';
+import { pickFieldSchemas, UNIT_FIELD_DEFINITIONS } from './unit-field-definitions';
 
 export const MAX_VEHICLE_COUNT = 50;
 export const TOO_MANY_VEHICLES_ISSUE = createIssueOptions('too_many_vehicles', { max: MAX_VEHICLE_COUNT });
-
-const rankCountSchema = createIntegerSchema(0, MAX_RANK_COUNT);
-const personCountSchema = createIntegerSchema(0, 3 * MAX_RANK_COUNT)
-  .nullable()
-  .default(null);
-const literCountSchema = createIntegerSchema(0, 99_999).nullable().default(null);
 
 export const vehicleSchema = z.object({
   type: shortTextSchema
@@ -37,8 +26,7 @@ export const vehicleSchema = z.object({
 /** The fields that describe a unit, for a check-in and for an edit. The first vehicle is flat, as in the LAN API. */
 export const unitDetailsSchema = z
   .object({
-    org: requiredShortTextSchema,
-    callsign: optionalShortTextSchema,
+    org: UNIT_FIELD_DEFINITIONS.org_name.schema,
     vehicle: vehicleSchema.shape.type,
     plate: vehicleSchema.shape.plate,
     is_trailer: vehicleSchema.shape.is_trailer,
@@ -46,24 +34,14 @@ export const unitDetailsSchema = z
       .array(vehicleSchema)
       .refine(({ length }) => length < MAX_VEHICLE_COUNT, TOO_MANY_VEHICLES_ISSUE)
       .default([]),
-    leaders: rankCountSchema,
-    subleaders: rankCountSchema,
-    crew: rankCountSchema,
-    home_station: optionalShortTextSchema,
-    formation: optionalShortTextSchema,
-    unit_type: optionalShortTextSchema,
-    available_until: timestampSchema.nullable().default(null),
-    request_number: optionalShortTextSchema,
-    parking_area: optionalShortTextSchema,
-    contact_name: optionalShortTextSchema,
-    contact_phone: optionalShortTextSchema,
-    notes: optionalLongTextSchema,
-    vegetarian_count: personCountSchema,
-    vegan_count: personCountSchema,
-    bed_count: personCountSchema,
-    diesel_liters: literCountSchema,
-    petrol_liters: literCountSchema,
-    two_stroke_mix_liters: literCountSchema,
+    ...pickFieldSchemas([
+      'callsign',
+      ...RANKS,
+      ...OPTIONAL_FIELDS,
+      'unit_type',
+      'request_number',
+      'available_until',
+    ]),
   })
   .refine((strength: Strength) => getStrengthTotal(strength) >= 1, {
     ...createIssueOptions('strength_empty'),

@@ -1,13 +1,9 @@
 import type { UnitFields } from '../entities/unit';
-import { toCompactKey } from '../input/text';
+import { toPlateKey } from '../identity/plate-identity';
 import { SEEDED_ORGANIZATIONS } from '../organizations/organization';
 import { toCallsignKey } from './callsign-key';
 
-/** Null for a placeholder such as "ohne", "k.A." or "WST-XXX": a real plate has a digit other than 0. */
-export function toPlateKey(plate: string): string | null {
-  const key = toCompactKey(plate);
-  return /[1-9]/.test(key) ? key : null;
-}
+export { toPlateKey };
 
 /** By organization id. The organization implies this prefix, so people often leave it out. */
 const USUAL_PREFIXES = new Map(

@@ -1,6 +1,7 @@
 import { toCallsignKey } from '../check-in/callsign-key';
-import { listDuplicateKeys, toPlateKey } from '../check-in/duplicate-keys';
 import type { UnitFields } from '../entities/unit';
+import { toPlateKey } from '../identity/plate-identity';
+import { listIndexKeys, parseUnitIdentity } from '../identity/unit-identity';
 import { foldText, splitKeyTokens, toCompactKey } from '../input/text';
 import { listVehicleCategories } from '../vehicles/vehicle-presets';
 
@@ -12,12 +13,14 @@ export function toFormationKey(formation: string): string {
   return FORMATION_KEY_PREFIX + (splitKeyTokens(formation).join(' ') || formation);
 }
 
-/** The lookup keys of a present unit: its duplicate keys, its vehicle categories and its formation. */
+/** The identity keys of a unit and, while it is present, its vehicle categories and its formation. */
 export function listUnitKeys(unit: UnitFields): string[] {
-  if (unit.status === 'checked_out') return [];
+  if (unit.voided_at) return [];
+  const identityKeys = listIndexKeys(parseUnitIdentity(unit));
+  if (unit.status === 'checked_out') return identityKeys;
   const categoryKeys = listVehicleCategories(unit.vehicles).map((category) => CATEGORY_KEY_PREFIX + category);
   const formationKeys = unit.formation ? [toFormationKey(unit.formation)] : [];
-  return [...listDuplicateKeys(unit), ...categoryKeys, ...formationKeys];
+  return [...identityKeys, ...categoryKeys, ...formationKeys];
 }
 
 export function buildUnitSearchText(unit: UnitFields): string {
@@ -29,6 +32,8 @@ export function buildUnitSearchText(unit: UnitFields): string {
     unit.org_abbreviation,
     unit.home_station,
     unit.formation,
+    unit.unit_type,
+    unit.request_number,
     unit.parking_area,
     unit.contact_name,
     unit.notes,

@@ -11,8 +11,12 @@ export function splitList(text: string, separator: RegExp): string[] {
     .map((item) => item.replace(DASH_PATTERN, ''));
 }
 
+/** Punctuation, a conjunction, or the space or slash between a plate's number and the next plate's letters. */
+const PLATE_SEPARATOR_PATTERN =
+  /[\n;,+&]| (?:\/|und|and) |(?<=\d)(?:\/(?=\p{L})| (?=\p{L}{1,3}-\p{L}* ?\d))/iu;
+
 export function splitPlates(text: string): string[] {
-  return splitList(text, /[\n;,+]| \/ |(?<=\d)\/(?=\p{L})/u);
+  return splitList(text, PLATE_SEPARATOR_PATTERN);
 }
 
 export function zipVehicles(types: readonly string[], plates: readonly string[]): VehicleFormValues[] {

@@ -1,0 +1,145 @@
+import { listEquivalentKeys } from '../check-in/callsign-designators';
+import { toCallsignKey } from '../check-in/callsign-key';
+import { toCompactKey } from '../input/text';
+import { SEEDED_ORGANIZATIONS } from '../organizations/organization';
+import { hasCommonItem, type Agreement } from './agreement';
+
+/** "Fl. Sinzig 01/44-1" has the prefix "florian", the name "sinzig" and the digit groups 01, 44 and 1. */
+export interface CallsignIdentity {
+  prefix: string | null;
+  /** The possible readings of the letters after the prefix. `['']` if there are none. */
+  names: string[];
+  digitGroups: string[];
+}
+
+/** An organization's name or abbreviation stands for its usual radio prefix: "DRK Bonn" is "Rotkreuz Bonn". */
+const PREFIX_BY_SPELLING = new Map<string, string>([
+  ['fl', 'florian'],
+  ...SEEDED_ORGANIZATIONS.flatMap(({ callsign_prefixes, name, abbreviation, aliases }) => {
+    const prefixes = callsign_prefixes.flatMap((prefix: string) => toCallsignKey(prefix) ?? []);
+    const [usualPrefix] = prefixes;
+    if (!usualPrefix) return [];
+    return [name.de, abbreviation, ...aliases, ...callsign_prefixes]
+      .map(toCompactKey)
+      .map((spelling): [string, string] => [spelling, prefixes.includes(spelling) ? spelling : usualPrefix]);
+  }),
+]);
+const PREFIX_SPELLINGS = [...PREFIX_BY_SPELLING.keys()];
+const MAX_PREFIX_TOKEN_COUNT = 3;
+/** A shorter number identifies no unit without its name, and is not read as several groups. */
+const MIN_DISTINCT_DIGIT_COUNT = 3;
+
+/** Removes every leading prefix, as in "DRK Rotkreuz Bonn", and returns the last. At least one token remains. */
+function splitPrefix(
+  tokens: string[],
+  prefix: string | null = null,
+): { prefix: string | null; tokens: string[] } {
+  for (let count = Math.min(MAX_PREFIX_TOKEN_COUNT, tokens.length - 1); count > 0; count--) {
+    const nextPrefix = PREFIX_BY_SPELLING.get(tokens.slice(0, count).join(''));
+    if (nextPrefix) return splitPrefix(tokens.slice(count), nextPrefix);
+  }
+  return { prefix, tokens };
+}
+
+/** "floriansinzig" can be a name, or a prefix and a name without a space. */
+function listUnspacedReadings(name: string): string[] {
+  const spellings = PREFIX_SPELLINGS.filter((spelling) => name.startsWith(spelling));
+  return [name, ...spellings.map(({ length }) => name.slice(length))];
+}
+
+/** Null for an empty callsign or a placeholder. */
+export function parseCallsign(callsign: string): CallsignIdentity | null {
+  const key = toCallsignKey(callsign);
+  if (!key) return null;
+  const { prefix, tokens } = splitPrefix(key.split(' '));
+  const typedKey = tokens.join(' ');
+  const [canonicalKey = typedKey] = listEquivalentKeys(typedKey);
+  const names = [...new Set([typedKey, canonicalKey])].map((text) => text.replace(/[\d ]/g, ''));
+  return {
+    prefix,
+    names: prefix ? names : names.flatMap(listUnspacedReadings),
+    digitGroups: callsign.normalize('NFKC').match(/\d+/g) ?? [],
+  };
+}
+
+function trimZeros(digits: string): string {
+  return digits.replace(/^0+(?=\d)/, '');
+}
+
+/** Whether `digits` is `groups` typed without separators: "1441" or "014401" for 1/44-1. */
+function isUnseparatedNumber([digits = '', ...otherGroups]: string[], groups: string[]): boolean {
+  if (otherGroups.length > 0 || digits.length < MIN_DISTINCT_DIGIT_COUNT) return false;
+  return [groups, groups.map(trimZeros), groups.map((group) => group.padStart(2, '0'))].some(
+    (spelling) => trimZeros(spelling.join('')) === trimZeros(digits),
+  );
+}
+
+function isSameNumber(first: string[], second: string[]): boolean {
+  return (
+    first.map(trimZeros).join() === second.map(trimZeros).join() ||
+    isUnseparatedNumber(first, second) ||
+    isUnseparatedNumber(second, first)
+  );
+}
+
+/** The groups without the running number, which people leave out: 1/44 for 1/44-1. */
+function getNumberStem(digitGroups: string[]): string[] | null {
+  return digitGroups.length > 2 ? digitGroups.slice(0, -1) : null;
+}
+
+function isNumberStem(first: string[], second: string[]): boolean {
+  const stem = getNumberStem(second);
+  return stem !== null && isSameNumber(first, stem);
+}
+
+function hasDistinctNumber({ digitGroups }: CallsignIdentity): boolean {
+  return digitGroups.join('').length >= MIN_DISTINCT_DIGIT_COUNT;
+}
+
+function isNumberOnly(callsign: CallsignIdentity): boolean {
+  return callsign.names.includes('') && hasDistinctNumber(callsign);
+}
+
+/** `similar` if they differ only in the prefix, in the grouping of digits, or by a missing name or running number. */
+export function compareCallsigns(first: CallsignIdentity | null, second: CallsignIdentity | null): Agreement {
+  if (!first || !second) return 'unknown';
+  const [firstGroups, secondGroups] = [first.digitGroups, second.digitGroups];
+  if (!hasCommonItem(first.names, second.names)) {
+    const isNameMissing = isNumberOnly(first) || isNumberOnly(second);
+    return isNameMissing && isSameNumber(firstGroups, secondGroups) ? 'similar' : 'different';
+  }
+  if (isSameNumber(firstGroups, secondGroups))
+    return first.prefix && second.prefix && first.prefix !== second.prefix ? 'similar' : 'equal';
+  const isSimilar =
+    firstGroups.join('') === secondGroups.join('') ||
+    isNumberStem(firstGroups, secondGroups) ||
+    isNumberStem(secondGroups, firstGroups);
+  return isSimilar ? 'similar' : 'different';
+}
+
+const ANY_NAME = '*';
+
+/** Without separators and zeros, so that every spelling of a number has the same key. */
+function buildKeys(keyType: 'callsign' | 'stem', names: string[], digitGroups: string[] | null): string[] {
+  if (!digitGroups) return [];
+  const digits = digitGroups.join('').replaceAll('0', '');
+  return names.map((name) => `${keyType}:${name}:${digits}`);
+}
+
+export function listCallsignIndexKeys(callsign: CallsignIdentity): string[] {
+  const { names, digitGroups } = callsign;
+  return [
+    ...buildKeys('callsign', hasDistinctNumber(callsign) ? [...names, ANY_NAME] : names, digitGroups),
+    ...buildKeys('stem', names, getNumberStem(digitGroups)),
+  ];
+}
+
+/** Every callsign that is equal or similar to `callsign` has one of these among its index keys. */
+export function listCallsignQueryKeys(callsign: CallsignIdentity): string[] {
+  const { names, digitGroups } = callsign;
+  return [
+    ...buildKeys('callsign', [...names, isNumberOnly(callsign) ? ANY_NAME : ''], digitGroups),
+    ...buildKeys('callsign', names, getNumberStem(digitGroups)),
+    ...buildKeys('stem', names, digitGroups),
+  ];
+}
