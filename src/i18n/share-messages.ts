@@ -22,7 +22,7 @@ export const shareMessages = defineMessages({
       'The server then shares the open deployment, and both QR codes change. Waiting check-ins stay with the other deployment.',
     readOnly: 'This deployment is read-only. Terminals cannot check units in.',
     qrCodeFor: 'QR code for',
-    pages: { dashboard: 'Dashboard', terminal: 'Terminal' },
+    pages: { dashboard: 'Dashboard', terminal: 'Terminal', desk: 'Desk' },
     pageHints: {
       dashboard: 'Read-only, without contacts, notes or logbook.',
       terminal: 'Whoever has this code can check units in.',
@@ -81,7 +81,7 @@ export const shareMessages = defineMessages({
       'Der Server teilt dann den geöffneten Einsatz, und beide QR-Codes ändern sich. Wartende Anmeldungen bleiben beim anderen Einsatz.',
     readOnly: 'Dieser Einsatz ist schreibgeschützt. Terminals können keine Einheiten anmelden.',
     qrCodeFor: 'QR-Code für',
-    pages: { dashboard: 'Übersicht', terminal: 'Terminal' },
+    pages: { dashboard: 'Übersicht', terminal: 'Terminal', desk: 'Schreibplatz' },
     pageHints: {
       dashboard: 'Nur lesen, ohne Ansprechpersonen, Bemerkungen und Tagebuch.',
       terminal: 'Wer diesen Code hat, kann Einheiten anmelden.',

@@ -2,19 +2,31 @@ import type { CryptoProvider } from '../core/ports/crypto-provider';
 import { isStationPinCorrect, type StationPinHash } from '../core/share/share-settings';
 import { AppError } from '../domain/errors/app-error';
 import { LAN_HEADERS, TOKEN_PARAMETER } from '../domain/lan/lan-api';
-import type { ShareTokens } from '../domain/share/share-state';
+import { hasAccess, type StationLevel, type TokenLevel } from '../domain/lan/station-api';
+import type { ShareSecrets } from '../domain/share/share-state';
 import type { HttpRequest } from './http/http-message';
 import type { RateLimiter } from './rate-limiter';
 
-/** `viewer` accepts either token. `station` needs the terminal token and, if one is set, the station PIN. */
-export type AccessLevel = 'viewer' | 'terminal' | 'station';
+const TOKEN_LEVELS: readonly TokenLevel[] = ['viewer', 'terminal', 'desk'];
 
-export interface Credentials {
-  tokens: ShareTokens;
+export interface AccessRequirement {
+  /** The lowest level of token that is accepted. */
+  accessLevel: TokenLevel;
+  /** Applies if a station PIN is set. */
+  requiresPin?: boolean;
+}
+
+export type AccessGrant = { level: 'viewer' } | { level: StationLevel; linkKey: string };
+
+export interface Credentials extends ShareSecrets {
   stationPinHash: StationPinHash | null;
 }
 
-export type Authenticator = (request: HttpRequest, remoteAddress: string, accessLevel: AccessLevel) => void;
+export type Authenticator = (
+  request: HttpRequest,
+  remoteAddress: string,
+  requirement: AccessRequirement,
+) => AccessGrant;
 
 function readToken(request: HttpRequest): string | undefined {
   return (
@@ -32,32 +44,33 @@ export function createAuthenticator(
   getCredentials: () => Credentials,
 ): Authenticator {
   const { computeSha256 } = cryptoProvider;
-  return (request, remoteAddress, accessLevel) => {
-    const { tokens, stationPinHash } = getCredentials();
+  return (request, remoteAddress, { accessLevel, requiresPin }) => {
+    const { tokens, linkKeys, stationPinHash } = getCredentials();
     rateLimiter.assertNotBlocked(remoteAddress);
 
     const token = readToken(request);
     if (!token) throw new AppError('token_required', 'Request has no token');
     // The time that a comparison of hashes takes reveals nothing about the token.
     const tokenHash = computeSha256(token);
-    const isTerminalToken = tokenHash === computeSha256(tokens.terminal);
-    if (!isTerminalToken && tokenHash !== computeSha256(tokens.viewer)) {
+    const level = TOKEN_LEVELS.find((candidate) => tokenHash === computeSha256(tokens[candidate]));
+    if (!level) {
       rateLimiter.recordFailure(remoteAddress);
       throw new AppError('token_invalid', 'Token does not match');
     }
-    if (accessLevel !== 'viewer' && !isTerminalToken) {
+    if (accessLevel !== 'viewer' && !hasAccess(level, accessLevel))
       throw new AppError(
-        'terminal_token_required',
-        `Viewer token is not valid for accessLevel=${accessLevel}`,
+        `${accessLevel}_token_required`,
+        `Expected accessLevel=${accessLevel}, got ${level}`,
       );
-    }
 
-    if (accessLevel !== 'station' || !stationPinHash) return;
+    const grant = level === 'viewer' ? { level } : { level, linkKey: linkKeys[level] };
+    if (!requiresPin || !stationPinHash) return grant;
     const stationPin = request.getHeader(LAN_HEADERS.stationPin);
     if (!stationPin) throw new AppError('station_pin_required', `Request has no ${LAN_HEADERS.stationPin}`);
     if (!isStationPinCorrect(cryptoProvider, stationPin, stationPinHash)) {
       rateLimiter.recordFailure(remoteAddress);
       throw new AppError('station_pin_incorrect', `${LAN_HEADERS.stationPin} does not match`);
     }
+    return grant;
   };
 }

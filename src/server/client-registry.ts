@@ -1,15 +1,24 @@
 import type { CoreContext } from '../core/context';
-import { listKnownTerminals, saveKnownTerminals, type KnownTerminal } from '../core/share/known-terminals';
-import type { TerminalStatus } from '../domain/share/share-state';
+import { listKnownStations, saveKnownStations, type KnownStation } from '../core/share/known-stations';
+import type { StationStatus } from '../domain/share/share-state';
 import { toTimestamp } from '../domain/time/timestamp';
 import type { ConnectionAddresses } from './http/connection-handler';
 
 const CONTACT_TIMEOUT_MS = 15_000;
-const MAX_TERMINAL_COUNT = 32;
+const MAX_STATION_COUNT = 32;
 
-type TerminalReport = KnownTerminal & Partial<Pick<TerminalStatus, 'stationName' | 'queueLength'>>;
+type StationUpdate = KnownStation & Partial<Omit<StationStatus, 'isConnected' | 'disconnectedAt'>>;
 
-interface TerminalRecord extends TerminalReport {
+const UNREPORTED_VALUES = {
+  level: 'terminal',
+  stationName: null,
+  operatorName: null,
+  queueLength: 0,
+  refusedCount: 0,
+  refusals: [],
+} satisfies Partial<StationStatus>;
+
+interface StationRecord extends StationUpdate {
   lastContactMs?: number;
   /** Whether it has made contact since the server last started listening. */
   hasReconnected?: boolean;
@@ -17,18 +26,18 @@ interface TerminalRecord extends TerminalReport {
 
 /** Derives who is connected from the times of their requests, since clients poll. */
 export interface ClientRegistry {
-  /** The database that stores the known terminals. */
+  /** The database that stores the known stations. */
   readonly fileName: string;
   recordClient(addresses: ConnectionAddresses): void;
   /** A property that `report` omits keeps its value. */
-  recordTerminal(report: TerminalReport): void;
-  removeTerminal(terminalId: string): void;
-  /** Returns whether a terminal had made contact since the previous call. */
+  recordStation(report: StationUpdate): void;
+  removeStation(stationId: string): void;
+  /** Returns whether a station had made contact since the previous call. */
   disconnectAll(): boolean;
   getClientCount(): number;
   /** The phone's address as a connected client reached it. */
   getConfirmedAddress(): string | null;
-  listTerminals(): TerminalStatus[];
+  listStations(): StationStatus[];
 }
 
 /** The registry outlives a lock, so it asks for the current context on each write. */
@@ -37,30 +46,28 @@ export async function loadClientRegistry(
   onChange: () => void,
 ): Promise<ClientRegistry> {
   const { ports, database, fileName } = getOpenContext();
-  const knownTerminals = await listKnownTerminals(database);
+  const knownStations = await listKnownStations(database);
   const clientsByAddress = new Map<string, { localAddress: string; lastContactMs: number }>();
-  const terminalsById = new Map<string, TerminalRecord>(
-    knownTerminals.map((terminal) => [terminal.id, terminal]),
-  );
+  const stationsById = new Map<string, StationRecord>(knownStations.map((station) => [station.id, station]));
   const getNowMs = (): number => ports.clock.getNow().getTime();
   const isRecent = ({ lastContactMs = 0 }): boolean =>
     Math.abs(getNowMs() - lastContactMs) < CONTACT_TIMEOUT_MS;
 
-  function toTerminalStatus({
+  function toStationStatus({
     lastContactMs,
     hasReconnected = false,
     ...report
-  }: TerminalRecord): TerminalStatus {
+  }: StationRecord): StationStatus {
     const isConnected = hasReconnected && isRecent({ lastContactMs });
     const disconnectedAt = !isConnected && lastContactMs ? toTimestamp(lastContactMs) : null;
-    return { stationName: null, queueLength: 0, ...report, isConnected, disconnectedAt };
+    return { ...UNREPORTED_VALUES, ...report, isConnected, disconnectedAt };
   }
 
-  async function saveTerminals(): Promise<void> {
+  async function saveStations(): Promise<void> {
     try {
-      await saveKnownTerminals(getOpenContext(), [...terminalsById.values()]);
+      await saveKnownStations(getOpenContext(), [...stationsById.values()]);
     } catch {
-      // A failed write must not fail a request. The terminals stay known until the app restarts.
+      // A failed write must not fail a request. The stations stay known until the app restarts.
     }
   }
 
@@ -70,9 +77,9 @@ export async function loadClientRegistry(
       clientsByAddress.set(remoteAddress, { localAddress, lastContactMs: getNowMs() });
       onChange();
     },
-    recordTerminal(report) {
-      const previousRecord = terminalsById.get(report.id);
-      terminalsById.set(report.id, {
+    recordStation(report) {
+      const previousRecord = stationsById.get(report.id);
+      stationsById.set(report.id, {
         ...previousRecord,
         ...report,
         lastContactMs: getNowMs(),
@@ -80,23 +87,23 @@ export async function loadClientRegistry(
       });
       onChange();
       if (previousRecord?.deploymentId === report.deploymentId) return;
-      for (const terminalId of [...terminalsById.keys()].slice(0, -MAX_TERMINAL_COUNT))
-        terminalsById.delete(terminalId);
-      void saveTerminals();
+      for (const stationId of [...stationsById.keys()].slice(0, -MAX_STATION_COUNT))
+        stationsById.delete(stationId);
+      void saveStations();
     },
-    removeTerminal(terminalId) {
-      terminalsById.delete(terminalId);
+    removeStation(stationId) {
+      stationsById.delete(stationId);
       onChange();
-      void saveTerminals();
+      void saveStations();
     },
     disconnectAll() {
-      const connectedTerminals = [...terminalsById.values()].filter(({ hasReconnected }) => hasReconnected);
-      for (const terminal of connectedTerminals) terminal.hasReconnected = false;
+      const connectedStations = [...stationsById.values()].filter(({ hasReconnected }) => hasReconnected);
+      for (const station of connectedStations) station.hasReconnected = false;
       clientsByAddress.clear();
-      return connectedTerminals.length > 0;
+      return connectedStations.length > 0;
     },
     getClientCount: () => [...clientsByAddress.values()].filter(isRecent).length,
     getConfirmedAddress: () => [...clientsByAddress.values()].find(isRecent)?.localAddress || null,
-    listTerminals: () => [...terminalsById.values()].map(toTerminalStatus),
+    listStations: () => [...stationsById.values()].map(toStationStatus),
   };
 }

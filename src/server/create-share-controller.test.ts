@@ -7,8 +7,10 @@ import { TEST_PIN } from '../../test/support/test-device';
 import { startTestServer } from '../../test/support/test-server';
 import { listActivityRecords } from '../core/activity/activity-records';
 import { writeDeploymentState } from '../core/deployments/deployment-state';
+import { defineDeviceValue } from '../core/device-values/device-values';
+import { saveDeviceValue } from '../core/device-values/save-device-value';
 import { createApplication } from '../create-application';
-import { buildPageUrl, listUnsyncedTerminals } from '../domain/share/share-state';
+import { buildPageUrl, listUnsyncedStations } from '../domain/share/share-state';
 
 const POLL_OPTIONS = { timeout: 60_000 };
 
@@ -71,7 +73,7 @@ test('a request after the idle deadline locks the app, unless kiosk mode is on @
 });
 
 test('tokens change on request and with the shared deployment, but not with the selected one', async () => {
-  const { share, getSession, getContext, deploymentId, sendRequest, postCheckIn, listUnits } =
+  const { share, getSession, getContext, deploymentId, sendRequest, postCheckIn, listUnits, clock } =
     await startTestServer();
   const { tokens, port } = getSession();
   const otherDeployment = await createDeployment(getContext(), { name: 'Storm' });
@@ -84,6 +86,7 @@ test('tokens change on request and with the shared deployment, but not with the 
   for (const changeTokens of [share.rotateTokens, () => share.startSharing(otherDeployment.id, port)]) {
     const previousTokens = Object.values(getSession().tokens);
     await changeTokens();
+    clock.advanceMinutes(1);
     for (const token of previousTokens) expect((await sendRequest('/api/state', { token })).status).toBe(401);
   }
   expect((await sendRequest('/api/state')).json).toMatchObject({
@@ -115,7 +118,7 @@ test('a cut-off terminal causes a notification, and a warning until its queue is
   const { share, ports, deploymentId, getSession, sendRequest, lockPhone, unlockPhone } =
     await startTestServer();
   const getNotification = () => ports.notificationScheduler.notificationsById.get('terminal-cut-off');
-  const listWarnings = () => listUnsyncedTerminals(share.getState(), deploymentId);
+  const listWarnings = () => listUnsyncedStations(share.getState(), deploymentId);
   const sendHeartbeat = (queueLength) =>
     sendRequest(`/api/terminal-config?station_name=North&queue_length=${queueLength}`);
   await sendRequest('/api/state');
@@ -153,6 +156,24 @@ test('after a restart of the app and an unlock, the server has the same links an
   expect(await listActivityRecords(lock.getState().context.database, ['server_start'])).toHaveLength(2);
 });
 
+test('a session that 0.2.0 stored resumes with its tokens, and gains a desk token and link keys @req:lan-lifecycle', async () => {
+  const server = await startTestServer();
+  const tokens = { viewer: 'a'.repeat(32), terminal: 'b'.repeat(32) };
+  await saveDeviceValue(server.getContext(), defineDeviceValue('share_tokens'), {
+    deploymentId: server.deploymentId,
+    tokens,
+  });
+  const { share, lock } = await restartApp(server);
+  await lock.unlockWithPin(TEST_PIN);
+  await expect.poll(() => share.getState().session?.isListening, POLL_OPTIONS).toBe(true);
+  const secret = expect.stringMatching(/^[0-9a-f]{32}$/);
+  expect(share.getState().session).toMatchObject({
+    tokens: { ...tokens, desk: secret },
+    linkKeys: { terminal: secret, desk: secret },
+  });
+  expect((await server.sendRequest('/api/terminal-config', { token: tokens.terminal })).status).toBe(200);
+});
+
 test('a port that is in use after a restart of the app is reported', async () => {
   const server = await startTestServer();
   const { share, lock } = await restartApp(server);
@@ -174,10 +195,10 @@ test.for([
     await lock.unlockWithPin(TEST_PIN);
     await expect.poll(share.getState, POLL_OPTIONS).toMatchObject({
       session: null,
-      terminals: [{ deploymentId: server.deploymentId, isConnected: false }],
+      stations: [{ deploymentId: server.deploymentId, isConnected: false }],
     });
-    share.dismissTerminal('terminal-1');
-    expect(share.getState().terminals).toEqual([]);
+    share.dismissStation('terminal-1');
+    expect(share.getState().stations).toEqual([]);
   },
 );
 
@@ -186,7 +207,7 @@ test('opening another database ends the session', async () => {
   await sendRequest('/api/terminal-config');
   await lockPhone();
   await lock.createNewDatabase(TEST_PIN);
-  await expect.poll(share.getState, POLL_OPTIONS).toEqual({ session: null, terminals: [] });
+  await expect.poll(share.getState, POLL_OPTIONS).toEqual({ session: null, stations: [] });
 });
 
 test('a port in use fails a start, and a restart is retried until the port is free', async () => {

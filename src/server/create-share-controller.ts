@@ -5,7 +5,7 @@ import type { CoreContext } from '../core/context';
 import type { LockController } from '../core/lock/lock-controller';
 import { runWhileOpen } from '../core/lock/run-while-open';
 import type { Ports } from '../core/ports/ports';
-import { createShareTokens, saveKioskEnabled, saveStationPin } from '../core/share/share-settings';
+import { createShareSecrets, saveKioskEnabled, saveStationPin } from '../core/share/share-settings';
 import { loadResumableSession, saveStoredSession } from '../core/share/stored-session';
 import { AppError } from '../domain/errors/app-error';
 import { createEventEmitter } from '../domain/event-emitter';
@@ -36,7 +36,7 @@ export function createShareController(
   const mutex = new Mutex();
   const changes = createEventEmitter();
   const services = { ports, lock, lanPages, rateLimiter: createRateLimiter(ports.clock) };
-  let state: ShareState = { session: null, terminals: [] };
+  let state: ShareState = { session: null, stations: [] };
   let openContext: CoreContext | null = null;
   let isInForeground = true;
   let clients: ClientRegistry | null = null;
@@ -49,7 +49,7 @@ export function createShareController(
     const address = manualAddress ?? detectedAddress ?? clients?.getConfirmedAddress() ?? null;
     const nextState = {
       session: session && { ...session.getState(), address },
-      terminals: clients?.listTerminals() ?? [],
+      stations: clients?.listStations() ?? [],
     };
     if (JSON.stringify(nextState) === JSON.stringify(state)) return;
     state = nextState;
@@ -83,7 +83,7 @@ export function createShareController(
     await saveStoredSession(getOpenContext(), { deploymentId, port, manualAddress });
   }
 
-  /** A session and its terminals belong to one database file. Both are loaded when that file is first opened. */
+  /** A session and its stations belong to one database file. Both are loaded when that file is first opened. */
   async function resolveClients(context: CoreContext): Promise<ClientRegistry> {
     if (clients?.fileName === context.fileName) return clients;
     await endSession();
@@ -176,7 +176,7 @@ export function createShareController(
     },
     stopSharing: () => runOperation(stopSession),
     rotateTokens: () =>
-      updateSettings((context) => session && createShareTokens(context, session.getState().deploymentId)),
+      updateSettings((context) => session && createShareSecrets(context, session.getState().deploymentId)),
     setStationPin: (stationPin) => updateSettings((context) => saveStationPin(context, stationPin)),
     setKioskEnabled: (isEnabled) => updateSettings((context) => saveKioskEnabled(context, isEnabled)),
     setAddress: (address) =>
@@ -184,6 +184,6 @@ export function createShareController(
         manualAddress = parseInput(z.object({ address: serverAddressSchema }), { address }).address;
         return storeSession();
       }),
-    dismissTerminal: (terminalId) => clients?.removeTerminal(terminalId),
+    dismissStation: (stationId) => clients?.removeStation(stationId),
   };
 }

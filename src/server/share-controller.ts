@@ -11,13 +11,13 @@ export interface ShareController {
    */
   startSharing: (deploymentId: string, port: number) => Promise<void>;
   stopSharing: () => Promise<void>;
-  /** Invalidates both QR codes. */
+  /** Invalidates all QR codes. */
   rotateTokens: () => Promise<void>;
   /** Null removes the PIN. */
   setStationPin: (stationPin: string | null) => Promise<void>;
   setKioskEnabled: (isEnabled: boolean) => Promise<void>;
   /** Overrides the detected address in the QR codes; blank restores it. Errors are reported for the field `address`. */
   setAddress: (address: string) => Promise<void>;
-  /** Ends the warning about a terminal that is no longer in use. */
-  dismissTerminal: (terminalId: string) => void;
+  /** Ends the warning about a station that is no longer in use. */
+  dismissStation: (stationId: string) => void;
 }

@@ -2,7 +2,7 @@ import type { CoreContext } from '../core/context';
 import type { LockController } from '../core/lock/lock-controller';
 import type { Ports } from '../core/ports/ports';
 import type { TcpServer } from '../core/ports/tcp-listener';
-import { getShareSettings, resolveShareTokens, type ShareSettings } from '../core/share/share-settings';
+import { getShareSettings, resolveShareSecrets, type ShareSettings } from '../core/share/share-settings';
 import { toAppError, type AppError } from '../domain/errors/app-error';
 import type { LanPages } from '../domain/lan/lan-pages';
 import type { ShareSessionState } from '../domain/share/share-state';
@@ -37,7 +37,7 @@ async function loadSettings(
 ): Promise<ShareSettings & Credentials> {
   return {
     ...(await getShareSettings(context.database)),
-    tokens: await resolveShareTokens(context, deploymentId),
+    ...(await resolveShareSecrets(context, deploymentId)),
   };
 }
 
@@ -79,6 +79,7 @@ export async function createShareSession(
       deploymentId,
       port,
       tokens: settings.tokens,
+      linkKeys: settings.linkKeys,
       isListening: server !== null,
       error,
       clientCount: clients.getClientCount(),

@@ -1,7 +1,12 @@
+import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { connect } from 'node:net';
 import { onTestFinished } from 'vitest';
 import { createFakeClock } from '../../dev/fakes/fake-clock';
+import { createChannelCodec } from '../../src/domain/lan/station-channel';
+import { createApiClient } from '../../src/web/shared/api-client';
+import { createJsonStorage } from '../../src/web/shared/json-storage';
+import { nobleCipher } from '../../src/web/station/noble-cipher';
 import { CHECK_IN_INPUT } from './core-access';
 import { createTemporaryDirectory, START_TIME } from './test-context';
 import { startTestPhone } from './test-phone';
@@ -36,6 +41,38 @@ export async function startTestServer(portOverrides = {}) {
       body: JSON.stringify({ ...CHECK_IN_INPUT, ...input }),
     });
 
+  /** Resolves to `{isOk, value}` or `{isOk, status, error}`. Token and key are those of `level`. */
+  function sendEncrypted(path, value, { level = 'terminal', linkKey, headers, station } = {}) {
+    const { tokens, linkKeys } = phone.getSession();
+    const codec = createChannelCodec(nobleCipher, linkKey ?? linkKeys[level] ?? '', path);
+    const identity = { id: `${level}-1`, name: 'North gate', operator_name: 'Robin Test', ...station };
+    const sendApiRequest = createApiClient(
+      getOrigin(),
+      tokens[level],
+      createJsonStorage(() => null),
+    );
+    return sendApiRequest(path, { headers, message: { codec, value: { ...value, station: identity } } });
+  }
+
+  const sendQuery = ({ name }, input, options) =>
+    sendEncrypted('/api/queries', { query_name: name, input }, options);
+
+  const sendCommand = (
+    command_name,
+    input,
+    {
+      command_id = randomBytes(16).toString('hex'),
+      deployment_id = phone.deploymentId,
+      confirmations,
+      ...options
+    } = {},
+  ) =>
+    sendEncrypted(
+      '/api/commands',
+      { command_id, command_name, deployment_id, confirmations, input },
+      options,
+    );
+
   /** `responsePromise` resolves to all received text once the server has closed the connection. */
   async function openSocket() {
     const socket = connect({ port: phone.getSession().port, host: '127.0.0.1', noDelay: true });
@@ -49,5 +86,5 @@ export async function startTestServer(portOverrides = {}) {
     return { socket, responsePromise };
   }
 
-  return { ...phone, clock, getOrigin, sendRequest, postCheckIn, openSocket };
+  return { ...phone, clock, getOrigin, sendRequest, postCheckIn, sendQuery, sendCommand, openSocket };
 }

@@ -2,7 +2,7 @@ import { bytesToHex } from '@noble/hashes/utils.js';
 import * as z from 'zod';
 import { parseInput } from '../../domain/input/parse-input';
 import { stationPinSchema } from '../../domain/share/share-schemas';
-import type { ShareTokens } from '../../domain/share/share-state';
+import type { ShareSecrets } from '../../domain/share/share-state';
 import type { CoreContext } from '../context';
 import type { DatabaseReader } from '../database/schema';
 import { defineDeviceValue } from '../device-values/device-values';
@@ -11,7 +11,7 @@ import type { CryptoProvider } from '../ports/crypto-provider';
 
 const SECRET_BYTE_COUNT = 16;
 
-/** Salted SHA-256 instead of scrypt: each terminal request checks it, and it is stored in the encrypted database. */
+/** Salted SHA-256 instead of scrypt: each station request checks it, and it is stored in the encrypted database. */
 export interface StationPinHash {
   salt: string;
   hash: string;
@@ -22,7 +22,8 @@ export interface ShareSettings {
   isKioskEnabled: boolean;
 }
 
-const tokensValue = defineDeviceValue<{ deploymentId: string; tokens: ShareTokens }>('share_tokens');
+/** 0.2.0 stored no desk token and no `linkKeys`. */
+const secretsValue = defineDeviceValue<{ deploymentId: string } & Partial<ShareSecrets>>('share_tokens');
 const stationPinHashValue = defineDeviceValue<StationPinHash>('station_pin_hash');
 const kioskEnabledValue = defineDeviceValue<boolean>('kiosk_enabled');
 
@@ -37,19 +38,27 @@ export async function getShareSettings(reader: DatabaseReader): Promise<ShareSet
   };
 }
 
-export async function createShareTokens(context: CoreContext, deploymentId: string): Promise<ShareTokens> {
-  const { cryptoProvider } = context.ports;
-  const tokens = { viewer: createSecret(cryptoProvider), terminal: createSecret(cryptoProvider) };
-  await saveDeviceValue(context, tokensValue, { deploymentId, tokens });
-  return tokens;
+/** Replaces every secret except `retainedTokens`. */
+export async function createShareSecrets(
+  context: CoreContext,
+  deploymentId: string,
+  retainedTokens: Partial<ShareSecrets['tokens']> = {},
+): Promise<ShareSecrets> {
+  const createValue = (): string => createSecret(context.ports.cryptoProvider);
+  const secrets = {
+    tokens: { viewer: createValue(), terminal: createValue(), desk: createValue(), ...retainedTokens },
+    linkKeys: { terminal: createValue(), desk: createValue() },
+  };
+  await saveDeviceValue(context, secretsValue, { deploymentId, ...secrets });
+  return secrets;
 }
 
-/** The stored tokens if they belong to this deployment, else new ones. */
-export async function resolveShareTokens(context: CoreContext, deploymentId: string): Promise<ShareTokens> {
-  const storedValue = await tokensValue.read(context.database);
-  return storedValue?.deploymentId === deploymentId
-    ? storedValue.tokens
-    : createShareTokens(context, deploymentId);
+/** The stored secrets if they belong to this deployment, else new ones. */
+export async function resolveShareSecrets(context: CoreContext, deploymentId: string): Promise<ShareSecrets> {
+  const storedValue = await secretsValue.read(context.database);
+  if (storedValue?.deploymentId !== deploymentId) return createShareSecrets(context, deploymentId);
+  const { tokens, linkKeys } = storedValue;
+  return tokens && linkKeys ? { tokens, linkKeys } : createShareSecrets(context, deploymentId, tokens);
 }
 
 /** Null removes the PIN. Errors are reported for the field `stationPin`. */

@@ -5,15 +5,18 @@ import type { ErrorDescriptor } from '../errors/app-error';
 import type { Language } from '../language';
 import type { Organization } from '../organizations/organization';
 
-// The wire format of the LAN API. No type here holds a contact, note, writer or log text.
+// The wire format of the LAN API's unencrypted routes. No type here holds a contact, note, writer or log text.
 
 export const LAN_PATHS = {
   dashboard: '/',
   terminal: '/terminal',
+  desk: '/desk',
   state: '/api/state',
   units: '/api/units',
   terminalConfig: '/api/terminal-config',
   checkIn: '/api/checkin',
+  commands: '/api/commands',
+  queries: '/api/queries',
 } as const;
 
 export const LAN_HEADERS = {
@@ -24,6 +27,8 @@ export const LAN_HEADERS = {
 } as const;
 
 export const TOKEN_PARAMETER = 't';
+/** In the URL fragment, which a browser never sends. */
+export const LINK_KEY_PARAMETER = 'k';
 
 export interface LanStrength extends Strength {
   total: number;

@@ -15,7 +15,8 @@ function describeError({ code, parameters }: ErrorDescriptor, language: Language
   return { code, message: formatError({ code, parameters }, language), parameters };
 }
 
-function toLanError(error: AppError, language: Language): LanError {
+export function toLanError(error: AppError, request?: HttpRequest): LanError {
+  const language = resolveLanguage(request?.getHeader('Accept-Language') ?? null);
   const fields = Object.entries(error.fields ?? {}).map(([path, cause]) => [
     path,
     describeError(cause, language),
@@ -33,7 +34,7 @@ function getStatusHeaders(status: number, { parameters }: AppError): Record<stri
 /** JSON, except for a browser's navigation, which gets the message as text. */
 export function createErrorResponse(error: AppError, request?: HttpRequest): HttpResponse {
   const status = HTTP_STATUS_BY_ERROR_CODE[error.code];
-  const lanError = toLanError(error, resolveLanguage(request?.getHeader('Accept-Language') ?? null));
+  const lanError = toLanError(error, request);
   const response = request?.getHeader('Accept')?.startsWith('text/html')
     ? createTextResponse(status, 'text/plain', lanError.message)
     : createJsonResponse(status, { error: lanError });

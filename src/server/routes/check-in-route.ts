@@ -9,7 +9,7 @@ import { parseInput } from '../../domain/input/parse-input';
 import { LAN_HEADERS, type CheckInReceipt } from '../../domain/lan/lan-api';
 import { checkInHeadersSchema, checkInRequestSchema } from '../../domain/lan/request-schemas';
 import { createJsonResponse, type HttpRequest, type HttpResponse } from '../http/http-message';
-import type { Route, RouteContext } from './route';
+import { assertSharedDeployment, type Route, type RouteContext } from './route';
 
 function parseJsonBody(body: Uint8Array): unknown {
   try {
@@ -24,10 +24,8 @@ function createReceiptResponse(status: number, { id, unit_number }: Unit): HttpR
   return createJsonResponse(status, { id, unit_number } satisfies CheckInReceipt);
 }
 
-async function handleCheckIn(
-  request: HttpRequest,
-  { context, deploymentId }: RouteContext,
-): Promise<HttpResponse> {
+async function handleCheckIn(request: HttpRequest, routeContext: RouteContext): Promise<HttpResponse> {
+  const { context, deploymentId } = routeContext;
   if (request.body instanceof AppError) throw request.body;
   const { [LAN_HEADERS.idempotencyKey]: idempotencyKey } = parseInput(checkInHeadersSchema, {
     [LAN_HEADERS.idempotencyKey]: request.getHeader(LAN_HEADERS.idempotencyKey),
@@ -37,12 +35,7 @@ async function handleCheckIn(
   if (earlierUnit) return createReceiptResponse(200, earlierUnit);
 
   const { deployment_id, ...input } = parseInput(checkInRequestSchema, parseJsonBody(request.body));
-  if (deployment_id !== null && deployment_id !== deploymentId) {
-    throw new AppError(
-      'deployment_mismatch',
-      `deployment_id differs from the shared deployment ${deploymentId}`,
-    );
-  }
+  assertSharedDeployment(routeContext, deployment_id ?? deploymentId);
   const receipt = await createCommandExecutor(context, deploymentId)('checkInUnit', {
     ...input,
     idempotency_key: idempotencyKey,
@@ -55,7 +48,8 @@ export function createCheckInRoute(): Route {
   const mutex = new Mutex();
   return {
     method: 'POST',
-    accessLevel: 'station',
+    accessLevel: 'terminal',
+    requiresPin: true,
     handleRequest: (request, routeContext) => mutex.runExclusive(() => handleCheckIn(request, routeContext)),
   };
 }

@@ -1,8 +1,8 @@
 import { Buffer } from 'buffer';
 import { gunzipSync } from 'fflate';
 import type { LanPage } from '../../domain/lan/lan-pages';
+import type { TokenLevel } from '../../domain/lan/station-api';
 import { DAY_MS } from '../../domain/time/timestamp';
-import type { AccessLevel } from '../authenticator';
 import type { Route } from './route';
 
 /** Plain HTTP allows no service worker, so only the HTTP cache can reopen a page while the phone is unreachable. */
@@ -12,7 +12,7 @@ function isGzipAccepted(acceptEncoding = ''): boolean {
   return /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i.test(acceptEncoding);
 }
 
-export function createPageRoute(page: LanPage, accessLevel: AccessLevel): Route {
+export function createPageRoute(page: LanPage, accessLevel: TokenLevel): Route {
   let gzipBytes: Uint8Array | undefined;
   let htmlBytes: Uint8Array | undefined;
   return {

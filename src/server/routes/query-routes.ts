@@ -60,7 +60,8 @@ export const unitsRoute: Route = {
 
 export const terminalConfigRoute: Route = {
   method: 'GET',
-  accessLevel: 'station',
+  accessLevel: 'terminal',
+  requiresPin: true,
   async handleRequest(request, { context, deploymentId, cache }) {
     const { etag, value } = await cache.getResource({
       key: 'terminal-config',

@@ -4,7 +4,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
 import Wifi from 'lucide-react-native/icons/wifi';
 import { useState, type ReactNode } from 'react';
-import type { ShareSessionState, TerminalStatus } from '../../domain/share/share-state';
+import type { ShareSessionState, StationStatus } from '../../domain/share/share-state';
 import { formatError } from '../../i18n/errors/format-error';
 import { shareMessages } from '../../i18n/share-messages';
 import { useApplication, useCommand, useDeployment, useLanguage, useMessages } from '../application';
@@ -17,7 +17,7 @@ import { TerminalWarning } from './terminal-warning';
 interface RunningServerScreenProps {
   title: string;
   session: ShareSessionState;
-  terminals: TerminalStatus[];
+  stations: StationStatus[];
 }
 
 function SessionBanners({ session }: { session: ShareSessionState }): ReactNode {
@@ -43,12 +43,12 @@ function SessionBanners({ session }: { session: ShareSessionState }): ReactNode 
   );
 }
 
-export function RunningServerScreen({ title, session, terminals }: RunningServerScreenProps): ReactNode {
+export function RunningServerScreen({ title, session, stations }: RunningServerScreenProps): ReactNode {
   const messages = useMessages(shareMessages);
   const { share } = useApplication();
   const requestConfirmation = useConfirm();
   const [isAddressDialogOpen, setIsAddressDialogOpen] = useState(false);
-  const stationNames = terminals
+  const stationNames = stations
     .filter(({ isConnected }) => isConnected)
     .map(({ stationName }) => stationName ?? messages.pages.terminal);
   const stopServerCommand = useCommand(async () => {

@@ -7,9 +7,9 @@ import { useShareState } from './use-share-state';
 
 export function ShareScreen(): ReactNode {
   const title = useMessages(shellMessages).links.share;
-  const { session, terminals } = useShareState();
+  const { session, stations } = useShareState();
   return session ? (
-    <RunningServerScreen title={title} session={session} terminals={terminals} />
+    <RunningServerScreen title={title} session={session} stations={stations} />
   ) : (
     <StartServerScreen title={title} />
   );

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import type { TerminalStatus } from '../../domain/share/share-state';
+import type { StationStatus } from '../../domain/share/share-state';
 import { formatTime } from '../../domain/time/format-time';
 import { shareMessages } from '../../i18n/share-messages';
 import { useApplication, useMessages } from '../application';
 import { Banner } from '../components';
-import { useUnsyncedTerminals } from './use-share-state';
+import { useUnsyncedStations } from './use-share-state';
 
-function TerminalBanner({ terminal }: { terminal: TerminalStatus }): ReactNode {
+function TerminalBanner({ terminal }: { terminal: StationStatus }): ReactNode {
   const messages = useMessages(shareMessages);
   const { share } = useApplication();
   const { id, isConnected, disconnectedAt, queueLength } = terminal;
@@ -25,12 +25,12 @@ function TerminalBanner({ terminal }: { terminal: TerminalStatus }): ReactNode {
       tone="warning"
       title={messages.terminalCutOff(stationName)}
       message={disconnectedAt ? messages.cutOffSince(formatTime(disconnectedAt)) : messages.cutOffHint}
-      action={{ label: messages.dismissTerminal, onPress: () => share.dismissTerminal(id) }}
+      action={{ label: messages.dismissTerminal, onPress: () => share.dismissStation(id) }}
     />
   );
 }
 
 /** One banner for each terminal whose check-ins may be missing from the selected deployment. */
 export function TerminalWarning(): ReactNode {
-  return useUnsyncedTerminals().map((terminal) => <TerminalBanner key={terminal.id} terminal={terminal} />);
+  return useUnsyncedStations().map((terminal) => <TerminalBanner key={terminal.id} terminal={terminal} />);
 }

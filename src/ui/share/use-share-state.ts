@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { listUnsyncedTerminals, type ShareState, type TerminalStatus } from '../../domain/share/share-state';
+import { listUnsyncedStations, type ShareState, type StationStatus } from '../../domain/share/share-state';
 import { useApplication, useOptionalDeployment } from '../application';
 
 export function useShareState(): ShareState {
@@ -8,12 +8,12 @@ export function useShareState(): ShareState {
 }
 
 /** The terminals that may hold check-ins for the selected deployment; none once it is read-only. */
-export function useUnsyncedTerminals(): TerminalStatus[] {
+export function useUnsyncedStations(): StationStatus[] {
   const state = useShareState();
   const selection = useOptionalDeployment();
-  return selection && !selection.isReadOnly ? listUnsyncedTerminals(state, selection.deployment.id) : [];
+  return selection && !selection.isReadOnly ? listUnsyncedStations(state, selection.deployment.id) : [];
 }
 
 export function useHasDisconnectedTerminal(): boolean {
-  return useUnsyncedTerminals().some(({ isConnected }) => !isConnected);
+  return useUnsyncedStations().some(({ isConnected }) => !isConnected);
 }

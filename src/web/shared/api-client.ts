@@ -1,5 +1,6 @@
 import type { ErrorDescriptor, FieldErrors } from '../../domain/errors/app-error';
 import { LAN_HEADERS } from '../../domain/lan/lan-api';
+import { ENCRYPTED_MEDIA_TYPE, type ChannelCodec } from '../../domain/lan/station-channel';
 import type { Timestamp } from '../../domain/time/timestamp';
 import type { JsonStorage } from './json-storage';
 
@@ -11,6 +12,8 @@ interface ApiRequest {
   headers?: Record<string, string>;
   /** Makes the request a POST. */
   body?: unknown;
+  /** Makes the request an encrypted POST. */
+  message?: { value: object; codec: ChannelCodec };
   /** An earlier result, whose value is reused if the server answers 304. */
   cachedResult?: ApiSuccess<unknown> | null;
 }
@@ -29,6 +32,8 @@ export interface ApiFailure {
   isOk: false;
   status: number;
   error?: ApiError;
+  /** The error was encrypted, so it is the phone's answer to this very request. */
+  isAuthenticated?: boolean;
 }
 
 /** Never rejects. */
@@ -51,12 +56,13 @@ export function createApiClient(origin: string, token: string, storage: JsonStor
 
   async function fetchResult<Value>(
     path: string,
-    { query, headers, body, cachedResult }: ApiRequest,
+    { query, headers, body, message, cachedResult }: ApiRequest,
     signal: AbortSignal,
   ): Promise<ApiSuccess<Value> | ApiFailure> {
+    const requestBytes = message?.codec.encryptRequest(message.value) as Uint8Array<ArrayBuffer> | undefined;
     const response = await fetch(`${origin}${path}${query ? `?${new URLSearchParams(query)}` : ''}`, {
-      method: body ? 'POST' : 'GET',
-      body: JSON.stringify(body),
+      method: body || message ? 'POST' : 'GET',
+      body: requestBytes ?? JSON.stringify(body),
       signal,
       headers: {
         ...headers,
@@ -65,12 +71,23 @@ export function createApiClient(origin: string, token: string, storage: JsonStor
         ...(cachedResult && { 'If-None-Match': cachedResult.etag }),
       },
     });
-    const value = response.status === 304 ? cachedResult?.value : await response.json();
+    const { status } = response;
     const serverTime = response.headers.get(LAN_HEADERS.serverTime);
-    // Only the phone's successful responses have this header, so a captive portal cannot confirm a check-in.
-    if (!serverTime)
+    if (requestBytes && response.headers.get('Content-Type') === ENCRYPTED_MEDIA_TYPE) {
+      const envelope = message?.codec.decryptResponse(
+        new Uint8Array(await response.arrayBuffer()),
+        requestBytes,
+      );
+      if (envelope && 'error' in envelope)
+        return { isOk: false, status, error: envelope.error, isAuthenticated: true };
+      if (!envelope || !serverTime) return { isOk: false, status: 0 };
+      return { isOk: true, value: envelope.value as Value, serverTime, etag: '' };
+    }
+    const value = status === 304 ? cachedResult?.value : await response.json();
+    // Only the phone's successful responses have this header, so a captive portal cannot pass for the phone.
+    if (!serverTime || message)
       return value.error?.parameters
-        ? { isOk: false, status: response.status, error: value.error }
+        ? { isOk: false, status, error: value.error }
         : { isOk: false, status: 0 };
     return { isOk: true, value, serverTime, etag: response.headers.get('ETag') ?? '' };
   }

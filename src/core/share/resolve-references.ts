@@ -1,0 +1,53 @@
+import * as z from 'zod';
+import { parseInput } from '../../domain/input/parse-input';
+import { findCommandReceipt } from '../commands/command-receipts';
+import type { DatabaseReader } from '../database/schema';
+
+const referencesSchema = z.object({
+  unit_ids: z.array(z.string()).optional(),
+  previous_unit_id: z.string().nullish(),
+  reverted_command_id: z.string().optional(),
+});
+
+/** By alias, the id of the unit that has it. */
+async function findAliasedUnitIds(
+  reader: DatabaseReader,
+  deploymentId: string,
+  aliases: readonly string[],
+): Promise<Map<string | null, string | null>> {
+  if (aliases.length === 0) return new Map();
+  const rows = await reader
+    .selectFrom('announced_units')
+    .select(['id as alias', 'unit_id'])
+    .where('id', 'in', aliases)
+    .unionAll(
+      reader
+        .selectFrom('units')
+        .select((eb) => [eb.ref('idempotency_key').$notNull().as('alias'), 'id as unit_id'])
+        .where('deployment_id', '=', deploymentId)
+        .where('idempotency_key', 'in', aliases),
+    )
+    .execute();
+  return new Map(rows.map(({ alias, unit_id }) => [alias, unit_id]));
+}
+
+/**
+ * A station queues a command before it knows the results of the earlier ones. It may therefore name a unit by an
+ * alias (its check-in's `idempotency_key`, or its announced unit's id), and `seqs` by `reverted_command_id`.
+ */
+export async function resolveReferences(
+  reader: DatabaseReader,
+  deploymentId: string,
+  input: Record<string, unknown>,
+): Promise<Record<string, unknown>> {
+  const { unit_ids, previous_unit_id, reverted_command_id } = parseInput(referencesSchema, input);
+  const aliases = [...(unit_ids ?? []), ...(previous_unit_id ? [previous_unit_id] : [])];
+  const unitIdsByAlias = await findAliasedUnitIds(reader, deploymentId, aliases);
+  const resolveUnitId = (alias: string): string => unitIdsByAlias.get(alias) ?? alias;
+  return {
+    ...input,
+    ...(unit_ids && { unit_ids: unit_ids.map(resolveUnitId) }),
+    ...(previous_unit_id && { previous_unit_id: resolveUnitId(previous_unit_id) }),
+    ...(reverted_command_id && { seqs: (await findCommandReceipt(reader, reverted_command_id))?.seqs ?? [] }),
+  };
+}
