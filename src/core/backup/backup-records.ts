@@ -3,9 +3,7 @@ import { ACTIVITY_TYPES } from '../../domain/activity/activity-record';
 import { BACKUP_KINDS } from '../../domain/backup/restore-plan';
 import { storedTimestampSchema } from '../../domain/input/field-schemas';
 import { CHAIN_BREAK_CAUSES } from '../../domain/log/log-entry';
-import { organizationSchema } from '../../domain/organizations/organization-schema';
-import { profileSchema } from '../../domain/profiles/writer-profile';
-import { settingsSchema } from '../../domain/settings/settings';
+import { DEFAULT_SETTINGS } from '../../domain/settings/settings';
 import { forecastSchema } from '../../domain/weather/forecast';
 import { TABLE_BY_ENTITY_TYPE } from '../database/entity-rows';
 import { exportedEntrySchema } from '../hash-chain/exported-entry';
@@ -26,7 +24,37 @@ const rowSchema = z.object({
   columns: z.record(z.string(), z.union([z.string(), z.number(), z.null()])),
 });
 
-export const storedOrganizationSchema = organizationSchema.extend({ id: z.string() });
+/** Written by a live backup. It replaces these values of the manifest and of the current section. */
+const updateSchema = sectionSchema.pick({ name: true, forecast: true }).extend({
+  created_at: storedTimestampSchema,
+  /** Discards the earlier `profile`, `organization` and `settings` records. */
+  replaces_configuration: z.boolean(),
+});
+
+// These schemas check types only. An input rule that a later release adds must not refuse or change stored data.
+
+const storedProfileSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  role: z.string().nullable().default(null),
+  created_at: storedTimestampSchema,
+});
+
+export const storedOrganizationSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  abbreviation: z.string().default(''),
+  color: z.string().regex(/^#[0-9a-f]{6}$/i),
+});
+
+const storedSettingsSchema = z.object(
+  Object.fromEntries(
+    Object.keys(DEFAULT_SETTINGS satisfies Record<string, number>).map((key) => [
+      key,
+      z.int().positive().optional(),
+    ]),
+  ),
+);
 
 const activityRecordSchema = z.object({
   id: z.string(),
@@ -41,12 +69,10 @@ export const backupRecordSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('deployment'), value: sectionSchema }),
   z.object({ type: z.literal('entry'), value: exportedEntrySchema }),
   z.object({ type: z.literal('row'), value: rowSchema }),
-  z.object({
-    type: z.literal('profile'),
-    value: profileSchema.extend({ id: z.string(), created_at: storedTimestampSchema }),
-  }),
+  z.object({ type: z.literal('update'), value: updateSchema }),
+  z.object({ type: z.literal('profile'), value: storedProfileSchema }),
   z.object({ type: z.literal('organization'), value: storedOrganizationSchema }),
-  z.object({ type: z.literal('settings'), value: settingsSchema.partial() }),
+  z.object({ type: z.literal('settings'), value: storedSettingsSchema }),
   z.object({ type: z.literal('activity_record'), value: activityRecordSchema }),
 ]);
 
@@ -55,4 +81,12 @@ export type Manifest = z.output<typeof manifestSchema>;
 export type DeploymentSection = z.output<typeof sectionSchema>;
 export type BackupRow = z.output<typeof rowSchema>;
 /** The records outside the logs. */
-export type DeviceRecord = Exclude<BackupRecord, { type: 'manifest' | 'deployment' | 'entry' | 'row' }>;
+export type DeviceRecord = Exclude<
+  BackupRecord,
+  { type: 'manifest' | 'deployment' | 'entry' | 'row' | 'update' }
+>;
+
+/** Leaves out a row that was altered outside the app, because the reader would refuse the whole file. */
+export function toValidRecords(type: DeviceRecord['type'], values: readonly object[] = []): BackupRecord[] {
+  return values.flatMap((value) => backupRecordSchema.safeParse({ type, value }).data ?? []);
+}

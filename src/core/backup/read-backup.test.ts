@@ -15,12 +15,16 @@ import {
   restoreBytes,
   toPickedFile,
 } from '../../../test/support/test-backups';
+import { executeRawSql } from '../../../test/support/test-context';
 import { AppError } from '../../domain/errors/app-error';
+import { verifyBackupPassword } from './backup-password';
 import { createBackup } from './create-backup';
-import { encryptChunks } from './encrypted-chunks';
+import { encryptChunks } from './encrypt-chunks';
+import { derivePasswordKey } from './file-header';
 import { openBackup } from './read-backup';
 
-const HEADER_LENGTH = 52;
+const FILE_SALT_OFFSET = 52;
+const HEADER_LENGTH = 68;
 const TRAILER_LENGTH = 8;
 const SEED = 20250314;
 
@@ -37,7 +41,8 @@ async function readRecords({ cryptoProvider }, bytes) {
 async function encryptRecords({ cryptoProvider }, records) {
   const parts = [];
   const plaintexts = records.map((record) => JSON.stringify([record]));
-  for await (const part of encryptChunks(cryptoProvider, PASSWORD, plaintexts)) parts.push(part);
+  const passwordKey = await derivePasswordKey(cryptoProvider, PASSWORD, new Uint8Array(16));
+  for await (const part of encryptChunks(cryptoProvider, passwordKey, plaintexts)) parts.push(part);
   return parts;
 }
 
@@ -91,6 +96,38 @@ test('typographic and ASCII punctuation are the same password', async () => {
   expect((await previewBytes(context, readFileSync(file.uri), `"Geht's"--los`)).plans).toHaveLength(1);
 });
 
+test('a later backup reuses the password under a key of its own, and the database holds no password', async () => {
+  const { context } = await createSourceDevice();
+  await expect(createBackup(context, null)).rejects.toMatchObject({ code: 'backup_password_required' });
+  const firstBytes = await createBackupBytes(context);
+  const secondBytes = readFileSync((await createBackup(context, null)).uri);
+
+  expect((await previewBytes(context, secondBytes)).plans).toMatchObject([{ outcome: 'equal' }]);
+  expect(secondBytes.subarray(FILE_SALT_OFFSET, HEADER_LENGTH)).not.toEqual(
+    firstBytes.subarray(FILE_SALT_OFFSET, HEADER_LENGTH),
+  );
+  expect(JSON.stringify(await dumpTables(context, ['device_values']))).not.toContain(PASSWORD);
+  await verifyBackupPassword(context, PASSWORD);
+  await expect(verifyBackupPassword(context, 'Another-password')).rejects.toMatchObject({
+    fields: { password: { code: 'password_incorrect' } },
+  });
+});
+
+test('stored values that the input rules refuse are backed up and restored unchanged', async () => {
+  const source = await createSourceDevice();
+  for (const statement of [
+    `INSERT INTO writer_profiles VALUES ('p', '\u200b', '\u200eS2', '2025-03-14T12:00:00+01:00')`,
+    `INSERT INTO organizations VALUES ('o', '\u200b', '${'A'.repeat(20)}', '#112233')`,
+    `INSERT INTO settings VALUES ('report_interval_min', '2')`,
+  ])
+    await executeRawSql(source.ports, statement);
+  const { context } = await createTargetDevice(source, null);
+  await restoreBytes(context, await createBackupBytes(source.context));
+  expect(await dumpTables(context, BACKED_UP_TABLES)).toEqual(
+    await dumpTables(source.context, BACKED_UP_TABLES),
+  );
+});
+
 test('a short or unconfirmed password and a cancellation leave no file', async () => {
   const { context, dataDirectory } = await createSourceDevice();
   await expect(createBackup(context, { password: 'short', confirmation: 'short' })).rejects.toMatchObject({
@@ -112,7 +149,7 @@ test('foreign, newer and truncated files and excessive scrypt parameters are ref
   ports.cryptoProvider = { ...ports.cryptoProvider, deriveScryptKey };
   for (const text of ['', 'BRM', '%PDF-1.7'.padEnd(500), '{"format":"staging-area-log"}'])
     await expectRefusal(Buffer.from(text), 'backup_unrecognized');
-  await expectRefusal(setHeaderByte(bytes, 8, 2), 'backup_too_new');
+  await expectRefusal(setHeaderByte(bytes, 8, 3), 'backup_too_new');
   for (const offset of [9, 10, 11])
     await expectRefusal(setHeaderByte(bytes, offset, 40), 'backup_parameters_unsupported');
   for (const length of [
@@ -124,19 +161,20 @@ test('foreign, newer and truncated files and excessive scrypt parameters are ref
     bytes.length - 1,
   ])
     await expectRefusal(bytes.subarray(0, length), 'backup_damaged');
-  for (let offset = 0; offset < HEADER_LENGTH; offset++)
+  for (let offset = 0; offset < FILE_SALT_OFFSET; offset++)
     await expectRefusal(flipBit(bytes, offset), 'backup_damaged');
   expect(deriveScryptKey).not.toHaveBeenCalled();
 });
 
 test('any flipped bit is reported as damage, never as a wrong password', async () => {
   const { bytes, expectRefusal } = await setUpRestore();
-  const lengthFieldBits = [0, 1, 2, 3].map((index) => [HEADER_LENGTH + index, 7]);
+  // The file salt, and the first chunk's length, end flag and nonce.
+  const fieldBits = [-1, 0, 1, 2, 3, 4, 5].map((index) => [HEADER_LENGTH + index, 7]);
   await fc.assert(
     fc.asyncProperty(fc.nat(bytes.length - 1), fc.nat(7), (offset, bitIndex) =>
       expectRefusal(flipBit(bytes, offset, bitIndex), 'backup_damaged'),
     ),
-    { seed: SEED, numRuns: 60, examples: lengthFieldBits },
+    { seed: SEED, numRuns: 60, examples: fieldBits },
   );
 });
 

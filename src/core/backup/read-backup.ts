@@ -14,8 +14,7 @@ import {
   type DeviceRecord,
   type Manifest,
 } from './backup-records';
-import { decryptChunks, readHeader } from './encrypted-chunks';
-import { authenticatePassword } from './file-header';
+import { authenticatePassword, decryptChunks, readHeader } from './decrypt-chunks';
 
 /** A file whose password is known. It can be read repeatedly. */
 export interface OpenBackup {
@@ -25,7 +24,7 @@ export interface OpenBackup {
 export interface SectionVisitor {
   /** Receives the entries in non-empty pages, with ascending `seq`. */
   visitEntries: (entries: StoredEntry[]) => Promise<void>;
-  /** `rows` is empty unless the section declares a break. */
+  /** `rows` is empty unless the section declares a break. Only now are the section's name and forecast final. */
   finishSection?: (rows: BackupRow[]) => Promise<void>;
 }
 
@@ -35,11 +34,12 @@ export interface BackupSummary {
 }
 
 interface SectionState {
-  id: string;
+  values: DeploymentSection;
   visitor: SectionVisitor | null;
   lastSeq: number;
   pendingEntries: StoredEntry[];
-  rows: BackupRow[];
+  /** By table and id, because a live backup repeats a row after each change. */
+  rows: Map<string, BackupRow>;
 }
 
 const chunkSchema = z.array(backupRecordSchema);
@@ -49,8 +49,8 @@ export async function openBackup(
   file: PickedFile,
   password: string,
 ): Promise<OpenBackup> {
-  const fileKey = await authenticatePassword(cryptoProvider, await readHeader(file), password);
-  return { readChunks: () => decryptChunks(cryptoProvider, file, fileKey) };
+  const layout = await authenticatePassword(cryptoProvider, await readHeader(file), password);
+  return { readChunks: () => decryptChunks(cryptoProvider, file, layout) };
 }
 
 function assertWellFormed(condition: unknown, expectation: string): asserts condition {
@@ -64,10 +64,11 @@ function parseRecords(plaintext: string): BackupRecord[] {
 }
 
 function addToSection(section: SectionState, record: Extract<BackupRecord, { type: 'entry' | 'row' }>): void {
-  if (record.type === 'row') return void section.rows.push(record.value);
+  if (record.type === 'row')
+    return void section.rows.set(`${record.value.table} ${record.value.columns.id}`, record.value);
   const { deployment_id, seq } = record.value.header;
   assertWellFormed(
-    deployment_id === section.id && seq > section.lastSeq,
+    deployment_id === section.values.id && seq > section.lastSeq,
     'ascending seq within one deployment_id',
   );
   section.lastSeq = seq;
@@ -80,7 +81,7 @@ async function flushEntries(section: SectionState | undefined): Promise<void> {
 
 async function finishSection(section: SectionState | undefined): Promise<void> {
   await flushEntries(section);
-  await section?.visitor?.finishSection?.(section.rows);
+  await section?.visitor?.finishSection?.([...section.rows.values()]);
 }
 
 /** Validates the whole file, one chunk in memory at a time. `createVisitor` returns null to skip a deployment. */
@@ -90,7 +91,7 @@ export async function readBackup(
   { onProgress, signal }: ProgressOptions = {},
 ): Promise<BackupSummary> {
   const slicer = createTimeSlicer(signal);
-  const deviceRecords: DeviceRecord[] = [];
+  let deviceRecords: DeviceRecord[] = [];
   const deploymentIds = new Set<string>();
   let manifest: Manifest | undefined;
   let section: SectionState | undefined;
@@ -105,16 +106,24 @@ export async function readBackup(
         assertWellFormed(!deploymentIds.has(id), 'one section for each deployment');
         deploymentIds.add(id);
         await finishSection(section);
+        if (slicer.isExpired()) await slicer.yieldToEventLoop();
         section = {
-          id,
+          values: record.value,
           visitor: await createVisitor(record.value),
           lastSeq: 0,
           pendingEntries: [],
-          rows: [],
+          rows: new Map(),
         };
       } else if (record.type === 'entry' || record.type === 'row') {
         assertWellFormed(section, 'a deployment record before its entries and rows');
         addToSection(section, record);
+      } else if (record.type === 'update') {
+        assertWellFormed(manifest && section, 'a deployment record before its update');
+        const { created_at, replaces_configuration, ...sectionValues } = record.value;
+        manifest.created_at = created_at;
+        Object.assign(section.values, sectionValues);
+        if (replaces_configuration)
+          deviceRecords = deviceRecords.filter(({ type }) => type === 'activity_record');
       } else {
         deviceRecords.push(record);
       }

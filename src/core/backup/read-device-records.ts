@@ -1,10 +1,10 @@
 import { listRecordDeploymentIds, type ActivityRecord } from '../../domain/activity/activity-record';
-import type { Settings } from '../../domain/settings/settings';
+import { DEFAULT_SETTINGS, type Settings } from '../../domain/settings/settings';
 import { listActivityRecords } from '../activity/activity-records';
 import { ignoreCorruption } from '../database/ignore-corruption';
 import type { DatabaseReader } from '../database/schema';
 import { parseJsonColumn } from '../hash-chain/json-columns';
-import { backupRecordSchema, type BackupRecord, type DeviceRecord } from './backup-records';
+import { toValidRecords, type BackupRecord } from './backup-records';
 
 /** The settings that govern a running deployment; the others belong to the device. */
 const TRANSFERRED_SETTINGS: (keyof Settings)[] = [
@@ -13,50 +13,49 @@ const TRANSFERRED_SETTINGS: (keyof Settings)[] = [
   'rest_period_min',
 ];
 
-/** Oldest first. A record that covers several deployments is narrowed to the transferred one. */
-async function readActivityRecords(
+/** Oldest first. A record that covers several deployments is narrowed to the deployment `transferredId`. */
+export async function readActivityRecords(
   reader: DatabaseReader,
   transferredId: string | null,
-): Promise<ActivityRecord[]> {
-  const records = (await listActivityRecords(reader)).reverse();
-  if (transferredId === null) return records;
-  return records
+): Promise<BackupRecord[]> {
+  const records = (await listActivityRecords(reader).catch(ignoreCorruption))?.reverse() ?? [];
+  if (transferredId === null) return toValidRecords('activity_record', records);
+  const transferredRecords = records
     .filter((record) => listRecordDeploymentIds(record).includes(transferredId))
-    .map((record) =>
+    .map((record): ActivityRecord =>
       record.detail.deployment_ids
         ? { ...record, detail: { ...record.detail, deployment_ids: [transferredId] } }
         : record,
     );
+  return toValidRecords('activity_record', transferredRecords);
 }
 
-/** All profiles, organizations, settings and activity records, or those that concern the deployment `transferredId`. */
-export async function readDeviceRecords(
+/** A transfer states the defaults too, because they replace the receiver's values. */
+async function readSettings(reader: DatabaseReader, isTransfer: boolean): Promise<object[]> {
+  const rows = (await reader.selectFrom('settings').selectAll().execute().catch(ignoreCorruption)) ?? [];
+  const values = new Map(rows.map(({ key, value }) => [key, parseJsonColumn(value)]));
+  return isTransfer
+    ? TRANSFERRED_SETTINGS.map((key) => ({ [key]: values.get(key) ?? DEFAULT_SETTINGS[key] }))
+    : [...values].map(([key, value]) => ({ [key]: value }));
+}
+
+/** All profiles, with all organizations and settings or those that concern the deployment `transferredId`. */
+export async function readConfigurationRecords(
   reader: DatabaseReader,
   transferredId: string | null,
 ): Promise<BackupRecord[]> {
-  let profiles = reader.selectFrom('writer_profiles').selectAll();
+  const profiles = reader.selectFrom('writer_profiles').selectAll();
   let organizations = reader.selectFrom('organizations').selectAll();
-  let settings = reader.selectFrom('settings').selectAll();
   if (transferredId !== null) {
-    const writerIds = reader.selectFrom('log_personal_data').select('writer_id');
-    const organizationIds = reader.selectFrom('units').select('org_id');
-    profiles = profiles.where('id', 'in', writerIds.where('deployment_id', '=', transferredId));
-    organizations = organizations.where(
-      'id',
-      'in',
-      organizationIds.where('deployment_id', '=', transferredId),
-    );
-    settings = settings.where('key', 'in', TRANSFERRED_SETTINGS);
+    const organizationIds = reader
+      .selectFrom('units')
+      .select('org_id')
+      .where('deployment_id', '=', transferredId);
+    organizations = organizations.where('id', 'in', organizationIds);
   }
-  const settingRows = await settings.execute().catch(ignoreCorruption);
-  const valuesByType: Record<DeviceRecord['type'], object[] | undefined> = {
-    profile: await profiles.execute().catch(ignoreCorruption),
-    organization: await organizations.execute().catch(ignoreCorruption),
-    settings: settingRows?.map(({ key, value }) => ({ [key]: parseJsonColumn(value) })),
-    activity_record: await readActivityRecords(reader, transferredId).catch(ignoreCorruption),
-  };
-  // A row that was altered outside the app is left out, because the reader would refuse the whole file.
-  return Object.entries(valuesByType).flatMap(([type, values = []]) =>
-    values.flatMap((value) => backupRecordSchema.safeParse({ type, value }).data ?? []),
-  );
+  return [
+    ...toValidRecords('profile', await profiles.execute().catch(ignoreCorruption)),
+    ...toValidRecords('organization', await organizations.execute().catch(ignoreCorruption)),
+    ...toValidRecords('settings', await readSettings(reader, transferredId !== null)),
+  ];
 }

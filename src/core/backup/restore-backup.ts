@@ -10,6 +10,7 @@ import {
   type ProgressOptions,
 } from '../../domain/progress';
 import { formatDateTime } from '../../domain/time/format-time';
+import { visitInTimeSlices } from '../../domain/visit-in-time-slices';
 import { entryMessages } from '../../i18n/entry-messages';
 import { transferLogMessages } from '../../i18n/transfer-log-messages';
 import { insertActivityRecord } from '../activity/activity-records';
@@ -25,6 +26,7 @@ import type { LogEntryDraft } from '../hash-chain/append-log-entry';
 import { runLogRewrite } from '../hash-chain/rewrite-log';
 import { getChainHead } from '../hash-chain/stored-entries';
 import { verifyChain } from '../hash-chain/verify-chain';
+import { restartStreams } from '../live-backup/live-backup-rows';
 import { writeForecast } from '../weather/weather-values';
 import type { DeploymentSection, Manifest } from './backup-records';
 import type { RestorePreview } from './preview-restore';
@@ -105,20 +107,26 @@ async function applyPreview(
 ): Promise<void> {
   const { backup, manifest } = preview;
   const plans = preview.plans.filter(changesDeployment);
+  const longerSections: DeploymentSection[] = [];
 
   async function createVisitor(section: DeploymentSection): Promise<SectionVisitor | null> {
     const plan = plans.find(({ deploymentId }) => deploymentId === section.id);
     if (!plan) return null;
     // Each change of the forecast is logged, so the longer log has the current one.
-    if (section.forecast !== undefined && plan.fileHead.seq > plan.deviceHead.seq)
-      await writeForecast(transaction, section.id, section.forecast);
+    if (plan.fileHead.seq > plan.deviceHead.seq) longerSections.push(section);
     const progress = getPlanProgress(options, plans, plan);
     return createRestoreVisitor({ context, transaction, plan, progress }, section);
   }
 
-  for (const plan of plans) await assertPlanIsCurrent(transaction, plan);
+  await visitInTimeSlices(plans, (plan) => assertPlanIsCurrent(transaction, plan));
   if (plans.length > 0) await readBackup(backup, createVisitor, { signal: options.signal });
-  for (const plan of plans) await prepareTakeover(context, transaction, plan, manifest);
+  await visitInTimeSlices(longerSections, async ({ id, forecast }) => {
+    if (forecast !== undefined) await writeForecast(transaction, id, forecast);
+  });
+  await visitInTimeSlices(plans, async (plan) => {
+    await prepareTakeover(context, transaction, plan, manifest);
+    await restartStreams(context, transaction, { deployment_id: plan.deploymentId });
+  });
   await restoreDeviceRecords(transaction, preview, getLanguage(context));
   const deploymentIds = preview.plans.map(({ deploymentId }) => deploymentId);
   await insertActivityRecord(context, transaction, {
@@ -146,9 +154,8 @@ export function restoreBackup(
     // Verification moves the checkpoints. The restore is committed, so it can neither cancel nor fail it.
     const progress = scaleProgress({ onProgress: options.onProgress }, WRITE_PROGRESS_FRACTION, 1);
     const plans = preview.plans.filter(changesDeployment);
-    for (const plan of plans)
-      await verifyChain(context, plan.deploymentId, getPlanProgress(progress, plans, plan)).catch(
-        () => undefined,
-      );
+    await visitInTimeSlices(plans, (plan) =>
+      verifyChain(context, plan.deploymentId, getPlanProgress(progress, plans, plan)).catch(() => undefined),
+    );
   });
 }

@@ -7,7 +7,7 @@ import { runWhileOpen } from '../lock/run-while-open';
 import { mergeExtraEntries } from '../merge/merge-entries';
 import type { PickedFile } from '../ports/file-picker';
 import type { Ports } from '../ports/ports';
-import { readHeader } from './encrypted-chunks';
+import { readHeader } from './decrypt-chunks';
 import { previewRestore, type RestorePreview } from './preview-restore';
 import { openBackup } from './read-backup';
 import { restoreBackup } from './restore-backup';

@@ -1,3 +1,4 @@
+import { changesDeployment } from '../../domain/backup/restore-plan';
 import { foldText } from '../../domain/input/text';
 import type { Language } from '../../domain/language';
 import type { WriterProfile } from '../../domain/profiles/writer-profile';
@@ -15,10 +16,10 @@ function isSameWriter(first: WriterProfile, second: WriterProfile): boolean {
   );
 }
 
-/** Adds the profiles, organizations, settings and activity records that the device lacks. It overwrites nothing. */
+/** Adds the profiles, organizations, settings and activity records that the device lacks. */
 export async function restoreDeviceRecords(
   transaction: DatabaseTransaction,
-  { deviceRecords, plans }: RestorePreview,
+  { manifest, deviceRecords, plans }: RestorePreview,
   language: Language,
 ): Promise<void> {
   const deviceProfiles = await listProfiles(transaction);
@@ -30,7 +31,9 @@ export async function restoreDeviceRecords(
   const settings = deviceRecords
     .flatMap(({ type, value }) => (type === 'settings' ? Object.entries(value) : []))
     .map(([key, value]) => ({ key, value: JSON.stringify(value) }));
-  await insertRows(transaction, 'settings', settings, 'IGNORE');
+  // A deployment that is taken over keeps its timers.
+  const isTakeover = manifest.kind === 'transfer' && plans.some(changesDeployment);
+  await insertRows(transaction, 'settings', settings, isTakeover ? 'REPLACE' : 'IGNORE');
 
   const activityRecords = deviceRecords.flatMap(({ type, value }) =>
     type === 'activity_record' ? { ...value, detail: JSON.stringify(value.detail) } : [],

@@ -1,5 +1,5 @@
+import { BACKUP_MIME_TYPE, buildBackupFileName } from '../../domain/backup/backup-file';
 import type { BackupKind } from '../../domain/backup/restore-plan';
-import { buildFileStem } from '../../domain/exports/file-name';
 import {
   createTimeSlicer,
   scaleProgress,
@@ -8,31 +8,27 @@ import {
   type ProgressOptions,
 } from '../../domain/progress';
 import type { Timestamp } from '../../domain/time/timestamp';
-import { forecastSchema } from '../../domain/weather/forecast';
 import { backupMessages } from '../../i18n/backup-messages';
 import { insertActivityRecord } from '../activity/activity-records';
 import { getLanguage, getNow, type CoreContext } from '../context';
-import { ENTITY_TABLES } from '../database/entity-rows';
 import { ignoreCorruption } from '../database/ignore-corruption';
-import { findDeployment } from '../deployments/deployment-queries';
 import { getDeploymentState } from '../deployments/deployment-state';
 import { defineDeviceValue } from '../device-values/device-values';
 import { writeExportFile } from '../exports/write-export-file';
-import { readRowPages } from '../hash-chain/compare-rows';
 import { toExportedEntry } from '../hash-chain/exported-entry';
 import { salvageChainHead, salvageEntryPages } from '../hash-chain/salvage-entries';
 import { verifyChain } from '../hash-chain/verify-chain';
 import type { ExportFile } from '../ports/file-store';
-import { getForecastValue } from '../weather/weather-values';
+import { getIsFilePendingValue } from '../transfer/pending-file';
 import type { BackupRecord, DeploymentSection } from './backup-records';
-import { encryptChunks } from './encrypted-chunks';
-import { readDeviceRecords } from './read-device-records';
+import { CHUNK_TARGET_LENGTH, encryptChunks } from './encrypt-chunks';
+import type { PasswordKey } from './file-header';
+import { readActivityRecords, readConfigurationRecords } from './read-device-records';
+import { readRowRecords, readSectionValues } from './read-section-values';
 
 /** Not derived from the activity records, because a restore adds those of other devices. */
 export const lastBackupTimeValue = defineDeviceValue<Timestamp>('last_backup_at');
 
-/** A chunk ends after the record that reaches this many characters. */
-const CHUNK_TARGET_LENGTH = 128 * 1024;
 const VERIFICATION_PROGRESS_FRACTION = 0.5;
 
 async function verifySection(
@@ -46,17 +42,11 @@ async function verifySection(
     chainBreak?.cause === 'unreadable_page' &&
     chainBreak.seq > verifiedHead.seq &&
     verifiedHead.hash === context.checkpoints.get(id)?.hash;
-  const deployment = await findDeployment(context.database, id).catch(ignoreCorruption);
   const state = await getDeploymentState(context.database, id).catch(ignoreCorruption);
-  // An unreadable or altered forecast must block neither the backup nor its restore.
-  const forecast = await getForecastValue(id)
-    .read(context.database)
-    .catch(() => undefined);
   return {
     id,
-    name: deployment?.name ?? null,
     chain_break: isLogComplete ? (state?.inheritedBreak ?? null) : chainBreak,
-    forecast: forecastSchema.nullable().safeParse(forecast).data,
+    ...(await readSectionValues(context.database, id)),
   };
 }
 
@@ -81,15 +71,7 @@ async function* readSectionRecords(
       yield page.map((entry) => ({ type: 'entry', value: toExportedEntry(entry) }));
       if (page[0]) onProgress?.(Math.min(1, page[0].seq / expectedEntryCount));
     }
-    // The rows of a broken log can hold units and changes that its replay lacks.
-    for (const table of section.chain_break ? ENTITY_TABLES : []) {
-      try {
-        for await (const page of readRowPages(context.database, table, deploymentId))
-          yield page.map((columns) => ({ type: 'row', value: { table, columns } }));
-      } catch (error) {
-        ignoreCorruption(error);
-      }
-    }
+    if (section.chain_break) yield* readRowRecords(context.database, deploymentId);
   } finally {
     releaseChainMutex();
   }
@@ -121,7 +103,7 @@ interface BackupRequest {
   kind: BackupKind;
   /** Exactly one for a transfer. */
   deploymentIds: string[];
-  password: string;
+  passwordKey: PasswordKey;
 }
 
 function recordBackup(
@@ -136,6 +118,7 @@ function recordBackup(
       detail: { kind, deployment_ids: deploymentIds },
     });
     if (kind === 'backup') await lastBackupTimeValue.write(transaction, createdAt);
+    else for (const id of deploymentIds) await getIsFilePendingValue(id).write(transaction, null);
   });
 }
 
@@ -145,7 +128,7 @@ export function writeBackupFile(
   request: BackupRequest,
   options: ProgressOptions,
 ): Promise<ExportFile> {
-  const { kind, deploymentIds, password } = request;
+  const { kind, deploymentIds, passwordKey } = request;
   const createdAt = getNow(context);
 
   async function* readRecords(): AsyncGenerator<BackupRecord[]> {
@@ -154,16 +137,17 @@ export function writeBackupFile(
       const progress = scaleStepProgress(options, index, deploymentIds.length);
       yield* readSectionRecords(context, deploymentId, progress);
     }
-    yield await readDeviceRecords(context.database, kind === 'transfer' ? (deploymentIds[0] ?? null) : null);
+    const transferredId = kind === 'transfer' ? (deploymentIds[0] ?? null) : null;
+    yield await readConfigurationRecords(context.database, transferredId);
+    yield await readActivityRecords(context.database, transferredId);
   }
 
   return writeExportFile(context.ports.fileStore, {
-    // The file name is not encrypted, so it omits the deployment's name.
-    name: `${buildFileStem(null, createdAt, backupMessages[getLanguage(context)].fileTitles[kind])}.brm`,
-    mimeType: 'application/octet-stream',
+    name: buildBackupFileName(createdAt, backupMessages[getLanguage(context)].fileTitles[kind]),
+    mimeType: BACKUP_MIME_TYPE,
     chunks: encryptChunks(
       context.ports.cryptoProvider,
-      password,
+      passwordKey,
       serializeChunks(readRecords(), options.signal),
     ),
     async beforeClose() {

@@ -11,6 +11,7 @@ const REWRITABLE_TABLES: readonly TableName[] = [
   'activity_records',
   'deployment_states',
   'device_values',
+  'live_backups',
   'drafts',
 ];
 

@@ -1,5 +1,6 @@
 import type { ChainBreak, ChainHead } from '../../domain/log/log-entry';
 import { scaleStepProgress, type ProgressOptions } from '../../domain/progress';
+import { visitInTimeSlices } from '../../domain/visit-in-time-slices';
 import { insertActivityRecord } from '../activity/activity-records';
 import { getNow, type CoreContext } from '../context';
 import { ignoreCorruption } from '../database/ignore-corruption';
@@ -81,10 +82,14 @@ export async function verifyChains(
   options: ProgressOptions,
 ): Promise<Map<string, VerificationResult>> {
   const results = new Map<string, VerificationResult>();
-  for (const [index, deploymentId] of deploymentIds.entries()) {
-    const stepOptions = scaleStepProgress(options, index, deploymentIds.length);
-    results.set(deploymentId, await verifyChain(context, deploymentId, stepOptions));
-  }
+  await visitInTimeSlices(
+    deploymentIds,
+    async (deploymentId, index) => {
+      const stepOptions = scaleStepProgress(options, index, deploymentIds.length);
+      results.set(deploymentId, await verifyChain(context, deploymentId, stepOptions));
+    },
+    options.signal,
+  );
   return results;
 }
 

@@ -23,8 +23,10 @@ import { executeRawSql } from '../../../test/support/test-context';
 import { anonymiseDeployment } from '../anonymisation/anonymise-deployment';
 import { getDeployment } from '../deployments/deployment-queries';
 import { createProfile } from '../profiles/profile-commands';
-import { updateSettings } from '../settings/settings';
+import { listProfiles } from '../profiles/profile-queries';
+import { getSettings, updateSettings } from '../settings/settings';
 import { getForecastValue } from '../weather/weather-values';
+import { getIsFilePendingValue } from './pending-file';
 import { transferDeployment } from './transfer-deployment';
 
 const READ_ONLY_ERROR = { code: 'deployment_transferred' };
@@ -135,16 +137,41 @@ test('an invalid password logs nothing, and a failed file can be created again w
   expect(await listEntries(context, deploymentId)).toHaveLength(4);
   vi.spyOn(ports.fileStore, 'createExportFile').mockRejectedValueOnce(new Error('ENOSPC'));
   await expect(createTransferBytes(sender)).rejects.toMatchObject({ code: 'storage_failed' });
+  expect(await getIsFilePendingValue(deploymentId).read(context.database)).toBe(true);
   const { context: receiverContext } = await createTargetDevice(sender);
   expect(await restoreBytes(receiverContext, await createTransferBytes(sender))).toMatchObject({
     fileHead: { seq: 5 },
   });
+  expect(await getIsFilePendingValue(deploymentId).read(context.database)).toBeNull();
+});
+
+test('the timers and the writers who have not yet written follow a transfer, but only once', async () => {
+  const sender = await createSourceDevice();
+  await createProfile(sender.context, { name: 'Night Shift' });
+  await updateSettings(sender.context, { idle_min: 60, report_interval_min: 30 });
+  const { context } = await createTargetDevice(sender);
+  await updateSettings(context, { idle_min: 2, report_interval_min: 90, deploy_warn_min: 600 });
+  const bytes = await createTransferBytes(sender);
+
+  await restoreBytes(context, bytes);
+  expect(await getSettings(context.database)).toMatchObject({
+    idle_min: 2,
+    report_interval_min: 30,
+    deploy_warn_min: 240,
+  });
+  expect((await listProfiles(context.database)).map(({ name }) => name)).toEqual([
+    'Alex Example',
+    'Kim Spare',
+    'Night Shift',
+  ]);
+  await updateSettings(context, { report_interval_min: 45 });
+  await restoreBytes(context, bytes);
+  expect(await getSettings(context.database)).toMatchObject({ report_interval_min: 45 });
 });
 
 test('a transfer file holds nothing of other deployments and no lock setting', async () => {
   const sender = await createSourceDevice();
   await checkInAtOtherDeployment(sender, 'Spedition Klein');
-  await createProfile(sender.context, { name: 'Not Involved' });
   await updateSettings(sender.context, { idle_min: 60, report_interval_min: 30 });
   await createBackupBytes(sender.context);
   const { context } = await createTargetDevice(sender);
@@ -155,6 +182,8 @@ test('a transfer file holds nothing of other deployments and no lock setting', a
     deviceRecords: [
       { type: 'profile', value: { name: 'Alex Example' } },
       { type: 'settings', value: { report_interval_min: 30 } },
+      { type: 'settings', value: { deploy_warn_min: 240 } },
+      { type: 'settings', value: { rest_period_min: 60 } },
       { type: 'activity_record', value: { detail: { deployment_ids: [sender.deploymentId] } } },
     ],
   });

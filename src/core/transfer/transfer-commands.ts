@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { transferLogMessages } from '../../i18n/transfer-log-messages';
 import { defineCommand } from '../commands/define-command';
 import { getDeploymentState, writeDeploymentState } from '../deployments/deployment-state';
+import { getIsFilePendingValue } from './pending-file';
 
 // Both commands have the scope `device`, because the scope `deployment` refuses a transferred deployment.
 
@@ -20,7 +21,9 @@ const markTransferred = defineCommand({
       event: { type: 'deployment_transferred', changes: [] },
     });
     await writeDeploymentState(transaction, deployment_id, { transferred_at: scope.now });
+    await getIsFilePendingValue(deployment_id).write(transaction, true);
     markChanged('deployment_states');
+    markChanged('device_values');
   },
 });
 

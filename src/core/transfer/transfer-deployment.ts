@@ -1,6 +1,6 @@
-import { newPasswordSchema, type NewPasswordInput } from '../../domain/backup/password-schema';
-import { parseInput } from '../../domain/input/parse-input';
+import { type NewPasswordInput } from '../../domain/backup/password-schema';
 import type { ProgressOptions } from '../../domain/progress';
+import { deriveNewPasswordKey } from '../backup/backup-password';
 import { writeBackupFile } from '../backup/write-backup';
 import { executeCommand } from '../commands/execute-command';
 import type { CoreContext } from '../context';
@@ -17,11 +17,15 @@ export function transferDeployment(
   options: ProgressOptions = {},
 ): Promise<ExportFile> {
   return context.trackWork(async () => {
-    const { password } = parseInput(newPasswordSchema, input);
+    const passwordKey = await deriveNewPasswordKey(context, input);
     await executeCommand(context, {
       command_name: 'markTransferred',
       input: { deployment_id: deploymentId },
     });
-    return writeBackupFile(context, { kind: 'transfer', deploymentIds: [deploymentId], password }, options);
+    return writeBackupFile(
+      context,
+      { kind: 'transfer', deploymentIds: [deploymentId], passwordKey },
+      options,
+    );
   });
 }

@@ -19,3 +19,13 @@ export interface LiveBackup {
   confirmed_seq: number;
   confirmed_at: Timestamp | null;
 }
+
+export interface BackupStation {
+  id: string;
+  name: string | null;
+}
+
+/** Whether the phone sends segments to the station. */
+export function isRunning({ status }: LiveBackup): boolean {
+  return status === 'active' || status === 'storage_failed';
+}
