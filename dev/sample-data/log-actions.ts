@@ -1,6 +1,7 @@
 import { createCommandExecutor } from '../../src/core/commands/execute-command';
 import { getForceSummary } from '../../src/core/units/get-force-summary';
 import { getLastSeq } from '../../src/domain/commands/command-request';
+import { KEEP_START_CONFIRMATION } from '../../src/domain/time/deployment-start';
 import { MINUTE_MS, toTimestamp } from '../../src/domain/time/timestamp';
 import { getStrengthTotal } from '../../src/domain/units/strength';
 import type { Simulation } from './simulation';
@@ -15,12 +16,16 @@ export async function logMessage(simulation: Simulation, delayMin = 0): Promise<
     recipient: texts.stagingArea,
     medium: random.pickItem(texts.media),
   };
-  const receipt = await executeCommand('addLogEntry', {
-    ...messages[messageIndex],
-    ...route,
-    control_mark: random.drawBoolean(0.4) ? texts.controlMark : null,
-    occurred_at: toTimestamp(context.ports.clock.getNow().getTime() - delayMin * MINUTE_MS),
-  });
+  const receipt = await executeCommand(
+    'addLogEntry',
+    {
+      ...messages[messageIndex],
+      ...route,
+      control_mark: random.drawBoolean(0.4) ? texts.controlMark : null,
+      occurred_at: toTimestamp(context.ports.clock.getNow().getTime() - delayMin * MINUTE_MS),
+    },
+    { confirmations: [KEEP_START_CONFIRMATION] },
+  );
   const correctedMessage = texts.messages(place, count + 10)[messageIndex];
   const text = `${correctedMessage?.text} ${texts.correctionText}`;
   simulation.correctableEntry = {

@@ -5,9 +5,10 @@ import { selectStoredEntries } from '../../src/core/hash-chain/stored-entries';
 import { listMealPlans } from '../../src/core/meals/meal-queries';
 import { getTask } from '../../src/core/tasks/task-queries';
 import { getUnit } from '../../src/core/units/get-unit';
+import { KEEP_START_CONFIRMATION } from '../../src/domain/time/deployment-start';
 
 // Shorthands for `executeCommand` with positional ids. Those that create or edit an entity return it with `seqs`.
-// A last argument holds the request's options, such as `confirmations`.
+// A last argument holds the request's options, such as `confirmations`. A time before the start is confirmed.
 
 const readUnit = (reader, deploymentId, receipt, input) =>
   getUnit(reader, deploymentId, input.unit_id ?? receipt.entity_ids[0]);
@@ -20,11 +21,10 @@ function defineShorthand(commandName, { idKey, readEntity } = {}) {
   return async (context, deploymentId, ...commandArguments) => {
     const idInput = idKey ? { [idKey]: commandArguments.shift() } : {};
     const input = { ...commandArguments[0], ...idInput };
-    const receipt = await createCommandExecutor(context, deploymentId)(
-      commandName,
-      input,
-      commandArguments[1],
-    );
+    const receipt = await createCommandExecutor(context, deploymentId)(commandName, input, {
+      ...commandArguments[1],
+      confirmations: [KEEP_START_CONFIRMATION, ...(commandArguments[1]?.confirmations ?? [])],
+    });
     if (!readEntity || (receipt.seqs.length === 0 && !idKey)) return receipt;
     const entity = await readEntity(context.database, deploymentId, receipt, input);
     // Not enumerable, so that the entity equals one that is read later.

@@ -34,6 +34,8 @@ export interface CommandScope {
   createId: () => string;
   /** Appends the entry and applies its event's changes to the rows. */
   appendLogEntry: (draft: LogEntryDraft) => Promise<AppendedEntry>;
+  /** Like `appendLogEntry`, for an entry that is neither in the command's receipt nor reverted with it. */
+  appendSeparateEntry: (draft: LogEntryDraft) => Promise<AppendedEntry>;
   markChanged: (table: TableName) => void;
 }
 
@@ -126,6 +128,7 @@ export function runCommandTransaction<Result>(
         onEntry?.({ seq: entry.seq, event });
         return entry;
       },
+      appendSeparateEntry: (draft) => appendEntry(scope, draft),
     };
     return scope;
   }

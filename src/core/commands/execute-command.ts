@@ -3,6 +3,7 @@ import { COMMAND_ID_PATTERN, type CommandReceipt } from '../../domain/commands/c
 import { createFieldError, parseInput } from '../../domain/input/parse-input';
 import type { ProgressOptions } from '../../domain/progress';
 import type { CoreContext } from '../context';
+import { reconcileDeploymentStart } from '../deployments/deployment-commands';
 import type { EntryAuthor } from '../hash-chain/append-log-entry';
 import { findCommandReceipt, toCommandReceipt, type CommandEntry } from './command-receipts';
 import { COMMANDS, type CommandInput, type CommandName } from './command-registry';
@@ -53,7 +54,10 @@ export async function executeCommand<Name extends CommandName>(
     } else {
       if (!deployment_id) throw createFieldError('deployment_id', 'value_required');
       const { scope, deployment } = await deviceScope.openScope(deployment_id);
-      await definition.handleCommand(scope, parseInput(definition.inputSchema, request.input), deployment);
+      const input = parseInput(definition.inputSchema, request.input);
+      await definition.handleCommand(scope, input, deployment);
+      // After the handler, so that a time which the command refuses causes no question.
+      if (entries.length > 0) await reconcileDeploymentStart(scope, Object(input), deployment, !writer);
     }
     return toCommandReceipt(entries);
   });

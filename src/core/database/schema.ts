@@ -76,10 +76,15 @@ export interface DatabaseSchema {
   meal_plans: Row<MealPlan>;
 
   // Lookup tables, derived from the tables above and reported as changed with them.
-  log_search: EntryKey & { search_text: string };
+  log_search: EntryKey & { search_text: string; designator_keys: string | null };
+  /** The open items. `seq` is the latest version of the entry at `original_seq`. */
+  open_entries: EntryKey & { original_seq: number };
   log_entry_entities: EntryKey & { entity_id: string };
-  /** `target` is an event's `command_id`, its `resolves_seq` in decimal, or the hash of its `origin`. */
-  log_relations: EntryKey & { relation_type: 'command_id' | 'resolves_seq' | 'origin'; target: string };
+  /** `target` is an event's `command_id`, its `resolves_seq` in decimal, the hash of its `origin`, or its type. */
+  log_relations: EntryKey & {
+    relation_type: 'command_id' | 'resolves_seq' | 'origin' | 'event_type';
+    target: string;
+  };
   unit_keys: { deployment_id: string; key: string; unit_id: string };
   unit_search: { deployment_id: string; unit_id: string; search_text: string };
   announced_unit_search: { deployment_id: string; announced_unit_id: string; search_text: string };

@@ -6,12 +6,14 @@ import { joinTextParts } from '../../domain/join-text-parts';
 import type { Language } from '../../domain/language';
 import { formatValueChange } from '../../domain/log/log-text';
 import { omitNullValues, pickChangedValues } from '../../domain/log/logged-fields';
+import { resolveDeploymentStart } from '../../domain/time/deployment-start';
 import { formatDateTime } from '../../domain/time/format-time';
 import { deploymentLogMessages } from '../../i18n/deployment-log-messages';
 import { type CommandScope } from '../commands/command-transaction';
 import { defineCommand } from '../commands/define-command';
 import type { CoreContext } from '../context';
 import { saveDeviceValue } from '../device-values/save-device-value';
+import type { LogEntryDraft } from '../hash-chain/append-log-entry';
 import { selectedDeploymentIdValue } from './deployment-queries';
 
 type EditableField = keyof DeploymentInput;
@@ -66,13 +68,36 @@ export const createDeployment = defineCommand({
     appendCreationEntry(await openCreationScope(), input),
 });
 
-/** Logs each changed field as old → new. A field that `input` omits keeps its value. */
+/** Logs each of `changedValues` as old → new. */
+function buildUpdateEntry(
+  deployment: Deployment,
+  changedValues: Partial<DeploymentFields>,
+  language: Language,
+): LogEntryDraft {
+  const messages = deploymentLogMessages[language];
+  const descriptions = EDITABLE_FIELDS.filter((field) => field in changedValues).map((field) =>
+    formatValueChange(
+      messages.fields[field],
+      formatField(deployment, field, language),
+      formatField({ ...deployment, ...changedValues }, field, language),
+    ),
+  );
+  return {
+    subject: messages.updated,
+    text: joinTextParts(descriptions),
+    event: {
+      type: 'deployment_updated',
+      changes: [{ entity_type: 'deployment', entity_id: deployment.id, field_values: changedValues }],
+    },
+  };
+}
+
+/** A field that `input` omits keeps its value. */
 export const updateDeployment = defineCommand({
   inputSchema: createDeferredSchema<Partial<DeploymentInput>>(),
   scope: 'deployment',
   accessLevel: 'leader',
-  async handleCommand({ appendLogEntry, deploymentId, language }, input, deployment) {
-    const messages = deploymentLogMessages[language];
+  async handleCommand({ appendLogEntry, language }, input, deployment) {
     const { started_at = deployment.started_at, ...values } = parseInput(deploymentSchema, {
       ...deployment,
       ...input,
@@ -82,25 +107,23 @@ export const updateDeployment = defineCommand({
       deployment,
       isStartUnchanged ? values : { ...values, started_at },
     );
-    const updatedFields = { ...deployment, ...changedValues };
-    const descriptions = EDITABLE_FIELDS.filter((field) => field in changedValues).map((field) =>
-      formatValueChange(
-        messages.fields[field],
-        formatField(deployment, field, language),
-        formatField(updatedFields, field, language),
-      ),
-    );
-    if (descriptions.length === 0) return;
-    await appendLogEntry({
-      subject: messages.updated,
-      text: joinTextParts(descriptions),
-      event: {
-        type: 'deployment_updated',
-        changes: [{ entity_type: 'deployment', entity_id: deploymentId, field_values: changedValues }],
-      },
-    });
+    if (Object.keys(changedValues).length > 0)
+      await appendLogEntry(buildUpdateEntry(deployment, changedValues, language));
   },
 });
+
+/** Checks the event times in a command's `input` against the start, and moves the start if that was the answer. */
+export async function reconcileDeploymentStart(
+  { now, confirmations, language, appendSeparateEntry }: CommandScope,
+  input: object,
+  deployment: Deployment,
+  canMoveStart: boolean,
+): Promise<void> {
+  const startedAt = deployment.started_at;
+  const started_at = resolveDeploymentStart(input, { startedAt, now, confirmations, canMoveStart });
+  if (started_at !== startedAt)
+    await appendSeparateEntry(buildUpdateEntry(deployment, { started_at }, language));
+}
 
 export function selectDeployment(context: CoreContext, deploymentId: string): Promise<void> {
   return saveDeviceValue(context, selectedDeploymentIdValue, deploymentId);

@@ -1,9 +1,11 @@
 import { ARCHIVE_CONFIRMATIONS } from '../archive/archive-confirmations';
 import { AppError, type ErrorParameters } from '../errors/app-error';
+import { TIME_CONFIRMATIONS } from '../time/time-confirmations';
 
 /** Every question that a command can ask, with its answers. A question with no alternative has the answer `confirmed`. */
 const ANSWERS_BY_REASON = {
   ...ARCHIVE_CONFIRMATIONS,
+  ...TIME_CONFIRMATIONS,
 } as const;
 
 export type ConfirmationReason = keyof typeof ANSWERS_BY_REASON;

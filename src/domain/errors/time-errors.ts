@@ -5,6 +5,8 @@ export const TIME_ERROR_STATUSES = {
   time_is_duration: 400,
   date_invalid: 400,
   date_order_ambiguous: 400,
+  day_ambiguous: 400,
+  time_too_early: 400,
   time_repeated: 400,
   time_skipped: 400,
   period_ends_before_start: 400,

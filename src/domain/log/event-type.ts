@@ -6,6 +6,7 @@ export type EventType =
   | 'deployment_archived'
   | 'predecessor_cited'
   | 'shift_handed_over'
+  | 'writer_renamed'
   // Transfer, restore and merge
   | 'deployment_transferred'
   | 'deployment_received'
@@ -37,6 +38,8 @@ export type EventType =
   // Logbook
   | 'entry_added'
   | 'entry_corrected'
+  | 'entry_resolved'
+  | 'entry_reopened'
   | 'situation_reported'
   // Meals and weather
   | 'meal_plan_saved'

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import timeCases from '../../../test/fixtures/time-cases.json';
+import { describeTimeQuestion, formatRelativeTime } from '../../i18n/format-relative-time';
 import { formatDateTime, formatDuration, formatTacticalTime, formatTime } from './format-time';
 import { parseTimestamp } from './parse-timestamp';
 import { DAY_MS, getDurationMs, MINUTE_MS, toTimestamp } from './timestamp';
@@ -134,6 +135,40 @@ describe('resolveTimestampInput', () => {
     ['0000', '2025-03-14T23:59:00+01:00', 'past', '2025-03-15T00:00:00+01:00'],
   ])('the tolerance does not shift the day of %j typed at %s', (text, typedAt, direction, expected) => {
     expect(resolveTimestampInput({ text, typedAt, direction })).toBe(expected);
+  });
+
+  test.each([
+    ['0848', '2025-03-14T08:44:00+01:00', 'past', ['Today 08:44', 'Yesterday 08:48']],
+    ['0944', '2025-03-14T08:44:00+01:00', 'past', ['Today 08:44', 'Yesterday 09:44']],
+    ['0010', '2025-03-14T23:50:00+01:00', 'past', ['Today 23:50', 'Today 00:10']],
+    ['140848', '2025-03-14T08:44:00+01:00', 'past', ['Today 08:44', 'Friday, 2025-02-14 08:48']],
+    ['14.3. 08:48', '2025-03-14T08:44:00+01:00', 'past', ['Today 08:44', 'Thursday, 2024-03-14 08:48']],
+    ['0840', '2025-03-14T08:47:00+01:00', 'future', ['Today 08:40', 'Tomorrow 08:40']],
+    ['0600', '2025-03-14T08:47:00+01:00', 'due', ['Today 06:00', 'Tomorrow 06:00']],
+  ])('%j typed at %s in a %s field is a question', (text, typedAt, direction, expectedLabels) => {
+    const input = { text, typedAt, direction };
+    const now = new Date(typedAt);
+    expect(() => resolveTimestampInput(input)).toThrow(/day_ambiguous/);
+    const { choices } = describeTimeQuestion(input, now, 'en');
+    expect(choices.map(({ label }) => label)).toEqual(expectedLabels);
+    for (const choice of choices)
+      expect(formatRelativeTime(resolveTimestampInput(choice.input), now, 'en')).toContain(choice.label);
+  });
+
+  test.each([
+    ['0840', 'due', '2025-03-14T08:40:00+01:00'],
+    ['0100', 'due', '2025-03-15T01:00:00+01:00'],
+    ['0948', 'past', '2025-03-13T09:48:00+01:00'],
+    ['gestern 0850', 'past', '2025-03-13T08:50:00+01:00'],
+  ])('%j typed at 08:47 in a %s field is no question', (text, direction, expected) => {
+    const input = { text, typedAt: '2025-03-14T08:47:00+01:00', direction };
+    expect(resolveTimestampInput(input)).toBe(expected);
+    expect(describeTimeQuestion(input, new Date(input.typedAt), 'en')).toBeNull();
+  });
+
+  test('a time in the first pass of a repeated hour is no question', () => {
+    const input = { text: '0220', typedAt: '2024-10-27T02:40:00+02:00', direction: 'past' };
+    expect(resolveTimestampInput(input)).toBe('2024-10-27T02:20:00+02:00');
   });
 
   test('an unreadable text is an error of its field', () => {

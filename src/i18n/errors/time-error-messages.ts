@@ -11,6 +11,9 @@ export const timeErrorMessages: ErrorCatalog<keyof typeof TIME_ERROR_STATUSES> =
     date_order_ambiguous: 'The order of day and month is unclear. Write day.month., for example 14.3. 15:30.',
     time_repeated: ({ first, second }) =>
       `The clocks go back, so this time occurs twice. Enter ${first} for the first or ${second} for the second.`,
+    day_ambiguous: 'Which day is meant? Choose one, or add the date.',
+    time_too_early: ({ max_days }) =>
+      `This is more than ${max_days} days before the start of the deployment. Check the date.`,
     time_skipped: 'The clocks go forward and skip this time.',
     period_ends_before_start: 'This period must end after the previous one, and in the future.',
   },
@@ -24,6 +27,9 @@ export const timeErrorMessages: ErrorCatalog<keyof typeof TIME_ERROR_STATUSES> =
       'Die Reihenfolge von Tag und Monat ist unklar. Bitte Tag.Monat. schreiben, zum Beispiel 14.3. 15:30.',
     time_repeated: ({ first, second }) =>
       `Wegen der Zeitumstellung gibt es diese Uhrzeit zweimal. Bitte ${first} für die erste oder ${second} für die zweite eingeben.`,
+    day_ambiguous: 'Welcher Tag ist gemeint? Bitte auswählen oder das Datum ergänzen.',
+    time_too_early: ({ max_days }) =>
+      `Das liegt mehr als ${max_days} Tage vor dem Einsatzbeginn. Bitte das Datum prüfen.`,
     time_skipped: 'Diese Uhrzeit entfällt wegen der Zeitumstellung.',
     period_ends_before_start: 'Dieser Zeitraum muss nach dem vorherigen und in der Zukunft enden.',
   },

@@ -34,12 +34,7 @@ export function AnnounceUnitScreen(): ReactNode {
   const arrivalText = useWatch({ control, name: 'expected_at' })?.text;
   const arrivalField = {
     element: (
-      <FormTimestampField
-        control={control}
-        name="expected_at"
-        label={messages.expectedAt}
-        direction="future"
-      />
+      <FormTimestampField control={control} name="expected_at" label={messages.expectedAt} direction="due" />
     ),
     summary: arrivalText && messages.expectedTime(arrivalText),
     hasError: Boolean(useFormState({ control }).errors.expected_at),

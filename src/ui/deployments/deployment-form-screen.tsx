@@ -72,6 +72,7 @@ export function DeploymentForm({ deployment, onBack, onSaved }: DeploymentFormPr
           control={control}
           name="started_at"
           label={messages.startTime}
+          isFutureAllowed
           {...(deployment && {
             placeholder: formatDateTime(deployment.started_at, language),
             offsetMinutes: [],

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { formatMinutes } from '../../domain/time/format-time';
-import type { TimeDirection } from '../../domain/time/parse-timestamp';
 import { MINUTE_MS, toTimestamp } from '../../domain/time/timestamp';
 import {
   createTimestampInput,
   previewTimestampInput,
+  type InputDirection,
   type TimestampInput,
 } from '../../domain/time/timestamp-input';
-import { formatRelativeTime } from '../../i18n/format-relative-time';
+import { describeTimeQuestion, formatRelativeTime } from '../../i18n/format-relative-time';
 import { timeMessages } from '../../i18n/time-messages';
 import { useApplication, useLanguage, useNow } from '../application';
 import { Column, Segmented, TextField, useFieldBinding, type BoundProps } from '../components';
@@ -18,7 +18,9 @@ interface TimestampFieldProps {
   value: TimestampInput;
   onChange: (value: TimestampInput) => void;
   error?: string | null;
-  direction?: TimeDirection;
+  direction?: InputDirection;
+  /** For a `past` field whose command also accepts a time that lies ahead. */
+  isFutureAllowed?: boolean;
   /** What the empty field means. Defaults to "Now" for the past. */
   placeholder?: string;
   /** The quick choices, in minutes from now. 0 empties the field. */
@@ -36,8 +38,9 @@ function TimestampField({
   value,
   onChange,
   direction = 'past',
+  isFutureAllowed,
   placeholder,
-  offsetMinutes = DEFAULT_OFFSET_MINUTES[direction],
+  offsetMinutes = DEFAULT_OFFSET_MINUTES[direction === 'past' ? 'past' : 'future'],
   ...fieldProps
 }: TimestampFieldProps): ReactNode {
   const { clock } = useApplication().ports;
@@ -45,6 +48,7 @@ function TimestampField({
   const messages = timeMessages[language];
   const now = useNow();
   const timestamp = previewTimestampInput(value);
+  const ambiguity = describeTimeQuestion(value, now, language, isFutureAllowed);
 
   function handleText(text: string): void {
     onChange(text ? { text, typedAt: toTimestamp(clock.getNow()), direction } : null);
@@ -63,12 +67,26 @@ function TimestampField({
         value={value?.text ?? ''}
         onChange={handleText}
         placeholder={placeholder ?? (direction === 'past' ? messages.now : messages.example)}
-        hint={value && (timestamp ? formatRelativeTime(timestamp, now, language) : messages.example)}
+        hint={
+          value &&
+          (timestamp
+            ? formatRelativeTime(timestamp, now, language)
+            : (ambiguity?.question ?? messages.example))
+        }
         keyboardType="numbers-and-punctuation"
         autoCapitalize="none"
         selectTextOnFocus
       />
-      {offsetMinutes.length > 0 && (
+      {ambiguity && (
+        <Segmented<number>
+          label={messages.timeChoices}
+          isLabelHidden
+          options={ambiguity.choices.map(({ label }, index) => ({ value: index, label }))}
+          value={null}
+          onChange={(index) => onChange(ambiguity.choices[index]?.input ?? null)}
+        />
+      )}
+      {!ambiguity && offsetMinutes.length > 0 && (
         <Segmented
           label={messages.quickTimes}
           isLabelHidden

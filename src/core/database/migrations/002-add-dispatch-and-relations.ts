@@ -25,6 +25,11 @@ export const ADD_DISPATCH_AND_RELATIONS: readonly string[] = [
     'radio_channel TEXT',
   ]),
 
+  ...addColumns('log_search', ['designator_keys TEXT']),
+  `CREATE TABLE open_entries (
+    deployment_id TEXT NOT NULL, original_seq INTEGER NOT NULL, seq INTEGER NOT NULL,
+    PRIMARY KEY (deployment_id, original_seq)
+  ) STRICT, WITHOUT ROWID`,
   `CREATE TABLE log_relations (
     relation_type TEXT NOT NULL, target TEXT NOT NULL, deployment_id TEXT NOT NULL, seq INTEGER NOT NULL,
     PRIMARY KEY (relation_type, target, deployment_id, seq)
