@@ -8,6 +8,7 @@ import { AppError } from '../../domain/errors/app-error';
 import { parseInput } from '../../domain/input/parse-input';
 import { LAN_HEADERS, type CheckInReceipt } from '../../domain/lan/lan-api';
 import { checkInHeadersSchema, checkInRequestSchema } from '../../domain/lan/request-schemas';
+import { KEEP_START_CONFIRMATION } from '../../domain/time/deployment-start';
 import { createJsonResponse, type HttpRequest, type HttpResponse } from '../http/http-message';
 import { assertSharedDeployment, type Route, type RouteContext } from './route';
 
@@ -36,10 +37,14 @@ async function handleCheckIn(request: HttpRequest, routeContext: RouteContext): 
 
   const { deployment_id, ...input } = parseInput(checkInRequestSchema, parseJsonBody(request.body));
   assertSharedDeployment(routeContext, deployment_id ?? deploymentId);
-  const receipt = await createCommandExecutor(context, deploymentId)('checkInUnit', {
-    ...input,
-    idempotency_key: idempotencyKey,
-  });
+  const receipt = await createCommandExecutor(context, deploymentId)(
+    'checkInUnit',
+    {
+      ...input,
+      idempotency_key: idempotencyKey,
+    },
+    { confirmations: [KEEP_START_CONFIRMATION] },
+  );
   return createReceiptResponse(201, await getUnit(context.database, deploymentId, getEntityId(receipt)));
 }
 
