@@ -10,7 +10,7 @@ test('a workbook is imported row by row, and an arrival takes 3 taps', async ({ 
   await app.seedDeployment(({ checkInTestUnit }) => checkInTestUnit({ plate: 'AW-FW 46' }));
   await app.openUnlocked('/import');
   await chooseFile('units.csv', Buffer.from('Funkrufname;Stärke\nFlorian 1;1/8', 'latin1'));
-  await expect(page.getByRole('alert')).toContainText('choose Save As and then “CSV UTF-8”');
+  await expect(page.getByRole('alert')).toContainText('not UTF-8 text');
 
   const rows = [
     ['Kräfteliste'],

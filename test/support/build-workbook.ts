@@ -11,24 +11,34 @@ function buildCell(value, reference) {
   return `<c r="${reference}" t="inlineStr"><is><t>${value}</t></is></c>`;
 }
 
-function buildSheet(rows) {
+function buildSheet(sheet) {
+  if (typeof sheet === 'string') return sheet;
+  const { rows = sheet, mergedRanges = [] } = sheet;
   const rowElements = rows.map((cells, rowIndex) => {
     const cellElements = cells.map((value, index) =>
       buildCell(value, `${String.fromCharCode(65 + index)}${rowIndex + 1}`),
     );
     return `<row r="${rowIndex + 1}">${cellElements.join('')}</row>`;
   });
-  return `<worksheet><sheetData>${rowElements.join('')}</sheetData></worksheet>`;
+  const mergeElements = mergedRanges.map((range) => `<mergeCell ref="${range}"/>`);
+  return `<worksheet><sheetData>${rowElements.join('')}</sheetData><mergeCells>${mergeElements.join('')}</mergeCells></worksheet>`;
 }
 
-/** A minimal XLSX file. A cell is a string without XML markup, a number, a `Date` or null. */
-export function buildWorkbook(rowsBySheetName) {
+/**
+ * A minimal XLSX file. A sheet is its rows, `{rows, mergedRanges}` or its XML. A cell is a string without XML markup, a
+ * number, a `Date` or null.
+ */
+export function buildWorkbook(
+  rowsBySheetName,
+  { sharedStrings = '', styles = STYLES_XML, properties = '' } = {},
+) {
   const names = Object.keys(rowsBySheetName);
   const sheetElements = names.map(
     (name, index) => `<sheet name="${name}" sheetId="${index + 1}" r:id="s${index}"/>`,
   );
   const relationships = [
     `<Relationship Id="styles" Type="${RELATIONSHIPS_URI}/styles" Target="styles.xml"/>`,
+    `<Relationship Id="strings" Type="${RELATIONSHIPS_URI}/sharedStrings" Target="/xl/sharedStrings.xml"/>`,
     ...names.map(
       (_, index) =>
         `<Relationship Id="s${index}" Type="${RELATIONSHIPS_URI}/worksheet" Target="s${index}.xml"/>`,
@@ -37,11 +47,12 @@ export function buildWorkbook(rowsBySheetName) {
   const files = [
     [
       'xl/workbook.xml',
-      `<workbook xmlns:r="${RELATIONSHIPS_URI}"><sheets>${sheetElements.join('')}</sheets></workbook>`,
+      `<workbook xmlns:r="${RELATIONSHIPS_URI}">${properties}<sheets>${sheetElements.join('')}</sheets></workbook>`,
     ],
     ['xl/_rels/workbook.xml.rels', `<Relationships>${relationships.join('')}</Relationships>`],
-    ['xl/styles.xml', STYLES_XML],
     ...names.map((name, index) => [`xl/s${index}.xml`, buildSheet(rowsBySheetName[name])]),
+    ['xl/styles.xml', styles],
+    ['xl/sharedStrings.xml', `<sst>${sharedStrings}</sst>`],
   ];
   return Buffer.from(
     zipSync(Object.fromEntries(files.map(([path, xml]) => [path, strToU8(xml)])), { level: 1 }),

@@ -1,8 +1,6 @@
+import { toCompactKey } from '../input/text';
 import { matchHeader, type ColumnField, type HeaderMatch } from './column-fields';
-
-export const HEADER_SEARCH_ROW_COUNT = 100;
-
-export type Rows = readonly (readonly string[])[];
+import { HEADER_SEARCH_ROW_COUNT, type SheetRow } from './readers/sheet-rows';
 
 /** The field that each column fills; null for an ignored column. */
 export type ColumnMapping = readonly (ColumnField | null)[];
@@ -16,8 +14,8 @@ export function scoreHeaderRow(cells: readonly string[]): number {
 }
 
 /** The index of the first row with the best score, or -1 without a header. */
-export function findHeaderRowIndex(rows: Rows): number {
-  const scores = rows.slice(0, HEADER_SEARCH_ROW_COUNT).map(scoreHeaderRow);
+export function findHeaderRowIndex(rows: readonly SheetRow[]): number {
+  const scores = rows.slice(0, HEADER_SEARCH_ROW_COUNT).map(({ cells }) => scoreHeaderRow(cells));
   return scores.indexOf(Math.max(1, ...scores));
 }
 
@@ -34,17 +32,48 @@ function reinterpretSingleRank(matches: (HeaderMatch | undefined)[]): (HeaderMat
   );
 }
 
-/** "Vehicles" names a count if every cell below it is a small number or blank. */
-function matchColumn(headerCell: string, columnIndex: number, dataRows: Rows): HeaderMatch | undefined {
+function matchColumn(
+  headerCells: readonly string[],
+  columnIndex: number,
+  dataRows: readonly SheetRow[],
+): HeaderMatch | undefined {
+  const header = headerCells[columnIndex] ?? '';
   const isVehicleCount =
-    /^(fahrzeuge|vehicles|fzg|kfz)\W*$/i.test(headerCell) &&
-    dataRows.every((cells) => /^\d{0,2}$/.test(cells[columnIndex] ?? ''));
-  return isVehicleCount ? { field: 'quantity', rank: 0 } : matchHeader(headerCell);
+    /^(fahrzeuge|vehicles|fzg|kfz)\W*$/i.test(header) &&
+    dataRows.every(({ cells }) => /^\d{0,2}$/.test(cells[columnIndex] ?? ''));
+  if (isVehicleCount) return { field: 'quantity', rank: 0 };
+  // In ICS resource typing, the kind is the vehicle ("Engine") and the type its capability ("3").
+  const isCapabilityType = /^type$/i.test(header) && headerCells.some((cell) => /^kind$/i.test(cell));
+  return isCapabilityType ? { field: 'unit_type', rank: Infinity } : matchHeader(header);
 }
 
-/** Of several columns for one field, the most specific fills it and the others become notes. */
-export function detectColumnMapping(headerCells: readonly string[], dataRows: Rows): ColumnMapping {
-  const matches = reinterpretSingleRank(headerCells.map((cell, index) => matchColumn(cell, index, dataRows)));
+const ROW_NUMBER_HEADER_PATTERN = /^(#|(lfd\.?|laufende)[ -]?(nr|nummer)\.?|(nr|no|pos|lfd)\.?)$/i;
+
+function isRowNumberColumn(
+  headerCells: readonly string[],
+  columnIndex: number,
+  dataRows: readonly SheetRow[],
+): boolean {
+  const header = headerCells[columnIndex];
+  if (header) return ROW_NUMBER_HEADER_PATTERN.test(header);
+  return columnIndex === 0 && dataRows.every(({ cells }) => /^\d*\.?$/.test(cells[0] ?? ''));
+}
+
+/** Only the app's own exports have this column. Their unknown columns describe a past stay, not the unit. */
+const EXPORT_HEADER_KEYS = ['highesttotal', 'hoechstegesamtstaerke'];
+
+/**
+ * Of several columns for one field, the most specific fills it. The others, and unknown columns, become notes, except
+ * for row numbers.
+ */
+export function detectColumnMapping(
+  headerCells: readonly string[],
+  dataRows: readonly SheetRow[],
+): ColumnMapping {
+  const matches = reinterpretSingleRank(
+    headerCells.map((_, index) => matchColumn(headerCells, index, dataRows)),
+  );
+  const isOwnExport = headerCells.some((cell) => EXPORT_HEADER_KEYS.includes(toCompactKey(cell)));
   const bestColumnByField = new Map<ColumnField, { index: number; rank: number }>();
   matches.forEach((match, index) => {
     const bestColumn = match && bestColumnByField.get(match.field);
@@ -52,7 +81,7 @@ export function detectColumnMapping(headerCells: readonly string[], dataRows: Ro
       bestColumnByField.set(match.field, { index, rank: match.rank });
   });
   return matches.map((match, index) => {
-    if (!match) return null;
+    if (!match) return isOwnExport || isRowNumberColumn(headerCells, index, dataRows) ? null : 'notes';
     const bestIndex = bestColumnByField.get(match.field)?.index ?? index;
     const isFallbackType = match.field === 'vehicle' && index > bestIndex;
     return index === bestIndex || isFallbackType ? match.field : 'notes';

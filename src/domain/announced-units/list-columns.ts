@@ -10,14 +10,14 @@ export interface SheetColumn {
 }
 
 /** The columns that hold a value below the header. */
-export function listColumns({ rows, headerRowIndex }: Sheet): SheetColumn[] {
+export function listColumns({ rows, headerRowIndex, headerCells }: Sheet): SheetColumn[] {
   const columns: SheetColumn[] = [];
-  for (const cells of rows.slice(headerRowIndex + 1)) {
+  for (const { cells } of rows.slice(headerRowIndex + 1)) {
     cells.forEach((cell, index) => {
       if (cell)
         columns[index] ??= {
           index,
-          header: rows[headerRowIndex]?.[index] ?? '',
+          header: headerCells[index] ?? '',
           example: cell.slice(0, MAX_EXAMPLE_LENGTH),
         };
     });

@@ -1,23 +1,39 @@
 import { MAX_VEHICLE_COUNT } from '../check-in/check-in-schema';
 import type { VehicleFormValues } from '../check-in/form-values';
+import { RANKS } from '../check-in/parse-strength';
 import { CSV_LINE_BREAK_MARKER } from '../exports/export-kind';
 import { createFieldError, parseInput } from '../input/parse-input';
 import { DASH_PATTERN, UNKNOWN_PATTERN } from '../input/placeholders';
-import { resolveTimestampInput } from '../time/timestamp-input';
-import { HOUR_MS, toTimestamp } from '../time/timestamp';
-import { RANKS } from '../check-in/parse-strength';
+import type { Language } from '../language';
 import { parseVehicleTypes } from '../vehicles/parse-vehicle-types';
 import { splitList, splitPlates, zipVehicles } from '../vehicles/split-vehicle-row';
 import { findVehiclePresets, isTrailerType } from '../vehicles/vehicle-presets';
 import { announcementSchema, type Announcement } from './announcement-schema';
 import { matchHeader, type ColumnField } from './column-fields';
 import type { ColumnMapping } from './detect-columns';
+import { parseTimeCell } from './parse-time-cell';
+import type { SheetRow } from './readers/sheet-rows';
 import { isDittoMark } from './row-structure';
+import { splitHeadCount, type SheetAnswers } from './sheet-questions';
+import { splitStationName } from './split-station-name';
 
-/** A time of day that passed this recently belongs to a late unit, not to tomorrow. */
-const LATE_ARRIVAL_TOLERANCE_MS = 6 * HOUR_MS;
 /** The apostrophe with which a CSV export keeps `1/44` from becoming a date. */
 const TEXT_MARKER_PATTERN = /^'(?!\p{Ll})/u;
+
+/** How the cells of a sheet's rows are interpreted. */
+export interface SheetLayout {
+  /** Empty if no header was found. */
+  headerCells: readonly string[];
+  mapping: ColumnMapping;
+  answers: SheetAnswers;
+}
+
+export interface RowContext {
+  /** Completes times that have no date. */
+  now: Date;
+  /** For the name of an organization that only the home station states. */
+  language: Language;
+}
 
 type RowValues = Partial<Record<ColumnField, string>>;
 
@@ -84,9 +100,12 @@ function listRowVehicles(values: RowValues): VehicleFormValues[] {
   return zipVehicles(Array<string[]>(quantity).fill(types).flat(), plates);
 }
 
+const HEAD_COUNT_PATTERN =
+  /^(\d+)(?:[.,]00?)? ?(?:pers\.?|person(?:en|s|nel)?|people|pax|helfer|kräfte|ek)?$/i;
+
 /** Beside rank columns, a single number in the strength column is their total. */
 function getStrengthText(values: RowValues): string | undefined {
-  const { strength } = values;
+  const strength = values.strength?.replace(HEAD_COUNT_PATTERN, '$1');
   if (!RANKS.some((rank) => values[rank]) || (strength && !INTEGER_PATTERN.test(strength))) return strength;
   const counts = RANKS.map((rank) => {
     const text = values[rank]?.normalize('NFKC') ?? '0';
@@ -97,24 +116,39 @@ function getStrengthText(values: RowValues): string | undefined {
   return [...counts, total].join('/');
 }
 
+/** An ICS type is a number that has a meaning only with its kind: "Type 3 Engine". */
+function getUnitType({ unit_type, vehicle = '' }: RowValues): string | undefined {
+  const typeNumber = /^(?:type|t)?[ -]?([1-7]|[IV]{1,3})$/i.exec(unit_type ?? '')?.[1];
+  return typeNumber ? `Type ${typeNumber} ${vehicle}` : unit_type;
+}
+
+/** Repeating a merged strength in each row would multiply it if it is their sum. A sum becomes a note. */
+function mapMergedStrength(
+  { mergedColumnIndexes }: SheetRow,
+  { mapping, answers }: SheetLayout,
+): ColumnMapping {
+  if (!mergedColumnIndexes || answers.mergedStrength === 'each_row') return mapping;
+  return mapping.map((field, index) => {
+    const isStrength = field === 'strength' || RANKS.some((rank) => rank === field);
+    if (!isStrength || !mergedColumnIndexes.includes(index)) return field;
+    if (!answers.mergedStrength) throw createFieldError('strength', 'import_strength_merged');
+    return 'notes';
+  });
+}
+
 /** Throws `invalid_input` with the invalid fields. */
-export function parseRow(
-  cells: readonly string[],
-  mapping: ColumnMapping,
-  headerCells: readonly string[],
-  now: Date,
-): Announcement {
-  const values = collectValues(cells, mapping, headerCells);
-  const arrivalInput = {
-    text: values.expected_at ?? '',
-    typedAt: toTimestamp(now),
-    direction: 'future' as const,
-  };
+export function parseRow(row: SheetRow, layout: SheetLayout, { now, language }: RowContext): Announcement {
+  const { headCount, dateOrder } = layout.answers;
+  const values = collectValues(row.cells, mapMergedStrength(row, layout), layout.headerCells);
+  // A trailer's row, or a template's unfilled one, has only zeros.
+  const strengthText = getStrengthText(values)?.replace(/^[0/ ]+$/, '');
   return parseInput(announcementSchema, {
     ...values,
+    ...(!values.org && values.home_station && splitStationName(values.home_station, language)),
     vehicles: listRowVehicles(values),
-    // A trailer's row, or a template's unfilled one, has only zeros.
-    strength: getStrengthText(values)?.replace(/^[0/ ]+$/, ''),
-    expected_at: resolveTimestampInput(arrivalInput, 'expected_at', LATE_ARRIVAL_TOLERANCE_MS),
+    strength: strengthText && headCount ? splitHeadCount(strengthText, headCount) : strengthText,
+    unit_type: getUnitType(values),
+    expected_at: parseTimeCell(values.expected_at, 'expected_at', now, dateOrder),
+    available_until: parseTimeCell(values.available_until, 'available_until', now, dateOrder),
   });
 }

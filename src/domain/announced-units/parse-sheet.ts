@@ -1,23 +1,25 @@
 import { toAppError, type ErrorDescriptor } from '../errors/app-error';
-import { normalizeText } from '../input/text';
 import { createTimeSlicer, type ProgressOptions } from '../progress';
 import type { Announcement } from './announcement-schema';
 import { COLUMN_FIELDS, type ColumnField } from './column-fields';
-import { detectColumnMapping, findHeaderRowIndex, type ColumnMapping, type Rows } from './detect-columns';
-import { parseRow } from './parse-row';
+import { detectColumnMapping, findHeaderRowIndex } from './detect-columns';
+import { parseRow, type RowContext, type SheetLayout } from './parse-row';
+import type { RawSheet, SheetRow } from './readers/sheet-rows';
 import { isHeadingOrTotal, resolveDittoMarks } from './row-structure';
+import { findSheetQuestion } from './sheet-questions';
 
 /** The optional fields whose text must follow a notation. */
-export const PARSED_FIELDS: readonly (ColumnField | null)[] = ['strength', 'quantity', 'expected_at'];
+const PARSED_FIELDS: readonly (ColumnField | null)[] = [
+  'strength',
+  'quantity',
+  'expected_at',
+  'available_until',
+];
 
-export interface Sheet {
-  /** Empty for CSV and pasted cells. */
-  name: string;
-  rows: Rows;
-  /** -1 if no header was found. */
+export interface Sheet extends RawSheet, SheetLayout {
+  /** An index of `rows`; -1 if no header was found. */
   headerRowIndex: number;
-  mapping: ColumnMapping;
-  /** A row with an unreadable value in one of `PARSED_FIELDS` becomes a unit with that text in its notes. */
+  /** A row with an error that satisfies `canKeepAsNote` becomes a unit with that text in its notes. */
   keepsInvalidValuesAsNotes?: boolean;
 }
 
@@ -27,31 +29,40 @@ export interface RowError extends ErrorDescriptor {
   message: string;
 }
 
-/** What became of a row that is not empty. `rowNumber` starts at 1, as in the spreadsheet. */
-export type RowResult = { rowNumber: number } & (
-  { kind: 'unit'; unit: Announcement } | { kind: 'error'; error: RowError } | { kind: 'title' | 'header' }
-);
+/** What became of a row that is not empty. */
+export type RowResult = SheetRow &
+  ({ kind: 'unit'; unit: Announcement } | { kind: 'error'; error: RowError } | { kind: 'title' | 'header' });
 
-export function createSheet(name: string, untrimmedRows: Rows): Sheet {
-  const rows = untrimmedRows.map((cells) =>
-    cells.map((cell) => normalizeText(cell.replaceAll('\u001a', ''))),
-  );
+export function createSheet({ name, rows }: RawSheet): Sheet {
   const headerRowIndex = findHeaderRowIndex(rows);
+  const headerCells = [...(rows[headerRowIndex]?.cells ?? [])];
+  const dataRows = rows.slice(headerRowIndex + 1);
+  // A cell beyond the header is a column without a title in a worksheet, and an unquoted separator in CSV.
+  if (name && headerRowIndex >= 0) {
+    for (const { cells } of dataRows) while (headerCells.length < cells.length) headerCells.push('');
+  }
   return {
     name,
     rows,
     headerRowIndex,
-    mapping: detectColumnMapping(rows[headerRowIndex] ?? [], rows.slice(headerRowIndex + 1)),
+    headerCells,
+    mapping: detectColumnMapping(headerCells, dataRows),
+    answers: {},
   };
+}
+
+/** False for an error that the answer to a `SheetQuestion` removes. */
+export function canKeepAsNote({ field, code }: RowError): boolean {
+  return PARSED_FIELDS.includes(field) && !findSheetQuestion(code);
 }
 
 function findStructureError(
   cells: readonly string[],
-  { rows, headerRowIndex, mapping }: Sheet,
+  { headerCells, mapping }: Sheet,
 ): RowError['code'] | null {
   if (!mapping.some(Boolean)) return 'import_header_missing';
   if (isHeadingOrTotal(cells, mapping)) return 'import_not_a_unit';
-  return cells.slice(rows[headerRowIndex]?.length ?? Infinity).some(Boolean) ? 'import_extra_cells' : null;
+  return cells.slice(headerCells.length || Infinity).some(Boolean) ? 'import_extra_cells' : null;
 }
 
 function toRowError(cause: unknown): RowError {
@@ -66,29 +77,24 @@ function toRowError(cause: unknown): RowError {
   };
 }
 
-function classifyRow(cells: readonly string[], rowIndex: number, sheet: Sheet, now: Date): RowResult {
-  const rowNumber = rowIndex + 1;
-  const headerCells = sheet.rows[sheet.headerRowIndex] ?? [];
-  if (rowIndex < sheet.headerRowIndex) return { rowNumber, kind: 'title' };
-  if (cells.every((cell, index) => cell === headerCells[index])) return { rowNumber, kind: 'header' };
-  const code = findStructureError(cells, sheet);
+function classifyRow(row: SheetRow, sheet: Sheet, context: RowContext): RowResult {
+  if (row.cells.every((cell, index) => cell === sheet.headerCells[index])) return { ...row, kind: 'header' };
+  const code = findStructureError(row.cells, sheet);
   if (code)
     return {
-      rowNumber,
+      ...row,
       kind: 'error',
       error: { code, parameters: {}, field: null, message: `Invalid row: ${code}` },
     };
   try {
-    return { rowNumber, kind: 'unit', unit: parseRow(cells, sheet.mapping, headerCells, now) };
+    return { ...row, kind: 'unit', unit: parseRow(row, sheet, context) };
   } catch (cause) {
     const error = toRowError(cause);
     const isNote =
-      sheet.keepsInvalidValuesAsNotes &&
-      PARSED_FIELDS.includes(error.field) &&
-      sheet.mapping.includes(error.field);
-    if (!isNote) return { rowNumber, kind: 'error', error };
+      sheet.keepsInvalidValuesAsNotes && canKeepAsNote(error) && sheet.mapping.includes(error.field);
+    if (!isNote) return { ...row, kind: 'error', error };
     const mapping = sheet.mapping.map((field) => (field === error.field ? 'notes' : field));
-    return classifyRow(cells, rowIndex, { ...sheet, mapping }, now);
+    return classifyRow(row, { ...sheet, mapping }, context);
   }
 }
 
@@ -99,18 +105,20 @@ function isDataRow(result: RowResult): boolean {
 /** One result for each row that is not empty. */
 export async function parseSheet(
   sheet: Sheet,
-  now: Date,
+  context: RowContext,
   { signal, onProgress }: ProgressOptions = {},
 ): Promise<RowResult[]> {
   const slicer = createTimeSlicer(signal);
   const results: RowResult[] = [];
   let previousCells: string[] = [];
-  for (const [rowIndex, cells] of sheet.rows.entries()) {
-    if (!cells.some(Boolean)) continue;
-    const resolvedCells = resolveDittoMarks(cells, previousCells);
-    const result = classifyRow(resolvedCells, rowIndex, sheet, now);
+  for (const [rowIndex, row] of sheet.rows.entries()) {
+    const cells = resolveDittoMarks(row.cells, previousCells);
+    const isTitle = rowIndex < sheet.headerRowIndex;
+    const result: RowResult = isTitle
+      ? { ...row, kind: 'title' }
+      : classifyRow({ ...row, cells }, sheet, context);
     results.push(result);
-    if (isDataRow(result)) previousCells = resolvedCells;
+    if (isDataRow(result)) previousCells = cells;
     if (!slicer.isExpired()) continue;
     onProgress?.(rowIndex / sheet.rows.length);
     await slicer.yieldToEventLoop();

@@ -79,7 +79,10 @@ test('names a strength that became a date, and keeps it as a note on request', a
   const list = await parseText(toCsv(buildRows('01.02.2006')));
   expect(list).toMatchObject(expected);
 
-  const [, ...results] = await parseSheet({ ...list.sheets[0], keepsInvalidValuesAsNotes: true }, NOW);
+  const [, ...results] = await parseSheet(
+    { ...list.sheets[0], keepsInvalidValuesAsNotes: true },
+    { now: NOW },
+  );
   expect(results.map(({ unit }) => unit)).toMatchObject([
     { strength: null, notes: 'Stärke: 01.02.2006' },
     ...EXPECTED_UNITS,
@@ -122,7 +125,7 @@ test.each([
 });
 
 function buildOversizedWorkbook() {
-  const bytes = Buffer.from(zipSync({ 'sheet.xml': randomBytes(60_000) }));
+  const bytes = Buffer.from(zipSync({ 'xl/workbook.xml': randomBytes(60_000) }));
   // The uncompressed size in the central directory header.
   bytes.writeUInt32LE(51 * 2 ** 20, bytes.lastIndexOf('PK\x01\x02') + 24);
   return bytes;

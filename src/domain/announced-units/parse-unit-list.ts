@@ -1,10 +1,12 @@
 import { AppError } from '../errors/app-error';
-import { scaleStepProgress, type ProgressOptions } from '../progress';
+import { scaleProgress, scaleStepProgress, type ProgressOptions } from '../progress';
 import type { Announcement } from './announcement-schema';
 import { enforceImportLimit } from './import-limits';
+import type { RowContext } from './parse-row';
 import { createSheet, parseSheet, type RowError, type RowResult, type Sheet } from './parse-sheet';
-import { decodeText, readDelimitedText } from './read-delimited-text';
-import { readWorkbook } from './read-workbook';
+import { decodeText, readDelimitedText, type TextEncoding } from './readers/read-delimited-text';
+import { readWorkbook } from './readers/read-workbook';
+import type { RawSheet } from './readers/sheet-rows';
 
 export interface ParsedSheet extends Sheet {
   results: RowResult[];
@@ -17,31 +19,37 @@ export interface UnitList {
   sheets: ParsedSheet[];
 }
 
-interface ParseOptions extends ProgressOptions {
-  /** Completes arrival times that have no date. */
-  now?: Date;
+interface ParseOptions extends ProgressOptions, Partial<RowContext> {
+  /** Of a text file without a byte order mark. Defaults to UTF-8. */
+  encoding?: TextEncoding;
 }
 
-async function readSheets(bytes: Uint8Array, fileName: string): Promise<Sheet[]> {
+async function readSheets(
+  bytes: Uint8Array,
+  fileName: string,
+  encoding: TextEncoding,
+  progress: ProgressOptions,
+): Promise<RawSheet[]> {
   enforceImportLimit('import_file_too_large', bytes.length);
   if (/\.(xlsb?|ods|numbers|pdf|docx?|jpe?g|png|zip|brm)$/i.test(fileName)) {
     throw new AppError('import_format_unsupported', 'Unsupported file type; expected CSV or XLSX');
   }
-  if (!/\.xls[xm]$/i.test(fileName)) return [createSheet('', readDelimitedText(decodeText(bytes)))];
-  return (await readWorkbook(bytes)).map(({ name, rows }) => createSheet(name, rows));
+  if (/\.xls[xm]$/i.test(fileName)) return readWorkbook(bytes, progress);
+  return [{ name: '', rows: await readDelimitedText(decodeText(bytes, encoding), progress) }];
 }
 
 function countDataRows({ rows, headerRowIndex }: Sheet): number {
-  return rows.slice(headerRowIndex + 1).filter((cells) => cells.some(Boolean)).length;
+  return rows.length - (headerRowIndex + 1);
 }
 
 /** Reads a CSV file, an XLSX workbook or pasted cells. Rejects with an `AppError` if the whole file is unusable. */
 export async function parseUnitList(
   bytes: Uint8Array,
   fileName: string,
-  { now = new Date(), ...progress }: ParseOptions = {},
+  { now = new Date(), language = 'de', encoding = 'utf-8', ...progress }: ParseOptions = {},
 ): Promise<UnitList> {
-  const sheets = (await readSheets(bytes, fileName)).filter((sheet) => countDataRows(sheet) > 0);
+  const rawSheets = await readSheets(bytes, fileName, encoding, scaleProgress(progress, 0, 0.5));
+  const sheets = rawSheets.map(createSheet).filter((sheet) => countDataRows(sheet) > 0);
   if (sheets.length === 0) throw new AppError('import_empty', 'File has no data rows');
   enforceImportLimit(
     'import_too_many_rows',
@@ -50,7 +58,8 @@ export async function parseUnitList(
 
   const list: UnitList = { units: [], errors: [], sheets: [] };
   for (const [index, sheet] of sheets.entries()) {
-    const results = await parseSheet(sheet, now, scaleStepProgress(progress, index, sheets.length));
+    const sheetProgress = scaleStepProgress(scaleProgress(progress, 0.5, 1), index, sheets.length);
+    const results = await parseSheet(sheet, { now, language }, sheetProgress);
     list.sheets.push({ ...sheet, results });
     for (const result of results) {
       if (result.kind === 'unit') list.units.push(result.unit);

@@ -42,7 +42,7 @@ export const UNIT_FIELD_DEFINITIONS = {
     label: { en: 'Callsign', de: 'Funkrufname' },
     privacyClass: 'free_text',
     importHeaders:
-      'Funkrufname, Callsign, Rufname, Funkrufnamen, FRN, Funkkennung, Funkkenner, Funkname, Funk, Radio callsign, Radio name, Radio ID, Unit ID, Unit number, Unit no, Unit name, Resource ID, Resource name, Resource identifier, OPTA, Unit, Einheit, Resource, Einsatzmittel',
+      'Funkrufname, Callsign, Rufname, Funkrufnamen, FRN, Funkkennung, Funkkenner, Funkname, Funk, Radio callsign, Radio name, Radio ID, Unit ID, Unit number, Unit no, Unit name, Resource ID, Resource name or identifier, Resource name, Resource identifier, OPTA, Unit, Einheit, Resource, Einsatzmittel',
   },
   leaders: {
     schema: rankCountSchema,
@@ -67,14 +67,14 @@ export const UNIT_FIELD_DEFINITIONS = {
     label: { en: 'Home station', de: 'Heimatstandort' },
     privacyClass: 'free_text',
     importHeaders:
-      'Heimatstandort, Home station, Standort, Dienststelle, Wache, Feuerwache, Station, Ortsverband, OV, Ortsfeuerwehr, Ortswehr, Home unit, Home base, Herkunft, Ort',
+      'Heimatstandort, Home station, Standort, Dienststelle, Wache, Feuerwache, Station, Ortsverband, OV, Ortsfeuerwehr, Ortswehr, Home unit or agency, Home unit, Home base, Herkunft, Ort',
   },
   formation: {
     schema: optionalShortTextSchema,
     label: { en: 'Formation', de: 'Verband' },
     privacyClass: 'free_text',
     importHeaders:
-      'Verband, Formation, Zug, Bereitschaft, Kontingent, Marschverband, Strike team, Task force, Convoy',
+      'Verband, Formation, Zug, Bereitschaft, Kontingent, Marschverband, Strike team, Task force, ST or TF, ST/TF, Convoy',
   },
   parking_area: {
     schema: optionalShortTextSchema,
@@ -93,7 +93,7 @@ export const UNIT_FIELD_DEFINITIONS = {
     label: { en: 'Request number', de: 'Anforderungs-ID' },
     privacyClass: 'free_text',
     importHeaders:
-      'Anforderungs-ID, Request number, Anforderungsnummer, Anforderungs-Nr, Anforderung, Request no, Request ID, Order request number, Order number',
+      'Anforderungs-ID, Request number, Anforderungsnummer, Anforderungs-Nr, Anforderung, Request no, Request ID, Order request number, Order request no, Order request, Order number, Request',
   },
   available_until: {
     schema: timestampSchema.nullable().default(null),
@@ -107,14 +107,14 @@ export const UNIT_FIELD_DEFINITIONS = {
     label: { en: 'Contact', de: 'Ansprechperson' },
     privacyClass: 'personal',
     importHeaders:
-      'Ansprechperson, Contact name, Ansprechpartner, Ansprechpartner/in, Contact person, Kontakt, Contact, Einheitsführer, Einheitenführer, Fahrzeugführer, Leader name',
+      'Ansprechperson, Contact name, Ansprechpartner, Ansprechpartner/in, Contact person, Kontakt, Contact, Einheitsführer, Einheitenführer, Fahrzeugführer, Leader name, Leaders name',
   },
   contact_phone: {
     schema: optionalShortTextSchema,
     label: { en: 'Phone', de: 'Telefon' },
     privacyClass: 'personal',
     importHeaders:
-      'Telefon, Phone, Contact phone, Telefonnummer, Phone number, Tel, Tel-Nr, Telephone, Handy, Handynummer, Mobil, Mobilnummer, Mobile, Cell, Rufnummer, Erreichbarkeit',
+      'Telefon, Phone, Contact phone, Telefonnummer, Phone number, Tel, Tel-Nr, Telephone, Handy, Handynummer, Mobil, Mobilnummer, Mobile, Cell, Rufnummer, Erreichbarkeit, Incident contact information',
   },
   notes: {
     schema: optionalLongTextSchema,

@@ -1,3 +1,4 @@
+import { ANNOUNCEMENT_ERROR_STATUSES } from './announcement-errors';
 import { BACKUP_ERROR_STATUSES } from './backup-errors';
 import { CHECK_IN_ERROR_STATUSES } from './check-in-errors';
 import { EXPORT_ERROR_STATUSES } from './export-errors';
@@ -11,6 +12,7 @@ import { UNIT_ERROR_STATUSES } from './unit-errors';
 
 /** Every error code, with the HTTP status that the LAN API answers it with. */
 export const HTTP_STATUS_BY_ERROR_CODE = {
+  ...ANNOUNCEMENT_ERROR_STATUSES,
   ...BACKUP_ERROR_STATUSES,
   ...CHECK_IN_ERROR_STATUSES,
   ...EXPORT_ERROR_STATUSES,

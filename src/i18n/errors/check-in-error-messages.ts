@@ -32,28 +32,6 @@ export const checkInErrorMessages: ErrorCatalog<keyof typeof CHECK_IN_ERROR_STAT
     scan_version_unsupported: ({ version, max }) =>
       `This sheet has the newer format ${version}; the app reads up to ${max}. Enter the unit by hand and update the app later.`,
     organization_name_taken: ({ name }) => `This name already stands for ${name}.`,
-    announced_unit_unnamed: 'A callsign, vehicle, plate or organization is required.',
-    announced_unit_duplicate: 'This unit is already announced.',
-    import_empty: 'The list is empty.',
-    import_file_too_large: ({ max }) => `The file is larger than ${max}\u00a0MiB. Split the list.`,
-    import_unpacked_too_large: ({ max }) =>
-      `The workbook is larger than ${max}\u00a0MiB when unpacked. Save the list alone, as CSV UTF-8.`,
-    import_too_many_rows: ({ max }) => `The list has more than ${max}\u00a0rows. Split it.`,
-    import_not_utf8:
-      'This file is not UTF-8 text. In the spreadsheet program choose Save As and then “CSV UTF-8” or “Excel Workbook (.xlsx)”.',
-    import_format_unsupported:
-      'This file cannot be read. Save it without a password as “Excel Workbook (.xlsx)” or “CSV UTF-8”.',
-    import_quote_unclosed: ({ row }) =>
-      `Row ${row} has a misplaced or unclosed quotation mark. Correct it and try again.`,
-    import_header_missing:
-      'No header row with a column such as Callsign, Vehicle or Plate was found. Assign the columns.',
-    import_extra_cells:
-      'This row has more cells than the header. Put values that contain the separator in quotation marks.',
-    import_not_a_unit:
-      'This row looks like a heading or a total. If it is a unit, add its vehicle, callsign or organization.',
-    import_ditto_unresolved: 'There is no value above this ditto mark. Write the value out.',
-    import_quantity_ambiguous:
-      'It is unclear whether this number counts vehicles. List one type and each plate, or assign the column to another field.',
   },
   de: {
     duplicate_unit: 'Diese Einheit ist bereits angemeldet.',
@@ -83,28 +61,5 @@ export const checkInErrorMessages: ErrorCatalog<keyof typeof CHECK_IN_ERROR_STAT
     scan_version_unsupported: ({ version, max }) =>
       `Dieser Bogen hat das neuere Format ${version}, die App liest bis ${max}. Bitte die Einheit von Hand erfassen und die App später aktualisieren.`,
     organization_name_taken: ({ name }) => `Dieser Name steht bereits für ${name}.`,
-    announced_unit_unnamed: 'Funkrufname, Fahrzeug, Kennzeichen oder Organisation fehlt.',
-    announced_unit_duplicate: 'Diese Einheit ist bereits angekündigt.',
-    import_empty: 'Die Liste ist leer.',
-    import_file_too_large: ({ max }) =>
-      `Die Datei ist größer als ${max}\u00a0MiB. Bitte die Liste aufteilen.`,
-    import_unpacked_too_large: ({ max }) =>
-      `Die Arbeitsmappe ist entpackt größer als ${max}\u00a0MiB. Bitte nur die Liste als CSV UTF-8 speichern.`,
-    import_too_many_rows: ({ max }) => `Die Liste hat mehr als ${max}\u00a0Zeilen. Bitte aufteilen.`,
-    import_not_utf8:
-      'Diese Datei ist kein UTF-8-Text. In der Tabellenkalkulation „Speichern unter“ und dann „CSV UTF-8“ oder „Excel-Arbeitsmappe (.xlsx)“ wählen.',
-    import_format_unsupported:
-      'Diese Datei ist nicht lesbar. Bitte ohne Passwort als „Excel-Arbeitsmappe (.xlsx)“ oder „CSV UTF-8“ speichern.',
-    import_quote_unclosed: ({ row }) =>
-      `In Zeile ${row} steht ein Anführungszeichen falsch oder wird nicht geschlossen. Bitte korrigieren.`,
-    import_header_missing:
-      'Keine Kopfzeile mit einer Spalte wie Funkrufname, Fahrzeug oder Kennzeichen gefunden. Bitte die Spalten zuordnen.',
-    import_extra_cells:
-      'Diese Zeile hat mehr Zellen als die Kopfzeile. Werte mit Trennzeichen bitte in Anführungszeichen setzen.',
-    import_not_a_unit:
-      'Diese Zeile sieht wie eine Überschrift oder Summe aus. Bei einer Einheit Fahrzeug, Funkrufname oder Organisation ergänzen.',
-    import_ditto_unresolved: 'Über diesem Wiederholungszeichen steht kein Wert. Bitte den Wert ausschreiben.',
-    import_quantity_ambiguous:
-      'Es ist unklar, ob diese Zahl Fahrzeuge zählt. Einen Typ und alle Kennzeichen angeben oder die Spalte anders zuordnen.',
   },
 };

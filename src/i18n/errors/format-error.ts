@@ -1,9 +1,10 @@
 import type { ErrorDescriptor } from '../../domain/errors/app-error';
 import type { ErrorCode } from '../../domain/errors/error-codes';
 import type { Language } from '../../domain/language';
-import type { ErrorMessage } from './error-catalog';
+import { announcementErrorMessages } from './announcement-error-messages';
 import { backupErrorMessages } from './backup-error-messages';
 import { checkInErrorMessages } from './check-in-error-messages';
+import type { ErrorMessage } from './error-catalog';
 import { exportErrorMessages } from './export-error-messages';
 import { generalErrorMessages } from './general-error-messages';
 import { lanErrorMessages } from './lan-error-messages';
@@ -15,6 +16,7 @@ import { unitErrorMessages } from './unit-error-messages';
 
 export function formatError({ code, parameters }: ErrorDescriptor, language: Language): string {
   const messages: Record<ErrorCode, ErrorMessage> = {
+    ...announcementErrorMessages[language],
     ...backupErrorMessages[language],
     ...checkInErrorMessages[language],
     ...exportErrorMessages[language],

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { PARSED_FIELDS } from '../../domain/announced-units/parse-sheet';
+import { canKeepAsNote } from '../../domain/announced-units/parse-sheet';
 import { commonMessages } from '../../i18n/common-messages';
 import { importMessages } from '../../i18n/import-messages';
 import { useMessages } from '../application';
@@ -35,12 +35,13 @@ export function PreviewRowList({
         onChange={setVisibleGroup}
       />
       {errorFields.length > 0 && <Banner tone="warning" message={messages.errorHint(errorFields.length)} />}
-      {PARSED_FIELDS.some((field) => errorFields.includes(field)) && !sheet.keepsInvalidValuesAsNotes && (
-        <Button
-          label={messages.importAsNotes}
-          onPress={() => remapping.run({ keepsInvalidValuesAsNotes: true })}
-        />
-      )}
+      {rows.some((row) => row.kind === 'error' && canKeepAsNote(row.error)) &&
+        !sheet.keepsInvalidValuesAsNotes && (
+          <Button
+            label={messages.importAsNotes}
+            onPress={() => remapping.run({ keepsInvalidValuesAsNotes: true })}
+          />
+        )}
     </Tile>
   );
   return (
@@ -51,11 +52,7 @@ export function PreviewRowList({
       getItemType={({ kind }) => kind}
       empty={<EmptyState title={messages.noRows} />}
       renderItem={(row) => (
-        <PreviewRowView
-          row={row}
-          cells={sheet.rows[row.rowNumber - 1] ?? []}
-          onToggle={() => preview.toggleRow(row.rowNumber)}
-        />
+        <PreviewRowView row={row} cells={row.cells} onToggle={() => preview.toggleRow(row.rowNumber)} />
       )}
     />
   );

@@ -84,7 +84,7 @@ export function useImportPreview(initialSheets: readonly ParsedSheet[]): SheetPr
     [stateByRowNumber, sheet, sheetIndex, toggledRows],
   );
   const remapping = useLongOperation(async (progress, changes: Partial<Sheet>) => {
-    const results = await parseSheet({ ...sheet, ...changes }, clock.getNow(), progress);
+    const results = await parseSheet({ ...sheet, ...changes }, { now: clock.getNow(), language }, progress);
     updateEdits({
       sheets: sheets.map((other) => (other === sheet ? { ...sheet, ...changes, results } : other)),
     });
