@@ -59,7 +59,7 @@ export async function redactEntries(
     columns: [...INDEXED_COLUMNS, 'salt', 'writer_role', 'redaction_proofs', 'flagged_names'],
     visitEntry(entry) {
       const content = redactContent(entry, includeFlaggedNames(entry, hideWords), computeSha256);
-      Object.assign(entry, content, { sender: null, recipient: null });
+      Object.assign(entry, content, { sender: null, recipient: null, writer_name: null });
       if (content) changedRows.push({ ...content, deployment_id: deploymentId, seq: entry.seq });
     },
     async finishPage(redactedPage) {

@@ -1,4 +1,6 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { listQueryDesignatorKeys } from '../../domain/check-in/callsign-designators';
+import { listTermVariants } from '../../domain/input/text';
 
 // Conditions on the column `search_text`. Each list of terms has at least one item.
 
@@ -9,7 +11,10 @@ function joinConditions(conditions: readonly Condition[], operator: 'AND' | 'OR'
 }
 
 function buildTermCondition(term: string): Condition {
-  return sql`instr(search_text, ${term})`;
+  return joinConditions(
+    listTermVariants(term).map((variant) => sql`instr(search_text, ${variant})`),
+    'OR',
+  );
 }
 
 function buildAllTermsCondition(terms: readonly string[]): Condition {
@@ -45,4 +50,17 @@ function buildAnySpellingCondition([term = '', ...spellings]: readonly string[])
 /** True if the text contains one spelling of each term. The first spelling is the term as typed. */
 export function buildSpellingsCondition(spellingsByTerm: readonly (readonly string[])[]): Condition {
   return joinConditions(spellingsByTerm.map(buildAnySpellingCondition), 'AND');
+}
+
+/** `buildSpellingsCondition` for `log_search`, whose short `designator_keys` replace the passes for other spellings. */
+export function buildEntrySearchCondition(terms: readonly string[]): Condition {
+  const conditions = terms.map((term, index) => {
+    const keyConditions = listQueryDesignatorKeys(`${term} ${terms[index + 1] ?? ''}`).map(
+      (key) => sql<SqlBool>`instr(designator_keys, ${key})`,
+    );
+    if (keyConditions.length === 0) return buildTermCondition(term);
+    const keyCondition = sql<SqlBool>`designator_keys NOTNULL AND ${joinConditions(keyConditions, 'OR')}`;
+    return joinConditions([buildTermCondition(term), keyCondition], 'OR');
+  });
+  return joinConditions(conditions, 'AND');
 }

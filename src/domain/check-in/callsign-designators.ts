@@ -34,6 +34,7 @@ const DESIGNATOR_GROUPS = [
 ];
 
 const DESIGNATOR_PATTERN = new RegExp(`(?<![^ :])(${DESIGNATOR_GROUPS.flat().join('|')})(?= \\d)`);
+const CALLSIGN_PATTERN = new RegExp(`\\b(${DESIGNATOR_GROUPS.flat().join('|')})[ -]?0*(\\d+)`, 'g');
 const QUERY_PATTERN = /^([a-z]+)[ .-]*0*(\d+)/;
 
 function listGroups(designator: string | undefined): string[][] {
@@ -66,4 +67,22 @@ export function listDesignatorSpellings(query: string): string[] {
 /** For each search term, itself and the other spellings of a callsign that starts with it. */
 export function expandDesignatorTerms(terms: readonly string[]): [term: string, ...spellings: string[]][] {
   return terms.map((term, index) => [term, ...listDesignatorSpellings(`${term} ${terms[index + 1] ?? ''}`)]);
+}
+
+function listDesignatorKeys(designator: string | undefined, number: string | undefined): string[] {
+  return listGroups(designator).map(([name]) => `,${name}${number}`);
+}
+
+/** The callsigns in `foldedText`, each under the first spelling of its designator: "e-12" gives ",engine12". */
+export function buildDesignatorKeys(foldedText: string): string | null {
+  const keys = [...foldedText.matchAll(CALLSIGN_PATTERN)].flatMap(([, designator, number]) =>
+    listDesignatorKeys(designator, number),
+  );
+  return [...new Set(keys)].join('') || null;
+}
+
+/** The substrings of `buildDesignatorKeys` that find the callsign at the start of the folded `query`. */
+export function listQueryDesignatorKeys(query: string): string[] {
+  const [, designator, number] = QUERY_PATTERN.exec(query) ?? [];
+  return listDesignatorKeys(designator, number);
 }

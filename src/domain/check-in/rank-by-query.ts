@@ -1,4 +1,4 @@
-import { toCompactKey } from '../input/text';
+import { matchesSearchTerms, toCompactKey, toSearchText } from '../input/text';
 
 function getMatchRank(keys: readonly string[], queryKey: string): number {
   return [
@@ -7,10 +7,11 @@ function getMatchRank(keys: readonly string[], queryKey: string): number {
     keys[0]?.startsWith(queryKey),
     keys.some((key) => key.startsWith(queryKey)),
     keys.some((key) => key.includes(queryKey)),
+    matchesSearchTerms(toSearchText(keys.join(' ')), [queryKey]),
   ].indexOf(true);
 }
 
-/** Exact matches first, then prefixes, then substrings. `listKeys` returns compact keys, the main one first. */
+/** Exact matches first, then prefixes, substrings and other umlaut spellings. `listKeys` returns compact keys, the main one first. */
 export function rankByQuery<Item>(
   items: readonly Item[],
   query: string,

@@ -1,6 +1,6 @@
 import type { AnnouncedUnitFields } from '../entities/unit';
 import { MAX_SHORT_TEXT_LENGTH } from '../input/field-schemas';
-import { foldText, splitSearchTerms, toCompactKey } from '../input/text';
+import { matchesSearchTerms, splitSearchTerms, toCompactKey, toSearchText } from '../input/text';
 import { ANONYMISED_PLACEHOLDER } from '../log/log-entry';
 import { listDesignatorSpellings, listEquivalentKeys } from './callsign-designators';
 import { toCallsignKey } from './callsign-key';
@@ -60,7 +60,7 @@ export function buildSuggestionSearchText(unit: SuggestedFields): string {
     unit.formation,
     ...unit.vehicles.flatMap(({ type, plate }) => [type, toCompactKey(type), plate, toPlateKey(plate)]),
   ];
-  return foldText(`\n${values.filter(Boolean).join('\n')}\n`);
+  return toSearchText(`\n${values.filter(Boolean).join('\n')}\n`);
 }
 
 /** A search text matches if it contains every term of one alternative. Empty for a query that is too short or long. */
@@ -83,7 +83,7 @@ export function matchSuggestions(
   return suggestions
     .filter((suggestion) => {
       const searchText = buildSuggestionSearchText(suggestion);
-      return alternatives.some((terms) => terms.every((term) => searchText.includes(term)));
+      return alternatives.some((terms) => matchesSearchTerms(searchText, terms));
     })
     .slice(0, limit);
 }

@@ -58,3 +58,29 @@ const TERM_SEPARATOR_PATTERN = /[\s'‘’‚"“”„]|,(?!\d)/;
 export function splitSearchTerms(query: string): string[] {
   return foldText(normalizeText(query)).split(TERM_SEPARATOR_PATTERN).filter(Boolean);
 }
+
+/** A shorter term would match nearly every text: the plate prefix "OE" would become "o". */
+const MIN_BASE_TERM_LENGTH = 3;
+
+/** Reduces the folded umlauts to their base letters: "oeztuerk" gives "ozturk". */
+function toBaseLetters(foldedText: string): string {
+  return foldedText.replace(/([aou])e/g, '$1');
+}
+
+/** What a search scans: the folded text, and a last line with its umlaut words in base letters. */
+export function toSearchText(text: string): string {
+  const foldedText = foldText(text);
+  const umlautWords = new Set(foldedText.split(/\s/).filter((word) => /[aou]e/.test(word)));
+  return umlautWords.size > 0 ? `${foldedText}\n ${toBaseLetters([...umlautWords].join(' '))}` : foldedText;
+}
+
+/** A search text matches the folded `term` if it contains one of these, so "Öztürk" also finds "Ozturk". */
+export function listTermVariants(term: string): string[] {
+  const baseTerm = toBaseLetters(term);
+  return baseTerm !== term && baseTerm.length >= MIN_BASE_TERM_LENGTH ? [term, baseTerm] : [term];
+}
+
+/** `searchText` is from `toSearchText`, and `terms` are from `splitSearchTerms`. */
+export function matchesSearchTerms(searchText: string, terms: readonly string[]): boolean {
+  return terms.every((term) => listTermVariants(term).some((variant) => searchText.includes(variant)));
+}

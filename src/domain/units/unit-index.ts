@@ -2,7 +2,7 @@ import { toCallsignKey } from '../check-in/callsign-key';
 import type { UnitFields } from '../entities/unit';
 import { toPlateKey } from '../identity/plate-identity';
 import { listIndexKeys, parseUnitIdentity } from '../identity/unit-identity';
-import { foldText, splitKeyTokens, toCompactKey } from '../input/text';
+import { splitKeyTokens, toCompactKey, toSearchText } from '../input/text';
 import { listVehicleCategories } from '../vehicles/vehicle-presets';
 
 export const CATEGORY_KEY_PREFIX = 'category:';
@@ -39,5 +39,5 @@ export function buildUnitSearchText(unit: UnitFields): string {
     unit.notes,
     ...unit.vehicles.flatMap(({ type, plate }) => [type, toCompactKey(type), plate, toPlateKey(plate)]),
   ];
-  return foldText(values.filter(Boolean).join('\n'));
+  return toSearchText(values.filter(Boolean).join('\n'));
 }

@@ -1,6 +1,12 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { foldText, normalizeSingleLine, splitSearchTerms } from '../../domain/input/text';
+import {
+  foldText,
+  matchesSearchTerms,
+  normalizeSingleLine,
+  splitSearchTerms,
+  toSearchText,
+} from '../../domain/input/text';
 import { commonMessages } from '../../i18n/common-messages';
 import { useMessages } from '../application';
 import { Dialog } from './dialog';
@@ -36,8 +42,8 @@ function filterOptions<Value>(
 ): PickerOption<Value>[] {
   const terms = splitSearchTerms(searchText);
   return options.filter(({ label, description, keywords }) => {
-    const optionText = foldText([label, label.replaceAll(' ', ''), description, keywords].join(' '));
-    return terms.every((term) => optionText.includes(term));
+    const optionText = toSearchText([label, label.replaceAll(' ', ''), description, keywords].join(' '));
+    return matchesSearchTerms(optionText, terms);
   });
 }
 
