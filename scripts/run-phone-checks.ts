@@ -1,12 +1,22 @@
-import { spawnSync } from 'node:child_process';
+import { execFileSync } from 'node:child_process';
 import { checkBundles } from './phone-checks/check-bundles';
 import { checkNativeProjects } from './phone-checks/check-native-projects';
+import { checkPrinting } from './phone-checks/check-printing';
 
-async function runPhoneChecks(): Promise<void> {
-  await checkNativeProjects();
-  await checkBundles();
-  process.exitCode =
-    spawnSync(process.execPath, [require.resolve('jest/bin/jest')], { stdio: 'inherit' }).status ?? 1;
+const STEPS = new Map<string, () => unknown>([
+  ['native-projects', checkNativeProjects],
+  ['bundles', checkBundles],
+  ['printing', checkPrinting],
+  ['screens', () => execFileSync(process.execPath, [require.resolve('jest/bin/jest')], { stdio: 'inherit' })],
+]);
+
+/** Runs every step if `stepNames` is empty. */
+async function runPhoneChecks(stepNames: string[]): Promise<void> {
+  const unknownName = stepNames.find((name) => !STEPS.has(name));
+  if (unknownName) throw new Error(`Unknown step "${unknownName}"; expected ${[...STEPS.keys()].join(', ')}`);
+  for (const [name, runStep] of STEPS) {
+    if (stepNames.length === 0 || stepNames.includes(name)) await runStep();
+  }
 }
 
-void runPhoneChecks();
+void runPhoneChecks(process.argv.slice(2));

@@ -1,4 +1,5 @@
 import type { Browser } from 'playwright-core';
+import { insertPageRule } from '../../src/adapters/insert-page-rule';
 import type { PdfPrinter } from '../../src/core/ports/pdf-printer';
 import { findChromium } from './chromium';
 
@@ -19,16 +20,16 @@ async function printPage(browser: Browser, html: string): Promise<Uint8Array> {
   return new Uint8Array(pdfBytes);
 }
 
-/** Takes the page size and margins from the document's `@page` rule, as Android does. */
+/** Prints as Android does: with the layout in a `@page` rule, and without scripts. */
 export function createChromiumPdfPrinter(): PdfPrinter {
   const idleBrowsers: { browser: Browser; closeTimer: NodeJS.Timeout }[] = [];
   return {
-    async printHtml(html) {
+    async printHtml(html, layout) {
       const idleBrowser = idleBrowsers.pop();
       clearTimeout(idleBrowser?.closeTimer);
       const browser = idleBrowser?.browser ?? (await launchBrowser());
       try {
-        const pdfBytes = await printPage(browser, html);
+        const pdfBytes = await printPage(browser, insertPageRule(html, layout));
         const closeTimer = setTimeout(() => void idleBrowsers.shift()?.browser.close(), IDLE_TIMEOUT_MS);
         idleBrowsers.push({ browser, closeTimer });
         return pdfBytes;

@@ -56,14 +56,21 @@ test('deletes exports and what printing and picking left behind, and nothing els
   expect(uris.map((uri) => new File(uri).exists)).toEqual([false, false, true, false]);
 });
 
-test('prints with the given page, not US Letter, and deletes the unencrypted file', async () => {
-  const uri = writeCacheFile('Print/random.pdf', '%PDF');
-  printToFileAsync.mockResolvedValue({ uri });
-  const layout = { width: 595, height: 842, margins: { top: 1, right: 2, bottom: 3, left: 4 } };
-  expect(decodeText(await pdfPrinter.printHtml('<p>', layout))).toBe('%PDF');
-  expect(printToFileAsync).toHaveBeenCalledWith({ html: '<p>', ...layout, textZoom: 100 });
-  expect(new File(uri).exists).toBe(false);
-});
+test.each([
+  ['ios', '<head></head>'],
+  ['android', '<head><style>@page { size: 595pt 842pt; margin: 1pt 2pt 3pt 4pt; }</style></head>'],
+])(
+  'prints on %s with the given page, applies its margins once, and deletes the file',
+  async (platform, html) => {
+    Platform.OS = platform;
+    const uri = writeCacheFile('Print/random.pdf', '%PDF');
+    printToFileAsync.mockResolvedValue({ uri });
+    const layout = { width: 595, height: 842, margins: { top: 1, right: 2, bottom: 3, left: 4 } };
+    expect(decodeText(await pdfPrinter.printHtml('<head></head>', layout))).toBe('%PDF');
+    expect(printToFileAsync).toHaveBeenCalledWith({ html, ...layout, textZoom: 100 });
+    expect(new File(uri).exists).toBe(false);
+  },
+);
 
 test('picks once on a double tap, reads ranges concurrently, and deletes the copy', async () => {
   const uri = writeCacheFile('DocumentPicker/random.brm', '0123456789');

@@ -6,6 +6,7 @@ import { promisify } from 'node:util';
 import { expect, test } from 'vitest';
 import { createChromiumPdfPrinter } from '../../dev/host/chromium-pdf-printer';
 import { findFreePort } from '../../dev/host/find-free-port';
+import { getPageLayout } from '../../src/reports/pdf/page-layout';
 import { vectors } from '../fixtures/eeb-vectors.json';
 import { buildWorkbook } from '../support/build-workbook';
 import { createTemporaryDirectory } from '../support/test-context';
@@ -48,7 +49,7 @@ async function runScenarioProcess(inputFiles) {
 test('core, server, reports, import, decoder and backup run on the globals of the phone @req:offline', async () => {
   const results = await runScenarioProcess({
     'scenario.js': await bundleScenario(),
-    'page.pdf': await createChromiumPdfPrinter().printHtml('<p>Übung</p>'),
+    'page.pdf': await createChromiumPdfPrinter().printHtml('<p>Übung</p>', getPageLayout('DE')),
     'units.csv': 'Organisation;Funkrufname;Stärke\r\nTHW;Heros Düren;0/1/8',
     'units.xlsx': buildWorkbook({
       Units: [

@@ -1,4 +1,4 @@
-/** In points. `html` must declare the same size and margins in `@page`; iOS reads these, Android the CSS. */
+/** In points. */
 export interface PageLayout {
   width: number;
   height: number;
@@ -6,6 +6,11 @@ export interface PageLayout {
 }
 
 export interface PdfPrinter {
-  /** Returns the PDF's bytes and leaves no file behind. */
+  /**
+   * `layout` is the only source of the page size and margins: `html` has no `@page` rule. A printer whose engine
+   * repeats no table header runs the inline script of `html`.
+   *
+   * Returns the PDF's bytes and leaves no file behind. The promise can stay pending, and calls may overlap.
+   */
   printHtml(html: string, layout: PageLayout): Promise<Uint8Array>;
 }

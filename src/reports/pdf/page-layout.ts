@@ -10,3 +10,8 @@ export function getPageLayout(regionCode: string | null, isLandscape = false): P
     ? { width: longEdge, height: shortEdge, margins: { top: 70, right: 36, bottom: 48, left: 36 } }
     : { width: shortEdge, height: longEdge, margins: { top: 56, right: 36, bottom: 48, left: 56 } };
 }
+
+/** The area inside the margins, in points. */
+export function getContentSize({ width, height, margins }: PageLayout): { width: number; height: number } {
+  return { width: width - margins.left - margins.right, height: height - margins.top - margins.bottom };
+}

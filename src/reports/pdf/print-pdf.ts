@@ -1,14 +1,9 @@
 import type { ExportContent, ExportScope } from '../../core/exports/run-export';
-import { AppError } from '../../domain/errors/app-error';
 import { buildFileStem } from '../../domain/exports/file-name';
-import {
-  createTimeSlicer,
-  scaleProgress,
-  throwIfCancelled,
-  type ProgressOptions,
-} from '../../domain/progress';
+import { createTimeSlicer, scaleProgress, type ProgressOptions } from '../../domain/progress';
 import { getPageLayout } from './page-layout';
 import type { PdfDocument } from './pdf-document';
+import { printWithRetry } from './print-with-retry';
 import { renderHtmlPage, renderRunningHeader } from './render-html';
 import { splitIntoPrintChunks, type PrintChunk } from './split-into-print-chunks';
 
@@ -37,7 +32,7 @@ async function* printChunks(
     }
     if (pendingPrint) yield await pendingPrint;
   } finally {
-    // After a failure or a cancellation, the next export must not start a second print call.
+    // After a failure, the next export must not start a second print call. A cancellation settles it at once.
     await printSettlement;
   }
 }
@@ -49,13 +44,9 @@ async function* generateFile(
   const { pdfPrinter, localeSource } = context.ports;
   const layout = getPageLayout(localeSource.getRegionCode(), document.isLandscape);
 
-  async function printBody(bodyHtml: string): Promise<Uint8Array> {
-    throwIfCancelled(progress.signal);
-    try {
-      return await pdfPrinter.printHtml(renderHtmlPage(bodyHtml, document.language, layout), layout);
-    } catch (cause) {
-      throw new AppError('print_failed', `printHtml failed: bodyHtml.length=${bodyHtml.length}`, { cause });
-    }
+  function printBody(bodyHtml: string): Promise<Uint8Array> {
+    const html = renderHtmlPage(bodyHtml, document.language, layout);
+    return printWithRetry(() => pdfPrinter.printHtml(html, layout), progress.signal);
   }
 
   // Imported on demand, so that pdf-lib is not evaluated while the app starts.

@@ -5,17 +5,16 @@ import { joinTextParts } from '../../domain/join-text-parts';
 import type { Language } from '../../domain/language';
 import { reportMessages } from '../../i18n/report-messages';
 import { formatZonedTime } from '../format-values';
+import { buildPaginationScript } from './pagination-script';
 import type { PdfDocument, ReportTable, TableColumn, TableRow } from './pdf-document';
-import { buildStylesheet } from './stylesheet';
-
-const LONG_ROW_LENGTH = 1500;
-const LONG_ROW_LINE_COUNT = 10;
+import { STYLESHEET } from './stylesheet';
 
 export const TABLE_END_HTML = '</tbody></table>';
 
 export function renderHtmlPage(bodyHtml: string, language: Language, layout: PageLayout): string {
-  const head = `<meta charset="utf-8"><style>${buildStylesheet(layout)}</style>`;
-  return `<!doctype html><html lang="${language}"><head>${head}</head><body>${bodyHtml}</body></html>`;
+  const head = `<meta charset="utf-8"><style>${STYLESHEET}</style>`;
+  const body = `${bodyHtml}<script>${buildPaginationScript(layout)}</script>`;
+  return `<!doctype html><html lang="${language}"><head>${head}</head><body>${body}</body></html>`;
 }
 
 export function renderRunningHeader({ title, language, createdAt, deployment }: PdfDocument): string {
@@ -51,11 +50,6 @@ export function renderTableHeading({ heading }: ReportTable): string {
   return heading ? renderToString(<h2>{heading}</h2>) : '';
 }
 
-/** A long row may continue on the next page, instead of leaving a large gap before it. */
-function isLongRow(html: string): boolean {
-  return html.length > LONG_ROW_LENGTH || html.split('\n').length > LONG_ROW_LINE_COUNT;
-}
-
 export function renderTableRow({ columns }: ReportTable, { cells, variant }: TableRow): string {
   const spannedCount = columns.length - cells.length;
   const cellsHtml = renderToString(
@@ -73,5 +67,5 @@ export function renderTableRow({ columns }: ReportTable, { cells, variant }: Tab
       )}
     </>,
   );
-  return `<tr class="${variant ?? ''}${isLongRow(cellsHtml) ? ' long' : ''}">${cellsHtml}</tr>`;
+  return `<tr class="${variant ?? ''}">${cellsHtml}</tr>`;
 }
