@@ -1,35 +1,53 @@
 import { formatDecimal } from '../domain/decimal';
-import type { MealItem, MealPlanFields } from '../domain/entities/meal-plan';
+import type { MealItem, MealPlanWithMenu } from '../domain/entities/meal-plan';
 import { formatQuantity } from '../domain/format-quantity';
 import { joinTextParts } from '../domain/join-text-parts';
 import type { Language } from '../domain/language';
-import { getDisplayQuantity } from '../domain/meals/meal-quantities';
+import { getDisplayQuantity, roundUpToOrderStep } from '../domain/meals/meal-quantities';
+import type { HeadCount, NeedField } from '../domain/meals/supply-needs';
 import { mealMessages } from './meal-messages';
 
-type HeadCount = Pick<MealPlanFields, 'persons' | 'vegetarian_count' | 'vegan_count'>;
-
-/** Examples: `8.8 kg`, `110 pcs`. */
+/** Examples: `8.8 kg`, `120 pcs`, `44 pcs of 50 g (2.2 kg)`. */
 export function formatMealQuantity(item: MealItem, language: Language): string {
-  const { units, singlePiece } = mealMessages[language];
+  const { units, singlePiece, pieceWeight } = mealMessages[language];
   const quantity = formatDecimal(getDisplayQuantity(item), language);
   const isSinglePiece = item.display_unit === 'piece' && quantity === '1';
-  return formatQuantity(quantity, isSinglePiece ? singlePiece : units[item.display_unit]);
+  const text = formatQuantity(quantity, isSinglePiece ? singlePiece : units[item.display_unit]);
+  if (item.piece_weight_g === null) return text;
+  const totalWeight = formatQuantity(
+    formatDecimal(roundUpToOrderStep(item.total_g) / 1000, language),
+    units.kg,
+  );
+  return `${text} ${pieceWeight(item.piece_weight_g)}${item.total_g >= 1000 ? ` (${totalWeight})` : ''}`;
+}
+
+export function formatNeedQuantity(field: NeedField, quantity: number): string {
+  return field === 'bed_count' ? String(quantity) : formatQuantity(quantity, 'l');
+}
+
+/** Example: `Diesel: 120 l`. */
+export function formatNeed(field: NeedField, quantity: number, language: Language): string {
+  return `${mealMessages[language].needs[field]}: ${formatNeedQuantity(field, quantity)}`;
+}
+
+/** Example: `['8 vegetarian', '2 vegan']`. */
+export function listDietCounts({ vegetarian_count, vegan_count }: HeadCount, language: Language): string[] {
+  const messages = mealMessages[language];
+  return [
+    vegetarian_count > 0 && messages.vegetarianCount(vegetarian_count),
+    vegan_count > 0 && messages.veganCount(vegan_count),
+  ].filter((text) => text !== false);
 }
 
 /** Example: `100 persons (8 vegetarian, 2 vegan)`. */
-export function formatHeadCount(
-  { persons, vegetarian_count, vegan_count }: HeadCount,
-  language: Language,
-): string {
-  const messages = mealMessages[language];
-  const diets = [
-    vegetarian_count > 0 && messages.vegetarianCount(vegetarian_count),
-    vegan_count > 0 && messages.veganCount(vegan_count),
-  ].filter(Boolean);
-  return messages.personCount(persons) + (diets.length > 0 ? ` (${diets.join(', ')})` : '');
+export function formatHeadCount(headCount: HeadCount, language: Language): string {
+  const diets = listDietCounts(headCount, language);
+  return (
+    mealMessages[language].personCount(headCount.persons) + (diets.length > 0 ? ` (${diets.join(', ')})` : '')
+  );
 }
 
-export function formatMealPlanSummary(plan: MealPlanFields, language: Language): string {
+export function formatMealPlanSummary(plan: MealPlanWithMenu, language: Language): string {
   return joinTextParts([
     formatHeadCount(plan, language),
     plan.meals > 0 && mealMessages[language].mealCount(plan.meals),
@@ -37,7 +55,7 @@ export function formatMealPlanSummary(plan: MealPlanFields, language: Language):
 }
 
 /** The summary, then one line for each item. */
-export function formatMealPlan(plan: MealPlanFields, language: Language): string {
+export function formatMealPlan(plan: MealPlanWithMenu, language: Language): string {
   const itemLines = plan.items.map((item) => `${item.name}: ${formatMealQuantity(item, language)}`);
   return [formatMealPlanSummary(plan, language), ...itemLines].join('\n');
 }

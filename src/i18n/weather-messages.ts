@@ -39,6 +39,9 @@ export const weatherMessages = defineMessages({
     removeForecast: 'Remove forecast',
     removeConsequence: 'The dashboard then shows typical values again. The logbook keeps the forecast.',
     forecastSaved: 'Weather forecast entered',
+    forecastUnchanged: 'Forecast unchanged; it keeps its age',
+    noForecast: 'No forecast entered',
+    fromTime: (time: string) => `from ${time}`,
     forecastRemoved: 'Weather forecast removed',
     conditions: {
       clear: 'Clear',
@@ -90,6 +93,9 @@ export const weatherMessages = defineMessages({
     removeConsequence:
       'Die Übersicht zeigt dann wieder typische Werte. Im Einsatztagebuch bleibt die Vorhersage stehen.',
     forecastSaved: 'Wettervorhersage eingetragen',
+    forecastUnchanged: 'Vorhersage unverändert; ihr Alter bleibt',
+    noForecast: 'Keine Vorhersage eingetragen',
+    fromTime: (time) => `ab ${time}`,
     forecastRemoved: 'Wettervorhersage entfernt',
     conditions: {
       clear: 'Klar',

@@ -14,18 +14,26 @@ test('acceptance 12: offline, the dashboard loads and shows the weather cache ag
   await app.openUnlocked('/dashboard');
   const strip = page.getByTestId('weather-strip');
   await expect(strip).toContainText(/Typical values, not a forecast[^]*Cache age 0\smin/);
-  await expect(strip.getByRole('img', { name: 'Typical at' })).toHaveCount(24);
+  await expect(strip.getByTestId('typical-range')).toHaveCount(4);
   await page.clock.setFixedTime('2040-03-14T15:34:00+01:00');
   await expect(strip).toContainText('Cache age 4 min');
 
   await page.getByRole('button', { name: 'Enter forecast' }).click();
   await expect(page.getByText('Deutscher Wetterdienst')).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Typical at' })).toHaveCount(24);
   await page.getByRole('radio', { name: 'Heavy rain' }).click();
   await page.getByRole('textbox', { name: 'Temperature' }).fill('-1,4');
   await page.getByRole('textbox', { name: 'Until' }).fill('0600');
+  await page.getByRole('button', { name: 'Add period' }).click();
+  await page
+    .getByRole('radio', { name: /^\+3\sh/ })
+    .last()
+    .click();
+  await expect(page.getByRole('textbox', { name: 'Until' }).last()).toHaveValue('09:00');
+  await page.getByRole('button', { name: 'Remove period' }).last().click();
   await page.getByRole('button', { name: 'Save forecast' }).click();
   await expect(strip.getByRole('img', { name: 'Heavy rain · -1 °C' })).toHaveCount(15);
-  await expect(strip.getByRole('img', { name: 'Typical at' })).toHaveCount(9);
+  await expect(strip.getByTestId('typical-range')).toHaveCount(2);
   expect(blockedUrls).toEqual([]);
 });
 

@@ -6,7 +6,7 @@ import { checkInUnit } from '../check-in/check-in-unit';
 import { createDeployment, updateDeployment } from '../deployments/deployment-commands';
 import { handOverShift } from '../handover/hand-over';
 import { ENTRY_COMMANDS } from '../logbook/entry-commands';
-import { saveMealPlan } from '../meals/save-meal-plan';
+import { MEAL_COMMANDS } from '../meals/meal-commands';
 import { fileSituationReport } from '../situation-reports/file-situation-report';
 import { TASK_COMMANDS } from '../tasks/task-command-registry';
 import { TRANSFER_COMMANDS } from '../transfer/transfer-commands';
@@ -26,7 +26,7 @@ export const COMMANDS = {
   ...TASK_COMMANDS,
   ...ENTRY_COMMANDS,
   fileSituationReport,
-  saveMealPlan,
+  ...MEAL_COMMANDS,
   saveForecast,
   removeForecast,
 };

@@ -114,7 +114,7 @@ test('a removed deployment, a removed unit and an added row are reported', async
   expect(await findBreakAfter(['DELETE FROM units WHERE unit_number = 2'])).toEqual({ seq: 3, cause: 'row' });
   expect(
     await findBreakAfter([
-      `INSERT INTO meal_plans VALUES ('x', '${deploymentId}', 'Soup', 1, 0, 0, 1, '', '[]')`,
+      `INSERT INTO meal_plans VALUES ('x', '${deploymentId}', 'Soup', 1, 0, 0, 1, '', '[]', NULL)`,
     ]),
   ).toEqual({ seq: LAST_SEQ, cause: 'row' });
 });

@@ -1,13 +1,17 @@
-import { sql } from 'kysely';
-import type { MealPlan, MealPlanFields, MealPlanWithMenu } from '../../domain/entities/meal-plan';
-import { PRESENT_STATUSES } from '../../domain/entities/unit';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { MealPlan, MealPlanWithMenu } from '../../domain/entities/meal-plan';
+import { PRESENT_STATUSES, type PresentStatus } from '../../domain/entities/unit';
 import { AppError } from '../../domain/errors/app-error';
-import type { SupplyNeeds } from '../../domain/meals/supply-needs';
+import { NEED_FIELDS, type HeadCount, type SupplyNeeds } from '../../domain/meals/supply-needs';
 import { toMealPlan } from '../database/row-mappers';
-import type { DatabaseReader } from '../database/schema';
+import type { DatabaseReader, DatabaseSchema } from '../database/schema';
 import { listEntityEvents } from '../units/entity-events';
 
-export function getSupplyNeeds(reader: DatabaseReader, deploymentId: string): Promise<SupplyNeeds> {
+export function selectHeadCount(
+  reader: DatabaseReader,
+  deploymentId: string,
+  statuses: readonly PresentStatus[],
+): SelectQueryBuilder<DatabaseSchema, 'units', HeadCount> {
   // A unit's diet counts can exceed its strength after people have left it.
   const personCount = sql`(leaders + subleaders + crew)`;
   const veganCount = sql`min(coalesce(vegan_count, 0), ${personCount})`;
@@ -17,36 +21,47 @@ export function getSupplyNeeds(reader: DatabaseReader, deploymentId: string): Pr
       sql<number>`total(${personCount})`.as('persons'),
       sql<number>`total(min(vegetarian_count, ${personCount} - ${veganCount}))`.as('vegetarian_count'),
       sql<number>`total(${veganCount})`.as('vegan_count'),
-      sql<number>`total(bed_count)`.as('bed_count'),
-      sql<number>`total(diesel_liters)`.as('diesel_liters'),
-      sql<number>`total(petrol_liters)`.as('petrol_liters'),
-      sql<number>`total(two_stroke_mix_liters)`.as('two_stroke_mix_liters'),
     ])
     .where('deployment_id', '=', deploymentId)
-    .where('status', 'in', PRESENT_STATUSES)
+    .where('status', 'in', statuses);
+}
+
+export function getSupplyNeeds(reader: DatabaseReader, deploymentId: string): Promise<SupplyNeeds> {
+  return selectHeadCount(reader, deploymentId, PRESENT_STATUSES)
+    .select(NEED_FIELDS.map((field) => sql<number>`total(${sql.ref(field)})`.as(field)))
     .executeTakeFirstOrThrow();
 }
 
-/** Newest first. */
+/** Newest first, without the withdrawn ones. */
 export async function listMealPlans(reader: DatabaseReader, deploymentId: string): Promise<MealPlan[]> {
   const rows = await reader
     .selectFrom('meal_plans')
     .selectAll()
     .where('deployment_id', '=', deploymentId)
+    .where('voided_at', 'is', null)
     .orderBy(sql`unixepoch(saved_at)`, 'desc')
     .orderBy(sql`rowid`, 'desc')
     .execute();
   return rows.map(toMealPlan);
 }
 
-/** Reads the plan's last log entry, which lists all of its fields. */
+/** The menu comes from the last log entry that lists the plan's items. A withdrawn plan is `not_found`. */
 export async function getSavedMealPlan(
   reader: DatabaseReader,
   deploymentId: string,
   planId: string,
 ): Promise<MealPlanWithMenu> {
-  const change = (await listEntityEvents(reader, deploymentId, [planId])).at(-1)?.changes[0];
-  if (change?.entity_type !== 'meal_plan')
+  const row = await reader
+    .selectFrom('meal_plans')
+    .selectAll()
+    .where('id', '=', planId)
+    .where('deployment_id', '=', deploymentId)
+    .where('voided_at', 'is', null)
+    .executeTakeFirst();
+  if (!row)
     throw new AppError('not_found', `No meal plan with id=${planId} in deployment_id=${deploymentId}`);
-  return { ...(change.field_values as MealPlanFields), menu: change.menu };
+  const change = (await listEntityEvents(reader, deploymentId, [planId]))
+    .flatMap(({ changes }) => changes)
+    .findLast(({ entity_id, field_values }) => entity_id === planId && 'items' in field_values);
+  return { ...toMealPlan(row), menu: change?.menu };
 }

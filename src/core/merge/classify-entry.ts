@@ -20,6 +20,7 @@ export const MERGE_HANDLERS = new Map<string, MergeHandler>([
   ['unit_voided', mergeVoiding],
   ['unit_corrected', mergeUnitEdit],
   ['unit_updated', mergeUnitEdit],
+  ['unit_need_fulfilled', mergeUnitEdit],
   ['unit_split', mergeSplit],
   ['unit_status_changed', mergeStatusChange],
   ['unit_rest_changed', mergeStatusChange],
@@ -33,6 +34,7 @@ export const MERGE_HANDLERS = new Map<string, MergeHandler>([
   ['announcements_cancelled', mergeAnnouncementStates],
   ['announcements_restored', mergeAnnouncementStates],
   ['meal_plan_saved', mergeRecord],
+  ['meal_plan_withdrawn', mergeRecord],
   ['deployment_updated', mergeRecord],
   // An undo that is not inert reverts an entry that both devices have.
   [UNDO_EVENT_TYPE, ({ reportConflict }) => reportConflict()],

@@ -3,10 +3,13 @@ import { createFakeClock } from '../../../dev/fakes/fake-clock';
 import { createFakeWeatherSource } from '../../../dev/fakes/fake-weather-source';
 import { removeForecast, saveForecast, updateDeployment } from '../../../test/support/commands';
 import { createTestDeployment, START_TIME } from '../../../test/support/test-context';
+import { createForecastFormValues, toPeriodInputs } from '../../domain/weather/forecast-form-values';
+import { getWeatherUnits } from '../../domain/weather/weather-units';
 import { getDeployment } from '../deployments/deployment-queries';
 import { getLogEntry } from '../logbook/entry-queries';
 import { loadWeatherOutlook } from './load-weather-outlook';
 import { createWeatherSource } from './weather-source';
+import { getForecastValue } from './weather-values';
 
 const STORM = { condition: 'heavy_rain', temperature: '7,5', wind_speed: '72', precip_prob: '95' };
 
@@ -96,6 +99,40 @@ describe('loadWeatherOutlook', () => {
 });
 
 describe('saveForecast', () => {
+  test('an hour shows its worst period', async () => {
+    const { context, deployment } = await createLocatedDeployment();
+    const calm = { condition: 'clear', temperature: '15', wind_speed: '', precip_prob: '0' };
+    await saveForecast(context, deployment.id, [
+      { ...calm, until: '2025-03-14T13:15:00+01:00' },
+      { ...STORM, until: '2025-03-14T14:00:00+01:00' },
+      { ...calm, condition: 'rain', until: '2025-03-14T15:30:00+01:00' },
+      { ...calm, wind_speed: '108', until: '2025-03-14T15:45:00+01:00' },
+    ]);
+    expect((await loadWeatherOutlook(context, deployment)).forecast.hours).toMatchObject([
+      { code: 0, wind_ms: null },
+      { code: 65, wind_ms: 20, precip_prob: 95, temp_c: 7.5 },
+      { code: 61, wind_ms: null },
+      { code: 61, wind_ms: 30 },
+    ]);
+  });
+
+  test.each(['DE', 'US'])('an unchanged form keeps the age and logs nothing in region %s', async (region) => {
+    const localeSource = { getLanguageTag: () => 'en', getRegionCode: () => region };
+    const { context, clock, deployment } = await createLocatedDeployment({ localeSource });
+    await saveForecast(context, deployment.id, [{ ...STORM, until: '2025-03-14T13:00:00+01:00' }, STORM]);
+    clock.advanceMinutes(300);
+    const forecast = await getForecastValue(deployment.id).read(context.database);
+    const periods = toPeriodInputs(
+      createForecastFormValues(forecast, clock.getNow(), getWeatherUnits(region), 'en'),
+    );
+    const getUpdateTime = async () => (await loadWeatherOutlook(context, deployment)).forecast.updatedAt;
+
+    expect((await saveForecast(context, deployment.id, periods)).seqs).toEqual([]);
+    expect(await getUpdateTime()).toBe(START_TIME);
+    await saveForecast(context, deployment.id, [{ ...periods[0], wind_speed: '73' }]);
+    expect(await getUpdateTime()).toBe('2025-03-14T17:00:00+01:00');
+  });
+
   test('reads Fahrenheit and miles per hour in the US', async () => {
     const localeSource = { getLanguageTag: () => 'en-US', getRegionCode: () => 'US' };
     const { context, deployment } = await createLocatedDeployment({ localeSource });

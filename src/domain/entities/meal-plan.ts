@@ -16,6 +16,8 @@ export interface MealPlanFields {
   meals: number;
   items: MealItem[];
   saved_at: Timestamp;
+  /** Set on a withdrawn plan. */
+  voided_at: Timestamp | null;
 }
 
 export interface MealPlan extends MealPlanFields {
@@ -28,11 +30,20 @@ export interface MealPlanMenu {
   reserve_percent: number;
   dishes: { dish_id: string; serving_count: number }[];
   /** By ingredient id. */
-  edits: Record<string, { field: 'portion' | 'total'; quantity: number; portion_count: number }>;
+  edits: Record<
+    string,
+    {
+      field: 'portion' | 'total';
+      quantity: number;
+      portion_count: number;
+      dish_ids?: string[];
+      calculated_portion_g?: number;
+    }
+  >;
   /** The user's own items are the last of the plan's `items`. */
   extra_item_count: number;
   has_default_title: boolean;
 }
 
 /** `menu` is missing for a plan without dishes, and for one that was saved before menus were logged. */
-export type MealPlanWithMenu = Omit<MealPlanFields, 'saved_at'> & { menu?: MealPlanMenu };
+export type MealPlanWithMenu = Omit<MealPlanFields, 'saved_at' | 'voided_at'> & { menu?: MealPlanMenu };

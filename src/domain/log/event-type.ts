@@ -43,5 +43,7 @@ export type EventType =
   | 'situation_reported'
   // Meals and weather
   | 'meal_plan_saved'
+  | 'meal_plan_withdrawn'
+  | 'unit_need_fulfilled'
   | 'forecast_saved'
   | 'forecast_removed';

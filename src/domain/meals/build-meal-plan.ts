@@ -23,8 +23,8 @@ export function buildMealPlan(input: MealPlanInput, language: Language): MealPla
   const mealCount = plan.dishes
     .filter(({ dish_id }) => getDish(dish_id).kind === 'meal')
     .reduce((sum, { serving_count }) => sum + serving_count, 0);
-  const extraItems = plan.extra_items.map(({ name, quantity, display_unit }): MealItem => {
-    const unit = { display_unit, piece_weight_g: null };
+  const extraItems = plan.extra_items.map(({ name, quantity, display_unit, piece_weight_g }): MealItem => {
+    const unit = { display_unit, piece_weight_g: display_unit === 'piece' ? piece_weight_g : null };
     const total_g = roundUpTotal(quantity * getUnitWeightGrams(unit), unit);
     return { ...unit, name, total_g, per_person_g: Number((total_g / plan.persons).toFixed(1)) };
   });

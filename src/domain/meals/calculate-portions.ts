@@ -2,46 +2,95 @@ import type { MealItem } from '../entities/meal-plan';
 import type { Language } from '../language';
 import { getDish, getIngredient, type Ingredient } from './dishes';
 import type { Menu, PortionEdit } from './meal-plan-schema';
-import { getUnitWeightGrams, roundUpTotal } from './meal-quantities';
+import { getUnitWeightGrams, roundUpToOrderStep, roundUpTotal } from './meal-quantities';
+
+/** What one dish of the menu needs of an ingredient for one diet, without the reserve. */
+interface DishShare {
+  dishId: string;
+  portionCount: number;
+  portionGrams: number;
+}
 
 /** One ingredient, summed over all dishes and diets. */
 export interface MealComponent {
   ingredient: Ingredient;
   /** The portions that contain the ingredient, with the reserve. */
   portionCount: number;
-  /** The mean over those portions. */
-  portionGrams: number;
+  shares: DishShare[];
+}
+
+function countPortions(shares: readonly DishShare[]): number {
+  return shares.reduce((sum, { portionCount }) => sum + portionCount, 0);
+}
+
+function getMeanPortionGrams(shares: readonly DishShare[]): number {
+  const totalGrams = shares.reduce((sum, share) => sum + share.portionCount * share.portionGrams, 0);
+  return totalGrams / countPortions(shares);
 }
 
 export function calculateComponents(menu: Menu): MealComponent[] {
-  const sumsByIngredientId = new Map<string, { portionCount: number; totalGrams: number }>();
+  const sharesByIngredientId = new Map<string, DishShare[]>();
   for (const { dish_id, serving_count } of menu.dishes) {
     const dish = getDish(dish_id);
     const groups = [
-      { dishId: dish.id, personCount: menu.persons - menu.vegetarian_count - menu.vegan_count },
-      { dishId: dish.vegetarian_id, personCount: menu.vegetarian_count },
-      { dishId: dish.vegan_id, personCount: menu.vegan_count },
+      { variantId: dish.id, personCount: menu.persons - menu.vegetarian_count - menu.vegan_count },
+      { variantId: dish.vegetarian_id, personCount: menu.vegetarian_count },
+      { variantId: dish.vegan_id, personCount: menu.vegan_count },
     ].filter(({ personCount }) => personCount > 0);
-    for (const { dishId, personCount } of groups) {
-      for (const { ingredient_id, per_person_g } of getDish(dishId).portions) {
-        const sum = sumsByIngredientId.get(ingredient_id) ?? { portionCount: 0, totalGrams: 0 };
-        sum.portionCount += personCount * serving_count;
-        sum.totalGrams += personCount * serving_count * per_person_g;
-        sumsByIngredientId.set(ingredient_id, sum);
+    for (const { variantId, personCount } of groups) {
+      for (const { ingredient_id, per_person_g } of getDish(variantId).portions) {
+        sharesByIngredientId.set(ingredient_id, [
+          ...(sharesByIngredientId.get(ingredient_id) ?? []),
+          { dishId: dish_id, portionCount: personCount * serving_count, portionGrams: per_person_g },
+        ]);
       }
     }
   }
-  return [...sumsByIngredientId].map(([ingredientId, { portionCount, totalGrams }]) => ({
+  return [...sharesByIngredientId].map(([ingredientId, shares]) => ({
     ingredient: getIngredient(ingredientId),
-    portionCount: Math.ceil((portionCount * (100 + menu.reserve_percent)) / 100),
-    portionGrams: totalGrams / portionCount,
+    portionCount: Math.ceil((countPortions(shares) * (100 + menu.reserve_percent)) / 100),
+    shares,
   }));
 }
 
-function getPortionGrams({ ingredient, portionGrams }: MealComponent, edit?: PortionEdit): number {
-  if (!edit) return portionGrams;
-  if (edit.field === 'portion') return edit.quantity;
-  return (edit.quantity * getUnitWeightGrams(ingredient)) / edit.portion_count;
+/** What an edit of `component` refers to. It is stored with the edit. */
+export function getEditBasis({
+  portionCount,
+  shares,
+}: MealComponent): Required<Omit<PortionEdit, 'field' | 'quantity'>> {
+  return {
+    portion_count: portionCount,
+    dish_ids: [...new Set(shares.map(({ dishId }) => dishId))],
+    calculated_portion_g: getMeanPortionGrams(shares),
+  };
+}
+
+/** An edit scales the dishes that it was typed for, and no dish that is added later. */
+function getPortionGrams(component: MealComponent, edit?: PortionEdit): number {
+  const { ingredient, shares } = component;
+  if (!edit) return getMeanPortionGrams(shares);
+  const { dish_ids, calculated_portion_g } = { ...getEditBasis(component), ...edit };
+  const editedGrams =
+    edit.field === 'portion'
+      ? edit.quantity
+      : (edit.quantity * getUnitWeightGrams(ingredient)) / edit.portion_count;
+  return getMeanPortionGrams(
+    shares.map((share) =>
+      dish_ids.includes(share.dishId)
+        ? { ...share, portionGrams: (share.portionGrams * editedGrams) / calculated_portion_g }
+        : share,
+    ),
+  );
+}
+
+/** False for a typed value that a later change of the menu or the head count has recalculated. */
+export function isEditCurrent(component: MealComponent, edit: PortionEdit): boolean {
+  const portionGrams = getPortionGrams(component, edit);
+  const currentQuantity =
+    edit.field === 'portion'
+      ? portionGrams
+      : (portionGrams * component.portionCount) / getUnitWeightGrams(component.ingredient);
+  return Math.abs(currentQuantity - edit.quantity) < 1e-6;
 }
 
 export function toMealItem(
@@ -51,10 +100,13 @@ export function toMealItem(
 ): MealItem {
   const { ingredient, portionCount } = component;
   const portionGrams = getPortionGrams(component, edit);
+  const totalGrams = roundUpTotal(portionGrams * portionCount, ingredient);
+  const isTypedTotal = edit?.field === 'total' && isEditCurrent(component, edit);
   return {
     name: ingredient.name[language],
     per_person_g: Number(portionGrams.toFixed(1)),
-    total_g: roundUpTotal(portionGrams * portionCount, ingredient),
+    total_g:
+      isTypedTotal || ingredient.display_unit === 'piece' ? totalGrams : roundUpToOrderStep(totalGrams),
     display_unit: ingredient.display_unit,
     piece_weight_g: ingredient.piece_weight_g,
   };

@@ -1,22 +1,24 @@
 import { formatDecimal } from '../decimal';
 import type { MealItem, MealPlanWithMenu } from '../entities/meal-plan';
 import type { Language } from '../language';
+import { calculateComponents, getEditBasis } from './calculate-portions';
 import { DEFAULT_RESERVE_PERCENT, type Menu, type PortionEditInput } from './meal-plan-schema';
 import { getDisplayQuantity } from './meal-quantities';
-import type { SupplyNeeds } from './supply-needs';
+import type { HeadCount } from './supply-needs';
 
 export interface MealFormValues extends Menu {
   title: string;
   edits: Record<string, PortionEditInput>;
-  extra_items: { name: string; quantity: string; display_unit: MealItem['display_unit'] }[];
+  extra_items: {
+    name: string;
+    quantity: string;
+    display_unit: MealItem['display_unit'];
+    piece_weight_g?: number | null;
+  }[];
 }
 
 /** Starts with one dish, so that the form shows quantities at once. */
-export function createMealFormValues({
-  persons,
-  vegetarian_count,
-  vegan_count,
-}: SupplyNeeds): MealFormValues {
+export function createMealFormValues({ persons, vegetarian_count, vegan_count }: HeadCount): MealFormValues {
   return {
     title: '',
     persons: Math.max(1, persons),
@@ -35,6 +37,14 @@ export function restoreMealFormValues(
   language: Language,
 ): MealFormValues {
   const extraItems = menu ? plan.items.slice(plan.items.length - menu.extra_item_count) : plan.items;
+  const edits: MealFormValues['edits'] = {};
+  for (const component of menu ? calculateComponents({ ...plan, ...menu }) : []) {
+    const { id } = component.ingredient;
+    const edit = menu?.edits[id];
+    // An edit saved by 0.2.0 has no basis, and was typed for the saved menu.
+    if (edit)
+      edits[id] = { ...getEditBasis(component), ...edit, quantity: formatDecimal(edit.quantity, language) };
+  }
   return {
     title: menu?.has_default_title ? '' : plan.title,
     persons: plan.persons,
@@ -42,16 +52,12 @@ export function restoreMealFormValues(
     vegan_count: plan.vegan_count,
     reserve_percent: menu?.reserve_percent ?? DEFAULT_RESERVE_PERCENT,
     dishes: menu?.dishes ?? [],
-    edits: Object.fromEntries(
-      Object.entries(menu?.edits ?? {}).map(([ingredientId, edit]) => [
-        ingredientId,
-        { ...edit, quantity: formatDecimal(edit.quantity, language) },
-      ]),
-    ),
+    edits,
     extra_items: extraItems.map((item) => ({
       name: item.name,
       quantity: formatDecimal(getDisplayQuantity(item), language),
       display_unit: item.display_unit,
+      piece_weight_g: item.piece_weight_g,
     })),
   };
 }

@@ -12,8 +12,10 @@ export const MAX_PERSON_COUNT = 99_999;
 export const MAX_SERVING_COUNT = 99;
 export const DEFAULT_RESERVE_PERCENT = 10;
 export const DISPLAY_UNITS = ['kg', 'l', 'piece'] as const;
-export const MAX_EXTRA_ITEM_COUNT = 30;
+/** A plan without a logged menu is edited as own items, and has up to 70 of them. */
+export const MAX_EXTRA_ITEM_COUNT = 100;
 
+const dishIdSchema = z.enum(DISHES.map(({ id }) => id));
 export const quantitySchema = createDecimalSchema(0, 1_000_000);
 
 /** The inputs of the portion calculation. Vegetarians and vegans are separate groups within `persons`. */
@@ -26,7 +28,7 @@ export const menuSchema = z
     dishes: z
       .array(
         z.object({
-          dish_id: z.enum(DISHES.map(({ id }) => id)),
+          dish_id: dishIdSchema,
           /** Servings per person, or days for a daily drink. */
           serving_count: createIntegerSchema(1, MAX_SERVING_COUNT),
         }),
@@ -44,6 +46,10 @@ const portionEditSchema = z.object({
   quantity: quantitySchema,
   /** The portions that a typed total was meant for, so that it follows a later change of the head count. */
   portion_count: z.number().positive(),
+  /** The dishes that the edit scales. This and `calculated_portion_g` default to the current menu. */
+  dish_ids: z.array(dishIdSchema).optional(),
+  /** The mean portion that the edit replaced. */
+  calculated_portion_g: z.number().positive().optional(),
 });
 
 export const mealPlanSchema = menuSchema.safeExtend({
@@ -57,6 +63,7 @@ export const mealPlanSchema = menuSchema.safeExtend({
         name: requiredShortTextSchema,
         quantity: quantitySchema,
         display_unit: z.enum(DISPLAY_UNITS),
+        piece_weight_g: z.number().positive().nullable().default(null),
       }),
     )
     .max(MAX_EXTRA_ITEM_COUNT)

@@ -2,9 +2,10 @@ import * as z from 'zod';
 import { createDecimalSchema } from '../decimal';
 import { createIntegerSchema, storedTimestampSchema, timestampSchema } from '../input/field-schemas';
 import { createFieldError, parseInput } from '../input/parse-input';
-import { HOUR_MS, toTimestamp, type Timestamp } from '../time/timestamp';
+import { HOUR_MS, MINUTE_MS, toTimestamp, type Timestamp } from '../time/timestamp';
 import {
   CODE_BY_CONDITION,
+  getSeverity,
   OUTLOOK_HOUR_COUNT,
   WEATHER_CONDITIONS,
   weatherHourSchema,
@@ -69,11 +70,55 @@ export function createForecast(
   return { entered_at: now, periods };
 }
 
-/** The forecast for the hour that starts at `time`; for the current hour, the period that is in force `now`. */
+type ForecastPeriod = Forecast['periods'][number];
+
+/** The form shows values with two decimals. */
+const ROUNDING_TOLERANCE = 0.01;
+
+function isSamePeriod(first: ForecastPeriod, second: ForecastPeriod): boolean {
+  return (
+    Math.abs(Date.parse(first.until) - Date.parse(second.until)) < MINUTE_MS &&
+    (['code', 'temp_c', 'wind_ms', 'precip_prob'] as const).every(
+      (key) => Math.abs((first[key] ?? -1) - (second[key] ?? -1)) < ROUNDING_TOLERANCE,
+    )
+  );
+}
+
+/** True if `next` only repeats the periods of `stored` that have not ended. */
+export function isForecastUnchanged(stored: Forecast, next: Forecast): boolean {
+  const periods = stored.periods.filter(({ until }) => Date.parse(until) > Date.parse(next.entered_at));
+  return (
+    periods.length === next.periods.length &&
+    periods.every((period, index) => isSamePeriod(period, next.periods[index] as ForecastPeriod))
+  );
+}
+
+function getMaximum(values: readonly (number | null)[]): number | null {
+  const knownValues = values.filter((value) => value !== null);
+  return knownValues.length > 0 ? Math.max(...knownValues) : null;
+}
+
+/**
+ * The forecast for the hour that starts at `time`. Of the periods that overlap the hour and have not ended at `now`,
+ * it is the one with the worst condition, with the highest wind speed and precipitation probability of any.
+ */
 export function findForecastHour(forecast: Forecast | null, time: string, now: Date): WeatherHour | null {
-  const instantMs = Math.max(Date.parse(time), now.getTime());
-  const period = forecast?.periods.find(({ until }) => instantMs < Date.parse(until));
-  if (!period) return null;
-  const { until, ...values } = period;
-  return { ...values, time, is_typical: false };
+  const startMs = Math.max(Date.parse(time), now.getTime());
+  const endMs = Date.parse(time) + HOUR_MS;
+  const periods = (forecast?.periods ?? []).filter(
+    ({ until }, index, allPeriods) =>
+      startMs < Date.parse(until) && Date.parse(allPeriods[index - 1]?.until ?? time) < endMs,
+  );
+  if (periods.length === 0) return null;
+  const { code, temp_c } = periods.reduce((worst, period) =>
+    getSeverity(period.code) > getSeverity(worst.code) ? period : worst,
+  );
+  return {
+    time,
+    code,
+    temp_c,
+    wind_ms: getMaximum(periods.map(({ wind_ms }) => wind_ms)),
+    precip_prob: getMaximum(periods.map(({ precip_prob }) => precip_prob)),
+    is_typical: false,
+  };
 }

@@ -3,15 +3,15 @@ import { HOUR_MS } from '../time/timestamp';
 
 export const OUTLOOK_HOUR_COUNT = 24;
 
-/** Codes 0 to 8 are the cloud cover in oktas. The others are WMO present-weather codes. */
+/** In ascending severity. Codes 0 to 8 are the cloud cover in oktas. The others are WMO present-weather codes. */
 export const CODE_BY_CONDITION = {
   clear: 0,
   partly_cloudy: 4,
   overcast: 8,
   fog: 45,
   rain: 61,
-  heavy_rain: 65,
   snow: 71,
+  heavy_rain: 65,
   thunderstorm: 95,
 } as const;
 
@@ -35,6 +35,10 @@ export type WeatherHour = z.output<typeof weatherHourSchema>;
 export function getCondition(code: number): WeatherCondition {
   if (code <= 8) return code <= 2 ? 'clear' : code <= 6 ? 'partly_cloudy' : 'overcast';
   return WEATHER_CONDITIONS.find((condition) => CODE_BY_CONDITION[condition] === code) ?? 'overcast';
+}
+
+export function getSeverity(code: number): number {
+  return WEATHER_CONDITIONS.indexOf(getCondition(code));
 }
 
 /** The `time` values of the current hour and the 23 that follow. */

@@ -7,6 +7,7 @@ import { useCommandExecutor } from '../commands/use-command-executor';
 import { DraftNotice, FormStepper, FormTextField, Screen, SubmitButton, Tile } from '../components';
 import { DishFields } from './dish-fields';
 import { ExtraItemFields } from './extra-item-fields';
+import { HeadCountPresets } from './head-count-presets';
 import { PortionFields } from './portion-fields';
 
 interface MealPlanFormProps {
@@ -35,6 +36,7 @@ export function MealPlanForm({ title, defaultValues, planId }: MealPlanFormProps
     <Screen title={title} footer={<SubmitButton form={form} label={messages.savePlan} />}>
       <DraftNotice form={form} />
       <Tile isCompact>
+        <HeadCountPresets control={control} />
         <FormStepper
           control={control}
           name="persons"

@@ -5,20 +5,32 @@ import type { MealPlan } from '../../domain/entities/meal-plan';
 import { formatSharedText } from '../../i18n/format-entry';
 import { formatMealPlan, formatMealPlanSummary, formatMealQuantity } from '../../i18n/format-meal-plan';
 import { mealMessages } from '../../i18n/meal-messages';
-import { useDeployment, useLanguage } from '../application';
-import { Column, IconButton, KeyValue, Screen, ShareTextButton, Text, Tile } from '../components';
+import { useCommand, useDeployment, useLanguage } from '../application';
+import { useCommandExecutor } from '../commands/use-command-executor';
+import { Button, Column, IconButton, KeyValue, Screen, ShareTextButton, Text, Tile } from '../components';
+import { useChangeToast } from '../units/use-change-toast';
 
 /** Not a dialog: iOS does not dismiss a modal that presents a share sheet, so it would cover the lock screen. */
 export function MealPlanScreen({ plan, onBack }: { plan: MealPlan; onBack: () => void }): ReactNode {
   const language = useLanguage();
+  const messages = mealMessages[language];
+  const { isReadOnly } = useDeployment();
+  const executeCommand = useCommandExecutor();
+  const showChangeToast = useChangeToast();
+  const withdrawCommand = useCommand(() => executeCommand('withdrawMealPlan', { plan_id: plan.id }), {
+    onSuccess(receipt) {
+      onBack();
+      showChangeToast(messages.planWithdrawn, receipt);
+    },
+  });
   const sharedText = formatSharedText({
-    subject: mealMessages[language].planSubject(plan.title),
+    subject: messages.planSubject(plan.title),
     text: formatMealPlan(plan, language),
   });
-  const editButton = !useDeployment().isReadOnly && (
+  const editButton = !isReadOnly && (
     <IconButton
       icon={Pencil}
-      label={mealMessages[language].editPlan}
+      label={messages.editPlan}
       onPress={() => router.navigate(`/meal-plan/${plan.id}`)}
     />
   );
@@ -37,6 +49,11 @@ export function MealPlanScreen({ plan, onBack }: { plan: MealPlan; onBack: () =>
           ))}
         </Column>
       </Tile>
+      {!isReadOnly && (
+        <Tile>
+          <Button label={messages.withdrawPlan} onPress={withdrawCommand.run} />
+        </Tile>
+      )}
     </Screen>
   );
 }

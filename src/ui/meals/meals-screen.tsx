@@ -3,12 +3,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import Utensils from 'lucide-react-native/icons/utensils';
 import type { ReactNode } from 'react';
 import { listMealPlans } from '../../core/meals/meal-queries';
+import type { NeedField } from '../../domain/meals/supply-needs';
 import { formatDateTime } from '../../domain/time/format-time';
 import { formatMealPlanSummary } from '../../i18n/format-meal-plan';
 import { mealMessages } from '../../i18n/meal-messages';
 import { useCoreQuery, useDeployment, useLanguage, useRouteState } from '../application';
 import { Button, EmptyState, ListRow, Screen, SectionHeader, VirtualList } from '../components';
 import { MealPlanScreen } from './meal-plan-screen';
+import { NeedChecklistScreen } from './need-checklist-screen';
 import { SupplyNeedsTiles } from './supply-needs-tiles';
 
 export function MealsScreen(): ReactNode {
@@ -16,11 +18,13 @@ export function MealsScreen(): ReactNode {
   const language = useLanguage();
   const messages = mealMessages[language];
   const [openPlanId, setOpenPlanId] = useRouteState<string | null>('open-plan', null);
+  const [openNeed, setOpenNeed] = useRouteState<NeedField | null>('open-need', null);
   const query = useCoreQuery(['meal-plans', deployment.id], ['meal_plans'], (reader) =>
     listMealPlans(reader, deployment.id),
   );
   const openPlan = query.data?.find(({ id }) => id === openPlanId);
   if (openPlan) return <MealPlanScreen plan={openPlan} onBack={() => setOpenPlanId(null)} />;
+  if (openNeed) return <NeedChecklistScreen field={openNeed} onBack={() => setOpenNeed(null)} />;
   const newPlanButton = (
     <Button
       variant="primary"
@@ -36,7 +40,7 @@ export function MealsScreen(): ReactNode {
         getKey={({ id }) => id}
         header={
           <>
-            {!isReadOnly && <SupplyNeedsTiles />}
+            {!isReadOnly && <SupplyNeedsTiles onOpenNeed={setOpenNeed} />}
             <SectionHeader title={messages.savedPlans} />
           </>
         }

@@ -2,7 +2,13 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { useController, useFormState, useWatch, type Control } from 'react-hook-form';
 import { formatDecimal } from '../../domain/decimal';
-import { calculateComponents, toMealItem, type MealComponent } from '../../domain/meals/calculate-portions';
+import {
+  calculateComponents,
+  getEditBasis,
+  isEditCurrent,
+  toMealItem,
+  type MealComponent,
+} from '../../domain/meals/calculate-portions';
 import type { MealFormValues } from '../../domain/meals/meal-form-values';
 import { menuSchema, quantitySchema, type PortionEditInput } from '../../domain/meals/meal-plan-schema';
 import { getDisplayQuantity } from '../../domain/meals/meal-quantities';
@@ -32,9 +38,10 @@ interface PortionRowProps {
 function PortionRow({ component, edit, error, onChange }: PortionRowProps): ReactNode {
   const language = useLanguage();
   const messages = mealMessages[language];
-  const quantity = quantitySchema.safeParse(edit?.quantity).data ?? 0;
+  const typedQuantity = quantitySchema.safeParse(edit?.quantity).data;
+  const quantity = typedQuantity ?? 0;
   const item = toMealItem(component, edit && { ...edit, quantity }, language);
-  const isRescaled = edit?.field === 'total' && quantity > 0 && edit.portion_count !== component.portionCount;
+  const isRescaled = edit && typedQuantity !== undefined && !isEditCurrent(component, { ...edit, quantity });
 
   const renderField = (
     field: PortionEditInput['field'],
@@ -47,7 +54,7 @@ function PortionRow({ component, edit, error, onChange }: PortionRowProps): Reac
       inputMode="decimal"
       selectTextOnFocus
       value={edit?.field === field && !isRescaled ? edit.quantity : formatDecimal(calculatedValue, language)}
-      onChange={(text) => onChange({ field, quantity: text, portion_count: component.portionCount })}
+      onChange={(text) => onChange({ field, quantity: text, ...getEditBasis(component) })}
       error={edit?.field === field ? error : null}
     />
   );
@@ -57,6 +64,8 @@ function PortionRow({ component, edit, error, onChange }: PortionRowProps): Reac
       <Row align="baseline">
         <Text variant="strong" style={layoutStyles.fill}>
           {item.name}
+          {item.piece_weight_g !== null &&
+            `, ${messages.units.piece} ${messages.pieceWeight(item.piece_weight_g)}`}
         </Text>
         <Text variant="detail" color="secondaryInk">
           {messages.portionCount(component.portionCount)}

@@ -1,33 +1,74 @@
+import BedDouble from 'lucide-react-native/icons/bed-double';
+import Fuel from 'lucide-react-native/icons/fuel';
 import type { ReactNode } from 'react';
-import { formatQuantity } from '../../domain/format-quantity';
-import { FUEL_FIELDS } from '../../domain/meals/supply-needs';
+import { listOpenNeeds } from '../../core/meals/supply-queries';
+import type { HeadCounts, NeedField } from '../../domain/meals/supply-needs';
+import { formatNeed, listDietCounts } from '../../i18n/format-meal-plan';
 import { mealMessages } from '../../i18n/meal-messages';
-import { useMessages } from '../application';
-import { FigureTile, KeyValue, QueryView, SectionHeader, Tile, TileRow } from '../components';
-import { useSupplyNeeds } from './use-supply-needs';
+import { useCoreQuery, useDeployment, useLanguage } from '../application';
+import { FigureTile, ListRow, QueryView, SectionHeader, Text, TileRow } from '../components';
+import { useHeadCounts } from './use-head-counts';
 
-const HEAD_COUNT_FIELDS = ['persons', 'vegetarian_count', 'vegan_count'] as const;
-
-export function SupplyNeedsTiles(): ReactNode {
-  const messages = useMessages(mealMessages);
+function HeadCountTiles({ counts }: { counts: HeadCounts }): ReactNode {
+  const language = useLanguage();
+  const messages = mealMessages[language];
+  const { on_site, out, expectedPersonCount, unknownStrengthUnitCount } = counts;
+  const tiles = [
+    { group: 'on_site', personCount: on_site.persons, details: listDietCounts(on_site, language) },
+    { group: 'out', personCount: out.persons, details: listDietCounts(out, language) },
+    {
+      group: 'expected',
+      personCount: expectedPersonCount,
+      details: unknownStrengthUnitCount > 0 ? [messages.unknownStrength(unknownStrengthUnitCount)] : [],
+    },
+  ] as const;
   return (
-    <QueryView query={useSupplyNeeds()}>
-      {(needs) => (
-        <>
-          <SectionHeader title={messages.needsCaption} />
-          <TileRow>
-            {HEAD_COUNT_FIELDS.map((field) => (
-              <FigureTile key={field} caption={messages.needs[field]} value={needs[field]} />
+    <TileRow>
+      {tiles
+        .filter(({ group, personCount, details }) => group === 'on_site' || personCount + details.length > 0)
+        .map(({ group, personCount, details }) => (
+          <FigureTile
+            key={group}
+            caption={messages.groups[group]}
+            value={
+              <>
+                <Text variant="figure" testID={`head-count-${group}`}>
+                  {personCount}
+                </Text>
+                {details.length > 0 && <Text variant="tag">{details.join('\n')}</Text>}
+              </>
+            }
+          />
+        ))}
+    </TileRow>
+  );
+}
+
+export function SupplyNeedsTiles({ onOpenNeed }: { onOpenNeed: (field: NeedField) => void }): ReactNode {
+  const { id } = useDeployment().deployment;
+  const language = useLanguage();
+  const messages = mealMessages[language];
+  const needsQuery = useCoreQuery(['open-needs', id], ['units'], (reader) => listOpenNeeds(reader, id));
+  return (
+    <>
+      <SectionHeader title={messages.needs.persons} />
+      <QueryView query={useHeadCounts()}>{(counts) => <HeadCountTiles counts={counts} />}</QueryView>
+      <QueryView query={needsQuery}>
+        {(needs) => (
+          <>
+            {needs.length > 0 && <SectionHeader title={messages.openNeeds} />}
+            {needs.map(({ field, quantity, unitCount }) => (
+              <ListRow
+                key={field}
+                icon={field === 'bed_count' ? BedDouble : Fuel}
+                title={formatNeed(field, quantity, language)}
+                subtitle={messages.unitCount(unitCount)}
+                onPress={() => onOpenNeed(field)}
+              />
             ))}
-          </TileRow>
-          <Tile isCompact testID="beds-and-fuel">
-            <KeyValue label={messages.needs.bed_count} value={needs.bed_count} />
-            {FUEL_FIELDS.map((field) => (
-              <KeyValue key={field} label={messages.needs[field]} value={formatQuantity(needs[field], 'l')} />
-            ))}
-          </Tile>
-        </>
-      )}
-    </QueryView>
+          </>
+        )}
+      </QueryView>
+    </>
   );
 }

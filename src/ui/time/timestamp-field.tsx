@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { formatMinutes } from '../../domain/time/format-time';
-import { MINUTE_MS, toTimestamp } from '../../domain/time/timestamp';
+import { MINUTE_MS, toTimestamp, type Timestamp } from '../../domain/time/timestamp';
 import {
   createTimestampInput,
   previewTimestampInput,
@@ -23,8 +23,10 @@ interface TimestampFieldProps {
   isFutureAllowed?: boolean;
   /** What the empty field means. Defaults to "Now" for the past. */
   placeholder?: string;
-  /** The quick choices, in minutes from now. 0 empties the field. */
+  /** The quick choices, in minutes from `offsetBase`. 0 empties the field. */
   offsetMinutes?: readonly number[];
+  /** Defaults to now. */
+  offsetBase?: Timestamp;
 }
 
 const DEFAULT_OFFSET_MINUTES = { past: [0, -5, -15, -30], future: [30, 60, 240, 480] };
@@ -41,6 +43,7 @@ function TimestampField({
   isFutureAllowed,
   placeholder,
   offsetMinutes = DEFAULT_OFFSET_MINUTES[direction === 'past' ? 'past' : 'future'],
+  offsetBase,
   ...fieldProps
 }: TimestampFieldProps): ReactNode {
   const { clock } = useApplication().ports;
@@ -56,7 +59,8 @@ function TimestampField({
 
   function handleOffset(minuteCount: number): void {
     const pressedAt = clock.getNow();
-    const selectedTime = toTimestamp(pressedAt.getTime() + minuteCount * MINUTE_MS);
+    const baseMs = offsetBase ? Date.parse(offsetBase) : pressedAt.getTime();
+    const selectedTime = toTimestamp(baseMs + minuteCount * MINUTE_MS);
     onChange(minuteCount === 0 ? null : createTimestampInput(selectedTime, pressedAt, language, direction));
   }
 

@@ -1,7 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { Fragment, type ReactNode } from 'react';
-import { useFieldArray, type Control } from 'react-hook-form';
+import { useFieldArray, useWatch, type Control } from 'react-hook-form';
+import { previewTimestampInput } from '../../domain/time/timestamp-input';
 import { MAX_PERIOD_COUNT } from '../../domain/weather/forecast';
 import { EMPTY_PERIOD, type ForecastFormValues } from '../../domain/weather/forecast-form-values';
 import { WEATHER_CONDITIONS } from '../../domain/weather/weather-hour';
@@ -18,6 +19,7 @@ export function PeriodFields({ control }: { control: Control<ForecastFormValues>
   const messages = useMessages(weatherMessages);
   const { temperatureUnit, speedUnit } = useWeatherUnits();
   const { fields, append, remove } = useFieldArray({ control, name: 'periods' });
+  const periods = useWatch({ control, name: 'periods' });
   const conditionOptions = WEATHER_CONDITIONS.map((value) => ({
     value,
     label: messages.conditions[value],
@@ -63,6 +65,7 @@ export function PeriodFields({ control }: { control: Control<ForecastFormValues>
               direction="future"
               placeholder={messages.untilDefault}
               offsetMinutes={END_OFFSET_MINUTES}
+              offsetBase={previewTimestampInput(periods[index - 1]?.until ?? null)}
             />
             {fields.length > 1 && (
               <Button icon={X} label={messages.removePeriod} onPress={() => remove(index)} />

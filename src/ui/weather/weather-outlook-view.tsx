@@ -4,9 +4,11 @@ import type { WeatherOutlook } from '../../core/weather/load-weather-outlook';
 import { formatDuration } from '../../domain/time/format-time';
 import { getDurationMs, type Timestamp } from '../../domain/time/timestamp';
 import { weatherMessages } from '../../i18n/weather-messages';
-import { useClockValue, useDeployment, useMessages } from '../application';
+import { SPACING } from '../../theme/scales';
+import { createThemedStyles, useClockValue, useDeployment, useMessages } from '../application';
 import { Badge, Column, Text } from '../components';
 import { HourTable } from './hour-table';
+import { TypicalRanges } from './typical-ranges';
 
 function CacheAge({ updatedAt }: { updatedAt: Timestamp }): ReactNode {
   const age = useClockValue((now) => formatDuration(getDurationMs(updatedAt, now)));
@@ -17,11 +19,21 @@ function CacheAge({ updatedAt }: { updatedAt: Timestamp }): ReactNode {
   );
 }
 
+const useStyles = createThemedStyles(({ colors }) => ({
+  typicalValues: { padding: SPACING.sm, borderWidth: 1, borderStyle: 'dashed', borderColor: colors.border },
+}));
+
+interface WeatherOutlookViewProps {
+  outlook: WeatherOutlook;
+  /** Shows the typical values as six-hour means, so that only a forecast has an hourly table. */
+  isCompact?: boolean;
+}
+
 export function WeatherOutlookView({
   outlook: { forecast, typical },
-}: {
-  outlook: WeatherOutlook;
-}): ReactNode {
+  isCompact,
+}: WeatherOutlookViewProps): ReactNode {
+  const styles = useStyles();
   const messages = useMessages(weatherMessages);
   const hasCoordinates = useDeployment().deployment.location_lat !== null;
   return (
@@ -33,11 +45,12 @@ export function WeatherOutlookView({
           <CacheAge updatedAt={forecast.updatedAt} />
         </Column>
       )}
+      {typical && !forecast && <Text variant="heading">{messages.noForecast}</Text>}
       {typical && (
-        <Column gap="xs">
+        <Column gap="xs" style={styles.typicalValues}>
           <Badge tone="selected" icon={Info} label={messages.typicalHeading} />
           <Text variant="detail">{messages.typicalExplanation}</Text>
-          <HourTable hours={typical.hours} />
+          {isCompact ? <TypicalRanges hours={typical.hours} /> : <HourTable hours={typical.hours} />}
           <CacheAge updatedAt={typical.updatedAt} />
         </Column>
       )}

@@ -41,8 +41,8 @@ function ForecastForm({ forecast }: { forecast: Forecast | null }): ReactNode {
     draftKey: { deploymentId, key: 'forecast' },
     onSubmit: (values: ForecastFormValues) =>
       executeCommand('saveForecast', { periods: toPeriodInputs(values) }),
-    onSuccess() {
-      showToast({ message: messages.forecastSaved });
+    onSuccess({ seqs }) {
+      showToast({ message: seqs.length > 0 ? messages.forecastSaved : messages.forecastUnchanged });
       goBack();
     },
   });

@@ -13,7 +13,7 @@ function WeatherTile(): ReactNode {
   const query = useWeatherOutlook();
   return (
     <Tile caption={messages.title} icon={CloudSun} testID="weather-strip">
-      <QueryView query={query}>{(outlook) => <WeatherOutlookView outlook={outlook} />}</QueryView>
+      <QueryView query={query}>{(outlook) => <WeatherOutlookView outlook={outlook} isCompact />}</QueryView>
       <Button
         label={query.data?.forecast ? messages.editForecast : messages.enterForecast}
         icon={Pencil}

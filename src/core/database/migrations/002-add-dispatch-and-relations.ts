@@ -24,6 +24,7 @@ export const ADD_DISPATCH_AND_RELATIONS: readonly string[] = [
     'reporting_contact TEXT',
     'radio_channel TEXT',
   ]),
+  ...addColumns('meal_plans', ['voided_at TEXT']),
 
   ...addColumns('log_search', ['designator_keys TEXT']),
   `CREATE TABLE open_entries (
