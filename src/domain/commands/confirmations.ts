@@ -1,10 +1,12 @@
 import { ARCHIVE_CONFIRMATIONS } from '../archive/archive-confirmations';
 import { AppError, type ErrorParameters } from '../errors/app-error';
+import { HISTORY_CONFIRMATIONS } from '../history/history-confirmations';
 import { TIME_CONFIRMATIONS } from '../time/time-confirmations';
 
 /** Every question that a command can ask, with its answers. A question with no alternative has the answer `confirmed`. */
 const ANSWERS_BY_REASON = {
   ...ARCHIVE_CONFIRMATIONS,
+  ...HISTORY_CONFIRMATIONS,
   ...TIME_CONFIRMATIONS,
 } as const;
 

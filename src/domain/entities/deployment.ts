@@ -12,6 +12,9 @@ export interface DeploymentFields {
   status: 'active' | 'archived';
   predecessor_id: string | null;
   predecessor_master_hash: string | null;
+  /** The highest numbers of the predecessor, which are not given out again. */
+  unit_number_offset?: number | null;
+  task_number_offset?: number | null;
 }
 
 export interface Deployment extends DeploymentFields {

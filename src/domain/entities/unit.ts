@@ -59,6 +59,8 @@ export interface UnitFields extends UnitDescription, Strength {
   reserved_task_id: string | null;
   /** Why the unit is not operational. */
   status_reason: string | null;
+  /** When a relief was sent for the deployed unit. It then causes no further alert. */
+  relieved_at: Timestamp | null;
   checked_in_at: Timestamp;
   checked_out_at: Timestamp | null;
   /** Set on a mistaken check-in, which has the status `checked_out` and counts in no report. */
@@ -75,6 +77,8 @@ export interface UnitFields extends UnitDescription, Strength {
   previous_unit_id: string | null;
   split_from_unit_id: string | null;
 }
+
+export type UnitValues = Partial<UnitFields>;
 
 export interface Unit extends UnitFields {
   id: string;

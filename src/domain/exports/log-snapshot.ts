@@ -29,6 +29,7 @@ export const UNSET_UNIT_FIELDS: { [Field in keyof Unit as null extends Unit[Fiel
     request_number: null,
     reserved_task_id: null,
     status_reason: null,
+    relieved_at: null,
     contact_name: null,
     contact_phone: null,
     notes: null,

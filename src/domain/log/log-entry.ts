@@ -2,6 +2,7 @@ import type { DeploymentFields } from '../entities/deployment';
 import type { MealPlanFields, MealPlanMenu } from '../entities/meal-plan';
 import type { TaskFields } from '../entities/task';
 import type { AnnouncedUnitFields, ForceValues, PresentStatus, UnitFields } from '../entities/unit';
+import type { LoggedFact, Retraction } from '../history/unit-fact';
 import type { Timestamp } from '../time/timestamp';
 import type { EventType } from './event-type';
 
@@ -42,7 +43,10 @@ export type EntityChange = {
     entity_type: Type;
     entity_id: string;
     field_values: Partial<FieldsByEntityType[Type]>;
-    /** This and `inserted_status` change a unit's history, and not its row. */
+    /** This and `retracts` change the entity's history. Replay ignores them. */
+    facts?: LoggedFact[];
+    retracts?: Retraction[];
+    /** Only 0.1.0 and 0.2.0 wrote this and `inserted_status`. */
     corrected_periods?: PeriodCorrection[];
     inserted_status?: InsertedStatus;
     menu?: MealPlanMenu;
@@ -56,6 +60,8 @@ export interface LogEvent {
   command_id?: string;
   /** The open entry that this one closes. */
   resolves_seq?: number;
+  /** The entry that this one reverts, wholly or in part. */
+  reverts_seq?: number;
   /** The entry of another device's log that a merge repeated as this one. */
   origin?: ChainHead;
 }
