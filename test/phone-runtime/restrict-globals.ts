@@ -2,7 +2,7 @@ import { runInNewContext } from 'node:vm';
 
 /** What Hermes, React Native and Expo add to ECMAScript, without `fetch` and its classes: the app is offline. */
 const PHONE_GLOBAL_NAMES =
-  `AbortController AbortSignal DOMException TextDecoder TextEncoder URL URLSearchParams atob
+  `AbortController AbortSignal DOMException ReadableStream TextDecoder TextEncoder URL URLSearchParams atob
   btoa clearImmediate clearInterval clearTimeout global performance queueMicrotask setImmediate setInterval setTimeout
   structuredClone`.split(/\s+/);
 
