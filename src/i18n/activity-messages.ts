@@ -24,10 +24,14 @@ export const activityMessages = defineMessages({
     entry: (seq: string) => `Entry ${seq}`,
     port: (port: string) => `Port ${port}`,
     redactedEntries: (count: number) => `${formatCount(count, 'entry', 'entries')} redacted`,
+    liveBackupStarted: 'Live backup started',
+    checkpointUnreadable:
+      'The phone’s note of where one logbook ends was unreadable, so removed final entries could not be detected. All other checks ran.',
     transferCreated: 'Transfer file created',
     transferReceived: 'Transfer received',
     types: {
       tamper_detected: 'Tampering detected',
+      checkpoint_unreadable: 'One check could not run',
       anonymised: 'Anonymised',
       backup: 'Backup created',
       restore: 'Backup restored',
@@ -58,10 +62,14 @@ export const activityMessages = defineMessages({
     entry: (seq) => `Eintrag ${seq}`,
     port: (port) => `Port ${port}`,
     redactedEntries: (count) => `${formatCount(count, 'Eintrag', 'Einträge')} geschwärzt`,
+    liveBackupStarted: 'Live-Sicherung gestartet',
+    checkpointUnreadable:
+      'Der Vermerk des Telefons über das Ende eines Tagebuchs war nicht lesbar. Entfernte letzte Einträge waren daher nicht erkennbar. Alle anderen Prüfungen liefen.',
     transferCreated: 'Übergabedatei erstellt',
     transferReceived: 'Geräteübergabe empfangen',
     types: {
       tamper_detected: 'Manipulation erkannt',
+      checkpoint_unreadable: 'Eine Prüfung war nicht möglich',
       anonymised: 'Anonymisiert',
       backup: 'Sicherung erstellt',
       restore: 'Sicherung wiederhergestellt',

@@ -16,6 +16,9 @@ export const transferMessages = defineMessages({
     archivedHint: 'A backup copies archived deployments to another device.',
     transferredAt: (time: string) => `Transferred on ${time}`,
     readOnlyHint: 'The logbook is continued on the other device. This copy is read-only.',
+    fileMissing: 'The file was not created',
+    fileMissingHint:
+      'The transfer is already logged, so the deployment is read-only here. Free some storage if it is full and create the file again, or resume on this device.',
     receive: 'Receive it back',
     receiveHint: 'Open the transfer file of the other device',
     createAgain: 'Create the file again',
@@ -44,6 +47,9 @@ export const transferMessages = defineMessages({
     archivedHint: 'Archivierte Einsätze gelangen mit einer Sicherung auf ein anderes Gerät.',
     transferredAt: (time) => `Übergeben am ${time}`,
     readOnlyHint: 'Das Tagebuch wird auf dem anderen Gerät weitergeführt. Diese Kopie ist schreibgeschützt.',
+    fileMissing: 'Die Datei wurde nicht erstellt',
+    fileMissingHint:
+      'Die Übergabe ist schon vermerkt, der Einsatz ist hier daher schreibgeschützt. Bei vollem Speicher Platz schaffen und die Datei erneut erstellen, oder auf diesem Gerät fortsetzen.',
     receive: 'Rückgabe empfangen',
     receiveHint: 'Übergabedatei des anderen Geräts öffnen',
     createAgain: 'Datei erneut erstellen',

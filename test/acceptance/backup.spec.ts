@@ -39,7 +39,7 @@ test('acceptance 9: a wrong password gives "Password incorrect" and changes noth
   const file = await captureDownload(page, () => pressButton(page, 'Create backup'));
   expect(file.name).toMatch(/_Backup\.brm$/);
   await pressButton(page, 'Back');
-  await expect(page.getByText(/Last backup created \d+\smin ago/)).toBeVisible();
+  await expect(getButton(page, /Created \d+\smin ago, not confirmed/)).toBeVisible();
   const expectedTables = await readTables(app);
 
   await pressButton(page, 'Restore or receive');

@@ -18,6 +18,7 @@ import { type CommandScope } from '../commands/command-transaction';
 import { defineCommand } from '../commands/define-command';
 import { appendCreationEntry } from '../deployments/deployment-commands';
 import { getDeployment } from '../deployments/deployment-queries';
+import { inheritLiveBackups } from '../live-backup/live-backup-rows';
 import { copyOrganizationAliases } from '../transfer/organization-aliases';
 import { MAX_UNITS_PER_ENTRY } from '../units/unit-entries';
 import { getUnitHistories } from '../units/unit-history-queries';
@@ -100,6 +101,7 @@ export const createSuccessorDeployment = defineCommand({
       event: { type: 'predecessor_cited', changes: [] },
     });
     await copyOrganizationAliases(transaction, predecessorId, scope.deploymentId);
+    await inheritLiveBackups(transaction, predecessorId, scope.deploymentId);
     const units = includes_units ? await listContinuableUnits(transaction, predecessorId) : [];
     for (const chunk of splitIntoChunks(units, MAX_UNITS_PER_ENTRY)) {
       await appendContinuationEntry(scope, predecessorId, chunk, startedAt);

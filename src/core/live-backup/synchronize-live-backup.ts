@@ -1,7 +1,10 @@
-import { parseInput } from '../../domain/input/parse-input';
-import { isRunning, type BackupStation, type LiveBackup } from '../../domain/live-backup/live-backup';
 import {
-  liveBackupRequestSchema,
+  isRunning,
+  isSameStream,
+  type BackupStation,
+  type LiveBackup,
+} from '../../domain/live-backup/live-backup';
+import {
   type Cursor,
   type LiveBackupRequest,
   type LiveBackupResponse,
@@ -28,7 +31,7 @@ async function selectContainedCursors(
   const containedCursors: Cursor[] = [];
   for (const cursor of cursors.filter(({ deployment_id }) => deployment_id === deploymentId)) {
     const query = selectStoredEntries(reader, deploymentId, ['hash']).where('entry.seq', '=', cursor.seq);
-    if ((await query.executeTakeFirst().catch(ignoreCorruption))?.hash === cursor.hash)
+    if (cursor.seq === 0 || (await query.executeTakeFirst().catch(ignoreCorruption))?.hash === cursor.hash)
       containedCursors.push(cursor);
   }
   return containedCursors;
@@ -55,10 +58,7 @@ async function continueLiveBackup(
   request: LiveBackupRequest,
 ): Promise<LiveBackupResponse> {
   const { deployment_id, station_id, stream_id } = liveBackup;
-  const isDeleted = request.deleted_streams.some(
-    (stream) => stream.deployment_id === deployment_id && stream.stream_id === stream_id,
-  );
-  if (isDeleted) {
+  if (request.deleted_streams.some((stream) => isSameStream(stream, liveBackup))) {
     await updateLiveBackup(context, liveBackup, { status: 'deleted', confirmed_seq: 0, confirmed_at: null });
     return EMPTY_RESPONSE;
   }
@@ -116,10 +116,9 @@ export function synchronizeLiveBackup(
   context: CoreContext,
   deploymentId: string,
   station: BackupStation,
-  input: unknown,
+  request: LiveBackupRequest,
 ): Promise<LiveBackupResponse> {
   return context.trackWork(async () => {
-    const request = parseInput(liveBackupRequestSchema, input);
     const liveBackups = await listLiveBackups(context.database, { station_id: station.id });
     const liveBackup = liveBackups.find((row) => row.deployment_id === deploymentId && isRunning(row));
     const response = liveBackup

@@ -2,6 +2,7 @@ import type { Timestamp } from '../time/timestamp';
 
 export const ACTIVITY_TYPES = [
   'tamper_detected',
+  'checkpoint_unreadable',
   'anonymised',
   'backup',
   'restore',

@@ -1,7 +1,8 @@
 import * as z from 'zod';
+import type { StationQuery } from '../lan/station-api';
 import type { Timestamp } from '../time/timestamp';
 
-const MAX_COPY_COUNT = 100;
+export const MAX_COPY_COUNT = 100;
 
 const hex128Schema = z.string().regex(/^[0-9a-f]{32}$/);
 const identifierSchema = z.string().max(200);
@@ -25,7 +26,7 @@ const cursorSchema = z.object({
   complete_seq: z.int().nonnegative(),
 });
 
-export const liveBackupRequestSchema = z.object({
+const liveBackupRequestSchema = z.object({
   /** One for each copy that the station has stored. */
   cursors: z.array(cursorSchema).max(MAX_COPY_COUNT),
   has_storage_failed: z.boolean(),
@@ -57,3 +58,9 @@ export interface LiveBackupResponse {
   /** The copies that the station must delete. */
   obsolete_copy_ids: string[];
 }
+
+export const LIVE_BACKUP_QUERY: StationQuery<typeof liveBackupRequestSchema, LiveBackupResponse> = {
+  name: 'live_backup',
+  accessLevel: 'terminal',
+  inputSchema: liveBackupRequestSchema,
+};

@@ -29,3 +29,9 @@ export interface BackupStation {
 export function isRunning({ status }: LiveBackup): boolean {
   return status === 'active' || status === 'storage_failed';
 }
+
+type StreamKey = Pick<LiveBackup, 'deployment_id' | 'stream_id'>;
+
+export function isSameStream(first: StreamKey, second: StreamKey): boolean {
+  return first.deployment_id === second.deployment_id && first.stream_id === second.stream_id;
+}

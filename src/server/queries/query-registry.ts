@@ -1,8 +1,10 @@
 import { heartbeatQuery } from './heartbeat-query';
 import type { QueryImplementation } from './implement-query';
+import { liveBackupQuery } from './live-backup-query';
 
 /** The queries of `POST /api/queries`. */
 export const STATION_QUERIES: readonly QueryImplementation[] = [
   // Every station
   heartbeatQuery,
+  liveBackupQuery,
 ];

@@ -3,6 +3,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import FileDown from 'lucide-react-native/icons/file-down';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import Save from 'lucide-react-native/icons/save';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactNode } from 'react';
 import {
@@ -20,6 +21,7 @@ import { Badge, ListRow, Text } from '../components';
 
 const ACTIVITY_ICONS = {
   tamper_detected: OctagonAlert,
+  checkpoint_unreadable: TriangleAlert,
   anonymised: EyeOff,
   backup: Save,
   restore: ArchiveRestore,
@@ -28,13 +30,14 @@ const ACTIVITY_ICONS = {
 };
 
 function formatDetail(
-  { cause, kind, port, redacted_entry_count }: ActivityDetail,
+  { cause, item_key, kind, port, redacted_entry_count }: ActivityDetail,
   language: Language,
 ): string | undefined {
   const messages = activityMessages[language];
   const namesByValue: Record<string, string> = cause
     ? chainBreakCauseMessages[language]
     : exportKindMessages[language];
+  if (item_key !== undefined) return messages.checkpointUnreadable;
   if (port !== undefined) return messages.port(String(port));
   if (redacted_entry_count !== undefined) return messages.redactedEntries(Number(redacted_entry_count));
   return namesByValue[String(cause ?? kind)];
@@ -52,6 +55,7 @@ export function ActivityRow({ record, deploymentNames }: ActivityRowProps): Reac
     (id) => deploymentNames.get(id) ?? messages.missingDeployment,
   );
   const transferTitle = record.type === 'backup' ? messages.transferCreated : messages.transferReceived;
+  const titlesByKind: Record<string, string> = { transfer: transferTitle, live: messages.liveBackupStarted };
   const description = [formatDetail(record.detail, language), names.join(', ')].filter(Boolean).join('\n');
   const isFinding = record.type === 'tamper_detected';
   const time = formatDateTime(record.ts, language);
@@ -59,7 +63,7 @@ export function ActivityRow({ record, deploymentNames }: ActivityRowProps): Reac
     <ListRow
       testID={`activity-${record.type}`}
       icon={ACTIVITY_ICONS[record.type]}
-      title={record.detail.kind === 'transfer' ? transferTitle : messages.types[record.type]}
+      title={titlesByKind[String(record.detail.kind)] ?? messages.types[record.type]}
       // Audit documents refer to a finding by its type code.
       subtitle={isFinding ? `${time} · ${record.type}` : time}
     >

@@ -1,26 +1,39 @@
 import type { ReactNode } from 'react';
-import { lastBackupTimeValue } from '../../core/backup/write-backup';
+import type { Language } from '../../domain/language';
+import { findBackupFault, getBackupAge, type BackupOverview } from '../../domain/live-backup/backup-status';
 import { formatDuration } from '../../domain/time/format-time';
-import { DAY_MS, getDurationMs } from '../../domain/time/timestamp';
+import { DAY_MS } from '../../domain/time/timestamp';
 import { backupMessages } from '../../i18n/backup-messages';
-import { useCoreQuery, useMessages, useNow } from '../application';
-import { Text } from '../components';
+import { liveBackupMessages } from '../../i18n/live-backup-messages';
+import { useClockValue, useLanguage } from '../application';
+import { Badge, Text } from '../components';
+import { useBackupOverview } from '../live-backup/use-backup-overview';
 
-/** The age of the last backup: a sentence for a row, or with `isFigure` only the age, for a captioned tile. */
-export function BackupAge({ isFigure = false }: { isFigure?: boolean }): ReactNode {
-  const messages = useMessages(backupMessages);
-  const now = useNow();
-  const { data: createdAt } = useCoreQuery(['last-backup-time'], ['device_values'], lastBackupTimeValue.read);
+function formatBackupAge(overview: BackupOverview, now: Date, language: Language): string {
+  const messages = backupMessages[language];
+  const age = getBackupAge(overview, now);
+  if (age.kind === 'none') return messages.noBackup;
+  const { ageMs } = age;
+  const duration = ageMs < 2 * DAY_MS ? formatDuration(ageMs) : messages.days(Math.floor(ageMs / DAY_MS));
+  if (age.kind === 'created') return messages.onlyCreated(duration);
+  const stationName = age.liveBackup.station_name ?? messages.anyStation;
+  return ageMs === 0 ? messages.upToDate(stationName) : messages.confirmedAge(duration, stationName);
+}
 
-  function formatAge(ageMs: number): string {
-    const duration = ageMs < 2 * DAY_MS ? formatDuration(ageMs) : messages.days(Math.floor(ageMs / DAY_MS));
-    return isFigure ? messages.age(duration) : messages.ageSummary(duration);
-  }
-
-  if (createdAt === undefined) return null;
+/** The age of the most recent backup, whether a station has confirmed it, and a fault of the live backup. */
+export function BackupAge({ isFileOnly = false }: { isFileOnly?: boolean }): ReactNode {
+  const language = useLanguage();
+  const fullOverview = useBackupOverview();
+  const overview = fullOverview && isFileOnly ? { ...fullOverview, liveBackups: [] } : fullOverview;
+  const text = useClockValue((now) => (overview ? formatBackupAge(overview, now, language) : null));
+  const fault = useClockValue((now) => (overview ? findBackupFault(overview, now) : null));
+  if (!text) return null;
   return (
-    <Text variant={isFigure ? 'title' : 'detail'} color={isFigure ? 'ink' : 'secondaryInk'}>
-      {createdAt === null ? messages.noBackup : formatAge(getDurationMs(createdAt, now))}
-    </Text>
+    <>
+      <Text variant={isFileOnly ? 'strong' : 'detail'} color={isFileOnly ? 'ink' : 'secondaryInk'}>
+        {text}
+      </Text>
+      {fault && <Badge tone="warning" label={liveBackupMessages[language].faults[fault]} />}
+    </>
   );
 }

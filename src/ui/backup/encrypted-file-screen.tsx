@@ -1,12 +1,7 @@
 import type { ReactNode } from 'react';
-import { Controller } from 'react-hook-form';
 import { waitUntilUnlocked } from '../../core/lock/wait-until-unlocked';
 import type { ExportFile } from '../../core/ports/file-store';
-import {
-  MIN_PASSWORD_LENGTH,
-  newPasswordSchema,
-  type NewPasswordInput,
-} from '../../domain/backup/password-schema';
+import { newPasswordSchema, type NewPasswordInput } from '../../domain/backup/password-schema';
 import { parseInput } from '../../domain/input/parse-input';
 import type { ProgressOptions } from '../../domain/progress';
 import { backupMessages } from '../../i18n/backup-messages';
@@ -20,11 +15,13 @@ import {
   useToast,
 } from '../application';
 import { ErrorBanner, ProgressDialog, Screen, SubmitButton, Tile } from '../components';
-import { PasswordField } from './password-field';
+import { EMPTY_PASSWORD_INPUT, NewPasswordFields } from './new-password-fields';
 
 interface EncryptedFileScreenProps {
   title: string;
   submitLabel: string;
+  /** Omits the password fields. */
+  hasPassword?: boolean;
   /** Runs after the passwords were validated. */
   confirmSubmission?: () => Promise<boolean>;
   createFile: (input: NewPasswordInput, progress: ProgressOptions) => Promise<ExportFile>;
@@ -32,28 +29,35 @@ interface EncryptedFileScreenProps {
   onBack?: () => void;
   /** Shown above the password fields. */
   children: ReactNode;
+  /** Shown below them. */
+  trailingContent?: ReactNode;
+  /** Replaces the error's banner unless it is null, and its toast unless it is undefined. */
+  failureNotice?: ReactNode;
 }
 
 /** Asks for a new password, creates a `.brm` file and shares it. If the app locks meanwhile, sharing follows the unlock. */
 export function EncryptedFileScreen({
   title,
   submitLabel,
+  hasPassword = false,
   confirmSubmission,
   createFile,
   onShared,
   onBack,
   children,
+  trailingContent,
+  failureNotice,
 }: EncryptedFileScreenProps): ReactNode {
   const { lock, ports } = useApplication();
   const { fileName } = useCoreContext();
   const messages = useMessages(backupMessages);
   const showToast = useToast();
   const form = useAppForm({
-    defaultValues: { password: '', confirmation: '' },
+    defaultValues: EMPTY_PASSWORD_INPUT,
     draftKey: null,
     async onSubmit(values): Promise<void> {
       if (shareCommand.isRunning) return;
-      const input = parseInput(newPasswordSchema, values);
+      const input = hasPassword ? values : parseInput(newPasswordSchema, values);
       if (!confirmSubmission || (await confirmSubmission())) createFileOperation.run(input);
     },
   });
@@ -68,32 +72,21 @@ export function EncryptedFileScreen({
     // A failure waits for the unlock too, because its toast would expire behind the lock screen.
     (progress, input: NewPasswordInput) =>
       createFile(input, progress).finally(() => waitUntilUnlocked(lock, fileName)),
-    { onSuccess: shareCommand.run },
+    { onSuccess: shareCommand.run, isErrorInline: failureNotice !== undefined },
   );
 
   return (
     <Screen title={title} onBack={onBack} footer={<SubmitButton form={form} label={submitLabel} />}>
-      <ErrorBanner error={createFileOperation.error ?? shareCommand.error} />
+      {(!createFileOperation.isRunning && failureNotice) || (
+        <ErrorBanner error={createFileOperation.error ?? shareCommand.error} />
+      )}
       {children}
-      <Tile>
-        {(['password', 'confirmation'] as const).map((name) => (
-          <Controller
-            key={name}
-            control={form.control}
-            name={name}
-            render={({ field, fieldState }) => (
-              <PasswordField
-                label={messages[name]}
-                hint={name === 'password' ? messages.passwordHint(MIN_PASSWORD_LENGTH) : undefined}
-                value={field.value}
-                onChange={field.onChange}
-                error={fieldState.error?.message}
-                onSubmitEditing={name === 'confirmation' ? () => form.submit() : undefined}
-              />
-            )}
-          />
-        ))}
-      </Tile>
+      {!hasPassword && (
+        <Tile>
+          <NewPasswordFields form={form} />
+        </Tile>
+      )}
+      {trailingContent}
       <ProgressDialog operation={createFileOperation} title={messages.creating} />
     </Screen>
   );

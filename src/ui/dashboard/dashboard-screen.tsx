@@ -6,6 +6,7 @@ import { dashboardMessages } from '../../i18n/dashboard-messages';
 import { NotificationPermissionRow } from '../alerts/notification-permission-row';
 import { AnnouncedUnitsTile } from '../announced-units/announced-units-tile';
 import { useDeployment, useMessages } from '../application';
+import { BackupStatusRow } from '../backup/backup-offer';
 import { Button, Pane } from '../components';
 import { WeatherStrip } from '../weather/weather-strip';
 import { ArchiveTiles } from './archive-tiles';
@@ -42,6 +43,7 @@ export function DashboardScreen(): ReactNode {
           !isReadOnly && (
             <>
               <ReportDueRow />
+              <BackupStatusRow />
               <NotificationPermissionRow isOffer />
             </>
           )

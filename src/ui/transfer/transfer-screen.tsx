@@ -1,13 +1,15 @@
 import Archive from 'lucide-react-native/icons/archive';
 import { useState, type ReactNode } from 'react';
+import { getIsFilePendingValue } from '../../core/transfer/pending-file';
 import { transferDeployment } from '../../core/transfer/transfer-deployment';
 import { shellMessages } from '../../i18n/shell-messages';
 import { transferMessages } from '../../i18n/transfer-messages';
-import { useCoreContext, useDeployment, useMessages } from '../application';
+import { useCoreContext, useCoreQuery, useDeployment, useMessages } from '../application';
 import { BackupOffer } from '../backup/backup-offer';
 import { EncryptedFileScreen } from '../backup/encrypted-file-screen';
 import { Banner, layoutStyles, Row, Screen, Text, Tile, useConfirm } from '../components';
 import { TerminalWarning } from '../share/terminal-warning';
+import { ResumeRow } from './resume-row';
 import { TransferredView } from './transferred-view';
 
 export function TransferScreen(): ReactNode {
@@ -18,6 +20,11 @@ export function TransferScreen(): ReactNode {
   const requestConfirmation = useConfirm();
   // The deployment is read-only before its file exists; the form stays, with its progress or error, until it is shared.
   const [isFormOpen, setIsFormOpen] = useState(transferredAt === null);
+  const { data: isFilePending } = useCoreQuery(
+    ['is-transfer-file-pending', deployment.id],
+    ['device_values'],
+    getIsFilePendingValue(deployment.id).read,
+  );
 
   if (deployment.status === 'archived') {
     return (
@@ -27,7 +34,7 @@ export function TransferScreen(): ReactNode {
       </Screen>
     );
   }
-  if (transferredAt && !isFormOpen)
+  if (transferredAt && !isFormOpen && !isFilePending)
     return <TransferredView transferredAt={transferredAt} onCreateAgain={() => setIsFormOpen(true)} />;
 
   const confirmTransfer = (): Promise<boolean> =>
@@ -36,6 +43,12 @@ export function TransferScreen(): ReactNode {
       message: messages.confirmMessage,
       confirmLabel: messages.confirm,
     });
+  const missingFileNotice = (
+    <>
+      <Banner tone="alarm" title={messages.fileMissing} message={messages.fileMissingHint} />
+      <ResumeRow />
+    </>
+  );
   return (
     <EncryptedFileScreen
       title={title}
@@ -43,7 +56,8 @@ export function TransferScreen(): ReactNode {
       confirmSubmission={transferredAt ? undefined : confirmTransfer}
       createFile={(input, progress) => transferDeployment(context, deployment.id, input, progress)}
       onShared={() => setIsFormOpen(false)}
-      onBack={transferredAt ? () => setIsFormOpen(false) : undefined}
+      failureNotice={transferredAt && isFilePending ? missingFileNotice : null}
+      onBack={transferredAt && !isFilePending ? () => setIsFormOpen(false) : undefined}
     >
       <TerminalWarning />
       <Tile>

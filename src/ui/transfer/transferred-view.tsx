@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import Play from 'lucide-react-native/icons/play';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
@@ -8,9 +7,9 @@ import { formatDateTime } from '../../domain/time/format-time';
 import type { Timestamp } from '../../domain/time/timestamp';
 import { shellMessages } from '../../i18n/shell-messages';
 import { transferMessages } from '../../i18n/transfer-messages';
-import { openDashboard, useCommand, useDeployment, useLanguage } from '../application';
-import { useCommandExecutor } from '../commands/use-command-executor';
-import { Banner, ListRow, Screen, useConfirm } from '../components';
+import { useLanguage } from '../application';
+import { Banner, ListRow, Screen } from '../components';
+import { ResumeRow } from './resume-row';
 
 interface TransferredViewProps {
   transferredAt: Timestamp;
@@ -18,23 +17,8 @@ interface TransferredViewProps {
 }
 
 export function TransferredView({ transferredAt, onCreateAgain }: TransferredViewProps): ReactNode {
-  const executeCommand = useCommandExecutor();
-  const { deployment } = useDeployment();
   const language = useLanguage();
   const messages = transferMessages[language];
-  const requestConfirmation = useConfirm();
-  const resumeCommand = useCommand(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: messages.resume,
-      message: messages.resumeMessage,
-      acknowledgement: messages.resumeAcknowledgement,
-      confirmLabel: messages.resumeConfirm,
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await executeCommand('resumeDeployment', { deployment_id: deployment.id });
-    openDashboard();
-  });
   return (
     <Screen title={shellMessages[language].links.transfer}>
       <Banner
@@ -55,12 +39,7 @@ export function TransferredView({ transferredAt, onCreateAgain }: TransferredVie
         subtitle={messages.createAgainHint}
         onPress={onCreateAgain}
       />
-      <ListRow
-        icon={Play}
-        title={messages.resume}
-        subtitle={messages.resumeHint}
-        onPress={resumeCommand.run}
-      />
+      <ResumeRow />
       <Banner message={messages.anonymisationHint} />
     </Screen>
   );
