@@ -17,6 +17,18 @@ export const checkInMessages = defineMessages({
     confirmDuplicate: 'Check in anyway',
     openExistingUnit: 'Open this unit',
     backToForm: 'Back to the form',
+    unitCheckedIn: 'Unit checked in',
+    openCurrentStay: (unitNumber: number) => `Open current stay #${unitNumber}`,
+    recordLabels: {
+      entered: 'Just entered',
+      announced: 'Announced',
+      present: (unitNumber: number) => `#${unitNumber}, checked in`,
+      departed: (unitNumber: number) => `#${unitNumber}, checked out`,
+    },
+    duplicateOf: (unitNumber: number) => `Unit #${unitNumber} has the same plate or callsign.`,
+    updateAnyway: 'Update anyway',
+    updated: (unitLabel: string) => `${unitLabel} updated`,
+    unchanged: (unitLabel: string) => `${unitLabel} is already checked in. Nothing changed.`,
   },
   de: {
     title: 'Einheit anmelden',
@@ -34,5 +46,18 @@ export const checkInMessages = defineMessages({
     confirmDuplicate: 'Trotzdem anmelden',
     openExistingUnit: 'Diese Einheit öffnen',
     backToForm: 'Zurück zum Formular',
+    unitCheckedIn: 'Einheit angemeldet',
+    openCurrentStay: (unitNumber) => `Aktuellen Aufenthalt #${unitNumber} öffnen`,
+    recordLabels: {
+      entered: 'Neue Eingabe',
+      announced: 'Angekündigt',
+      present: (unitNumber) => `#${unitNumber}, angemeldet`,
+      departed: (unitNumber) => `#${unitNumber}, abgemeldet`,
+    },
+    duplicateOf: (unitNumber) =>
+      `Einheit #${unitNumber} hat dasselbe Kennzeichen oder denselben Funkrufnamen.`,
+    updateAnyway: 'Trotzdem ändern',
+    updated: (unitLabel) => `${unitLabel} aktualisiert`,
+    unchanged: (unitLabel) => `${unitLabel} ist bereits angemeldet. Nichts geändert.`,
   },
 });

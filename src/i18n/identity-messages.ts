@@ -9,7 +9,6 @@ export const identityMessages = defineMessages({
     choiceTitle: 'Which is correct?',
     keepBoth: 'Keep both',
     chooseAll: (recordLabel: string) => `All from: ${recordLabel}`,
-    choiceRequired: 'Choose one.',
     apply: 'Apply',
   },
   de: {
@@ -20,7 +19,6 @@ export const identityMessages = defineMessages({
     choiceTitle: 'Was ist richtig?',
     keepBoth: 'Beides behalten',
     chooseAll: (recordLabel) => `Alles von: ${recordLabel}`,
-    choiceRequired: 'Bitte auswählen.',
     apply: 'Übernehmen',
   },
 });

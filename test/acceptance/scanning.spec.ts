@@ -90,12 +90,23 @@ test('links and keyboard scans: a newer schema, a second sheet, an exercise and 
   await pasteSheet({ version: 11 });
   await expect(page.getByTestId('entered-strength')).toHaveText('0/1/8/9');
   await page.getByRole('button', { name: 'Save and next' }).click();
-  await pasteSheet({ version: 11, strength: [0, 1, 5], plate: 'XX-FW 113' });
-  await expect(page.getByRole('dialog')).toContainText('0/1/8/9 → 0/1/5/6');
-  await page.getByRole('button', { name: 'Update unit' }).click();
-  await expect(page.getByText('#2 LF 20 (XX-FW 113) updated')).toBeVisible();
-  expect(await app.executeRawSql('SELECT crew, formation FROM units ORDER BY unit_number')).toEqual([
+  await pasteSheet({ version: 11, strength: [0, 1, 5] });
+  await expect(page.getByRole('dialog')).toContainText('Strength (differs)0/1/8/90/1/5/6');
+  await page.getByRole('button', { name: 'Same unit' }).click();
+  await expect(page.getByRole('button', { name: 'Apply' })).toBeDisabled();
+  await page.getByRole('radio', { name: /^0\/1\/5\/6/ }).click();
+  await page.getByRole('radio', { name: /^9, #2/ }).click();
+  await page.getByRole('button', { name: 'Apply' }).click();
+  await expect(page.getByText('#2 LF 20 (XX-FW 112) updated')).toBeVisible();
+
+  await pasteSheet({ version: 11, plate: 'XX-FW 113' });
+  await page.getByRole('button', { name: 'Check in', exact: true }).click();
+  await expect(page.getByText('#3 LF 20 (XX-FW 113) checked in')).toBeVisible();
+  expect(
+    await app.executeRawSql('SELECT crew, bed_count, formation FROM units ORDER BY unit_number'),
+  ).toMatchObject([
     { crew: 31, formation: 'Convoy North' },
-    { crew: 5, formation: 'Convoy North' },
+    { crew: 5, bed_count: 9, formation: 'Convoy North' },
+    { crew: 8, formation: 'Convoy North' },
   ]);
 });

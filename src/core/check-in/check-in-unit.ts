@@ -1,5 +1,4 @@
-import { fillFromAnnouncement } from '../../domain/announced-units/fill-from-announcement';
-import { checkInCommandSchema, type CheckIn } from '../../domain/check-in/check-in-schema';
+import { assertDietCounts, checkInCommandSchema, type CheckIn } from '../../domain/check-in/check-in-schema';
 import type { Unit } from '../../domain/entities/unit';
 import { joinTextParts } from '../../domain/join-text-parts';
 import type { EntityChange } from '../../domain/log/log-entry';
@@ -8,14 +7,14 @@ import { resolveEventTime } from '../../domain/time/event-time';
 import { formatStrength } from '../../domain/units/strength';
 import { formatVehicles, getUnitLabel } from '../../domain/units/unit-labels';
 import { checkInLogMessages } from '../../i18n/check-in-log-messages';
-import { findAnnouncement } from '../announced-units/find-announcement';
 import { type CommandScope } from '../commands/command-transaction';
 import { defineCommand } from '../commands/define-command';
 import { toUnit } from '../database/row-mappers';
 import type { DatabaseReader } from '../database/schema';
 import { assertAfterPreviousStay } from '../units/adjacent-stays';
 import { getUnit } from '../units/get-unit';
-import { createDuplicateError, findDuplicateUnit } from './find-duplicate-unit';
+import { createDuplicateError } from './find-duplicate-unit';
+import { resolveCheckInLinks } from './resolve-check-in-links';
 import { resolveUnitDetails } from './resolve-unit-details';
 
 export async function findUnitByIdempotencyKey(
@@ -41,10 +40,14 @@ export async function getNextUnitNumber({ transaction, deploymentId }: CommandSc
   return (row?.lastNumber ?? 0) + 1;
 }
 
-/** `checkInUnit` inside another command. */
-export async function appendCheckInEntry(scope: CommandScope, input: CheckIn): Promise<Unit> {
-  const { idempotency_key, previous_unit_id, announced_unit_id, is_prefilled, sheet_key, ...checkIn } = input;
-  const { occurred_at, confirm_duplicate, station_name, ...details } = checkIn;
+/** `checkInUnit` inside another command. With `isReplay`, only `previous_unit_id` links a stay, as its first device decided. */
+export async function appendCheckInEntry(
+  scope: CommandScope,
+  input: CheckIn,
+  { isReplay = false } = {},
+): Promise<Unit> {
+  const { previous_unit_id, announced_unit_id, distinct_unit_ids, is_prefilled, ...checkIn } = input;
+  const { idempotency_key, occurred_at, confirm_duplicate, station_name, ...details } = checkIn;
   const { transaction, deploymentId } = scope;
   const earlierUnit =
     idempotency_key && (await findUnitByIdempotencyKey(transaction, deploymentId, idempotency_key));
@@ -52,27 +55,22 @@ export async function appendCheckInEntry(scope: CommandScope, input: CheckIn): P
 
   const unitId = scope.createId();
   const arrivedAt = resolveEventTime(occurred_at, scope.now);
-  await assertAfterPreviousStay(scope, previous_unit_id, arrivedAt);
-  const detailFields = await resolveUnitDetails(scope, details);
-  const announcement = await findAnnouncement(scope, detailFields, announced_unit_id ?? undefined);
+  const links = await resolveCheckInLinks(scope, await resolveUnitDetails(scope, details), input);
+  const { announcement, duplicateUnit } = links;
+  if (duplicateUnit && !confirm_duplicate && !distinct_unit_ids.includes(duplicateUnit.id))
+    throw createDuplicateError(duplicateUnit);
+  const previousUnitId = isReplay ? previous_unit_id : (links.previousStay?.id ?? null);
+  await assertAfterPreviousStay(scope, previousUnitId, arrivedAt);
   const fields = {
-    ...(announcement && !is_prefilled ? fillFromAnnouncement(detailFields, announcement) : detailFields),
+    ...links.fields,
     unit_number: await getNextUnitNumber(scope),
     status: 'resting' as const,
     status_since: arrivedAt,
     strength_since: arrivedAt,
     checked_in_at: arrivedAt,
     idempotency_key,
-    sheet_key: sheet_key ?? null,
-    previous_unit_id,
+    previous_unit_id: previousUnitId,
   };
-  const duplicateUnit = await findDuplicateUnit(transaction, {
-    ...fields,
-    id: unitId,
-    deployment_id: deploymentId,
-  });
-  if (duplicateUnit && !confirm_duplicate) throw createDuplicateError(duplicateUnit);
-
   const changes: EntityChange[] = [
     { entity_type: 'unit', entity_id: unitId, field_values: omitNullValues(fields) },
   ];
@@ -107,5 +105,8 @@ export const checkInUnit = defineCommand({
   inputSchema: checkInCommandSchema,
   scope: 'deployment',
   accessLevel: 'terminal',
-  handleCommand: appendCheckInEntry,
+  handleCommand(scope, input) {
+    assertDietCounts(input);
+    return appendCheckInEntry(scope, input);
+  },
 });

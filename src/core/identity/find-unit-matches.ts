@@ -1,49 +1,91 @@
+import { sql } from 'kysely';
 import type { AnnouncedUnit, Unit } from '../../domain/entities/unit';
 import { listUnitMatches, type UnitMatch } from '../../domain/identity/match-unit';
 import { listQueryKeys, parseUnitIdentity, type UnitRecord } from '../../domain/identity/unit-identity';
+import { createUnitIndex } from '../../domain/identity/unit-match-index';
 import { toAnnouncedUnit, toUnit } from '../database/row-mappers';
 import type { DatabaseReader } from '../database/schema';
+import { listNextStays } from './find-latest-stay';
 
-/** Each list has the best match first. */
+const MAX_RESEMBLING_UNIT_COUNT = 50;
+
+/** Each list has the best match first, and among equals the latest stay. */
 export interface UnitMatches {
   present: UnitMatch<Unit>[];
-  /** Without voided check-ins, and without stays that a matching later stay continues. */
+  /** Without voided check-ins, and without stays that a later one continues. */
   departed: UnitMatch<Unit>[];
   /** Those still expected. */
   announced: UnitMatch<AnnouncedUnit>[];
 }
 
-/** The units of the deployment that are or may be `candidate`, loaded by key. */
+export type ResemblanceField = 'contact_name' | 'home_station';
+
+async function listCandidateIds(
+  reader: DatabaseReader,
+  deploymentId: string,
+  candidate: UnitRecord,
+  resemblanceFields: readonly ResemblanceField[],
+): Promise<string[]> {
+  const rows = await reader
+    .selectFrom('unit_keys')
+    .select('unit_id as id')
+    .where('deployment_id', '=', deploymentId)
+    .where('key', 'in', listQueryKeys(parseUnitIdentity(candidate)))
+    .execute();
+  for (const field of resemblanceFields) {
+    const value = candidate[field];
+    if (!value) continue;
+    const query = reader
+      .selectFrom('units')
+      .select('id')
+      .where('deployment_id', '=', deploymentId)
+      .where(field, '=', value)
+      .where('voided_at', 'is', null);
+    rows.push(...(await query.orderBy('unit_number', 'desc').limit(MAX_RESEMBLING_UNIT_COUNT).execute()));
+  }
+  return [...new Set(rows.map(({ id }) => id))];
+}
+
+/**
+ * The units of the deployment that are or may be `candidate`, loaded by key. A unit with the same value in one of
+ * `resemblanceFields` is also compared by its description.
+ */
 export async function findUnitMatches(
   reader: DatabaseReader,
   deploymentId: string,
   candidate: UnitRecord,
+  resemblanceFields: readonly ResemblanceField[] = [],
 ): Promise<UnitMatches> {
-  const keyRows = await reader
-    .selectFrom('unit_keys')
-    .select('unit_id')
-    .where('deployment_id', '=', deploymentId)
-    .where('key', 'in', listQueryKeys(parseUnitIdentity(candidate)))
-    .execute();
-  const unitIds = [...new Set(keyRows.map(({ unit_id }) => unit_id))];
-  if (unitIds.length === 0) return { present: [], departed: [], announced: [] };
+  const ids = await listCandidateIds(reader, deploymentId, candidate, resemblanceFields);
+  if (ids.length === 0) return { present: [], departed: [], announced: [] };
 
   const unitRows = await reader
     .selectFrom('units')
     .selectAll()
-    .where('id', 'in', unitIds)
+    .where('id', 'in', ids)
     .orderBy('unit_number', 'desc')
     .execute();
   const announcedRows = await reader
     .selectFrom('announced_units')
     .selectAll()
-    .where('id', 'in', unitIds)
+    .where('id', 'in', ids)
+    .orderBy(sql`rowid`)
     .execute();
-  const matches = listUnitMatches(candidate, unitRows.map(toUnit));
-  const continuedIds = new Set(matches.map(({ unit }) => unit.previous_unit_id));
+  const unitIndex = createUnitIndex(unitRows.map(toUnit), {
+    includesResemblance: resemblanceFields.length > 0,
+  });
+  const matches = listUnitMatches(candidate, unitIndex);
+  const departedMatches = matches.filter(({ unit }) => unit.status === 'checked_out');
+  const nextStays = await listNextStays(
+    reader,
+    deploymentId,
+    departedMatches.map(({ unit }) => unit.id),
+  );
   return {
     present: matches.filter(({ unit }) => unit.status !== 'checked_out'),
-    departed: matches.filter(({ unit }) => unit.status === 'checked_out' && !continuedIds.has(unit.id)),
+    departed: departedMatches.filter(
+      ({ unit }) => !nextStays.some((stay) => stay.previous_unit_id === unit.id),
+    ),
     announced: listUnitMatches(candidate, announcedRows.map(toAnnouncedUnit)),
   };
 }

@@ -53,7 +53,7 @@ export async function mergeCheckIn(step: MergeStep): Promise<void> {
   // A duplicate that has not left in the file is a later stay, or was confirmed on the other device.
   await appendWithDuplicateCheck(
     step,
-    (confirm_duplicate) => appendCheckInEntry(scope, { ...input, confirm_duplicate }),
+    (confirm_duplicate) => appendCheckInEntry(scope, { ...input, confirm_duplicate }, { isReplay: true }),
     (duplicateId) => hasLeftInFile(step, duplicateId),
   );
 }

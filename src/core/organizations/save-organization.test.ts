@@ -17,11 +17,20 @@ test('a renamed organization keeps its aliases and leaves recorded units unchang
   });
 });
 
-test('refuses a name that another organization has in either language', async () => {
+test('refuses a name, abbreviation or alias of another organization, and names that one', async () => {
   const { context } = await createTestDeployment();
-  await expect(saveOrganization(context, { name: 'FEUERWEHR', color: '#1565c0' })).rejects.toMatchObject({
-    fields: { name: { code: 'organization_name_taken' } },
-  });
+  const { id } = await saveOrganization(context, { name: 'Deichverband Süd', color: '#1565c0' });
+  for (const [name, expectedName] of [
+    ['FEUERWEHR', 'Fire service'],
+    ['THW', 'Federal Agency for Technical Relief'],
+    ['Johanniter e.V.', 'St John Accident Assistance'],
+    ['DS', 'Deichverband Süd'],
+  ]) {
+    await expect(saveOrganization(context, { name, color: '#1565c0' })).rejects.toMatchObject({
+      fields: { name: { code: 'organization_name_taken', parameters: { name: expectedName } } },
+    });
+  }
+  expect(await saveOrganization(context, { name: 'DS', color: '#1565c0' }, id)).toMatchObject({ name: 'DS' });
 });
 
 test('a check-in resolves aliases, creates an unknown organization once, and refuses an ambiguous alias', async () => {

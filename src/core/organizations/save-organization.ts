@@ -1,5 +1,5 @@
 import { createFieldError, parseInput } from '../../domain/input/parse-input';
-import { hasOrganizationName } from '../../domain/organizations/match-organization';
+import { findNameOwner } from '../../domain/organizations/match-organization';
 import { abbreviateOrganizationName, type Organization } from '../../domain/organizations/organization';
 import { organizationSchema, type OrganizationInput } from '../../domain/organizations/organization-schema';
 import { getLanguage, type CoreContext } from '../context';
@@ -16,7 +16,13 @@ export async function saveOrganization(
   const organization = { id, name, abbreviation: abbreviation || abbreviateOrganizationName(name), color };
   await context.runTransaction(['organizations'], async (transaction) => {
     const organizations = await listOrganizations(transaction, getLanguage(context));
-    const conflict = organizations.find((other) => other.id !== id && hasOrganizationName(other, name));
+    const isNameUnchanged = organizations.some((other) => other.id === id && other.name === name);
+    const conflict =
+      !isNameUnchanged &&
+      findNameOwner(
+        name,
+        organizations.filter((other) => other.id !== id),
+      );
     if (conflict) throw createFieldError('name', 'organization_name_taken', { name: conflict.name });
     await transaction
       .insertInto('organizations')

@@ -1,4 +1,4 @@
-import { findOrganizationByCallsign, listSeededOrganizations } from '../organizations/organization';
+import { hasRadioPrefix } from '../identity/callsign-identity';
 import { parseVehicleTypes } from '../vehicles/parse-vehicle-types';
 import { findVehiclePresets } from '../vehicles/vehicle-presets';
 import { IDENTIFYING_FIELDS, type ColumnMapping } from './detect-columns';
@@ -36,10 +36,7 @@ function isHeading(text: string, columnIndex: number, mapping: ColumnMapping): b
   if (REMARK_PATTERN.test(text) || NUMBERED_SECTION_PATTERN.test(text)) return true;
   const isIdentifying = IDENTIFYING_FIELDS.some((field) => field === mapping[columnIndex]);
   if (!isIdentifying || mapping.filter(Boolean).length === 1 || /\d/.test(text)) return false;
-  return (
-    parseVehicleTypes(text).flatMap(findVehiclePresets).length === 0 &&
-    !findOrganizationByCallsign(text, listSeededOrganizations('de'))
-  );
+  return parseVehicleTypes(text).flatMap(findVehiclePresets).length === 0 && !hasRadioPrefix(text);
 }
 
 export function isHeadingOrTotal(cells: readonly string[], mapping: ColumnMapping): boolean {

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import type { Strength, Vehicle } from '../entities/unit';
 import { optionalShortTextSchema, shortTextSchema, timestampSchema } from '../input/field-schemas';
-import { createIssueOptions } from '../input/parse-input';
+import { createFieldError, createIssueOptions } from '../input/parse-input';
 import { isAbsentValue } from '../input/placeholders';
 import { getStrengthTotal } from '../units/strength';
 import { isAmbiguousVehicleText } from '../vehicles/parse-vehicle-types';
@@ -12,6 +12,7 @@ import { RANKS } from './parse-strength';
 import { pickFieldSchemas, UNIT_FIELD_DEFINITIONS } from './unit-field-definitions';
 
 export const MAX_VEHICLE_COUNT = 50;
+const MAX_DISTINCT_UNIT_COUNT = 100;
 export const TOO_MANY_VEHICLES_ISSUE = createIssueOptions('too_many_vehicles', { max: MAX_VEHICLE_COUNT });
 
 export const vehicleSchema = z.object({
@@ -30,18 +31,15 @@ export const unitDetailsSchema = z
     vehicle: vehicleSchema.shape.type,
     plate: vehicleSchema.shape.plate,
     is_trailer: vehicleSchema.shape.is_trailer,
+    // The length is checked first, so that the items of an oversized list are not parsed.
     additional_vehicles: z
-      .array(vehicleSchema)
-      .refine(({ length }) => length < MAX_VEHICLE_COUNT, TOO_MANY_VEHICLES_ISSUE)
+      .custom<z.input<typeof vehicleSchema>[]>(
+        (value) => !Array.isArray(value) || value.length < MAX_VEHICLE_COUNT,
+        TOO_MANY_VEHICLES_ISSUE,
+      )
+      .pipe(z.array(vehicleSchema))
       .default([]),
-    ...pickFieldSchemas([
-      'callsign',
-      ...RANKS,
-      ...OPTIONAL_FIELDS,
-      'unit_type',
-      'request_number',
-      'available_until',
-    ]),
+    ...pickFieldSchemas(['callsign', ...RANKS, ...OPTIONAL_FIELDS, 'available_until']),
   })
   .refine((strength: Strength) => getStrengthTotal(strength) >= 1, {
     ...createIssueOptions('strength_empty'),
@@ -64,13 +62,14 @@ export const checkInSchema = unitDetailsSchema.safeExtend({
 export const checkInCommandSchema = checkInSchema.safeExtend({
   /** A repeated key writes nothing. */
   idempotency_key: optionalShortTextSchema,
+  /** The stay that this one continues. Without it, a departed unit is found by plate or callsign. */
   previous_unit_id: optionalShortTextSchema,
   /** Marked as arrived in the same entry. Without it, an announced unit is found by plate or callsign. */
   announced_unit_id: optionalShortTextSchema,
   /** The form showed all fields of that announced unit, so the empty ones are not filled from it. */
   is_prefilled: z.boolean().default(false),
-  /** Identifies the scanned registration sheet. */
-  sheet_key: z.string().nullish(),
+  /** The known units about which the user answered "Another unit". They are neither linked nor reported as duplicates. */
+  distinct_unit_ids: z.array(shortTextSchema).max(MAX_DISTINCT_UNIT_COUNT).default([]),
 });
 
 export type UnitDetails = z.output<typeof unitDetailsSchema>;
@@ -91,4 +90,15 @@ export function toVehicles(rows: readonly z.output<typeof vehicleSchema>[]): Veh
 
 export function listVehicles({ vehicle, plate, is_trailer, additional_vehicles }: UnitDetails): Vehicle[] {
   return toVehicles([{ type: vehicle, plate, is_trailer }, ...additional_vehicles]);
+}
+
+/** No part of the schema, which also parses recorded units whose strength has since been reduced. */
+export function assertDietCounts(details: UnitDetails): void {
+  const total = getStrengthTotal(details);
+  if ((details.vegetarian_count ?? 0) + (details.vegan_count ?? 0) <= total) return;
+  throw createFieldError(
+    details.vegetarian_count ? 'vegetarian_count' : 'vegan_count',
+    'diet_exceeds_strength',
+    { total },
+  );
 }

@@ -1,6 +1,9 @@
 import { AppError, toAppError, type ErrorDescriptor, type FieldErrors } from '../errors/app-error';
+import type { UnitRecord } from '../identity/unit-identity';
 import { parseInput } from '../input/parse-input';
-import { unitDetailsSchema, type UnitDetailsInput } from './check-in-schema';
+import type { Timestamp } from '../time/timestamp';
+import { resolveTimestampInput } from '../time/timestamp-input';
+import { assertDietCounts, listVehicles, unitDetailsSchema, type UnitDetailsInput } from './check-in-schema';
 import { readStrength } from './form-updates';
 import { OPTIONAL_FIELDS, type CheckInFormValues } from './form-values';
 import { parseStrength } from './parse-strength';
@@ -19,6 +22,14 @@ export function toFormErrors(fields: FieldErrors = {}): FieldErrors {
   return Object.fromEntries(Object.entries(fields).map(([path, error]) => [toFormPath(path), error]));
 }
 
+/** Throws a field error for a typed time that cannot be read. */
+export function resolveAvailableUntil({
+  available_until,
+}: Pick<CheckInFormValues, 'available_until'>): Timestamp | null {
+  if (typeof available_until === 'string') return available_until;
+  return resolveTimestampInput(available_until, 'available_until') ?? null;
+}
+
 /** The input of `checkInUnit` and `POST /api/checkin`. Throws `invalid_input` with every invalid field by form path. */
 export function toCheckInInput(values: CheckInFormValues): UnitDetailsInput {
   const [firstVehicle, ...additionalVehicles] = values.vehicles;
@@ -34,10 +45,16 @@ export function toCheckInInput(values: CheckInFormValues): UnitDetailsInput {
   for (const field of OPTIONAL_FIELDS) input[field] = values[field].trim() || null;
 
   const fields: Record<string, ErrorDescriptor> = {};
-  try {
-    parseInput(unitDetailsSchema, input);
-  } catch (error) {
-    Object.assign(fields, toFormErrors(toAppError(error).fields));
+  const validations = [
+    () => assertDietCounts(parseInput(unitDetailsSchema, input)),
+    () => (input.available_until = resolveAvailableUntil(values)),
+  ];
+  for (const validateFields of validations) {
+    try {
+      validateFields();
+    } catch (error) {
+      Object.assign(fields, toFormErrors(toAppError(error).fields));
+    }
   }
   try {
     parseStrength(values.strength);
@@ -49,4 +66,10 @@ export function toCheckInInput(values: CheckInFormValues): UnitDetailsInput {
   if (paths.length > 0)
     throw new AppError('invalid_input', `Invalid form fields: ${paths.join()}`, { fields });
   return input;
+}
+
+/** `input` as a candidate for `matchUnit`. */
+export function toUnitRecord(input: UnitDetailsInput): UnitRecord {
+  const details = parseInput(unitDetailsSchema, input);
+  return { ...details, org_name: details.org, vehicles: listVehicles(details) };
 }

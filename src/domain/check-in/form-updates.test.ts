@@ -1,19 +1,21 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { listSeededOrganizations } from '../organizations/organization';
 import { searchOrganizations } from '../organizations/search-organizations';
 import { searchVehicleTypes } from '../vehicles/search-vehicle-types';
 import { isTrailerType } from '../vehicles/vehicle-presets';
 import { toCheckInInput } from './form-input';
+import { applySuggestion, inheritConvoy, listCarriedValues } from './form-prefill';
 import {
   addVehicle,
   applyDefaults,
-  applySuggestion,
-  inheritConvoy,
   removeVehicle,
-  setRankCount,
+  setOrganization,
   setVehicleType,
+  updateVehicle,
 } from './form-updates';
 import { createFormValues, createNextConvoyValues } from './form-values';
+import { listStrengthReadings, setRankCount } from './strength-input';
 
 const ORGANIZATIONS = listSeededOrganizations('de');
 const EMPTY_VALUES = createFormValues();
@@ -64,7 +66,8 @@ test('a convoy keeps only organization, home station and formation', () => {
   expect(createNextConvoyValues(values)).toEqual({
     ...EMPTY_VALUES,
     ...sharedValues,
-    inherited: { org: 'Feuerwehr', home_station: 'Sinzig' },
+    defaults: { org: 'Feuerwehr', home_station: 'Sinzig', strength: '' },
+    inherited: sharedValues,
   });
 });
 
@@ -82,9 +85,98 @@ test.each([
   },
 );
 
+const FIELD_UPDATES = {
+  callsign: (values, callsign) => applyDefaults({ ...values, callsign }, ORGANIZATIONS),
+  org: (values, org) => setOrganization(values, org, ORGANIZATIONS),
+  plate: (values, plate) => updateVehicle(values, 0, { plate }, ORGANIZATIONS),
+  type: (values, type) => selectType(values, type),
+};
+
+function typeField(values, [field, text]) {
+  return [...text].reduce(
+    (typedValues, _, index) => FIELD_UPDATES[field](typedValues, text.slice(0, index + 1)),
+    values,
+  );
+}
+
+test.each([
+  ['Feuerwehr', { callsign: 'Rotkreuz Mainz 1/83', type: 'RTW' }, 'Deutsches Rotes Kreuz', 'Mainz'],
+  ['Feuerwehr', { callsign: 'Rotkreuz Mainz 1/83', org: 'DRK' }, 'DRK', 'Mainz'],
+  ['Feuerwehr', { callsign: 'DRK Koblenz 1/83', type: 'ELW 1' }, 'Deutsches Rotes Kreuz', ''],
+  ['Feuerwehr', { org: 'FF Remagen', type: 'LF 20' }, 'FF Remagen', ''],
+  ['Feuerwehr', { type: 'GKW', plate: 'THW-84001' }, 'Technisches Hilfswerk', ''],
+  ['Feuerwehr', { type: 'MTW', plate: 'THW-84001' }, 'Technisches Hilfswerk', ''],
+  ['Feuerwehr', { type: 'GKW' }, 'Technisches Hilfswerk', ''],
+  ['Feuerwehr', { plate: 'Y-123 456' }, 'Bundeswehr', ''],
+  ['Feuerwehr', { type: 'Radlader', callsign: 'Florian RD 10/44' }, 'Feuerwehr', 'Mainz'],
+  ['Polizei', { type: 'LF 20' }, 'Feuerwehr', ''],
+  ['Werkfeuerwehr', { type: 'LF 20' }, 'Werkfeuerwehr', 'Mainz'],
+  ['DRK', { type: 'ELW 1' }, 'DRK', 'Mainz'],
+])('after %s from Mainz, %j typed in any order gives %s and %j', (convoyOrg, fields, org, home_station) => {
+  const convoyValues = createNextConvoyValues({ org: convoyOrg, home_station: 'Mainz' });
+  const entries = Object.entries(fields);
+  for (const orderedEntries of [entries, [...entries].reverse()]) {
+    const values = orderedEntries.reduce(typeField, convoyValues);
+    expect(values).toMatchObject({ org, home_station });
+    expect(listCarriedValues(values)).toEqual([
+      { field: 'home_station', text: 'Mainz', isApplied: home_station !== '' },
+    ]);
+  }
+});
+
+test('a second suggestion leaves nothing of the first', () => {
+  const suggestionArbitrary = fc.record(
+    {
+      callsign: fc.constantFrom('Florian 1', 'Heros 22/51'),
+      org_name: fc.constantFrom('Feuerwehr', 'THW'),
+      vehicles: fc.constantFrom([{ type: 'LF 20', plate: 'AW-F 1' }], [{ type: 'MTW', plate: '' }]),
+      crew: fc.integer({ min: 1, max: 3 }),
+      home_station: fc.constantFrom('Mainz', 'Trier'),
+      formation: fc.constant('Zug 2'),
+      contact_name: fc.constant('Mara Test'),
+      available_until: fc.constant('2025-03-15T18:00:00+01:00'),
+    },
+    { requiredKeys: [] },
+  );
+  const startValues = fc.constantFrom(
+    EMPTY_VALUES,
+    createNextConvoyValues({ org: 'Feuerwehr', home_station: 'Mainz', formation: 'Zug 1' }),
+  );
+  const selectSuggestions = (values, suggestions) => ({
+    ...suggestions.reduce(
+      (nextValues, suggestion) => applySuggestion(nextValues, suggestion, ORGANIZATIONS),
+      values,
+    ),
+    defaults: null,
+  });
+  fc.assert(
+    fc.property(startValues, suggestionArbitrary, suggestionArbitrary, (values, first, second) => {
+      expect(selectSuggestions(values, [first, second])).toEqual(selectSuggestions(values, [second]));
+    }),
+    { seed: 1, numRuns: 300 },
+  );
+});
+
+test.each([
+  ['16', ['0/0/16', '0/1/15']],
+  ['1/8/9', ['0/1/8/9', '1/8/9/18']],
+  ['1/8', []],
+  ['0', []],
+  ['1000', []],
+])('the strength %j offers %j', (text, expected) => {
+  expect(listStrengthReadings(text)).toEqual(expected);
+});
+
+test('vegetarians and vegans cannot exceed the strength', () => {
+  const values = { ...EMPTY_VALUES, org: 'THW', strength: '1/1/9', vegetarian_count: '10' };
+  expect(toCheckInInput({ ...values, vegan_count: '1' }).vegan_count).toBe('1');
+  expect(() => toCheckInInput({ ...values, vegan_count: '2' })).toThrow('vegetarian_count');
+});
+
 test('steppers continue from typed text and never write an ambiguous one', () => {
   expect(setRankCount('1/8', 'leaders', 1)).toBe('1/1/8');
   expect(setRankCount('1/8/8', 'crew', 9)).toBe('1/8/9/18');
+  expect(setRankCount('1/2/6/10', 'crew', 1)).toBe('1/2/6/10');
   expect(setRankCount('0/0/1', 'crew', 0)).toBe('');
 });
 

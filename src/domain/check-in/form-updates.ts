@@ -1,26 +1,15 @@
 import type { Strength } from '../entities/unit';
+import { compareNames } from '../identity/unit-identity';
+import { inferOrganizationName } from '../organizations/infer-organization';
 import { findOrganization } from '../organizations/match-organization';
-import {
-  findOrganizationByCallsign,
-  findSeededOrganization,
-  isForeignCallsign,
-  type Organization,
-} from '../organizations/organization';
+import { type Organization } from '../organizations/organization';
 import { getStrengthTotal, sumStrengths } from '../units/strength';
 import { splitVehicleRow } from '../vehicles/split-vehicle-row';
 import { findVehiclePresets } from '../vehicles/vehicle-presets';
-import {
-  createFormValues,
-  OPTIONAL_FIELDS,
-  type CheckInFormValues,
-  type Convoy,
-  type FormSource,
-  type VehicleFormValues,
-} from './form-values';
-import { formatStrengthInput, MAX_RANK_COUNT, parseStrength } from './parse-strength';
+import { type CheckInFormValues, type VehicleFormValues } from './form-values';
+import { formatStrengthInput } from './parse-strength';
+import { readStepperStrength, ZERO_STRENGTH } from './strength-input';
 import { isTrailer } from './vehicle-choices';
-
-const ZERO_STRENGTH: Strength = { leaders: 0, subleaders: 0, crew: 0 };
 
 function findPresetStrength(vehicle: VehicleFormValues): Strength | null {
   if (isTrailer(vehicle) || !vehicle.type.trim()) return ZERO_STRENGTH;
@@ -39,70 +28,73 @@ function getDefaultStrength(vehicles: readonly VehicleFormValues[]): string {
   return getStrengthTotal(sum) > 0 ? formatStrengthInput(sum) : '';
 }
 
-function getDefaultOrganizationName(
-  values: CheckInFormValues,
-  organizations: readonly Organization[],
-): string {
-  const presetKind = values.vehicles
-    .flatMap(splitVehicleRow)
-    .map(({ type }) => findVehiclePresets(type)[0]?.organization_kind)
-    .find((kind) => kind === 'fire' || kind === 'thw');
-  const organization =
-    findOrganizationByCallsign(values.callsign, organizations) ??
-    findSeededOrganization(presetKind, organizations);
-  return organization?.name ?? '';
-}
-
-function isSetByUser(values: CheckInFormValues, field: keyof CheckInFormValues['defaults']): boolean {
+export function isSetByUser(values: CheckInFormValues, field: 'org' | 'strength'): boolean {
   return values[field].trim() !== '' && values[field] !== values.defaults[field];
 }
 
-/** After a fire service convoy, "Heros 22/51" or a unit whose `statedOrg` is THW is not from the same station. */
-function dropForeignInheritance(
-  values: CheckInFormValues,
+/**
+ * The convoy's home station applies to a unit of the same organization, and to one whose callsign names it. It does not
+ * apply if the organization field names a station itself, as "FF Remagen" does.
+ */
+function getDefaultHomeStation(
+  { inherited, org, callsign }: CheckInFormValues,
   organizations: readonly Organization[],
-  statedOrg = '',
-): CheckInFormValues {
-  const { inherited, org, callsign, home_station } = values;
-  if (inherited?.org !== org) return values;
-  const getOrganizationId = (name: string): string =>
-    findOrganization(name, organizations)?.organization.id ?? name;
-  const organizationId = getOrganizationId(org);
-  const isForeign = statedOrg
-    ? getOrganizationId(statedOrg) !== organizationId
-    : isForeignCallsign(callsign, organizationId);
-  if (!isForeign) return values;
-  return {
-    ...values,
-    inherited: null,
-    org: '',
-    home_station: home_station === inherited.home_station ? '' : home_station,
-  };
+): string {
+  const { org: convoyOrg = '', home_station = '' } = inherited ?? {};
+  if (!home_station || org === convoyOrg) return home_station;
+  const match = findOrganization(org, organizations);
+  if (match?.homeStation) return '';
+  const hasSameOrganization =
+    !!match && match.organization === findOrganization(convoyOrg, organizations)?.organization;
+  return !convoyOrg || hasSameOrganization || compareNames(callsign, home_station) === 'similar'
+    ? home_station
+    : '';
 }
 
-/** Call after a change to the vehicles or the callsign. Keeps an organization or strength that the user set. */
+/**
+ * Call after a change to the vehicles, the callsign or the organization. Keeps what the user set. The other values
+ * depend only on the current fields, and not on the order in which they were filled.
+ */
 export function applyDefaults(
-  editedValues: CheckInFormValues,
+  values: CheckInFormValues,
   organizations: readonly Organization[],
 ): CheckInFormValues {
-  const values = dropForeignInheritance(editedValues, organizations);
   const hasUserOrg = isSetByUser(values, 'org');
   const hasUserStrength = isSetByUser(values, 'strength');
+  const hasUserStation = values.home_station !== values.defaults.home_station;
+  const org = hasUserOrg
+    ? values.org
+    : inferOrganizationName(values, values.inherited?.org ?? '', organizations);
   const defaults = {
-    org: hasUserOrg ? '' : getDefaultOrganizationName(values, organizations),
+    org: hasUserOrg ? '' : org,
     strength: hasUserStrength ? '' : getDefaultStrength(values.vehicles),
+    home_station: hasUserStation ? undefined : getDefaultHomeStation({ ...values, org }, organizations),
   };
   return {
     ...values,
     defaults,
-    org: hasUserOrg ? values.org : defaults.org,
+    org,
     strength: hasUserStrength ? values.strength : defaults.strength,
+    home_station: defaults.home_station ?? values.home_station,
   };
 }
 
 /** No later default replaces `org`. */
-export function setOrganization(values: CheckInFormValues, org: string): CheckInFormValues {
-  return { ...values, org, defaults: { ...values.defaults, org: '' } };
+export function setOrganization(
+  values: CheckInFormValues,
+  org: string,
+  organizations: readonly Organization[],
+): CheckInFormValues {
+  const { home_station, defaults } = applyDefaults(
+    { ...values, org, defaults: { ...values.defaults, org: '' } },
+    organizations,
+  );
+  return {
+    ...values,
+    org,
+    home_station,
+    defaults: { ...values.defaults, org: '', home_station: defaults.home_station },
+  };
 }
 
 /** For a tapped preset and for typed text alike. */
@@ -122,11 +114,12 @@ export function updateVehicle(
   values: CheckInFormValues,
   vehicleIndex: number,
   changes: Partial<Omit<VehicleFormValues, 'type'>>,
+  organizations: readonly Organization[],
 ): CheckInFormValues {
   const vehicles = values.vehicles.map((vehicle, index) =>
     index === vehicleIndex ? { ...vehicle, ...changes } : vehicle,
   );
-  return { ...values, vehicles };
+  return applyDefaults({ ...values, vehicles }, organizations);
 }
 
 export function addVehicle(values: CheckInFormValues): CheckInFormValues {
@@ -148,44 +141,7 @@ export function removeVehicle(
   );
 }
 
-/** What the steppers and the live total show: zeros while `text` is incomplete or invalid. */
+/** What the live total shows: zeros while `text` is incomplete or invalid. */
 export function readStrength(text: string): Strength {
-  try {
-    return parseStrength(text);
-  } catch {
-    return ZERO_STRENGTH;
-  }
-}
-
-/** The strength text after a stepper changed one rank. */
-export function setRankCount(text: string, rank: keyof Strength, count: number): string {
-  const strength = { ...readStrength(text), [rank]: Math.min(Math.max(count, 0), MAX_RANK_COUNT) };
-  return getStrengthTotal(strength) > 0 ? formatStrengthInput(strength) : '';
-}
-
-/** Takes the unit's identity from `suggestion`, and keeps the strength and optional fields that the user set. */
-export function applySuggestion(
-  values: CheckInFormValues,
-  suggestion: FormSource,
-  organizations: readonly Organization[],
-): CheckInFormValues {
-  const suggestedValues = createFormValues(suggestion);
-  const nextValues = { ...dropForeignInheritance(values, organizations, suggestedValues.org) };
-  for (const field of OPTIONAL_FIELDS) nextValues[field] ||= suggestedValues[field];
-  for (const field of ['org', 'callsign', 'home_station', 'formation'] as const) {
-    nextValues[field] = suggestedValues[field] || nextValues[field];
-  }
-  if (suggestion.vehicles?.length) nextValues.vehicles = suggestedValues.vehicles;
-  if (!isSetByUser(values, 'strength')) nextValues.strength = suggestedValues.strength;
-  return applyDefaults(nextValues, organizations);
-}
-
-/** The organization, home station and formation of `source`, with those of `convoyValues` where it states none. */
-export function inheritConvoy(
-  source: FormSource,
-  convoyValues: CheckInFormValues,
-  organizations: readonly Organization[],
-): Convoy {
-  const { org, home_station, formation } = applySuggestion(convoyValues, source, organizations);
-  return { org, home_station, formation };
+  return readStepperStrength(text) ?? ZERO_STRENGTH;
 }

@@ -1,4 +1,6 @@
 import type { UnitFields, Vehicle } from '../entities/unit';
+import type { Timestamp } from '../time/timestamp';
+import type { TimestampInput } from '../time/timestamp-input';
 import { formatStrengthInput } from './parse-strength';
 
 export const OPTIONAL_TEXT_FIELDS = [
@@ -8,6 +10,8 @@ export const OPTIONAL_TEXT_FIELDS = [
   'contact_name',
   'contact_phone',
   'notes',
+  'unit_type',
+  'request_number',
 ] as const;
 
 export const OPTIONAL_COUNT_FIELDS = [
@@ -25,20 +29,31 @@ export type OptionalField = (typeof OPTIONAL_FIELDS)[number];
 /** Without `is_trailer`, the preset that `type` names decides. */
 export type VehicleFormValues = Pick<Vehicle, 'type' | 'plate'> & { is_trailer?: boolean };
 
-/** The check-in form as typed. Plain JSON, so it can be stored as a draft. */
-export interface CheckInFormValues extends Record<OptionalField, string> {
+export interface UnitFormFields extends Record<OptionalField, string> {
   org: string;
   callsign: string;
   /** At least one row; a blank row is no vehicle. */
   vehicles: VehicleFormValues[];
   strength: string;
-  /** The last automatically filled values. A field that differs from them was set by the user. */
-  defaults: { org: string; strength: string };
-  /** What "Save and next" copied from the previous unit. */
-  inherited: { org: string; home_station: string } | null;
+  /** A prefilled time stays a `Timestamp` until it is edited, so that saving does not change it. */
+  available_until: Timestamp | TimestampInput;
 }
 
-type SourceField = OptionalField | 'org_name' | 'callsign' | 'leaders' | 'subleaders' | 'crew';
+/** What the units of a convoy share. */
+export type Convoy = Pick<UnitFormFields, 'org' | 'home_station' | 'formation'>;
+
+/** The check-in form as typed. Plain JSON, so it can be stored as a draft. */
+export interface CheckInFormValues extends UnitFormFields {
+  /** The last automatically filled values. A field that differs from them was set by the user. */
+  defaults: { org: string; strength: string; home_station?: string };
+  /** What "Save and next" copied from the previous unit. */
+  inherited: Partial<Convoy> | null;
+  /** What the last selected suggestion filled in. */
+  suggested: Partial<UnitFormFields> | null;
+}
+
+type SourceField =
+  OptionalField | 'org_name' | 'callsign' | 'leaders' | 'subleaders' | 'crew' | 'available_until';
 
 /** A unit, an announced unit, a suggestion or a scanned sheet. */
 export type FormSource = { [Field in SourceField]?: UnitFields[Field] | null } & {
@@ -60,18 +75,31 @@ export function createFormValues(source: FormSource = {}): CheckInFormValues {
       leaders || subleaders || crew
         ? formatStrengthInput({ leaders: leaders ?? 0, subleaders: subleaders ?? 0, crew: crew ?? 0 })
         : '',
+    available_until: source.available_until ?? null,
     defaults: { org: '', strength: '' },
     inherited: null,
+    suggested: null,
   };
 }
 
-/** What the units of a convoy share. */
-export type Convoy = Pick<CheckInFormValues, 'org' | 'home_station' | 'formation'>;
-
 /** The form after "Save and next". */
-export function createNextConvoyValues({ org, home_station, formation }: Convoy): CheckInFormValues {
+export function createNextConvoyValues({
+  org = '',
+  home_station = '',
+  formation = '',
+}: Partial<Convoy>): CheckInFormValues {
   return {
     ...createFormValues({ org_name: org, home_station, formation }),
-    inherited: org ? { org, home_station } : null,
+    defaults: { org, strength: '', home_station },
+    inherited: { org, home_station, formation },
   };
+}
+
+/** Whether nothing was entered besides what a convoy shares. */
+export function hasOnlyConvoyValues(values: CheckInFormValues): boolean {
+  const ownFields = OPTIONAL_FIELDS.filter((field) => field !== 'home_station' && field !== 'formation');
+  return (
+    (['callsign', 'strength', 'available_until', ...ownFields] as const).every((field) => !values[field]) &&
+    values.vehicles.every(({ type, plate }) => !type && !plate)
+  );
 }

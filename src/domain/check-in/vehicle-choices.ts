@@ -16,8 +16,9 @@ export function needsTrailerChoice({ type, plate }: VehicleFormValues, vehicleIn
 
 /** Ignores an organization that a preset filled in, so that tapping a type chip does not reorder the chips. */
 export function findSelectedOrganizationId(
-  { org, defaults }: CheckInFormValues,
+  { org, defaults, inherited }: CheckInFormValues,
   organizations: readonly Organization[],
 ): string | undefined {
-  return org === defaults.org ? undefined : findOrganization(org, organizations)?.organization.id;
+  return findOrganization(org === defaults.org ? (inherited?.org ?? '') : org, organizations)?.organization
+    .id;
 }

@@ -1,5 +1,6 @@
 export const CHECK_IN_ERROR_STATUSES = {
   duplicate_unit: 409,
+  diet_exceeds_strength: 400,
   organization_ambiguous: 400,
   strength_ambiguous: 400,
   strength_empty: 400,

@@ -12,6 +12,9 @@ export interface CallsignIdentity {
   digitGroups: string[];
 }
 
+/** Bergwacht or Bundeswehr. */
+const AMBIGUOUS_ABBREVIATION = 'bw';
+
 /** An organization's name or abbreviation stands for its usual radio prefix: "DRK Bonn" is "Rotkreuz Bonn". */
 const PREFIX_BY_SPELLING = new Map<string, string>([
   ['fl', 'florian'],
@@ -21,6 +24,7 @@ const PREFIX_BY_SPELLING = new Map<string, string>([
     if (!usualPrefix) return [];
     return [name.de, abbreviation, ...aliases, ...callsign_prefixes]
       .map(toCompactKey)
+      .filter((spelling) => spelling !== AMBIGUOUS_ABBREVIATION)
       .map((spelling): [string, string] => [spelling, prefixes.includes(spelling) ? spelling : usualPrefix]);
   }),
 ]);
@@ -29,16 +33,16 @@ const MAX_PREFIX_TOKEN_COUNT = 3;
 /** A shorter number identifies no unit without its name, and is not read as several groups. */
 const MIN_DISTINCT_DIGIT_COUNT = 3;
 
-/** Removes every leading prefix, as in "DRK Rotkreuz Bonn", and returns the last. At least one token remains. */
-function splitPrefix(
-  tokens: string[],
-  prefix: string | null = null,
-): { prefix: string | null; tokens: string[] } {
+/**
+ * A radio prefix can follow an organization's name, as in "DRK Rotkreuz Bonn". What follows
+ * a radio prefix is a name, also if it is spelled like an organization: "Florian RD" is Rendsburg.
+ */
+function splitPrefix(tokens: string[]): { prefix: string | null; tokens: string[] } {
   for (let count = Math.min(MAX_PREFIX_TOKEN_COUNT, tokens.length - 1); count > 0; count--) {
-    const nextPrefix = PREFIX_BY_SPELLING.get(tokens.slice(0, count).join(''));
-    if (nextPrefix) return splitPrefix(tokens.slice(count), nextPrefix);
+    const prefix = PREFIX_BY_SPELLING.get(tokens.slice(0, count).join(''));
+    if (prefix) return { prefix, tokens: tokens.slice(tokens[count] === prefix ? count + 1 : count) };
   }
-  return { prefix, tokens };
+  return { prefix: null, tokens };
 }
 
 /** "floriansinzig" can be a name, or a prefix and a name without a space. */
@@ -60,6 +64,12 @@ export function parseCallsign(callsign: string): CallsignIdentity | null {
     names: prefix ? names : names.flatMap(listUnspacedReadings),
     digitGroups: callsign.normalize('NFKC').match(/\d+/g) ?? [],
   };
+}
+
+/** Whether `text` starts with a radio prefix such as "Florian", as opposed to an organization's name. */
+export function hasRadioPrefix(text: string): boolean {
+  const [firstToken = ''] = (toCallsignKey(text) ?? '').split(' ');
+  return PREFIX_BY_SPELLING.get(firstToken) === firstToken;
 }
 
 function trimZeros(digits: string): string {

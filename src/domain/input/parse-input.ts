@@ -33,11 +33,33 @@ export function createFieldError(path: string, code: ErrorCode, parameters: Erro
   return createInputError({ [path]: { code, parameters } });
 }
 
+const MAX_ISSUES_PER_LIST = 50;
+
+/** The path of the outermost list that contains the value with `issue`, or else that value's own path. */
+function getListPath({ path }: z.core.$ZodIssue): string {
+  const itemIndex = path.findIndex((key) => typeof key === 'number');
+  return (itemIndex < 0 ? path : path.slice(0, itemIndex)).join('.');
+}
+
+/** A list with more than `MAX_ISSUES_PER_LIST` issues gets one error, so that the result's size is bounded. */
+function describeIssues(issues: readonly z.core.$ZodIssue[]): Record<string, ErrorDescriptor> {
+  const issueCountByListPath = new Map<string, number>();
+  for (const path of issues.map(getListPath))
+    issueCountByListPath.set(path, (issueCountByListPath.get(path) ?? 0) + 1);
+  const fields: Record<string, ErrorDescriptor> = {};
+  const listErrors: Record<string, ErrorDescriptor> = {};
+  for (const issue of issues) {
+    const [path, listPath] = [issue.path.join('.'), getListPath(issue)];
+    if (path !== listPath && (issueCountByListPath.get(listPath) ?? 0) > MAX_ISSUES_PER_LIST)
+      listErrors[listPath] ??= { code: 'value_invalid', parameters: {} };
+    else fields[path] ??= describeIssue(issue);
+  }
+  return { ...listErrors, ...fields };
+}
+
 /** Returns the schema's output, or throws `invalid_input` with the first error of each field. */
 export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
   const result = schema.safeParse(input, { reportInput: true });
   if (result.success) return result.data;
-  const fields: Record<string, ErrorDescriptor> = {};
-  for (const issue of result.error.issues) fields[issue.path.join('.')] ??= describeIssue(issue);
-  throw createInputError(fields);
+  throw createInputError(describeIssues(result.error.issues));
 }

@@ -1,10 +1,9 @@
 import canonicalize from 'canonicalize';
+import { listUnitFields } from '../check-in/unit-field-definitions';
 
 /** Their values are in `personal_data.changes`; the event holds the placeholder. */
 export const PERSONAL_FIELDS: ReadonlySet<string> = new Set([
-  'contact_name',
-  'contact_phone',
-  'notes',
+  ...listUnitFields('personal'),
   'reporting_contact',
 ]);
 
@@ -14,25 +13,19 @@ export const PERSONAL_FIELDS: ReadonlySet<string> = new Set([
  */
 export const FREE_TEXT_FIELDS: ReadonlySet<string> = new Set([
   ...PERSONAL_FIELDS,
+  ...listUnitFields('free_text'),
   'address',
-  'callsign',
   'description',
   'destination',
-  'formation',
-  'home_station',
   'incident_number',
   'name',
   'org_abbreviation',
-  'org_name',
-  'parking_area',
   'plate',
   'radio_channel',
-  'request_number',
   'requester',
   'status_reason',
   'title',
   'type',
-  'unit_type',
 ]);
 
 /** A missing field of a new entity replays as null, so its first change need not list null values. */

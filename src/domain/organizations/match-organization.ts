@@ -19,12 +19,11 @@ export const SEEDED_KEYS_BY_ID = new Map(
   ]),
 );
 
-/** Whether `text` is the current name of `organization`, or its seeded name in either language. */
-export function hasOrganizationName({ id, name }: Organization, text: string): boolean {
-  const seededNames = Object.values(
-    SEEDED_ORGANIZATIONS.find((organization) => organization.id === id)?.name ?? {},
+/** Whether `text` is the name or abbreviation of `organization`, or one of its seeded names and aliases. */
+function hasOrganizationName({ id, name, abbreviation }: Organization, text: string): boolean {
+  return [toMatchKey(name), toMatchKey(abbreviation), ...(SEEDED_KEYS_BY_ID.get(id) ?? [])].includes(
+    toMatchKey(text),
   );
-  return [name, ...seededNames].map(toMatchKey).includes(toMatchKey(text));
 }
 
 export function findOrganizationByName(
@@ -107,4 +106,15 @@ export function matchOrganization(
     throw createFieldError('org', 'organization_ambiguous', { names });
   }
   return matches[0] ?? null;
+}
+
+/** The organization that `text` already stands for, also as "THW e.V." or "Johanniter (JUH)". */
+export function findNameOwner(
+  text: string,
+  organizations: readonly Organization[],
+): Organization | undefined {
+  return (
+    organizations.find((organization) => hasOrganizationName(organization, text)) ??
+    listMatches(text, organizations).find(({ homeStation }) => homeStation === null)?.organization
+  );
 }

@@ -1,5 +1,4 @@
 import organizationData from '../../../assets/data/organizations.json';
-import { toCallsignKey } from '../check-in/callsign-key';
 import type { Language } from '../language';
 
 export interface Organization {
@@ -62,27 +61,4 @@ export function findSeededOrganization(
 ): Organization | undefined {
   const seededId = SEEDED_ORGANIZATIONS.find((organization) => organization.key === key)?.id;
   return organizations.find(({ id }) => id === seededId);
-}
-
-function listCallsignOwners(callsign: string): typeof SEEDED_ORGANIZATIONS {
-  const [firstWord] = (toCallsignKey(callsign) ?? '').split(' ');
-  return SEEDED_ORGANIZATIONS.filter(({ callsign_prefixes }) =>
-    callsign_prefixes.some((prefix: string) => prefix.toLowerCase() === firstWord),
-  );
-}
-
-/** True if the radio prefix belongs to other organizations only. An organization without a prefix can use any. */
-export function isForeignCallsign(callsign: string, organizationId: string | undefined): boolean {
-  const organization = SEEDED_ORGANIZATIONS.find(({ id }) => id === organizationId);
-  if (!organization?.callsign_prefixes.length) return false;
-  const owners = listCallsignOwners(callsign);
-  return owners.length > 0 && !owners.includes(organization);
-}
-
-/** The organization whose radio prefix starts `callsign`: THW for "Heros 22/51". */
-export function findOrganizationByCallsign(
-  callsign: string,
-  organizations: readonly Organization[],
-): Organization | undefined {
-  return findSeededOrganization(listCallsignOwners(callsign)[0]?.key, organizations);
 }

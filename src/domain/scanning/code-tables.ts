@@ -24,6 +24,13 @@ export function getUnitType({ type, organizationCode }: EebUnitRecord): CodeLabe
   return resolveCodedValue(type, organizationCode === THW_ORGANIZATION_CODE ? codeTables.thw_unit_types : {});
 }
 
+/** "Bergungsgruppe" for the THW's "B". Null for an empty type or an unknown code. */
+export function expandUnitType(unitType: string, organizationCode: number): string | null {
+  const labels: CodeLabel[] =
+    organizationCode === THW_ORGANIZATION_CODE ? Object.values(codeTables.thw_unit_types) : [];
+  return labels.find(({ short }) => short === unitType)?.name ?? (unitType.replace(/^#\d+$/, '') || null);
+}
+
 export function getVehicleType(type: CodedValue, { organizationCode }: EebUnitRecord): string {
   return resolveCodedValue(
     type,

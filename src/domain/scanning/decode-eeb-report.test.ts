@@ -115,6 +115,27 @@ test.each(['\n', ' ', ''])('finds links separated by %j in a pasted message', (s
   expect(report.callsign).toBe('Heros Musterstadt 21/10');
 });
 
+test.each(['%.', '(%).', '„%“,', '<%>', '%!?', '%…'])(
+  'reads every link within the punctuation %s',
+  (template) => {
+    for (const { qr_texts, expected } of vectors) {
+      const text = qr_texts.map((qrText) => template.split('%').join(qrText.trim())).join(' ');
+      expect(addScannedText(INITIAL_SCAN_STATE, text).report).toEqual(expected);
+    }
+  },
+);
+
+test('reads the end time with its zone, and a request number and a parking area from the remarks', () => {
+  const notes = 'Tor 2\nAnforderungs-ID: A-17; Stellplatz: B3';
+  expect(toScannedUnit(decodeEebReport([encodeQrText(encodeTestRecord({ notes }))]))).toMatchObject({
+    unit_type: 'Löschgruppe',
+    available_until: '2027-01-08T18:00:00+01:00',
+    request_number: 'A-17',
+    parking_area: 'B3',
+  });
+  expect(toScannedUnit(decodeEebReport(getQrTexts('template'))).available_until).toBeNull();
+});
+
 test('prefills the form with trailers, needs and the contact', () => {
   expect(createFormValues(toScannedUnit(decodeEebReport(getQrTexts('v5-thw'))))).toMatchObject({
     org: 'THW',
@@ -128,6 +149,8 @@ test('prefills the form with trailers, needs and the contact', () => {
     vegetarian_count: '2',
     bed_count: '9',
     diesel_liters: '300',
+    unit_type: 'Bergungsgruppe',
+    available_until: '2027-01-08T23:59:00+01:00',
   });
 });
 

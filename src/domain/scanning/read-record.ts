@@ -32,6 +32,8 @@ export interface EebUnitRecord {
 export interface Mission {
   period_start: string;
   period_end: string;
+  /** In UTC. Only if the sheet states a time for `period_end`. */
+  period_ends_at?: string;
   description: string;
   started_at: string | null;
   ended_at: string | null;
@@ -63,6 +65,12 @@ function readDate(reader: ByteReader): string {
 
 function readDateTime(reader: ByteReader): string {
   return new Date(EPOCH_MS + reader.readUint(4) * MINUTE_MS).toISOString().replace(':00.000Z', '');
+}
+
+function readZonedTime(reader: ByteReader, date: string): string {
+  const minuteOfDay = reader.readUint(2);
+  const offsetMinutes = (reader.readByte() - 128) * 15;
+  return new Date(Date.parse(date) + (minuteOfDay - offsetMinutes) * MINUTE_MS).toISOString();
 }
 
 function readVersion(reader: ByteReader): number {
@@ -105,8 +113,7 @@ function readMission(reader: ByteReader): Mission {
     ended_at: flags & 0x02 ? readDateTime(reader) : null,
   };
   if (flags & 0x04) reader.readBytes(ZONED_TIME_LENGTH); // period_start_time
-  if (flags & 0x08) reader.readBytes(ZONED_TIME_LENGTH); // period_end_time
-  return mission;
+  return flags & 0x08 ? { ...mission, period_ends_at: readZonedTime(reader, mission.period_end) } : mission;
 }
 
 function readPersonnel(reader: ByteReader, version: number): PersonnelRecord {

@@ -41,13 +41,19 @@ function addQrText(state: ScanState, qrText: string): ScanState {
   }
 }
 
+/** Removes the punctuation of a surrounding sentence. "$*-/:" are Base41 digits, and "-_" are Base64url digits. */
+function trimPunctuation(word: string): string {
+  const isBase41 = /(^|[#.])B\.[\dA-Z$*/:-]{3}/.test(word);
+  return (isBase41 ? /\w.*[\w$*/:-]/ : /\w.*[\w-]/).exec(word)?.[0] ?? word;
+}
+
 /** Adds a camera scan or pasted text, which may hold several links and words around them. */
 export function addScannedText(state: ScanState, text: string): ScanState {
   const words = text.trim().split(/\s+|(?=https:\/\/)/);
   const links = words.filter((word) => word.includes('/#'));
   let nextState = state;
   for (const qrText of links.length > 0 ? links : words) {
-    nextState = addQrText(nextState, qrText);
+    nextState = addQrText(nextState, trimPunctuation(qrText));
     if (nextState.report || nextState.error) break;
   }
   return nextState;

@@ -1,20 +1,13 @@
 import { toVehicles } from '../check-in/check-in-schema';
-import type { FormSource, VehicleFormValues } from '../check-in/form-values';
-import type { UnitFields } from '../entities/unit';
+import { OPTIONAL_COUNT_FIELDS, type VehicleFormValues } from '../check-in/form-values';
+import { UNIT_FIELD_DEFINITIONS } from '../check-in/unit-field-definitions';
+import type { UnitRecord } from '../identity/unit-identity';
 import { toCompactKey } from '../input/text';
-import { isCodedTrailerType } from './code-tables';
+import { toTimestamp, type Timestamp } from '../time/timestamp';
+import { expandUnitType, isCodedTrailerType } from './code-tables';
 import type { EebReport } from './eeb-report';
-import { computeChecksum } from './segments';
 
 const OTHER_ORGANIZATION_CODE = 255;
-
-/** Equal for two sheets of the same unit: the same organization, unit type and location. */
-export function getSheetKey({ organization, unit_type, location }: EebReport): string {
-  const identity = [organization.label, organization.name ?? '', unit_type, location]
-    .map(toCompactKey)
-    .join();
-  return computeChecksum(new TextEncoder().encode(identity)).toString(16);
-}
 
 function getOrganizationName({ code, label, name }: EebReport['organization']): string | null {
   if (label.startsWith('#')) return name;
@@ -34,20 +27,46 @@ function listSheetVehicles({ vehicles }: EebReport): VehicleFormValues[] {
   );
 }
 
-/** What a second sheet changes in a unit. A part that the sheet leaves out keeps its recorded values. */
-export function toSheetUpdate(report: EebReport): Partial<UnitFields> {
+/** The end of the sheet's period, unless that is left over from a template or from an earlier mission. */
+function getAvailabilityEnd({ is_template, modified_at, mission }: EebReport): Timestamp | null {
+  const endMs = Date.parse(mission.period_ends_at ?? `${mission.period_end}T23:59`);
+  return is_template || endMs < Date.parse(modified_at) ? null : toTimestamp(endMs);
+}
+
+/** The format has no field for these two, so they are read from a remark such as "Stellplatz: B3". */
+function findLabeledRemark(
+  { notes }: EebReport,
+  field: 'request_number' | 'parking_area',
+): string | undefined {
+  const labelKeys = UNIT_FIELD_DEFINITIONS[field].importHeaders.split(', ').map(toCompactKey);
+  return (notes ?? '')
+    .split(/[\n;]/)
+    .map((remark) => /^([^:]+):(.{1,60})$/.exec(remark) ?? [])
+    .find(([, label = '']) => labelKeys.includes(toCompactKey(label)))?.[2]
+    ?.trim();
+}
+
+/** A count that the sheet states as 0 is null, and a part that it leaves out is undefined. */
+export function toScannedUnit(report: EebReport): UnitRecord {
   const { total, ...strength } = report.strength;
   const { callsign, needs, diet, contact } = report;
-  const vehicles = toVehicles(listSheetVehicles(report));
   return {
-    ...(callsign && { callsign }),
-    ...(vehicles.length > 0 && { vehicles }),
+    callsign,
+    org_name: getOrganizationName(report.organization),
+    vehicles: toVehicles(listSheetVehicles(report)),
+    home_station: report.location,
+    unit_type: expandUnitType(report.unit_type, report.organization.code),
+    available_until: getAvailabilityEnd(report),
+    request_number: findLabeledRemark(report, 'request_number'),
+    parking_area: findLabeledRemark(report, 'parking_area'),
+    contact_name: contact?.name,
+    contact_phone: contact?.phone,
+    notes: buildNotes(report),
     ...(total > 0 && {
       ...strength,
       vegetarian_count: diet.vegetarian || null,
       vegan_count: diet.vegan || null,
     }),
-    ...(contact && { contact_name: contact.name || null, contact_phone: contact.phone }),
     ...(needs && {
       bed_count: needs.accommodation_required ? total : null,
       diesel_liters: needs.diesel_liters || null,
@@ -57,12 +76,8 @@ export function toSheetUpdate(report: EebReport): Partial<UnitFields> {
   };
 }
 
-/** The part of a sheet that prefills the check-in form. */
-export function toScannedUnit(report: EebReport): FormSource {
-  return {
-    ...toSheetUpdate(report),
-    org_name: getOrganizationName(report.organization),
-    home_station: report.location,
-    notes: buildNotes(report),
-  };
+/** `scannedUnit` with an explicit 0 for each count of `knownUnit` that the sheet withdraws, so that the two differ. */
+export function addWithdrawnCounts(scannedUnit: UnitRecord, knownUnit: UnitRecord): UnitRecord {
+  const fields = OPTIONAL_COUNT_FIELDS.filter((field) => scannedUnit[field] === null && knownUnit[field]);
+  return { ...scannedUnit, ...Object.fromEntries(fields.map((field) => [field, 0])) };
 }

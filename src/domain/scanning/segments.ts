@@ -4,7 +4,7 @@ import { createDamagedError } from './byte-reader';
 import type { QrPayload, SegmentHeader } from './qr-payload';
 
 /** Unsigned 32-bit FNV-1a. */
-export function computeChecksum(bytes: Uint8Array): number {
+function computeChecksum(bytes: Uint8Array): number {
   return bytes.reduce((hash, byte) => Math.imul(hash ^ byte, 0x01000193), 0x811c9dc5) >>> 0;
 }
 

@@ -40,7 +40,8 @@ function findContact(persons: readonly PersonRecord[]): PersonnelSummary['contac
     persons.filter(({ role }) => role === rank),
   );
   const person =
-    [...rankedPersons, ...persons].find(({ contacts }) => contacts.length > 0) ?? rankedPersons[0];
+    [...rankedPersons, ...persons].find(({ contacts }) => contacts.length > 0) ??
+    (persons.length === 1 ? persons : rankedPersons)[0];
   if (!person) return null;
   const phones = person.contacts.filter(({ kind, value }) => kind <= CONTACT_KIND.landline && value);
   return {

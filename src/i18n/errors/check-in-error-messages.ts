@@ -8,6 +8,7 @@ function formatExampleSplit(total: string | number | undefined): string {
 export const checkInErrorMessages: ErrorCatalog<keyof typeof CHECK_IN_ERROR_STATUSES> = {
   en: {
     duplicate_unit: 'This unit is already checked in.',
+    diet_exceeds_strength: ({ total }) => `Vegetarians and vegans together exceed the strength of ${total}.`,
     organization_ambiguous: ({ names }) =>
       `This abbreviation fits several organizations: ${names}. Choose one.`,
     strength_ambiguous: ({ short, long }) => `This can be read in two ways. Enter ${short} or ${long}.`,
@@ -35,6 +36,8 @@ export const checkInErrorMessages: ErrorCatalog<keyof typeof CHECK_IN_ERROR_STAT
   },
   de: {
     duplicate_unit: 'Diese Einheit ist bereits angemeldet.',
+    diet_exceeds_strength: ({ total }) =>
+      `Vegetarisch und vegan sind zusammen mehr als die Stärke von ${total}.`,
     organization_ambiguous: ({ names }) =>
       `Diese Abkürzung passt zu mehreren Organisationen: ${names}. Bitte eine wählen.`,
     strength_ambiguous: ({ short, long }) => `Das ist mehrdeutig. Bitte ${short} oder ${long} eingeben.`,

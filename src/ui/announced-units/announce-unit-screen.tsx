@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
+import { resolveAvailableUntil } from '../../domain/check-in/form-input';
 import { createFormValues } from '../../domain/check-in/form-values';
 import { resolveTimestampInput, type TimestampInput } from '../../domain/time/timestamp-input';
 import { announcedUnitMessages } from '../../i18n/announced-unit-messages';
@@ -23,6 +24,7 @@ export function AnnounceUnitScreen(): ReactNode {
     onSubmit: (values) =>
       executeCommand('announceUnit', {
         ...values,
+        available_until: resolveAvailableUntil(values),
         expected_at: resolveTimestampInput(values.expected_at, 'expected_at'),
       }),
     onSuccess() {

@@ -6,7 +6,7 @@ import type { TimestampInput } from '../../domain/time/timestamp-input';
 export type CheckInOrigin =
   | { kind: 'announced'; announcedUnitId: string; unitName: string }
   | { kind: 'previous'; previousUnitId: string; unitName: string }
-  | { kind: 'scan'; sheetKey: string; isExercise: boolean; isTemplate: boolean };
+  | { kind: 'scan'; distinctUnitIds?: string[]; isExercise: boolean; isTemplate: boolean };
 
 export interface CheckInDraft extends CheckInFormValues {
   occurred_at: TimestampInput;

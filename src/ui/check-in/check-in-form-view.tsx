@@ -28,7 +28,7 @@ export function CheckInFormView({ defaultValues, sourceName }: CheckInFormViewPr
   const messages = useMessages(checkInMessages);
   const formMessages = useMessages(checkInFormMessages);
   const { deployment } = useDeployment();
-  const { form, savedUnitCount, duplicateDialog } = useCheckInForm(defaultValues, sourceName);
+  const { form, savedUnitCount, dialog } = useCheckInForm(defaultValues, sourceName);
   const { control } = form;
   const arrivalText = useWatch({ control, name: 'occurred_at' })?.text;
   const arrivalLabel = formMessages.fields.occurred_at;
@@ -82,7 +82,7 @@ export function CheckInFormView({ defaultValues, sourceName }: CheckInFormViewPr
         extraField={arrivalField}
         onSelectSuggestion={sourceName === 'manual' ? suggestionCommand.run : undefined}
       />
-      {duplicateDialog}
+      {dialog}
     </Screen>
   );
 }

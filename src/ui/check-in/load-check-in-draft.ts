@@ -3,7 +3,7 @@ import { getLanguage, type CoreContext } from '../../core/context';
 import { listOrganizations } from '../../core/organizations/organization-queries';
 import { getUnit } from '../../core/units/get-unit';
 import { getAnnouncedUnitName } from '../../domain/announced-units/announced-unit-identity';
-import { applySuggestion } from '../../domain/check-in/form-updates';
+import { applySuggestion } from '../../domain/check-in/form-prefill';
 import type { UnitSuggestion } from '../../domain/check-in/unit-suggestions';
 import { getUnitLabel } from '../../domain/units/unit-labels';
 import { createCheckInDraft, type CheckInDraft } from './check-in-draft';
@@ -30,25 +30,20 @@ export async function loadSuggestedDraft(
   suggestion: UnitSuggestion,
   draft: CheckInDraft,
 ): Promise<CheckInDraft> {
-  // The contact and notes of one announced unit must not pass to the next choice.
-  const baseDraft = draft.origin ? { ...createCheckInDraft(), occurred_at: draft.occurred_at } : draft;
   if (suggestion.source === 'announced')
-    return loadAnnouncedDraft(context, deploymentId, suggestion.id, baseDraft);
+    return loadAnnouncedDraft(context, deploymentId, suggestion.id, draft);
   const organizations = await listOrganizations(context.database, getLanguage(context));
-  return { ...baseDraft, ...applySuggestion(baseDraft, suggestion, organizations) };
+  return { ...draft, ...applySuggestion(draft, suggestion, organizations), origin: null };
 }
 
-/** The parking area and the fuel request belong to the earlier stay. */
+/** The parking area, the availability and the fuel request belong to the earlier stay. */
 export async function loadPreviousUnitDraft(
   context: CoreContext,
   deploymentId: string,
   previousUnitId: string,
 ): Promise<CheckInDraft> {
-  const { parking_area, diesel_liters, petrol_liters, two_stroke_mix_liters, ...unit } = await getUnit(
-    context.database,
-    deploymentId,
-    previousUnitId,
-  );
+  const { parking_area, available_until, diesel_liters, petrol_liters, two_stroke_mix_liters, ...unit } =
+    await getUnit(context.database, deploymentId, previousUnitId);
   const organizations = await listOrganizations(context.database, getLanguage(context));
   const org_name = organizations.find(({ id }) => id === unit.org_id)?.name ?? unit.org_name;
   return createCheckInDraft(

@@ -6,13 +6,22 @@ import {
 } from '../../domain/check-in/form-values';
 import { splitIntoChunks } from '../../domain/collections';
 import { joinTextParts } from '../../domain/join-text-parts';
+import { createTimestampInput } from '../../domain/time/timestamp-input';
 import { checkInFormMessages } from '../../i18n/check-in-form-messages';
-import { useDeployment, useMessages } from '../application';
+import { useApplication, useDeployment, useLanguage, useMessages } from '../application';
 import { Chip, ChipStrip, Collapsible, Column, Columns, TextField } from '../components';
+import { TimestampField } from '../time/timestamp-field';
 import type { UnitEditor } from './use-unit-editor';
 
 const RECENT_VALUE_COUNT = 5;
-const FIELDS_WITH_RECENT_VALUES: readonly OptionalField[] = ['home_station', 'formation', 'parking_area'];
+const AVAILABILITY_OFFSET_MINUTES = [8, 12, 24, 48].map((hourCount) => hourCount * 60);
+const FIELDS_WITH_RECENT_VALUES: readonly OptionalField[] = [
+  'home_station',
+  'formation',
+  'parking_area',
+  'unit_type',
+  'request_number',
+];
 const INPUT_PROPS_BY_FIELD: Partial<Record<OptionalField, Partial<ComponentProps<typeof TextField>>>> = {
   contact_name: { autoCapitalize: 'words' },
   contact_phone: { inputMode: 'tel' },
@@ -67,12 +76,19 @@ function OptionalInput({ editor, field }: { editor: UnitEditor; field: OptionalF
 /** Collapsed, with a summary of the values that a convoy, a scan or a suggestion filled in. */
 export function OptionalFields({ editor, fields, extraField }: OptionalFieldsProps): ReactNode {
   const messages = useMessages(checkInFormMessages);
+  const language = useLanguage();
+  const { clock } = useApplication().ports;
   const { values, getError } = editor;
+  const availableUntil =
+    typeof values.available_until === 'string'
+      ? createTimestampInput(values.available_until, clock.getNow(), language, 'future')
+      : values.available_until;
   const textFields = OPTIONAL_TEXT_FIELDS.filter((field) => fields.includes(field));
   const countFields = OPTIONAL_COUNT_FIELDS.filter((field) => fields.includes(field));
   const summaryParts = [
     extraField?.summary,
     ...textFields.map((field) => values[field]),
+    availableUntil && `${messages.fields.available_until} ${availableUntil.text}`,
     ...countFields.map((field) => values[field] && `${messages.fields[field]} ${values[field]}`),
   ];
   const renderInput = (field: OptionalField): ReactNode => (
@@ -82,10 +98,18 @@ export function OptionalFields({ editor, fields, extraField }: OptionalFieldsPro
     <Collapsible
       title={messages.moreDetails}
       summary={joinTextParts(summaryParts)}
-      hasError={extraField?.hasError || fields.some(getError)}
+      hasError={extraField?.hasError || [...fields, 'available_until'].some(getError)}
     >
       {extraField?.element}
       {textFields.map(renderInput)}
+      <TimestampField
+        label={messages.fields.available_until}
+        direction="future"
+        offsetMinutes={AVAILABILITY_OFFSET_MINUTES}
+        value={availableUntil}
+        onChange={(available_until) => editor.updateValues(() => ({ available_until }))}
+        error={getError('available_until')}
+      />
       {splitIntoChunks(countFields, 2).map((pair) => (
         <Columns key={pair[0]}>{pair.map(renderInput)}</Columns>
       ))}

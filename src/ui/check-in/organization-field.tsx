@@ -36,7 +36,7 @@ export function OrganizationField({ editor }: { editor: UnitEditor }): ReactNode
   const orderedOrganizations = [...new Set([...recentOrganizations, ...organizations])];
   const openPicker = (): void => setIsPickerOpen(true);
   const selectOrganization = (org: string): void =>
-    updateValues((currentValues) => setOrganization(currentValues, org));
+    updateValues((currentValues) => setOrganization(currentValues, org, organizations));
 
   return (
     <>

@@ -1,7 +1,9 @@
+import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { createNextConvoyValues } from '../../domain/check-in/form-values';
 import { checkInMessages } from '../../i18n/check-in-messages';
 import { useMessages } from '../application';
 import { Banner, DraftNotice } from '../components';
@@ -13,7 +15,18 @@ import type { CheckInForm } from './use-check-in-form';
 export function OriginNotice({ form }: { form: CheckInForm }): ReactNode {
   const messages = useMessages(checkInMessages);
   const origin = useWatch({ control: form.control, name: 'origin' });
-  const clearForm = (): void => form.reset(createCheckInDraft(), { keepDefaultValues: true });
+
+  /** A form that was opened for one announced unit keeps its draft under that unit's id, so it is left instead of cleared. */
+  function clearForm(): void {
+    if (form.formState.defaultValues?.origin) {
+      form.discardDraft();
+      router.replace('/check-in');
+      return;
+    }
+    const convoyValues = createNextConvoyValues(form.getValues().inherited ?? {});
+    form.reset({ ...createCheckInDraft(), ...convoyValues }, { keepDefaultValues: true });
+  }
+
   switch (origin?.kind) {
     case 'announced':
       return (

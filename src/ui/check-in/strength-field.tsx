@@ -2,15 +2,30 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
-import { readStrength, setRankCount } from '../../domain/check-in/form-updates';
+import { readStrength } from '../../domain/check-in/form-updates';
 import { RANKS } from '../../domain/check-in/parse-strength';
+import {
+  listStrengthReadings,
+  readStepperStrength,
+  setRankCount,
+} from '../../domain/check-in/strength-input';
 import { formatStrength } from '../../domain/units/strength';
 import { checkInFormMessages } from '../../i18n/check-in-form-messages';
 import { checkInMessages } from '../../i18n/check-in-messages';
 import { commonMessages } from '../../i18n/common-messages';
 import { MAX_FONT_SCALES, SPACING } from '../../theme/scales';
 import { useMessages } from '../application';
-import { Button, Column, Columns, layoutStyles, Row, StrengthFigure, Text, TextField } from '../components';
+import {
+  Button,
+  Chip,
+  Column,
+  Columns,
+  layoutStyles,
+  Row,
+  StrengthFigure,
+  Text,
+  TextField,
+} from '../components';
 
 /** Digits with a separator: iOS has the slash on its punctuation keyboard, Android the space on its phone pad. */
 const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'phone-pad';
@@ -30,7 +45,8 @@ interface StrengthFieldProps {
 
 interface RankStepperProps {
   label: string;
-  count: number;
+  /** Undefined while the typed strength is invalid. */
+  count: number | undefined;
   onChange: (count: number) => void;
 }
 
@@ -52,24 +68,47 @@ function RankStepper({ label, count, onChange }: RankStepperProps): ReactNode {
         ellipsizeMode="middle"
         maxFontSizeMultiplier={MAX_FONT_SCALES.fixedWidth}
         style={layoutStyles.centeredText}
-      >{`${label}: ${count}`}</Text>
+      >{`${label}: ${count ?? '–'}`}</Text>
       <Row gap="gap">
         <Button
           label=""
           icon={Minus}
           accessibilityLabel={messages.decrease(label)}
-          isDisabled={count === 0}
-          onPress={() => onChange(count - 1)}
+          isDisabled={!count}
+          onPress={() => onChange((count ?? 0) - 1)}
           style={styles.key}
         />
         <Button
           label=""
           icon={Plus}
           accessibilityLabel={messages.increase(label)}
-          onPress={() => onChange(count + 1)}
+          isDisabled={count === undefined}
+          onPress={() => onChange((count ?? 0) + 1)}
           style={styles.key}
         />
       </Row>
+    </Column>
+  );
+}
+
+/** As high as the steppers that it replaces, so that the form does not move while a strength is typed. */
+function StrengthReadings({
+  readings,
+  onSelect,
+}: {
+  readings: string[];
+  onSelect: (text: string) => void;
+}): ReactNode {
+  return (
+    <Column gap="xs">
+      <Text variant="tag" color="secondaryInk">
+        {useMessages(checkInFormMessages).strengthReadings}
+      </Text>
+      <Columns>
+        {readings.map((text) => (
+          <Chip key={text} label={text} onPress={() => onSelect(text)} />
+        ))}
+      </Columns>
     </Column>
   );
 }
@@ -79,6 +118,8 @@ export function StrengthField({ value, onChange, error }: StrengthFieldProps): R
   const { fields } = useMessages(checkInFormMessages);
   const isNarrow = useWindowDimensions().width < MIN_SPACED_STEPPERS_WIDTH;
   const strength = readStrength(value);
+  const stepperStrength = readStepperStrength(value);
+  const readings = listStrengthReadings(value);
   const figure = (
     <Column align="center" style={layoutStyles.fill} aria-live="polite">
       <StrengthFigure
@@ -100,16 +141,20 @@ export function StrengthField({ value, onChange, error }: StrengthFieldProps): R
         error={error}
         trailing={figure}
       />
-      <Columns gap={isNarrow ? 'xs' : 'md'} style={isNarrow && styles.narrowSteppers}>
-        {RANKS.map((rank) => (
-          <RankStepper
-            key={rank}
-            label={fields[rank]}
-            count={strength[rank]}
-            onChange={(count) => onChange(setRankCount(value, rank, count))}
-          />
-        ))}
-      </Columns>
+      {readings.length > 0 ? (
+        <StrengthReadings readings={readings} onSelect={onChange} />
+      ) : (
+        <Columns gap={isNarrow ? 'xs' : 'md'} style={isNarrow && styles.narrowSteppers}>
+          {RANKS.map((rank) => (
+            <RankStepper
+              key={rank}
+              label={fields[rank]}
+              count={stepperStrength?.[rank]}
+              onChange={(count) => onChange(setRankCount(value, rank, count))}
+            />
+          ))}
+        </Columns>
+      )}
     </Column>
   );
 }

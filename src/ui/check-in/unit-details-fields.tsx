@@ -11,6 +11,7 @@ import type { UnitSuggestion } from '../../domain/check-in/unit-suggestions';
 import { checkInFormMessages } from '../../i18n/check-in-form-messages';
 import { useMessages } from '../application';
 import { Column, TextField, Tile } from '../components';
+import { CarriedValues } from './carried-values';
 import { OptionalFields, type ExtraField } from './optional-fields';
 import { OrganizationField } from './organization-field';
 import { StrengthField } from './strength-field';
@@ -75,6 +76,7 @@ export function UnitDetailsFields<Values extends CheckInFormValues>({
           />
           {renderSuggestions('callsign', values.callsign)}
           <OrganizationField editor={editor} />
+          <CarriedValues editor={editor} />
         </Column>
       </Tile>
       <Tile>

@@ -1,34 +1,19 @@
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
-import { getUnit } from '../../core/units/get-unit';
-import type { CheckIn } from '../../domain/check-in/check-in-schema';
-import { toCheckInInput } from '../../domain/check-in/form-input';
-import { createNextConvoyValues } from '../../domain/check-in/form-values';
-import { getEntityId } from '../../domain/commands/command-request';
-import type { Unit } from '../../domain/entities/unit';
-import { pickChangedValues } from '../../domain/log/logged-fields';
-import { resolveTimestampInput } from '../../domain/time/timestamp-input';
-import { formatStrength } from '../../domain/units/strength';
-import { getUnitLabel } from '../../domain/units/unit-labels';
+import { createNextConvoyValues, hasOnlyConvoyValues } from '../../domain/check-in/form-values';
 import { checkInMessages } from '../../i18n/check-in-messages';
 import {
   goBack,
   useAppForm,
-  useCoreContext,
+  useApplication,
   useDeployment,
   useMessages,
   useRouteRemoval,
-  useToast,
   type AppForm,
 } from '../application';
-import { useCommandExecutor } from '../commands/use-command-executor';
-import {
-  createCheckInDraft,
-  getCheckInDraftKey,
-  type CheckInDraft,
-  type CheckInOrigin,
-} from './check-in-draft';
+import { createCheckInDraft, getCheckInDraftKey, type CheckInDraft } from './check-in-draft';
 import { continueConvoy } from './convoy-parameters';
+import { useCheckInSubmission } from './use-check-in-submission';
 import { useDuplicateConfirmation } from './use-duplicate-confirmation';
 
 interface SubmitOptions {
@@ -42,43 +27,28 @@ export type CheckInForm = AppForm<CheckInDraft, SubmitOptions>;
 interface CheckInFormState {
   form: CheckInForm;
   savedUnitCount: number;
-  duplicateDialog: ReactNode;
-}
-
-function toOriginInput(origin: CheckInOrigin | null): Partial<CheckIn> {
-  if (origin?.kind === 'announced') return { announced_unit_id: origin.announcedUnitId, is_prefilled: true };
-  if (origin?.kind === 'previous') return { previous_unit_id: origin.previousUnitId };
-  return { sheet_key: origin?.sheetKey };
+  dialog: ReactNode;
 }
 
 export function useCheckInForm(defaultValues: CheckInDraft, sourceName: string): CheckInFormState {
-  const context = useCoreContext();
-  const executeCommand = useCommandExecutor();
-  const messages = useMessages(checkInMessages);
-  const showToast = useToast();
+  const { deviceControls } = useApplication().ports;
   const deploymentId = useDeployment().deployment.id;
   const [savedUnitCount, setSavedUnitCount] = useState(0);
-  const { catchDuplicate, duplicateDialog } = useDuplicateConfirmation(messages.confirmDuplicate);
+  const { submitDraft, identityDialog } = useCheckInSubmission();
+  const { catchDuplicate, duplicateDialog } = useDuplicateConfirmation(
+    useMessages(checkInMessages).confirmDuplicate,
+  );
 
-  async function submitUnit(values: CheckInDraft, options: SubmitOptions = {}): Promise<Unit | false> {
-    const input = {
-      ...toCheckInInput(values),
-      occurred_at: resolveTimestampInput(values.occurred_at),
-      confirm_duplicate: options.confirmsDuplicate,
-    };
-    Keyboard.dismiss();
-    return executeCommand('checkInUnit', { ...input, ...toOriginInput(values.origin) })
-      .then((receipt) => getUnit(context.database, deploymentId, getEntityId(receipt)))
-      .catch((error) => catchDuplicate(error, () => form.submit({ ...options, confirmsDuplicate: true })));
+  function submitUnit(values: CheckInDraft, options: SubmitOptions = {}): Promise<string | false> {
+    return submitDraft(values, options.confirmsDuplicate ?? false).catch((error) =>
+      catchDuplicate(error, () => form.submit({ ...options, confirmsDuplicate: true })),
+    );
   }
 
-  function handleSuccess(unit: Unit, { hasNextUnit }: SubmitOptions = {}): void {
-    context.ports.deviceControls.playHaptic('success');
-    showToast({
-      message: messages.checkedIn(getUnitLabel(unit), formatStrength(unit)),
-      onUndo: () => executeCommand('voidUnit', { unit_id: unit.id }),
-    });
-    if (!hasNextUnit) goBack();
+  function handleSuccess(unitId: string, { hasNextUnit }: SubmitOptions = {}): void {
+    deviceControls.playHaptic('success');
+    if (defaultValues.origin?.kind === 'previous') router.replace(`/unit/${unitId}`);
+    else if (!hasNextUnit) goBack();
     else if (sourceName === 'scan') continueConvoy('/scan', form.getValues());
     else startNextUnit();
   }
@@ -99,10 +69,8 @@ export function useCheckInForm(defaultValues: CheckInDraft, sourceName: string):
   // Removing the route ends a convoy, and the draft of a cancelled scan must not retain its contact.
   useRouteRemoval(() => {
     const values = form.getValues();
-    const hasOnlyConvoyValues =
-      Object.keys(pickChangedValues(values, createNextConvoyValues(values))).length === 0;
-    if (hasOnlyConvoyValues || values.origin?.kind === 'scan') form.discardDraft();
+    if (hasOnlyConvoyValues(values) || values.origin?.kind === 'scan') form.discardDraft();
   });
 
-  return { form, savedUnitCount, duplicateDialog };
+  return { form, savedUnitCount, dialog: identityDialog ?? duplicateDialog };
 }

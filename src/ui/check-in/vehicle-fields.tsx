@@ -1,13 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { Fragment, useState, type ReactNode } from 'react';
-import {
-  addVehicle,
-  applyDefaults,
-  removeVehicle,
-  setVehicleType,
-  updateVehicle,
-} from '../../domain/check-in/form-updates';
+import { addVehicle, removeVehicle, setVehicleType, updateVehicle } from '../../domain/check-in/form-updates';
 import type { VehicleFormValues } from '../../domain/check-in/form-values';
 import { isTrailer, needsTrailerChoice } from '../../domain/check-in/vehicle-choices';
 import { checkInFormMessages } from '../../i18n/check-in-form-messages';
@@ -70,7 +64,7 @@ function VehicleRow({
           autoCapitalize="characters"
           onChange={(plate) => {
             onPlateTyped?.(plate);
-            updateValues((values) => updateVehicle(values, index, { plate }));
+            updateValues((values) => updateVehicle(values, index, { plate }, organizations));
           }}
         />
       </Columns>
@@ -129,9 +123,7 @@ export function VehicleFields({ editor, onPlateTyped }: VehicleFieldsProps): Rea
               label={messages.trailer}
               value={isTrailer(vehicle)}
               onChange={(is_trailer) =>
-                updateValues((values) =>
-                  applyDefaults(updateVehicle(values, index, { is_trailer }), organizations),
-                )
+                updateValues((values) => updateVehicle(values, index, { is_trailer }, organizations))
               }
             />
           )}

@@ -9,7 +9,6 @@ import { Badge, Button, ErrorBanner, ProgressBar, Row, Screen, Text, Tile } from
 import { ReadOnlyScreen } from '../shell/read-only-screen';
 import { CameraView } from './camera-view';
 import { LinkField } from './link-field';
-import { SheetUpdateDialog } from './sheet-update-dialog';
 import { useSheetScanner } from './use-sheet-scanner';
 
 function PartProgress({ receivedParts }: { receivedParts: readonly boolean[] }): ReactNode {
@@ -38,7 +37,7 @@ function PartProgress({ receivedParts }: { receivedParts: readonly boolean[] }):
 export function ScanScreen(): ReactNode {
   const messages = useMessages(scanMessages);
   const { isReadOnly } = useDeployment();
-  const { receivedParts, match, ...scanner } = useSheetScanner();
+  const { receivedParts, ...scanner } = useSheetScanner();
   const convoyValues = useConvoyValues();
   if (isReadOnly) return <ReadOnlyScreen title={messages.title} />;
   const footer = (
@@ -58,13 +57,7 @@ export function ScanScreen(): ReactNode {
       <Tile>
         <LinkField onSubmit={scanner.addText} />
       </Tile>
-      {match && (
-        <SheetUpdateDialog
-          {...match}
-          onCheckInAsNew={() => scanner.openCheckInForm(match.report)}
-          onClose={scanner.dismissMatch}
-        />
-      )}
+      {scanner.identityDialog}
     </Screen>
   );
 }

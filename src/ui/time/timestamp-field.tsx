@@ -36,7 +36,7 @@ function formatOffset(minuteCount: number): string {
 }
 
 /** A time as text, with the way it was understood below it. Read its value with `resolveTimestampInput`. */
-function TimestampField({
+export function TimestampField({
   value,
   onChange,
   direction = 'past',

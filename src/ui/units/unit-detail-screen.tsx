@@ -1,11 +1,11 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { UnitDetail } from '../../core/units/get-unit-detail';
-import type { Unit } from '../../domain/entities/unit';
 import { formatDateTime } from '../../domain/time/format-time';
 import { unitDetailMessages } from '../../i18n/unit-detail-messages';
 import { useDeployment, useLanguage, useMessages } from '../application';
-import { Banner, Button, Pane, QueryView, Screen } from '../components';
+import { CheckInAgainButton } from '../check-in/check-in-again-button';
+import { Banner, Pane, QueryView, Screen } from '../components';
 import { UnitActionRows } from './unit-action-rows';
 import { UnitFactsTile, UnitHeadingTile } from './unit-fact-tiles';
 import { useUnitDetail } from './unit-queries';
@@ -36,18 +36,6 @@ function UnitDetailTiles({ detail }: { detail: UnitDetail }): ReactNode {
         </>
       )}
     </>
-  );
-}
-
-function CheckInAgainButton({ unit }: { unit: Unit }): ReactNode {
-  const messages = useMessages(unitDetailMessages);
-  return (
-    <Button
-      variant="primary"
-      isLarge
-      label={messages.checkInAgain}
-      onPress={() => router.navigate(`/check-in?previousUnitId=${unit.id}`)}
-    />
   );
 }
 

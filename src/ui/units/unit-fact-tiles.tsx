@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { OPTIONAL_FIELDS } from '../../domain/check-in/form-values';
 import type { Unit } from '../../domain/entities/unit';
 import { formatDateTime } from '../../domain/time/format-time';
-import { formatVehicles, getUnitLabel } from '../../domain/units/unit-labels';
+import { formatVehicles } from '../../domain/units/unit-labels';
 import { checkInFormMessages } from '../../i18n/check-in-form-messages';
 import { unitDetailMessages } from '../../i18n/unit-detail-messages';
 import { unitLogMessages } from '../../i18n/unit-log-messages';
@@ -20,6 +20,7 @@ import {
   Text,
   Tile,
 } from '../components';
+import { getUnitTitle } from '../identity/get-unit-title';
 import { UnitBadges } from './unit-badges';
 
 export function UnitHeadingTile({ unit }: { unit: Unit }): ReactNode {
@@ -30,7 +31,7 @@ export function UnitHeadingTile({ unit }: { unit: Unit }): ReactNode {
       <Row gap="md">
         <OrganizationPlate abbreviation={unit.org_abbreviation} color={unit.org_color} />
         <Text role="heading" aria-level={2} variant="title" style={layoutStyles.fill}>
-          {getUnitLabel(unit)}
+          {getUnitTitle(unit)}
         </Text>
         {!isReadOnly && !unit.voided_at && (
           <IconButton
@@ -69,6 +70,10 @@ export function UnitFactsTile({ unit }: { unit: Unit }): ReactNode {
         <KeyValue
           label={fields.checked_out_at}
           value={unit.checked_out_at && formatDateTime(unit.checked_out_at, language)}
+        />
+        <KeyValue
+          label={fields.available_until}
+          value={unit.available_until && formatDateTime(unit.available_until, language)}
         />
         {OPTIONAL_FIELDS.map((field) => (
           <KeyValue key={field} label={fields[field]} value={unit[field]} />

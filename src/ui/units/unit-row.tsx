@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import type { UnitListItem } from '../../core/units/read-unit-list-page';
 import type { Unit } from '../../domain/entities/unit';
 import { formatDuration } from '../../domain/time/format-time';
-import { formatUnitSummary, getUnitLabel } from '../../domain/units/unit-labels';
+import { formatUnitSummary } from '../../domain/units/unit-labels';
 import { unitListMessages } from '../../i18n/unit-list-messages';
 import { useMessages } from '../application';
 import { ListRow, memoizeControl, OrganizationPlate, StrengthFigure, Text } from '../components';
+import { getUnitTitle } from '../identity/get-unit-title';
 import { UnitBadges } from './unit-badges';
 
 interface UnitRowProps extends UnitListItem {
@@ -29,7 +30,7 @@ export const UnitRow = memoizeControl(function UnitRow({
     <ListRow
       {...rowProps}
       testID="unit-row"
-      title={getUnitLabel(unit)}
+      title={getUnitTitle(unit)}
       leading={<OrganizationPlate abbreviation={unit.org_abbreviation} color={unit.org_color} />}
       trailing={null}
       onPress={onPress && (() => onPress(unit))}

@@ -14,7 +14,8 @@ export function OrganizationField({
 }): ComponentChildren {
   const { fields } = useMessages(checkInFormMessages);
   const query = config.organizations.some(({ name }) => name === draft.org) ? '' : draft.org;
-  const changeOrganization = (org: string): void => updateDraft(setOrganization(draft, org));
+  const changeOrganization = (org: string): void =>
+    updateDraft(setOrganization(draft, org, config.organizations));
   return (
     <>
       <TextField

@@ -1,8 +1,13 @@
 /** @jsxImportSource preact */
 import { Minus, Plus } from 'lucide-preact';
 import type { ComponentChildren } from 'preact';
-import { readStrength, setRankCount } from '../../../domain/check-in/form-updates';
+import { readStrength } from '../../../domain/check-in/form-updates';
 import { RANKS } from '../../../domain/check-in/parse-strength';
+import {
+  listStrengthReadings,
+  readStepperStrength,
+  setRankCount,
+} from '../../../domain/check-in/strength-input';
 import type { Strength } from '../../../domain/entities/unit';
 import { checkInFormMessages } from '../../../i18n/check-in-form-messages';
 import { checkInMessages } from '../../../i18n/check-in-messages';
@@ -36,6 +41,13 @@ export function StrengthField({
           <StrengthFigure strength={strength} />
         </p>
       </div>
+      <div className="chips">
+        {listStrengthReadings(draft.strength).map((text) => (
+          <button key={text} type="button" onClick={() => updateDraft({ strength: text })}>
+            {text}
+          </button>
+        ))}
+      </div>
       <div className="columns steppers">
         {RANKS.map((rank) => (
           <div key={rank} className="stepper">
@@ -48,7 +60,12 @@ export function StrengthField({
             >
               <Minus />
             </button>
-            <button type="button" aria-label={increase(fields[rank])} onClick={() => stepRank(rank, 1)}>
+            <button
+              type="button"
+              aria-label={increase(fields[rank])}
+              disabled={!readStepperStrength(draft.strength)}
+              onClick={() => stepRank(rank, 1)}
+            >
               <Plus />
             </button>
           </div>

@@ -1,7 +1,9 @@
 /** @jsxImportSource preact */
+import { Square, SquareCheck } from 'lucide-preact';
 import type { ComponentChildren } from 'preact';
 import { useState } from 'preact/hooks';
-import { applyDefaults, applySuggestion } from '../../../domain/check-in/form-updates';
+import { applySuggestion, listCarriedValues } from '../../../domain/check-in/form-prefill';
+import { applyDefaults } from '../../../domain/check-in/form-updates';
 import type { UnitSuggestion } from '../../../domain/check-in/unit-suggestions';
 import { checkInFormMessages } from '../../../i18n/check-in-form-messages';
 import { checkInMessages } from '../../../i18n/check-in-messages';
@@ -71,6 +73,19 @@ export function UnitFields({ editor }: { editor: DraftEditor }): ComponentChildr
         />
         {renderSuggestions(draft.callsign)}
         <OrganizationField editor={editor} />
+        <div className="chips">
+          {listCarriedValues(draft).map(({ field, text, isApplied }) => (
+            <button
+              key={field}
+              type="button"
+              aria-pressed={isApplied}
+              onClick={() => updateDraft({ [field]: isApplied ? '' : text })}
+            >
+              {isApplied ? <SquareCheck /> : <Square />}
+              {`${fields[field]}: ${text}`}
+            </button>
+          ))}
+        </div>
       </div>
       <StrengthField editor={editor} />
       <OptionalFields editor={editor} />

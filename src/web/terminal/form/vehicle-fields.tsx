@@ -4,7 +4,6 @@ import type { ComponentChildren } from 'preact';
 import { useState } from 'preact/hooks';
 import {
   addVehicle,
-  applyDefaults,
   removeVehicle,
   setVehicleType,
   updateVehicle,
@@ -76,9 +75,7 @@ function VehicleRow({
   const labelSuffix = index > 0 ? ` ${index + 1}` : '';
   const changeType = (type: string): void => updateDraft(setVehicleType(draft, index, type, organizations));
   const toggleTrailer = (): void =>
-    updateDraft(
-      applyDefaults(updateVehicle(draft, index, { is_trailer: !isTrailer(vehicle) }), organizations),
-    );
+    updateDraft(updateVehicle(draft, index, { is_trailer: !isTrailer(vehicle) }, organizations));
   return (
     <>
       <div className="columns vehicle">
@@ -98,7 +95,7 @@ function VehicleRow({
           error={errors[`vehicles.${index}.plate`]}
           onChange={(plate) => {
             onPlateInput(plate);
-            updateDraft(updateVehicle(draft, index, { plate }));
+            updateDraft(updateVehicle(draft, index, { plate }, organizations));
           }}
         />
         {index === 0 ? (

@@ -1,0 +1,28 @@
+import type { Unit } from '../../domain/entities/unit';
+import { toUnit } from '../database/row-mappers';
+import type { DatabaseReader } from '../database/schema';
+
+/** The stays that directly continue one of `unitIds`. */
+export async function listNextStays(
+  reader: DatabaseReader,
+  deploymentId: string,
+  unitIds: readonly string[],
+): Promise<Unit[]> {
+  if (unitIds.length === 0) return [];
+  const rows = await reader
+    .selectFrom('units')
+    .selectAll()
+    .where('deployment_id', '=', deploymentId)
+    .where('previous_unit_id', 'in', unitIds)
+    .where('voided_at', 'is', null)
+    .execute();
+  return rows.map(toUnit);
+}
+
+/** The last of the stays that continue `unit`, or `unit` itself. */
+export async function findLatestStay(reader: DatabaseReader, unit: Unit): Promise<Unit> {
+  const nextStays = await listNextStays(reader, unit.deployment_id, [unit.id]);
+  // The ascending `unit_number` bounds the recursion, also in altered rows.
+  const nextStay = nextStays.find(({ unit_number }) => unit_number > unit.unit_number);
+  return nextStay ? findLatestStay(reader, nextStay) : unit;
+}

@@ -1,0 +1,78 @@
+import type { VehicleFormValues } from '../check-in/form-values';
+import { parseCallsign } from '../identity/callsign-identity';
+import { foldText } from '../input/text';
+import { splitVehicleRow } from '../vehicles/split-vehicle-row';
+import { findVehiclePresets } from '../vehicles/vehicle-presets';
+import { findOrganization } from './match-organization';
+import { findSeededOrganization, SEEDED_ORGANIZATIONS, type Organization } from './organization';
+
+interface OrganizationEvidence {
+  /** The keys of the seeded organizations that fit, the most common first. */
+  keys: string[];
+  /** False for a vehicle type that other organizations use too, such as a command car or a wheel loader. */
+  isConclusive: boolean;
+}
+
+const KEY_BY_PLATE_PREFIX: Readonly<Record<string, string>> = {
+  thw: 'thw',
+  y: 'military',
+  bp: 'federal_police',
+};
+const EXCLUSIVE_PRESET_PATTERN = /^(\w*LF|TSF|DLK|V?RW|FwK|GKW|Mz[KG]W|MLW|MTW (TZ|FGr|OV))\b/;
+
+function getSeededKey(organizationId: string | undefined): string | undefined {
+  return SEEDED_ORGANIZATIONS.find(({ id }) => id === organizationId)?.key;
+}
+
+/** By a leading name, as in "DRK Koblenz 1/83", and by the radio prefix. */
+function listCallsignOwnerKeys(callsign: string, organizations: readonly Organization[]): string[] {
+  const prefix = parseCallsign(callsign)?.prefix;
+  const owners = SEEDED_ORGANIZATIONS.filter(({ callsign_prefixes }) =>
+    callsign_prefixes.some((ownPrefix: string) => foldText(ownPrefix) === prefix),
+  );
+  const namedKey = getSeededKey(findOrganization(callsign, organizations)?.organization.id);
+  return [...(namedKey ? [namedKey] : []), ...owners.map(({ key }) => key)];
+}
+
+function findEvidence(
+  callsign: string,
+  vehicles: readonly VehicleFormValues[],
+  organizations: readonly Organization[],
+): OrganizationEvidence {
+  const plateKeys = vehicles.flatMap(
+    ({ plate }) => KEY_BY_PLATE_PREFIX[/^ *(thw|y|bp)[ -]*\d/.exec(foldText(plate))?.[1] ?? ''] ?? [],
+  );
+  const presets = vehicles
+    .flatMap(splitVehicleRow)
+    .flatMap(({ type }) => findVehiclePresets(type).slice(0, 1))
+    .filter(({ organization_kind }) => organization_kind === 'fire' || organization_kind === 'thw');
+  const exclusiveKeys = presets.flatMap(({ abbreviation, organization_kind }) =>
+    EXCLUSIVE_PRESET_PATTERN.test(abbreviation) ? organization_kind : [],
+  );
+  const typeKeys = exclusiveKeys.includes('fire')
+    ? [...exclusiveKeys, 'industrial_fire', 'civil_protection', 'military']
+    : exclusiveKeys;
+  const keys = [listCallsignOwnerKeys(callsign, organizations), plateKeys, typeKeys].find(
+    ({ length }) => length > 0,
+  );
+  return {
+    keys: keys ?? presets.map(({ organization_kind }) => organization_kind),
+    isConclusive: keys !== undefined,
+  };
+}
+
+/**
+ * The organization that the callsign, else a plate, else a vehicle type implies, or the empty string. `convoyOrg`, the
+ * previous unit's organization, stays unless one of them rules it out.
+ */
+export function inferOrganizationName(
+  { callsign, vehicles }: { callsign: string; vehicles: readonly VehicleFormValues[] },
+  convoyOrg: string,
+  organizations: readonly Organization[],
+): string {
+  const { keys, isConclusive } = findEvidence(callsign, vehicles, organizations);
+  // A custom organization is typically a fire service under a local name.
+  const convoyKey = getSeededKey(findOrganization(convoyOrg, organizations)?.organization.id) ?? 'fire';
+  if (convoyOrg && (!isConclusive || keys.includes(convoyKey))) return convoyOrg;
+  return findSeededOrganization(keys[0], organizations)?.name ?? '';
+}

@@ -1,0 +1,31 @@
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import type { ReactNode } from 'react';
+import { listCarriedValues } from '../../domain/check-in/form-prefill';
+import { checkInFormMessages } from '../../i18n/check-in-form-messages';
+import { useMessages } from '../application';
+import { Chip, Columns, layoutStyles } from '../components';
+import type { UnitEditor } from './use-unit-editor';
+
+/** What a convoy carries over into the collapsed fields. A tap removes a value from this unit, or applies it again. */
+export function CarriedValues({ editor }: { editor: UnitEditor }): ReactNode {
+  const { fields } = useMessages(checkInFormMessages);
+  const carriedValues = listCarriedValues(editor.values);
+  if (carriedValues.length === 0) return null;
+  return (
+    <Columns gap="xs">
+      {carriedValues.map(({ field, text, isApplied }) => (
+        <Chip
+          key={field}
+          role="checkbox"
+          icon={isApplied ? SquareCheck : Square}
+          label={text}
+          accessibilityLabel={`${fields[field]}: ${text}`}
+          isSelected={isApplied}
+          onPress={() => editor.updateValues(() => ({ [field]: isApplied ? '' : text }))}
+          style={layoutStyles.fill}
+        />
+      ))}
+    </Columns>
+  );
+}
