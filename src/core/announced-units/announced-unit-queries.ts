@@ -1,9 +1,11 @@
 import { sql } from 'kysely';
-import type { AnnouncedUnit, Strength } from '../../domain/entities/unit';
+import type { AnnouncedUnit, Strength, Unit } from '../../domain/entities/unit';
 import { AppError } from '../../domain/errors/app-error';
+import type { UnitRecord } from '../../domain/identity/unit-identity';
 import { toAnnouncedUnit } from '../database/row-mappers';
 import type { DatabaseReader } from '../database/schema';
 import { buildAlternativesCondition } from '../database/search-conditions';
+import { findUnitMatches } from '../identity/find-unit-matches';
 
 interface ExpectedUnitsOptions {
   /** Search terms, as `listQueryAlternatives` returns them. Undefined lists all. */
@@ -104,4 +106,35 @@ export async function getAnnouncedUnit(
   const unit = await findAnnouncedUnit(reader, deploymentId, announcedUnitId);
   if (!unit) throw new AppError('not_found', `No announced unit with id=${announcedUnitId}`);
   return unit;
+}
+
+/** In the order of `ids`, which must fit one statement. Throws `not_found` for an unknown id. */
+export async function getAnnouncedUnits(
+  reader: DatabaseReader,
+  deploymentId: string,
+  ids: readonly string[],
+): Promise<AnnouncedUnit[]> {
+  const rows = await reader.selectFrom('announced_units').selectAll().where('id', 'in', ids).execute();
+  const rowById = new Map(rows.map((row) => [row.id, row]));
+  return ids.map((id) => {
+    const row = rowById.get(id);
+    if (row?.deployment_id !== deploymentId)
+      throw new AppError('not_found', `No announced unit with id=${id}`);
+    return toAnnouncedUnit(row);
+  });
+}
+
+/** A bare "1/44" resembles the 1/44 of every town. */
+const MAX_CONFLICTING_UNIT_COUNT = 3;
+
+/** The present and expected units that a new announcement of `record` is most likely to repeat. */
+export async function listConflictingUnits(
+  reader: DatabaseReader,
+  deploymentId: string,
+  record: UnitRecord,
+): Promise<(Unit | AnnouncedUnit)[]> {
+  const { present, announced } = await findUnitMatches(reader, deploymentId, record);
+  return [present, announced].flatMap((matches) =>
+    matches.slice(0, MAX_CONFLICTING_UNIT_COUNT).map(({ unit }) => unit),
+  );
 }

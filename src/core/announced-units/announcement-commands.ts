@@ -1,129 +1,83 @@
-import { sql } from 'kysely';
 import * as z from 'zod';
-import {
-  getAnnouncedUnitName,
-  type IdentifyingFields,
-} from '../../domain/announced-units/announced-unit-identity';
+import { toAnnouncedDetails } from '../../domain/announced-units/announced-details';
 import {
   announcementSchema,
+  importSchema,
   type Announcement,
-  type AnnouncementInput,
 } from '../../domain/announced-units/announcement-schema';
 import { enforceImportLimit } from '../../domain/announced-units/import-limits';
-import { splitIntoChunks } from '../../domain/collections';
-import type { AnnouncedUnitFields } from '../../domain/entities/unit';
 import { AppError } from '../../domain/errors/app-error';
-import { createDeferredSchema } from '../../domain/input/field-schemas';
 import { parseInput } from '../../domain/input/parse-input';
-import { joinTextParts } from '../../domain/join-text-parts';
 import { omitNullValues } from '../../domain/log/logged-fields';
-import { createTimeSlicer } from '../../domain/progress';
-import { announcementLogMessages } from '../../i18n/announcement-log-messages';
-import { type CommandScope } from '../commands/command-transaction';
+import { scaleProgress } from '../../domain/progress';
+import type { CommandScope } from '../commands/command-transaction';
 import { defineCommand } from '../commands/define-command';
-import { toAnnouncedUnit } from '../database/row-mappers';
-import { MAX_UNITS_PER_ENTRY } from '../units/unit-entries';
-import { findKnownUnits } from './find-known-units';
+import { listConflictingUnits } from './announced-unit-queries';
+import {
+  appendAnnouncementEntries,
+  changeAnnouncementStates,
+  type AnnouncementChange,
+} from './announcement-entries';
+import { checkInAnnouncedUnits } from './check-in-announced-units';
+import { updateAnnouncedUnit, updateAnnouncements } from './update-announcements';
 
-type EventType = keyof (typeof announcementLogMessages)['en'];
-
-interface AnnouncementChange {
-  id: string;
-  unit: IdentifyingFields;
-  values: Partial<AnnouncedUnitFields>;
-}
-
-async function appendEntries<Item>(
+function buildCreation(
   scope: CommandScope,
-  type: EventType,
-  items: readonly Item[],
-  toChange: (item: Item) => AnnouncementChange,
-): Promise<void> {
-  const { signal, onProgress } = scope.progress;
-  const slicer = createTimeSlicer(signal);
-  let changeCount = 0;
-  for (const chunk of splitIntoChunks(items, MAX_UNITS_PER_ENTRY)) {
-    const changes = chunk.map(toChange);
-    await scope.appendLogEntry({
-      subject: announcementLogMessages[scope.language][type](changes.length),
-      text: joinTextParts(changes.map(({ unit }) => getAnnouncedUnitName(unit))),
-      event: {
-        type,
-        changes: changes.map(({ id, values }) => ({
-          entity_type: 'announced_unit',
-          entity_id: id,
-          field_values: values,
-        })),
-      },
-    });
-    changeCount += changes.length;
-    onProgress?.(changeCount / items.length);
-    if (slicer.isExpired()) await slicer.yieldToEventLoop();
-  }
-}
-
-function toNewAnnouncement(
-  scope: CommandScope,
-  { org, strength, ...fields }: Announcement,
+  announcement: Announcement,
+  listId: string | null,
 ): AnnouncementChange {
-  const unit = { ...fields, ...strength, org_name: org, state: 'expected' as const };
+  const unit = { ...toAnnouncedDetails(announcement), state: 'expected' as const, list_id: listId };
   return { id: scope.createId(), unit, values: omitNullValues(unit) };
 }
 
-const ERROR_CODE_BY_STATE = { expected: 'announced_unit_duplicate', present: 'duplicate_unit' } as const;
-
-/** Announces one typed unit. Refuses a unit that is already expected or present. */
+/** Announces one typed unit. Refuses one that is or may be expected or present, unless `distinct_unit_ids` has that id. */
 const announceUnit = defineCommand({
-  inputSchema: announcementSchema,
+  inputSchema: announcementSchema.safeExtend({ distinct_unit_ids: z.array(z.string()).default([]) }),
   scope: 'deployment',
   accessLevel: 'leader',
-  async handleCommand(scope, announcement) {
-    const { transaction, deploymentId, language } = scope;
-    const [state] = (await findKnownUnits(transaction, deploymentId, [announcement], language)).values();
-    if (state) throw new AppError(ERROR_CODE_BY_STATE[state], `Unit is already ${state}`);
-    await appendEntries(scope, 'units_announced', [announcement], (item) => toNewAnnouncement(scope, item));
-  },
-});
-
-/** Announces all of `units` or none. Announced units count toward no strength. */
-const announceUnits = defineCommand({
-  inputSchema: z.object({ units: z.array(createDeferredSchema<AnnouncementInput>()) }),
-  scope: 'deployment',
-  accessLevel: 'leader',
-  handleCommand(scope, { units }) {
-    enforceImportLimit('import_too_many_rows', units.length);
-    return appendEntries(scope, 'units_announced', units, (input) =>
-      toNewAnnouncement(scope, parseInput(announcementSchema, input)),
+  async handleCommand(scope, { distinct_unit_ids, ...announcement }) {
+    const units = await listConflictingUnits(
+      scope.transaction,
+      scope.deploymentId,
+      toAnnouncedDetails(announcement),
     );
+    const knownUnit = units.find(({ id }) => !distinct_unit_ids.includes(id));
+    if (knownUnit) {
+      const code = 'state' in knownUnit ? 'announced_unit_duplicate' : 'duplicate_unit';
+      throw new AppError(code, `Announcement matches id=${knownUnit.id}, which is not in distinct_unit_ids`);
+    }
+    await appendAnnouncementEntries(scope, 'units_announced', [announcement], () => [
+      buildCreation(scope, announcement, null),
+    ]);
   },
 });
 
-const TRANSITIONS = {
-  announcements_cancelled: { oldState: 'expected', newState: 'cancelled' },
-  announcements_restored: { oldState: 'cancelled', newState: 'expected' },
-} as const;
-
-export async function changeAnnouncementStates(
-  scope: CommandScope,
-  type: keyof typeof TRANSITIONS,
-  ids: readonly string[] | 'all',
-): Promise<void> {
-  const { oldState, newState } = TRANSITIONS[type];
-  const rows = await scope.transaction
-    .selectFrom('announced_units')
-    .selectAll()
-    .where('deployment_id', '=', scope.deploymentId)
-    .where('state', '=', oldState)
-    .$if(ids !== 'all', (query) =>
-      query.where('id', 'in', sql<string>`(SELECT value FROM json_each(${JSON.stringify(ids)}))`),
-    )
-    .execute();
-  return appendEntries(scope, type, rows, (row) => ({
-    id: row.id,
-    unit: toAnnouncedUnit(row),
-    values: { state: newState },
-  }));
-}
+/** Applies an imported list, wholly or not at all. Announced units count toward no strength. */
+const announceUnits = defineCommand({
+  inputSchema: importSchema,
+  scope: 'deployment',
+  accessLevel: 'leader',
+  async handleCommand(scope, { units, updates, restored_ids, cancelled_ids, list_id }) {
+    enforceImportLimit('import_too_many_rows', units.length + updates.length);
+    const itemCount = restored_ids.length + updates.length + units.length + cancelled_ids.length;
+    let completedCount = 0;
+    const createStepScope = ({ length }: readonly unknown[]): CommandScope => ({
+      ...scope,
+      progress: scaleProgress(
+        scope.progress,
+        completedCount / itemCount,
+        (completedCount += length) / itemCount,
+      ),
+    });
+    const listId = list_id ?? scope.createId();
+    await changeAnnouncementStates(createStepScope(restored_ids), 'announcements_restored', restored_ids);
+    await updateAnnouncements(createStepScope(updates), updates);
+    await appendAnnouncementEntries(createStepScope(units), 'units_announced', units, (chunk) =>
+      chunk.map((input) => buildCreation(scope, parseInput(announcementSchema, input), listId)),
+    );
+    await changeAnnouncementStates(createStepScope(cancelled_ids), 'announcements_cancelled', cancelled_ids);
+  },
+});
 
 /** Skips units that are no longer expected. */
 const cancelAnnouncements = defineCommand({
@@ -145,6 +99,8 @@ const restoreAnnouncements = defineCommand({
 export const ANNOUNCEMENT_COMMANDS = {
   announceUnit,
   announceUnits,
+  updateAnnouncedUnit,
+  checkInAnnouncedUnits,
   cancelAnnouncements,
   restoreAnnouncements,
 };

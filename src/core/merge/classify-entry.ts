@@ -3,7 +3,12 @@ import { UNDO_EVENT_TYPE } from '../../domain/units/unit-history';
 import type { StoredEntry } from '../hash-chain/stored-entries';
 import { findCreatedId, type BranchEntry } from './branch-entry';
 import { isCopy } from './file-branch';
-import { mergeAnnouncements, mergeAnnouncementStates, mergeRecord } from './merge-records';
+import {
+  mergeAnnouncements,
+  mergeAnnouncementStates,
+  mergeAnnouncementUpdates,
+  mergeRecord,
+} from './merge-records';
 import type { MergeState } from './merge-state';
 import { mergeStatusChange } from './merge-statuses';
 import { mergeCheckIn, mergeCheckout, mergeVoiding } from './merge-stays';
@@ -31,6 +36,7 @@ export const MERGE_HANDLERS = new Map<string, MergeHandler>([
   ['task_completed', mergeRelease],
   ['task_cancelled', mergeRelease],
   ['units_announced', mergeAnnouncements],
+  ['announcements_updated', mergeAnnouncementUpdates],
   ['announcements_cancelled', mergeAnnouncementStates],
   ['announcements_restored', mergeAnnouncementStates],
   ['meal_plan_saved', mergeRecord],

@@ -1,9 +1,9 @@
-import { announcementSchema } from '../../domain/announced-units/announcement-schema';
-import { parseInput } from '../../domain/input/parse-input';
 import type { EventType } from '../../domain/log/event-type';
-import { changeAnnouncementStates } from '../announced-units/announcement-commands';
-import { findKnownUnits } from '../announced-units/find-known-units';
+import type { EntityChange } from '../../domain/log/log-entry';
+import { findAnnouncedUnit } from '../announced-units/announced-unit-queries';
+import { changeAnnouncementStates } from '../announced-units/announcement-entries';
 import type { StoredEntry } from '../hash-chain/stored-entries';
+import { findUnitMatches } from '../identity/find-unit-matches';
 import { listChanges } from './branch-entry';
 import { hasOwnChange } from './device-branch';
 import type { MergeStep } from './merge-step';
@@ -34,20 +34,25 @@ export async function mergeRecord(
 
 /** Leaves out the units that this device already expects or has checked in. */
 export async function mergeAnnouncements(step: MergeStep, original: EntryText): Promise<void> {
-  const { transaction, deploymentId, language } = step.scope;
-  const candidates = listChanges(step.entry, 'announced_unit').map((change) => ({
-    change,
-    announcement: parseInput(announcementSchema, {
-      ...change.field_values,
-      org: change.field_values.org_name,
-    }),
-  }));
-  const announcements = candidates.map(({ announcement }) => announcement);
-  const knownUnits = await findKnownUnits(transaction, deploymentId, announcements, language);
-  const changes = candidates
-    .filter(({ announcement }) => !knownUnits.has(announcement))
-    .map(({ change }) => change);
+  const { transaction, deploymentId } = step.scope;
+  const changes: EntityChange[] = [];
+  for (const change of listChanges(step.entry, 'announced_unit')) {
+    const record = { vehicles: [], ...change.field_values };
+    const { present, announced } = await findUnitMatches(transaction, deploymentId, record);
+    if (![...present, ...announced].some(({ verdict }) => verdict === 'match')) changes.push(change);
+  }
   await mergeRecord(step, original, changes);
+}
+
+/** Leaves out the units that this device does not expect. */
+export async function mergeAnnouncementUpdates(step: MergeStep, original: EntryText): Promise<void> {
+  const { transaction, deploymentId } = step.scope;
+  const changes: EntityChange[] = [];
+  for (const change of step.entry.changes) {
+    const unit = await findAnnouncedUnit(transaction, deploymentId, change.entity_id);
+    if (unit?.state === 'expected') changes.push(change);
+  }
+  return changes.length > 0 ? mergeRecord(step, original, changes) : step.reportConflict();
 }
 
 export async function mergeAnnouncementStates({ scope, entry }: MergeStep): Promise<void> {

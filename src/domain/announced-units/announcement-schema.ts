@@ -6,9 +6,10 @@ import {
   vehicleSchema,
 } from '../check-in/check-in-schema';
 import { parseStrength } from '../check-in/parse-strength';
+import { pickFieldSchemas } from '../check-in/unit-field-definitions';
 import { toAppError } from '../errors/app-error';
 import {
-  optionalLongTextSchema,
+  createDeferredSchema,
   optionalShortTextSchema,
   shortTextSchema,
   timestampSchema,
@@ -19,7 +20,7 @@ import { formatStrength } from '../units/strength';
 const rankCountsSchema = z.object({ leaders: z.number(), subleaders: z.number(), crew: z.number() });
 
 /** Text as typed, or the three counts. Blank means unknown. */
-const optionalStrengthSchema = z
+export const optionalStrengthSchema = z
   .union([shortTextSchema, rankCountsSchema.transform(formatStrength)])
   .nullish()
   .transform((text, context) => {
@@ -32,26 +33,31 @@ const optionalStrengthSchema = z
     }
   });
 
+/** The fields that an announcement stores as a unit does. */
+export const DETAIL_FIELDS = [
+  'callsign',
+  'home_station',
+  'formation',
+  'unit_type',
+  'available_until',
+  'request_number',
+  'parking_area',
+  'contact_name',
+  'contact_phone',
+  'notes',
+] as const;
+
 /** One announced unit, from the form or from a row of a list. Its output is valid input. */
 export const announcementSchema = z
   .object({
     org: optionalShortTextSchema,
-    callsign: optionalShortTextSchema,
     vehicles: z
       .array(vehicleSchema)
       .default([])
       .transform(toVehicles)
       .refine(({ length }) => length <= MAX_VEHICLE_COUNT, TOO_MANY_VEHICLES_ISSUE),
     strength: optionalStrengthSchema,
-    home_station: optionalShortTextSchema,
-    formation: optionalShortTextSchema,
-    unit_type: optionalShortTextSchema,
-    available_until: timestampSchema.nullable().default(null),
-    request_number: optionalShortTextSchema,
-    parking_area: optionalShortTextSchema,
-    contact_name: optionalShortTextSchema,
-    contact_phone: optionalShortTextSchema,
-    notes: optionalLongTextSchema,
+    ...pickFieldSchemas(DETAIL_FIELDS),
     expected_at: timestampSchema.nullable().default(null),
   })
   .refine(({ org, callsign, vehicles }) => org || callsign || vehicles.length > 0, {
@@ -61,3 +67,21 @@ export const announcementSchema = z
 
 export type AnnouncementInput = z.input<typeof announcementSchema>;
 export type Announcement = z.output<typeof announcementSchema>;
+
+/** `patch` holds only the fields to change. It is validated together with the stored ones. */
+export const announcementUpdateSchema = z.object({
+  announced_unit_id: z.string(),
+  patch: createDeferredSchema<Partial<AnnouncementInput>>(),
+});
+
+export const importSchema = z.object({
+  units: z.array(createDeferredSchema<AnnouncementInput>()),
+  updates: z.array(announcementUpdateSchema).default([]),
+  restored_ids: z.array(z.string()).default([]),
+  cancelled_ids: z.array(z.string()).default([]),
+  /** That of the list's earlier version. Defaults to a new id. */
+  list_id: z.uuid().nullable().default(null),
+});
+
+export type AnnouncementUpdate = z.output<typeof announcementUpdateSchema>;
+export type ImportInput = z.input<typeof importSchema>;

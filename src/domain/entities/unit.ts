@@ -92,6 +92,8 @@ export interface AnnouncedUnitFields extends UnitDescription {
   crew: number | null;
   expected_at: Timestamp | null;
   state: 'expected' | 'arrived' | 'cancelled';
+  /** Shared by the units that the versions of one imported list announced. */
+  list_id: string | null;
   /** The unit that its arrival created. */
   unit_id: string | null;
 }

@@ -16,6 +16,7 @@ export type EventType =
   | 'merge_conflicted'
   // Announced units
   | 'units_announced'
+  | 'announcements_updated'
   | 'announcements_cancelled'
   | 'announcements_restored'
   // Units

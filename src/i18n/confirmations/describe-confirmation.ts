@@ -2,6 +2,7 @@ import type { ConfirmationReason } from '../../domain/commands/confirmations';
 import type { ErrorParameters } from '../../domain/errors/app-error';
 import type { Language } from '../../domain/language';
 import { archiveConfirmationMessages } from './archive-confirmation-messages';
+import { arrivalConfirmationMessages } from './arrival-confirmation-messages';
 import type { ConfirmationText } from './confirmation-catalog';
 import { historyConfirmationMessages } from './history-confirmation-messages';
 import { timeConfirmationMessages } from './time-confirmation-messages';
@@ -10,6 +11,7 @@ import { timeConfirmationMessages } from './time-confirmation-messages';
 export function describeConfirmation(parameters: ErrorParameters, language: Language): ConfirmationText {
   const messages: Record<ConfirmationReason, (parameters: ErrorParameters) => ConfirmationText> = {
     ...archiveConfirmationMessages[language],
+    ...arrivalConfirmationMessages[language],
     ...historyConfirmationMessages[language],
     ...timeConfirmationMessages[language],
   };

@@ -11,6 +11,7 @@ export const ADD_DISPATCH_AND_RELATIONS: readonly string[] = [
     'status_reason TEXT',
   ]),
   ...addColumns('announced_units', [
+    'list_id TEXT',
     'unit_type TEXT',
     'available_until TEXT',
     'request_number TEXT',

@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import { AppError } from '../../errors/app-error';
 import { createTimeSlicer, type ProgressOptions, type TimeSlicer } from '../../progress';
 import { scoreHeaderRow } from '../detect-columns';
-import { MAX_COLUMN_COUNT } from '../import-limits';
+import { enforceImportLimit, MAX_COLUMN_COUNT } from '../import-limits';
 import { enforceReadRowLimit, HEADER_SEARCH_ROW_COUNT, storeCell, type SheetRow } from './sheet-rows';
 
 export type TextEncoding = 'utf-8' | 'windows-1252';
@@ -11,6 +11,7 @@ export type TextEncoding = 'utf-8' | 'windows-1252';
 const DELIMITERS = ['\t', ';', ',', '|'];
 /** Papa Parse's own `chunkSize` slices the whole remaining text for each chunk, and Hermes copies every slice. */
 const CHUNK_LENGTH = 16_384;
+const MAX_RECORD_LENGTH = 16 * CHUNK_LENGTH;
 const CONTENT_PATTERN = /[^\s;,|]/;
 
 /** A byte order mark overrides `encoding`, so UTF-16 is read as Excel and the CSV export write it. */
@@ -96,10 +97,15 @@ function parseChunk(text: string, delimiter: string, startIndex: number, length 
   Papa.parse<string[]>(chunk, { delimiter, newline: '\n', step: (record) => void records.push(record) });
   if (startIndex + length >= text.length)
     return { records, recordCount: records.length, endIndex: text.length };
-  records.pop();
-  const lastRecord = records.at(-1);
-  if (!lastRecord) return parseChunk(text, delimiter, startIndex, 4 * length);
-  return { records, recordCount: records.length, endIndex: startIndex + lastRecord.meta.cursor };
+  if (records.length > 1) records.pop();
+  else if (length < MAX_RECORD_LENGTH) return parseChunk(text, delimiter, startIndex, 4 * length);
+  // An unclosed quote is left for the caller, which knows its row number.
+  else if (!records[0]?.errors.length) enforceImportLimit('import_too_many_columns', length);
+  return {
+    records,
+    recordCount: records.length,
+    endIndex: startIndex + (records.at(-1)?.meta.cursor ?? length),
+  };
 }
 
 /** Empty for a blank record. Trailing empty fields are kept, since the header's length reveals surplus cells. */

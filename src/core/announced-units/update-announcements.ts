@@ -1,0 +1,71 @@
+import {
+  getAnnouncedUnitName,
+  listChangedFields,
+  toAnnouncedDetails,
+  toAnnouncement,
+} from '../../domain/announced-units/announced-details';
+import {
+  announcementSchema,
+  announcementUpdateSchema,
+  type AnnouncementUpdate,
+} from '../../domain/announced-units/announcement-schema';
+import type { AnnouncedUnit } from '../../domain/entities/unit';
+import { AppError } from '../../domain/errors/app-error';
+import { parseInput } from '../../domain/input/parse-input';
+import type { Language } from '../../domain/language';
+import { pickChangedValues } from '../../domain/log/logged-fields';
+import { formatFieldChange } from '../../i18n/format-field-change';
+import { getRecordFieldLabel } from '../../i18n/format-record-field';
+import type { CommandScope } from '../commands/command-transaction';
+import { defineCommand } from '../commands/define-command';
+import { getAnnouncedUnits } from './announced-unit-queries';
+import { appendAnnouncementEntries, type AnnouncementChange } from './announcement-entries';
+
+function buildUpdate(
+  unit: AnnouncedUnit,
+  patch: AnnouncementUpdate['patch'],
+  language: Language,
+): AnnouncementChange {
+  if (unit.state !== 'expected') {
+    throw new AppError(
+      'announced_unit_not_expected',
+      `Announced unit id=${unit.id} has state=${unit.state}`,
+      {
+        parameters: { unit: getAnnouncedUnitName(unit) },
+      },
+    );
+  }
+  const announcement = toAnnouncement(unit);
+  // Only the patched fields are taken, since parsing would give the other times the device's current UTC offset.
+  const patchedEntries = Object.entries(parseInput(announcementSchema, { ...announcement, ...patch })).filter(
+    ([field]) => field in patch,
+  );
+  const details = toAnnouncedDetails({ ...announcement, ...Object.fromEntries(patchedEntries) });
+  // An entry's text holds no personal value.
+  const remarks = listChangedFields(unit, details).map((field) =>
+    field === 'contact' || field === 'notes'
+      ? getRecordFieldLabel(field, language)
+      : formatFieldChange(unit, details, field, language),
+  );
+  return { id: unit.id, unit, values: pickChangedValues(unit, details), remark: remarks.join(', ') };
+}
+
+/** Logs only the values that change. Throws `announced_unit_not_expected` for a unit that has arrived or was cancelled. */
+export function updateAnnouncements(
+  scope: CommandScope,
+  updates: readonly AnnouncementUpdate[],
+): Promise<void> {
+  const patchById = new Map(updates.map(({ announced_unit_id, patch }) => [announced_unit_id, patch]));
+  return appendAnnouncementEntries(scope, 'announcements_updated', [...patchById.keys()], async (ids) =>
+    (await getAnnouncedUnits(scope.transaction, scope.deploymentId, ids))
+      .map((unit) => buildUpdate(unit, patchById.get(unit.id) ?? {}, scope.language))
+      .filter(({ values }) => Object.keys(values).length > 0),
+  );
+}
+
+export const updateAnnouncedUnit = defineCommand({
+  inputSchema: announcementUpdateSchema,
+  scope: 'deployment',
+  accessLevel: 'leader',
+  handleCommand: (scope, update) => updateAnnouncements(scope, [update]),
+});

@@ -1,0 +1,50 @@
+import { pickChangedValues } from '../log/logged-fields';
+import { createTimeSlicer } from '../progress';
+import { toAnnouncement } from './announced-details';
+import type { ImportInput } from './announcement-schema';
+import type { ImportPlan, PlannedRow } from './import-plan';
+
+/** The user's ticks, by row number or by the id of a missing unit. */
+export type ImportSelection = Readonly<Partial<Record<string, boolean>>>;
+
+export function isRowSelected({ rowNumber, status }: PlannedRow, selection: ImportSelection): boolean {
+  return status !== 'undecided' && (selection[rowNumber] ?? (status === 'new' || status === 'changed'));
+}
+
+export function countImportChanges({ rows, missingUnits }: ImportPlan, selection: ImportSelection): number {
+  return (
+    rows.filter((row) => isRowSelected(row, selection)).length +
+    missingUnits.filter(({ id }) => selection[id]).length
+  );
+}
+
+/** A selected row updates a changed or cancelled unit. Any other selected row is announced as a unit of its own. */
+export function isUpdateRow({ status }: PlannedRow): boolean {
+  return status === 'changed' || status === 'cancelled';
+}
+
+/** The input of `announceUnits`. */
+export async function buildImportInput(
+  plan: ImportPlan,
+  selection: ImportSelection = {},
+): Promise<Required<ImportInput>> {
+  const slicer = createTimeSlicer();
+  const cancelled_ids = plan.missingUnits.flatMap(({ id }) => (selection[id] ? id : []));
+  const input: Required<ImportInput> = {
+    list_id: plan.listId,
+    units: [],
+    updates: [],
+    restored_ids: [],
+    cancelled_ids,
+  };
+  for (const row of plan.rows.filter((candidate) => isRowSelected(candidate, selection))) {
+    if (row.update && isUpdateRow(row)) {
+      const { knownUnit, updatedUnit } = row.update;
+      const patch = pickChangedValues(toAnnouncement(knownUnit), toAnnouncement(updatedUnit));
+      input.updates.push({ announced_unit_id: knownUnit.id, patch });
+      if (row.status === 'cancelled') input.restored_ids.push(knownUnit.id);
+    } else input.units.push(toAnnouncement(row.record));
+    if (slicer.isExpired()) await slicer.yieldToEventLoop();
+  }
+  return input;
+}
