@@ -12,7 +12,7 @@ export function formatWeekdayAndDate(timestamp: Timestamp, language: Language): 
 }
 
 /** Example: `Yesterday 23:50`. */
-function formatDayAndTime(timestamp: Timestamp, now: Date, language: Language): string {
+export function formatDayAndTime(timestamp: Timestamp, now: Date, language: Language): string {
   const day =
     timeMessages[language].adjacentDays[differenceInCalendarDays(timestamp, now) + 1] ??
     formatWeekdayAndDate(timestamp, language);

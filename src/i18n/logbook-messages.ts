@@ -14,6 +14,7 @@ export const logbookMessages = defineMessages({
     correct: 'Correct',
     correctionTitle: (seq: number) => `Correction of no. ${seq}`,
     correctionHint: 'The original stays as it is. A correction changes no unit, task or timer.',
+    correctedVersion: (time: string) => `CORRECTED VERSION of ${time}`,
     saveEntry: 'Save entry',
     saveCorrection: 'Save correction',
     saved: (seq: number) => `Entry no. ${seq} saved`,
@@ -39,6 +40,7 @@ export const logbookMessages = defineMessages({
     correctionTitle: (seq) => `Korrektur zu Nr. ${seq}`,
     correctionHint:
       'Das Original bleibt stehen. Eine Korrektur ändert keine Einheit, keinen Auftrag und keine Frist.',
+    correctedVersion: (time) => `KORRIGIERTE FASSUNG vom ${time}`,
     saveEntry: 'Eintrag speichern',
     saveCorrection: 'Korrektur speichern',
     saved: (seq) => `Eintrag Nr. ${seq} gespeichert`,

@@ -21,6 +21,8 @@ export const profileMessages = defineMessages({
     editNamedWriter: (name: string) => `Edit ${name}`,
     noWriters: 'No writer yet – add one.',
     entriesUnchanged: 'Existing logbook entries keep the name and role that they were written with.',
+    renameHint: 'If another person takes over, add a writer and hand over instead.',
+    logSubject: 'Writer’s name or role changed',
     removeWriter: 'Remove writer',
     confirmRemoval: (name: string) => `Remove ${name}?`,
   },
@@ -45,6 +47,8 @@ export const profileMessages = defineMessages({
     noWriters: 'Noch kein Profil – bitte eines hinzufügen.',
     entriesUnchanged:
       'Vorhandene Tagebucheinträge behalten Name und Funktion, mit denen sie verfasst wurden.',
+    renameHint: 'Übernimmt eine andere Person, bitte ein Profil hinzufügen und übergeben.',
+    logSubject: 'Name oder Funktion geändert',
     removeWriter: 'Profil entfernen',
     confirmRemoval: (name) => `${name} entfernen?`,
   },

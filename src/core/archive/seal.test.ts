@@ -56,6 +56,7 @@ test('no command of the device changes an archive @req:sealed-archive', async ()
   const casesByName = {
     createDeployment: [{ name: 'Storm' }, 'accepted'],
     createSuccessorDeployment: [{ name: 'Flood 2', predecessor_id: deploymentId }, 'accepted'],
+    updateWriter: [{ writer_id: nextWriter.id, name: 'Next Author' }, 'accepted'],
     handOverShift: [{ writer_id: nextWriter.id }, 'accepted'],
     markTransferred: [{ deployment_id: deploymentId }, 'deployment_sealed'],
     resumeDeployment: [{ deployment_id: deploymentId }, 'deployment_sealed'],

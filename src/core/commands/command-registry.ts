@@ -7,6 +7,7 @@ import { createDeployment, updateDeployment } from '../deployments/deployment-co
 import { handOverShift } from '../handover/hand-over';
 import { ENTRY_COMMANDS } from '../logbook/entry-commands';
 import { MEAL_COMMANDS } from '../meals/meal-commands';
+import { updateWriter } from '../profiles/update-writer';
 import { fileSituationReport } from '../situation-reports/file-situation-report';
 import { TASK_COMMANDS } from '../tasks/task-command-registry';
 import { TRANSFER_COMMANDS } from '../transfer/transfer-commands';
@@ -19,6 +20,7 @@ export const COMMANDS = {
   archiveDeployment,
   createSuccessorDeployment,
   handOverShift,
+  updateWriter,
   ...TRANSFER_COMMANDS,
   ...ANNOUNCEMENT_COMMANDS,
   checkInUnit,

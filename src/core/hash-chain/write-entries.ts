@@ -1,23 +1,32 @@
-import { foldText } from '../../domain/input/text';
+import { buildDesignatorKeys } from '../../domain/check-in/callsign-designators';
+import { toSearchText } from '../../domain/input/text';
+import { isOpenMark } from '../../domain/logbook/open-items';
 import { insertRows } from '../database/insert-rows';
 import type { DatabaseSchema, DatabaseTransaction, LogEntryRow } from '../database/schema';
+import { indexOpenEntries } from '../logbook/index-open-entries';
 import { parseEvent } from './json-columns';
 import type { PartialEntry, StoredEntry } from './stored-entries';
 
 /** The lookup tables that are derived from the log's entries. */
-export const LOG_LOOKUP_TABLES = ['log_search', 'log_entry_entities', 'log_relations'] as const;
+export const LOG_LOOKUP_TABLES = [
+  'log_search',
+  'log_entry_entities',
+  'log_relations',
+  'open_entries',
+] as const;
 
-/** The sources of `LOG_LOOKUP_TABLES`. */
-export const INDEXED_COLUMNS = [
-  'deployment_id',
+const SEARCHED_COLUMNS = [
   'subject',
   'text',
   'sender',
   'recipient',
   'medium',
   'control_mark',
-  'event',
+  'writer_name',
 ] as const;
+
+/** The sources of `LOG_LOOKUP_TABLES`. */
+export const INDEXED_COLUMNS = ['deployment_id', ...SEARCHED_COLUMNS, 'corrects_id', 'event'] as const;
 
 type IndexedEntry = PartialEntry<(typeof INDEXED_COLUMNS)[number]>;
 
@@ -26,34 +35,34 @@ export async function indexEntryTexts(
   transaction: DatabaseTransaction,
   entries: readonly IndexedEntry[],
 ): Promise<void> {
-  const searchRows = entries.map(
-    ({ deployment_id, seq, subject, text, sender, recipient, medium, control_mark }) => ({
-      deployment_id,
-      seq,
-      search_text: foldText(
-        [subject, text, sender, recipient, medium, control_mark].filter(Boolean).join('\n'),
-      ),
-    }),
-  );
+  const searchRows = entries.map((entry) => {
+    const search_text = toSearchText(SEARCHED_COLUMNS.flatMap((column) => entry[column] || []).join('\n'));
+    const { deployment_id, seq } = entry;
+    return { deployment_id, seq, search_text, designator_keys: buildDesignatorKeys(search_text) };
+  });
   await insertRows(transaction, 'log_search', searchRows, 'IGNORE');
 }
 
-/** Writes the rows of `LOG_LOOKUP_TABLES`. */
+/** Writes the rows of `LOG_LOOKUP_TABLES` for one page of one log's stored entries. */
 export async function indexEntries(
   transaction: DatabaseTransaction,
   entries: readonly IndexedEntry[],
 ): Promise<void> {
   const entityRows: DatabaseSchema['log_entry_entities'][] = [];
   const relationRows: DatabaseSchema['log_relations'][] = [];
+  const itemSeqs: number[] = [];
   for (const entry of entries) {
     const { deployment_id, seq } = entry;
     const event = parseEvent(entry.event);
+    if (entry.corrects_id || event?.resolves_seq || isOpenMark(entry.control_mark))
+      itemSeqs.push(Number(event?.resolves_seq) || seq);
     if (!event) continue;
     for (const { entity_id } of event.changes) entityRows.push({ deployment_id, seq, entity_id });
     const relations = [
       ['command_id', event.command_id],
       ['resolves_seq', event.resolves_seq],
       ['origin', event.origin?.hash],
+      ['event_type', event.type === 'writer_renamed' && event.type],
     ] as const;
     for (const [relation_type, target] of relations)
       if (target) relationRows.push({ deployment_id, seq, relation_type, target: String(target) });
@@ -61,6 +70,7 @@ export async function indexEntries(
   await indexEntryTexts(transaction, entries);
   await insertRows(transaction, 'log_entry_entities', entityRows, 'IGNORE');
   await insertRows(transaction, 'log_relations', relationRows, 'IGNORE');
+  if (entries[0]) await indexOpenEntries(transaction, entries[0].deployment_id, itemSeqs);
 }
 
 /** Stores `entries` as they are. The caller indexes them and applies their changes. */

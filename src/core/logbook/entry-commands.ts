@@ -2,51 +2,84 @@ import * as z from 'zod';
 import { AppError } from '../../domain/errors/app-error';
 import { entrySchema } from '../../domain/logbook/entry-schema';
 import { resolveEventTime } from '../../domain/time/event-time';
-import { type CommandScope } from '../commands/command-transaction';
-import { defineCommand } from '../commands/define-command';
-import type { AppendedEntry } from '../hash-chain/append-log-entry';
-
-function appendTypedEntry(
-  scope: CommandScope,
-  values: z.output<typeof entrySchema>,
-  originalId?: string,
-): Promise<AppendedEntry> {
-  return scope.appendLogEntry({
-    ...values,
-    kind: originalId ? 'correction' : 'manual',
-    event: { type: originalId ? 'entry_corrected' : 'entry_added', changes: [] },
-    corrects_id: originalId,
-    occurred_at: resolveEventTime(values.occurred_at, scope.now),
-  });
-}
+import { summarizeEntry } from '../../i18n/format-entry-version';
+import { openItemMessages } from '../../i18n/open-item-messages';
+import { defineCommand, type CommandDefinition } from '../commands/define-command';
+import { getEntryDetails } from './entry-queries';
 
 const addLogEntry = defineCommand({
   inputSchema: entrySchema,
   scope: 'deployment',
   accessLevel: 'desk',
-  handleCommand: (scope, values) => appendTypedEntry(scope, values),
+  handleCommand: ({ appendLogEntry, now }, values) =>
+    appendLogEntry({
+      ...values,
+      kind: 'manual',
+      event: { type: 'entry_added', changes: [] },
+      occurred_at: resolveEventTime(values.occurred_at, now),
+    }),
 });
 
-/** Appends an entry that references the one at `original_seq`. It changes no unit and no timer. */
+/**
+ * Appends the next version of the entry at `original_seq`, which references the latest one and by default keeps its
+ * time. It changes no unit and no timer. Throws `entry_already_corrected` for a version after `base_seq`.
+ */
 const correctLogEntry = defineCommand({
   inputSchema: entrySchema.safeExtend({ original_seq: z.int() }),
   scope: 'deployment',
   accessLevel: 'desk',
-  async handleCommand(scope, { original_seq: originalSeq, ...input }) {
-    const original = await scope.transaction
-      .selectFrom('log_entries')
-      .select('id')
-      .where('deployment_id', '=', scope.deploymentId)
-      .where('seq', '=', originalSeq)
-      .executeTakeFirst();
-    if (!original) {
+  async handleCommand(
+    { transaction, deploymentId, baseSeq, now, appendLogEntry },
+    { original_seq, ...values },
+  ) {
+    const { latest } = await getEntryDetails(transaction, deploymentId, original_seq);
+    if (baseSeq !== undefined && latest.seq > baseSeq) {
       throw new AppError(
-        'not_found',
-        `No entry with seq=${originalSeq} in deployment_id=${scope.deploymentId}`,
+        'entry_already_corrected',
+        `Latest version seq=${latest.seq} exceeds base_seq=${baseSeq}`,
+        {
+          parameters: { seq: latest.seq },
+        },
       );
     }
-    return appendTypedEntry(scope, input, original.id);
+    const defaultTime = Date.parse(latest.occurred_at) <= Date.parse(now) ? latest.occurred_at : now;
+    await appendLogEntry({
+      ...values,
+      kind: 'correction',
+      event: { type: 'entry_corrected', changes: [] },
+      corrects_id: latest.id,
+      occurred_at: resolveEventTime(values.occurred_at ?? defaultTime, now),
+    });
   },
 });
 
-export const ENTRY_COMMANDS = { addLogEntry, correctLogEntry };
+const itemSchema = z.object({ seq: z.int() });
+
+/** `seq` is any version of the entry. An item that is not in `requiredState` stays unchanged, as after a double tap. */
+function defineItemCommand(
+  type: 'entry_resolved' | 'entry_reopened',
+  requiredState: 'open' | 'done',
+): CommandDefinition<typeof itemSchema> {
+  return defineCommand({
+    inputSchema: itemSchema,
+    scope: 'deployment',
+    accessLevel: 'desk',
+    async handleCommand({ transaction, deploymentId, language, appendLogEntry }, { seq }) {
+      const { latest } = await getEntryDetails(transaction, deploymentId, seq);
+      if (latest.item_state !== requiredState) return;
+      await appendLogEntry({
+        subject: openItemMessages[language][type](latest.seq),
+        text: summarizeEntry(latest),
+        flagged_names: latest.flagged_names,
+        event: { type, changes: [], resolves_seq: latest.seq },
+      });
+    },
+  });
+}
+
+export const ENTRY_COMMANDS = {
+  addLogEntry,
+  correctLogEntry,
+  resolveEntry: defineItemCommand('entry_resolved', 'open'),
+  reopenEntry: defineItemCommand('entry_reopened', 'done'),
+};

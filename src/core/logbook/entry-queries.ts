@@ -1,12 +1,14 @@
 import { sql, type RawBuilder } from 'kysely';
-import { expandDesignatorTerms } from '../../domain/check-in/callsign-designators';
 import { AppError } from '../../domain/errors/app-error';
 import { splitSearchTerms } from '../../domain/input/text';
 import type { LogEntryKind } from '../../domain/log/log-entry';
-import type { EntryWriter, LogEntry } from '../../domain/logbook/readable-entry';
+import type { EntryVersion } from '../../domain/logbook/entry-form-values';
+import { isOpenMark, type ListedEntry } from '../../domain/logbook/open-items';
 import type { DatabaseReader } from '../database/schema';
-import { buildSpellingsCondition } from '../database/search-conditions';
-import { selectStoredEntries, type StoredEntry } from '../hash-chain/stored-entries';
+import { buildEntrySearchCondition } from '../database/search-conditions';
+import { parseEvent } from '../hash-chain/json-columns';
+import { selectStoredEntries } from '../hash-chain/stored-entries';
+import { readEntryVersions } from './entry-versions';
 import { toLogEntry } from './to-log-entry';
 
 export interface EntryFilter {
@@ -14,10 +16,12 @@ export interface EntryFilter {
   searchText?: string;
   kind?: LogEntryKind | null;
   writerNumber?: number | null;
+  /** Separates the entries of a renamed writer. It has no index, so leave it out for other writers. */
+  writerName?: string | null;
 }
 
 interface EntryPage {
-  items: LogEntry[];
+  items: ListedEntry[];
   /** The `beforeSeq` of the next page. */
   nextCursor: number | null;
 }
@@ -39,12 +43,10 @@ async function listMatchingSeqs(
     sql`SELECT seq FROM ${sql.table(table)} WHERE deployment_id = ${deploymentId} AND seq < ${beforeSeq} AND (${condition})`;
   const selections = [
     terms.length > 0 &&
-      selectSeqs(
-        'log_search',
-        sql`+seq = ${entryNumber} OR ${buildSpellingsCondition(expandDesignatorTerms(terms))}`,
-      ),
+      selectSeqs('log_search', sql`+seq = ${entryNumber} OR ${buildEntrySearchCondition(terms)}`),
     !!filter.kind && selectSeqs('log_entries', sql`kind = ${filter.kind}`),
     !!filter.writerNumber && selectSeqs('log_entries', sql`writer_number = ${filter.writerNumber}`),
+    !!filter.writerName && selectSeqs('log_personal_data', sql`writer_name = ${filter.writerName}`),
   ].filter((selection) => selection !== false);
   if (selections.length === 0) selections.push(selectSeqs('log_entries', sql`TRUE`));
   const intersection = sql.join(selections, sql` INTERSECT `);
@@ -54,10 +56,15 @@ async function listMatchingSeqs(
   return rows.map(({ seq }) => seq);
 }
 
-/** Maps one page of one deployment's entries, and resolves their correction links with one query. */
-async function resolveLogEntries(reader: DatabaseReader, page: readonly StoredEntry[]): Promise<LogEntry[]> {
-  if (page.length === 0) return [];
-  const originalIds = page.flatMap(({ id, corrects_id }) => (corrects_id ? [id, corrects_id] : [id]));
+/** The entries at one page of `seqs`, in that order, with their correction links and item states. */
+export async function getLogEntries(
+  reader: DatabaseReader,
+  deploymentId: string,
+  seqs: readonly number[],
+): Promise<ListedEntry[]> {
+  if (seqs.length === 0) return [];
+  const rows = await selectStoredEntries(reader, deploymentId).where('entry.seq', 'in', seqs).execute();
+  const originalIds = rows.flatMap(({ id, corrects_id }) => (corrects_id ? [id, corrects_id] : [id]));
   // Ids are unique across deployments. A condition on deployment_id would make SQLite scan the whole log.
   const links = await reader
     .selectFrom('log_entries as correction')
@@ -66,7 +73,17 @@ async function resolveLogEntries(reader: DatabaseReader, page: readonly StoredEn
     .where('correction.corrects_id', 'in', originalIds)
     .orderBy('correction.seq')
     .execute();
-  return page.map((entry) => toLogEntry(entry, links));
+  const markedSeqs = rows.filter(({ control_mark }) => isOpenMark(control_mark)).map(({ seq }) => seq);
+  const versionsBySeq = await readEntryVersions(reader, deploymentId, markedSeqs);
+  return rows
+    .sort((first, second) => seqs.indexOf(first.seq) - seqs.indexOf(second.seq))
+    .map((row) => {
+      const versions = versionsBySeq.get(row.seq);
+      return {
+        ...toLogEntry(row, links),
+        item_state: versions?.latestSeq === row.seq ? versions.itemState : null,
+      };
+    });
 }
 
 /** One page, newest first. */
@@ -77,38 +94,45 @@ export async function listLogEntries(
   beforeSeq: number | null = null,
 ): Promise<EntryPage> {
   const seqs = await listMatchingSeqs(reader, deploymentId, filter, beforeSeq ?? Number.MAX_SAFE_INTEGER);
-  const rows = await selectStoredEntries(reader, deploymentId)
-    .where('entry.seq', 'in', seqs)
-    .orderBy('entry.seq', 'desc')
-    .execute();
-  return { items: await resolveLogEntries(reader, rows), nextCursor: seqs[PAGE_SIZE - 1] ?? null };
+  return { items: await getLogEntries(reader, deploymentId, seqs), nextCursor: seqs[PAGE_SIZE - 1] ?? null };
 }
 
 export async function getLogEntry(
   reader: DatabaseReader,
   deploymentId: string,
   seq: number,
-): Promise<LogEntry> {
-  const rows = await selectStoredEntries(reader, deploymentId).where('entry.seq', '=', seq).execute();
-  const [entry] = await resolveLogEntries(reader, rows);
+): Promise<ListedEntry> {
+  const [entry] = await getLogEntries(reader, deploymentId, [seq]);
   if (!entry) throw new AppError('not_found', `No entry with seq=${seq} in deployment_id=${deploymentId}`);
   return entry;
 }
 
-/** Each writer with the name and role of their last entry. The recursion seeks the index instead of scanning it. */
-export async function listEntryWriters(reader: DatabaseReader, deploymentId: string): Promise<EntryWriter[]> {
-  const { rows } = await sql<EntryWriter>`
-    WITH RECURSIVE writers (number) AS (
-      SELECT 0
-      UNION ALL
-      SELECT (SELECT min(writer_number) FROM log_entries WHERE deployment_id = ${deploymentId} AND writer_number > number)
-      FROM writers WHERE number IS NOT NULL
-    )
-    SELECT writer_number, writer_name, writer_role
-    FROM log_entries LEFT JOIN log_personal_data USING (deployment_id, seq)
-    WHERE deployment_id = ${deploymentId} AND seq IN (
-      SELECT (SELECT max(seq) FROM log_entries WHERE deployment_id = ${deploymentId} AND writer_number = number)
-      FROM writers
-    )`.execute(reader);
-  return rows.sort((first, second) => first.writer_number - second.writer_number);
+export interface EntryDetails extends EntryVersion {
+  entry: ListedEntry;
+  /** The entry that marked this one as done. */
+  resolutionSeq: number | null;
+  /** The entry that this one marks as done or reopens. */
+  resolvedSeq: number | null;
+}
+
+/** The entry at `seq` with its first and its latest version. */
+export async function getEntryDetails(
+  reader: DatabaseReader,
+  deploymentId: string,
+  seq: number,
+): Promise<EntryDetails> {
+  const entry = await getLogEntry(reader, deploymentId, seq);
+  const versions = (await readEntryVersions(reader, deploymentId, [seq])).get(seq);
+  const getVersion = async (versionSeq = seq): Promise<ListedEntry> =>
+    versionSeq === seq ? entry : getLogEntry(reader, deploymentId, versionSeq);
+  const row = await selectStoredEntries(reader, deploymentId, ['event'])
+    .where('entry.seq', '=', seq)
+    .executeTakeFirstOrThrow();
+  return {
+    entry,
+    original: await getVersion(versions?.originalSeq),
+    latest: await getVersion(versions?.latestSeq),
+    resolutionSeq: versions?.resolutionSeq ?? null,
+    resolvedSeq: parseEvent(row.event)?.resolves_seq ?? null,
+  };
 }

@@ -1,5 +1,4 @@
 import { sql } from 'kysely';
-import { AppError } from '../../domain/errors/app-error';
 import { isOpenMark, type ListedEntry } from '../../domain/logbook/open-items';
 import type { DatabaseReader } from '../database/schema';
 
@@ -65,14 +64,4 @@ export async function readEntryVersions(
   const rowsBySeq = new Map<number, VersionRow[]>();
   for (const row of rows) rowsBySeq.set(row.requestedSeq, [...(rowsBySeq.get(row.requestedSeq) ?? []), row]);
   return new Map([...rowsBySeq].map(([seq, versionRows]) => [seq, toEntryVersions(versionRows)]));
-}
-
-export async function getEntryVersions(
-  reader: DatabaseReader,
-  deploymentId: string,
-  seq: number,
-): Promise<EntryVersions> {
-  const versions = (await readEntryVersions(reader, deploymentId, [seq])).get(seq);
-  if (!versions) throw new AppError('not_found', `No entry with seq=${seq} in deployment_id=${deploymentId}`);
-  return versions;
 }

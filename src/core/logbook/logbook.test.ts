@@ -4,15 +4,19 @@ import {
   archiveDeployment,
   correctLogEntry,
   createDeployment,
+  fileSituationReport,
   handOverShift,
 } from '../../../test/support/commands';
 import { createTestDeployment, START_TIME } from '../../../test/support/test-context';
+import { createEntryFormValues } from '../../domain/logbook/entry-form-values';
 import { suggestNames } from '../../domain/logbook/flagged-names';
 import { formatBackdatingNote, formatWriter, listCorrectionNotes } from '../../i18n/format-entry';
+import { formatCorrectionSubject, formatLatestVersion } from '../../i18n/format-entry-version';
 import { anonymiseDeployment } from '../anonymisation/anonymise-deployment';
 import { createProfile } from '../profiles/profile-commands';
 import { getUnit } from '../units/get-unit';
-import { getLogEntry, listEntryWriters, listLogEntries } from './entry-queries';
+import { getEntryDetails, getLogEntry, listLogEntries } from './entry-queries';
+import { listEntryWriters } from './list-entry-writers';
 
 async function createLogbook() {
   const environment = await createTestDeployment();
@@ -78,15 +82,57 @@ describe('correctLogEntry', () => {
     for (const originalSeq of [2, 2, 3])
       await correctLogEntry(context, deploymentId, originalSeq, { text: 'Crew is 7' });
 
-    expect(await getEntry(2)).toEqual({ ...original, corrected_by_seqs: [3, 4] });
+    expect(await getEntry(2)).toEqual({ ...original, corrected_by_seqs: [3] });
     expect(listCorrectionNotes(await getEntry(3), 'en').map(({ text }) => text)).toEqual([
       'Corrects no. 2',
-      'Corrected by no. 5',
+      'Corrected by no. 4',
     ]);
     expect(await getUnit(context.database, deploymentId, unit.id)).toEqual(unit);
     await expect(correctLogEntry(context, deploymentId, 99, { text: 'x' })).rejects.toMatchObject({
       code: 'not_found',
     });
+  });
+
+  test('keeps the time of the latest version, and refuses a correction of an outdated one', async () => {
+    const { context, deploymentId, clock, addEntry } = await createLogbook();
+    const correctEntry = (input, options) => correctLogEntry(context, deploymentId, 2, input, options);
+    await addEntry({ text: '20 sandbags' });
+    clock.advanceMinutes(33);
+    expect((await correctEntry({ text: '200 sandbags' }, { base_seq: 2 })).occurred_at).toBe(START_TIME);
+    await expect(correctEntry({ text: '20 big bags' }, { base_seq: 2 })).rejects.toMatchObject({
+      code: 'entry_already_corrected',
+      parameters: { seq: 3 },
+    });
+    const occurred_at = '2025-03-14T12:10:00+01:00';
+    await correctEntry({ text: '200 sandbags', occurred_at });
+    await correctEntry({ text: '200 big bags' });
+    for (const seq of [2, 4, 5]) {
+      expect(await getEntryDetails(context.database, deploymentId, seq)).toMatchObject({
+        original: { seq: 2 },
+        latest: { seq: 5, text: '200 big bags', occurred_at },
+      });
+    }
+  });
+
+  test('every version of a situation report shares the corrected text, with a note', async () => {
+    const { context, deploymentId, getEntry } = await createLogbook();
+    await fileSituationReport(context, deploymentId, {
+      edits: { events: { text: 'Road OPEN', base_lines: [] } },
+    });
+    for (const [seq, language] of [
+      [2, 'de'],
+      [3, 'en'],
+    ]) {
+      const latest = await getEntry(seq);
+      const { subject, text } = createEntryFormValues(formatCorrectionSubject(latest, language), latest);
+      await correctLogEntry(context, deploymentId, seq, { subject, text: text.replace('OPEN', 'CLOSED') });
+    }
+    expect((await getEntry(4)).subject).toBe('Correction of no. 3: Situation report no. 1');
+    for (const seq of [2, 3, 4]) {
+      expect(formatLatestVersion(await getEntryDetails(context.database, deploymentId, seq), 'en')).toMatch(
+        /^CORRECTED VERSION of 2025-03-14 12:00\nSituation report no\. 1\n\n1\. Report\n.*Road CLOSED/s,
+      );
+    }
   });
 });
 
@@ -117,6 +163,8 @@ describe('listLogEntries', () => {
 
     expect(await listSeqs({ searchText: 'brücke' })).toEqual([5, 4, 2]);
     expect(await listSeqs({ searchText: ' leitstelle  bruecke ' })).toEqual([2]);
+    expect(await listSeqs({ searchText: 'brucke' })).toEqual([5, 4, 2]);
+    expect(await listSeqs({ searchText: 'kim tank' })).toEqual([4]);
     expect(await listSeqs({ searchText: '%' })).toEqual([4]);
     expect(await listSeqs({ searchText: 'tank' })).toEqual([4]);
     expect(await listSeqs({ searchText: 'Nr. 2' })).toEqual([2]);
@@ -138,6 +186,8 @@ test('an anonymised log shows writers by number and role, and the placeholder fo
   expect(await getEntry(1)).toMatchObject({ sender: null, recipient: null });
   expect(await getEntry(2)).toMatchObject({ sender: '[anonymised]', recipient: '[anonymised]' });
   expect((await getEntry(3)).text).not.toMatch(/Alex|Example|Kim|Sample/);
+  const searchRows = await context.database.selectFrom('log_search').select('search_text').execute();
+  expect(JSON.stringify(searchRows)).not.toMatch(/alex|kim|mara/);
 });
 
 test.each([

@@ -1,8 +1,14 @@
 import { expect, test } from 'vitest';
 import { createTestDeployment } from '../../../test/support/test-context';
+import { createCommandExecutor } from '../commands/execute-command';
 import { readDraft, saveDraft } from '../drafts/drafts';
-import { createProfile, deleteProfile, getProfileDraftKey, updateProfile } from './profile-commands';
+import { getLogEntry, listLogEntries } from '../logbook/entry-queries';
+import { listEntryWriters } from '../logbook/list-entry-writers';
+import { createProfile, deleteProfile, getProfileDraftKey } from './profile-commands';
 import { getActiveWriter, listProfiles } from './profile-queries';
+
+const renameWriter = (context, { id }, name) =>
+  createCommandExecutor(context)('updateWriter', { writer_id: id, name });
 
 test('only the first profile becomes the active writer', async () => {
   const { context, writer } = await createTestDeployment();
@@ -13,16 +19,31 @@ test('only the first profile becomes the active writer', async () => {
   });
 });
 
-test('renaming a writer leaves existing entries unchanged', async () => {
-  const { context, writer, checkInTestUnit } = await createTestDeployment();
-  await updateProfile(context, writer.id, { name: 'Alex Renamed' });
-  await checkInTestUnit();
-  const rows = await context.database
-    .selectFrom('log_personal_data')
-    .select('writer_name')
-    .orderBy('seq')
-    .execute();
-  expect(rows.map((row) => row.writer_name)).toEqual(['Alex Example', 'Alex Renamed']);
+test('a rename is logged, and each name keeps its own entries', async () => {
+  const { context, deploymentId, writer, checkInTestUnit } = await createTestDeployment();
+  for (const name of ['Alex Second', 'Alex Third']) {
+    await renameWriter(context, writer, name);
+    await renameWriter(context, writer, name);
+    await checkInTestUnit();
+  }
+  const { text, writer_name } = await getLogEntry(context.database, deploymentId, 2);
+  expect([text, writer_name]).toEqual(['Alex Example (Leader) → Alex Second', 'Alex Example']);
+  const seqsByName = {};
+  for (const { writer_name: writerName } of await listEntryWriters(context.database, deploymentId)) {
+    const { items } = await listLogEntries(context.database, deploymentId, { writerNumber: 1, writerName });
+    seqsByName[writerName] = items.map(({ seq }) => seq);
+  }
+  expect(seqsByName).toEqual({ 'Alex Example': [2, 1], 'Alex Second': [4, 3], 'Alex Third': [5] });
+});
+
+test('refuses the name of another writer in any spelling, and logs no rename of an uninvolved one', async () => {
+  const { context, writer } = await createTestDeployment();
+  const otherWriter = await createProfile(context, { name: 'Bea Müller' });
+  const expectedError = { fields: { name: { code: 'writer_name_taken' } } };
+  await expect(createProfile(context, { name: 'alex  example' })).rejects.toMatchObject(expectedError);
+  await expect(renameWriter(context, writer, 'Bea Mueller')).rejects.toMatchObject(expectedError);
+  expect((await renameWriter(context, otherWriter, 'Bea Mueller')).seqs).toEqual([]);
+  expect((await listProfiles(context.database))[1].name).toBe('Bea Mueller');
 });
 
 test('removal deletes a profile with its draft, and refuses the active writer', async () => {

@@ -3,7 +3,7 @@ import { parseInput } from '../../domain/input/parse-input';
 import { profileSchema, type ProfileInput, type WriterProfile } from '../../domain/profiles/writer-profile';
 import { getNow, type CoreContext } from '../context';
 import type { DraftKey } from '../drafts/drafts';
-import { activeWriterIdValue, getActiveWriter } from './profile-queries';
+import { activeWriterIdValue, assertUniqueName, getActiveWriter } from './profile-queries';
 
 export function getProfileDraftKey(profileId = 'new'): DraftKey {
   return { deploymentId: '', key: `profile:${profileId}` };
@@ -17,22 +17,11 @@ export function createProfile(context: CoreContext, input: ProfileInput): Promis
       id: context.ports.cryptoProvider.createUuid(),
       created_at: getNow(context),
     };
+    await assertUniqueName(transaction, profile.name);
     await transaction.insertInto('writer_profiles').values(profile).execute();
     if (!(await getActiveWriter(transaction))) await activeWriterIdValue.write(transaction, profile.id);
     return profile;
   });
-}
-
-/** Existing entries keep the name and role that they were written with. */
-export async function updateProfile(
-  context: CoreContext,
-  profileId: string,
-  input: ProfileInput,
-): Promise<void> {
-  const values = parseInput(profileSchema, input);
-  await context.runTransaction(['writer_profiles'], (transaction) =>
-    transaction.updateTable('writer_profiles').set(values).where('id', '=', profileId).execute(),
-  );
 }
 
 /** The active writer cannot be removed, because the change of writer would go unlogged. */

@@ -1,3 +1,5 @@
+import { createFieldError } from '../../domain/input/parse-input';
+import { toCompactKey } from '../../domain/input/text';
 import type { WriterProfile } from '../../domain/profiles/writer-profile';
 import type { DatabaseReader } from '../database/schema';
 import { defineDeviceValue } from '../device-values/device-values';
@@ -23,4 +25,16 @@ export function listProfiles(reader: DatabaseReader): Promise<WriterProfile[]> {
     .selectAll()
     .orderBy('name', (order) => order.collate('nocase'))
     .execute();
+}
+
+/** Readers of the log could not tell two writers of one name apart. `profileId` is the profile that gets `name`. */
+export async function assertUniqueName(
+  reader: DatabaseReader,
+  name: string,
+  profileId?: string,
+): Promise<void> {
+  const toNameKey = (text: string): string => toCompactKey(text) || text;
+  const profiles = await listProfiles(reader);
+  if (profiles.some((profile) => profile.id !== profileId && toNameKey(profile.name) === toNameKey(name)))
+    throw createFieldError('name', 'writer_name_taken');
 }

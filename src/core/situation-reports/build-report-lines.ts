@@ -1,3 +1,4 @@
+import { getAnnouncedUnitName } from '../../domain/announced-units/announced-unit-identity';
 import { PRESENT_STATUSES, type Unit } from '../../domain/entities/unit';
 import { formatQuantity } from '../../domain/format-quantity';
 import { normalizeSingleLine } from '../../domain/input/text';
@@ -13,8 +14,10 @@ import { getUnitLabel } from '../../domain/units/unit-labels';
 import { getCategoryName } from '../../domain/vehicles/vehicle-presets';
 import { entryMessages } from '../../i18n/entry-messages';
 import { formatNameAndRole } from '../../i18n/format-entry';
+import { summarizeEntry } from '../../i18n/format-entry-version';
 import { formatHeadCount } from '../../i18n/format-meal-plan';
 import { mealMessages } from '../../i18n/meal-messages';
+import { openItemMessages } from '../../i18n/open-item-messages';
 import { situationTextMessages } from '../../i18n/situation-text-messages';
 import { statusMessages } from '../../i18n/status-messages';
 import type { Situation } from './get-situation';
@@ -51,7 +54,7 @@ export function buildReportLines(
   recipient: string | null,
   language: Language,
 ): Record<SectionId, string[]> {
-  const { labels, chainBroken } = situationTextMessages[language];
+  const { labels, chainBroken, unitExpectedAt } = situationTextMessages[language];
   const { needs } = mealMessages[language];
   const { deployment, summary, movements, overdue, supply, head, writer, longestWaitingUnit } = situation;
   const categories = situation.availableCategories.map(({ categoryId, unitCount }) =>
@@ -59,6 +62,14 @@ export function buildReportLines(
   );
   const taskTitles = situation.urgentTasks.map(({ title }) => title);
   const overdueLabels = overdue.longestDeployed.map((unit) => formatUnitSince(unit, language));
+  const announcedLabels = situation.nextAnnouncedUnits.map((unit) =>
+    unit.expected_at
+      ? unitExpectedAt(getAnnouncedUnitName(unit), formatTacticalTime(unit.expected_at))
+      : getAnnouncedUnitName(unit),
+  );
+  const entryLabels = situation.oldestOpenEntries.map(
+    (entry) => `${entryMessages[language].entryNumber(entry.seq)} ${summarizeEntry(entry)}`,
+  );
   const fuels = FUEL_FIELDS.map(
     (field) => supply[field] > 0 && `${formatQuantity(supply[field], 'l')} ${needs[field]}`,
   );
@@ -70,7 +81,7 @@ export function buildReportLines(
     ],
     location: [
       formatLine(labels.location, formatLocation(deployment)),
-      formatLine(labels.freeCapacity, null),
+      formatLine(labels.freeCapacity, situation.freeCapacity),
     ],
     strength: [
       formatLine(labels.total, formatForces(summary.total, language)),
@@ -92,7 +103,8 @@ export function buildReportLines(
     open_items: [
       formatLine(labels.openTasks, formatExamples(situation.openTaskCount, taskTitles)),
       formatLine(labels.overdueUnits, formatExamples(overdue.unitCount, overdueLabels)),
-      formatLine(labels.announcedUnits, situation.announcedCount),
+      formatLine(labels.announcedUnits, formatExamples(situation.announcedCount, announcedLabels)),
+      formatLine(openItemMessages[language].title, formatExamples(situation.openEntryCount, entryLabels)),
     ],
     supply: [
       formatLine(labels.meals, formatHeadCount(supply, language)),

@@ -9,7 +9,13 @@ export const fileSituationReport = defineCommand({
   scope: 'deployment',
   accessLevel: 'leader',
   async handleCommand({ transaction, deploymentId, now, language, appendLogEntry }, input) {
-    const report = composeReport(await getSituation(transaction, deploymentId, now), input, language);
-    await appendLogEntry({ ...report, kind: 'report', event: { type: 'situation_reported', changes: [] } });
+    const situation = await getSituation(transaction, deploymentId, now);
+    await appendLogEntry({
+      ...composeReport(situation, input, language),
+      kind: 'report',
+      // The report quotes these entries.
+      flagged_names: [...new Set(situation.oldestOpenEntries.flatMap(({ flagged_names }) => flagged_names))],
+      event: { type: 'situation_reported', changes: [] },
+    });
   },
 });

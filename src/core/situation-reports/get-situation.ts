@@ -5,11 +5,11 @@ import type { SupplyNeeds } from '../../domain/meals/supply-needs';
 import type { WriterProfile } from '../../domain/profiles/writer-profile';
 import { getReportDueTime } from '../../domain/situation-reports/report-timer';
 import type { Timestamp } from '../../domain/time/timestamp';
-import { countExpectedUnits } from '../announced-units/announced-unit-queries';
 import { getDashboard, type Dashboard } from '../dashboard/get-dashboard';
 import type { DatabaseReader } from '../database/schema';
 import { getDeployment } from '../deployments/deployment-queries';
 import { getDeploymentState } from '../deployments/deployment-state';
+import { getOpenItems, type OpenItems } from '../handover/get-open-items';
 import { getOpenTasks, type OpenTasks } from '../handover/get-open-tasks';
 import { getChainHead } from '../hash-chain/stored-entries';
 import { listRecentControlValues } from '../logbook/list-recent-control-values';
@@ -19,9 +19,10 @@ import { getSettings } from '../settings/settings';
 import { listUnits } from '../units/list-units';
 import { countMovements, type Movements } from './count-movements';
 import { findLastReport } from './find-last-report';
+import { readFreeCapacity } from './read-free-capacity';
 
 /** The facts of the next situation report. */
-export interface Situation extends Dashboard, OpenTasks {
+export interface Situation extends Dashboard, OpenTasks, OpenItems {
   reportNumber: number;
   asOf: Timestamp;
   /** The time of the last report, or the start of the deployment. */
@@ -33,7 +34,8 @@ export interface Situation extends Dashboard, OpenTasks {
   chainBreak: ChainBreak | null;
   longestWaitingUnit: Unit | null;
   movements: Movements;
-  announcedCount: number;
+  /** As the last report stated it. */
+  freeCapacity: string | null;
   supply: SupplyNeeds;
   /** Of the last report, as the defaults of the next. */
   lastAddressing: { recipient: string | null; medium: string | null } | undefined;
@@ -66,8 +68,9 @@ export async function getSituation(
   return {
     ...(await getDashboard(reader, deploymentId, now, deploy_warn_min)),
     ...(await getOpenTasks(reader, deploymentId)),
+    ...(await getOpenItems(reader, deploymentId)),
     reportNumber: (await countReports(reader, deploymentId)) + 1,
-    announcedCount: await countExpectedUnits(reader, deploymentId),
+    freeCapacity: lastReport && (await readFreeCapacity(reader, deploymentId, lastReport.seq)),
     asOf,
     since: lastReport?.occurred_at ?? deployment.started_at,
     nextReportAt: getReportDueTime(asOf, report_interval_min),

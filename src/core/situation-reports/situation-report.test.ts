@@ -74,6 +74,7 @@ describe('fileSituationReport', () => {
       Open tasks: 1 (Pump cellar)
       Units overdue for relief: 1 (#2 Heros 2 since 141200MAR25)
       Announced units: 0
+      Open entries: 0
 
       7. Supply needs
       Meals: 13\u00a0persons (1\u00a0vegan)

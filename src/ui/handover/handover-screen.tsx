@@ -25,6 +25,7 @@ import { OverdueUnitsTile } from '../dashboard/overdue-units-tile';
 import { StatusRows, StrengthTiles } from '../dashboard/strength-tiles';
 import { useDashboard } from '../dashboard/use-dashboard';
 import { ReportDueText } from '../situation-reports/report-countdown';
+import { HandoverNoteTile, OpenItemTiles } from './open-item-tiles';
 
 function OpenTasksTile(): ReactNode {
   const { id } = useDeployment().deployment;
@@ -51,7 +52,7 @@ function OpenTasksTile(): ReactNode {
             </Row>
           ))}
           {openTaskCount > urgentTasks.length && (
-            <Text variant="detail">{messages.moreTasks(openTaskCount - urgentTasks.length)}</Text>
+            <Text variant="detail">{messages.moreItems(openTaskCount - urgentTasks.length)}</Text>
           )}
         </Tile>
       )}
@@ -95,6 +96,7 @@ export function HandoverScreen(): ReactNode {
           <Text variant="title">{formatNameAndRole(writer)}</Text>
         </Tile>
       )}
+      <HandoverNoteTile />
       <QueryView query={useDashboard()}>
         {({ summary, overdue }) => (
           <>
@@ -110,6 +112,7 @@ export function HandoverScreen(): ReactNode {
             </Tile>
             <StrengthTiles total={summary.total} />
             <OpenTasksTile />
+            <OpenItemTiles />
             <StatusRows summary={summary} />
             <BackupOffer />
             <ChainHeadTile />

@@ -1,28 +1,28 @@
 import { router } from 'expo-router';
 import FileDiff from 'lucide-react-native/icons/file-diff';
+import ListTodo from 'lucide-react-native/icons/list-todo';
 import type { ReactNode } from 'react';
+import { getEntryDetails, type EntryDetails } from '../../core/logbook/entry-queries';
 import { joinTextParts } from '../../domain/join-text-parts';
-import { CONTROL_FIELDS, isBackdated, type LogEntry } from '../../domain/logbook/readable-entry';
+import { CONTROL_FIELDS, isBackdated } from '../../domain/logbook/readable-entry';
 import { formatDateTime } from '../../domain/time/format-time';
 import { entryMessages } from '../../i18n/entry-messages';
-import { formatSharedText, formatWriter, listCorrectionNotes } from '../../i18n/format-entry';
+import { formatWriter } from '../../i18n/format-entry';
+import { formatLatestVersion } from '../../i18n/format-entry-version';
 import { logbookMessages } from '../../i18n/logbook-messages';
-import { useLanguage, useMessages } from '../application';
+import { useCoreQuery, useDeployment, useLanguage, useMessages } from '../application';
 import { Button, Column, KeyValue, QueryView, ShareTextButton, Text, Tile } from '../components';
 import { EntryEntityLinks } from './entry-entity-links';
 import { KIND_ICONS } from './entry-row';
-import { useLogEntry } from './use-log-entry';
+import { EntryStateTiles, LinkedEntryTile, type EntryLinkProps } from './entry-state-tiles';
 
-interface EntryLinkProps {
-  /** Opens the linked original or correction. */
-  onOpen: (seq: number) => void;
-}
-
-function EntryTiles({ entry, onOpen }: EntryLinkProps & { entry: LogEntry }): ReactNode {
+function EntryTiles({ details, onOpen }: EntryLinkProps & { details: EntryDetails }): ReactNode {
+  const { entry, original, resolvedSeq } = details;
   const language = useLanguage();
-  const { fields, kinds, entryNumber } = entryMessages[language];
+  const { fields, kinds, entryNumber, corrects } = entryMessages[language];
   return (
     <>
+      <EntryStateTiles details={details} onOpen={onOpen} />
       <Tile
         icon={KIND_ICONS[entry.kind]}
         caption={joinTextParts([entryNumber(entry.seq), kinds[entry.kind]])}
@@ -34,20 +34,19 @@ function EntryTiles({ entry, onOpen }: EntryLinkProps & { entry: LogEntry }): Re
           </Text>
         )}
         {!!entry.text && <Text selectable>{entry.text}</Text>}
-        {entry.kind === 'report' && <ShareTextButton text={formatSharedText(entry)} />}
+        {original.kind === 'report' && <ShareTextButton text={formatLatestVersion(details, language)} />}
       </Tile>
-      {listCorrectionNotes(entry, language).map(({ seq, text }) => (
-        <Tile
-          key={seq}
-          tone={seq > entry.seq ? 'warning' : 'neutral'}
-          icon={FileDiff}
-          caption={text}
-          isCompact
-          onPress={() => onOpen(seq)}
-        >
-          <LinkedEntryText seq={seq} />
-        </Tile>
-      ))}
+      {entry.corrects_seq !== null && (
+        <LinkedEntryTile seq={entry.corrects_seq} caption={corrects(entry.corrects_seq)} onOpen={onOpen} />
+      )}
+      {resolvedSeq !== null && (
+        <LinkedEntryTile
+          seq={resolvedSeq}
+          icon={ListTodo}
+          caption={entryNumber(resolvedSeq)}
+          onOpen={onOpen}
+        />
+      )}
       <Tile>
         <Column gap="xs">
           <KeyValue label={fields.occurred_at} value={formatDateTime(entry.occurred_at, language)} />
@@ -72,15 +71,12 @@ function EntryTiles({ entry, onOpen }: EntryLinkProps & { entry: LogEntry }): Re
   );
 }
 
-function LinkedEntryText({ seq }: { seq: number }): ReactNode {
-  const { data: entry } = useLogEntry(seq);
-  return <Text numberOfLines={3}>{entry?.text || entry?.subject}</Text>;
-}
-
 export function EntryDetail({ seq, onOpen }: EntryLinkProps & { seq: number }): ReactNode {
-  return (
-    <QueryView query={useLogEntry(seq)}>{(entry) => <EntryTiles entry={entry} onOpen={onOpen} />}</QueryView>
+  const { id } = useDeployment().deployment;
+  const query = useCoreQuery(['entry-details', id, seq], ['log_entries'], (reader) =>
+    getEntryDetails(reader, id, seq),
   );
+  return <QueryView query={query}>{(details) => <EntryTiles details={details} onOpen={onOpen} />}</QueryView>;
 }
 
 export function CorrectButton({

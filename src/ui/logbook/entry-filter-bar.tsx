@@ -1,6 +1,7 @@
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import type { ReactNode } from 'react';
-import { listEntryWriters, type EntryFilter } from '../../core/logbook/entry-queries';
+import type { EntryFilter } from '../../core/logbook/entry-queries';
+import { listEntryWriters } from '../../core/logbook/list-entry-writers';
 import { MAX_SHORT_TEXT_LENGTH } from '../../domain/input/field-schemas';
 import { LOG_ENTRY_KINDS } from '../../domain/log/log-entry';
 import { commonMessages } from '../../i18n/common-messages';
@@ -22,6 +23,10 @@ function FilterChips({ filter, onChange }: FilterProps): ReactNode {
   const { data: writers = [] } = useCoreQuery(['entry-writers', id], ['log_entries'], (reader) =>
     listEntryWriters(reader, id),
   );
+  const writerFilters = writers.map(({ writer_number, writer_name }) => {
+    const isRenamed = writers.filter((writer) => writer.writer_number === writer_number).length > 1;
+    return { writerNumber: writer_number, writerName: isRenamed ? writer_name : null };
+  });
   return (
     <Column gap="xs">
       <ChipGroup
@@ -40,14 +45,19 @@ function FilterChips({ filter, onChange }: FilterProps): ReactNode {
         isLabelHidden
         isScrollable
         options={[
-          { value: null, label: logbookMessages[language].allWriters },
-          ...writers.map((writer) => ({
-            value: writer.writer_number,
+          { value: -1, label: logbookMessages[language].allWriters },
+          ...writers.map((writer, index) => ({
+            value: index,
             label: formatWriter(writer, language),
           })),
         ]}
-        value={filter.writerNumber ?? null}
-        onChange={(writerNumber) => onChange({ ...filter, writerNumber })}
+        value={writerFilters.findIndex(
+          ({ writerNumber, writerName }) =>
+            writerNumber === filter.writerNumber && (!filter.writerName || writerName === filter.writerName),
+        )}
+        onChange={(index) =>
+          onChange({ ...filter, writerNumber: null, writerName: null, ...writerFilters[index] })
+        }
       />
     </Column>
   );

@@ -1,21 +1,32 @@
 import type { ReactNode } from 'react';
-import { useFormState, useWatch, type Control } from 'react-hook-form';
+import { useController, useFormState, useWatch, type Control } from 'react-hook-form';
 import { getLastSeq, type CommandReceipt } from '../../domain/commands/command-request';
-import { MAX_SHORT_TEXT_LENGTH } from '../../domain/input/field-schemas';
-import { createFieldError } from '../../domain/input/parse-input';
 import { joinTextParts } from '../../domain/join-text-parts';
-import { pickChangedValues } from '../../domain/log/logged-fields';
 import {
   createEntryFormValues,
+  toCorrectionInput,
   toEntryInput,
   type EntryFormValues,
 } from '../../domain/logbook/entry-form-values';
-import { CONTROL_FIELDS, type LogEntry } from '../../domain/logbook/readable-entry';
+import { isOpenMark, type ListedEntry } from '../../domain/logbook/open-items';
+import { CONTROL_FIELDS } from '../../domain/logbook/readable-entry';
+import { formatDateTime } from '../../domain/time/format-time';
 import { entryMessages } from '../../i18n/entry-messages';
+import { formatCorrectionSubject } from '../../i18n/format-entry-version';
 import { logbookMessages } from '../../i18n/logbook-messages';
-import { goBack, useAppForm, useDeployment, useMessages, useToast } from '../application';
+import { openItemMessages } from '../../i18n/open-item-messages';
+import { goBack, useAppForm, useDeployment, useLanguage, useMessages, useToast } from '../application';
 import { useCommandExecutor } from '../commands/use-command-executor';
-import { Banner, Collapsible, DraftNotice, FormTextField, Screen, SubmitButton, Tile } from '../components';
+import {
+  Banner,
+  Collapsible,
+  DraftNotice,
+  FormTextField,
+  Screen,
+  SubmitButton,
+  Tile,
+  Toggle,
+} from '../components';
 import { FormTimestampField } from '../time/timestamp-field';
 import { ControlField } from './control-field';
 import { EntryRow } from './entry-row';
@@ -36,22 +47,37 @@ function ControlFieldsSection({ control }: { control: Control<EntryFormValues> }
   );
 }
 
-/** With `original`, the new entry is its correction. */
-export function EntryForm({ title, original }: { title: string; original?: LogEntry }): ReactNode {
+/** A shortcut for the control mark Open. */
+function OpenMarkToggle({ control }: { control: Control<EntryFormValues> }): ReactNode {
+  const { keepOpen, keepOpenHint, states } = useMessages(openItemMessages);
+  const { field } = useController({ control, name: 'control_mark' });
+  return (
+    <Toggle
+      label={keepOpen}
+      description={keepOpenHint}
+      value={isOpenMark(field.value)}
+      onChange={(isOpen) => field.onChange(isOpen ? states.open : '')}
+    />
+  );
+}
+
+/** With `original`, which is an entry's latest version, the new entry is its correction. */
+export function EntryForm({ title, original }: { title: string; original?: ListedEntry }): ReactNode {
   const executeCommand = useCommandExecutor();
   const deploymentId = useDeployment().deployment.id;
-  const messages = useMessages(logbookMessages);
-  const { fields } = useMessages(entryMessages);
+  const language = useLanguage();
+  const messages = logbookMessages[language];
+  const { fields } = entryMessages[language];
   const showToast = useToast();
-  const subject =
-    original && [title, original.subject].filter(Boolean).join(': ').slice(0, MAX_SHORT_TEXT_LENGTH);
-  const defaultValues = createEntryFormValues(subject, original);
+  const defaultValues = createEntryFormValues(
+    original && formatCorrectionSubject(original, language),
+    original,
+  );
 
   async function saveEntry(values: EntryFormValues): Promise<CommandReceipt> {
     if (!original) return executeCommand('addLogEntry', toEntryInput(values));
-    const isUnchanged = Object.keys(pickChangedValues(defaultValues, values)).length === 0;
-    if (isUnchanged) throw createFieldError('text', 'correction_unchanged');
-    return executeCommand('correctLogEntry', { ...toEntryInput(values), original_seq: original.seq });
+    const input = { ...toCorrectionInput(values, defaultValues), original_seq: original.seq };
+    return executeCommand('correctLogEntry', input, { base_seq: original.seq });
   }
 
   const form = useAppForm({
@@ -80,7 +106,16 @@ export function EntryForm({ title, original }: { title: string; original?: LogEn
       <Tile>
         <FormTextField control={control} name="subject" label={fields.subject} />
         <FormTextField control={control} name="text" label={fields.text} multiline />
-        <FormTimestampField control={control} name="occurred_at" label={fields.occurred_at} />
+        <FormTimestampField
+          control={control}
+          name="occurred_at"
+          label={fields.occurred_at}
+          {...(original && {
+            placeholder: formatDateTime(original.occurred_at, language),
+            offsetMinutes: [],
+          })}
+        />
+        <OpenMarkToggle control={control} />
       </Tile>
       <ControlFieldsSection control={control} />
       <FlaggedNamesSection control={control} />

@@ -1,17 +1,21 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import ClockArrowDown from 'lucide-react-native/icons/clock-arrow-down';
 import Cog from 'lucide-react-native/icons/cog';
-import PenLine from 'lucide-react-native/icons/pen-line';
 import FileDiff from 'lucide-react-native/icons/file-diff';
+import ListTodo from 'lucide-react-native/icons/list-todo';
+import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { joinTextParts } from '../../domain/join-text-parts';
 import type { LogEntryKind } from '../../domain/log/log-entry';
+import type { ListedEntry } from '../../domain/logbook/open-items';
 import type { LogEntry } from '../../domain/logbook/readable-entry';
 import { formatDateTime, formatTime, isSameDate } from '../../domain/time/format-time';
 import { entryMessages } from '../../i18n/entry-messages';
 import { formatBackdatingNote, formatWriter, listCorrectionNotes } from '../../i18n/format-entry';
+import { openItemMessages } from '../../i18n/open-item-messages';
 import { SPACING } from '../../theme/scales';
 import { useLanguage } from '../application';
 import {
@@ -26,7 +30,7 @@ import {
 } from '../components';
 
 interface EntryRowProps {
-  entry: LogEntry;
+  entry: ListedEntry;
   isSelected?: boolean;
   onOpen?: (seq: number) => void;
 }
@@ -62,12 +66,12 @@ export const EntryRow = memoizeControl(function EntryRow({
   onOpen,
 }: EntryRowProps): ReactNode {
   const language = useLanguage();
-  const { occurred_at, sender, recipient } = entry;
+  const { occurred_at, sender, recipient, item_state } = entry;
   const kindIcon = KIND_ICONS[entry.kind];
   const controlText = joinTextParts([
     (sender || recipient) && `${sender ?? '–'} → ${recipient ?? '–'}`,
     entry.medium,
-    entry.control_mark,
+    !item_state && entry.control_mark,
   ]);
   const previewText = buildPreviewText(entry);
   const backdatingNote = formatBackdatingNote(entry, language);
@@ -110,8 +114,15 @@ export const EntryRow = memoizeControl(function EntryRow({
           {controlText}
         </Text>
       )}
-      {(backdatingNote || correctionNotes.length > 0) && (
+      {(item_state || backdatingNote || correctionNotes.length > 0) && (
         <Row gap="xs" isWrapping style={styles.notes}>
+          {item_state && (
+            <Badge
+              icon={item_state === 'open' ? ListTodo : CircleCheck}
+              label={openItemMessages[language].states[item_state]}
+              tone={item_state === 'open' ? 'selected' : 'neutral'}
+            />
+          )}
           {backdatingNote && <Badge icon={ClockArrowDown} label={backdatingNote} />}
           {correctionNotes.map(({ seq, text }) => (
             <Badge key={seq} icon={FileDiff} label={text} tone={seq > entry.seq ? 'warning' : 'neutral'} />

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useState, type ReactNode } from 'react';
-import { listLogEntries, type EntryFilter } from '../../core/logbook/entry-queries';
-import type { LogEntry } from '../../domain/logbook/readable-entry';
+import { listLogEntries } from '../../core/logbook/entry-queries';
+import type { ListedEntry } from '../../domain/logbook/open-items';
 import { isSameDate } from '../../domain/time/format-time';
 import { formatWeekdayAndDate } from '../../i18n/format-relative-time';
 import { logbookMessages } from '../../i18n/logbook-messages';
@@ -12,13 +12,15 @@ import { Button, EmptyState, Pane, SectionHeader, SplitView, VirtualList } from 
 import { CorrectButton, EntryDetail } from './entry-detail';
 import { EntryFilterBar } from './entry-filter-bar';
 import { EntryRow } from './entry-row';
+import { OpenEntriesRow } from './open-entries-row';
+import { useEntryFilter } from './use-entry-filter';
 
 export function LogbookScreen(): ReactNode {
   const { deployment, isReadOnly } = useDeployment();
   const language = useLanguage();
   const messages = logbookMessages[language];
   const isWide = useIsWide();
-  const [filter, setFilter] = useRouteState<EntryFilter>('filter', {});
+  const [filter, setFilter] = useEntryFilter();
   const [openedSeq, setOpenedSeq] = useRouteState<number | null>('open-entry', null);
   const [firstSeq, setFirstSeq] = useState<number | null>(null);
   const selectedSeq = openedSeq ?? firstSeq;
@@ -38,7 +40,7 @@ export function LogbookScreen(): ReactNode {
   const newestSeq = query.data?.[0]?.seq;
   if (selectedSeq === null && newestSeq !== undefined) setFirstSeq(newestSeq);
 
-  function renderEntry(entry: LogEntry, index: number): ReactNode {
+  function renderEntry(entry: ListedEntry, index: number): ReactNode {
     const newerEntry = query.data?.[index - 1];
     return (
       <>
@@ -76,6 +78,7 @@ export function LogbookScreen(): ReactNode {
             query={query}
             getKey={({ seq }) => String(seq)}
             renderItem={renderEntry}
+            header={<OpenEntriesRow />}
             empty={emptyState}
           />
         </Pane>

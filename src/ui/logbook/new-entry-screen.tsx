@@ -1,16 +1,22 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { getEntryDetails } from '../../core/logbook/entry-queries';
 import { logbookMessages } from '../../i18n/logbook-messages';
-import { useDeployment, useMessages } from '../application';
+import { useCoreQuery, useDeployment, useMessages } from '../application';
 import { QueryScreen } from '../components';
 import { ReadOnlyScreen } from '../shell/read-only-screen';
 import { EntryForm } from './entry-form';
-import { useLogEntry } from './use-log-entry';
 
 function CorrectionForm({ title, originalSeq }: { title: string; originalSeq: number }): ReactNode {
+  const { id } = useDeployment().deployment;
+  const { correctionTitle } = useMessages(logbookMessages);
+  // It watches no table, so that a station's correction does not replace the form while the user types.
+  const query = useCoreQuery(['corrected-entry', id, originalSeq], [], (reader) =>
+    getEntryDetails(reader, id, originalSeq),
+  );
   return (
-    <QueryScreen title={title} query={useLogEntry(originalSeq)}>
-      {(original) => <EntryForm title={title} original={original} />}
+    <QueryScreen title={title} query={query}>
+      {({ latest }) => <EntryForm key={latest.seq} title={correctionTitle(latest.seq)} original={latest} />}
     </QueryScreen>
   );
 }

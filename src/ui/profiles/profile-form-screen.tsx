@@ -1,12 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import {
-  createProfile,
-  deleteProfile,
-  getProfileDraftKey,
-  updateProfile,
-} from '../../core/profiles/profile-commands';
+import { createProfile, deleteProfile, getProfileDraftKey } from '../../core/profiles/profile-commands';
 import { findProfile } from '../../core/profiles/profile-queries';
 import type { WriterProfile } from '../../domain/profiles/writer-profile';
 import { commonMessages } from '../../i18n/common-messages';
@@ -20,6 +15,7 @@ import {
   useCoreQuery,
   useMessages,
 } from '../application';
+import { useCommandExecutor } from '../commands/use-command-executor';
 import {
   Banner,
   Button,
@@ -65,12 +61,15 @@ function ProfileForm({ profile }: { profile: WriterProfile | null }): ReactNode 
   const messages = useMessages(profileMessages);
   const { save } = useMessages(commonMessages);
   const context = useCoreContext();
+  const executeCommand = useCommandExecutor();
   const activeWriter = useActiveWriter();
   const form = useAppForm({
     defaultValues: { name: profile?.name ?? '', role: profile?.role ?? '' },
     draftKey: getProfileDraftKey(profile?.id),
     async onSubmit(values) {
-      await (profile ? updateProfile(context, profile.id, values) : createProfile(context, values));
+      await (profile
+        ? executeCommand('updateWriter', { ...values, writer_id: profile.id })
+        : createProfile(context, values));
     },
     onSuccess: goBack,
   });
@@ -89,7 +88,7 @@ function ProfileForm({ profile }: { profile: WriterProfile | null }): ReactNode 
           ))}
         </Row>
       </Tile>
-      {profile && <Banner message={messages.entriesUnchanged} />}
+      {profile && <Banner message={`${messages.entriesUnchanged} ${messages.renameHint}`} />}
       {profile && profile.id !== activeWriter?.id && <RemoveProfileButton profile={profile} />}
     </Screen>
   );

@@ -5,10 +5,11 @@ import UserPen from 'lucide-react-native/icons/user-pen';
 import type { ReactNode } from 'react';
 import { listProfiles } from '../../core/profiles/profile-queries';
 import type { WriterProfile } from '../../domain/profiles/writer-profile';
+import { handoverMessages } from '../../i18n/handover-messages';
 import { profileMessages } from '../../i18n/profile-messages';
 import {
   useActiveWriter,
-  useCommand,
+  useAppForm,
   useCoreQuery,
   useMessages,
   useOptionalDeployment,
@@ -19,26 +20,49 @@ import {
   Badge,
   Banner,
   Button,
+  DraftNotice,
   EmptyState,
+  FormError,
+  FormTextField,
   IconButton,
   ListRow,
   Screen,
   Text,
+  Tile,
   VirtualList,
 } from '../components';
 
 export function ProfilesScreen(): ReactNode {
   const messages = useMessages(profileMessages);
+  const { noteLabel } = useMessages(handoverMessages);
   const executeCommand = useCommandExecutor();
   const activeWriter = useActiveWriter();
   const selection = useOptionalDeployment();
   const showToast = useToast();
   const profiles = useCoreQuery(['profiles'], ['writer_profiles'], listProfiles);
-  const handoverCommand = useCommand(async ({ id, name }: WriterProfile) => {
-    await executeCommand('handOverShift', { writer_id: id });
-    if (selection && !selection.isReadOnly) router.replace('/handover');
-    else showToast({ message: messages.nowOnDuty(name) });
+  const deploymentId = selection && !selection.isReadOnly ? selection.deployment.id : null;
+  const form = useAppForm<{ note: string }, unknown, WriterProfile>({
+    defaultValues: { note: '' },
+    draftKey: deploymentId === null ? null : { deploymentId, key: 'handover' },
+    onSubmit: ({ note }, nextWriter) =>
+      executeCommand('handOverShift', { writer_id: nextWriter?.id ?? '', note }),
+    onSuccess(_receipt, nextWriter) {
+      if (deploymentId) router.replace('/handover');
+      else showToast({ message: messages.nowOnDuty(nextWriter?.name ?? '') });
+    },
   });
+  const header = (
+    <>
+      <DraftNotice form={form} />
+      {deploymentId !== null && activeWriter && (profiles.data?.length ?? 0) > 1 && (
+        <Tile>
+          <FormTextField control={form.control} name="note" label={noteLabel} multiline />
+        </Tile>
+      )}
+      <Banner message={activeWriter ? messages.listHint : messages.welcomeQuestion} />
+      <FormError form={form} />
+    </>
+  );
 
   function renderProfile(profile: WriterProfile): ReactNode {
     const isActive = profile.id === activeWriter?.id;
@@ -46,7 +70,7 @@ export function ProfilesScreen(): ReactNode {
       <ListRow
         title={profile.name}
         subtitle={profile.role}
-        onPress={isActive ? undefined : () => handoverCommand.run(profile)}
+        onPress={isActive ? undefined : () => form.submit(profile)}
         trailing={
           isActive ? (
             <Badge tone="selected" icon={UserPen} label={messages.onDuty} />
@@ -82,7 +106,7 @@ export function ProfilesScreen(): ReactNode {
         query={profiles}
         getKey={({ id }) => id}
         renderItem={renderProfile}
-        header={<Banner message={activeWriter ? messages.listHint : messages.welcomeQuestion} />}
+        header={header}
         empty={<EmptyState icon={UserPen} title={messages.noWriters} />}
       />
     </Screen>

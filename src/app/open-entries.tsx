@@ -1,0 +1,1 @@
+export { OpenEntriesScreen as default } from '../ui/logbook/open-entries-screen';
