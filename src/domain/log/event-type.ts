@@ -28,6 +28,14 @@ export type EventType =
   | 'unit_split'
   | 'unit_status_changed'
   | 'unit_rest_changed'
+  | 'units_joined'
+  | 'unit_crew_changed'
+  | 'unit_relieved'
+  | 'reservations_cancelled'
+  // Corrections and reverts
+  | 'facts_corrected'
+  | 'times_redated'
+  | 'entry_reverted'
   | 'change_undone'
   // Tasks
   | 'task_created'
@@ -36,6 +44,10 @@ export type EventType =
   | 'task_units_released'
   | 'task_completed'
   | 'task_cancelled'
+  | 'task_reopened'
+  | 'task_times_corrected'
+  | 'task_units_reserved'
+  | 'task_units_dispatched'
   // Logbook
   | 'entry_added'
   | 'entry_corrected'

@@ -9,7 +9,10 @@ export const ADD_DISPATCH_AND_RELATIONS: readonly string[] = [
     'request_number TEXT',
     'reserved_task_id TEXT',
     'status_reason TEXT',
+    'relieved_at TEXT',
   ]),
+  'CREATE INDEX units_by_previous_unit ON units (previous_unit_id) WHERE previous_unit_id IS NOT NULL',
+  ...addColumns('deployments', ['unit_number_offset INTEGER', 'task_number_offset INTEGER']),
   ...addColumns('announced_units', [
     'list_id TEXT',
     'unit_type TEXT',
@@ -24,6 +27,8 @@ export const ADD_DISPATCH_AND_RELATIONS: readonly string[] = [
     'planned_end_at TEXT',
     'reporting_contact TEXT',
     'radio_channel TEXT',
+    'dispatched_unit_ids TEXT',
+    'rest_period_min INTEGER',
   ]),
   ...addColumns('meal_plans', ['voided_at TEXT']),
 
