@@ -18,6 +18,7 @@ export function createBlobFileStore(): FileStore {
         abort: async () => void parts.splice(0),
       };
     },
+    deleteExportFile: async ({ uri }) => URL.revokeObjectURL(uri),
     async deleteCachedFiles() {
       for (const objectUrl of objectUrls.splice(0)) URL.revokeObjectURL(objectUrl);
     },

@@ -22,6 +22,7 @@ export function createNodeFileStore(directory: string): FileStore {
         },
       };
     },
+    deleteExportFile: ({ uri }) => rm(uri, { force: true }),
     deleteCachedFiles: () => rm(directory, { recursive: true, force: true }),
   };
 }

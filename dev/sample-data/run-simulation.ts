@@ -4,10 +4,10 @@ import type { FakeClock } from '../fakes/fake-clock';
 import {
   correctLastMessage,
   fileReport,
-  performHandover,
   logBackdatedMessage,
   logContactMessage,
   logMessage,
+  performHandover,
   planMeal,
 } from './log-actions';
 import { countUnits, type SampleAction, type Simulation } from './simulation';
@@ -79,11 +79,12 @@ export async function runSimulation(simulation: Simulation, plan: SimulationPlan
   ];
   // Each action runs once before the random choice starts, so that a small sample has every kind of entry.
   const initialActions = ACTION_WEIGHTS.slice(0, -1).map(([action]) => action);
-  const getLastSeq = (): number => context.checkpoints.get(deploymentId)?.seq ?? 0;
-  const countFreeEntries = (): number => entryCount - getLastSeq() - plan.countReservedEntries();
+  const readLastSeq = async (): Promise<number> => (await context.checkpoints.get(deploymentId))?.seq ?? 0;
+  let lastSeq = await readLastSeq();
+  const countFreeEntries = (): number => entryCount - lastSeq - plan.countReservedEntries();
 
   function selectAction(): SampleAction {
-    const progress = getLastSeq() / entryCount;
+    const progress = lastSeq / entryCount;
     if (units.length < unitCount * Math.sqrt(Math.min(1, progress / ARRIVAL_FRACTION)))
       return checkInNextUnit;
     const elapsedMs = progress * durationMs;
@@ -94,8 +95,9 @@ export async function runSimulation(simulation: Simulation, plan: SimulationPlan
   }
 
   async function runAction(action: SampleAction): Promise<void> {
-    clock.setNow(startMs + Math.min(1, getLastSeq() / (entryCount - 1)) * durationMs);
+    clock.setNow(startMs + Math.min(1, lastSeq / (entryCount - 1)) * durationMs);
     await action(simulation);
+    lastSeq = await readLastSeq();
   }
 
   if (unitCount > 0) await runAction(checkInNextUnit);

@@ -27,6 +27,7 @@ export const fileStore: FileStore = {
       },
     };
   },
+  deleteExportFile: async ({ uri }) => deleteIfExists(new File(uri)),
   async deleteCachedFiles() {
     for (const name of CACHE_DIRECTORY_NAMES) deleteIfExists(new Directory(Paths.cache, name));
   },

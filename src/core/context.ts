@@ -2,10 +2,11 @@ import { Mutex } from 'async-mutex';
 import type { Kysely } from 'kysely';
 import { createEventEmitter, type EventEmitter } from '../domain/event-emitter';
 import { resolveLanguage, type Language } from '../domain/language';
+import type { ProgressOptions } from '../domain/progress';
 import { toTimestamp, type Timestamp } from '../domain/time/timestamp';
 import { openDatabase, type DatabaseCredentials } from './database/open-database';
 import type { DatabaseReader, DatabaseSchema, DatabaseTransaction, TableName } from './database/schema';
-import { loadCheckpointStore, type CheckpointStore } from './hash-chain/checkpoints';
+import { createCheckpointStore, type CheckpointStore } from './hash-chain/checkpoints';
 import type { Ports } from './ports/ports';
 
 /** An open database with its services: the first parameter of every command and query. */
@@ -40,10 +41,14 @@ export interface CoreContext {
   close(): Promise<void>;
 }
 
-export async function openContext(ports: Ports, credentials: DatabaseCredentials): Promise<CoreContext> {
-  const checkpoints = await loadCheckpointStore(ports.secureStore, credentials.fileName);
+export async function openContext(
+  ports: Ports,
+  credentials: DatabaseCredentials,
+  onUpgradeProgress?: ProgressOptions['onProgress'],
+): Promise<CoreContext> {
+  const checkpoints = createCheckpointStore(ports.secureStore, credentials.fileName);
   const corruptions = createEventEmitter();
-  const database = await openDatabase(ports.sqlDriver, credentials, corruptions.emit);
+  const database = await openDatabase(ports.sqlDriver, credentials, corruptions.emit, onUpgradeProgress);
   const changes = createEventEmitter<readonly TableName[]>();
   const runningWork = new Set<Promise<unknown>>();
 

@@ -5,6 +5,8 @@ export const lockMessages = defineMessages({
     pin: 'PIN',
     deleteDigit: 'Delete last digit',
     locked: 'Locked',
+    upgrading: 'Updating the data',
+    upgradingHint: 'This happens once after an app update. If it is interrupted, nothing is lost.',
     enterPin: 'Enter PIN',
     unlock: 'Unlock',
     useBiometrics: 'Biometrics',
@@ -58,6 +60,9 @@ export const lockMessages = defineMessages({
     pin: 'PIN',
     deleteDigit: 'Letzte Ziffer löschen',
     locked: 'Gesperrt',
+    upgrading: 'Datenumstellung',
+    upgradingHint:
+      'Das geschieht einmal nach einem Update der App. Bei einer Unterbrechung geht nichts verloren.',
     enterPin: 'PIN eingeben',
     unlock: 'Entsperren',
     useBiometrics: 'Biometrie',

@@ -48,6 +48,13 @@ test('an export replaces a longer file of the same name, and an aborted one leav
   expect(new File(uri).exists).toBe(false);
 });
 
+test('deletes one export, also if the system has already removed it', async () => {
+  const files = [await writeExport('Übung 1.csv', 'x'), await writeExport('Übung 2.csv', 'x')];
+  await fileStore.deleteExportFile(files[0]);
+  await fileStore.deleteExportFile(files[0]);
+  expect(files.map(({ uri }) => new File(uri).exists)).toEqual([false, true]);
+});
+
 test('deletes exports and what printing and picking left behind, and nothing else', async () => {
   await fileStore.deleteCachedFiles();
   const uris = ['Print/a.pdf', 'DocumentPicker/b.xlsx', 'font.ttf'].map((name) => writeCacheFile(name, 'x'));

@@ -46,7 +46,7 @@ test('the version 1 database opens with its PIN and migrates to the current sche
   const lock = await startLockController(ports);
   await lock.unlockWithPin(FIXTURE_PIN);
   const { context } = lock.getState();
-  expect(context.checkpoints.listDeploymentIds()).toHaveLength(2);
+  expect(await context.checkpoints.listDeploymentIds()).toHaveLength(2);
   expect(await readSchema(context)).toEqual(await readSchema(await openTestContext(createTestPorts().ports)));
   await expectFixtureData(context);
 });

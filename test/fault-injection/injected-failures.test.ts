@@ -3,6 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { copyDataDirectory, prepareScenario, readStateAfterRestart } from './device-state';
+import { interceptSecureStoreWrites, interceptStatements } from './intercept-calls';
 import { createScenarioPorts, SCENARIOS, startDevice } from './scenarios';
 
 const UNIT_COUNT = 4;
@@ -18,31 +19,6 @@ async function readCachedState(dataDirectory) {
   if (!stateByFileHash.has(fileHash))
     stateByFileHash.set(fileHash, await readStateAfterRestart(dataDirectory));
   return stateByFileHash.get(fileHash);
-}
-
-function interceptStatements({ sqlDriver }, beforeCall) {
-  async function openConnection(fileName) {
-    const connection = await sqlDriver.openConnection(fileName);
-    return {
-      ...connection,
-      async executeQuery(statement, parameters) {
-        beforeCall();
-        return connection.executeQuery(statement, parameters);
-      },
-    };
-  }
-  return { sqlDriver: { ...sqlDriver, openConnection } };
-}
-
-function interceptSecureStoreWrites({ secureStore }, beforeCall) {
-  const interceptedStore = { ...secureStore };
-  for (const methodName of ['setItem', 'deleteItem', 'setBiometricItem', 'deleteBiometricItem']) {
-    interceptedStore[methodName] = async (...parameters) => {
-      beforeCall();
-      return secureStore[methodName](...parameters);
-    };
-  }
-  return { secureStore: interceptedStore };
 }
 
 /** Fails the first call of the scenario's first step, then the second, and so on. Returns the number of calls. */

@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { createFakeClock } from '../../dev/fakes/fake-clock';
 import { openPickedFile } from '../../dev/host/node-file-store';
@@ -31,6 +32,11 @@ export function createScenarioPorts(dataDirectory) {
     clock: createFakeClock('2025-03-14T12:00:00+01:00'),
     cryptoProvider: lowCostCryptoProvider,
   };
+}
+
+/** True from a transaction's first write until its commit, and after a crash in between. */
+export function hasJournal(dataDirectory) {
+  return readdirSync(dataDirectory).some((fileName) => fileName.endsWith('-journal'));
 }
 
 /** Starts the app, and unlocks it unless it has no database yet. */
@@ -83,6 +89,7 @@ export const SCENARIOS = {
   },
   migration: {
     stepCount: 1,
+    mayFailAfterCommit: true,
     runStep: ({ context }) => migrateDatabase(context.database, [...MIGRATIONS, FUTURE_MIGRATION]),
   },
   'PIN change': {

@@ -16,7 +16,7 @@ async function listDeploymentIds({ database, checkpoints }: CoreContext): Promis
     .distinct()
     .execute()
     .catch(ignoreCorruption);
-  const loggedIds = logs?.map(({ id }) => id) ?? checkpoints.listDeploymentIds();
+  const loggedIds = logs?.map(({ id }) => id) ?? (await checkpoints.listDeploymentIds());
   return [...new Set([...(deployments ?? []).map(({ id }) => id), ...loggedIds])];
 }
 

@@ -41,7 +41,7 @@ export async function inspectDeviceCopy(
   deploymentId: string,
   signal?: AbortSignal,
 ): Promise<DeviceCopy> {
-  const checkpoint = context.checkpoints.get(deploymentId);
+  const checkpoint = await context.checkpoints.get(deploymentId);
   const deployment = await findDeployment(context.database, deploymentId);
   const head = await getChainHead(context.database, deploymentId);
   const { inheritedBreak } = await getDeploymentState(context.database, deploymentId);

@@ -87,7 +87,7 @@ test('appends the entries of a newer file, and ignores an equal or older one', a
   ]) {
     expect(await restoreBytes(context, bytes)).toMatchObject({ outcome });
     expect(await dumpTables(context)).toEqual(await dumpTables(source.context));
-    expect(context.checkpoints.get(source.deploymentId).seq).toBe(5);
+    expect((await context.checkpoints.get(source.deploymentId)).seq).toBe(5);
   }
 });
 

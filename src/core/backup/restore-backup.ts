@@ -87,7 +87,7 @@ async function prepareTakeover(
   if (deployment && (isTransfer || !(await getSelectedDeployment(transaction))))
     await selectedDeploymentIdValue.write(transaction, deploymentId);
   const hasNewEntries =
-    fileHead.seq > Math.max(deviceHead.seq, context.checkpoints.get(deploymentId)?.seq ?? 0);
+    fileHead.seq > Math.max(deviceHead.seq, (await context.checkpoints.get(deploymentId))?.seq ?? 0);
   if (!hasNewEntries) return;
   const isActive = deployment?.status === 'active';
   await writeDeploymentState(transaction, deploymentId, {

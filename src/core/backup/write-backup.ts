@@ -41,7 +41,7 @@ async function verifySection(
   const isLogComplete =
     chainBreak?.cause === 'unreadable_page' &&
     chainBreak.seq > verifiedHead.seq &&
-    verifiedHead.hash === context.checkpoints.get(id)?.hash;
+    verifiedHead.hash === (await context.checkpoints.get(id))?.hash;
   const state = await getDeploymentState(context.database, id).catch(ignoreCorruption);
   return {
     id,
@@ -61,7 +61,7 @@ async function* readSectionRecords(
     scaleProgress(options, 0, VERIFICATION_PROGRESS_FRACTION),
   );
   const { onProgress } = scaleProgress(options, VERIFICATION_PROGRESS_FRACTION, 1);
-  const expectedEntryCount = context.checkpoints.get(deploymentId)?.seq ?? Infinity;
+  const expectedEntryCount = (await context.checkpoints.get(deploymentId))?.seq ?? Infinity;
   // An anonymisation or a restore that ran between two pages would leave a log that does not verify.
   const releaseChainMutex = await context.chainMutex.acquire();
   try {

@@ -96,7 +96,7 @@ export function runCommandTransaction<Result>(
   ): Promise<AppendedEntry> {
     const previous =
       lastEntryByDeploymentId.get(deploymentId) ??
-      (await findAppendPosition(transaction, deploymentId, context.checkpoints.get(deploymentId)));
+      (await findAppendPosition(transaction, deploymentId, await context.checkpoints.get(deploymentId)));
     const entry = await appendLogEntry(
       { transaction, cryptoProvider, deploymentId, now, writer, previous },
       draft,

@@ -45,7 +45,7 @@ test('a failed command leaves no entry, checkpoint or change event', async () =>
 
   await expect(command).rejects.toThrow('handler failed');
   expect((await getChainHead(context.database, deploymentId)).seq).toBe(1);
-  expect(context.checkpoints.get(deploymentId).seq).toBe(1);
+  expect((await context.checkpoints.get(deploymentId)).seq).toBe(1);
   expect(changeEvents).toEqual([]);
 });
 

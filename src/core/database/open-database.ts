@@ -8,10 +8,11 @@ import {
   type Driver,
   type QueryResult,
 } from 'kysely';
+import type { ProgressOptions } from '../../domain/progress';
 import type { SqlConnection, SqlDriver, SqlValue } from '../ports/sql-driver';
 import { appendOnlyLogPlugin } from './append-only-log-plugin';
 import { openKeyedConnection, type DatabaseCredentials } from './keyed-connection';
-import { migrateDatabase } from './migrate-database';
+import { migrateDatabase, MIGRATIONS } from './migrate-database';
 import type { DatabaseSchema } from './schema';
 
 export type { DatabaseCredentials };
@@ -45,6 +46,7 @@ export async function openDatabase(
   driver: SqlDriver,
   credentials: DatabaseCredentials,
   onCorruption: () => void,
+  onUpgradeProgress?: ProgressOptions['onProgress'],
 ): Promise<OpenDatabase> {
   const connection = await openKeyedConnection(driver, credentials, onCorruption);
   const database = new Kysely<DatabaseSchema>({
@@ -57,7 +59,7 @@ export async function openDatabase(
     plugins: [appendOnlyLogPlugin],
   });
   try {
-    await migrateDatabase(database);
+    await migrateDatabase(database, MIGRATIONS, onUpgradeProgress);
   } catch (error) {
     await connection.close();
     throw error;

@@ -1,67 +1,85 @@
 import type { ChainHead } from '../../domain/log/log-entry';
 import type { SecureStore } from '../ports/secure-store';
+import { getItemKey, readItem, readItems, type CheckpointItem } from './checkpoint-items';
 
 export interface Checkpoint extends ChainHead {
   anonymised: boolean;
 }
 
-/** Each log's head, kept in the secure store so that a truncated or replaced database file is detected. */
+/**
+ * Each log's head, kept in the secure store so that a truncated or replaced database file is detected. Items are read
+ * on demand: two for the deployment that was written last, and all for any other.
+ */
 export interface CheckpointStore {
-  get(deploymentId: string): Checkpoint | undefined;
-  listDeploymentIds(): string[];
-  /** Takes effect at once and is saved in the background. Call it after the commit; an older head is ignored. */
+  /** Undefined if the deployment has no checkpoint, or if its item is unreadable. */
+  get(deploymentId: string): Promise<Checkpoint | undefined>;
+  listDeploymentIds(): Promise<string[]>;
+  listUnreadableItemKeys(): Promise<string[]>;
+  /**
+   * Takes effect at once and is saved in the background. Call it after `get` and after the commit; an older head is
+   * ignored.
+   */
   advance(deploymentId: string, checkpoint: Checkpoint): void;
   /** Waits for the background writes, and retries failed ones. */
   flush(): Promise<void>;
 }
 
-// One numbered item for each deployment: the secure store cannot list keys, and a single item would exceed 2 KB.
-function getItemKey(databaseFileName: string, index: number): string {
-  return `checkpoint.${databaseFileName}.${index}`;
-}
-
-async function readItems(secureStore: SecureStore, databaseFileName: string): Promise<string[]> {
-  const items: string[] = [];
-  for (;;) {
-    const item = await secureStore.getItem(getItemKey(databaseFileName, items.length));
-    if (item === null) return items;
-    items.push(item);
-  }
-}
-
-export async function deleteCheckpoints(secureStore: SecureStore, databaseFileName: string): Promise<void> {
-  const { length: itemCount } = await readItems(secureStore, databaseFileName);
-  for (let index = itemCount - 1; index >= 0; index--)
-    await secureStore.deleteItem(getItemKey(databaseFileName, index));
-}
-
-export async function loadCheckpointStore(
-  secureStore: SecureStore,
-  databaseFileName: string,
-): Promise<CheckpointStore> {
+export function createCheckpointStore(secureStore: SecureStore, databaseFileName: string): CheckpointStore {
   const checkpoints = new Map<string, Checkpoint>();
-  const savedDeploymentIds: string[] = [];
-  for (const item of await readItems(secureStore, databaseFileName)) {
-    const { deployment_id, ...checkpoint } = JSON.parse(item) as Checkpoint & { deployment_id: string };
-    savedDeploymentIds.push(deployment_id);
-    if (!checkpoints.has(deployment_id)) checkpoints.set(deployment_id, checkpoint);
-  }
+  const indexByDeploymentId = new Map<string, number>();
   const unsavedDeploymentIds = new Set<string>();
+  const unreadableItemKeys: string[] = [];
+  let lastWrittenIndex = -1;
+  let nextFreeIndex: number | undefined;
+  let lastItemPromise: Promise<void> | undefined;
+  let allItemsPromise: Promise<void> | undefined;
   let pendingWrites = Promise.resolve();
+
+  function addItem({ deployment_id, ...checkpoint }: CheckpointItem, index: number): void {
+    if (checkpoints.has(deployment_id)) return;
+    checkpoints.set(deployment_id, checkpoint);
+    indexByDeploymentId.set(deployment_id, index);
+  }
+
+  async function readLastItem(): Promise<void> {
+    const indexText = await secureStore.getItem(getItemKey(databaseFileName, 'last')).catch(() => null);
+    if (!indexText || !/^\d+$/.test(indexText)) return;
+    lastWrittenIndex = Number(indexText);
+    const item = await readItem(secureStore, getItemKey(databaseFileName, lastWrittenIndex));
+    if (item && item !== 'unreadable') addItem(item, lastWrittenIndex);
+  }
+
+  const loadLastItem = (): Promise<void> => (lastItemPromise ??= readLastItem());
+
+  async function readAllItems(): Promise<void> {
+    await loadLastItem();
+    const { items, isComplete } = await readItems(secureStore, databaseFileName, lastWrittenIndex);
+    for (const [index, item] of items.entries()) {
+      if (item === 'unreadable') unreadableItemKeys.push(getItemKey(databaseFileName, index));
+      else addItem(item, index);
+    }
+    if (isComplete) nextFreeIndex = items.length;
+  }
+
+  const loadAllItems = (): Promise<void> => (allItemsPromise ??= readAllItems());
+
+  async function saveCheckpoint(deploymentId: string): Promise<void> {
+    const index = indexByDeploymentId.get(deploymentId) ?? nextFreeIndex;
+    if (index === undefined) throw new Error(`No free item index is known: deploymentId=${deploymentId}`);
+    const item = JSON.stringify({ deployment_id: deploymentId, ...checkpoints.get(deploymentId) });
+    await secureStore.setItem(getItemKey(databaseFileName, index), item);
+    indexByDeploymentId.set(deploymentId, index);
+    if (index === nextFreeIndex) nextFreeIndex++;
+    if (index !== lastWrittenIndex)
+      await secureStore.setItem(getItemKey(databaseFileName, 'last'), String(index));
+    lastWrittenIndex = index;
+  }
 
   async function saveCheckpoints(): Promise<void> {
     for (const deploymentId of [...unsavedDeploymentIds]) {
       unsavedDeploymentIds.delete(deploymentId);
-      const savedIndex = savedDeploymentIds.indexOf(deploymentId);
-      const index = savedIndex === -1 ? savedDeploymentIds.length : savedIndex;
-      try {
-        const item = JSON.stringify({ deployment_id: deploymentId, ...checkpoints.get(deploymentId) });
-        await secureStore.setItem(getItemKey(databaseFileName, index), item);
-        savedDeploymentIds[index] = deploymentId;
-      } catch {
-        // A checkpoint may lag the database, so a failed write must not fail the committed command.
-        unsavedDeploymentIds.add(deploymentId);
-      }
+      // A checkpoint may lag the database, so a failed write must not fail the committed command.
+      await saveCheckpoint(deploymentId).catch(() => unsavedDeploymentIds.add(deploymentId));
     }
   }
 
@@ -71,8 +89,13 @@ export async function loadCheckpointStore(
   }
 
   return {
-    get: (deploymentId) => checkpoints.get(deploymentId),
-    listDeploymentIds: () => [...checkpoints.keys()],
+    async get(deploymentId) {
+      await loadLastItem();
+      if (!checkpoints.has(deploymentId)) await loadAllItems();
+      return checkpoints.get(deploymentId);
+    },
+    listDeploymentIds: () => loadAllItems().then(() => [...checkpoints.keys()]),
+    listUnreadableItemKeys: () => loadAllItems().then(() => unreadableItemKeys),
     flush: flushCheckpoints,
     advance(deploymentId, checkpoint) {
       const current = checkpoints.get(deploymentId);

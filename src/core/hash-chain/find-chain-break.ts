@@ -21,7 +21,7 @@ export async function findChainBreak(
   deploymentId: string,
   { onProgress, signal }: ProgressOptions,
 ): Promise<ChainInspection> {
-  const checkpoint = context.checkpoints.get(deploymentId);
+  const checkpoint = await context.checkpoints.get(deploymentId);
   const verifier = new EntryVerifier(context.ports.cryptoProvider.computeSha256);
   const { replay } = verifier;
   const slicer = createTimeSlicer(signal);

@@ -16,6 +16,15 @@ import { createReplay, getReplayedRow, REPLAYED_COLUMNS, replayEntry, type Repla
 import { scanEntries } from './scan-entries';
 import { INDEXED_COLUMNS, indexEntries, LOG_LOOKUP_TABLES } from './write-entries';
 
+export async function deleteLogLookups(
+  transaction: DatabaseTransaction,
+  deploymentId: string,
+): Promise<void> {
+  for (const table of LOG_LOOKUP_TABLES) {
+    await transaction.deleteFrom(table).where('deployment_id', '=', deploymentId).execute();
+  }
+}
+
 /** Rebuilds the log's lookup tables, and returns the replay of the log. */
 export async function reindexLog(
   transaction: DatabaseTransaction,
@@ -23,9 +32,7 @@ export async function reindexLog(
   options: ProgressOptions = {},
 ): Promise<Replay> {
   const replay = createReplay();
-  for (const table of LOG_LOOKUP_TABLES) {
-    await transaction.deleteFrom(table).where('deployment_id', '=', deploymentId).execute();
-  }
+  await deleteLogLookups(transaction, deploymentId);
   await scanEntries(transaction, deploymentId, options, {
     columns: [...new Set([...INDEXED_COLUMNS, ...REPLAYED_COLUMNS])],
     visitEntry: (entry) => replayEntry(replay, entry),
@@ -45,14 +52,6 @@ export async function reindexUnits(transaction: DatabaseTransaction, deploymentI
       await indexRows(transaction, table, deploymentId, page);
       if (slicer.isExpired()) await slicer.yieldToEventLoop();
     }
-  }
-}
-
-/** Rebuilds every lookup table of every deployment. */
-export async function reindexDatabase(transaction: DatabaseTransaction): Promise<void> {
-  for (const { id } of await transaction.selectFrom('deployments').select('id').execute()) {
-    await reindexLog(transaction, id);
-    await reindexUnits(transaction, id);
   }
 }
 

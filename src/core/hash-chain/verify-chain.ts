@@ -8,6 +8,7 @@ import type { TableName } from '../database/schema';
 import { listDeployments } from '../deployments/deployment-queries';
 import { getDeploymentState, writeDeploymentState } from '../deployments/deployment-state';
 import { findChainBreak } from './find-chain-break';
+import { recordUnreadableCheckpoints } from './record-unreadable-checkpoints';
 
 export interface VerificationResult {
   /** The first failing `seq` and its cause; null if the log is intact. */
@@ -25,14 +26,22 @@ function selectReportedBreak(
   return foundBreak.cause !== 'row' && foundBreak.seq <= inheritedBreak.seq ? foundBreak : inheritedBreak;
 }
 
-/** Stores the result, with one `tamper_detected` record until the deployment verifies again. */
+/**
+ * Verification stops at the first break, so a further alteration shows as an earlier one. It compares the rows last, so
+ * after a break in the rows, one in the log is new at any `seq`.
+ */
+function isFurtherBreak(chainBreak: ChainBreak, previousBreak: ChainBreak): boolean {
+  return chainBreak.seq < previousBreak.seq || (previousBreak.cause === 'row' && chainBreak.cause !== 'row');
+}
+
+/** Stores the result, with one `tamper_detected` record for each new break. */
 function recordVerification(
   context: CoreContext,
   deploymentId: string,
   chainBreak: ChainBreak | null,
-  hadBreak: boolean,
+  previousBreak: ChainBreak | null,
 ): Promise<void> {
-  const isNewBreak = chainBreak !== null && !hadBreak;
+  const isNewBreak = chainBreak !== null && (!previousBreak || isFurtherBreak(chainBreak, previousBreak));
   const changedTables: TableName[] = isNewBreak
     ? ['deployment_states', 'activity_records']
     : ['deployment_states'];
@@ -68,9 +77,10 @@ export function verifyChain(
         ? selectReportedBreak(foundBreak, state.inheritedBreak)
         : (foundBreak ?? { seq: verifiedHead.seq + 1, cause: 'unreadable_page' });
       // A full or damaged database must not prevent the export or backup that waits for this result.
-      await recordVerification(context, deploymentId, chainBreak, Boolean(state?.chainBreak)).catch(
+      await recordVerification(context, deploymentId, chainBreak, state?.chainBreak ?? null).catch(
         () => undefined,
       );
+      await recordUnreadableCheckpoints(context).catch(() => undefined);
       return { chainBreak, verifiedHead: { seq: verifiedHead.seq, hash: verifiedHead.hash } };
     }),
   );
@@ -99,6 +109,6 @@ export async function verifyAllChains(
   options: ProgressOptions = {},
 ): Promise<Map<string, VerificationResult>> {
   const storedIds = (await listDeployments(context.database)).map(({ id }) => id);
-  const deploymentIds = [...new Set([...storedIds, ...context.checkpoints.listDeploymentIds()])];
+  const deploymentIds = [...new Set([...storedIds, ...(await context.checkpoints.listDeploymentIds())])];
   return verifyChains(context, deploymentIds, options);
 }

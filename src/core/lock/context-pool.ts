@@ -18,7 +18,7 @@ interface ContextPool {
   waitUntilReleased(): Promise<void>;
 }
 
-export function createContextPool(ports: Ports): ContextPool {
+export function createContextPool(ports: Ports, onUpgradeProgress: (fraction: number) => void): ContextPool {
   const pooledContexts = new Map<string, PooledContext>();
   let pendingReleases = Promise.resolve();
 
@@ -46,7 +46,7 @@ export function createContextPool(ports: Ports): ContextPool {
       // Opening a missing file would silently create an empty database.
       if (!(await ports.sqlDriver.listDatabases()).includes(fileName))
         throw new AppError('database_unavailable', `The database file is missing: fileName=${fileName}`);
-      const context = await openContext(ports, credentials);
+      const context = await openContext(ports, credentials, onUpgradeProgress);
       pooledContexts.set(fileName, { context, referenceCount: 1 });
       return context;
     },

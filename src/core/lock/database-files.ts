@@ -2,7 +2,7 @@ import { bytesToHex } from '@noble/hashes/utils.js';
 import { AppError } from '../../domain/errors/app-error';
 import { toTimestamp, type Timestamp } from '../../domain/time/timestamp';
 import { openDatabase, type DatabaseCredentials } from '../database/open-database';
-import { deleteCheckpoints } from '../hash-chain/checkpoints';
+import { deleteCheckpoints } from '../hash-chain/checkpoint-items';
 import type { Ports } from '../ports/ports';
 import { deleteBiometricKey } from './biometric-key';
 import { deleteFailureCount } from './pin-limiter';

@@ -6,7 +6,8 @@ export type UnavailableCause = 'database_unavailable' | 'database_too_new' | 'da
 export type LockState =
   | { status: 'starting' }
   | { status: 'setup' }
-  | { status: 'locked' }
+  /** `upgradeFraction` is set while the first unlock after an update upgrades the database. */
+  | { status: 'locked'; upgradeFraction?: number }
   | { status: 'unavailable'; cause: UnavailableCause }
   | { status: 'unlocked'; context: CoreContext }
   /** The idle timeout has passed in kiosk mode: the database stays open behind the PIN. */

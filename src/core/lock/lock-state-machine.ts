@@ -1,5 +1,6 @@
 import { toAppError } from '../../domain/errors/app-error';
 import { createEventEmitter } from '../../domain/event-emitter';
+import { floorToPercent } from '../../domain/progress';
 import { DEFAULT_SETTINGS } from '../../domain/settings/settings';
 import type { CoreContext } from '../context';
 import type { DatabaseCredentials } from '../database/open-database';
@@ -23,7 +24,7 @@ interface LockStateMachine extends Pick<
 
 export function createLockStateMachine(ports: Ports): LockStateMachine {
   const stateChanges = createEventEmitter();
-  const contextPool = createContextPool(ports);
+  const contextPool = createContextPool(ports, reportUpgradeProgress);
   const deadlines = createLockDeadlines(ports.clock);
   const corruptFileNames = new Set<string>();
   let state: LockState = { status: 'starting' };
@@ -34,6 +35,12 @@ export function createLockStateMachine(ports: Ports): LockStateMachine {
   function setState(nextState: LockState): void {
     state = nextState;
     stateChanges.emit();
+  }
+
+  function reportUpgradeProgress(exactFraction: number): void {
+    const upgradeFraction = floorToPercent(exactFraction);
+    if (state.status === 'locked' && upgradeFraction > (state.upgradeFraction ?? -1))
+      setState({ status: 'locked', upgradeFraction });
   }
 
   /** Notifies the listeners before the previous context is released, so that they can still write to it. */

@@ -14,6 +14,8 @@ export interface FileWriter {
 /** The cache directory that holds files for the share sheet. */
 export interface FileStore {
   createExportFile(name: string, mimeType: string): Promise<FileWriter>;
+  /** Ignores a file that no longer exists. */
+  deleteExportFile(file: ExportFile): Promise<void>;
   /** Deletes all exports, and any cached copy that printing or picking left behind. */
   deleteCachedFiles(): Promise<void>;
 }

@@ -30,14 +30,14 @@ const ACTIVITY_ICONS = {
 };
 
 function formatDetail(
-  { cause, item_key, kind, port, redacted_entry_count }: ActivityDetail,
+  { cause, item_keys, kind, port, redacted_entry_count }: ActivityDetail,
   language: Language,
 ): string | undefined {
   const messages = activityMessages[language];
   const namesByValue: Record<string, string> = cause
     ? chainBreakCauseMessages[language]
     : exportKindMessages[language];
-  if (item_key !== undefined) return messages.checkpointUnreadable;
+  if (item_keys !== undefined) return messages.checkpointUnreadable;
   if (port !== undefined) return messages.port(String(port));
   if (redacted_entry_count !== undefined) return messages.redactedEntries(Number(redacted_entry_count));
   return namesByValue[String(cause ?? kind)];

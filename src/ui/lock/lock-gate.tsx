@@ -5,6 +5,7 @@ import { KioskFlow } from './kiosk-flow';
 import { SetupFlow } from './setup-flow';
 import { UnavailableScreen } from './unavailable-screen';
 import { UnlockFlow } from './unlock-flow';
+import { UpgradeScreen } from './upgrade-screen';
 
 const useStyles = createThemedStyles(({ colors }) => ({ gate: { flex: 1, backgroundColor: colors.ground } }));
 
@@ -38,7 +39,12 @@ export function LockGate({ kioskView }: { kioskView: ReactNode }): ReactNode {
   return (
     <View style={styles.gate}>
       {state.status === 'setup' && <SetupFlow />}
-      {state.status === 'locked' && <UnlockFlow shouldPrompt={shouldPrompt} />}
+      {state.status === 'locked' &&
+        (state.upgradeFraction === undefined ? (
+          <UnlockFlow shouldPrompt={shouldPrompt} />
+        ) : (
+          <UpgradeScreen fraction={state.upgradeFraction} />
+        ))}
       {state.status === 'unavailable' && <UnavailableScreen cause={state.cause} />}
       {state.status === 'kiosk' && <KioskFlow>{kioskView}</KioskFlow>}
     </View>
