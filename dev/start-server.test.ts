@@ -27,7 +27,7 @@ test('dev:server prints one JSON line, serves check-ins, and exits with status 1
   expect((await fetch(checkInUrl, { ...request, headers: { 'X-Station-Pin': '4711' } })).status).toBe(201);
   child.kill();
   await closePromise;
-  expect(output.stdout).toMatch(/^{"dashboard_url":"\S+","terminal_url":"\S+"}\n$/);
+  expect(output.stdout).toMatch(/^{"dashboard_url":"\S+","terminal_url":"\S+","desk_url":"\S+"}\n$/);
 
   await executeRawSql(
     ports,

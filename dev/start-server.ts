@@ -71,6 +71,7 @@ async function startServer(): Promise<void> {
     JSON.stringify({
       dashboard_url: buildPageUrl('dashboard', session),
       terminal_url: buildPageUrl('terminal', session),
+      desk_url: buildPageUrl('desk', session),
     }),
   );
   for (const signal of ['SIGINT', 'SIGTERM'])

@@ -57,6 +57,9 @@ async function buildPage(pageName: LanPageName): Promise<LanPage> {
 }
 
 export async function buildLanPages(): Promise<LanPages> {
-  const [dashboard, terminal] = await Promise.all([buildPage('dashboard'), buildPage('terminal')]);
-  return { dashboard, terminal };
+  return {
+    dashboard: await buildPage('dashboard'),
+    terminal: await buildPage('terminal'),
+    desk: await buildPage('desk'),
+  };
 }

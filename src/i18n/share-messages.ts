@@ -25,7 +25,8 @@ export const shareMessages = defineMessages({
     pages: { dashboard: 'Dashboard', terminal: 'Terminal', desk: 'Desk' },
     pageHints: {
       dashboard: 'Read-only, without contacts, notes or logbook.',
-      terminal: 'Whoever has this code can check units in.',
+      terminal: 'Whoever has this code can check units in and out.',
+      desk: 'Whoever has this code can read and write the logbook.',
     },
     sendLink: 'Send link',
     address: 'Address of this phone',
@@ -84,7 +85,8 @@ export const shareMessages = defineMessages({
     pages: { dashboard: 'Übersicht', terminal: 'Terminal', desk: 'Schreibplatz' },
     pageHints: {
       dashboard: 'Nur lesen, ohne Ansprechpersonen, Bemerkungen und Tagebuch.',
-      terminal: 'Wer diesen Code hat, kann Einheiten anmelden.',
+      terminal: 'Wer diesen Code hat, kann Einheiten an- und abmelden.',
+      desk: 'Wer diesen Code hat, kann das Einsatztagebuch lesen und schreiben.',
     },
     sendLink: 'Link senden',
     address: 'Adresse dieses Telefons',

@@ -28,22 +28,23 @@ test('acceptance 10: no token gives 401, and five wrong station PINs give 429 @r
 
 test('each route requires its token @req:lan-authentication', async () => {
   const { getSession, sendRequest } = await startTestServer();
-  const { viewer, terminal } = getSession().tokens;
+  const { viewer, terminal, desk } = getSession().tokens;
   const expectedStatusesByRequest = {
-    'GET /': [401, 200, 200],
-    'GET /api/state': [401, 200, 200],
-    'GET /api/units': [401, 200, 200],
-    'GET /terminal': [401, 403, 200],
-    'GET /api/terminal-config': [401, 403, 200],
-    'POST /api/checkin': [401, 403, 400],
-    'HEAD /': [401, 200, 200],
-    'DELETE /api/state': [401, 405, 405],
-    'GET /constructor': [401, 404, 404],
+    'GET /': [401, 200, 200, 200],
+    'GET /api/state': [401, 200, 200, 200],
+    'GET /api/units': [401, 200, 200, 200],
+    'GET /terminal': [401, 403, 200, 200],
+    'GET /desk': [401, 403, 403, 200],
+    'GET /api/terminal-config': [401, 403, 200, 200],
+    'POST /api/checkin': [401, 403, 400, 400],
+    'HEAD /': [401, 200, 200, 200],
+    'DELETE /api/state': [401, 405, 405, 405],
+    'GET /constructor': [401, 404, 404, 404],
   };
   for (const [requestLine, expectedStatuses] of Object.entries(expectedStatusesByRequest)) {
     const [method, path] = requestLine.split(' ');
     const responses = await Promise.all(
-      ['', viewer, terminal].map((token) => sendRequest(`${path}?t=${token}`, { method, token: null })),
+      ['', viewer, terminal, desk].map((token) => sendRequest(`${path}?t=${token}`, { method, token: null })),
     );
     expect(
       responses.map(({ status }) => status),

@@ -27,6 +27,7 @@ export function createRequestHandler(options: RequestHandlerOptions): RequestHan
   const routesByPath = new Map<string, Route>([
     [LAN_PATHS.dashboard, createPageRoute(lanPages.dashboard, 'viewer')],
     [LAN_PATHS.terminal, createPageRoute(lanPages.terminal, 'terminal')],
+    [LAN_PATHS.desk, createPageRoute(lanPages.desk, 'desk')],
     [LAN_PATHS.state, stateRoute],
     [LAN_PATHS.units, unitsRoute],
     [LAN_PATHS.terminalConfig, terminalConfigRoute],

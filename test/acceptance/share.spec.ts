@@ -1,4 +1,4 @@
-import { expect, scanQrCode, test } from '../support/lan-fixture';
+import { expect, scanQrCode, signIn, test } from '../support/lan-fixture';
 import { createStablePort } from '../support/test-phone';
 import { fillFields, pressButton } from '../support/ui-steps';
 
@@ -21,7 +21,11 @@ test('the QR codes lead to a dashboard and a terminal, which keeps ten check-ins
 
   const dashboard = await openLanPage(await scanQrCode(page, 'Dashboard'));
   const terminal = await openLanPage(await scanQrCode(page, 'Terminal'));
-  await fillFields(terminal, { 'Station name': 'North gate', 'Station PIN': '0000' });
+  await fillFields(terminal, {
+    'Your name': 'Robin Test',
+    'Station name': 'North gate',
+    'Station PIN': '0000',
+  });
   await pressButton(terminal, 'Continue');
   await expect(terminal.getByText('Station PIN incorrect')).toBeVisible();
   await fillFields(terminal, { 'Station PIN': '4711' });
@@ -49,7 +53,7 @@ test('the QR codes lead to a dashboard and a terminal, which keeps ten check-ins
   ).toHaveCount(10);
 
   await app.enterPin();
-  await expect(terminal.getByText('The phone has every check-in.')).toBeVisible();
+  await expect(terminal.getByText('The phone has every entry.')).toBeVisible();
   await expect(dashboard.getByText('0/1/63/64')).toBeVisible();
   const units = await app.executeRawSql('SELECT crew FROM units ORDER BY unit_number');
   expect(units.map(({ crew }) => crew)).toEqual([8, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10]);
@@ -90,7 +94,7 @@ test('after the idle timeout, kiosk mode shows a read-only dashboard and keeps s
   await expect(page.getByRole('button')).toHaveText(['', 'Unlock']);
   await expect(page.getByRole('tab')).toHaveCount(0);
 
-  const terminal = await openLanPage(terminalUrl);
+  const terminal = await signIn(await openLanPage(terminalUrl));
   await fillFields(terminal, { Organization: 'THW', Strength: '0/0/3' });
   await pressButton(terminal, 'Check in');
   await expect(page.getByTestId('total-strength')).toHaveText('0/1/11/12');

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { createNodeTcpListener } from '../../dev/host/node-tcp-listener';
 import { verifyChain } from '../../src/core/hash-chain/verify-chain';
+import { createTestBrowser } from '../support/test-browser';
 import { startTestServer } from '../support/test-server';
-import { createTestBrowser } from '../support/test-terminal';
 
 const TERMINAL_COUNT = 4;
 const BATCH_COUNT = 10;
@@ -28,7 +28,7 @@ function createFaultyListener() {
         connection.destroy();
       });
     function cutResponse(bytes) {
-      if (Buffer.from(bytes).includes('201 Created')) counts.lostConfirmations++;
+      if (Buffer.from(bytes).includes('200 OK')) counts.lostConfirmations++;
       connection.end(truncateBytes(bytes));
     }
     return { ...connection, ...[{ onData: cutRequest }, { end: cutResponse }][kind] };

@@ -71,4 +71,12 @@ export async function scanQrCode(page, pageName) {
   return jsQR(Uint8ClampedArray.from(pixels.split(',')), width, height).data;
 }
 
+/** Passes the first form of a gate or desk, in either language. */
+export async function signIn(page, { operatorName = 'Robin Test', stationName = '' } = {}) {
+  await page.getByLabel(/^(Your name|Eigener Name)$/).fill(operatorName);
+  await page.getByLabel(/^(Station name|Name der Station)$/).fill(stationName);
+  await page.getByRole('button', { name: /^(Continue|Weiter)$/ }).click();
+  return page;
+}
+
 export { expect };

@@ -5,6 +5,7 @@ import type { DatabaseReader } from '../database/schema';
 
 const referencesSchema = z.object({
   unit_ids: z.array(z.string()).optional(),
+  distinct_unit_ids: z.array(z.string()).optional(),
   previous_unit_id: z.string().nullish(),
   reverted_command_id: z.string().optional(),
 });
@@ -40,13 +41,17 @@ export async function resolveReferences(
   deploymentId: string,
   input: Record<string, unknown>,
 ): Promise<Record<string, unknown>> {
-  const { unit_ids, previous_unit_id, reverted_command_id } = parseInput(referencesSchema, input);
-  const aliases = [...(unit_ids ?? []), ...(previous_unit_id ? [previous_unit_id] : [])];
+  const { unit_ids, distinct_unit_ids, previous_unit_id, reverted_command_id } = parseInput(
+    referencesSchema,
+    input,
+  );
+  const aliases = [unit_ids, distinct_unit_ids, previous_unit_id].flatMap((ids) => ids ?? []);
   const unitIdsByAlias = await findAliasedUnitIds(reader, deploymentId, aliases);
   const resolveUnitId = (alias: string): string => unitIdsByAlias.get(alias) ?? alias;
   return {
     ...input,
     ...(unit_ids && { unit_ids: unit_ids.map(resolveUnitId) }),
+    ...(distinct_unit_ids && { distinct_unit_ids: distinct_unit_ids.map(resolveUnitId) }),
     ...(previous_unit_id && { previous_unit_id: resolveUnitId(previous_unit_id) }),
     ...(reverted_command_id && { seqs: (await findCommandReceipt(reader, reverted_command_id))?.seqs ?? [] }),
   };

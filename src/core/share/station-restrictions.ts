@@ -4,7 +4,6 @@ import { parseInput } from '../../domain/input/parse-input';
 import { findCommandReceipt } from '../commands/command-receipts';
 import type { DatabaseReader } from '../database/schema';
 import { parseEvent } from '../hash-chain/json-columns';
-import { getUnits } from '../units/get-unit';
 
 interface RestrictionScope {
   reader: DatabaseReader;
@@ -15,7 +14,8 @@ interface RestrictionScope {
 
 type Restriction = (input: Record<string, unknown>, scope: RestrictionScope) => Promise<void>;
 
-const unitListSchema = z.object({ unit_ids: z.array(z.string()).default([]) });
+const idListSchema = z.array(z.string()).default([]);
+const unitListsSchema = z.object({ unit_ids: idListSchema, reserved_unit_ids: idListSchema });
 const seqListSchema = z.object({ seqs: z.array(z.int()) });
 
 export function createAccessError(message: string): AppError {
@@ -42,19 +42,8 @@ async function listLastCommandSeqs({ reader, deploymentId, writerId }: Restricti
 /** By command name, what a station may not do with a command of its level. */
 export const STATION_RESTRICTIONS: Partial<Record<string, Restriction>> = {
   async createTask(input) {
-    const { unit_ids } = parseInput(unitListSchema, input);
-    if (unit_ids.length > 0) throw createAccessError(`Expected no unit_ids, got ${unit_ids.length}`);
-  },
-  async dispatchUnits(input, { reader, deploymentId }) {
-    const units = await getUnits(reader, deploymentId, parseInput(unitListSchema, input).unit_ids);
-    for (const { unit_number, reserved_task_id, task_id } of units) {
-      if (reserved_task_id === input.task_id || task_id === input.task_id) continue;
-      throw new AppError(
-        'reservation_required',
-        `unit_number=${unit_number} has reserved_task_id=${reserved_task_id}`,
-        { parameters: { unit_number } },
-      );
-    }
+    const unitCount = Object.values(parseInput(unitListsSchema, input)).flat().length;
+    if (unitCount > 0) throw createAccessError(`Expected no unit_ids or reserved_unit_ids, got ${unitCount}`);
   },
   async revertEntries(input, scope) {
     const { seqs } = parseInput(seqListSchema, input);

@@ -12,7 +12,6 @@ export const LAN_ERROR_STATUSES = {
   terminal_token_required: 403,
   desk_token_required: 403,
   access_denied: 403,
-  reservation_required: 403,
   last_command_required: 403,
   local_network_denied: 403,
   method_not_allowed: 405,

@@ -5,6 +5,6 @@ export interface LanPage {
   contentSecurityPolicy: string;
 }
 
-export type LanPageName = 'dashboard' | 'terminal';
+export type LanPageName = 'dashboard' | 'terminal' | 'desk';
 
 export type LanPages = Record<LanPageName, LanPage>;

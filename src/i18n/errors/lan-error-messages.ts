@@ -16,8 +16,6 @@ export const lanErrorMessages: ErrorCatalog<keyof typeof LAN_ERROR_STATUSES> = {
     terminal_token_required: 'This link only opens the wall board. Scan the QR code for the gate.',
     desk_token_required: 'This link does not open the desk. Scan the QR code for the desk.',
     access_denied: 'This station may not do that. Ask the leader.',
-    reservation_required: ({ unit_number }) =>
-      `#${unit_number} is not reserved for this task. Tell the leader that it has left.`,
     last_command_required: 'A station can only undo its own last entry. Ask the leader.',
     local_network_denied: 'The app may not use the local network. Allow it in the phone’s settings.',
     method_not_allowed: ({ method }) => `This address only accepts ${method}.`,
@@ -45,8 +43,6 @@ export const lanErrorMessages: ErrorCatalog<keyof typeof LAN_ERROR_STATUSES> = {
     terminal_token_required: 'Dieser Link öffnet nur die Lagetafel. Bitte den QR-Code der Einfahrt scannen.',
     desk_token_required: 'Dieser Link öffnet nicht den Schreibplatz. Bitte dessen QR-Code scannen.',
     access_denied: 'Das darf diese Station nicht. Bitte an die Leitung wenden.',
-    reservation_required: ({ unit_number }) =>
-      `#${unit_number} ist nicht für diesen Auftrag vorgemerkt. Bitte den Abmarsch der Leitung melden.`,
     last_command_required:
       'Eine Station kann nur ihre eigene letzte Eingabe zurücknehmen. Bitte an die Leitung wenden.',
     local_network_denied:

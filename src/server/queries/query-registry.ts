@@ -1,9 +1,11 @@
+import { GATE_QUERIES } from './gate-queries';
 import { heartbeatQuery } from './heartbeat-query';
 import type { QueryImplementation } from './implement-query';
 import { liveBackupQuery } from './live-backup-query';
 
 /** The queries of `POST /api/queries`. */
 export const STATION_QUERIES: readonly QueryImplementation[] = [
+  ...GATE_QUERIES,
   // Every station
   heartbeatQuery,
   liveBackupQuery,

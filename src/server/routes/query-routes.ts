@@ -3,7 +3,7 @@ import { getLanState } from '../../core/share/get-lan-state';
 import { getTerminalConfig } from '../../core/share/get-terminal-config';
 import { listLanUnits } from '../../core/share/list-lan-units';
 import { parseInput } from '../../domain/input/parse-input';
-import type { LanState } from '../../domain/lan/lan-api';
+import type { LanState, TerminalConfig } from '../../domain/lan/lan-api';
 import { unitsQuerySchema } from '../../domain/lan/request-schemas';
 import { MINUTE_MS } from '../../domain/time/timestamp';
 import { addHeaders, createJsonResponse, type HttpRequest, type HttpResponse } from '../http/http-message';
@@ -58,22 +58,30 @@ export const unitsRoute: Route = {
   },
 };
 
+export function getTerminalConfigResource({
+  context,
+  deploymentId,
+  cache,
+}: RouteContext): Promise<Resource<TerminalConfig>> {
+  return cache.getResource({
+    key: 'terminal-config',
+    // Suggestions from `units` may lag by a minute, so that a check-in does not rebuild them.
+    tables: ['announced_units', 'deployments', 'deployment_states', 'organizations'],
+    loadValue: async (now) => ({
+      value: await getTerminalConfig(context, deploymentId),
+      expiresAtMs: now.getTime() + MINUTE_MS,
+    }),
+  });
+}
+
 export const terminalConfigRoute: Route = {
   method: 'GET',
   accessLevel: 'terminal',
   requiresPin: true,
-  async handleRequest(request, { context, deploymentId, cache }) {
-    const { etag, value } = await cache.getResource({
-      key: 'terminal-config',
-      // Suggestions from `units` may lag by a minute, so that a check-in does not rebuild them.
-      tables: ['announced_units', 'deployments', 'deployment_states', 'organizations'],
-      loadValue: async (now) => ({
-        value: await getTerminalConfig(context, deploymentId),
-        expiresAtMs: now.getTime() + MINUTE_MS,
-      }),
-    });
+  async handleRequest(request, routeContext) {
+    const { etag, value } = await getTerminalConfigResource(routeContext);
     return createConditionalResponse(request, etag, () =>
-      createJsonResponse(200, { ...value, server_time: getNow(context) }),
+      createJsonResponse(200, { ...value, server_time: getNow(routeContext.context) }),
     );
   },
 };

@@ -4,7 +4,7 @@ import type { ComponentChildren } from 'preact';
 import { formatQuantity } from '../../domain/format-quantity';
 import { formatDuration, formatTime } from '../../domain/time/format-time';
 import { getDurationMs, type Timestamp } from '../../domain/time/timestamp';
-import { formatPageError } from '../shared/format-page-error';
+import { formatError } from '../../i18n/errors/format-error';
 import { lanPageMessages } from '../../i18n/lan-page-messages';
 import type { ApiFailure } from '../shared/api-client';
 import { Banner } from '../shared/banner';
@@ -33,7 +33,7 @@ export function ConnectionNotice({ receivedAt, failure, clock }: ConnectionNotic
   return (
     <Banner tone="alarm" icon={WifiOff} title={messages.disconnected}>
       {receivedAt && <strong>{messages.dataAge(formatTime(receivedAt), age)} </strong>}
-      {failure?.error ? formatPageError(failure.error, language) : messages.disconnectedHint}
+      {failure?.error ? formatError(failure.error, language) : messages.disconnectedHint}
     </Banner>
   );
 }

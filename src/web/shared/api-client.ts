@@ -10,8 +10,6 @@ const REJECTED_TOKEN_KEY = 'rejected-token';
 interface ApiRequest {
   query?: Record<string, string>;
   headers?: Record<string, string>;
-  /** Makes the request a POST. */
-  body?: unknown;
   /** Makes the request an encrypted POST. */
   message?: { value: object; codec: ChannelCodec };
   /** An earlier result, whose value is reused if the server answers 304. */
@@ -32,15 +30,19 @@ export interface ApiFailure {
   isOk: false;
   status: number;
   error?: ApiError;
-  /** The error was encrypted, so it is the phone's answer to this very request. */
-  isAuthenticated?: boolean;
+  /** The phone refuses this message, so the same request would fail again. */
+  isRefusal?: boolean;
 }
 
+export type ApiResult<Value> = ApiSuccess<Value> | ApiFailure;
+
 /** Never rejects. */
-export type SendRequest = <Value>(
-  path: string,
-  request?: ApiRequest,
-) => Promise<ApiSuccess<Value> | ApiFailure>;
+export type SendRequest = <Value>(path: string, request?: ApiRequest) => Promise<ApiResult<Value>>;
+
+/** A locked phone or a full disk can recover. An `unexpected` error would block the queue if it were retried. */
+function isTransient(status: number, { code }: ApiError): boolean {
+  return status >= 500 && code !== 'unexpected';
+}
 
 function isTokenRejected({ error }: ApiFailure): boolean {
   return error?.code === 'token_invalid' || error?.code === 'token_required';
@@ -56,18 +58,17 @@ export function createApiClient(origin: string, token: string, storage: JsonStor
 
   async function fetchResult<Value>(
     path: string,
-    { query, headers, body, message, cachedResult }: ApiRequest,
+    { query, headers, message, cachedResult }: ApiRequest,
     signal: AbortSignal,
-  ): Promise<ApiSuccess<Value> | ApiFailure> {
+  ): Promise<ApiResult<Value>> {
     const requestBytes = message?.codec.encryptRequest(message.value) as Uint8Array<ArrayBuffer> | undefined;
     const response = await fetch(`${origin}${path}${query ? `?${new URLSearchParams(query)}` : ''}`, {
-      method: body || message ? 'POST' : 'GET',
-      body: requestBytes ?? JSON.stringify(body),
+      method: message ? 'POST' : 'GET',
+      body: requestBytes,
       signal,
       headers: {
         ...headers,
         Authorization: `Bearer ${token}`,
-        ...(body ? { 'Content-Type': 'application/json' } : {}),
         ...(cachedResult && { 'If-None-Match': cachedResult.etag }),
       },
     });
@@ -79,7 +80,12 @@ export function createApiClient(origin: string, token: string, storage: JsonStor
         requestBytes,
       );
       if (envelope && 'error' in envelope)
-        return { isOk: false, status, error: envelope.error, isAuthenticated: true };
+        return {
+          isOk: false,
+          status,
+          error: envelope.error,
+          isRefusal: !isTransient(status, envelope.error),
+        };
       if (!envelope || !serverTime) return { isOk: false, status: 0 };
       return { isOk: true, value: envelope.value as Value, serverTime, etag: '' };
     }
@@ -87,7 +93,7 @@ export function createApiClient(origin: string, token: string, storage: JsonStor
     // Only the phone's successful responses have this header, so a captive portal cannot pass for the phone.
     if (!serverTime || message)
       return value.error?.parameters
-        ? { isOk: false, status, error: value.error }
+        ? { isOk: false, status, error: value.error, isRefusal: value.error.code === 'body_too_large' }
         : { isOk: false, status: 0 };
     return { isOk: true, value, serverTime, etag: response.headers.get('ETag') ?? '' };
   }

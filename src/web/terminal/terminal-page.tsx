@@ -1,67 +1,35 @@
 /** @jsxImportSource preact */
 import type { ComponentChildren } from 'preact';
 import { useState } from 'preact/hooks';
-import { terminalMessages } from '../../i18n/terminal-messages';
-import { PageHeader } from '../shared/page-header';
+import { stationMessages } from '../../i18n/station-messages';
 import { useMessages } from '../shared/preferences';
-import { useStoreState } from '../shared/use-store-state';
-import { CheckInForm } from './form/check-in-form';
-import { EditEntryForm } from './form/edit-entry-form';
-import { DeliveryList, QueuePanel } from './queue-panel';
-import { StationNameField, StationPinForm } from './station-forms';
-import { ConnectionIndicator, TerminalNotices } from './terminal-notices';
-import type { TerminalServices } from './terminal-services';
+import type { QueueEntry } from '../station/queue/queue-entry';
+import type { Station } from '../station/station-context';
+import { StationShell } from '../station/station-shell';
+import { CheckInDetail, CheckInRefusalActions } from './check-in-entry';
+import { DeliveryList } from './command-status';
+import { GatePanel } from './gate-panel';
 
-export function TerminalPage({ services }: { services: TerminalServices }): ComponentChildren {
-  const messages = useMessages(terminalMessages);
-  const state = useStoreState(services.client);
-  const [editedKey, setEditedKey] = useState<string | null>(null);
-  const { config, isPinRequired } = state;
-  const editedEntry = state.entries.find(({ key, rejection }) => key === editedKey && rejection);
+export function TerminalPage({ station }: { station: Station }): ComponentChildren {
+  const [editedCommandId, setEditedCommandId] = useState<string | null>(null);
+  const isCheckIn = (entry: QueueEntry): boolean => entry.commandName === 'checkInUnit';
 
-  function editEntry(key: string): void {
-    setEditedKey(key);
+  function editEntry({ commandId }: QueueEntry): void {
+    setEditedCommandId(commandId);
     scrollTo(0, 0);
   }
 
-  function renderForm(): ComponentChildren {
-    if (isPinRequired) return <StationPinForm services={services} state={state} />;
-    if (!config) return null;
-    if (!editedEntry) return <CheckInForm services={services} state={state} config={config} />;
-    return (
-      <EditEntryForm
-        key={editedKey}
-        services={services}
-        config={config}
-        entry={editedEntry}
-        onClose={() => setEditedKey(null)}
-      />
-    );
-  }
-
-  const isReady = config !== null && !isPinRequired;
   return (
-    <>
-      <PageHeader pageTitle={messages.title} deployment={config?.deployment}>
-        <ConnectionIndicator state={state} />
-      </PageHeader>
-      <main>
-        <TerminalNotices state={state} />
-        <div className="panels">
-          {renderForm()}
-          {(isReady || state.entries.length > 0) && (
-            <div className="stack side-panel">
-              <QueuePanel services={services} state={state} onEdit={editEntry} />
-              <DeliveryList services={services} state={state} />
-              {isReady && (
-                <div className="tile">
-                  <StationNameField services={services} state={state} />
-                </div>
-              )}
-            </div>
-          )}
-        </div>
-      </main>
-    </>
+    <StationShell
+      station={station}
+      title={useMessages(stationMessages).titles.terminal}
+      sidePanel={<DeliveryList />}
+      renderDetail={(entry) => (isCheckIn(entry) ? <CheckInDetail entry={entry} /> : null)}
+      renderRefusalActions={(entry) =>
+        isCheckIn(entry) ? <CheckInRefusalActions entry={entry} onEdit={() => editEntry(entry)} /> : null
+      }
+    >
+      <GatePanel editedCommandId={editedCommandId} onEditEnd={() => setEditedCommandId(null)} />
+    </StationShell>
   );
 }

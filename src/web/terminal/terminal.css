@@ -1,91 +1,42 @@
-@import '../shared/base.css';
-@import '../shared/controls.css';
+@import '../station/station.css';
 @import './form/form.css';
 
-.panels {
-  display: flex;
-  flex-direction: column;
-  gap: var(--space-gap);
-  max-width: 75rem;
-  margin: var(--space-gap) auto 0;
+.ignores-taps > :not([role='search'], dialog) {
+  pointer-events: none;
 }
 
-.stack:empty,
-.chips:empty {
-  display: none;
+/* The last command and its Undo stay visible in a long list of results. */
+.main-panel > .stack > .banner {
+  position: sticky;
+  top: 0;
+  z-index: 1;
 }
 
-.indicator {
-  display: flex;
-  flex-direction: column;
-  align-items: center;
-  align-self: stretch;
-  justify-content: center;
-  padding: 0 var(--space-sm);
-  font-size: var(--font-caption);
-}
-
-.large {
-  min-height: var(--target-large);
-  font-size: var(--font-title);
-}
-
-.link {
+.search-row button {
   flex: none;
-  text-decoration: underline;
 }
 
-.entry {
+.result {
   display: grid;
-  grid-template-columns: 1fr auto;
-  align-items: start;
-  gap: var(--space-md);
+  grid-template-columns: 1fr 7.5rem;
+  align-items: center;
+  gap: var(--space-sm);
+  padding-block: var(--space-sm);
 }
 
-.key-value {
-  display: flex;
-  flex-wrap: wrap;
-  justify-content: space-between;
-  gap: 0 var(--space-lg);
+.result button {
+  min-height: var(--target-large);
+  font-size: var(--font-heading);
 }
 
-dialog {
-  width: 32rem;
-  max-width: calc(100% - 2 * var(--space-sm));
-  margin: auto auto var(--space-sm);
-  border: var(--border-width) solid var(--border);
-  background: var(--tile);
-  color: inherit;
+.comparison > * {
+  display: grid;
+  grid-template-columns: 1fr 1fr;
+  gap: 0 var(--space-sm);
+  padding: var(--space-gap) var(--space-xs);
+  white-space: pre-line;
 }
 
-dialog::backdrop {
-  background: var(--scrim);
-}
-
-dialog .bar {
-  min-height: var(--target-standard);
-}
-
-@media (min-width: 840px) {
-  .panels {
-    flex-direction: row;
-    align-items: flex-start;
-    justify-content: center;
-  }
-
-  .panels > form {
-    flex: 3;
-  }
-
-  .side-panel {
-    flex: 2;
-  }
-
-  .pin-form {
-    max-width: 32rem;
-  }
-
-  dialog {
-    margin: auto;
-  }
+.comparison dt {
+  grid-column: span 2;
 }

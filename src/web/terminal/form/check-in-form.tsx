@@ -2,40 +2,34 @@
 import type { ComponentChildren } from 'preact';
 import { useLayoutEffect } from 'preact/hooks';
 import { createNextConvoyValues } from '../../../domain/check-in/form-values';
-import type { TerminalConfig } from '../../../domain/lan/lan-api';
 import { checkInFormMessages } from '../../../i18n/check-in-form-messages';
 import { checkInMessages } from '../../../i18n/check-in-messages';
+import type { JsonStorage } from '../../shared/json-storage';
 import { useMessages } from '../../shared/preferences';
-import { DuplicateDialog } from '../duplicate-dialog';
-import type { TerminalProps } from '../terminal-services';
+import { useStation } from '../../station/station-context';
+import type { GateOutcome } from '../command-status';
+import { IdentityDialog } from '../identity-dialog';
 import { createDraft, type FormDraft } from './form-draft';
-import { SubmissionStatus } from './submission-status';
 import { UnitFields } from './unit-fields';
-import { useDraftEditor } from './use-draft-editor';
+import type { DraftEditor } from './use-draft-editor';
 import { useSubmission } from './use-submission';
 
 const DRAFT_KEY = 'draft';
 
-export function CheckInForm({
-  services,
-  state,
-  config,
-}: TerminalProps & { config: TerminalConfig }): ComponentChildren {
-  const { tabStorage, clock } = services;
-  const messages = { ...useMessages(checkInMessages), ...useMessages(checkInFormMessages) };
-  const editor = useDraftEditor(
-    () => ({ ...createDraft(), ...tabStorage.readValue<FormDraft>(DRAFT_KEY) }),
-    config,
-    clock,
-  );
-  const { isPending, duplicateError, lastSavedKey, submitDraft, confirmDuplicate, returnToForm } =
-    useSubmission(services, editor);
+interface CheckInFormProps {
+  editor: DraftEditor;
+  onOutcome: (outcome: GateOutcome) => void;
+}
 
-  // A reload must not restore values that are already queued, or the operator would enter the unit twice.
-  useLayoutEffect(
-    () => tabStorage.writeValue(DRAFT_KEY, isPending ? {} : editor.draft),
-    [tabStorage, isPending, editor.draft],
-  );
+export function readStoredDraft(tabStorage: JsonStorage): FormDraft {
+  return { ...createDraft(), ...tabStorage.readValue<FormDraft>(DRAFT_KEY) };
+}
+
+export function CheckInForm({ editor, onOutcome }: CheckInFormProps): ComponentChildren {
+  const { tabStorage } = useStation();
+  const messages = { ...useMessages(checkInMessages), ...useMessages(checkInFormMessages) };
+  const { question, submitDraft, answerQuestion, returnToForm } = useSubmission(editor, onOutcome);
+  useLayoutEffect(() => tabStorage.writeValue(DRAFT_KEY, editor.draft), [tabStorage, editor.draft]);
 
   function handleSubmit(event: Event): void {
     event.preventDefault();
@@ -44,28 +38,26 @@ export function CheckInForm({
 
   return (
     <>
-      <form className="stack" aria-label={messages.title} aria-busy={isPending} onSubmit={handleSubmit}>
-        <fieldset className="stack" disabled={isPending}>
-          <UnitFields editor={editor} />
-        </fieldset>
-        <div className="form-footer">
-          <SubmissionStatus state={state} entryKey={lastSavedKey} />
-          <div className="tile columns">
-            <button
-              type="button"
-              onClick={() => submitDraft(createDraft(createNextConvoyValues(editor.draft)))}
-            >
-              {messages.saveAndNext}
-            </button>
-            <button className="primary large">{messages.checkIn}</button>
-          </div>
+      <form className="stack" aria-label={messages.title} onSubmit={handleSubmit}>
+        <UnitFields editor={editor} />
+        <div className="form-footer tile columns">
+          <button
+            type="button"
+            onClick={() => submitDraft(createDraft(createNextConvoyValues(editor.draft)))}
+          >
+            {messages.saveAndNext}
+          </button>
+          <button className="primary large">{messages.checkIn}</button>
         </div>
       </form>
-      {duplicateError && (
-        <DuplicateDialog
-          error={duplicateError}
+      {question && (
+        <IdentityDialog
+          key={question.unit.id}
+          input={question.input}
+          unit={question.unit}
           closeLabel={messages.backToForm}
-          onConfirm={confirmDuplicate}
+          onSameUnit={() => answerQuestion(true)}
+          onAnotherUnit={() => answerQuestion(false)}
           onClose={returnToForm}
         />
       )}

@@ -10,7 +10,7 @@ import {
 import { checkInFormMessages } from '../../../i18n/check-in-form-messages';
 import { timeMessages } from '../../../i18n/time-messages';
 import { useMessages } from '../../shared/preferences';
-import { TextField } from '../text-field';
+import { TextField } from '../../shared/text-field';
 import type { DraftEditor } from './use-draft-editor';
 
 function getInputMode(field: OptionalField): 'numeric' | 'tel' | undefined {

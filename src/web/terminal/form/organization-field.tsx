@@ -4,7 +4,7 @@ import { setOrganization } from '../../../domain/check-in/form-updates';
 import { searchOrganizations } from '../../../domain/organizations/search-organizations';
 import { checkInFormMessages } from '../../../i18n/check-in-form-messages';
 import { useMessages } from '../../shared/preferences';
-import { TextField } from '../text-field';
+import { TextField } from '../../shared/text-field';
 import type { DraftEditor } from './use-draft-editor';
 
 export function OrganizationField({

@@ -14,7 +14,7 @@ import { checkInMessages } from '../../../i18n/check-in-messages';
 import { commonMessages } from '../../../i18n/common-messages';
 import { StrengthFigure } from '../../shared/figures';
 import { useMessages } from '../../shared/preferences';
-import { TextField } from '../text-field';
+import { TextField } from '../../shared/text-field';
 import type { DraftEditor } from './use-draft-editor';
 
 export function StrengthField({

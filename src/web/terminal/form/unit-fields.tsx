@@ -6,10 +6,9 @@ import { applySuggestion, listCarriedValues } from '../../../domain/check-in/for
 import { applyDefaults } from '../../../domain/check-in/form-updates';
 import type { UnitSuggestion } from '../../../domain/check-in/unit-suggestions';
 import { checkInFormMessages } from '../../../i18n/check-in-form-messages';
-import { checkInMessages } from '../../../i18n/check-in-messages';
-import { Banner } from '../../shared/banner';
 import { useMessages } from '../../shared/preferences';
-import { TextField } from '../text-field';
+import { TextField } from '../../shared/text-field';
+import { DraftNotices } from './draft-notices';
 import { OptionalFields } from './optional-fields';
 import { OrganizationField } from './organization-field';
 import { StrengthField } from './strength-field';
@@ -18,7 +17,6 @@ import type { DraftEditor } from './use-draft-editor';
 import { VehicleFields } from './vehicle-fields';
 
 export function UnitFields({ editor }: { editor: DraftEditor }): ComponentChildren {
-  const messages = useMessages(checkInMessages);
   const { fields } = useMessages(checkInFormMessages);
   const { draft, config, errors, updateDraft } = editor;
   const [lastTypedText, setLastTypedText] = useState('');
@@ -26,7 +24,11 @@ export function UnitFields({ editor }: { editor: DraftEditor }): ComponentChildr
   function selectSuggestion(suggestion: UnitSuggestion, name: string): void {
     const announcement = suggestion.source === 'announced' ? { id: suggestion.id, name } : null;
     setLastTypedText('');
-    updateDraft({ ...applySuggestion(draft, suggestion, config.organizations), announcement });
+    updateDraft({
+      ...applySuggestion(draft, suggestion, config.organizations),
+      announcement,
+      previousUnit: null,
+    });
   }
 
   function renderSuggestions(fieldText?: string): ComponentChildren {
@@ -48,17 +50,7 @@ export function UnitFields({ editor }: { editor: DraftEditor }): ComponentChildr
 
   return (
     <>
-      {draft.announcement && (
-        <Banner
-          tone="neutral"
-          title={messages.announcedArrival(draft.announcement.name)}
-          action={
-            <button type="button" className="plain link" onClick={() => updateDraft({ announcement: null })}>
-              {messages.detachAnnouncement}
-            </button>
-          }
-        />
-      )}
+      <DraftNotices editor={editor} />
       <div className="tile fields">
         <VehicleFields editor={editor} onPlateInput={setLastTypedText} />
         {renderSuggestions(draft.vehicles[0]?.plate)}

@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'preact/hooks';
 import { toFormErrors } from '../../../domain/check-in/form-input';
 import { toAppError, type FieldErrors } from '../../../domain/errors/app-error';
-import type { TerminalConfig } from '../../../domain/lan/lan-api';
+import type { GateConfig } from '../../../domain/gate/gate-roster';
 import type { ServerClock } from '../../shared/server-clock';
 import { validateDraft, type FormDraft, type ValidatedDraft } from './form-draft';
 
 export interface DraftEditor {
   draft: FormDraft;
-  config: TerminalConfig;
+  config: GateConfig;
   clock: ServerClock;
   /** Keyed by form path. */
   errors: FieldErrors;
@@ -19,7 +19,7 @@ export interface DraftEditor {
 
 export function useDraftEditor(
   createInitialDraft: () => FormDraft,
-  config: TerminalConfig,
+  config: GateConfig,
   clock: ServerClock,
 ): DraftEditor {
   const [draft, setDraft] = useState(createInitialDraft);

@@ -1,88 +1,83 @@
 import { useRef, useState } from 'preact/hooks';
-import type { ApiError } from '../../shared/api-client';
-import type { QueueEntry } from '../queue/queue-entry';
-import type { TerminalServices } from '../terminal-services';
-import type { FormDraft } from './form-draft';
+import { getGateUnitLabel } from '../../../domain/gate/gate-actions';
+import type { GateUnit } from '../../../domain/gate/gate-roster';
+import { getLinkField, markAsDistinct, resolveIdentity } from '../../../domain/gate/resolve-identity';
+import { gateMessages } from '../../../i18n/gate-messages';
+import type { GateOutcome } from '../command-status';
+import { buildActionDraft, buildCheckInDraft } from '../gate-commands';
+import { useGate } from '../use-gate';
+import type { FormDraft, ValidatedDraft } from './form-draft';
 import type { DraftEditor } from './use-draft-editor';
 
-/** After this time the form is free for the next unit, and the entry waits in the queue. */
-const RESPONSE_TIMEOUT_MS = 1500;
-/** A submission can finish between the two taps of a double tap. */
+/** A submission finishes between the two taps of a double tap. */
 const RESUBMIT_DELAY_MS = 600;
 
-interface PendingSubmission {
-  key: string;
-  /** Replaces the form's values once the check-in is delivered or queued. */
+interface PendingCheckIn extends ValidatedDraft {
+  /** Replaces the form's values once the check-in is queued. */
   nextDraft: FormDraft;
-  duplicateEntry?: QueueEntry;
 }
 
-export interface Submission {
-  /** True while the form's values are also in the queue. */
-  isPending: boolean;
-  duplicateError: ApiError | null;
-  lastSavedKey: string | null;
+interface Submission {
+  /** Set while the operator decides whether the entered unit is `unit`. */
+  question: (PendingCheckIn & { unit: GateUnit }) | null;
   submitDraft: (nextDraft: FormDraft) => void;
-  confirmDuplicate: () => void;
+  answerQuestion: (isSameUnit: boolean) => void;
   returnToForm: () => void;
 }
 
-/** Queues the draft first, then waits briefly, so that a reachable phone's refusal still finds the form filled in. */
-export function useSubmission({ client, pollNow }: TerminalServices, editor: DraftEditor): Submission {
-  const [pending, setPending] = useState<PendingSubmission | null>(null);
-  const [lastSavedKey, setLastSavedKey] = useState<string | null>(null);
-  const isPendingRef = useRef(false);
-  const lastResetRef = useRef({ draftJson: '', timeMs: 0 });
+/** Validates the draft and asks about known units before queueing, so that neither depends on the phone. */
+export function useSubmission(editor: DraftEditor, onOutcome: (outcome: GateOutcome) => void): Submission {
+  const { client, pollNow, view, language } = useGate();
+  const [askedQuestion, setQuestion] = useState<Submission['question']>(null);
+  // The unit can change while the dialog is open.
+  const question = askedQuestion && {
+    ...askedQuestion,
+    unit: view.findUnit(askedQuestion.unit.id) ?? askedQuestion.unit,
+  };
+  const lastSubmissionRef = useRef({ draftJsons: [''], timeMs: 0 });
 
-  function updatePending(submission: PendingSubmission | null): void {
-    isPendingRef.current = submission !== null;
-    setPending(submission);
+  function finishSubmission({ nextDraft }: PendingCheckIn, outcome: GateOutcome): void {
+    const draftJsons = [editor.draft, { ...editor.draft, ...nextDraft }].map((draft) =>
+      JSON.stringify(draft),
+    );
+    lastSubmissionRef.current = { draftJsons, timeMs: performance.now() };
+    setQuestion(null);
+    editor.updateDraft(nextDraft);
+    onOutcome(outcome);
+    scrollTo(0, 0);
+    void pollNow();
   }
 
-  async function awaitOutcome({ key, nextDraft }: PendingSubmission): Promise<void> {
-    updatePending({ key, nextDraft });
-    if (!client.getState().failure) {
-      await Promise.race([pollNow(), new Promise((resolve) => setTimeout(resolve, RESPONSE_TIMEOUT_MS))]);
-    }
-    const entry = client.getState().entries.find((queuedEntry) => queuedEntry.key === key);
-    if (entry?.rejection?.code === 'duplicate_unit')
-      return updatePending({ key, nextDraft, duplicateEntry: entry });
-    updatePending(null);
-    if (entry?.rejection?.fields) {
-      client.discardEntry(key);
-      return editor.showErrors(entry.rejection.fields);
-    }
-    editor.updateDraft(nextDraft);
-    lastResetRef.current = { draftJson: JSON.stringify(nextDraft), timeMs: performance.now() };
-    setLastSavedKey(key);
-    scrollTo(0, 0);
+  function continueSubmission(checkIn: PendingCheckIn): void {
+    const { input, uncertainUnit } = resolveIdentity(view, checkIn.input);
+    if (uncertainUnit) return setQuestion({ ...checkIn, input, unit: uncertainUnit });
+    const command = { ...buildCheckInDraft(view, input, language), timeMs: checkIn.arrivalMs };
+    finishSubmission(checkIn, { commandId: client.enqueueCommand(command) });
   }
 
   return {
-    isPending: pending !== null,
-    duplicateError: pending?.duplicateEntry?.rejection ?? null,
-    lastSavedKey,
+    question,
+    returnToForm: () => setQuestion(null),
     submitDraft(nextDraft) {
-      const { draftJson, timeMs } = lastResetRef.current;
-      const isDoubleTap =
-        draftJson === JSON.stringify(editor.draft) && performance.now() - timeMs < RESUBMIT_DELAY_MS;
-      if (isPendingRef.current || isDoubleTap) return;
-      setLastSavedKey(null);
+      const { draftJsons, timeMs } = lastSubmissionRef.current;
+      if (draftJsons.includes(JSON.stringify(editor.draft)) && performance.now() - timeMs < RESUBMIT_DELAY_MS)
+        return;
       const result = editor.validateForm();
-      if (!result) return;
-      void awaitOutcome({
-        key: client.enqueueCheckIn(editor.config.deployment, result.input, result.arrivalMs),
-        nextDraft,
-      });
+      if (result) continueSubmission({ ...result, nextDraft });
     },
-    confirmDuplicate() {
-      if (!pending?.duplicateEntry) return;
-      client.resubmitEntry(pending.key, { ...pending.duplicateEntry.input, confirm_duplicate: true });
-      void awaitOutcome(pending);
-    },
-    returnToForm() {
-      if (pending) client.discardEntry(pending.key);
-      updatePending(null);
+    answerQuestion(isSameUnit) {
+      if (!question) return;
+      const { input, unit, arrivalMs } = question;
+      if (!isSameUnit) return continueSubmission({ ...question, input: markAsDistinct(input, unit) });
+      const linkField = getLinkField(unit);
+      if (linkField) return continueSubmission({ ...question, input: { ...input, [linkField]: unit.id } });
+      const returnDraft = unit.state === 'deployed' && buildActionDraft(view, { units: [unit] }, language);
+      finishSubmission(
+        question,
+        returnDraft
+          ? { commandId: client.enqueueCommand({ ...returnDraft, timeMs: arrivalMs }) }
+          : { notice: gateMessages[language].alreadyCheckedIn(getGateUnitLabel(unit)) },
+      );
     },
   };
 }

@@ -18,7 +18,7 @@ import { searchVehicleTypes } from '../../../domain/vehicles/search-vehicle-type
 import { findVehiclePresets } from '../../../domain/vehicles/vehicle-presets';
 import { checkInFormMessages } from '../../../i18n/check-in-form-messages';
 import { useMessages, usePreferences } from '../../shared/preferences';
-import { FieldError, TextField } from '../text-field';
+import { FieldError, TextField } from '../../shared/text-field';
 import type { DraftEditor } from './use-draft-editor';
 
 const CHIP_COUNT = 12;

@@ -1,0 +1,121 @@
+import * as z from 'zod';
+import type { Task } from '../entities/task';
+import type { AnnouncedUnit, Unit, UnitStatus } from '../entities/unit';
+import type { TerminalConfig } from '../lan/lan-api';
+import type { StationQuery } from '../lan/station-api';
+
+// The gate's copy of the units. It is stored in the browser, so it holds no contact, note, task title or log text.
+
+export type GateUnitDescription = Pick<
+  AnnouncedUnit,
+  | 'org_name'
+  | 'callsign'
+  | 'vehicles'
+  | 'leaders'
+  | 'subleaders'
+  | 'crew'
+  | 'unit_type'
+  | 'home_station'
+  | 'formation'
+  | 'parking_area'
+>;
+
+export interface GateUnit
+  extends
+    GateUnitDescription,
+    Partial<
+      Pick<
+        Unit,
+        'unit_number' | 'org_id' | 'task_id' | 'reserved_task_id' | 'previous_unit_id' | 'idempotency_key'
+      >
+    > {
+  kind: 'unit';
+  /** Of the unit, of the expected announced unit, or an alias while the check-in is queued. */
+  id: string;
+  state: UnitStatus | 'expected';
+}
+
+export interface GateTask extends Pick<Task, 'id' | 'task_number' | 'destination' | 'radio_channel'> {
+  kind: 'task';
+}
+
+/** An announced unit that has arrived. A queued command can still name the unit by this id. */
+interface GateArrival {
+  kind: 'arrival';
+  id: string;
+  unit_id: string;
+}
+
+export type GateRecord = GateUnit | GateTask | GateArrival;
+
+const rosterCursorSchema = z.object({
+  /** The last log entry whose changes the gate has. */
+  seq: z.int(),
+  hash: z.string(),
+  /** While the first copy is incomplete, the greatest id that it has. */
+  snapshot_id: z.string().nullable(),
+});
+
+export type RosterCursor = z.output<typeof rosterCursorSchema>;
+
+export interface GateRoster {
+  cursor: RosterCursor;
+  records: GateRecord[];
+}
+
+export interface RosterPage extends GateRoster {
+  removed_ids: string[];
+  /** The gate's records are void, as after a restore of an older backup. */
+  is_reset: boolean;
+  has_more: boolean;
+}
+
+const rosterInputSchema = z.object({ cursor: rosterCursorSchema.nullable() });
+
+export const GATE_ROSTER_QUERY: StationQuery<typeof rosterInputSchema, RosterPage> = {
+  name: 'gateRoster',
+  accessLevel: 'terminal',
+  inputSchema: rosterInputSchema,
+};
+
+export type GateConfig = Pick<TerminalConfig, 'organizations' | 'unit_suggestions'>;
+
+const configInputSchema = z.object({ etag: z.string() });
+
+/** Null if `etag` is current. */
+export const GATE_CONFIG_QUERY: StationQuery<
+  typeof configInputSchema,
+  (GateConfig & { etag: string }) | null
+> = {
+  name: 'gateConfig',
+  accessLevel: 'terminal',
+  inputSchema: configInputSchema,
+};
+
+/** Lists each field explicitly, so that a new unit field never reaches the gate by default. */
+export function toGateDescription(unit: GateUnitDescription): GateUnitDescription {
+  const { org_name, callsign, vehicles, leaders, subleaders, crew } = unit;
+  const { unit_type, home_station, formation, parking_area } = unit;
+  return {
+    org_name,
+    callsign,
+    vehicles,
+    leaders,
+    subleaders,
+    crew,
+    unit_type,
+    home_station,
+    formation,
+    parking_area,
+  };
+}
+
+export function applyRosterPage(roster: GateRoster | null, page: RosterPage): GateRoster {
+  const replacedIds = new Set([...page.removed_ids, ...page.records.map(({ id }) => id)]);
+  const records = roster && !page.is_reset ? roster.records : [];
+  return {
+    cursor: page.cursor,
+    records:
+      replacedIds.size > 0 ? [...records.filter(({ id }) => !replacedIds.has(id)), ...page.records] : records,
+  };
+}

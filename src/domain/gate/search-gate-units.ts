@@ -1,0 +1,73 @@
+import { buildSuggestionSearchText, listQueryAlternatives } from '../check-in/unit-suggestions';
+import { foldText, toCompactKey } from '../input/text';
+import { buildGateCommand, GATE_ACTIONS, getGateAction, type GateTarget } from './gate-actions';
+import type { GateUnit } from './gate-roster';
+import type { GateView } from './gate-view';
+
+/** The units that the gate is waiting for. */
+export const GATE_FILTERS = {
+  expected: (unit: GateUnit) => unit.state === 'expected',
+  reserved: (unit: GateUnit) => getGateAction(unit) === 'depart',
+  deployed: (unit: GateUnit) => unit.state === 'deployed',
+};
+export type GateFilter = keyof typeof GATE_FILTERS;
+
+const searchTextsByUnit = new WeakMap<GateUnit, string>();
+
+function getSearchText(unit: GateUnit): string {
+  const text =
+    searchTextsByUnit.get(unit) ?? buildSuggestionSearchText(unit) + foldText(unit.unit_type ?? '');
+  searchTextsByUnit.set(unit, text);
+  return text;
+}
+
+function compareUnits(first: GateUnit, second: GateUnit): number {
+  const getRank = (unit: GateUnit): number =>
+    unit.state === 'checked_out' ? GATE_ACTIONS.length : GATE_ACTIONS.indexOf(getGateAction(unit));
+  return getRank(first) - getRank(second) || (first.unit_number ?? 0) - (second.unit_number ?? 0);
+}
+
+/** By number, callsign, plate, vehicle, organization, home station, formation or destination. A blank query matches all. */
+export function searchGateUnits(view: GateView, query: string, filter: GateFilter | null = null): GateUnit[] {
+  const units = filter ? view.units.filter(GATE_FILTERS[filter]) : [...view.units];
+  if (!query.trim()) return units.sort(compareUnits);
+  const [, numberSign, digits] = /^(#?)\s*(\d+)$/.exec(query.trim()) ?? [];
+  const numberedUnits = units.filter(({ unit_number }) => unit_number === Number(digits));
+  const alternatives = numberSign ? [] : listQueryAlternatives(query);
+  const matchingUnits = units.filter((unit) => {
+    const text = `${getSearchText(unit)}\n${foldText(view.findTask(unit)?.destination ?? '')}`;
+    return alternatives.some((terms) => terms.every((term) => text.includes(term)));
+  });
+  return [...new Set([...numberedUnits, ...matchingUnits.sort(compareUnits)])];
+}
+
+/** The formations that were found whole, then each of `units`, then the other formations that they belong to. */
+export function listGateTargets(view: GateView, units: readonly GateUnit[]): GateTarget[] {
+  const formationsByKey = new Map<string, GateTarget>();
+  for (const unit of view.units) {
+    if (!unit.formation) continue;
+    const key = [
+      toCompactKey(unit.formation),
+      getGateAction(unit),
+      unit.state === 'expected',
+      view.findTask(unit)?.id,
+    ].join();
+    const target = formationsByKey.get(key);
+    if (target) target.units.push(unit);
+    else formationsByKey.set(key, { formation: unit.formation, units: [unit] });
+  }
+  const foundUnits = new Set(units);
+  const formations = [...formationsByKey.values()].filter(
+    (target) =>
+      target.units.length > 1 &&
+      target.units.some((unit) => foundUnits.has(unit)) &&
+      buildGateCommand(target),
+  );
+  for (const target of formations) target.units.sort(compareUnits);
+  const isFoundWhole = (target: GateTarget): boolean => target.units.every((unit) => foundUnits.has(unit));
+  return [
+    ...formations.filter(isFoundWhole),
+    ...units.map((unit): GateTarget => ({ units: [unit] })),
+    ...formations.filter((target) => !isFoundWhole(target)),
+  ];
+}

@@ -1,0 +1,1 @@
+@import '../station/station.css';

@@ -1,0 +1,48 @@
+import type { LanDeployment } from '../../domain/lan/lan-api';
+import type { StationIdentity, StationLevel } from '../../domain/lan/station-api';
+import type { PageServices } from '../shared/page-services';
+import { createRandomId } from './queue/queue-entry';
+
+/** The gate keeps the key that 0.2.0 used. */
+const NAME_KEYS = { terminal: 'station-name', desk: 'desk-name' };
+
+export type StationNames = Omit<StationIdentity, 'id'>;
+
+/** What a page needs in order to queue commands when it is opened without the phone. */
+export interface IdentityStore {
+  getIdentity(): StationIdentity;
+  saveNames(names: StationNames): void;
+  /** Null until the phone has answered a request with this token. */
+  getDeployment(): LanDeployment | null;
+  saveDeployment(deployment: LanDeployment): void;
+}
+
+export function openIdentityStore(
+  { token, deviceStorage }: PageServices,
+  level: StationLevel,
+): IdentityStore {
+  const [idKey, operatorKey, deploymentKey] = [`${level}-id`, `${level}-operator`, `${level}-deployment`];
+  const id = deviceStorage.readValue<string>(idKey) ?? createRandomId();
+  deviceStorage.writeValue(idKey, id);
+  let stored = deviceStorage.readValue<{ token: string; deployment: LanDeployment }>(deploymentKey);
+
+  return {
+    getIdentity: () => ({
+      id,
+      name: deviceStorage.readValue(NAME_KEYS[level]),
+      operator_name: deviceStorage.readValue(operatorKey),
+    }),
+    saveNames({ name, operator_name }) {
+      deviceStorage.writeValue(NAME_KEYS[level], name);
+      deviceStorage.writeValue(operatorKey, operator_name);
+    },
+    getDeployment: () => (stored?.token === token ? stored.deployment : null),
+    saveDeployment(deployment) {
+      if (JSON.stringify(stored) === JSON.stringify({ token, deployment })) return;
+      // Another deployment has another operator.
+      if (stored && stored.deployment.id !== deployment.id) deviceStorage.removeValue(operatorKey);
+      stored = { token, deployment };
+      deviceStorage.writeValue(deploymentKey, stored);
+    },
+  };
+}

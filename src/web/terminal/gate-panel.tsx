@@ -1,0 +1,94 @@
+/** @jsxImportSource preact */
+import type { ComponentChildren } from 'preact';
+import { useState } from 'preact/hooks';
+import type { GateTarget } from '../../domain/gate/gate-actions';
+import { checkInMessages } from '../../i18n/check-in-messages';
+import { gateMessages } from '../../i18n/gate-messages';
+import { Dialog } from '../shared/dialog';
+import { CommandStatus, type GateOutcome } from './command-status';
+import { CheckInForm, readStoredDraft } from './form/check-in-form';
+import { EditEntryForm } from './form/edit-entry-form';
+import type { FormDraft } from './form/form-draft';
+import { createSheetDraft, createUnitDraft, isDraftStarted } from './form/prefilled-drafts';
+import { useDraftEditor } from './form/use-draft-editor';
+import { buildActionDraft } from './gate-commands';
+import { ResultList } from './search/result-list';
+import { SearchTile } from './search/search-tile';
+import { useGateSearch } from './search/use-gate-search';
+import { useGate } from './use-gate';
+
+/** An action puts another control under the finger, which the second tap of a double tap must not reach. */
+const DOUBLE_TAP_INTERVAL_MS = 500;
+
+interface GatePanelProps {
+  /** The refused check-in whose form replaces the search. */
+  editedCommandId: string | null;
+  onEditEnd: () => void;
+}
+
+/** The search, and below it its results or, while it is empty, the check-in form. */
+export function GatePanel({ editedCommandId, onEditEnd }: GatePanelProps): ComponentChildren {
+  const { client, pollNow, clock, tabStorage, state, view, config, language } = useGate();
+  const messages = gateMessages[language];
+  const editor = useDraftEditor(() => readStoredDraft(tabStorage), config, clock);
+  const [outcome, setOutcome] = useState<GateOutcome | null>(null);
+  const [replacingDraft, setReplacingDraft] = useState<FormDraft | null>(null);
+  const [isTapIgnored, setIsTapIgnored] = useState(false);
+  const search = useGateSearch((report) => openDraft(createSheetDraft(report)));
+  const editedEntry = state.entries.find(
+    ({ commandId, refusal }) => commandId === editedCommandId && refusal,
+  );
+
+  function replaceDraft(draft: FormDraft): void {
+    editor.updateDraft(draft);
+    setReplacingDraft(null);
+  }
+
+  function openDraft(draft: FormDraft): void {
+    search.closeResults();
+    if (isDraftStarted(editor.draft)) setReplacingDraft(draft);
+    else replaceDraft(draft);
+  }
+
+  function runAction(target: GateTarget): void {
+    setIsTapIgnored(true);
+    setTimeout(() => setIsTapIgnored(false), DOUBLE_TAP_INTERVAL_MS);
+    const command = buildActionDraft(view, target, language);
+    if (!command) return openDraft(createUnitDraft(target.units[0], config.organizations));
+    setOutcome({ commandId: client.enqueueCommand(command) });
+    void pollNow();
+    search.startNextSearch();
+  }
+
+  if (editedEntry) return <EditEntryForm key={editedCommandId} entry={editedEntry} onClose={onEditEnd} />;
+  return (
+    <div className={`stack ${isTapIgnored ? 'ignores-taps' : ''}`}>
+      <SearchTile search={search} />
+      {outcome && <CommandStatus outcome={outcome} onChange={setOutcome} />}
+      {search.targets && (
+        <ResultList
+          key={search.query}
+          targets={search.targets}
+          onSelect={runAction}
+          onNewUnit={() =>
+            search.report ? openDraft(createSheetDraft(search.report)) : search.closeResults()
+          }
+        />
+      )}
+      <div hidden={search.targets !== null}>
+        <CheckInForm editor={editor} onOutcome={setOutcome} />
+      </div>
+      {replacingDraft && (
+        <Dialog
+          title={messages.replaceDraftTitle}
+          confirmLabel={messages.replaceDraft}
+          closeLabel={checkInMessages[language].backToForm}
+          onConfirm={() => replaceDraft(replacingDraft)}
+          onClose={() => setReplacingDraft(null)}
+        >
+          <p>{messages.replaceDraftWarning}</p>
+        </Dialog>
+      )}
+    </div>
+  );
+}
