@@ -1,5 +1,5 @@
 import { expect, test } from '../support/app-fixture';
-import { archiveDeployment, checkOutUnits } from '../support/commands';
+import { announceUnits, archiveDeployment, checkOutUnits } from '../support/commands';
 import { createTapCounter } from '../support/tap-counter';
 import { getButton, getField, pressButton } from '../support/ui-steps';
 
@@ -126,12 +126,91 @@ test('a unit that has left is suggested while typing, and can be checked in agai
   await pressButton(page, /^Heros Sinzig 22\/51/);
   await expect(getField(page, 'Vehicle 2')).toHaveValue('Anh NEA');
 
-  await app.openUnlocked(`/check-in?previousUnitId=${unitId}`);
+  await app.openUnlocked(`/unit/${unitId}`);
+  await pressButton(page, 'Check in again');
   await pressButton(page, 'Remove vehicle 2');
   await pressButton(page, 'Check in');
   await expect(page.getByText('#2 Heros Sinzig 22/51 checked in')).toBeVisible();
   const [, unit] = await listUnitRows(app);
   expect([unit.previous_unit_id, JSON.parse(unit.vehicles).length]).toEqual([unitId, 1]);
+  await expect(page.getByRole('heading', { name: '#2 Heros Sinzig 22/51' })).toBeVisible();
+  await pressButton(page, 'Back');
+  await expect(getButton(page, 'Open current stay #2')).toBeVisible();
+});
+
+test('a possible match is shown side by side, and the answer combines, links or adds', async ({
+  app,
+  page,
+}) => {
+  const [announcedUnitId] = await app.seedDeployment(async ({ context, deploymentId, checkInTestUnit }) => {
+    await checkInTestUnit({ vehicle: 'LF 20', plate: 'K-LE 112' });
+    const { id } = await checkInTestUnit({ callsign: 'Florian 1/44-1' });
+    await checkOutUnits(context, deploymentId, { unit_ids: [id] });
+    return announceUnits(context, deploymentId, [
+      { callsign: 'Florian 9', strength: '1/5', contact_name: 'Mara Test' },
+    ]);
+  });
+  async function submitUnit(field, text) {
+    await pressButton(page, 'LF 20');
+    await getField(page, field).fill(text);
+    await pressButton(page, 'Save and next');
+  }
+  await app.openUnlocked(`/check-in?announcedUnitId=${announcedUnitId}`);
+  await getField(page, 'Plate').fill('X 1');
+  await pressButton(page, 'Other unit');
+  await expect(getField(page, 'Callsign')).toHaveValue('');
+  await expect.poll(() => app.executeRawSql('SELECT key FROM drafts')).toEqual([]);
+
+  await submitUnit('Plate', 'KL-E 112');
+  await expect(page.getByRole('dialog', { name: 'Same unit?' })).toContainText(
+    'LF 20 (K-LE 112)LF 20 (KL-E 112)',
+  );
+  await pressButton(page, 'Another unit');
+  await expect(page.getByText('#3 LF 20 (KL-E 112) checked in')).toBeVisible();
+  await submitUnit('Callsign', '1/44');
+  await pressButton(page, 'Same unit');
+  await expect(page.getByText('#4 1/44 checked in')).toBeVisible();
+  await submitUnit('Callsign', 'Fl. 9');
+  await pressButton(page, 'Same unit');
+  await page.getByRole('radio', { name: '0/1/5/6, Announced' }).click();
+  await pressButton(page, 'Apply');
+  await expect(page.getByText('#5 Florian 9 checked in, 0/1/5/6')).toBeVisible();
+
+  const units = await listUnitRows(app);
+  expect(units.slice(3)).toMatchObject([{ previous_unit_id: units[1].id }, { contact_name: 'Mara Test' }]);
+});
+
+test('a walk-in is checked in once although the read after the commit fails, and is listed by name', async ({
+  app,
+  page,
+}) => {
+  await app.seedDeployment();
+  const { sqlDriver } = app.ports;
+  const openConnection = sqlDriver.openConnection;
+  const remainingPatterns = [/into "?units\b/i, /^commit/i, /^select \* from "units" where "id" =/];
+  sqlDriver.openConnection = async (fileName) => {
+    const connection = await openConnection(fileName);
+    async function executeQuery(sql, parameters) {
+      if (remainingPatterns[0]?.test(sql) && remainingPatterns.shift() && remainingPatterns.length === 0)
+        throw new Error('disk I/O error');
+      return connection.executeQuery(sql, parameters);
+    }
+    return { ...connection, executeQuery };
+  };
+  await app.openUnlocked('/units');
+  await pressButton(page, 'Check in');
+  await pressButton(page, /^THW,/);
+  await getField(page, 'Strength').fill('1');
+  await pressButton(page, '0/0/1');
+  await pressButton(page, 'More details');
+  await getField(page, 'Contact').fill('Mara Test');
+  await pressButton(page, 'Check in');
+
+  await expect(page.getByText('Unit checked in')).toBeVisible();
+  await expect(page.getByTestId('unit-row')).toContainText('#1 Mara Test');
+  expect(JSON.stringify(await app.executeRawSql('SELECT subject, text FROM log_entries'))).not.toContain(
+    'Mara',
+  );
 });
 
 test('an archived deployment takes no check-in', async ({ app, page }) => {

@@ -1,7 +1,7 @@
 import { isAbsentValue, UNKNOWN_PATTERN } from '../input/placeholders';
 import { splitKeyTokens } from '../input/text';
 
-const PREFIX_BY_ABBREVIATION = new Map([
+export const PREFIX_BY_ABBREVIATION = new Map([
   ['fl', 'florian'],
   ['flo', 'florian'],
   ['he', 'heros'],

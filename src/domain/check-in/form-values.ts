@@ -7,11 +7,11 @@ export const OPTIONAL_TEXT_FIELDS = [
   'home_station',
   'formation',
   'parking_area',
+  'unit_type',
+  'request_number',
   'contact_name',
   'contact_phone',
   'notes',
-  'unit_type',
-  'request_number',
 ] as const;
 
 export const OPTIONAL_COUNT_FIELDS = [

@@ -1,5 +1,5 @@
 import { listEquivalentKeys } from '../check-in/callsign-designators';
-import { toCallsignKey } from '../check-in/callsign-key';
+import { PREFIX_BY_ABBREVIATION, toCallsignKey } from '../check-in/callsign-key';
 import { toCompactKey } from '../input/text';
 import { SEEDED_ORGANIZATIONS } from '../organizations/organization';
 import { hasCommonItem, type Agreement } from './agreement';
@@ -17,7 +17,7 @@ const AMBIGUOUS_ABBREVIATION = 'bw';
 
 /** An organization's name or abbreviation stands for its usual radio prefix: "DRK Bonn" is "Rotkreuz Bonn". */
 const PREFIX_BY_SPELLING = new Map<string, string>([
-  ['fl', 'florian'],
+  ...PREFIX_BY_ABBREVIATION,
   ...SEEDED_ORGANIZATIONS.flatMap(({ callsign_prefixes, name, abbreviation, aliases }) => {
     const prefixes = callsign_prefixes.flatMap((prefix: string) => toCallsignKey(prefix) ?? []);
     const [usualPrefix] = prefixes;
@@ -37,12 +37,14 @@ const MIN_DISTINCT_DIGIT_COUNT = 3;
  * A radio prefix can follow an organization's name, as in "DRK Rotkreuz Bonn". What follows
  * a radio prefix is a name, also if it is spelled like an organization: "Florian RD" is Rendsburg.
  */
-function splitPrefix(tokens: string[]): { prefix: string | null; tokens: string[] } {
+function splitPrefix(tokens: string[]): { prefix: string | null; remainder: string } {
   for (let count = Math.min(MAX_PREFIX_TOKEN_COUNT, tokens.length - 1); count > 0; count--) {
     const prefix = PREFIX_BY_SPELLING.get(tokens.slice(0, count).join(''));
-    if (prefix) return { prefix, tokens: tokens.slice(tokens[count] === prefix ? count + 1 : count) };
+    if (!prefix) continue;
+    const remainder = tokens.slice(count).join(' ');
+    return { prefix, remainder: remainder.slice(remainder.startsWith(prefix) ? prefix.length : 0).trim() };
   }
-  return { prefix: null, tokens };
+  return { prefix: null, remainder: tokens.join(' ') };
 }
 
 /** "floriansinzig" can be a name, or a prefix and a name without a space. */
@@ -55,8 +57,7 @@ function listUnspacedReadings(name: string): string[] {
 export function parseCallsign(callsign: string): CallsignIdentity | null {
   const key = toCallsignKey(callsign);
   if (!key) return null;
-  const { prefix, tokens } = splitPrefix(key.split(' '));
-  const typedKey = tokens.join(' ');
+  const { prefix, remainder: typedKey } = splitPrefix(key.split(' '));
   const [canonicalKey = typedKey] = listEquivalentKeys(typedKey);
   const names = [...new Set([typedKey, canonicalKey])].map((text) => text.replace(/[\d ]/g, ''));
   return {

@@ -53,7 +53,12 @@ export function IdentityDialog({
       />
     );
     return (
-      <Dialog title={messages.choiceTitle} onClose={() => setChoices(null)} actions={applyButton}>
+      <Dialog
+        key="choices"
+        title={messages.choiceTitle}
+        onClose={() => setChoices(null)}
+        actions={applyButton}
+      >
         <FieldChoiceList {...pair} fields={fields} choices={choices} onChange={setChoices} />
       </Dialog>
     );

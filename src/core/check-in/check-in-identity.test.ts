@@ -1,0 +1,175 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { announceUnits } from '../../../test/support/commands';
+import { createUnitScenario, toTestTime } from '../../../test/support/unit-scenario';
+import { matchUnit } from '../../domain/identity/match-unit';
+import { createUnitIndex } from '../../domain/identity/unit-match-index';
+import { listIdentityQuestions } from './list-identity-questions';
+
+const UNIT = { callsign: 'Florian Sinzig 1/44-1', vehicle: 'LF 20', plate: 'K-LE 112' };
+const buildVehicles = (type, plate) => [{ type, plate, is_trailer: false }];
+
+async function createScenario() {
+  const scenario = await createUnitScenario();
+  const { context, deploymentId } = scenario;
+  return {
+    ...scenario,
+    listQuestions: (record, isScanned = false) =>
+      listIdentityQuestions(
+        context.database,
+        { vehicles: [], ...record },
+        { deploymentId, language: 'en', isScanned },
+      ),
+    async recordStay(input, departureTime) {
+      const unit = await scenario.checkInTestUnit(input);
+      scenario.setTime(departureTime);
+      await scenario.checkOutUnits({ unit_ids: [unit.id] });
+      return unit;
+    },
+  };
+}
+
+test('a returning unit continues its latest stay, and cannot overlap it', async () => {
+  const { checkInTestUnit, recordStay } = await createScenario();
+  const firstStay = await recordStay(UNIT, '13:00');
+  await expect(checkInTestUnit({ plate: 'kle112', occurred_at: toTestTime('12:30') })).rejects.toMatchObject({
+    fields: { occurred_at: { code: 'stays_overlap' } },
+  });
+  const secondStay = await recordStay({ plate: 'kle112', callsign: 'Sinzig 1441' }, '14:00');
+  const thirdStay = await checkInTestUnit({ callsign: 'Fl. Sinzig 01-44-01' });
+
+  expect([secondStay.previous_unit_id, thirdStay.previous_unit_id]).toEqual([firstStay.id, secondStay.id]);
+});
+
+test('checking an old record in again follows its later stays', async () => {
+  const { checkInTestUnit, recordStay } = await createScenario();
+  const input = { previous_unit_id: (await recordStay({}, '13:00')).id };
+  const secondStay = await recordStay(input, '14:00');
+
+  expect((await checkInTestUnit(input)).previous_unit_id).toBe(secondStay.id);
+  await expect(checkInTestUnit(input)).rejects.toMatchObject({
+    code: 'duplicate_unit',
+    parameters: { unit_number: 3 },
+  });
+});
+
+test('a possible match is neither linked nor refused, and "Another unit" overrules a match', async () => {
+  const { checkInTestUnit, recordStay } = await createScenario();
+  const departedUnit = await recordStay(UNIT, '13:00');
+  expect((await checkInTestUnit({ plate: 'KL-E 112' })).previous_unit_id).toBeNull();
+
+  const presentUnit = await checkInTestUnit({ ...UNIT, distinct_unit_ids: [departedUnit.id] });
+  expect(presentUnit.previous_unit_id).toBeNull();
+  expect((await checkInTestUnit({ ...UNIT, distinct_unit_ids: [presentUnit.id] })).unit_number).toBe(4);
+  await expect(checkInTestUnit({ ...UNIT, distinct_unit_ids: [presentUnit.id] })).rejects.toMatchObject({
+    parameters: { unit_number: 4 },
+  });
+});
+
+test('a voided check-in is not continued', async () => {
+  const { checkInTestUnit, recordStay, voidUnit } = await createScenario();
+  const firstStay = await recordStay(UNIT, '13:00');
+  await voidUnit((await checkInTestUnit(UNIT)).id);
+  expect((await checkInTestUnit(UNIT)).previous_unit_id).toBe(firstStay.id);
+});
+
+test('sheets of one section are one unit only if nothing tells them apart', async () => {
+  const { checkInTestUnit, listQuestions } = await createScenario();
+  const section = { org_name: 'THW', home_station: 'Sinzig' };
+  const crew = { ...section, unit_type: 'Bergungsgruppe' };
+  const adviser = { ...section, unit_type: 'Fachberater', contact_name: 'Mara Test' };
+  await checkInTestUnit({
+    ...crew,
+    org: 'THW',
+    callsign: 'Heros Sinzig 22/51',
+    vehicle: 'GKW',
+    plate: 'THW-84001',
+  });
+  await checkInTestUnit({ ...adviser, org: 'THW' });
+  const listUnitNumbers = async (record, isScanned = true) =>
+    (await listQuestions(record, isScanned)).present.map(({ unit }) => unit.unit_number);
+
+  expect(
+    await listUnitNumbers({
+      ...crew,
+      callsign: 'Heros Sinzig 24/51',
+      vehicles: buildVehicles('GKW', 'THW-84002'),
+    }),
+  ).toEqual([]);
+  expect(await listUnitNumbers({ ...adviser, contact_name: 'Jonas Test' })).toEqual([]);
+  expect(await listUnitNumbers(crew)).toEqual([1]);
+  expect(await listUnitNumbers(crew, false)).toEqual([]);
+  expect(await listUnitNumbers(adviser, false)).toEqual([2]);
+});
+
+const ORIGINALS = [
+  ['Feuerwehr', ['Florian', 'Fl.', 'FF'], 'Sinzig', '1/44-1', 'AW-FW 44'],
+  ['Feuerwehr', ['Florian', 'FL', 'Feuerwehr'], 'Hannover-Land', '20/45-05', 'H-HV 3523'],
+  ['Feuerwehr', ['Florian', 'Flo', 'BF'], 'Flensburg', '10/48-01', 'FL-BF 112'],
+  ['Feuerwehr', ['Florian', 'Fl'], 'RD', '12/47', 'RD-F 7'],
+  ['Feuerwehr', ['Florian', 'Fl'], 'Oldenburg', '3-HLF20-1', 'OL-F 320'],
+  ['DRK', ['Rotkreuz', 'Rot Kreuz', 'RK', 'DRK'], 'Bonn', '1/83', 'BN-RK 1'],
+  ['THW', ['Heros', 'HE', 'THW', 'THW Heros'], 'Bad Münstereifel', '22/51', 'THW-84001'],
+  ['JUH', ['Akkon', 'Johanniter'], 'Köln', 'RTW 2', 'K-JU 8302'],
+  ['Feuerwehr', [''], 'Engine', '12', '7ABC123'],
+].map(([org, prefixes, name, number, plate]) => ({ org, prefixes, name, number, plate }));
+
+const spacingArbitrary = fc.constantFrom(
+  (text) => text,
+  (text) => text.replaceAll(' ', ''),
+  (text) => text.replace(/[ /-]/g, ''),
+  (text) => text.replace(/[/-]/g, ' '),
+  (text) => text.replace(/[ /-]/g, ' - '),
+);
+const retypingArbitrary = fc.record({
+  index: fc.nat(ORIGINALS.length - 1),
+  prefixIndex: fc.nat(4),
+  prefixSeparator: fc.constantFrom('', ' ', '  '),
+  spacings: fc.tuple(spacingArbitrary, spacingArbitrary, spacingArbitrary),
+  caseMethod: fc.constantFrom('toString', 'toLowerCase', 'toUpperCase'),
+  missingField: fc.constantFrom('none', 'callsign', 'plate', 'type', 'org_name'),
+});
+
+function retypeUnit({ index, prefixIndex, prefixSeparator, spacings, caseMethod, missingField }) {
+  const { org, prefixes, name, number, plate } = ORIGINALS[index];
+  const { type, ...fields } = {
+    org_name: org,
+    callsign: `${prefixes[prefixIndex] ?? ''}${prefixSeparator}${spacings[0](name)} ${spacings[1](number)}`[
+      caseMethod
+    ](),
+    type: 'MTW',
+    plate: spacings[2](plate)[caseMethod](),
+    [missingField]: '',
+  };
+  return { ...fields, vehicles: buildVehicles(type, fields.plate) };
+}
+
+test.each(['present', 'departed', 'announced'])(
+  'a retyped %s unit is never a non_match @req:duplicate-check',
+  async (state) => {
+    const { context, deploymentId, checkInTestUnit, recordStay, listQuestions } = await createScenario();
+    const records = ORIGINALS.map(({ org, prefixes, name, number, plate }) => ({
+      org,
+      org_name: org,
+      callsign: `${prefixes[0]} ${name} ${number}`.trim(),
+      plate,
+      vehicles: buildVehicles('MTW', plate),
+    }));
+    if (state === 'announced') await announceUnits(context, deploymentId, records);
+    else
+      for (const record of records)
+        await (state === 'present' ? checkInTestUnit(record) : recordStay(record, '13:00'));
+    const importIndex = createUnitIndex(records, { includesResemblance: true });
+
+    await fc.assert(
+      fc.asyncProperty(retypingArbitrary, fc.boolean(), async (retyping, isScanned) => {
+        const [original, retyped] = [records[retyping.index], retypeUnit(retyping)];
+        const questions = await listQuestions(retyped, isScanned);
+        expect(questions[state][0]?.unit.callsign, retyped.callsign).toBe(original.callsign);
+        expect(matchUnit(retyped, importIndex).unit, retyped.callsign).toBe(original);
+        expect(matchUnit(original, [retyped]).unit, retyped.callsign).toBe(retyped);
+      }),
+      { seed: 1, numRuns: 4000 },
+    );
+  },
+);
