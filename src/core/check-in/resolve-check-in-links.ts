@@ -26,7 +26,7 @@ function fillFromAnnouncement(
   fields: UnitDetailFields,
   { expected_at, ...announcement }: AnnouncedUnit,
 ): UnitDetailFields {
-  return combineRecords(fields, announcement, chooseAllFields('known'));
+  return combineRecords(fields, announcement, { ...chooseAllFields('known'), notes: 'both' });
 }
 
 /** The known units that a check-in refers to: those that `input` names, or else those with the verdict `match`. */

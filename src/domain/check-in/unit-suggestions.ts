@@ -1,10 +1,10 @@
 import type { AnnouncedUnitFields } from '../entities/unit';
+import { toPlateKey } from '../identity/plate-identity';
 import { MAX_SHORT_TEXT_LENGTH } from '../input/field-schemas';
 import { matchesSearchTerms, splitSearchTerms, toCompactKey, toSearchText } from '../input/text';
 import { ANONYMISED_PLACEHOLDER } from '../log/log-entry';
 import { listDesignatorSpellings, listEquivalentKeys } from './callsign-designators';
 import { toCallsignKey } from './callsign-key';
-import { toPlateKey, toUnprefixedCallsignKey } from './duplicate-keys';
 
 export type SuggestedFields = Pick<
   AnnouncedUnitFields,
@@ -54,7 +54,6 @@ export function buildSuggestionSearchText(unit: SuggestedFields): string {
   const values = [
     unit.callsign,
     toCallsignKey(unit.callsign ?? ''),
-    toUnprefixedCallsignKey(unit.callsign ?? ''),
     unit.org_name,
     unit.home_station,
     unit.formation,

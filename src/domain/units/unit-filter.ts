@@ -1,6 +1,6 @@
 import { expandDesignatorTerms } from '../check-in/callsign-designators';
 import { toCallsignKey } from '../check-in/callsign-key';
-import { toPlateKey } from '../check-in/duplicate-keys';
+import { toPlateKey } from '../identity/plate-identity';
 import { splitSearchTerms } from '../input/text';
 
 /** `checked_out` and `all` leave out voided units. */

@@ -5,11 +5,11 @@ import type { Task } from '../../domain/entities/task';
 import type { Unit } from '../../domain/entities/unit';
 import { joinTextParts } from '../../domain/join-text-parts';
 import { formatStrength } from '../../domain/units/strength';
-import { getUnitLabel } from '../../domain/units/unit-labels';
 import { archiveMessages } from '../../i18n/archive-messages';
 import { statusMessages } from '../../i18n/status-messages';
 import { useMessages } from '../application';
 import { ItemList, ListRow, OrganizationPlate, SectionHeader, Text, Tile } from '../components';
+import { getUnitTitle } from '../identity/get-unit-title';
 
 /** A string is a section title. */
 type PreviewItem = string | Task | Unit;
@@ -30,7 +30,7 @@ function PreviewRow({ item }: { item: PreviewItem }): ReactNode {
   return (
     <ListRow
       leading={<OrganizationPlate abbreviation={item.org_abbreviation} color={item.org_color} />}
-      title={getUnitLabel(item)}
+      title={getUnitTitle(item)}
       subtitle={joinTextParts([formatStrength(item), statusNames[item.status]])}
     />
   );

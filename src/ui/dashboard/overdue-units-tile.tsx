@@ -4,11 +4,11 @@ import type { OverdueUnits } from '../../core/dashboard/get-dashboard';
 import type { Unit } from '../../domain/entities/unit';
 import { formatDuration } from '../../domain/time/format-time';
 import { getDurationMs } from '../../domain/time/timestamp';
-import { getUnitLabel } from '../../domain/units/unit-labels';
 import { dashboardMessages } from '../../i18n/dashboard-messages';
 import { useShownAlert } from '../alerts/use-shown-alert';
 import { useDeployment, useDeploymentClockValue, useMessages } from '../application';
 import { layoutStyles, Row, Text, Tile } from '../components';
+import { getUnitTitle } from '../identity/get-unit-title';
 import { useLinkHandlerFactory } from './dashboard-links';
 
 function DeployedTime({ unit }: { unit: Unit }): ReactNode {
@@ -42,7 +42,7 @@ export function OverdueUnitsTile({
       {longestDeployed.map((unit) => (
         <Row key={unit.id}>
           <Text variant="label" numberOfLines={2} style={layoutStyles.fill}>
-            {getUnitLabel(unit)}
+            {getUnitTitle(unit)}
           </Text>
           <DeployedTime unit={unit} />
         </Row>

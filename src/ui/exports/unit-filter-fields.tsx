@@ -5,11 +5,11 @@ import type { StayFilter } from '../../domain/exports/export-options';
 import { filterUnitRecords } from '../../domain/exports/filter-unit-records';
 import { groupByHomeStation, groupByOrganization } from '../../domain/exports/group-units';
 import { joinTextParts } from '../../domain/join-text-parts';
-import { getUnitLabel } from '../../domain/units/unit-labels';
 import { commonMessages } from '../../i18n/common-messages';
 import { exportMessages } from '../../i18n/export-messages';
 import { useCoreQuery, useDeployment, useMessages } from '../application';
 import { PickerSheet, QueryView, SelectField, Tile, type ValueProps } from '../components';
+import { getUnitTitle } from '../identity/get-unit-title';
 
 export type UnitFilter = Pick<StayFilter, 'org_id' | 'home_station' | 'unit_id'>;
 
@@ -79,7 +79,7 @@ function FilterTile({
         label={messages.unit}
         options={stationRecords.map(({ unit }) => ({
           value: unit.id,
-          label: getUnitLabel(unit),
+          label: getUnitTitle(unit),
           description: joinTextParts([unit.org_name, unit.home_station]),
         }))}
         value={value.unit_id}

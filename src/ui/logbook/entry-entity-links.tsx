@@ -3,10 +3,10 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactNode } from 'react';
 import { getEntryEntities } from '../../core/logbook/get-entry-entities';
-import { getUnitLabel } from '../../domain/units/unit-labels';
 import { formatTaskLabel } from '../../i18n/format-task-label';
 import { useCoreQuery, useDeployment, useLanguage } from '../application';
 import { IncrementalList, ListRow } from '../components';
+import { getUnitTitle } from '../identity/get-unit-title';
 
 /** A correction changes no unit or task, so an automatic entry links to where they are edited. */
 export function EntryEntityLinks({ seq }: { seq: number }): ReactNode {
@@ -22,7 +22,7 @@ export function EntryEntityLinks({ seq }: { seq: number }): ReactNode {
       icon: ClipboardList,
       title: formatTaskLabel(task, language),
     })),
-    ...data.units.map((unit) => ({ href: `/unit/${unit.id}`, icon: Truck, title: getUnitLabel(unit) })),
+    ...data.units.map((unit) => ({ href: `/unit/${unit.id}`, icon: Truck, title: getUnitTitle(unit) })),
   ];
   return (
     <IncrementalList

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { TaskDetail } from '../../core/tasks/task-units';
 import { formatTime } from '../../domain/time/format-time';
-import { getUnitLabel } from '../../domain/units/unit-labels';
 import { taskMessages } from '../../i18n/task-messages';
 import { useMessages } from '../application';
 import { IncrementalList, ListRow, OrganizationPlate, SectionHeader } from '../components';
+import { getUnitTitle } from '../identity/get-unit-title';
 import { PeriodDuration } from '../units/timeline-row';
 
 export function PastAssignments({ detail: { task, pastAssignments } }: { detail: TaskDetail }): ReactNode {
@@ -20,7 +20,7 @@ export function PastAssignments({ detail: { task, pastAssignments } }: { detail:
           <ListRow
             key={unit.id + period.start}
             testID="past-assignment"
-            title={getUnitLabel(unit)}
+            title={getUnitTitle(unit)}
             subtitle={`${formatTime(period.start)} – ${formatTime(period.end ?? '')}`}
             leading={<OrganizationPlate abbreviation={unit.org_abbreviation} color={unit.org_color} />}
             trailing={<PeriodDuration period={period} />}

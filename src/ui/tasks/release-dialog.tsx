@@ -4,7 +4,6 @@ import type { Task } from '../../domain/entities/task';
 import type { Unit } from '../../domain/entities/unit';
 import { formatMinutes } from '../../domain/time/format-time';
 import { resolveTimestampInput, type TimestampInput } from '../../domain/time/timestamp-input';
-import { getUnitLabel } from '../../domain/units/unit-labels';
 import { formatTaskLabel } from '../../i18n/format-task-label';
 import { taskMessages } from '../../i18n/task-messages';
 import { unitActionMessages } from '../../i18n/unit-action-messages';
@@ -12,6 +11,7 @@ import { unitLogMessages } from '../../i18n/unit-log-messages';
 import { useAppForm, useLanguage, useMessages, useSettings } from '../application';
 import { useCommandExecutor } from '../commands/use-command-executor';
 import { FormDialog, FormSegmented, Text } from '../components';
+import { getUnitTitle } from '../identity/get-unit-title';
 import { FormTimestampField } from '../time/timestamp-field';
 import { useChangeToast } from '../units/use-change-toast';
 
@@ -64,7 +64,7 @@ export function ReleaseDialog({ task, unit, onClose }: ReleaseDialogProps): Reac
     if (unit) {
       const receipt = await executeCommand('releaseUnits', { ...input, unit_ids: [unit.id], task_id: id });
       showChangeToast(
-        `${getUnitLabel(unit)}: ${unitLogMessages[language].releasedFrom(task.task_number)}`,
+        `${getUnitTitle(unit)}: ${unitLogMessages[language].releasedFrom(task.task_number)}`,
         receipt,
       );
     } else {
@@ -81,7 +81,7 @@ export function ReleaseDialog({ task, unit, onClose }: ReleaseDialogProps): Reac
   });
   return (
     <FormDialog
-      title={unit ? messages.releaseUnit(getUnitLabel(unit)) : messages.completeTask}
+      title={unit ? messages.releaseUnit(getUnitTitle(unit)) : messages.completeTask}
       form={form}
       submitLabel={unit ? messages.release : messages.completeTask}
       onClose={onClose}

@@ -1,11 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { getUnitLabel } from '../../domain/units/unit-labels';
 import { toggleUnitId } from '../../domain/units/unit-selection';
 import { taskMessages } from '../../i18n/task-messages';
 import { useMessages } from '../application';
 import { Button, ErrorBanner, IconButton, IncrementalList, Tile } from '../components';
+import { getUnitTitle } from '../identity/get-unit-title';
 import { useUnits } from '../units/unit-queries';
 import { UnitRow } from '../units/unit-row';
 import { UnitSectionHeader } from './unit-section-header';
@@ -33,7 +33,7 @@ export function SelectedUnitRows({ unitIds, onChange, onOpenPicker }: SelectedUn
             action={
               <IconButton
                 icon={X}
-                label={messages.removeUnit(getUnitLabel(unit))}
+                label={messages.removeUnit(getUnitTitle(unit))}
                 onPress={() => onChange(toggleUnitId(unitIds, unit.id))}
               />
             }

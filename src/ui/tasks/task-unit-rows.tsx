@@ -4,10 +4,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import type { TaskWithUnits } from '../../core/tasks/task-units';
 import type { Unit } from '../../domain/entities/unit';
-import { getUnitLabel } from '../../domain/units/unit-labels';
 import { taskMessages } from '../../i18n/task-messages';
 import { useMessages, useRouteState } from '../application';
 import { IconButton, IncrementalList, ListRow } from '../components';
+import { getUnitTitle } from '../identity/get-unit-title';
 import { UnitRow } from '../units/unit-row';
 import { ReleaseDialog } from './release-dialog';
 import { UnitSectionHeader } from './unit-section-header';
@@ -34,7 +34,7 @@ export function TaskUnitRows({
               isEditable && (
                 <IconButton
                   icon={CircleMinus}
-                  label={messages.releaseUnit(getUnitLabel(unit))}
+                  label={messages.releaseUnit(getUnitTitle(unit))}
                   onPress={() => setUnitToRelease(unit)}
                 />
               )

@@ -12,7 +12,6 @@ import {
   toUnitEditInput,
   type UnitEditFormValues,
 } from '../../domain/units/edit-form';
-import { getUnitLabel } from '../../domain/units/unit-labels';
 import { commonMessages } from '../../i18n/common-messages';
 import { unitDetailMessages } from '../../i18n/unit-detail-messages';
 import { goBack, useAppForm, useCoreContext, useDeployment, useMessages } from '../application';
@@ -20,6 +19,7 @@ import { UnitDetailsFields } from '../check-in/unit-details-fields';
 import { useDuplicateConfirmation } from '../check-in/use-duplicate-confirmation';
 import { useCommandExecutor } from '../commands/use-command-executor';
 import { DraftNotice, QueryScreen, Screen, SubmitButton } from '../components';
+import { getUnitTitle } from '../identity/get-unit-title';
 import { ReadOnlyScreen } from '../shell/read-only-screen';
 import { EditModeDialog } from './edit-mode-dialog';
 import { TimeCorrectionFields } from './time-correction-fields';
@@ -65,7 +65,7 @@ function UnitEditForm({ title, detail }: { title: string; detail: UnitDetail }):
     draftKey: { deploymentId: unit.deployment_id, key: `unit-edit:${unit.id}` },
     onSubmit: saveUnit,
     onSuccess(editedUnit: Unit & ChangeReceipt) {
-      showChangeToast(`${saved}: ${getUnitLabel(editedUnit)}`, editedUnit);
+      showChangeToast(`${saved}: ${getUnitTitle(editedUnit)}`, editedUnit);
       goBack();
     },
   });

@@ -4,12 +4,12 @@ import { getUnit } from '../../core/units/get-unit';
 import { getEntityId } from '../../domain/commands/command-request';
 import type { Unit } from '../../domain/entities/unit';
 import { resolveTimestampInput } from '../../domain/time/timestamp-input';
-import { getUnitLabel } from '../../domain/units/unit-labels';
 import { unitDetailMessages } from '../../i18n/unit-detail-messages';
 import { goBack, useAppForm, useCoreContext, useDeployment, useMessages } from '../application';
 import { useDuplicateConfirmation } from '../check-in/use-duplicate-confirmation';
 import { useCommandExecutor } from '../commands/use-command-executor';
 import { DraftNotice, QueryScreen, Screen, SubmitButton } from '../components';
+import { getUnitTitle } from '../identity/get-unit-title';
 import { ReadOnlyScreen } from '../shell/read-only-screen';
 import { SplitFields, type SplitFormValues } from './split-fields';
 import { useUnitDetail } from './unit-queries';
@@ -27,7 +27,7 @@ function UnitSplitForm({ unit }: { unit: Unit }): ReactNode {
     const input = { ...values, occurred_at: resolveTimestampInput(values.occurred_at), confirm_duplicate };
     const receipt = await executeCommand('splitUnit', { ...input, unit_id: unit.id });
     const newUnit = await getUnit(context.database, unit.deployment_id, getEntityId(receipt, 1));
-    showChangeToast(messages.splitDone(getUnitLabel(newUnit)), receipt);
+    showChangeToast(messages.splitDone(getUnitTitle(newUnit)), receipt);
   }
 
   const form = useAppForm<SplitFormValues, void, boolean>({

@@ -6,7 +6,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Task } from '../../domain/entities/task';
 import type { PresentStatus, Unit } from '../../domain/entities/unit';
-import { getUnitLabel } from '../../domain/units/unit-labels';
 import { formatTaskLabel } from '../../i18n/format-task-label';
 import { statusMessages } from '../../i18n/status-messages';
 import { unitActionMessages } from '../../i18n/unit-action-messages';
@@ -15,6 +14,7 @@ import { unitListMessages } from '../../i18n/unit-list-messages';
 import { useCommand, useLanguage } from '../application';
 import { useCommandExecutor } from '../commands/use-command-executor';
 import { ActionKey, ListRow, Row, Segmented, STATUS_ICONS, Tile } from '../components';
+import { getUnitTitle } from '../identity/get-unit-title';
 import { listStatusOptions } from './status-options';
 import { useChangeToast } from './use-change-toast';
 import { useUnitDialog } from './use-unit-dialog';
@@ -30,7 +30,7 @@ function StatusKeys({ unit }: { unit: Unit }): ReactNode {
     const receipt = await executeCommand('changeUnitStatus', { unit_ids: [unit.id], status });
     // The second tap of a double tap changes nothing, and must not replace the toast with the Undo.
     if (receipt.seqs.length > 0)
-      showChangeToast(`${getUnitLabel(unit)}: ${statusMessages[language][status]}`, receipt);
+      showChangeToast(`${getUnitTitle(unit)}: ${statusMessages[language][status]}`, receipt);
   });
   return (
     <Segmented

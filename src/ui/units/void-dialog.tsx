@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import type { Unit } from '../../domain/entities/unit';
-import { getUnitLabel } from '../../domain/units/unit-labels';
 import { unitActionMessages } from '../../i18n/unit-action-messages';
 import { unitLogMessages } from '../../i18n/unit-log-messages';
 import { useAppForm, useMessages } from '../application';
 import { useCommandExecutor } from '../commands/use-command-executor';
 import { Banner, FormDialog, FormTextField, Text } from '../components';
+import { getUnitTitle } from '../identity/get-unit-title';
 import { buildDialogDraftKey } from './unit-dialog-props';
 import { useChangeToast } from './use-change-toast';
 
@@ -19,13 +19,13 @@ export function VoidDialog({ unit, onClose }: { unit: Unit; onClose: () => void 
     draftKey: buildDialogDraftKey(unit.deployment_id, 'unit-void', [unit]),
     onSubmit: (values) => executeCommand('voidUnit', { ...values, unit_id: unit.id }),
     onSuccess(receipt) {
-      showChangeToast(`${subjects.unit_voided}: ${getUnitLabel(unit)}`, receipt);
+      showChangeToast(`${subjects.unit_voided}: ${getUnitTitle(unit)}`, receipt);
       onClose();
     },
   });
   return (
     <FormDialog
-      title={getUnitLabel(unit)}
+      title={getUnitTitle(unit)}
       form={form}
       submitLabel={messages.void}
       isDestructive
