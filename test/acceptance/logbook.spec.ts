@@ -1,7 +1,7 @@
 import { createProfile } from '../../src/core/profiles/profile-commands';
 import { expect, test } from '../support/app-fixture';
 import { setPageVisibility } from '../support/browser-actions';
-import { createTask } from '../support/commands';
+import { createTask, updateDeployment } from '../support/commands';
 import { getField, pressButton } from '../support/ui-steps';
 
 test('acceptance 5: a correction references the original, which stays unchanged @req:corrections @req:manual-entries', async ({
@@ -100,4 +100,56 @@ test('acceptance 11: a handover entry names both writers, and the new one is bri
   await expect(page).toHaveURL(/\/dashboard$/);
   await page.getByRole('tab', { name: 'Logbook' }).click();
   await expect(page.getByTestId('entry-4')).toContainText('From Alex Example (Leader) to Kim Sample');
+});
+
+test('an open entry survives a correction and a handover, until it is done', async ({ app, page }) => {
+  await app.seedDeployment(({ context }) => createProfile(context, { name: 'Kim Sample' }));
+  await app.openUnlocked('/logbook');
+  await page.getByRole('searchbox').fill('flood');
+  await pressButton(page, 'New entry');
+  await getField(page, 'Text').fill('Order 20 l diesel');
+  await page.getByRole('switch', { name: 'Needs follow-up' }).click();
+  await pressButton(page, 'Save entry');
+  await page.getByTestId('entry-2').click();
+  for (const [currentText, correctedText] of [
+    ['Order 20 l diesel', 'Order 200 l diesel'],
+    ['Order 200 l diesel', 'Order 200 l petrol'],
+  ]) {
+    await pressButton(page, 'Correct');
+    await expect(getField(page, 'Text')).toHaveValue(currentText);
+    await getField(page, 'Text').fill(correctedText);
+    await pressButton(page, 'Save correction');
+  }
+  await expect(page.getByRole('button', { name: 'Corrected by no. 4' })).toContainText('200 l petrol');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'Writer: Alex Example');
+  await getField(page, 'Note for the next shift (optional)').fill('Generator needs oil');
+  await pressButton(page, 'Kim Sample Hand over');
+  await expect(page.getByTestId('handover-note')).toContainText('Generator needs oil');
+  await page.getByTestId('open-entries').getByText('Order 200 l petrol').click();
+  await pressButton(page, 'Mark no. 4 as done');
+  await expect(page.getByText('Nothing is open')).toBeVisible();
+  await pressButton(page, 'Undo');
+  await expect(page.getByTestId('open-entry-4')).toBeVisible();
+});
+
+test('a time that is four minutes ahead is a question, and so is one before the start', async ({
+  app,
+  page,
+}) => {
+  await app.seedDeployment(({ context, deploymentId }) =>
+    updateDeployment(context, deploymentId, { started_at: '2040-03-14T08:00:00+01:00' }),
+  );
+  await page.clock.setFixedTime('2040-03-14T08:44:00+01:00');
+  await app.openUnlocked('/logbook');
+  await pressButton(page, 'New entry');
+  await getField(page, 'Text').fill('Alarm');
+  await getField(page, 'Time of event').fill('0848');
+  await pressButton(page, 'Save entry');
+  await expect(page.getByText('Which day is meant?')).toBeVisible();
+  await page.getByRole('radio', { name: 'Yesterday 08:48' }).click();
+  await pressButton(page, 'Save entry');
+  await pressButton(page, 'Save and move the start');
+  await expect(page.getByTestId('entry-4')).toContainText('2040-03-14 08:00 → 2040-03-13 08:48');
 });
