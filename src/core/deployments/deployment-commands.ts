@@ -6,7 +6,7 @@ import { joinTextParts } from '../../domain/join-text-parts';
 import type { Language } from '../../domain/language';
 import { formatValueChange } from '../../domain/log/log-text';
 import { omitNullValues, pickChangedValues } from '../../domain/log/logged-fields';
-import { resolveDeploymentStart } from '../../domain/time/deployment-start';
+import { confirmPlannedTimes, resolveDeploymentStart } from '../../domain/time/deployment-start';
 import { formatDateTime } from '../../domain/time/format-time';
 import { deploymentLogMessages } from '../../i18n/deployment-log-messages';
 import { type CommandScope } from '../commands/command-transaction';
@@ -64,8 +64,11 @@ export const createDeployment = defineCommand({
   inputSchema: deploymentSchema,
   scope: 'device',
   accessLevel: 'leader',
-  handleCommand: async ({ openCreationScope }, input) =>
-    appendCreationEntry(await openCreationScope(), input),
+  async handleCommand({ openCreationScope }, input) {
+    const scope = await openCreationScope();
+    confirmPlannedTimes(input, scope);
+    await appendCreationEntry(scope, input);
+  },
 });
 
 /** Logs each of `changedValues` as old → new. */
@@ -112,13 +115,14 @@ export const updateDeployment = defineCommand({
   },
 });
 
-/** Checks the event times in a command's `input` against the start, and moves the start if that was the answer. */
+/** Checks the times in a command's `input`, and moves the start if that was the answer. */
 export async function reconcileDeploymentStart(
   { now, confirmations, language, appendSeparateEntry }: CommandScope,
   input: object,
   deployment: Deployment,
   canMoveStart: boolean,
 ): Promise<void> {
+  confirmPlannedTimes(input, { now, confirmations });
   const startedAt = deployment.started_at;
   const started_at = resolveDeploymentStart(input, { startedAt, now, confirmations, canMoveStart });
   if (started_at !== startedAt)

@@ -72,3 +72,19 @@ test('the receipt omits the entry that moves the start', async () => {
   expect(await addEntry()).toEqual({ seqs: [2], entity_ids: [] });
   expect(await addEntry()).toEqual({ seqs: [2], entity_ids: [] });
 });
+
+test('last year as a start or as a planned time is a question', async () => {
+  const { executeCommand } = await createScenario();
+  for (const [commandName, input] of [
+    ['announceUnit', { org: 'THW', callsign: 'Heros 1', expected_at: LAST_YEAR }],
+    ['updateDeployment', { started_at: LAST_YEAR }],
+    ['createDeployment', { name: 'Storm', started_at: LAST_YEAR }],
+  ]) {
+    await expect(executeCommand(commandName, input)).rejects.toMatchObject({
+      parameters: { reason: 'time_long_past', day_count: 365 },
+    });
+    expect(
+      (await executeCommand(commandName, input, { confirmations: ['time_long_past'] })).seqs,
+    ).toHaveLength(1);
+  }
+});

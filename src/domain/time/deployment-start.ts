@@ -1,14 +1,16 @@
 import { formatConfirmation, requireConfirmation } from '../commands/confirmations';
 import { createFieldError } from '../input/parse-input';
 import { CLOCK_SKEW_TOLERANCE_MS } from './event-time';
-import { DAY_MS, type Timestamp } from './timestamp';
+import { DAY_MS, getDurationMs, type Timestamp } from './timestamp';
 
 const MAX_DAYS_BEFORE_START = 30;
+const MAX_PLAN_AGE_DAYS = 30;
 
-/** The input fields that state when something happened. Plans, and the deployment's own times, are excluded. */
-const EVENT_TIME_FIELD_PATTERN = /^(?!(?:expected|due|planned_end|started|ended)_at$).+_(?:at|since|from)$/;
+const TIME_FIELD_PATTERN = /_(?:at|since|from)$/;
+/** Plans, and the deployment's start. Every other time field but `ended_at` states when an event happened. */
+const PLANNED_FIELD_PATTERN = /^(?:expected|due|planned_end|started)_at$/;
 
-/** With this confirmation, `resolveDeploymentStart` never asks. For a caller that cannot answer a question. */
+/** With this confirmation, no time causes a question. For a caller that cannot answer one. */
 export const KEEP_START_CONFIRMATION = formatConfirmation('time_before_start', 'keep_start');
 
 interface StartCheck {
@@ -18,10 +20,19 @@ interface StartCheck {
   canMoveStart: boolean;
 }
 
-function findEarliestEventTime(input: object): [fieldPath: string, time: Timestamp] | undefined {
+/** The times in `input`, earliest first. */
+function listStatedTimes(input: object): [fieldPath: string, time: Timestamp][] {
   return Object.entries(input)
-    .filter(([field, value]) => typeof value === 'string' && EVENT_TIME_FIELD_PATTERN.test(field))
-    .sort(([, first], [, second]) => Date.parse(first) - Date.parse(second))[0];
+    .filter(([field, value]) => typeof value === 'string' && TIME_FIELD_PATTERN.test(field))
+    .sort(([, first], [, second]) => Date.parse(first) - Date.parse(second));
+}
+
+/** Requires a confirmation for a plan or a start in `input` that is so old that its month or year may be mistyped. */
+export function confirmPlannedTimes(input: object, check: Pick<StartCheck, 'now' | 'confirmations'>): void {
+  const [, time] = listStatedTimes(input).find(([field]) => PLANNED_FIELD_PATTERN.test(field)) ?? [];
+  if (!time || check.confirmations.includes(KEEP_START_CONFIRMATION)) return;
+  const day_count = Math.floor(getDurationMs(time, check.now) / DAY_MS);
+  if (day_count > MAX_PLAN_AGE_DAYS) requireConfirmation(check, 'time_long_past', { time, day_count });
 }
 
 /**
@@ -30,7 +41,9 @@ function findEarliestEventTime(input: object): [fieldPath: string, time: Timesta
  */
 export function resolveDeploymentStart(input: object, check: StartCheck): Timestamp {
   const { startedAt, now, confirmations, canMoveStart } = check;
-  const [fieldPath, time] = findEarliestEventTime(input) ?? [];
+  const [fieldPath, time] =
+    listStatedTimes(input).find(([field]) => field !== 'ended_at' && !PLANNED_FIELD_PATTERN.test(field)) ??
+    [];
   if (!fieldPath || !time) return startedAt;
   // The current time is plausible although a prepared deployment has not started yet.
   const minTimeMs = Math.min(Date.parse(startedAt), Date.parse(now)) - CLOCK_SKEW_TOLERANCE_MS;

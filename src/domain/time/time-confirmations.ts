@@ -4,4 +4,5 @@ export const TIME_CONFIRMATIONS = {
   time_long_before_start: ['edit_time', 'move_start'],
   /** For a caller that may not change the deployment. */
   station_time_before_start: ['confirmed'],
+  time_long_past: ['confirmed'],
 } as const;

@@ -35,6 +35,11 @@ export const timeConfirmationMessages: ConfirmationCatalog<keyof typeof TIME_CON
       message: describeGap(parameters, 'en'),
       answerLabels: { confirmed: 'The time is right' },
     }),
+    time_long_past: ({ time, day_count }) => ({
+      title: 'Is the date right?',
+      message: `${formatDateTime(String(time), 'en')} was ${day_count} days ago.`,
+      answerLabels: { confirmed: 'The date is right' },
+    }),
   },
   de: {
     time_before_start: (parameters) => ({
@@ -51,6 +56,11 @@ export const timeConfirmationMessages: ConfirmationCatalog<keyof typeof TIME_CON
       title: 'Stimmt die Zeit?',
       message: describeGap(parameters, 'de'),
       answerLabels: { confirmed: 'Die Zeit stimmt' },
+    }),
+    time_long_past: ({ time, day_count }) => ({
+      title: 'Stimmt das Datum?',
+      message: `${formatDateTime(String(time), 'de')} war vor ${day_count} Tagen.`,
+      answerLabels: { confirmed: 'Das Datum stimmt' },
     }),
   },
 };

@@ -20,11 +20,12 @@ import {
   useMessages,
 } from '../application';
 import { BackupOffer } from '../backup/backup-offer';
-import { Badge, Banner, Button, layoutStyles, QueryView, Row, Screen, Text, Tile } from '../components';
+import { Banner, Button, QueryView, Screen, Text, Tile } from '../components';
 import { OverdueUnitsTile } from '../dashboard/overdue-units-tile';
 import { StatusRows, StrengthTiles } from '../dashboard/strength-tiles';
 import { useDashboard } from '../dashboard/use-dashboard';
 import { ReportDueText } from '../situation-reports/report-countdown';
+import { BriefingList } from './briefing-list';
 import { HandoverNoteTile, OpenItemTiles } from './open-item-tiles';
 
 function OpenTasksTile(): ReactNode {
@@ -34,27 +35,19 @@ function OpenTasksTile(): ReactNode {
   return (
     <QueryView query={useCoreQuery(['open-tasks', id], ['tasks'], (reader) => getOpenTasks(reader, id))}>
       {({ openTaskCount, urgentTasks }) => (
-        <Tile
+        <BriefingList
           icon={ClipboardList}
           caption={messages.openTasks(openTaskCount)}
+          totalCount={openTaskCount}
+          items={urgentTasks.map(({ id, title, priority }) => ({
+            id,
+            title,
+            tag: priorities[priority],
+            isUrgent: priority === 'high',
+          }))}
           testID="open-tasks"
           onPress={() => openTab('/tasks')}
-        >
-          {urgentTasks.map((task) => (
-            <Row key={task.id} align="flex-start">
-              <Text variant="strong" numberOfLines={2} style={layoutStyles.fill}>
-                {task.title}
-              </Text>
-              <Badge
-                label={priorities[task.priority]}
-                tone={task.priority === 'high' ? 'selected' : 'neutral'}
-              />
-            </Row>
-          ))}
-          {openTaskCount > urgentTasks.length && (
-            <Text variant="detail">{messages.moreItems(openTaskCount - urgentTasks.length)}</Text>
-          )}
-        </Tile>
+        />
       )}
     </QueryView>
   );

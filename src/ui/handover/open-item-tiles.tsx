@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ListTodo from 'lucide-react-native/icons/list-todo';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { findHandoverNote } from '../../core/handover/find-handover-note';
 import { getOpenItems } from '../../core/handover/get-open-items';
 import { getAnnouncedUnitName } from '../../domain/announced-units/announced-unit-identity';
@@ -12,32 +12,8 @@ import { formatDayAndTime } from '../../i18n/format-relative-time';
 import { handoverMessages } from '../../i18n/handover-messages';
 import { openItemMessages } from '../../i18n/open-item-messages';
 import { useCoreQuery, useDeployment, useLanguage, useMessages, useNow } from '../application';
-import { Badge, layoutStyles, QueryView, Row, Text, Tile } from '../components';
-
-interface BriefingListProps extends ComponentProps<typeof Tile> {
-  totalCount: number;
-  /** The first of `totalCount` items. */
-  items: readonly { id: string; title: string; tag: string | null }[];
-}
-
-/** Absent while `totalCount` is 0. */
-function BriefingList({ totalCount, items, ...tileProps }: BriefingListProps): ReactNode {
-  const { moreItems } = useMessages(handoverMessages);
-  if (totalCount === 0) return null;
-  return (
-    <Tile {...tileProps}>
-      {items.map(({ id, title, tag }) => (
-        <Row key={id} align="flex-start">
-          <Text variant="strong" numberOfLines={2} style={layoutStyles.fill}>
-            {title}
-          </Text>
-          {tag !== null && <Badge label={tag} />}
-        </Row>
-      ))}
-      {totalCount > items.length && <Text variant="detail">{moreItems(totalCount - items.length)}</Text>}
-    </Tile>
-  );
-}
+import { QueryView, Text, Tile } from '../components';
+import { BriefingList } from './briefing-list';
 
 export function OpenItemTiles(): ReactNode {
   const { id } = useDeployment().deployment;

@@ -6,8 +6,8 @@ import type { EntryDetails } from '../../core/logbook/entry-queries';
 import { entryMessages } from '../../i18n/entry-messages';
 import { openItemMessages } from '../../i18n/open-item-messages';
 import { useDeployment, useMessages } from '../application';
-import { Button, ListRow, Text, Tile } from '../components';
-import { useItemCommand } from './use-item-command';
+import { ListRow, Text, Tile } from '../components';
+import { ItemStateButton } from './item-state-button';
 import { useLogEntry } from './use-log-entry';
 
 export interface EntryLinkProps {
@@ -32,9 +32,8 @@ export function LinkedEntryTile({
 export function EntryStateTiles({ details, onOpen }: EntryLinkProps & { details: EntryDetails }): ReactNode {
   const { entry, latest, resolutionSeq } = details;
   const { correctedBy } = useMessages(entryMessages);
-  const { states, reopen, resolvedBy } = useMessages(openItemMessages);
+  const { states, resolvedBy } = useMessages(openItemMessages);
   const { isReadOnly } = useDeployment();
-  const changeItemState = useItemCommand();
   const correctionSeq = Math.max(latest.seq, ...entry.corrected_by_seqs);
   return (
     <>
@@ -50,9 +49,7 @@ export function EntryStateTiles({ details, onOpen }: EntryLinkProps & { details:
         <ListRow
           icon={ListTodo}
           title={states.open}
-          action={
-            !isReadOnly && <Button label={states.done} onPress={() => changeItemState(latest.seq, 'done')} />
-          }
+          action={!isReadOnly && <ItemStateButton seq={latest.seq} isOpen />}
         />
       )}
       {resolutionSeq !== null && (
@@ -60,9 +57,7 @@ export function EntryStateTiles({ details, onOpen }: EntryLinkProps & { details:
           icon={CircleCheck}
           title={resolvedBy(resolutionSeq)}
           onPress={() => onOpen(resolutionSeq)}
-          action={
-            !isReadOnly && <Button label={reopen} onPress={() => changeItemState(latest.seq, 'open')} />
-          }
+          action={!isReadOnly && <ItemStateButton seq={latest.seq} isOpen={false} />}
         />
       )}
     </>

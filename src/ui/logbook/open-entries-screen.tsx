@@ -9,8 +9,8 @@ import { entryMessages } from '../../i18n/entry-messages';
 import { summarizeEntry } from '../../i18n/format-entry-version';
 import { openItemMessages } from '../../i18n/open-item-messages';
 import { useCoreInfiniteQuery, useDeployment, useLanguage } from '../application';
-import { Chip, EmptyState, ListRow, Screen, VirtualList } from '../components';
-import { useItemCommand } from './use-item-command';
+import { EmptyState, ListRow, Screen, VirtualList } from '../components';
+import { ItemStateButton } from './item-state-button';
 
 const PAGE_SIZE = 40;
 
@@ -18,7 +18,6 @@ export function OpenEntriesScreen(): ReactNode {
   const { deployment, isReadOnly } = useDeployment();
   const language = useLanguage();
   const messages = openItemMessages[language];
-  const changeItemState = useItemCommand();
   const query = useCoreInfiniteQuery(
     ['open-entries', deployment.id],
     ['log_entries'],
@@ -37,15 +36,7 @@ export function OpenEntriesScreen(): ReactNode {
         ])}
         testID={`open-entry-${seq}`}
         onPress={() => router.navigate(`/entry/${seq}`)}
-        action={
-          !isReadOnly && (
-            <Chip
-              label={messages.states.done}
-              accessibilityLabel={messages.resolveNumberedEntry(seq)}
-              onPress={() => changeItemState(seq, 'done')}
-            />
-          )
-        }
+        action={!isReadOnly && <ItemStateButton seq={seq} isOpen />}
       />
     );
   }
