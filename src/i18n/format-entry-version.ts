@@ -8,6 +8,8 @@ import { formatSharedText } from './format-entry';
 import { logbookMessages } from './logbook-messages';
 
 const MAX_SUMMARY_LENGTH = 80;
+/** The last line of an entry that a merge has copied. */
+const CITATION_PATTERN = /\n.* [0-9a-f]{64}$/;
 
 /** The subject without the reference that `formatCorrectionSubject` has added in any language. */
 function removeCorrectionTitle(subject: string): string {
@@ -28,7 +30,7 @@ export function formatCorrectionSubject({ seq, subject }: LogEntry, language: La
 
 /** The subject, else the start of the text. */
 export function summarizeEntry({ subject, text }: Pick<LogEntry, 'subject' | 'text'>): string {
-  const summary = removeCorrectionTitle(subject) || normalizeSingleLine(text);
+  const summary = removeCorrectionTitle(subject) || normalizeSingleLine(text.replace(CITATION_PATTERN, ''));
   if (summary.length <= MAX_SUMMARY_LENGTH) return summary;
   // Anonymisation would not recognize a part of a word or of a phone number.
   return `${summary.slice(0, MAX_SUMMARY_LENGTH).replace(/( [\d+/().-]+)* \S*$/, '')} …`;
