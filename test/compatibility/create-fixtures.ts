@@ -10,6 +10,7 @@ import { createLockController } from '../../src/core/lock/create-lock-controller
 import { createProfile } from '../../src/core/profiles/profile-commands';
 import { updateSettings } from '../../src/core/settings/settings';
 import { createDeploymentExport } from '../../src/reports/deployment-exports';
+import { chooseBackupStation, createBackupStation } from '../support/backup-station';
 import {
   addLogEntry,
   announceUnits,
@@ -93,8 +94,19 @@ async function createFixtures(outputDirectory) {
   await anonymiseDeployment(context, anonymisedId);
   const activeId = await seedDeployment(context, 'Flood', firstWriter);
 
+  lock.recordUserActivity();
+  // The station's file gets one segment before the last entry and one after it.
+  const phone = { context, deploymentId: activeId };
+  const station = createBackupStation(phone);
+  await chooseBackupStation(phone, FIXTURE_PASSWORD);
+  await station.synchronize();
+  await addLogEntry(context, activeId, { text: 'Level falling' });
+  await updateSettings(context, { report_interval_min: 30 });
+  await station.synchronize();
+  writeFileSync(path.join(outputDirectory, 'station.brm'), await station.readFileBytes());
+
   const filesByName = {
-    'backup.brm': await createBackup(context, { password: FIXTURE_PASSWORD, confirmation: FIXTURE_PASSWORD }),
+    'backup.brm': await createBackup(context, null),
     'logbook.json': await runExport(
       context,
       createDeploymentExport('logbook_json', activeId, { language: 'en' }),

@@ -10,6 +10,7 @@ import {
   previewBytes,
   restoreBytes,
 } from '../../../test/support/test-backups';
+import { formatShortHash } from '../../domain/log/short-hash';
 import { listActivityRecords } from '../activity/activity-records';
 import { anonymiseDeployment } from '../anonymisation/anonymise-deployment';
 import { openContext } from '../context';
@@ -64,7 +65,7 @@ test('a new database with an older backup raises no alarm, and its first write l
   for (const text of ['First', 'Second']) await addLogEntry(context, source.deploymentId, { text });
 
   expect((await listEntries(context, source.deploymentId)).slice(4)).toMatchObject([
-    { subject: 'Continued from a backup', text: expect.stringContaining(fileHead.hash) },
+    { subject: 'Continued from a backup', text: expect.stringContaining(formatShortHash(fileHead.hash)) },
     { text: 'First' },
     { text: 'Second' },
   ]);
