@@ -11,6 +11,9 @@ test('a workbook is imported row by row, and an arrival takes 3 taps', async ({ 
   await app.openUnlocked('/import');
   await chooseFile('units.csv', Buffer.from('Funkrufname;Stärke\nFlorian 1;1/8', 'latin1'));
   await expect(page.getByRole('alert')).toContainText('not UTF-8 text');
+  await pressButton(page, /^Read as Excel CSV/);
+  await expect(page.getByText('Funkrufname · Stärke')).toBeVisible();
+  await pressButton(page, 'Back');
 
   const rows = [
     ['Kräfteliste'],
@@ -39,7 +42,7 @@ test('a workbook is imported row by row, and an arrival takes 3 taps', async ({ 
   ]);
 });
 
-test('pasted cells without a header are mapped by hand; a unit is announced, cancelled and restored', async ({
+test('pasted cells without a header are mapped by hand; a unit is announced, edited, cancelled and restored', async ({
   app,
   page,
 }) => {
@@ -57,8 +60,63 @@ test('pasted cells without a header are mapped by hand; a unit is announced, can
   await page.getByLabel('Callsign').fill('Heros 22/51');
   await pressButton(page, 'Announce unit');
   await expect(page.getByText('3 units expected')).toBeVisible();
-  await pressButton(page, 'No longer expect Florian 1');
+  await pressButton(page, 'Edit Florian 2');
+  await page.getByLabel('Strength', { exact: true }).fill('1/5');
+  await pressButton(page, 'Save');
+  await expect(getButton(page, /^Florian 2/)).toContainText('0/1/5/6');
+  await pressButton(page, 'Edit Florian 1');
+  await pressButton(page, 'No longer expect');
   await expect(page.getByText('2 units expected')).toBeVisible();
   await pressButton(page, 'Undo');
   await expect(getButton(page, 'Florian 1')).toBeVisible();
+});
+
+test('a corrected list is applied, and its formation of 25 arrives in 5 taps with one missing', async ({
+  app,
+  page,
+}) => {
+  const buildRow = (number, headCount = '') =>
+    `Florian Mainz ${number}/46;LF 20;MZ-FW ${number};Zug 1;${headCount}`;
+  async function pasteRows(rows) {
+    await pressButton(page, 'Import list');
+    await page
+      .getByLabel('Or paste cells')
+      .fill(['Callsign;Type;Plate;Formation;Personnel', ...rows].join('\n'));
+    await pressButton(page, 'Show preview');
+  }
+  const rows = Array.from({ length: 25 }, (_, index) => buildRow(index + 1));
+  await app.seedDeployment();
+  await app.openUnlocked('/announced');
+  await pasteRows(rows);
+  await pressButton(page, 'Import 25 units');
+
+  await pasteRows([
+    buildRow(1, '6'),
+    buildRow(3).replace('MZ-FW 3', 'MZ-X 7'),
+    buildRow(26),
+    ...rows.slice(3),
+  ]);
+  await pressButton(page, /^One sub-leader/);
+  await pressButton(page, 'Compare 1 unclear row');
+  await pressButton(page, 'Same unit');
+  for (const name of [/1\s+New/, /2\s+Changed/, /1\s+Gone/, /22\s+Unchanged/])
+    await expect(page.getByRole('radio', { name })).toBeVisible();
+  await page.getByRole('checkbox', { name: 'No longer expect the unit that is gone' }).click();
+  await pressButton(page, 'Apply 4 changes');
+  await expect(page.getByText('4 changes applied')).toBeVisible();
+
+  const counter = createTapCounter(page);
+  await app.openUnlocked('/dashboard');
+  await counter.tapButton('25 units expected');
+  await counter.tapButton(/^Check in Zug 1/);
+  await counter.tapCheckbox(/^Florian Mainz 3\/46/);
+  await expect(getButton(page, 'Check in 24 units')).toBeDisabled();
+  await counter.tapCheckbox('The 23 suggested strengths are correct');
+  await counter.tapButton('Check in 24 units');
+  await expect(page.getByText('24 units checked in')).toBeVisible();
+  expect(counter.tapCount).toBe(5);
+  await expect(getButton(page, /^Florian Mainz 3\/46/)).toContainText('MZ-X 7');
+  expect(await app.executeRawSql('SELECT sum(subleaders + crew) AS person_count FROM units')).toEqual([
+    { person_count: 23 * 9 + 6 },
+  ]);
 });

@@ -5,6 +5,7 @@ export function createTapCounter(page) {
   const counter = {
     tapCount: 0,
     tapButton: async (name) => (await findVisibleTarget('button', name)).click(),
+    tapCheckbox: async (name) => (await findVisibleTarget('checkbox', name)).click(),
     fillField: async (name, text) => (await findVisibleTarget('textbox', name)).fill(text),
   };
 

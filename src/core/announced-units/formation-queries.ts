@@ -8,7 +8,7 @@ import { toAnnouncedUnit } from '../database/row-mappers';
 import type { DatabaseReader } from '../database/schema';
 import { listOrganizations } from '../organizations/organization-queries';
 
-interface ExpectedFormation {
+export interface ExpectedFormation {
   /** Equal for all spellings. Empty for the units without a formation. */
   key: string;
   /** The first one is displayed. */

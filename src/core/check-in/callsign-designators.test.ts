@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { announceUnits } from '../../../test/support/commands';
 import { createUnitScenario } from '../../../test/support/unit-scenario';
 import { countExpectedUnits } from '../announced-units/announced-unit-queries';
-import { findKnownUnits } from '../announced-units/find-known-units';
+import { findUnitMatches } from '../identity/find-unit-matches';
 import { listLogEntries } from '../logbook/entry-queries';
 import { findDuplicateUnit } from './find-duplicate-unit';
 import { searchUnitSuggestions } from './list-unit-suggestions';
@@ -63,13 +63,12 @@ test('an announced unit is suggested, recognized and marked as arrived with an a
     expect(listCallsigns(await searchUnitSuggestions(database, deploymentId, callsign))).toEqual(
       expectedCallsigns,
     );
-    const knownUnits = await findKnownUnits(
-      database,
-      deploymentId,
-      [{ org: 'FF', callsign, vehicles: [] }],
-      'en',
-    );
-    expect(knownUnits.size, callsign).toBe(expectedDuplicate ? 1 : 0);
+    const { announced } = await findUnitMatches(database, deploymentId, {
+      org_name: 'FF',
+      callsign,
+      vehicles: [],
+    });
+    expect(announced[0]?.verdict === 'match', callsign).toBe(Boolean(expectedDuplicate));
   }
   for (const callsign of ['E12', 'T1']) await checkInTestUnit({ callsign });
   expect(await countExpectedUnits(database, deploymentId)).toBe(CALLSIGNS.length - 1);

@@ -1,4 +1,4 @@
-import { getAnnouncedUnitName } from '../../domain/announced-units/announced-unit-identity';
+import { getAnnouncedUnitName } from '../../domain/announced-units/announced-details';
 import { PRESENT_STATUSES, type Unit } from '../../domain/entities/unit';
 import { formatQuantity } from '../../domain/format-quantity';
 import { normalizeSingleLine } from '../../domain/input/text';

@@ -35,3 +35,7 @@ export function listChangedFields(oldRecord: UnitRecord, newRecord: UnitRecord):
   const changedValues = pickChangedValues(oldRecord, newRecord);
   return COMPARED_FIELDS.filter((field) => listFieldColumns(field).some((column) => column in changedValues));
 }
+
+export function buildAnnouncementPatch(oldRecord: UnitRecord, newRecord: UnitRecord): Partial<Announcement> {
+  return pickChangedValues(toAnnouncement(oldRecord), toAnnouncement(newRecord));
+}

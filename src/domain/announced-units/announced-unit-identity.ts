@@ -4,13 +4,8 @@ import type { AnnouncedUnitFields } from '../entities/unit';
 import { toCompactKey } from '../input/text';
 import { findOrganization } from '../organizations/match-organization';
 import type { Organization } from '../organizations/organization';
-import { getUnitName } from '../units/unit-labels';
 
 export type IdentifyingFields = Pick<AnnouncedUnitFields, 'org_name' | 'callsign' | 'vehicles'>;
-
-export function getAnnouncedUnitName(unit: IdentifyingFields): string {
-  return getUnitName({ ...unit, org_name: unit.org_name ?? '' });
-}
 
 function listPlateKeys({ vehicles }: Pick<IdentifyingFields, 'vehicles'>): string[] {
   return vehicles.flatMap(({ plate }) => toPlateKey(plate) ?? []);

@@ -1,6 +1,5 @@
-import { pickChangedValues } from '../log/logged-fields';
 import { createTimeSlicer } from '../progress';
-import { toAnnouncement } from './announced-details';
+import { buildAnnouncementPatch, toAnnouncement } from './announced-details';
 import type { ImportInput } from './announcement-schema';
 import type { ImportPlan, PlannedRow } from './import-plan';
 
@@ -11,16 +10,22 @@ export function isRowSelected({ rowNumber, status }: PlannedRow, selection: Impo
   return status !== 'undecided' && (selection[rowNumber] ?? (status === 'new' || status === 'changed'));
 }
 
-export function countImportChanges({ rows, missingUnits }: ImportPlan, selection: ImportSelection): number {
-  return (
-    rows.filter((row) => isRowSelected(row, selection)).length +
-    missingUnits.filter(({ id }) => selection[id]).length
-  );
+/** A selected row updates a changed or cancelled unit. Any other selected row is announced as a unit of its own. */
+function isUpdateRow({ status }: PlannedRow): boolean {
+  return status === 'changed' || status === 'cancelled';
 }
 
-/** A selected row updates a changed or cancelled unit. Any other selected row is announced as a unit of its own. */
-export function isUpdateRow({ status }: PlannedRow): boolean {
-  return status === 'changed' || status === 'cancelled';
+/** `changeCount` includes the new, the updated and the cancelled units. */
+export function countImportChanges(
+  { rows, missingUnits }: ImportPlan,
+  selection: ImportSelection,
+): Record<'newCount' | 'changeCount' | 'undecidedCount', number> {
+  const selectedRows = rows.filter((row) => isRowSelected(row, selection));
+  return {
+    newCount: selectedRows.filter((row) => !isUpdateRow(row)).length,
+    changeCount: selectedRows.length + missingUnits.filter(({ id }) => selection[id]).length,
+    undecidedCount: rows.filter(({ status }) => status === 'undecided').length,
+  };
 }
 
 /** The input of `announceUnits`. */
@@ -40,7 +45,7 @@ export async function buildImportInput(
   for (const row of plan.rows.filter((candidate) => isRowSelected(candidate, selection))) {
     if (row.update && isUpdateRow(row)) {
       const { knownUnit, updatedUnit } = row.update;
-      const patch = pickChangedValues(toAnnouncement(knownUnit), toAnnouncement(updatedUnit));
+      const patch = buildAnnouncementPatch(knownUnit, updatedUnit);
       input.updates.push({ announced_unit_id: knownUnit.id, patch });
       if (row.status === 'cancelled') input.restored_ids.push(knownUnit.id);
     } else input.units.push(toAnnouncement(row.record));

@@ -6,7 +6,7 @@ import { detectColumnMapping, findHeaderRowIndex } from './detect-columns';
 import { parseRow, type RowContext, type SheetLayout } from './parse-row';
 import type { RawSheet, SheetRow } from './readers/sheet-rows';
 import { isHeadingOrTotal, resolveDittoMarks } from './row-structure';
-import { findSheetQuestion } from './sheet-questions';
+import { findSheetQuestion, type SheetQuestion } from './sheet-questions';
 
 /** The optional fields whose text must follow a notation. */
 const PARSED_FIELDS: readonly (ColumnField | null)[] = [
@@ -124,4 +124,10 @@ export async function parseSheet(
     await slicer.yieldToEventLoop();
   }
   return results;
+}
+
+export function findOpenQuestion(results: readonly RowResult[]): SheetQuestion | undefined {
+  return results
+    .map((result) => (result.kind === 'error' ? findSheetQuestion(result.error.code) : undefined))
+    .find(Boolean);
 }

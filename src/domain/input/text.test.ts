@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createSheet } from '../announced-units/parse-sheet';
+import { normalizeCell } from '../announced-units/readers/sheet-rows';
 import { parseStrength } from '../check-in/parse-strength';
 import { createDecimalSchema } from '../decimal';
 import { parseCoordinates } from '../location/parse-coordinates';
@@ -16,7 +16,7 @@ test.each([
   ['15:30', (text) => parseTimestamp(text, new Date('2025-03-14T17:00:00+01:00'))],
   ['12', createIntegerSchema(0, 99).parse],
   ['1,5', createDecimalSchema(0, 99).parse],
-  ['LF 20', (text) => createSheet('List', [[text]]).rows],
+  ['LF 20', normalizeCell],
 ])('%j gives the same result when pasted with invisible marks', (text, parseText) => {
   for (const pastedText of [`\u202a${text}\u202c`, `\u200e${text} \u200b`, `\u2068${text}\u2069`])
     expect(parseText(pastedText)).toEqual(parseText(text));

@@ -1,51 +1,69 @@
 import type { ReactNode } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
-import { resolveAvailableUntil } from '../../domain/check-in/form-input';
+import { listConflictingUnits } from '../../core/announced-units/announced-unit-queries';
+import { buildAnnouncementPatch, toAnnouncedDetails } from '../../domain/announced-units/announced-details';
+import {
+  parseAnnouncementForm,
+  type AnnouncementFormValues,
+} from '../../domain/announced-units/announcement-form';
 import { createFormValues } from '../../domain/check-in/form-values';
-import { resolveTimestampInput, type TimestampInput } from '../../domain/time/timestamp-input';
+import { AppError } from '../../domain/errors/app-error';
+import { combineRecords } from '../../domain/identity/combine-records';
 import { announcedUnitMessages } from '../../i18n/announced-unit-messages';
-import { goBack, useAppForm, useDeployment, useMessages, useToast } from '../application';
-import { UnitDetailsFields } from '../check-in/unit-details-fields';
+import { goBack, useAppForm, useCoreContext, useDeployment, useMessages, useToast } from '../application';
 import { useCommandExecutor } from '../commands/use-command-executor';
-import { DraftNotice, Screen, SubmitButton } from '../components';
+import { Screen, SubmitButton } from '../components';
+import { useIdentityDialog } from '../identity/use-identity-dialog';
 import { ReadOnlyScreen } from '../shell/read-only-screen';
-import { FormTimestampField } from '../time/timestamp-field';
-
-const OPTIONAL_FIELDS = ['home_station', 'formation', 'contact_name', 'contact_phone', 'notes'] as const;
+import { AnnouncementFields } from './announcement-fields';
 
 export function AnnounceUnitScreen(): ReactNode {
+  const { database } = useCoreContext();
   const executeCommand = useCommandExecutor();
   const messages = useMessages(announcedUnitMessages);
   const showToast = useToast();
   const { deployment, isReadOnly } = useDeployment();
-  const form = useAppForm({
-    defaultValues: { ...createFormValues(), expected_at: null as TimestampInput },
+  const { askIdentity, identityDialog } = useIdentityDialog();
+
+  /** Announces a unit, or updates the expected one that the user recognizes. Resolves to the toast's message. */
+  async function saveAnnouncement(values: AnnouncementFormValues): Promise<string> {
+    const announcement = parseAnnouncementForm(values);
+    const record = toAnnouncedDetails(announcement);
+    const knownUnits = await listConflictingUnits(database, deployment.id, record);
+    for (const unit of knownUnits) {
+      const isExpected = 'state' in unit;
+      const choices = await askIdentity({
+        known: { label: messages.knownStates[isExpected ? 'expected' : 'present'], record: unit },
+        candidate: { label: messages.newAnnouncement, record },
+        combinesRecords: isExpected,
+      });
+      if (!choices) continue;
+      if (!isExpected)
+        throw new AppError('duplicate_unit', `Unit is present as unit_number=${unit.unit_number}`);
+      const patch = buildAnnouncementPatch(unit, combineRecords(unit, record, choices));
+      await executeCommand('updateAnnouncedUnit', { announced_unit_id: unit.id, patch });
+      return messages.updated;
+    }
+    await executeCommand('announceUnit', {
+      ...announcement,
+      distinct_unit_ids: knownUnits.map(({ id }) => id),
+    });
+    return messages.announced(1);
+  }
+
+  const form = useAppForm<AnnouncementFormValues, string>({
+    defaultValues: { ...createFormValues(), expected_at: null },
     draftKey: { deploymentId: deployment.id, key: 'announced-unit' },
-    onSubmit: (values) =>
-      executeCommand('announceUnit', {
-        ...values,
-        available_until: resolveAvailableUntil(values),
-        expected_at: resolveTimestampInput(values.expected_at, 'expected_at'),
-      }),
-    onSuccess() {
-      showToast({ message: messages.announced(1) });
+    onSubmit: saveAnnouncement,
+    onSuccess(message) {
+      showToast({ message });
       goBack();
     },
   });
-  const { control } = form;
-  const arrivalText = useWatch({ control, name: 'expected_at' })?.text;
-  const arrivalField = {
-    element: (
-      <FormTimestampField control={control} name="expected_at" label={messages.expectedAt} direction="due" />
-    ),
-    summary: arrivalText && messages.expectedTime(arrivalText),
-    hasError: Boolean(useFormState({ control }).errors.expected_at),
-  };
   if (isReadOnly) return <ReadOnlyScreen title={messages.announceUnit} />;
   return (
     <Screen title={messages.announceUnit} footer={<SubmitButton form={form} label={messages.announceUnit} />}>
-      <DraftNotice form={form} />
-      <UnitDetailsFields form={form} optionalFields={OPTIONAL_FIELDS} extraField={arrivalField} />
+      <AnnouncementFields form={form} />
+      {identityDialog}
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ListX from 'lucide-react-native/icons/list-x';
 import type { ReactNode } from 'react';
 import { summarizeExpectedUnits } from '../../core/announced-units/announced-unit-queries';
+import { listExpectedFormations } from '../../core/announced-units/formation-queries';
 import { announcedUnitMessages } from '../../i18n/announced-unit-messages';
 import { useCoreQuery, useDeployment, useLongOperation, useMessages } from '../application';
 import { useCommandExecutor } from '../commands/use-command-executor';
@@ -23,7 +24,6 @@ function CancelAllButton({ unitCount }: { unitCount: number }): ReactNode {
   const executeCommand = useCommandExecutor();
   const messages = useMessages(announcedUnitMessages);
   const requestConfirmation = useConfirm();
-  const { deployment } = useDeployment();
   const cancelAllOperation = useLongOperation((progress) =>
     executeCommand('cancelAnnouncements', { announced_unit_ids: 'all' }, { progress }),
   );
@@ -52,8 +52,13 @@ function CancelAllButton({ unitCount }: { unitCount: number }): ReactNode {
 export function AnnouncedUnitsScreen(): ReactNode {
   const messages = useMessages(announcedUnitMessages);
   const { deployment, isReadOnly } = useDeployment();
-  const query = useCoreQuery(['expected-unit-summary', deployment.id], ['announced_units'], (reader) =>
-    summarizeExpectedUnits(reader, deployment.id),
+  const query = useCoreQuery(
+    ['expected-unit-summary', deployment.id],
+    ['announced_units'],
+    async (reader) => ({
+      ...(await summarizeExpectedUnits(reader, deployment.id)),
+      formations: await listExpectedFormations(reader, deployment.id),
+    }),
   );
   const footer = (
     <>
@@ -69,7 +74,7 @@ export function AnnouncedUnitsScreen(): ReactNode {
       footer={!isReadOnly && footer}
     >
       <QueryView query={query}>
-        {({ unitCount, unknownStrengthCount, strength }) =>
+        {({ unitCount, unknownStrengthCount, strength, formations }) =>
           unitCount === 0 ? (
             <EmptyState
               icon={CalendarClock}
@@ -88,7 +93,7 @@ export function AnnouncedUnitsScreen(): ReactNode {
                   unknownStrengthCount < unitCount && <StrengthFigure strength={strength} variant="title" />
                 }
               />
-              <AnnouncedUnitList />
+              <AnnouncedUnitList formations={formations} />
             </>
           )
         }

@@ -1,13 +1,20 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
+import { buildImportInput, countImportChanges } from '../../domain/announced-units/build-import-input';
+import type { ImportPlan } from '../../domain/announced-units/import-plan';
+import { findOpenQuestion } from '../../domain/announced-units/parse-sheet';
 import type { ParsedSheet } from '../../domain/announced-units/parse-unit-list';
 import { announcedUnitMessages } from '../../i18n/announced-unit-messages';
 import { importMessages } from '../../i18n/import-messages';
-import { useDeployment, useLongOperation, useMessages, useToast } from '../application';
+import { useLongOperation, useMessages, useToast } from '../application';
 import { useCommandExecutor } from '../commands/use-command-executor';
 import { Button, ChipGroup, ErrorBanner, ProgressDialog, QueryView, Screen, Tile } from '../components';
 import { ColumnMappingRow } from './column-mapping-row';
 import { PreviewRowList } from './preview-row-list';
+import { SheetQuestionTile } from './sheet-question-tiles';
 import { useImportPreview } from './use-import-preview';
+import { useRowQuestions } from './use-row-questions';
+
+const EMPTY_PLAN: ImportPlan = { rows: [], missingUnits: [], listId: null };
 
 interface ImportPreviewProps {
   sheets: readonly ParsedSheet[];
@@ -21,36 +28,52 @@ export function ImportPreview({ sheets, onBack, onFinish }: ImportPreviewProps):
   const messages = useMessages(importMessages);
   const { importList, announced } = useMessages(announcedUnitMessages);
   const showToast = useToast();
-  const { deployment } = useDeployment();
   const preview = useImportPreview(sheets);
-  const { sheetIndex, rowsQuery, remapping } = preview;
-  const selectedUnits = (rowsQuery.data ?? []).flatMap((row) =>
-    row.kind === 'unit' && row.group === 'selected' ? row.unit : [],
-  );
+  const { sheet, sheetIndex, query, selection, remapping } = preview;
+  const { askAboutRows, identityDialog } = useRowQuestions(preview.updateAnswers);
+  const plan = query.data?.plan ?? EMPTY_PLAN;
+  const openQuestion = useMemo(() => findOpenQuestion(sheet.results), [sheet]);
+  const { newCount, changeCount, undecidedCount } = countImportChanges(plan, selection);
+  const hasOnlyNewUnits = newCount === changeCount;
   const importOperation = useLongOperation(
-    (progress) => executeCommand('announceUnits', { units: selectedUnits }, { progress }),
+    async (progress) =>
+      executeCommand('announceUnits', await buildImportInput(plan, selection), { progress }),
     {
       isErrorInline: true,
-      onSuccess({ entity_ids }) {
-        showToast({ message: announced(entity_ids.length) });
+      onSuccess({ seqs }) {
+        const message = hasOnlyNewUnits ? announced(newCount) : messages.changesApplied(changeCount);
+        if (seqs.length > 0) showToast({ message });
         if (sheetIndex + 1 < sheets.length) preview.selectSheet(sheetIndex + 1);
         else onFinish();
       },
     },
   );
+
+  function getActionLabel(): string {
+    if (!query.data) return messages.comparing;
+    if (undecidedCount > 0) return messages.compareRows(undecidedCount);
+    if (changeCount === 0) return messages.noChanges;
+    return hasOnlyNewUnits ? messages.importUnits(newCount) : messages.applyChanges(changeCount);
+  }
+
   const footer = (
     <>
       <ErrorBanner error={importOperation.error} />
       <Button
         variant="primary"
-        label={messages.importUnits(selectedUnits.length)}
-        isDisabled={selectedUnits.length === 0 || remapping.isRunning}
-        onPress={importOperation.run}
+        label={getActionLabel()}
+        isDisabled={preview.isStale}
+        onPress={undecidedCount > 0 ? () => askAboutRows(plan.rows) : importOperation.run}
       />
     </>
   );
   return (
-    <Screen title={importList} onBack={onBack} isScrollable={false} footer={footer}>
+    <Screen
+      title={importList}
+      onBack={onBack}
+      isScrollable={Boolean(openQuestion)}
+      footer={!openQuestion && footer}
+    >
       {sheets.length > 1 && (
         <Tile>
           <ChipGroup
@@ -64,8 +87,17 @@ export function ImportPreview({ sheets, onBack, onFinish }: ImportPreviewProps):
           />
         </Tile>
       )}
-      <ColumnMappingRow sheet={preview.sheet} remapping={remapping} />
-      <QueryView query={rowsQuery}>{(rows) => <PreviewRowList preview={preview} rows={rows} />}</QueryView>
+      <ColumnMappingRow sheet={sheet} remapping={remapping} />
+      {openQuestion ? (
+        <SheetQuestionTile sheet={sheet} remapping={remapping} question={openQuestion} />
+      ) : (
+        <QueryView query={query}>
+          {({ items }) => (
+            <PreviewRowList preview={preview} items={items} onAskAboutRow={(row) => askAboutRows([row])} />
+          )}
+        </QueryView>
+      )}
+      {identityDialog}
       <ProgressDialog operation={importOperation} title={messages.importing} />
     </Screen>
   );

@@ -48,6 +48,9 @@ export function ImportScreen(): ReactNode {
   const footer = (
     <>
       <ErrorBanner error={source.parsing.error} />
+      {source.readAsWindows1252 && (
+        <Button label={messages.readAsWindows1252} onPress={source.readAsWindows1252} />
+      )}
       <Button
         variant={hasPastedText ? 'secondary' : 'primary'}
         icon={FileSpreadsheet}

@@ -1,59 +1,92 @@
-import { useState, type ReactNode } from 'react';
-import { canKeepAsNote } from '../../domain/announced-units/parse-sheet';
+import { useMemo, useState, type ReactNode } from 'react';
+import { isRowSelected } from '../../domain/announced-units/build-import-input';
+import type { PlannedRow } from '../../domain/announced-units/import-plan';
+import {
+  groupPreviewItems,
+  PREVIEW_GROUPS,
+  type PreviewGroup,
+  type PreviewItem,
+} from '../../domain/announced-units/preview-items';
 import { commonMessages } from '../../i18n/common-messages';
 import { importMessages } from '../../i18n/import-messages';
 import { useMessages } from '../application';
-import { Banner, Button, ChipGroup, EmptyState, ItemList, Tile } from '../components';
-import { PreviewRowView } from './preview-row-view';
-import { ROW_GROUPS, type PreviewRow, type RowGroup, type SheetPreview } from './use-import-preview';
+import { ChipGroup, ItemList, Tile } from '../components';
+import { BulkAnswerButtons, ErrorNotice, MissingUnitsCheckbox } from './preview-notices';
+import { MissingUnitView, NonUnitRowView, PlannedRowView } from './preview-row-view';
+import { SheetAnswerRows } from './sheet-question-tiles';
+import type { SheetPreview } from './use-import-preview';
 
-export function PreviewRowList({
-  preview,
-  rows,
-}: {
+interface PreviewRowListProps {
   preview: SheetPreview;
-  rows: readonly PreviewRow[];
-}): ReactNode {
+  items: readonly PreviewItem[];
+  onAskAboutRow: (row: PlannedRow) => void;
+}
+
+export function PreviewRowList({ preview, items, onAskAboutRow }: PreviewRowListProps): ReactNode {
   const messages = useMessages(importMessages);
   const { all } = useMessages(commonMessages);
-  const [visibleGroup, setVisibleGroup] = useState<RowGroup | null>(null);
-  const { sheet, remapping } = preview;
-  const listRows = (group: RowGroup | null): readonly PreviewRow[] =>
-    group ? rows.filter((row) => row.group === group) : rows;
-  const errorFields = rows.flatMap((row) => (row.kind === 'error' ? [row.error.field] : []));
-  const header = (
-    <Tile>
-      <ChipGroup
-        label={messages.filter}
-        isLabelHidden
-        isScrollable
-        options={[null, ...ROW_GROUPS].map((group) => ({
-          value: group,
-          label: `${listRows(group).length}\n${group ? messages.filters[group] : all}`,
-        }))}
-        value={visibleGroup}
-        onChange={setVisibleGroup}
+  const [selectedGroup, setSelectedGroup] = useState<PreviewGroup | null>(null);
+  const itemsByGroup = useMemo(() => groupPreviewItems(items), [items]);
+  const visibleGroup = selectedGroup && itemsByGroup[selectedGroup] ? selectedGroup : null;
+  const listItems = (group: PreviewGroup | null): readonly PreviewItem[] =>
+    (group && itemsByGroup[group]) || items;
+  const { selection, answers, updateSelection, updateAnswers } = preview;
+
+  function renderItem(item: PreviewItem): ReactNode {
+    if (item.kind !== 'unit' && item.kind !== 'missing') return <NonUnitRowView row={item} />;
+    const isSelected =
+      item.kind === 'unit' ? isRowSelected(item.row, selection) : Boolean(selection[item.key]);
+    const toggleItem = (): void => updateSelection({ [item.key]: !isSelected });
+    if (item.kind === 'missing')
+      return <MissingUnitView unit={item.unit} isSelected={isSelected} onPress={toggleItem} />;
+    const { row } = item;
+    const isUndecided = row.status === 'undecided';
+    const resetAnswer = (): void => updateAnswers({ [row.rowNumber]: undefined });
+    return (
+      <PlannedRowView
+        row={row}
+        isSelected={isSelected}
+        onPress={isUndecided ? () => onAskAboutRow(row) : toggleItem}
+        onResetAnswer={answers[row.rowNumber] && !isUndecided ? resetAnswer : undefined}
       />
-      {errorFields.length > 0 && <Banner tone="warning" message={messages.errorHint(errorFields.length)} />}
-      {rows.some((row) => row.kind === 'error' && canKeepAsNote(row.error)) &&
-        !sheet.keepsInvalidValuesAsNotes && (
-          <Button
-            label={messages.importAsNotes}
-            onPress={() => remapping.run({ keepsInvalidValuesAsNotes: true })}
-          />
+    );
+  }
+
+  const header = (
+    <>
+      <SheetAnswerRows sheet={preview.sheet} remapping={preview.remapping} />
+      <Tile>
+        <ChipGroup
+          label={messages.filter}
+          isLabelHidden
+          options={[null, ...PREVIEW_GROUPS.filter((group) => itemsByGroup[group])].map((group) => ({
+            value: group,
+            label: `${listItems(group).length}\n${group ? messages.groups[group] : all}`,
+          }))}
+          value={visibleGroup}
+          onChange={setSelectedGroup}
+        />
+        {visibleGroup === 'undecided' && (
+          <BulkAnswerButtons preview={preview} items={listItems('undecided')} />
         )}
-    </Tile>
+        {itemsByGroup.error && (visibleGroup ?? 'error') === 'error' && (
+          <ErrorNotice preview={preview} items={itemsByGroup.error} />
+        )}
+        {itemsByGroup.missing && (visibleGroup ?? 'missing') === 'missing' && (
+          <MissingUnitsCheckbox preview={preview} items={itemsByGroup.missing} />
+        )}
+      </Tile>
+    </>
   );
   return (
     <ItemList
-      items={listRows(visibleGroup)}
+      items={listItems(visibleGroup)}
       header={header}
-      getKey={({ rowNumber }) => String(rowNumber)}
+      filterKey={`${preview.sheetIndex}:${visibleGroup}`}
+      getKey={({ key }) => key}
       getItemType={({ kind }) => kind}
-      empty={<EmptyState title={messages.noRows} />}
-      renderItem={(row) => (
-        <PreviewRowView row={row} cells={row.cells} onToggle={() => preview.toggleRow(row.rowNumber)} />
-      )}
+      empty={null}
+      renderItem={renderItem}
     />
   );
 }

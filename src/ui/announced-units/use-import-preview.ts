@@ -1,7 +1,9 @@
-import { useMemo } from 'react';
-import { findKnownUnits, type KnownState } from '../../core/announced-units/find-known-units';
-import { parseSheet, type RowResult, type Sheet } from '../../domain/announced-units/parse-sheet';
+import { loadImportPlan } from '../../core/announced-units/load-import-plan';
+import type { ImportSelection } from '../../domain/announced-units/build-import-input';
+import type { ImportPlan, RowAnswers } from '../../domain/announced-units/import-plan';
+import { parseSheet, type Sheet } from '../../domain/announced-units/parse-sheet';
 import type { ParsedSheet } from '../../domain/announced-units/parse-unit-list';
+import { listPreviewItems, type PreviewItem } from '../../domain/announced-units/preview-items';
 import {
   useApplication,
   useCoreQuery,
@@ -13,39 +15,44 @@ import {
   type QueryResult,
 } from '../application';
 
-export const ROW_GROUPS = ['selected', 'error', 'skipped'] as const;
-export type RowGroup = (typeof ROW_GROUPS)[number];
-const NO_TOGGLED_ROWS = {};
-
-export type PreviewRow = RowResult & { group: RowGroup; knownState: KnownState | undefined };
-
-export interface SheetPreview {
-  sheet: ParsedSheet;
-  sheetIndex: number;
-  selectSheet: (sheetIndex: number) => void;
-  rowsQuery: QueryResult<PreviewRow[]>;
-  toggleRow: (rowNumber: number) => void;
-  remapping: OperationProgress & { run: (changes: Partial<Sheet>) => void };
+export interface SheetComparison {
+  plan: ImportPlan;
+  items: PreviewItem[];
+  /** The `revision` of the edits that it reflects. */
+  revision: number;
 }
 
-/** A unit is selected unless it is already known. The user's toggle inverts that. */
-function getRowGroup({ kind }: RowResult, isKnown: boolean, isToggled: boolean): RowGroup {
-  if (kind === 'error') return 'error';
-  return kind === 'unit' && isKnown === isToggled ? 'selected' : 'skipped';
+interface SheetEdits {
+  sheet: ParsedSheet;
+  answers: RowAnswers;
+  selection: ImportSelection;
+}
+
+export interface SheetPreview extends SheetEdits {
+  sheetIndex: number;
+  selectSheet: (sheetIndex: number) => void;
+  query: QueryResult<SheetComparison>;
+  /** The query's data does not reflect the last edit yet. */
+  isStale: boolean;
+  updateSelection: (changes: ImportSelection) => void;
+  updateAnswers: (changes: RowAnswers) => void;
+  remapping: OperationProgress & { run: (changes: Partial<Sheet>) => void };
 }
 
 interface PreviewEdits {
   /** The list that the edits belong to. */
   initialSheets: readonly ParsedSheet[];
-  sheets: readonly ParsedSheet[];
+  editsBySheet: readonly SheetEdits[];
   sheetIndex: number;
-  toggledRows: Record<string, boolean>;
+  /** Counts the edits that require a new comparison. */
+  revision: number;
 }
 
 function usePreviewEdits(
   initialSheets: readonly ParsedSheet[],
 ): [PreviewEdits, (changes: Partial<PreviewEdits>) => void] {
-  const noEdits = { initialSheets, sheets: initialSheets, sheetIndex: 0, toggledRows: NO_TOGGLED_ROWS };
+  const editsBySheet = initialSheets.map((sheet) => ({ sheet, answers: {}, selection: {} }));
+  const noEdits = { initialSheets, editsBySheet, sheetIndex: 0, revision: 0 };
   const [lastEdits, setEdits] = useRouteState<PreviewEdits>('preview-edits', noEdits);
   const edits = lastEdits.initialSheets === initialSheets ? lastEdits : noEdits;
   return [edits, (changes) => setEdits({ ...edits, ...changes })];
@@ -55,50 +62,43 @@ export function useImportPreview(initialSheets: readonly ParsedSheet[]): SheetPr
   const { clock } = useApplication().ports;
   const language = useLanguage();
   const deploymentId = useDeployment().deployment.id;
-  const [{ sheets, sheetIndex, toggledRows }, updateEdits] = usePreviewEdits(initialSheets);
-  const sheet = sheets[sheetIndex] as ParsedSheet;
+  const [{ editsBySheet, sheetIndex, revision }, updateEdits] = usePreviewEdits(initialSheets);
+  const sheetEdits = editsBySheet[sheetIndex] as SheetEdits;
+  const { sheet, answers, selection } = sheetEdits;
 
-  const knownQuery = useCoreQuery(
-    ['known-units', deploymentId, sheetIndex, sheet.mapping, sheet.keepsInvalidValuesAsNotes],
+  function updateSheetEdits(changes: Partial<SheetEdits>): void {
+    updateEdits({
+      editsBySheet: editsBySheet.map((edits) => (edits === sheetEdits ? { ...edits, ...changes } : edits)),
+      revision: changes.sheet || changes.answers ? revision + 1 : revision,
+    });
+  }
+
+  const query = useCoreQuery(
+    ['import-plan', deploymentId, revision],
     ['announced_units'],
     async (reader) => {
-      const unitRows = sheet.results.filter((result) => result.kind === 'unit');
-      const states = await findKnownUnits(
-        reader,
-        deploymentId,
-        unitRows.map(({ unit }) => unit),
-        language,
-      );
-      return new Map(unitRows.map(({ rowNumber, unit }) => [rowNumber, states.get(unit)]));
+      const plan = await loadImportPlan(reader, deploymentId, sheet.results, answers);
+      return { plan, items: listPreviewItems(sheet.results, plan), revision };
     },
-  );
-  const stateByRowNumber = knownQuery.data;
-  const rows = useMemo(
-    () =>
-      stateByRowNumber &&
-      sheet.results.map((result) => {
-        const knownState = stateByRowNumber.get(result.rowNumber);
-        const isToggled = toggledRows[`${sheetIndex}:${result.rowNumber}`] ?? false;
-        return { ...result, knownState, group: getRowGroup(result, knownState !== undefined, isToggled) };
-      }),
-    [stateByRowNumber, sheet, sheetIndex, toggledRows],
+    { keepsPreviousData: true, hasStructuralSharing: false },
   );
   const remapping = useLongOperation(async (progress, changes: Partial<Sheet>) => {
     const results = await parseSheet({ ...sheet, ...changes }, { now: clock.getNow(), language }, progress);
-    updateEdits({
-      sheets: sheets.map((other) => (other === sheet ? { ...sheet, ...changes, results } : other)),
+    // Other columns give other callsigns and plates, to which the earlier decisions do not apply.
+    updateSheetEdits({
+      sheet: { ...sheet, ...changes, results },
+      ...(changes.mapping && { answers: {}, selection: {} }),
     });
   });
 
   return {
-    sheet,
+    ...sheetEdits,
     sheetIndex,
-    selectSheet: (index) => updateEdits({ sheetIndex: index }),
-    rowsQuery: { ...knownQuery, data: rows },
-    toggleRow(rowNumber) {
-      const key = `${sheetIndex}:${rowNumber}`;
-      updateEdits({ toggledRows: { ...toggledRows, [key]: !toggledRows[key] } });
-    },
+    selectSheet: (index) => updateEdits({ sheetIndex: index, revision: revision + 1 }),
+    query,
+    isStale: remapping.isRunning || query.data?.revision !== revision,
+    updateSelection: (changes) => updateSheetEdits({ selection: { ...selection, ...changes } }),
+    updateAnswers: (changes) => updateSheetEdits({ answers: { ...answers, ...changes } }),
     remapping,
   };
 }

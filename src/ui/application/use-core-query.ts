@@ -17,6 +17,8 @@ interface QueryOptions {
   isEnabled?: boolean;
   /** Keeps the previous key's data while a new key loads, as a search needs. */
   keepsPreviousData?: boolean;
+  /** False for data so large that comparing it with the previous data would block the event loop. */
+  hasStructuralSharing?: boolean;
 }
 
 /** Reloads when the screen regains the focus, and while it has it, after each commit that changes one of `tables`. */
@@ -24,7 +26,7 @@ export function useCoreQuery<Data>(
   queryKey: QueryKey,
   tables: readonly TableName[],
   loadData: (reader: DatabaseReader, context: CoreContext) => Promise<Data>,
-  { isEnabled = true, keepsPreviousData = false }: QueryOptions = {},
+  { isEnabled = true, keepsPreviousData = false, hasStructuralSharing = true }: QueryOptions = {},
 ): QueryResult<Data> {
   const context = useCoreContext();
   const focus = useFocusStore();
@@ -32,6 +34,7 @@ export function useCoreQuery<Data>(
     // Data is neither shared with a hidden screen nor kept unobserved, so a form's default values are never outdated.
     queryKey: [focus.screenId, ...queryKey],
     gcTime: 0,
+    structuralSharing: hasStructuralSharing,
     queryFn: () => loadData(context.database, context),
     meta: { tables },
     enabled: () => isEnabled && focus.isFocused(),

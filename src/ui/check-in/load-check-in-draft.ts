@@ -2,7 +2,7 @@ import { getAnnouncedUnit } from '../../core/announced-units/announced-unit-quer
 import { getLanguage, type CoreContext } from '../../core/context';
 import { listOrganizations } from '../../core/organizations/organization-queries';
 import { getUnit } from '../../core/units/get-unit';
-import { getAnnouncedUnitName } from '../../domain/announced-units/announced-unit-identity';
+import { getAnnouncedUnitName } from '../../domain/announced-units/announced-details';
 import { applySuggestion } from '../../domain/check-in/form-prefill';
 import type { UnitSuggestion } from '../../domain/check-in/unit-suggestions';
 import { getUnitLabel } from '../../domain/units/unit-labels';

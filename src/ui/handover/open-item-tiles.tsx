@@ -5,7 +5,7 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactNode } from 'react';
 import { findHandoverNote } from '../../core/handover/find-handover-note';
 import { getOpenItems } from '../../core/handover/get-open-items';
-import { getAnnouncedUnitName } from '../../domain/announced-units/announced-unit-identity';
+import { getAnnouncedUnitName } from '../../domain/announced-units/announced-details';
 import { entryMessages } from '../../i18n/entry-messages';
 import { summarizeEntry } from '../../i18n/format-entry-version';
 import { formatDayAndTime } from '../../i18n/format-relative-time';

@@ -18,9 +18,14 @@ export interface RawSheet {
   rows: readonly SheetRow[];
 }
 
+/** U+001A ends the text files of some older programs. */
+export function normalizeCell(text: string): string {
+  return normalizeText(text.replaceAll('\u001a', ''));
+}
+
 /** Stores a cell that is not blank. Beyond `MAX_COLUMN_COUNT`, the gaps between cells are closed. */
 export function storeCell(cells: string[], columnIndex: number, rawText: string): void {
-  const text = rawText && normalizeText(rawText.replaceAll('\u001a', ''));
+  const text = rawText && normalizeCell(rawText);
   if (!text) return;
   while (cells.length < Math.min(columnIndex, MAX_COLUMN_COUNT)) cells.push('');
   cells[Math.min(columnIndex, cells.length)] = text;

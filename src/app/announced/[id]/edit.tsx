@@ -1,0 +1,1 @@
+export { EditAnnouncedUnitScreen as default } from '../../../ui/announced-units/edit-announced-unit-screen';

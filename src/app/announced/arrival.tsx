@@ -1,0 +1,1 @@
+export { FormationArrivalScreen as default } from '../../ui/announced-units/formation-arrival-screen';

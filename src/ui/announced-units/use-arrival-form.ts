@@ -1,0 +1,47 @@
+import { useWatch } from 'react-hook-form';
+import {
+  extendOverrides,
+  listArrivalRows,
+  type ArrivalCandidate,
+  type ArrivalFormValues,
+  type ArrivalRow,
+} from '../../domain/announced-units/arrival-form';
+import { resolveTimestampInput } from '../../domain/time/timestamp-input';
+import { formationArrivalMessages } from '../../i18n/formation-arrival-messages';
+import { goBack, useAppForm, useDeployment, useMessages, useToast, type AppForm } from '../application';
+import { useCommandExecutor } from '../commands/use-command-executor';
+
+interface ArrivalForm {
+  form: AppForm<ArrivalFormValues>;
+  values: ArrivalFormValues;
+  rows: ArrivalRow[];
+}
+
+/** A formation's units are selected at first. Units without a formation do not travel together, so they are not. */
+export function useArrivalForm(formationKey: string, candidates: readonly ArrivalCandidate[]): ArrivalForm {
+  const executeCommand = useCommandExecutor();
+  const messages = useMessages(formationArrivalMessages);
+  const showToast = useToast();
+  const deploymentId = useDeployment().deployment.id;
+  const form = useAppForm<ArrivalFormValues>({
+    defaultValues: {
+      selectedIds: formationKey ? candidates.map(({ unit }) => unit.id) : [],
+      overrides: {},
+      confirmedIds: [],
+      occurred_at: null,
+    },
+    draftKey: { deploymentId, key: `formation-arrival:${formationKey}` },
+    async onSubmit(values) {
+      const rows = listArrivalRows(candidates, values).filter(({ isSelected }) => isSelected);
+      const { seqs } = await executeCommand('checkInAnnouncedUnits', {
+        announced_unit_ids: rows.map(({ unit }) => unit.id),
+        overrides: extendOverrides({}, rows, ({ org, strength }) => ({ org, strength })),
+        occurred_at: resolveTimestampInput(values.occurred_at),
+      });
+      showToast({ message: messages.checkedIn(seqs.length) });
+    },
+    onSuccess: goBack,
+  });
+  const values = useWatch({ control: form.control }) as ArrivalFormValues;
+  return { form, values, rows: listArrivalRows(candidates, values) };
+}
