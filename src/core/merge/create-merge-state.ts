@@ -1,15 +1,14 @@
 import type { TaskFields } from '../../domain/entities/task';
 import type { UnitFields } from '../../domain/entities/unit';
 import { findUnitByIdempotencyKey } from '../check-in/check-in-unit';
-import { getLanguage, type CoreContext } from '../context';
-import { listOrganizations } from '../organizations/organization-queries';
+import { type CoreContext } from '../context';
 import { getTasks } from '../tasks/task-queries';
 import { findUnits } from '../units/get-unit';
 import { findCreatedId, type BranchEntry } from './branch-entry';
 import { findDeviceIds, hasOwnChange, readDeviceBranch } from './device-branch';
 import { createFileBranch } from './file-branch';
 import { linkReturnedUnits } from './link-returned-units';
-import { createUnitMatcher, isSameTask, isSimilarUnit } from './match-retyped-entities';
+import { createUnitMatcher, isSameTask } from './match-retyped-entities';
 import { toDeviceId, type MergeState } from './merge-state';
 
 /** Links what an earlier merge copied in either direction, and what a terminal delivered to both devices. */
@@ -64,16 +63,24 @@ async function linkRetypedEntities(
     ({ voided_at }) => !voided_at,
   );
   const fileUnits = unlinkedEntities.filter(([, { unit_number }]) => unit_number) as [string, UnitFields][];
-  const organizations = await listOrganizations(database, getLanguage(context));
-  const matchUnit = createUnitMatcher(units, organizations);
+  const findDeviceUnit = createUnitMatcher(units);
   for (const [id, fileUnit] of fileUnits)
-    linkEntity(findUnlinkedAncestorId(state, id), matchUnit(fileUnit)?.id);
-  await linkReturnedUnits(database, deploymentId, state, organizations);
-  for (const [id, fileUnit] of fileUnits.filter(([fileId]) => !deviceIdByFileId.has(fileId))) {
-    const similarUnit = units.find((unit) => !linkedIds.has(unit.id) && isSimilarUnit(unit, fileUnit));
-    if (!similarUnit) continue;
-    state.similarIds.add(id);
-    linkedIds.add(similarUnit.id);
+    linkEntity(
+      findUnlinkedAncestorId(state, id),
+      findDeviceUnit(fileUnit, ({ isDuplicate }) => isDuplicate)?.id,
+    );
+  await linkReturnedUnits(database, deploymentId, state);
+  // Records with no differing field are paired first, so that a weaker resemblance does not take their counterpart.
+  for (const acceptsDifferences of [false, true]) {
+    for (const [id, fileUnit] of fileUnits) {
+      if (deviceIdByFileId.has(id) || state.similarIds.has(id)) continue;
+      const similarUnit = findDeviceUnit(
+        fileUnit,
+        ({ unit, differingFields }) =>
+          !linkedIds.has(unit.id) && (acceptsDifferences || differingFields.length === 0),
+      );
+      if (similarUnit) state.similarIds.add(id);
+    }
   }
 
   const tasks = (await getTasks(database, deploymentId, listOwnIds('task_number'))).map((task) => ({

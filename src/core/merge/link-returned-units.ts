@@ -1,6 +1,5 @@
-import { isSameUnit } from '../../domain/announced-units/announced-unit-identity';
 import type { Unit, UnitFields } from '../../domain/entities/unit';
-import type { Organization } from '../../domain/organizations/organization';
+import { listUnitMatches } from '../../domain/identity/match-unit';
 import type { DatabaseReader } from '../database/schema';
 import { findUnits } from '../units/get-unit';
 import { listChanges } from './branch-entry';
@@ -15,7 +14,6 @@ export async function linkReturnedUnits(
   reader: DatabaseReader,
   deploymentId: string,
   state: MergeState,
-  organizations: readonly Organization[],
 ): Promise<void> {
   const { file, device, deviceIdByFileId } = state;
   const departedIds = [...file.valuesById]
@@ -34,7 +32,7 @@ export async function linkReturnedUnits(
         unit.checked_out_at ? Date.parse(fileUnit.checked_in_at) : 0,
       );
       if (lastSeenMs <= departureMs || !hasOverlappingStay(unit, fileUnit)) continue;
-      if (unit.id !== previousId && !isSameUnit(unit, fileUnit, organizations)) continue;
+      if (unit.id !== previousId && !listUnitMatches(fileUnit, [unit])[0]?.isDuplicate) continue;
       deviceIdByFileId.set(fileId, unit.id);
       state.retypedIds.add(fileId);
       device.lastSeenMsById.set(unit.id, lastSeenMs);

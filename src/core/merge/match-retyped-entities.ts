@@ -1,11 +1,9 @@
-import { createIdentityIndex, isSameUnit } from '../../domain/announced-units/announced-unit-identity';
-import { toPlateKey } from '../../domain/check-in/duplicate-keys';
 import type { Task, TaskFields } from '../../domain/entities/task';
 import type { Unit, UnitFields } from '../../domain/entities/unit';
+import { listUnitMatches, type UnitMatch } from '../../domain/identity/match-unit';
+import { createUnitIndex } from '../../domain/identity/unit-match-index';
 import { toCompactKey } from '../../domain/input/text';
-import type { Organization } from '../../domain/organizations/organization';
 import type { Timestamp } from '../../domain/time/timestamp';
-import { getStrengthTotal } from '../../domain/units/strength';
 
 // Users enter missing units and tasks again on the spare device, so the same one can exist in both branches.
 
@@ -20,45 +18,21 @@ export function hasOverlappingStay(first: UnitFields, second: UnitFields): boole
   );
 }
 
-/** Returns a function that finds the same unit with an overlapping stay in `units`, and each of them only once. */
-export function createUnitMatcher(
-  units: readonly Unit[],
-  organizations: readonly Organization[],
-): (fileUnit: UnitFields) => Unit | undefined {
-  const unmatchedUnits = new Set(units);
-  const identityIndex = createIdentityIndex<Unit>();
-  for (const unit of units) identityIndex.addUnit(unit);
-  return (fileUnit) =>
-    identityIndex
-      .listCandidates(fileUnit)
-      .find(
-        (unit) =>
-          hasOverlappingStay(unit, fileUnit) &&
-          isSameUnit(unit, fileUnit, organizations) &&
-          unmatchedUnits.delete(unit),
-      );
-}
+type UnitMatcher = (
+  fileUnit: UnitFields,
+  isAccepted: (match: UnitMatch<Unit>) => boolean,
+) => Unit | undefined;
 
-function toSimilarityKey(unit: UnitFields): string {
-  return [
-    getStrengthTotal(unit),
-    ...unit.vehicles.map(({ type }) => toCompactKey(type)).filter(Boolean),
-  ].join();
-}
-
-function hasPlate({ vehicles }: UnitFields): boolean {
-  return vehicles.some(({ plate }) => toPlateKey(plate));
-}
-
-/** Whether the two may be one unit: they agree, but have neither two callsigns nor two plates to compare. */
-export function isSimilarUnit(unit: Unit, fileUnit: UnitFields): boolean {
-  return (
-    !(unit.callsign && fileUnit.callsign) &&
-    (unit.org_id === fileUnit.org_id || unit.org_name === fileUnit.org_name) &&
-    !(hasPlate(unit) && hasPlate(fileUnit)) &&
-    hasOverlappingStay(unit, fileUnit) &&
-    toSimilarityKey(unit) === toSimilarityKey(fileUnit)
-  );
+/** Returns a function that finds the best accepted match with an overlapping stay in `units`, and each of them only once. */
+export function createUnitMatcher(units: readonly Unit[]): UnitMatcher {
+  const unitIndex = createUnitIndex(units, { includesResemblance: true });
+  return (fileUnit, isAccepted) => {
+    const unit = listUnitMatches(fileUnit, unitIndex).find(
+      (match) => isAccepted(match) && hasOverlappingStay(match.unit, fileUnit),
+    )?.unit;
+    if (unit) unitIndex.removeUnit(unit);
+    return unit;
+  };
 }
 
 /** The same title, an overlapping time, and a common unit or else destination. `unit_ids` are this device's ids in both. */
