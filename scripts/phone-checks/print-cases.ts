@@ -5,12 +5,14 @@ import { WRITER_NAMES } from '../../dev/sample-data/sample-texts';
 import { getNow, type CoreContext } from '../../src/core/context';
 import type { ExportJob } from '../../src/core/exports/run-export';
 import { searchPersonalData } from '../../src/core/personal-data/search-personal-data';
+import { listTasks } from '../../src/core/tasks/task-queries';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings/settings';
 import { privacyDocument } from '../../src/i18n/privacy-messages';
 import { procedureDocument } from '../../src/i18n/procedure-messages';
 import { createDeploymentExport, type DeploymentExportKind } from '../../src/reports/deployment-exports';
 import { createComplianceJob } from '../../src/reports/documents/compliance-pdf';
 import { createTextDocumentJob } from '../../src/reports/documents/text-document-pdf';
+import { createWrittenOrderJob } from '../../src/reports/orders/written-order-pdf';
 import { printPdf } from '../../src/reports/pdf/print-pdf';
 import { createPersonalDataJob } from '../../src/reports/personal-data/personal-data-exports';
 import { buildComplianceReport } from '../compliance/build-compliance-report';
@@ -31,6 +33,8 @@ const PAGE_START_PATTERNS: Record<Extract<DeploymentExportKind, `${string}_pdf`>
   force_report_pdf: /^(Nr\.Funkrufname|Organisation,|Aufenthalte|Personennach)/,
   force_overview_pdf: /^(Nr\.Funkrufname|Organisation|Fahrzeugart|Einheiten)/,
   check_in_list_pdf: /^Nr\.Ankunft/,
+  ics_211_pdf: /^5\.StateAgency/,
+  ics_214_pdf: /^No\.Date\/TimeNotable/,
 };
 
 function createPageStartAssertion(pattern: RegExp): NonNullable<PrintCase['assertContent']> {
@@ -90,11 +94,18 @@ export async function createPrintCases(context: CoreContext): Promise<PrintCase[
     regionCode: kind.startsWith('ics_') ? 'US' : 'DE',
     assertContent: createPageStartAssertion(pattern),
   }));
+  const [task] = await listTasks(context.database, deploymentId, { state: 'open' });
+  assert.ok(task, 'The sample deployment has no open task');
   const personalData = await searchPersonalData(context.database, WRITER_NAMES[0] as string);
   const procedure = procedureDocument[language](DEFAULT_SETTINGS, '1.0.0');
   return [
     createTableCase(context),
     ...reportCases,
+    {
+      name: 'written_order_pdf',
+      job: createWrittenOrderJob(deploymentId, task.id, language),
+      assertContent: (pages, fileName) => assert.equal(pages.length, 1, `${fileName} has several pages`),
+    },
     {
       name: 'personal_data_pdf',
       job: createPersonalDataJob(personalData, 'pdf', language),

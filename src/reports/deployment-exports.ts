@@ -10,6 +10,8 @@ import { createUnitsCsv } from './csv/units-csv';
 import { printCheckInList } from './forces/print-check-in-list';
 import { printForceOverview } from './forces/print-force-overview';
 import { printForceReport } from './forces/print-force-report';
+import { printIcs211 } from './ics/print-ics-211';
+import { printIcs214 } from './ics/print-ics-214';
 import { createLogbookJson } from './json/logbook-json';
 import { printIntegrityReport, printLogbook } from './logbook/print-logbook';
 import type { ReportScope } from './report-scope';
@@ -20,10 +22,14 @@ const CONTENT_FACTORIES = {
   force_report_pdf: printForceReport,
   force_overview_pdf: printForceOverview,
   check_in_list_pdf: printCheckInList,
+  ics_211_pdf: printIcs211,
+  ics_214_pdf: printIcs214,
+  // Imported on demand, so that the XLSX writer is not evaluated while the app starts.
+  workbook_xlsx: async (scope) => (await import('./xlsx/create-workbook')).createWorkbook(scope),
   units_csv: createUnitsCsv,
   logbook_csv: createLogbookCsv,
   logbook_json: createLogbookJson,
-} satisfies Partial<Record<ExportKind, (scope: ReportScope) => ExportContent>>;
+} satisfies Partial<Record<ExportKind, (scope: ReportScope) => ExportContent | Promise<ExportContent>>>;
 
 export type DeploymentExportKind = keyof typeof CONTENT_FACTORIES;
 

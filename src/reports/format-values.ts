@@ -1,6 +1,8 @@
+import type { ChainState } from '../domain/exports/log-snapshot';
 import type { Language } from '../domain/language';
 import { formatDateTime, formatUtcOffset } from '../domain/time/format-time';
 import type { Timestamp } from '../domain/time/timestamp';
+import { reportMessages } from '../i18n/report-messages';
 
 /** Example: `14.03.2025 15:30 (UTC+01:00)`. */
 export function formatZonedTime(timestamp: Timestamp, language: Language): string {
@@ -23,4 +25,9 @@ export function formatHours(minuteCount: number, language: Language): string {
 /** Example: `73:05`. */
 export function formatHoursAndMinutes(minuteCount: number): string {
   return `${Math.floor(minuteCount / 60)}:${String(minuteCount % 60).padStart(2, '0')}`;
+}
+
+/** Example: `Master hash (entry no. 200)`. */
+export function formatHashLabel({ head, masterHash }: ChainState, language: Language): string {
+  return reportMessages[language][masterHash === head.hash ? 'masterHashAt' : 'headHashAt'](head.seq);
 }

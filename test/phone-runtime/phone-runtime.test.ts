@@ -76,6 +76,8 @@ test('core, server, reports, import, decoder and backup run on the globals of th
       logbook_pdf: expect.stringMatching(/^%PDF-/),
       force_report_pdf: expect.stringMatching(/^%PDF-/),
       force_overview_pdf: expect.stringMatching(/^%PDF-/),
+      ics_211_pdf: expect.stringMatching(/^%PDF-/),
+      workbook_xlsx: expect.stringContaining('xl/worksheets/sheet5.xml'),
       units_csv: expect.stringContaining('Heros Köln'),
       logbook_json: expect.stringContaining('Mara Test reports a leak'),
     },

@@ -61,7 +61,15 @@ async function importUnitLists(context, deploymentId, { readBytes }) {
 
 async function exportReports(context, deploymentId, { readBytes }) {
   const textsByKind = {};
-  for (const kind of ['logbook_pdf', 'force_report_pdf', 'force_overview_pdf', 'units_csv', 'logbook_json']) {
+  for (const kind of [
+    'logbook_pdf',
+    'force_report_pdf',
+    'force_overview_pdf',
+    'ics_211_pdf',
+    'workbook_xlsx',
+    'units_csv',
+    'logbook_json',
+  ]) {
     const { uri } = await runExport(context, createDeploymentExport(kind, deploymentId, { language: 'de' }));
     textsByKind[kind] = new TextDecoder(kind.endsWith('csv') ? 'utf-16le' : 'utf-8').decode(readBytes(uri));
   }

@@ -8,11 +8,16 @@ import { listStays } from '../../src/domain/exports/stays';
 import { createDeploymentExport } from '../../src/reports/deployment-exports';
 import { logFileSchema } from '../../src/reports/json/log-file';
 
-/** Runs an export of a `createTestDeployment` environment, and returns the file with its bytes. */
-export async function exportFile({ context, deploymentId }, kind, options = {}, progress = {}) {
-  const job = createDeploymentExport(kind, deploymentId, { language: 'en', ...options });
+/** Returns the file with its bytes. */
+export async function exportJob(context, job, progress = {}) {
   const file = await runExport(context, job, progress);
   return { ...file, bytes: readFileSync(file.uri) };
+}
+
+/** Runs an export of a `createTestDeployment` environment. */
+export async function exportFile({ context, deploymentId }, kind, options = {}, progress = {}) {
+  const job = createDeploymentExport(kind, deploymentId, { language: 'en', ...options });
+  return exportJob(context, job, progress);
 }
 
 export async function exportLog(environment) {

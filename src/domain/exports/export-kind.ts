@@ -5,6 +5,10 @@ export type ExportKind =
   | 'force_report_pdf'
   | 'force_overview_pdf'
   | 'check_in_list_pdf'
+  | 'ics_211_pdf'
+  | 'ics_214_pdf'
+  | 'written_order_pdf'
+  | 'workbook_xlsx'
   | 'units_csv'
   | 'logbook_csv'
   | 'logbook_json'
@@ -14,7 +18,12 @@ export type ExportKind =
   | 'procedure_pdf'
   | 'compliance_pdf';
 
-const MIME_TYPE_BY_EXTENSION = { pdf: 'application/pdf', csv: 'text/csv', json: 'application/json' };
+const MIME_TYPE_BY_EXTENSION = {
+  pdf: 'application/pdf',
+  csv: 'text/csv',
+  json: 'application/json',
+  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+};
 
 export function getFileExtension(kind: ExportKind): keyof typeof MIME_TYPE_BY_EXTENSION {
   return kind.slice(kind.lastIndexOf('_') + 1) as keyof typeof MIME_TYPE_BY_EXTENSION;

@@ -1,4 +1,5 @@
 import type { Unit } from '../entities/unit';
+import { createTimeSlicer } from '../progress';
 import { getLaterTimestamp, type Timestamp } from '../time/timestamp';
 import { countForce, type ForceCount } from '../units/force-summary';
 import type { Period, StatusPeriod, StrengthPeriod } from '../units/unit-history';
@@ -44,18 +45,48 @@ function clipPeriods<Item extends Period>(
   });
 }
 
-export function listStays(snapshot: LogSnapshot, filter: Partial<StayFilter> = {}): Stay[] {
+function* generateStays(snapshot: LogSnapshot, filter: Partial<StayFilter>): Generator<Stay> {
   const asOf = getAsOfTime(snapshot);
-  return filterUnitRecords(snapshot.unitRecords, filter).flatMap((record): Stay[] => {
+  for (const record of filterUnitRecords(snapshot.unitRecords, filter)) {
     const strengthPeriods = clipPeriods(record.strengthPeriods, filter, asOf).map((period) => ({
       ...period,
       ...countForce([{ ...period.strength, vehicles: period.vehicles }]),
     }));
     const [firstPeriod, lastPeriod] = [strengthPeriods[0], strengthPeriods.at(-1)];
-    if (!firstPeriod || !lastPeriod) return [];
+    if (!firstPeriod || !lastPeriod) continue;
     const statusPeriods = clipPeriods(record.statusPeriods, filter, asOf);
-    return [{ unit: record.unit, strengthPeriods, firstPeriod, lastPeriod, statusPeriods }];
-  });
+    yield { unit: record.unit, strengthPeriods, firstPeriod, lastPeriod, statusPeriods };
+  }
+}
+
+export function listStays(snapshot: LogSnapshot, filter: Partial<StayFilter> = {}): Stay[] {
+  return [...generateStays(snapshot, filter)];
+}
+
+/** `listStays` in time slices. */
+export async function collectStays(
+  snapshot: LogSnapshot,
+  filter: Partial<StayFilter> = {},
+  signal?: AbortSignal,
+): Promise<Stay[]> {
+  const slicer = createTimeSlicer(signal);
+  const stays: Stay[] = [];
+  for (const stay of generateStays(snapshot, filter)) {
+    stays.push(stay);
+    if (slicer.isExpired()) await slicer.yieldToEventLoop();
+  }
+  return stays;
+}
+
+/** A time of at least a minute in which a stay has one status, one task and one strength. */
+export type StaySegment = CountedStrengthPeriod & Pick<StatusPeriod, 'status' | 'taskId'>;
+
+export function listStaySegments({ statusPeriods, strengthPeriods }: Stay): StaySegment[] {
+  return statusPeriods.flatMap(({ start, end, status, taskId }) =>
+    clipPeriods(strengthPeriods, { from: start, until: end }, end)
+      .filter(({ durationMin }) => durationMin > 0)
+      .map((period) => ({ ...period, status, taskId })),
+  );
 }
 
 /** The minutes with the status Deployed, optionally only those within one of the stay's strength periods. */

@@ -81,6 +81,8 @@ test.each(['de', 'en'])('the units CSV in %s imports as announced units', async 
     callsign: '1/44',
     home_station: 'Sinzig',
     formation: 'Zug 1',
+    unit_type: 'Bergungsgruppe',
+    request_number: '0017',
     contact_name: 'Ayşe Müller',
     contact_phone: '+49 171 3920012',
     notes: 'Winch defective\nNeeds diesel',

@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import {
+  archiveDeployment,
   changeUnitStatus,
   checkOutUnits,
+  createTask,
   splitUnit,
   updateUnit,
   voidUnit,
@@ -11,8 +13,10 @@ import { exportFile, readForceTotals } from '../../../test/support/export-files'
 import { readPdfPages, readPdfText } from '../../../test/support/read-pdf';
 import { NEW_PASSWORD_INPUT } from '../../../test/support/test-backups';
 import { createTestDeployment, START_TIME } from '../../../test/support/test-context';
+import { getArchiveTimeline } from '../../core/exports/get-archive-timeline';
 import { transferDeployment } from '../../core/transfer/transfer-deployment';
 import { getDeployedMinutes } from '../../domain/exports/stays';
+import { formatTime } from '../../domain/time/format-time';
 import { toTimestamp } from '../../domain/time/timestamp';
 import { formatStrength } from '../../domain/units/strength';
 
@@ -111,6 +115,50 @@ test('the force overview lists only the present units', async () => {
   expect(text).toContain('Total 1 0 0 0 1 4 5');
   expect(text).toContain('Florian 2');
   expect(text).not.toContain('LF 20');
+});
+
+test('the force overview groups by destination in any spelling, with strengths and phone numbers', async () => {
+  const environment = await createTestDeployment();
+  const { context, deploymentId, checkInTestUnit } = environment;
+  for (const [index, destination] of ['Norddeich', 'Hafen', 'nord-deich', null].entries()) {
+    const unit = await checkInTestUnit({
+      callsign: `Florian ${index}`,
+      contact_phone: `0171 392001${index}`,
+    });
+    if (destination)
+      await createTask(context, deploymentId, { title: 'Pump', destination, unit_ids: [unit.id] });
+  }
+
+  const text = await readPdfText((await exportFile(environment, 'force_overview_pdf')).bytes);
+
+  expect(text.match(/(In the staging area|Destination: \S+)( \d+){4}|0171 \d+/g)).toEqual([
+    'In the staging area 0 1 8 9',
+    '0171 3920013',
+    'Destination: Hafen 0 1 8 9',
+    '0171 3920011',
+    'Destination: Norddeich 0 2 16 18',
+    '0171 3920010',
+    '0171 3920012',
+  ]);
+});
+
+test('the chart counts the persons in each status, in the force report and for an archive', async () => {
+  const environment = await createRelief();
+  const { context, deploymentId } = environment;
+  await archiveDeployment(context, deploymentId);
+
+  const steps = await getArchiveTimeline(context, deploymentId);
+
+  expect(steps.map(({ time, resting, deployed }) => [formatTime(time), resting, deployed])).toEqual([
+    ['12:00', 9, 0],
+    ['12:30', 0, 9],
+    ['13:00', 0, 6],
+    ['14:00', 5, 0],
+    ['16:00', 0, 0],
+  ]);
+  expect(await readPdfText((await exportFile(environment, 'force_report_pdf')).bytes)).toMatch(
+    /Persons by status \(UTC\+01:00\) Deployed Resting Not operational.* 12:00 2025-03-14 12:30/,
+  );
 });
 
 test('on a transferred copy the hours end at the transfer', async () => {

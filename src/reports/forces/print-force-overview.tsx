@@ -1,8 +1,9 @@
 /** @jsxImportSource preact */
-import type { VNode } from 'preact';
 import type { ExportContent } from '../../core/exports/run-export';
-import { getAsOfTime } from '../../domain/exports/log-snapshot';
 import type { Unit } from '../../domain/entities/unit';
+import { getAsOfTime } from '../../domain/exports/log-snapshot';
+import { groupByDestination } from '../../domain/tasks/group-by-destination';
+import { sumStrengths } from '../../domain/units/strength';
 import { isInRestPeriod } from '../../domain/units/unit-state';
 import { forceReportMessages } from '../../i18n/force-report-messages';
 import { reportMessages } from '../../i18n/report-messages';
@@ -13,35 +14,63 @@ import type { ReportTable, TableRow } from '../pdf/pdf-document';
 import type { ReportScope } from '../report-scope';
 import { createPresentForceBlocks } from './present-force-blocks';
 import { formatTask } from './stay-remarks';
-import { listStrengthCells, listStrengthColumns, renderUnitCell, renderVehicleCell } from './unit-cells';
-
-function renderWithNote(text: string | null, note: string | null | undefined): VNode {
-  return (
-    <>
-      {text}
-      <div className="note">{note}</div>
-    </>
-  );
-}
+import {
+  listStrengthCells,
+  listStrengthColumns,
+  renderContactCell,
+  renderUnitCell,
+  renderVehicleCell,
+  renderWithNotes,
+} from './unit-cells';
 
 function createUnitRow({ snapshot, options: { language } }: ReportScope, unit: Unit): TableRow {
-  const reference = snapshot.deployment.started_at;
+  const messages = forceReportMessages[language];
+  const formatTime = (time: string): string =>
+    formatTableTime(time, snapshot.deployment.started_at, language);
   const task = snapshot.tasksById.get(unit.task_id ?? '');
+  const reservedTask = snapshot.tasksById.get(unit.reserved_task_id ?? '');
   const restUntil = isInRestPeriod(unit, new Date(getAsOfTime(snapshot))) ? unit.rest_until : null;
-  const restNote =
-    restUntil && forceReportMessages[language].restUntil(formatTableTime(restUntil, reference, language));
   return {
     cells: [
       unit.unit_number,
       renderUnitCell(unit),
-      renderWithNote(unit.org_name, unit.home_station),
+      renderWithNotes(unit.org_name, [unit.home_station]),
       renderVehicleCell(unit.vehicles, language),
       ...listStrengthCells(unit),
-      renderWithNote(statusMessages[language][unit.status], restNote),
-      formatTableTime(unit.status_since, reference, language),
-      renderWithNote(task ? formatTask(task) : unit.parking_area, task?.destination),
+      renderContactCell(unit),
+      renderWithNotes(statusMessages[language][unit.status], [
+        unit.status_reason,
+        messages.sinceTime(formatTime(unit.status_since)),
+        restUntil && messages.restUntil(formatTime(restUntil)),
+        unit.available_until && messages.availableUntil(formatTime(unit.available_until)),
+      ]),
+      renderWithNotes(task ? formatTask(task) : unit.parking_area, [
+        // The group's row can be on the previous page.
+        task?.destination,
+        reservedTask && messages.reservedFor(formatTask(reservedTask)),
+      ]),
     ],
   };
+}
+
+/** The units in the staging area, then the deployed ones by destination. */
+function* generateRows(scope: ReportScope, units: readonly Unit[]): Generator<TableRow> {
+  const messages = forceReportMessages[scope.options.language];
+  const destinations = groupByDestination(
+    units.filter(({ status }) => status === 'deployed'),
+    ({ task_id }) => scope.snapshot.tasksById.get(task_id ?? '')?.destination,
+  );
+  const groups = [
+    { name: messages.inStagingArea, items: units.filter(({ status }) => status !== 'deployed') },
+    ...destinations.map(({ name, items }) => ({
+      name: name ? messages.atDestination(name) : messages.noDestination,
+      items,
+    })),
+  ];
+  for (const { name, items } of groups.filter((group) => group.items.length > 0)) {
+    yield { variant: 'group', cells: [name, ...listStrengthCells(sumStrengths(items)), null, null, null] };
+    for (const unit of items) yield createUnitRow(scope, unit);
+  }
 }
 
 export function printForceOverview(scope: ReportScope): ExportContent {
@@ -49,19 +78,21 @@ export function printForceOverview(scope: ReportScope): ExportContent {
   const { language } = scope.options;
   const messages = forceReportMessages[language];
   const records = snapshot.unitRecords.filter(({ unit }) => unit.status !== 'checked_out');
+  const units = records.map(({ unit }) => unit);
   const unitTable: ReportTable = {
     heading: reportMessages[language].units,
     columns: [
-      { label: messages.number, widthPercent: 4, isNumeric: true },
+      { label: messages.number, widthPercent: 3.8, isNumeric: true },
       { label: messages.unitColumn },
-      { label: messages.organizationColumn, widthPercent: 14 },
-      { label: messages.vehicleColumn, widthPercent: 15 },
+      { label: messages.organizationColumn, widthPercent: 13.6 },
+      { label: messages.vehicleColumn, widthPercent: 14 },
       ...listStrengthColumns(language),
-      { label: reportMessages[language].status, widthPercent: 12 },
-      { label: messages.since, widthPercent: 10.5 },
+      { label: messages.contactColumn, widthPercent: 12 },
+      { label: reportMessages[language].status, widthPercent: 12.5 },
       { label: messages.position, widthPercent: 14 },
     ],
-    rows: records.map(({ unit }) => createUnitRow(scope, unit)),
+    rows: generateRows(scope, units),
+    rowCount: units.length,
     emptyText: messages.noPresentUnits,
   };
   return printReport(scope, {

@@ -1,3 +1,4 @@
+import { getUnitFieldLabels } from '../../domain/check-in/unit-field-definitions';
 import type { TaskFields } from '../../domain/entities/task';
 import type { LogSnapshot } from '../../domain/exports/log-snapshot';
 import type { Stay } from '../../domain/exports/stays';
@@ -28,13 +29,14 @@ function formatWholeStay({ unit, firstPeriod, lastPeriod }: Stay, language: Lang
 
 export function formatStayRemarks(stay: Stay, snapshot: LogSnapshot, language: Language): string {
   const messages = forceReportMessages[language];
-  const { split_from_unit_id, notes } = stay.unit;
+  const { split_from_unit_id, request_number, notes } = stay.unit;
   const parent =
     split_from_unit_id && snapshot.unitRecords.find(({ unit }) => unit.id === split_from_unit_id);
   const tasks = formatStayTasks(stay, snapshot);
   const lines = [
     formatWholeStay(stay, language),
     parent && messages.splitFrom(parent.unit.unit_number),
+    request_number && `${getUnitFieldLabels(language).request_number}: ${request_number}`,
     tasks && `${messages.tasks}: ${tasks}`,
     notes && `${messages.notes}: ${notes}`,
   ];

@@ -43,7 +43,13 @@ function* generateStayRows(scope: ReportScope, stay: Stay): Generator<TableRow> 
   const { language } = scope.options;
   const { unit, strengthPeriods } = stay;
   const onlyPeriod = strengthPeriods.length === 1 ? strengthPeriods[0] : undefined;
-  yield { cells: [unit.unit_number, renderUnitCell(unit), ...listFigureCells(scope, stay, onlyPeriod)] };
+  yield {
+    cells: [
+      unit.unit_number,
+      renderUnitCell(unit, unit.contact_name),
+      ...listFigureCells(scope, stay, onlyPeriod),
+    ],
+  };
   for (const [index, period] of onlyPeriod ? [] : strengthPeriods.entries()) {
     const label = forceReportMessages[language].period(index + 1);
     yield { variant: 'detail', cells: [null, label, ...listFigureCells(scope, stay, period)] };
@@ -82,7 +88,7 @@ export function createStayTable(scope: ReportScope, stays: readonly Stay[]): Rep
     heading: reportMessages[language].stays,
     columns: [
       { label: messages.number, widthPercent: 4, isNumeric: true },
-      { label: messages.unitColumn },
+      { label: messages.stayUnitColumn },
       { label: messages.vehicleColumn, widthPercent: 16 },
       ...listStrengthColumns(language),
       { label: messages.arrival, widthPercent: 10.5, isNumeric: true },

@@ -20,11 +20,31 @@ export function listStrengthCells(strength: Strength): number[] {
   return [strength.leaders, strength.subleaders, strength.crew, getStrengthTotal(strength)];
 }
 
-export function renderUnitCell(unit: Unit): VNode {
+/** Each of the non-empty `notes` is a line of small type below `content`. */
+export function renderWithNotes(content: ComponentChildren, notes: readonly ComponentChildren[]): VNode {
   return (
     <>
-      <b>{getUnitName(unit)}</b>
-      <div className="note">{joinTextParts([unit.formation, unit.contact_name])}</div>
+      {content}
+      {notes.filter(Boolean).map((note, index) => (
+        <div key={index} className="note">
+          {note}
+        </div>
+      ))}
+    </>
+  );
+}
+
+export function renderUnitCell(unit: Unit, extraNote?: string | null): VNode {
+  return renderWithNotes(<b>{getUnitName(unit)}</b>, [
+    joinTextParts([unit.unit_type, unit.formation, extraNote]),
+  ]);
+}
+
+export function renderContactCell({ contact_name, contact_phone }: Unit): VNode {
+  return (
+    <>
+      <div>{contact_name}</div>
+      <b>{contact_phone}</b>
     </>
   );
 }

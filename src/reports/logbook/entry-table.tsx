@@ -50,6 +50,7 @@ function renderDescription(entry: LogEntry, isBroken: boolean, language: Languag
 async function* generateRows(
   { context, snapshot, options: { language }, progress: { signal } }: ReportScope,
   selection: readonly EntrySummary[],
+  formatTime: typeof formatTableTime,
 ): AsyncGenerator<TableRow> {
   for await (const page of readSelectedEntries(context.database, snapshot, selection, { signal })) {
     for (const entry of page) {
@@ -58,7 +59,7 @@ async function* generateRows(
         variant: isBroken ? 'alarm' : undefined,
         cells: [
           entry.seq,
-          formatTableTime(entry.occurred_at, snapshot.deployment.started_at, language),
+          formatTime(entry.occurred_at, snapshot.deployment.started_at, language),
           renderDescription(entry, isBroken, language),
           entry.writer_name ?? formatWriter(entry, language),
         ],
@@ -67,8 +68,18 @@ async function* generateRows(
   }
 }
 
-export function createEntryTable(scope: ReportScope, selection: readonly EntrySummary[]): ReportTable {
-  const messages = logbookReportMessages[scope.options.language];
+/** For a form that prescribes its own wording. */
+interface EntryTableOptions {
+  labels?: Record<'entries' | 'time' | 'description', string>;
+  formatTime?: typeof formatTableTime;
+}
+
+export function createEntryTable(
+  scope: ReportScope,
+  selection: readonly EntrySummary[],
+  { labels, formatTime = formatTableTime }: EntryTableOptions = {},
+): ReportTable {
+  const messages = { ...logbookReportMessages[scope.options.language], ...labels };
   return {
     heading: messages.entries,
     columns: [
@@ -77,7 +88,7 @@ export function createEntryTable(scope: ReportScope, selection: readonly EntrySu
       { label: messages.description },
       { label: entryMessages[scope.options.language].fields.writer, widthPercent: 14 },
     ],
-    rows: generateRows(scope, selection),
+    rows: generateRows(scope, selection, formatTime),
     rowCount: selection.length,
     emptyText: messages.noEntries,
   };

@@ -1,7 +1,7 @@
 /** @jsxImportSource preact */
 import type { ExportContent } from '../../core/exports/run-export';
 import { selectEntries } from '../../domain/exports/select-entries';
-import { listStays } from '../../domain/exports/stays';
+import { collectStays } from '../../domain/exports/stays';
 import { logbookReportMessages } from '../../i18n/logbook-report-messages';
 import { reportMessages } from '../../i18n/report-messages';
 import { listTimeRangeTiles, printReport } from '../parts/print-report';
@@ -11,7 +11,7 @@ import type { ReportScope } from '../report-scope';
 import { createEntryTable } from './entry-table';
 import { createIntegrityBlocks } from './integrity-blocks';
 
-export function printLogbook(scope: ReportScope): ExportContent {
+export async function printLogbook(scope: ReportScope): Promise<ExportContent> {
   const { snapshot, options } = scope;
   const { language, from, until } = options;
   const messages = logbookReportMessages[language];
@@ -29,7 +29,10 @@ export function printLogbook(scope: ReportScope): ExportContent {
     subtitle: isExcerpt ? reportMessages[language].excerpt : undefined,
     extraTiles: listTimeRangeTiles(options),
     blocks: [
-      ...createStrengthOverview(listStays(snapshot, { from, until }), language),
+      ...createStrengthOverview(
+        await collectStays(snapshot, { from, until }, scope.progress.signal),
+        language,
+      ),
       createEntryTable(scope, selection),
       integrityStart,
       ...createIntegrityBlocks(snapshot, selection, language),
@@ -37,13 +40,13 @@ export function printLogbook(scope: ReportScope): ExportContent {
   });
 }
 
-export function printIntegrityReport(scope: ReportScope): ExportContent {
+export async function printIntegrityReport(scope: ReportScope): Promise<ExportContent> {
   const { snapshot } = scope;
   const { language } = scope.options;
   return printReport(scope, {
     title: logbookReportMessages[language].integrityTitle,
     blocks: [
-      ...createStrengthOverview(listStays(snapshot), language),
+      ...createStrengthOverview(await collectStays(snapshot, {}, scope.progress.signal), language),
       ...createIntegrityBlocks(snapshot, snapshot.entries, language),
     ],
   });

@@ -11,9 +11,9 @@ import { formatZonedTime } from '../format-values';
 import type { PdfDocument } from '../pdf/pdf-document';
 import { printPdf } from '../pdf/print-pdf';
 import type { ReportScope } from '../report-scope';
-import { ChainBreakNotice } from './chain-break-notice';
+import { ReportHeader } from './report-header';
 import { SignatureLines } from './signature-lines';
-import { Tiles, type Tile } from './tiles';
+import type { Tile } from './tiles';
 
 interface Report extends Pick<PdfDocument, 'title' | 'isLandscape' | 'blocks'> {
   /** What an excerpt is limited to. It follows the title on every page and in the file name. */
@@ -60,28 +60,43 @@ function listDeploymentTiles(
   return [...tiles, { label: messages.predecessorHash, value, width: 'full' }];
 }
 
-/** Prints `report` with its title, the chain-break notice, the deployment's header data and the signature lines. */
-export function printReport(scope: ReportScope, report: Report): ExportContent {
-  const { snapshot } = scope;
-  const { language } = scope.options;
+interface SnapshotDocument extends Omit<Report, 'extraTiles'> {
+  language: Language;
+  tiles: readonly Tile[];
+}
+
+/** Prints `document` below its title, the chain-break notice and its `tiles`, with the snapshot's hash on every page. */
+export function printSnapshotDocument(scope: ReportScope, document: SnapshotDocument): ExportContent {
+  const { deployment, chain } = scope.snapshot;
+  const { title, subtitle, language, isLandscape, tiles, blocks } = document;
   const header = (
-    <header>
-      <h1>
-        {report.title}
-        {snapshot.deployment.is_exercise && <span className="tag">{reportMessages[language].exercise}</span>}
-      </h1>
-      <ChainBreakNotice chainBreak={snapshot.chain.chainBreak} language={language} />
-      <Tiles tiles={[...listDeploymentTiles(snapshot, language), ...(report.extraTiles ?? [])]} />
-    </header>
+    <ReportHeader
+      title={title}
+      isExercise={deployment.is_exercise}
+      chainBreak={chain.chainBreak}
+      tiles={tiles}
+      language={language}
+    />
   );
-  const signatures = <SignatureLines language={language} />;
   return printPdf(scope, {
-    title: [report.title, report.subtitle].filter(Boolean).join(' – '),
+    title: [title, subtitle].filter(Boolean).join(' – '),
     language,
-    createdAt: getAsOfTime(snapshot),
-    deployment: snapshot.deployment,
-    chain: snapshot.chain,
-    isLandscape: report.isLandscape,
-    blocks: [header, ...report.blocks, signatures],
+    createdAt: getAsOfTime(scope.snapshot),
+    deployment,
+    chain,
+    isLandscape,
+    blocks: [header, ...blocks],
+  });
+}
+
+/** Prints `report` between the deployment's header data and the signature lines. */
+export function printReport(scope: ReportScope, { extraTiles = [], ...report }: Report): ExportContent {
+  const { language } = scope.options;
+  const signatures = <SignatureLines language={language} />;
+  return printSnapshotDocument(scope, {
+    ...report,
+    language,
+    tiles: [...listDeploymentTiles(scope.snapshot, language), ...extraTiles],
+    blocks: [...report.blocks, signatures],
   });
 }

@@ -97,13 +97,14 @@ function createTotalsTable(
 export function createStrengthOverview(
   stays: readonly Stay[],
   language: Language,
-  { hasHomeStations = false } = {},
+  { hasHomeStations = false, chart }: { hasHomeStations?: boolean; chart?: VNode } = {},
 ): ReportBlock[] {
   const messages = reportMessages[language];
   const figures = (
     <section>
       <h2>{messages.strengthOverview}</h2>
       <Tiles tiles={listFigureTiles(stays, language)} />
+      {chart}
     </section>
   );
   const note = <p className="note">{messages.strengthNote}</p>;

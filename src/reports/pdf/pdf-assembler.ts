@@ -15,6 +15,7 @@ import {
 import type { PageLayout } from '../../core/ports/pdf-printer';
 import { createTimeSlicer, type ProgressOptions } from '../../domain/progress';
 import { reportMessages } from '../../i18n/report-messages';
+import { formatHashLabel } from '../format-values';
 import type { PdfDocument } from './pdf-document';
 import { createPdfFileWriter } from './pdf-file-writer';
 
@@ -39,15 +40,15 @@ interface PdfAssembler {
 function drawChainFooter(page: PDFPage, { chain, language }: PdfDocument, { margins }: PageLayout): void {
   if (!chain) return;
   const messages = reportMessages[language];
-  const hashLabel = messages[chain.masterHash === chain.head.hash ? 'masterHashAt' : 'headHashAt'](
-    chain.head.seq,
-  );
   const breakLabel = chain.chainBreak
     ? ` · ${messages.chainBrokenAt(chain.chainBreak.seq).toUpperCase()}`
     : '';
   const options = { x: margins.left, size: FOOTER_FONT_SIZE };
   page.setFont(page.doc.embedStandardFont(StandardFonts.Helvetica));
-  page.drawText(hashLabel + breakLabel, { ...options, y: FOOTER_BASELINE + FOOTER_LINE_HEIGHT });
+  page.drawText(formatHashLabel(chain, language) + breakLabel, {
+    ...options,
+    y: FOOTER_BASELINE + FOOTER_LINE_HEIGHT,
+  });
   page.setFont(page.doc.embedStandardFont(StandardFonts.CourierBold));
   page.drawText(chain.head.hash.replace(/[^ -~]/g, '?'), { ...options, y: FOOTER_BASELINE });
 }

@@ -20,6 +20,8 @@ export interface TableRow {
 /** A table of any length: it continues across print calls, and `rows` is consumed as they are printed. */
 export interface ReportTable {
   heading?: string;
+  /** Small type and lines between the columns, for a form with many of them. */
+  isGrid?: boolean;
   columns: readonly TableColumn[];
   rows: Iterable<TableRow> | AsyncIterable<TableRow>;
   /** For the progress of streamed `rows`. */

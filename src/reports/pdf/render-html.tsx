@@ -33,7 +33,7 @@ function getCellClass(column: TableColumn | undefined): string | undefined {
   return column?.isNumeric ? 'numeric' : undefined;
 }
 
-export function renderTableStart({ columns }: ReportTable): string {
+export function renderTableStart({ columns, isGrid }: ReportTable): string {
   const headerCells = columns.map((column, index) => (
     <th
       key={index}
@@ -43,7 +43,7 @@ export function renderTableStart({ columns }: ReportTable): string {
       {column.label}
     </th>
   ));
-  return `<table><thead>${renderToString(<tr>{headerCells}</tr>)}</thead><tbody>`;
+  return `<table class="${isGrid ? 'grid' : ''}"><thead>${renderToString(<tr>{headerCells}</tr>)}</thead><tbody>`;
 }
 
 export function renderTableHeading({ heading }: ReportTable): string {

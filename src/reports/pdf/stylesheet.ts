@@ -38,7 +38,17 @@ td .tag { display: inline-block; margin: 2pt 3pt 0 0; font-size: 7.5pt; }
 .unit-remarks { margin-left: 4%; }
 .new-page { break-before: page; }
 
-section + table { margin-top: 5pt; }
+.emphasized { font-size: 12pt; font-weight: 600; }
+.handwriting-space { height: 18pt; }
+footer { margin-top: 8pt; break-before: avoid; break-inside: avoid; }
+
+figure { margin: 7pt 0 4pt; break-inside: avoid; }
+figcaption { display: flex; gap: 12pt; margin-bottom: 3pt; font-size: 8.5pt; }
+figcaption b { margin-right: auto; }
+svg { display: block; width: 100%; fill: currentColor; }
+.swatch { display: inline-block; width: 14pt; height: 8pt; vertical-align: -1pt; background: currentColor; }
+
+header + table, section + table { margin-top: 5pt; }
 table + table { margin-top: 10pt; }
 .tiles { display: flex; flex-wrap: wrap; margin: 0 0 0 -0.75pt; break-inside: avoid; }
 .tile { flex: 1 1 24.9%; min-width: 0; border: 0.75pt solid #FFFFFF; padding: 4pt 5pt; font-size: 9pt; background: ${TILE_COLOR}; }
@@ -70,6 +80,10 @@ tr.alarm td:first-child { border-left: 5pt solid ${TEXT_COLOR}; }
 tr.compact td { padding-top: 0; padding-bottom: 0; font-size: 8pt; line-height: 1.5; border-color: ${HEADER_COLOR}; }
 tr.blank td { height: 27pt; border: solid ${BORDER_COLOR}; border-width: 0 0.5pt 0.5pt 0; }
 tr.blank td:first-child { border-left: 0.5pt solid ${BORDER_COLOR}; }
+.grid th, .grid td { padding: 2pt; border-right: 0.5pt solid ${BORDER_COLOR}; }
+.grid tr > :first-child { border-left: 0.5pt solid ${BORDER_COLOR}; }
+.grid th { font-size: 6.5pt; letter-spacing: 0; }
+.grid td, .grid tr.detail td, .grid .note { font-size: 7.5pt; font-family: ${CONDENSED_FONTS}; }
 
 .running-header { display: flex; align-items: baseline; padding-top: 1pt; font-size: 8pt; white-space: nowrap; }
 .running-header > * { margin-right: 6pt; }

@@ -8,6 +8,7 @@ import { KeyValue, QueryView, Tile, TileColumns } from '../components';
 import { LinkRow } from '../shell/link-row';
 import { DeploymentTiles } from './deployment-tiles';
 import { OrganizationBars } from './organization-bars';
+import { StatusChartTile } from './status-chart-tile';
 import { StrengthTiles } from './strength-tiles';
 
 /** No unit is present in an archived deployment, so its dashboard totals the units that attended. */
@@ -35,6 +36,7 @@ export function ArchiveTiles(): ReactNode {
           second={
             <>
               <LinkRow route="archive" />
+              <StatusChartTile />
               <OrganizationBars organizations={organizations} />
             </>
           }

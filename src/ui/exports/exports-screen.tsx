@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { exportKindMessages } from '../../i18n/export-kind-messages';
 import { exportMessages } from '../../i18n/export-messages';
-import { useDeployment, useMessages } from '../application';
+import { useApplication, useDeployment, useMessages } from '../application';
 import { ListRow, Screen, SectionHeader } from '../components';
 import { EXPORT_DEFINITIONS, FORCE_REPORT_DEFINITION, type ExportDefinition } from './export-definitions';
 import { ExportForm } from './export-form';
@@ -32,12 +32,15 @@ export function ExportsScreen(): ReactNode {
   const messages = useMessages(exportMessages);
   const { deployment } = useDeployment();
   const { unitId } = useLocalSearchParams<{ unitId?: string }>();
+  const isIcsRegion = useApplication().ports.localeSource.getRegionCode() === 'US';
   if (unitId) return <ExportForm key={unitId} definition={FORCE_REPORT_DEFINITION} unitId={unitId} />;
   return (
     <Screen title={messages.title}>
+      {isIcsRegion && <ExportSection section="ics" />}
       <ExportSection section="evidence" />
       {deployment.status === 'active' && <ExportSection section="operation" />}
       <ExportSection section="data" />
+      {!isIcsRegion && <ExportSection section="ics" />}
     </Screen>
   );
 }

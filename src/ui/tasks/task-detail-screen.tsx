@@ -7,6 +7,7 @@ import type { Task } from '../../domain/entities/task';
 import { taskMessages } from '../../i18n/task-messages';
 import { useDeployment, useMessages, useRouteState } from '../application';
 import { Button, ListRow, Pane, QueryView, Screen } from '../components';
+import { WrittenOrderRow } from '../exports/written-order-row';
 import { CancelTaskDialog } from './cancel-task-dialog';
 import { PastAssignments } from './past-assignments';
 import { ReleaseDialog } from './release-dialog';
@@ -48,6 +49,7 @@ function TaskDetailTiles({ detail, isEditable }: { detail: TaskDetail; isEditabl
     <>
       <TaskFactsTile task={task} units={units} isEditable={isEditable} />
       {task.state === 'open' && <TaskUnitRows task={task} units={units} isEditable={isEditable} />}
+      {isEditable && <WrittenOrderRow taskId={task.id} />}
       {isEditable && <CancelRow task={task} />}
       <PastAssignments detail={detail} />
     </>

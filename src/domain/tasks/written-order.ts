@@ -1,0 +1,14 @@
+import type { Deployment } from '../entities/deployment';
+import type { Task } from '../entities/task';
+import type { Unit } from '../entities/unit';
+import type { EntryWriter } from '../logbook/readable-entry';
+
+/** What a unit's leader takes along. */
+export interface WrittenOrder {
+  deployment: Deployment;
+  task: Task;
+  /** The writer of the entry that created the task; null if a broken log lacks it. */
+  issuer: EntryWriter | null;
+  /** The assigned and the reserved units, by `unit_number`. */
+  units: Unit[];
+}

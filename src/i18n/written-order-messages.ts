@@ -1,0 +1,48 @@
+import { defineMessages } from './define-messages';
+
+export const writtenOrderMessages = defineMessages({
+  en: {
+    title: 'Written order',
+    numberedTitle: (taskNumber: number) => `Written order no. ${taskNumber}`,
+    fields: {
+      task: 'Task',
+      description: 'Details',
+      destination: 'Destination',
+      reportingContact: 'Report to',
+      dueAt: 'Report by',
+      radioChannel: 'Radio channel',
+      plannedEndAt: 'Planned end',
+      returnLocation: 'Return to',
+      priority: 'Priority',
+      requester: 'Requested by',
+      issued: 'Issued',
+    },
+    reserved: 'reserved',
+    noUnits: 'No unit yet',
+    issuerSignature: 'Signature of the issuer',
+    recipientSignature: 'Received: time, signature',
+    sharePdf: 'Share as PDF',
+  },
+  de: {
+    title: 'Einsatzauftrag',
+    numberedTitle: (taskNumber) => `Einsatzauftrag Nr. ${taskNumber}`,
+    fields: {
+      task: 'Auftrag',
+      description: 'Einzelheiten',
+      destination: 'Einsatzort',
+      reportingContact: 'Melden bei',
+      dueAt: 'Melden bis',
+      radioChannel: 'Rufgruppe / Kanal',
+      plannedEndAt: 'Geplantes Ende',
+      returnLocation: 'Rückkehr',
+      priority: 'Priorität',
+      requester: 'Angefordert von',
+      issued: 'Erteilt',
+    },
+    reserved: 'reserviert',
+    noUnits: 'Noch keine Einheit',
+    issuerSignature: 'Unterschrift der erteilenden Person',
+    recipientSignature: 'Erhalten: Uhrzeit, Unterschrift',
+    sharePdf: 'Als PDF teilen',
+  },
+});
