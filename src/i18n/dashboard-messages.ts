@@ -23,7 +23,7 @@ export const dashboardMessages = defineMessages({
     dueIn: (duration: string) => `in ${duration}`,
     overdueBy: (duration: string) => `${duration} overdue`,
     checkIn: 'Check in',
-    share: 'Share',
+    share: 'Stations',
   },
   de: {
     tacticalTime: 'Taktische Zeit',
@@ -47,6 +47,6 @@ export const dashboardMessages = defineMessages({
     dueIn: (duration) => `in ${duration}`,
     overdueBy: (duration) => `${duration} überfällig`,
     checkIn: 'Einheit anmelden',
-    share: 'Teilen',
+    share: 'Stationen',
   },
 });

@@ -28,8 +28,8 @@ export const privacyDocument = defineMessages<TextDocument>({
       {
         heading: 'Sharing over the local network',
         paragraphs: [
-          'The server is off until you start it under “Share dashboard”. It then runs whenever the app is unlocked, until you stop it. Whoever has the dashboard’s QR code sees the deployment, strengths, callsigns, vehicles with their plates and statuses. The terminal’s code also allows check-ins and shows announced units and units from earlier stays as suggestions. Contacts, notes, writers and logbook text are never sent out.',
-          'The connection is not encrypted. Use a password-protected hotspot or Wi-Fi: others on the same network could read what is sent, including contacts typed at the terminal. Check-ins that wait for delivery are stored unencrypted in the terminal’s browser.',
+          'The server is off until you start it under “Stations”. It then runs whenever the app is unlocked or in kiosk mode, until you stop it. Whoever has the wall board’s QR code sees the deployment, strengths, callsigns, vehicles with their plates, statuses and destinations. The gate’s code also records arrivals and departures and shows announced units and units from earlier stays. Only the desk’s code gives access to the logbook, with its writers, and to the tasks.',
+          'What gate and desk send and receive is encrypted with a key in their QR code. The wall board’s data, the access codes, the station PIN and the pages themselves are not, so use a password-protected hotspot or Wi-Fi. A station’s browser stores its operator’s name and the entries that wait for delivery unencrypted; a gate also stores the list of units, without contacts and notes.',
         ],
       },
       {
@@ -76,8 +76,8 @@ export const privacyDocument = defineMessages<TextDocument>({
       {
         heading: 'Freigabe im lokalen Netz',
         paragraphs: [
-          'Der Server ist aus, bis er unter „Übersicht teilen“ gestartet wird. Danach läuft er bei entsperrter App, bis er gestoppt wird. Wer den QR-Code der Übersicht hat, sieht Einsatz, Stärken, Funkrufnamen, Fahrzeuge mit Kennzeichen und Status. Der Code des Terminals erlaubt außerdem Anmeldungen und zeigt angekündigte und früher erfasste Einheiten als Vorschläge. Ansprechpersonen, Bemerkungen, Verfasser und Tagebuchtexte werden nie herausgegeben.',
-          'Die Verbindung ist unverschlüsselt. Daher nur einen Hotspot oder ein WLAN mit Passwort nutzen: Andere im selben Netz könnten mitlesen, auch am Terminal eingegebene Kontaktdaten. Noch nicht zugestellte Anmeldungen liegen unverschlüsselt im Browser des Terminals.',
+          'Der Server ist aus, bis er unter „Stationen“ gestartet wird. Danach läuft er bei entsperrter App oder im Kioskmodus, bis er gestoppt wird. Wer den QR-Code der Lagetafel hat, sieht Einsatz, Stärken, Funkrufnamen, Fahrzeuge mit Kennzeichen, Status und Ziele. Der Code der Einfahrt erfasst außerdem Zu- und Abgänge und zeigt angekündigte und früher erfasste Einheiten. Nur der Code des Schreibplatzes öffnet das Einsatztagebuch mit seinen Verfassern und die Aufträge.',
+          'Was Einfahrt und Schreibplatz senden und empfangen, ist mit einem Schlüssel aus ihrem QR-Code verschlüsselt. Die Daten der Lagetafel, die Zugangscodes, die Stations-PIN und die Seiten selbst sind es nicht; daher nur einen Hotspot oder ein WLAN mit Passwort nutzen. Der Browser einer Station speichert den Namen der bedienenden Person und noch nicht zugestellte Eingaben unverschlüsselt, an der Einfahrt auch die Liste der Einheiten ohne Ansprechpersonen und Bemerkungen.',
         ],
       },
       {

@@ -18,7 +18,7 @@ export const procedureDocument = defineMessages<(settings: Settings, version: st
         paragraphs: [
           'Every check-in, checkout, change of status, strength or task, handover, situation report and meal plan creates a logbook entry. The entry and the change are saved together or not at all. Manual entries add sender, recipient, means of transmission and a control mark.',
           'Each entry has a running number, its writer, the time of recording and the time of the event. The time of recording comes from the device’s clock and cannot be edited. A backdated entry shows both times. The running number alone gives the order.',
-          'The writer is the profile that was selected at the time. All profiles share the app’s PIN, so the app does not prove who held the device; the signature on the printout does. Check-ins from the entrance terminal also name the station.',
+          'The writer is the profile that was selected at the time. All profiles share the app’s PIN, so the app does not prove who held the device; the signature on the printout does. An entry from a gate or desk names the station and the person who typed their name there; the app does not verify that name.',
         ],
       },
       {
@@ -73,7 +73,7 @@ export const procedureDocument = defineMessages<(settings: Settings, version: st
         paragraphs: [
           'Jede An- und Abmeldung, jede Änderung von Status, Stärke oder Auftrag, jede Schichtübergabe, Lagemeldung und Verpflegungsplanung erzeugt einen Tagebucheintrag. Eintrag und Änderung werden gemeinsam oder gar nicht gespeichert. Manuelle Einträge enthalten zusätzlich Absender, Empfänger, Übermittlungsweg und Kontrollvermerk.',
           'Jeder Eintrag hat eine laufende Nummer, einen Verfasser, die Erfassungszeit und die Ereigniszeit. Die Erfassungszeit stammt von der Geräteuhr und lässt sich nicht bearbeiten. Ein Nachtrag zeigt beide Zeiten. Allein die laufende Nummer bestimmt die Reihenfolge.',
-          'Verfasser ist das jeweils gewählte Profil. Alle Profile teilen sich die PIN der App; wer das Gerät bedient hat, belegt daher nicht die App, sondern die Unterschrift auf dem Ausdruck. Anmeldungen vom Terminal nennen zusätzlich die Station.',
+          'Verfasser ist das jeweils gewählte Profil. Alle Profile teilen sich die PIN der App; wer das Gerät bedient hat, belegt daher nicht die App, sondern die Unterschrift auf dem Ausdruck. Einträge von Einfahrt oder Schreibplatz nennen die Station und die Person, die dort ihren Namen eingegeben hat; die App prüft diesen Namen nicht.',
         ],
       },
       {

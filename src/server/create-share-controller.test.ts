@@ -114,10 +114,10 @@ test('a transferred or archived deployment stays readable and refuses check-ins'
   expect(await getStatuses()).toEqual(['archived', 'archived', 423]);
 });
 
-test('a cut-off terminal causes a notification, and a warning until its queue is empty', async () => {
+test('a disconnected station causes a notification, and a warning until its queue is empty', async () => {
   const { share, ports, deploymentId, getSession, sendRequest, lockPhone, unlockPhone } =
     await startTestServer();
-  const getNotification = () => ports.notificationScheduler.notificationsById.get('terminal-cut-off');
+  const getNotification = () => ports.notificationScheduler.notificationsById.get('stations-disconnected');
   const listWarnings = () => listUnsyncedStations(share.getState(), deploymentId);
   const sendHeartbeat = (queueLength) =>
     sendRequest(`/api/terminal-config?station_name=North&queue_length=${queueLength}`);
@@ -129,7 +129,7 @@ test('a cut-off terminal causes a notification, and a warning until its queue is
   await unlockPhone();
   await sendHeartbeat(0);
   await lockPhone();
-  expect(getNotification()).toMatchObject({ title: 'The entrance is cut off', triggerAt: null });
+  expect(getNotification()).toMatchObject({ title: 'A station has no connection', triggerAt: null });
   await unlockPhone();
   expect(getNotification()).toBeUndefined();
   expect(listWarnings()).toMatchObject([

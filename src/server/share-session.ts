@@ -8,7 +8,7 @@ import type { LanPages } from '../domain/lan/lan-pages';
 import type { ShareSessionState } from '../domain/share/share-state';
 import { createAuthenticator, type Credentials } from './authenticator';
 import type { ClientRegistry } from './client-registry';
-import { cancelCutOffNotification, showCutOffNotification } from './cut-off-notification';
+import { cancelDisconnectionNotification, showDisconnectionNotification } from './disconnection-notification';
 import type { RateLimiter } from './rate-limiter';
 import { startLanServer } from './start-lan-server';
 
@@ -62,7 +62,7 @@ export async function createShareSession(
     error = null;
     ports.deviceControls.setKeepAwake(true);
     lock.setKioskEnabled(settings.isKioskEnabled);
-    await cancelCutOffNotification(ports);
+    await cancelDisconnectionNotification(ports);
   }
 
   async function closeServer(): Promise<void> {
@@ -71,7 +71,7 @@ export async function createShareSession(
     server = null;
     ports.deviceControls.setKeepAwake(false);
     // The OS can suspend a background app before the socket reports that it is closed.
-    await Promise.all([closePromise, clients.disconnectAll() && showCutOffNotification(ports)]);
+    await Promise.all([closePromise, clients.disconnectAll() && showDisconnectionNotification(ports)]);
   }
 
   return {

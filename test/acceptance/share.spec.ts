@@ -15,12 +15,13 @@ test('the QR codes lead to a dashboard and a terminal, which keeps ten check-ins
   const occupiedPort = new URL(page.url()).port;
   await fillFields(page, { Port: occupiedPort });
   await pressButton(page, 'Start server');
+  await pressButton(page, 'Lock and pause');
   await expect(page.getByText(`Port ${occupiedPort} is in use. Choose another one.`)).toBeVisible();
   await fillFields(page, { Port: String(createStablePort()) });
   await pressButton(page, 'Start server');
 
-  const dashboard = await openLanPage(await scanQrCode(page, 'Dashboard'));
-  const terminal = await openLanPage(await scanQrCode(page, 'Terminal'));
+  const dashboard = await openLanPage(await scanQrCode(page, 'Wall board'));
+  const terminal = await openLanPage(await scanQrCode(page, 'Gate'));
   await fillFields(terminal, {
     'Your name': 'Robin Test',
     'Station name': 'North gate',
@@ -35,6 +36,7 @@ test('the QR codes lead to a dashboard and a terminal, which keeps ten check-ins
   await terminal.getByRole('button', { name: 'Check in', exact: true }).dblclick();
   await expect(terminal.getByText('#1 Florian 1/44 checked in, 0/1/8/9')).toBeVisible();
   await expect(dashboard.getByText('Florian 1/44')).toBeVisible();
+  await expect(page.getByText('North gate · Robin Test')).toBeVisible();
   await expect(page.getByText('1 device connected').first()).toBeVisible();
   await pressButton(page, 'Back');
   await page.getByRole('tab', { name: 'Units' }).click();
@@ -61,12 +63,19 @@ test('the QR codes lead to a dashboard and a terminal, which keeps ten check-ins
     11,
   );
 
+  await terminal.getByText('More details').click();
+  await fillFields(terminal, { Callsign: 'Florian 2/44', Strength: '0/1/5', Arrival: '2020-01-01 08:00' });
+  await pressButton(terminal, 'Check in');
+  await page.getByRole('tab', { name: 'Dashboard' }).click();
+  await expect(page.getByText('North gate: 1 entry not recorded')).toBeVisible();
+  await page.getByRole('tab', { name: 'More' }).click();
   await page.getByRole('button', { name: /^Server running/ }).click();
+  await expect(page.getByText(/30\sdays/)).toBeVisible();
   await pressButton(page, 'Stop server');
   await pressButton(page.getByRole('dialog'), 'Stop server');
   await expect(page.getByRole('button', { name: 'Start server' })).toBeVisible();
   await pressButton(page, 'Back');
-  await expect(page.getByRole('button', { name: 'The entrance is cut off' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'A station has no connection' })).toBeVisible();
   for (const name of [/^Situation report$/, /^Transfer to another device/, /^Archive deployment/]) {
     await page.getByRole('button', { name }).click();
     await expect(page.getByText('North gate: no connection')).toBeVisible();
@@ -82,10 +91,10 @@ test('after the idle timeout, kiosk mode shows a read-only dashboard and keeps s
   await app.seedDeployment(({ checkInTestUnit }) => checkInTestUnit({ vehicle: 'LF 20' }));
   await page.clock.install();
   await app.openUnlocked('/share');
-  await page.getByRole('switch', { name: 'Kiosk mode' }).click();
   await fillFields(page, { Port: String(createStablePort()) });
   await pressButton(page, 'Start server');
-  const terminalUrl = await scanQrCode(page, 'Terminal');
+  await pressButton(page, 'Keep serving');
+  const terminalUrl = await scanQrCode(page, 'Gate');
 
   await page.clock.fastForward('05:00');
   await expect(page.getByRole('heading', { name: 'Locked' })).toBeVisible();
@@ -99,10 +108,10 @@ test('after the idle timeout, kiosk mode shows a read-only dashboard and keeps s
   await pressButton(terminal, 'Check in');
   await expect(page.getByTestId('total-strength')).toHaveText('0/1/11/12');
   await expect(page.getByText('Situation report due')).toBeVisible();
-  await expect(page.getByText('The entrance is cut off')).toBeHidden();
+  await expect(page.getByText('A station has no connection')).toBeHidden();
   await terminal.close();
   await page.clock.fastForward('00:20');
-  await expect(page.getByText('The entrance is cut off')).toBeVisible();
+  await expect(page.getByText('A station has no connection')).toBeVisible();
 
   await pressButton(page, 'Unlock');
   await app.enterPin();

@@ -33,7 +33,7 @@ export const test = appTest.extend({
     const dataDirectory = await mkdtemp(path.join(tmpdir(), 'staging-area-'));
     const phone = await startTestPhone(dataDirectory);
     await runTest(phone);
-    await phone.share.stopSharing().then(phone.lock.lock);
+    await phone.stopPhone();
     await rm(dataDirectory, { recursive: true, force: true });
   },
   /** Opens a tab in the browser of a second device. */

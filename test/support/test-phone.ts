@@ -9,7 +9,7 @@ import { bindCheckIn, createWriterAndDeployment } from './core-access';
 import { lowCostCryptoProvider } from './low-cost-crypto';
 import { TEST_PIN } from './test-device';
 
-/** The whole application without its UI, sharing a new deployment on a free loopback port. End with `lock.lock()`. */
+/** The whole application without its UI, sharing a new deployment on a free loopback port. End with `stopPhone`. */
 export async function startTestPhone(dataDirectory, portOverrides = {}) {
   const visibilityChanges = createEventEmitter();
   const ports = {
@@ -18,7 +18,7 @@ export async function startTestPhone(dataDirectory, portOverrides = {}) {
     cryptoProvider: lowCostCryptoProvider,
     ...portOverrides,
   };
-  const { lock, share } = createApplication(ports, generatedAssets);
+  let { lock, share } = createApplication(ports, generatedAssets);
   const getContext = () => lock.getState().context;
   const getSession = () => share.getState().session;
   await lock.start();
@@ -46,6 +46,14 @@ export async function startTestPhone(dataDirectory, portOverrides = {}) {
     getPageUrl: (pageName) => buildPageUrl(pageName, getSession()),
     lockPhone: () => lock.lock().then(() => waitForListening(false)),
     unlockPhone: () => lock.unlockWithPin(TEST_PIN).then(() => waitForListening(true)),
+    stopPhone: () => share.stopSharing().then(lock.lock),
+    /** Starts and unlocks a second application on the same files. The properties `lock` and `share` keep the first. */
+    async restartPhone() {
+      await lock.lock().then(() => waitForListening(false));
+      ({ lock, share } = createApplication(ports, generatedAssets));
+      await lock.start();
+      await lock.unlockWithPin(TEST_PIN).then(() => waitForListening(true));
+    },
     checkInTestUnit: (input) => bindCheckIn(getContext(), deploymentId)(input),
     listUnits: async (id = deploymentId) =>
       (await listUnits(getContext().database, id, ports.clock.getNow())).units,

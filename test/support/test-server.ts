@@ -15,7 +15,7 @@ import { startTestPhone } from './test-phone';
 export async function startTestServer(portOverrides = {}) {
   const clock = createFakeClock(START_TIME);
   const phone = await startTestPhone(createTemporaryDirectory(), { clock, ...portOverrides });
-  onTestFinished(() => phone.share.stopSharing().then(phone.lock.lock));
+  onTestFinished(phone.stopPhone);
   const getOrigin = () => `http://127.0.0.1:${phone.getSession().port}`;
 
   /** Uses the terminal token unless `token` is given; null sends none. */

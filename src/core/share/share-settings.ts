@@ -81,6 +81,11 @@ export function isStationPinCorrect(
   return cryptoProvider.computeSha256(salt + pin) === hash;
 }
 
+/** False until the leader has chosen for or against kiosk mode. */
+export async function hasKioskSetting(reader: DatabaseReader): Promise<boolean> {
+  return (await kioskEnabledValue.read(reader)) !== null;
+}
+
 export function saveKioskEnabled(context: CoreContext, isEnabled: boolean): Promise<void> {
   return saveDeviceValue(context, kioskEnabledValue, isEnabled);
 }

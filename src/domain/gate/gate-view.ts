@@ -29,6 +29,7 @@ export function describeCheckIn(input: unknown): CheckInDescription | null {
 
 /** Null if the command does not apply to the unit, as when the roster already has its result. */
 function predictChanges(unit: GateUnit, { commandName, input }: PendingCommand): Partial<GateUnit> | null {
+  if (commandName === 'checkInAnnouncedUnits' && unit.state === 'expected') return { state: 'resting' };
   if (commandName === 'checkOutUnits') return { state: 'checked_out', task_id: null, reserved_task_id: null };
   if (commandName === 'dispatchUnits' && unit.reserved_task_id === input.task_id)
     return { state: 'deployed', task_id: unit.reserved_task_id, reserved_task_id: null };
@@ -60,7 +61,9 @@ export function buildGateView(records: readonly GateRecord[], commands: readonly
   }
 
   function applyUnitCommand(command: PendingCommand): void {
-    for (const unit of [command.input.unit_ids].flat().flatMap((id) => findUnit(id) ?? []))
+    for (const unit of [command.input.unit_ids, command.input.announced_unit_ids]
+      .flat()
+      .flatMap((id) => findUnit(id) ?? []))
       unitsById.set(unit.id, { ...unit, ...predictChanges(unit, command) });
   }
 

@@ -8,7 +8,6 @@ export type GateCheckIn = UnitDetailsInput & {
   announced_unit_id?: string;
   previous_unit_id?: string;
   distinct_unit_ids?: string[];
-  confirm_duplicate?: boolean;
 };
 
 /** The field that links a check-in to `unit`. A present unit has none, since it is not checked in again. */
@@ -18,13 +17,7 @@ export function getLinkField({ state }: GateUnit): 'announced_unit_id' | 'previo
 }
 
 export function markAsDistinct(input: GateCheckIn, unit: GateUnit): GateCheckIn {
-  const candidate = describeCheckIn(input);
-  const isDuplicate = !getLinkField(unit) && candidate && listUnitMatches(candidate, [unit])[0]?.isDuplicate;
-  return {
-    ...input,
-    distinct_unit_ids: [...(input.distinct_unit_ids ?? []), unit.id],
-    ...(isDuplicate && { confirm_duplicate: true }),
-  };
+  return { ...input, distinct_unit_ids: [...(input.distinct_unit_ids ?? []), unit.id] };
 }
 
 /** Links the expected and the departed unit that `input` matches. The operator decides about `uncertainUnit`. */
@@ -33,8 +26,9 @@ export function resolveIdentity(
   input: GateCheckIn,
 ): { input: GateCheckIn; uncertainUnit?: GateUnit } {
   const candidate = describeCheckIn(input);
+  const distinctUnits = (input.distinct_unit_ids ?? []).map(view.findUnit);
   const matches = (candidate ? listUnitMatches(candidate, view.units) : []).filter(
-    ({ unit }) => !input.distinct_unit_ids?.includes(unit.id),
+    ({ unit }) => !distinctUnits.includes(unit),
   );
   const presentMatch = matches.find(({ unit }) => !getLinkField(unit));
   if (presentMatch) return { input, uncertainUnit: presentMatch.unit };

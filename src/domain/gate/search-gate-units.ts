@@ -1,6 +1,6 @@
 import { buildSuggestionSearchText, listQueryAlternatives } from '../check-in/unit-suggestions';
-import { foldText, toCompactKey } from '../input/text';
-import { buildGateCommand, GATE_ACTIONS, getGateAction, type GateTarget } from './gate-actions';
+import { foldText, splitKeyTokens } from '../input/text';
+import { GATE_ACTIONS, getGateAction, type GateTarget } from './gate-actions';
 import type { GateUnit } from './gate-roster';
 import type { GateView } from './gate-view';
 
@@ -47,7 +47,7 @@ export function listGateTargets(view: GateView, units: readonly GateUnit[]): Gat
   for (const unit of view.units) {
     if (!unit.formation) continue;
     const key = [
-      toCompactKey(unit.formation),
+      splitKeyTokens(unit.formation).join('-'),
       getGateAction(unit),
       unit.state === 'expected',
       view.findTask(unit)?.id,
@@ -61,7 +61,7 @@ export function listGateTargets(view: GateView, units: readonly GateUnit[]): Gat
     (target) =>
       target.units.length > 1 &&
       target.units.some((unit) => foundUnits.has(unit)) &&
-      buildGateCommand(target),
+      target.units[0].state !== 'checked_out',
   );
   for (const target of formations) target.units.sort(compareUnits);
   const isFoundWhole = (target: GateTarget): boolean => target.units.every((unit) => foundUnits.has(unit));

@@ -2,6 +2,7 @@ import { expect, test, vi } from 'vitest';
 import { changeUnitStatus, checkOutUnits, setRestPeriod, updateUnit } from '../../../test/support/commands';
 import { lowCostCryptoProvider } from '../../../test/support/low-cost-crypto';
 import { startTestServer } from '../../../test/support/test-server';
+import { getDeploymentState } from '../../core/deployments/deployment-state';
 import { updateSettings } from '../../core/settings/settings';
 
 test('the state sums the present units, and its ETag follows each change @req:lan-dashboard', async () => {
@@ -25,7 +26,7 @@ test('the state sums the present units, and its ETag follows each change @req:la
 
 test('twenty clients share one load of each resource per change', async () => {
   const computeSha256 = vi.fn(lowCostCryptoProvider.computeSha256);
-  const { sendRequest, checkInTestUnit } = await startTestServer({
+  const { sendRequest, checkInTestUnit, getContext, deploymentId, restartPhone } = await startTestServer({
     cryptoProvider: { ...lowCostCryptoProvider, computeSha256 },
   });
   const pollDashboard = () => sendRequest('/api/state').then(() => sendRequest('/api/units'));
@@ -35,20 +36,15 @@ test('twenty clients share one load of each resource per change', async () => {
     await Promise.all(Array.from({ length: 20 }, pollDashboard));
     return computeSha256.mock.calls.filter(([text]) => /^{"(deployment|units)":/.test(text)).length;
   }
-  async function countLoadsAfterChange() {
+  // The first unlock starts a verification, whose commit would invalidate the state during a measurement.
+  await restartPhone();
+  const getVerificationTime = async () =>
+    (await getDeploymentState(getContext().database, deploymentId)).verifiedAt;
+  await expect.poll(getVerificationTime, { timeout: 60_000 }).not.toBeNull();
+  for (let index = 0; index < 3; index++) {
     await checkInTestUnit();
-    return [await countLoads(), await countLoads()];
+    expect([await countLoads(), await countLoads()]).toEqual([2, 0]);
   }
-  // The background verification commits once, at an arbitrary time, which adds a load to one measurement.
-  const loadCounts = [
-    await countLoadsAfterChange(),
-    await countLoadsAfterChange(),
-    await countLoadsAfterChange(),
-  ];
-  expect(loadCounts.sort().slice(0, 2)).toEqual([
-    [2, 0],
-    [2, 0],
-  ]);
 });
 
 test('cached responses expire when a rest period ends and when a unit becomes overdue', async () => {

@@ -10,7 +10,7 @@ import { useAppForm, useCoreContext, useCoreQuery, useDeployment, useLanguage } 
 import { BackupOffer } from '../backup/backup-offer';
 import { useCommandExecutor } from '../commands/use-command-executor';
 import { DraftNotice, QueryView, Screen, SubmitButton, Text, Tile, useConfirm } from '../components';
-import { TerminalWarning } from '../share/terminal-warning';
+import { StationWarnings } from '../share/station-warnings';
 import { FormTimestampField } from '../time/timestamp-field';
 import { ArchivePreviewList } from './archive-preview-list';
 
@@ -48,7 +48,7 @@ export function ArchiveForm(): ReactNode {
 
   const header = (
     <>
-      <TerminalWarning />
+      <StationWarnings />
       <DraftNotice form={form} />
       <Tile>
         <Text variant="heading">{deployment.name}</Text>

@@ -8,6 +8,7 @@ import { AnnouncedUnitsTile } from '../announced-units/announced-units-tile';
 import { useDeployment, useMessages } from '../application';
 import { BackupStatusRow } from '../backup/backup-offer';
 import { Button, Pane } from '../components';
+import { RefusalBanners } from '../share/station-warnings';
 import { WeatherStrip } from '../weather/weather-strip';
 import { ArchiveTiles } from './archive-tiles';
 import { DashboardTiles } from './dashboard-tiles';
@@ -38,7 +39,12 @@ export function DashboardScreen(): ReactNode {
     <Pane footer={checkInButton}>
       <DashboardTiles
         isBelowAlertBar
-        leadingTiles={<AnnouncedUnitsTile />}
+        leadingTiles={
+          <>
+            <RefusalBanners />
+            <AnnouncedUnitsTile />
+          </>
+        }
         middleTiles={
           !isReadOnly && (
             <>

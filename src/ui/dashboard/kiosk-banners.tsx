@@ -5,7 +5,7 @@ import { alertMessages } from '../../i18n/alert-messages';
 import { shareMessages } from '../../i18n/share-messages';
 import { useMessages } from '../application';
 import { Banner } from '../components';
-import { useHasDisconnectedTerminal, useShareState } from '../share/use-share-state';
+import { useHasDisconnectedStation, useShareState } from '../share/use-share-state';
 import { useReportTimer } from '../situation-reports/use-report-timer';
 
 /** What the header above the tabs would report. A station's name is omitted, because it can name a person. */
@@ -14,17 +14,17 @@ export function KioskBanners(): ReactNode {
   const messages = useMessages(shareMessages);
   const isReportDue = useReportTimer()?.isDue;
   const { session } = useShareState();
-  const hasDisconnectedTerminal = useHasDisconnectedTerminal();
+  const hasDisconnectedStation = useHasDisconnectedStation();
   return (
     <>
       {isReportDue && <Banner tone="alarm" icon={BellRing} title={notifications.report.title} />}
       {session?.error && <Banner tone="alarm" icon={WifiOff} title={messages.interrupted} />}
-      {hasDisconnectedTerminal && (
+      {hasDisconnectedStation && (
         <Banner
           tone="warning"
           icon={WifiOff}
-          title={messages.cutOffNotification.title}
-          message={messages.cutOffHint}
+          title={messages.disconnectionNotification.title}
+          message={messages.disconnectedHint}
         />
       )}
     </>

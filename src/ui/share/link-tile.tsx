@@ -1,5 +1,3 @@
-import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
-import LogIn from 'lucide-react-native/icons/log-in';
 import type { ReactNode } from 'react';
 import type { LanPageName } from '../../domain/lan/lan-pages';
 import { buildPageUrl, type ShareSessionState } from '../../domain/share/share-state';
@@ -7,8 +5,11 @@ import { shareMessages } from '../../i18n/share-messages';
 import { useMessages, useRouteState } from '../application';
 import { layoutStyles, Segmented, ShareTextButton, Text, Tile } from '../components';
 import { QrCode } from './qr-code';
+import { PAGE_ICONS } from './station-list';
 
-/** Shows one code at a time, so that a dashboard viewer's camera never sees the terminal's. */
+const PAGE_NAMES: readonly LanPageName[] = ['dashboard', 'terminal', 'desk'];
+
+/** Shows one code at a time, so that a wall board's camera never sees a station's. */
 export function LinkTile({ session }: { session: ShareSessionState }): ReactNode {
   const messages = useMessages(shareMessages);
   const [pageName, setPageName] = useRouteState<LanPageName>('page', 'dashboard');
@@ -18,10 +19,11 @@ export function LinkTile({ session }: { session: ShareSessionState }): ReactNode
       <Segmented
         label={messages.qrCodeFor}
         isLabelHidden
-        options={[
-          { value: 'dashboard', label: messages.pages.dashboard, icon: LayoutDashboard },
-          { value: 'terminal', label: messages.pages.terminal, icon: LogIn },
-        ]}
+        options={PAGE_NAMES.map((value) => ({
+          value,
+          label: messages.pages[value],
+          icon: PAGE_ICONS[value],
+        }))}
         value={pageName}
         onChange={setPageName}
       />

@@ -1,23 +1,22 @@
 import Network from 'lucide-react-native/icons/network';
 import Power from 'lucide-react-native/icons/power';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
 import Wifi from 'lucide-react-native/icons/wifi';
 import { useState, type ReactNode } from 'react';
-import type { ShareSessionState, StationStatus } from '../../domain/share/share-state';
+import type { ShareSessionState } from '../../domain/share/share-state';
 import { formatError } from '../../i18n/errors/format-error';
 import { shareMessages } from '../../i18n/share-messages';
 import { useApplication, useCommand, useDeployment, useLanguage, useMessages } from '../application';
+import { BackupOffer } from '../backup/backup-offer';
 import { Banner, Button, ListRow, Screen, useConfirm, ValueDialog } from '../components';
 import { LinkTile } from './link-tile';
 import { OtherDeploymentBanner } from './other-deployment-banner';
 import { ShareOptions } from './share-options';
-import { TerminalWarning } from './terminal-warning';
+import { StationList } from './station-list';
 
 interface RunningServerScreenProps {
   title: string;
   session: ShareSessionState;
-  stations: StationStatus[];
 }
 
 function SessionBanners({ session }: { session: ShareSessionState }): ReactNode {
@@ -38,19 +37,15 @@ function SessionBanners({ session }: { session: ShareSessionState }): ReactNode 
       )}
       {!isSelected && <OtherDeploymentBanner session={session} />}
       {isSelected && isReadOnly && <Banner tone="warning" message={messages.readOnly} />}
-      <TerminalWarning />
     </>
   );
 }
 
-export function RunningServerScreen({ title, session, stations }: RunningServerScreenProps): ReactNode {
+export function RunningServerScreen({ title, session }: RunningServerScreenProps): ReactNode {
   const messages = useMessages(shareMessages);
   const { share } = useApplication();
   const requestConfirmation = useConfirm();
   const [isAddressDialogOpen, setIsAddressDialogOpen] = useState(false);
-  const stationNames = stations
-    .filter(({ isConnected }) => isConnected)
-    .map(({ stationName }) => stationName ?? messages.pages.terminal);
   const stopServerCommand = useCommand(async () => {
     const confirmOptions = {
       title: messages.stop,
@@ -73,14 +68,13 @@ export function RunningServerScreen({ title, session, stations }: RunningServerS
       footer={<Button icon={Power} label={messages.stop} onPress={stopServerCommand.run} />}
     >
       <SessionBanners session={session} />
+      <StationList deploymentId={session.deploymentId} />
       {session.address ? (
         <LinkTile session={session} />
       ) : (
         <Banner tone="warning" title={messages.addressUnknown} message={messages.addressUnknownHint} />
       )}
-      {stationNames.length > 0 && (
-        <ListRow icon={TabletSmartphone} title={messages.terminals} subtitle={stationNames.join(', ')} />
-      )}
+      <BackupOffer />
       <ListRow
         icon={Network}
         title={session.address ? messages.address : messages.enterAddress}

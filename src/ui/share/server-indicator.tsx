@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { shareMessages } from '../../i18n/share-messages';
 import { useMessages } from '../application';
 import { HeaderIndicator } from '../components';
-import { useHasDisconnectedTerminal, useShareState } from './use-share-state';
+import { useHasDisconnectedStation, useShareState } from './use-share-state';
 
 function openShareScreen(): void {
   router.navigate('/share');
@@ -15,14 +15,14 @@ function openShareScreen(): void {
 export function ServerIndicator(): ReactNode {
   const messages = useMessages(shareMessages);
   const { session } = useShareState();
-  const hasDisconnectedTerminal = useHasDisconnectedTerminal();
-  if (hasDisconnectedTerminal || session?.error) {
+  const hasDisconnectedStation = useHasDisconnectedStation();
+  if (hasDisconnectedStation || session?.error) {
     return (
       <HeaderIndicator
         icon={WifiOff}
         tone={session?.error ? 'alarm' : 'warning'}
-        text={hasDisconnectedTerminal ? messages.entrance : messages.off}
-        label={hasDisconnectedTerminal ? messages.cutOffNotification.title : messages.interrupted}
+        text={hasDisconnectedStation ? messages.station : messages.off}
+        label={hasDisconnectedStation ? messages.disconnectionNotification.title : messages.interrupted}
         onPress={openShareScreen}
       />
     );

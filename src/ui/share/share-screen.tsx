@@ -7,9 +7,9 @@ import { useShareState } from './use-share-state';
 
 export function ShareScreen(): ReactNode {
   const title = useMessages(shellMessages).links.share;
-  const { session, stations } = useShareState();
+  const { session } = useShareState();
   return session ? (
-    <RunningServerScreen title={title} session={session} stations={stations} />
+    <RunningServerScreen title={title} session={session} />
   ) : (
     <StartServerScreen title={title} />
   );

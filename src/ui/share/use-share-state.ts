@@ -7,13 +7,13 @@ export function useShareState(): ShareState {
   return useSyncExternalStore(share.subscribe, share.getState);
 }
 
-/** The terminals that may hold check-ins for the selected deployment; none once it is read-only. */
+/** The stations that may hold commands for the selected deployment; none once it is read-only. */
 export function useUnsyncedStations(): StationStatus[] {
   const state = useShareState();
   const selection = useOptionalDeployment();
   return selection && !selection.isReadOnly ? listUnsyncedStations(state, selection.deployment.id) : [];
 }
 
-export function useHasDisconnectedTerminal(): boolean {
+export function useHasDisconnectedStation(): boolean {
   return useUnsyncedStations().some(({ isConnected }) => !isConnected);
 }

@@ -26,7 +26,7 @@ import {
   Tile,
 } from '../components';
 import { ControlField } from '../logbook/control-field';
-import { TerminalWarning } from '../share/terminal-warning';
+import { StationWarnings } from '../share/station-warnings';
 import { ReportDueText } from './report-countdown';
 import { ReportSection, type ReportFormValues } from './report-section';
 
@@ -86,7 +86,7 @@ export function ReportForm({ situation, onFiled }: ReportFormProps): ReactNode {
       }
       footer={<SubmitButton form={form} label={messages.fileReport} />}
     >
-      <TerminalWarning />
+      <StationWarnings />
       <DraftNotice form={form} />
       <Tile isCompact>
         <ReportDueText />

@@ -8,7 +8,7 @@ import { useCoreContext, useCoreQuery, useDeployment, useMessages } from '../app
 import { BackupOffer } from '../backup/backup-offer';
 import { EncryptedFileScreen } from '../backup/encrypted-file-screen';
 import { Banner, layoutStyles, Row, Screen, Text, Tile, useConfirm } from '../components';
-import { TerminalWarning } from '../share/terminal-warning';
+import { StationWarnings } from '../share/station-warnings';
 import { ResumeRow } from './resume-row';
 import { TransferredView } from './transferred-view';
 
@@ -59,7 +59,7 @@ export function TransferScreen(): ReactNode {
       failureNotice={transferredAt && isFilePending ? missingFileNotice : null}
       onBack={transferredAt && !isFilePending ? () => setIsFormOpen(false) : undefined}
     >
-      <TerminalWarning />
+      <StationWarnings />
       <Tile>
         <Text variant="heading">{deployment.name}</Text>
         {messages.steps.map((step, index) => (

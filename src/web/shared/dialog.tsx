@@ -6,6 +6,8 @@ interface DialogProps {
   title: string;
   confirmLabel: string;
   closeLabel: string;
+  /** For a dialog whose usual outcome is to confirm. */
+  isConfirmPrimary?: boolean;
   onConfirm: () => void;
   onClose: () => void;
   children: ComponentChildren;
@@ -16,6 +18,7 @@ export function Dialog({
   title,
   confirmLabel,
   closeLabel,
+  isConfirmPrimary,
   onConfirm,
   onClose,
   children,
@@ -27,8 +30,14 @@ export function Dialog({
       <h2 className="bar">{title}</h2>
       <div className="tile fields">
         {children}
-        <button onClick={onConfirm}>{confirmLabel}</button>
-        <button className="primary large" autoFocus onClick={onClose}>
+        <button className={isConfirmPrimary ? 'primary large' : ''} onClick={onConfirm}>
+          {confirmLabel}
+        </button>
+        <button
+          className={isConfirmPrimary ? '' : 'primary large'}
+          autoFocus={!isConfirmPrimary}
+          onClick={onClose}
+        >
           {closeLabel}
         </button>
       </div>

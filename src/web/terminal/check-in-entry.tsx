@@ -77,9 +77,7 @@ export function CheckInRefusalActions({
           unit={presentUnit}
           closeLabel={messages.cancel}
           onSameUnit={() => resolveAsSameUnit(presentUnit)}
-          onAnotherUnit={() =>
-            resubmitInput({ ...markAsDistinct(input, presentUnit), confirm_duplicate: true })
-          }
+          onAnotherUnit={() => resubmitInput(markAsDistinct(input, presentUnit))}
           onClose={() => setIsDialogOpen(false)}
         />
       )}

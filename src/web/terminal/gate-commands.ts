@@ -1,3 +1,4 @@
+import type { ArrivalValuesById } from '../../domain/gate/arrival-values';
 import {
   buildGateCommand,
   getGateAction,
@@ -47,6 +48,19 @@ export function formatDirections(view: GateView, { units }: GateTarget, language
   return isArriving && parkingAreas.length > 0 ? messages.parkingArea(parkingAreas.join(', ')) : '';
 }
 
+function describeAction(
+  view: GateView,
+  target: GateTarget,
+  language: Language,
+): Omit<CommandDraft, 'commandName' | 'input'> {
+  return {
+    label: `${gateMessages[language].events[getGateAction(target.units[0])]}: ${getTargetLabel(target, language)}`,
+    detail: formatDirections(view, target, language),
+    orderingKeys: target.units.flatMap(view.listUnitKeys),
+    hasEventTime: true,
+  };
+}
+
 /** Null if the target needs the check-in form. */
 export function buildActionDraft(
   view: GateView,
@@ -54,15 +68,24 @@ export function buildActionDraft(
   language: Language,
 ): CommandDraft | null {
   const command = buildGateCommand(target);
-  return (
-    command && {
-      ...command,
-      label: `${gateMessages[language].events[getGateAction(target.units[0])]}: ${getTargetLabel(target, language)}`,
-      detail: formatDirections(view, target, language),
-      orderingKeys: target.units.flatMap(view.listUnitKeys),
-      hasEventTime: true,
-    }
-  );
+  return command && { ...command, ...describeAction(view, target, language) };
+}
+
+/** Null if `overrides` has no unit of the formation. */
+export function buildArrivalDraft(
+  view: GateView,
+  { formation, units }: GateTarget,
+  overrides: ArrivalValuesById,
+  language: Language,
+): CommandDraft | null {
+  const [firstUnit, ...otherUnits] = units.filter(({ id }) => id in overrides);
+  if (!firstUnit) return null;
+  const target: GateTarget = { formation, units: [firstUnit, ...otherUnits] };
+  return {
+    commandName: 'checkInAnnouncedUnits',
+    input: { announced_unit_ids: Object.keys(overrides), overrides },
+    ...describeAction(view, target, language),
+  };
 }
 
 /** The command's id is also the unit's `idempotency_key`, by which later commands name it. */

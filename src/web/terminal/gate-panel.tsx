@@ -1,17 +1,21 @@
 /** @jsxImportSource preact */
 import type { ComponentChildren } from 'preact';
 import { useState } from 'preact/hooks';
+import { hasOnlyConvoyValues } from '../../domain/check-in/form-values';
+import type { ArrivalValuesById } from '../../domain/gate/arrival-values';
 import type { GateTarget } from '../../domain/gate/gate-actions';
 import { checkInMessages } from '../../i18n/check-in-messages';
 import { gateMessages } from '../../i18n/gate-messages';
 import { Dialog } from '../shared/dialog';
+import type { CommandDraft } from '../station/queue/queue-entry';
 import { CommandStatus, type GateOutcome } from './command-status';
 import { CheckInForm, readStoredDraft } from './form/check-in-form';
 import { EditEntryForm } from './form/edit-entry-form';
 import type { FormDraft } from './form/form-draft';
-import { createSheetDraft, createUnitDraft, isDraftStarted } from './form/prefilled-drafts';
+import { createSheetDraft, createUnitDraft } from './form/prefilled-drafts';
 import { useDraftEditor } from './form/use-draft-editor';
-import { buildActionDraft } from './gate-commands';
+import { FormationDialog } from './formation-dialog';
+import { buildActionDraft, buildArrivalDraft } from './gate-commands';
 import { ResultList } from './search/result-list';
 import { SearchTile } from './search/search-tile';
 import { useGateSearch } from './search/use-gate-search';
@@ -33,6 +37,7 @@ export function GatePanel({ editedCommandId, onEditEnd }: GatePanelProps): Compo
   const editor = useDraftEditor(() => readStoredDraft(tabStorage), config, clock);
   const [outcome, setOutcome] = useState<GateOutcome | null>(null);
   const [replacingDraft, setReplacingDraft] = useState<FormDraft | null>(null);
+  const [arrivingFormation, setArrivingFormation] = useState<GateTarget | null>(null);
   const [isTapIgnored, setIsTapIgnored] = useState(false);
   const search = useGateSearch((report) => openDraft(createSheetDraft(report)));
   const editedEntry = state.entries.find(
@@ -40,24 +45,42 @@ export function GatePanel({ editedCommandId, onEditEnd }: GatePanelProps): Compo
   );
 
   function replaceDraft(draft: FormDraft): void {
-    editor.updateDraft(draft);
+    // After "Save and next", a scanned unit joins the convoy's formation.
+    const { inherited, formation } = editor.draft;
+    editor.updateDraft(inherited ? { ...draft, inherited, formation: draft.formation || formation } : draft);
     setReplacingDraft(null);
   }
 
   function openDraft(draft: FormDraft): void {
     search.closeResults();
-    if (isDraftStarted(editor.draft)) setReplacingDraft(draft);
-    else replaceDraft(draft);
+    if (hasOnlyConvoyValues(editor.draft)) replaceDraft(draft);
+    else setReplacingDraft(draft);
   }
 
-  function runAction(target: GateTarget): void {
+  function ignoreNextTap(): void {
     setIsTapIgnored(true);
     setTimeout(() => setIsTapIgnored(false), DOUBLE_TAP_INTERVAL_MS);
-    const command = buildActionDraft(view, target, language);
-    if (!command) return openDraft(createUnitDraft(target.units[0], config.organizations));
+  }
+
+  function enqueueCommand(command: CommandDraft): void {
     setOutcome({ commandId: client.enqueueCommand(command) });
     void pollNow();
     search.startNextSearch();
+  }
+
+  function runAction(target: GateTarget): void {
+    ignoreNextTap();
+    const command = buildActionDraft(view, target, language);
+    if (command) enqueueCommand(command);
+    else if (target.formation) setArrivingFormation(target);
+    else openDraft(createUnitDraft(target.units[0], config.organizations));
+  }
+
+  function checkInFormation(target: GateTarget, valuesById: ArrivalValuesById): void {
+    ignoreNextTap();
+    setArrivingFormation(null);
+    const command = buildArrivalDraft(view, target, valuesById, language);
+    if (command) enqueueCommand(command);
   }
 
   if (editedEntry) return <EditEntryForm key={editedCommandId} entry={editedEntry} onClose={onEditEnd} />;
@@ -78,6 +101,13 @@ export function GatePanel({ editedCommandId, onEditEnd }: GatePanelProps): Compo
       <div hidden={search.targets !== null}>
         <CheckInForm editor={editor} onOutcome={setOutcome} />
       </div>
+      {arrivingFormation && (
+        <FormationDialog
+          target={arrivingFormation}
+          onConfirm={(valuesById) => checkInFormation(arrivingFormation, valuesById)}
+          onClose={() => setArrivingFormation(null)}
+        />
+      )}
       {replacingDraft && (
         <Dialog
           title={messages.replaceDraftTitle}

@@ -1,7 +1,7 @@
 @import '../station/station.css';
 @import './form/form.css';
 
-.ignores-taps > :not([role='search'], dialog) {
+.ignores-taps > :not([role='search']) {
   pointer-events: none;
 }
 
@@ -39,4 +39,17 @@
 
 .comparison dt {
   grid-column: span 2;
+}
+
+.arrival {
+  display: grid;
+  grid-template-columns: 1fr 7.5rem;
+  align-items: start;
+  gap: var(--space-sm);
+}
+
+.arrival > button {
+  justify-content: flex-start;
+  margin-top: calc(1.3 * var(--font-caption) + var(--space-gap));
+  text-align: left;
 }

@@ -5,12 +5,13 @@ import { matchOrganization } from '../../../domain/organizations/match-organizat
 import type { Organization } from '../../../domain/organizations/organization';
 import { resolveEventTime } from '../../../domain/time/event-time';
 import { toTimestamp } from '../../../domain/time/timestamp';
-import { resolveTimestampInput } from '../../../domain/time/timestamp-input';
-import { getUtcOffsetMs, type ServerClock } from '../../shared/server-clock';
+import { type ServerClock } from '../../shared/server-clock';
+import { resolveTypedTimeMs, type TypedTime } from '../../station/typed-time';
 
 export interface FormDraft extends CheckInFormValues {
-  /** `typedAtMs` is on the phone's clock. */
-  arrival: { text: string; typedAtMs: number } | null;
+  arrival: TypedTime | null;
+  /** Replaces a prefilled `available_until`. */
+  availabilityEnd: TypedTime | null;
   announcement: { id: string; name: string } | null;
   previousUnit: { id: string; name: string } | null;
   sheet: { isExercise: boolean; isTemplate: boolean } | null;
@@ -23,22 +24,14 @@ export interface ValidatedDraft {
 }
 
 export function createDraft(values = createFormValues()): FormDraft {
-  return { ...values, arrival: null, announcement: null, previousUnit: null, sheet: null };
-}
-
-/** Reads the typed time in the phone's zone. The parser works in this device's zone, which may be set wrongly. */
-function resolveArrivalMs({ arrival }: FormDraft, clock: ServerClock): number | undefined {
-  if (!arrival) return undefined;
-  const { text, typedAtMs } = arrival;
-  const zoneShiftMs =
-    getUtcOffsetMs(clock.toServerTimestamp(typedAtMs)) - getUtcOffsetMs(toTimestamp(typedAtMs));
-  const typedTime = resolveTimestampInput({
-    text,
-    typedAt: toTimestamp(typedAtMs + zoneShiftMs),
-    direction: 'past',
-  });
-  if (!typedTime) return undefined;
-  return Date.parse(resolveEventTime(typedTime, toTimestamp(clock.getNowMs() + zoneShiftMs))) - zoneShiftMs;
+  return {
+    ...values,
+    arrival: null,
+    availabilityEnd: null,
+    announcement: null,
+    previousUnit: null,
+    sheet: null,
+  };
 }
 
 /** Applies the phone's rules before an entry is queued, while the unit is still at the entrance. Throws `invalid_input`. */
@@ -47,11 +40,19 @@ export function validateDraft(
   organizations: readonly Organization[],
   clock: ServerClock,
 ): ValidatedDraft {
+  const details = toCheckInInput(draft);
+  const arrivalMs = resolveTypedTimeMs(draft.arrival, 'past', clock);
+  const availabilityEndMs = resolveTypedTimeMs(draft.availabilityEnd, 'future', clock, 'available_until');
   const input = {
-    ...toCheckInInput(draft),
+    ...details,
+    ...(availabilityEndMs && { available_until: toTimestamp(availabilityEndMs) }),
     ...(draft.announcement && { announced_unit_id: draft.announcement.id }),
     ...(draft.previousUnit && { previous_unit_id: draft.previousUnit.id }),
   };
   matchOrganization(draft.org, organizations);
-  return { input, arrivalMs: resolveArrivalMs(draft, clock) };
+  if (!arrivalMs) return { input };
+  return {
+    input,
+    arrivalMs: Date.parse(resolveEventTime(toTimestamp(arrivalMs), toTimestamp(clock.getNowMs()))),
+  };
 }

@@ -7,10 +7,12 @@ import {
   OPTIONAL_FIELDS,
   type OptionalField,
 } from '../../../domain/check-in/form-values';
+import { formatDateTime } from '../../../domain/time/format-time';
 import { checkInFormMessages } from '../../../i18n/check-in-form-messages';
 import { timeMessages } from '../../../i18n/time-messages';
-import { useMessages } from '../../shared/preferences';
+import { useMessages, usePreferences } from '../../shared/preferences';
 import { TextField } from '../../shared/text-field';
+import { TimeField } from '../../station/time-field';
 import type { DraftEditor } from './use-draft-editor';
 
 function getInputMode(field: OptionalField): 'numeric' | 'tel' | undefined {
@@ -24,10 +26,19 @@ export function OptionalFields({
   editor: DraftEditor;
 }): ComponentChildren {
   const { fields, moreDetails } = useMessages(checkInFormMessages);
-  const { now, example } = useMessages(timeMessages);
+  const { now } = useMessages(timeMessages);
+  const { language } = usePreferences();
   const [isOpen, setIsOpen] = useState(false);
-  const hasError = ['occurred_at', ...OPTIONAL_FIELDS].some((field) => field in errors);
-  const filledValues = [draft.arrival?.text, ...OPTIONAL_FIELDS.map((field) => draft[field])].filter(Boolean);
+  const hasError = ['occurred_at', 'available_until', ...OPTIONAL_FIELDS].some((field) => field in errors);
+  const availabilityEnd =
+    typeof draft.available_until === 'string'
+      ? { text: formatDateTime(draft.available_until, language), typedAtMs: clock.getNowMs() }
+      : draft.availabilityEnd;
+  const filledValues = [
+    draft.arrival?.text,
+    availabilityEnd?.text,
+    ...OPTIONAL_FIELDS.map((field) => draft[field]),
+  ].filter(Boolean);
   return (
     <details open={isOpen || hasError} onToggle={(event) => setIsOpen(event.currentTarget.open)}>
       <summary className="row">
@@ -36,13 +47,20 @@ export function OptionalFields({
         <ChevronDown />
       </summary>
       <div className="tile optional-fields">
-        <TextField
+        <TimeField
           label={fields.occurred_at}
           placeholder={now}
-          hint={example}
-          value={draft.arrival?.text ?? ''}
+          direction="past"
+          value={draft.arrival}
           error={errors.occurred_at}
-          onChange={(text) => updateDraft({ arrival: { text, typedAtMs: clock.getNowMs() } })}
+          onChange={(arrival) => updateDraft({ arrival })}
+        />
+        <TimeField
+          label={fields.available_until}
+          direction="future"
+          value={availabilityEnd}
+          error={errors.available_until}
+          onChange={(time) => updateDraft({ availabilityEnd: time, available_until: null })}
         />
         {OPTIONAL_FIELDS.map((field) => (
           <TextField

@@ -23,18 +23,3 @@ export function createSheetDraft(report: EebReport): FormDraft {
     sheet: { isExercise: report.is_exercise, isTemplate: report.is_template },
   };
 }
-
-/** What "Save and next" keeps does not count. */
-export function isDraftStarted({
-  callsign,
-  strength,
-  vehicles,
-  contact_name,
-  contact_phone,
-  notes,
-}: FormDraft): boolean {
-  const vehicleTexts = vehicles.flatMap(({ type, plate }) => [type, plate]);
-  return [callsign, strength, contact_name, contact_phone, notes, ...vehicleTexts].some((text) =>
-    text.trim(),
-  );
-}

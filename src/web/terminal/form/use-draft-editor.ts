@@ -14,7 +14,6 @@ export interface DraftEditor {
   updateDraft: (changes: Partial<FormDraft>) => void;
   /** Shows the errors and returns null if the draft is invalid. */
   validateForm: () => ValidatedDraft | null;
-  showErrors: (fields: FieldErrors) => void;
 }
 
 export function useDraftEditor(
@@ -35,17 +34,11 @@ export function useDraftEditor(
     }
   }
 
-  function showErrors(fields: FieldErrors): void {
-    setErrors(toFormErrors(fields));
-    setSubmitCount((count) => count + 1);
-  }
-
   return {
     draft,
     config,
     clock,
     errors,
-    showErrors,
     updateDraft(changes) {
       setDraft((currentDraft) => ({ ...currentDraft, ...changes }));
       if (Object.keys(errors).length === 0) return;
@@ -55,7 +48,8 @@ export function useDraftEditor(
     },
     validateForm() {
       const { result, fields } = checkDraft(draft);
-      showErrors(fields);
+      setErrors(toFormErrors(fields));
+      setSubmitCount(submitCount + 1);
       return result;
     },
   };

@@ -1,6 +1,5 @@
 import type { RefObject } from 'preact';
 import { useMemo, useRef, useState } from 'preact/hooks';
-import { toVehicles } from '../../../domain/check-in/check-in-schema';
 import { getGateAction, type GateTarget } from '../../../domain/gate/gate-actions';
 import type { GateUnit } from '../../../domain/gate/gate-roster';
 import type { GateView } from '../../../domain/gate/gate-view';
@@ -40,8 +39,7 @@ export function isSheetText(text: string): boolean {
 }
 
 function findPresentUnits(view: GateView, report: EebReport): GateUnit[] {
-  const sheetUnit = toScannedUnit(report);
-  return listUnitMatches({ ...sheetUnit, vehicles: toVehicles(sheetUnit.vehicles ?? []) }, view.units)
+  return listUnitMatches(toScannedUnit(report), view.units)
     .filter(({ unit, verdict }) => verdict === 'match' && getGateAction(unit) !== 'checkIn')
     .map(({ unit }) => unit);
 }

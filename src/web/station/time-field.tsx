@@ -1,0 +1,47 @@
+/** @jsxImportSource preact */
+import type { ComponentChildren } from 'preact';
+import type { ErrorDescriptor } from '../../domain/errors/app-error';
+import type { InputDirection } from '../../domain/time/timestamp-input';
+import { describeTimeQuestion } from '../../i18n/format-relative-time';
+import { timeMessages } from '../../i18n/time-messages';
+import { usePreferences } from '../shared/preferences';
+import { TextField } from '../shared/text-field';
+import { useStation } from './station-context';
+import { toShiftedInput, type TypedTime } from './typed-time';
+
+interface TimeFieldProps {
+  label: string;
+  direction: InputDirection;
+  value: TypedTime | null;
+  onChange: (value: TypedTime) => void;
+  error?: ErrorDescriptor;
+  placeholder?: string;
+}
+
+/** Offers both readings of a text whose day is ambiguous. */
+export function TimeField({ direction, value, onChange, ...fieldProps }: TimeFieldProps): ComponentChildren {
+  const { language } = usePreferences();
+  const { clock } = useStation();
+  const input = value && toShiftedInput(value, direction, clock);
+  const question = input && describeTimeQuestion(input, new Date(input.typedAt), language);
+  return (
+    <div className="field">
+      <TextField
+        {...fieldProps}
+        hint={question?.question ?? timeMessages[language].example}
+        value={value?.text ?? ''}
+        onChange={(text) => onChange({ text, typedAtMs: clock.getNowMs() })}
+      />
+      {value &&
+        question?.choices.map((choice) => (
+          <button
+            key={choice.label}
+            type="button"
+            onClick={() => onChange({ ...value, text: choice.input?.text ?? '' })}
+          >
+            {choice.label}
+          </button>
+        ))}
+    </div>
+  );
+}
