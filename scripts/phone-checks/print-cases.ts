@@ -4,7 +4,9 @@ import { createSampleDeployment } from '../../dev/sample-data/create-sample-depl
 import { WRITER_NAMES } from '../../dev/sample-data/sample-texts';
 import { getNow, type CoreContext } from '../../src/core/context';
 import type { ExportJob } from '../../src/core/exports/run-export';
+import { collectRecords } from '../../src/core/personal-data/collect-records';
 import { searchPersonalData } from '../../src/core/personal-data/search-personal-data';
+import { EMPTY_REVIEW } from '../../src/domain/personal-data/record-review';
 import { listTasks } from '../../src/core/tasks/task-queries';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings/settings';
 import { privacyDocument } from '../../src/i18n/privacy-messages';
@@ -96,7 +98,12 @@ export async function createPrintCases(context: CoreContext): Promise<PrintCase[
   }));
   const [task] = await listTasks(context.database, deploymentId, { state: 'open' });
   assert.ok(task, 'The sample deployment has no open task');
-  const personalData = await searchPersonalData(context.database, WRITER_NAMES[0] as string);
+  const searchResult = await searchPersonalData(context.database, WRITER_NAMES[0] as string);
+  const personalData = await collectRecords(
+    context.database,
+    searchResult,
+    searchResult.spellings.map(({ key }) => key),
+  );
   const procedure = procedureDocument[language](DEFAULT_SETTINGS, '1.0.0');
   return [
     createTableCase(context),
@@ -108,7 +115,7 @@ export async function createPrintCases(context: CoreContext): Promise<PrintCase[
     },
     {
       name: 'personal_data_pdf',
-      job: createPersonalDataJob(personalData, 'pdf', language),
+      job: createPersonalDataJob(personalData, EMPTY_REVIEW, 'pdf', language),
       assertContent: createPageStartAssertion(/^(Lfd\.)?Nr\./),
     },
     {

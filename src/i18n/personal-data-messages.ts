@@ -1,5 +1,5 @@
-import type { PersonalDataRecord } from '../domain/personal-data/personal-data';
 import type { Language } from '../domain/language';
+import type { PersonalDataRecord } from '../domain/personal-data/personal-data';
 import { defineMessages, formatCount } from './define-messages';
 
 export const personalDataMessages = defineMessages({
@@ -13,15 +13,30 @@ export const personalDataMessages = defineMessages({
       'Enter a name to search every deployment on this device. Case and the spelling of umlauts do not matter.',
     noResultTitle: 'Nothing found',
     noResult:
-      'No entry and no writer profile holds this name. Check the spelling, or export the result as confirmation.',
+      'No entry and no writer profile holds this name. Check the spelling, or continue to export a confirmation.',
     summary: (entryCount: number, deploymentCount: number) =>
       `${formatCount(entryCount, 'entry', 'entries')} in ${formatCount(deploymentCount, 'deployment', 'deployments')}`,
     result: 'Result',
-    severalPeople: 'Several recorded names match. Choose one, or the export hides all but an exact match.',
-    redactionNote:
-      'In the export, other people whom the app knows read “[anonymised]”. Read it before handing it over: free text can name further people.',
+    spellingsTitle: 'Which of these are this person?',
+    partialMatches: 'Part of the name matches',
+    reviewHint: 'Each entry is shown as it will be exported. Tap a text to hide or show words.',
+    noRecords: 'No entry holds this name. The export confirms that.',
+    reviewSection: 'May also concern others',
+    ownSection: 'Concerns only this person',
+    include: 'Include',
+    omit: 'Leave out',
+    includeBatch: (entryCount: number) => `Include the rest of the last ${entryCount}`,
+    hideWordsHint: 'Selected words are hidden in the export.',
+    pending: (entryCount: number) => `${formatCount(entryCount, 'entry', 'entries')} not checked yet`,
+    included: (includedCount: number, entryCount: number) =>
+      `In the export: ${includedCount} of ${entryCount}`,
+    pendingConsequence: 'An entry that may also concern others is exported only if you include it.',
+    exportWithoutPending: 'Export without them',
+    omittedRecords: (entryCount: number) =>
+      `Withheld because others may be concerned: ${formatCount(entryCount, 'entry', 'entries')}.`,
     profile: 'Writer profile',
-    redactionLegend: 'Details of other people are replaced with “[anonymised]”.',
+    redactionLegend:
+      'Details of other people are replaced with “[anonymised]”. Entries that the person only wrote are listed without their text.',
     seq: 'No.',
     time: 'Time',
     role: 'Recorded as',
@@ -45,16 +60,30 @@ export const personalDataMessages = defineMessages({
       'Einen Namen eingeben, um alle Einsätze auf diesem Gerät zu durchsuchen. Großschreibung und Schreibweise der Umlaute spielen keine Rolle.',
     noResultTitle: 'Nichts gefunden',
     noResult:
-      'Kein Eintrag und kein Profil enthält diesen Namen. Schreibweise prüfen oder das Ergebnis als Negativauskunft exportieren.',
+      'Kein Eintrag und kein Profil enthält diesen Namen. Schreibweise prüfen oder mit „Weiter“ eine Negativauskunft exportieren.',
     summary: (entryCount, deploymentCount) =>
       `${formatCount(entryCount, 'Eintrag', 'Einträge')} in ${formatCount(deploymentCount, 'Einsatz', 'Einsätzen')}`,
     result: 'Ergebnis',
-    severalPeople:
-      'Mehrere erfasste Namen passen. Bitte einen wählen, sonst verbirgt der Export alle außer einem genauen Treffer.',
-    redactionNote:
-      'Andere der App bekannte Personen stehen im Export als „[anonymised]“. Vor der Herausgabe bitte lesen: Freitexte können weitere Personen nennen.',
+    spellingsTitle: 'Welche davon sind diese Person?',
+    partialMatches: 'Ein Teil des Namens passt',
+    reviewHint:
+      'Jeder Eintrag steht hier so wie im Export. Text antippen, um Wörter zu verbergen oder zu zeigen.',
+    noRecords: 'Kein Eintrag enthält diesen Namen. Der Export bestätigt das.',
+    reviewSection: 'Kann auch andere betreffen',
+    ownSection: 'Betrifft nur diese Person',
+    include: 'Aufnehmen',
+    omit: 'Weglassen',
+    includeBatch: (entryCount) => `Rest der letzten ${entryCount} aufnehmen`,
+    hideWordsHint: 'Markierte Wörter werden im Export verborgen.',
+    pending: (entryCount) => `${formatCount(entryCount, 'Eintrag', 'Einträge')} noch nicht geprüft`,
+    included: (includedCount, entryCount) => `Im Export: ${includedCount} von ${entryCount}`,
+    pendingConsequence: 'Was auch andere betreffen kann, wird nur nach „Aufnehmen“ exportiert.',
+    exportWithoutPending: 'Ohne diese exportieren',
+    omittedRecords: (entryCount) =>
+      `Zurückgehalten, weil andere betroffen sein können: ${formatCount(entryCount, 'Eintrag', 'Einträge')}.`,
     profile: 'Profil',
-    redactionLegend: 'Angaben zu anderen Personen sind durch „[anonymised]“ ersetzt.',
+    redactionLegend:
+      'Angaben zu anderen Personen sind durch „[anonymised]“ ersetzt. Einträge, die die Person nur verfasst hat, stehen ohne ihren Text.',
     seq: 'Nr.',
     time: 'Zeit',
     role: 'Erfasst als',
@@ -81,6 +110,14 @@ const fieldLabels = defineMessages<Record<string, string>>({
     notes: 'Notes',
     requester: 'Requested by',
     description: 'Description',
+    title: 'Title',
+    callsign: 'Callsign',
+    destination: 'Destination',
+    reporting_contact: 'Report to',
+    radio_channel: 'Radio channel',
+    status_reason: 'Reason',
+    unit_type: 'Unit type',
+    request_number: 'Request number',
   },
   de: {
     writer_name: 'Verfasser',
@@ -92,6 +129,14 @@ const fieldLabels = defineMessages<Record<string, string>>({
     notes: 'Bemerkungen',
     requester: 'Angefordert von',
     description: 'Beschreibung',
+    title: 'Titel',
+    callsign: 'Funkrufname',
+    destination: 'Einsatzort',
+    reporting_contact: 'Melden bei',
+    radio_channel: 'Funkkanal',
+    status_reason: 'Grund',
+    unit_type: 'Einheitstyp',
+    request_number: 'Anforderungs-ID',
   },
 });
 

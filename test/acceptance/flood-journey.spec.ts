@@ -140,6 +140,7 @@ async function anonymiseDeployment(page) {
   await expect(page.getByRole('checkbox', { name: /^Okonkwo/ })).toBeChecked();
   // A lock must not drop the added term.
   await resumeAt(page, '23:10');
+  await pressButton(page, 'Weiter');
   await pressButton(page, 'Einsatz anonymisieren');
   await acknowledgeAndConfirm(page, 'Anonymisieren');
   await expect(getText(page, 'Prüfung bestanden.')).toBeVisible();

@@ -2,6 +2,14 @@ import { expect, test } from '../support/app-fixture';
 import { captureDownload } from '../support/browser-actions';
 import { addLogEntry, archiveDeployment } from '../support/commands';
 import { readPdfPages } from '../support/read-pdf';
+import { pressButton, selectOption, toggleCheckbox } from '../support/ui-steps';
+
+async function hideWord(page, word) {
+  await page.getByRole('button', { name: word }).click();
+  await toggleCheckbox(page, word);
+  await pressButton(page, 'Done');
+  await expect(page.getByText(word)).toHaveCount(0);
+}
 
 test('acceptance 8: an anonymised contact reads "[anonymised]", verifies and is recorded @req:anonymisation @req:personal-data-export', async ({
   app,
@@ -9,27 +17,44 @@ test('acceptance 8: an anonymised contact reads "[anonymised]", verifies and is 
 }) => {
   const unit = await app.seedDeployment(async ({ context, deploymentId, checkInTestUnit }) => {
     const checkedInUnit = await checkInTestUnit({ callsign: 'Florian 1', contact_name: 'Mara Test' });
-    await addLogEntry(context, deploymentId, { text: 'Mara Test and Okonkwo report a leak' });
+    await addLogEntry(context, deploymentId, {
+      subject: 'Leak',
+      sender: 'Kaya',
+      text: 'Mara Test and Okonkwo report a leak to Kaya',
+    });
     await archiveDeployment(context, deploymentId, {});
     return checkedInUnit;
   });
   await app.openUnlocked('/personal-data');
   await page.getByLabel('Name').fill('MARA TEST');
   await page.getByRole('button', { name: 'Search all deployments' }).click();
-  await expect(page.getByText('2 entries in 1 deployment')).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: /^Mara Test In 2\sentries/ })).toBeChecked();
+  await pressButton(page, 'Continue');
+  await expect(page.getByText('1 entry not checked yet')).toBeVisible();
+  await hideWord(page, 'Okonkwo');
+  await page.getByRole('radio', { name: 'Include' }).first().click();
   const download = await captureDownload(page, () =>
     page.getByRole('button', { name: 'Export JSON' }).click(),
   );
   expect(JSON.parse(download.buffer.toString())).toMatchObject({
     name: 'Mara Test',
-    deployments: [{ name: 'Flood' }],
+    deployments: [
+      {
+        name: 'Flood',
+        records: [{ seq: 2 }, { text: 'Mara Test and [anonymised] report a leak to [anonymised]' }],
+      },
+    ],
   });
 
-  await app.openUnlocked('/anonymise');
+  await page.clock.setFixedTime('2040-03-14T15:30:00+01:00');
+  await app.openUnlocked('/deployments');
+  await expect(page.getByText('This archive has held names for')).toBeVisible();
+  await pressButton(page, 'Anonymise');
+  await selectOption(page, 'Person');
+  await pressButton(page, 'Continue');
   await expect(page.getByRole('checkbox', { name: /^Mara Test In 1\sentry/ })).toBeChecked();
-  await page.getByLabel('Further name or term').fill('okonkwo');
-  await page.getByRole('button', { name: 'Add term' }).click();
-  await expect(page.getByRole('checkbox', { name: /^okonkwo In 1\sentry/ })).toBeChecked();
+  await pressButton(page, 'Continue');
+  await hideWord(page, 'Okonkwo');
   await page.getByRole('button', { name: 'Anonymise deployment' }).click();
   await page.getByRole('checkbox', { name: 'I understand' }).click();
   await page.getByRole('button', { name: 'Anonymise', exact: true }).click();
@@ -42,7 +67,7 @@ test('acceptance 8: an anonymised contact reads "[anonymised]", verifies and is 
   await app.openUnlocked('/activity');
   await expect(page.getByText(/^Anonymi/).first()).toBeVisible();
   expect(await app.executeRawSql('SELECT text FROM log_entries WHERE seq = 3')).toEqual([
-    { text: '[anonymised] [anonymised] and [anonymised] report a leak' },
+    { text: '[anonymised] [anonymised] and [anonymised] report a leak to [anonymised]' },
   ]);
 });
 

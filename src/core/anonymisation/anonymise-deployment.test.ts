@@ -11,28 +11,33 @@ import {
   createTask,
   fileSituationReport,
   handOverShift,
+  runInCommandScope,
   saveMealPlan,
   updateDeployment,
   updateUnit,
   voidUnit,
 } from '../../../test/support/commands';
-import { exportLog } from '../../../test/support/export-files';
+import { exportFile, exportLog } from '../../../test/support/export-files';
+import { readPdfPages } from '../../../test/support/read-pdf';
 import {
   createTestDeployment,
   createTestPorts,
   executeRawSql,
   TEST_CREDENTIALS,
 } from '../../../test/support/test-context';
+import { FREE_TEXT_FIELDS } from '../../domain/log/logged-fields';
 import { verifyLogFile } from '../../reports/json/verify-log-file';
 import { listActivityRecords } from '../activity/activity-records';
+import { TABLE_BY_ENTITY_TYPE } from '../database/entity-rows';
 import { getDeployment } from '../deployments/deployment-queries';
 import { saveDraft } from '../drafts/drafts';
 import { verifyChain } from '../hash-chain/verify-chain';
 import { createProfile } from '../profiles/profile-commands';
 import { getUnit } from '../units/get-unit';
 import { anonymiseDeployment } from './anonymise-deployment';
+import { LOG_CATALOGS } from './log-wording';
 import { runPendingVacuum } from './pending-vacuum';
-import { countTerms, previewAnonymisation } from './preview-anonymisation';
+import { countTerm, previewAnonymisation } from './preview-anonymisation';
 
 const NAME = 'Marabel Quöll';
 const PERSONAL_PATTERN = /marabel|qu(ö|oe)ll|1234.?5678|example\.org/i;
@@ -102,10 +107,52 @@ async function writeNameToAllTextFields({ context, deploymentId, checkInTestUnit
   return unit;
 }
 
+/** Also covers the fields that no command above takes, and values in a nested `field_values`, as a fact has. */
+function writeNameToAllTextColumns({ context, deploymentId }) {
+  return runInCommandScope(context, deploymentId, async ({ transaction, appendLogEntry }) => {
+    for (const [entity_type, table] of Object.entries(TABLE_BY_ENTITY_TYPE)) {
+      const row = await transaction.selectFrom(table).selectAll().executeTakeFirstOrThrow();
+      const field_values = fillFields(
+        Object.keys(row)
+          .filter((column) => FREE_TEXT_FIELDS.has(column))
+          .join(' '),
+      );
+      await appendLogEntry({
+        subject: NAME,
+        text: NAME,
+        writer: { id: 'station-1', name: NAME, role: NAME },
+        event: {
+          type: 'entry_added',
+          changes: [{ entity_type, entity_id: row.id, field_values }],
+          details: [{ field_values }],
+        },
+      });
+    }
+    await transaction
+      .insertInto('live_backups')
+      .values({
+        deployment_id: deploymentId,
+        station_id: '1',
+        station_name: NAME,
+        status: 'active',
+        stream_id: '1',
+        confirmed_seq: 0,
+      })
+      .execute();
+  });
+}
+
+async function readExportText(environment, kind) {
+  const { bytes, name } = await exportFile(environment, kind);
+  if (kind.endsWith('_pdf')) return name + (await readPdfPages(bytes)).map(({ text }) => text).join(' ');
+  return name + bytes.toString(kind.endsWith('_csv') ? 'utf16le' : 'utf8');
+}
+
 test('a name typed into every free-text field is gone from all files and exports @req:anonymisation', async () => {
   const environment = await createTestDeployment();
   const { context, deploymentId, dataDirectory, ports } = environment;
   const unit = await writeNameToAllTextFields(environment);
+  await writeNameToAllTextColumns(environment);
   const { master_hash } = await archiveDeployment(context, deploymentId, {});
   await exportLog({ context, deploymentId });
   expect(listFilesWithPersonalData(dataDirectory)).toHaveLength(2);
@@ -114,6 +161,11 @@ test('a name typed into every free-text field is gone from all files and exports
 
   const logFile = await exportLog({ context, deploymentId });
   expect(listFilesWithPersonalData(dataDirectory)).toEqual([]);
+  for (const kind of ['logbook_csv', 'units_csv', 'logbook_pdf', 'force_report_pdf']) {
+    const text = await readExportText(environment, kind);
+    expect(text).toContain('[anonymised]');
+    expect(text).not.toMatch(PERSONAL_PATTERN);
+  }
   expect(result).toMatchObject({
     chainBreak: null,
     earlierCopies: [{ type: 'export', detail: { kind: 'logbook_json' } }],
@@ -151,12 +203,9 @@ test('operational data survives a writer named Florian, and a repeat hides furth
     'Florian Sinzig 1/46-1 (AW-FW 112) 1/3/18/22 seit 14.03.2025 08:00 laut Leitstelle und Okonkwo';
   await addLogEntry(context, deploymentId, { text, sender: 'Leitstelle' });
   await archiveDeployment(context, deploymentId, {});
-  expect(await previewAnonymisation(context.database, deploymentId)).toContainEqual({
-    text: 'Leitstelle',
-    isSelected: false,
-    entryCount: 1,
-    example: '… seit 14.03.2025 08:00 laut Leitstelle und Okonkwo',
-  });
+  expect((await previewAnonymisation(context.database, deploymentId)).correspondents).toMatchObject([
+    { text: 'Leitstelle', likelyType: 'post', isCertain: true },
+  ]);
 
   await anonymiseDeployment(context, deploymentId);
   const { entries } = await exportLog({ context, deploymentId });
@@ -237,9 +286,74 @@ test('a term counts once for each entry, also if texts repeat', async () => {
   const { context, deploymentId } = await createTestDeployment();
   for (const text of ['Kaya called Kaya', 'Kaya called Kaya', 'No name'])
     await addLogEntry(context, deploymentId, { subject: text.slice(0, 11), text, sender: 'Kaya' });
-  const terms = ['Kaya', 'Okonkwo'].map((text) => ({ text, isSelected: true }));
-  expect(await countTerms(context.database, deploymentId, terms)).toMatchObject([
+  const terms = ['Kaya', 'Okonkwo'].map((text) => countTerm(context.database, deploymentId, text));
+  expect(await Promise.all(terms)).toMatchObject([
     { entryCount: 2, example: 'Kaya called' },
     { entryCount: 0, example: null },
   ]);
+});
+
+test("the app's own wording stays, and the same words are hidden where they were typed", async () => {
+  const { context, deploymentId } = await createTestDeployment();
+  const task = await createTask(context, deploymentId, {
+    title: 'Call Ann High',
+    priority: 'high',
+    requester: 'Tom Task',
+  });
+  await cancelTask(context, deploymentId, task.id, { reason: 'Task and High left' });
+  await createTask(context, deploymentId, { title: 'Pump', requester: 'Low' });
+  await addLogEntry(context, deploymentId, { text: 'Priority: High' });
+  await archiveDeployment(context, deploymentId, {});
+
+  const terms = ['Task', 'High', 'Low', 'Priority', 'Deployment'];
+  expect((await anonymiseDeployment(context, deploymentId, { terms })).chainBreak).toBeNull();
+
+  const { entries } = await exportLog({ context, deploymentId });
+  const texts = entries.map(({ content }) =>
+    `${content.subject}\n${content.text}`.replaceAll('[anonymised]', '_'),
+  );
+  expect(texts[0]).toContain('Deployment opened');
+  expect(texts[1]).toMatch(/^Task 1 issued: Call Ann _\n[^]*Priority: High[^]*Requested by: Tom _/);
+  expect(texts[2]).toContain('_ and _ left');
+  expect(texts[3]).toContain('Requested by: _');
+  expect(texts[4]).not.toMatch(/Priority|High/);
+});
+
+test('LOG_CATALOGS has every catalog of log messages', async () => {
+  for (const fileName of readdirSync('src/i18n').filter((name) => name.endsWith('-log-messages.ts'))) {
+    const catalogs = Object.values(await import(path.resolve('src/i18n', fileName)));
+    expect(
+      catalogs.some((catalog) => LOG_CATALOGS.includes(catalog)),
+      fileName,
+    ).toBe(true);
+  }
+});
+
+test('the preview lists typed texts and reasons, and marks those with a new word', async () => {
+  const { context, deploymentId, checkInTestUnit } = await createTestDeployment();
+  await voidUnit(context, deploymentId, (await checkInTestUnit()).id, { reason: 'Okonkwo is ill' });
+  for (const text of ['Level 3 m', 'Level 4 m'])
+    await addLogEntry(context, deploymentId, { subject: text, text });
+  await archiveDeployment(context, deploymentId, {});
+
+  const { texts } = await previewAnonymisation(context.database, deploymentId);
+
+  expect(texts.filter(({ seq }) => seq > 2)).toMatchObject([
+    { text: expect.stringContaining('Okonkwo is ill'), hasNewWord: true },
+    { text: 'Level 3 m', hasNewWord: true },
+    { text: 'Level 4 m', hasNewWord: false },
+  ]);
+  expect(texts.map(({ text }) => text)).toContain('Flood');
+});
+
+test('a number in an automatic entry is proposed only if it was typed', async () => {
+  const { context, deploymentId, checkInTestUnit } = await createTestDeployment();
+  await voidUnit(context, deploymentId, (await checkInTestUnit()).id, { reason: 'No. 987655' });
+  await saveMealPlan(context, deploymentId, {
+    persons: 12_000,
+    dishes: [{ dish_id: 'pea_stew', serving_count: 1 }],
+  });
+  await fileSituationReport(context, deploymentId, {});
+  const { terms } = await previewAnonymisation(context.database, deploymentId);
+  expect(terms.filter(({ kind }) => kind === 'number')).toMatchObject([{ text: '987655', isSelected: true }]);
 });

@@ -1,6 +1,8 @@
 import { listRecordDeploymentIds, type ActivityRecord } from '../../domain/activity/activity-record';
 import { createTermMatcher } from '../../domain/anonymisation/term-matcher';
+import { listSelectedTerms } from '../../domain/anonymisation/term-selection';
 import { AppError } from '../../domain/errors/app-error';
+import type { LiveBackup } from '../../domain/live-backup/live-backup';
 import type { ChainBreak } from '../../domain/log/log-entry';
 import { scaleProgress, type ProgressOptions } from '../../domain/progress';
 import { insertActivityRecord, listActivityRecords } from '../activity/activity-records';
@@ -12,6 +14,7 @@ import { writeDeploymentState } from '../deployments/deployment-state';
 import { reindexUnits } from '../hash-chain/rebuild-rows';
 import { runLogRewrite } from '../hash-chain/rewrite-log';
 import { verifyChain } from '../hash-chain/verify-chain';
+import { anonymiseLiveBackups } from '../live-backup/live-backup-rows';
 import { isVacuumPendingValue, runPendingVacuum } from './pending-vacuum';
 import { previewAnonymisation } from './preview-anonymisation';
 import { deletePersonalOrganizations, redactEntries, redactRows } from './redact-deployment';
@@ -26,15 +29,20 @@ export interface AnonymisationResult {
   chainBreak: ChainBreak | null;
   /** The earlier backups and exports, which still hold the names. */
   earlierCopies: ActivityRecord[];
+  /** The stations that still hold a live backup. */
+  stationCopies: LiveBackup[];
 }
+
+type RewriteResult = Pick<AnonymisationResult, 'redactedEntryCount' | 'stationCopies'>;
 
 async function listDefaultTerms(
   reader: DatabaseReader,
   deploymentId: string,
   signal?: AbortSignal,
 ): Promise<string[]> {
-  const terms = await previewAnonymisation(reader, deploymentId, { signal });
-  return terms.filter(({ isSelected }) => isSelected).map(({ text }) => text);
+  return listSelectedTerms(await previewAnonymisation(reader, deploymentId, { signal })).map(
+    ({ key }) => key,
+  );
 }
 
 async function listEarlierCopies(reader: DatabaseReader, deploymentId: string): Promise<ActivityRecord[]> {
@@ -48,18 +56,19 @@ function rewriteDeployment(
   terms: readonly string[],
   chainBreak: ChainBreak | null,
   options: ProgressOptions,
-): Promise<number> {
-  const { hideWords } = createTermMatcher(terms);
+): Promise<RewriteResult> {
+  const matcher = createTermMatcher(terms);
   return runLogRewrite(context, async (transaction) => {
     const scope = {
       transaction,
       deploymentId,
-      hideWords,
+      ...matcher,
       computeSha256: context.ports.cryptoProvider.computeSha256,
     };
     const redactedEntryCount = await redactEntries(scope, scaleProgress(options, 0, 0.9));
     await transaction.deleteFrom('log_personal_data').where('deployment_id', '=', deploymentId).execute();
     await transaction.deleteFrom('drafts').where('deployment_id', 'in', [deploymentId, '']).execute();
+    const stationCopies = await anonymiseLiveBackups(transaction, deploymentId);
     await deletePersonalOrganizations(scope);
     await redactRows(scope, options.signal);
     await transaction
@@ -80,7 +89,7 @@ function rewriteDeployment(
       detail: { term_count: terms.length, redacted_entry_count: redactedEntryCount },
     });
     await isVacuumPendingValue.write(transaction, true);
-    return redactedEntryCount;
+    return { redactedEntryCount, stationCopies };
   });
 }
 
@@ -88,7 +97,7 @@ async function verifyAndRewriteDeployment(
   context: CoreContext,
   deploymentId: string,
   options: AnonymisationOptions,
-): Promise<number> {
+): Promise<RewriteResult> {
   const terms = options.terms ?? (await listDefaultTerms(context.database, deploymentId, options.signal));
   const { chainBreak: earlierBreak } = await verifyChain(
     context,
@@ -110,7 +119,7 @@ export function anonymiseDeployment(
     if (status !== 'archived')
       throw new AppError('deployment_not_archived', `status is "${status}", expected "archived"`);
     // `VACUUM` copies the whole file to memory, so the cache shrinks before it.
-    const redactedEntryCount = await runWithLargePageCache(context.database, () =>
+    const rewriteResult = await runWithLargePageCache(context.database, () =>
       verifyAndRewriteDeployment(context, deploymentId, options),
     );
     await runPendingVacuum(context);
@@ -121,7 +130,7 @@ export function anonymiseDeployment(
       scaleProgress({ onProgress: options.onProgress }, 0.8, 1),
     );
     return {
-      redactedEntryCount,
+      ...rewriteResult,
       chainBreak,
       earlierCopies: await listEarlierCopies(context.database, deploymentId),
     };

@@ -1,59 +1,33 @@
-import { deriveTerms, listGenitiveTerms, type Term } from '../../domain/anonymisation/derive-terms';
-import { createTermMatcher, formatMatchExcerpt, toTermKey } from '../../domain/anonymisation/term-matcher';
-import { addTermSource, createTermSources, type TermSources } from '../../domain/anonymisation/term-sources';
+import { createTerm, deriveTerms, type Term } from '../../domain/anonymisation/derive-terms';
+import { createTermMatcher, formatMatchExcerpt } from '../../domain/anonymisation/term-matcher';
+import type { AnonymisationPreview, CountedTerm } from '../../domain/anonymisation/term-selection';
+import { createTermSources } from '../../domain/anonymisation/term-sources';
+import type { WordingMatcher } from '../../domain/anonymisation/wording-matcher';
 import { createTimeSlicer, scaleProgress, type ProgressOptions } from '../../domain/progress';
 import type { DatabaseReader } from '../database/schema';
 import { listProfiles } from '../profiles/profile-queries';
-import { scanEntryValues } from './entry-values';
+import { collectLogTexts, listRemainingTexts, type LogText } from './log-texts';
+import { createLogWordingMatcher } from './log-wording';
 
-export interface CountedTerm extends Term {
-  /** The number of entries whose free text holds the term. */
-  entryCount: number;
-  example: string | null;
-}
+const SCAN_PROGRESS_FRACTION = 0.7;
 
-/** Each distinct text that anonymisation redacts instead of deleting it, in order of first occurrence. */
-type SeqsByText = Map<string, number[]>;
-
-const SCAN_PROGRESS_FRACTION = 0.8;
-
-async function collectTexts(
-  reader: DatabaseReader,
-  deploymentId: string,
-  options: ProgressOptions,
-  sources?: TermSources,
-): Promise<SeqsByText> {
-  const seqsByText: SeqsByText = new Map();
-  await scanEntryValues(
-    reader,
-    deploymentId,
-    scaleProgress(options, 0, SCAN_PROGRESS_FRACTION),
-    (values, { seq }) => {
-      for (const { field, value, isPersonalData } of values) {
-        if (sources) addTermSource(sources, field, value);
-        if (isPersonalData) continue;
-        const seqs = seqsByText.get(value);
-        if (seqs) seqs.push(seq);
-        else seqsByText.set(value, [seq]);
-      }
-    },
-  );
-  return seqsByText;
-}
-
-async function countTermsInTexts(
-  seqsByText: SeqsByText,
+/** Returns a function that adds its occurrences outside the app's own wording to one of `terms`. */
+async function createTermCounter(
+  logTexts: readonly LogText[],
   terms: readonly Term[],
+  wording: WordingMatcher,
   options: ProgressOptions,
-): Promise<CountedTerm[]> {
+): Promise<(term: Term) => CountedTerm> {
   const { onProgress, signal } = scaleProgress(options, SCAN_PROGRESS_FRACTION, 1);
   const slicer = createTimeSlicer(signal);
-  const termsByKey = new Map(terms.map((term) => [toTermKey(term.text), term]));
-  const { findMatches } = createTermMatcher(termsByKey.keys());
+  const { findMatches } = createTermMatcher(terms.map(({ key }) => key));
   const occurrencesByKey = new Map<string, { example: string; seqs: Set<number> }>();
-  let textCount = 0;
-  for (const [text, seqs] of seqsByText) {
-    for (const match of findMatches(text)) {
+  for (const [textIndex, { text, seqs, isGenerated }] of logTexts.entries()) {
+    const matches = findMatches(text);
+    const wordingIndexes =
+      isGenerated && matches.length > 0 ? wording.findWordIndexes(text, () => true) : null;
+    for (const match of matches) {
+      if (wordingIndexes?.has(match.firstWordIndex) && wordingIndexes.has(match.lastWordIndex)) continue;
       const occurrences = occurrencesByKey.get(match.termKey) ?? {
         example: formatMatchExcerpt(text, match),
         seqs: new Set(),
@@ -61,42 +35,57 @@ async function countTermsInTexts(
       for (const seq of seqs) occurrences.seqs.add(seq);
       occurrencesByKey.set(match.termKey, occurrences);
     }
-    textCount++;
     if (!slicer.isExpired()) continue;
-    onProgress?.(textCount / seqsByText.size);
+    onProgress?.(textIndex / logTexts.length);
     await slicer.yieldToEventLoop();
   }
-  return [...termsByKey].map(([key, term]) => {
-    const { example = null, seqs } = occurrencesByKey.get(key) ?? {};
+  return (term) => {
+    const { example = null, seqs } = occurrencesByKey.get(term.key) ?? {};
     return { ...term, entryCount: seqs?.size ?? 0, example };
-  });
+  };
 }
 
-export async function countTerms(
+export async function countTerm(
   reader: DatabaseReader,
   deploymentId: string,
-  terms: readonly Term[],
+  text: string,
   options: ProgressOptions = {},
-): Promise<CountedTerm[]> {
-  return countTermsInTexts(await collectTexts(reader, deploymentId, options), terms, options);
+): Promise<CountedTerm> {
+  const term = createTerm(text);
+  const wording = createLogWordingMatcher();
+  const logTexts = await collectLogTexts(
+    reader,
+    deploymentId,
+    wording,
+    scaleProgress(options, 0, SCAN_PROGRESS_FRACTION),
+  );
+  return (await createTermCounter(logTexts, [term], wording, options))(term);
 }
 
-/** The proposed terms: those that need a decision first, then by frequency. */
 export async function previewAnonymisation(
   reader: DatabaseReader,
   deploymentId: string,
   options: ProgressOptions = {},
-): Promise<CountedTerm[]> {
+): Promise<AnonymisationPreview> {
   const sources = createTermSources();
-  const seqsByText = await collectTexts(reader, deploymentId, options, sources);
-  const recordedKeys = new Set(deriveTerms(sources).map(({ text }) => toTermKey(text)));
-  // Writers who wrote nothing here, and genitives, are listed only if the text mentions them.
+  const wording = createLogWordingMatcher();
+  const logTexts = await collectLogTexts(
+    reader,
+    deploymentId,
+    wording,
+    scaleProgress(options, 0, SCAN_PROGRESS_FRACTION),
+    sources,
+  );
   for (const { name } of await listProfiles(reader)) sources.personNames.add(name);
-  const terms = deriveTerms(sources);
-  const countedTerms = await countTermsInTexts(seqsByText, [...listGenitiveTerms(terms), ...terms], options);
-  const getRank = ({ entryCount, isSelected }: CountedTerm): number =>
-    entryCount > 0 ? Number(isSelected) : 2;
-  return countedTerms
-    .filter(({ text, entryCount }) => entryCount > 0 || recordedKeys.has(toTermKey(text)))
-    .sort((first, second) => getRank(first) - getRank(second) || second.entryCount - first.entryCount);
+  const { terms, correspondents } = await deriveTerms(sources, options.signal);
+  const allTerms = terms.concat(correspondents.flatMap((correspondent) => correspondent.terms));
+  const addOccurrences = await createTermCounter(logTexts, allTerms, wording, options);
+  return {
+    terms: terms.map(addOccurrences),
+    correspondents: correspondents
+      .map((correspondent) => ({ ...correspondent, terms: correspondent.terms.map(addOccurrences) }))
+      .filter((correspondent) => correspondent.terms.some(({ entryCount }) => entryCount !== 0))
+      .sort((first, second) => Number(first.isCertain) - Number(second.isCertain)),
+    texts: await listRemainingTexts(logTexts, wording, options.signal),
+  };
 }

@@ -1,5 +1,11 @@
-import { createTermMatcher } from '../../domain/anonymisation/term-matcher';
-import { ANONYMISED_PLACEHOLDER, WORD_PATTERN } from '../../domain/log/log-entry';
+import {
+  collectWordIndexes,
+  createTermMatcher,
+  replaceWords,
+  toTermKey,
+  type TermMatcher,
+} from '../../domain/anonymisation/term-matcher';
+import { ANONYMISED_PLACEHOLDER } from '../../domain/log/log-entry';
 import { FREE_TEXT_FIELDS, PERSONAL_FIELDS } from '../../domain/log/logged-fields';
 import { createTimeSlicer, type ProgressOptions } from '../../domain/progress';
 import { ENTITY_TABLES } from '../database/entity-rows';
@@ -7,40 +13,53 @@ import { toSqlValue } from '../database/row-mappers';
 import type { DatabaseTransaction } from '../database/schema';
 import { updateRows } from '../database/update-rows';
 import { readRowPages } from '../hash-chain/compare-rows';
-import { parseEvent, parseJsonColumn } from '../hash-chain/json-columns';
+import { parseJsonColumn } from '../hash-chain/json-columns';
 import { redactContent, redactFieldValue } from '../hash-chain/redaction';
 import { scanEntries } from '../hash-chain/scan-entries';
 import type { PartialEntry } from '../hash-chain/stored-entries';
 import { INDEXED_COLUMNS, indexEntryTexts } from '../hash-chain/write-entries';
 import type { SqlRow, SqlValue } from '../ports/sql-driver';
+import { hasGeneratedText } from './entry-values';
+import { createLogWordingMatcher } from './log-wording';
 
-type WordHider = (text: string) => string;
-
-export interface RedactionScope {
+export interface RedactionScope extends TermMatcher {
   transaction: DatabaseTransaction;
   deploymentId: string;
-  hideWords: WordHider;
   computeSha256: (text: string) => string;
 }
 
+type TextRedactor = TermMatcher['hideWords'];
+type RedactedEntry = PartialEntry<
+  'kind' | 'flagged_names' | 'sender' | 'recipient' | 'medium' | 'writer_role'
+>;
+
 const LIST_COLUMNS = new Set(['vehicles', 'items']);
 
-/** A flagged name is hidden in its own entry even where the term is deselected because it also names a unit. */
-function includeFlaggedNames(
-  entry: PartialEntry<'text' | 'event' | 'flagged_names'>,
-  hideWords: WordHider,
-): WordHider {
-  if (entry.flagged_names === null) return hideWords;
-  const flaggedNames = createTermMatcher([parseJsonColumn(entry.flagged_names)].flat().map(String));
-  const hasChanges = Boolean(parseEvent(entry.event)?.changes.length);
-  return (text) => {
+/** The returned function must receive the entries in log order, because a text can quote an earlier event's value. */
+function createEntryRedactor({
+  findMatches,
+  hideWords,
+}: TermMatcher): (entry: RedactedEntry, text: string, isInEvent: boolean) => string {
+  const wording = createLogWordingMatcher();
+  const redactedValueKeys = new Set<string>();
+  return (entry, text, isInEvent) => {
+    const redactedText = hideWords(text);
     // An event's values must stay equal to the rows, which are redacted by the terms alone.
-    if (hasChanges && text !== entry.text) return hideWords(text);
-    const wordsWithoutFlaggedNames = flaggedNames.hideWords(text).match(WORD_PATTERN) ?? [];
-    let wordIndex = 0;
-    return hideWords(text).replace(WORD_PATTERN, (word) =>
-      wordsWithoutFlaggedNames[wordIndex++] === ANONYMISED_PLACEHOLDER ? ANONYMISED_PLACEHOLDER : word,
-    );
+    if (isInEvent && redactedText !== text) redactedValueKeys.add(toTermKey(text));
+    if (isInEvent || (redactedText === text && entry.flagged_names === null)) return redactedText;
+    // A flagged name is hidden in its own entry even where the term is deselected because it also names a unit.
+    const flaggedMatches = entry.flagged_names
+      ? createTermMatcher([parseJsonColumn(entry.flagged_names)].flat().map(String)).findMatches(text)
+      : [];
+    const hiddenIndexes = collectWordIndexes([...findMatches(text), ...flaggedMatches]);
+    const isTypedValue = (key: string): boolean =>
+      redactedValueKeys.has(key) ||
+      [entry.sender, entry.recipient, entry.medium, entry.writer_role].some(
+        (value) => value && toTermKey(value) === key,
+      );
+    if (hasGeneratedText(entry.kind))
+      for (const index of wording.findWordIndexes(text, isTypedValue)) hiddenIndexes.delete(index);
+    return replaceWords(text, hiddenIndexes);
   };
 }
 
@@ -49,16 +68,21 @@ function includeFlaggedNames(
  * it runs before that is deleted.
  */
 export async function redactEntries(
-  { transaction, deploymentId, hideWords, computeSha256 }: RedactionScope,
+  { transaction, deploymentId, computeSha256, ...matcher }: RedactionScope,
   options: ProgressOptions,
 ): Promise<number> {
+  const redactText = createEntryRedactor(matcher);
   const changedRows: SqlRow[] = [];
   let redactedEntryCount = 0;
   await transaction.deleteFrom('log_search').where('deployment_id', '=', deploymentId).execute();
   await scanEntries(transaction, deploymentId, options, {
-    columns: [...INDEXED_COLUMNS, 'salt', 'writer_role', 'redaction_proofs', 'flagged_names'],
+    columns: [...INDEXED_COLUMNS, 'kind', 'salt', 'writer_role', 'redaction_proofs', 'flagged_names'],
     visitEntry(entry) {
-      const content = redactContent(entry, includeFlaggedNames(entry, hideWords), computeSha256);
+      const content = redactContent(
+        entry,
+        (text, isInEvent) => redactText(entry, text, isInEvent),
+        computeSha256,
+      );
       Object.assign(entry, content, { sender: null, recipient: null, writer_name: null });
       if (content) changedRows.push({ ...content, deployment_id: deploymentId, seq: entry.seq });
     },
@@ -71,7 +95,7 @@ export async function redactEntries(
   return redactedEntryCount;
 }
 
-function redactColumn(column: string, value: SqlValue, hideWords: WordHider): SqlValue {
+function redactColumn(column: string, value: SqlValue, hideWords: TextRedactor): SqlValue {
   if (typeof value !== 'string') return value;
   if (PERSONAL_FIELDS.has(column)) return ANONYMISED_PLACEHOLDER;
   return toSqlValue(
@@ -80,7 +104,7 @@ function redactColumn(column: string, value: SqlValue, hideWords: WordHider): Sq
 }
 
 /** The `id` and the redacted text columns of each row of `page` that changes. */
-function redactPage(page: readonly SqlRow[], hideWords: WordHider): SqlRow[] {
+function redactPage(page: readonly SqlRow[], hideWords: TextRedactor): SqlRow[] {
   const columns = Object.keys(page[0] ?? {}).filter(
     (column) => FREE_TEXT_FIELDS.has(column) || LIST_COLUMNS.has(column),
   );

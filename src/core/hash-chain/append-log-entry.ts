@@ -118,6 +118,7 @@ function buildEntry(
 ): StoredEntry {
   const { computeSha256, createRandomBytes, createUuid } = target.cryptoProvider;
   const { maskedChanges, personalChanges } = splitPersonalValues(draft.event.changes);
+  const correspondentFields = (['sender', 'recipient'] as const).filter((field) => draft[field]);
   const content = {
     salt: bytesToHex(createRandomBytes(SALT_BYTE_COUNT)),
     subject: draft.subject,
@@ -125,7 +126,11 @@ function buildEntry(
     medium: draft.medium ?? null,
     control_mark: draft.control_mark ?? null,
     writer_role: writer.role,
-    event: toCanonicalJson({ ...draft.event, changes: maskedChanges }),
+    event: toCanonicalJson({
+      ...draft.event,
+      changes: maskedChanges,
+      correspondent_fields: correspondentFields.length > 0 ? correspondentFields : undefined,
+    }),
   };
   const personalData = {
     personal_salt: bytesToHex(createRandomBytes(SALT_BYTE_COUNT)),

@@ -4,7 +4,7 @@ import { serializeContent, type ContentColumns } from './canonical-parts';
 import { parseJsonColumn } from './json-columns';
 
 type HashFunction = (text: string) => string;
-type StringMapper = (text: string, isFreeText: boolean) => string;
+type StringMapper = (text: string, isFreeText: boolean, isInEvent?: boolean) => string;
 type RedactableContent = ContentColumns & { redaction_proofs: string | null };
 
 const PROOF_PATTERN = /^[0-9a-f]{64}$/;
@@ -16,7 +16,7 @@ function mapEventStrings(
   key = '',
   isInFieldValues = false,
 ): unknown {
-  if (typeof value === 'string') return mapString(value, isInFieldValues && FREE_TEXT_FIELDS.has(key));
+  if (typeof value === 'string') return mapString(value, isInFieldValues && FREE_TEXT_FIELDS.has(key), true);
   if (typeof value !== 'object' || value === null) return value;
   if (Array.isArray(value))
     return value.map((item) => mapEventStrings(item, mapString, key, isInFieldValues));
@@ -105,13 +105,13 @@ export function computeHashFromProofs(
  */
 export function redactContent(
   content: RedactableContent,
-  hideWords: (text: string) => string,
+  hideWords: (text: string, isInEvent: boolean) => string,
   computeSha256: HashFunction,
 ): RedactableContent | null {
   const originalTexts: string[] = [];
   let hasHiddenWords = false;
-  const redactedContent = mapContentStrings(content, (text, isFreeText) => {
-    const redactedText = isFreeText ? hideWords(text) : text;
+  const redactedContent = mapContentStrings(content, (text, isFreeText, isInEvent = false) => {
+    const redactedText = isFreeText ? hideWords(text, isInEvent) : text;
     originalTexts.push(text);
     hasHiddenWords ||= redactedText !== text;
     return redactedText;

@@ -174,7 +174,7 @@ describe('listLogEntries', () => {
   });
 });
 
-test('an anonymised log shows writers by number and role, and the placeholder for sender and recipient', async () => {
+test('an anonymised log shows writers by number and role, and the placeholder only for a correspondent that it had', async () => {
   const { context, deploymentId, addEntry, getEntry } = await createLogbook();
   await addEntry({ text: 'Call back', sender: 'Mara Test' });
   await handOverShift(context, (await createProfile(context, { name: 'Kim Sample' })).id);
@@ -184,7 +184,7 @@ test('an anonymised log shows writers by number and role, and the placeholder fo
   const writers = await listEntryWriters(context.database, deploymentId);
   expect(writers.map((writer) => formatWriter(writer, 'en'))).toEqual(['Writer 1 (Leader)', 'Writer 2']);
   expect(await getEntry(1)).toMatchObject({ sender: null, recipient: null });
-  expect(await getEntry(2)).toMatchObject({ sender: '[anonymised]', recipient: '[anonymised]' });
+  expect(await getEntry(2)).toMatchObject({ sender: '[anonymised]', recipient: null });
   expect((await getEntry(3)).text).not.toMatch(/Alex|Example|Kim|Sample/);
   const searchRows = await context.database.selectFrom('log_search').select('search_text').execute();
   expect(JSON.stringify(searchRows)).not.toMatch(/alex|kim|mara/);

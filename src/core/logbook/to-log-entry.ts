@@ -1,6 +1,6 @@
-import { ANONYMISED_PLACEHOLDER, type LogEntryKind } from '../../domain/log/log-entry';
+import { ANONYMISED_PLACEHOLDER } from '../../domain/log/log-entry';
 import type { LogEntry } from '../../domain/logbook/readable-entry';
-import { parseJsonColumn } from '../hash-chain/json-columns';
+import { parseEvent, parseJsonColumn } from '../hash-chain/json-columns';
 import { type StoredEntry } from '../hash-chain/stored-entries';
 
 export interface CorrectionLink {
@@ -8,11 +8,14 @@ export interface CorrectionLink {
   correctionSeq: number;
 }
 
-/** Anonymisation also erases whether these fields were filled, so every such entry shows the placeholder. */
-const KINDS_WITH_CORRESPONDENTS: readonly LogEntryKind[] = ['manual', 'correction', 'report'];
+/** An anonymised entry of 0.1.0 or 0.2.0 does not record whether it had the field, and claims nothing. */
+function getCorrespondent(entry: StoredEntry, field: 'sender' | 'recipient'): string | null {
+  if (entry.personal_salt !== null) return entry[field];
+  const recordedFields = parseEvent(entry.event)?.correspondent_fields;
+  return Array.isArray(recordedFields) && recordedFields.includes(field) ? ANONYMISED_PLACEHOLDER : null;
+}
 
 export function toLogEntry(entry: StoredEntry, links: readonly CorrectionLink[]): LogEntry {
-  const isAnonymised = entry.personal_salt === null && KINDS_WITH_CORRESPONDENTS.includes(entry.kind);
   const flaggedNames = entry.flagged_names && parseJsonColumn(entry.flagged_names);
   return {
     id: entry.id,
@@ -23,8 +26,8 @@ export function toLogEntry(entry: StoredEntry, links: readonly CorrectionLink[])
     kind: entry.kind,
     subject: entry.subject,
     text: entry.text,
-    sender: isAnonymised ? ANONYMISED_PLACEHOLDER : entry.sender,
-    recipient: isAnonymised ? ANONYMISED_PLACEHOLDER : entry.recipient,
+    sender: getCorrespondent(entry, 'sender'),
+    recipient: getCorrespondent(entry, 'recipient'),
     medium: entry.medium,
     control_mark: entry.control_mark,
     flagged_names: Array.isArray(flaggedNames) ? flaggedNames.map(String) : [],

@@ -1,87 +1,127 @@
-import { addTermSource, createTermSources, type TermSources } from '../../domain/anonymisation/term-sources';
+import { findPhoneNumbers } from '../../domain/anonymisation/find-contact-details';
+import { findNamesInPhoneField, listPersonTokens } from '../../domain/anonymisation/name-words';
+import { formatMatchExcerpt } from '../../domain/anonymisation/term-matcher';
+import { addTermSource, createTermSources, isNameField } from '../../domain/anonymisation/term-sources';
 import { parseInput } from '../../domain/input/parse-input';
 import {
-  createNameMatcher,
+  createMentionFinder,
+  isSameName,
+  splitPersons,
+  toSpellingKey,
+} from '../../domain/personal-data/name-spellings';
+import {
   personalDataQuerySchema,
-  toPersonKey,
-  type DeploymentRecords,
-  type PersonalDataRecord,
+  type NameSpelling,
   type PersonalDataSearchResult,
-  type PersonRole,
 } from '../../domain/personal-data/personal-data';
-import { scaleStepProgress, type ProgressOptions } from '../../domain/progress';
-import { scanEntryValues } from '../anonymisation/entry-values';
+import { createTimeSlicer, scaleStepProgress, type ProgressOptions } from '../../domain/progress';
+import { scanEntryValues, type EntryValue } from '../anonymisation/entry-values';
 import type { DatabaseReader } from '../database/schema';
 import { listDeployments } from '../deployments/deployment-queries';
 import { listProfiles } from '../profiles/profile-queries';
 
-const ROLE_BY_FIELD: Readonly<Record<string, PersonRole>> = {
-  writer_name: 'writer',
-  sender: 'sender',
-  recipient: 'recipient',
-};
-
-async function searchLog(
-  reader: DatabaseReader,
-  deploymentId: string,
-  containsName: (text: string) => boolean,
-  sources: TermSources,
-  options: ProgressOptions,
-): Promise<PersonalDataRecord[]> {
-  const records: PersonalDataRecord[] = [];
-  // A later entry can change a contact's phone number without repeating the name.
-  const contactNameByEntityId = new Map<string | null, string>();
-  await scanEntryValues(reader, deploymentId, options, (values, { seq, occurred_at, subject, text }) => {
-    const roles = new Set<PersonRole>();
-    const fields: PersonalDataRecord['fields'] = [];
-    for (const { field, value, entityId, isPersonalData } of values) {
-      addTermSource(sources, field, value);
-      if (field === 'contact_name') contactNameByEntityId.set(entityId, value);
-      const contactName = isPersonalData ? contactNameByEntityId.get(entityId) : undefined;
-      const isContactField = contactName !== undefined && containsName(contactName);
-      if (!isContactField && !containsName(value)) continue;
-      roles.add(isContactField ? 'contact' : (ROLE_BY_FIELD[field] ?? 'mentioned'));
-      if (field !== 'subject' && field !== 'text')
-        fields.push(isContactField ? { field, value, contactName } : { field, value });
-    }
-    if (roles.size > 0) records.push({ seq, occurred_at, roles: [...roles], subject, text, fields });
-  });
-  return records;
+/** A value with a word of the searched name, or the phone number of a contact with one. */
+interface Occurrence extends Pick<EntryValue, 'field' | 'value' | 'contactName'> {
+  entry?: { id: string; subject: string };
 }
 
-/** Searches every log and the writer profiles for a name, ignoring case, word order and the spelling of umlauts. */
+/** True if the phone field can hold the number of someone other than `contactName`'s only person. */
+export function isSharedPhoneField({
+  value,
+  contactName = '',
+}: Pick<EntryValue, 'value' | 'contactName'>): boolean {
+  return splitPersons(contactName).length > 1 || findNamesInPhoneField(value).length > 0;
+}
+
+async function listSpellings(
+  name: string,
+  occurrences: readonly Occurrence[],
+  recordedTokens: ReadonlySet<string>,
+  signal?: AbortSignal,
+): Promise<NameSpelling[]> {
+  const { countNameTokens, findMentions } = createMentionFinder(name, recordedTokens);
+  const spellingsByKey = new Map<string, NameSpelling>();
+  const lastEntryByKey = new Map<string, Occurrence['entry']>();
+
+  function addSpelling(text: string, { entry }: Occurrence, example: string | null, phoneText = ''): void {
+    if (countNameTokens(text) === 0) return;
+    const key = toSpellingKey(text);
+    const spelling: NameSpelling = spellingsByKey.get(key) ?? {
+      key,
+      text,
+      entryCount: 0,
+      example,
+      phoneNumbers: [],
+      isFullMatch: countNameTokens(text) === countNameTokens(name),
+      isProposed: isSameName(text, name),
+    };
+    if (entry && lastEntryByKey.get(key)?.id !== entry.id) spelling.entryCount++;
+    spelling.phoneNumbers.push(
+      ...findPhoneNumbers(phoneText).filter((number) => !spelling.phoneNumbers.includes(number)),
+    );
+    spellingsByKey.set(key, spelling);
+    lastEntryByKey.set(key, entry);
+  }
+
+  const slicer = createTimeSlicer(signal);
+  for (const occurrence of occurrences) {
+    const { field, value, contactName, entry } = occurrence;
+    const subject = field === 'writer_name' ? null : (entry?.subject ?? null);
+    if (isNameField(field))
+      for (const person of splitPersons(value)) addSpelling(person, occurrence, subject, person);
+    else
+      for (const mention of findMentions(value))
+        addSpelling(mention.text, occurrence, formatMatchExcerpt(value, mention));
+    if (field === 'contact_phone' && contactName && !isSharedPhoneField(occurrence))
+      addSpelling(contactName, occurrence, subject, value);
+    if (slicer.isExpired()) await slicer.yieldToEventLoop();
+  }
+  const getRank = ({ isProposed, isFullMatch, text }: NameSpelling): number =>
+    // "Frau Koch" has no word that contradicts "Sabine Koch", and "Peter Koch" has one.
+    isProposed ? 0 : isFullMatch ? 1 : 2 + listPersonTokens(text).length - countNameTokens(text);
+  return [...spellingsByKey.values()]
+    .map((spelling) => ({ spelling, rank: getRank(spelling) }))
+    .sort(
+      (first, second) => first.rank - second.rank || second.spelling.entryCount - first.spelling.entryCount,
+    )
+    .map(({ spelling }) => spelling);
+}
+
+/** Lists the spellings, in every log and the writer profiles, that can be the person. The user decides which are. */
 export async function searchPersonalData(
   reader: DatabaseReader,
   nameInput: string,
   options: ProgressOptions = {},
 ): Promise<PersonalDataSearchResult> {
   const { name } = parseInput(personalDataQuerySchema, { name: nameInput });
-  const containsName = createNameMatcher(name);
+  const { countNameTokens } = createMentionFinder(name);
   const termSources = createTermSources();
-  const profiles = await listProfiles(reader);
-  for (const profile of profiles) termSources.personNames.add(profile.name);
-
-  const allDeployments = await listDeployments(reader);
-  const deployments: DeploymentRecords[] = [];
-  for (const [index, deployment] of allDeployments.entries()) {
-    const stepOptions = scaleStepProgress(options, index, allDeployments.length);
-    const records = await searchLog(reader, deployment.id, containsName, termSources, stepOptions);
-    if (records.length > 0)
-      deployments.push({
-        id: deployment.id,
-        name: deployment.name,
-        started_at: deployment.started_at,
-        records,
-      });
+  const occurrences: Occurrence[] = [];
+  for (const profile of await listProfiles(reader)) {
+    termSources.personNames.add(profile.name);
+    occurrences.push({ field: 'writer_name', value: profile.name });
   }
-  const matchingNames = [...termSources.correspondents, ...termSources.personNames].filter(containsName);
-  return {
-    name,
-    matchingNames: [
-      ...new Map(matchingNames.map((matchingName) => [toPersonKey(matchingName), matchingName])).values(),
-    ],
-    profiles: profiles.filter((profile) => containsName(profile.name)),
-    deployments,
-    termSources,
-  };
+  const deployments = await listDeployments(reader);
+  for (const [index, { id }] of deployments.entries()) {
+    await scanEntryValues(
+      reader,
+      id,
+      scaleStepProgress(options, index, deployments.length),
+      (values, { seq, subject }) => {
+        for (const { field, value, contactName, isGenerated } of values) {
+          addTermSource(termSources, field, value, isGenerated);
+          if (countNameTokens(value) > 0 || (contactName && countNameTokens(contactName) > 0))
+            occurrences.push({ field, value, contactName, entry: { id: `${id}:${seq}`, subject } });
+        }
+      },
+    );
+  }
+  const recordedTokens = new Set<string>();
+  const slicer = createTimeSlicer(options.signal);
+  for (const personName of termSources.personNames) {
+    for (const token of listPersonTokens(personName)) recordedTokens.add(token);
+    if (slicer.isExpired()) await slicer.yieldToEventLoop();
+  }
+  const spellings = await listSpellings(name, occurrences, recordedTokens, options.signal);
+  return { name, spellings, termSources, recordedTokens };
 }

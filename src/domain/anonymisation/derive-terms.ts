@@ -1,21 +1,36 @@
+import { ANONYMISED_PLACEHOLDER } from '../log/log-entry';
 import { SEEDED_ORGANIZATIONS } from '../organizations/organization';
+import { createTimeSlicer } from '../progress';
+import { findPhoneNumbers } from './find-contact-details';
+import { isPostToken, isTitleToken, listNameWords, listPersonTokens } from './name-words';
 import { createTermMatcher, tokenizeText, toTermKey } from './term-matcher';
 import type { TermSources } from './term-sources';
 
 export interface Term {
+  /** `toTermKey(text)`. */
+  key: string;
   text: string;
-  /** False for a term that also names a unit, an organization or a command post. */
+  kind: 'name' | 'number';
+  /** False for a name that also names a unit or a command post, and for a known number. */
   isSelected: boolean;
 }
 
-const COMMAND_POST_WORDS = `Leitstelle ILS Lagezentrum Einsatzleitung Einsatzleiter Einsatzabschnitt Abschnitt
-  Abschnittsleitung Abschnittsleiter Führungsstelle Stab Krisenstab Bereitstellungsraum Meldekopf Einfahrt Technische
-  Örtliche Zugführer Gruppenführer Logistik EL TEL ÖEL EA EAL BR Nord Süd Ost alle Einheiten dispatch control incident
-  command commander post headquarters HQ EOC ICP operations logistics staging area sector division entrance all units`;
-const TITLES_AND_PARTICLES =
-  'Herr Frau Hr Fr Dr Prof Mr Mrs Ms von vom van der den die das de zu zur am im in und and of the';
+export type CorrespondentType = 'person' | 'post';
 
-const NON_PERSONAL_TOKENS = new Set(tokenizeText(`${COMMAND_POST_WORDS} ${TITLES_AND_PARTICLES}`));
+export interface Correspondent<CorrespondentTerm extends Term = Term> {
+  key: string;
+  text: string;
+  likelyType: CorrespondentType;
+  /** The log itself shows the type: the text is a recorded person, a unit, or consists of known post words. */
+  isCertain: boolean;
+  /** They apply only if the correspondent is a person. */
+  terms: CorrespondentTerm[];
+}
+
+const CALLSIGN_PREFIXES = new Set(
+  SEEDED_ORGANIZATIONS.flatMap(({ callsign_prefixes }) => callsign_prefixes.map(toTermKey)),
+);
+const DISTRICT_PATTERN = /\b(?:Landkreis|Kreis|Stadt|Gemeinde) \S+|\S+ County\b/g;
 
 function listOrganizationNames(): string[] {
   return SEEDED_ORGANIZATIONS.flatMap(({ name, abbreviation, aliases }) => [
@@ -26,74 +41,119 @@ function listOrganizationNames(): string[] {
   ]);
 }
 
-/** Adds "Schmitz/ 0171 1234567" for "Schmitz/0171 1234567", where the name is not a word of its own. */
-function includeSeparatedNames(names: Iterable<string>): Set<string> {
-  return new Set([...names].flatMap((name) => [name, name.replace(/(?<![\d ])(?=\+\d|0\d{3})/g, ' ')]));
-}
-
-/** Words with a digit, initials and the parts of an email address would also match strengths, dates and plates. */
-function listNameWords(name: string): string[] {
-  const words = name.replace(/\S*[@\d]\S*/g, ' ').match(/[\p{L}\p{M}'’]+/gu) ?? [];
-  return words.filter((word) => word.length > 1);
-}
-
-const CALLSIGN_PREFIXES = new Set(
-  SEEDED_ORGANIZATIONS.flatMap(({ callsign_prefixes }) => callsign_prefixes.map(toTermKey)),
-);
-
 /** A known prefix and short numbers, as in "Heros Bonn 22/51". */
 function isCallsign(name: string): boolean {
   return CALLSIGN_PREFIXES.has(tokenizeText(name)[0] ?? '') && /\d/.test(name) && !/\d{4}/.test(name);
 }
 
-function isFullName(name: string): boolean {
-  const words = listNameWords(name).filter((word) => !NON_PERSONAL_TOKENS.has(toTermKey(word)));
-  return words.length > 1 && !/\d/.test(name);
-}
-
-/** Each name, each word of it, and all contact details. */
-export function deriveTerms(sources: TermSources): Term[] {
-  // A person's full name that was typed into a callsign does not make its words operational.
-  const { hideWords: hideFullNames } = createTermMatcher([...sources.personNames].filter(isFullName));
-  const listTokens = (texts: Iterable<string>): string[] =>
-    [...texts].flatMap((text) => tokenizeText(hideFullNames(text)));
-  const unitTokens = new Set([...NON_PERSONAL_TOKENS, ...listTokens(sources.unitIdentifiers)]);
-  const contextTokens = new Set([...unitTokens, ...listTokens(sources.contextNames)]);
-  const { hideWords: hideOrganizations } = createTermMatcher(listOrganizationNames());
-  const termsByKey = new Map<string, Term>();
-
-  function addTerm(text: string, isSelected: boolean): void {
-    const key = toTermKey(text);
-    if (key && !termsByKey.get(key)?.isSelected) termsByKey.set(key, { text, isSelected });
-  }
-
-  function addName(name: string, personalTokens: readonly string[]): void {
-    for (const text of [name, ...listNameWords(name)]) {
-      addTerm(
-        text,
-        !isCallsign(name) &&
-          tokenizeText(text).some((token) => /\p{L}/u.test(token) && personalTokens.includes(token)),
-      );
-    }
-  }
-
-  for (const name of includeSeparatedNames(sources.personNames))
-    addName(
-      name,
-      tokenizeText(name).filter((token) => !unitTokens.has(token)),
-    );
-  for (const name of includeSeparatedNames(sources.correspondents))
-    addName(
-      name,
-      tokenizeText(hideOrganizations(name)).filter((token) => !contextTokens.has(token)),
-    );
-  for (const detail of sources.contactDetails) addTerm(detail, true);
-  return [...termsByKey.values()];
+export function createTerm(text: string, isSelected = true): Term {
+  return { key: toTermKey(text), text, kind: /^[+\d]|@/.test(text) ? 'number' : 'name', isSelected };
 }
 
 /** The German genitive has no apostrophe, so "Müllers" is a token of its own. */
-export function listGenitiveTerms(terms: readonly Term[]): Term[] {
-  return terms
-    .filter(({ text, isSelected }) => isSelected && /^\p{L}{3,}$/u.test(text))
-    .map((term) => ({ ...term, text: `${term.text}s` }));
+function includeGenitive(term: Term): Term[] {
+  return /^\p{L}{3,}$/u.test(term.text) && !isPostToken(term.key)
+    ? [term, createTerm(`${term.text}s`, term.isSelected)]
+    : [term];
+}
+
+/** One term for each key. It is selected if any of its spellings is. */
+export function mergeTerms<MergedTerm extends Term>(terms: Iterable<MergedTerm>): MergedTerm[] {
+  const termsByKey = new Map<string, MergedTerm>();
+  for (const term of terms)
+    if (term.key && !termsByKey.get(term.key)?.isSelected) termsByKey.set(term.key, term);
+  return [...termsByKey.values()];
+}
+
+/** Each name, each word of it, and all numbers and email addresses. */
+export async function deriveTerms(
+  sources: TermSources,
+  signal?: AbortSignal,
+): Promise<{ terms: Term[]; correspondents: Correspondent[] }> {
+  const slicer = createTimeSlicer(signal);
+
+  async function mapTexts<Result>(
+    texts: Iterable<string>,
+    mapText: (text: string) => Result[],
+  ): Promise<Result[]> {
+    const results: Result[] = [];
+    for (const text of texts) {
+      results.push(...mapText(text));
+      if (slicer.isExpired()) await slicer.yieldToEventLoop();
+    }
+    return results;
+  }
+
+  // A person's full name that was typed into a callsign does not make its words operational.
+  const { hideWords: hideFullNames } = createTermMatcher(
+    await mapTexts(sources.personNames, (name) =>
+      listPersonTokens(name).length > 1 && !/\d/.test(name) ? [name] : [],
+    ),
+  );
+  const { hideWords: hideOrganizations } = createTermMatcher(listOrganizationNames());
+  const listOperationalTokens = (text: string): string[] => tokenizeText(hideFullNames(text));
+  const unitTokens = new Set(await mapTexts(sources.unitIdentifiers, listOperationalTokens));
+  const contextTokens = new Set(await mapTexts(sources.contextNames, listOperationalTokens));
+  const unitKeys = new Set(await mapTexts(sources.unitIdentifiers, (text) => [toTermKey(text)]));
+  const personKeys = new Set(await mapTexts(sources.personNames, (name) => [toTermKey(name)]));
+  const isPersonalToken = (token: string): boolean =>
+    /\p{L}/u.test(token) && !isPostToken(token) && !unitTokens.has(token);
+
+  function listNameTerms(name: string): Term[] {
+    return [name, ...listNameWords(name)]
+      .map((text) =>
+        createTerm(
+          text,
+          !isCallsign(name) &&
+            tokenizeText(text).some((token) => isTitleToken(token) || isPersonalToken(token)),
+        ),
+      )
+      .flatMap(includeGenitive);
+  }
+
+  function createCorrespondent(text: string): Correspondent {
+    const key = toTermKey(text);
+    const otherTokens = listPersonTokens(
+      hideOrganizations(text.replace(DISTRICT_PATTERN, '')).replaceAll(ANONYMISED_PLACEHOLDER, ''),
+    );
+    const personalTokens = otherTokens.filter((token) => isPersonalToken(token) && !contextTokens.has(token));
+    const isPost =
+      unitKeys.has(key) || isCallsign(text) || (otherTokens.length === 0 && /[\p{L}\d]{2}/u.test(text));
+    const isPerson = personKeys.has(key) && !isCallsign(text) && otherTokens.length > 0;
+    return {
+      key,
+      text,
+      likelyType:
+        isPerson || (!isPost && (personalTokens.length > 0 || otherTokens.length === 0)) ? 'person' : 'post',
+      isCertain: isPerson || isPost,
+      terms: mergeTerms(
+        [
+          createTerm(text),
+          ...listNameWords(text).map((word) => createTerm(word, personalTokens.includes(toTermKey(word)))),
+        ].flatMap(includeGenitive),
+      ),
+    };
+  }
+
+  const callsignNumbers = await mapTexts(sources.correspondents, (text) =>
+    isCallsign(text) ? findPhoneNumbers(text) : [],
+  );
+  const knownNumbers = await mapTexts([...sources.knownNumbers, ...callsignNumbers], (text) => [
+    createTerm(text, false),
+  ]);
+  const knownNumberKeys = new Set(knownNumbers.map(({ key }) => key));
+  const correspondents = await mapTexts(sources.correspondents, (text) => [createCorrespondent(text)]);
+  return {
+    terms: mergeTerms([
+      ...(await mapTexts(sources.personNames, listNameTerms)),
+      ...(await mapTexts(sources.contactDetails, (text) => [createTerm(text)])),
+      ...(await mapTexts(sources.otherNumbers, (text) => [
+        createTerm(text, !knownNumberKeys.has(toTermKey(text))),
+      ])),
+      ...knownNumbers,
+    ]),
+    correspondents: [
+      ...new Map(correspondents.map((correspondent) => [correspondent.key, correspondent])).values(),
+    ],
+  };
 }

@@ -12,10 +12,41 @@ export function toTermKey(term: string): string {
   return tokenizeText(term).join(' ');
 }
 
-export interface TermMatch {
-  termKey: string;
+/** The tokens that can be a name or part of one. */
+export function listLetterTokens(text: string): string[] {
+  return tokenizeText(text).filter((token) => !/\d/.test(token));
+}
+
+export function splitWords(text: string): string[] {
+  return text.match(WORD_PATTERN) ?? [];
+}
+
+export function trimPunctuation(text: string): string {
+  return text.match(/[\p{L}\p{N}](?:.*[\p{L}\p{M}\p{N}])?/u)?.[0] ?? '';
+}
+
+/** Indexes into `splitWords`, both inclusive. */
+export interface WordRange {
   firstWordIndex: number;
   lastWordIndex: number;
+}
+
+export function collectWordIndexes(ranges: readonly WordRange[]): Set<number> {
+  const indexes = new Set<number>();
+  for (const { firstWordIndex, lastWordIndex } of ranges)
+    for (let index = firstWordIndex; index <= lastWordIndex; index++) indexes.add(index);
+  return indexes;
+}
+
+/** Replaces the words at `wordIndexes` with the placeholder, one for one. */
+export function replaceWords(text: string, wordIndexes: ReadonlySet<number>): string {
+  if (wordIndexes.size === 0) return text;
+  let wordIndex = 0;
+  return text.replace(WORD_PATTERN, (word) => (wordIndexes.has(wordIndex++) ? ANONYMISED_PLACEHOLDER : word));
+}
+
+interface TermMatch extends WordRange {
+  termKey: string;
 }
 
 export interface TermMatcher {
@@ -53,7 +84,7 @@ export function createTermMatcher(terms: Iterable<string>): TermMatcher {
 
   function findMatches(text: string): TermMatch[] {
     const matches: TermMatch[] = [];
-    const words = text.match(WORD_PATTERN) ?? [];
+    const words = splitWords(text);
     let partialMatches: { node: TermNode; firstWordIndex: number }[] = [];
     // Index loops: in an interpreter, `for...of` allocates an iterator for each word.
     for (let wordIndex = 0; wordIndex < words.length; wordIndex++) {
@@ -75,27 +106,17 @@ export function createTermMatcher(terms: Iterable<string>): TermMatcher {
     return matches;
   }
 
-  function hideWords(text: string): string {
-    const matches = findMatches(text);
-    if (matches.length === 0) return text;
-    const hiddenIndexes = new Set<number>();
-    for (const match of matches) {
-      for (let index = match.firstWordIndex; index <= match.lastWordIndex; index++) hiddenIndexes.add(index);
-    }
-    let wordIndex = 0;
-    return text.replace(WORD_PATTERN, (word) =>
-      hiddenIndexes.has(wordIndex++) ? ANONYMISED_PLACEHOLDER : word,
-    );
-  }
-
-  return { findMatches, hideWords: memoizeByText(hideWords) };
+  return {
+    findMatches,
+    hideWords: memoizeByText((text) => replaceWords(text, collectWordIndexes(findMatches(text)))),
+  };
 }
 
 const CONTEXT_WORD_COUNT = 4;
 
 /** The match with a few words on each side. */
-export function formatMatchExcerpt(text: string, match: TermMatch): string {
-  const words = text.match(WORD_PATTERN) ?? [];
+export function formatMatchExcerpt(text: string, match: WordRange): string {
+  const words = splitWords(text);
   const start = Math.max(0, match.firstWordIndex - CONTEXT_WORD_COUNT);
   const end = match.lastWordIndex + 1 + CONTEXT_WORD_COUNT;
   return [start > 0 && '…', ...words.slice(start, end), end < words.length && '…'].filter(Boolean).join(' ');

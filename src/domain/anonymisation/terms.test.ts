@@ -1,15 +1,27 @@
 import { expect, test } from 'vitest';
-import { deriveTerms, listGenitiveTerms } from './derive-terms';
-import { findContactDetails } from './find-contact-details';
+import { deriveTerms } from './derive-terms';
+import { findPhoneNumbers } from './find-contact-details';
+import { getOverdueRetentionDays } from './retention';
 import { createTermMatcher } from './term-matcher';
+import { EMPTY_SELECTION, getCorrespondentType, listSelectedTerms, toggleWord } from './term-selection';
 import { addTermSource, createTermSources } from './term-sources';
 
-/** Hides the default terms of `fieldValues` in `text`, with `_` for the placeholder. */
-function hideDefaultTerms(fieldValues, text) {
+const LONG_POST = 'Technische Einsatzleitung Landkreis Ahrweiler Sachgebiet S3 Einsatz';
+const KNOWN_NUMBERS = 'THW 87654, 11/46-1, 141530MAR25, 50.3356, 32U LA 53935 77959';
+
+function deriveFromFields(fieldValues) {
   const sources = createTermSources();
-  for (const [field, value] of Object.entries({ ...fieldValues, text })) addTermSource(sources, field, value);
-  const terms = deriveTerms(sources).filter(({ isSelected }) => isSelected);
-  const { hideWords } = createTermMatcher([...terms, ...listGenitiveTerms(terms)].map((term) => term.text));
+  for (const [field, value] of Object.entries(fieldValues)) addTermSource(sources, field, value);
+  return deriveTerms(sources);
+}
+
+function createMatcher(preview, selection) {
+  return createTermMatcher(listSelectedTerms(preview, selection).map(({ key }) => key));
+}
+
+/** Hides the selected terms of `fieldValues` in `text`, with `_` for the placeholder. */
+async function hideTerms(fieldValues, text, selection) {
+  const { hideWords } = createMatcher(await deriveFromFields({ ...fieldValues, text }), selection);
   return hideWords(text).replaceAll('[anonymised]', '_');
 }
 
@@ -17,7 +29,7 @@ test.each([
   [{ contact_name: 'Jörg Müller' }, 'MÜLLER, (Mueller) Joerg\nMüllers Müllerstraße', '_ _ _\n_ Müllerstraße'],
   [{ contact_name: 'Mara Test' }, "Mara's Testlauf Test/Meier", '_ Testlauf _'],
   [{ contact_name: 'Şükrü Yılmaz' }, 'YILMAZ and Yilmaz', '_ and _'],
-  [{ contact_name: 'Anna Meier-Schulz' }, 'Frau Schulz kommt', 'Frau _ kommt'],
+  [{ contact_name: 'Anna Meier-Schulz' }, 'Frau Schulz kommt', '_ _ kommt'],
   [{ contact_name: 'Herr von der Heide' }, 'Anruf von der Wache für Heide', 'Anruf von der Wache für _'],
   [{ contact_name: 'Johannes Adler' }, 'Johannes und Adler', '_ und _'],
   [{ contact_name: 'Kit Command' }, 'Kit called command', '_ called command'],
@@ -42,9 +54,33 @@ test.each([
   [{ sender: 'Leitstelle, Herr Kaya' }, 'Leitstelle meldet über Kaya', 'Leitstelle meldet über _'],
   [{ contact_phone: 'Handy Schmitz 0171 1234567' }, 'Schmitz hat kein Handy', '_ hat kein Handy'],
   [{ contact_phone: '55 123' }, 'call 55-123 or mara@example.org.', 'call _ or _'],
-])('the default terms of %j hide the right words @req:anonymisation', (fieldValues, text, expected) => {
-  expect(hideDefaultTerms(fieldValues, text)).toBe(expected);
-});
+  [{}, 'a 02691 303 b 555 123 4567 c 1/44/0171 9999999 d 987655.', 'a _ _ b _ _ _ c _ _ d _'],
+  [{ contact_phone: '0171 7654321' }, 'S3 76 543 21, Kaya0171/55', 'S3 _ _ _ _'],
+  [{ plate: 'THW-87654', callsign: 'Florian 11/46-1' }, KNOWN_NUMBERS, KNOWN_NUMBERS],
+  [
+    { callsign: 'Bagger 0171 1234567', request_number: '2025-0417' },
+    '0171 1234567, 2025-0417',
+    '_ _ 2025-0417',
+  ],
+  [{}, 'Frau Lenz ruft an, Lenz wartet', '_ _ ruft an, _ wartet'],
+  [{}, 'frau lenz und HERR ÖZ, Mr. van Dyke', '_ _ und _ _ _ _ _'],
+  [
+    { contact_name: 'Heinz Schneider', callsign: 'Bagger Schneider' },
+    'Herr Schneider, Bagger Schneider',
+    '_ _ Bagger Schneider',
+  ],
+  [
+    { sender: LONG_POST, recipient: 'S2 Lage', requester: 'Task force 2' },
+    'Einsatz, Lage, Task 2 in Ahrweiler',
+    'Einsatz, Lage, Task 2 in Ahrweiler',
+  ],
+  [{ reporting_contact: 'Abschnittsleiter Brandt' }, 'Abschnittsleiter ist Brandt', 'Abschnittsleiter ist _'],
+])(
+  'the default terms of %j hide the right words in %j @req:anonymisation',
+  async (fieldValues, text, expected) => {
+    expect(await hideTerms(fieldValues, text)).toBe(expected);
+  },
+);
 
 test.each([
   ['Tel. 0171 1234567.', ['0171 1234567']],
@@ -58,11 +94,80 @@ test.each([
   ['012.345678', ['012.345678']],
   ['0 - 1 - 2 - 3 - 4 - 5 - 6 - 7 - 8', ['0 - 1 - 2 - 3 - 4 - 5 - 6 - 7 - 8']],
   ['0/12/108/120', []],
-  ['01-46-01 0/1/8/9', []],
+  ['01-46-01 0/1/8/9', ['01-46-01']],
   ['2025-03-14 08:00 03.04.2025 0800 141530MAR25', []],
   ['50.0123456789, 6.9475', []],
   ['32U LA 03935 07959', []],
-  ['0123456789abcdef', []],
+  ['0123456789abcdef'.repeat(4), []],
+  ['hash 3f9a 0124 7789 d210 5e68', []],
+  ['0171 1234567 / 0172 7654321', ['0171 1234567', '0172 7654321']],
+  ['06.12.34.56.78', ['06.12.34.56.78']],
 ])('finds the phone numbers in %j', (text, expected) => {
-  expect(findContactDetails(text)).toEqual(expected);
+  expect(findPhoneNumbers(text)).toEqual(expected);
+});
+
+test('a known plate, time or coordinate is offered unticked', async () => {
+  const { terms } = await deriveFromFields({
+    plate: 'THW-87654',
+    callsign: 'Florian 11/46-1',
+    text: KNOWN_NUMBERS,
+  });
+  expect(terms.map(({ isSelected }) => isSelected)).toEqual(Array(5).fill(false));
+});
+
+test.each([
+  [LONG_POST, 'post'],
+  ['Florian Bonn 1/46-1', 'post'],
+  ['Mara Test', 'person'],
+  ['Deichwache', null],
+  ['Leitstelle Kaya', null],
+  ['Schneider', null],
+])('the preselected type of the sender %j is %s', async (sender, expected) => {
+  const { correspondents } = await deriveFromFields({
+    sender,
+    contact_name: 'Mara Test',
+    callsign: 'Bagger Schneider',
+  });
+  expect(getCorrespondentType(correspondents[0], EMPTY_SELECTION)).toBe(expected);
+});
+
+test.each([
+  ['post', 'Deichwache Mitte, der Deichwache'],
+  ['person', '_ _ der _'],
+])('the answer %j applies to every word of a correspondent', async (type, expected) => {
+  const selection = { ...EMPTY_SELECTION, correspondentTypes: { 'deichwache mitte': type } };
+  expect(await hideTerms({ sender: 'Deichwache Mitte' }, 'Deichwache Mitte, der Deichwache', selection)).toBe(
+    expected,
+  );
+});
+
+test.each([
+  [[0], '_ Ahrweg 12 um 12:30, _ _'],
+  [[0, 0], 'Okonkwo, Ahrweg 12 um 12:30, Okonkwo _'],
+  [[2, 1, 1], 'Okonkwo, _ _ um 12:30, Okonkwo _'],
+  [[2], 'Okonkwo, _ _ um 12:30, Okonkwo _'],
+  [[6], 'Okonkwo, Ahrweg 12 um 12:30, Okonkwo Mara'],
+])('toggling the words %j gives %j', async (wordIndexes, expected) => {
+  const text = 'Okonkwo, Ahrweg 12 um 12:30, Okonkwo Mara';
+  const fields = { contact_name: 'Mara' };
+  const preview = await deriveFromFields(fields);
+  const selection = wordIndexes.reduce(
+    (previous, wordIndex) => toggleWord(previous, createMatcher(preview, previous), text, wordIndex),
+    EMPTY_SELECTION,
+  );
+  expect(await hideTerms(fields, text, selection)).toBe(expected);
+});
+
+test.each([
+  [{}, '2025-04-01T12:00:00Z', null],
+  [{}, '2025-04-02T12:00:00Z', 91],
+  [{ anonymised: true }, '2026-01-01T12:00:00Z', null],
+])('the overdue retention of an archive with %j on %s is %s', (overrides, now, expected) => {
+  const deployment = {
+    status: 'archived',
+    anonymised: false,
+    ended_at: '2025-01-01T12:00:00Z',
+    ...overrides,
+  };
+  expect(getOverdueRetentionDays(deployment, new Date(now))).toBe(expected);
 });

@@ -63,7 +63,7 @@ export function splitSearchTerms(query: string): string[] {
 const MIN_BASE_TERM_LENGTH = 3;
 
 /** Reduces the folded umlauts to their base letters: "oeztuerk" gives "ozturk". */
-function toBaseLetters(foldedText: string): string {
+export function toBaseLetters(foldedText: string): string {
   return foldedText.replace(/([aou])e/g, '$1');
 }
 

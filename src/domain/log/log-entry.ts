@@ -64,6 +64,8 @@ export interface LogEvent {
   reverts_seq?: number;
   /** The entry of another device's log that a merge repeated as this one. */
   origin?: ChainHead;
+  /** The fields that the personal data has, which anonymisation deletes. `appendLogEntry` sets it. */
+  correspondent_fields?: ('sender' | 'recipient')[];
 }
 
 export interface LogHeader {

@@ -1,38 +1,53 @@
 import * as z from 'zod';
-import { createTermMatcher, tokenizeText } from '../anonymisation/term-matcher';
 import type { TermSources } from '../anonymisation/term-sources';
 import { requiredShortTextSchema } from '../input/field-schemas';
 import { createIssueOptions } from '../input/parse-input';
-import { foldText } from '../input/text';
-import { memoizeByText } from '../memoize-by-text';
 import type { WriterProfile } from '../profiles/writer-profile';
 import type { Timestamp } from '../time/timestamp';
+import { toSpellingKey } from './name-spellings';
 
 export const personalDataQuerySchema = z.object({
   name: requiredShortTextSchema.refine(
-    (name) => tokenizeText(name).length > 0,
+    (name) => toSpellingKey(name) !== '',
     createIssueOptions('value_invalid'),
   ),
 });
 
-export type PersonRole = 'writer' | 'sender' | 'recipient' | 'contact' | 'mentioned';
-
-interface PersonalDataField {
-  field: string;
-  value: string;
-  /** Set for a unit's contact fields: whose they are. */
-  contactName?: string;
+/** A recorded name, or a name in a text, that shares a word with the searched one. */
+export interface NameSpelling {
+  key: string;
+  text: string;
+  entryCount: number;
+  /** The subject of its first entry, or the words around it. Null for a writer or a profile. */
+  example: string | null;
+  /** Those that are recorded for this name alone. */
+  phoneNumbers: string[];
+  /** It has every word of the searched name. */
+  isFullMatch: boolean;
+  isProposed: boolean;
 }
 
-/** A log entry that concerns the person. */
+export interface PersonalDataSearchResult {
+  name: string;
+  /** The closest matches first. */
+  spellings: NameSpelling[];
+  termSources: TermSources;
+  /** The folded words of all recorded names. */
+  recordedTokens: Set<string>;
+}
+
+export type PersonRole = 'writer' | 'sender' | 'recipient' | 'contact' | 'mentioned';
+
+/** A log entry that concerns the person, as it is exported. */
 export interface PersonalDataRecord {
   seq: number;
   occurred_at: Timestamp;
   roles: PersonRole[];
+  /** This and `text` are empty if the person only wrote the entry. */
   subject: string;
   text: string;
   /** The entry's other values that name the person or belong to them. */
-  fields: PersonalDataField[];
+  fields: { field: string; value: string }[];
 }
 
 export interface DeploymentRecords {
@@ -46,41 +61,10 @@ export interface PersonalData {
   name: string;
   profiles: WriterProfile[];
   deployments: DeploymentRecords[];
-}
-
-export interface PersonalDataSearchResult extends PersonalData {
-  /** The recorded names that contain `name`. More than one can mean several people. */
-  matchingNames: string[];
-  termSources: TermSources;
+  /** The records that the user left out or did not check. */
+  omitted_record_count: number;
 }
 
 export function countRecords({ deployments }: PersonalData): number {
   return deployments.reduce((recordCount, { records }) => recordCount + records.length, 0);
-}
-
-/** Allows for middle names. Words that are further apart belong to two people. */
-const MAX_INTERVENING_WORD_COUNT = 2;
-
-/** True if `text` holds all words of `name` close together, in any order, so that "Test, Mara" finds "Mara Test". */
-export function createNameMatcher(name: string): (text: string) => boolean {
-  const nameTokens = new Set(tokenizeText(name));
-  const { findMatches } = createTermMatcher(nameTokens);
-  const [firstToken = ''] = nameTokens;
-  return memoizeByText((text) => {
-    // A substring search rejects most texts without splitting them into words.
-    if (!foldText(text).includes(firstToken)) return false;
-    const matches = findMatches(text);
-    return matches.some(({ firstWordIndex: startIndex }) => {
-      const endIndex = startIndex + nameTokens.size + MAX_INTERVENING_WORD_COUNT;
-      const nearbyMatches = matches.filter(
-        ({ firstWordIndex }) => firstWordIndex >= startIndex && firstWordIndex < endIndex,
-      );
-      return new Set(nearbyMatches.map(({ termKey }) => termKey)).size === nameTokens.size;
-    });
-  });
-}
-
-/** Equal for two names with the same words. */
-export function toPersonKey(name: string): string {
-  return tokenizeText(name).sort().join(' ');
 }

@@ -7,9 +7,13 @@ import {
   countRecords,
   type DeploymentRecords,
   type PersonalData,
-  type PersonalDataSearchResult,
 } from '../../domain/personal-data/personal-data';
-import { redactOtherPeople } from '../../domain/personal-data/redact-other-people';
+import {
+  applyReview,
+  getInclusion,
+  type CandidateData,
+  type RecordReview,
+} from '../../domain/personal-data/record-review';
 import { formatDate, formatDateTime } from '../../domain/time/format-time';
 import { formatNameAndRole } from '../../i18n/format-entry';
 import { formatRecordContent, formatRoles, personalDataMessages } from '../../i18n/personal-data-messages';
@@ -62,7 +66,7 @@ function buildDeploymentBlocks(
 
 function createPdfContent(scope: ExportScope, personalData: PersonalData, language: Language): ExportContent {
   const messages = personalDataMessages[language];
-  const { name, profiles, deployments } = personalData;
+  const { name, profiles, deployments, omitted_record_count } = personalData;
   const summary = (
     <div>
       <h1>{messages.title}</h1>
@@ -76,7 +80,9 @@ function createPdfContent(scope: ExportScope, personalData: PersonalData, langua
           })),
         ]}
       />
-      <p className="note">{messages.redactionLegend}</p>
+      <p className="note">
+        {messages.redactionLegend} {omitted_record_count > 0 && messages.omittedRecords(omitted_record_count)}
+      </p>
     </div>
   );
   const blocks = [
@@ -111,15 +117,17 @@ function createJsonContent(
 
 /** Neither the file name nor the activity record holds the person's name. */
 export function createPersonalDataJob(
-  result: PersonalDataSearchResult,
+  candidates: CandidateData,
+  review: RecordReview,
   format: 'pdf' | 'json',
   language: Language,
 ): ExportJob {
   const createContent = format === 'pdf' ? createPdfContent : createJsonContent;
+  const includedRecords = candidates.records.filter((record) => getInclusion(record, review));
   return {
     kind: `personal_data_${format}`,
-    deploymentIds: result.deployments.map(({ id }) => id),
+    deploymentIds: [...new Set(includedRecords.map(({ deployment }) => deployment.id))],
     createContent: async (scope) =>
-      createContent(scope, await redactOtherPeople(result, scope.progress.signal), language),
+      createContent(scope, await applyReview(candidates, review, scope.progress.signal), language),
   };
 }

@@ -9,6 +9,7 @@ import { chainBreakCauseMessages } from '../../i18n/chain-messages';
 import { exportKindMessages } from '../../i18n/export-kind-messages';
 import { goBack, useLanguage } from '../application';
 import { Banner, Button, KeyValue, Screen, Text, Tile } from '../components';
+import { StationCopyList } from '../live-backup/station-copy-list';
 
 function getCopyLabel({ type, detail }: ActivityRecord, language: Language): string {
   if (type === 'export') return exportKindMessages[language][detail.kind as ExportKind];
@@ -49,6 +50,7 @@ export function AnonymisationResultScreen({ result }: { result: AnonymisationRes
           />
         ))}
       </Tile>
+      <StationCopyList liveBackups={result.stationCopies} />
     </Screen>
   );
 }

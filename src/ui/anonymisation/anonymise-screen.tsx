@@ -7,7 +7,7 @@ import { anonymisationMessages } from '../../i18n/anonymisation-messages';
 import { useCoreQuery, useDeployment, useMessages, useRouteState } from '../application';
 import { Button, EmptyState, ErrorBanner, ProgressBar, Screen, Tile } from '../components';
 import { AnonymisationResultScreen } from './anonymisation-result-screen';
-import { TermSelectionScreen } from './term-selection-screen';
+import { AnonymisationSteps } from './anonymisation-steps';
 
 export function AnonymiseScreen(): ReactNode {
   const messages = useMessages(anonymisationMessages);
@@ -23,7 +23,7 @@ export function AnonymiseScreen(): ReactNode {
   );
 
   if (result) return <AnonymisationResultScreen result={result} />;
-  if (preview.data) return <TermSelectionScreen proposedTerms={preview.data} onAnonymised={setResult} />;
+  if (preview.data) return <AnonymisationSteps preview={preview.data} onAnonymised={setResult} />;
   return (
     <Screen title={messages.title}>
       {!isArchived && (

@@ -1,123 +1,116 @@
 import UserX from 'lucide-react-native/icons/user-x';
-import type { ReactNode } from 'react';
-import { anonymiseDeployment, type AnonymisationResult } from '../../core/anonymisation/anonymise-deployment';
-import { countTerms, type CountedTerm } from '../../core/anonymisation/preview-anonymisation';
-import { toTermKey } from '../../domain/anonymisation/term-matcher';
+import { useMemo, type ReactNode } from 'react';
+import { countTerm } from '../../core/anonymisation/preview-anonymisation';
+import { createTerm } from '../../domain/anonymisation/derive-terms';
+import {
+  addTerm,
+  isTermSelected,
+  listOfferedTerms,
+  setTermsSelected,
+  type CountedTerm,
+} from '../../domain/anonymisation/term-selection';
 import { anonymisationMessages } from '../../i18n/anonymisation-messages';
+import { commonMessages } from '../../i18n/common-messages';
 import { useCoreContext, useDeployment, useLongOperation, useMessages, useRouteState } from '../application';
 import {
-  Badge,
   Button,
   EmptyState,
   ItemList,
   ListRow,
   ProgressDialog,
-  Row,
   Screen,
+  SectionHeader,
   Text,
   Tile,
-  useConfirm,
 } from '../components';
 import { AddTermField } from './add-term-field';
+import type { StepProps } from './step-props';
 
-interface TermSelectionScreenProps {
-  proposedTerms: readonly CountedTerm[];
-  onAnonymised: (result: AnonymisationResult) => void;
-}
-
-export function TermSelectionScreen({ proposedTerms, onAnonymised }: TermSelectionScreenProps): ReactNode {
+export function TermSelectionScreen({
+  preview,
+  selection,
+  setSelection,
+  caption,
+  onBack,
+  onContinue,
+}: StepProps): ReactNode {
   const messages = useMessages(anonymisationMessages);
-  const context = useCoreContext();
+  const continueLabel = useMessages(commonMessages).continue;
+  const { database } = useCoreContext();
   const { deployment } = useDeployment();
-  const requestConfirmation = useConfirm();
-  const [terms, setTerms] = useRouteState(
-    'terms',
-    proposedTerms.map((term) => ({ ...term, isProposed: term.isSelected })),
+  const [typedText, setTypedText] = useRouteState('typed-term', '');
+  const typedTerm = createTerm(typedText.trim());
+  const { addedTerms, correspondentTypes } = selection;
+  // A term that no remaining text holds needs no decision.
+  const terms = useMemo(
+    () =>
+      listOfferedTerms(preview, { addedTerms, correspondentTypes, overrides: {} }).filter(
+        (term) => term.entryCount !== 0 || addedTerms.includes(term),
+      ),
+    [preview, addedTerms, correspondentTypes],
   );
-  const [typedTerm, setTypedTerm] = useRouteState('typed-term', '');
+
+  function acceptTerm(term: CountedTerm): void {
+    setSelection((previous) => addTerm(previous, term));
+    setTypedText('');
+  }
 
   const addTermOperation = useLongOperation(async (progress) => {
-    const termKey = toTermKey(typedTerm);
-    if (!termKey) return;
-    const addedTerms = await countTerms(
-      context.database,
-      deployment.id,
-      [{ text: typedTerm.trim(), isSelected: true }],
-      progress,
-    );
-    setTerms([
-      ...addedTerms.map((term) => ({ ...term, isProposed: true })),
-      ...terms.filter(({ text }) => toTermKey(text) !== termKey),
-    ]);
-    setTypedTerm('');
+    if (typedTerm.key) acceptTerm(await countTerm(database, deployment.id, typedTerm.text, progress));
   });
-  const anonymiseOperation = useLongOperation(
-    (progress) => {
-      // A term that was typed but not yet added is meant to be hidden too.
-      const selectedTexts = [
-        ...terms.filter(({ isSelected }) => isSelected).map(({ text }) => text),
-        typedTerm,
-      ].filter(toTermKey);
-      return anonymiseDeployment(context, deployment.id, { ...progress, terms: selectedTexts });
-    },
-    { onSuccess: onAnonymised },
-  );
 
-  async function confirmAnonymisation(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: messages.confirmTitle,
-      message: messages.confirmMessage(deployment.name),
-      acknowledgement: messages.acknowledgement,
-      confirmLabel: messages.title,
-      isDestructive: true,
-    });
-    if (isConfirmed) anonymiseOperation.run();
+  function completeStep(): void {
+    // A term that was typed but not yet added is meant to be hidden too.
+    if (typedTerm.key) acceptTerm({ ...typedTerm, entryCount: null, example: null });
+    onContinue();
+  }
+
+  function getSectionTitle(term: CountedTerm | undefined): string | undefined {
+    if (!term) return undefined;
+    if (addedTerms.includes(term)) return messages.addedTerms;
+    return (term.isSelected ? messages.proposedTerms : messages.keptTerms)[term.kind];
+  }
+
+  function renderTerm(term: CountedTerm, index: number): ReactNode {
+    const sectionTitle = getSectionTitle(term) ?? '';
+    const isSelected = isTermSelected(term, selection);
+    return (
+      <>
+        {sectionTitle !== getSectionTitle(terms[index - 1]) && <SectionHeader title={sectionTitle} />}
+        <ListRow
+          title={term.text}
+          subtitle={[term.entryCount !== null && messages.occurrences(term.entryCount), term.example]
+            .filter(Boolean)
+            .join(': ')}
+          isChecked={isSelected}
+          onPress={() => setSelection(setTermsSelected(selection, [term.key], !isSelected))}
+        />
+      </>
+    );
   }
 
   return (
     <Screen
       title={messages.title}
+      onBack={onBack}
       isScrollable={false}
-      footer={
-        <Button
-          label={messages.submit}
-          icon={UserX}
-          variant="destructive"
-          onPress={() => void confirmAnonymisation()}
-        />
-      }
+      footer={<Button variant="primary" label={continueLabel} onPress={completeStep} />}
     >
-      <AddTermField value={typedTerm} onChange={setTypedTerm} onAdd={() => addTermOperation.run()} />
+      <AddTermField value={typedText} onChange={setTypedText} onAdd={() => addTermOperation.run()} />
       <ItemList
         items={terms}
-        getKey={({ text }) => text}
+        getKey={({ key }) => key}
+        filterKey={addedTerms[0]?.key}
         header={
-          <Tile caption={messages.terms}>
+          <Tile isCompact caption={caption}>
+            <Text variant="heading">{messages.termsTitle}</Text>
             <Text variant="detail">{messages.explanation}</Text>
           </Tile>
         }
         empty={<EmptyState icon={UserX} title={messages.noTermsTitle} message={messages.noTerms} />}
-        renderItem={(term) => (
-          <ListRow
-            title={term.text}
-            subtitle={[messages.occurrences(term.entryCount), term.example].filter(Boolean).join(': ')}
-            isChecked={term.isSelected}
-            onPress={() =>
-              setTerms(
-                terms.map((other) => (other === term ? { ...term, isSelected: !term.isSelected } : other)),
-              )
-            }
-          >
-            {!term.isProposed && term.entryCount > 0 && (
-              <Row>
-                <Badge label={messages.notProposed} tone="warning" />
-              </Row>
-            )}
-          </ListRow>
-        )}
+        renderItem={renderTerm}
       />
       <ProgressDialog operation={addTermOperation} title={messages.searching} />
-      <ProgressDialog operation={anonymiseOperation} title={messages.running} />
     </Screen>
   );
 }

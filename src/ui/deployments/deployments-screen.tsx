@@ -19,6 +19,9 @@ export function DeploymentsScreen(): ReactNode {
   const selectCommand = useCommand((id: string) => selectDeployment(context, id), {
     onSuccess: openDashboard,
   });
+  const anonymiseCommand = useCommand((id: string) => selectDeployment(context, id), {
+    onSuccess: () => router.navigate('/anonymise'),
+  });
   return (
     <Screen
       title={messages.title}
@@ -46,7 +49,11 @@ export function DeploymentsScreen(): ReactNode {
               {overviews.data?.[index - 1]?.deployment.status !== status && (
                 <SectionHeader title={messages.statuses[status]} />
               )}
-              <DeploymentRow overview={overview} onPress={() => selectCommand.run(id)} />
+              <DeploymentRow
+                overview={overview}
+                onPress={() => selectCommand.run(id)}
+                onAnonymise={() => anonymiseCommand.run(id)}
+              />
             </>
           );
         }}

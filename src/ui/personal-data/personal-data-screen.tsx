@@ -1,26 +1,18 @@
 import Search from 'lucide-react-native/icons/search';
 import UserSearch from 'lucide-react-native/icons/user-search';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { collectRecords } from '../../core/personal-data/collect-records';
 import { searchPersonalData } from '../../core/personal-data/search-personal-data';
 import type { PersonalDataSearchResult } from '../../domain/personal-data/personal-data';
-import { documentMessages } from '../../i18n/document-messages';
+import { EMPTY_REVIEW, type CandidateData } from '../../domain/personal-data/record-review';
+import { commonMessages } from '../../i18n/common-messages';
 import { formatError } from '../../i18n/errors/format-error';
 import { personalDataMessages } from '../../i18n/personal-data-messages';
-import { createPersonalDataJob } from '../../reports/personal-data/personal-data-exports';
 import { useCoreContext, useLanguage, useLongOperation, useRouteState } from '../application';
-import {
-  Button,
-  Columns,
-  EmptyState,
-  ProgressDialog,
-  Screen,
-  TextField,
-  Tile,
-  useScrollProps,
-} from '../components';
-import { useStartExport } from '../exports/use-start-export';
-import { SearchResultList } from './search-result-list';
+import { Button, EmptyState, ProgressDialog, Screen, TextField, Tile, useScrollProps } from '../components';
+import { RecordReviewScreen } from './record-review-screen';
+import { SpellingList } from './spelling-list';
 
 const styles = StyleSheet.create({ intro: { flexGrow: 1 } });
 
@@ -29,14 +21,34 @@ export function PersonalDataScreen(): ReactNode {
   const language = useLanguage();
   const messages = personalDataMessages[language];
   const { database } = useCoreContext();
-  const startExport = useStartExport();
   const scrollProps = useScrollProps();
   const [name, setName] = useRouteState('name', '');
-  const [result, setResult] = useState<PersonalDataSearchResult | null>(null);
+  const [result, setResult] = useRouteState<PersonalDataSearchResult | null>('result', null);
+  const [selectedKeys, setSelectedKeys] = useRouteState<string[]>('selected-keys', []);
+  // Going back keeps the review for as long as the spellings stay the same.
+  const [candidates, setCandidates] = useRouteState<CandidateData | null>('candidates', null);
+  const [review, setReview] = useRouteState('review', EMPTY_REVIEW);
+  const [isReviewing, setIsReviewing] = useRouteState('is-reviewing', false);
   const searchOperation = useLongOperation(
     (progress, query: string) => searchPersonalData(database, query, progress),
-    { onSuccess: setResult, isErrorInline: true },
+    {
+      onSuccess(searchResult) {
+        selectSpellings(searchResult.spellings.filter(({ isProposed }) => isProposed).map(({ key }) => key));
+        setResult(searchResult);
+      },
+      isErrorInline: true,
+    },
   );
+  const collectOperation = useLongOperation(async (progress, searchResult: PersonalDataSearchResult) => {
+    setCandidates(candidates ?? (await collectRecords(database, searchResult, selectedKeys, progress)));
+    setIsReviewing(true);
+  });
+
+  function selectSpellings(keys: string[]): void {
+    setSelectedKeys(keys);
+    setCandidates(null);
+    setReview(EMPTY_REVIEW);
+  }
 
   function changeName(nextName: string): void {
     setName(nextName);
@@ -48,18 +60,21 @@ export function PersonalDataScreen(): ReactNode {
     searchOperation.run(query);
   }
 
+  if (candidates && isReviewing)
+    return (
+      <RecordReviewScreen
+        candidates={candidates}
+        review={review}
+        onChange={setReview}
+        onBack={() => setIsReviewing(false)}
+      />
+    );
   const footer = result ? (
-    <Columns>
-      <Button
-        label={documentMessages[language].exportJson}
-        onPress={() => startExport(createPersonalDataJob(result, 'json', language))}
-      />
-      <Button
-        label={documentMessages[language].exportPdf}
-        variant="primary"
-        onPress={() => startExport(createPersonalDataJob(result, 'pdf', language))}
-      />
-    </Columns>
+    <Button
+      label={commonMessages[language].continue}
+      variant="primary"
+      onPress={() => collectOperation.run(result)}
+    />
   ) : (
     <Button label={messages.search} icon={Search} variant="primary" onPress={() => searchName(name)} />
   );
@@ -81,13 +96,14 @@ export function PersonalDataScreen(): ReactNode {
         />
       </Tile>
       {result ? (
-        <SearchResultList result={result} onSelectName={searchName} />
+        <SpellingList spellings={result.spellings} selectedKeys={selectedKeys} onChange={selectSpellings} />
       ) : (
         <ScrollView {...scrollProps} contentContainerStyle={styles.intro}>
           <EmptyState icon={UserSearch} title={messages.introTitle} message={messages.intro} />
         </ScrollView>
       )}
       <ProgressDialog operation={searchOperation} title={messages.searching} />
+      <ProgressDialog operation={collectOperation} title={messages.searching} />
     </Screen>
   );
 }

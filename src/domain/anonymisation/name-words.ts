@@ -1,0 +1,72 @@
+import { tokenizeText, toTermKey } from './term-matcher';
+
+const POST_WORDS = `Leitstelle ILS Lagezentrum Lage Einsatz Einsatzleitung Einsatzleiter Einsatzleiterin Einsatzabschnitt
+  Abschnitt Abschnittsleitung Abschnittsleiter Abschnittsleiterin Führungsstelle Stab Krisenstab Sachgebiet
+  Bereitstellungsraum Meldekopf Einfahrt Technische Örtliche Integrierte Zugführer Zugführerin Gruppenführer
+  Gruppenführerin Fachberater Logistik Versorgung Personal Presse Landkreis Kreis Stadt Gemeinde EL TEL ÖEL EA EAL BR
+  Nord Süd Ost alle Einheiten dispatch control incident command commander post headquarters HQ EOC ICP operations
+  logistics planning staging area sector section branch division entrance task force strike team county city all units
+  north south east`;
+const TITLES = 'Herr Herrn Frau Hr Fr Familie Kamerad Kameradin Dr Prof Mr Mrs Ms Miss';
+const PARTICLES = 'von vom van der den die das de zu zur am im in und and of the';
+
+const POST_TOKENS = new Set(tokenizeText(POST_WORDS));
+const TITLE_TOKENS = new Set(tokenizeText(TITLES));
+const PARTICLE_TOKENS = new Set(tokenizeText(PARTICLES));
+
+export function isPostToken(token: string): boolean {
+  return POST_TOKENS.has(token);
+}
+
+export function isTitleToken(token: string): boolean {
+  return TITLE_TOKENS.has(token);
+}
+
+export function isParticleToken(token: string): boolean {
+  return PARTICLE_TOKENS.has(token);
+}
+
+/**
+ * The words of `name` without titles and particles. Words with a digit, initials and the parts of an email address
+ * would also match strengths, dates and plates; but "Schmitz/0171 1234567" gives "Schmitz".
+ */
+export function listNameWords(name: string): string[] {
+  const separatedName = name.replace(/(?<![\d ])(?=\+\d|0\d{3})/g, ' ');
+  const words = separatedName.replace(/\S*[@\d]\S*/g, ' ').match(/[\p{L}\p{M}'’]{2,}/gu) ?? [];
+  return words.filter((word) => !isTitleToken(toTermKey(word)) && !isParticleToken(toTermKey(word)));
+}
+
+/** The folded words that can name a person: "Zugführer Dr. Tom Berg" gives `['tom', 'berg']`. */
+export function listPersonTokens(name: string): string[] {
+  return listNameWords(name)
+    .map(toTermKey)
+    .filter((token) => !isPostToken(token));
+}
+
+function createTitledNamePattern(titles: string, name: string): RegExp {
+  const title = String.raw`(?:${titles.replaceAll(' ', '|')})(?:\.[ \u00a0]?|[ \u00a0]+)`;
+  return new RegExp(String.raw`\b(?:${title})+(?:(?:von|van|de|der|zu) )*${name}`, 'gu');
+}
+
+const CAPITALIZED_NAME = String.raw`\p{Lu}[\p{L}'’-]+`;
+const TITLED_NAME_PATTERN = createTitledNamePattern(
+  `${TITLES} HERR HERRN FRAU herr herrn frau`,
+  String.raw`(?:\p{Lu}\. ?)?${CAPITALIZED_NAME}(?: ${CAPITALIZED_NAME})?`,
+);
+const LOWERCASE_TITLED_NAME_PATTERN = createTitledNamePattern(
+  'herr herrn frau mr mrs',
+  String.raw`\p{Ll}[\p{L}-]+`,
+);
+
+/** Names with their title, such as "Frau Dr. Lenz". */
+export function findTitledNames(text: string): string[] {
+  return [...(text.match(TITLED_NAME_PATTERN) ?? []), ...(text.match(LOWERCASE_TITLED_NAME_PATTERN) ?? [])];
+}
+
+/** A capitalized word that is no label of a phone number. */
+const NAME_IN_PHONE_PATTERN =
+  /(?<!\p{L})(?!(?:Tel|Telefon|Handy|Mobile?|Festnetz|Funk|Kanal|Privat|Wache|Keine?|Unbekannt|Phone|Cell|Radio|Office|Ext|None|Unknown)(?!\p{L}))\p{Lu}\p{Ll}{2,}/gu;
+
+export function findNamesInPhoneField(value: string): string[] {
+  return value.match(NAME_IN_PHONE_PATTERN) ?? [];
+}
