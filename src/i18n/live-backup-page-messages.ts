@@ -10,7 +10,7 @@ export const liveBackupPageMessages = defineMessages({
     incomplete: 'Incomplete. This copy cannot be saved.',
     restoreHint:
       'If the phone has failed: save the file, and open it on another phone under “Restore or receive”. The leader knows the password.',
-    save: 'Save backup file',
+    save: 'Save backup',
     delete: 'Delete copy',
     deleteQuestion: 'Delete the backup copy?',
     deleteMessage:
@@ -30,7 +30,7 @@ export const liveBackupPageMessages = defineMessages({
     incomplete: 'Unvollständig. Diese Kopie lässt sich nicht speichern.',
     restoreHint:
       'Wenn das Telefon ausgefallen ist: Datei speichern und auf einem anderen Telefon unter „Wiederherstellen oder empfangen“ öffnen. Das Passwort kennt die Leitung.',
-    save: 'Sicherungsdatei speichern',
+    save: 'Sicherung speichern',
     delete: 'Kopie löschen',
     deleteQuestion: 'Sicherungskopie löschen?',
     deleteMessage:

@@ -3,6 +3,7 @@ import type { Unit } from '../../domain/entities/unit';
 import type { Language } from '../../domain/language';
 import { findOrganizationByName } from '../../domain/organizations/match-organization';
 import { SEEDED_ORGANIZATIONS, type Organization } from '../../domain/organizations/organization';
+import { visitInTimeSlices } from '../../domain/visit-in-time-slices';
 import { insertRows } from '../database/insert-rows';
 import type { DatabaseTransaction } from '../database/schema';
 import { findDeployment } from '../deployments/deployment-queries';
@@ -65,5 +66,7 @@ export async function restoreOrganizations(
     );
   });
   await insertRows(transaction, 'organizations', newOrganizations, 'IGNORE');
-  for (const plan of plans.filter(changesDeployment)) await linkOrganizations(transaction, plan, language);
+  await visitInTimeSlices(plans.filter(changesDeployment), (plan) =>
+    linkOrganizations(transaction, plan, language),
+  );
 }

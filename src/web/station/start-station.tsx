@@ -1,6 +1,7 @@
 /** @jsxImportSource preact */
 import { render, type ComponentChildren } from 'preact';
 import type { StationLevel } from '../../domain/lan/station-api';
+import { startLiveBackup } from '../live-backup/start-live-backup';
 import { createPageServices } from '../shared/page-services';
 import { startPolling } from '../shared/poller';
 import { PreferencesProvider } from '../shared/preferences';
@@ -15,6 +16,7 @@ export function startStation(level: StationLevel, renderPage: (station: Station)
   const services = createPageServices('device');
   const client = createStationClient(services, level);
   const { pollNow } = startPolling(client.synchronize, POLL_INTERVAL_MS);
+  const liveBackup = startLiveBackup(client, services.deviceStorage);
 
   // A closed page delivers nothing, and a reload fails while the phone is unreachable.
   addEventListener('beforeunload', (event) => {
@@ -24,7 +26,7 @@ export function startStation(level: StationLevel, renderPage: (station: Station)
 
   render(
     <PreferencesProvider storage={services.deviceStorage}>
-      {renderPage({ ...services, client, pollNow })}
+      {renderPage({ ...services, client, pollNow, liveBackup })}
     </PreferencesProvider>,
     document.getElementById('page') as HTMLElement,
   );

@@ -3,6 +3,7 @@ import { UserRound } from 'lucide-preact';
 import type { ComponentChildren } from 'preact';
 import { joinTextParts } from '../../domain/join-text-parts';
 import { stationMessages } from '../../i18n/station-messages';
+import { LiveBackupTiles } from '../live-backup/live-backup-tiles';
 import { PageHeader } from '../shared/page-header';
 import { useMessages } from '../shared/preferences';
 import { useStoreState } from '../shared/use-store-state';
@@ -47,6 +48,7 @@ export function StationShell({
           <div className="stack side-panel">
             {(isReady || entries.length > 0) && <QueuePanel {...renderers} />}
             {isReady && sidePanel}
+            <LiveBackupTiles client={station.liveBackup} />
             {isReady && (
               <div className="tile row">
                 <UserRound />
