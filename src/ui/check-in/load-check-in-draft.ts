@@ -5,7 +5,7 @@ import { getUnit } from '../../core/units/get-unit';
 import { getAnnouncedUnitName } from '../../domain/announced-units/announced-details';
 import { applySuggestion } from '../../domain/check-in/form-prefill';
 import type { UnitSuggestion } from '../../domain/check-in/unit-suggestions';
-import { getUnitLabel } from '../../domain/units/unit-labels';
+import { getUnitTitle } from '../identity/get-unit-title';
 import { createCheckInDraft, type CheckInDraft } from './check-in-draft';
 
 /** Unlike its suggestion, the announced unit itself also has the contact and the notes. */
@@ -48,6 +48,6 @@ export async function loadPreviousUnitDraft(
   const org_name = organizations.find(({ id }) => id === unit.org_id)?.name ?? unit.org_name;
   return createCheckInDraft(
     { ...unit, org_name },
-    { kind: 'previous', previousUnitId, unitName: getUnitLabel(unit) },
+    { kind: 'previous', previousUnitId, unitName: getUnitTitle(unit) },
   );
 }
