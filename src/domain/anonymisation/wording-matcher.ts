@@ -10,7 +10,8 @@ export interface WordingMatcher {
 const SEPARATORS = new Set<string | undefined>(['·', '→', '–', undefined]);
 /** `formatCount` joins a count and its noun into one word. */
 const COUNT_PREFIX_PATTERN = /^\(?\d{1,5}\u00a0/;
-const COUNT_OR_STRENGTH_PATTERN = /^(?:[1-9]\d{0,3}|\d{1,4}(?:\/\d{1,4}){3})[,:]?$/;
+/** Counts stay below 20,000; a larger number can be a phone number. */
+const COUNT_OR_STRENGTH_PATTERN = /^(?:[1-9]\d{0,3}|1\d{4}|\d{1,4}(?:\/\d{1,4}){3})[,:]?$/;
 const SEQ_PATTERN = /^[1-9]\d{0,5},?$/;
 
 /**
