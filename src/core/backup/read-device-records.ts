@@ -13,21 +13,30 @@ const TRANSFERRED_SETTINGS: (keyof Settings)[] = [
   'rest_period_min',
 ];
 
-/** Oldest first. A record that covers several deployments is narrowed to the deployment `transferredId`. */
+/** The records that concern the deployment. One that covers several is narrowed to it. */
+export function narrowActivityRecords(
+  records: readonly ActivityRecord[],
+  deploymentId: string,
+): ActivityRecord[] {
+  return records
+    .filter((record) => listRecordDeploymentIds(record).includes(deploymentId))
+    .map((record) =>
+      record.detail.deployment_ids
+        ? { ...record, detail: { ...record.detail, deployment_ids: [deploymentId] } }
+        : record,
+    );
+}
+
+/** All records, or those of the deployment `transferredId`, oldest first. */
 export async function readActivityRecords(
   reader: DatabaseReader,
   transferredId: string | null,
 ): Promise<BackupRecord[]> {
   const records = (await listActivityRecords(reader).catch(ignoreCorruption))?.reverse() ?? [];
-  if (transferredId === null) return toValidRecords('activity_record', records);
-  const transferredRecords = records
-    .filter((record) => listRecordDeploymentIds(record).includes(transferredId))
-    .map((record): ActivityRecord =>
-      record.detail.deployment_ids
-        ? { ...record, detail: { ...record.detail, deployment_ids: [transferredId] } }
-        : record,
-    );
-  return toValidRecords('activity_record', transferredRecords);
+  return toValidRecords(
+    'activity_record',
+    transferredId === null ? records : narrowActivityRecords(records, transferredId),
+  );
 }
 
 /** A transfer states the defaults too, because they replace the receiver's values. */

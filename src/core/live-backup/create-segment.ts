@@ -46,7 +46,7 @@ export async function createSegment(
   const passwordKey = await getPasswordKey(database);
   const headSeq = (await salvageChainHead(context, id))?.seq ?? 0;
   const { entries, isComplete } = await readNextEntries(database, id, cursor.seq, headSeq);
-  const activity = await readNewActivityRecords(database, cursor.activity_rowid);
+  const activity = await readNewActivityRecords(database, id, cursor.activity_rowid);
   const configuration = await readConfigurationRecords(database, null);
   const configurationHash = isComplete
     ? ports.cryptoProvider.computeSha256(JSON.stringify([configuration, bytesToHex(passwordKey.key)]))

@@ -21,6 +21,7 @@ import { findBackupFault, getBackupAge } from '../../domain/live-backup/backup-s
 import { setBackupPassword } from '../backup/backup-password';
 import { executeCommand } from '../commands/execute-command';
 import { getNow } from '../context';
+import { mergeExtraEntries } from '../merge/merge-entries';
 import { createProfile } from '../profiles/profile-commands';
 import { updateSettings } from '../settings/settings';
 import { getForecastValue, writeForecast } from '../weather/weather-values';
@@ -181,6 +182,18 @@ test('a spare phone replaces a copy that its log contains, and never one with en
   ]);
 });
 
+test("the old phone's unconfirmed entries can be carried over to the spare phone", async () => {
+  const { phone, context, deploymentId, station, checkInTestUnit } = await setUpLiveBackup();
+  await checkInTestUnit({ plate: 'AW-4' });
+  const spare = await createTargetDevice(phone);
+  await restoreBytes(spare.context, await station.readFileBytes());
+  await spare.checkInTestUnit({ plate: 'AW-5' });
+
+  const { backup } = await previewBytes(spare.context, await createBackupBytes(context));
+  await mergeExtraEntries(spare.context, backup, { deploymentId, seqs: new Set([5]) });
+  expect((await dumpTables(spare.context, ['units'])).units).toHaveLength(5);
+});
+
 test('a broken log is copied with its rows and its break, and the intact copy stays to repair it', async () => {
   const { phone, context, ports, deploymentId, station, checkInTestUnit } = await setUpLiveBackup();
   await executeRawSql(ports, 'DELETE FROM log_entries WHERE seq = 2');
@@ -247,4 +260,6 @@ test('a successor inherits the station, which deletes only the copy whose live b
   await station.synchronize();
   expect(station.listCopies()).toMatchObject([{ deployment_name: 'Flood, day 2' }]);
   expect(await listLiveBackups(context.database, { deployment_id: deploymentId })).toEqual([]);
+  const { deviceRecords } = await previewBytes(context, await station.readFileBytes());
+  expect(JSON.stringify(deviceRecords)).not.toContain(deploymentId);
 });

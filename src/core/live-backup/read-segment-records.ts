@@ -2,10 +2,11 @@ import { sql } from 'kysely';
 import { splitIntoChunks } from '../../domain/collections';
 import { toValidRecords, type BackupRecord } from '../backup/backup-records';
 import { CHUNK_TARGET_LENGTH } from '../backup/encrypt-chunks';
+import { narrowActivityRecords } from '../backup/read-device-records';
 import { ENTITY_TABLES, ROW_PAGE_SIZE, withUntypedRows } from '../database/entity-rows';
 import { ignoreCorruption } from '../database/ignore-corruption';
 import type { DatabaseReader } from '../database/schema';
-import { parseEvent, parseJsonColumn } from '../hash-chain/json-columns';
+import { parseEvent } from '../hash-chain/json-columns';
 import { salvageEntryPages } from '../hash-chain/salvage-entries';
 import type { StoredEntry } from '../hash-chain/stored-entries';
 
@@ -51,12 +52,16 @@ export async function readChangedRows(
 
 export async function readNewActivityRecords(
   reader: DatabaseReader,
+  deploymentId: string,
   afterRowid: number,
 ): Promise<{ records: BackupRecord[]; lastRowid: number }> {
   const rowid = sql<number>`rowid`;
   const query = reader.selectFrom('activity_records').selectAll().select(rowid.as('rowid'));
   const rows =
     (await query.where(rowid, '>', afterRowid).orderBy(rowid).execute().catch(ignoreCorruption)) ?? [];
-  const values = rows.map((row) => ({ ...row, detail: parseJsonColumn(row.detail) }));
+  const values = narrowActivityRecords(
+    rows.map((row) => ({ ...row, detail: JSON.parse(row.detail) })),
+    deploymentId,
+  );
   return { records: toValidRecords('activity_record', values), lastRowid: rows.at(-1)?.rowid ?? afterRowid };
 }
