@@ -1,6 +1,6 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
-import { createTask, saveMealPlan } from './commands';
+import { announceUnits, createTask, saveMealPlan } from './commands';
 
 export const ROUTE_PATTERNS = readdirSync('src/app', { recursive: true })
   .filter((filePath) => filePath.endsWith('.tsx') && !filePath.endsWith('_layout.tsx'))
@@ -15,7 +15,9 @@ export async function seedRouteParameters({ context, deploymentId, writer, check
   const task = await createTask(context, deploymentId, { title: 'Fill sandbags', unit_ids: [unit.id] });
   const dishes = [{ dish_id: 'pea_stew', serving_count: 1 }];
   const plan = await saveMealPlan(context, deploymentId, { persons: 9, dishes });
+  const [announcedUnitId] = await announceUnits(context, deploymentId, [{ callsign: 'Heros 22/51' }]);
   const routesByPattern = {
+    '/announced/[id]': `/announced/${announcedUnitId}`,
     '/entry/[seq]': '/entry/2',
     '/export/[kind]': '/export/force_report_pdf',
     '/meal-plan/[id]': `/meal-plan/${plan.id}`,

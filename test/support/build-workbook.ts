@@ -3,7 +3,9 @@ import { strToU8, zipSync } from 'fflate';
 const RELATIONSHIPS_URI = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
 const STYLES_XML = '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="22"/></cellXfs></styleSheet>';
 
-function buildCell(value, reference) {
+type Sheet = string | unknown[][] | { rows: unknown[][]; mergedRanges: string[] };
+
+function buildCell(value: unknown, reference: string) {
   if (value === null) return '';
   if (value instanceof Date)
     return `<c r="${reference}" s="1"><v>${value.getTime() / 86_400_000 + 25_569}</v></c>`;
@@ -11,9 +13,9 @@ function buildCell(value, reference) {
   return `<c r="${reference}" t="inlineStr"><is><t>${value}</t></is></c>`;
 }
 
-function buildSheet(sheet) {
+function buildSheet(sheet: Sheet) {
   if (typeof sheet === 'string') return sheet;
-  const { rows = sheet, mergedRanges = [] } = sheet;
+  const { rows, mergedRanges } = Array.isArray(sheet) ? { rows: sheet, mergedRanges: [] } : sheet;
   const rowElements = rows.map((cells, rowIndex) => {
     const cellElements = cells.map((value, index) =>
       buildCell(value, `${String.fromCharCode(65 + index)}${rowIndex + 1}`),
@@ -29,7 +31,7 @@ function buildSheet(sheet) {
  * number, a `Date` or null.
  */
 export function buildWorkbook(
-  rowsBySheetName,
+  rowsBySheetName: Record<string, Sheet>,
   { sharedStrings = '', styles = STYLES_XML, properties = '' } = {},
 ) {
   const names = Object.keys(rowsBySheetName);
@@ -44,13 +46,16 @@ export function buildWorkbook(
         `<Relationship Id="s${index}" Type="${RELATIONSHIPS_URI}/worksheet" Target="s${index}.xml"/>`,
     ),
   ];
-  const files = [
+  const files: [string, string][] = [
     [
       'xl/workbook.xml',
       `<workbook xmlns:r="${RELATIONSHIPS_URI}">${properties}<sheets>${sheetElements.join('')}</sheets></workbook>`,
     ],
     ['xl/_rels/workbook.xml.rels', `<Relationships>${relationships.join('')}</Relationships>`],
-    ...names.map((name, index) => [`xl/s${index}.xml`, buildSheet(rowsBySheetName[name])]),
+    ...Object.values(rowsBySheetName).map((sheet, index): [string, string] => [
+      `xl/s${index}.xml`,
+      buildSheet(sheet),
+    ]),
     ['xl/styles.xml', styles],
     ['xl/sharedStrings.xml', `<sst>${sharedStrings}</sst>`],
   ];

@@ -20,7 +20,7 @@ const confirmCounterpart = ({ rowNumber, counterpart }, choices = {}) => ({
   [rowNumber]: { counterpartKey: getCounterpartKey(counterpart), choices },
 });
 
-async function createImportEnvironment(initialRows = [], initialAnswers = {}) {
+async function createImportEnvironment(initialRows = []) {
   const environment = await createTestDeployment();
   const { context, deploymentId, clock } = environment;
   const executeCommand = createCommandExecutor(context, deploymentId);
@@ -34,7 +34,7 @@ async function createImportEnvironment(initialRows = [], initialAnswers = {}) {
     executeCommand('announceUnits', await buildImportInput(plan, selection));
   const listUnits = async () =>
     (await listExpectedUnits(context.database, deploymentId, { limit: 100 })).items;
-  if (initialRows.length > 0) await applyPlan(await planRows(initialRows, initialAnswers));
+  if (initialRows.length > 0) await applyPlan(await planRows(initialRows));
   const ids = (await listUnits()).map(({ id }) => id);
   return { ...environment, executeCommand, planRows, applyPlan, listUnits, ids };
 }
@@ -126,6 +126,14 @@ test('two rows with one callsign and two plates can become one unit with both ve
   const plan = await planRows(rows);
   await applyPlan(await planRows(rows, confirmCounterpart(plan.rows[1], { vehicles: 'both' })));
   expect(await listUnits()).toMatchObject([{ crew: 7, vehicles: [{ type: 'GKW' }, { type: 'MTW' }] }]);
+});
+
+test('two rows that name one known unit, by its callsign and by its plate, add no unit', async () => {
+  const { planRows } = await createImportEnvironment([HEROS]);
+  expect(listStatuses(await planRows(['Heros Sinzig 22/51;THW', ';;GKW;THW-99001']))).toEqual([
+    'unchanged',
+    'repeated',
+  ]);
 });
 
 test('a retyped row is never new, whether its unit is expected or was checked in by hand', async () => {

@@ -45,9 +45,15 @@ export async function planImport(
   const rowIndex = createUnitIndex<ListedUnit>();
   const recordByJson = new Map<string, ListedUnit>();
 
-  function indexRecord(record: ListedUnit): void {
+  /** A later row can name `knownUnit` by a plate or callsign that `record` lacks. */
+  function indexRecord(record: ListedUnit, knownUnit?: KnownUnit): void {
+    const json = serializeRecord(record);
     rowIndex.addUnit(record);
-    recordByJson.set(serializeRecord(record), record);
+    recordByJson.set(json, record);
+    if (!knownUnit) return;
+    knownIndex.removeUnit(knownUnit);
+    if (serializeRecord(knownUnit) !== json)
+      rowIndex.addUnit({ ...record, callsign: knownUnit.callsign, vehicles: knownUnit.vehicles });
   }
 
   function planUnpairedRow(record: ListedUnit): Pick<PlannedRow, 'status' | 'counterpart'> {
@@ -71,8 +77,7 @@ export async function planImport(
     const counterpart = confirmedUnit ?? candidates[0];
     if ('id' in counterpart) {
       claimedIds.add(counterpart.id);
-      knownIndex.removeUnit(counterpart);
-      indexRecord(record);
+      indexRecord(record, counterpart);
       return { status: confirmedUnit ? 'unchanged' : 'undecided', counterpart };
     }
     const firstRow = rowByNumber.get(counterpart.rowNumber) as PlannedRow;
@@ -94,10 +99,7 @@ export async function planImport(
       record,
       counterpart,
     });
-    if (counterpart && pairs.size < listedUnits.length) {
-      indexRecord(record);
-      knownIndex.removeUnit(counterpart);
-    }
+    if (counterpart && pairs.size < listedUnits.length) indexRecord(record, counterpart);
     if (slicer.isExpired()) await slicer.yieldToEventLoop();
   }
   const rows = [...rowByNumber.values()];
