@@ -127,3 +127,8 @@ test('maps the column titles of ICS 211', async () => {
     },
   ]);
 });
+
+test('a bare team code names no formation', async () => {
+  const { units } = await parseText('Unit;ST or TF\nE-361;ST');
+  expect(units).toMatchObject([{ formation: null, notes: 'ST or TF: ST' }]);
+});

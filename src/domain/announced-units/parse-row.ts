@@ -17,6 +17,8 @@ import { isDittoMark } from './row-structure';
 import { splitHeadCount, type SheetAnswers } from './sheet-questions';
 import { splitStationName } from './split-station-name';
 
+/** In ICS 211, a bare code marks a strike team or task force without naming it. */
+const TEAM_CODE_PATTERN = /^(ST|TF)$/i;
 /** The apostrophe with which a CSV export keeps `1/44` from becoming a date. */
 const TEXT_MARKER_PATTERN = /^'(?!\p{Ll})/u;
 
@@ -55,7 +57,8 @@ function collectValues(
     const header = headerCells[index];
     if (!field || !text || isPlaceholder(field, text)) return;
     if (isDittoMark(text)) throw createFieldError(field, 'import_ditto_unresolved');
-    if (field !== 'notes') values[field] ??= text;
+    const isNote = field === 'notes' || (field === 'formation' && TEAM_CODE_PATTERN.test(text));
+    if (!isNote) values[field] ??= text;
     else noteLines.push(header && matchHeader(header)?.field !== 'notes' ? `${header}: ${text}` : text);
   });
   return { ...values, notes: noteLines.join('\n') };
