@@ -35,7 +35,7 @@ export const privacyDocument = defineMessages<TextDocument>({
       {
         heading: 'What else can leave the device',
         paragraphs: [
-          'PDF, CSV and JSON exports are not encrypted, and neither are entries and situation reports sent with “Share as text”. They can contain names. Backups and transfers are encrypted with their password. You choose where each file goes. The app deletes its own copies at the next start and on anonymisation.',
+          'PDF, XLSX, CSV and JSON exports are not encrypted, and neither are entries, situation reports and written orders sent with “Share as text”. They can contain names. Backups and transfers are encrypted with their password. You choose where each file goes. The app deletes its own copies at the next start and on anonymisation.',
           'The position is read only when you ask for it. The address lookup sends the coordinates to the operating system’s provider, and runs only from its own button. Weather values are bundled or typed in. Notifications contain no names.',
         ],
       },
@@ -83,7 +83,7 @@ export const privacyDocument = defineMessages<TextDocument>({
       {
         heading: 'Was das Gerät sonst verlassen kann',
         paragraphs: [
-          'PDF-, CSV- und JSON-Exporte sowie mit „Als Text teilen“ gesendete Einträge und Lagemeldungen sind unverschlüsselt und können Namen enthalten. Sicherungen und Übergabedateien sind mit ihrem Passwort verschlüsselt. Wohin eine Datei geht, wird beim Teilen gewählt. Eigene Kopien löscht die App beim nächsten Start und beim Anonymisieren.',
+          'PDF-, XLSX-, CSV- und JSON-Exporte sowie mit „Als Text teilen“ gesendete Einträge, Lagemeldungen und Einsatzaufträge sind unverschlüsselt und können Namen enthalten. Sicherungen und Übergabedateien sind mit ihrem Passwort verschlüsselt. Wohin eine Datei geht, wird beim Teilen gewählt. Eigene Kopien löscht die App beim nächsten Start und beim Anonymisieren.',
           'Die Position wird nur auf Anforderung gelesen. Die Adresssuche sendet die Koordinaten an den Anbieter des Betriebssystems und läuft nur über ihre eigene Schaltfläche. Wetterwerte sind mitgeliefert oder von Hand eingegeben. Mitteilungen enthalten keine Namen.',
         ],
       },

@@ -9,9 +9,13 @@ export const workbookMessages = defineMessages({
     closedAt: 'Closed',
     periodFrom: 'Period from',
     periodUntil: 'Period until',
-    method: 'How to read the figures',
-    methodText:
-      'Times are the local time at which they were recorded. Hours are counted in whole minutes, in any status, and allow for a change to or from summer time. A stay shows its last strength and vehicles; its hours include every earlier strength. A limited period cuts the hours, but not arrival and departure.',
+    note: 'Note',
+    notes: [
+      'Times are the local time at which they were recorded.',
+      'Hours are counted in whole minutes, in any status, and allow for a change to or from summer time.',
+      'A stay shows its last strength and vehicles; its hours include every earlier strength.',
+      'A limited period cuts the hours, but not arrival and departure.',
+    ],
   },
   de: {
     title: 'Arbeitsmappe',
@@ -26,8 +30,12 @@ export const workbookMessages = defineMessages({
     closedAt: 'Beendet',
     periodFrom: 'Zeitraum von',
     periodUntil: 'Zeitraum bis',
-    method: 'Zu den Zahlen',
-    methodText:
-      'Zeiten sind die Ortszeit bei der Erfassung. Stunden zählen in ganzen Minuten, unabhängig vom Status, und berücksichtigen eine Zeitumstellung. Ein Aufenthalt zeigt seine letzte Stärke und seine letzten Fahrzeuge; seine Stunden enthalten jede frühere Stärke. Ein eingegrenzter Zeitraum kürzt die Stunden, nicht aber Ankunft und Abfahrt.',
+    note: 'Hinweis',
+    notes: [
+      'Zeiten sind die Ortszeit bei der Erfassung.',
+      'Stunden zählen in ganzen Minuten, unabhängig vom Status, und berücksichtigen eine Zeitumstellung.',
+      'Ein Aufenthalt zeigt seine letzte Stärke und seine letzten Fahrzeuge; seine Stunden enthalten jede frühere Stärke.',
+      'Ein eingegrenzter Zeitraum kürzt die Stunden, nicht aber Ankunft und Abfahrt.',
+    ],
   },
 });

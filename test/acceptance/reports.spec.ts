@@ -36,7 +36,7 @@ test.describe('in the US', () => {
       for (const hourCount of [6, 3]) {
         await checkInTestUnit({
           callsign: `Engine ${hourCount}`,
-          checked_in_at: toTimestamp(Date.now() - hourCount * HOUR_MS),
+          occurred_at: toTimestamp(Date.now() - hourCount * HOUR_MS),
         });
       }
       await archiveDeployment(context, deploymentId);

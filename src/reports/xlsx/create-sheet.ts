@@ -24,10 +24,13 @@ const COLUMN_WIDTHS: Record<ColumnFormat, number> = {
 };
 const FILTER_BUTTON_WIDTH = 5;
 
+/** The indent separates text from a number in the column before it. */
+const TEXT_ALIGNMENT = { horizontal: 'left', vertical: 'top', indent: 1 } as const;
+
 export const HEADER_STYLE: CellStyle = {
   font: { bold: true },
   fill: { type: 'pattern', pattern: 'solid', fgColor: { rgb: 'CFD3D6' } },
-  alignment: { vertical: 'top' },
+  alignment: TEXT_ALIGNMENT,
 };
 
 export function getCellStyle(format: ColumnFormat, language: Language): CellStyle {
@@ -39,7 +42,8 @@ export function getCellStyle(format: ColumnFormat, language: Language): CellStyl
     hours: '#,##0.00',
     time: workbookMessages[language].timeFormat,
   };
-  return { numFmt: numberFormats[format], alignment: { vertical: 'top', wrapText: true } };
+  const isNumeric = format === 'integer' || format === 'hours';
+  return { numFmt: numberFormats[format], alignment: isNumeric ? { vertical: 'top' } : TEXT_ALIGNMENT };
 }
 
 /** The writer never makes a formula of text, but it writes `#N/A` as an error, and Excel decodes `_x0041_` as `A`. */
@@ -55,10 +59,11 @@ function encodeText(text: string): string {
     .replaceAll('\u00a0', ' ');
 }
 
-/** A spreadsheet has no time zones, so a time is the wall-clock time that was recorded. */
+/** A spreadsheet has no time zones, so a time is the wall-clock time that was recorded, in whole minutes. */
 export function toCellValue(value: DataValue, format?: ColumnFormat): CellValue {
   if (typeof value !== 'string') return typeof value === 'number' ? value : null;
   const date = format === 'time' ? toWallClockDate(value) : null;
+  date?.setUTCSeconds(0);
   // An altered log can hold any text as a time.
   return date && !Number.isNaN(date.getTime()) ? date : encodeText(value) || null;
 }

@@ -35,9 +35,8 @@ export function createDeploymentSheet(scope: ReportScope): XlsxStreamSheet {
     [dataFileMessages[language].verification, formatVerificationResult(scope)],
     [formatHashLabel(chain, language), chain.head.hash],
     [labels.predecessorHash, deployment.predecessor_master_hash],
-    [labels.method, labels.methodText],
+    ...labels.notes.map((note): Property => [labels.note, note]),
   ];
-  const alignment = { horizontal: 'left', vertical: 'top', wrapText: true } as const;
   return {
     name: labels.sheets.deployment,
     columns: [{ width: 45 }, { width: 75 }],
@@ -45,7 +44,7 @@ export function createDeploymentSheet(scope: ReportScope): XlsxStreamSheet {
       .filter(([, value]) => value)
       .map(([label, value, format = 'longText']) => [
         { value: label, style: HEADER_STYLE },
-        { value: toCellValue(value, format), style: { ...getCellStyle(format, language), alignment } },
+        { value: toCellValue(value, format), style: getCellStyle(format, language) },
       ]),
   };
 }
