@@ -7,6 +7,7 @@ import {
   voidUnit,
 } from '../../../test/support/commands';
 import { createTestDeployment } from '../../../test/support/test-context';
+import { createCommandExecutor } from '../commands/execute-command';
 import { verifyChain } from '../hash-chain/verify-chain';
 import { getForceSummary } from '../units/get-force-summary';
 import { countExpectedUnits, listExpectedUnits, summarizeExpectedUnits } from './announced-unit-queries';
@@ -115,4 +116,39 @@ test('refuses to announce an expected or present unit', async () => {
   await expect(announceUnit(context, deploymentId, ANNOUNCEMENT)).rejects.toMatchObject({
     code: 'duplicate_unit',
   });
+});
+
+test('announces a similar unit once it is declared distinct', async () => {
+  const { context, deploymentId, ids, getExpectedUnitCount } = await createAnnouncedDeployment();
+  const input = { ...ANNOUNCEMENT, vehicles: [{ plate: 'AW-XY 1' }] };
+  await expect(announceUnit(context, deploymentId, input)).rejects.toMatchObject({
+    code: 'announced_unit_duplicate',
+  });
+  await announceUnit(context, deploymentId, { ...input, distinct_unit_ids: ids });
+  expect(await getExpectedUnitCount()).toBe(2);
+});
+
+test('an edit changes only the patched fields of an expected unit', async () => {
+  const { context, deploymentId, ids, checkInTestUnit } = await createAnnouncedDeployment([
+    ANNOUNCEMENT,
+    { callsign: 'Heros 22/51' },
+  ]);
+  const updateUnit = (index, patch, options) =>
+    createCommandExecutor(context, deploymentId)(
+      'updateAnnouncedUnit',
+      { announced_unit_id: ids[index], patch },
+      options,
+    );
+  const patch = { strength: '1/5', formation: '', parking_area: 'P3' };
+  await updateUnit(0, patch);
+  expect((await listExpectedUnits(context.database, deploymentId, { limit: 1 })).items).toMatchObject([
+    { crew: 5, formation: null, parking_area: 'P3', contact_name: 'Mara Test' },
+  ]);
+  expect((await updateUnit(0, patch)).seqs).toEqual([]);
+  await expect(updateUnit(1, { callsign: '' })).rejects.toMatchObject({ code: 'invalid_input' });
+  await expect(updateUnit(1, { vehicles: [{ plate: 'AW-FW 46' }] })).rejects.toMatchObject({
+    parameters: { reason: 'similar_announcement' },
+  });
+  await checkInTestUnit({ plate: 'AW-FW 46' });
+  await expect(updateUnit(0, patch)).rejects.toMatchObject({ code: 'announced_unit_not_expected' });
 });

@@ -9,8 +9,10 @@ import {
   announcementUpdateSchema,
   type AnnouncementUpdate,
 } from '../../domain/announced-units/announcement-schema';
+import { requireConfirmation } from '../../domain/commands/confirmations';
 import type { AnnouncedUnit } from '../../domain/entities/unit';
 import { AppError } from '../../domain/errors/app-error';
+import { matchUnit } from '../../domain/identity/match-unit';
 import { parseInput } from '../../domain/input/parse-input';
 import type { Language } from '../../domain/language';
 import { pickChangedValues } from '../../domain/log/logged-fields';
@@ -18,7 +20,7 @@ import { formatFieldChange } from '../../i18n/format-field-change';
 import { getRecordFieldLabel } from '../../i18n/format-record-field';
 import type { CommandScope } from '../commands/command-transaction';
 import { defineCommand } from '../commands/define-command';
-import { getAnnouncedUnits } from './announced-unit-queries';
+import { getAnnouncedUnit, getAnnouncedUnits, listConflictingUnits } from './announced-unit-queries';
 import { appendAnnouncementEntries, type AnnouncementChange } from './announcement-entries';
 
 function buildUpdate(
@@ -63,9 +65,22 @@ export function updateAnnouncements(
   );
 }
 
+/** Asks before the unit newly resembles another one. */
 export const updateAnnouncedUnit = defineCommand({
   inputSchema: announcementUpdateSchema,
   scope: 'deployment',
   accessLevel: 'leader',
-  handleCommand: (scope, update) => updateAnnouncements(scope, [update]),
+  async handleCommand(scope, update) {
+    const { transaction, deploymentId } = scope;
+    const unit = await getAnnouncedUnit(transaction, deploymentId, update.announced_unit_id);
+    await updateAnnouncements(scope, [update]);
+    const updatedUnit = await getAnnouncedUnit(transaction, deploymentId, unit.id);
+    const similarUnits = (await listConflictingUnits(transaction, deploymentId, updatedUnit)).filter(
+      (otherUnit) => otherUnit.id !== unit.id && matchUnit(unit, [otherUnit]).verdict === 'non_match',
+    );
+    if (similarUnits.length > 0)
+      requireConfirmation(scope, 'similar_announcement', {
+        units: similarUnits.map(getAnnouncedUnitName).join(', '),
+      });
+  },
 });

@@ -1,4 +1,4 @@
-import { ARRIVAL_CONFIRMATIONS } from '../announced-units/arrival-confirmations';
+import { ANNOUNCEMENT_CONFIRMATIONS } from '../announced-units/announcement-confirmations';
 import { ARCHIVE_CONFIRMATIONS } from '../archive/archive-confirmations';
 import { AppError, type ErrorParameters } from '../errors/app-error';
 import { HISTORY_CONFIRMATIONS } from '../history/history-confirmations';
@@ -7,7 +7,7 @@ import { TIME_CONFIRMATIONS } from '../time/time-confirmations';
 /** Every question that a command can ask, with its answers. A question with no alternative has the answer `confirmed`. */
 const ANSWERS_BY_REASON = {
   ...ARCHIVE_CONFIRMATIONS,
-  ...ARRIVAL_CONFIRMATIONS,
+  ...ANNOUNCEMENT_CONFIRMATIONS,
   ...HISTORY_CONFIRMATIONS,
   ...TIME_CONFIRMATIONS,
 } as const;

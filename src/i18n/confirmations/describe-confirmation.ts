@@ -1,8 +1,8 @@
 import type { ConfirmationReason } from '../../domain/commands/confirmations';
 import type { ErrorParameters } from '../../domain/errors/app-error';
 import type { Language } from '../../domain/language';
+import { announcementConfirmationMessages } from './announcement-confirmation-messages';
 import { archiveConfirmationMessages } from './archive-confirmation-messages';
-import { arrivalConfirmationMessages } from './arrival-confirmation-messages';
 import type { ConfirmationText } from './confirmation-catalog';
 import { historyConfirmationMessages } from './history-confirmation-messages';
 import { timeConfirmationMessages } from './time-confirmation-messages';
@@ -11,7 +11,7 @@ import { timeConfirmationMessages } from './time-confirmation-messages';
 export function describeConfirmation(parameters: ErrorParameters, language: Language): ConfirmationText {
   const messages: Record<ConfirmationReason, (parameters: ErrorParameters) => ConfirmationText> = {
     ...archiveConfirmationMessages[language],
-    ...arrivalConfirmationMessages[language],
+    ...announcementConfirmationMessages[language],
     ...historyConfirmationMessages[language],
     ...timeConfirmationMessages[language],
   };

@@ -1,1 +1,0 @@
-export const ARRIVAL_CONFIRMATIONS = { skip_possible_duplicates: ['confirmed'] } as const;
