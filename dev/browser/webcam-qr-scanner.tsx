@@ -1,4 +1,4 @@
-import decodeQrCode from 'jsqr';
+import { decodeQR } from 'qr/decode.js';
 import { useEffect, useEffectEvent, useRef, type ComponentType, type ReactNode } from 'react';
 import type { QrPreviewProps, QrScanner } from '../../src/core/ports/qr-scanner';
 
@@ -20,7 +20,11 @@ function scanFrame(video: HTMLVideoElement): string | undefined {
   const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
   if (!context || width === 0) return undefined;
   context.drawImage(video, 0, 0);
-  return decodeQrCode(context.getImageData(0, 0, width, height).data, width, height)?.data;
+  try {
+    return decodeQR(context.getImageData(0, 0, width, height));
+  } catch {
+    return undefined;
+  }
 }
 
 function WebcamPreview({ onScan, onError }: QrPreviewProps): ReactNode {

@@ -3,7 +3,7 @@ import { defineMessages, formatCount } from './define-messages';
 export const gateMessages = defineMessages({
   en: {
     search: 'Find a unit or scan its sheet',
-    searchPlaceholder: 'Callsign, plate, formation',
+    searchPlaceholder: 'Callsign, plate …',
     readPhoto: 'Read a photo of the sheet',
     readingPhoto: 'Reading the photo …',
     photoUnreadable: 'No QR code was found. Photograph one code from close by, straight on and in focus.',
@@ -33,7 +33,7 @@ export const gateMessages = defineMessages({
   },
   de: {
     search: 'Einheit suchen oder Bogen scannen',
-    searchPlaceholder: 'Rufname, Kennzeichen, Verband',
+    searchPlaceholder: 'Name, Kennzeichen …',
     readPhoto: 'Foto des Erfassungsbogens lesen',
     readingPhoto: 'Foto wird gelesen …',
     photoUnreadable: 'Kein QR-Code gefunden. Bitte einen Code aus der Nähe, gerade und scharf fotografieren.',

@@ -3,7 +3,7 @@ import { logFileSchema } from '../../src/reports/json/log-file';
 import { verifyLogFile } from '../../src/reports/json/verify-log-file';
 import { pickFile } from '../support/browser-actions';
 import { idleUntil, resumeAt, setUpDevice, unlockDevice } from '../support/device-steps';
-import { expect, scanQrCode, test } from '../support/lan-fixture';
+import { expect, scanQrCode, signIn, test } from '../support/lan-fixture';
 import { createStablePort } from '../support/test-phone';
 import {
   acknowledgeAndConfirm,
@@ -46,16 +46,14 @@ async function checkInConvoy(page) {
 }
 
 async function checkInAtTerminal(page, openLanPage) {
-  await pressButton(page, 'Teilen');
+  await pressButton(page, 'Stationen');
   await fillFields(page, { Port: String(createStablePort()) });
   await pressButton(page, 'Server starten');
-  const terminal = await openLanPage(await scanQrCode(page, 'Terminal'));
+  await pressButton(page, 'Sperren und pausieren');
+  const terminal = await openLanPage(await scanQrCode(page, 'Einfahrt'));
   await pressButton(page, 'Zurück');
-  await fillFields(terminal, {
-    'Name der Station': 'Einfahrt Nord',
-    Fahrzeug: 'GKW',
-    Funkrufname: 'Heros 22/51',
-  });
+  await signIn(terminal, { stationName: 'Einfahrt Nord' });
+  await fillFields(terminal, { Fahrzeug: 'GKW', Funkrufname: 'Heros 22/51' });
   await getText(terminal, 'Weitere Angaben').click();
   await fillFields(terminal, { Ansprechperson: 'Uwe Brandt' });
   await pressButton(terminal, 'Speichern und nächste');

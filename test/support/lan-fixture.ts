@@ -1,7 +1,7 @@
-import jsQR from 'jsqr';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { decodeQR } from 'qr/decode.js';
 import { test as appTest, expect } from './app-fixture';
 import { startTestPhone } from './test-phone';
 
@@ -68,7 +68,10 @@ export async function scanQrCode(page, pageName) {
       height: image.height,
     };
   }, screenshot.toString('base64'));
-  return jsQR(Uint8ClampedArray.from(pixels.split(',')), width, height).data;
+  return decodeQR(
+    { data: Uint8ClampedArray.from(pixels.split(',')), width, height },
+    { timeLimit: Infinity },
+  );
 }
 
 /** Passes the first form of a gate or desk, in either language. */

@@ -73,7 +73,7 @@ export interface RosterPage extends GateRoster {
 const rosterInputSchema = z.object({ cursor: rosterCursorSchema.nullable() });
 
 export const GATE_ROSTER_QUERY: StationQuery<typeof rosterInputSchema, RosterPage> = {
-  name: 'gateRoster',
+  name: 'gate_roster',
   accessLevel: 'terminal',
   inputSchema: rosterInputSchema,
 };
@@ -87,7 +87,7 @@ export const GATE_CONFIG_QUERY: StationQuery<
   typeof configInputSchema,
   (GateConfig & { etag: string }) | null
 > = {
-  name: 'gateConfig',
+  name: 'gate_config',
   accessLevel: 'terminal',
   inputSchema: configInputSchema,
 };

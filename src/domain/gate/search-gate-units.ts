@@ -1,5 +1,5 @@
 import { buildSuggestionSearchText, listQueryAlternatives } from '../check-in/unit-suggestions';
-import { foldText, splitKeyTokens } from '../input/text';
+import { matchesSearchTerms, splitKeyTokens, toSearchText } from '../input/text';
 import { GATE_ACTIONS, getGateAction, type GateTarget } from './gate-actions';
 import type { GateUnit } from './gate-roster';
 import type { GateView } from './gate-view';
@@ -16,7 +16,8 @@ const searchTextsByUnit = new WeakMap<GateUnit, string>();
 
 function getSearchText(unit: GateUnit): string {
   const text =
-    searchTextsByUnit.get(unit) ?? buildSuggestionSearchText(unit) + foldText(unit.unit_type ?? '');
+    searchTextsByUnit.get(unit) ??
+    `${buildSuggestionSearchText(unit)}\n${toSearchText(unit.unit_type ?? '')}`;
   searchTextsByUnit.set(unit, text);
   return text;
 }
@@ -35,13 +36,13 @@ export function searchGateUnits(view: GateView, query: string, filter: GateFilte
   const numberedUnits = units.filter(({ unit_number }) => unit_number === Number(digits));
   const alternatives = numberSign ? [] : listQueryAlternatives(query);
   const matchingUnits = units.filter((unit) => {
-    const text = `${getSearchText(unit)}\n${foldText(view.findTask(unit)?.destination ?? '')}`;
-    return alternatives.some((terms) => terms.every((term) => text.includes(term)));
+    const text = `${getSearchText(unit)}\n${toSearchText(view.findTask(unit)?.destination ?? '')}`;
+    return alternatives.some((terms) => matchesSearchTerms(text, terms));
   });
   return [...new Set([...numberedUnits, ...matchingUnits.sort(compareUnits)])];
 }
 
-/** The formations that were found whole, then each of `units`, then the other formations that they belong to. */
+/** Each of `units`, followed by their formations. A formation that was found whole and has the first unit's action leads. */
 export function listGateTargets(view: GateView, units: readonly GateUnit[]): GateTarget[] {
   const formationsByKey = new Map<string, GateTarget>();
   for (const unit of view.units) {
@@ -64,10 +65,12 @@ export function listGateTargets(view: GateView, units: readonly GateUnit[]): Gat
       target.units[0].state !== 'checked_out',
   );
   for (const target of formations) target.units.sort(compareUnits);
-  const isFoundWhole = (target: GateTarget): boolean => target.units.every((unit) => foundUnits.has(unit));
+  const firstAction = units[0] && getGateAction(units[0]);
+  const isLeading = (target: GateTarget): boolean =>
+    getGateAction(target.units[0]) === firstAction && target.units.every((unit) => foundUnits.has(unit));
   return [
-    ...formations.filter(isFoundWhole),
+    ...formations.filter(isLeading),
     ...units.map((unit): GateTarget => ({ units: [unit] })),
-    ...formations.filter((target) => !isFoundWhole(target)),
+    ...formations.filter((target) => !isLeading(target)),
   ];
 }

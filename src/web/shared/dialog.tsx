@@ -24,7 +24,10 @@ export function Dialog({
   children,
 }: DialogProps): ComponentChildren {
   const dialogRef = useRef<HTMLDialogElement>(null);
-  useLayoutEffect(() => dialogRef.current?.showModal(), []);
+  useLayoutEffect(() => {
+    dialogRef.current?.showModal();
+    dialogRef.current?.scrollTo(0, 0);
+  }, []);
   return (
     <dialog ref={dialogRef} aria-label={title} onClose={onClose}>
       <h2 className="bar">{title}</h2>

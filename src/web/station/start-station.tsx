@@ -5,17 +5,14 @@ import { startLiveBackup } from '../live-backup/start-live-backup';
 import { createPageServices } from '../shared/page-services';
 import { startPolling } from '../shared/poller';
 import { PreferencesProvider } from '../shared/preferences';
-import { createStationClient } from './station-client';
+import { createStationClient, STATION_POLL_INTERVAL_MS } from './station-client';
 import type { Station } from './station-context';
-
-/** Leaves time for the queries, so that a change on another device shows within 1 s. */
-const POLL_INTERVAL_MS = 500;
 
 /** A page's entry point, after its import of `prepare-runtime`. `renderPage` is called once. */
 export function startStation(level: StationLevel, renderPage: (station: Station) => ComponentChildren): void {
   const services = createPageServices('device');
   const client = createStationClient(services, level);
-  const { pollNow } = startPolling(client.synchronize, POLL_INTERVAL_MS);
+  const { pollNow } = startPolling(client.synchronize, STATION_POLL_INTERVAL_MS);
   const liveBackup = startLiveBackup(client, services.deviceStorage);
 
   // A closed page delivers nothing, and a reload fails while the phone is unreachable.

@@ -14,6 +14,9 @@ import { createStationConnection } from './station-connection';
 import { openIdentityStore } from './station-identity';
 import type { DataLoader, StationClient } from './station-state';
 
+/** Leaves time for the queries, so that a change on another device shows within 1 s. */
+export const STATION_POLL_INTERVAL_MS = 500;
+
 export function createStationClient(services: PageServices, level: StationLevel): StationClient {
   const { clock } = services;
   const connection = createStationConnection(services);

@@ -53,6 +53,7 @@ export function GatePanel({ editedCommandId, onEditEnd }: GatePanelProps): Compo
 
   function openDraft(draft: FormDraft): void {
     search.closeResults();
+    setOutcome(null);
     if (hasOnlyConvoyValues(editor.draft)) replaceDraft(draft);
     else setReplacingDraft(draft);
   }
@@ -87,7 +88,7 @@ export function GatePanel({ editedCommandId, onEditEnd }: GatePanelProps): Compo
   return (
     <div className={`stack ${isTapIgnored ? 'ignores-taps' : ''}`}>
       <SearchTile search={search} />
-      {outcome && <CommandStatus outcome={outcome} onChange={setOutcome} />}
+      {outcome && !search.query && <CommandStatus outcome={outcome} onChange={setOutcome} />}
       {search.targets && (
         <ResultList
           key={search.query}

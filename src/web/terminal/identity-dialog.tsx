@@ -21,7 +21,7 @@ interface IdentityDialogProps {
   onClose: () => void;
 }
 
-/** A known unit beside the entered one. */
+/** A known unit beside the entered one, in the fields that were entered. */
 export function IdentityDialog({
   input,
   unit,
@@ -49,18 +49,16 @@ export function IdentityDialog({
           </p>
           <p>{messages.enteredUnit}</p>
         </div>
-        {COMPARED_FIELDS.filter((field) => hasFieldValue(unit, field) || hasFieldValue(candidate, field)).map(
-          (field) => (
-            <dl key={field} className={differingFields.includes(field) ? 'warning' : ''}>
-              <dt className="caption">
-                {getRecordFieldLabel(field, language)}
-                {differingFields.includes(field) && ` (${messages.differs})`}
-              </dt>
-              <dd>{formatRecordField(unit, field, language)}</dd>
-              <dd>{formatRecordField(candidate, field, language)}</dd>
-            </dl>
-          ),
-        )}
+        {COMPARED_FIELDS.filter((field) => hasFieldValue(candidate, field)).map((field) => (
+          <dl key={field} className={differingFields.includes(field) ? 'warning' : ''}>
+            <dt className="caption">
+              {getRecordFieldLabel(field, language)}
+              {differingFields.includes(field) && ` (${messages.differs})`}
+            </dt>
+            <dd>{formatRecordField(unit, field, language)}</dd>
+            <dd>{formatRecordField(candidate, field, language)}</dd>
+          </dl>
+        ))}
       </div>
       <button onClick={onSameUnit}>
         {unit.state === 'deployed' ? messages.sameUnitReturns : messages.sameUnit}

@@ -1,23 +1,23 @@
-import jsQR from 'jsqr';
+import { decodeQRBatch } from 'qr/decode.js';
 
-/** A code that fills the photo is read best at a low resolution, and one on a whole page needs a high one. */
-const IMAGE_EDGE_LENGTHS = [1000, 1600, 600, 2600];
+/** Enough for the codes on a whole A4 page, and below Safari's limit for a canvas. */
+const MAX_EDGE_LENGTH = 3000;
+const DECODER_OPTIONS = { effort: Infinity, timeLimit: 3000 };
 
-/** Null if the file is no image or shows no readable code. */
-export async function readQrPhoto(file: Blob): Promise<string | null> {
-  const image = await createImageBitmap(file).catch(() => null);
-  const canvas = document.createElement('canvas');
-  const context = canvas.getContext('2d', { willReadFrequently: true });
-  if (!image || !context) return null;
-  for (const edgeLength of IMAGE_EDGE_LENGTHS) {
-    await new Promise((resolve) => setTimeout(resolve));
-    const scale = edgeLength / Math.max(image.width, image.height);
-    const [width, height] = [Math.ceil(image.width * scale), Math.ceil(image.height * scale)];
-    Object.assign(canvas, { width, height });
-    context.imageSmoothingQuality = 'high';
-    context.drawImage(image, 0, 0, width, height);
-    const text = jsQR(context.getImageData(0, 0, width, height).data, width, height)?.data;
-    if (text) return text;
-  }
-  return null;
+/** The texts of all QR codes in the image, one a line. Rejects if `file` is no image. */
+export async function readQrPhoto(file: Blob): Promise<string> {
+  const image = await createImageBitmap(file);
+  const scale = Math.min(1, MAX_EDGE_LENGTH / Math.max(image.width, image.height));
+  const [width, height] = [Math.ceil(image.width * scale), Math.ceil(image.height * scale)];
+  const context = Object.assign(document.createElement('canvas'), { width, height }).getContext('2d');
+  if (!context) throw new Error(`No 2D context for width=${width}, height=${height}`);
+  context.drawImage(image, 0, 0, width, height);
+  const results = await decodeQRBatch([context.getImageData(0, 0, width, height)], {
+    ...DECODER_OPTIONS,
+    maxSize: { width, height },
+  });
+  return results
+    .flat()
+    .filter((result) => typeof result === 'string')
+    .join('\n');
 }

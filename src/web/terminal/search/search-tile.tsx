@@ -64,7 +64,7 @@ export function SearchTile({ search }: { search: GateSearch }): ComponentChildre
     const file = input.files?.[0];
     if (!file) return;
     setPhotoStatus('readingPhoto');
-    const text = await readQrPhoto(file);
+    const text = await readQrPhoto(file).catch(() => '');
     input.value = '';
     setPhotoStatus(text ? null : 'photoUnreadable');
     if (text) readSheetText(text);
@@ -119,7 +119,7 @@ export function SearchTile({ search }: { search: GateSearch }): ComponentChildre
           )}
         />
       )}
-      <FilterChips search={search} />
+      {!query && <FilterChips search={search} />}
     </div>
   );
 }
