@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { getPageLayout } from '../../src/reports/pdf/page-layout';
-import type { PrintedPage } from './read-printed-pages';
+import type { PrintedPage } from './read-pdf-pages';
 
 const TOLERANCE_PT = 2;
 /** From the left margin to the leftmost text, which can be a right-aligned number. */

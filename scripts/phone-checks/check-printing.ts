@@ -10,7 +10,7 @@ import { runExport } from '../../src/core/exports/run-export';
 import type { PdfPrinter } from '../../src/core/ports/pdf-printer';
 import { assertPageLayout } from './assert-pages';
 import { createPrintCases } from './print-cases';
-import { readPrintedPages } from './read-printed-pages';
+import { readPdfPages } from './read-pdf-pages';
 import { startWebKitPdfPrinter } from './webkit-pdf-printer';
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, '.cache/printed-reports');
@@ -36,7 +36,7 @@ export async function checkPrinting(): Promise<void> {
         const fileName = `${name}.${engineName}.pdf`;
         const { uri } = await runExport(context, job);
         await copyFile(uri, path.join(OUTPUT_DIRECTORY, fileName));
-        const pages = await readPrintedPages(await readFile(uri));
+        const pages = await readPdfPages(await readFile(uri));
         pages.forEach((page, index) => assertPageLayout(page, regionCode, `${fileName}, page ${index + 1}`));
         assertContent?.(pages, fileName);
         pageCounts.push(pages.length);

@@ -6,8 +6,8 @@ import { getNow, type CoreContext } from '../../src/core/context';
 import type { ExportJob } from '../../src/core/exports/run-export';
 import { collectRecords } from '../../src/core/personal-data/collect-records';
 import { searchPersonalData } from '../../src/core/personal-data/search-personal-data';
-import { EMPTY_REVIEW } from '../../src/domain/personal-data/record-review';
 import { listTasks } from '../../src/core/tasks/task-queries';
+import { EMPTY_REVIEW } from '../../src/domain/personal-data/record-review';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings/settings';
 import { privacyDocument } from '../../src/i18n/privacy-messages';
 import { procedureDocument } from '../../src/i18n/procedure-messages';
@@ -19,7 +19,7 @@ import { printPdf } from '../../src/reports/pdf/print-pdf';
 import { createPersonalDataJob } from '../../src/reports/personal-data/personal-data-exports';
 import { buildComplianceReport } from '../compliance/build-compliance-report';
 import { getBodyText } from './assert-pages';
-import type { PrintedPage } from './read-printed-pages';
+import type { PrintedPage } from './read-pdf-pages';
 
 interface PrintCase {
   name: string;

@@ -14,7 +14,7 @@ export interface PrintedPage {
   text: string;
 }
 
-export async function readPrintedPages(bytes: Uint8Array): Promise<PrintedPage[]> {
+export async function readPdfPages(bytes: Uint8Array): Promise<PrintedPage[]> {
   const { getDocument } = await import('pdfjs-dist/legacy/build/pdf.mjs');
   const pdf = await getDocument({ data: new Uint8Array(bytes), verbosity: 0 }).promise;
   const pages: PrintedPage[] = [];
