@@ -39,6 +39,8 @@ export const lockMessages = defineMessages({
       causes: {
         database_unavailable:
           'The database cannot be opened. Its file is damaged, or its key is no longer on this device.',
+        storage_failed:
+          'The data could not be updated for this version of the app. Free some storage and try again.',
         database_too_new: 'This database comes from a newer version of the app. Update the app to open it.',
         database_corrupt: 'A part of the database file cannot be read. Restore a backup into a new database.',
       },
@@ -95,6 +97,8 @@ export const lockMessages = defineMessages({
       causes: {
         database_unavailable:
           'Die Datenbank lässt sich nicht öffnen. Ihre Datei ist beschädigt, oder ihr Schlüssel ist nicht mehr auf diesem Gerät.',
+        storage_failed:
+          'Die Daten ließen sich nicht auf diese Version der App umstellen. Bitte Speicherplatz freigeben und erneut versuchen.',
         database_too_new:
           'Diese Datenbank stammt aus einer neueren Version der App. Zum Öffnen bitte die App aktualisieren.',
         database_corrupt:

@@ -94,9 +94,11 @@ test('an upgrade that a full disk interrupts resumes with progress at the next u
         : connection.executeQuery(statement, parameters);
     return { ...connection, executeQuery };
   });
-  await expect(runUpgraded(dumpTables)).rejects.toMatchObject({ code: 'storage_failed' });
-
   const lock = await startLockController(ports);
+  await expect(lock.unlockWithPin(FIXTURE_PIN)).rejects.toMatchObject({ code: 'storage_failed' });
+  expect(lock.getState()).toEqual({ status: 'unavailable', cause: 'storage_failed' });
+
+  await lock.start();
   const states = [];
   lock.subscribe(() => states.push(lock.getState()));
   await lock.unlockWithPin(FIXTURE_PIN);

@@ -18,6 +18,7 @@ import {
 import { executeRawSql } from '../../../test/support/test-context';
 import { MAGIC_BYTES } from '../../domain/backup/backup-file';
 import { findBackupFault, getBackupAge } from '../../domain/live-backup/backup-status';
+import { anonymiseDeployment } from '../anonymisation/anonymise-deployment';
 import { setBackupPassword } from '../backup/backup-password';
 import { executeCommand } from '../commands/execute-command';
 import { getNow } from '../context';
@@ -262,4 +263,17 @@ test('a successor inherits the station, which deletes only the copy whose live b
   expect(await listLiveBackups(context.database, { deployment_id: deploymentId })).toEqual([]);
   const { deviceRecords } = await previewBytes(context, await station.readFileBytes());
   expect(JSON.stringify(deviceRecords)).not.toContain(deploymentId);
+});
+
+test('anonymisation lists the station, forgets its name and makes it delete the copy', async () => {
+  const { context, deploymentId, station } = await setUpLiveBackup();
+  await archiveDeployment(context, deploymentId, {});
+  expect((await anonymiseDeployment(context, deploymentId)).stationCopies).toMatchObject([
+    { station_name: 'North gate', confirmed_seq: 4 },
+  ]);
+  expect(await listLiveBackups(context.database, {})).toMatchObject([
+    { station_name: null, status: 'ended' },
+  ]);
+  await station.synchronize();
+  expect(station.listCopies()).toEqual([]);
 });

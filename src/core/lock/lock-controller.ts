@@ -1,7 +1,8 @@
 import type { CoreContext } from '../context';
 import type { DatabaseFile } from './database-files';
 
-export type UnavailableCause = 'database_unavailable' | 'database_too_new' | 'database_corrupt';
+export type UnavailableCause =
+  'database_unavailable' | 'database_too_new' | 'database_corrupt' | 'storage_failed';
 
 export type LockState =
   | { status: 'starting' }

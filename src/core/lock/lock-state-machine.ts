@@ -93,10 +93,10 @@ export function createLockStateMachine(ports: Ports): LockStateMachine {
 
   async function unlockDatabase(credentials: DatabaseCredentials): Promise<void> {
     const context = await contextPool.acquire(credentials).catch(async (error: unknown) => {
-      const isTooNew = toAppError(error).code === 'database_too_new';
+      const { code } = toAppError(error);
       await replaceContext({
         status: 'unavailable',
-        cause: isTooNew ? 'database_too_new' : 'database_unavailable',
+        cause: code === 'database_too_new' || code === 'storage_failed' ? code : 'database_unavailable',
       });
       throw error;
     });
