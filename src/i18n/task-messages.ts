@@ -30,9 +30,6 @@ export const taskMessages = defineMessages({
     assignUnits: (count: number) =>
       count === 0 ? 'Assign' : `Assign ${formatCount(count, 'unit', 'units')}`,
     unitsAssigned: (count: number) => `${formatCount(count, 'unit', 'units')} assigned`,
-    unavailableTitle: 'Not available',
-    takeAnyway: 'Take anyway',
-    leaveOut: 'Leave out',
     release: 'Release',
     releaseUnit: (unitLabel: string) => `Release ${unitLabel}`,
     complete: 'Complete',
@@ -73,9 +70,6 @@ export const taskMessages = defineMessages({
     assignUnits: (count) =>
       count === 0 ? 'Zuteilen' : `${formatCount(count, 'Einheit', 'Einheiten')} zuteilen`,
     unitsAssigned: (count) => `${formatCount(count, 'Einheit', 'Einheiten')} zugeteilt`,
-    unavailableTitle: 'Nicht verfügbar',
-    takeAnyway: 'Trotzdem zuteilen',
-    leaveOut: 'Nicht zuteilen',
     release: 'Herauslösen',
     releaseUnit: (unitLabel) => `${unitLabel} herauslösen`,
     complete: 'Abschließen',

@@ -1,32 +1,56 @@
 import fc from 'fast-check';
-import { OPERATIONS } from './unit-operations';
+import { INPUT_BUILDERS } from './unit-operations';
 
-export const OPERATION_NAMES = [...Object.keys(OPERATIONS), 'undo'];
-const FREQUENT_OPERATION_NAMES = ['checkIn', 'changeStatus', 'createTask', 'undo'];
+export const COMMAND_NAMES = Object.keys(INPUT_BUILDERS);
+const FREQUENT_COMMAND_NAMES = [
+  'checkInUnit',
+  'checkInUnit',
+  'changeUnitStatus',
+  'createTask',
+  'reserveUnits',
+];
 
-function createStepArbitrary(...names) {
+export function createStepArbitrary(names, overrides = {}) {
   return fc.record({
     name: fc.constantFrom(...names),
-    // No advance gives changes in the same second; a negative one is a clock that jumps back.
+    // No advance gives changes in the same second.
     clockMinutes: fc.oneof(
-      { weight: 2, arbitrary: fc.constant(0) },
-      { weight: 7, arbitrary: fc.integer({ min: 1, max: 90 }) },
-      { weight: 1, arbitrary: fc.integer({ min: -300, max: -1 }) },
+      { weight: 1, arbitrary: fc.constant(0) },
+      { weight: 4, arbitrary: fc.integer({ min: 1, max: 90 }) },
     ),
-    backdatingMinutes: fc.oneof(fc.constant(0), fc.nat(120)),
-    unitOffsets: fc.array(fc.nat(3), { minLength: 1, maxLength: 2 }),
+    backdatingMinutes: fc.oneof(
+      { weight: 2, arbitrary: fc.constant(0) },
+      { weight: 1, arbitrary: fc.nat(120) },
+    ),
+    unitOffsets: fc.uniqueArray(fc.nat(4), { minLength: 1, maxLength: 2 }),
     status: fc.constantFrom('resting', 'deployed', 'not_operational'),
-    crew: fc.integer({ min: 1, max: 20 }),
-    restMinutes: fc.constantFrom(null, 60),
+    crew: fc.integer({ min: 3, max: 60 }),
+    restMinutes: fc.constantFrom(null, 60, 60),
+    ...overrides,
   });
 }
 
-export const sequenceArbitrary = fc.tuple(
-  ...['checkIn', 'checkIn', 'createTask'].map((name) =>
-    createStepArbitrary(name).map((step) => ({ ...step, backdatingMinutes: 0 })),
-  ),
-  fc.array(createStepArbitrary(...OPERATION_NAMES, ...FREQUENT_OPERATION_NAMES), {
-    maxLength: 80,
-    size: 'max',
-  }),
-);
+export function createSequenceArbitrary(names, length, overrides) {
+  const frequentNames = FREQUENT_COMMAND_NAMES.filter((name) => names.includes(name));
+  return fc.array(createStepArbitrary([...names, ...frequentNames], overrides), {
+    minLength: length,
+    maxLength: length,
+  });
+}
+
+/** Five units: one resting, one reserved, one in a rest period after a completed task, and a split one on an open task. */
+export const SETUP_STEPS = [
+  ...Array.from({ length: 4 }, () => ['checkInUnit', 0]),
+  ['createTask', 1],
+  ['completeTask', 1],
+  ['createTask', 0],
+  ['reserveUnits', 2],
+  ['splitUnit', 0],
+].map(([name, offset]) => ({
+  name,
+  unitOffsets: [offset],
+  clockMinutes: 10,
+  backdatingMinutes: 0,
+  crew: 8,
+  restMinutes: 600,
+}));

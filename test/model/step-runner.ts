@@ -1,118 +1,99 @@
-import { isDeepStrictEqual } from 'node:util';
-import { expect } from 'vitest';
-import { checkOutModelUnit, Refusal, refuseIf } from './unit-model';
-import { OPERATIONS, toModelTimestamp } from './unit-operations';
+import { KEEP_START_CONFIRMATION } from '../../src/domain/time/deployment-start';
+import { createDeployment } from '../support/commands';
+import { bindUnitScenario } from '../support/unit-scenario';
+import { SETUP_STEPS } from './step-arbitraries';
+import { INPUT_BUILDERS, toModelTimestamp } from './unit-operations';
 
-/** Counts from the end, so that recent entities, which are more often present or open, are chosen more often. */
-const pickIndex = (list, offset) => list.length - 1 - (offset % list.length);
-
-/** The units that differ, and the tasks that differ or whose units do, as `[list name, index]`. */
-function listChangedEntities(before, after) {
-  const describeTask = (model, index) => [
-    model.tasks[index],
-    [...model.units.keys()].filter((unitIndex) => model.units[unitIndex].taskIndex === index),
-  ];
-  return [
-    ...after.units.flatMap((unit, index) =>
-      isDeepStrictEqual(unit, before.units[index]) ? [] : [['units', index]],
-    ),
-    ...after.tasks.flatMap((_task, index) =>
-      isDeepStrictEqual(describeTask(before, index), describeTask(after, index)) ? [] : [['tasks', index]],
-    ),
-  ];
-}
-
-/** Restores the snapshot of the entities that `change` touched, unless one of `laterChanges` touched them too. */
-function createUndoOperation(change, laterChanges) {
-  const laterKeys = laterChanges.flatMap(({ entities }) => entities.map(String));
-  return {
-    updateModel({ model, time }) {
-      refuseIf(
-        change.entities.some((entity) => laterKeys.includes(String(entity))),
-        'undo_conflict',
-      );
-      for (const [listName, index] of change.entities) {
-        const snapshot = change.before[listName][index];
-        if (snapshot) model[listName][index] = structuredClone(snapshot);
-        else if (listName === 'tasks') model.tasks[index].isOpen = false;
-        else checkOutModelUnit(Object.assign(model.units[index], { isVoided: true }), time);
-      }
-    },
-    runCommand: (scenario) => scenario.undoChange(change.receipt),
-  };
-}
-
-function findOperation({ changes }, { name, unitOffsets }) {
-  if (name !== 'undo') return OPERATIONS[name];
-  const undoableChanges = changes.filter(({ receipt }) => receipt).slice(-2);
-  const change = undoableChanges[pickIndex(undoableChanges, unitOffsets[0])];
-  return change
-    ? createUndoOperation(change, changes.slice(changes.indexOf(change) + 1))
-    : OPERATIONS.checkIn;
-}
-
-function resolveStep(state, randomStep) {
-  const model = structuredClone(state.model);
-  const unitIndexes = [...model.units.keys()].filter((index) =>
-    randomStep.unitOffsets.some((offset) => pickIndex(model.units, offset) === index),
-  );
-  const units = unitIndexes.map((index) => model.units[index]);
-  const unit_ids = unitIndexes.map((index) => state.unitIds[index]);
-  const taskIndex = units[0]?.taskIndex ?? model.tasks.length - 1;
-  const time = { now: state.now, minute: state.now - randomStep.backdatingMinutes };
-  const selection = {
-    unit_ids,
-    occurred_at: randomStep.backdatingMinutes ? toModelTimestamp(time.minute) : null,
-  };
-  return {
-    ...randomStep,
-    model,
-    units,
-    unitId: unit_ids[0],
-    taskIndex,
-    taskId: state.taskIds[taskIndex],
-    time,
-    selection,
-  };
-}
-
-function predictOutcome(operation, step) {
-  try {
-    operation.updateModel(step);
-    return 'accepted';
-  } catch (error) {
-    if (error instanceof Refusal) return error.message;
-    throw error;
-  }
-}
+const CONFIRMATIONS = [
+  KEEP_START_CONFIRMATION,
+  ...[
+    'unit_not_operational',
+    'unit_in_rest_period',
+    'unit_reserved',
+    'unit_on_task',
+    'join_differing_status',
+  ],
+  ...[
+    'unit_back:still_deployed',
+    'later_changes:keep_later',
+    'later_strengths:keep_later',
+    'reopened_task_units:still_on_task',
+  ],
+];
 
 export function createRunState() {
-  return { model: { units: [], tasks: [] }, now: 0, latestMinute: 0, unitIds: [], taskIds: [], changes: [] };
+  return { now: 0, unitIds: [], taskIds: [], lastSplitIds: [], lastSeqs: [] };
 }
 
-/** Moves the clock, applies one step to the model and to the core, and returns the outcome on which both agree. */
-export async function runStep(scenario, state, randomStep) {
-  state.now += randomStep.clockMinutes;
-  state.latestMinute = Math.max(state.latestMinute, state.now);
-  scenario.clock.setNow(toModelTimestamp(state.now));
-  const operation = findOperation(state, randomStep);
-  const step = resolveStep(state, randomStep);
-  const expectedOutcome = predictOutcome(operation, step);
-  const [outcome, result] = await operation.runCommand(scenario, step).then(
-    (value) => ['accepted', value],
-    (error) => [(Object.values(error.fields ?? {})[0] ?? error).code ?? error],
-  );
-  expect(outcome, randomStep.name).toBe(expectedOutcome);
-  if (outcome !== 'accepted') return outcome;
-
-  const before = state.model;
-  state.model = step.model;
-  if (step.model.units.length > before.units.length) state.unitIds.push((result.newUnit ?? result).id);
-  if (step.model.tasks.length > before.tasks.length) state.taskIds.push(result.id);
-  state.changes.push({
-    before,
-    entities: listChangedEntities(before, step.model),
-    receipt: operation.isUndoable && result,
+/** The receipt, or `{error}` with the code and parameters of a refusal. */
+export function tryCommand(scenario, name, input) {
+  return scenario.executeCommand(name, input, { confirmations: CONFIRMATIONS }).catch((error) => {
+    if (
+      error.name !== 'AppError' ||
+      ['storage_failed', 'unexpected', 'confirmation_required'].includes(error.code)
+    )
+      throw error;
+    return { seqs: [], entity_ids: [], error: Object.values(error.fields ?? {})[0] ?? error };
   });
-  return outcome;
+}
+
+/** Sets the clock to `now`, executes the command and records the ids that it creates. */
+export async function runCommand(scenario, state, { name, input, now }) {
+  state.now = now;
+  scenario.clock.setNow(toModelTimestamp(now));
+  const result = await tryCommand(scenario, name, input);
+  if (result.seqs.length === 0) return result;
+  state.lastSeqs = result.seqs;
+  if (name === 'checkInUnit') state.unitIds.push(result.entity_ids[0]);
+  if (name === 'createTask') state.taskIds.push(result.entity_ids[0]);
+  if (name === 'splitUnit') state.unitIds.push((state.lastSplitIds = result.entity_ids.slice(0, 2))[1]);
+  return result;
+}
+
+/** Picks the step's units from the most recent ones, and the task that the first of them is on. */
+export async function buildCommand(scenario, state, step) {
+  const { name, clockMinutes, backdatingMinutes, unitOffsets } = step;
+  const now = state.now + clockMinutes;
+  if (name === 'revertEntries') return { name, now, input: { seqs: state.lastSeqs } };
+  const minute = now - backdatingMinutes;
+  const unit_ids = unitOffsets.flatMap((offset) => state.unitIds.at(-1 - offset) ?? []);
+  const unit = unit_ids[0] && (await scenario.getUnit(unit_ids[0]));
+  const input = {
+    ...{ unit_ids, unit_id: unit?.id, task_id: unit?.task_id ?? state.taskIds.at(-1) },
+    occurred_at: backdatingMinutes ? toModelTimestamp(minute) : null,
+  };
+  const context = { ...step, ...input, scenario, state, unit, now, minute };
+  return { name, now, input: { ...input, ...(await INPUT_BUILDERS[name](context)) } };
+}
+
+export async function runStep(scenario, state, step) {
+  const command = await buildCommand(scenario, state, step);
+  return { ...command, ...(await runCommand(scenario, state, command)) };
+}
+
+/** Adds a deployment with `SETUP_STEPS` to the database of `environment`, which is quicker than opening another. */
+export async function createRun(environment) {
+  environment.clock.setNow(toModelTimestamp(0));
+  const { id } = await createDeployment(environment.context, { name: 'Model' });
+  const [scenario, state] = [bindUnitScenario({ ...environment, deploymentId: id }), createRunState()];
+  for (const step of SETUP_STEPS) await runStep(scenario, state, step);
+  return { scenario, state };
+}
+
+/** The statuses, timers and periods of the units that count, without the ids and numbers, which differ between logs. */
+export async function describeUnits(scenario, describeTask = (taskId) => taskId !== null) {
+  const descriptions = [];
+  for (const { id, deployment_id, unit_number, split_from_unit_id, ...unit } of (
+    await scenario.listUnits({ status: 'all' })
+  ).units) {
+    const { statusPeriods, strengthPeriods } = await scenario.getUnitHistory(id);
+    descriptions.push({
+      ...unit,
+      task_id: describeTask(unit.task_id),
+      reserved_task_id: describeTask(unit.reserved_task_id),
+      statusPeriods: statusPeriods.map((period) => ({ ...period, taskId: describeTask(period.taskId) })),
+      strengthPeriods,
+    });
+  }
+  return descriptions;
 }

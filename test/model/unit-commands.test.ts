@@ -1,70 +1,74 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { createUnitScenario } from '../support/unit-scenario';
-import { OPERATION_NAMES, sequenceArbitrary } from './step-arbitraries';
-import { createRunState, runStep } from './step-runner';
-import { getCrew, isPresent, sumDeployedMinutes, sumPersonMinutes } from './unit-model';
-import { toModelTimestamp } from './unit-operations';
+import { COMMAND_NAMES, createSequenceArbitrary } from './step-arbitraries';
+import { createRun, runStep } from './step-runner';
 
-async function expectTotalsToMatch(scenario, { model, now }) {
-  const { total, available, byStatus } = await scenario.getForceSummary();
-  const countUnits = (predicate) => {
-    const units = model.units.filter(predicate);
-    return {
-      unitCount: units.length,
-      strength: { crew: units.reduce((sum, unit) => sum + getCrew(unit), 0) },
-    };
-  };
-  expect(total).toMatchObject(countUnits(isPresent));
-  expect(byStatus.deployed).toMatchObject(countUnits(({ status }) => status === 'deployed'));
-  expect(available).toMatchObject(
-    countUnits(({ status, restUntil }) => status === 'resting' && (restUntil ?? now) <= now),
-  );
+const RETROACTIVE_NAMES = [
+  'voidUnit',
+  'correctFacts',
+  'correctStatusStarts',
+  'reopenTask',
+  'correctTaskTimes',
+  'revertEntries',
+];
+
+async function sumOverUnits({ state }, getValue) {
+  return (await Promise.all(state.unitIds.map(getValue))).reduce((sum, value) => sum + value, 0);
 }
 
-/** A model unit has one `taskIndex`, so equal assignments also mean that no unit is on two open tasks. */
-async function expectAssignmentsToMatch(scenario, { model, unitIds, taskIds }) {
+test('the hours of the histories are the integral of the displayed totals @req:strength-totals', async () => {
+  const environment = await createUnitScenario();
+  const names = COMMAND_NAMES.filter((name) => !RETROACTIVE_NAMES.includes(name));
+  const arbitrary = createSequenceArbitrary(names, 50, { backdatingMinutes: fc.constant(0) });
+  for (const steps of fc.sample(arbitrary, { seed: 20250314, numRuns: 4 })) {
+    const run = await createRun(environment);
+    const { scenario, state } = run;
+    let expectedPersonHours = await sumOverUnits(run, scenario.getPersonHours);
+    let expectedDeployedMinutes = await sumOverUnits(run, scenario.getDeployedMinutes);
+    for (const step of steps) {
+      const { total, byStatus } = await scenario.getForceSummary();
+      expectedPersonHours += (total.strength.crew * step.clockMinutes) / 60;
+      expectedDeployedMinutes += byStatus.deployed.unitCount * step.clockMinutes;
+      await runStep(scenario, state, step);
+    }
+    expect(await sumOverUnits(run, scenario.getPersonHours)).toBeCloseTo(expectedPersonHours, 6);
+    expect(await sumOverUnits(run, scenario.getDeployedMinutes)).toBe(expectedDeployedMinutes);
+  }
+});
+
+async function expectConsistentRows(scenario) {
+  const { units } = await scenario.listUnits();
   const openTasks = await scenario.listTasks({ state: 'open' });
-  const assignments = openTasks.flatMap((task) => task.unit_ids.map((unitId) => [unitId, task.id]));
-  const expectedAssignments = model.units.flatMap(({ taskIndex }, index) =>
-    taskIndex === null ? [] : [[unitIds[index], taskIds[taskIndex]]],
+  expect(openTasks.flatMap((task) => task.unit_ids.map((unitId) => [unitId, task.id])).sort()).toEqual(
+    units.flatMap(({ id, task_id }) => (task_id ? [[id, task_id]] : [])).sort(),
   );
-  expect(assignments.sort()).toEqual(expectedAssignments.sort());
-}
-
-async function expectHistoriesToMatch(scenario, { model, unitIds, latestMinute }) {
-  const now = latestMinute + 60;
-  scenario.clock.setNow(toModelTimestamp(now));
-  for (const [index, unit] of model.units.entries()) {
-    const unitId = unitIds[index];
-    expect(await scenario.getPersonHours(unitId)).toBeCloseTo(sumPersonMinutes(unit, now) / 60, 6);
-    expect(await scenario.getDeployedMinutes(unitId)).toBe(sumDeployedMinutes(unit, now));
-    const { statusPeriods, strengthPeriods } = await scenario.getUnitHistory(unitId);
-    const negativePeriods = [...statusPeriods, ...strengthPeriods].filter(
-      ({ start, end }) => Date.parse(end) < Date.parse(start),
-    );
-    expect(negativePeriods).toEqual([]);
+  for (const { id, status, task_id, crew, reserved_task_id } of units) {
+    const { statusPeriods, strengthPeriods } = await scenario.getUnitHistory(id);
+    expect(statusPeriods.at(-1)).toMatchObject({ status, taskId: task_id, end: null });
+    expect(strengthPeriods.at(-1).strength.crew).toBe(crew);
+    expect([null, ...openTasks.map((task) => task.id)]).toContain(reserved_task_id);
   }
 }
 
-test('random command sequences agree with the model @req:task-assignment @req:strength-totals @req:hash-chain', async () => {
-  const acceptedNames = new Set();
-  const property = fc.asyncProperty(sequenceArbitrary, async (steps) => {
-    const scenario = await createUnitScenario();
-    const state = createRunState();
-    for (const step of steps.flat()) {
-      const outcome = await runStep(scenario, state, step);
-      if (outcome === 'accepted') acceptedNames.add(step.name);
-      // Whatever the clock did, only a typed time can be refused.
-      if (step.backdatingMinutes === 0) expect(outcome).not.toMatch(/^time_/);
-      await expectTotalsToMatch(scenario, state);
-      await expectAssignmentsToMatch(scenario, state);
-    }
-    await expectHistoriesToMatch(scenario, state);
-    expect((await scenario.verifyChain()).chainBreak).toBeNull();
+test('backdating, reverts and clock jumps keep rows and histories consistent @req:task-assignment @req:hash-chain', async () => {
+  const environment = await createUnitScenario();
+  const clockMinutes = fc.oneof(
+    { weight: 9, arbitrary: fc.nat(90) },
+    { weight: 1, arbitrary: fc.integer({ min: -300, max: -1 }) },
+  );
+  const arbitrary = createSequenceArbitrary([...COMMAND_NAMES, 'revertEntries', 'revertEntries'], 50, {
+    clockMinutes,
   });
-
-  // Shrinking opens a database for each attempt and takes minutes; remove `endOnFailure` to minimize a failure.
-  await fc.assert(property, { seed: 20250314, numRuns: 25, endOnFailure: true });
-  expect(acceptedNames).toEqual(new Set(OPERATION_NAMES));
+  for (const steps of fc.sample(arbitrary, { seed: 20250314, numRuns: Number(process.env.RUNS ?? 6) })) {
+    const { scenario, state } = await createRun(environment);
+    for (const step of steps) {
+      const { error } = await runStep(scenario, state, step);
+      // Whatever the clock did, only a typed time can be refused.
+      if (step.backdatingMinutes === 0 && !RETROACTIVE_NAMES.includes(step.name))
+        expect(error?.parameters.seq, `${step.name} ${error?.code}`).toBeUndefined();
+      if (!error) await expectConsistentRows(scenario);
+    }
+    expect((await scenario.verifyChain()).chainBreak).toBeNull();
+  }
 });

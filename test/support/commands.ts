@@ -8,7 +8,8 @@ import { getUnit } from '../../src/core/units/get-unit';
 import { KEEP_START_CONFIRMATION } from '../../src/domain/time/deployment-start';
 
 // Shorthands for `executeCommand` with positional ids. Those that create or edit an entity return it with `seqs`.
-// A last argument holds the request's options, such as `confirmations`. A time before the start is confirmed.
+// A last argument holds the request's options, such as `confirmations`. A time before the start is confirmed,
+// and without `confirmations` an edit is a correction.
 
 const readUnit = (reader, deploymentId, receipt, input) =>
   getUnit(reader, deploymentId, input.unit_id ?? receipt.entity_ids[0]);
@@ -23,7 +24,10 @@ function defineShorthand(commandName, { idKey, readEntity } = {}) {
     const input = { ...commandArguments[0], ...idInput };
     const receipt = await createCommandExecutor(context, deploymentId)(commandName, input, {
       ...commandArguments[1],
-      confirmations: [KEEP_START_CONFIRMATION, ...(commandArguments[1]?.confirmations ?? [])],
+      confirmations: [
+        KEEP_START_CONFIRMATION,
+        ...(commandArguments[1]?.confirmations ?? ['edit_mode:correction']),
+      ],
     });
     if (!readEntity || (receipt.seqs.length === 0 && !idKey)) return receipt;
     const entity = await readEntity(context.database, deploymentId, receipt, input);
@@ -73,8 +77,8 @@ export const splitUnit = defineShorthand('splitUnit', {
     newUnit: await getUnit(reader, deploymentId, entity_ids[1]),
   }),
 });
-export const undoChange = (context, deploymentId, { seqs }) =>
-  createCommandExecutor(context, deploymentId)('undoChange', { seqs });
+export const revertEntries = (context, deploymentId, { seqs }) =>
+  createCommandExecutor(context, deploymentId)('revertEntries', { seqs });
 
 export const createTask = defineShorthand('createTask', { readEntity: readTask });
 export const updateTask = defineShorthand('updateTask', { idKey: 'task_id', readEntity: readTask });

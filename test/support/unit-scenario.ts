@@ -1,3 +1,4 @@
+import { createCommandExecutor } from '../../src/core/commands/execute-command';
 import { verifyChain } from '../../src/core/hash-chain/verify-chain';
 import { getTask, listTasks } from '../../src/core/tasks/task-queries';
 import { getForceSummary } from '../../src/core/units/get-force-summary';
@@ -16,9 +17,9 @@ import {
   completeTask,
   createTask,
   releaseUnits,
+  revertEntries,
   setRestPeriod,
   splitUnit,
-  undoChange,
   updateTask,
   updateUnit,
   voidUnit,
@@ -32,7 +33,7 @@ const UNIT_COMMANDS = {
   voidUnit,
   splitUnit,
   updateUnit,
-  undoChange,
+  revertEntries,
 };
 const TASK_COMMANDS = { createTask, updateTask, assignUnits, releaseUnits, completeTask, cancelTask };
 
@@ -60,6 +61,7 @@ export function bindUnitScenario(environment) {
     ...environment,
     ...bindArguments({ ...UNIT_COMMANDS, ...TASK_COMMANDS, verifyChain }, context, deploymentId),
     ...bindArguments({ getUnit, getUnitHistory, getTask, listTasks }, database, deploymentId),
+    executeCommand: createCommandExecutor(context, deploymentId),
     setTime: (time) => clock.setNow(toTestTime(time)),
     listUnits: (filter) => listUnits(database, deploymentId, clock.getNow(), filter),
     getForceSummary: () => getForceSummary(database, deploymentId, clock.getNow()),

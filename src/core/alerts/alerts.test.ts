@@ -14,7 +14,7 @@ import { toTimestamp } from '../../domain/time/timestamp';
 import { updateSettings } from '../settings/settings';
 import { listDeadlines } from './list-deadlines';
 import { getNotificationStatus, requestNotificationPermission } from './notification-permission';
-import { getSnoozeTimes, snoozeAlert } from './snooze-alert';
+import { getSnoozes, snoozeAlert } from './snooze-alert';
 import { startAlerts } from './start-alerts';
 
 async function createAlertEnvironment() {
@@ -36,8 +36,8 @@ async function createAlertEnvironment() {
     },
     async listAlerts() {
       return listActiveAlerts(
-        await listDeadlines(context.database),
-        await getSnoozeTimes(context.database),
+        await listDeadlines(context.database, clock.getNow()),
+        await getSnoozes(context.database),
         clock.getNow(),
       );
     },

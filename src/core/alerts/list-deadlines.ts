@@ -1,50 +1,70 @@
 import { sql } from 'kysely';
 import type { Deadlines } from '../../domain/alerts/deadlines';
-import { getReportDueTime } from '../../domain/situation-reports/report-timer';
+import { CLOCK_SKEW_TOLERANCE_MS } from '../../domain/time/event-time';
 import { MINUTE_MS } from '../../domain/time/timestamp';
 import type { DatabaseReader, TableName } from '../database/schema';
 import { selectWritableDeployments } from '../deployments/list-writable-deployments';
 import { getSettings } from '../settings/settings';
-import { selectLastReport } from '../situation-reports/find-last-report';
+import { REPORT_TIME, selectLastReport } from '../situation-reports/find-last-report';
 
 export const DEADLINE_TABLES: readonly TableName[] = [
   'deployments',
   'deployment_states',
   'log_entries',
   'settings',
+  'tasks',
   'units',
 ];
 
-/** Covers every writable deployment, whichever one the tabs show. It follows every command, so it reads one row for each. */
-export async function listDeadlines(reader: DatabaseReader): Promise<Deadlines[]> {
+/**
+ * Covers every writable deployment, whichever one the tabs show. It follows every command, so it reads one row for each.
+ * A time after `now` comes from a wrong clock and silences no alert: the earliest time that it can stand for counts.
+ */
+export async function listDeadlines(reader: DatabaseReader, now: Date): Promise<Deadlines[]> {
   const { report_interval_min, deploy_warn_min } = await getSettings(reader);
+  const limitMs = now.getTime() + CLOCK_SKEW_TOLERANCE_MS;
+  const limitSeconds = limitMs / 1000;
+  const timerStart = sql`iif(unixepoch(deployed_since) <= ${limitSeconds}, unixepoch(deployed_since), coalesce((
+    SELECT unixepoch(ts) FROM log_entries
+    WHERE deployment_id = units.deployment_id AND unixepoch(ts) <= ${limitSeconds}
+      AND seq <= (SELECT max(seq) FROM log_entry_entities WHERE deployment_id = units.deployment_id AND entity_id = units.id)
+    ORDER BY seq DESC LIMIT 1), 0))`;
+  // A planned end that had already passed when the unit left, or its crew changed, says nothing about its relief.
+  const unitDeadlines = sql<string>`(
+    SELECT json_group_array(json_array(unit_number, due_seconds) ORDER BY due_seconds) FROM (
+      SELECT unit_number, iif(
+        unixepoch(planned_end_at) > ${timerStart}, unixepoch(planned_end_at), ${timerStart} + ${deploy_warn_min * 60}
+      ) AS due_seconds
+      FROM units LEFT JOIN tasks ON tasks.id = units.task_id
+      WHERE units.deployment_id = deployments.id AND units.status = 'deployed'
+        AND deployed_since IS NOT NULL AND relieved_at IS NULL))`;
   const rows = await selectWritableDeployments(reader)
     .select(({ ref }) => [
       'id',
       'name',
       'started_at',
-      selectLastReport(reader, ref('deployments.id')).select('occurred_at').as('reported_at'),
-      reader
-        .selectFrom('units')
-        .select(
-          sql<string>`json_group_array(unixepoch(deployed_since) ORDER BY unixepoch(deployed_since))`.as(
-            'seconds',
-          ),
-        )
-        .where('deployment_id', '=', ref('deployments.id'))
-        .where('status', '=', 'deployed')
-        .where('deployed_since', 'is not', null)
-        .as('deployed_since_seconds'),
+      selectLastReport(reader, ref('deployments.id'))
+        .select(REPORT_TIME.as('time'))
+        .where(sql`unixepoch(time)`, '<=', limitSeconds)
+        .as('reported_at'),
+      unitDeadlines.as('unit_deadlines'),
     ])
     .execute();
-  return rows.map(({ id, name, started_at, reported_at, deployed_since_seconds }) => {
-    const deployedSinceSeconds: number[] = JSON.parse(deployed_since_seconds ?? '[]');
+  return rows.map(({ id, name, started_at, reported_at, unit_deadlines }) => {
+    const deadlines: [unitNumber: number, dueSeconds: number][] = JSON.parse(unit_deadlines);
+    const intervalStartMs = Date.parse(reported_at ?? started_at);
+    const reportIntervalMs = report_interval_min * MINUTE_MS;
     return {
       deploymentId: id,
       deploymentName: name,
-      reportDueMs: Date.parse(getReportDueTime(reported_at ?? started_at, report_interval_min)),
-      reportIntervalMs: report_interval_min * MINUTE_MS,
-      unitDueMs: deployedSinceSeconds.map((seconds) => seconds * 1000 + deploy_warn_min * MINUTE_MS),
+      // Without any real time, the report is due. Rounding keeps the deadline the same, so that it can be postponed.
+      reportDueMs:
+        intervalStartMs <= limitMs
+          ? intervalStartMs + reportIntervalMs
+          : now.getTime() - (now.getTime() % reportIntervalMs),
+      reportIntervalMs,
+      unitDueMs: deadlines.map(([, dueSeconds]) => dueSeconds * 1000),
+      unitNumbers: deadlines.map(([unitNumber]) => unitNumber),
     };
   });
 }

@@ -1,18 +1,23 @@
-import type { SnoozeTimes } from '../../domain/alerts/active-alerts';
+import { listDueAlerts, type Snoozes } from '../../domain/alerts/active-alerts';
 import type { CoreContext } from '../context';
 import type { DatabaseReader } from '../database/schema';
 import { defineDeviceValue } from '../device-values/device-values';
+import { listDeadlines } from './list-deadlines';
 
-const snoozeTimesValue = defineDeviceValue<SnoozeTimes>('alert_snooze_times');
+const snoozesValue = defineDeviceValue<Snoozes>('alert_snoozes');
 
-export async function getSnoozeTimes(reader: DatabaseReader): Promise<SnoozeTimes> {
-  return (await snoozeTimesValue.read(reader)) ?? {};
+export async function getSnoozes(reader: DatabaseReader): Promise<Snoozes> {
+  return (await snoozesValue.read(reader)) ?? {};
 }
 
 /** Stored, so that unlocking does not bring a postponed alert back early. */
 export function snoozeAlert(context: CoreContext, alertKey: string): Promise<void> {
   return context.runTransaction(['device_values'], async (transaction) => {
-    const nowMs = context.ports.clock.getNow().getTime();
-    await snoozeTimesValue.write(transaction, { ...(await getSnoozeTimes(transaction)), [alertKey]: nowMs });
+    const now = context.ports.clock.getNow();
+    const alert = listDueAlerts(await listDeadlines(transaction, now), now).find(
+      ({ key }) => key === alertKey,
+    );
+    const snooze = { snoozedMs: now.getTime(), deadlineIds: alert?.deadlineIds ?? [] };
+    await snoozesValue.write(transaction, { ...(await getSnoozes(transaction)), [alertKey]: snooze });
   });
 }

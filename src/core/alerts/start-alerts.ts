@@ -12,8 +12,9 @@ async function buildNotifications(context: CoreContext): Promise<LocalNotificati
   const { isGranted, isExact } = await context.ports.notificationScheduler.getPermission();
   if (!isGranted) return [];
   const language = getLanguage(context);
-  const deadlines = await listDeadlines(context.database);
-  return planNotifications(deadlines, context.ports.clock.getNow()).map(({ kind, triggerMs }) => ({
+  const now = context.ports.clock.getNow();
+  const deadlines = await listDeadlines(context.database, now);
+  return planNotifications(deadlines, now).map(({ kind, triggerMs }) => ({
     ...alertMessages[language].notifications[kind],
     id: ID_PREFIX + [kind, triggerMs, language, isExact ? 'exact' : 'inexact'].join('-'),
     triggerAt: new Date(triggerMs),

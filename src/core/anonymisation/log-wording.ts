@@ -5,6 +5,7 @@ import { checkInLogMessages } from '../../i18n/check-in-log-messages';
 import { deploymentLogMessages } from '../../i18n/deployment-log-messages';
 import { entryMessages } from '../../i18n/entry-messages';
 import { handoverMessages } from '../../i18n/handover-messages';
+import { historyLogMessages } from '../../i18n/history-log-messages';
 import { mealMessages } from '../../i18n/meal-messages';
 import { situationTextMessages } from '../../i18n/situation-text-messages';
 import { statusMessages } from '../../i18n/status-messages';
@@ -26,6 +27,7 @@ export const LOG_CATALOGS: readonly object[] = [
   statusMessages,
   taskLogMessages,
   transferLogMessages,
+  historyLogMessages,
   unitLogMessages,
   weatherMessages,
 ];

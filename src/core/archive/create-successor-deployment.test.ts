@@ -8,6 +8,8 @@ import {
 } from '../../../test/support/commands';
 import { readForceTotals } from '../../../test/support/export-files';
 import { createTestDeployment } from '../../../test/support/test-context';
+import { bindUnitScenario, createUnitScenario, toTestTime } from '../../../test/support/unit-scenario';
+import { countExpectedUnits } from '../announced-units/announced-unit-queries';
 import { anonymiseDeployment } from '../anonymisation/anonymise-deployment';
 import { verifyChain } from '../hash-chain/verify-chain';
 import { listUnits } from '../units/list-units';
@@ -96,4 +98,38 @@ test('a rest period that archiving interrupted continues in the successor', asyn
   expect((await listUnits(context.database, id, clock.getNow())).units).toMatchObject([
     { status: 'resting', rest_until },
   ]);
+});
+
+test('a successor carries waiting times, numbers, announced units and requests with their reservations', async () => {
+  const scenario = await createUnitScenario();
+  const { context, deploymentId } = scenario;
+  const [reservedId, departedId] = await scenario.checkInTestUnits(2);
+  await scenario.createTask({
+    title: 'Pumps',
+    required_count: 3,
+    unit_ids: [departedId],
+    reserved_unit_ids: [reservedId],
+  });
+  await scenario.cancelTask((await scenario.createTask({ title: 'Cancelled' })).id);
+  await scenario.executeCommand('announceUnit', { callsign: 'Heros 1' });
+  scenario.setTime('14:00');
+  await scenario.checkOutUnits({ unit_ids: [departedId] });
+  await archiveDeployment(context, deploymentId);
+
+  const { id } = await createSuccessorDeployment(context, deploymentId, {
+    name: 'Flood 2',
+    includes_units: true,
+  });
+  const successor = bindUnitScenario({ ...scenario, deploymentId: id });
+  await successor.executeCommand('checkInUnit', { org: 'THW', leaders: 0, subleaders: 0, crew: 1 });
+  await successor.createTask({ title: 'New' });
+
+  const tasks = await successor.listTasks({ state: 'open' });
+  expect(tasks).toMatchObject([{ task_number: 1, title: 'Pumps', required_count: 2 }, { task_number: 3 }]);
+  expect((await successor.listUnits()).units).toMatchObject([
+    { unit_number: 1, status_since: toTestTime('12:00'), reserved_task_id: tasks[0].id },
+    { unit_number: 3 },
+  ]);
+  expect(await countExpectedUnits(context.database, id)).toBe(1);
+  expect((await successor.verifyChain()).chainBreak).toBeNull();
 });

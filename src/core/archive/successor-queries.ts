@@ -1,12 +1,36 @@
 import type { Deployment } from '../../domain/entities/deployment';
+import type { Task } from '../../domain/entities/task';
 import type { Unit } from '../../domain/entities/unit';
+import { isClosedByLegacyArchive } from '../../domain/history/legacy-changes';
+import type { LogEvent } from '../../domain/log/log-entry';
 import { toUnit } from '../database/row-mappers';
 import type { DatabaseReader } from '../database/schema';
-import { listDeployments } from '../deployments/deployment-queries';
-import { getChainHead } from '../hash-chain/stored-entries';
+import { getDeployment, listDeployments } from '../deployments/deployment-queries';
+import { parseEvent } from '../hash-chain/json-columns';
+import { selectStoredEntries } from '../hash-chain/stored-entries';
+import { listTasks } from '../tasks/task-queries';
 
 export async function listSuccessors(reader: DatabaseReader, deploymentId: string): Promise<Deployment[]> {
   return (await listDeployments(reader)).filter(({ predecessor_id }) => predecessor_id === deploymentId);
+}
+
+async function readArchiveEvent(reader: DatabaseReader, deploymentId: string): Promise<LogEvent | null> {
+  const entry = await selectStoredEntries(reader, deploymentId, ['event'])
+    .orderBy('entry.seq', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return parseEvent(entry?.event ?? null);
+}
+
+/** The tasks that archiving closed in the archived `deploymentId`, by number. */
+export async function listInterruptedTasks(reader: DatabaseReader, deploymentId: string): Promise<Task[]> {
+  const event = await readArchiveEvent(reader, deploymentId);
+  const entityIds = new Set(event?.changes.map(({ entity_id }) => entity_id));
+  const { ended_at } = await getDeployment(reader, deploymentId);
+  const tasks = await listTasks(reader, deploymentId, { state: 'all' });
+  return tasks.filter(
+    (task) => entityIds.has(task.id) || (event && isClosedByLegacyArchive(event, task, ended_at)),
+  );
 }
 
 /**
@@ -14,12 +38,8 @@ export async function listSuccessors(reader: DatabaseReader, deploymentId: strin
  * left out, because a second one would count their hours twice.
  */
 export async function listContinuableUnits(reader: DatabaseReader, deploymentId: string): Promise<Unit[]> {
-  const head = await getChainHead(reader, deploymentId);
-  const archivedUnitIds = reader
-    .selectFrom('log_entry_entities')
-    .select('entity_id')
-    .where('deployment_id', '=', deploymentId)
-    .where('seq', '=', head.seq);
+  const archivedUnitIds =
+    (await readArchiveEvent(reader, deploymentId))?.changes.map(({ entity_id }) => entity_id) ?? [];
   const continuedUnitIds = reader
     .selectFrom('deployments as successor')
     .innerJoin('units as continued', 'continued.deployment_id', 'successor.id')

@@ -13,6 +13,7 @@ import { toUnit } from '../database/row-mappers';
 import type { DatabaseReader } from '../database/schema';
 import { assertAfterPreviousStay } from '../units/adjacent-stays';
 import { getUnit } from '../units/get-unit';
+import { getNextNumber } from '../units/next-number';
 import { createDuplicateError } from './find-duplicate-unit';
 import { resolveCheckInLinks } from './resolve-check-in-links';
 import { resolveUnitDetails } from './resolve-unit-details';
@@ -29,15 +30,6 @@ export async function findUnitByIdempotencyKey(
     .where('idempotency_key', '=', idempotencyKey)
     .executeTakeFirst();
   return row ? toUnit(row) : null;
-}
-
-export async function getNextUnitNumber({ transaction, deploymentId }: CommandScope): Promise<number> {
-  const row = await transaction
-    .selectFrom('units')
-    .select(({ fn }) => fn.max<number | null>('unit_number').as('lastNumber'))
-    .where('deployment_id', '=', deploymentId)
-    .executeTakeFirst();
-  return (row?.lastNumber ?? 0) + 1;
 }
 
 /** `checkInUnit` inside another command. With `isReplay`, only `previous_unit_id` links a stay, as its first device decided. */
@@ -63,7 +55,7 @@ export async function appendCheckInEntry(
   await assertAfterPreviousStay(scope, previousUnitId, arrivedAt);
   const fields = {
     ...links.fields,
-    unit_number: await getNextUnitNumber(scope),
+    unit_number: await getNextNumber(scope, 'unit'),
     status: 'resting' as const,
     status_since: arrivedAt,
     strength_since: arrivedAt,

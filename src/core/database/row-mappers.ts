@@ -24,7 +24,9 @@ export function toAnnouncedUnit(row: Row<AnnouncedUnit>): AnnouncedUnit {
 }
 
 export function toTask(row: Row<Task>): Task {
-  return { ...row, unit_ids: JSON.parse(row.unit_ids) };
+  // Releases up to 0.2.0 did not log `dispatched_unit_ids`.
+  const dispatched_unit_ids = JSON.parse(row.dispatched_unit_ids ?? row.unit_ids);
+  return { ...row, unit_ids: JSON.parse(row.unit_ids), dispatched_unit_ids };
 }
 
 export function toMealPlan(row: Row<MealPlan>): MealPlan {

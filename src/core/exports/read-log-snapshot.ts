@@ -7,9 +7,10 @@ import {
   type LogSnapshot,
   type UnitRecord,
 } from '../../domain/exports/log-snapshot';
+import { collectChanges, type LoggedChange } from '../../domain/history/logged-change';
 import { EMPTY_CHAIN_HEAD } from '../../domain/log/log-entry';
 import { createTimeSlicer, type ProgressOptions } from '../../domain/progress';
-import { buildUnitHistory, type UnitChange } from '../../domain/units/unit-history';
+import { buildUnitHistory } from '../../domain/units/unit-history';
 import { getNow, type CoreContext } from '../context';
 import { ignoreCorruption } from '../database/ignore-corruption';
 import { findDeployment } from '../deployments/deployment-queries';
@@ -25,7 +26,6 @@ import {
 import { salvageChainHead } from '../hash-chain/salvage-entries';
 import type { PartialEntry } from '../hash-chain/stored-entries';
 import type { VerificationResult } from '../hash-chain/verify-chain';
-import { collectUnitChanges } from '../units/unit-history-queries';
 import { readStoredEntries } from './read-export-entries';
 
 const SNAPSHOT_COLUMNS = [
@@ -59,7 +59,7 @@ function toEntrySummary(entry: PartialEntry<(typeof SNAPSHOT_COLUMNS)[number]>):
 async function buildUnitRecords(
   deploymentId: string,
   replay: Replay,
-  changesByUnitId: ReadonlyMap<string, UnitChange[]>,
+  changesByUnitId: ReadonlyMap<string, LoggedChange[]>,
   signal: AbortSignal | undefined,
 ): Promise<UnitRecord[]> {
   const slicer = createTimeSlicer(signal);
@@ -89,7 +89,7 @@ export async function readLogSnapshot(
   const createdAt = getNow(context);
   const lastSeq = await findLastSeq(context, deploymentId, verification);
   const replay = createReplay();
-  const changesByUnitId = new Map<string, UnitChange[]>();
+  const changesByUnitId = new Map<string, LoggedChange[]>();
   const entries: EntrySummary[] = [];
   const pages = readStoredEntries(context.database, deploymentId, lastSeq, options, SNAPSHOT_COLUMNS);
   for await (const page of pages) {
@@ -97,7 +97,8 @@ export async function readLogSnapshot(
       entries.push(toEntrySummary(entry));
       const event = parseEvent(entry.event);
       replayEntry(replay, entry, event);
-      if (event) collectUnitChanges(changesByUnitId, event);
+      if (event)
+        collectChanges(changesByUnitId, entry.seq, event, ({ entity_type }) => entity_type === 'unit');
     }
   }
 

@@ -14,13 +14,25 @@ function hasFieldValues(item: { field_values?: unknown } | null): boolean {
   return typeof item?.field_values === 'object' && item.field_values !== null;
 }
 
+function isOptionalList<Item>(
+  items: Item[] | undefined,
+  isValidItem: (item: Item | null) => boolean,
+): boolean {
+  return items === undefined || (Array.isArray(items) && items.every(isValidItem));
+}
+
 function isEntityChange(change: Partial<EntityChange> | null): boolean {
-  const periods = change?.corrected_periods;
   return (
     typeof change?.entity_id === 'string' &&
     Object.hasOwn(TABLE_BY_ENTITY_TYPE, String(change.entity_type)) &&
     hasFieldValues(change) &&
-    (periods === undefined || (Array.isArray(periods) && periods.every(hasFieldValues)))
+    isOptionalList(
+      change.facts,
+      (fact) =>
+        typeof fact?.attribute === 'string' && (fact.field_values === undefined || hasFieldValues(fact)),
+    ) &&
+    isOptionalList(change.retracts, (retraction) => typeof retraction?.seq === 'number') &&
+    isOptionalList(change.corrected_periods, hasFieldValues)
   );
 }
 

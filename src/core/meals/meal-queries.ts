@@ -2,10 +2,11 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import type { MealPlan, MealPlanWithMenu } from '../../domain/entities/meal-plan';
 import { PRESENT_STATUSES, type PresentStatus } from '../../domain/entities/unit';
 import { AppError } from '../../domain/errors/app-error';
+import { listSurvivingChanges } from '../../domain/history/logged-change';
 import { NEED_FIELDS, type HeadCount, type SupplyNeeds } from '../../domain/meals/supply-needs';
 import { toMealPlan } from '../database/row-mappers';
 import type { DatabaseReader, DatabaseSchema } from '../database/schema';
-import { listEntityEvents } from '../units/entity-events';
+import { readEntityChanges } from '../history/read-entity-changes';
 
 export function selectHeadCount(
   reader: DatabaseReader,
@@ -45,7 +46,7 @@ export async function listMealPlans(reader: DatabaseReader, deploymentId: string
   return rows.map(toMealPlan);
 }
 
-/** The menu comes from the last log entry that lists the plan's items. A withdrawn plan is `not_found`. */
+/** The menu comes from the last log entry that saved the plan. A withdrawn plan is `not_found`. */
 export async function getSavedMealPlan(
   reader: DatabaseReader,
   deploymentId: string,
@@ -60,8 +61,7 @@ export async function getSavedMealPlan(
     .executeTakeFirst();
   if (!row)
     throw new AppError('not_found', `No meal plan with id=${planId} in deployment_id=${deploymentId}`);
-  const change = (await listEntityEvents(reader, deploymentId, [planId]))
-    .flatMap(({ changes }) => changes)
-    .findLast(({ entity_id, field_values }) => entity_id === planId && 'items' in field_values);
+  const changes = (await readEntityChanges(reader, deploymentId, [planId])).get(planId) ?? [];
+  const change = listSurvivingChanges(changes).findLast(({ event }) => event.type === 'meal_plan_saved');
   return { ...toMealPlan(row), menu: change?.menu };
 }

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { announceUnits, changeUnitStatus, saveMealPlan, undoChange } from '../../../test/support/commands';
+import { announceUnits, changeUnitStatus, revertEntries, saveMealPlan } from '../../../test/support/commands';
 import { createTestDeployment } from '../../../test/support/test-context';
 import { buildMealPlan } from '../../domain/meals/build-meal-plan';
 import { calculateComponents, getEditBasis } from '../../domain/meals/calculate-portions';
@@ -201,7 +201,7 @@ test('a withdrawn plan leaves the list, and returns with its menu when that is r
     code: 'not_found',
   });
 
-  await undoChange(context, deploymentId, receipt);
+  await revertEntries(context, deploymentId, receipt);
   expect(await listMealPlans(context.database, deploymentId)).toEqual([plan]);
   expect((await getSavedMealPlan(context.database, deploymentId, plan.id)).menu.dishes).toEqual(STEW.dishes);
   expect((await verifyChain(context, deploymentId)).chainBreak).toBeNull();
@@ -243,7 +243,7 @@ test('a fulfilled need is logged once, leaves the open needs, and can be reverte
     { field: 'bed_count', quantity: 9, unitCount: 1 },
   ]);
 
-  await undoChange(context, deploymentId, receipt);
+  await revertEntries(context, deploymentId, receipt);
   expect((await getSupplyNeeds(database, deploymentId)).diesel_liters).toBe(150);
   expect((await verifyChain(context, deploymentId)).chainBreak).toBeNull();
 });

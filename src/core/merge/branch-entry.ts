@@ -1,3 +1,5 @@
+import type { LoggedChange } from '../../domain/history/logged-change';
+import type { EventType } from '../../domain/log/event-type';
 import type { EntityChange, EntityType } from '../../domain/log/log-entry';
 import { transferLogMessages } from '../../i18n/transfer-log-messages';
 import { parseUnmaskedEvent } from '../hash-chain/json-columns';
@@ -23,8 +25,9 @@ export interface BranchEntry extends Pick<
   StoredEntry,
   'id' | 'corrects_id' | 'seq' | 'hash' | 'ts' | 'occurred_at'
 > {
-  /** A merged entry's text ends with the hash of its original. Empty for another entry. */
+  /** The hash of a merged entry's original. Empty for another entry. */
   citedHash: string;
+  revertsSeq: number | undefined;
   /** Empty without an event. */
   eventType: string;
   /** With the real personal values. */
@@ -47,7 +50,8 @@ export function toBranchEntry(entry: PartialEntry<(typeof BRANCH_COLUMNS)[number
   const event = parseUnmaskedEvent(entry);
   return {
     ...{ id, corrects_id, seq, hash, ts, occurred_at },
-    citedHash: findCitedHash(entry.text),
+    revertsSeq: event?.reverts_seq,
+    citedHash: event?.origin?.hash ?? (event?.command_id ? '' : findCitedHash(entry.text)),
     eventType: event?.type ?? '',
     changes: event?.changes ?? [],
   };
@@ -58,6 +62,10 @@ export function listChanges<Type extends EntityType>(
   entityType: Type,
 ): ChangeOf<Type>[] {
   return changes.filter((change): change is ChangeOf<Type> => change.entity_type === entityType);
+}
+
+export function toLoggedChanges({ seq, eventType, changes }: BranchEntry): LoggedChange[] {
+  return changes.map((change) => ({ ...change, seq, event: { type: eventType as EventType, changes } }));
 }
 
 /** The id of the unit or task that `changes` create. */

@@ -21,6 +21,7 @@ export function citeOriginal(
   ]);
   return {
     ...draft,
+    event: { ...draft.event, origin: { seq: original.seq, hash: original.hash } },
     occurred_at: clampToNow(scope, original.occurred_at),
     text: `${draft.text}\n${citation}`,
     // Anonymisation must find the original writer's name in the text.

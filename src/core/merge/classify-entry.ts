@@ -1,5 +1,4 @@
 import type { MergeAction } from '../../domain/backup/restore-plan';
-import { UNDO_EVENT_TYPE } from '../../domain/units/unit-history';
 import type { StoredEntry } from '../hash-chain/stored-entries';
 import { findCreatedId, type BranchEntry } from './branch-entry';
 import { isCopy } from './file-branch';
@@ -13,7 +12,7 @@ import type { MergeState } from './merge-state';
 import { mergeStatusChange } from './merge-statuses';
 import { mergeCheckIn, mergeCheckout, mergeVoiding } from './merge-stays';
 import type { MergeStep } from './merge-step';
-import { mergeAssignment, mergeRelease, mergeTaskCreation, mergeTaskEdit } from './merge-tasks';
+import { mergeTaskClosing, mergeTaskCreation, mergeTaskEdit, mergeTaskUnits } from './merge-tasks';
 import { mergeSplit, mergeUnitEdit } from './merge-unit-edits';
 
 type MergeHandler = (step: MergeStep, original: StoredEntry) => Promise<void> | void;
@@ -31,10 +30,13 @@ export const MERGE_HANDLERS = new Map<string, MergeHandler>([
   ['unit_rest_changed', mergeStatusChange],
   ['task_created', mergeTaskCreation],
   ['task_updated', mergeTaskEdit],
-  ['task_units_assigned', mergeAssignment],
-  ['task_units_released', mergeRelease],
-  ['task_completed', mergeRelease],
-  ['task_cancelled', mergeRelease],
+  ['task_units_assigned', mergeTaskUnits],
+  ['task_units_reserved', mergeTaskUnits],
+  ['task_units_dispatched', mergeTaskUnits],
+  ['reservations_cancelled', mergeStatusChange],
+  ['task_units_released', mergeTaskUnits],
+  ['task_completed', mergeTaskClosing],
+  ['task_cancelled', mergeTaskClosing],
   ['units_announced', mergeAnnouncements],
   ['announcements_updated', mergeAnnouncementUpdates],
   ['announcements_cancelled', mergeAnnouncementStates],
@@ -42,8 +44,18 @@ export const MERGE_HANDLERS = new Map<string, MergeHandler>([
   ['meal_plan_saved', mergeRecord],
   ['meal_plan_withdrawn', mergeRecord],
   ['deployment_updated', mergeRecord],
-  // An undo that is not inert reverts an entry that both devices have.
-  [UNDO_EVENT_TYPE, ({ reportConflict }) => reportConflict()],
+  // These refer to entries by the other device's `seq`, or change several kinds of values together.
+  ...[
+    'change_undone',
+    'entry_reverted',
+    'facts_corrected',
+    'times_redated',
+    'task_reopened',
+    'task_times_corrected',
+    'units_joined',
+    'unit_crew_changed',
+    'unit_relieved',
+  ].map((eventType): [string, MergeHandler] => [eventType, ({ reportConflict }) => reportConflict()]),
 ]);
 
 /** What merging the intact `entry` does. */

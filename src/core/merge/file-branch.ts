@@ -1,8 +1,10 @@
 import type { TaskFields } from '../../domain/entities/task';
 import type { UnitFields } from '../../domain/entities/unit';
+import { findUndoneSeqs } from '../../domain/history/legacy-changes';
+import type { LoggedChange } from '../../domain/history/logged-change';
+import { hasStatement } from '../../domain/history/stated-values';
 import { ARCHIVE_EVENT_TYPE } from '../../domain/log/log-entry';
-import { UNDO_EVENT_TYPE } from '../../domain/units/unit-history';
-import { collectTaskUnitIds, type BranchEntry } from './branch-entry';
+import { collectTaskUnitIds, toLoggedChanges, type BranchEntry } from './branch-entry';
 
 export interface FileBranch {
   /** The intact entries, in `seq` order. */
@@ -25,17 +27,38 @@ export function isCopy({ entryById }: FileBranch, { citedHash, corrects_id }: Br
   return citedHash !== '' && citedHash !== entryById.get(corrects_id ?? '')?.citedHash;
 }
 
+/** The `entries` that one of them reverts wholly, and those reverts. */
+function findRevertedSeqs(entries: readonly BranchEntry[]): Set<number> {
+  const changesBySeq = new Map(entries.map((entry) => [entry.seq, toLoggedChanges(entry)]));
+  const changesByEntityId = new Map<string, LoggedChange[]>();
+  for (const change of [...changesBySeq.values()].flat()) {
+    const changes = changesByEntityId.get(change.entity_id) ?? [];
+    changes.push(change);
+    changesByEntityId.set(change.entity_id, changes);
+  }
+  const undoPairs = [...changesByEntityId.values()].flatMap((changes) => [...findUndoneSeqs(changes)]);
+  const seqs = new Set(undoPairs.filter(([, undoneSeq]) => changesBySeq.has(undoneSeq)).flat());
+  for (const { seq, revertsSeq = 0, changes } of entries.toReversed()) {
+    const isReverted = ({ entity_id }: LoggedChange): boolean =>
+      changes.some(
+        (change) => change.entity_id === entity_id && change.retracts?.some(({ attribute }) => !attribute),
+      );
+    if (!seqs.has(seq) && changesBySeq.get(revertsSeq)?.filter(hasStatement).every(isReverted))
+      seqs.add(seq).add(revertsSeq);
+  }
+  return seqs;
+}
+
 export function createFileBranch(entries: readonly BranchEntry[]): FileBranch {
   const branch: FileBranch = {
     entries,
     entryById: new Map(entries.map((entry) => [entry.id, entry])),
     copyByHash: new Map(),
     valuesById: new Map(),
-    inertSeqs: new Set(),
+    inertSeqs: findRevertedSeqs(entries),
     unitIdsByTaskId: new Map(),
   };
   const archivedAt = entries.find(({ eventType }) => eventType === ARCHIVE_EVENT_TYPE)?.ts;
-  const seqsByEntityId = new Map<string, number[]>();
   for (const entry of entries) {
     const { seq, ts, eventType, changes } = entry;
     if (isCopy(branch, entry)) branch.copyByHash.set(entry.citedHash, entry);
@@ -46,10 +69,6 @@ export function createFileBranch(entries: readonly BranchEntry[]): FileBranch {
         entity_id,
         Object.assign(branch.valuesById.get(entity_id) ?? {}, field_values as object),
       );
-      const seqs = seqsByEntityId.get(entity_id) ?? [];
-      seqsByEntityId.set(entity_id, seqs);
-      if (eventType !== UNDO_EVENT_TYPE) seqs.push(seq);
-      else for (const undoneSeq of seqs.splice(-1)) branch.inertSeqs.add(undoneSeq).add(seq);
     }
   }
   return branch;

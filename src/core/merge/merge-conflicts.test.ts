@@ -210,8 +210,8 @@ test('an assignment does not outlast a task that the spare device closed', async
   spare.setTime('18:00');
   await spare.checkOutUnits({ unit_ids: [unitIds[0]] });
 
-  expect(await mergeAndListConflicts(first, spare)).toHaveLength(1);
-  expect(await spare.getDeployedMinutes(unitIds[0])).toBe(0);
+  expect(await mergeAndListConflicts(first, spare)).toEqual([]);
+  expect(await spare.getDeployedMinutes(unitIds[0])).toBe(60);
 });
 
 test('a unit that was entered again is not added, even if a split has since moved its plate', async () => {

@@ -62,18 +62,18 @@ export async function mergeCheckIn(step: MergeStep): Promise<void> {
 export async function mergeCheckout(step: MergeStep): Promise<void> {
   const { scope, state, occurredAt } = step;
   const departureMs = Date.parse(occurredAt);
-  const presentUnits = [];
+  const presentUnitIds = [];
   for (const { unit } of await listChangedUnits(step)) {
     if ((state.device.lastSeenMsById.get(unit.id) ?? 0) > departureMs) step.reportConflict();
-    else if (!unit.checked_out_at) presentUnits.push(unit);
+    else if (!unit.checked_out_at) presentUnitIds.push(unit.id);
     else if (Date.parse(unit.checked_out_at) > departureMs)
       await appendUnitEditEntry(scope, unit.id, { checked_out_at: occurredAt });
   }
-  await appendCheckoutEntries(scope, presentUnits, occurredAt);
+  await appendCheckoutEntries(scope, presentUnitIds, occurredAt);
 }
 
 export async function mergeVoiding(step: MergeStep): Promise<void> {
-  for (const { unit } of await listChangedUnits(step)) {
+  for (const { unit } of await listChangedUnits(step, 1)) {
     if (step.state.device.lastSeenMsById.has(unit.id)) step.reportConflict();
     else await appendVoidEntry(step.scope, unit.id, { occurred_at: step.occurredAt });
   }

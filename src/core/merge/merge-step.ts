@@ -1,10 +1,10 @@
 import type { Unit } from '../../domain/entities/unit';
 import { hasErrorCode } from '../../domain/errors/app-error';
+import type { LoggedChange } from '../../domain/history/logged-change';
 import type { Timestamp } from '../../domain/time/timestamp';
-import type { UnitValues } from '../../domain/units/status-transitions';
 import type { CommandScope } from '../commands/command-transaction';
 import { findUnits } from '../units/get-unit';
-import { listChanges, type BranchEntry } from './branch-entry';
+import { toLoggedChanges, type BranchEntry } from './branch-entry';
 import { toDeviceId, type MergeState } from './merge-state';
 
 /** The merge of one of the file's entries. */
@@ -38,20 +38,22 @@ export async function appendWithDuplicateCheck(
   }
 }
 
-/** This device's units that the entry changes, without voided ones. A missing unit is a conflict. */
-export async function listChangedUnits(step: MergeStep): Promise<{ unit: Unit; loggedValues: UnitValues }[]> {
+/**
+ * This device's units that the entry changes, without voided ones. A missing unit is a conflict. An edit or a voiding
+ * passes a `maxCount` of 1, because its further changes are derived again.
+ */
+export async function listChangedUnits(
+  step: MergeStep,
+  maxCount?: number,
+): Promise<{ unit: Unit; change: LoggedChange }[]> {
   const { scope, state, entry } = step;
-  const changes = listChanges(entry, 'unit')
-    .map(({ entity_id, field_values, inserted_status }) => ({
-      entity_id,
-      field_values: inserted_status ?? field_values,
-    }))
-    // A change with only `corrected_periods` is derived again.
-    .filter(({ field_values }) => Object.keys(field_values).length > 0);
+  const changes = toLoggedChanges(entry)
+    .filter(({ entity_type }) => entity_type === 'unit')
+    .slice(0, maxCount);
   const unitIds = changes.map(({ entity_id }) => toDeviceId(state, entity_id));
   const units = await findUnits(scope.transaction, scope.deploymentId, unitIds);
   if (units.length < unitIds.length) step.reportConflict();
   return units
     .filter(({ voided_at }) => !voided_at)
-    .map((unit) => ({ unit, loggedValues: changes[unitIds.indexOf(unit.id)]?.field_values ?? {} }));
+    .map((unit) => ({ unit, change: changes[unitIds.indexOf(unit.id)] as LoggedChange }));
 }

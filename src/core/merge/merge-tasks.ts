@@ -1,22 +1,20 @@
 import type { Task, TaskFields } from '../../domain/entities/task';
+import { pickFields } from '../../domain/history/arrival-fact';
+import { HistoryDraft } from '../../domain/history/history-draft';
 import { parseInput } from '../../domain/input/parse-input';
 import { pickChangedValues } from '../../domain/log/logged-fields';
-import { taskSchema } from '../../domain/tasks/task-schemas';
+import { taskEditSchema } from '../../domain/tasks/task-schemas';
 import { getLaterTimestamp } from '../../domain/time/timestamp';
+import type { TaskEventType } from '../../i18n/format-task-label';
 import { appendTaskCreationEntry, appendTaskEditEntry } from '../tasks/task-commands';
+import { appendTaskTimesEntry } from '../tasks/task-corrections';
 import { appendTaskEntry } from '../tasks/task-entries';
 import { getTask } from '../tasks/task-queries';
-import type { UnitUpdate } from '../units/unit-entries';
 import { listChanges } from './branch-entry';
 import { hasOwnChange } from './device-branch';
 import { toDeviceId } from './merge-state';
-import { listStatusUpdates } from './merge-statuses';
-import type { MergeStep } from './merge-step';
-
-/** The units whose current status, as opposed to their history, `updates` change. */
-function listCurrentUnitIds(updates: readonly UnitUpdate[]): string[] {
-  return updates.filter(({ insertedStatus }) => !insertedStatus).map(({ unit }) => unit.id);
-}
+import { addFileFacts } from './merge-statuses';
+import { clampToNow, type MergeStep } from './merge-step';
 
 async function getChangedTask({
   scope,
@@ -28,60 +26,48 @@ async function getChangedTask({
   return { task, loggedValues: field_values };
 }
 
-export async function mergeAssignment(step: MergeStep): Promise<void> {
-  const { scope, occurredAt } = step;
-  const { task } = await getChangedTask(step);
-  const unitUpdates = await listStatusUpdates(step, {
-    taskId: task.id,
-    isAssignment: true,
-    doneAt: task.done_at,
-  });
-  if (unitUpdates.length === 0) return;
-  const values = { unit_ids: [...task.unit_ids, ...listCurrentUnitIds(unitUpdates)] };
-  await appendTaskEntry(scope, { eventType: 'task_units_assigned', task, values, occurredAt, unitUpdates });
+async function appendFactsEntry(step: MergeStep, task: Task, type: TaskEventType): Promise<void> {
+  const draft = new HistoryDraft();
+  await addFileFacts(step, draft);
+  await appendTaskEntry(step.scope, draft, task, { type });
 }
 
+/** An assignment, reservation, dispatch or release. */
+export async function mergeTaskUnits(step: MergeStep): Promise<void> {
+  await appendFactsEntry(step, (await getChangedTask(step)).task, step.entry.eventType as TaskEventType);
+}
+
+/** A task that was entered again by hand takes the earlier start. */
 export async function mergeTaskCreation(step: MergeStep): Promise<void> {
-  const { scope, state, entry } = step;
+  const { scope, state, entry, occurredAt } = step;
   const [change] = listChanges(entry, 'task');
-  if (!change || state.deviceIdByFileId.has(change.entity_id)) return mergeAssignment(step);
-  const { occurred_at, ...details } = parseInput(taskSchema, change.field_values);
-  const id = scope.createId();
-  const unitUpdates = await listStatusUpdates(step, { taskId: id, isAssignment: true, doneAt: null });
-  await appendTaskCreationEntry(
-    scope,
-    { ...details, id, unit_ids: listCurrentUnitIds(unitUpdates) },
-    step.occurredAt,
-    unitUpdates,
-  );
+  if (change && !state.deviceIdByFileId.has(change.entity_id)) {
+    const details = parseInput(taskEditSchema, change.field_values);
+    return appendTaskCreationEntry(scope, details, { occurredAt, now: scope.now }, (draft, { id }) =>
+      addFileFacts(step, draft, id),
+    );
+  }
+  const { task } = await getChangedTask(step);
+  if (Date.parse(occurredAt) < Date.parse(task.created_at))
+    await appendTaskTimesEntry(scope, task, { created_at: occurredAt });
+  await appendFactsEntry(step, task, 'task_units_assigned');
 }
 
-/** Also merges a completion or a cancellation. A task to which this device has added units stays open for them. */
-export async function mergeRelease(step: MergeStep): Promise<void> {
-  const { scope, occurredAt } = step;
+/** A task to which this device has added units stays open for them. */
+export async function mergeTaskClosing(step: MergeStep): Promise<void> {
+  const { scope, entry, occurredAt } = step;
   const { task, loggedValues } = await getChangedTask(step);
-  const unitUpdates = await listStatusUpdates(step, {
-    taskId: task.id,
-    isAssignment: false,
-    doneAt: task.done_at,
-  });
-  const releasedIds = listCurrentUnitIds(unitUpdates);
-  const remainingIds = task.unit_ids.filter((unitId) => !releasedIds.includes(unitId));
-  const closingState = task.state === 'open' ? loggedValues.state : undefined;
-  if (closingState && remainingIds.length === 0) {
-    const values = {
-      state: closingState,
-      done_at: getLaterTimestamp(occurredAt, task.created_at),
-      unit_ids: unitUpdates.map(({ unit }) => unit.id),
-    };
-    const eventType = closingState === 'done' ? 'task_completed' : 'task_cancelled';
-    await appendTaskEntry(scope, { eventType, task, values, occurredAt, unitUpdates });
-    return;
+  const unitChanges = listChanges(entry, 'unit');
+  const releasedIds = unitChanges.map(({ entity_id }) => toDeviceId(step.state, entity_id));
+  if (task.state === 'open' && task.unit_ids.every((unitId) => releasedIds.includes(unitId))) {
+    const draft = new HistoryDraft();
+    const done_at = getLaterTimestamp(clampToNow(scope, loggedValues.done_at ?? occurredAt), task.created_at);
+    draft.setTaskValues(task, { ...pickFields(loggedValues, ['state', 'rest_period_min']), done_at });
+    await addFileFacts(step, draft);
+    return appendTaskEntry(scope, draft, task, { type: entry.eventType as TaskEventType });
   }
-  if (closingState) step.reportConflict();
-  if (unitUpdates.length === 0) return;
-  const values = { unit_ids: remainingIds };
-  await appendTaskEntry(scope, { eventType: 'task_units_released', task, values, occurredAt, unitUpdates });
+  if (task.state === 'open') step.reportConflict();
+  await appendFactsEntry(step, task, 'task_units_released');
 }
 
 export async function mergeTaskEdit(step: MergeStep): Promise<void> {

@@ -1,7 +1,6 @@
-import type { Unit, UnitFields } from '../../domain/entities/unit';
+import type { Unit, UnitFields, UnitValues } from '../../domain/entities/unit';
+import { FORCE_FIELDS } from '../../domain/history/arrival-fact';
 import { pickChangedValues } from '../../domain/log/logged-fields';
-import type { UnitValues } from '../../domain/units/status-transitions';
-import { CORRECTION_EVENT_TYPE, FORCE_FIELDS } from '../../domain/units/unit-history';
 import { formatVehicles } from '../../domain/units/unit-labels';
 import { toUnitDetailsInput, type UnitEditInput } from '../../domain/units/unit-schemas';
 import { getUnit } from '../units/get-unit';
@@ -28,14 +27,17 @@ function lacksEarlierSplit({ state, entry }: MergeStep, unit: Unit): boolean {
 
 function isFieldConflicting(step: MergeStep, unit: Unit, field: string): boolean {
   const { device } = step.state;
-  if (field !== 'strength_since' && !FORCE_FIELDS.includes(field))
-    return hasOwnChange(device, unit.id, [field]);
+  if (!['strength_since', ...FORCE_FIELDS].includes(field)) return hasOwnChange(device, unit.id, [field]);
   return hasOwnChange(device, unit.id, FORCE_FIELDS) || lacksEarlierSplit(step, unit);
 }
 
 /** A field that this device has set too keeps its value. */
 export async function mergeUnitEdit(step: MergeStep): Promise<void> {
-  for (const { unit, loggedValues } of await listChangedUnits(step)) {
+  const isCorrection = step.entry.eventType === 'unit_corrected';
+  for (const { unit, change } of await listChangedUnits(step, 1)) {
+    const forceFact = change.facts?.find((fact) => fact.attribute === 'force' && !fact.supersedes_seq);
+    const loggedValues = { ...change.field_values, ...forceFact?.field_values } as UnitValues;
+    if (!isCorrection) delete loggedValues.strength_since;
     const stayTimes: unknown[] = [loggedValues.checked_in_at, loggedValues.checked_out_at];
     // A start that only followed the arrival or the departure is derived again.
     const changedFields = Object.entries(pickChangedValues<UnitValues>(unit, loggedValues)).filter(
@@ -45,7 +47,7 @@ export async function mergeUnitEdit(step: MergeStep): Promise<void> {
     if (mergedFields.length < changedFields.length) step.reportConflict();
     const input: UnitEditInput = {
       ...toUnitDetailsInput({ ...unit, ...Object.fromEntries(mergedFields) }),
-      mode: step.entry.eventType === CORRECTION_EVENT_TYPE ? 'correction' : 'change',
+      mode: isCorrection ? 'correction' : 'change',
       occurred_at: step.occurredAt,
     };
     await appendWithDuplicateCheck(

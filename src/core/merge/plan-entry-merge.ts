@@ -1,6 +1,6 @@
 import { isMergeable, type MergeAction } from '../../domain/backup/restore-plan';
+import { hasForceValues } from '../../domain/history/arrival-fact';
 import type { EntityChange } from '../../domain/log/log-entry';
-import { FORCE_FIELDS } from '../../domain/units/unit-history';
 import { findCreatedId, type BranchEntry } from './branch-entry';
 import { classifyEntry, MERGE_HANDLERS } from './classify-entry';
 import type { MergeState } from './merge-state';
@@ -12,12 +12,12 @@ export interface EntryPlan {
 }
 
 /** One key for each field, and the same key for fields that depend on each other. */
-function listFieldKeys({ entity_id, field_values, inserted_status }: EntityChange): string[] {
+function listFieldKeys({ entity_id, field_values }: EntityChange): string[] {
   return (
-    Object.keys(inserted_status ?? field_values)
+    Object.keys(field_values)
       // A task's `unit_ids` are derived from the changes of its units.
-      .filter((field) => field !== 'unit_ids')
-      .map((field) => (FORCE_FIELDS.includes(field) ? 'strength_since' : field))
+      .filter((field) => !field.endsWith('unit_ids'))
+      .map((field) => (hasForceValues({ [field]: true }) ? 'strength_since' : field))
       .map((field) => (['status', 'rest_until'].includes(field) ? 'status_since' : field))
       .map((field) => `${entity_id} ${field}`)
   );

@@ -22,7 +22,9 @@ test('an entry that ends with a hash is no copy', async () => {
 test('a correction refers to the copy or the original of its entry, in either direction', async () => {
   const { first, spare, deploymentId } = await setUpSpareDevice();
   const original = await addLogEntry(first.context, deploymentId, { text: 'Gauge at 3 m' });
-  await correctLogEntry(first.context, deploymentId, original.seq, { text: 'Gauge at 4 m' });
+  const lastVersion = await correctLogEntry(first.context, deploymentId, original.seq, {
+    text: 'Gauge at 4 m',
+  });
   await mergeEntries(first, spare);
   const [copy, correction] = (await listEntries(spare.context, deploymentId)).slice(-2);
   expect(correction).toMatchObject({ kind: 'correction', corrects_id: copy.id });
@@ -30,7 +32,7 @@ test('a correction refers to the copy or the original of its entry, in either di
   await correctLogEntry(spare.context, deploymentId, copy.seq, { text: copy.text.replace('3 m', '5 m') });
   await mergeEntries(spare, first);
   expect(await first.getLastEntry()).toMatchObject({
-    corrects_id: original.id,
+    corrects_id: lastVersion.id,
     text: expect.stringContaining('Gauge at 5 m'),
   });
 });

@@ -1,6 +1,8 @@
-import { sql } from 'kysely';
-import { UNDO_EVENT_TYPE } from '../../domain/units/unit-history';
+import { splitIntoChunks } from '../../domain/collections';
+import { createTimeSlicer } from '../../domain/progress';
+import type { UnitHistory } from '../../domain/units/unit-history';
 import type { DatabaseReader } from '../database/schema';
+import { getUnitHistories } from '../units/unit-history-queries';
 
 export interface Movements {
   arrivalCount: number;
@@ -8,44 +10,54 @@ export interface Movements {
   departureCount: number;
 }
 
-interface StatusChange {
-  unitId: string;
-  eventType: string;
-  status: string | null;
-  /** Set only by a change that starts a deployed period, not by a new task for a unit that is already out. */
-  deployedSince: string | null;
+const UNIT_PAGE_SIZE = 50;
+
+/** A split or a join moves nobody in or out, and neither does a new task for a unit that is already deployed. */
+function addMovements(
+  movements: Movements,
+  { transitions, arrival, departure }: UnitHistory,
+  afterSeq: number,
+): void {
+  for (const { fact, previousState, state, isAfterDeparture } of transitions) {
+    if (fact.seq <= afterSeq || fact.value.transfer || isAfterDeparture) continue;
+    if (fact === arrival) movements.arrivalCount++;
+    if (fact === departure) movements.departureCount++;
+    if (state.status === 'deployed' && previousState?.status !== 'deployed') movements.dispatchCount++;
+  }
 }
 
 /**
- * Counts what was recorded after `afterSeq`, so a backdated arrival appears in exactly one report. Undone changes and
- * voided units do not count.
+ * Counts the facts that were recorded after `afterSeq`, so a backdated arrival appears in exactly one report. Reverted
+ * facts and voided units do not count.
  */
 export async function countMovements(
   reader: DatabaseReader,
   deploymentId: string,
   afterSeq: number,
 ): Promise<Movements> {
-  const { rows } = await sql<StatusChange>`
-    SELECT units.id AS unitId, event ->> 'type' AS eventType, change.value ->> '$.field_values.status' AS status,
-      change.value ->> '$.field_values.deployed_since' AS deployedSince
-    FROM log_entries
-    CROSS JOIN json_each(event, '$.changes') AS change
-    CROSS JOIN units ON units.id = change.value ->> 'entity_id'
-    WHERE log_entries.deployment_id = ${deploymentId} AND seq > ${afterSeq}
-      AND instr(event, '"status":') AND json_valid(event) AND change.type = 'object' AND voided_at IS NULL
-    ORDER BY seq`.execute(reader);
-
-  const changesByUnitId = new Map<string, StatusChange[]>();
-  for (const change of rows.filter(({ status }) => status)) {
-    const unitChanges = changesByUnitId.get(change.unitId) ?? [];
-    if (change.eventType === UNDO_EVENT_TYPE) unitChanges.pop();
-    else unitChanges.push(change);
-    changesByUnitId.set(change.unitId, unitChanges);
+  const rows = await reader
+    .selectFrom('units')
+    .select('id')
+    .where('deployment_id', '=', deploymentId)
+    .where(({ exists, selectFrom }) =>
+      exists(
+        selectFrom('log_entry_entities as link')
+          .select('link.seq')
+          .where('link.deployment_id', '=', deploymentId)
+          .whereRef('link.entity_id', '=', 'units.id')
+          .where('link.seq', '>', afterSeq),
+      ),
+    )
+    .execute();
+  const movements = { arrivalCount: 0, dispatchCount: 0, departureCount: 0 };
+  const slicer = createTimeSlicer();
+  for (const unitIds of splitIntoChunks(
+    rows.map(({ id }) => id),
+    UNIT_PAGE_SIZE,
+  )) {
+    if (slicer.isExpired()) await slicer.yieldToEventLoop();
+    for (const history of (await getUnitHistories(reader, deploymentId, unitIds)).values())
+      addMovements(movements, history, afterSeq);
   }
-  const changes = [...changesByUnitId.values()].flat().filter(({ eventType }) => eventType !== 'unit_split');
-  return {
-    arrivalCount: changes.filter(({ eventType }) => eventType === 'unit_checked_in').length,
-    dispatchCount: changes.filter(({ deployedSince }) => deployedSince).length,
-    departureCount: changes.filter(({ status }) => status === 'checked_out').length,
-  };
+  return movements;
 }

@@ -1,6 +1,12 @@
-import type { Expression, SelectQueryBuilder } from 'kysely';
+import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
 import type { Timestamp } from '../../domain/time/timestamp';
 import type { DatabaseReader, DatabaseSchema } from '../database/schema';
+
+/** The time of a report in a query on `log_entries`: that of its last `times_redated` entry, or else its own. */
+export const REPORT_TIME = sql<Timestamp>`coalesce((
+  SELECT occurred_at FROM log_entries AS redating
+  WHERE corrects_id = log_entries.id AND iif(json_valid(event), event ->> 'type', NULL) = 'times_redated'
+  ORDER BY seq DESC LIMIT 1), log_entries.occurred_at)`;
 
 /** A correction of a report has another kind, so it never resets the timer. */
 export function selectLastReport(
@@ -20,6 +26,8 @@ export async function findLastReport(
   deploymentId: string,
 ): Promise<{ seq: number; occurred_at: Timestamp } | null> {
   return (
-    (await selectLastReport(reader, deploymentId).select(['seq', 'occurred_at']).executeTakeFirst()) ?? null
+    (await selectLastReport(reader, deploymentId)
+      .select(['seq', REPORT_TIME.as('occurred_at')])
+      .executeTakeFirst()) ?? null
   );
 }

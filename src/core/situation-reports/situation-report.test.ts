@@ -4,7 +4,7 @@ import {
   checkOutUnits,
   createTask,
   fileSituationReport,
-  undoChange,
+  revertEntries,
   updateDeployment,
   voidUnit,
 } from '../../../test/support/commands';
@@ -101,10 +101,10 @@ describe('fileSituationReport', () => {
     const dispatchUnit = (unit) =>
       changeUnitStatus(context, deploymentId, { unit_ids: [unit.id], status: 'deployed' });
     const checkOutUnit = (unit) => checkOutUnits(context, deploymentId, { unit_ids: [unit.id] });
-    await undoChange(context, deploymentId, await dispatchUnit(units[0]));
+    await revertEntries(context, deploymentId, await dispatchUnit(units[0]));
     await checkOutUnit(units[0]);
     await dispatchUnit(units[1]);
-    await undoChange(context, deploymentId, await checkOutUnit(units[1]));
+    await revertEntries(context, deploymentId, await checkOutUnit(units[1]));
     await createTask(context, deploymentId, { title: 'Already deployed', unit_ids: [units[1].id] });
 
     const { subject, text } = await fileSituationReport(context, deploymentId);

@@ -1,5 +1,20 @@
-import { assignUnits, releaseUnits } from './assignment-commands';
+import { assignUnits, releaseUnits, relieveUnit } from './assignment-commands';
 import { cancelTask, completeTask } from './closing-commands';
+import { cancelReservations, dispatchUnits, reserveUnits } from './reservation-commands';
 import { createTask, updateTask } from './task-commands';
+import { correctTaskTimes, reopenTask } from './task-corrections';
 
-export const TASK_COMMANDS = { createTask, updateTask, assignUnits, releaseUnits, completeTask, cancelTask };
+export const TASK_COMMANDS = {
+  createTask,
+  updateTask,
+  assignUnits,
+  releaseUnits,
+  relieveUnit,
+  reserveUnits,
+  cancelReservations,
+  dispatchUnits,
+  completeTask,
+  cancelTask,
+  reopenTask,
+  correctTaskTimes,
+};

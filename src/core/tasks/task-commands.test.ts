@@ -66,7 +66,10 @@ test('a rest period starts at the completion, and neither hides a defect nor sho
   const unitIds = await scenario.checkInTestUnits(3);
   await scenario.changeUnitStatus({ unit_ids: [unitIds[1]], status: 'not_operational' });
   await scenario.setRestPeriod({ unit_ids: [unitIds[2]], rest_until: toTestTime('20:00') });
-  const task = await scenario.createTask({ title: 'Pump', unit_ids: unitIds });
+  const task = await scenario.createTask(
+    { title: 'Pump', unit_ids: unitIds },
+    { confirmations: ['unit_not_operational', 'unit_in_rest_period'] },
+  );
   scenario.setTime('15:00');
   await scenario.completeTask(task.id, { occurred_at: toTestTime('14:30'), rest_period_min: 60 });
 
@@ -86,7 +89,11 @@ test('a task does not restart the deployment timer of a deployed unit @req:deplo
   scenario.setTime('16:00');
   expect((await scenario.listUnits({ status: 'overdue' })).totalCount).toBe(1);
 
-  await scenario.cancelTask(task.id, { reason: 'Road closed' });
+  await scenario.cancelTask(
+    task.id,
+    { reason: 'Road closed' },
+    { confirmations: ['unit_back:still_deployed'] },
+  );
   expect(await scenario.getUnit(unit_ids[0])).toMatchObject({
     status: 'deployed',
     deployed_since: toTestTime('12:00'),

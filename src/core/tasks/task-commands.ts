@@ -1,9 +1,9 @@
+import type * as z from 'zod';
 import type { Task, TaskFields } from '../../domain/entities/task';
+import { pickFields } from '../../domain/history/arrival-fact';
+import { HistoryDraft } from '../../domain/history/history-draft';
 import { createDeferredSchema } from '../../domain/input/field-schemas';
 import { parseInput } from '../../domain/input/parse-input';
-import { joinTextParts } from '../../domain/join-text-parts';
-import type { Language } from '../../domain/language';
-import { formatValueChange } from '../../domain/log/log-text';
 import { omitNullValues, pickChangedValues } from '../../domain/log/logged-fields';
 import {
   taskEditSchema,
@@ -11,79 +11,59 @@ import {
   taskSchema,
   type TaskEditInput,
 } from '../../domain/tasks/task-schemas';
-import type { Timestamp } from '../../domain/time/timestamp';
-import { taskLogMessages } from '../../i18n/task-log-messages';
+import type { ChangeTime } from '../../domain/units/change-times';
 import { type CommandScope } from '../commands/command-transaction';
 import { defineCommand } from '../commands/define-command';
-import { getPresentUnits } from '../units/get-unit';
-import { resolveChangeTime, type ChangeReceipt, type UnitUpdate } from '../units/unit-entries';
+import { assertNoEditConflict, listPatchedFields } from '../history/field-edits';
+import { loadUnits } from '../history/load-draft';
+import { getNextNumber } from '../units/next-number';
+import { resolveChangeTime, toEntryTime } from '../units/unit-entries';
+import { addAssignments, addReservations } from './assignment-facts';
+import { describeNewTask, describeTaskEdit, listTaskEdits } from './describe-task';
 import { appendTaskEntry, getOpenTask, resolveTaskChangeTime } from './task-entries';
-import { buildAssignmentUpdates } from './task-unit-updates';
 
-const DESCRIBED_FIELDS = ['title', 'priority', 'destination', 'requester', 'description'] as const;
+type TaskDetails = Omit<z.output<typeof taskEditSchema>, 'occurred_at'>;
 
-function formatField(
-  task: TaskFields,
-  field: (typeof DESCRIBED_FIELDS)[number],
-  language: Language,
-): string | null {
-  return field === 'priority' ? taskLogMessages[language].priorities[task.priority] : task[field];
-}
+const { occurred_at: _timeSchema, ...DETAIL_SCHEMAS } = taskEditSchema.shape;
+const DETAIL_FIELDS = Object.keys(DETAIL_SCHEMAS) as (keyof TaskDetails)[];
 
-async function getNextTaskNumber({ transaction, deploymentId }: CommandScope): Promise<number> {
-  const row = await transaction
-    .selectFrom('tasks')
-    .select(({ fn }) => fn.max<number | null>('task_number').as('lastNumber'))
-    .where('deployment_id', '=', deploymentId)
-    .executeTakeFirst();
-  return (row?.lastNumber ?? 0) + 1;
-}
-
-/** `createTask` inside another command. `unitUpdates` assign the units to the task `id`. */
+/** `createTask` inside another command. `addUnitFacts` assigns or reserves the units. */
 export async function appendTaskCreationEntry(
   scope: CommandScope,
-  { id, ...details }: Omit<Task, 'deployment_id' | 'task_number' | 'state' | 'created_at' | 'done_at'>,
-  occurredAt: Timestamp,
-  unitUpdates: readonly UnitUpdate[],
-): Promise<Task & ChangeReceipt> {
+  details: TaskDetails & { task_number?: number },
+  time: ChangeTime,
+  addUnitFacts: (draft: HistoryDraft, task: Task) => Promise<void>,
+): Promise<void> {
   const fields: TaskFields = {
-    ...details,
-    task_number: await getNextTaskNumber(scope),
-    state: 'open',
-    created_at: occurredAt,
-    done_at: null,
+    ...pickFields(details, DETAIL_FIELDS),
+    task_number: details.task_number ?? (await getNextNumber(scope, 'task')),
+    ...{ state: 'open', created_at: time.occurredAt, done_at: null, rest_period_min: null },
+    ...{ unit_ids: [], dispatched_unit_ids: [] },
   };
-  const task = { ...fields, id, deployment_id: scope.deploymentId };
-  const labels = taskLogMessages[scope.language].fields;
-  const statedFields = DESCRIBED_FIELDS.filter((field) => field !== 'title' && task[field] !== null);
-  const receipt = await appendTaskEntry(scope, {
-    eventType: 'task_created',
-    task,
-    values: omitNullValues(fields),
-    occurredAt,
-    text: joinTextParts(
-      statedFields.map((field) => `${labels[field]}: ${formatField(task, field, scope.language)}`),
-    ),
-    unitUpdates,
+  const task = { ...fields, id: scope.createId(), deployment_id: scope.deploymentId };
+  const draft = new HistoryDraft();
+  draft.setTaskValues(task, omitNullValues(fields));
+  await addUnitFacts(draft, task);
+  await appendTaskEntry(scope, draft, task, {
+    type: 'task_created',
+    text: describeNewTask(task, scope.language),
+    // A requester can be a person; as the sender, the name is known to anonymisation.
+    sender: task.requester,
+    ...toEntryTime(time),
   });
-  return { ...task, ...receipt };
 }
 
-/** Sets the units to Deployed. A task without units is an open request. */
+/** Sets `unit_ids` to Deployed and reserves `reserved_unit_ids`. A task without units is an open request. */
 export const createTask = defineCommand({
   inputSchema: taskSchema,
   scope: 'deployment',
-  accessLevel: 'leader',
-  async handleCommand(scope, { occurred_at, ...details }) {
+  accessLevel: 'desk',
+  handleCommand(scope, { occurred_at, unit_ids, reserved_unit_ids, ...details }) {
     const time = resolveChangeTime(scope, occurred_at);
-    const units = await getPresentUnits(scope.transaction, scope.deploymentId, details.unit_ids);
-    const id = scope.createId();
-    return appendTaskCreationEntry(
-      scope,
-      { ...details, id },
-      time.occurredAt,
-      buildAssignmentUpdates(units, id, time),
-    );
+    return appendTaskCreationEntry(scope, details, time, async (draft, task) => {
+      addAssignments(scope, await loadUnits(scope, draft, unit_ids), task, time);
+      addReservations(scope, await loadUnits(scope, draft, reserved_unit_ids), task, time);
+    });
   },
 });
 
@@ -92,29 +72,28 @@ export async function appendTaskEditEntry(
   scope: CommandScope,
   taskId: string,
   input: TaskEditInput,
-): Promise<Task> {
+): Promise<void> {
   const { language } = scope;
   const task = await getOpenTask(scope, taskId);
-  const { occurred_at, ...details } = parseInput(taskEditSchema, { ...task, ...input });
-  const { occurredAt } = resolveTaskChangeTime(scope, task, occurred_at);
-  const values = pickChangedValues(task, details);
+  const fields = listPatchedFields(DETAIL_SCHEMAS, task, input);
+  const edit = parseInput(taskEditSchema.partial(), pickFields(input, [...fields, 'occurred_at']));
+  const { occurredAt } = await resolveTaskChangeTime(scope, task, edit.occurred_at);
+  const values = pickChangedValues<Partial<TaskFields>>(task, pickFields(edit, fields));
   const editedTask = { ...task, ...values };
-  const labels = taskLogMessages[language].fields;
-  const text = joinTextParts(
-    DESCRIBED_FIELDS.filter((field) => field in values).map((field) =>
-      formatValueChange(
-        labels[field],
-        formatField(task, field, language),
-        formatField(editedTask, field, language),
-      ),
-    ),
-  );
-  if (text)
-    await appendTaskEntry(scope, { eventType: 'task_updated', task: editedTask, values, occurredAt, text });
-  return editedTask;
+  const text = describeTaskEdit(task, editedTask, language);
+  if (!text) return;
+  await assertNoEditConflict(scope, taskId, listTaskEdits(task, editedTask, language));
+  const draft = new HistoryDraft();
+  draft.setTaskValues(task, values);
+  await appendTaskEntry(scope, draft, editedTask, {
+    type: 'task_updated',
+    text,
+    occurred_at: occurredAt,
+    sender: values.requester,
+  });
 }
 
-/** Logs each changed field of an open task as old → new. A field that `input` omits keeps its value. */
+/** Applies a patch to an open task. Throws `edit_conflict` if one of its fields changed after `base_seq`. */
 export const updateTask = defineCommand({
   inputSchema: createDeferredSchema<TaskEditInput>().and(taskIdSchema),
   scope: 'deployment',

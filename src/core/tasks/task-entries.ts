@@ -1,26 +1,17 @@
-import type { Task, TaskFields } from '../../domain/entities/task';
+import type { Task } from '../../domain/entities/task';
 import { AppError } from '../../domain/errors/app-error';
+import type { HistoryDraft } from '../../domain/history/history-draft';
 import type { Timestamp } from '../../domain/time/timestamp';
 import { assertNotBefore, type ChangeTime } from '../../domain/units/change-times';
 import { formatTaskLabel, type TaskEventType } from '../../i18n/format-task-label';
 import type { CommandScope } from '../commands/command-transaction';
-import {
-  describeUnitUpdate,
-  resolveChangeTime,
-  toUnitChange,
-  type ChangeReceipt,
-  type UnitUpdate,
-} from '../units/unit-entries';
+import { appendDraftEntry, type DraftEntry } from '../history/append-draft-entry';
+import { findLastChangeSeq } from '../history/read-entity-changes';
+import { resolveChangeTime } from '../units/unit-entries';
 import { getTask } from './task-queries';
 
-interface TaskEntry {
-  eventType: TaskEventType;
-  task: Pick<Task, 'id' | 'task_number' | 'title'>;
-  values: Partial<TaskFields>;
-  occurredAt: Timestamp;
-  /** Precedes the lines of the units. */
-  text?: string | null;
-  unitUpdates?: readonly UnitUpdate[];
+export function createTaskClosedError({ task_number, state }: Task): AppError {
+  return new AppError('task_closed', `task_number=${task_number} has state=${state}`);
 }
 
 export async function getOpenTask(
@@ -28,38 +19,30 @@ export async function getOpenTask(
   taskId: string,
 ): Promise<Task> {
   const task = await getTask(transaction, deploymentId, taskId);
-  if (task.state !== 'open')
-    throw new AppError('task_closed', `task_number=${task.task_number} has state=${task.state}`);
+  if (task.state !== 'open') throw createTaskClosedError(task);
   return task;
 }
 
-export function resolveTaskChangeTime(
+/** Throws `time_before_task` for a time before the task was issued. */
+export async function resolveTaskChangeTime(
   scope: CommandScope,
   task: Task,
   statedTime: Timestamp | null | undefined,
-): ChangeTime {
+): Promise<ChangeTime> {
   const time = resolveChangeTime(scope, statedTime);
-  assertNotBefore(time, { time: task.created_at, code: 'time_before_task' });
+  if (Date.parse(time.occurredAt) >= Date.parse(task.created_at)) return time;
+  const seq = await findLastChangeSeq(scope.transaction, scope.deploymentId, task.id, ['created_at']);
+  assertNotBefore(time, { time: task.created_at, code: 'time_before_task', parameters: { seq } });
   return time;
 }
 
-/** One entry holds the change of the task and the status changes that it causes. */
-export async function appendTaskEntry(scope: CommandScope, entry: TaskEntry): Promise<ChangeReceipt> {
-  const { eventType, task, values, unitUpdates = [] } = entry;
-  const unitLines = unitUpdates.map((update) => describeUnitUpdate(update, scope.language));
-  const { seq } = await scope.appendLogEntry({
-    subject: formatTaskLabel(task, scope.language, eventType),
-    text: [entry.text, ...unitLines].filter(Boolean).join('\n'),
-    occurred_at: entry.occurredAt,
-    // A requester can be a person; as the sender, the name is known to anonymisation.
-    sender: values.requester,
-    event: {
-      type: eventType,
-      changes: [
-        { entity_type: 'task', entity_id: task.id, field_values: values },
-        ...unitUpdates.map(toUnitChange),
-      ],
-    },
-  });
-  return { seqs: [seq] };
+/** One entry holds the change of the task and the facts of its units. */
+export function appendTaskEntry(
+  scope: CommandScope,
+  draft: HistoryDraft,
+  task: Task,
+  { type, ...entry }: Omit<DraftEntry, 'subject' | 'event'> & { type: TaskEventType },
+): Promise<void> {
+  const subject = formatTaskLabel(task, scope.language, type);
+  return appendDraftEntry(scope, draft, { ...entry, subject, subjectTaskId: task.id, event: { type } });
 }

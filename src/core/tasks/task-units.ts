@@ -1,5 +1,6 @@
 import type { Task } from '../../domain/entities/task';
 import type { Unit } from '../../domain/entities/unit';
+import { findInsertedTaskId } from '../../domain/history/legacy-changes';
 import type { Period } from '../../domain/units/unit-history';
 import type { DatabaseReader } from '../database/schema';
 import { listEntityEvents } from '../units/entity-events';
@@ -16,6 +17,7 @@ export interface TaskWithUnits {
 export interface TaskDetail extends TaskWithUnits {
   /** The assignments that have ended, by release, status change, checkout or the end of the task. */
   pastAssignments: { unit: Unit; period: Period }[];
+  reservedUnits: Unit[];
 }
 
 export async function listTasksWithUnits(
@@ -32,19 +34,32 @@ export async function listTasksWithUnits(
   }));
 }
 
+/** The units that were ever on the task or reserved for it, also by a fact that was reverted. */
+export async function listTaskUnitIds(
+  reader: DatabaseReader,
+  deploymentId: string,
+  taskId: string,
+): Promise<string[]> {
+  const changes = (await listEntityEvents(reader, deploymentId, [taskId])).flatMap((event) => event.changes);
+  const unitIds = changes.flatMap((change) => {
+    const values = [
+      change.field_values,
+      ...(change.facts ?? []).map(({ field_values }) => field_values ?? {}),
+    ];
+    const namesTask =
+      findInsertedTaskId(change) === taskId || values.some((item) => Object.values(item).includes(taskId));
+    return change.entity_type === 'unit' && namesTask ? change.entity_id : [];
+  });
+  return [...new Set(unitIds)];
+}
+
 export async function getTaskDetail(
   reader: DatabaseReader,
   deploymentId: string,
   taskId: string,
 ): Promise<TaskDetail> {
   const task = await getTask(reader, deploymentId, taskId);
-  const changes = (await listEntityEvents(reader, deploymentId, [taskId])).flatMap((event) => event.changes);
-  const loggedUnitIds = changes.flatMap((change) => {
-    if (change.inserted_status?.task_id === taskId) return change.entity_id;
-    return change.entity_type === 'task' && change.entity_id === taskId
-      ? (change.field_values.unit_ids ?? [])
-      : [];
-  });
+  const loggedUnitIds = await listTaskUnitIds(reader, deploymentId, taskId);
   const currentUnitIds = new Set(task.unit_ids);
   const unitIds = [...new Set([...loggedUnitIds, ...currentUnitIds])];
   const units = await getUnits(reader, deploymentId, unitIds);
@@ -54,5 +69,6 @@ export async function getTaskDetail(
       .filter((period) => period.taskId === taskId && period.end !== null)
       .map((period) => ({ unit, period })),
   );
-  return { task, units: units.filter(({ id }) => currentUnitIds.has(id)), pastAssignments };
+  const reservedUnits = units.filter(({ reserved_task_id }) => reserved_task_id === taskId);
+  return { task, units: units.filter(({ id }) => currentUnitIds.has(id)), pastAssignments, reservedUnits };
 }

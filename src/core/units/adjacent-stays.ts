@@ -1,53 +1,20 @@
-import type { Unit } from '../../domain/entities/unit';
 import type { Timestamp } from '../../domain/time/timestamp';
 import { assertNotBefore } from '../../domain/units/change-times';
 import type { CommandScope } from '../commands/command-transaction';
+import { getUnitHistory } from './unit-history-queries';
 
-// Two stays of one unit must not overlap, or the force report would count the same hours twice.
-
-type StayTimes = Pick<Unit, 'unit_number' | 'checked_in_at' | 'checked_out_at'>;
-
-function findStay(
-  { transaction, deploymentId }: CommandScope,
-  column: 'id' | 'previous_unit_id',
-  unitId: string,
-): Promise<StayTimes | undefined> {
-  return transaction
-    .selectFrom('units')
-    .select(['unit_number', 'checked_in_at', 'checked_out_at'])
-    .where(column, '=', unitId)
-    .where('deployment_id', '=', deploymentId)
-    .where('voided_at', 'is', null)
-    .executeTakeFirst();
-}
-
+/** For a check-in. Two stays of one unit must not overlap, or the force report would count the same hours twice. */
 export async function assertAfterPreviousStay(
-  scope: CommandScope,
+  { transaction, deploymentId, now }: CommandScope,
   previousUnitId: string | null,
   arrival: Timestamp,
-  fieldPath?: string,
 ): Promise<void> {
-  const stay = previousUnitId === null ? undefined : await findStay(scope, 'id', previousUnitId);
-  if (!stay?.checked_out_at) return;
-  const parameters = { unit_number: stay.unit_number };
+  if (!previousUnitId) return;
+  const { unit, departure } = await getUnitHistory(transaction, deploymentId, previousUnitId);
+  if (!departure || unit.voided_at) return;
+  const parameters = { unit_number: unit.unit_number, seq: departure.seq };
   assertNotBefore(
-    { occurredAt: arrival, now: scope.now },
-    { time: stay.checked_out_at, code: 'stays_overlap', parameters },
-    fieldPath,
-  );
-}
-
-export async function assertBeforeNextStay(
-  scope: CommandScope,
-  unitId: string,
-  departure: Timestamp,
-): Promise<void> {
-  const stay = await findStay(scope, 'previous_unit_id', unitId);
-  if (!stay) return;
-  const parameters = { unit_number: stay.unit_number };
-  assertNotBefore(
-    { occurredAt: stay.checked_in_at, now: scope.now },
-    { time: departure, code: 'stays_overlap', parameters },
-    'checked_out_at',
+    { occurredAt: arrival, now },
+    { time: departure.valid_from, code: 'stays_overlap', parameters },
   );
 }

@@ -1,53 +1,47 @@
 import * as z from 'zod';
-import type { Unit } from '../../domain/entities/unit';
+import { recalculateAfterVoiding } from '../../domain/history/fact-corrections';
+import { HistoryDraft, type UnitDraft } from '../../domain/history/history-draft';
 import { parseInput } from '../../domain/input/parse-input';
 import { joinTextParts } from '../../domain/join-text-parts';
-import type { EntityChange } from '../../domain/log/log-entry';
 import type { Timestamp } from '../../domain/time/timestamp';
-import { assertNotBeforeArrival } from '../../domain/units/change-times';
-import { buildCheckoutValues, buildVoidValues } from '../../domain/units/status-transitions';
 import { formatStrength } from '../../domain/units/strength';
 import { unitSelectionSchema, voidSchema, type VoidInput } from '../../domain/units/unit-schemas';
 import { checkInLogMessages } from '../../i18n/check-in-log-messages';
 import { unitLogMessages } from '../../i18n/unit-log-messages';
 import { type CommandScope } from '../commands/command-transaction';
 import { defineCommand } from '../commands/define-command';
-import { getPresentUnits, getUnit } from './get-unit';
-import { listVoidCorrections } from './period-corrections';
-import { appendUnitEntries, resolveChangeTime, type ChangeReceipt } from './unit-entries';
+import { loadUnit } from '../history/load-draft';
+import type { RefusalOptions } from '../history/resolve-draft';
+import { addDatedFact, findDatedUnit } from './dated-units';
+import { appendUnitEntries, appendUnitEntry, resolveChangeTime, toEntryTime } from './unit-entries';
 
-/**
- * Checks out present `units`, as they are stored now, inside another command. A unit that arrived after `occurredAt`
- * departs at its arrival.
- */
+/** `checkOutUnits` inside another command. */
 export function appendCheckoutEntries(
   scope: CommandScope,
-  units: readonly Unit[],
+  unitIds: readonly string[],
   occurredAt: Timestamp,
-  remark?: string,
-): Promise<ChangeReceipt> {
-  const updates = units.map((unit) => ({
-    unit,
-    values: buildCheckoutValues(unit, { occurredAt, now: scope.now }),
-    remark: joinTextParts([checkInLogMessages[scope.language].strength(formatStrength(unit)), remark]),
-  }));
-  return appendUnitEntries(scope, 'unit_checked_out', updates, occurredAt);
+  { remark, ...refusalOptions }: RefusalOptions & { remark?: string } = {},
+): Promise<void> {
+  const time = { occurredAt, now: scope.now };
+  const getRemark = ({ row }: UnitDraft): string =>
+    joinTextParts([checkInLogMessages[scope.language].strength(formatStrength(row)), remark]);
+  const entry = { type: 'unit_checked_out', getRemark, ...toEntryTime(time), ...refusalOptions } as const;
+  return appendUnitEntries(scope, unitIds, entry, (units) => {
+    for (const datedUnit of units.flatMap((unit) => findDatedUnit(unit, time) ?? []))
+      addDatedFact(datedUnit, 'departure');
+  });
 }
 
-/** Releases the units from their tasks. */
+/** Releases the units from their tasks. A unit that is checked out twice keeps the earlier time. */
 export const checkOutUnits = defineCommand({
   inputSchema: unitSelectionSchema,
   scope: 'deployment',
   accessLevel: 'terminal',
-  async handleCommand(scope, { unit_ids, occurred_at }) {
-    const time = resolveChangeTime(scope, occurred_at);
-    const units = await getPresentUnits(scope.transaction, scope.deploymentId, unit_ids);
-    for (const unit of units) assertNotBeforeArrival(unit, time);
-    return appendCheckoutEntries(scope, units, time.occurredAt);
-  },
+  handleCommand: (scope, { unit_ids, occurred_at }) =>
+    appendCheckoutEntries(scope, unit_ids, resolveChangeTime(scope, occurred_at).occurredAt),
 });
 
-async function buildAnnouncementResets(scope: CommandScope, unitId: string): Promise<EntityChange[]> {
+async function resetAnnouncements(scope: CommandScope, draft: HistoryDraft, unitId: string): Promise<void> {
   const rows = await scope.transaction
     .selectFrom('announced_units')
     .select('id')
@@ -55,37 +49,30 @@ async function buildAnnouncementResets(scope: CommandScope, unitId: string): Pro
     .where('state', '=', 'arrived')
     .where('unit_id', '=', unitId)
     .execute();
-  return rows.map(({ id }) => ({
-    entity_type: 'announced_unit',
-    entity_id: id,
-    field_values: { state: 'expected', unit_id: null },
-  }));
+  for (const { id } of rows)
+    draft.addChange({
+      entity_type: 'announced_unit',
+      entity_id: id,
+      field_values: { state: 'expected', unit_id: null },
+    });
 }
 
 /** `voidUnit` inside another command. */
-export async function appendVoidEntry(
-  scope: CommandScope,
-  unitId: string,
-  input: VoidInput,
-): Promise<ChangeReceipt> {
+export async function appendVoidEntry(scope: CommandScope, unitId: string, input: VoidInput): Promise<void> {
   const { reason, occurred_at } = parseInput(voidSchema, input);
   const { occurredAt } = resolveChangeTime(scope, occurred_at);
-  const unit = await getUnit(scope.transaction, scope.deploymentId, unitId);
-  if (unit.voided_at) return { seqs: [] };
-  const values = buildVoidValues(unit, { occurredAt, now: scope.now });
-  const update = {
-    unit,
-    values,
-    corrections: await listVoidCorrections(scope.transaction, unit, values, scope.language),
-    remark: joinTextParts([unitLogMessages[scope.language].voided, reason]),
-  };
-  return appendUnitEntries(
-    scope,
-    'unit_voided',
-    [update],
-    occurredAt,
-    await buildAnnouncementResets(scope, unitId),
-  );
+  const draft = new HistoryDraft();
+  const unit = await loadUnit(scope, draft, unitId);
+  if (unit.row.voided_at) return;
+  unit.setValues({ voided_at: occurredAt });
+  recalculateAfterVoiding(unit);
+  await resetAnnouncements(scope, draft, unitId);
+  const remark = joinTextParts([unitLogMessages[scope.language].voided, reason]);
+  await appendUnitEntry(scope, draft, [unit], {
+    type: 'unit_voided',
+    occurred_at: occurredAt,
+    getRemark: (changedUnit) => (changedUnit === unit ? remark : null),
+  });
 }
 
 /** Removes a mistaken check-in from every total and report. If the unit was announced, it is expected again. */

@@ -1,12 +1,12 @@
 import { OPTIONAL_FIELDS } from '../../domain/check-in/form-values';
+import { RANKS } from '../../domain/check-in/parse-strength';
 import type { UnitFields } from '../../domain/entities/unit';
 import type { Language } from '../../domain/language';
-import { formatValueChange } from '../../domain/log/log-text';
-import { PERSONAL_FIELDS } from '../../domain/log/logged-fields';
 import { formatDateTime } from '../../domain/time/format-time';
 import { formatStrength } from '../../domain/units/strength';
 import { formatVehicles } from '../../domain/units/unit-labels';
 import { unitLogMessages } from '../../i18n/unit-log-messages';
+import { describeFieldEdit, type FieldEdit } from '../history/field-edits';
 
 const DESCRIBED_FIELDS = [
   'org_name',
@@ -14,6 +14,7 @@ const DESCRIBED_FIELDS = [
   'vehicles',
   'strength',
   ...OPTIONAL_FIELDS,
+  'available_until',
   'checked_in_at',
   'checked_out_at',
   'status_since',
@@ -36,6 +37,7 @@ function formatUnitField(
             formatVehicles([vehicle]) + (vehicle.is_trailer ? ` [${unitLogMessages[language].trailer}]` : ''),
         )
         .join(', ');
+    case 'available_until':
     case 'checked_in_at':
     case 'checked_out_at':
     case 'status_since':
@@ -46,16 +48,19 @@ function formatUnitField(
   }
 }
 
-/** One old → new text for each field that differs. A personal field is named without its values. */
+/** The fields that differ. */
+export function listUnitEdits(unit: UnitFields, editedUnit: UnitFields, language: Language): FieldEdit[] {
+  return DESCRIBED_FIELDS.filter((field) => field === 'strength' || unit[field] !== editedUnit[field])
+    .map((field) => ({
+      fields: field === 'strength' ? [field, ...RANKS] : [field],
+      label: unitLogMessages[language].fields[field],
+      oldText: formatUnitField(unit, field, language),
+      newText: formatUnitField(editedUnit, field, language),
+    }))
+    .filter(({ oldText, newText }) => oldText !== newText);
+}
+
+/** One old → new text for each field that differs. */
 export function describeUnitEdit(unit: UnitFields, editedUnit: UnitFields, language: Language): string[] {
-  const messages = unitLogMessages[language];
-  return DESCRIBED_FIELDS.flatMap((field) => {
-    const oldText = formatUnitField(unit, field, language);
-    const newText = formatUnitField(editedUnit, field, language);
-    if (oldText === newText) return [];
-    const label = messages.fields[field];
-    return PERSONAL_FIELDS.has(field)
-      ? messages.fieldChanged(label)
-      : formatValueChange(label, oldText, newText);
-  });
+  return listUnitEdits(unit, editedUnit, language).map((edit) => describeFieldEdit(edit, language));
 }

@@ -9,7 +9,7 @@ import { getUnitHistory } from './unit-history-queries';
 export interface UnitDetail {
   unit: Unit;
   history: UnitHistory;
-  /** The tasks that the unit is or was on. */
+  /** The tasks that the unit is or was on, or reserved for. */
   tasks: Task[];
   /** The unit that it was split from. */
   parentUnit: Unit | null;
@@ -22,11 +22,13 @@ export async function getUnitDetail(
 ): Promise<UnitDetail> {
   const unit = await getUnit(reader, deploymentId, unitId);
   const history = await getUnitHistory(reader, deploymentId, unitId);
-  const taskIds = history.statusPeriods.flatMap(({ taskId }) => taskId ?? []);
+  const taskIds = history.facts.flatMap(({ value }) =>
+    [value.task_id ?? [], value.reserved_task_id ?? []].flat(),
+  );
   return {
     unit,
     history,
-    tasks: await getTasks(reader, deploymentId, taskIds),
+    tasks: await getTasks(reader, deploymentId, [...new Set(taskIds)]),
     parentUnit: unit.split_from_unit_id ? await getUnit(reader, deploymentId, unit.split_from_unit_id) : null,
   };
 }

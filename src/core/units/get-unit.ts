@@ -46,20 +46,12 @@ export async function getUnits(
   return units;
 }
 
-/** `getUnits` for a command: throws `unit_checked_out` unless all are present. */
-export async function getPresentUnits(
-  reader: DatabaseReader,
-  deploymentId: string,
-  unitIds: readonly string[],
-): Promise<Unit[]> {
-  const units = await getUnits(reader, deploymentId, unitIds);
-  units.forEach(assertUnitPresent);
-  return units;
-}
-
-export function assertUnitPresent({ status, unit_number }: Unit): void {
-  if (status !== 'checked_out') return;
-  throw new AppError('unit_checked_out', `unit_number=${unit_number} has status=${status}`, {
+export function createCheckedOutError({ status, unit_number }: Unit): AppError {
+  return new AppError('unit_checked_out', `unit_number=${unit_number} has status=${status}`, {
     parameters: { unit_number },
   });
+}
+
+export function assertUnitPresent(unit: Unit): void {
+  if (unit.status === 'checked_out') throw createCheckedOutError(unit);
 }

@@ -3,7 +3,7 @@ import { sql, type RawBuilder, type SqlBool } from 'kysely';
 // The SQL forms of `isUnitAvailable` and `isUnitOverdue`, for a query on the table `units`.
 
 export function buildAvailableCondition(now: Date): RawBuilder<SqlBool> {
-  return sql`(units.status = 'resting' AND (units.rest_until IS NULL OR unixepoch(units.rest_until) <= ${now.getTime() / 1000}))`;
+  return sql`(units.status = 'resting' AND units.reserved_task_id IS NULL AND (units.rest_until IS NULL OR unixepoch(units.rest_until) <= ${now.getTime() / 1000}))`;
 }
 
 export function buildOverdueCondition(now: Date, deployWarnMin: number): RawBuilder<SqlBool> {

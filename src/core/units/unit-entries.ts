@@ -1,36 +1,24 @@
 import { splitIntoChunks } from '../../domain/collections';
-import type { Unit } from '../../domain/entities/unit';
-import { joinTextParts } from '../../domain/join-text-parts';
-import type { Language } from '../../domain/language';
-import type { EntityChange, InsertedStatus } from '../../domain/log/log-entry';
+import { HistoryDraft, type UnitDraft } from '../../domain/history/history-draft';
+import { createTimeSlicer } from '../../domain/progress';
 import { resolveEventTime } from '../../domain/time/event-time';
-import { formatDateTime } from '../../domain/time/format-time';
 import type { Timestamp } from '../../domain/time/timestamp';
 import type { ChangeTime } from '../../domain/units/change-times';
-import type { UnitValues } from '../../domain/units/status-transitions';
-import { getUnitLabel } from '../../domain/units/unit-labels';
 import { formatUnitGroup } from '../../i18n/format-unit-group';
-import { statusMessages } from '../../i18n/status-messages';
 import { unitLogMessages } from '../../i18n/unit-log-messages';
 import type { CommandScope } from '../commands/command-transaction';
-import { getTasks } from '../tasks/task-queries';
-import { attachPeriodCorrections, type DescribedCorrection } from './period-corrections';
+import { appendDraftEntry, type DraftEntry } from '../history/append-draft-entry';
+import { loadUnitRows } from '../history/load-draft';
+import { getUnits } from './get-unit';
 
-/** The entries that a command appended, for `undoChange`. Empty if the command changed nothing. */
+/** The entries that a command appended, for `revertEntries`. Empty if the command changed nothing. */
 export interface ChangeReceipt {
   seqs: number[];
 }
 
-export interface UnitUpdate {
-  unit: Unit;
-  values: UnitValues;
-  /** Appended to the unit's line in the entry's text. */
-  remark?: string;
-  corrections?: DescribedCorrection[];
-  insertedStatus?: InsertedStatus;
+export interface UnitEntry extends Omit<DraftEntry, 'subject' | 'event'> {
+  type: keyof (typeof unitLogMessages)['en']['subjects'];
 }
-
-type UnitEventType = keyof (typeof unitLogMessages)['en']['subjects'];
 
 /** Keeps an entry readable, and a checkout of thousands of units at a few dozen entries. */
 export const MAX_UNITS_PER_ENTRY = 50;
@@ -42,70 +30,55 @@ export function resolveChangeTime(
   return { occurredAt: resolveEventTime(statedTime, now), now };
 }
 
-export function toUnitChange({ unit, values, insertedStatus }: UnitUpdate): EntityChange {
-  return { entity_type: 'unit', entity_id: unit.id, field_values: values, inserted_status: insertedStatus };
+/** The entry's time. A refusal is an error of the field `occurred_at` if the change is backdated. */
+export function toEntryTime({ occurredAt, now }: ChangeTime): Pick<DraftEntry, 'occurred_at' | 'fieldPath'> {
+  return { occurred_at: occurredAt, fieldPath: occurredAt === now ? null : 'occurred_at' };
 }
 
-/** Example: `#3 Heros 22/51 · Resting → Deployed`. */
-export function describeUnitUpdate(
-  { unit, values, remark, insertedStatus }: UnitUpdate,
-  language: Language,
-): string {
-  const statusNames = statusMessages[language];
-  if (insertedStatus)
-    return joinTextParts([
-      getUnitLabel(unit),
-      statusNames[insertedStatus.status],
-      unitLogMessages[language].untilNextChange,
-    ]);
-  const { status = unit.status, rest_until } = values;
-  return joinTextParts([
-    getUnitLabel(unit),
-    status === unit.status ? statusNames[status] : `${statusNames[unit.status]} → ${statusNames[status]}`,
-    rest_until && unitLogMessages[language].restUntil(formatDateTime(rest_until, language)),
-    remark,
-  ]);
+/** Logs `draft` under a subject that names `units`. */
+export function appendUnitEntry(
+  scope: CommandScope,
+  draft: HistoryDraft,
+  units: readonly UnitDraft[],
+  { type, ...entry }: UnitEntry,
+): Promise<void> {
+  const { language } = scope;
+  const group = formatUnitGroup(
+    units.map(({ row }) => row),
+    language,
+  );
+  return appendDraftEntry(scope, draft, {
+    ...entry,
+    subject: `${unitLogMessages[language].subjects[type]}: ${group}`,
+    event: { type },
+  });
 }
 
-/** Logs and applies `updates`. A unit whose `task_id` is cleared leaves that task in the same entry. */
+/** Calls `changeUnits` for one chunk of the units at a time, logs what it changed, and yields between the chunks. */
 export async function appendUnitEntries(
   scope: CommandScope,
-  eventType: UnitEventType,
-  updates: readonly UnitUpdate[],
-  occurredAt: Timestamp,
-  relatedChanges: readonly EntityChange[] = [],
-): Promise<ChangeReceipt> {
-  const messages = unitLogMessages[scope.language];
-  const seqs: number[] = [];
-  for (const chunk of splitIntoChunks(updates, MAX_UNITS_PER_ENTRY)) {
-    const taskIdByUnitId = new Map(
-      chunk.flatMap(({ unit, values }) =>
-        unit.task_id && values.task_id === null ? [[unit.id, unit.task_id]] : [],
-      ),
+  unitIds: readonly string[],
+  entry: UnitEntry,
+  changeUnits: (units: UnitDraft[]) => Promise<void> | void,
+): Promise<void> {
+  const { signal, onProgress } = scope.progress;
+  const slicer = createTimeSlicer(signal);
+  const chunks = splitIntoChunks(
+    await getUnits(scope.transaction, scope.deploymentId, unitIds),
+    MAX_UNITS_PER_ENTRY,
+  );
+  for (const [index, rows] of chunks.entries()) {
+    if (chunks.length > 1 && slicer.isExpired()) await slicer.yieldToEventLoop();
+    const draft = new HistoryDraft();
+    const units = await loadUnitRows(scope, draft, rows);
+    if (chunks.length > 1 && slicer.isExpired()) await slicer.yieldToEventLoop();
+    await changeUnits(units);
+    await appendUnitEntry(
+      scope,
+      draft,
+      units.filter(({ change }) => change),
+      entry,
     );
-    const tasks = await getTasks(scope.transaction, scope.deploymentId, [...taskIdByUnitId.values()]);
-    const taskChanges = tasks.map((task): EntityChange => ({
-      entity_type: 'task',
-      entity_id: task.id,
-      field_values: { unit_ids: task.unit_ids.filter((unitId) => !taskIdByUnitId.has(unitId)) },
-    }));
-    const lines = chunk.map((update) => {
-      const task = tasks.find(({ id }) => id === taskIdByUnitId.get(update.unit.id));
-      return joinTextParts([
-        describeUnitUpdate(update, scope.language),
-        task && messages.releasedFrom(task.task_number),
-      ]);
-    });
-    const units = chunk.map(({ unit }) => unit);
-    const corrections = chunk.flatMap((update) => update.corrections ?? []);
-    const unitChanges = attachPeriodCorrections(chunk.map(toUnitChange), corrections);
-    const { seq } = await scope.appendLogEntry({
-      subject: `${messages.subjects[eventType]}: ${formatUnitGroup(units, scope.language)}`,
-      text: [...lines, ...corrections.map(({ text }) => text)].join('\n'),
-      occurred_at: occurredAt,
-      event: { type: eventType, changes: [...unitChanges, ...taskChanges, ...relatedChanges] },
-    });
-    seqs.push(seq);
+    onProgress?.((index + 1) / chunks.length);
   }
-  return { seqs };
 }

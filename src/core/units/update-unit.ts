@@ -1,60 +1,110 @@
 import * as z from 'zod';
-import { toCallsignKey } from '../../domain/check-in/callsign-key';
-import { listVehicles, unitDetailsSchema } from '../../domain/check-in/check-in-schema';
-import { toPlateKey } from '../../domain/check-in/duplicate-keys';
-import type { Unit } from '../../domain/entities/unit';
+import { requireConfirmation } from '../../domain/commands/confirmations';
+import type { ForceValues, Unit, UnitValues } from '../../domain/entities/unit';
 import { AppError } from '../../domain/errors/app-error';
+import { FORCE_FIELDS, hasForceValues, pickFields } from '../../domain/history/arrival-fact';
+import { correctCurrentForce, findForceSource } from '../../domain/history/fact-corrections';
+import { HistoryDraft, type UnitDraft } from '../../domain/history/history-draft';
+import type { UnitFact } from '../../domain/history/unit-fact';
 import { createDeferredSchema } from '../../domain/input/field-schemas';
-import { parseInput } from '../../domain/input/parse-input';
+import { createFieldError, parseInput } from '../../domain/input/parse-input';
 import { joinTextParts } from '../../domain/join-text-parts';
-import { pickChangedValues } from '../../domain/log/logged-fields';
+import type { Language } from '../../domain/language';
+import { resolveEventTime } from '../../domain/time/event-time';
 import { formatDateTime } from '../../domain/time/format-time';
-import type { UnitValues } from '../../domain/units/status-transitions';
-import { CORRECTION_EVENT_TYPE, hasStrengthValues } from '../../domain/units/unit-history';
+import type { ChangeTime } from '../../domain/units/change-times';
+import { countForce } from '../../domain/units/force-summary';
 import { getUnitLabel } from '../../domain/units/unit-labels';
-import { toUnitDetailsInput, unitEditSchema, type UnitEditInput } from '../../domain/units/unit-schemas';
+import { unitEditSchema, type UnitEdit, type UnitEditInput } from '../../domain/units/unit-schemas';
 import { checkInLogMessages } from '../../i18n/check-in-log-messages';
 import { unitLogMessages } from '../../i18n/unit-log-messages';
-import { createDuplicateError, findDuplicateUnit } from '../check-in/find-duplicate-unit';
-import { resolveUnitDetails } from '../check-in/resolve-unit-details';
+import { createDuplicateError } from '../check-in/find-duplicate-unit';
 import { type CommandScope } from '../commands/command-transaction';
 import { defineCommand } from '../commands/define-command';
-import { describeUnitEdit } from './describe-unit-edit';
-import { getUnit } from './get-unit';
-import { attachPeriodCorrections, listPeriodCorrections } from './period-corrections';
-import { resolveEditTimes } from './resolve-edit-times';
-import { resolveChangeTime, toUnitChange, type ChangeReceipt } from './unit-entries';
+import type { DatabaseReader } from '../database/schema';
+import { correctTypedTime, getStatusStartFact } from '../history/correct-facts';
+import { describeCorrectionsBeforeSplits } from '../history/describe-draft';
+import { assertNoEditConflict } from '../history/field-edits';
+import { loadUnit } from '../history/load-draft';
+import { resolveValidDraft } from '../history/resolve-draft';
+import { addDatedFact, getDatedUnit } from './dated-units';
+import { describeUnitEdit, listUnitEdits } from './describe-unit-edit';
+import { findNewDuplicate } from './find-new-duplicate';
+import { resolveUnitPatch } from './resolve-unit-patch';
+import { resolveChangeTime, toEntryTime } from './unit-entries';
 
-async function resolveChangedDetails(
-  scope: CommandScope,
-  unit: Unit,
-  input: UnitEditInput,
-): Promise<UnitValues> {
-  const currentInput = toUnitDetailsInput(unit);
-  // Another vehicle type derives its own default.
-  if (input.vehicle !== undefined && input.vehicle !== currentInput.vehicle) delete currentInput.is_trailer;
-  const details = parseInput(unitDetailsSchema, { ...currentInput, ...input });
-  const { org, vehicle, plate, is_trailer, additional_vehicles, ...fields } = details;
-  // The recorded name is not resolved again: the organization may since have been renamed, or be unknown on this device.
-  const values =
-    org === unit.org_name
-      ? { ...fields, vehicles: listVehicles(details) }
-      : await resolveUnitDetails(scope, details);
-  return pickChangedValues<UnitValues>(unit, values);
+const TIME_FIELDS = ['checked_in_at', 'checked_out_at', 'status_since', 'strength_since'] as const;
+type TimeField = (typeof TIME_FIELDS)[number];
+
+function findTimeFact(unit: UnitDraft, field: TimeField): UnitFact | null {
+  const { arrival, departure, facts } = unit.history;
+  if (field === 'status_since') return getStatusStartFact(unit);
+  if (field === 'strength_since') return facts.findLast(({ attribute }) => attribute === 'force') ?? arrival;
+  return field === 'checked_in_at' ? arrival : departure;
 }
 
-/** Checks only the keys that the edit adds, so a confirmed duplicate is not reported again. */
-async function findNewDuplicate(scope: CommandScope, unit: Unit, editedUnit: Unit): Promise<Unit | null> {
-  if (unit.status === 'checked_out') return null;
-  const plateKeys = new Set(unit.vehicles.map(({ plate }) => toPlateKey(plate)));
-  const hasSameCallsign =
-    unit.org_id === editedUnit.org_id &&
-    toCallsignKey(unit.callsign ?? '') === toCallsignKey(editedUnit.callsign ?? '');
-  return findDuplicateUnit(scope.transaction, {
-    ...editedUnit,
-    callsign: hasSameCallsign ? null : editedUnit.callsign,
-    vehicles: editedUnit.vehicles.filter(({ plate }) => !plateKeys.has(toPlateKey(plate))),
-  });
+/** Returns the fields whose facts it moved. */
+async function correctTimes(scope: CommandScope, unit: UnitDraft, edit: UnitEdit): Promise<TimeField[]> {
+  const fields: TimeField[] = [];
+  for (const field of TIME_FIELDS) {
+    const [time, previousChange] = [edit[field], unit.change];
+    if (!time || Date.parse(time) === Date.parse(unit.row[field] ?? '')) continue;
+    const fact = findTimeFact(unit, field);
+    if (!fact) throw createFieldError(field, 'unit_not_checked_out');
+    await correctTypedTime(scope, unit, fact, resolveEventTime(time, scope.now, field));
+    if (unit.change !== previousChange) fields.push(field);
+  }
+  return fields;
+}
+
+/** Without a stated mode, it asks if the answer changes a figure of the force report. */
+function resolveEditMode(
+  scope: CommandScope,
+  row: Unit,
+  values: UnitValues,
+  edit: UnitEdit,
+): NonNullable<UnitEdit['mode']> {
+  if (edit.mode || edit.occurred_at) return edit.mode ?? 'change';
+  const hasSameFigures =
+    JSON.stringify(countForce([row])) === JSON.stringify(countForce([{ ...row, ...values }]));
+  return hasSameFigures || row.status === 'checked_out'
+    ? 'correction'
+    : requireConfirmation(scope, 'edit_mode');
+}
+
+/** Returns the text that says from when `force` applies. `changeTime` is null for a correction. */
+function applyForce(
+  unit: UnitDraft,
+  force: Partial<ForceValues>,
+  changeTime: ChangeTime | null,
+  language: Language,
+): string {
+  const messages = unitLogMessages[language];
+  if (changeTime) {
+    const datedUnit = getDatedUnit(unit, changeTime);
+    addDatedFact(datedUnit, 'force', force);
+    return messages.validFrom(formatDateTime(datedUnit.time, language));
+  }
+  correctCurrentForce(unit, force);
+  const source = findForceSource(unit, 'crew' in force ? 'crew' : 'vehicles');
+  return messages.retroactiveFrom(formatDateTime(source?.valid_from ?? unit.row.checked_in_at, language));
+}
+
+/** The earlier periods that a correction of `row` to `values` would recalculate, as lines of its entry. */
+export async function previewForceCorrection(
+  reader: DatabaseReader,
+  row: Unit,
+  values: Partial<ForceValues>,
+  language: Language,
+): Promise<string[]> {
+  const unit = await loadUnit(
+    { transaction: reader, deploymentId: row.deployment_id },
+    new HistoryDraft(),
+    row.id,
+  );
+  const { leaders, subleaders, crew } = row;
+  correctCurrentForce(unit, { leaders, subleaders, crew, ...values });
+  return describeCorrectionsBeforeSplits(unit.draft, language);
 }
 
 /** `updateUnit` inside another command. */
@@ -62,54 +112,48 @@ export async function appendUnitEditEntry(
   scope: CommandScope,
   unitId: string,
   input: UnitEditInput,
-): Promise<Unit & ChangeReceipt> {
-  const { language, deploymentId } = scope;
+): Promise<void> {
+  const { language } = scope;
   const edit = parseInput(unitEditSchema, input);
-  const unit = await getUnit(scope.transaction, deploymentId, unitId);
-  if (unit.voided_at) throw new AppError('unit_voided', `Unit is read-only: voided_at=${unit.voided_at}`);
+  const draft = new HistoryDraft();
+  const unit = await loadUnit(scope, draft, unitId);
+  const { row } = unit;
+  if (row.voided_at) throw new AppError('unit_voided', `Unit is read-only: voided_at=${row.voided_at}`);
 
   const time = resolveChangeTime(scope, edit.occurred_at);
-  const isCorrection = edit.mode ? edit.mode === 'correction' : !edit.occurred_at;
-  const detailValues = await resolveChangedDetails(scope, unit, input);
-  const startsPeriod = hasStrengthValues(detailValues) && !isCorrection;
-  const values = {
-    ...detailValues,
-    ...(await resolveEditTimes(scope, unit, edit, startsPeriod ? time : null)),
-  };
-  if (Object.keys(values).length === 0) return { ...unit, seqs: [] };
-
-  const editedUnit = { ...unit, ...values };
-  const duplicateUnit = await findNewDuplicate(scope, unit, editedUnit);
+  const values = await resolveUnitPatch(scope, row, input);
+  const timeFields = await correctTimes(scope, unit, edit);
+  if (Object.keys(values).length + timeFields.length === 0) return;
+  const editedRow = { ...row, ...values, ...pickFields(edit, timeFields) } as Unit;
+  await assertNoEditConflict(scope, unitId, listUnitEdits(row, editedRow, language));
+  const isChange = resolveEditMode(scope, row, values, edit) === 'change';
+  const duplicateUnit = await findNewDuplicate(scope.transaction, row, editedRow);
   if (duplicateUnit && !edit.confirm_duplicate) throw createDuplicateError(duplicateUnit);
 
-  const messages = unitLogMessages[language];
-  const eventType = isCorrection ? CORRECTION_EVENT_TYPE : 'unit_updated';
-  // These two are listed only where they were corrected, not where they follow another change.
-  const { status_since } = edit.status_since ? editedUnit : unit;
-  const { strength_since } = edit.strength_since && !startsPeriod ? editedUnit : unit;
-  const strengthStart = formatDateTime(editedUnit.strength_since, language);
-  const corrections = isCorrection
-    ? await listPeriodCorrections(scope.transaction, unit, values, language)
-    : [];
+  const { leaders, subleaders, crew, vehicles, ...plainValues } = values;
+  unit.setValues(plainValues);
+  const forceText =
+    hasForceValues(values) &&
+    applyForce(unit, pickFields(values, FORCE_FIELDS), isChange ? time : null, language);
+  await resolveValidDraft(scope, draft, { fieldPath: timeFields[0] ?? toEntryTime(time).fieldPath });
+  const type = isChange ? 'unit_updated' : 'unit_corrected';
   const editLine = joinTextParts([
-    ...describeUnitEdit(unit, { ...editedUnit, status_since, strength_since }, language),
-    startsPeriod && messages.validFrom(strengthStart),
-    isCorrection && hasStrengthValues(values) && messages.retroactiveFrom(strengthStart),
+    ...describeUnitEdit(row, editedRow, language),
+    forceText,
     duplicateUnit && checkInLogMessages[language].duplicateConfirmed(getUnitLabel(duplicateUnit)),
   ]);
-  const { seq } = await scope.appendLogEntry({
-    subject: `${messages.subjects[eventType]}: ${getUnitLabel(editedUnit)}`,
-    text: [editLine, ...corrections.map(({ text }) => text)].join('\n'),
+  await scope.appendLogEntry({
+    subject: `${unitLogMessages[language].subjects[type]}: ${getUnitLabel(editedRow)}`,
+    text: [editLine, ...describeCorrectionsBeforeSplits(draft, language)].join('\n'),
     occurred_at: time.occurredAt,
-    event: {
-      type: eventType,
-      changes: attachPeriodCorrections([toUnitChange({ unit, values })], corrections),
-    },
+    event: { type, changes: [...draft.changes.values()] },
   });
-  return { ...editedUnit, seqs: [seq] };
 }
 
-/** Logs each changed field as old → new. A field that `input` omits keeps its value. Throws `duplicate_unit` unless confirmed. */
+/**
+ * Applies a patch, and logs each changed field as old → new. Throws `edit_conflict` if one of them changed after
+ * `base_seq`, and `duplicate_unit` unless confirmed.
+ */
 export const updateUnit = defineCommand({
   inputSchema: createDeferredSchema<UnitEditInput>().and(z.object({ unit_id: z.string() })),
   scope: 'deployment',

@@ -10,32 +10,49 @@ export interface Alert {
   dueCount: number;
 }
 
-/** By alert key: when the user postponed the alert, in epoch milliseconds. */
-export type SnoozeTimes = Readonly<Record<string, number>>;
+interface DueAlert extends Alert {
+  /** Identifies each deadline that has passed. */
+  deadlineIds: string[];
+}
 
-const REPORT_SNOOZE_MS = 5 * MINUTE_MS;
-const DEPLOYMENT_TIME_SNOOZE_MS = 30 * MINUTE_MS;
+/** By alert key: when the user postponed the alert, in epoch milliseconds, and the deadlines that it covered then. */
+export type Snoozes = Readonly<Record<string, { snoozedMs: number; deadlineIds: string[] }>>;
 
-/** A postponed alert returns after its snooze period, when another deadline passes, or when the clock is set back. */
-export function listActiveAlerts(
-  allDeadlines: readonly Deadlines[],
-  snoozeTimes: SnoozeTimes,
-  now: Date,
-): Alert[] {
-  const nowMs = now.getTime();
-  return allDeadlines.flatMap(({ deploymentId, deploymentName, reportDueMs, unitDueMs }) => {
-    function findAlert(kind: AlertKind, dueTimes: readonly number[], snoozeMs: number): Alert | null {
-      const key = `${kind}:${deploymentId}`;
-      const dueCount = dueTimes.findLastIndex((dueMs) => dueMs <= nowMs) + 1;
-      const lastDueMs = dueTimes[dueCount - 1];
-      if (lastDueMs === undefined) return null;
-      const snoozedMs = snoozeTimes[key] ?? -Infinity;
-      const isSnoozed = lastDueMs <= snoozedMs && snoozedMs <= nowMs && nowMs < snoozedMs + snoozeMs;
-      return isSnoozed ? null : { key, kind, deploymentId, deploymentName, dueCount };
+const SNOOZE_DURATIONS_MS: Record<AlertKind, number> = {
+  report: 5 * MINUTE_MS,
+  deployment_time: 30 * MINUTE_MS,
+};
+
+/** Includes the postponed ones. */
+export function listDueAlerts(allDeadlines: readonly Deadlines[], now: Date): DueAlert[] {
+  return allDeadlines.flatMap(({ deploymentId, deploymentName, reportDueMs, unitDueMs, unitNumbers }) => {
+    function findAlert(
+      kind: AlertKind,
+      dueTimes: readonly number[],
+      numbers: readonly number[],
+    ): DueAlert | [] {
+      const deadlineIds = dueTimes
+        .filter((dueMs) => dueMs <= now.getTime())
+        .map((dueMs, index) => `${numbers[index]} ${dueMs}`);
+      const dueCount = deadlineIds.length;
+      return dueCount > 0
+        ? { key: `${kind}:${deploymentId}`, kind, deploymentId, deploymentName, dueCount, deadlineIds }
+        : [];
     }
     return [
-      findAlert('report', [reportDueMs], REPORT_SNOOZE_MS),
-      findAlert('deployment_time', unitDueMs, DEPLOYMENT_TIME_SNOOZE_MS),
-    ].filter((alert) => alert !== null);
+      findAlert('report', [reportDueMs], [0]),
+      findAlert('deployment_time', unitDueMs, unitNumbers),
+    ].flat();
+  });
+}
+
+/** A postponed alert returns after its snooze period, when another deadline has passed, or when the clock is set back. */
+export function listActiveAlerts(allDeadlines: readonly Deadlines[], snoozes: Snoozes, now: Date): Alert[] {
+  return listDueAlerts(allDeadlines, now).flatMap(({ deadlineIds, ...alert }) => {
+    const snooze = snoozes[alert.key];
+    const elapsedMs = now.getTime() - (snooze?.snoozedMs ?? -Infinity);
+    if (elapsedMs < 0 || elapsedMs >= SNOOZE_DURATIONS_MS[alert.kind]) return alert;
+    const snoozedIds = new Set(snooze?.deadlineIds);
+    return deadlineIds.every((id) => snoozedIds.has(id)) ? [] : alert;
   });
 }

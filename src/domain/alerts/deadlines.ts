@@ -6,6 +6,8 @@ export interface Deadlines {
   deploymentName: string;
   reportDueMs: number;
   reportIntervalMs: number;
-  /** For each deployed unit, the time at which it reaches the deployment-time warning. Ascending. */
+  /** For each deployed unit without a relief, its task's planned end, or else its deployment-time warning. Ascending. */
   unitDueMs: number[];
+  /** In the order of `unitDueMs`. */
+  unitNumbers: number[];
 }

@@ -13,8 +13,12 @@ export interface TaskFields {
   state: 'open' | 'done' | 'cancelled';
   /** The units on the task; a closed task keeps those that were on it at the end. */
   unit_ids: string[];
+  /** Every unit that was ever on the task. */
+  dispatched_unit_ids: string[];
   created_at: Timestamp;
   done_at: Timestamp | null;
+  /** The rest period that completing the task started. */
+  rest_period_min: number | null;
   /** When the units are needed. */
   due_at: Timestamp | null;
   required_count: number | null;

@@ -74,6 +74,6 @@ export function toFactKey({ seq, attribute }: Retraction): string {
 }
 
 /** Whether the fact shows that the unit was there. A task can end, or a reservation be made, after it left unnoticed. */
-export function impliesPresence({ attribute, value }: UnitFact): boolean {
+export function impliesPresence({ attribute, value }: Pick<UnitFact, 'attribute' | 'value'>): boolean {
   return attribute !== 'reservation' && attribute !== 'relief' && !value.is_task_end;
 }

@@ -23,15 +23,38 @@ export const taskEditSchema = eventTimeSchema.extend({
   radio_channel: optionalShortTextSchema,
 });
 
-export const taskSchema = taskEditSchema.extend({ unit_ids: unitIdsSchema.default([]) });
+export const taskSchema = taskEditSchema.extend({
+  unit_ids: unitIdsSchema.default([]),
+  reserved_unit_ids: unitIdsSchema.default([]),
+});
 
-/** The rest period starts at `occurred_at`. */
-const restPeriodShape = { rest_period_min: createIntegerSchema(1, 1440).nullish() };
+const returnShape = {
+  /** The rest period starts at `occurred_at`. */
+  rest_period_min: createIntegerSchema(1, 1440).nullish(),
+  /** Whether a unit that was Deployed before the task is Resting now. Without it, the command asks. */
+  is_back: z.boolean().optional(),
+};
 
 export const taskIdSchema = z.object({ task_id: z.string() });
 export const assignmentSchema = unitSelectionSchema.extend(taskIdSchema.shape);
-export const unitReleaseSchema = assignmentSchema.extend(restPeriodShape);
-export const taskCompletionSchema = eventTimeSchema.extend({ ...taskIdSchema.shape, ...restPeriodShape });
+/** Without `unit_ids`, all units that are reserved for the task. */
+export const dispatchSchema = assignmentSchema.partial({ unit_ids: true });
+/** A `task_id` of null takes back units that are Deployed without a task. */
+export const unitReleaseSchema = unitSelectionSchema.extend({
+  task_id: z.string().nullable(),
+  ...returnShape,
+});
+export const reliefSchema = eventTimeSchema.extend({
+  unit_id: z.string(),
+  relief_unit_ids: unitIdsSchema.min(1),
+  /** The task's new planned end, at which the relief itself is due. */
+  planned_end_at: timestampSchema.nullish(),
+});
+export const taskTimesSchema = taskIdSchema.extend({
+  created_at: timestampSchema.nullish(),
+  done_at: timestampSchema.nullish(),
+});
+export const taskCompletionSchema = eventTimeSchema.extend({ ...taskIdSchema.shape, ...returnShape });
 export const taskCancellationSchema = eventTimeSchema.extend({
   ...taskIdSchema.shape,
   reason: optionalShortTextSchema,

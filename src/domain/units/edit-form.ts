@@ -3,9 +3,9 @@ import { toCheckInInput } from '../check-in/form-input';
 import { readStrength } from '../check-in/form-updates';
 import { createFormValues, type CheckInFormValues } from '../check-in/form-values';
 import type { ForceValues, UnitFields } from '../entities/unit';
+import { hasForceValues } from '../history/arrival-fact';
 import { pickChangedValues } from '../log/logged-fields';
 import { resolveTimestampInput, type TimestampInput } from '../time/timestamp-input';
-import { hasStrengthValues } from './unit-history';
 import type { UnitEdit, UnitEditInput } from './unit-schemas';
 
 export type CorrectableTime = 'checked_in_at' | 'checked_out_at' | 'strength_since';
@@ -35,7 +35,7 @@ export function pickChangedForceValues(unit: UnitFields, values: CheckInFormValu
 }
 
 export function hasForceChange(unit: UnitFields, values: CheckInFormValues): boolean {
-  return hasStrengthValues(pickChangedForceValues(unit, values));
+  return hasForceValues(pickChangedForceValues(unit, values));
 }
 
 /** The input of `updateUnit`. Throws `invalid_input` with the fields by form path. */

@@ -1,11 +1,23 @@
 import { RANKS } from '../check-in/parse-strength';
-import type { Strength, Unit } from '../entities/unit';
+import type { ForceValues, Strength, Unit, UnitValues } from '../entities/unit';
+import type { UnitState } from '../history/apply-fact';
+import { pickFields, STATUS_FIELDS } from '../history/arrival-fact';
 import { createFieldError } from '../input/parse-input';
-import { getLaterTimestamp } from '../time/timestamp';
-import { assertNotBefore, assertNotBeforeStatusStart, type ChangeTime } from './change-times';
-import type { UnitValues } from './status-transitions';
+import type { Timestamp } from '../time/timestamp';
 import { getStrengthTotal, subtractStrength } from './strength';
 import type { Split } from './unit-schemas';
+
+const SHARED_FIELDS = [
+  'org_id',
+  'org_name',
+  'org_abbreviation',
+  'org_color',
+  'home_station',
+  'formation',
+  'parking_area',
+  'available_until',
+  'request_number',
+] as const;
 
 function getRemainingStrength(unit: Strength, movedStrength: Strength): Strength {
   const remainingStrength = subtractStrength(unit, movedStrength);
@@ -19,35 +31,28 @@ function getRemainingStrength(unit: Strength, movedStrength: Strength): Strength
 }
 
 /**
- * The new unit's stay starts when the parent's strength drops, so no person-hour counts twice. It shares the parent's
- * status and timers. Diets, beds, fuel and the contact stay with the parent.
+ * `state` is that of `unit` at `splitAt`. The new unit's stay starts when the parent's strength drops, so no
+ * person-hour counts twice. It shares the parent's status and timers. Diets, beds, fuel and the contact stay with the parent.
  */
 export function buildSplitValues(
   unit: Unit,
+  state: UnitState,
   split: Split,
-  time: ChangeTime,
-): { parentValues: UnitValues; childValues: UnitValues } {
-  if (split.vehicle_indexes.some((index) => index >= unit.vehicles.length)) {
+  splitAt: Timestamp,
+): { remainder: ForceValues; childValues: UnitValues } {
+  if (split.vehicle_indexes.some((index) => index >= state.vehicles.length)) {
     throw createFieldError('vehicle_indexes', 'value_invalid');
   }
-  assertNotBeforeStatusStart(unit, time);
-  const parameters = { unit_number: unit.unit_number };
-  assertNotBefore(time, { time: unit.strength_since, code: 'time_before_last_change', parameters });
-  const splitAt = [unit.checked_in_at, unit.strength_since].reduce(getLaterTimestamp, time.occurredAt);
-  const { org_id, org_name, org_abbreviation, org_color, home_station, formation, parking_area } = unit;
-  const { status, prev_status, status_since, deployed_since, rest_until, task_id } = unit;
-  const { callsign, leaders, subleaders, crew } = split;
   return {
-    parentValues: {
-      ...getRemainingStrength(unit, split),
-      vehicles: unit.vehicles.filter((_vehicle, index) => !split.vehicle_indexes.includes(index)),
-      strength_since: splitAt,
+    remainder: {
+      ...getRemainingStrength(state, split),
+      vehicles: state.vehicles.filter((_vehicle, index) => !split.vehicle_indexes.includes(index)),
     },
     childValues: {
-      ...{ org_id, org_name, org_abbreviation, org_color, home_station, formation, parking_area },
-      ...{ status, prev_status, status_since, deployed_since, rest_until, task_id },
-      ...{ callsign, leaders, subleaders, crew },
-      vehicles: unit.vehicles.filter((_vehicle, index) => split.vehicle_indexes.includes(index)),
+      ...pickFields(unit, SHARED_FIELDS),
+      ...pickFields(state, STATUS_FIELDS),
+      ...pickFields(split, ['callsign', ...RANKS]),
+      vehicles: state.vehicles.filter((_vehicle, index) => split.vehicle_indexes.includes(index)),
       strength_since: splitAt,
       checked_in_at: splitAt,
       split_from_unit_id: unit.id,

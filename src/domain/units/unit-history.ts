@@ -1,28 +1,9 @@
-import type { ForceValues, PresentStatus, Strength, UnitFields, Vehicle } from '../entities/unit';
-import type { InsertedStatus, PeriodCorrection } from '../log/log-entry';
-import { getLaterTimestamp, type Timestamp } from '../time/timestamp';
-
-/** Its entry reverts the preceding change of each entity that it lists. */
-export const UNDO_EVENT_TYPE = 'change_undone';
-/** Its entry replaces the current period, where every other entry starts a new one. */
-export const CORRECTION_EVENT_TYPE = 'unit_corrected';
-
-export interface SplitRecord {
-  parentId: string;
-  childId: string;
-  /** What the split left with the parent, without later corrections. */
-  remainder: ForceValues;
-}
-
-/** What one log entry changed on one unit. */
-export interface UnitChange {
-  eventType: string;
-  fieldValues: Partial<UnitFields>;
-  correctedPeriods?: PeriodCorrection[];
-  insertedStatus?: InsertedStatus;
-  /** Set for both units of a split. */
-  split?: SplitRecord;
-}
+import type { PresentStatus, Strength, UnitFields, Vehicle } from '../entities/unit';
+import { applyFact, createArrivalState, type UnitState } from '../history/apply-fact';
+import { decodeUnitFacts } from '../history/decode-unit-facts';
+import type { LoggedChange } from '../history/logged-change';
+import type { FactReference, UnitFact } from '../history/unit-fact';
+import type { Timestamp } from '../time/timestamp';
 
 export interface Period {
   start: Timestamp;
@@ -38,153 +19,102 @@ export interface StatusPeriod extends Period {
 export interface StrengthPeriod extends Period {
   strength: Strength;
   vehicles: Vehicle[];
-  /** The split that started the period. */
-  split?: SplitRecord;
 }
 
-/** Each list covers the stay in order, with no gap or overlap. Both are empty for a voided unit. */
+/** A fact, with the states before and after it. */
+export interface Transition {
+  fact: UnitFact;
+  /** The fact's time, clamped to the stay. */
+  time: Timestamp;
+  /** Null for the arrival. */
+  previousState: UnitState | null;
+  state: UnitState;
+  isAfterDeparture: boolean;
+}
+
 export interface UnitHistory {
   /** The final logged values. A field that was never set is missing, and personal fields hold the placeholder. */
   unit: UnitFields;
+  facts: UnitFact[];
+  /** Null if the check-in or split was reverted, or removed from the file. */
+  arrival: UnitFact | null;
+  /** The earliest one, if it was stated twice. */
+  departure: UnitFact | null;
+  /** One for each fact. This and the period lists are empty for a voided unit. */
+  transitions: Transition[];
+  /** Each list covers the stay in order, with no gap or overlap. */
   statusPeriods: StatusPeriod[];
   strengthPeriods: StrengthPeriod[];
-  /** The `rest_until` that the unit last had while it was present. */
-  lastRestUntil: Timestamp | null;
 }
 
-/** The fields that a strength period holds. */
-export const FORCE_FIELDS: readonly string[] = ['leaders', 'subleaders', 'crew', 'vehicles'];
-
-export function hasStrengthValues(values: Partial<UnitFields>): boolean {
-  return FORCE_FIELDS.some((field) => field in values);
-}
-
-function removeUndoneChanges(changes: readonly UnitChange[]): UnitChange[] {
-  const remainingChanges: UnitChange[] = [];
-  for (const change of changes) {
-    if (change.eventType === UNDO_EVENT_TYPE) remainingChanges.pop();
-    else remainingChanges.push(change);
-  }
-  return remainingChanges;
-}
-
-/** The index of the first period, other than the initial one, that starts after `time`; else the length. */
-function findLaterIndex(periods: readonly Period[], time: Timestamp): number {
-  const timeMs = Date.parse(time);
-  const laterIndex = periods.findIndex(({ start }, index) => index > 0 && Date.parse(start) > timeMs);
-  return laterIndex < 0 ? periods.length : laterIndex;
-}
-
-/**
- * Drops the periods that start after `period`. The first one always stays, as does one that starts in the same second:
- * it has no duration now, but gains one if the arrival is corrected to an earlier time.
- */
-function startPeriod<Item extends Period>(periods: Item[], period: Item): void {
-  periods.length = findLaterIndex(periods, period.start);
-  periods.push(period);
-}
-
-function applyStatusChange(periods: StatusPeriod[], unit: UnitFields, change: UnitChange): void {
-  if (!change.fieldValues.status_since || unit.status === 'checked_out') return;
-  if (change.eventType === CORRECTION_EVENT_TYPE) periods.pop();
-  startPeriod(periods, {
-    start: unit.status_since,
-    end: null,
-    status: unit.status,
-    taskId: unit.task_id ?? null,
+function listTransitions(
+  facts: readonly UnitFact[],
+  arrival: UnitFact,
+  departure: UnitFact | null,
+): Transition[] {
+  let previous: Transition | undefined;
+  return facts.map((fact) => {
+    const isAfterDeparture = !!previous && (previous.isAfterDeparture || previous.fact === departure);
+    const ownTime = fact.timeMs > arrival.timeMs ? fact.valid_from : arrival.valid_from;
+    const time = previous && isAfterDeparture ? previous.time : ownTime;
+    const state = previous ? applyFact(previous.state, fact, ownTime) : createArrivalState(fact);
+    previous = { fact, time, previousState: previous?.state ?? null, state, isAfterDeparture };
+    return previous;
   });
 }
 
-function insertStatusPeriod(
-  periods: StatusPeriod[],
-  { status, status_since, task_id }: InsertedStatus,
-): void {
-  periods.splice(findLaterIndex(periods, status_since), 0, {
-    start: status_since,
-    end: null,
-    status,
-    taskId: task_id,
-  });
+export function startsStatusPeriod({ previousState, state }: Transition): boolean {
+  return previousState?.status !== state.status || previousState.task_id !== state.task_id;
 }
 
-export function applyPeriodCorrection(periods: StrengthPeriod[], correction: PeriodCorrection): void {
-  const period = periods[correction.period_index];
-  if (!period) return;
-  const { vehicles = period.vehicles, ...strength } = correction.field_values;
-  periods[correction.period_index] = { ...period, strength: { ...period.strength, ...strength }, vehicles };
+export function toStatusPeriod({ time, state }: Transition, end: Timestamp | null): StatusPeriod {
+  return { start: time, end, status: state.status, taskId: state.task_id };
 }
 
-function applyStrengthChange(periods: StrengthPeriod[], unit: UnitFields, change: UnitChange): void {
-  if (!hasStrengthValues(change.fieldValues) && !change.fieldValues.strength_since) return;
-  const replacedPeriod = change.eventType === CORRECTION_EVENT_TYPE ? periods.pop() : undefined;
-  const { leaders, subleaders, crew, vehicles } = unit;
-  startPeriod(periods, {
-    start: unit.strength_since,
-    end: null,
-    strength: { leaders, subleaders, crew },
-    vehicles,
-    split: change.fieldValues.strength_since ? change.split : replacedPeriod?.split,
-  });
+export function toStrengthPeriod({ time, state }: Transition, end: Timestamp | null): StrengthPeriod {
+  const { leaders, subleaders, crew, vehicles } = state;
+  return { start: time, end, strength: { leaders, subleaders, crew }, vehicles };
 }
 
-/** Clamps or extends `periods` to the stay. A stay without duration keeps its last period. */
-function fitPeriodsToStay<Item extends Period>(periods: readonly Item[], unit: UnitFields): Item[] {
-  const arrival = unit.checked_in_at;
-  const departure = unit.checked_out_at ? getLaterTimestamp(arrival, unit.checked_out_at) : null;
-  const starts = periods.map(({ start }, index) => {
-    if (index === 0) return arrival;
-    return departure && Date.parse(start) > Date.parse(departure)
-      ? departure
-      : getLaterTimestamp(arrival, start);
-  });
-  const fittedPeriods = periods.map((period, index) => ({
-    ...period,
-    start: starts[index] ?? arrival,
-    end: starts[index + 1] ?? departure,
-  }));
-  const nonEmptyPeriods = fittedPeriods.filter(
-    ({ start, end }) => !end || Date.parse(end) > Date.parse(start),
-  );
-  return nonEmptyPeriods.length > 0 ? nonEmptyPeriods : fittedPeriods.slice(-1);
-}
-
-/** The periods as logged: without an `end`, not fitted to the stay, and also for a voided unit. */
-export function replayUnitChanges(changes: readonly UnitChange[]): UnitHistory {
-  const unit = {} as UnitFields;
-  const statusPeriods: StatusPeriod[] = [];
-  const strengthPeriods: StrengthPeriod[] = [];
-  let lastRestUntil: Timestamp | null = null;
-  for (const change of removeUndoneChanges(changes)) {
-    Object.assign(unit, change.fieldValues);
-    if (unit.status !== 'checked_out') lastRestUntil = unit.rest_until ?? null;
-    applyStatusChange(statusPeriods, unit, change);
-    if (change.insertedStatus) insertStatusPeriod(statusPeriods, change.insertedStatus);
-    applyStrengthChange(strengthPeriods, unit, change);
-    for (const correction of change.correctedPeriods ?? [])
-      applyPeriodCorrection(strengthPeriods, correction);
-  }
-  return { unit, lastRestUntil, statusPeriods, strengthPeriods };
+/** Leaves out the periods without duration. A stay without duration keeps its last one. */
+function buildPeriods<Item extends Period>(
+  starts: readonly Transition[],
+  departedAt: Timestamp | null,
+  toPeriod: (transition: Transition, end: Timestamp | null) => Item,
+): Item[] {
+  const periods = starts.map((start, index) => toPeriod(start, starts[index + 1]?.time ?? departedAt));
+  const nonEmptyPeriods = periods.filter(({ start, end }) => !end || Date.parse(end) > Date.parse(start));
+  return nonEmptyPeriods.length > 0 ? nonEmptyPeriods : periods.slice(-1);
 }
 
 /** Derives a unit's periods from its logged `changes`, given in `seq` order. */
-export function buildUnitHistory(changes: readonly UnitChange[]): UnitHistory {
-  const { unit, lastRestUntil, statusPeriods, strengthPeriods } = replayUnitChanges(changes);
-  // `unit_number` is missing if the entry that created the unit was undone, or removed from the file.
-  if (!unit.unit_number || unit.voided_at)
-    return { unit, lastRestUntil, statusPeriods: [], strengthPeriods: [] };
+export function buildUnitHistory(changes: readonly LoggedChange[]): UnitHistory {
+  const unit = {} as UnitFields;
+  for (const { field_values } of changes) Object.assign(unit, field_values);
+  const facts = decodeUnitFacts(changes);
+  const arrival = facts[0]?.attribute === 'arrival' ? facts[0] : null;
+  const departure = facts.find(({ attribute }) => attribute === 'departure') ?? null;
+  const transitions = arrival && !unit.voided_at ? listTransitions(facts, arrival, departure) : [];
+  const departedAt = (departure && transitions.at(-1)?.time) ?? null;
+  const strengthStarts = transitions.filter(({ fact }) => fact === arrival || fact.attribute === 'force');
   return {
-    unit,
-    lastRestUntil,
-    statusPeriods: fitPeriodsToStay(statusPeriods, unit),
-    strengthPeriods: fitPeriodsToStay(strengthPeriods, unit),
+    ...{ unit, facts, arrival, departure, transitions },
+    statusPeriods: buildPeriods(transitions.filter(startsStatusPeriod), departedAt, toStatusPeriod),
+    strengthPeriods: buildPeriods(strengthStarts, departedAt, toStrengthPeriod),
   };
 }
 
-/** Whether no change or split has started a strength period since the check-in, not even in the same second. */
-export function hasInitialStrength(changes: readonly UnitChange[]): boolean {
-  return removeUndoneChanges(changes)
-    .slice(1)
-    .every(
-      ({ eventType, fieldValues }) => eventType === CORRECTION_EVENT_TYPE || !fieldValues.strength_since,
-    );
+/** The state that a new fact at `time` follows. Undefined for a voided unit. */
+export function findStateAt({ transitions }: UnitHistory, time: Timestamp): UnitState | undefined {
+  const timeMs = Date.parse(time);
+  return (transitions.findLast(({ fact }) => fact.timeMs <= timeMs) ?? transitions[0])?.state;
+}
+
+export function findTransition(
+  { transitions }: UnitHistory,
+  reference: FactReference,
+): Transition | undefined {
+  return transitions.findLast(
+    ({ fact }) => fact.seq === reference.seq && fact.attribute === reference.attribute,
+  );
 }

@@ -1,9 +1,16 @@
 import * as z from 'zod';
 import { MAX_VEHICLE_COUNT, unitDetailsSchema } from '../check-in/check-in-schema';
 import { PRESENT_STATUSES, type UnitFields } from '../entities/unit';
-import { createIntegerSchema, optionalShortTextSchema, timestampSchema } from '../input/field-schemas';
+import {
+  createIntegerSchema,
+  optionalShortTextSchema,
+  shortTextSchema,
+  timestampSchema,
+} from '../input/field-schemas';
+import { createIssueOptions } from '../input/parse-input';
+import { getStrengthTotal } from './strength';
 
-const MAX_SELECTED_UNIT_COUNT = 10_000;
+export const MAX_SELECTED_UNIT_COUNT = 10_000;
 
 export const unitIdsSchema = z
   .array(z.string())
@@ -15,20 +22,40 @@ export const eventTimeSchema = z.object({ occurred_at: timestampSchema.nullish()
 
 export const unitSelectionSchema = eventTimeSchema.extend({ unit_ids: unitIdsSchema.min(1) });
 
-export const statusChangeSchema = unitSelectionSchema.extend({ status: z.enum(PRESENT_STATUSES) });
+export const statusChangeSchema = unitSelectionSchema.extend({
+  status: z.enum(PRESENT_STATUSES),
+  /** Applies to `not_operational` only. */
+  status_reason: optionalShortTextSchema,
+});
 
 /** A `rest_until` of null ends the rest period. */
 export const restPeriodSchema = unitSelectionSchema.extend({ rest_until: timestampSchema.nullable() });
 
 export const voidSchema = eventTimeSchema.extend({ reason: optionalShortTextSchema });
 
+const { leaders, subleaders, crew } = unitDetailsSchema.shape;
+
+export const strengthSchema = z
+  .object({ leaders, subleaders, crew })
+  .refine((strength) => getStrengthTotal(strength) >= 1, createIssueOptions('strength_empty'));
+
+/** An omitted value stays as it is. */
+export const crewChangeSchema = eventTimeSchema.extend({
+  unit_id: z.string(),
+  strength: strengthSchema.nullish(),
+  contact_name: shortTextSchema.nullish(),
+  contact_phone: shortTextSchema.nullish(),
+});
+
+export const joinSchema = eventTimeSchema.extend({ unit_ids: unitIdsSchema.min(2) });
+
 /** The strength and the vehicles are those that move to the new unit. */
 export const splitSchema = eventTimeSchema.extend({
   callsign: optionalShortTextSchema,
   vehicle_indexes: z.array(createIntegerSchema(0, MAX_VEHICLE_COUNT - 1)).default([]),
-  leaders: unitDetailsSchema.shape.leaders,
-  subleaders: unitDetailsSchema.shape.subleaders,
-  crew: unitDetailsSchema.shape.crew,
+  leaders,
+  subleaders,
+  crew,
   confirm_duplicate: z.boolean().default(false),
 });
 
@@ -36,7 +63,7 @@ export const splitSchema = eventTimeSchema.extend({
 export const unitEditSchema = eventTimeSchema.extend({
   /**
    * A `correction` replaces the current strength and vehicles retroactively; a `change` applies from `occurred_at`.
-   * Defaults to `change` if `occurred_at` is given, else to `correction`.
+   * `occurred_at` implies `change`. Without both, the command asks if a figure of the force report changes.
    */
   mode: z.enum(['correction', 'change']).optional(),
   checked_in_at: timestampSchema.nullish(),

@@ -1,10 +1,11 @@
 import type { UnitFields } from '../entities/unit';
 import { getDurationMs, MINUTE_MS } from '../time/timestamp';
 
-export function isUnitAvailable(unit: Pick<UnitFields, 'status' | 'rest_until'>, now: Date): boolean {
-  return (
-    unit.status === 'resting' && (unit.rest_until === null || Date.parse(unit.rest_until) <= now.getTime())
-  );
+export function isUnitAvailable(
+  unit: Pick<UnitFields, 'status' | 'rest_until' | 'reserved_task_id'>,
+  now: Date,
+): boolean {
+  return unit.status === 'resting' && !isInRestPeriod(unit, now) && !unit.reserved_task_id;
 }
 
 export function isUnitOverdue(
@@ -16,7 +17,7 @@ export function isUnitOverdue(
 }
 
 export function isInRestPeriod(unit: Pick<UnitFields, 'status' | 'rest_until'>, now: Date): boolean {
-  return unit.status === 'resting' && !isUnitAvailable(unit, now);
+  return unit.status === 'resting' && unit.rest_until !== null && Date.parse(unit.rest_until) > now.getTime();
 }
 
 /** A deployment counts from `deployed_since`, which a change of task does not reset. */
@@ -25,11 +26,4 @@ export function getTimeInStatusMs(
   now: Date,
 ): number {
   return getDurationMs(unit.deployed_since ?? unit.status_since, now);
-}
-
-export function needsAssignmentConfirmation(
-  unit: Pick<UnitFields, 'status' | 'rest_until'>,
-  now: Date,
-): boolean {
-  return unit.status === 'not_operational' || isInRestPeriod(unit, now);
 }

@@ -1,23 +1,58 @@
+import type { UnitFact } from '../history/unit-fact';
 import type { Timestamp } from '../time/timestamp';
-import type { StatusPeriod, StrengthPeriod, UnitHistory } from './unit-history';
+import {
+  startsStatusPeriod,
+  toStatusPeriod,
+  toStrengthPeriod,
+  type StatusPeriod,
+  type StrengthPeriod,
+  type UnitHistory,
+} from './unit-history';
 
-export type TimelineItem = { time: Timestamp } & (
+/** `fact` is what `correctFacts` and `revertEntries` address. */
+export type TimelineItem = { time: Timestamp; fact: UnitFact } & (
   | { kind: 'arrival' | 'strength'; period: StrengthPeriod }
   | { kind: 'status'; period: StatusPeriod }
   | { kind: 'departure' }
+  /** A fact that starts no period, such as a reservation, a crew change or a repeated status. */
+  | { kind: 'fact' }
 );
 
-/** The arrival, the status periods, the strength changes and the departure, newest first. */
-export function buildUnitTimeline({ statusPeriods, strengthPeriods }: UnitHistory): TimelineItem[] {
-  const items: TimelineItem[] = [
-    ...strengthPeriods.map((period, index): TimelineItem => ({
-      kind: index === 0 ? 'arrival' : 'strength',
-      time: period.start,
-      period,
-    })),
-    ...statusPeriods.map((period): TimelineItem => ({ kind: 'status', time: period.start, period })),
-  ];
-  const departure = statusPeriods.at(-1)?.end;
-  if (departure) items.push({ kind: 'departure', time: departure });
-  return items.sort((first, second) => Date.parse(first.time) - Date.parse(second.time)).reverse();
+export type CorrectableField = 'valid_from' | 'status' | 'strength';
+
+/** The inputs of `correctFacts` that apply to `fact`. */
+export function listCorrectableFields({ attribute, value }: UnitFact): CorrectableField[] {
+  if (attribute === 'status' || attribute === 'release') return ['valid_from', 'status'];
+  if (attribute === 'arrival' && !value.transfer) return ['valid_from', 'status', 'strength'];
+  return attribute === 'arrival' || attribute === 'force' ? ['valid_from', 'strength'] : ['valid_from'];
+}
+
+/** One item for each fact, newest first. The arrival has a second one for the first status, if that lasted. */
+export function buildUnitTimeline({ transitions }: UnitHistory): TimelineItem[] {
+  const items: TimelineItem[] = [];
+  let statusEnd: Timestamp | null = null;
+  let strengthEnd: Timestamp | null = null;
+  for (const transition of transitions.toReversed()) {
+    const { fact, time, isAfterDeparture } = transition;
+    const isArrival = fact.attribute === 'arrival';
+    const itemCount = items.length;
+    if (fact.attribute === 'departure' && !isAfterDeparture) {
+      items.push({ kind: 'departure', time, fact });
+      statusEnd = strengthEnd = time;
+    }
+    if (!isAfterDeparture && startsStatusPeriod(transition)) {
+      if (!isArrival || statusEnd !== time)
+        items.push({ kind: 'status', time, fact, period: toStatusPeriod(transition, statusEnd) });
+      statusEnd = time;
+    }
+    if (!isAfterDeparture && (isArrival || fact.attribute === 'force')) {
+      const kind = isArrival ? 'arrival' : 'strength';
+      items.push({ kind, time, fact, period: toStrengthPeriod(transition, strengthEnd) });
+      strengthEnd = time;
+    }
+    // The end of a task that the unit had already left is no event of the unit.
+    if (items.length === itemCount && !fact.value.is_task_end)
+      items.push({ kind: 'fact', time: fact.valid_from, fact });
+  }
+  return items;
 }

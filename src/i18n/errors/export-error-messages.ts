@@ -7,8 +7,6 @@ export const exportErrorMessages: ErrorCatalog<keyof typeof EXPORT_ERROR_STATUSE
     print_failed: 'The PDF could not be created. Try again.',
     time_range_reversed: 'The period must end after it starts.',
     end_before_start: ({ time }) => `The deployment started later, at ${formatDateTime(String(time), 'en')}.`,
-    end_before_movement: ({ unit_number, time }) =>
-      `Unit #${unit_number} arrived or left later, at ${formatDateTime(String(time), 'en')}. Enter a later end, or correct that unit’s times.`,
     start_before_predecessor_end: ({ time }) =>
       `The archived deployment ended later, at ${formatDateTime(String(time), 'en')}.`,
   },
@@ -16,8 +14,6 @@ export const exportErrorMessages: ErrorCatalog<keyof typeof EXPORT_ERROR_STATUSE
     print_failed: 'Das PDF konnte nicht erstellt werden. Bitte erneut versuchen.',
     time_range_reversed: 'Das Ende des Zeitraums muss nach seinem Beginn liegen.',
     end_before_start: ({ time }) => `Der Einsatz begann erst am ${formatDateTime(String(time), 'de')}.`,
-    end_before_movement: ({ unit_number, time }) =>
-      `Einheit #${unit_number} kam oder ging erst am ${formatDateTime(String(time), 'de')}. Bitte ein späteres Ende eingeben oder die Zeiten der Einheit korrigieren.`,
     start_before_predecessor_end: ({ time }) =>
       `Der archivierte Einsatz endete erst am ${formatDateTime(String(time), 'de')}.`,
   },

@@ -1,8 +1,9 @@
 import { DEADLINE_TABLES, listDeadlines } from '../../core/alerts/list-deadlines';
 import type { Deadlines } from '../../domain/alerts/deadlines';
-import { useCoreQuery } from '../application';
+import { useApplication, useCoreQuery } from '../application';
 
 /** One item per writable deployment; undefined while loading. The callers on one screen share one query. */
 export function useDeadlines(): Deadlines[] | undefined {
-  return useCoreQuery(['deadlines'], DEADLINE_TABLES, listDeadlines).data;
+  const { clock } = useApplication().ports;
+  return useCoreQuery(['deadlines'], DEADLINE_TABLES, (reader) => listDeadlines(reader, clock.getNow())).data;
 }

@@ -1,4 +1,4 @@
-import { getSnoozeTimes } from '../../core/alerts/snooze-alert';
+import { getSnoozes } from '../../core/alerts/snooze-alert';
 import { listActiveAlerts, type Alert } from '../../domain/alerts/active-alerts';
 import { useClockValue, useCoreQuery, useOptionalDeployment } from '../application';
 import { useDeadlines } from './use-deadlines';
@@ -7,11 +7,11 @@ import { useDeadlines } from './use-deadlines';
 export function useShownAlert(): Alert | undefined {
   const selectedId = useOptionalDeployment()?.deployment.id;
   const deadlines = useDeadlines();
-  const { data: snoozeTimes } = useCoreQuery(['snooze-times'], ['device_values'], getSnoozeTimes);
+  const { data: snoozes } = useCoreQuery(['snooze-times'], ['device_values'], getSnoozes);
   // As JSON the list compares by value, so a clock tick renders only when an alert starts or ends.
   const alerts: Alert[] = JSON.parse(
     useClockValue((now) =>
-      JSON.stringify(deadlines && snoozeTimes ? listActiveAlerts(deadlines, snoozeTimes, now) : []),
+      JSON.stringify(deadlines && snoozes ? listActiveAlerts(deadlines, snoozes, now) : []),
     ),
   );
   return alerts.find(({ deploymentId }) => deploymentId === selectedId) ?? alerts[0];

@@ -30,7 +30,7 @@ export function NeedChecklistScreen({ field, onBack }: { field: NeedField; onBac
   const toggleCommand = useCommand(
     async ({ unit, seqs }: ChecklistItem) => {
       if (seqs) {
-        await executeCommand('undoChange', { seqs });
+        await executeCommand('revertEntries', { seqs });
         await query.refetch();
         setFulfilledItems((items) => items.filter((item) => item.unit.id !== unit.id));
         return;

@@ -9,8 +9,8 @@ import { useCommandExecutor } from '../commands/use-command-executor';
 import { DraftNotice, Screen, SubmitButton } from '../components';
 import { ReadOnlyScreen } from '../shell/read-only-screen';
 import { CollapsibleTimeField } from '../time/collapsible-time-field';
+import { UnitChecklist } from '../units/unit-checklist';
 import { useChangeToast } from '../units/use-change-toast';
-import { TaskUnitPicker } from './task-unit-picker';
 
 export function AssignUnitsScreen(): ReactNode {
   const taskId = useLocalSearchParams<{ id: string }>().id;
@@ -53,7 +53,7 @@ export function AssignUnitsScreen(): ReactNode {
         />
       }
     >
-      <TaskUnitPicker selectedIds={field.value} onChange={field.onChange} header={header} />
+      <UnitChecklist isAssignment selectedIds={field.value} onChange={field.onChange} header={header} />
     </Screen>
   );
 }

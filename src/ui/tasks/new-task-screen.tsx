@@ -2,14 +2,10 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { getTask } from '../../core/tasks/task-queries';
-import { getUnits } from '../../core/units/get-unit';
 import type { ChangeReceipt } from '../../core/units/unit-entries';
 import { getEntityId } from '../../domain/commands/command-request';
 import type { Task } from '../../domain/entities/task';
-import { parseInput } from '../../domain/input/parse-input';
 import { createTaskFormValues, toTaskInput, type TaskFormValues } from '../../domain/tasks/task-form';
-import { taskSchema } from '../../domain/tasks/task-schemas';
-import { removeUnitIds } from '../../domain/units/unit-selection';
 import { formatTaskLabel } from '../../i18n/format-task-label';
 import { taskMessages } from '../../i18n/task-messages';
 import {
@@ -23,11 +19,10 @@ import {
 import { useCommandExecutor } from '../commands/use-command-executor';
 import { Button, DraftNotice, Screen, SubmitButton } from '../components';
 import { ReadOnlyScreen } from '../shell/read-only-screen';
+import { UnitChecklist } from '../units/unit-checklist';
 import { useChangeToast } from '../units/use-change-toast';
 import { SelectedUnitRows } from './selected-unit-rows';
 import { OptionalTaskFields, RequiredTaskFields } from './task-fields';
-import { TaskUnitPicker } from './task-unit-picker';
-import { useAvailabilityConfirmation } from './use-availability-confirmation';
 
 /** The route parameter `unitIds` preselects units, separated by commas. */
 export function NewTaskScreen(): ReactNode {
@@ -40,22 +35,11 @@ export function NewTaskScreen(): ReactNode {
   const messages = taskMessages[language];
   const showChangeToast = useChangeToast();
   const [isPickerOpen, setIsPickerOpen] = useRouteState('picker', false);
-  const confirmAvailability = useAvailabilityConfirmation();
   const preselectedIds = unitIds.split(',').filter(Boolean);
 
-  async function saveTask(values: TaskFormValues): Promise<(Task & ChangeReceipt) | false> {
-    const input = parseInput(taskSchema, toTaskInput(values));
-    // Preselected units have not passed the picker's question.
-    const unconfirmedIds = input.unit_ids.filter((unitId) => preselectedIds.includes(unitId));
-    const declinedIds = await confirmAvailability(
-      await getUnits(context.database, deploymentId, unconfirmedIds),
-    );
-    if (declinedIds.length === 0) {
-      const receipt = await executeCommand('createTask', input);
-      return { ...(await getTask(context.database, deploymentId, getEntityId(receipt))), ...receipt };
-    }
-    form.setValue('unit_ids', removeUnitIds(input.unit_ids, declinedIds));
-    return false;
+  async function saveTask(values: TaskFormValues): Promise<Task & ChangeReceipt> {
+    const receipt = await executeCommand('createTask', toTaskInput(values));
+    return { ...(await getTask(context.database, deploymentId, getEntityId(receipt))), ...receipt };
   }
 
   const form = useAppForm({
@@ -90,7 +74,7 @@ export function NewTaskScreen(): ReactNode {
         onBack={closePicker}
         footer={footer}
       >
-        <TaskUnitPicker selectedIds={field.value} onChange={field.onChange} />
+        <UnitChecklist isAssignment selectedIds={field.value} onChange={field.onChange} />
       </Screen>
     );
   }

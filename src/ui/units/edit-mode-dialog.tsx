@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
-import { listPeriodCorrections } from '../../core/units/period-corrections';
+import { previewForceCorrection } from '../../core/units/update-unit';
 import type { ForceValues, Unit } from '../../domain/entities/unit';
 import type { UnitEditFormValues } from '../../domain/units/edit-form';
 import { commonMessages } from '../../i18n/common-messages';
@@ -32,7 +32,7 @@ export function EditModeDialog({
   const { data: corrections } = useCoreQuery(
     ['period-corrections', unit.id, changedValues],
     ['units'],
-    (reader) => listPeriodCorrections(reader, unit, changedValues, language),
+    (reader) => previewForceCorrection(reader, unit, changedValues, language),
   );
   return (
     <Dialog
@@ -49,7 +49,7 @@ export function EditModeDialog({
         options={Object.entries(messages.editModes).map(([value, label]) => ({ value, label }))}
       />
       {mode === 'correction' &&
-        corrections?.map(({ text }, index) => (
+        corrections?.map((text, index) => (
           <Banner key={index} title={messages.alsoCorrected} message={text} />
         ))}
       {mode === 'change' && (

@@ -10,6 +10,7 @@ import type { Period } from '../../domain/units/unit-history';
 import { formatVehicles, getUnitLabel } from '../../domain/units/unit-labels';
 import type { TimelineItem } from '../../domain/units/unit-timeline';
 import { formatTaskLabel } from '../../i18n/format-task-label';
+import { historyLogMessages } from '../../i18n/history-log-messages';
 import { statusMessages } from '../../i18n/status-messages';
 import { unitDetailMessages } from '../../i18n/unit-detail-messages';
 import { SPACING } from '../../theme/scales';
@@ -35,6 +36,17 @@ function describeItem(
 ): { title: string; description?: string } {
   const messages = unitDetailMessages[language];
   if (item.kind === 'departure') return { title: statusMessages[language].checked_out };
+  if (item.kind === 'fact') {
+    const { attribute, value } = item.fact;
+    const task = tasks.find(({ id }) => id === value.task_id);
+    return {
+      title: historyLogMessages[language].attributes[attribute],
+      description: joinTextParts([
+        value.status && statusMessages[language][value.status],
+        task && formatTaskLabel(task, language),
+      ]),
+    };
+  }
   if (item.kind === 'status') {
     const task = tasks.find(({ id }) => id === item.period.taskId);
     return {

@@ -9,18 +9,12 @@ import { UnitListEmptyState } from './unit-list-empty-state';
 import { UnitRow } from './unit-row';
 import { useUnitPages } from './use-unit-pages';
 
-export interface UnitChecklistProps {
+interface UnitChecklistProps {
   selectedIds: readonly string[];
   onChange: (unitIds: string[]) => void;
   header?: ReactElement;
-}
-
-interface AssignmentProps {
-  /**
-   * Makes it the picker of a task: available units come first, units on a task are disabled, and an addition goes
-   * through these handlers, which can ask before they change the selection.
-   */
-  assignment?: { onAddUnit: (unit: Unit) => void; onAddFormation: (unitIds: string[]) => void };
+  /** Makes it the picker of a task: available units come first, and units on a task are disabled. */
+  isAssignment?: boolean;
 }
 
 /** The present units as a searchable list of checkboxes. It fills a pane that does not scroll. */
@@ -28,25 +22,24 @@ export function UnitChecklist({
   selectedIds,
   onChange,
   header,
-  assignment,
-}: UnitChecklistProps & AssignmentProps): ReactNode {
+  isAssignment = false,
+}: UnitChecklistProps): ReactNode {
   const [search, setSearch] = useState('');
-  const filter: UnitFilter = { search, sort: assignment ? 'availability' : 'number' };
+  const filter: UnitFilter = { search, sort: isAssignment ? 'availability' : 'number' };
   const pages = useUnitPages(filter);
 
   function toggleUnit(unit: Unit): void {
-    if (assignment && !selectedIds.includes(unit.id)) assignment.onAddUnit(unit);
-    else onChange(toggleUnitId(selectedIds, unit.id));
+    onChange(toggleUnitId(selectedIds, unit.id));
   }
 
   return (
     <>
       <SearchToolbar search={search} onSearch={setSearch}>
         <SelectionShortcuts
-          listFilter={assignment ? undefined : filter}
-          formationStatus={assignment ? 'unassigned' : 'present'}
+          listFilter={isAssignment ? undefined : filter}
+          formationStatus={isAssignment ? 'unassigned' : 'present'}
           hasSelection={selectedIds.length > 0}
-          onAdd={assignment?.onAddFormation ?? ((unitIds) => onChange(addUnitIds(selectedIds, unitIds)))}
+          onAdd={(unitIds) => onChange(addUnitIds(selectedIds, unitIds))}
           onClear={() => onChange([])}
         />
       </SearchToolbar>
@@ -61,7 +54,7 @@ export function UnitChecklist({
             <UnitRow
               {...item}
               isChecked={isChecked}
-              isDisabled={!!assignment && !isChecked && item.unit.task_id !== null}
+              isDisabled={isAssignment && !isChecked && item.unit.task_id !== null}
               onPress={toggleUnit}
             />
           );

@@ -1,0 +1,48 @@
+import { STATUS_FIELDS } from '../../domain/history/arrival-fact';
+import type { HistoryDraft, UnitDraft } from '../../domain/history/history-draft';
+import { joinTextParts } from '../../domain/join-text-parts';
+import type { LogEvent } from '../../domain/log/log-entry';
+import type { CommandScope } from '../commands/command-transaction';
+import type { LogEntryDraft } from '../hash-chain/append-log-entry';
+import { describeCorrections, describeUnitChange } from './describe-draft';
+import { resolveValidDraft, type RefusalOptions } from './resolve-draft';
+
+export interface DraftEntry extends RefusalOptions, Omit<LogEntryDraft, 'text' | 'event'> {
+  event: Omit<LogEvent, 'changes'>;
+  /** Precedes the lines of the units. */
+  text?: string | null;
+  /** The task that `subject` names. */
+  subjectTaskId?: string;
+  /** Ends the line of a unit. */
+  getRemark?: (unit: UnitDraft) => string | null | undefined;
+}
+
+function hasStatusLine({ change }: UnitDraft): boolean {
+  return (
+    !!change?.facts?.some(({ supersedes_seq }) => supersedes_seq === undefined) ||
+    !!change?.retracts ||
+    STATUS_FIELDS.some((field) => !field.endsWith('_since') && field in (change?.field_values ?? {}))
+  );
+}
+
+/** Logs `draft` as one entry, with all that follows from it. Logs nothing for an empty draft. Throws if it is forbidden. */
+export async function appendDraftEntry(
+  scope: CommandScope,
+  draft: HistoryDraft,
+  entry: DraftEntry,
+): Promise<void> {
+  const { event, text, subjectTaskId, getRemark, fieldPath, mapErrorCode, ...content } = entry;
+  if (draft.changes.size === 0) return;
+  await resolveValidDraft(scope, draft, { fieldPath, mapErrorCode });
+  const unitLines = draft.listUnits().flatMap((unit) => {
+    const remark = unit.change && getRemark?.(unit);
+    return remark || hasStatusLine(unit)
+      ? joinTextParts([describeUnitChange(unit, scope.language, subjectTaskId), remark])
+      : [];
+  });
+  await scope.appendLogEntry({
+    ...content,
+    text: [text, ...unitLines, ...describeCorrections(draft, scope.language)].filter(Boolean).join('\n'),
+    event: { ...event, changes: [...draft.changes.values()] },
+  });
+}

@@ -1,0 +1,71 @@
+import type * as z from 'zod';
+import { AppError } from '../../domain/errors/app-error';
+import type { Language } from '../../domain/language';
+import { formatValueChange } from '../../domain/log/log-text';
+import { PERSONAL_FIELDS } from '../../domain/log/logged-fields';
+import { unitLogMessages } from '../../i18n/unit-log-messages';
+import type { CommandScope } from '../commands/command-transaction';
+import { readEntityChanges } from './read-entity-changes';
+
+/** A field that an edit changes, as users read it. */
+export interface FieldEdit {
+  /** The logged fields behind it. */
+  fields: readonly string[];
+  label: string;
+  oldText: string | null;
+  newText: string | null;
+}
+
+function isPersonalEdit({ fields }: FieldEdit): boolean {
+  return fields.some((field) => PERSONAL_FIELDS.has(field));
+}
+
+/** Old → new. A personal field is named without its values. */
+export function describeFieldEdit(edit: FieldEdit, language: Language): string {
+  const { label, oldText, newText } = edit;
+  return isPersonalEdit(edit)
+    ? unitLogMessages[language].fieldChanged(label)
+    : formatValueChange(label, oldText, newText);
+}
+
+/** A form returns an untouched value as it is stored, or as today's rules normalize it. */
+export function isUntouchedValue(schema: z.ZodType, storedValue: unknown, value: unknown): boolean {
+  return value === undefined || value === storedValue || value === schema.safeParse(storedValue).data;
+}
+
+/** Input rules can be stricter than those under which a record was stored, so an edit validates only these fields. */
+export function listPatchedFields<Field extends string>(
+  schemas: Record<Field, z.ZodType>,
+  storedValues: Partial<Record<NoInfer<Field>, unknown>>,
+  input: Partial<Record<NoInfer<Field>, unknown>>,
+): Field[] {
+  return (Object.keys(schemas) as Field[]).filter(
+    (field) => !isUntouchedValue(schemas[field], storedValues[field], input[field]),
+  );
+}
+
+/** Throws `edit_conflict` if an entry after `scope.baseSeq` changed one of the edited fields. Personal values stay out of it. */
+export async function assertNoEditConflict(
+  scope: CommandScope,
+  entityId: string,
+  edits: readonly FieldEdit[],
+): Promise<void> {
+  const { transaction, deploymentId, baseSeq } = scope;
+  if (baseSeq === undefined) return;
+  const changes = (await readEntityChanges(transaction, deploymentId, [entityId])).get(entityId) ?? [];
+  for (const { seq, field_values } of changes.filter((change) => change.seq > baseSeq).reverse()) {
+    const edit = edits.find(({ fields }) => fields.some((field) => field in field_values));
+    if (!edit) continue;
+    const values = !isPersonalEdit(edit) && {
+      stored_value: edit.oldText || '–',
+      edited_value: edit.newText || '–',
+    };
+    throw new AppError(
+      'edit_conflict',
+      `Entry seq=${seq} changed ${edit.fields.join()} after base_seq=${baseSeq}`,
+      {
+        parameters: { seq, field: String(edit.fields[0]), label: edit.label, ...values },
+      },
+    );
+  }
+}

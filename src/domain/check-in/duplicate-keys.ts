@@ -1,1 +1,0 @@
-export { toPlateKey } from '../identity/plate-identity';

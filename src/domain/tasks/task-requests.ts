@@ -1,0 +1,19 @@
+import type { TaskFields } from '../entities/task';
+import type { ForceValues } from '../entities/unit';
+import { getStrengthTotal } from '../units/strength';
+import { listVehicleCategories } from '../vehicles/vehicle-presets';
+
+/** A category counts vehicles, or persons for a crew on foot. A unit that was sent in place of another kind counts once. */
+function countSuppliedResources(unit: ForceValues, category: string | null): number {
+  if (category === 'personnel') return getStrengthTotal(unit);
+  return unit.vehicles.filter((vehicle) => listVehicleCategories([vehicle])[0] === category).length || 1;
+}
+
+/** Above 0 for an open task that is a request. `units` are reserved for it or were ever dispatched to it, each once. */
+export function countMissingResources(
+  { required_count, required_category }: Pick<TaskFields, 'required_count' | 'required_category'>,
+  units: readonly ForceValues[],
+): number {
+  const suppliedCount = units.reduce((sum, unit) => sum + countSuppliedResources(unit, required_category), 0);
+  return Math.max(0, (required_count ?? 1) - suppliedCount);
+}
