@@ -5,7 +5,7 @@ import { readLogSnapshot } from '../../src/core/exports/read-log-snapshot';
 import { verifyChain } from '../../src/core/hash-chain/verify-chain';
 import { createProfile } from '../../src/core/profiles/profile-commands';
 import { computeForceTotals, sumResourceMinutes } from '../../src/domain/exports/force-totals';
-import { getDeployedMinutes, listStays } from '../../src/domain/exports/stays';
+import { collectStays, getDeployedMinutes } from '../../src/domain/exports/stays';
 import { restoreBytes } from '../support/test-backups';
 import { createTestPorts, openTestContext } from '../support/test-context';
 import { startLockController } from '../support/test-lock';
@@ -64,7 +64,7 @@ async function expectReportFigures(context) {
     const verification = await verifyChain(context, deployment_id);
     expect(verification.chainBreak, name).toBeNull();
     const snapshot = { ...(await readLogSnapshot(context, deployment_id, verification)), createdAt: as_of };
-    const actualStays = listStays(snapshot);
+    const actualStays = await collectStays(snapshot);
     const { peak, ...actualTotals } = computeForceTotals(actualStays);
     expect(
       actualStays.map((stay) => getStayFigures(stay, snapshot)),

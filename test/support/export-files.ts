@@ -4,7 +4,7 @@ import { readLogSnapshot } from '../../src/core/exports/read-log-snapshot';
 import { runExport } from '../../src/core/exports/run-export';
 import { verifyChain } from '../../src/core/hash-chain/verify-chain';
 import { computeForceTotals } from '../../src/domain/exports/force-totals';
-import { listStays } from '../../src/domain/exports/stays';
+import { collectStays } from '../../src/domain/exports/stays';
 import { createDeploymentExport } from '../../src/reports/deployment-exports';
 import { logFileSchema } from '../../src/reports/json/log-file';
 
@@ -32,6 +32,6 @@ export function readCsvRows(bytes) {
 
 export async function readForceTotals({ context, deploymentId }, filter = {}) {
   const snapshot = await readLogSnapshot(context, deploymentId, await verifyChain(context, deploymentId));
-  const stays = listStays(snapshot, filter);
+  const stays = await collectStays(snapshot, filter);
   return { ...computeForceTotals(stays), stays };
 }

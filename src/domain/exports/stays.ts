@@ -59,11 +59,6 @@ function* generateStays(snapshot: LogSnapshot, filter: Partial<StayFilter>): Gen
   }
 }
 
-export function listStays(snapshot: LogSnapshot, filter: Partial<StayFilter> = {}): Stay[] {
-  return [...generateStays(snapshot, filter)];
-}
-
-/** `listStays` in time slices. */
 export async function collectStays(
   snapshot: LogSnapshot,
   filter: Partial<StayFilter> = {},
