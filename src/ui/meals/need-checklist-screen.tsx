@@ -4,13 +4,13 @@ import { listUnitsWithNeed } from '../../core/meals/supply-queries';
 import type { Unit } from '../../domain/entities/unit';
 import { joinTextParts } from '../../domain/join-text-parts';
 import type { NeedField } from '../../domain/meals/supply-needs';
-import { getUnitLabel } from '../../domain/units/unit-labels';
 import { formatNeed, formatNeedQuantity } from '../../i18n/format-meal-plan';
 import { mealMessages } from '../../i18n/meal-messages';
 import { statusMessages } from '../../i18n/status-messages';
 import { useCommand, useCoreQuery, useDeployment, useLanguage, useRouteState } from '../application';
 import { useCommandExecutor } from '../commands/use-command-executor';
 import { EmptyState, ListRow, Screen, Text, Tile, VirtualList } from '../components';
+import { getUnitTitle } from '../identity/get-unit-title';
 
 interface ChecklistItem {
   unit: Unit;
@@ -67,7 +67,7 @@ export function NeedChecklistScreen({ field, onBack }: { field: NeedField; onBac
         empty={<EmptyState icon={CircleCheck} title={messages.noOpenNeed} />}
         renderItem={(item) => (
           <ListRow
-            title={getUnitLabel(item.unit)}
+            title={getUnitTitle(item.unit)}
             subtitle={joinTextParts([statusMessages[language][item.unit.status], item.unit.parking_area])}
             trailing={<Text variant="heading">{formatNeedQuantity(field, item.unit[field] ?? 0)}</Text>}
             isChecked={item.seqs !== undefined}

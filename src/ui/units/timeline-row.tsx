@@ -7,7 +7,7 @@ import { formatDuration, formatTime } from '../../domain/time/format-time';
 import { getPeriodDurationMs } from '../../domain/units/period-durations';
 import { formatStrength } from '../../domain/units/strength';
 import type { Period } from '../../domain/units/unit-history';
-import { formatVehicles, getUnitLabel } from '../../domain/units/unit-labels';
+import { formatVehicles } from '../../domain/units/unit-labels';
 import type { TimelineItem } from '../../domain/units/unit-timeline';
 import { formatTaskLabel } from '../../i18n/format-task-label';
 import { historyLogMessages } from '../../i18n/history-log-messages';
@@ -16,6 +16,7 @@ import { unitDetailMessages } from '../../i18n/unit-detail-messages';
 import { SPACING } from '../../theme/scales';
 import { createThemedStyles, useDeploymentClockValue, useLanguage } from '../application';
 import { Row, Text } from '../components';
+import { getUnitTitle } from '../identity/get-unit-title';
 
 const useStyles = createThemedStyles(({ colors }) => ({
   figure: { flexShrink: 0 },
@@ -54,7 +55,7 @@ function describeItem(
       description: task && formatTaskLabel(task, language),
     };
   }
-  const arrivalTitle = parentUnit ? messages.splitFrom(getUnitLabel(parentUnit)) : messages.checkedIn;
+  const arrivalTitle = parentUnit ? messages.splitFrom(getUnitTitle(parentUnit)) : messages.checkedIn;
   return {
     title: item.kind === 'arrival' ? arrivalTitle : messages.strengthChanged,
     description: joinTextParts([formatStrength(item.period.strength), formatVehicles(item.period.vehicles)]),
