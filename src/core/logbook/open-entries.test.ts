@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { announceUnits, fileSituationReport, runInCommandScope } from '../../../test/support/commands';
+import { mergeEntries, setUpSpareDevice } from '../../../test/support/diverged-devices';
 import { createTestDeployment } from '../../../test/support/test-context';
 import { summarizeEntry } from '../../i18n/format-entry-version';
 import { anonymiseDeployment } from '../anonymisation/anonymise-deployment';
@@ -131,4 +132,23 @@ test('anonymisation reaches the quotations of an open entry, a handover note and
 test('a summary ends before a phone number that it would cut', () => {
   const text = `${'Pump '.repeat(14)}0171 555 0123 is the number`;
   expect(summarizeEntry({ subject: '', text })).toBe(`${'Pump '.repeat(14)}…`);
+});
+
+test('a merge carries over Done and Reopen, for common and for copied entries', async () => {
+  const addOpenEntry = async ({ context, deploymentId }, subject) =>
+    (await createCommandExecutor(context, deploymentId)('addLogEntry', { subject, control_mark: 'Open' }))
+      .seqs[0];
+  const seqs = [];
+  const { first, spare, deploymentId } = await setUpSpareDevice(async (device) =>
+    seqs.push(await addOpenEntry(device, 'Diesel')),
+  );
+  for (const subject of ['Water', 'Toilets']) seqs.push(await addOpenEntry(first, subject));
+  const executeCommand = createCommandExecutor(first.context, deploymentId);
+  for (const seq of seqs) await executeCommand('resolveEntry', { seq });
+  await executeCommand('reopenEntry', { seq: seqs[2] });
+  await addOpenEntry(spare, 'Beds');
+
+  await mergeEntries(first, spare);
+  const { items } = await listOpenEntries(spare.context.database, deploymentId, { limit: 40 });
+  expect(items.map(({ subject }) => subject)).toEqual(['Beds', 'Toilets']);
 });

@@ -1,8 +1,10 @@
 import { joinTextParts } from '../../domain/join-text-parts';
 import { formatWriter } from '../../i18n/format-entry';
+import { openItemMessages } from '../../i18n/open-item-messages';
 import { transferLogMessages } from '../../i18n/transfer-log-messages';
 import type { CommandScope } from '../commands/command-transaction';
 import type { LogEntryDraft } from '../hash-chain/append-log-entry';
+import { parseEvent } from '../hash-chain/json-columns';
 import type { StoredEntry } from '../hash-chain/stored-entries';
 import { CONFLICT_EVENT_TYPE, listChanges, toBranchEntry } from './branch-entry';
 import { findDeviceIds } from './device-branch';
@@ -41,6 +43,26 @@ async function findDeviceEntryId({ scope, state }: MergeStep, entryId: string): 
   return (await query.executeTakeFirst())?.id;
 }
 
+/** For an entry that resolves or reopens an item: its subject and event with the item's `seq` on this device. */
+async function mapItemReference(step: MergeStep, original: StoredEntry): Promise<Partial<LogEntryDraft>> {
+  const { type, resolves_seq } = parseEvent(original.event) ?? {};
+  if (type !== 'entry_resolved' && type !== 'entry_reopened') return {};
+  const { scope, state } = step;
+  const fileEntry = state.file.entries.find(({ seq }) => seq === resolves_seq);
+  const entryId = (fileEntry && findDeviceIds(state.device, fileEntry)?.entryId) ?? '';
+  const copy = await scope.transaction
+    .selectFrom('log_entries')
+    .select('seq')
+    .where('id', '=', entryId)
+    .executeTakeFirst();
+  const deviceSeq = fileEntry ? copy?.seq : resolves_seq;
+  if (!deviceSeq) return {};
+  return {
+    subject: openItemMessages[scope.language][type](deviceSeq),
+    event: { type, changes: [], resolves_seq: deviceSeq },
+  };
+}
+
 /** A copy of `original` that changes no row. */
 export async function buildTextCopy(
   step: MergeStep,
@@ -57,6 +79,7 @@ export async function buildTextCopy(
       ({ field_values }) => field_values.contact_name ?? [],
     ),
     event: { type: hasConflict ? CONFLICT_EVENT_TYPE : 'entry_copied', changes: [] },
+    ...(await mapItemReference(step, original)),
     ...(hasConflict && {
       text: `${text}\n${transferLogMessages[step.scope.language].conflict}`,
     }),
