@@ -66,9 +66,8 @@ export function CheckInRefusalActions({
   return (
     <>
       <button onClick={onEdit}>{messages.edit}</button>
-      {presentUnit ? (
-        <button onClick={() => setIsDialogOpen(true)}>{messages.review}</button>
-      ) : (
+      {presentUnit && <button onClick={() => setIsDialogOpen(true)}>{messages.review}</button>}
+      {!presentUnit && refusal?.code !== 'confirmation_required' && (
         <button onClick={() => resubmitInput(input)}>{messages.retry}</button>
       )}
       {isDialogOpen && presentUnit && (

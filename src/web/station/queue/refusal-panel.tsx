@@ -9,7 +9,7 @@ import { useStation } from '../station-context';
 import { describeRefusal } from './describe-refusal';
 import type { QueueEntry } from './queue-entry';
 
-/** The phone's reason with `actions`, or its question with the answers. */
+/** The phone's reason or question, with `actions` and the answers. */
 export function RefusalPanel({
   entry: { commandId, confirmations, refusal },
   actions,
@@ -37,15 +37,14 @@ export function RefusalPanel({
 
   return (
     <>
-      <Banner tone="warning" title={describeRefusal(refusal, language)}>
+      <Banner tone="warning" title={question?.title ?? describeRefusal(refusal, language)}>
         {question?.message}
       </Banner>
       <div className="columns">
-        {question
-          ? Object.entries(question.answerLabels).map(([answer, label]) =>
-              renderResubmitButton(label, [formatConfirmation(String(refusal.parameters.reason), answer)]),
-            )
-          : (actions ?? renderResubmitButton(commonMessages[language].retry, []))}
+        {actions ?? (!question && renderResubmitButton(commonMessages[language].retry, []))}
+        {Object.entries(question?.answerLabels ?? {}).map(([answer, label]) =>
+          renderResubmitButton(label, [formatConfirmation(String(refusal.parameters.reason), answer)]),
+        )}
       </div>
     </>
   );

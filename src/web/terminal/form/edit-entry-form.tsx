@@ -2,6 +2,7 @@
 import type { ComponentChildren } from 'preact';
 import { createFormValues } from '../../../domain/check-in/form-values';
 import { describeCheckIn } from '../../../domain/gate/gate-view';
+import { formatDateTime } from '../../../domain/time/format-time';
 import { getUnitName } from '../../../domain/units/unit-labels';
 import { commonMessages } from '../../../i18n/common-messages';
 import { gateMessages } from '../../../i18n/gate-messages';
@@ -24,14 +25,27 @@ export function EditEntryForm({ entry, onClose }: EditEntryFormProps): Component
   const messages = commonMessages[language];
   const unit = describeCheckIn(entry.input);
   const title = gateMessages[language].editing(unit ? getUnitName(unit) : entry.label);
-  const editor = useDraftEditor(() => createDraft(createFormValues(unit ?? {})), config, clock);
+  const arrival = {
+    text: formatDateTime(clock.toServerTimestamp(entry.time.timeMs), language),
+    typedAtMs: clock.getNowMs(),
+  };
+  const editor = useDraftEditor(
+    () => ({ ...createDraft(createFormValues(unit ?? {})), arrival }),
+    config,
+    clock,
+  );
 
   function handleSubmit(event: Event): void {
     event.preventDefault();
     const result = editor.validateForm();
     if (!result) return;
     const command = buildCheckInDraft(view, { ...entry.input, ...result.input }, language, entry.commandId);
-    client.resubmitEntry(entry.commandId, { ...command, timeMs: result.arrivalMs });
+    const isArrivalEdited = editor.draft.arrival?.text !== arrival.text;
+    const timeChanges = isArrivalEdited && {
+      timeMs: result.arrivalMs ?? clock.getNowMs(),
+      confirmations: [],
+    };
+    client.resubmitEntry(entry.commandId, { ...command, ...timeChanges });
     void pollNow();
     onClose();
   }

@@ -44,10 +44,11 @@ export function SearchTile({ search }: { search: GateSearch }): ComponentChildre
   const [photoStatus, setPhotoStatus] = useState<'readingPhoto' | 'photoUnreadable' | null>(null);
   useScannerRedirect(search);
 
-  function handleInput({ target, inputType }: InputEvent): void {
+  function handleInput({ target, data }: InputEvent): void {
     const { value } = target as HTMLInputElement;
     setPhotoStatus(null);
-    if (inputType === 'insertFromPaste' && isSheetText(value)) readSheetText(value);
+    // An on-screen keyboard inserts the clipboard without a paste event.
+    if (data?.includes('/#')) readSheetText(value);
     else setQuery(value);
   }
 
@@ -119,6 +120,7 @@ export function SearchTile({ search }: { search: GateSearch }): ComponentChildre
           )}
         />
       )}
+      {search.report && <Banner tone="neutral" title={messages.sheetOfPresentUnit} />}
       {!query && <FilterChips search={search} />}
     </div>
   );

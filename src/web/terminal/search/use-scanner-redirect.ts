@@ -1,13 +1,13 @@
 import { useLayoutEffect } from 'preact/hooks';
-import type { GateSearch } from './use-gate-search';
+import { isSheetText, type GateSearch } from './use-gate-search';
 
 const LINK_PREFIX = 'https://';
 
-/** A keyboard scanner types wherever the focus is, so its text is moved to the search field. */
-export function useScannerRedirect({ inputRef, setQuery }: GateSearch): void {
+/** A keyboard scanner types wherever the focus is, so its text is moved to the search field. A pasted link is read anywhere. */
+export function useScannerRedirect({ inputRef, setQuery, readSheetText }: GateSearch): void {
   useLayoutEffect(() => {
     function focusSearch({ key, ctrlKey, metaKey, target }: KeyboardEvent): void {
-      const isText = /^\S$/.test(key) && (!(ctrlKey || metaKey) || key === 'v');
+      const isText = /^\S$/.test(key) && !ctrlKey && !metaKey;
       if (isText && !(target as Element).closest('input, textarea, dialog')) inputRef.current?.focus();
     }
 
@@ -23,9 +23,18 @@ export function useScannerRedirect({ inputRef, setQuery }: GateSearch): void {
       setQuery(LINK_PREFIX);
     }
 
+    function readPastedLink(event: ClipboardEvent): void {
+      const text = event.clipboardData?.getData('text') ?? '';
+      if (!isSheetText(text) || (event.target as Element).closest('textarea, dialog')) return;
+      event.preventDefault();
+      readSheetText(text);
+    }
+
+    addEventListener('paste', readPastedLink);
     addEventListener('keydown', focusSearch);
     addEventListener('input', moveLink, true);
     return () => {
+      removeEventListener('paste', readPastedLink);
       removeEventListener('keydown', focusSearch);
       removeEventListener('input', moveLink, true);
     };
