@@ -30,5 +30,3 @@ export const checkInHeadersSchema = z.object({ [LAN_HEADERS.idempotencyKey]: opt
 export const checkInRequestSchema = checkInSchema
   .safeExtend({ deployment_id: optionalShortTextSchema, announced_unit_id: optionalShortTextSchema })
   .transform((request) => ({ ...request, station_name: request.station_name ?? DEFAULT_STATION_NAME }));
-
-export type CheckInRequest = z.input<typeof checkInRequestSchema>;
