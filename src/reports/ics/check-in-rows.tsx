@@ -4,6 +4,7 @@ import type { Unit, Vehicle } from '../../domain/entities/unit';
 import { toEpochMinutes } from '../../domain/exports/epoch-minutes';
 import type { LogSnapshot } from '../../domain/exports/log-snapshot';
 import { toCompactKey } from '../../domain/input/text';
+import { getDurationMs } from '../../domain/time/timestamp';
 import { getStrengthTotal, sumStrengths } from '../../domain/units/strength';
 import { formatVehicles, getUnitName } from '../../domain/units/unit-labels';
 import { getCategoryName, listVehicleCategories } from '../../domain/vehicles/vehicle-presets';
@@ -90,10 +91,19 @@ function* generateUnitRows(unit: Unit, snapshot: LogSnapshot): Generator<TableRo
   }
 }
 
-/** The units as they checked in during the half-open time range, in that order. A split is no check-in. */
+/** A split is no check-in, except at the instant of one: the parent's first period then lacks the part that was split off. */
+function isCheckIn(unit: Unit, snapshot: LogSnapshot): boolean {
+  if (!unit.split_from_unit_id) return true;
+  const parent = snapshot.unitRecords.find((record) => record.unit.id === unit.split_from_unit_id)?.unit;
+  return (
+    !parent || (getDurationMs(parent.checked_in_at, unit.checked_in_at) === 0 && isCheckIn(parent, snapshot))
+  );
+}
+
+/** The units as they checked in during the half-open time range, in that order. */
 export function listCheckIns({ snapshot, options: { from, until } }: ReportScope): Unit[] {
   return snapshot.unitRecords
-    .filter(({ unit }) => !unit.split_from_unit_id)
+    .filter(({ unit }) => isCheckIn(unit, snapshot))
     .map(({ unit, strengthPeriods: [period] }) => ({
       ...unit,
       ...period?.strength,

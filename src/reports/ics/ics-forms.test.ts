@@ -58,6 +58,20 @@ test('ICS 211 lists each resource as it checked in, and a strike team before its
   expect(page.text).toContain('Page 1 / 1');
 });
 
+test('a unit that splits at the instant of its check-in has its whole personnel', async () => {
+  const environment = await createTestDeployment();
+  const unit = await environment.checkInTestUnit({ callsign: 'Crew A', crew: 19 });
+  await splitUnit(environment.context, environment.deploymentId, unit.id, {
+    leaders: 0,
+    subleaders: 0,
+    crew: 5,
+  });
+
+  const text = await readPdfText((await exportFile(environment, 'ics_211_pdf')).bytes);
+
+  expect(text.match(/(?<=1200 )\d+(?= )/g)).toEqual(['15', '5']);
+});
+
 test('two adjacent operational periods list each check-in once', async () => {
   const environment = await createWildfire();
   const listEngines = async (range) =>

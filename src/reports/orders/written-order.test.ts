@@ -2,7 +2,8 @@ import { expect, test } from 'vitest';
 import { cancelTask, createTask, updateDeployment } from '../../../test/support/commands';
 import { exportJob } from '../../../test/support/export-files';
 import { readPdfPages } from '../../../test/support/read-pdf';
-import { createTestDeployment, executeRawSql } from '../../../test/support/test-context';
+import { createTestDeployment } from '../../../test/support/test-context';
+import { createCommandExecutor } from '../../core/commands/execute-command';
 import { getWrittenOrder } from '../../core/tasks/get-written-order';
 import { formatWrittenOrder } from '../../i18n/format-written-order';
 import { createWrittenOrderJob } from './written-order-pdf';
@@ -37,13 +38,13 @@ async function createOrder(unitCount) {
 }
 
 test('the text names the task, the assigned and the reserved units, and omits empty fields', async () => {
-  const { ports, task, checkInTestUnit, readText } = await createOrder(1);
+  const { context, deploymentId, task, checkInTestUnit, readText } = await createOrder(1);
   const reservedUnit = await checkInTestUnit({ vehicle: 'GKW', plate: 'THW-80001', crew: 2 });
   await checkInTestUnit({ callsign: 'Unassigned' });
-  await executeRawSql(ports, 'UPDATE units SET reserved_task_id = ? WHERE id = ?', [
-    task.id,
-    reservedUnit.id,
-  ]);
+  await createCommandExecutor(context, deploymentId)('reserveUnits', {
+    task_id: task.id,
+    unit_ids: [reservedUnit.id],
+  });
 
   expect(await readText()).toMatchInlineSnapshot(`
     "EXERCISE · Written order no. 1

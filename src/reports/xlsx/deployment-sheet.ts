@@ -39,7 +39,7 @@ export function createDeploymentSheet(scope: ReportScope): XlsxStreamSheet {
   ];
   return {
     name: labels.sheets.deployment,
-    columns: [{ width: 45 }, { width: 75 }],
+    columns: [{ width: 45 }, { width: 115 }],
     rows: properties
       .filter(([, value]) => value)
       .map(([label, value, format = 'longText']) => [
