@@ -188,7 +188,8 @@ test('a flood day on two devices ends in a verified logbook without names @req:a
   const headers = logFile.entries.map(({ header }) => header);
   expect(headers.filter(({ kind }) => kind === 'handover')).toMatchObject([
     { writer_number: 1 },
-    { writer_number: 2 },
+    // Writer 2 is the gate's operator.
+    { writer_number: 3 },
   ]);
   expect(headers.at(-1).writer_number).toBe(3);
 });

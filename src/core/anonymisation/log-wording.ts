@@ -7,6 +7,8 @@ import { entryMessages } from '../../i18n/entry-messages';
 import { handoverMessages } from '../../i18n/handover-messages';
 import { historyLogMessages } from '../../i18n/history-log-messages';
 import { mealMessages } from '../../i18n/meal-messages';
+import { openItemMessages } from '../../i18n/open-item-messages';
+import { profileMessages } from '../../i18n/profile-messages';
 import { situationTextMessages } from '../../i18n/situation-text-messages';
 import { statusMessages } from '../../i18n/status-messages';
 import { taskLogMessages } from '../../i18n/task-log-messages';
@@ -23,6 +25,8 @@ export const LOG_CATALOGS: readonly object[] = [
   entryMessages,
   handoverMessages,
   mealMessages,
+  openItemMessages,
+  profileMessages,
   situationTextMessages,
   statusMessages,
   taskLogMessages,

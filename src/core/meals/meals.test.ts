@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { announceUnits, changeUnitStatus, revertEntries, saveMealPlan } from '../../../test/support/commands';
+import { mergeAndListConflicts, setUpSpareDevice } from '../../../test/support/diverged-devices';
 import { createTestDeployment } from '../../../test/support/test-context';
 import { buildMealPlan } from '../../domain/meals/build-meal-plan';
 import { calculateComponents, getEditBasis } from '../../domain/meals/calculate-portions';
@@ -246,4 +247,25 @@ test('a fulfilled need is logged once, leaves the open needs, and can be reverte
   await revertEntries(context, deploymentId, receipt);
   expect((await getSupplyNeeds(database, deploymentId)).diesel_liters).toBe(150);
   expect((await verifyChain(context, deploymentId)).chainBreak).toBeNull();
+});
+
+test('a merge carries over a fulfilled need and a withdrawal', async () => {
+  const { first, spare, deploymentId } = await setUpSpareDevice();
+  const executeCommand = createCommandExecutor(first.context, deploymentId);
+  await spare.checkInTestUnit({ callsign: 'Heros 1', plate: 'THW-1', diesel_liters: 30 });
+  const unit = await first.checkInTestUnit({
+    callsign: 'Florian 9',
+    plate: 'AW-F 9',
+    diesel_liters: 120,
+    bed_count: 9,
+  });
+  await executeCommand('fulfillNeed', { unit_id: unit.id, field: 'diesel_liters' });
+  await executeCommand('withdrawMealPlan', {
+    plan_id: (await saveMealPlan(first.context, deploymentId, STEW)).id,
+  });
+
+  expect(await mergeAndListConflicts(first, spare)).toEqual([]);
+  const { database } = spare.context;
+  expect(await getSupplyNeeds(database, deploymentId)).toMatchObject({ diesel_liters: 30, bed_count: 9 });
+  expect(await listMealPlans(database, deploymentId)).toEqual([]);
 });
