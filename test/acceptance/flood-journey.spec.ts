@@ -191,5 +191,5 @@ test('a flood day on two devices ends in a verified logbook without names @req:a
     // Writer 2 is the gate's operator.
     { writer_number: 3 },
   ]);
-  expect(headers.at(-1).writer_number).toBe(3);
+  expect(headers.at(-1).writer_number).toBe(4);
 });
