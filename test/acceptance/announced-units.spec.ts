@@ -119,4 +119,6 @@ test('a corrected list is applied, and its formation of 25 arrives in 5 taps wit
   expect(await app.executeRawSql('SELECT sum(subleaders + crew) AS person_count FROM units')).toEqual([
     { person_count: 23 * 9 + 6 },
   ]);
+  await pressButton(page, 'Undo');
+  await expect(getButton(page, /^Check in Zug 1/)).toContainText('25 units');
 });

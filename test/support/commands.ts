@@ -62,7 +62,6 @@ const defineListShorthand = (commandName, listKey) => async (context, deployment
 export const announceUnit = defineShorthand('announceUnit');
 export const announceUnits = defineListShorthand('announceUnits', 'units');
 export const cancelAnnouncements = defineListShorthand('cancelAnnouncements', 'announced_unit_ids');
-export const restoreAnnouncements = defineListShorthand('restoreAnnouncements', 'announced_unit_ids');
 
 export const checkInUnit = defineShorthand('checkInUnit', { readEntity: readUnit });
 

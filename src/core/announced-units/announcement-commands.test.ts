@@ -1,11 +1,5 @@
 import { expect, test } from 'vitest';
-import {
-  announceUnit,
-  announceUnits,
-  cancelAnnouncements,
-  restoreAnnouncements,
-  voidUnit,
-} from '../../../test/support/commands';
+import { announceUnit, announceUnits, cancelAnnouncements, voidUnit } from '../../../test/support/commands';
 import { createTestDeployment } from '../../../test/support/test-context';
 import { createCommandExecutor } from '../commands/execute-command';
 import { verifyChain } from '../hash-chain/verify-chain';
@@ -103,7 +97,11 @@ test('cancels and restores only expected units', async () => {
     await createAnnouncedDeployment([ANNOUNCEMENT, { org: 'THW' }]);
   await checkInTestUnit({ plate: 'AW-FW 46' });
   expect(await cancelAnnouncements(context, deploymentId, 'all')).toEqual([ids[1]]);
-  expect(await restoreAnnouncements(context, deploymentId, ids)).toEqual([ids[1]]);
+  const receipt = await createCommandExecutor(context, deploymentId)('announceUnits', {
+    units: [],
+    restored_ids: ids,
+  });
+  expect(receipt.entity_ids).toEqual([ids[1]]);
   expect(await getExpectedUnitCount()).toBe(1);
 });
 
@@ -140,7 +138,12 @@ test('an edit changes only the patched fields of an expected unit', async () => 
       options,
     );
   const patch = { strength: '1/5', formation: '', parking_area: 'P3' };
-  await updateUnit(0, patch);
+  const base_seq = (await updateUnit(0, patch)).seqs[0] - 1;
+  await expect(updateUnit(0, { strength: '1/4' }, { base_seq })).rejects.toMatchObject({
+    code: 'edit_conflict',
+    parameters: { stored_value: '0/1/5/6', edited_value: '0/1/4/5' },
+  });
+  await updateUnit(0, { request_number: 'A-17' }, { base_seq });
   expect((await listExpectedUnits(context.database, deploymentId, { limit: 1 })).items).toMatchObject([
     { crew: 5, formation: null, parking_area: 'P3', contact_name: 'Mara Test' },
   ]);

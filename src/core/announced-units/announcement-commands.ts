@@ -88,19 +88,10 @@ const cancelAnnouncements = defineCommand({
     changeAnnouncementStates(scope, 'announcements_cancelled', announced_unit_ids),
 });
 
-const restoreAnnouncements = defineCommand({
-  inputSchema: z.object({ announced_unit_ids: z.array(z.string()) }),
-  scope: 'deployment',
-  accessLevel: 'leader',
-  handleCommand: (scope, { announced_unit_ids }) =>
-    changeAnnouncementStates(scope, 'announcements_restored', announced_unit_ids),
-});
-
 export const ANNOUNCEMENT_COMMANDS = {
   announceUnit,
   announceUnits,
   updateAnnouncedUnit,
   checkInAnnouncedUnits,
   cancelAnnouncements,
-  restoreAnnouncements,
 };

@@ -47,6 +47,16 @@ test('the selected units arrive with their announced values, each only once', as
   expect(await listUnits()).toHaveLength(3);
 });
 
+test('a reverted arrival leaves the units expected, and they can arrive again', async () => {
+  const { checkInFormation, executeCommand, getExpectedCount } = await createFormationEnvironment([
+    buildAnnouncement(1),
+    buildAnnouncement(2),
+  ]);
+  await executeCommand('revertEntries', await checkInFormation());
+  expect(await getExpectedCount()).toBe(2);
+  expect((await checkInFormation()).seqs).toHaveLength(2);
+});
+
 test('a strength that was not announced must be stated, or nobody arrives', async () => {
   const { checkInFormation, listUnits, ids } = await createFormationEnvironment([
     buildAnnouncement(1),

@@ -68,6 +68,19 @@ test('a corrected list adds, changes and keeps units, and cancels a missing one 
   expect((await verifyChain(context, deploymentId)).chainBreak).toBeNull();
 });
 
+test('a reverted import restores the earlier values, and its units are new again', async () => {
+  const { executeCommand, planRows, applyPlan, listUnits, ids } = await createImportEnvironment([
+    FLORIAN,
+    HEROS,
+  ]);
+  const initialUnits = await listUnits();
+  const rows = [FLORIAN.replace('1/8', '1/5'), AKKON];
+  const { seqs } = await applyPlan(await planRows(rows), { [ids[1]]: true });
+  await executeCommand('revertEntries', { seqs });
+  expect(await listUnits()).toEqual(initialUnits);
+  expect(listStatuses(await planRows(rows))).toEqual(['changed', 'new']);
+});
+
 test('cancelled, present and departed units return only when they are selected', async () => {
   const rows = [FLORIAN, HEROS, AKKON, UNNAMED];
   const { executeCommand, planRows, applyPlan, listUnits, ids } = await createImportEnvironment(rows);

@@ -5,10 +5,12 @@ import type { RowResult } from '../../domain/announced-units/parse-sheet';
 import { planImport } from '../../domain/announced-units/plan-import';
 import { splitIntoChunks } from '../../domain/collections';
 import type { AnnouncedUnit, Unit } from '../../domain/entities/unit';
+import { isCreationReverted } from '../../domain/history/stated-values';
 import { createTimeSlicer } from '../../domain/progress';
 import { ROW_PAGE_SIZE, withUntypedRows } from '../database/entity-rows';
 import { toAnnouncedUnit, toUnit } from '../database/row-mappers';
 import type { DatabaseReader, Row } from '../database/schema';
+import { readEntityChanges } from '../history/read-entity-changes';
 
 /** Calls `onRow` for each of the deployment's rows in the order of their creation, reading one page at a time. */
 async function scanRows<Entity>(
@@ -30,6 +32,23 @@ async function scanRows<Entity>(
   }
 }
 
+/** A reverted announcement has the state `cancelled` too, but counts as never made. */
+async function omitRevertedUnits(
+  reader: DatabaseReader,
+  deploymentId: string,
+  units: readonly KnownUnit[],
+): Promise<KnownUnit[]> {
+  const slicer = createTimeSlicer();
+  const cancelledIds = units.filter(({ state }) => state === 'cancelled').map(({ id }) => id);
+  const revertedIds = new Set<string>();
+  for (const ids of splitIntoChunks(cancelledIds, ROW_PAGE_SIZE)) {
+    for (const [id, changes] of await readEntityChanges(reader, deploymentId, ids))
+      if (isCreationReverted(changes)) revertedIds.add(id);
+    if (slicer.isExpired()) await slicer.yieldToEventLoop();
+  }
+  return units.filter(({ id }) => !revertedIds.has(id));
+}
+
 /** Each unit's latest stay, and every announcement. One that has arrived stands for that stay. */
 async function listKnownUnits(reader: DatabaseReader, deploymentId: string): Promise<KnownUnit[]> {
   // All stays of one unit map to one object, which each later stay overwrites.
@@ -45,7 +64,7 @@ async function listKnownUnits(reader: DatabaseReader, deploymentId: string): Pro
     const state = row.state === 'arrived' ? (stay?.state ?? 'departed') : row.state;
     knownUnits.push({ ...toAnnouncedUnit(row), id: stay?.id ?? row.id, state });
   });
-  return knownUnits;
+  return omitRevertedUnits(reader, deploymentId, knownUnits);
 }
 
 /** Compares the units among `results` with those of the deployment. */

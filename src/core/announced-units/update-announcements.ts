@@ -12,16 +12,25 @@ import {
 import { requireConfirmation } from '../../domain/commands/confirmations';
 import type { AnnouncedUnit } from '../../domain/entities/unit';
 import { AppError } from '../../domain/errors/app-error';
+import { listFieldColumns } from '../../domain/identity/compare-records';
 import { matchUnit } from '../../domain/identity/match-unit';
+import type { UnitRecord } from '../../domain/identity/unit-identity';
 import { parseInput } from '../../domain/input/parse-input';
 import type { Language } from '../../domain/language';
 import { pickChangedValues } from '../../domain/log/logged-fields';
-import { formatFieldChange } from '../../i18n/format-field-change';
-import { getRecordFieldLabel } from '../../i18n/format-record-field';
+import { describeFieldChange } from '../../i18n/format-field-change';
 import type { CommandScope } from '../commands/command-transaction';
 import { defineCommand } from '../commands/define-command';
+import { assertNoEditConflict, describeFieldEdit, type FieldEdit } from '../history/field-edits';
 import { getAnnouncedUnit, getAnnouncedUnits, listConflictingUnits } from './announced-unit-queries';
 import { appendAnnouncementEntries, type AnnouncementChange } from './announcement-entries';
+
+function listFieldEdits(oldRecord: UnitRecord, newRecord: UnitRecord, language: Language): FieldEdit[] {
+  return listChangedFields(oldRecord, newRecord).map((field) => ({
+    fields: listFieldColumns(field),
+    ...describeFieldChange(oldRecord, newRecord, field, language),
+  }));
+}
 
 function buildUpdate(
   unit: AnnouncedUnit,
@@ -43,12 +52,7 @@ function buildUpdate(
     ([field]) => field in patch,
   );
   const details = toAnnouncedDetails({ ...announcement, ...Object.fromEntries(patchedEntries) });
-  // An entry's text holds no personal value.
-  const remarks = listChangedFields(unit, details).map((field) =>
-    field === 'contact' || field === 'notes'
-      ? getRecordFieldLabel(field, language)
-      : formatFieldChange(unit, details, field, language),
-  );
+  const remarks = listFieldEdits(unit, details, language).map((edit) => describeFieldEdit(edit, language));
   return { id: unit.id, unit, values: pickChangedValues(unit, details), remark: remarks.join(', ') };
 }
 
@@ -71,10 +75,11 @@ export const updateAnnouncedUnit = defineCommand({
   scope: 'deployment',
   accessLevel: 'leader',
   async handleCommand(scope, update) {
-    const { transaction, deploymentId } = scope;
+    const { transaction, deploymentId, language } = scope;
     const unit = await getAnnouncedUnit(transaction, deploymentId, update.announced_unit_id);
-    await updateAnnouncements(scope, [update]);
-    const updatedUnit = await getAnnouncedUnit(transaction, deploymentId, unit.id);
+    const change = buildUpdate(unit, update.patch, language);
+    const updatedUnit = { ...unit, ...change.values };
+    await assertNoEditConflict(scope, unit.id, listFieldEdits(unit, updatedUnit, language));
     const similarUnits = (await listConflictingUnits(transaction, deploymentId, updatedUnit)).filter(
       (otherUnit) => otherUnit.id !== unit.id && matchUnit(unit, [otherUnit]).verdict === 'non_match',
     );
@@ -82,5 +87,6 @@ export const updateAnnouncedUnit = defineCommand({
       requireConfirmation(scope, 'similar_announcement', {
         units: similarUnits.map(getAnnouncedUnitName).join(', '),
       });
+    await updateAnnouncements(scope, [update]);
   },
 });

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useState, type ReactNode } from 'react';
 import { getAnnouncedUnit } from '../../core/announced-units/announced-unit-queries';
+import { getChainHead } from '../../core/hash-chain/stored-entries';
 import { getAnnouncedUnitName } from '../../domain/announced-units/announced-details';
 import {
   createAnnouncementFormValues,
@@ -20,40 +21,42 @@ import {
   useDeployment,
   useLanguage,
   useMessages,
-  useToast,
 } from '../application';
 import { useCommandExecutor } from '../commands/use-command-executor';
 import { Button, QueryScreen, Screen, SubmitButton } from '../components';
 import { ReadOnlyScreen } from '../shell/read-only-screen';
+import { useChangeToast } from '../units/use-change-toast';
 import { AnnouncementFields } from './announcement-fields';
 
-function EditForm({ unit }: { unit: AnnouncedUnit }): ReactNode {
+function EditForm({ unit, lastSeq }: { unit: AnnouncedUnit; lastSeq: number }): ReactNode {
   const { clock } = useApplication().ports;
   const executeCommand = useCommandExecutor();
   const language = useLanguage();
   const messages = announcedUnitMessages[language];
-  const showToast = useToast();
+  const showChangeToast = useChangeToast();
+  const [baseSeq] = useState(lastSeq);
   const [defaultValues] = useState(() => createAnnouncementFormValues(unit, clock.getNow(), language));
   const form = useAppForm({
     defaultValues,
     draftKey: { deploymentId: unit.deployment_id, key: `announced-unit:${unit.id}` },
     onSubmit: (values) =>
-      executeCommand('updateAnnouncedUnit', {
-        announced_unit_id: unit.id,
-        patch: pickChangedValues(parseAnnouncementForm(defaultValues), parseAnnouncementForm(values)),
-      }),
-    onSuccess() {
-      showToast({ message: messages.updated });
+      executeCommand(
+        'updateAnnouncedUnit',
+        {
+          announced_unit_id: unit.id,
+          patch: pickChangedValues(parseAnnouncementForm(defaultValues), parseAnnouncementForm(values)),
+        },
+        { base_seq: baseSeq },
+      ),
+    onSuccess(receipt) {
+      showChangeToast(messages.updated, receipt);
       goBack();
     },
   });
   const cancelCommand = useCommand(async () => {
-    const { entity_ids } = await executeCommand('cancelAnnouncements', { announced_unit_ids: [unit.id] });
+    const receipt = await executeCommand('cancelAnnouncements', { announced_unit_ids: [unit.id] });
     form.discardDraft();
-    showToast({
-      message: messages.cancelled(getAnnouncedUnitName(unit)),
-      onUndo: () => executeCommand('restoreAnnouncements', { announced_unit_ids: entity_ids }),
-    });
+    showChangeToast(messages.cancelled(getAnnouncedUnitName(unit)), receipt);
     goBack();
   });
   const footer = (
@@ -75,13 +78,14 @@ export function EditAnnouncedUnitScreen(): ReactNode {
   const { editTitle } = useMessages(announcedUnitMessages);
   const { id } = useLocalSearchParams<{ id: string }>();
   const { deployment, isReadOnly } = useDeployment();
-  const query = useCoreQuery(['announced-unit', deployment.id, id], ['announced_units'], (reader) =>
-    getAnnouncedUnit(reader, deployment.id, id),
-  );
+  const query = useCoreQuery(['announced-unit', deployment.id, id], ['announced_units'], async (reader) => ({
+    lastSeq: (await getChainHead(reader, deployment.id)).seq,
+    unit: await getAnnouncedUnit(reader, deployment.id, id),
+  }));
   if (isReadOnly) return <ReadOnlyScreen title={editTitle} />;
   return (
     <QueryScreen title={editTitle} query={query}>
-      {(unit) => <EditForm unit={unit} />}
+      {(data) => <EditForm {...data} />}
     </QueryScreen>
   );
 }

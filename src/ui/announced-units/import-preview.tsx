@@ -5,9 +5,10 @@ import { findOpenQuestion } from '../../domain/announced-units/parse-sheet';
 import type { ParsedSheet } from '../../domain/announced-units/parse-unit-list';
 import { announcedUnitMessages } from '../../i18n/announced-unit-messages';
 import { importMessages } from '../../i18n/import-messages';
-import { useLongOperation, useMessages, useToast } from '../application';
+import { useLongOperation, useMessages } from '../application';
 import { useCommandExecutor } from '../commands/use-command-executor';
 import { Button, ChipGroup, ErrorBanner, ProgressDialog, QueryView, Screen, Tile } from '../components';
+import { useChangeToast } from '../units/use-change-toast';
 import { ColumnMappingRow } from './column-mapping-row';
 import { PreviewRowList } from './preview-row-list';
 import { SheetQuestionTile } from './sheet-question-tiles';
@@ -27,7 +28,7 @@ export function ImportPreview({ sheets, onBack, onFinish }: ImportPreviewProps):
   const executeCommand = useCommandExecutor();
   const messages = useMessages(importMessages);
   const { importList, announced } = useMessages(announcedUnitMessages);
-  const showToast = useToast();
+  const showChangeToast = useChangeToast();
   const preview = useImportPreview(sheets);
   const { sheet, sheetIndex, query, selection, remapping } = preview;
   const { askAboutRows, identityDialog } = useRowQuestions(preview.updateAnswers);
@@ -42,7 +43,7 @@ export function ImportPreview({ sheets, onBack, onFinish }: ImportPreviewProps):
       isErrorInline: true,
       onSuccess({ seqs }) {
         const message = hasOnlyNewUnits ? announced(newCount) : messages.changesApplied(changeCount);
-        if (seqs.length > 0) showToast({ message });
+        showChangeToast(message, { seqs });
         if (sheetIndex + 1 < sheets.length) preview.selectSheet(sheetIndex + 1);
         else onFinish();
       },

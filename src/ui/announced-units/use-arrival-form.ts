@@ -8,8 +8,9 @@ import {
 } from '../../domain/announced-units/arrival-form';
 import { resolveTimestampInput } from '../../domain/time/timestamp-input';
 import { formationArrivalMessages } from '../../i18n/formation-arrival-messages';
-import { goBack, useAppForm, useDeployment, useMessages, useToast, type AppForm } from '../application';
+import { goBack, useAppForm, useDeployment, useMessages, type AppForm } from '../application';
 import { useCommandExecutor } from '../commands/use-command-executor';
+import { useChangeToast } from '../units/use-change-toast';
 
 interface ArrivalForm {
   form: AppForm<ArrivalFormValues>;
@@ -21,7 +22,7 @@ interface ArrivalForm {
 export function useArrivalForm(formationKey: string, candidates: readonly ArrivalCandidate[]): ArrivalForm {
   const executeCommand = useCommandExecutor();
   const messages = useMessages(formationArrivalMessages);
-  const showToast = useToast();
+  const showChangeToast = useChangeToast();
   const deploymentId = useDeployment().deployment.id;
   const form = useAppForm<ArrivalFormValues>({
     defaultValues: {
@@ -38,7 +39,7 @@ export function useArrivalForm(formationKey: string, candidates: readonly Arriva
         overrides: extendOverrides({}, rows, ({ org, strength }) => ({ org, strength })),
         occurred_at: resolveTimestampInput(values.occurred_at),
       });
-      showToast({ message: messages.checkedIn(seqs.length) });
+      showChangeToast(messages.checkedIn(seqs.length), { seqs });
     },
     onSuccess: goBack,
   });
