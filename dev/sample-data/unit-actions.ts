@@ -18,13 +18,17 @@ export async function checkInNextUnit(simulation: Simulation): Promise<void> {
 
 export async function openTask(simulation: Simulation, units: SimulatedUnit[] = []): Promise<void> {
   const { executeCommand, random, texts } = simulation;
-  const receipt = await executeCommand('createTask', {
-    title: random.pickItem(texts.taskTitles),
-    priority: random.pickItem(TASK_PRIORITIES),
-    destination: random.pickItem(texts.places),
-    requester: random.pickItem(texts.commandPosts),
-    unit_ids: units.map((unit) => unit.id),
-  });
+  const receipt = await executeCommand(
+    'createTask',
+    {
+      title: random.pickItem(texts.taskTitles),
+      priority: random.pickItem(TASK_PRIORITIES),
+      destination: random.pickItem(texts.places),
+      requester: random.pickItem(texts.commandPosts),
+      unit_ids: units.map((unit) => unit.id),
+    },
+    { confirmations: ['unit_in_rest_period'] },
+  );
   for (const unit of units) unit.status = 'deployed';
   simulation.openTasks.push({ id: getEntityId(receipt), units });
 }
