@@ -54,12 +54,12 @@ test('a selection, its dialog and an edited import preview survive a lock', asyn
   await expect(getText(page, '#2 Florian 2: Checked out')).toBeVisible();
 
   await pressButtons(page, 'Announced', 'Import list');
-  await fillFields(page, { 'Or paste cells': 'Callsign\tVehicle\nHeros 1\tGKW\nHeros 2\tMzKW' });
+  await fillFields(page, { 'Or paste cells': 'Callsign\tVehicle\nHeros 22/51\tGKW\nHeros 24/55\tMzKW' });
   await pressButton(page, 'Show preview');
-  await toggleCheckbox(page, 'Heros 1');
+  await toggleCheckbox(page, 'Heros 22/51');
   await lockAndUnlock(page);
   await pressButton(page, 'Import 1 unit');
   await expect
     .poll(() => app.executeRawSql('SELECT callsign FROM announced_units'))
-    .toEqual([{ callsign: 'Heros 2' }]);
+    .toEqual([{ callsign: 'Heros 24/55' }]);
 });
