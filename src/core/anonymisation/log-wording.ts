@@ -10,7 +10,7 @@ import { mealMessages } from '../../i18n/meal-messages';
 import { openItemMessages } from '../../i18n/open-item-messages';
 import { profileMessages } from '../../i18n/profile-messages';
 import { situationTextMessages } from '../../i18n/situation-text-messages';
-import { statusMessages } from '../../i18n/status-messages';
+import { resourceMessages, statusMessages, unitStateMessages } from '../../i18n/status-messages';
 import { taskLogMessages } from '../../i18n/task-log-messages';
 import { transferLogMessages } from '../../i18n/transfer-log-messages';
 import { unitLogMessages } from '../../i18n/unit-log-messages';
@@ -27,12 +27,14 @@ export const LOG_CATALOGS: readonly object[] = [
   mealMessages,
   openItemMessages,
   profileMessages,
+  resourceMessages,
   situationTextMessages,
   statusMessages,
   taskLogMessages,
   transferLogMessages,
   historyLogMessages,
   unitLogMessages,
+  unitStateMessages,
   weatherMessages,
 ];
 

@@ -3,7 +3,7 @@ import { splitIntoChunks } from '../../domain/collections';
 import type { EntityChange, EntityType } from '../../domain/log/log-entry';
 import type { SqlRow } from '../ports/sql-driver';
 import { insertRows } from './insert-rows';
-import { indexRows } from './lookup-tables';
+import { indexRows, indexUnitsOfTasks } from './lookup-tables';
 import { toSqlValue } from './row-mappers';
 import type { DatabaseReader, DatabaseSchema, DatabaseTransaction, TableName } from './schema';
 
@@ -51,6 +51,7 @@ async function mergeRows(
 ): Promise<void> {
   const mergedRows: SqlRow[] = [];
   const newRows: SqlRow[] = [];
+  const redirectedTaskIds: string[] = [];
   const tables = withUntypedRows(transaction);
   const storedRows = await tables
     .selectFrom(table)
@@ -70,9 +71,12 @@ async function mergeRows(
     if (storedRow) await tables.updateTable(table).set(changedValues).where('id', '=', String(id)).execute();
     else newRows.push(row);
     mergedRows.push({ ...storedRow, ...row });
+    if ('destination' in row && row.destination !== (storedRow?.destination ?? null))
+      redirectedTaskIds.push(String(id));
   }
   await insertRows(transaction, table, newRows as Insertable<DatabaseSchema[EntityTable]>[]);
   await indexRows(transaction, table, deploymentId, mergedRows);
+  if (redirectedTaskIds.length > 0) await indexUnitsOfTasks(transaction, deploymentId, redirectedTaskIds);
 }
 
 /** Merges `changes` into the entity rows, and creates the rows that do not exist. */

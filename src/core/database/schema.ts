@@ -85,7 +85,8 @@ export interface DatabaseSchema {
     relation_type: 'command_id' | 'resolves_seq' | 'origin' | 'event_type';
     target: string;
   };
-  unit_keys: { deployment_id: string; key: string; unit_id: string };
+  /** `resource_count` is set on the keys of categories. */
+  unit_keys: { deployment_id: string; key: string; unit_id: string; resource_count: number | null };
   unit_search: { deployment_id: string; unit_id: string; search_text: string };
   announced_unit_search: { deployment_id: string; announced_unit_id: string; search_text: string };
 

@@ -1,12 +1,12 @@
 import type { TaskFields } from '../entities/task';
 import type { ForceValues } from '../entities/unit';
+import { countResources, PERSONNEL_CATEGORY } from '../units/resource-counts';
 import { getStrengthTotal } from '../units/strength';
-import { listVehicleCategories } from '../vehicles/vehicle-presets';
 
-/** A category counts vehicles, or persons for a crew on foot. A unit that was sent in place of another kind counts once. */
+/** A unit that was sent in place of another kind counts once, or with its persons if persons were requested. */
 function countSuppliedResources(unit: ForceValues, category: string | null): number {
-  if (category === 'personnel') return getStrengthTotal(unit);
-  return unit.vehicles.filter((vehicle) => listVehicleCategories([vehicle])[0] === category).length || 1;
+  if (category === PERSONNEL_CATEGORY) return getStrengthTotal(unit);
+  return (category && countResources(unit, category)) || 1;
 }
 
 /** Above 0 for an open task that is a request. `units` are reserved for it or were ever dispatched to it, each once. */

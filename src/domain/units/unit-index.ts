@@ -3,7 +3,7 @@ import type { UnitFields } from '../entities/unit';
 import { toPlateKey } from '../identity/plate-identity';
 import { listIndexKeys, parseUnitIdentity } from '../identity/unit-identity';
 import { splitKeyTokens, toCompactKey, toSearchText } from '../input/text';
-import { listVehicleCategories } from '../vehicles/vehicle-presets';
+import { findVehiclePresets, getCategoryName, listVehicleCategories } from '../vehicles/vehicle-presets';
 
 export const CATEGORY_KEY_PREFIX = 'category:';
 export const FORMATION_KEY_PREFIX = 'formation:';
@@ -23,7 +23,21 @@ export function listUnitKeys(unit: UnitFields): string[] {
   return [...identityKeys, ...categoryKeys, ...formationKeys];
 }
 
-export function buildUnitSearchText(unit: UnitFields): string {
+type CapableUnit = Pick<UnitFields, 'vehicles' | 'unit_type'>;
+
+/** What a unit can do, in every language: its unit type, its categories and its vehicles' long names. */
+export function listCapabilityTexts({ vehicles, unit_type }: CapableUnit): string[] {
+  const categoryIds = listVehicleCategories(vehicles);
+  const presets = vehicles.flatMap(({ type }) => findVehiclePresets(type));
+  const names = (['en', 'de'] as const).flatMap((language) => [
+    ...categoryIds.flatMap((id) => [getCategoryName(id, language), getCategoryName(id, language, 1)]),
+    ...presets.map(({ name }) => name[language]),
+  ]);
+  return [...new Set(unit_type ? [unit_type, ...names] : names)];
+}
+
+/** `destination` is that of the task which the unit is on, or else is reserved for. */
+export function buildUnitSearchText(unit: UnitFields, destination?: string | null): string {
   const values = [
     `#${unit.unit_number}`,
     unit.callsign,
@@ -32,7 +46,8 @@ export function buildUnitSearchText(unit: UnitFields): string {
     unit.org_abbreviation,
     unit.home_station,
     unit.formation,
-    unit.unit_type,
+    ...listCapabilityTexts(unit),
+    destination,
     unit.request_number,
     unit.parking_area,
     unit.contact_name,

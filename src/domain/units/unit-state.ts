@@ -1,11 +1,28 @@
 import type { UnitFields } from '../entities/unit';
 import { getDurationMs, MINUTE_MS } from '../time/timestamp';
 
-export function isUnitAvailable(
-  unit: Pick<UnitFields, 'status' | 'rest_until' | 'reserved_task_id'>,
-  now: Date,
-): boolean {
-  return unit.status === 'resting' && !isInRestPeriod(unit, now) && !unit.reserved_task_id;
+/** What a present unit is shown as. The first three divide the status `resting`. */
+export const PRESENT_STATES = [
+  'available',
+  'reserved',
+  'rest_period',
+  'deployed',
+  'not_operational',
+] as const;
+export type PresentState = (typeof PRESENT_STATES)[number];
+export type UnitState = PresentState | 'checked_out';
+
+type StatedUnit = Pick<UnitFields, 'status' | 'rest_until' | 'reserved_task_id'>;
+
+/** A reservation takes precedence over a rest period, but not over another status. */
+export function getUnitState(unit: StatedUnit, now: Date): UnitState {
+  if (unit.status !== 'resting') return unit.status;
+  if (unit.reserved_task_id) return 'reserved';
+  return isInRestPeriod(unit, now) ? 'rest_period' : 'available';
+}
+
+export function isUnitAvailable(unit: StatedUnit, now: Date): boolean {
+  return getUnitState(unit, now) === 'available';
 }
 
 export function isUnitOverdue(

@@ -32,6 +32,7 @@ export const ADD_DISPATCH_AND_RELATIONS: readonly string[] = [
   ]),
   ...addColumns('meal_plans', ['voided_at TEXT']),
 
+  ...addColumns('unit_keys', ['resource_count INTEGER']),
   ...addColumns('log_search', ['designator_keys TEXT']),
   `CREATE TABLE open_entries (
     deployment_id TEXT NOT NULL, original_seq INTEGER NOT NULL, seq INTEGER NOT NULL,
