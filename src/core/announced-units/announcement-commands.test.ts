@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { announceUnit, announceUnits, cancelAnnouncements, voidUnit } from '../../../test/support/commands';
+import { mergeAndListConflicts, setUpSpareDevice } from '../../../test/support/diverged-devices';
 import { createTestDeployment } from '../../../test/support/test-context';
 import { createCommandExecutor } from '../commands/execute-command';
 import { verifyChain } from '../hash-chain/verify-chain';
@@ -154,4 +155,17 @@ test('an edit changes only the patched fields of an expected unit', async () => 
   });
   await checkInTestUnit({ plate: 'AW-FW 46' });
   await expect(updateUnit(0, patch)).rejects.toMatchObject({ code: 'announced_unit_not_expected' });
+});
+
+test('an edit made on another device is merged', async () => {
+  const { first, spare, deploymentId } = await setUpSpareDevice();
+  const [announced_unit_id] = await announceUnits(first.context, deploymentId, [{ callsign: 'Heros 22/51' }]);
+  await createCommandExecutor(first.context, deploymentId)('updateAnnouncedUnit', {
+    announced_unit_id,
+    patch: { strength: '1/5' },
+  });
+  expect(await mergeAndListConflicts(first, spare)).toEqual([]);
+  expect((await listExpectedUnits(spare.context.database, deploymentId, { limit: 2 })).items).toMatchObject([
+    { crew: 5 },
+  ]);
 });
