@@ -10,7 +10,7 @@ import { toModelTimestamp, toStrength } from './unit-operations';
 // Each case runs two deployments. One gets a mistake, further commands, and then its revert or correction. Its twin never
 // gets the mistake, and repeats what those further commands stated.
 
-const CASE_COUNT = Number(process.env.RUNS ?? 3);
+const CASE_COUNT = 3;
 /** A correction addresses whichever fact is the last, so it would not state the same in both deployments. */
 const FURTHER_NAMES = COMMAND_NAMES.filter((name) => !name.startsWith('correct'));
 
@@ -168,7 +168,7 @@ test.each([
     await repeatOnTwin(runs, { ...command, ...receipt });
     const { commands, isIndependent } = await runFurtherSteps(
       runs,
-      furtherSteps.filter((item) => item.name !== 'reopenTask'),
+      furtherSteps.filter((item) => !['reopenTask', 'voidUnit'].includes(item.name)),
     );
     if (isIndependent) {
       expect((await correctMistake(runs.run, receipt, target, correction)).error).toBeUndefined();

@@ -60,7 +60,7 @@ test('backdating, reverts and clock jumps keep rows and histories consistent @re
   const arbitrary = createSequenceArbitrary([...COMMAND_NAMES, 'revertEntries', 'revertEntries'], 50, {
     clockMinutes,
   });
-  for (const steps of fc.sample(arbitrary, { seed: 20250314, numRuns: Number(process.env.RUNS ?? 6) })) {
+  for (const steps of fc.sample(arbitrary, { seed: 20250314, numRuns: 6 })) {
     const { scenario, state } = await createRun(environment);
     for (const step of steps) {
       const { error } = await runStep(scenario, state, step);

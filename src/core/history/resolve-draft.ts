@@ -1,19 +1,27 @@
 import { AppError } from '../../domain/errors/app-error';
 import { deriveDraftValues } from '../../domain/history/derive-draft-values';
 import type { HistoryDraft } from '../../domain/history/history-draft';
-import { listBlockers, type Blocker } from '../../domain/history/invariants';
+import { listBlockers, omitRestoredViolations, type Blocker } from '../../domain/history/invariants';
 import { reconcileDraft } from '../../domain/history/reconcile-draft';
 import { createFieldError } from '../../domain/input/parse-input';
 import type { CommandScope } from '../commands/command-transaction';
 import { loadAffectedEntities } from './load-draft';
-import { findLastChangeSeq } from './read-entity-changes';
+import { findLastChangeSeq, readEntityChanges } from './read-entity-changes';
 
 /** Completes `draft` with all that follows from its changes, and returns what forbids it. */
 export async function resolveDraft(scope: CommandScope, draft: HistoryDraft): Promise<Blocker[]> {
   await loadAffectedEntities(scope, draft);
   reconcileDraft(draft);
   deriveDraftValues(draft, scope.now);
-  return listBlockers(draft, scope.now);
+  const blockers = listBlockers(draft, scope.now);
+  const revert = [...draft.changes.values()]
+    .flatMap(({ retracts = [] }) => retracts)
+    .find(({ attribute }) => !attribute);
+  if (blockers.length === 0 || !revert) return blockers;
+  const changesByTaskId = await readEntityChanges(scope.transaction, scope.deploymentId, [
+    ...draft.storedTasks.keys(),
+  ]);
+  return omitRestoredViolations(draft, blockers, revert.seq, changesByTaskId);
 }
 
 export interface RefusalOptions {

@@ -69,3 +69,19 @@ test('refuses a split that the unit cannot supply, and a strength change before 
     buildFieldError('occurred_at', 'time_before_split'),
   );
 });
+
+test('a unit that is split off in the past shares a task and a reservation that have ended since', async () => {
+  const scenario = await createUnitScenario();
+  const { id } = await scenario.checkInTestUnit(PLATOON);
+  const task = await scenario.createTask({ title: 'Dike', unit_ids: [id] });
+  const request = await scenario.createTask({ title: 'Pump', reserved_unit_ids: [id] });
+  scenario.setTime('15:00');
+  await scenario.completeTask(task.id);
+  const cancellation = await scenario.cancelTask(request.id);
+  const { newUnit } = await scenario.splitUnit(id, { ...SQUAD, occurred_at: toTestTime('14:00') });
+
+  expect(newUnit).toMatchObject({ status: 'resting', reserved_task_id: null });
+  expect(await scenario.getDeployedMinutes(newUnit.id)).toBe(60);
+  await scenario.revertEntries(cancellation);
+  expect(await scenario.getUnit(newUnit.id)).toMatchObject({ reserved_task_id: request.id });
+});

@@ -30,7 +30,17 @@ export function hasForceValues(values: object): boolean {
   return FORCE_FIELDS.some((field) => field in values);
 }
 
-/** The change that creates a unit states its arrival through its `field_values`. */
+/** The change that creates a unit states its arrival through its `field_values`, unless its `facts` have one. */
+export function statesArrivalByValues({
+  field_values,
+  facts,
+}: {
+  field_values: object;
+  facts?: LoggedFact[];
+}): boolean {
+  return 'unit_number' in field_values && !facts?.some(({ attribute }) => attribute === 'arrival');
+}
+
 export function toArrivalFact(values: Partial<UnitFields>): LoggedFact {
   const { checked_in_at, split_from_unit_id } = values;
   const field_values = pickFields(values, [...FORCE_FIELDS, ...STATUS_FIELDS]) as FactValues;

@@ -1,4 +1,4 @@
-import { toArrivalFact } from './arrival-fact';
+import { statesArrivalByValues, toArrivalFact } from './arrival-fact';
 import { translateLegacyChanges } from './legacy-changes';
 import { listSurvivingChanges, type LoggedChange } from './logged-change';
 import { toFactKey, type LoggedFact, type UnitFact } from './unit-fact';
@@ -34,7 +34,7 @@ export function decodeUnitFacts(changes: readonly LoggedChange[]): UnitFact[] {
   for (const { seq, field_values, facts, retracts } of listSurvivingChanges(
     translateLegacyChanges(changes),
   )) {
-    if ('unit_number' in field_values) addFact(factByKey, seq, toArrivalFact(field_values as object));
+    if (statesArrivalByValues({ field_values, facts })) addFact(factByKey, seq, toArrivalFact(field_values));
     facts?.forEach((fact) => addFact(factByKey, seq, fact));
     retracts?.forEach((retraction) => factByKey.delete(toFactKey(retraction)));
   }

@@ -88,6 +88,10 @@ export class UnitDraft {
     return this.cache.history;
   }
 
+  getHistoryBefore(seq: number): UnitHistory {
+    return buildUnitHistory(this.storedChanges.filter((change) => change.seq < seq));
+  }
+
   /** Sets fields that are not derived from facts. */
   setValues(field_values: Partial<Unit>): void {
     this.draft.addChange({ entity_type: 'unit', entity_id: this.row.id, field_values });

@@ -5,6 +5,7 @@ import { formatStrength, sumStrengths } from '../units/strength';
 import type { UnitHistory } from '../units/unit-history';
 import { listAssignments } from './assignments';
 import type { HistoryDraft, UnitDraft } from './history-draft';
+import type { LoggedChange } from './logged-change';
 import { impliesPresence, toFactKey, type UnitFact } from './unit-fact';
 
 /** The statement that forbids a change. */
@@ -146,7 +147,7 @@ function listViolations(draft: HistoryDraft, view: HistoryView): Violation[] {
 }
 
 /** What forbids the draft: the invariants that it newly breaks. A time after `now` is a clock fault, and blocks nothing. */
-export function listBlockers(draft: HistoryDraft, now: Timestamp): Blocker[] {
+export function listBlockers(draft: HistoryDraft, now: Timestamp): Violation[] {
   const violations = listViolations(draft, {
     getHistory: (unit) => unit.history,
     findTask: (taskId) => draft.findTask(taskId),
@@ -160,4 +161,26 @@ export function listBlockers(draft: HistoryDraft, now: Timestamp): Blocker[] {
   });
   const storedKeys = new Set(storedViolations.map(({ key }) => key));
   return violations.filter(({ key, time }) => !storedKeys.has(key) && Date.parse(time) <= Date.parse(now));
+}
+
+/** A revert of entry `seq` may restore a violation that the log had before it, as one of 0.2.0 can. */
+export function omitRestoredViolations(
+  draft: HistoryDraft,
+  violations: readonly Violation[],
+  seq: number,
+  changesByTaskId: ReadonlyMap<string, readonly LoggedChange[]>,
+): Violation[] {
+  const earlierViolations = listViolations(draft, {
+    getHistory: (unit) => unit.getHistoryBefore(seq),
+    findTask: (taskId) =>
+      changesByTaskId
+        .get(taskId)
+        ?.reduce(
+          (task, change) => (change.seq < seq ? { ...task, ...change.field_values } : task),
+          {} as Task,
+        ),
+    removedTaskIds: new Set(),
+  });
+  const earlierKeys = new Set(earlierViolations.map(({ key }) => key));
+  return violations.filter(({ key }) => !earlierKeys.has(key));
 }

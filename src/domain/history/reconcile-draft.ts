@@ -34,8 +34,9 @@ function moveTaskEnds(unit: UnitDraft): void {
   for (const fact of unit.history.facts) {
     const task = fact.value.is_task_end && fact.seq !== PENDING_SEQ && draft.findTask(fact.value.task_id);
     if (!task) continue;
+    const storedEnd = draft.storedTasks.get(task.id)?.done_at;
     if (!task.done_at) unit.retractFact(fact);
-    else if (task.done_at !== draft.storedTasks.get(task.id)?.done_at && task.done_at !== fact.valid_from)
+    else if (storedEnd && task.done_at !== storedEnd && task.done_at !== fact.valid_from)
       unit.correctFact(fact, { valid_from: task.done_at });
   }
 }
@@ -49,6 +50,7 @@ function addMissingTaskEnd(unit: UnitDraft): void {
   for (const { taskId, start, end } of listAssignments(history)) {
     const task = draft.findTask(taskId);
     if (!task?.done_at || (end && Date.parse(end.time) <= Date.parse(task.done_at))) continue;
+    if (Date.parse(start.time) > Date.parse(task.done_at)) continue;
     const storedEnd = storedEndBySeq.get(start.fact.seq);
     if (task.done_at === draft.storedTasks.get(taskId)?.done_at) {
       const isUnchanged = storedEnd !== undefined && storedEnd?.time === end?.time;
