@@ -7,5 +7,6 @@ export const fakeDeviceControls: DeviceControls = {
   setColorScheme: () => undefined,
   setNavigationBarScheme: () => undefined,
   openSystemSettings: () => undefined,
+  openDialer: () => undefined,
   playHaptic: () => undefined,
 };

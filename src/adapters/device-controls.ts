@@ -38,6 +38,7 @@ export const deviceControls: DeviceControls = {
     if (Platform.OS === 'android') NavigationBar.setStyle(colorScheme === 'light' ? 'dark' : 'light');
   },
   openSystemSettings: () => ignoreRejection(Linking.openSettings()),
+  openDialer: (dialString) => ignoreRejection(Linking.openURL(`tel:${dialString}`)),
   playHaptic: (kind) =>
     ignoreRejection(kind === 'selection' ? selectionAsync() : notificationAsync(FEEDBACK_TYPES[kind])),
 };

@@ -1,7 +1,7 @@
 import { updateSettings } from '../../src/core/settings/settings';
 import { expect, test } from '../support/app-fixture';
 import { changeUnitStatus, createDeployment } from '../support/commands';
-import { getUnitRows, openTab, pressButton, selectOption } from '../support/ui-steps';
+import { getButton, getUnitRows, openTab, pressButton, selectOption } from '../support/ui-steps';
 
 test('acceptance 4: a unit deployed for 31 of 30 minutes has the red badge @req:acceptance-4 @req:deployment-warning @req:unit-list', async ({
   app,
@@ -128,7 +128,8 @@ test('a unit is edited, split and voided beside the list on a tablet @req:duplic
   await page.getByLabel('Callsign').fill('Heros 22/51');
   await page.getByRole('textbox', { name: 'Strength' }).fill('0/1/8');
   await pressButton(page, 'Save');
-  await expect(page.getByRole('radio', { name: 'Correction' })).toBeChecked();
+  await expect(getButton(page.getByRole('dialog'), 'Save')).toBeDisabled();
+  await selectOption(page, 'Correction');
   await pressButton(page.getByRole('dialog'), 'Save');
   await pressButton(page, 'Save anyway');
   await expect(page.getByTestId('unit-heading')).toHaveText(/#1 Heros 22\/51.*0\/1\/8\/9/);
@@ -144,6 +145,7 @@ test('a unit is edited, split and voided beside the list on a tablet @req:duplic
   await pressButton(page, 'Edit unit');
   await page.getByRole('textbox', { name: 'Strength' }).fill('0/1/4');
   await pressButton(page, 'Save');
+  await selectOption(page, 'Correction');
   await expect(page.getByRole('dialog')).toContainText('before the split · Strength: 0/1/8/9 → 0/1/7/8');
   await pressButton(page.getByRole('dialog'), 'Save');
   await expect(page.getByTestId('timeline-row').last()).toHaveText(/Checked in.*0\/1\/7\/8/);

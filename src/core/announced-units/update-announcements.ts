@@ -21,9 +21,16 @@ import { pickChangedValues } from '../../domain/log/logged-fields';
 import { describeFieldChange } from '../../i18n/format-field-change';
 import type { CommandScope } from '../commands/command-transaction';
 import { defineCommand } from '../commands/define-command';
-import { assertNoEditConflict, describeFieldEdit, type FieldEdit } from '../history/field-edits';
+import {
+  describeFieldEdit,
+  omitInputFields,
+  resolveEditConflicts,
+  type FieldEdit,
+} from '../history/field-edits';
 import { getAnnouncedUnit, getAnnouncedUnits, listConflictingUnits } from './announced-unit-queries';
 import { appendAnnouncementEntries, type AnnouncementChange } from './announcement-entries';
+
+const PATCH_FIELD_BY_COLUMN: Record<string, string> = { org_name: 'org', crew: 'strength' };
 
 function listFieldEdits(oldRecord: UnitRecord, newRecord: UnitRecord, language: Language): FieldEdit[] {
   return listChangedFields(oldRecord, newRecord).map((field) => ({
@@ -77,9 +84,17 @@ export const updateAnnouncedUnit = defineCommand({
   async handleCommand(scope, update) {
     const { transaction, deploymentId, language } = scope;
     const unit = await getAnnouncedUnit(transaction, deploymentId, update.announced_unit_id);
-    const change = buildUpdate(unit, update.patch, language);
-    const updatedUnit = { ...unit, ...change.values };
-    await assertNoEditConflict(scope, unit.id, listFieldEdits(unit, updatedUnit, language));
+    const editedUnit = { ...unit, ...buildUpdate(unit, update.patch, language).values };
+    const keptColumns = await resolveEditConflicts(
+      scope,
+      unit.id,
+      listFieldEdits(unit, editedUnit, language),
+    );
+    const patch = omitInputFields(
+      update.patch,
+      keptColumns.map((column) => PATCH_FIELD_BY_COLUMN[column] ?? column),
+    );
+    const updatedUnit = { ...unit, ...buildUpdate(unit, patch, language).values };
     const similarUnits = (await listConflictingUnits(transaction, deploymentId, updatedUnit)).filter(
       (otherUnit) => otherUnit.id !== unit.id && matchUnit(unit, [otherUnit]).verdict === 'non_match',
     );
@@ -87,6 +102,6 @@ export const updateAnnouncedUnit = defineCommand({
       requireConfirmation(scope, 'similar_announcement', {
         units: similarUnits.map(getAnnouncedUnitName).join(', '),
       });
-    await updateAnnouncements(scope, [update]);
+    await updateAnnouncements(scope, [{ ...update, patch }]);
   },
 });

@@ -1,5 +1,6 @@
 import type * as z from 'zod';
 import { AppError } from '../../domain/errors/app-error';
+import { formatConflictAnswer } from '../../domain/history/edit-conflict';
 import type { Language } from '../../domain/language';
 import { formatValueChange } from '../../domain/log/log-text';
 import { PERSONAL_FIELDS } from '../../domain/log/logged-fields';
@@ -44,28 +45,34 @@ export function listPatchedFields<Field extends string>(
   );
 }
 
-/** Throws `edit_conflict` if an entry after `scope.baseSeq` changed one of the edited fields. Personal values stay out of it. */
-export async function assertNoEditConflict(
+/**
+ * Throws `edit_conflict` if an entry after `scope.baseSeq` changed one of the edited fields, unless `scope.confirmations`
+ * answer it. Returns the fields that keep their stored values. Personal values stay out of the error.
+ */
+export async function resolveEditConflicts(
   scope: CommandScope,
   entityId: string,
   edits: readonly FieldEdit[],
-): Promise<void> {
-  const { transaction, deploymentId, baseSeq } = scope;
-  if (baseSeq === undefined) return;
+): Promise<string[]> {
+  const { transaction, deploymentId, baseSeq, confirmations } = scope;
+  if (baseSeq === undefined) return [];
   const changes = (await readEntityChanges(transaction, deploymentId, [entityId])).get(entityId) ?? [];
-  for (const { seq, field_values } of changes.filter((change) => change.seq > baseSeq).reverse()) {
-    const edit = edits.find(({ fields }) => fields.some((field) => field in field_values));
-    if (!edit) continue;
+  return edits.flatMap((edit) => {
+    const field = String(edit.fields[0]);
+    const seq =
+      changes.findLast(({ field_values }) => edit.fields.some((name) => name in field_values))?.seq ?? 0;
+    if (seq <= baseSeq || confirmations.includes(formatConflictAnswer(field, 'overwrite'))) return [];
+    if (confirmations.includes(formatConflictAnswer(field, 'keep_stored'))) return edit.fields;
     const values = !isPersonalEdit(edit) && {
       stored_value: edit.oldText || '–',
       edited_value: edit.newText || '–',
     };
-    throw new AppError(
-      'edit_conflict',
-      `Entry seq=${seq} changed ${edit.fields.join()} after base_seq=${baseSeq}`,
-      {
-        parameters: { seq, field: String(edit.fields[0]), label: edit.label, ...values },
-      },
-    );
-  }
+    throw new AppError('edit_conflict', `Entry seq=${seq} changed field=${field} after base_seq=${baseSeq}`, {
+      parameters: { seq, field, label: edit.label, ...values },
+    });
+  });
+}
+
+export function omitInputFields<Input extends object>(input: Input, fields: readonly string[]): Input {
+  return Object.fromEntries(Object.entries(input).filter(([field]) => !fields.includes(field))) as Input;
 }

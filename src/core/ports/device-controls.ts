@@ -11,5 +11,7 @@ export interface DeviceControls {
   setNavigationBarScheme(colorScheme: 'light' | 'dark'): void;
   /** Opens the system's page for the app, where a denied permission can be granted. */
   openSystemSettings(): void;
+  /** Hands `dialString`, digits with an optional leading +, to the phone app. The user confirms the call there. */
+  openDialer(dialString: string): void;
   playHaptic(kind: 'selection' | 'success' | 'warning'): void;
 }

@@ -14,7 +14,7 @@ import {
 import type { ChangeTime } from '../../domain/units/change-times';
 import { type CommandScope } from '../commands/command-transaction';
 import { defineCommand } from '../commands/define-command';
-import { assertNoEditConflict, listPatchedFields } from '../history/field-edits';
+import { listPatchedFields, omitInputFields, resolveEditConflicts } from '../history/field-edits';
 import { loadUnits } from '../history/load-draft';
 import { getNextNumber } from '../units/next-number';
 import { resolveChangeTime, toEntryTime } from '../units/unit-entries';
@@ -82,7 +82,8 @@ export async function appendTaskEditEntry(
   const editedTask = { ...task, ...values };
   const text = describeTaskEdit(task, editedTask, language);
   if (!text) return;
-  await assertNoEditConflict(scope, taskId, listTaskEdits(task, editedTask, language));
+  const keptFields = await resolveEditConflicts(scope, taskId, listTaskEdits(task, editedTask, language));
+  if (keptFields.length > 0) return appendTaskEditEntry(scope, taskId, omitInputFields(input, keptFields));
   const draft = new HistoryDraft();
   draft.setTaskValues(task, values);
   await appendTaskEntry(scope, draft, editedTask, {

@@ -18,6 +18,12 @@ type VehicleRow = Partial<Record<keyof Vehicle, unknown>>;
 
 const VEHICLE_FIELDS: readonly string[] = ['vehicle', 'plate', 'is_trailer', 'additional_vehicles'];
 
+/** The fields of an edit's input that set `loggedField`. */
+export function listInputFields(loggedField: string): readonly string[] {
+  if (loggedField === 'vehicles') return VEHICLE_FIELDS;
+  return [loggedField === 'org_name' ? 'org' : loggedField];
+}
+
 function findUntouchedVehicle({ vehicles }: Unit, row: VehicleRow): Vehicle | undefined {
   return vehicles.find(
     ({ type, plate, is_trailer }) =>

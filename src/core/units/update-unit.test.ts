@@ -111,6 +111,15 @@ test('an edit that began before a split keeps the split, or conflicts with it', 
     code: 'edit_conflict',
     parameters: { seq: split.seqs[0], stored_value: '0/1/13/14', edited_value: '0/1/20/21' },
   });
+
+  const answerConflict = (answer) =>
+    scenario.updateUnit(
+      id,
+      { crew: 20, notes: 'Pump', mode: 'change' },
+      { ...options, confirmations: [`edit_conflict.strength:${answer}`] },
+    );
+  expect(await answerConflict('keep_stored')).toMatchObject({ crew: 13, notes: 'Pump' });
+  expect(await answerConflict('overwrite')).toMatchObject({ crew: 20 });
 });
 
 test('stored values that input rules would now change or refuse stay untouched', async () => {

@@ -24,13 +24,13 @@ import { defineCommand } from '../commands/define-command';
 import type { DatabaseReader } from '../database/schema';
 import { correctTypedTime, getStatusStartFact } from '../history/correct-facts';
 import { describeCorrectionsBeforeSplits } from '../history/describe-draft';
-import { assertNoEditConflict } from '../history/field-edits';
+import { omitInputFields, resolveEditConflicts } from '../history/field-edits';
 import { loadUnit } from '../history/load-draft';
 import { resolveValidDraft } from '../history/resolve-draft';
 import { addDatedFact, getDatedUnit } from './dated-units';
 import { describeUnitEdit, listUnitEdits } from './describe-unit-edit';
 import { findNewDuplicate } from './find-new-duplicate';
-import { resolveUnitPatch } from './resolve-unit-patch';
+import { listInputFields, resolveUnitPatch } from './resolve-unit-patch';
 import { resolveChangeTime, toEntryTime } from './unit-entries';
 
 const TIME_FIELDS = ['checked_in_at', 'checked_out_at', 'status_since', 'strength_since'] as const;
@@ -125,7 +125,10 @@ export async function appendUnitEditEntry(
   const timeFields = await correctTimes(scope, unit, edit);
   if (Object.keys(values).length + timeFields.length === 0) return;
   const editedRow = { ...row, ...values, ...pickFields(edit, timeFields) } as Unit;
-  await assertNoEditConflict(scope, unitId, listUnitEdits(row, editedRow, language));
+  const keptFields = await resolveEditConflicts(scope, unitId, listUnitEdits(row, editedRow, language));
+  const omittedFields = keptFields.flatMap(listInputFields).filter((field) => field in input);
+  if (omittedFields.length > 0)
+    return appendUnitEditEntry(scope, unitId, omitInputFields(input, omittedFields));
   const isChange = resolveEditMode(scope, row, values, edit) === 'change';
   const duplicateUnit = await findNewDuplicate(scope.transaction, row, editedRow);
   if (duplicateUnit && !edit.confirm_duplicate) throw createDuplicateError(duplicateUnit);

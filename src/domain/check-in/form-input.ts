@@ -8,7 +8,7 @@ import { readStrength } from './form-updates';
 import { OPTIONAL_FIELDS, type CheckInFormValues } from './form-values';
 import { parseStrength } from './parse-strength';
 
-function toFormPath(inputPath: string): string {
+export function toFormPath(inputPath: string): string {
   return inputPath
     .replace(/^additional_vehicles\.(\d+)/, (_, index) => `vehicles.${Number(index) + 1}`)
     .replace(/^additional_vehicles$/, 'vehicles')
@@ -31,7 +31,10 @@ export function resolveAvailableUntil({
 }
 
 /** The input of `checkInUnit` and `POST /api/checkin`. Throws `invalid_input` with every invalid field by form path. */
-export function toCheckInInput(values: CheckInFormValues): UnitDetailsInput {
+export function toCheckInInput(
+  values: CheckInFormValues,
+  isValidated: (formPath: string) => boolean = () => true,
+): UnitDetailsInput {
   const [firstVehicle, ...additionalVehicles] = values.vehicles;
   const input: UnitDetailsInput = {
     org: values.org,
@@ -62,6 +65,7 @@ export function toCheckInInput(values: CheckInFormValues): UnitDetailsInput {
     const { code, parameters } = toAppError(error);
     fields.strength = { code, parameters };
   }
+  for (const path of Object.keys(fields)) if (!isValidated(path)) delete fields[path];
   const paths = Object.keys(fields);
   if (paths.length > 0)
     throw new AppError('invalid_input', `Invalid form fields: ${paths.join()}`, { fields });

@@ -2,29 +2,21 @@ import { toVehicles } from '../check-in/check-in-schema';
 import { toCheckInInput } from '../check-in/form-input';
 import { readStrength } from '../check-in/form-updates';
 import { createFormValues, type CheckInFormValues } from '../check-in/form-values';
+import { isSameFormValue } from '../drafts/edit-draft';
 import type { ForceValues, UnitFields } from '../entities/unit';
 import { hasForceValues } from '../history/arrival-fact';
 import { pickChangedValues } from '../log/logged-fields';
 import { resolveTimestampInput, type TimestampInput } from '../time/timestamp-input';
 import type { UnitEdit, UnitEditInput } from './unit-schemas';
 
-export type CorrectableTime = 'checked_in_at' | 'checked_out_at' | 'strength_since';
-
-/** An empty time field leaves that time unchanged. */
-export interface UnitEditFormValues
-  extends CheckInFormValues, Record<CorrectableTime | 'occurred_at', TimestampInput> {
-  mode: NonNullable<UnitEdit['mode']>;
+export interface UnitEditFormValues extends CheckInFormValues {
+  /** Null until the user has chosen. */
+  mode: NonNullable<UnitEdit['mode']> | null;
+  occurred_at: TimestampInput;
 }
 
 export function createEditFormValues(unit: UnitFields): UnitEditFormValues {
-  return {
-    ...createFormValues(unit),
-    mode: 'correction',
-    occurred_at: null,
-    checked_in_at: null,
-    checked_out_at: null,
-    strength_since: null,
-  };
+  return { ...createFormValues(unit), mode: null, occurred_at: null };
 }
 
 export function pickChangedForceValues(unit: UnitFields, values: CheckInFormValues): Partial<ForceValues> {
@@ -38,15 +30,20 @@ export function hasForceChange(unit: UnitFields, values: CheckInFormValues): boo
   return hasForceValues(pickChangedForceValues(unit, values));
 }
 
-/** The input of `updateUnit`. Throws `invalid_input` with the fields by form path. */
+function getValueAt(values: object, formPath: string): unknown {
+  return formPath.split('.').reduce<unknown>((value, key) => Object(value)[key], values);
+}
+
+/** The input of `updateUnit`. Throws `invalid_input` by form path, for the edited fields only. */
 export function toUnitEditInput(unit: UnitFields, values: UnitEditFormValues): UnitEditInput {
-  const mode = hasForceChange(unit, values) ? values.mode : 'correction';
+  const storedValues = createFormValues(unit);
+  const mode = hasForceChange(unit, values) ? (values.mode ?? undefined) : 'correction';
   return {
-    ...toCheckInInput(values),
+    ...toCheckInInput(
+      values,
+      (path) => !isSameFormValue(getValueAt(values, path), getValueAt(storedValues, path)),
+    ),
     mode,
     occurred_at: mode === 'change' ? resolveTimestampInput(values.occurred_at) : null,
-    checked_in_at: resolveTimestampInput(values.checked_in_at, 'checked_in_at'),
-    checked_out_at: resolveTimestampInput(values.checked_out_at, 'checked_out_at'),
-    strength_since: resolveTimestampInput(values.strength_since, 'strength_since'),
   };
 }

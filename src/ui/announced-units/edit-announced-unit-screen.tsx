@@ -39,7 +39,8 @@ function EditForm({ unit, lastSeq }: { unit: AnnouncedUnit; lastSeq: number }): 
   const form = useAppForm({
     defaultValues,
     draftKey: { deploymentId: unit.deployment_id, key: `announced-unit:${unit.id}` },
-    onSubmit: (values) =>
+    isEdit: true,
+    onSubmit: (values, _options, editOptions) =>
       executeCommand(
         'updateAnnouncedUnit',
         {

@@ -1,5 +1,6 @@
 import { createEventEmitter } from '../../domain/event-emitter';
 import type { Tone } from '../../theme/surfaces';
+import type { ErrorLink } from './error-link';
 
 const SHORT_DURATION_MS = 4000;
 const LONG_DURATION_MS = 10_000;
@@ -9,6 +10,7 @@ export interface Toast {
   tone?: Tone;
   /** Adds an Undo button. A rejection is shown as an error toast. */
   onUndo?: () => unknown;
+  link?: ErrorLink;
 }
 
 /** Holds one toast at a time, across navigation. */

@@ -3,13 +3,16 @@ import {
   get,
   useForm,
   type DefaultValues,
+  type FieldError,
   type FieldValues,
   type Path,
   type UseFormReturn,
 } from 'react-hook-form';
 import type { DraftKey } from '../../core/drafts/drafts';
+import { pickEditedValues } from '../../domain/drafts/edit-draft';
 import { toAppError, type AppError, type ErrorDescriptor } from '../../domain/errors/app-error';
 import { formatError } from '../../i18n/errors/format-error';
+import { findErrorLink, type ErrorLink } from './error-link';
 import { useCommand } from './use-command';
 import { useFormDraft } from './use-form-draft';
 import { useLanguage } from './use-language';
@@ -17,12 +20,30 @@ import { useLanguage } from './use-language';
 /** A write can finish between the two taps of a double tap, so an unedited form ignores the second one. */
 const RESUBMIT_DELAY_MS = 600;
 
+/** The options of `executeCommand` for a form with `isEdit`. */
+export interface EditOptions {
+  base_seq?: number;
+}
+
+export interface LinkedFieldError extends FieldError {
+  link?: ErrorLink;
+}
+
 interface AppFormOptions<Values, Result, SubmitOptions> {
   defaultValues: Values;
   /** Null for a form with a PIN or a password. */
   draftKey: DraftKey | null;
+  /**
+   * The form changes a stored record, which `defaultValues` describe on each render. Untouched fields are submitted with
+   * their latest stored values, and a draft does not restore a field that has changed in the record.
+   */
+  isEdit?: boolean;
   /** Validates and saves. Returning false keeps the draft and skips `onSuccess`. */
-  onSubmit: (values: Values, options?: SubmitOptions) => Promise<Result | false>;
+  onSubmit: (
+    values: Values,
+    options: SubmitOptions | undefined,
+    editOptions: EditOptions,
+  ) => Promise<Result | false>;
   onSuccess?: (result: Result, options?: SubmitOptions) => void;
   /** Maps a path in `AppError.fields` to the name of the form field, where they differ. */
   mapErrorPath?: (path: string) => string;
@@ -35,6 +56,8 @@ export interface FormStatus<SubmitOptions = never> {
   isSubmitting: boolean;
   submitError: ErrorDescriptor | null;
   isDraftRestored: boolean;
+  /** Null unless the draft has values for fields that have changed in the record since. */
+  restoreOutdatedValues: (() => void) | null;
   discardDraft: () => void;
 }
 
@@ -45,6 +68,7 @@ export type AppForm<Values extends FieldValues, SubmitOptions = never> = UseForm
 export function useAppForm<Values extends FieldValues, Result = unknown, SubmitOptions = never>({
   defaultValues,
   draftKey,
+  isEdit = false,
   onSubmit,
   onSuccess,
   mapErrorPath = (path) => path,
@@ -52,7 +76,8 @@ export function useAppForm<Values extends FieldValues, Result = unknown, SubmitO
   const language = useLanguage();
   const form = useForm<Values>({ defaultValues: defaultValues as DefaultValues<Values> });
   const { subscribe, clearErrors, getFieldState } = form;
-  const draft = useFormDraft(form, draftKey);
+  const [initialValues] = useState(defaultValues);
+  const draft = useFormDraft(form, { draftKey, initialValues, isEdit });
   const [submitError, setSubmitError] = useState<ErrorDescriptor | null>(null);
   const isSavedRef = useRef(false);
   const hasFailedRef = useRef(false);
@@ -76,8 +101,13 @@ export function useAppForm<Values extends FieldValues, Result = unknown, SubmitO
     let formError: ErrorDescriptor = error;
     for (const [path, descriptor] of Object.entries(error.fields ?? {})) {
       const name = mapErrorPath(path) as Path<Values>;
+      const fieldError: LinkedFieldError = {
+        type: descriptor.code,
+        message: formatError(descriptor, language),
+        link: findErrorLink(descriptor, language),
+      };
       if (get(form.getValues(), name) === undefined) formError = descriptor;
-      else form.setError(name, { type: descriptor.code, message: formatError(descriptor, language) });
+      else form.setError(name, fieldError);
     }
     if (error.code !== 'cancelled') setSubmitError(formError);
   }
@@ -90,7 +120,12 @@ export function useAppForm<Values extends FieldValues, Result = unknown, SubmitO
     hasFailedRef.current = false;
     setSubmitError(null);
     try {
-      const result = await onSubmit(form.getValues(), options);
+      const values = form.getValues();
+      const result = await (isEdit
+        ? onSubmit({ ...defaultValues, ...pickEditedValues(values, initialValues) }, options, {
+            base_seq: draft.getBaseSeq(),
+          })
+        : onSubmit(values, options, {}));
       if (result === false) return;
       await draft.deleteDraft();
       onSuccess?.(result, options);
@@ -110,6 +145,7 @@ export function useAppForm<Values extends FieldValues, Result = unknown, SubmitO
     isSubmitting: submitCommand.isRunning,
     submitError,
     isDraftRestored: draft.isRestored,
+    restoreOutdatedValues: draft.restoreOutdatedValues,
     discardDraft() {
       form.reset();
       void draft.deleteDraft();

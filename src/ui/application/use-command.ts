@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { toAppError, type AppError } from '../../domain/errors/app-error';
 import { formatError } from '../../i18n/errors/format-error';
+import { findErrorLink } from './error-link';
 import { useLanguage } from './use-language';
 import { useToast } from './use-toast';
 
@@ -47,7 +48,14 @@ export function useCommand<Arguments extends unknown[], Result>(
       const appError = toAppError(cause);
       if (appError.code === 'cancelled') return;
       setError(appError);
-      if (!isErrorInline) showToast({ message: formatError(appError, language), tone: 'alarm' });
+      if (isErrorInline) return;
+      // Without a form, no field shows its error.
+      const [descriptor = appError] = Object.values(appError.fields ?? {});
+      showToast({
+        message: formatError(descriptor, language),
+        link: findErrorLink(descriptor, language),
+        tone: 'alarm',
+      });
     } finally {
       clearTimeout(timeout);
       isRunningRef.current = false;

@@ -9,6 +9,7 @@ import { formatError } from '../../i18n/errors/format-error';
 import { SPACING, TARGET_SIZES } from '../../theme/scales';
 import type { Tone } from '../../theme/surfaces';
 import { useLanguage } from '../application';
+import { findErrorLink, toLinkAction } from '../application/error-link';
 import { Icon, type IconComponent } from './icon';
 import { Surface } from './surface';
 import { Text } from './text';
@@ -20,6 +21,8 @@ export const TONE_ICONS = { neutral: Info, warning: TriangleAlert, alarm: Octago
 interface InlineActionProps {
   label: string;
   onPress: () => void;
+  /** On a line of its own, below a text. */
+  isStandalone?: boolean;
 }
 
 interface BannerProps {
@@ -39,13 +42,14 @@ export const bannerStyles = StyleSheet.create({
     maxWidth: '35%',
     justifyContent: 'center',
   },
+  standaloneAction: { maxWidth: '100%', alignSelf: 'flex-start' },
   actionLabel: { textAlign: 'center', textDecorationLine: 'underline' },
 });
 
 /** An underlined text button in the color of its surface. */
-export function InlineAction({ label, onPress }: InlineActionProps): ReactNode {
+export function InlineAction({ label, onPress, isStandalone }: InlineActionProps): ReactNode {
   return (
-    <Touchable onPress={onPress} style={bannerStyles.action}>
+    <Touchable onPress={onPress} style={[bannerStyles.action, isStandalone && bannerStyles.standaloneAction]}>
       <Text variant="label" style={bannerStyles.actionLabel}>
         {label}
       </Text>
@@ -87,6 +91,9 @@ export function ErrorBanner({ error, onRetry }: ErrorBannerProps): ReactNode {
   const message = error && formatError(error, language);
   useAnnouncement(message);
   if (!message) return null;
-  const action = onRetry && { label: commonMessages[language].retry, onPress: onRetry };
+  const link = findErrorLink(error, language);
+  const action = link
+    ? toLinkAction(link)
+    : onRetry && { label: commonMessages[language].retry, onPress: onRetry };
   return <Banner tone="alarm" message={message} action={action} />;
 }

@@ -2,6 +2,8 @@ import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import { use, useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/scales';
+import { toLinkAction, type ErrorLink } from '../application/error-link';
+import { InlineAction } from './banner';
 import { Icon } from './icon';
 import { Row } from './layout';
 import { ScrollIntoViewContext, type ViewInstance } from './scroll-body';
@@ -12,6 +14,7 @@ export interface FieldProps {
   /** The control still uses `label` as its accessible name. */
   isLabelHidden?: boolean;
   error?: string | null;
+  errorLink?: ErrorLink;
   hint?: string | null;
 }
 
@@ -28,6 +31,7 @@ export function Field({
   label,
   isLabelHidden,
   error,
+  errorLink,
   hint,
   children,
 }: FieldProps & { children?: ReactNode }): ReactNode {
@@ -52,6 +56,7 @@ export function Field({
           </Text>
         </Row>
       )}
+      {errorLink && <InlineAction {...toLinkAction(errorLink)} isStandalone />}
       {!error && !!hint && (
         <Text variant="detail" color="secondaryInk">
           {hint}

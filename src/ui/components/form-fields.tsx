@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
+import type { ErrorLink } from '../application/error-link';
+import type { LinkedFieldError } from '../application/use-app-form';
 import { ChipGroup, Segmented, type ChoiceProps } from './chip';
 import type { ValueProps } from './field';
 import { Stepper, type StepperProps } from './stepper';
@@ -11,14 +13,20 @@ export type BoundProps<Values extends FieldValues, Props> = Omit<Props, 'value' 
   name: Path<Values>;
 };
 
-/** The `value`, `onChange` and `error` props of the form's field `name`. */
+/** The value and error props of the form's field `name`. */
 export function useFieldBinding<Values extends FieldValues, Value>(
   control: Control<Values>,
   name: Path<Values>,
   emptyValue: Value,
-): ValueProps<Value> & { error: string | undefined } {
+): ValueProps<Value> & { error?: string; errorLink?: ErrorLink } {
   const { field, fieldState } = useController({ control, name });
-  return { value: field.value ?? emptyValue, onChange: field.onChange, error: fieldState.error?.message };
+  const error: LinkedFieldError | undefined = fieldState.error;
+  return {
+    value: field.value ?? emptyValue,
+    onChange: field.onChange,
+    error: error?.message,
+    errorLink: error?.link,
+  };
 }
 
 export function FormTextField<Values extends FieldValues>({

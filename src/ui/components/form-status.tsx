@@ -6,6 +6,9 @@ import { useMessages } from '../application';
 import type { FormStatus } from '../application/use-app-form';
 import { Banner, ErrorBanner } from './banner';
 import { Button, type ButtonProps } from './button';
+import { Columns } from './layout';
+import { Text } from './text';
+import { Tile } from './tile';
 
 interface FormStatusProps {
   form: FormStatus;
@@ -14,6 +17,16 @@ interface FormStatusProps {
 export function DraftNotice({ form }: FormStatusProps): ReactNode {
   const messages = useMessages(commonMessages);
   if (!form.isDraftRestored) return null;
+  if (form.restoreOutdatedValues)
+    return (
+      <Tile icon={FilePen} caption={messages.draftOutdated}>
+        <Text variant="detail">{messages.draftOutdatedHint}</Text>
+        <Columns>
+          <Button label={messages.restoreDraft} onPress={form.restoreOutdatedValues} />
+          <Button label={messages.discardDraft} onPress={form.discardDraft} />
+        </Columns>
+      </Tile>
+    );
   const action = { label: messages.discardDraft, onPress: form.discardDraft };
   return <Banner icon={FilePen} message={messages.draftRestored} action={action} />;
 }

@@ -30,6 +30,7 @@ export { ListRow } from './list-row';
 export { memoizeControl } from './memoize-control';
 export { OrganizationPlate } from './organization-plate';
 export { Pane } from './pane';
+export { PhoneLink } from './phone-link';
 export { PickerSheet } from './picker-sheet';
 export { ProgressBar, ProgressDialog } from './progress';
 export { QueryScreen } from './query-screen';

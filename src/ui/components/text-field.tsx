@@ -12,12 +12,19 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
 export const TextField = memoizeControl(function TextField({
   isLabelHidden,
   error,
+  errorLink,
   hint,
   trailing,
   ...inputProps
 }: TextFieldProps): ReactNode {
   return (
-    <Field label={inputProps.label} isLabelHidden={isLabelHidden} error={error} hint={hint}>
+    <Field
+      label={inputProps.label}
+      isLabelHidden={isLabelHidden}
+      error={error}
+      errorLink={errorLink}
+      hint={hint}
+    >
       <Row>
         <TextInput isInvalid={!!error} {...inputProps} />
         {trailing}

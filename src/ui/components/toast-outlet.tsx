@@ -4,6 +4,7 @@ import { createContext, use, useDeferredValue, useSyncExternalStore, type ReactN
 import { StyleSheet, View } from 'react-native';
 import { commonMessages } from '../../i18n/common-messages';
 import { useApplication, useCommand, useIsScreenFocused, useMessages } from '../application';
+import { toLinkAction } from '../application/error-link';
 import type { Toast } from '../application/toast-store';
 import { bannerStyles, InlineAction, TONE_ICONS } from './banner';
 import { IconButton } from './button';
@@ -17,7 +18,7 @@ export const ToastOutletContext = createContext(true);
 
 const styles = StyleSheet.create({ toast: { paddingRight: 0, gap: 8, borderWidth: 1 } });
 
-function ToastBar({ toast: { message, tone = 'neutral', onUndo } }: { toast: Toast }): ReactNode {
+function ToastBar({ toast: { message, tone = 'neutral', onUndo, link } }: { toast: Toast }): ReactNode {
   const messages = useMessages(commonMessages);
   const { dismissToast } = useApplication().toasts;
   const undoCommand = useCommand(async () => {
@@ -38,6 +39,15 @@ function ToastBar({ toast: { message, tone = 'neutral', onUndo } }: { toast: Toa
         <Text variant="detail">{message}</Text>
       </View>
       {onUndo && <InlineAction label={messages.undo} onPress={undoCommand.run} />}
+      {link && (
+        <InlineAction
+          label={link.label}
+          onPress={() => {
+            dismissToast();
+            toLinkAction(link).onPress();
+          }}
+        />
+      )}
       <IconButton icon={X} label={messages.dismiss} onPress={dismissToast} />
     </Surface>
   );

@@ -36,6 +36,7 @@ export function DeploymentForm({ deployment, onBack, onSaved }: DeploymentFormPr
       messages.defaultName(formatDate(getNow(context), language)),
     ),
     draftKey: { deploymentId: deployment?.id ?? '', key: 'deployment' },
+    isEdit: !!deployment,
     async onSubmit(values) {
       const input = toDeploymentInput(values);
       await (deployment

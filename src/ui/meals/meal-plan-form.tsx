@@ -25,6 +25,7 @@ export function MealPlanForm({ title, defaultValues, planId }: MealPlanFormProps
   const form = useAppForm({
     defaultValues,
     draftKey: { deploymentId, key: planId ? `meal-plan:${planId}` : 'meal-plan' },
+    isEdit: !!planId,
     onSubmit: (values: MealFormValues) => executeCommand('saveMealPlan', { ...values, plan_id: planId }),
     onSuccess() {
       showToast({ message: messages.planSaved });

@@ -41,6 +41,7 @@ export function OrganizationDialog({
   const form = useAppForm({
     defaultValues,
     draftKey: { deploymentId: '', key: `organization:${id ?? 'new'}` },
+    isEdit: !!id,
     onSubmit: (values) => saveOrganization(context, values, id),
     onSuccess: onClose,
   });

@@ -66,6 +66,7 @@ function ProfileForm({ profile }: { profile: WriterProfile | null }): ReactNode 
   const form = useAppForm({
     defaultValues: { name: profile?.name ?? '', role: profile?.role ?? '' },
     draftKey: getProfileDraftKey(profile?.id),
+    isEdit: !!profile,
     async onSubmit(values) {
       await (profile
         ? executeCommand('updateWriter', { ...values, writer_id: profile.id })

@@ -34,19 +34,27 @@ export function EditModeDialog({
     ['units'],
     (reader) => previewForceCorrection(reader, unit, changedValues, language),
   );
+  const options = (['correction', 'change'] as const).map((value) => ({
+    value,
+    label: messages.editModes[value],
+  }));
   return (
     <Dialog
       title={messages.editMode}
       onClose={onClose}
-      actions={<Button variant="primary" label={save} onPress={onSave} />}
+      actions={<Button variant="primary" label={save} isDisabled={!mode} onPress={onSave} />}
     >
       <FormSegmented
         control={control}
         name="mode"
         isLabelHidden
         label={messages.editMode}
-        hint={messages.editModeHints[mode]}
-        options={Object.entries(messages.editModes).map(([value, label]) => ({ value, label }))}
+        hint={
+          mode
+            ? messages.editModeHints[mode]
+            : options.map(({ value, label }) => `${label}: ${messages.editModeHints[value]}`).join('\n\n')
+        }
+        options={options}
       />
       {mode === 'correction' &&
         corrections?.map((text, index) => (

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { getUnit } from '../../core/units/get-unit';
-import type { UnitDetail } from '../../core/units/get-unit-detail';
 import type { ChangeReceipt } from '../../core/units/unit-entries';
+import { toFormPath } from '../../domain/check-in/form-input';
 import type { Unit } from '../../domain/entities/unit';
 import { toAppError } from '../../domain/errors/app-error';
 import {
@@ -15,6 +15,7 @@ import {
 import { commonMessages } from '../../i18n/common-messages';
 import { unitDetailMessages } from '../../i18n/unit-detail-messages';
 import { goBack, useAppForm, useCoreContext, useDeployment, useMessages } from '../application';
+import type { EditOptions } from '../application/use-app-form';
 import { UnitDetailsFields } from '../check-in/unit-details-fields';
 import { useDuplicateConfirmation } from '../check-in/use-duplicate-confirmation';
 import { useCommandExecutor } from '../commands/use-command-executor';
@@ -22,15 +23,13 @@ import { DraftNotice, QueryScreen, Screen, SubmitButton } from '../components';
 import { getUnitTitle } from '../identity/get-unit-title';
 import { ReadOnlyScreen } from '../shell/read-only-screen';
 import { EditModeDialog } from './edit-mode-dialog';
-import { TimeCorrectionFields } from './time-correction-fields';
 import { useUnitDetail } from './unit-queries';
 import { useChangeToast } from './use-change-toast';
 
 /** The last question that the user has answered. The mode is asked before a duplicate. */
 type Confirmation = 'mode' | 'duplicate';
 
-function UnitEditForm({ title, detail }: { title: string; detail: UnitDetail }): ReactNode {
-  const { unit } = detail;
+function UnitEditForm({ title, unit }: { title: string; unit: Unit }): ReactNode {
   const context = useCoreContext();
   const executeCommand = useCommandExecutor();
   const { save, saved } = useMessages(commonMessages);
@@ -42,17 +41,22 @@ function UnitEditForm({ title, detail }: { title: string; detail: UnitDetail }):
 
   async function saveUnit(
     values: UnitEditFormValues,
-    confirmation?: Confirmation,
+    confirmation: Confirmation | undefined,
+    editOptions: EditOptions,
   ): Promise<(Unit & ChangeReceipt) | false> {
     if (!confirmation && hasForceChange(unit, values)) {
       // Throws for an invalid field, which the dialog would cover.
       toUnitEditInput(unit, { ...values, occurred_at: null });
+      // An answer in the draft was given for other values.
+      form.setValue('mode', null);
       setIsModeDialogOpen(true);
       return false;
     }
+    // iOS cannot show a question of the command beside this dialog.
+    setIsModeDialogOpen(false);
     try {
       const input = { ...toUnitEditInput(unit, values), confirm_duplicate: confirmation === 'duplicate' };
-      const receipt = await executeCommand('updateUnit', { ...input, unit_id: unit.id });
+      const receipt = await executeCommand('updateUnit', { ...input, unit_id: unit.id }, editOptions);
       return { ...(await getUnit(context.database, unit.deployment_id, unit.id)), ...receipt };
     } catch (error) {
       setIsModeDialogOpen(toAppError(error).fields?.occurred_at !== undefined);
@@ -63,6 +67,8 @@ function UnitEditForm({ title, detail }: { title: string; detail: UnitDetail }):
   const form = useAppForm({
     defaultValues: createEditFormValues(unit),
     draftKey: { deploymentId: unit.deployment_id, key: `unit-edit:${unit.id}` },
+    isEdit: true,
+    mapErrorPath: toFormPath,
     onSubmit: saveUnit,
     onSuccess(editedUnit: Unit & ChangeReceipt) {
       showChangeToast(`${saved}: ${getUnitTitle(editedUnit)}`, editedUnit);
@@ -73,7 +79,6 @@ function UnitEditForm({ title, detail }: { title: string; detail: UnitDetail }):
     <Screen title={title} footer={<SubmitButton form={form} label={save} />}>
       <DraftNotice form={form} />
       <UnitDetailsFields form={form} />
-      <TimeCorrectionFields control={form.control} detail={detail} />
       {isModeDialogOpen && (
         <EditModeDialog
           unit={unit}
@@ -94,7 +99,7 @@ export function UnitEditScreen(): ReactNode {
   if (useDeployment().isReadOnly) return <ReadOnlyScreen title={title} />;
   return (
     <QueryScreen title={title} query={query}>
-      {(detail) => <UnitEditForm title={title} detail={detail} />}
+      {({ unit }) => <UnitEditForm title={title} unit={unit} />}
     </QueryScreen>
   );
 }
