@@ -2,7 +2,6 @@ import { useLocalSearchParams } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useState, type ReactNode } from 'react';
 import { getAnnouncedUnit } from '../../core/announced-units/announced-unit-queries';
-import { getChainHead } from '../../core/hash-chain/stored-entries';
 import { getAnnouncedUnitName } from '../../domain/announced-units/announced-details';
 import {
   createAnnouncementFormValues,
@@ -28,13 +27,12 @@ import { ReadOnlyScreen } from '../shell/read-only-screen';
 import { useChangeToast } from '../units/use-change-toast';
 import { AnnouncementFields } from './announcement-fields';
 
-function EditForm({ unit, lastSeq }: { unit: AnnouncedUnit; lastSeq: number }): ReactNode {
+function EditForm({ unit }: { unit: AnnouncedUnit }): ReactNode {
   const { clock } = useApplication().ports;
   const executeCommand = useCommandExecutor();
   const language = useLanguage();
   const messages = announcedUnitMessages[language];
   const showChangeToast = useChangeToast();
-  const [baseSeq] = useState(lastSeq);
   const [defaultValues] = useState(() => createAnnouncementFormValues(unit, clock.getNow(), language));
   const form = useAppForm({
     defaultValues,
@@ -47,7 +45,7 @@ function EditForm({ unit, lastSeq }: { unit: AnnouncedUnit; lastSeq: number }): 
           announced_unit_id: unit.id,
           patch: pickChangedValues(parseAnnouncementForm(defaultValues), parseAnnouncementForm(values)),
         },
-        { base_seq: baseSeq },
+        editOptions,
       ),
     onSuccess(receipt) {
       showChangeToast(messages.updated, receipt);
@@ -79,14 +77,13 @@ export function EditAnnouncedUnitScreen(): ReactNode {
   const { editTitle } = useMessages(announcedUnitMessages);
   const { id } = useLocalSearchParams<{ id: string }>();
   const { deployment, isReadOnly } = useDeployment();
-  const query = useCoreQuery(['announced-unit', deployment.id, id], ['announced_units'], async (reader) => ({
-    lastSeq: (await getChainHead(reader, deployment.id)).seq,
-    unit: await getAnnouncedUnit(reader, deployment.id, id),
-  }));
+  const query = useCoreQuery(['announced-unit', deployment.id, id], ['announced_units'], (reader) =>
+    getAnnouncedUnit(reader, deployment.id, id),
+  );
   if (isReadOnly) return <ReadOnlyScreen title={editTitle} />;
   return (
     <QueryScreen title={editTitle} query={query}>
-      {(data) => <EditForm {...data} />}
+      {(unit) => <EditForm unit={unit} />}
     </QueryScreen>
   );
 }
