@@ -1,5 +1,5 @@
 import { defineMessages, formatCount } from './define-messages';
-import { statusMessages } from './status-messages';
+import { unitStateMessages } from './status-messages';
 
 export const unitListMessages = defineMessages({
   en: {
@@ -7,9 +7,10 @@ export const unitListMessages = defineMessages({
     unitCount: (count: number) => formatCount(count, 'unit', 'units'),
     status: 'Status',
     statusFilters: {
-      ...statusMessages.en,
+      ...unitStateMessages.en,
       present: 'Present',
-      available: 'Available',
+      leaving: 'Leaving by tomorrow',
+      all: 'All',
       overdue: 'Overdue',
       voided: 'Voided',
     },
@@ -43,9 +44,10 @@ export const unitListMessages = defineMessages({
     unitCount: (count) => formatCount(count, 'Einheit', 'Einheiten'),
     status: 'Status',
     statusFilters: {
-      ...statusMessages.de,
+      ...unitStateMessages.de,
       present: 'Anwesend',
-      available: 'Verfügbar',
+      leaving: 'Abrücken bis morgen',
+      all: 'Alle',
       overdue: 'Überfällig',
       voided: 'Storniert',
     },

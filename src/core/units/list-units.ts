@@ -7,7 +7,9 @@ import { toUnit } from '../database/row-mappers';
 import type { DatabaseReader, DatabaseSchema } from '../database/schema';
 import { buildSpellingsCondition } from '../database/search-conditions';
 import { getSettings } from '../settings/settings';
-import { buildAvailableCondition, buildOverdueCondition } from './unit-conditions';
+import { buildAvailableCondition, buildLeavingCondition, buildOverdueCondition } from './unit-conditions';
+
+type UnitQuery = SelectQueryBuilder<DatabaseSchema, 'units', object>;
 
 export interface UnitListOptions extends UnitFilter {
   offset?: number;
@@ -21,7 +23,7 @@ export interface UnitPage {
   totalCount: number;
 }
 
-function buildStatusCondition(
+export function buildStatusCondition(
   { status = 'present' }: UnitFilter,
   now: Date,
   deployWarnMin: number,
@@ -33,6 +35,12 @@ function buildStatusCondition(
       return sql`(status != 'checked_out' AND task_id IS NULL)`;
     case 'available':
       return buildAvailableCondition(now);
+    case 'reserved':
+      return sql`(status = 'resting' AND reserved_task_id IS NOT NULL)`;
+    case 'rest_period':
+      return sql`(status = 'resting' AND reserved_task_id IS NULL AND unixepoch(rest_until) > ${now.getTime() / 1000})`;
+    case 'leaving':
+      return buildLeavingCondition(now);
     case 'overdue':
       return buildOverdueCondition(now, deployWarnMin);
     case 'voided':
@@ -51,18 +59,13 @@ function buildSearchCondition(deploymentId: string, spellingsByTerm: string[][])
     SELECT unit_id FROM unit_search WHERE deployment_id = ${deploymentId} AND ${buildSpellingsCondition(spellingsByTerm)})`;
 }
 
-function selectMatchingUnits(
+export function selectUnitsOfAnyStatus(
   reader: DatabaseReader,
   deploymentId: string,
   filter: UnitFilter,
-  now: Date,
-  deployWarnMin: number,
-): SelectQueryBuilder<DatabaseSchema, 'units', object> {
+): UnitQuery {
   const { search = '', orgId, category, formation } = filter;
-  let query = reader
-    .selectFrom('units')
-    .where('deployment_id', '=', deploymentId)
-    .where(buildStatusCondition(filter, now, deployWarnMin));
+  let query = reader.selectFrom('units').where('deployment_id', '=', deploymentId);
   if (orgId) query = query.where('org_id', '=', orgId);
   for (const key of [category && CATEGORY_KEY_PREFIX + category, formation && toFormationKey(formation)]) {
     if (!key) continue;
@@ -76,17 +79,30 @@ function selectMatchingUnits(
     : query;
 }
 
+export function selectMatchingUnits(
+  reader: DatabaseReader,
+  deploymentId: string,
+  filter: UnitFilter,
+  now: Date,
+  deployWarnMin: number,
+): UnitQuery {
+  return selectUnitsOfAnyStatus(reader, deploymentId, filter).where(
+    buildStatusCondition(filter, now, deployWarnMin),
+  );
+}
+
 function buildSortExpression(sort: UnitSortOrder, now: Date): RawBuilder<unknown> {
   const waitingTimeOrder = sql`unixepoch(coalesce(deployed_since, status_since)), unit_number`;
   return {
     number: sql`unit_number`,
     newest: sql`unit_number DESC`,
     longest_wait: waitingTimeOrder,
+    first_to_leave: sql`unixepoch(available_until) NULLS LAST, unit_number`,
     availability: sql`${buildAvailableCondition(now)} DESC, status != 'resting', status != 'deployed', ${waitingTimeOrder}`,
   }[sort];
 }
 
-async function getWarningMinutes(reader: DatabaseReader, { status }: UnitFilter): Promise<number> {
+export async function getWarningMinutes(reader: DatabaseReader, { status }: UnitFilter): Promise<number> {
   return status === 'overdue' ? (await getSettings(reader)).deploy_warn_min : 0;
 }
 

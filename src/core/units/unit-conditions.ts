@@ -1,6 +1,7 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { getLeavingHorizon } from '../../domain/units/unit-state';
 
-// The SQL forms of `isUnitAvailable` and `isUnitOverdue`, for a query on the table `units`.
+// The SQL forms of the rules in unit-state.ts, for a query on the table `units`.
 
 export function buildAvailableCondition(now: Date): RawBuilder<SqlBool> {
   return sql`(units.status = 'resting' AND units.reserved_task_id IS NULL AND (units.rest_until IS NULL OR unixepoch(units.rest_until) <= ${now.getTime() / 1000}))`;
@@ -8,4 +9,8 @@ export function buildAvailableCondition(now: Date): RawBuilder<SqlBool> {
 
 export function buildOverdueCondition(now: Date, deployWarnMin: number): RawBuilder<SqlBool> {
   return sql`(units.status = 'deployed' AND unixepoch(units.deployed_since) <= ${now.getTime() / 1000 - deployWarnMin * 60})`;
+}
+
+export function buildLeavingCondition(now: Date): RawBuilder<SqlBool> {
+  return sql`(units.status != 'checked_out' AND unixepoch(units.available_until) <= ${getLeavingHorizon(now).getTime() / 1000})`;
 }

@@ -7,23 +7,26 @@ import { splitSearchTerms } from '../input/text';
 export const UNIT_STATUS_FILTERS = [
   'present',
   'available',
-  'resting',
   'deployed',
   'overdue',
+  'reserved',
+  'rest_period',
   'not_operational',
+  'leaving',
   'checked_out',
   'voided',
+  'all',
 ] as const;
 
 export type UnitStatusFilter = (typeof UNIT_STATUS_FILTERS)[number];
 
 /** `availability` lists available units, then those in a rest period, deployed and not operational, each by longest wait. */
-export type UnitSortOrder = 'number' | 'newest' | 'longest_wait' | 'availability';
+export type UnitSortOrder = 'number' | 'newest' | 'longest_wait' | 'first_to_leave' | 'availability';
 
 export interface UnitFilter {
   search?: string;
   /** Defaults to `present`. `unassigned` is present and on no task. */
-  status?: UnitStatusFilter | 'unassigned' | 'all';
+  status?: UnitStatusFilter | 'resting' | 'unassigned';
   orgId?: string;
   category?: string;
   formation?: string;

@@ -44,3 +44,16 @@ export function getTimeInStatusMs(
 ): number {
   return getDurationMs(unit.deployed_since ?? unit.status_since, now);
 }
+
+/** The end of tomorrow. */
+export function getLeavingHorizon(now: Date): Date {
+  return new Date(now.getFullYear(), now.getMonth(), now.getDate() + 2);
+}
+
+/** Whether a present unit must leave by the end of tomorrow, or should have left already. */
+export function isLeavingSoon(unit: Pick<UnitFields, 'status' | 'available_until'>, now: Date): boolean {
+  return (
+    unit.status !== 'checked_out' &&
+    Date.parse(unit.available_until ?? '') <= getLeavingHorizon(now).getTime()
+  );
+}

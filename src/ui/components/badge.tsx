@@ -1,3 +1,6 @@
+import BedDouble from 'lucide-react-native/icons/bed-double';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Siren from 'lucide-react-native/icons/siren';
@@ -5,6 +8,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { UnitStatus } from '../../domain/entities/unit';
+import type { UnitState } from '../../domain/units/unit-state';
 import { statusMessages } from '../../i18n/status-messages';
 import { CONTROL_BORDER, SPACING } from '../../theme/scales';
 import type { Tone } from '../../theme/surfaces';
@@ -20,7 +24,10 @@ interface BadgeProps {
   testID?: string;
 }
 
-export const STATUS_ICONS: Record<UnitStatus, IconComponent> = {
+export const STATUS_ICONS: Record<UnitStatus | UnitState, IconComponent> = {
+  available: CircleCheck,
+  reserved: Bookmark,
+  rest_period: BedDouble,
   resting: CirclePause,
   deployed: Siren,
   not_operational: Wrench,
