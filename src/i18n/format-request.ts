@@ -1,29 +1,26 @@
 import type { TaskFields } from '../domain/entities/task';
-import { formatQuantity } from '../domain/format-quantity';
+import type { ForceValues } from '../domain/entities/unit';
+import { MAX_SHORT_TEXT_LENGTH } from '../domain/input/field-schemas';
+import { normalizeSingleLine } from '../domain/input/text';
 import type { Language } from '../domain/language';
-import { getCategoryName } from '../domain/vehicles/vehicle-presets';
+import { getTitleRequirement } from '../domain/tasks/task-form';
 import { defineMessages, formatCount } from './define-messages';
+import { formatResourceCount } from './format-resource-count';
 
 const messages = defineMessages({
   en: {
     units: (count: number) => formatCount(count, 'unit', 'units'),
-    persons: (count: number) => formatCount(count, 'person', 'persons'),
     title: (resources: string, destination: string) => `${resources} for ${destination}`,
   },
   de: {
     units: (count) => formatCount(count, 'Einheit', 'Einheiten'),
-    persons: (count) => formatCount(count, 'Person', 'Personen'),
     title: (resources, destination) => `${resources} für ${destination}`,
   },
 });
 
-/** Examples: `2 Pumps`, `20 persons`, `3 units` without a category, and `2 × Logistics` for a name without a plural. */
+/** Without a category, `count` is a number of units. */
 export function formatResources(count: number, category: string | null, language: Language): string {
-  if (!category) return messages[language].units(count);
-  if (category === 'personnel') return messages[language].persons(count);
-  const name = getCategoryName(category, language, count);
-  const hasPlural = getCategoryName(category, language, 1) !== getCategoryName(category, language);
-  return formatQuantity(count, hasPlural ? name : `× ${name}`);
+  return category ? formatResourceCount(category, count, language) : messages[language].units(count);
 }
 
 /** The title that a form suggests, such as `2 Pumps for North dike`. Empty without a count and a category. */
@@ -34,5 +31,18 @@ export function formatTaskTitle(
   if (!task.required_count && !task.required_category) return '';
   const resources = formatResources(task.required_count || 1, task.required_category, language);
   const destination = task.destination?.trim();
-  return destination ? messages[language].title(resources, destination) : resources;
+  const title = destination ? messages[language].title(resources, destination) : resources;
+  return normalizeSingleLine(title).slice(0, MAX_SHORT_TEXT_LENGTH);
+}
+
+/** `formatTaskTitle` for a form with chosen `units`. */
+export function suggestTaskTitle(
+  values: Parameters<typeof getTitleRequirement>[0],
+  units: readonly ForceValues[],
+  language: Language,
+): string {
+  return formatTaskTitle(
+    { ...getTitleRequirement(values, units), destination: values.destination },
+    language,
+  );
 }

@@ -39,7 +39,7 @@ export const writtenOrderMessages = defineMessages({
       requester: 'Angefordert von',
       issued: 'Erteilt',
     },
-    reserved: 'reserviert',
+    reserved: 'vorgemerkt',
     noUnits: 'Noch keine Einheit',
     issuerSignature: 'Unterschrift der erteilenden Person',
     recipientSignature: 'Erhalten: Uhrzeit, Unterschrift',

@@ -89,6 +89,9 @@ test('the picker sorts by availability and asks about unavailable units; a relea
   await pressButton(page, 'Cancel task');
   await pressButton(page.getByRole('dialog'), 'Cancel task');
   await expect(page.getByTestId('task-facts').filter({ visible: true })).toContainText('Cancelled');
+  await pressButton(page, 'Reopen task');
+  await pressButton(page, 'Yes, never came back');
+  await expect(getButton(page, 'Complete')).toBeVisible();
 });
 
 test('a whole formation is selected for a task @req:task-assignment', async ({ app, page }) => {

@@ -6,6 +6,7 @@ import type { DatabaseReader, TableName } from '../database/schema';
 import { selectWritableDeployments } from '../deployments/list-writable-deployments';
 import { getSettings } from '../settings/settings';
 import { REPORT_TIME, selectLastReport } from '../situation-reports/find-last-report';
+import { listTaskDeadlines } from './list-task-deadlines';
 
 export const DEADLINE_TABLES: readonly TableName[] = [
   'deployments',
@@ -17,7 +18,7 @@ export const DEADLINE_TABLES: readonly TableName[] = [
 ];
 
 /**
- * Covers every writable deployment, whichever one the tabs show. It follows every command, so it reads one row for each.
+ * Covers every writable deployment, whichever one the tabs show. It follows every command, so it reads few rows.
  * A time after `now` comes from a wrong clock and silences no alert: the earliest time that it can stand for counts.
  */
 export async function listDeadlines(reader: DatabaseReader, now: Date): Promise<Deadlines[]> {
@@ -48,23 +49,29 @@ export async function listDeadlines(reader: DatabaseReader, now: Date): Promise<
         .where(sql`unixepoch(time)`, '<=', limitSeconds)
         .as('reported_at'),
       unitDeadlines.as('unit_deadlines'),
+      sql<number>`EXISTS (SELECT 1 FROM tasks WHERE deployment_id = deployments.id AND state = 'open'
+        AND (due_at NOTNULL OR required_category NOTNULL))`.as('has_planned_tasks'),
     ])
     .execute();
-  return rows.map(({ id, name, started_at, reported_at, unit_deadlines }) => {
-    const deadlines: [unitNumber: number, dueSeconds: number][] = JSON.parse(unit_deadlines);
-    const intervalStartMs = Date.parse(reported_at ?? started_at);
-    const reportIntervalMs = report_interval_min * MINUTE_MS;
-    return {
-      deploymentId: id,
-      deploymentName: name,
-      // Without any real time, the report is due. Rounding keeps the deadline the same, so that it can be postponed.
-      reportDueMs:
-        intervalStartMs <= limitMs
-          ? intervalStartMs + reportIntervalMs
-          : now.getTime() - (now.getTime() % reportIntervalMs),
-      reportIntervalMs,
-      unitDueMs: deadlines.map(([, dueSeconds]) => dueSeconds * 1000),
-      unitNumbers: deadlines.map(([unitNumber]) => unitNumber),
-    };
-  });
+  const allDeadlines = rows.map(
+    async ({ id, name, started_at, reported_at, unit_deadlines, has_planned_tasks }) => {
+      const deadlines: [unitNumber: number, dueSeconds: number][] = JSON.parse(unit_deadlines);
+      const intervalStartMs = Date.parse(reported_at ?? started_at);
+      const reportIntervalMs = report_interval_min * MINUTE_MS;
+      return {
+        deploymentId: id,
+        deploymentName: name,
+        // Without any real time, the report is due. Rounding keeps the deadline the same, so that it can be postponed.
+        reportDueMs:
+          intervalStartMs <= limitMs
+            ? intervalStartMs + reportIntervalMs
+            : now.getTime() - (now.getTime() % reportIntervalMs),
+        reportIntervalMs,
+        unitDueMs: deadlines.map(([, dueSeconds]) => dueSeconds * 1000),
+        unitNumbers: deadlines.map(([unitNumber]) => unitNumber),
+        taskDeadlines: has_planned_tasks ? await listTaskDeadlines(reader, id) : [],
+      };
+    },
+  );
+  return Promise.all(allDeadlines);
 }

@@ -1,8 +1,8 @@
-import { sql } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Task } from '../../domain/entities/task';
 import { AppError } from '../../domain/errors/app-error';
 import { toTask } from '../database/row-mappers';
-import type { DatabaseReader } from '../database/schema';
+import type { DatabaseReader, DatabaseSchema } from '../database/schema';
 
 export interface TaskListOptions {
   /** `open` sorts by priority, then oldest first; `closed` lists the last closed first; `all` sorts by number. */
@@ -24,17 +24,25 @@ const SORT_EXPRESSIONS = {
   all: sql`task_number`,
 };
 
+export function selectTasks(
+  reader: DatabaseReader,
+  deploymentId: string,
+  state: TaskListOptions['state'],
+): SelectQueryBuilder<DatabaseSchema, 'tasks', object> {
+  return reader
+    .selectFrom('tasks')
+    .where('deployment_id', '=', deploymentId)
+    .where('state', 'in', TASK_STATES[state])
+    .orderBy(SORT_EXPRESSIONS[state]);
+}
+
 export async function listTasks(
   reader: DatabaseReader,
   deploymentId: string,
   { state, offset = 0, limit = -1 }: TaskListOptions,
 ): Promise<Task[]> {
-  const rows = await reader
-    .selectFrom('tasks')
+  const rows = await selectTasks(reader, deploymentId, state)
     .selectAll()
-    .where('deployment_id', '=', deploymentId)
-    .where('state', 'in', TASK_STATES[state])
-    .orderBy(SORT_EXPRESSIONS[state])
     .limit(limit)
     .offset(offset)
     .execute();

@@ -1,11 +1,13 @@
 import type { Task } from '../../domain/entities/task';
 import type { Unit } from '../../domain/entities/unit';
 import { findInsertedTaskId } from '../../domain/history/legacy-changes';
+import { countMissingResources } from '../../domain/tasks/task-requests';
 import type { Period } from '../../domain/units/unit-history';
 import type { DatabaseReader } from '../database/schema';
 import { listEntityEvents } from '../units/entity-events';
 import { getUnits } from '../units/get-unit';
 import { getUnitHistories } from '../units/unit-history-queries';
+import type { PendingTask } from './pending-tasks';
 import { getTask, listTasks, type TaskListOptions } from './task-queries';
 
 export interface TaskWithUnits {
@@ -14,10 +16,11 @@ export interface TaskWithUnits {
   units: Unit[];
 }
 
-export interface TaskDetail extends TaskWithUnits {
+export type TaskSummary = TaskWithUnits & PendingTask;
+
+export interface TaskDetail extends TaskSummary {
   /** The assignments that have ended, by release, status change, checkout or the end of the task. */
   pastAssignments: { unit: Unit; period: Period }[];
-  reservedUnits: Unit[];
 }
 
 export async function listTasksWithUnits(
@@ -70,5 +73,14 @@ export async function getTaskDetail(
       .map((period) => ({ unit, period })),
   );
   const reservedUnits = units.filter(({ reserved_task_id }) => reserved_task_id === taskId);
-  return { task, units: units.filter(({ id }) => currentUnitIds.has(id)), pastAssignments, reservedUnits };
+  const suppliedUnits = units.filter(
+    (unit) => unit.reserved_task_id === taskId || task.dispatched_unit_ids.includes(unit.id),
+  );
+  return {
+    task,
+    units: units.filter(({ id }) => currentUnitIds.has(id)),
+    pastAssignments,
+    reservedUnits,
+    missingCount: task.state === 'open' ? countMissingResources(task, suppliedUnits) : 0,
+  };
 }

@@ -1,13 +1,14 @@
 import { MINUTE_MS } from '../time/timestamp';
-import type { AlertKind, Deadlines } from './deadlines';
+import { ALERT_KINDS, type AlertKind, type Deadlines, type TaskDeadline } from './deadlines';
 
 export interface Alert {
   key: string;
   kind: AlertKind;
   deploymentId: string;
   deploymentName: string;
-  /** The number of deadlines that have passed: overdue units, or 1 for a report. */
+  /** The number of units or tasks that are due, or 1 for a report. */
   dueCount: number;
+  tasks: TaskDeadline['task'][];
 }
 
 interface DueAlert extends Alert {
@@ -21,29 +22,42 @@ export type Snoozes = Readonly<Record<string, { snoozedMs: number; deadlineIds: 
 const SNOOZE_DURATIONS_MS: Record<AlertKind, number> = {
   report: 5 * MINUTE_MS,
   deployment_time: 30 * MINUTE_MS,
+  departure: 5 * MINUTE_MS,
+  request: 30 * MINUTE_MS,
+  request_match: Infinity,
 };
+
+function listDeadlinesOfKind(
+  { reportDueMs, unitDueMs, unitNumbers, taskDeadlines }: Deadlines,
+  kind: AlertKind,
+): { id: string; dueMs: number; task?: TaskDeadline['task'] }[] {
+  if (kind === 'report') return [{ id: `0 ${reportDueMs}`, dueMs: reportDueMs }];
+  if (kind === 'deployment_time')
+    return unitDueMs.map((dueMs, index) => ({ id: `${unitNumbers[index]} ${dueMs}`, dueMs }));
+  return taskDeadlines.filter((deadline) => deadline.kind === kind);
+}
 
 /** Includes the postponed ones. */
 export function listDueAlerts(allDeadlines: readonly Deadlines[], now: Date): DueAlert[] {
-  return allDeadlines.flatMap(({ deploymentId, deploymentName, reportDueMs, unitDueMs, unitNumbers }) => {
-    function findAlert(
-      kind: AlertKind,
-      dueTimes: readonly number[],
-      numbers: readonly number[],
-    ): DueAlert | [] {
-      const deadlineIds = dueTimes
-        .filter((dueMs) => dueMs <= now.getTime())
-        .map((dueMs, index) => `${numbers[index]} ${dueMs}`);
-      const dueCount = deadlineIds.length;
-      return dueCount > 0
-        ? { key: `${kind}:${deploymentId}`, kind, deploymentId, deploymentName, dueCount, deadlineIds }
-        : [];
-    }
-    return [
-      findAlert('report', [reportDueMs], [0]),
-      findAlert('deployment_time', unitDueMs, unitNumbers),
-    ].flat();
-  });
+  return allDeadlines.flatMap((deadlines) =>
+    ALERT_KINDS.flatMap((kind) => {
+      const { deploymentId, deploymentName } = deadlines;
+      const dueDeadlines = listDeadlinesOfKind(deadlines, kind).filter(({ dueMs }) => dueMs <= now.getTime());
+      if (dueDeadlines.length === 0) return [];
+      const tasks = [
+        ...new Map(dueDeadlines.flatMap(({ task }) => (task ? [[task.id, task]] : []))).values(),
+      ];
+      return {
+        key: `${kind}:${deploymentId}`,
+        kind,
+        deploymentId,
+        deploymentName,
+        dueCount: tasks.length || dueDeadlines.length,
+        tasks,
+        deadlineIds: dueDeadlines.map(({ id }) => id),
+      };
+    }),
+  );
 }
 
 /** A postponed alert returns after its snooze period, when another deadline has passed, or when the clock is set back. */

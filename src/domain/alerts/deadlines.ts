@@ -1,4 +1,18 @@
-export type AlertKind = 'report' | 'deployment_time';
+/** In the order in which they are shown. */
+export const ALERT_KINDS = ['departure', 'report', 'deployment_time', 'request_match', 'request'] as const;
+export type AlertKind = (typeof ALERT_KINDS)[number];
+
+/** Reserved units are due to leave, a unit is available for a request, or a request is due. */
+export const TASK_ALERT_KINDS = ['departure', 'request_match', 'request'] as const;
+export type TaskAlertKind = (typeof TASK_ALERT_KINDS)[number];
+
+export interface TaskDeadline {
+  kind: TaskAlertKind;
+  task: { id: string; title: string };
+  dueMs: number;
+  /** Unique within its kind. */
+  id: string;
+}
 
 /** When the alerts of one deployment fall due, in epoch milliseconds. */
 export interface Deadlines {
@@ -10,4 +24,5 @@ export interface Deadlines {
   unitDueMs: number[];
   /** In the order of `unitDueMs`. */
   unitNumbers: number[];
+  taskDeadlines: TaskDeadline[];
 }

@@ -1,20 +1,24 @@
 import { HOUR_MS, MINUTE_MS } from '../time/timestamp';
 import type { AlertKind, Deadlines } from './deadlines';
 
+type NotificationKind = Exclude<AlertKind, 'request_match'>;
+
 interface PlannedNotification {
-  kind: AlertKind;
+  kind: NotificationKind;
   triggerMs: number;
 }
 
-/** iOS keeps 64 pending notifications per app. Two kinds of 30 leave room for the app's other notifications. */
-const MAX_COUNT_PER_KIND = 30;
+/** iOS keeps 64 pending notifications per app. 60 leave room for the app's other notifications. */
+const MAX_COUNT = 60;
+/** Departures and requests each take up to this many, and the repeating kinds share the rest. */
+const MAX_TASK_COUNT_PER_KIND = 15;
 const REPORT_REMINDER_DELAYS_MS = [5 * MINUTE_MS, 15 * MINUTE_MS];
 const DEPLOYMENT_TIME_REPEAT_MS = HOUR_MS;
 
 /** The upcoming times of the series that starts at `firstMs`. */
 function listRepetitions(firstMs: number, periodMs: number, nowMs: number): number[] {
   const passedCount = Math.max(0, Math.floor((nowMs - firstMs) / periodMs) + 1);
-  return Array.from({ length: MAX_COUNT_PER_KIND }, (_, index) => firstMs + (passedCount + index) * periodMs);
+  return Array.from({ length: MAX_COUNT / 2 }, (_, index) => firstMs + (passedCount + index) * periodMs);
 }
 
 function listReportTimes({ reportDueMs, reportIntervalMs }: Deadlines, nowMs: number): number[] {
@@ -35,11 +39,26 @@ function listDeploymentTimeWarnings({ unitDueMs }: Deadlines, nowMs: number): nu
 /** A locked app cannot read its deadlines, so the repetitions are planned in advance. */
 export function planNotifications(allDeadlines: readonly Deadlines[], now: Date): PlannedNotification[] {
   const nowMs = now.getTime();
-  const planKind = (kind: AlertKind, listTimes: typeof listReportTimes): PlannedNotification[] =>
-    [...new Set(allDeadlines.flatMap((deadlines) => listTimes(deadlines, nowMs)))]
+  function planKind(
+    kind: NotificationKind,
+    maxCount: number,
+    listTimes: typeof listReportTimes,
+  ): PlannedNotification[] {
+    return [...new Set(allDeadlines.flatMap((deadlines) => listTimes(deadlines, nowMs)))]
       .filter((triggerMs) => triggerMs > nowMs)
       .sort((first, second) => first - second)
-      .slice(0, MAX_COUNT_PER_KIND)
+      .slice(0, maxCount)
       .map((triggerMs) => ({ kind, triggerMs }));
-  return [...planKind('report', listReportTimes), ...planKind('deployment_time', listDeploymentTimeWarnings)];
+  }
+  const taskNotifications = (['departure', 'request'] as const).flatMap((kind) =>
+    planKind(kind, MAX_TASK_COUNT_PER_KIND, ({ taskDeadlines }) =>
+      taskDeadlines.filter((deadline) => deadline.kind === kind).map(({ dueMs }) => dueMs),
+    ),
+  );
+  const repeatCount = Math.floor((MAX_COUNT - taskNotifications.length) / 2);
+  return [
+    ...taskNotifications,
+    ...planKind('report', repeatCount, listReportTimes),
+    ...planKind('deployment_time', repeatCount, listDeploymentTimeWarnings),
+  ];
 }

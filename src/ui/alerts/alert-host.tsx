@@ -6,6 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { snoozeAlert } from '../../core/alerts/snooze-alert';
 import { selectDeployment } from '../../core/deployments/deployment-commands';
 import type { Alert } from '../../domain/alerts/active-alerts';
+import { joinTextParts } from '../../domain/join-text-parts';
+import type { Language } from '../../domain/language';
 import { alertMessages } from '../../i18n/alert-messages';
 import { dashboardMessages } from '../../i18n/dashboard-messages';
 import { MAX_FONT_SCALES, SPACING, TARGET_SIZES } from '../../theme/scales';
@@ -13,7 +15,7 @@ import {
   useApplication,
   useCommand,
   useCoreContext,
-  useMessages,
+  useLanguage,
   useOptionalDeployment,
 } from '../application';
 import { bannerStyles, Icon, InlineAction, layoutStyles, Surface, Text, Touchable } from '../components';
@@ -29,8 +31,17 @@ const styles = StyleSheet.create({
   },
 });
 
-function getAlertRoute({ kind, deploymentId }: Alert): string {
-  return kind === 'report' ? '/situation-report' : `/units?status=overdue&deploymentId=${deploymentId}`;
+function getAlertRoute({ kind, tasks: [task, otherTask] }: Alert): string {
+  if (kind === 'report') return '/situation-report';
+  if (!task) return '/due-reliefs';
+  if (otherTask) return `/due-tasks?kind=${kind}`;
+  return kind === 'request_match' ? `/task/${task.id}/assign` : `/task/${task.id}`;
+}
+
+function formatAlertTitle({ kind, dueCount }: Alert, language: Language): string {
+  if (kind === 'report') return alertMessages[language].notifications.report.title;
+  if (kind === 'deployment_time') return dashboardMessages[language].overdue(dueCount);
+  return alertMessages[language].taskAlerts[kind](dueCount);
 }
 
 function AlertBar({
@@ -41,8 +52,11 @@ function AlertBar({
   isSelectedDeployment: boolean;
 }): ReactNode {
   const context = useCoreContext();
-  const messages = useMessages(alertMessages);
-  const { overdue } = useMessages(dashboardMessages);
+  const language = useLanguage();
+  const detail = joinTextParts([
+    alert.dueCount === 1 ? alert.tasks[0]?.title : null,
+    isSelectedDeployment ? null : alert.deploymentName,
+  ]);
   const { deviceControls } = useApplication().ports;
   const snoozeCommand = useCommand(() => snoozeAlert(context, alert.key));
   const openCommand = useCommand(async () => {
@@ -53,22 +67,28 @@ function AlertBar({
   useEffect(() => deviceControls.playHaptic('warning'), [deviceControls, alert.dueCount]);
 
   return (
-    <Surface kind="alarm" isLarge role="alert" testID="alert-bar" style={bannerStyles.banner}>
+    <Surface
+      kind={alert.kind === 'request_match' ? 'warning' : 'alarm'}
+      isLarge
+      role="alert"
+      testID="alert-bar"
+      style={bannerStyles.banner}
+    >
       <Touchable onPress={openCommand.run} style={styles.link}>
         <Icon icon={BellRing} size={22} />
         <View style={layoutStyles.fill}>
           <Text variant="label" maxFontSizeMultiplier={MAX_FONT_SCALES.fixedWidth}>
-            {alert.kind === 'report' ? messages.notifications.report.title : overdue(alert.dueCount)}
+            {formatAlertTitle(alert, language)}
           </Text>
-          {!isSelectedDeployment && (
+          {!!detail && (
             <Text variant="detail" numberOfLines={1}>
-              {alert.deploymentName}
+              {detail}
             </Text>
           )}
         </View>
         <Icon icon={ChevronRight} size={20} />
       </Touchable>
-      <InlineAction label={messages.snooze} onPress={snoozeCommand.run} />
+      <InlineAction label={alertMessages[language].snooze} onPress={snoozeCommand.run} />
     </Surface>
   );
 }

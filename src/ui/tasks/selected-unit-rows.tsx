@@ -1,25 +1,31 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
+import type { Unit } from '../../domain/entities/unit';
 import { toggleUnitId } from '../../domain/units/unit-selection';
 import { taskMessages } from '../../i18n/task-messages';
-import { useMessages } from '../application';
+import { useMessages, type QueryResult } from '../application';
 import { Button, ErrorBanner, IconButton, IncrementalList, Tile } from '../components';
 import { getUnitTitle } from '../identity/get-unit-title';
-import { useUnits } from '../units/unit-queries';
 import { UnitRow } from '../units/unit-row';
 import { UnitSectionHeader } from './unit-section-header';
 
 interface SelectedUnitRowsProps {
+  query: QueryResult<Unit[]>;
   unitIds: readonly string[];
   onChange: (unitIds: string[]) => void;
   onOpenPicker: () => void;
 }
 
 /** The units of a task that is not yet created. */
-export function SelectedUnitRows({ unitIds, onChange, onOpenPicker }: SelectedUnitRowsProps): ReactNode {
+export function SelectedUnitRows({
+  query,
+  unitIds,
+  onChange,
+  onOpenPicker,
+}: SelectedUnitRowsProps): ReactNode {
   const messages = useMessages(taskMessages);
-  const { data: units = [], error, refetch } = useUnits(unitIds);
+  const { data: units = [], error, refetch } = query;
   return (
     <>
       <UnitSectionHeader units={units} />

@@ -1,35 +1,100 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import type { TaskDetail } from '../../core/tasks/task-units';
 import type { Task } from '../../domain/entities/task';
+import { hasRequirement } from '../../domain/tasks/task-requests';
+import { dispatchMessages } from '../../i18n/dispatch-messages';
+import { formatTaskLabel } from '../../i18n/format-task-label';
 import { taskMessages } from '../../i18n/task-messages';
-import { useDeployment, useMessages, useRouteState } from '../application';
+import {
+  useApplication,
+  useCommand,
+  useDeployment,
+  useLanguage,
+  useMessages,
+  useRouteState,
+} from '../application';
+import { useCommandExecutor } from '../commands/use-command-executor';
 import { Button, ListRow, Pane, QueryView, Screen } from '../components';
+import { useReservationActions } from '../dispatch/use-reservation-actions';
 import { WrittenOrderRow } from '../exports/written-order-row';
+import { useChangeToast } from '../units/use-change-toast';
 import { CancelTaskDialog } from './cancel-task-dialog';
 import { PastAssignments } from './past-assignments';
 import { ReleaseDialog } from './release-dialog';
 import { TaskFactsTile } from './task-facts-tile';
+import { TaskTimesRow } from './task-times-row';
 import { TaskUnitRows } from './task-unit-rows';
 import { useTaskDetail } from './use-task-detail';
 
-function CompleteButton({ task }: { task: Task }): ReactNode {
+type PrimaryAction = 'depart' | 'assign' | 'complete';
+
+function getPrimaryAction({ task, reservedUnits, missingCount }: TaskDetail): PrimaryAction {
+  if (reservedUnits.length > 0) return 'depart';
+  return missingCount > 0 && (task.due_at || hasRequirement(task)) ? 'assign' : 'complete';
+}
+
+function CompleteControl({ task, isPrimary }: { task: Task; isPrimary?: boolean }): ReactNode {
   const messages = useMessages(taskMessages);
   const [isDialogOpen, setIsDialogOpen] = useRouteState(`complete:${task.id}`, false);
+  const props = { icon: Check, onPress: () => setIsDialogOpen(true) };
   return (
     <>
-      <Button
-        variant="primary"
-
-        icon={Check}
-        label={messages.complete}
-        onPress={() => setIsDialogOpen(true)}
-      />
+      {isPrimary ? (
+        <Button variant="primary" label={messages.complete} {...props} />
+      ) : (
+        <ListRow title={messages.complete} {...props} />
+      )}
       {isDialogOpen && <ReleaseDialog task={task} onClose={() => setIsDialogOpen(false)} />}
     </>
   );
+}
+
+function PrimaryButton({ detail }: { detail: TaskDetail }): ReactNode {
+  const { task, reservedUnits } = detail;
+  const { chooseUnits } = useMessages(taskMessages);
+  const { departAll } = useMessages(dispatchMessages);
+  const { dispatchUnits } = useReservationActions();
+  switch (getPrimaryAction(detail)) {
+    case 'depart':
+      return (
+        <Button
+          variant="primary"
+          icon={Send}
+          label={departAll(reservedUnits.length)}
+          onPress={() => dispatchUnits(task, reservedUnits)}
+        />
+      );
+    case 'assign':
+      return (
+        <Button
+          variant="primary"
+          icon={Plus}
+          label={chooseUnits}
+          onPress={() => router.navigate(`/task/${task.id}/assign`)}
+        />
+      );
+    case 'complete':
+      return <CompleteControl task={task} isPrimary />;
+  }
+}
+
+function ReopenRow({ task }: { task: Task }): ReactNode {
+  const { repeatedTaps } = useApplication();
+  const language = useLanguage();
+  const executeCommand = useCommandExecutor();
+  const showChangeToast = useChangeToast();
+  const command = useCommand(async () => {
+    const receipt = await executeCommand('reopenTask', { task_id: task.id });
+    repeatedTaps.blockRepeatedTap();
+    showChangeToast(formatTaskLabel(task, language, 'task_reopened'), receipt);
+  });
+  return <ListRow icon={RotateCcw} title={taskMessages[language].reopenTask} onPress={command.run} />;
 }
 
 function CancelRow({ task }: { task: Task }): ReactNode {
@@ -44,13 +109,25 @@ function CancelRow({ task }: { task: Task }): ReactNode {
 }
 
 function TaskDetailTiles({ detail, isEditable }: { detail: TaskDetail; isEditable: boolean }): ReactNode {
-  const { task, units } = detail;
+  const { task } = detail;
+  const { isReadOnly } = useDeployment();
   return (
     <>
-      <TaskFactsTile task={task} units={units} isEditable={isEditable} />
-      {task.state === 'open' && <TaskUnitRows task={task} units={units} isEditable={isEditable} />}
-      {isEditable && <WrittenOrderRow taskId={task.id} />}
-      {isEditable && <CancelRow task={task} />}
+      <TaskFactsTile summary={detail} isEditable={isEditable} />
+      {task.state === 'open' && <TaskUnitRows summary={detail} isEditable={isEditable} />}
+      {isEditable && (
+        <>
+          <WrittenOrderRow taskId={task.id} />
+          {getPrimaryAction(detail) !== 'complete' && <CompleteControl task={task} />}
+          <CancelRow task={task} />
+        </>
+      )}
+      {!isReadOnly && task.state !== 'open' && (
+        <>
+          <ReopenRow task={task} />
+          <TaskTimesRow task={task} />
+        </>
+      )}
       <PastAssignments detail={detail} />
     </>
   );
@@ -59,10 +136,9 @@ function TaskDetailTiles({ detail, isEditable }: { detail: TaskDetail; isEditabl
 function useTaskDetailContent(taskId: string): { footer: ReactNode; children: ReactNode } {
   const { isReadOnly } = useDeployment();
   const query = useTaskDetail(taskId);
-  const task = query.data?.task;
-  const isEditable = !isReadOnly && task?.state === 'open';
+  const isEditable = !isReadOnly && query.data?.task.state === 'open';
   return {
-    footer: isEditable && <CompleteButton task={task} />,
+    footer: isEditable && query.data && <PrimaryButton detail={query.data} />,
     children: (
       <QueryView query={query}>
         {(detail) => <TaskDetailTiles detail={detail} isEditable={isEditable} />}

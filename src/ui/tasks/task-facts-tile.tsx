@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
-import type { TaskWithUnits } from '../../core/tasks/task-units';
+import type { TaskSummary } from '../../core/tasks/task-units';
 import { formatDateTime } from '../../domain/time/format-time';
+import { dispatchMessages } from '../../i18n/dispatch-messages';
+import { formatResources } from '../../i18n/format-request';
 import { taskLogMessages } from '../../i18n/task-log-messages';
 import { taskMessages } from '../../i18n/task-messages';
 import { useLanguage } from '../application';
@@ -10,10 +12,13 @@ import { Column, IconButton, KeyValue, layoutStyles, Row, Text, Tile } from '../
 import { TaskBadges } from './task-badges';
 
 export function TaskFactsTile({
-  task,
-  units,
+  summary,
   isEditable,
-}: TaskWithUnits & { isEditable: boolean }): ReactNode {
+}: {
+  summary: TaskSummary;
+  isEditable: boolean;
+}): ReactNode {
+  const { task } = summary;
   const language = useLanguage();
   const messages = taskMessages[language];
   const { fields, states, task: formatTaskNumber } = taskLogMessages[language];
@@ -37,10 +42,25 @@ export function TaskFactsTile({
           />
         )}
       </Row>
-      <TaskBadges task={task} units={units} />
+      <TaskBadges {...summary} />
       {!!task.description && <Text>{task.description}</Text>}
       <Column gap="xs">
         <KeyValue label={fields.destination} value={task.destination} />
+        <KeyValue
+          label={dispatchMessages[language].needed}
+          value={
+            task.required_count
+              ? formatResources(task.required_count, task.required_category, language)
+              : null
+          }
+        />
+        <KeyValue label={fields.reporting_contact} value={task.reporting_contact} />
+        <KeyValue label={fields.due_at} value={task.due_at && formatDateTime(task.due_at, language)} />
+        <KeyValue label={fields.radio_channel} value={task.radio_channel} />
+        <KeyValue
+          label={fields.planned_end_at}
+          value={task.planned_end_at && formatDateTime(task.planned_end_at, language)}
+        />
         <KeyValue label={fields.requester} value={task.requester} />
         <KeyValue label={messages.issuedAt} value={formatDateTime(task.created_at, language)} />
         <KeyValue label={states[task.state]} value={task.done_at && formatDateTime(task.done_at, language)} />

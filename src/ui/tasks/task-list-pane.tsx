@@ -1,14 +1,29 @@
 import { router } from 'expo-router';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
-import { listTasksWithUnits } from '../../core/tasks/task-units';
+import { readTaskListPage } from '../../core/tasks/read-task-list-page';
+import { commonMessages } from '../../i18n/common-messages';
+import { dispatchMessages } from '../../i18n/dispatch-messages';
 import { taskMessages } from '../../i18n/task-messages';
-import { useCoreInfiniteQuery, useDeployment, useMessages } from '../application';
-import { Button, EmptyState, Pane, Segmented, Tile, VirtualList } from '../components';
+import { useCoreInfiniteQuery, useDeployment, useMessages, useRouteState } from '../application';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  layoutStyles,
+  Pane,
+  Row,
+  SearchField,
+  Segmented,
+  VirtualList,
+} from '../components';
+import { ToolbarTile } from '../units/search-toolbar';
 import { TaskRow } from './task-row';
 
-const PAGE_SIZE = 30;
+/** A shorter list needs neither the search nor the shortcut to a request. */
+const LONG_LIST_TASK_COUNT = 6;
 const LIST_STATES = ['open', 'closed'] as const;
 
 interface TaskListPaneProps {
@@ -19,34 +34,50 @@ interface TaskListPaneProps {
 
 export function TaskListPane({ openTaskId, onOpenTask }: TaskListPaneProps): ReactNode {
   const messages = useMessages(taskMessages);
+  const { request, show } = useMessages(dispatchMessages);
+  const searchPlaceholder = useMessages(commonMessages).search;
   const { deployment, isReadOnly } = useDeployment();
   const [selectedState, setSelectedState] = useState<(typeof LIST_STATES)[number]>();
   const state = selectedState ?? (deployment.status === 'archived' ? 'closed' : 'open');
+  const [search, setSearch] = useRouteState('search', '');
   const query = useCoreInfiniteQuery(
-    ['task-pages', deployment.id, state],
+    ['task-pages', deployment.id, state, search],
     ['tasks', 'units'],
-    async (reader, cursor: number | null) => {
-      const offset = cursor ?? 0;
-      const items = await listTasksWithUnits(reader, deployment.id, { state, offset, limit: PAGE_SIZE });
-      return { items, nextCursor: items.length === PAGE_SIZE ? offset + PAGE_SIZE : null };
-    },
+    (reader, offset: number | null) =>
+      readTaskListPage(reader, deployment.id, { state, search }, offset ?? 0),
   );
+  const { taskCount = 0, hiddenCount = 0 } = query.firstPage ?? {};
+  const isLongList = taskCount >= LONG_LIST_TASK_COUNT;
 
-  function openTaskForm(): void {
+  function openForm(href: string): void {
     setSelectedState(undefined);
-    router.navigate('/task/new');
+    setSearch('');
+    router.navigate(href);
   }
 
+  const footer = !isReadOnly && (
+    <Row gap="xs" align="stretch">
+      {isLongList && <Button label={request} onPress={() => openForm('/request/new')} />}
+      <Button
+        variant="primary"
+        icon={Plus}
+        label={messages.newTask}
+        style={layoutStyles.fill}
+        onPress={() => openForm('/task/new')}
+      />
+    </Row>
+  );
   return (
-    <Pane
-      isScrollable={false}
-      footer={
-        !isReadOnly && (
-          <Button variant="primary" icon={Plus} label={messages.newTask} onPress={openTaskForm} />
-        )
-      }
-    >
-      <Tile>
+    <Pane isScrollable={false} footer={footer}>
+      <ToolbarTile>
+        {isLongList && (
+          <SearchField
+            label={messages.search}
+            placeholder={searchPlaceholder}
+            value={search}
+            onChange={setSearch}
+          />
+        )}
         <Segmented
           isLabelHidden
           label={messages.listFilter}
@@ -54,21 +85,31 @@ export function TaskListPane({ openTaskId, onOpenTask }: TaskListPaneProps): Rea
           value={state}
           onChange={setSelectedState}
         />
-      </Tile>
+      </ToolbarTile>
+      {hiddenCount > 0 && (
+        <Banner
+          message={messages.hiddenMatches[state](hiddenCount)}
+          action={{ label: show, onPress: () => setSelectedState(state === 'open' ? 'closed' : 'open') }}
+        />
+      )}
       <VirtualList
-        filterKey={state}
+        filterKey={state + search}
         query={query}
         getKey={({ task }) => task.id}
         empty={
-          <EmptyState
-            icon={ClipboardList}
-            title={messages.emptyTitles[state]}
-            message={isReadOnly ? undefined : messages.emptyMessages[state]}
-          />
+          search ? (
+            <EmptyState icon={SearchX} title={messages.noMatch} />
+          ) : (
+            <EmptyState
+              icon={ClipboardList}
+              title={messages.emptyTitles[state]}
+              message={isReadOnly ? undefined : messages.emptyMessages[state]}
+            />
+          )
         }
         renderItem={(item) => (
           <TaskRow
-            {...item}
+            summary={item}
             isSelected={item.task.id === openTaskId}
             onPress={() => onOpenTask(item.task.id)}
           />

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import type { TaskWithUnits } from '../../core/tasks/task-units';
+import type { TaskSummary } from '../../core/tasks/task-units';
+import { joinTextParts } from '../../domain/join-text-parts';
 import { getUnitName } from '../../domain/units/unit-labels';
 import { taskLogMessages } from '../../i18n/task-log-messages';
 import { taskMessages } from '../../i18n/task-messages';
@@ -9,27 +10,28 @@ import { TaskBadges } from './task-badges';
 
 const MAX_NAMED_UNIT_COUNT = 3;
 
-interface TaskRowProps extends TaskWithUnits {
-  isSelected: boolean;
+interface TaskRowProps {
+  summary: TaskSummary;
+  isSelected?: boolean;
+  action?: ReactNode;
   onPress: () => void;
 }
 
-export const TaskRow = memoizeControl(function TaskRow({
-  task,
-  units,
-  ...rowProps
-}: TaskRowProps): ReactNode {
+export const TaskRow = memoizeControl(function TaskRow({ summary, ...rowProps }: TaskRowProps): ReactNode {
   const language = useLanguage();
+  const { task } = summary;
+  const units = [...summary.units, ...summary.reservedUnits];
   const unitNames = units.slice(0, MAX_NAMED_UNIT_COUNT).map(getUnitName);
   if (units.length > MAX_NAMED_UNIT_COUNT)
     unitNames.push(taskMessages[language].moreUnits(units.length - MAX_NAMED_UNIT_COUNT));
-  const subtitle = [taskLogMessages[language].task(task.task_number), task.destination]
-    .filter(Boolean)
-    .join(' · ');
+  const subtitle = joinTextParts([
+    taskLogMessages[language].task(task.task_number),
+    task.title.endsWith(task.destination ?? '') ? null : task.destination,
+  ]);
   return (
     <ListRow {...rowProps} testID="task-row" title={task.title} subtitle={subtitle}>
       {units.length > 0 && <Text variant="detail">{unitNames.join(', ')}</Text>}
-      <TaskBadges task={task} units={units} />
+      <TaskBadges {...summary} />
     </ListRow>
   );
 });

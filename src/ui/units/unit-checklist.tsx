@@ -13,19 +13,12 @@ interface UnitChecklistProps {
   selectedIds: readonly string[];
   onChange: (unitIds: string[]) => void;
   header?: ReactElement;
-  /** Makes it the picker of a task: available units come first, and units on a task are disabled. */
-  isAssignment?: boolean;
 }
 
 /** The present units as a searchable list of checkboxes. It fills a pane that does not scroll. */
-export function UnitChecklist({
-  selectedIds,
-  onChange,
-  header,
-  isAssignment = false,
-}: UnitChecklistProps): ReactNode {
+export function UnitChecklist({ selectedIds, onChange, header }: UnitChecklistProps): ReactNode {
   const [search, setSearch] = useState('');
-  const filter: UnitFilter = { search, sort: isAssignment ? 'availability' : 'number' };
+  const filter: UnitFilter = { search, sort: 'number' };
   const pages = useUnitPages(filter);
 
   function toggleUnit(unit: Unit): void {
@@ -36,8 +29,7 @@ export function UnitChecklist({
     <>
       <SearchToolbar search={search} onSearch={setSearch}>
         <SelectionShortcuts
-          listFilter={isAssignment ? undefined : filter}
-          formationStatus={isAssignment ? 'unassigned' : 'present'}
+          listFilter={filter}
           hasSelection={selectedIds.length > 0}
           onAdd={(unitIds) => onChange(addUnitIds(selectedIds, unitIds))}
           onClear={() => onChange([])}
@@ -48,17 +40,9 @@ export function UnitChecklist({
         header={header}
         getKey={({ unit }) => unit.id}
         empty={<UnitListEmptyState isFiltered={search !== ''} onReset={() => setSearch('')} />}
-        renderItem={(item) => {
-          const isChecked = selectedIds.includes(item.unit.id);
-          return (
-            <UnitRow
-              {...item}
-              isChecked={isChecked}
-              isDisabled={isAssignment && !isChecked && item.unit.task_id !== null}
-              onPress={toggleUnit}
-            />
-          );
-        }}
+        renderItem={(item) => (
+          <UnitRow {...item} isChecked={selectedIds.includes(item.unit.id)} onPress={toggleUnit} />
+        )}
       />
     </>
   );

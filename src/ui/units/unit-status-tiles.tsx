@@ -6,14 +6,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Task } from '../../domain/entities/task';
 import type { PresentStatus, Unit } from '../../domain/entities/unit';
-import { formatTaskLabel } from '../../i18n/format-task-label';
 import { statusMessages } from '../../i18n/status-messages';
 import { unitActionMessages } from '../../i18n/unit-action-messages';
-import { unitDetailMessages } from '../../i18n/unit-detail-messages';
 import { unitListMessages } from '../../i18n/unit-list-messages';
 import { useCommand, useLanguage } from '../application';
 import { useCommandExecutor } from '../commands/use-command-executor';
-import { ActionKey, ListRow, Row, Segmented, STATUS_ICONS, Tile } from '../components';
+import { ActionKey, Row, Segmented, STATUS_ICONS, Tile } from '../components';
+import { UnitDispatchRows } from '../dispatch/unit-dispatch-rows';
 import { getUnitTitle } from '../identity/get-unit-title';
 import { listStatusOptions } from './status-options';
 import { useChangeToast } from './use-change-toast';
@@ -67,14 +66,7 @@ export function UnitStatusTiles({ unit, task }: { unit: Unit; task: Task | undef
       <Tile>
         <StatusKeys unit={unit} />
       </Tile>
-      {task && (
-        <ListRow
-          icon={ClipboardList}
-          title={formatTaskLabel(task, language)}
-          subtitle={unitDetailMessages[language].releaseHint}
-          onPress={() => router.navigate(`/task/${task.id}`)}
-        />
-      )}
+      <UnitDispatchRows unit={unit} task={task} />
       <Tile>
         <Row gap="xs" align="stretch" isWrapping>
           {actions.map((action) => (

@@ -1,0 +1,1 @@
+export { DueReliefsScreen as default } from '../ui/alerts/due-list-screens';

@@ -1,0 +1,1 @@
+export { DueTasksScreen as default } from '../ui/alerts/due-list-screens';

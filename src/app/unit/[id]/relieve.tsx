@@ -1,0 +1,1 @@
+export { ReliefScreen as default } from '../../../ui/dispatch/relief-screen';

@@ -1,0 +1,99 @@
+import { router } from 'expo-router';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import CornerDownLeft from 'lucide-react-native/icons/corner-down-left';
+import Send from 'lucide-react-native/icons/send';
+import type { ReactNode } from 'react';
+import type { Task } from '../../domain/entities/task';
+import type { Unit } from '../../domain/entities/unit';
+import { joinTextParts } from '../../domain/join-text-parts';
+import { formatDateTime } from '../../domain/time/format-time';
+import { countResources } from '../../domain/units/resource-counts';
+import { isUnitAvailable } from '../../domain/units/unit-state';
+import { dispatchMessages } from '../../i18n/dispatch-messages';
+import { formatTaskLabel } from '../../i18n/format-task-label';
+import { unitDetailMessages } from '../../i18n/unit-detail-messages';
+import { useClockValue, useLanguage, useRouteState } from '../application';
+import { ActionKey, Banner, Button, Columns, ListRow, Tile } from '../components';
+import { ReleaseDialog } from '../tasks/release-dialog';
+import { usePendingTasks } from './use-pending-tasks';
+import { useReservationActions } from './use-reservation-actions';
+
+function CurrentTaskRows({ unit, task }: { unit: Unit; task: Task }): ReactNode {
+  const language = useLanguage();
+  const messages = dispatchMessages[language];
+  const [isDialogOpen, setIsDialogOpen] = useRouteState(`return:${unit.id}:${task.id}`, false);
+  return (
+    <>
+      <ListRow
+        icon={ClipboardList}
+        title={formatTaskLabel(task, language)}
+        subtitle={unitDetailMessages[language].releaseHint}
+        onPress={() => router.navigate(`/task/${task.id}`)}
+      />
+      <Tile>
+        <Columns gap="xs">
+          <Button icon={CornerDownLeft} label={messages.unitReturn} onPress={() => setIsDialogOpen(true)} />
+          <Button
+            icon={ArrowLeftRight}
+            label={messages.relieve}
+            onPress={() => router.navigate(`/unit/${unit.id}/relieve`)}
+          />
+        </Columns>
+      </Tile>
+      {isDialogOpen && (
+        <ReleaseDialog task={task} unit={unit} isReturn onClose={() => setIsDialogOpen(false)} />
+      )}
+    </>
+  );
+}
+
+/** A present unit's task, its reservation, or the most urgent request that it fits, each with its actions. */
+export function UnitDispatchRows({ unit, task }: { unit: Unit; task: Task | undefined }): ReactNode {
+  const language = useLanguage();
+  const messages = dispatchMessages[language];
+  const { dispatchUnits } = useReservationActions();
+  const pendingTasks = usePendingTasks();
+  const isAvailable = useClockValue((now) => isUnitAvailable(unit, now));
+  const reservedTask = pendingTasks?.find((item) => item.task.id === unit.reserved_task_id)?.task;
+  const request = pendingTasks?.find(
+    (item) => item.missingCount > 0 && countResources(unit, item.task.required_category ?? '') > 0,
+  )?.task;
+  return (
+    <>
+      {task && <CurrentTaskRows unit={unit} task={task} />}
+      {reservedTask && (
+        <ListRow
+          icon={Bookmark}
+          title={formatTaskLabel(reservedTask, language)}
+          subtitle={joinTextParts([
+            messages.reserved,
+            reservedTask.due_at && formatDateTime(reservedTask.due_at, language),
+          ])}
+          trailing={null}
+          onPress={() => router.navigate(`/task/${reservedTask.id}`)}
+          action={
+            <ActionKey
+              icon={Send}
+              label={messages.depart}
+              onPress={() => dispatchUnits(reservedTask, [unit])}
+            />
+          }
+        />
+      )}
+      {isAvailable && request && (
+        <Banner
+          tone="warning"
+          icon={ClipboardList}
+          title={messages.fitsRequest}
+          message={formatTaskLabel(request, language)}
+          action={{
+            label: messages.assign,
+            onPress: () => router.navigate(`/task/${request.id}/assign?unitId=${unit.id}`),
+          }}
+        />
+      )}
+    </>
+  );
+}
