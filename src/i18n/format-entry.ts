@@ -14,6 +14,11 @@ export function formatWriter(writer: EntryWriter, language: Language): string {
   return formatNameAndRole({ name, role: writer.writer_role });
 }
 
+/** Example: `Heros 22/51 → Staging area`. Empty without a sender and a recipient. */
+export function formatCorrespondents({ sender, recipient }: Pick<LogEntry, 'sender' | 'recipient'>): string {
+  return sender || recipient ? `${sender || '–'} → ${recipient || '–'}` : '';
+}
+
 /** `Backdated, recorded 14:20`, with the date if it differs from the event's. Null unless backdated. */
 export function formatBackdatingNote(
   entry: Pick<LogEntry, 'ts' | 'occurred_at'>,

@@ -1,48 +1,24 @@
 import { defineMessages } from './define-messages';
 
-/** What the two LAN pages share, and the dashboard page's additions to the app's dashboard text. */
+/** What all LAN pages share. */
 export const lanPageMessages = defineMessages({
   en: {
     languageName: 'English',
-    dashboard: 'Dashboard',
     exercise: 'Exercise',
-    archived: 'This deployment has ended and takes no check-ins.',
+    archived: 'This deployment has ended and takes no entries.',
     transferred: 'This deployment was transferred to another phone. Scan the QR code there.',
     connecting: 'Connecting to the phone …',
     disconnected: 'No connection to the phone',
     disconnectedHint: 'The phone is locked or out of range. This page reconnects by itself.',
-    dataAge: (time: string, age: string) => `These figures are from ${time}, ${age} old.`,
-    openTasks: 'Open tasks',
-    statusFilter: 'Show units by status',
-    available: 'Available',
-    overdue: 'Overdue',
-    restUntil: (time: string) => `until ${time}`,
-    noMatchingUnits: 'No unit has this status.',
-    pageRange: (first: number, last: number, total: number) => `${first}–${last} of ${total}`,
-    previousPage: 'Previous page',
-    nextPage: 'Next page',
-    autoPaging: 'Turn pages automatically',
   },
   de: {
     languageName: 'Deutsch',
-    dashboard: 'Übersicht',
     exercise: 'Übung',
-    archived: 'Dieser Einsatz ist beendet und nimmt keine Anmeldungen an.',
+    archived: 'Dieser Einsatz ist beendet und nimmt keine Eingaben an.',
     transferred: 'Dieser Einsatz wurde an ein anderes Telefon übergeben. Bitte dort den QR-Code scannen.',
     connecting: 'Verbindung zum Telefon wird aufgebaut …',
     disconnected: 'Keine Verbindung zum Telefon',
     disconnectedHint:
       'Das Telefon ist gesperrt oder außer Reichweite. Diese Seite verbindet sich von selbst wieder.',
-    dataAge: (time, age) => `Diese Zahlen sind von ${time}, also ${age} alt.`,
-    openTasks: 'Offene Aufträge',
-    statusFilter: 'Einheiten nach Status anzeigen',
-    available: 'Verfügbar',
-    overdue: 'Überfällig',
-    restUntil: (time) => `bis ${time}`,
-    noMatchingUnits: 'Keine Einheit hat diesen Status.',
-    pageRange: (first, last, total) => `${first}–${last} von ${total}`,
-    previousPage: 'Vorherige Seite',
-    nextPage: 'Nächste Seite',
-    autoPaging: 'Automatisch blättern',
   },
 });

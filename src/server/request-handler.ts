@@ -10,7 +10,7 @@ import { addHeaders, type HttpRequest } from './http/http-message';
 import { createCheckInRoute } from './routes/check-in-route';
 import { createCommandRoute } from './routes/command-route';
 import { createPageRoute } from './routes/page-route';
-import { stateRoute, terminalConfigRoute, unitsRoute } from './routes/query-routes';
+import { boardRoute, stateRoute, terminalConfigRoute, unitsRoute } from './routes/query-routes';
 import type { Route, RouteContext } from './routes/route';
 import { stationQueryRoute } from './routes/station-query-route';
 
@@ -30,6 +30,7 @@ export function createRequestHandler(options: RequestHandlerOptions): RequestHan
     [LAN_PATHS.desk, createPageRoute(lanPages.desk, 'desk')],
     [LAN_PATHS.state, stateRoute],
     [LAN_PATHS.units, unitsRoute],
+    [LAN_PATHS.board, boardRoute],
     [LAN_PATHS.terminalConfig, terminalConfigRoute],
     [LAN_PATHS.checkIn, createCheckInRoute()],
     [LAN_PATHS.commands, createCommandRoute()],

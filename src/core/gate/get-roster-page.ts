@@ -1,12 +1,11 @@
-import type { RosterCursor, RosterPage } from '../../domain/gate/gate-roster';
+import type { RosterCursor, RosterPage } from '../../domain/lan/roster';
 import type { DatabaseReader } from '../database/schema';
 import { parseEvent } from '../hash-chain/json-columns';
 import { getChainHead } from '../hash-chain/stored-entries';
-import { listGateRecords } from './list-gate-records';
 
 const SNAPSHOT_PAGE_SIZE = 200;
 const ENTRY_PAGE_SIZE = 50;
-/** For a gate that is further behind, a new snapshot costs less than the missed entries. */
+/** For a client that is further behind, a new snapshot costs less than the missed entries. */
 const MAX_MISSED_ENTRY_COUNT = 1000;
 
 interface IdPage {
@@ -83,20 +82,21 @@ async function hasLogEntry(
 }
 
 /** Pages through all records, and then through those that later log entries change. */
-export async function getRosterPage(
+export async function getRosterPage<Item extends { id: string }>(
   reader: DatabaseReader,
   deploymentId: string,
-  gateCursor: RosterCursor | null,
-): Promise<RosterPage> {
+  clientCursor: RosterCursor | null,
+  listRecords: (reader: DatabaseReader, entityIds: readonly string[]) => Promise<Item[]>,
+): Promise<RosterPage<Item>> {
   const head = await getChainHead(reader, deploymentId);
   const isResumable =
-    gateCursor !== null &&
-    head.seq - gateCursor.seq <= MAX_MISSED_ENTRY_COUNT &&
-    (await hasLogEntry(reader, deploymentId, gateCursor));
-  const startCursor = isResumable ? gateCursor : { seq: head.seq, hash: head.hash, snapshot_id: '' };
+    clientCursor !== null &&
+    head.seq - clientCursor.seq <= MAX_MISSED_ENTRY_COUNT &&
+    (await hasLogEntry(reader, deploymentId, clientCursor));
+  const startCursor = isResumable ? clientCursor : { seq: head.seq, hash: head.hash, snapshot_id: '' };
   const listIds = startCursor.snapshot_id === null ? listChangedIds : listSnapshotIds;
   const { ids, cursor } = await listIds(reader, deploymentId, startCursor);
-  const records = ids.length > 0 ? await listGateRecords(reader, ids) : [];
+  const records = ids.length > 0 ? await listRecords(reader, ids) : [];
   const recordIds = new Set(records.map(({ id }) => id));
   return {
     cursor,

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { AnnouncedUnit, Unit } from '../../domain/entities/unit';
 import { toGateDescription, type GateRecord } from '../../domain/gate/gate-roster';
 import { toAnnouncedUnit, toUnit } from '../database/row-mappers';
@@ -18,13 +18,17 @@ function toAnnouncementRecord(announcedUnit: AnnouncedUnit): GateRecord {
     : { kind: 'unit', id, state: 'expected', ...toGateDescription(announcedUnit) };
 }
 
+/** Uses one parameter, because an import can change more entities than a statement has parameters. */
+export function buildIdCondition(entityIds: readonly string[]): RawBuilder<boolean> {
+  return sql`id IN (SELECT value FROM json_each(${JSON.stringify(entityIds)}))`;
+}
+
 /** Omits a voided unit, a cancelled announcement, a closed task and any other kind of entity. */
 export async function listGateRecords(
   reader: DatabaseReader,
   entityIds: readonly string[],
 ): Promise<GateRecord[]> {
-  // One parameter, because an import can change more entities than a statement has parameters.
-  const isListed = sql<boolean>`id IN (SELECT value FROM json_each(${JSON.stringify(entityIds)}))`;
+  const isListed = buildIdCondition(entityIds);
   const units = await reader
     .selectFrom('units')
     .selectAll()

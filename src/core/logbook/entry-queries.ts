@@ -18,6 +18,8 @@ export interface EntryFilter {
   writerNumber?: number | null;
   /** Separates the entries of a renamed writer. It has no index, so leave it out for other writers. */
   writerName?: string | null;
+  /** Omits this entry and the older ones. */
+  afterSeq?: number;
 }
 
 interface EntryPage {
@@ -39,8 +41,9 @@ async function listMatchingSeqs(
 ): Promise<number[]> {
   const terms = splitSearchTerms(filter.searchText ?? '').slice(0, MAX_SEARCH_TERM_COUNT);
   const entryNumber = Number(/^(?:#|n[or]\.?)? ?(\d{1,9})$/.exec(terms.join(' '))?.[1] ?? 0);
+  const { afterSeq = Number.MIN_SAFE_INTEGER } = filter;
   const selectSeqs = (table: string, condition: RawBuilder<unknown>): RawBuilder<unknown> =>
-    sql`SELECT seq FROM ${sql.table(table)} WHERE deployment_id = ${deploymentId} AND seq < ${beforeSeq} AND (${condition})`;
+    sql`SELECT seq FROM ${sql.table(table)} WHERE deployment_id = ${deploymentId} AND seq > ${afterSeq} AND seq < ${beforeSeq} AND (${condition})`;
   const selections = [
     terms.length > 0 &&
       selectSeqs('log_search', sql`+seq = ${entryNumber} OR ${buildEntrySearchCondition(terms)}`),

@@ -5,6 +5,7 @@ import { getCategoryName } from '../../domain/vehicles/vehicle-presets';
 import { getDashboard } from '../dashboard/get-dashboard';
 import type { DatabaseReader } from '../database/schema';
 import { getSettings } from '../settings/settings';
+import { listOpenRequests } from '../tasks/pending-tasks';
 import { getLanDeployment } from './get-lan-deployment';
 
 function getCounters(
@@ -49,6 +50,14 @@ export async function getLanState(
       },
       unit_count: unitCount,
     })),
+    requests: (await listOpenRequests(reader, deploymentId)).map(({ task, missingCount }) => ({
+      task_number: task.task_number,
+      destination: task.destination,
+      required_category: task.required_category,
+      due_at: task.due_at,
+      missing_count: missingCount,
+    })),
+    deploy_warn_min,
     statuses: {
       resting: toLanForceCount(summary.byStatus.resting),
       deployed: toLanForceCount(summary.byStatus.deployed),

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import type { Task } from '../entities/task';
 import type { AnnouncedUnit, Unit, UnitStatus } from '../entities/unit';
 import type { TerminalConfig } from '../lan/lan-api';
+import type { Roster, RosterPage } from '../lan/roster';
 import type { StationQuery } from '../lan/station-api';
 
 // The gate's copy of the units. It is stored in the browser, so it holds no contact, note, task title or log text.
@@ -49,30 +50,16 @@ interface GateArrival {
 export type GateRecord = GateUnit | GateTask | GateArrival;
 
 const rosterCursorSchema = z.object({
-  /** The last log entry whose changes the gate has. */
   seq: z.int(),
   hash: z.string(),
-  /** While the first copy is incomplete, the greatest id that it has. */
   snapshot_id: z.string().nullable(),
 });
 
-export type RosterCursor = z.output<typeof rosterCursorSchema>;
-
-export interface GateRoster {
-  cursor: RosterCursor;
-  records: GateRecord[];
-}
-
-export interface RosterPage extends GateRoster {
-  removed_ids: string[];
-  /** The gate's records are void, as after a restore of an older backup. */
-  is_reset: boolean;
-  has_more: boolean;
-}
+export type GateRoster = Roster<GateRecord>;
 
 const rosterInputSchema = z.object({ cursor: rosterCursorSchema.nullable() });
 
-export const GATE_ROSTER_QUERY: StationQuery<typeof rosterInputSchema, RosterPage> = {
+export const GATE_ROSTER_QUERY: StationQuery<typeof rosterInputSchema, RosterPage<GateRecord>> = {
   name: 'gate_roster',
   accessLevel: 'terminal',
   inputSchema: rosterInputSchema,
@@ -107,15 +94,5 @@ export function toGateDescription(unit: GateUnitDescription): GateUnitDescriptio
     home_station,
     formation,
     parking_area,
-  };
-}
-
-export function applyRosterPage(roster: GateRoster | null, page: RosterPage): GateRoster {
-  const replacedIds = new Set([...page.removed_ids, ...page.records.map(({ id }) => id)]);
-  const records = roster && !page.is_reset ? roster.records : [];
-  return {
-    cursor: page.cursor,
-    records:
-      replacedIds.size > 0 ? [...records.filter(({ id }) => !replacedIds.has(id)), ...page.records] : records,
   };
 }

@@ -1,8 +1,9 @@
 import type { UnitSuggestion } from '../check-in/unit-suggestions';
 import type { Deployment } from '../entities/deployment';
+import type { Task } from '../entities/task';
 import type { PresentStatus, Strength, Unit } from '../entities/unit';
 import type { ErrorDescriptor } from '../errors/app-error';
-import type { Language } from '../language';
+import type { LocalizedText } from '../language';
 import type { Organization } from '../organizations/organization';
 
 // The wire format of the LAN API's unencrypted routes. No type here holds a contact, note, writer or log text.
@@ -13,6 +14,7 @@ export const LAN_PATHS = {
   desk: '/desk',
   state: '/api/state',
   units: '/api/units',
+  board: '/api/board',
   terminalConfig: '/api/terminal-config',
   checkIn: '/api/checkin',
   commands: '/api/commands',
@@ -48,13 +50,30 @@ export interface LanDeployment extends Pick<
   status: Deployment['status'] | 'transferred';
 }
 
+interface LanCategoryCount {
+  id: string;
+  /** Follows `unit_count`. */
+  name: LocalizedText;
+  unit_count: number;
+}
+
+export interface LanRequest extends Pick<
+  Task,
+  'task_number' | 'destination' | 'required_category' | 'due_at'
+> {
+  missing_count: number;
+}
+
 export interface LanState extends LanForceCount {
   deployment: LanDeployment;
   /** Increases with each change to a unit, so a client requests `/api/units` only when the state has changed. */
   revision: number;
   statuses: Record<PresentStatus, LanForceCount>;
   available: LanForceCount;
-  available_categories: { id: string; name: Record<Language, string>; unit_count: number }[];
+  available_categories: LanCategoryCount[];
+  /** Earliest `due_at` first. */
+  requests: LanRequest[];
+  deploy_warn_min: number;
   overdue_unit_count: number;
   open_task_count: number;
   organizations: (Organization & LanForceCount)[];

@@ -30,9 +30,9 @@ export interface LogEntry extends EntryWriter {
   hash: string;
 }
 
-/** True if the event and its recording fall in different minutes; readers then show both times. */
+/** Readers then show both times. A station's entry that arrives within a minute is not backdated. */
 export function isBackdated({ ts, occurred_at }: Pick<LogEntry, 'ts' | 'occurred_at'>): boolean {
-  return Math.floor(Date.parse(occurred_at) / MINUTE_MS) !== Math.floor(Date.parse(ts) / MINUTE_MS);
+  return !(Math.abs(Date.parse(ts) - Date.parse(occurred_at)) < MINUTE_MS);
 }
 
 export const CONTROL_FIELDS = ['sender', 'recipient', 'medium', 'control_mark'] as const;

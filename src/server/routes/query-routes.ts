@@ -1,7 +1,10 @@
 import { getNow } from '../../core/context';
+import { getRosterPage } from '../../core/gate/get-roster-page';
 import { getLanState } from '../../core/share/get-lan-state';
 import { getTerminalConfig } from '../../core/share/get-terminal-config';
+import { listBoardRecords } from '../../core/share/list-board-records';
 import { listLanUnits } from '../../core/share/list-lan-units';
+import { boardCursorSchema } from '../../domain/board/board-cursor';
 import { parseInput } from '../../domain/input/parse-input';
 import type { LanState, TerminalConfig } from '../../domain/lan/lan-api';
 import { unitsQuerySchema } from '../../domain/lan/request-schemas';
@@ -22,7 +25,7 @@ function createConditionalResponse(
 function getStateResource({ context, deploymentId, cache }: RouteContext): Promise<Resource<LanState>> {
   return cache.getResource({
     key: 'state',
-    tables: ['deployments', 'deployment_states', 'settings', 'tasks', 'units'],
+    tables: ['announced_units', 'deployments', 'deployment_states', 'settings', 'tasks', 'units'],
     loadValue: (now) => getLanState(context.database, deploymentId, now),
   });
 }
@@ -55,6 +58,25 @@ export const unitsRoute: Route = {
       }),
     });
     return createConditionalResponse(request, etag, () => response);
+  },
+};
+
+export const boardRoute: Route = {
+  method: 'GET',
+  accessLevel: 'viewer',
+  async handleRequest(request, { context, deploymentId, cache }) {
+    const cursor = request.query.has('seq')
+      ? parseInput(boardCursorSchema, Object.fromEntries(request.query))
+      : null;
+    const { response } = await cache.getResource({
+      key: `board ${JSON.stringify(cursor)}`,
+      tables: ['log_entries', 'deployments'],
+      loadValue: async () => ({
+        value: await getRosterPage(context.database, deploymentId, cursor, listBoardRecords),
+        expiresAtMs: Infinity,
+      }),
+    });
+    return response;
   },
 };
 

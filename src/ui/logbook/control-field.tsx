@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Control, FieldValues, Path } from 'react-hook-form';
 import { listRecentControlValues } from '../../core/logbook/list-recent-control-values';
+import { listControlValues } from '../../domain/logbook/control-values';
 import type { ControlField as ControlFieldName } from '../../domain/logbook/readable-entry';
 import { entryMessages } from '../../i18n/entry-messages';
 import { logbookMessages } from '../../i18n/logbook-messages';
@@ -10,22 +11,13 @@ import { ChipGroup, Column, TextField, useFieldBinding } from '../components';
 const RECENT_ENTRY_COUNT = 40;
 const MAX_SUGGESTION_COUNT = 8;
 
-/** Senders and recipients share their suggestions, because a reply swaps the two. */
 function useSuggestions(name: ControlFieldName): string[] {
   const { id } = useDeployment().deployment;
   const messages = useMessages(logbookMessages);
   const { data: rows = [] } = useCoreQuery(['recent-control-values', id], [], (reader) =>
     listRecentControlValues(reader, id, 'manual', RECENT_ENTRY_COUNT),
   );
-  const additionalValues = {
-    sender: rows.map(({ recipient }) => recipient),
-    recipient: rows.map(({ sender }) => sender),
-    medium: messages.defaultMedia,
-    control_mark: messages.defaultControlMarks,
-  }[name];
-  return [...new Set([...rows.map((row) => row[name]), ...additionalValues])]
-    .filter((value) => value !== null)
-    .slice(0, MAX_SUGGESTION_COUNT);
+  return listControlValues(rows, name, messages).slice(0, MAX_SUGGESTION_COUNT);
 }
 
 /** A text field with the recently used values as chips. */

@@ -14,7 +14,12 @@ import type { ListedEntry } from '../../domain/logbook/open-items';
 import type { LogEntry } from '../../domain/logbook/readable-entry';
 import { formatDateTime, formatTime, isSameDate } from '../../domain/time/format-time';
 import { entryMessages } from '../../i18n/entry-messages';
-import { formatBackdatingNote, formatWriter, listCorrectionNotes } from '../../i18n/format-entry';
+import {
+  formatBackdatingNote,
+  formatCorrespondents,
+  formatWriter,
+  listCorrectionNotes,
+} from '../../i18n/format-entry';
 import { openItemMessages } from '../../i18n/open-item-messages';
 import { SPACING } from '../../theme/scales';
 import { useLanguage } from '../application';
@@ -66,10 +71,10 @@ export const EntryRow = memoizeControl(function EntryRow({
   onOpen,
 }: EntryRowProps): ReactNode {
   const language = useLanguage();
-  const { occurred_at, sender, recipient, item_state } = entry;
+  const { occurred_at, item_state } = entry;
   const kindIcon = KIND_ICONS[entry.kind];
   const controlText = joinTextParts([
-    (sender || recipient) && `${sender ?? '–'} → ${recipient ?? '–'}`,
+    formatCorrespondents(entry),
     entry.medium,
     !item_state && entry.control_mark,
   ]);

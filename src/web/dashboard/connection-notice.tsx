@@ -4,6 +4,7 @@ import type { ComponentChildren } from 'preact';
 import { formatQuantity } from '../../domain/format-quantity';
 import { formatDuration, formatTime } from '../../domain/time/format-time';
 import { getDurationMs, type Timestamp } from '../../domain/time/timestamp';
+import { boardMessages } from '../../i18n/board-messages';
 import { formatError } from '../../i18n/errors/format-error';
 import { lanPageMessages } from '../../i18n/lan-page-messages';
 import type { ApiFailure } from '../shared/api-client';
@@ -32,7 +33,7 @@ export function ConnectionNotice({ receivedAt, failure, clock }: ConnectionNotic
   const age = ageSeconds < 60 ? formatQuantity(ageSeconds, 's') : formatDuration(ageSeconds * 1000);
   return (
     <Banner tone="alarm" icon={WifiOff} title={messages.disconnected}>
-      {receivedAt && <strong>{messages.dataAge(formatTime(receivedAt), age)} </strong>}
+      {receivedAt && <strong>{boardMessages[language].dataAge(formatTime(receivedAt), age)} </strong>}
       {failure?.error ? formatError(failure.error, language) : messages.disconnectedHint}
     </Banner>
   );

@@ -1,65 +1,63 @@
+import type { BoardRecord } from '../../domain/board/board-records';
 import { createEventEmitter } from '../../domain/event-emitter';
-import { LAN_PATHS, type LanState, type LanUnitPage } from '../../domain/lan/lan-api';
-import type { UnitsQuery } from '../../domain/lan/request-schemas';
+import { LAN_PATHS, type LanState } from '../../domain/lan/lan-api';
+import { applyRosterPage, type Roster, type RosterPage } from '../../domain/lan/roster';
 import type { Timestamp } from '../../domain/time/timestamp';
 import type { ApiFailure, ApiSuccess } from '../shared/api-client';
 import type { PageServices } from '../shared/page-services';
-import { startPolling } from '../shared/poller';
 import type { Store } from '../shared/use-store-state';
 
-const POLL_INTERVAL_MS = 800;
-export const DEFAULT_PAGE_SIZE = 25;
+/** Leaves time for the two requests, so that a change shows within 1 s. */
+export const BOARD_POLL_INTERVAL_MS = 600;
 
 export interface DashboardData {
   summary: LanState;
-  unitPage: LanUnitPage;
-  /** The query that `unitPage` answers. */
-  unitsQuery: UnitsQuery;
+  records: BoardRecord[];
   receivedAt: Timestamp;
 }
 
 export interface DashboardClient extends Store<{ data: DashboardData | null; failure: ApiFailure | null }> {
-  setUnitsQuery: (query: UnitsQuery) => void;
+  /** Requests the summary and, if that has changed, the changed records. Calls must not overlap. */
+  synchronize: () => Promise<ApiFailure | null>;
 }
 
-/** Polls the summary, and requests only the visible page of units, only after a change. */
-export function startDashboardClient({ sendRequest, clock }: PageServices): DashboardClient {
+export function createDashboardClient({
+  sendRequest,
+  clock,
+}: Pick<PageServices, 'sendRequest' | 'clock'>): DashboardClient {
   const changes = createEventEmitter();
-  let requestedQuery: UnitsQuery = { offset: 0, limit: DEFAULT_PAGE_SIZE };
   let summaryResult: ApiSuccess<LanState> | null = null;
+  let roster: Roster<BoardRecord> | null = null;
   let data: DashboardData | null = null;
   let failure: ApiFailure | null = null;
 
-  async function refreshData(): Promise<ApiFailure | null> {
+  async function loadRoster(): Promise<ApiFailure | null> {
+    const { seq = 0, hash = '', snapshot_id = null } = roster?.cursor ?? {};
+    const query = { seq: String(seq), hash, ...(snapshot_id !== null && { snapshot_id }) };
+    const result = await sendRequest<RosterPage<BoardRecord>>(LAN_PATHS.board, { query });
+    if (!result.isOk) return result;
+    roster = applyRosterPage(roster, result.value);
+    return result.value.has_more ? loadRoster() : null;
+  }
+
+  async function loadData(): Promise<ApiFailure | null> {
     const result = await sendRequest<LanState>(LAN_PATHS.state, { cachedResult: summaryResult });
     if (!result.isOk) return result;
     clock.synchronize(result.serverTime);
-    const unitsQuery = requestedQuery;
-    let unitPage = result.value === data?.summary && unitsQuery === data.unitsQuery && data.unitPage;
-    if (!unitPage) {
-      const { offset, limit, status = '' } = unitsQuery;
-      const query = { offset: String(offset), limit: String(limit), status };
-      const unitsResult = await sendRequest<LanUnitPage>(LAN_PATHS.units, { query });
-      if (!unitsResult.isOk) return unitsResult;
-      unitPage = unitsResult.value;
-    }
+    const rosterFailure = result.value === data?.summary ? null : await loadRoster();
+    if (rosterFailure) return rosterFailure;
     summaryResult = result;
-    data = { summary: result.value, unitPage, unitsQuery, receivedAt: result.serverTime };
+    data = { summary: result.value, records: roster?.records ?? [], receivedAt: result.serverTime };
     return null;
   }
-
-  const poller = startPolling(async () => {
-    failure = await refreshData();
-    changes.emit();
-    return failure;
-  }, POLL_INTERVAL_MS);
 
   return {
     getState: () => ({ data, failure }),
     subscribe: changes.subscribe,
-    setUnitsQuery(query) {
-      requestedQuery = query;
-      void poller.pollNow();
+    async synchronize() {
+      failure = await loadData();
+      changes.emit();
+      return failure;
     },
   };
 }

@@ -1,4 +1,4 @@
 @import '../shared/base.css';
 @import '../shared/controls.css';
-@import './tiles.css';
-@import './wall-screen.css' (min-width: 960px) and (min-height: 560px) and (orientation: landscape);
+@import './board.css';
+@import './wall-screen.css' (min-width: 60em) and (min-height: 35em);

@@ -1,7 +1,12 @@
-/* Fits the screen without scrolling, and scales with it. Lists that overflow are paged. */
+/* Fits the screen without scrolling. No text is smaller than 1rem, which is 16 px up to 1920×1080. */
 
 :root {
-  font-size: max(14px, min(1.15vw, 2.05vh));
+  font-size: max(100%, 100vmin / 67.5);
+}
+
+body {
+  --font-caption: 1rem;
+  --target-standard: 2.75rem;
 }
 
 #page,
@@ -16,75 +21,98 @@ main {
 }
 
 main,
-.panels,
-.organizations,
-.organizations ul,
-.units {
+.board {
   flex: 1 1 0;
   min-height: 0;
 }
 
 h1,
-.clocks .figure {
-  font-size: var(--font-figure);
+.notice {
+  font-size: var(--font-title);
 }
 
 .clocks {
   flex-basis: auto;
   order: 0;
-  gap: var(--space-xxl);
-  padding: var(--space-sm) var(--space-xl);
+  padding: 0 var(--space-xl);
 }
 
-.notice {
-  font-size: var(--font-title);
+.figure {
+  font-size: 2rem;
 }
 
-.panels {
-  --summary-width: 34vw;
-  grid-template: minmax(0, 1fr) / var(--summary-width) 1fr;
+.figure-bar {
+  display: flex;
+  gap: var(--space-gap);
+  padding-block: var(--space-gap);
 }
 
-/* The status filter, which shows the same count, is always in view. */
-.summary .banner {
-  display: none;
+.figures .caption {
+  letter-spacing: 0;
+  text-transform: none;
 }
 
-.summary {
-  overflow-y: auto;
+.figure-bar .tile {
+  padding-block: 0;
 }
 
-.organizations {
-  min-height: 8rem;
+.board {
+  display: grid;
+  grid-template-columns: repeat(var(--column-count), 1fr);
+  column-gap: var(--space-xs);
+  overflow: hidden;
+  font-size: 1rem;
 }
 
-.organizations ul,
-.units {
-  grid-auto-flow: column;
-  grid-auto-columns: 0;
+.board-row {
+  flex-wrap: nowrap;
+  height: 1.375em;
+  padding: 0 0.25em;
+  overflow: hidden;
+  white-space: pre;
+}
+
+.organization {
+  margin-left: -0.25em;
+}
+
+.row-name {
+  display: flex;
+  flex: initial;
   overflow: hidden;
 }
 
-.organizations ul {
-  grid-template: repeat(auto-fill, 2.5rem) / 1fr;
+.name-stem {
+  overflow: hidden;
+  text-overflow: ellipsis;
 }
 
-.status-filter {
-  grid-template-columns: repeat(6, auto);
+/* Content that does not fit wraps behind the empty first item, to a line that is cut off. */
+.optional {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: flex-end;
+  height: 1.25em;
+  overflow: hidden;
 }
 
-.status-filter .figure {
-  font-size: var(--font-display);
+.optional::before {
+  height: 100%;
+  content: '';
 }
 
-.units {
-  grid-template-rows: repeat(auto-fill, minmax(3.4rem, 1fr));
+.name-prefix {
+  flex-shrink: 1000000;
 }
 
-.unit-name {
-  font-size: var(--font-heading);
+.row-detail {
+  flex: 1 1 0;
 }
 
-.pager {
-  order: 1;
+.row-detail > * {
+  padding-inline: 0.25em;
+}
+
+.row-value {
+  flex: none;
 }

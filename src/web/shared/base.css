@@ -70,7 +70,6 @@ summary,
 .caption,
 .figure,
 .strength,
-.plate,
 .badge {
   font-family: var(--condensed);
   font-weight: 600;

@@ -88,30 +88,7 @@ button[aria-pressed='true'],
   white-space: nowrap;
 }
 
-.plate {
-  display: grid;
-  flex: none;
-  place-items: center;
-  min-width: 2.75rem;
-  height: 2.75rem;
-  padding: 0 var(--space-gap);
-  border: var(--border-width) solid var(--border);
-  background: var(--plate);
-  color: var(--on-plate);
-  font-size: var(--font-detail);
-  white-space: nowrap;
-}
-
-[data-theme='light'] .plate {
-  border-color: var(--plate);
-}
-
-/* The night theme has no organization colors, and outlines large areas to limit glare. */
-
-[data-theme='night'] .plate {
-  background: var(--field);
-  color: var(--ink);
-}
+/* The night theme outlines large areas to limit glare. */
 
 [data-theme='night'] :is(.primary, .warning, .alarm, .selected, [aria-pressed='true']):not(.badge) {
   --secondary-ink: var(--ink);

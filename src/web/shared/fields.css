@@ -23,6 +23,7 @@ fieldset {
 }
 
 input,
+select,
 textarea {
   width: 100%;
   min-height: var(--target-standard);
@@ -35,7 +36,7 @@ textarea {
   resize: none;
 }
 
-:is(input, textarea):focus-visible {
+:is(input, select, textarea):focus-visible {
   outline-offset: -3px;
 }
 

@@ -2,7 +2,6 @@
 import type { ComponentChildren } from 'preact';
 import type { Strength } from '../../domain/entities/unit';
 import { getStrengthTotal } from '../../domain/units/strength';
-import { getReadableTextColor } from '../../theme/contrast';
 
 /** `1/3/9/13` with the total underlined, as on paper forms. */
 export function StrengthFigure({ strength }: { strength: Strength }): ComponentChildren {
@@ -10,20 +9,6 @@ export function StrengthFigure({ strength }: { strength: Strength }): ComponentC
     <span className="strength">
       {`${strength.leaders}/${strength.subleaders}/${strength.crew}/`}
       <u>{getStrengthTotal(strength)}</u>
-    </span>
-  );
-}
-
-export function OrganizationPlate({
-  abbreviation,
-  color,
-}: {
-  abbreviation: string;
-  color: string;
-}): ComponentChildren {
-  return (
-    <span className="plate" style={{ '--plate': color, '--on-plate': getReadableTextColor(color) }}>
-      {abbreviation}
     </span>
   );
 }

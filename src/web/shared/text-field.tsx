@@ -5,8 +5,9 @@ import type { ErrorDescriptor } from '../../domain/errors/app-error';
 import { formatError } from '../../i18n/errors/format-error';
 import { usePreferences } from './preferences';
 
-interface TextFieldProps {
+export interface TextFieldProps {
   label: string;
+  name?: string;
   value: string;
   onChange: (value: string) => void;
   error?: ErrorDescriptor;
@@ -32,12 +33,12 @@ export function FieldError({ id, error }: { id?: string; error?: ErrorDescriptor
 }
 
 /** A preset makes the form valid at once, so Enter submits it only from the last visible input. */
-function focusNextInput(event: KeyboardEvent): void {
+export function focusNextInput(event: KeyboardEvent): void {
   if (event.key !== 'Enter' || event.isComposing) return;
   const input = event.target as HTMLInputElement;
-  const visibleInputs = [...(input.form?.querySelectorAll<HTMLElement>('input, textarea') ?? [])].filter(
-    (element) => !element.closest('details:not([open])'),
-  );
+  const visibleInputs = [
+    ...(input.form?.querySelectorAll<HTMLElement>('input, textarea, select') ?? []),
+  ].filter((element) => !element.closest('details:not([open])'));
   const nextInput = visibleInputs[visibleInputs.indexOf(input) + 1];
   if (!nextInput) return;
   event.preventDefault();

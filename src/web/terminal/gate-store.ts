@@ -1,11 +1,11 @@
 import {
-  applyRosterPage,
   GATE_CONFIG_QUERY,
   GATE_ROSTER_QUERY,
   type GateConfig,
   type GateRoster,
 } from '../../domain/gate/gate-roster';
 import { buildGateView, type GateView } from '../../domain/gate/gate-view';
+import { applyRosterPage } from '../../domain/lan/roster';
 import type { Organization } from '../../domain/organizations/organization';
 import type { JsonStorage } from '../shared/json-storage';
 import type { Delivery } from '../station/queue/queue-entry';

@@ -1,0 +1,82 @@
+.toolbar {
+  flex-wrap: wrap;
+  padding-block: var(--space-sm);
+}
+
+.toolbar button {
+  flex: auto;
+  padding-inline: var(--space-sm);
+}
+
+.inactive-draft {
+  text-align: left;
+}
+
+.draft-form {
+  display: flex;
+  flex-direction: column;
+}
+
+.draft-form textarea {
+  min-height: 7rem;
+  resize: vertical;
+  field-sizing: content;
+}
+
+.draft-form .columns {
+  position: relative;
+}
+
+.checkbox {
+  align-self: flex-start;
+  min-height: calc(var(--target-standard) - var(--space-md));
+  cursor: pointer;
+}
+
+.checkbox input {
+  width: 1.25rem;
+  height: 1.25rem;
+  min-height: 0;
+  accent-color: var(--ink);
+}
+
+.checkbox input:focus-visible {
+  outline-offset: 2px;
+}
+
+.form-footer {
+  position: sticky;
+  bottom: 0;
+  padding-block: var(--space-sm);
+  border-top: var(--border-width) solid var(--border);
+}
+
+.form-footer .row > :last-child {
+  flex: none;
+}
+
+.form-footer .primary {
+  font-size: var(--font-body);
+}
+
+.form-footer .banner {
+  min-height: var(--target-standard);
+  padding-block: 0;
+}
+
+/* As wide as both fields of its row, for long callsigns. */
+[role='listbox'] {
+  position: absolute;
+  inset: calc(1.3 * var(--font-caption) + var(--target-standard) + var(--space-sm)) 0 auto;
+  z-index: 1;
+  border: var(--border-width) solid var(--ink);
+  background: var(--field);
+}
+
+[role='option'] {
+  display: flex;
+  align-items: center;
+  min-height: var(--target-standard);
+  padding: 0 var(--space-md);
+  cursor: pointer;
+}
