@@ -13,7 +13,7 @@ export default defineConfig({
   cacheDir: '.cache/vitest',
   test: {
     include: ['{src,dev,scripts,test}/**/*.test.{ts,tsx}'],
-    exclude: ['**/node_modules/**', 'test/phone/**'],
+    exclude: ['**/node_modules/**', 'test/browsers/**', 'test/phone/**'],
     maxWorkers: '100%',
     testTimeout: 120_000,
     hookTimeout: 120_000,

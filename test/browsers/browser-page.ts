@@ -1,0 +1,61 @@
+import { expect, vi } from 'vitest';
+
+const WAIT_OPTIONS = { timeout: 60_000, interval: 100 };
+
+/** WebDriver's code points. */
+export const KEYS = { enter: '\uE006', control: '\uE009', arrowDown: '\uE015' };
+
+/** Runs in the page. A label stands for its field, and `elementFromPoint` rejects a covered or inert element. */
+function findClickPoint(text) {
+  const element = [...document.querySelectorAll('button, label')].findLast(
+    (candidate) => candidate.textContent.trim() === text,
+  );
+  const target = element?.control ?? element;
+  if (!target) return null;
+  target.scrollIntoView({ block: 'center' });
+  const { left, top, width, height } = target.getBoundingClientRect();
+  const point = { x: Math.round(left + width / 2), y: Math.round(top + height / 2) };
+  return target.contains(document.elementFromPoint(point.x, point.y)) ? point : null;
+}
+
+/** User actions on a Firefox or WebKit session. Each waits for a condition, and none for a duration. */
+export function createBrowserPage(session) {
+  const evaluateFunction = async (pageFunction, argument) =>
+    JSON.parse(
+      await session.evaluateText(
+        `(async () => JSON.stringify((await (${pageFunction})(${JSON.stringify(argument)})) ?? null))()`,
+      ),
+    );
+  const performKeyActions = (actions) => session.performActions([{ type: 'key', id: 'keyboard', actions }]);
+  const listKeyActions = (keys) => [
+    ...keys.map((value) => ({ type: 'keyDown', value })),
+    ...keys.map((value) => ({ type: 'keyUp', value })).reverse(),
+  ];
+  const pollPage = (pageFunction) => expect.poll(() => evaluateFunction(pageFunction), WAIT_OPTIONS);
+  const typeText = (text) => performKeyActions([...text].flatMap((key) => listKeyActions([key])));
+
+  async function clickElement(text) {
+    const point = await vi.waitUntil(() => evaluateFunction(findClickPoint, text), WAIT_OPTIONS);
+    const actions = [
+      { type: 'pointerMove', ...point },
+      { type: 'pointerDown', button: 0 },
+      { type: 'pointerUp', button: 0 },
+    ];
+    await session.performActions([{ type: 'pointer', id: 'mouse', actions }]);
+  }
+
+  return {
+    ...session,
+    evaluateFunction,
+    pollPage,
+    typeText,
+    clickElement,
+    pressKeys: (...keys) => performKeyActions(listKeyActions(keys)),
+    waitForText: (text) => pollPage(() => document.getElementById('page')?.textContent ?? '').toContain(text),
+    async fillField(label, text) {
+      await clickElement(label);
+      await pollPage(() => document.activeElement.labels?.[0].textContent).toBe(label);
+      await typeText(text);
+    },
+  };
+}
