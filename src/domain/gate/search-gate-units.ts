@@ -64,7 +64,9 @@ export function listGateTargets(view: GateView, units: readonly GateUnit[]): Gat
       target.units.some((unit) => foundUnits.has(unit)) &&
       target.units[0].state !== 'checked_out',
   );
-  for (const target of formations) target.units.sort(compareUnits);
+  // The order of `view.units` is arbitrary, and must not decide the spelling.
+  for (const target of formations)
+    target.formation = target.units.sort(compareUnits)[0].formation ?? target.formation;
   const firstAction = units[0] && getGateAction(units[0]);
   const isLeading = (target: GateTarget): boolean =>
     getGateAction(target.units[0]) === firstAction && target.units.every((unit) => foundUnits.has(unit));
