@@ -4,7 +4,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-const REQUIREMENTS = 'it needs the Debian packages firefox-esr, webkit2gtk-driver, xvfb and xauth';
+const REQUIREMENTS = 'it needs the Debian packages firefox-esr, webkit2gtk-driver and xvfb';
 
 /** Processes with a temporary home directory. `stopProcesses` also ends their descendants. */
 export async function createProcessScope() {

@@ -38,7 +38,7 @@ export function SectionFigures({ summary, sections }: BoardProps): ComponentChil
     { title: messages.units, count: summary.unit_count },
     { title: messages.vehicles, count: summary.vehicle_count },
     { title: messages.trailers, count: summary.trailer_count || undefined },
-    { title: available, count: summary.available.unit_count === 0 ? 0 : undefined },
+    { title: available, count: sections.some(({ title }) => title === available) ? undefined : 0 },
     ...sections,
   ];
   return (
