@@ -21,7 +21,7 @@ test('acceptance 4: a unit deployed for 31 of 30 minutes has the red badge @req:
   const rows = getUnitRows(page);
 
   const badge = rows.filter({ hasText: 'Florian 1' }).getByTestId('overdue-badge');
-  await expect(badge).toHaveText(/^3\d\smin, overdue$/);
+  await expect(badge).toHaveText(/^Deployed3\d\smin, overdue$/);
   await expect(badge).toHaveCSS('background-color', 'rgb(156, 15, 20)');
   await expect(rows).toHaveCount(3);
   await expect(page.getByTestId('overdue-badge')).toHaveCount(1);
@@ -62,7 +62,7 @@ test("one deployment's filter does not apply to the next", async ({ app, page })
   await pressButton(page, /^Deployments/);
   await pressButton(page, /^Flood/);
   await openTab(page, 'Units');
-  await expect(getUnitRows(page)).toHaveText([/Florian 1.*Resting/]);
+  await expect(getUnitRows(page)).toHaveText([/Florian 1.*Available/]);
 
   await openTab(page, 'Dashboard');
   await pressButton(page, /^Deployed/);
@@ -83,7 +83,7 @@ test('a status key applies at once, and can be undone and backdated @req:unit-st
   await page.getByRole('radio', { name: 'Not operational' }).dblclick();
   await expect(heading).toContainText('Not operational');
   await pressButton(page, 'Undo');
-  await expect(heading).toHaveText(/Resting.*2\sh 0\d\smin/);
+  await expect(heading).toHaveText(/Available.*2\sh 0\d\smin/);
 
   await selectOption(page, 'Deployed');
   await expect(heading).toContainText('Deployed');
@@ -98,11 +98,11 @@ test('a status key applies at once, and can be undone and backdated @req:unit-st
   await pressButton(page, 'Rest');
   await selectOption(page, '+8 h');
   await pressButton(page, 'Set rest period');
-  await expect(heading).toContainText('Rest until');
+  await expect(heading).toContainText('Rest period · until');
   await expect(page.getByTestId('timeline-row')).toHaveText([/Resting/, /Deployed/, /Resting/, /Checked in/]);
   await pressButton(page, 'Rest');
   await pressButton(page, 'End rest period');
-  await expect(heading).toContainText('Resting');
+  await expect(heading).toContainText('Available');
 });
 
 test('a unit is edited, split and voided beside the list on a tablet @req:duplicate-check', async ({

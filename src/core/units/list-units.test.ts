@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
 import { createUnitScenario, toTestTime } from '../../../test/support/unit-scenario';
+import { countUnitsByGroup } from './count-units';
 import { listFormations } from './filter-options';
+import { readUnitListPage } from './read-unit-list-page';
 
 async function listNumbers(scenario, filter) {
   return (await scenario.listUnits(filter)).units.map(({ unit_number }) => unit_number);
@@ -64,4 +66,50 @@ test('filters by status, and pages with available units first, longest wait firs
     units: [{ unit_number: 6 }, { unit_number: 3 }],
     totalCount: 5,
   });
+});
+
+test('each filter counts what it lists, and a search counts the matches that the filter hides', async () => {
+  const scenario = await createUnitScenario();
+  const { database } = scenario.context;
+  const target = [database, scenario.deploymentId, scenario.clock.getNow()];
+  const [reservedId, restingId, departedId] = await scenario.checkInTestUnits(3);
+  for (const available_until of [
+    '2025-03-16T00:01:00+01:00',
+    '2025-03-15T23:59:00+01:00',
+    toTestTime('18:00'),
+  ])
+    await scenario.checkInTestUnit({ org: 'THW', vehicle: 'GKW', available_until });
+  await scenario.setRestPeriod({ unit_ids: [reservedId, restingId], rest_until: toTestTime('20:00') });
+  await scenario.createTask({
+    title: 'Pump',
+    destination: 'Norddeich',
+    due_at: toTestTime('21:00'),
+    reserved_unit_ids: [reservedId],
+  });
+  await scenario.checkOutUnits({ unit_ids: [departedId] });
+
+  const { items, summary } = await readUnitListPage(...target, {}, 0);
+  expect(items[0].reservedTask.destination).toBe('Norddeich');
+  expect(summary.statusCounts).toMatchObject({
+    present: 5,
+    available: 3,
+    reserved: 1,
+    rest_period: 1,
+    leaving: 2,
+  });
+  for (const [status, unitCount] of Object.entries(summary.statusCounts))
+    expect(await listNumbers(scenario, { status }), status).toHaveLength(unitCount);
+  expect(await listNumbers(scenario, { status: 'leaving', sort: 'first_to_leave' })).toEqual([6, 5]);
+  expect((await countUnitsByGroup(...target, { status: 'leaving' }, 'orgId')).get(items[4].unit.org_id)).toBe(
+    2,
+  );
+  expect(
+    (await countUnitsByGroup(...target, { category: 'other' }, 'category')).get('category:personnel'),
+  ).toBe(2);
+
+  const countHiddenMatches = async (filter) =>
+    (await readUnitListPage(...target, filter, 0)).summary.hiddenMatchCount;
+  expect(await countHiddenMatches({ search: 'feuerwehr' })).toBe(1);
+  expect(await countHiddenMatches({ search: 'gkw', category: 'personnel' })).toBe(3);
+  expect(await countHiddenMatches({ status: 'deployed' })).toBe(0);
 });

@@ -46,3 +46,7 @@ export function listTermSpellings(query: string): string[][] {
     return [...spellings, toPlateKey(term), toCallsignKey(term)].filter((spelling) => spelling !== null);
   });
 }
+
+export function hasGroupFilter({ orgId, category, formation }: UnitFilter): boolean {
+  return !!(orgId || category || formation);
+}

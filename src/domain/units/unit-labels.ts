@@ -18,10 +18,19 @@ export function getUnitLabel(unit: NamedUnit & Pick<UnitFields, 'unit_number'>):
   return `#${unit.unit_number} ${getUnitName(unit)}`;
 }
 
-/** What the unit's name leaves out. Example: `LF 20 (ABC123) +2 · Sinzig`. */
-export function formatUnitSummary(unit: UnitFields): string {
-  const { callsign, vehicles, formation, home_station } = unit;
-  const firstVehicle = callsign ? formatVehicles(vehicles.slice(0, 1)) : '';
-  const vehicleText = vehicles.length > 1 ? `${firstVehicle} +${vehicles.length - 1}`.trim() : firstVehicle;
-  return joinTextParts([vehicleText, formation, home_station]);
+/** What the unit is, as far as its name leaves that out. Example: `GKW, 2 × MTW · Bergungsgruppe · Sinzig`. */
+export function formatUnitSummary({
+  callsign,
+  vehicles,
+  unit_type,
+  formation,
+  home_station,
+}: UnitFields): string {
+  const types = vehicles.slice(callsign ? 0 : 1).map(({ type, plate }) => type || plate);
+  const typeTexts = [...new Set(types)].map((type) => {
+    const vehicleCount = types.filter((otherType) => otherType === type).length;
+    return vehicleCount > 1 ? `${vehicleCount} × ${type}` : type;
+  });
+  const prefix = !callsign && types.length > 0 ? '+ ' : '';
+  return joinTextParts([prefix + typeTexts.join(', '), unit_type, formation, home_station]);
 }

@@ -69,6 +69,7 @@ export function CheckInFormView({ defaultValues, sourceName }: CheckInFormViewPr
     <HeaderIndicator
       icon={ScanQrCode}
       text={messages.scan}
+      hasFullText
       label={messages.scan}
       onPress={() => openScanner(form.getValues())}
     />

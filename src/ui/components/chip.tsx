@@ -15,6 +15,8 @@ interface ChipContent {
   accessibilityLabel?: string;
   icon?: IconComponent;
   leading?: ReactNode;
+  /** For a filter: how many items it matches. */
+  matchCount?: number;
   isDisabled?: boolean;
 }
 
@@ -52,6 +54,7 @@ export const Chip = memoizeControl(function Chip({
   accessibilityLabel,
   icon,
   leading,
+  matchCount,
   isSelected,
   role = 'button',
   style,
@@ -68,6 +71,10 @@ export const Chip = memoizeControl(function Chip({
       kind={isSelected ? 'selected' : 'control'}
       role={role}
       aria-label={accessibilityLabel}
+      {...(matchCount !== undefined && {
+        'aria-label': accessibilityLabel ?? label,
+        accessibilityHint: String(matchCount),
+      })}
       style={[controlStyles.key, styles.chip, style]}
     >
       {icon && <Icon icon={icon} size={20} />}
@@ -75,6 +82,7 @@ export const Chip = memoizeControl(function Chip({
       <Text variant="label" style={layoutStyles.centeredText}>
         {label}
       </Text>
+      {matchCount !== undefined && <Text variant="heading">{matchCount}</Text>}
     </Surface>
   );
 });

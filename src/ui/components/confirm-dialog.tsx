@@ -4,6 +4,7 @@ import { useMessages } from '../application';
 import { useRequiredContext } from '../application/application-context';
 import { Button } from './button';
 import { Dialog } from './dialog';
+import { NestedDialogProvider } from './nested-dialog';
 import { Text } from './text';
 import { Checkbox } from './toggle';
 
@@ -77,8 +78,9 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
   }, []);
   return (
     <ConfirmContext value={requestChoice}>
-      {children}
-      {request && <ConfirmDialog key={request.title} {...request} />}
+      <NestedDialogProvider dialog={request && <ConfirmDialog key={request.title} {...request} />}>
+        {children}
+      </NestedDialogProvider>
     </ConfirmContext>
   );
 }

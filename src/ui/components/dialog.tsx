@@ -10,6 +10,7 @@ import { IconButton } from './button';
 import { DialogScrollView } from './dialog-scroll-view';
 import { DoubleTapGuard } from './double-tap-guard';
 import { layoutStyles } from './layout';
+import { NestedDialogOutlet } from './nested-dialog';
 import { ScrollIntoViewContext } from './scroll-body';
 import { Surface } from './surface';
 import { Text } from './text';
@@ -115,6 +116,7 @@ export function Dialog({ title, onClose, actions, isScrollable = true, children 
           </DoubleTapGuard>
         </KeyboardAvoidingView>
       </UserActivityView>
+      <NestedDialogOutlet />
     </Modal>
   );
 }

@@ -18,9 +18,9 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1 },
   titles: { flex: 1, minHeight: TARGET_SIZES.standard, justifyContent: 'center', paddingRight: SPACING.xs },
   inset: { paddingLeft: SPACING.md },
+  limitedWidth: { maxWidth: 76 },
   indicator: {
     minWidth: TARGET_SIZES.standard,
-    maxWidth: 76,
     minHeight: TARGET_SIZES.standard,
     alignItems: 'center',
     justifyContent: 'center',
@@ -73,8 +73,10 @@ export function Header({ title, onBack, actions }: HeaderProps): ReactNode {
 
 interface HeaderIndicatorProps {
   icon: IconComponent;
-  /** About 8 characters fit. */
+  /** About 8 characters fit, unless `hasFullText`. */
   text: string;
+  /** For the only indicator of a header. */
+  hasFullText?: boolean;
   /** The accessible name. */
   label: string;
   tone?: Tone;
@@ -84,6 +86,7 @@ interface HeaderIndicatorProps {
 export const HeaderIndicator = memoizeControl(function HeaderIndicator({
   icon,
   text,
+  hasFullText,
   label,
   tone = 'neutral',
   onPress,
@@ -93,7 +96,7 @@ export const HeaderIndicator = memoizeControl(function HeaderIndicator({
       kind={tone === 'neutral' ? 'bar' : tone}
       aria-label={label}
       onPress={onPress}
-      style={styles.indicator}
+      style={[styles.indicator, !hasFullText && styles.limitedWidth]}
     >
       <Icon icon={icon} size={20} />
       <Text variant="tag" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALES.fixedWidth}>

@@ -3,6 +3,7 @@ export { AppMark } from './app-mark';
 export { Badge, STATUS_ICONS, StatusBadge } from './badge';
 export { Banner, bannerStyles, ErrorBanner, InlineAction } from './banner';
 export { Button, controlStyles, IconButton } from './button';
+export { CheckMark } from './check-mark';
 export { Chip, ChipGroup, Segmented } from './chip';
 export { ChipStrip } from './chip-strip';
 export { Collapsible } from './collapsible';

@@ -5,20 +5,28 @@ import { useIsWide } from '../application';
 import { layoutStyles } from './layout';
 import { ToastOutletContext } from './toast-outlet';
 
+interface SplitViewProps {
+  list: ReactNode;
+  /** Without it, `list` has the full width. */
+  detail: ReactNode;
+  isListWider?: boolean;
+}
+
 const styles = StyleSheet.create({
   split: { flex: 1, flexDirection: 'row', gap: SPACING.sm },
   list: { flex: 4, minWidth: 0 },
+  widerList: { flex: 7 },
   detail: { flex: 5, minWidth: 0 },
   tiles: { gap: SPACING.gap },
 });
 
 /** Shows `detail` beside `list` in the wide layout, and only `list` otherwise. */
-export function SplitView({ list, detail }: { list: ReactNode; detail: ReactNode }): ReactNode {
+export function SplitView({ list, detail, isListWider }: SplitViewProps): ReactNode {
   const isWide = useIsWide();
   return (
     <View style={styles.split}>
-      <View style={styles.list}>{list}</View>
-      {isWide && (
+      <View style={[styles.list, isListWider && styles.widerList]}>{list}</View>
+      {isWide && !!detail && (
         <View style={styles.detail}>
           <ToastOutletContext value={false}>{detail}</ToastOutletContext>
         </View>

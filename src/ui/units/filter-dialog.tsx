@@ -7,37 +7,43 @@ import { useMessages } from '../application';
 import { Button, ChipGroup, Dialog, QueryView, Segmented } from '../components';
 import { useFilterOptions } from './use-filter-options';
 import { LIST_SORT_ORDERS, type UnitFilterControl } from './use-unit-filter';
+import type { UnitPages } from './use-unit-pages';
 
 interface FilterDialogProps {
   control: UnitFilterControl;
-  matchCount: number;
+  pages: UnitPages;
   onClose: () => void;
 }
 
 /** Each choice applies at once. */
 export function FilterDialog({
   control: { filter, setParameters },
-  matchCount,
+  pages: { totalCount, summary },
   onClose,
 }: FilterDialogProps): ReactNode {
   const messages = useMessages(unitListMessages);
   const { fields } = useMessages(checkInFormMessages);
   const allOption = { value: '', label: useMessages(commonMessages).all };
-  const optionsQuery = useFilterOptions();
+  const optionsQuery = useFilterOptions(filter);
   const groups = [
     { name: 'org', label: fields.org, value: filter.orgId },
     { name: 'category', label: messages.category, value: filter.category },
     { name: 'formation', label: fields.formation, value: filter.formation },
   ] as const;
+  const statusOptions = UNIT_STATUS_FILTERS.map((value) => ({
+    value,
+    label: messages.statusFilters[value],
+    matchCount: summary?.statusCounts[value],
+  })).filter(({ value, matchCount }) => matchCount || value === filter.status || value === 'present');
   return (
     <Dialog
       title={messages.filter}
       onClose={onClose}
-      actions={<Button variant="primary" label={messages.showUnits(matchCount)} onPress={onClose} />}
+      actions={<Button variant="primary" label={messages.showUnits(totalCount)} onPress={onClose} />}
     >
       <ChipGroup
         label={messages.status}
-        options={UNIT_STATUS_FILTERS.map((value) => ({ value, label: messages.statusFilters[value] }))}
+        options={statusOptions}
         value={filter.status}
         onChange={(status) => setParameters({ status })}
       />

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { commonMessages } from '../../i18n/common-messages';
 import { unitListMessages } from '../../i18n/unit-list-messages';
 import { SPACING } from '../../theme/scales';
-import { useMessages } from '../application';
+import { useIsWide, useMessages } from '../application';
 import { layoutStyles, Row, SearchField, Tile, useIsShortWindow } from '../components';
 
 interface SearchToolbarProps {
@@ -14,7 +14,10 @@ interface SearchToolbarProps {
   children?: ReactNode;
 }
 
-const styles = StyleSheet.create({ toolbar: { padding: SPACING.sm, gap: SPACING.xs } });
+const styles = StyleSheet.create({
+  toolbar: { padding: SPACING.xs, gap: SPACING.xs },
+  trailingContent: { flex: 2, minWidth: 0 },
+});
 
 /** Compact, because a small phone has room for only a few rows below it. */
 export function ToolbarTile({ children }: { children: ReactNode }): ReactNode {
@@ -24,7 +27,8 @@ export function ToolbarTile({ children }: { children: ReactNode }): ReactNode {
 export function SearchToolbar({ search, onSearch, actions, children }: SearchToolbarProps): ReactNode {
   const label = useMessages(unitListMessages).search;
   const placeholder = useMessages(commonMessages).search;
-  const isSingleRow = useIsShortWindow();
+  const isWide = useIsWide();
+  const isSingleRow = useIsShortWindow() || isWide;
   return (
     <ToolbarTile>
       <Row gap="xs">
@@ -32,7 +36,7 @@ export function SearchToolbar({ search, onSearch, actions, children }: SearchToo
           <SearchField label={label} placeholder={placeholder} value={search} onChange={onSearch} />
         </View>
         {actions}
-        {isSingleRow && !!children && <View style={layoutStyles.fill}>{children}</View>}
+        {isSingleRow && !!children && <View style={styles.trailingContent}>{children}</View>}
       </Row>
       {!isSingleRow && children}
     </ToolbarTile>

@@ -3,11 +3,17 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import BedDouble from 'lucide-react-native/icons/bed-double';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { unitActionMessages } from '../../i18n/unit-action-messages';
 import { unitListMessages } from '../../i18n/unit-list-messages';
+import { TARGET_SIZES } from '../../theme/scales';
 import { useMessages } from '../application';
-import { ActionKey, Column, Columns, STATUS_ICONS, Text } from '../components';
+import { ActionKey, Columns, STATUS_ICONS } from '../components';
 import { useUnitDialog } from './use-unit-dialog';
+
+const styles = StyleSheet.create({
+  key: { minWidth: TARGET_SIZES.standard, minHeight: TARGET_SIZES.standard },
+});
 
 /** The footer of the unit list while several units are being selected. */
 export function SelectionActions({
@@ -37,16 +43,13 @@ export function SelectionActions({
     },
   ];
   return (
-    <Column gap="xs">
-      <Text variant="caption" aria-live="polite">
-        {messages.selectedCount(unitIds.length)}
-      </Text>
+    <>
       <Columns gap="xs">
         {actions.map((action) => (
-          <ActionKey key={action.label} {...action} isDisabled={unitIds.length === 0} />
+          <ActionKey key={action.label} {...action} isDisabled={unitIds.length === 0} style={styles.key} />
         ))}
       </Columns>
       {dialog}
-    </Column>
+    </>
   );
 }

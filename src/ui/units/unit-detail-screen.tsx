@@ -12,13 +12,13 @@ import { useUnitDetail } from './unit-queries';
 import { UnitStatusTiles } from './unit-status-tiles';
 import { UnitTimeline } from './unit-timeline';
 
-function UnitDetailTiles({ detail }: { detail: UnitDetail }): ReactNode {
+function UnitDetailTiles({ detail, onClose }: { detail: UnitDetail; onClose?: () => void }): ReactNode {
   const { unit, tasks } = detail;
   const language = useLanguage();
   const { isReadOnly } = useDeployment();
   return (
     <>
-      <UnitHeadingTile unit={unit} />
+      <UnitHeadingTile unit={unit} onClose={onClose} />
       {!!unit.voided_at && (
         <Banner
           tone="warning"
@@ -39,18 +39,23 @@ function UnitDetailTiles({ detail }: { detail: UnitDetail }): ReactNode {
   );
 }
 
-function useUnitDetailContent(unitId: string): { footer: ReactNode; children: ReactNode } {
+function useUnitDetailContent(
+  unitId: string,
+  onClose?: () => void,
+): { footer: ReactNode; children: ReactNode } {
   const { isReadOnly } = useDeployment();
   const query = useUnitDetail(unitId);
   const unit = query.data?.unit;
   return {
     footer: !isReadOnly && unit?.status === 'checked_out' && <CheckInAgainButton unit={unit} />,
-    children: <QueryView query={query}>{(detail) => <UnitDetailTiles detail={detail} />}</QueryView>,
+    children: (
+      <QueryView query={query}>{(detail) => <UnitDetailTiles detail={detail} onClose={onClose} />}</QueryView>
+    ),
   };
 }
 
-export function UnitDetailPane({ unitId }: { unitId: string }): ReactNode {
-  return <Pane {...useUnitDetailContent(unitId)} />;
+export function UnitDetailPane({ unitId, onClose }: { unitId: string; onClose: () => void }): ReactNode {
+  return <Pane {...useUnitDetailContent(unitId, onClose)} />;
 }
 
 export function UnitDetailScreen(): ReactNode {

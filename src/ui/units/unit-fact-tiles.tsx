@@ -1,11 +1,13 @@
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { OPTIONAL_FIELDS } from '../../domain/check-in/form-values';
 import type { Unit } from '../../domain/entities/unit';
 import { formatDateTime } from '../../domain/time/format-time';
 import { formatVehicles } from '../../domain/units/unit-labels';
 import { checkInFormMessages } from '../../i18n/check-in-form-messages';
+import { commonMessages } from '../../i18n/common-messages';
 import { unitDetailMessages } from '../../i18n/unit-detail-messages';
 import { unitLogMessages } from '../../i18n/unit-log-messages';
 import { useDeployment, useLanguage, useMessages } from '../application';
@@ -15,16 +17,18 @@ import {
   KeyValue,
   layoutStyles,
   OrganizationPlate,
+  PhoneLink,
   Row,
   StrengthFigure,
   Text,
   Tile,
 } from '../components';
 import { getUnitTitle } from '../identity/get-unit-title';
-import { UnitBadges } from './unit-badges';
+import { UnitStateBadge } from './unit-state-badge';
 
-export function UnitHeadingTile({ unit }: { unit: Unit }): ReactNode {
+export function UnitHeadingTile({ unit, onClose }: { unit: Unit; onClose?: () => void }): ReactNode {
   const messages = useMessages(unitDetailMessages);
+  const { close } = useMessages(commonMessages);
   const { isReadOnly } = useDeployment();
   return (
     <Tile isCompact testID="unit-heading">
@@ -41,10 +45,11 @@ export function UnitHeadingTile({ unit }: { unit: Unit }): ReactNode {
             onPress={() => router.navigate(`/unit/${unit.id}/edit`)}
           />
         )}
+        {onClose && <IconButton icon={X} label={close} onPress={onClose} />}
       </Row>
       <Row isWrapping justify="space-between">
         <StrengthFigure strength={unit} variant="figure" />
-        <UnitBadges unit={unit} />
+        <UnitStateBadge unit={unit} />
       </Row>
     </Tile>
   );
@@ -76,7 +81,11 @@ export function UnitFactsTile({ unit }: { unit: Unit }): ReactNode {
           value={unit.available_until && formatDateTime(unit.available_until, language)}
         />
         {OPTIONAL_FIELDS.map((field) => (
-          <KeyValue key={field} label={fields[field]} value={unit[field]} />
+          <KeyValue
+            key={field}
+            label={fields[field]}
+            value={field === 'contact_phone' && unit[field] ? <PhoneLink phone={unit[field]} /> : unit[field]}
+          />
         ))}
       </Column>
     </Tile>

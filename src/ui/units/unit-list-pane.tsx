@@ -1,15 +1,20 @@
-import { useCallback, type ReactNode } from 'react';
-import type { Unit } from '../../domain/entities/unit';
+import { useState, type ReactNode } from 'react';
+import type { UnitListItem } from '../../core/units/read-unit-list-page';
+import type { PresentStatus, Unit } from '../../domain/entities/unit';
+import { hasGroupFilter } from '../../domain/units/unit-filter';
 import { addUnitIds, toggleUnitId } from '../../domain/units/unit-selection';
-import { useDeployment, useRouteState } from '../application';
+import { useApplication, useDeployment, useIsWide, useRouteState } from '../application';
 import { Pane, useIsShortWindow, VirtualList } from '../components';
 import { CheckInActions } from './check-in-actions';
+import { ToolbarTile } from './search-toolbar';
 import { SelectionActions } from './selection-actions';
 import { SelectionShortcuts } from './selection-shortcuts';
+import { StatusFilterStrip } from './status-filter-strip';
 import { UnitListEmptyState } from './unit-list-empty-state';
 import { UnitListHeader } from './unit-list-header';
 import { UnitListToolbar } from './unit-list-toolbar';
 import { UnitRow } from './unit-row';
+import { useStatusChange } from './use-status-change';
 import { useUnitFilter } from './use-unit-filter';
 import { useUnitPages } from './use-unit-pages';
 
@@ -21,56 +26,90 @@ interface UnitListPaneProps {
 
 export function UnitListPane({ openUnitId, onOpenUnit }: UnitListPaneProps): ReactNode {
   const { isReadOnly } = useDeployment();
+  const { repeatedTaps } = useApplication();
+  const isWide = useIsWide();
+  const isStripInToolbar = useIsShortWindow() || isWide;
   const control = useUnitFilter();
-  const { filter, hasGroupFilter } = control;
+  const { filter } = control;
   const pages = useUnitPages(filter);
+  const changeStatus = useStatusChange();
+  const [statusKeysUnitId, setStatusKeysUnitId] = useState<string | null>(null);
   // Null outside the selection mode.
   const [storedIds, setSelectedIds] = useRouteState<string[] | null>('selection', null);
   const selectedIds = isReadOnly ? null : storedIds;
-  const toggleUnit = useCallback(
-    ({ id }: Unit) => setSelectedIds((ids) => toggleUnitId(ids ?? [], id)),
-    [setSelectedIds],
-  );
 
-  const shortcuts = selectedIds && (
+  function pressRow(unit: Unit): void {
+    setStatusKeysUnitId(null);
+    if (selectedIds) setSelectedIds(toggleUnitId(selectedIds, unit.id));
+    else onOpenUnit(unit);
+  }
+
+  function changeRowStatus(unit: Unit, status: PresentStatus): void {
+    repeatedTaps.blockRepeatedTap();
+    setStatusKeysUnitId(null);
+    changeStatus(unit, status);
+  }
+
+  function renderRow(item: UnitListItem): ReactNode {
+    const { id, status } = item.unit;
+    const canChangeStatus = !isReadOnly && !selectedIds && status !== 'checked_out';
+    const hasStatusKeys = id === statusKeysUnitId;
+    return (
+      <UnitRow
+        {...item}
+        hasColumns={isWide && !openUnitId}
+        isChecked={selectedIds?.includes(id)}
+        isSelected={!selectedIds && id === openUnitId}
+        isDisabled={!!selectedIds && status === 'checked_out'}
+        onPress={pressRow}
+        {...(canChangeStatus && {
+          hasStatusKeys,
+          onToggleStatusKeys: () => setStatusKeysUnitId(hasStatusKeys ? null : id),
+          onChangeStatus: changeRowStatus,
+        })}
+      />
+    );
+  }
+
+  const strip = selectedIds ? (
     <SelectionShortcuts
       listFilter={filter}
       hasSelection={selectedIds.length > 0}
       onAdd={(addedIds) => setSelectedIds((ids) => addUnitIds(ids ?? [], addedIds))}
       onClear={() => setSelectedIds([])}
     />
+  ) : (
+    <StatusFilterStrip control={control} statusCounts={pages.summary?.statusCounts} />
   );
   const footer = selectedIds ? (
     <SelectionActions unitIds={selectedIds} onDone={() => setSelectedIds(null)} />
   ) : (
     <CheckInActions />
   );
-  const isFiltered = hasGroupFilter || filter.search !== '' || filter.status !== 'present';
-  // In a short window the header would fill the viewport; the filter dialog has the same options.
-  const hasHeader = !useIsShortWindow() || hasGroupFilter || filter.status !== control.defaultStatus;
+  const header = (
+    <>
+      {!isStripInToolbar && <ToolbarTile>{strip}</ToolbarTile>}
+      <UnitListHeader control={control} hiddenMatchCount={pages.summary?.hiddenMatchCount} />
+    </>
+  );
+  const isFiltered = hasGroupFilter(filter) || filter.search !== '' || filter.status !== 'present';
   return (
     <Pane isScrollable={false} footer={!isReadOnly && footer}>
       <UnitListToolbar
         control={control}
-        matchCount={pages.totalCount}
-        selectionShortcuts={shortcuts}
+        pages={pages}
+        selectedCount={selectedIds?.length}
         onToggleSelecting={() => setSelectedIds(selectedIds ? null : [])}
-      />
+      >
+        {isStripInToolbar && strip}
+      </UnitListToolbar>
       <VirtualList
         filterKey={JSON.stringify(filter)}
         query={pages}
-        header={hasHeader ? <UnitListHeader control={control} matchCount={pages.totalCount} /> : undefined}
+        header={header}
         getKey={({ unit }) => unit.id}
         empty={<UnitListEmptyState isFiltered={isFiltered} onReset={control.resetFilter} />}
-        renderItem={(item) => (
-          <UnitRow
-            {...item}
-            isChecked={selectedIds?.includes(item.unit.id)}
-            isSelected={!selectedIds && item.unit.id === openUnitId}
-            isDisabled={!!selectedIds && item.unit.status === 'checked_out'}
-            onPress={selectedIds ? toggleUnit : onOpenUnit}
-          />
-        )}
+        renderItem={renderRow}
       />
     </Pane>
   );

@@ -1,60 +1,73 @@
-import ListFilter from 'lucide-react-native/icons/list-filter';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import ListFilter from 'lucide-react-native/icons/list-filter';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
+import { hasGroupFilter } from '../../domain/units/unit-filter';
 import { unitListMessages } from '../../i18n/unit-list-messages';
 import { useDeployment, useMessages } from '../application';
-import { IconButton } from '../components';
+import { Button, IconButton } from '../components';
 import { FilterDialog } from './filter-dialog';
 import { SearchToolbar } from './search-toolbar';
 import type { UnitFilterControl } from './use-unit-filter';
+import type { UnitPages } from './use-unit-pages';
 
 interface UnitListToolbarProps {
   control: UnitFilterControl;
-  matchCount: number;
-  /** Null outside the selection mode. */
-  selectionShortcuts: ReactNode;
+  pages: UnitPages;
+  /** Undefined outside the selection mode. */
+  selectedCount: number | undefined;
   onToggleSelecting: () => void;
+  children: ReactNode;
 }
 
 export function UnitListToolbar({
   control,
-  matchCount,
-  selectionShortcuts,
+  pages,
+  selectedCount,
   onToggleSelecting,
+  children,
 }: UnitListToolbarProps): ReactNode {
-  const { filter, hasGroupFilter, setSearch } = control;
+  const { filter, defaultStatus, setSearch } = control;
   const messages = useMessages(unitListMessages);
   const { isReadOnly } = useDeployment();
   const [isFilterOpen, setIsFilterOpen] = useState(false);
-  const isSelecting = selectionShortcuts !== null;
+  const isSelecting = selectedCount !== undefined;
   const actions = (
     <>
       <IconButton
         hasBorder
         icon={ListFilter}
         label={messages.filter}
-        isSelected={hasGroupFilter}
+        isSelected={hasGroupFilter(filter) || (isSelecting && filter.status !== defaultStatus)}
         onPress={() => setIsFilterOpen(true)}
       />
-      {!isReadOnly && (
-        <IconButton
-          hasBorder
-          icon={isSelecting ? X : ListChecks}
-          label={isSelecting ? messages.endSelection : messages.startSelection}
-          isSelected={isSelecting}
+      {isSelecting ? (
+        <Button
+          isSelected
+          icon={X}
+          label={String(selectedCount)}
+          accessibilityLabel={messages.endSelection(selectedCount)}
           onPress={onToggleSelecting}
         />
+      ) : (
+        !isReadOnly && (
+          <IconButton
+            hasBorder
+            icon={ListChecks}
+            label={messages.startSelection}
+            onPress={onToggleSelecting}
+          />
+        )
       )}
     </>
   );
   return (
     <>
       <SearchToolbar search={filter.search} onSearch={setSearch} actions={actions}>
-        {selectionShortcuts}
+        {children}
       </SearchToolbar>
       {isFilterOpen && (
-        <FilterDialog control={control} matchCount={matchCount} onClose={() => setIsFilterOpen(false)} />
+        <FilterDialog control={control} pages={pages} onClose={() => setIsFilterOpen(false)} />
       )}
     </>
   );

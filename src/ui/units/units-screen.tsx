@@ -1,29 +1,29 @@
 import { router } from 'expo-router';
-import Truck from 'lucide-react-native/icons/truck';
-import { useCallback, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { Unit } from '../../domain/entities/unit';
-import { unitListMessages } from '../../i18n/unit-list-messages';
-import { useIsWide, useMessages, useRouteState } from '../application';
-import { EmptyState, SplitView } from '../components';
+import { useApplication, useIsWide, useRouteState } from '../application';
+import { SplitView } from '../components';
 import { UnitDetailPane } from './unit-detail-screen';
 import { UnitListPane } from './unit-list-pane';
 
 export function UnitsScreen(): ReactNode {
-  const messages = useMessages(unitListMessages);
   const isWide = useIsWide();
+  const { repeatedTaps } = useApplication();
   const [openUnitId, setOpenUnitId] = useRouteState<string | undefined>('open-unit', undefined);
-  const openUnit = useCallback(
-    ({ id }: Unit) => (isWide ? setOpenUnitId(id) : router.navigate(`/unit/${id}`)),
-    [isWide, setOpenUnitId],
-  );
+
+  function showDetail(unitId: string | undefined): void {
+    repeatedTaps.blockRepeatedTap();
+    setOpenUnitId(unitId);
+  }
+
+  const openUnit = ({ id }: Unit): void => (isWide ? showDetail(id) : router.navigate(`/unit/${id}`));
   return (
     <SplitView
+      isListWider
       list={<UnitListPane openUnitId={isWide ? openUnitId : undefined} onOpenUnit={openUnit} />}
       detail={
-        openUnitId ? (
-          <UnitDetailPane key={openUnitId} unitId={openUnitId} />
-        ) : (
-          <EmptyState icon={Truck} title={messages.noDetailTitle} message={messages.noDetailMessage} />
+        openUnitId && (
+          <UnitDetailPane key={openUnitId} unitId={openUnitId} onClose={() => showDetail(undefined)} />
         )
       }
     />

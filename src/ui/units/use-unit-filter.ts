@@ -16,14 +16,19 @@ type RouteParameters = FilterParameters & {
 export interface UnitFilterControl {
   filter: UnitFilter & { search: string; status: UnitStatusFilter };
   defaultStatus: UnitStatusFilter;
-  /** Whether an organization, a category or a formation is set. */
-  hasGroupFilter: boolean;
   setSearch: (text: string) => void;
   setParameters: (parameters: FilterParameters) => void;
   resetFilter: () => void;
 }
 
-const CHRONOLOGICAL_FILTERS: readonly UnitStatusFilter[] = ['present', 'checked_out', 'voided'];
+/** The other filters default to `longest_wait`. */
+const DEFAULT_SORT_ORDERS: Partial<Record<UnitStatusFilter, UnitFilter['sort']>> = {
+  present: 'newest',
+  checked_out: 'newest',
+  voided: 'newest',
+  all: 'newest',
+  leaving: 'first_to_leave',
+};
 
 const EMPTY_PARAMETERS: FilterParameters = { status: '', org: '', category: '', formation: '', sort: '' };
 
@@ -42,7 +47,7 @@ export function useUnitFilter(): UnitFilterControl {
   // Archiving checks every unit out.
   const defaultStatus = deployment.status === 'archived' ? 'checked_out' : 'present';
   const status = UNIT_STATUS_FILTERS.find((value) => value === parameters.status) ?? defaultStatus;
-  const defaultSort = CHRONOLOGICAL_FILTERS.includes(status) ? 'newest' : 'longest_wait';
+  const defaultSort = DEFAULT_SORT_ORDERS[status] ?? 'longest_wait';
   const sort = LIST_SORT_ORDERS.find((value) => value === parameters.sort) ?? defaultSort;
   const [search, setSearch] = useRouteState('search', '');
 
@@ -57,7 +62,6 @@ export function useUnitFilter(): UnitFilterControl {
   return {
     filter: { search, status, orgId: org, category, formation, sort },
     defaultStatus,
-    hasGroupFilter: !!(org || category || formation),
     setSearch,
     setParameters: (changedParameters) =>
       navigation.setParams({

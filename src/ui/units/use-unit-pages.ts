@@ -1,4 +1,8 @@
-import { readUnitListPage, type UnitListItem } from '../../core/units/read-unit-list-page';
+import {
+  readUnitListPage,
+  type UnitListItem,
+  type UnitListSummary,
+} from '../../core/units/read-unit-list-page';
 import type { UnitFilter } from '../../domain/units/unit-filter';
 import {
   useCoreInfiniteQuery,
@@ -11,6 +15,7 @@ import {
 export interface UnitPages extends QueryResult<UnitListItem[]> {
   loadMore: () => void;
   totalCount: number;
+  summary: UnitListSummary | undefined;
 }
 
 /** Reloads after a change to a unit, and when the clock changes which units match `filter`. */
@@ -22,9 +27,10 @@ export function useUnitPages(filter: UnitFilter): UnitPages {
   } = useDeployment();
   const query = useCoreInfiniteQuery(
     ['unit-pages', id, transferredAt, filter],
-    ['units', 'settings'],
+    ['units', 'tasks', 'settings'],
     (reader, offset: number | null) => readUnitListPage(reader, id, getNow(), filter, offset ?? 0),
   );
-  useRefetchAt(query.firstPage?.expiresAtMs, query.refetch);
-  return { ...query, totalCount: query.firstPage?.totalCount ?? 0 };
+  const summary = query.firstPage?.summary ?? undefined;
+  useRefetchAt(summary?.expiresAtMs, query.refetch);
+  return { ...query, summary, totalCount: query.firstPage?.totalCount ?? 0 };
 }

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import type { UnitListItem } from '../../core/units/read-unit-list-page';
+import type { Unit } from '../../domain/entities/unit';
+import { joinTextParts } from '../../domain/join-text-parts';
+import type { Language } from '../../domain/language';
+import { formatDuration } from '../../domain/time/format-time';
+import { isLeavingSoon } from '../../domain/units/unit-state';
+import { formatDayAndTime } from '../../i18n/format-relative-time';
+import { unitListMessages } from '../../i18n/unit-list-messages';
+import { useDeploymentClockValue, useLanguage } from '../application';
+import { Text } from '../components';
+
+function describeLeaving(unit: Unit, now: Date, language: Language): string | null {
+  if (!unit.available_until || !isLeavingSoon(unit, now)) return null;
+  return unitListMessages[language].leaves(formatDayAndTime(unit.available_until, now, language));
+}
+
+/** Where a unit is, where it goes next, and what limits its use. Renders nothing if none of that is recorded. */
+export function UnitLocationText({ item }: { item: UnitListItem }): ReactNode {
+  const { unit, task, reservedTask, recentDeployedMs } = item;
+  const language = useLanguage();
+  const messages = unitListMessages[language];
+  const isOnSite = unit.status === 'resting' || unit.status === 'not_operational';
+  const text = joinTextParts([
+    task && `→\u00a0${task.destination ?? task.title}`,
+    reservedTask && messages.reservedFor(reservedTask.destination ?? reservedTask.title),
+    unit.status === 'not_operational' && unit.status_reason,
+    useDeploymentClockValue((now) => describeLeaving(unit, now, language)),
+    isOnSite && unit.parking_area && messages.parkingArea(unit.parking_area),
+    !!recentDeployedMs && messages.recentlyDeployed(formatDuration(recentDeployedMs)),
+  ]);
+  return (
+    !!text && (
+      <Text variant="tag" numberOfLines={2}>
+        {text}
+      </Text>
+    )
+  );
+}
