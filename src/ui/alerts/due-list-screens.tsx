@@ -48,7 +48,7 @@ export function DueReliefsScreen(): ReactNode {
         renderItem={({ unit, task }) => (
           <UnitRow
             unit={unit}
-            taskNumber={task?.task_number}
+            task={task ?? undefined}
             onPress={() => router.navigate(`/unit/${unit.id}`)}
             action={
               <ActionKey

@@ -24,6 +24,7 @@ import {
   Tile,
 } from '../components';
 import { getUnitTitle } from '../identity/get-unit-title';
+import { UnitLocationText } from './unit-location-text';
 import { UnitStateBadge } from './unit-state-badge';
 
 export function UnitHeadingTile({ unit, onClose }: { unit: Unit; onClose?: () => void }): ReactNode {
@@ -51,6 +52,7 @@ export function UnitHeadingTile({ unit, onClose }: { unit: Unit; onClose?: () =>
         <StrengthFigure strength={unit} variant="figure" />
         <UnitStateBadge unit={unit} />
       </Row>
+      <UnitLocationText item={{ unit }} isHeading />
     </Tile>
   );
 }

@@ -7,6 +7,7 @@ import { formatDuration } from '../../domain/time/format-time';
 import { isLeavingSoon } from '../../domain/units/unit-state';
 import { formatDayAndTime } from '../../i18n/format-relative-time';
 import { unitListMessages } from '../../i18n/unit-list-messages';
+import { unitLogMessages } from '../../i18n/unit-log-messages';
 import { useDeploymentClockValue, useLanguage } from '../application';
 import { Text } from '../components';
 
@@ -16,22 +17,29 @@ function describeLeaving(unit: Unit, now: Date, language: Language): string | nu
 }
 
 /** Where a unit is, where it goes next, and what limits its use. Renders nothing if none of that is recorded. */
-export function UnitLocationText({ item }: { item: UnitListItem }): ReactNode {
+export function UnitLocationText({
+  item,
+  isHeading,
+}: {
+  item: UnitListItem;
+  isHeading?: boolean;
+}): ReactNode {
   const { unit, task, reservedTask, recentDeployedMs } = item;
   const language = useLanguage();
   const messages = unitListMessages[language];
   const isOnSite = unit.status === 'resting' || unit.status === 'not_operational';
   const text = joinTextParts([
     task && `→\u00a0${task.destination ?? task.title}`,
+    unit.relieved_at && unitLogMessages[language].beingRelieved,
     reservedTask && messages.reservedFor(reservedTask.destination ?? reservedTask.title),
     unit.status === 'not_operational' && unit.status_reason,
     useDeploymentClockValue((now) => describeLeaving(unit, now, language)),
-    isOnSite && unit.parking_area && messages.parkingArea(unit.parking_area),
     !!recentDeployedMs && messages.recentlyDeployed(formatDuration(recentDeployedMs)),
+    isOnSite && unit.parking_area && messages.parkingArea(unit.parking_area),
   ]);
   return (
     !!text && (
-      <Text variant="tag" numberOfLines={2}>
+      <Text variant={isHeading ? 'label' : 'tag'} numberOfLines={isHeading ? undefined : 1}>
         {text}
       </Text>
     )

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Dimensions, StyleSheet, View } from 'react-native';
+import { Dimensions, StyleSheet, View, type ViewStyle } from 'react-native';
 import type { UnitListItem } from '../../core/units/read-unit-list-page';
 import type { PresentStatus, Unit } from '../../domain/entities/unit';
 import { joinTextParts } from '../../domain/join-text-parts';
@@ -51,17 +51,31 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.sm,
     paddingRight: SPACING.xs,
   },
+  lastWord: { flexShrink: 0 },
   summary: { lineHeight: 18 },
   strengthColumn: { width: 96 },
   actionCell: { justifyContent: 'center' },
 });
 
+/** A long title is truncated before its last word, which tells the callsigns of one station apart. */
+function renderTitle(unit: Unit, style?: ViewStyle): ReactNode {
+  const [start, lastWord] = getUnitTitle(unit).split(/(?= \S{1,12}$)/);
+  return (
+    <View style={[layoutStyles.row, style]}>
+      <Text variant="label" numberOfLines={1}>
+        {start}
+      </Text>
+      <Text variant="label" style={styles.lastWord}>
+        {lastWord}
+      </Text>
+    </View>
+  );
+}
+
 function renderColumns(item: UnitListItem, summary: string): ReactNode {
   return (
     <>
-      <Text variant="label" numberOfLines={2} style={layoutStyles.fill}>
-        {getUnitTitle(item.unit)}
-      </Text>
+      {renderTitle(item.unit, layoutStyles.fill)}
       <View style={styles.strengthColumn}>
         <StrengthFigure strength={item.unit} variant="label" />
       </View>
@@ -78,9 +92,7 @@ function renderColumns(item: UnitListItem, summary: string): ReactNode {
 function renderLines(item: UnitListItem, summary: string): ReactNode {
   return (
     <View style={layoutStyles.fill}>
-      <Text variant="label" numberOfLines={2}>
-        {getUnitTitle(item.unit)}
-      </Text>
+      {renderTitle(item.unit)}
       <Text variant="detail" color="secondaryInk" numberOfLines={1} style={styles.summary}>
         <StrengthFigure strength={item.unit} variant="tag" />
         {summary && ` · ${summary}`}
