@@ -38,7 +38,12 @@ async function createWriters(context: CoreContext, roles: readonly string[]): Pr
   return writerIds;
 }
 
-async function startSimulation(context: CoreContext, language: Language, seed: number): Promise<Simulation> {
+async function startSimulation(
+  context: CoreContext,
+  language: Language,
+  seed: number,
+  endMs: number,
+): Promise<Simulation> {
   const texts = sampleTexts[language];
   const writerIds = await createWriters(context, texts.roles);
   const deploymentId = getEntityId(
@@ -55,6 +60,7 @@ async function startSimulation(context: CoreContext, language: Language, seed: n
     context,
     executeCommand: createCommandExecutor(context, deploymentId),
     deploymentId,
+    endMs,
     random,
     texts,
     writerIds,
@@ -81,9 +87,16 @@ export async function createSampleDeployment(context: CoreContext, options: Samp
   const localeSource = { getLanguageTag: () => language, getRegionCode: () => 'DE' };
   const sampleContext = { ...context, ports: { ...context.ports, clock, localeSource } };
 
-  const simulation = await startSimulation(sampleContext, language, seed);
+  const simulation = await startSimulation(sampleContext, language, seed, endMs);
   const countReservedEntries = (): number => (isArchived ? countArchivingEntries(simulation, unitCount) : 0);
-  await runSimulation(simulation, { clock, durationMs, unitCount, entryCount, countReservedEntries });
+  await runSimulation(simulation, {
+    clock,
+    durationMs,
+    unitCount,
+    entryCount,
+    isArchived,
+    countReservedEntries,
+  });
   clock.setNow(endMs);
   if (isArchived)
     await createCommandExecutor(sampleContext, simulation.deploymentId)('archiveDeployment', {});

@@ -59,9 +59,12 @@ export async function fileReport({ executeCommand, texts }: Simulation): Promise
   });
 }
 
-export async function performHandover({ context, writerIds }: Simulation): Promise<void> {
+export async function performHandover({ context, writerIds, texts }: Simulation): Promise<void> {
   writerIds.push(...writerIds.splice(0, 1));
-  await createCommandExecutor(context)('handOverShift', { writer_id: writerIds[0] as string });
+  await createCommandExecutor(context)('handOverShift', {
+    writer_id: writerIds[0] as string,
+    note: texts.handoverNote,
+  });
 }
 
 export async function planMeal({ context, deploymentId, executeCommand, random }: Simulation): Promise<void> {

@@ -10,6 +10,7 @@ import {
   performHandover,
   planMeal,
 } from './log-actions';
+import { PLANNING_ACTIONS } from './planning-actions';
 import { countUnits, type SampleAction, type Simulation } from './simulation';
 import {
   changeStrength,
@@ -17,7 +18,7 @@ import {
   checkOutRestingUnit,
   completeOpenTask,
   dispatchUnits,
-  openTask,
+  isReliefDue,
   reportDefect,
   reportRepair,
 } from './unit-actions';
@@ -27,14 +28,15 @@ interface SimulationPlan {
   durationMs: number;
   unitCount: number;
   entryCount: number;
+  isArchived: boolean;
   /** The entries that will follow the simulation, as those of archiving do. */
   countReservedEntries: () => number;
 }
 
 /** The fraction of the entries after which all units have arrived. */
 const ARRIVAL_FRACTION = 0.6;
-/** The most entries that `FINAL_ACTIONS` append or reserve. */
-const FINAL_ENTRY_COUNT = 8;
+/** The entries that the final actions need beyond one each: a dispatch reserves one for the archiving. */
+const SPARE_ENTRY_COUNT = 3;
 
 async function dispatchOrComplete(simulation: Simulation): Promise<false | void> {
   return (await dispatchUnits(simulation)) === false ? completeOpenTask(simulation) : undefined;
@@ -59,12 +61,10 @@ function requireStatus(status: UnitStatus, action: SampleAction): SampleAction {
   return async (simulation) => countUnits(simulation, status) === 0 && action(simulation);
 }
 
-const FINAL_ACTIONS: SampleAction[] = [
+const STATUS_ACTIONS: SampleAction[] = [
   requireStatus('checked_out', checkOutRestingUnit),
   requireStatus('not_operational', reportDefect),
   requireStatus('deployed', dispatchUnits),
-  fileReport,
-  openTask,
 ];
 
 export async function runSimulation(simulation: Simulation, plan: SimulationPlan): Promise<void> {
@@ -79,11 +79,13 @@ export async function runSimulation(simulation: Simulation, plan: SimulationPlan
   ];
   // Each action runs once before the random choice starts, so that a small sample has every kind of entry.
   const initialActions = ACTION_WEIGHTS.slice(0, -1).map(([action]) => action);
+  const finalActions = [...STATUS_ACTIONS, ...(plan.isArchived ? [] : PLANNING_ACTIONS), fileReport];
   const readLastSeq = async (): Promise<number> => (await context.checkpoints.get(deploymentId))?.seq ?? 0;
   let lastSeq = await readLastSeq();
   const countFreeEntries = (): number => entryCount - lastSeq - plan.countReservedEntries();
 
   function selectAction(): SampleAction {
+    if (isReliefDue(simulation)) return completeOpenTask;
     const progress = lastSeq / entryCount;
     if (units.length < unitCount * Math.sqrt(Math.min(1, progress / ARRIVAL_FRACTION)))
       return checkInNextUnit;
@@ -102,8 +104,9 @@ export async function runSimulation(simulation: Simulation, plan: SimulationPlan
 
   if (unitCount > 0) await runAction(checkInNextUnit);
   await runAction(logContactMessage);
-  while (countFreeEntries() > unitCount - units.length + FINAL_ENTRY_COUNT) await runAction(selectAction());
+  while (countFreeEntries() > unitCount - units.length + finalActions.length + SPARE_ENTRY_COUNT)
+    await runAction(selectAction());
   while (units.length < unitCount) await runAction(checkInNextUnit);
-  for (const action of FINAL_ACTIONS) if (countFreeEntries() > 1) await runAction(action);
+  for (const action of finalActions) if (countFreeEntries() > 1) await runAction(action);
   while (countFreeEntries() > 0) await runAction(logMessage);
 }

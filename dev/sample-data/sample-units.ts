@@ -1,9 +1,11 @@
 import type { CheckInInput } from '../../src/domain/check-in/check-in-schema';
 import { parseStrength } from '../../src/domain/check-in/parse-strength';
-import { CONTACT_NAMES, SAMPLE_CONTACT_NAME, TOWN_NAMES } from './sample-texts';
+import { HOUR_MS, toTimestamp } from '../../src/domain/time/timestamp';
+import { CONTACT_NAMES, SAMPLE_CONTACT_NAME, TOWN_NAMES, type TaskKind } from './sample-texts';
 import type { Simulation } from './simulation';
 
 type UnitTemplate = [
+  taskKind: TaskKind,
   org: string,
   callsignPrefix: string,
   typeCode: number,
@@ -12,28 +14,38 @@ type UnitTemplate = [
 ];
 
 const UNIT_TEMPLATES: readonly UnitTemplate[] = [
-  ['FW', 'Florian', 44, '0/1/8', 'LF 20'],
-  ['THW', 'Heros', 51, '0/2/7', 'GKW', 'Anh NEA'],
-  ['DRK', 'Rotkreuz', 83, '0/1/1', 'RTW'],
-  ['FW', 'Florian', 11, '1/1/2', 'ELW 1'],
-  ['DLRG', 'Pelikan', 58, '0/1/4', 'GW-W', 'MZB'],
-  ['FW', 'Florian', 46, '0/1/8', 'HLF 20'],
-  ['THW', 'Heros', 43, '0/3/9', 'MLW IV', 'LKW Lbw', 'Anh SwPu'],
-  ['JUH', 'Akkon', 96, '0/1/5', 'GW-San'],
-  ['FW', 'Florian', 74, '0/1/5', 'GW-L2'],
-  ['MHD', 'Johannes', 64, '0/1/5', 'GW-V', 'FKH'],
-  ['FW', 'Florian', 10, '1/3/18', 'ELW 1', 'LF 10', 'LF 20 KatS'],
-  ['ASB', 'Sama', 85, '0/0/2', 'KTW-B'],
-  ['FW', 'Florian', 48, '0/1/5', 'TSF-W'],
+  ['sandbagging', 'FW', 'Florian', 44, '0/1/8', 'LF 20'],
+  ['lighting', 'THW', 'Heros', 51, '0/2/7', 'GKW', 'Anh NEA'],
+  ['medical', 'DRK', 'Rotkreuz', 83, '0/1/1', 'RTW'],
+  ['reconnaissance', 'FW', 'Florian', 11, '1/1/2', 'ELW 1'],
+  ['evacuation', 'DLRG', 'Pelikan', 58, '0/1/4', 'GW-W', 'MZB'],
+  ['sandbagging', 'FW', 'Florian', 46, '0/1/8', 'HLF 20'],
+  ['pumping', 'THW', 'Heros', 43, '0/3/9', 'MLW IV', 'LKW Lbw', 'Anh SwPu'],
+  ['medical', 'JUH', 'Akkon', 96, '0/1/5', 'GW-San'],
+  ['supply', 'FW', 'Florian', 74, '0/1/5', 'GW-L2'],
+  ['supply', 'MHD', 'Johannes', 64, '0/1/5', 'GW-V', 'FKH'],
+  ['sandbagging', 'FW', 'Florian', 10, '1/3/18', 'ELW 1', 'LF 10', 'LF 20 KatS'],
+  ['medical', 'ASB', 'Sama', 85, '0/0/2', 'KTW-B'],
+  ['sandbagging', 'FW', 'Florian', 48, '0/1/5', 'TSF-W'],
+  ['pumping', 'FW', 'Florian', 65, '0/1/2', 'WLF', 'AB-HFS'],
+  ['sandbagging', 'FW', 'Florian', 19, '0/2/18'],
 ];
 
 const UNITS_PER_FORMATION = 6;
 const UNITS_PER_TOWN = 4;
 
+function getTemplate(unitIndex: number): UnitTemplate {
+  return UNIT_TEMPLATES[unitIndex % UNIT_TEMPLATES.length] as UnitTemplate;
+}
+
+export function getTaskKind(unitIndex: number): TaskKind {
+  return getTemplate(unitIndex)[0];
+}
+
 /** Each `unitIndex` gives another callsign and other plates. */
-export function buildCheckInInput({ random, texts }: Simulation, unitIndex: number): CheckInInput {
-  const template = UNIT_TEMPLATES[unitIndex % UNIT_TEMPLATES.length] as UnitTemplate;
-  const [org, callsignPrefix, typeCode, strength, ...vehicleTypes] = template;
+export function buildCheckInInput({ random, texts, endMs }: Simulation, unitIndex: number): CheckInInput {
+  const [taskKind, org, callsignPrefix, typeCode, strength, ...vehicleTypes] = getTemplate(unitIndex);
+  const unitTypes: Partial<Record<TaskKind, string>> = texts.unitTypes;
   const townIndex = Math.floor(unitIndex / UNITS_PER_TOWN);
   const town = TOWN_NAMES[townIndex % TOWN_NAMES.length] as string;
   const [firstVehicle, ...additionalVehicles] = vehicleTypes.map((type, vehicleIndex) => ({
@@ -44,7 +56,7 @@ export function buildCheckInInput({ random, texts }: Simulation, unitIndex: numb
         : `${town.slice(0, 3).toUpperCase()}-${org.charAt(0)}${'WKS'.charAt(vehicleIndex)} ${101 + unitIndex}`,
   }));
   const formationIndex = Math.floor(unitIndex / UNITS_PER_FORMATION);
-  const hasContact = unitIndex === 0 || random.drawBoolean(0.6);
+  const hasContact = unitIndex === 0 || random.drawBoolean(0.85);
   return {
     org,
     ...parseStrength(strength),
@@ -52,6 +64,11 @@ export function buildCheckInInput({ random, texts }: Simulation, unitIndex: numb
     vehicle: firstVehicle?.type,
     plate: firstVehicle?.plate,
     additional_vehicles: additionalVehicles,
+    unit_type: unitTypes[taskKind],
+    available_until:
+      unitIndex % 8 === 1
+        ? toTimestamp((Math.floor(endMs / HOUR_MS) + 20 + 24 * (townIndex % 3)) * HOUR_MS)
+        : null,
     home_station: town,
     formation: formationIndex % 2 === 1 ? texts.formation((formationIndex + 1) / 2) : null,
     parking_area: `${random.pickItem(['A', 'B', 'C', 'D'])}${random.drawInteger(1, 12)}`,
@@ -60,6 +77,8 @@ export function buildCheckInInput({ random, texts }: Simulation, unitIndex: numb
       contact_phone: `0171 39200${random.drawInteger(10, 99)}`,
     }),
     notes: random.drawBoolean(0.15) ? random.pickItem(texts.notes) : null,
+    diesel_liters: taskKind === 'pumping' ? 120 : null,
+    bed_count: unitIndex % 20 === 4 ? 2 : null,
     vegetarian_count: random.drawBoolean(0.4) ? 1 : null,
   };
 }

@@ -1,36 +1,46 @@
 import { getEntityId } from '../../src/domain/commands/command-request';
 import { TASK_PRIORITIES } from '../../src/domain/entities/task';
 import type { PresentStatus } from '../../src/domain/entities/unit';
-import { buildCheckInInput } from './sample-units';
+import { HOUR_MS } from '../../src/domain/time/timestamp';
+import { buildCheckInInput, getTaskKind } from './sample-units';
 import { countUnits, pickUnits, type SimulatedUnit, type Simulation } from './simulation';
 
 // The highest fraction of the arrived units in each status.
 const MAX_DEPLOYED_FRACTION = 0.4;
 const MAX_NOT_OPERATIONAL_FRACTION = 0.04;
 const MAX_CHECKED_OUT_FRACTION = 0.12;
+/** Leaves room for the final entries, which take up to an hour. */
+const MAX_TASK_DURATION_MS = 2.75 * HOUR_MS;
 
 export async function checkInNextUnit(simulation: Simulation): Promise<void> {
   const { executeCommand, units } = simulation;
   const input = buildCheckInInput(simulation, units.length);
   const id = getEntityId(await executeCommand('checkInUnit', input));
-  units.push({ id, status: 'resting', crew: Number(input.crew) });
+  units.push({ id, status: 'resting', crew: Number(input.crew), taskKind: getTaskKind(units.length) });
 }
 
-export async function openTask(simulation: Simulation, units: SimulatedUnit[] = []): Promise<void> {
-  const { executeCommand, random, texts } = simulation;
+async function openTask(simulation: Simulation, units: SimulatedUnit[]): Promise<void> {
+  const { context, executeCommand, random, texts } = simulation;
+  const destination = random.pickItem(texts.places);
   const receipt = await executeCommand(
     'createTask',
     {
-      title: random.pickItem(texts.taskTitles),
+      title: texts.taskTitles[(units[0] as SimulatedUnit).taskKind],
       priority: random.pickItem(TASK_PRIORITIES),
-      destination: random.pickItem(texts.places),
+      destination,
+      reporting_contact: texts.reportingContact,
+      radio_channel: `DMO ${307 + texts.places.indexOf(destination)}`,
       requester: random.pickItem(texts.commandPosts),
       unit_ids: units.map((unit) => unit.id),
     },
     { confirmations: ['unit_in_rest_period'] },
   );
   for (const unit of units) unit.status = 'deployed';
-  simulation.openTasks.push({ id: getEntityId(receipt), units });
+  simulation.openTasks.push({
+    id: getEntityId(receipt),
+    units,
+    startMs: context.ports.clock.getNow().getTime(),
+  });
 }
 
 /** Picks resting units for `status`, unless it has reached `maxFraction`. One unit always stays resting. */
@@ -59,27 +69,39 @@ export async function dispatchUnits(simulation: Simulation): Promise<false | voi
   return units.length > 0 && openTask(simulation, units);
 }
 
-export async function completeOpenTask({
-  executeCommand,
-  random,
-  openTasks,
-}: Simulation): Promise<false | void> {
-  const [task] = openTasks.splice(random.drawInteger(0, Math.floor(openTasks.length / 2)), 1);
+/** True if the oldest task would soon cause a relief alert, which is after 4 hours by default. */
+export function isReliefDue({ context, openTasks: [task] }: Simulation): boolean {
+  return task !== undefined && context.ports.clock.getNow().getTime() - task.startMs > MAX_TASK_DURATION_MS;
+}
+
+export async function completeOpenTask(
+  simulation: Simulation,
+  restPeriodMin = simulation.random.drawBoolean(0.3) ? 30 : null,
+): Promise<false | void> {
+  const { executeCommand, random, openTasks } = simulation;
+  const [task] = openTasks.splice(
+    isReliefDue(simulation) ? 0 : random.drawInteger(0, Math.floor(openTasks.length / 2)),
+    1,
+  );
   if (!task) return false;
   await executeCommand('completeTask', {
-    rest_period_min: random.drawBoolean(0.3) ? 30 : null,
+    rest_period_min: restPeriodMin,
     task_id: task.id,
   });
   for (const unit of task.units) unit.status = 'resting';
 }
 
 async function setStatus(
-  { executeCommand }: Simulation,
+  { executeCommand, random, texts }: Simulation,
   [unit]: SimulatedUnit[],
   status: PresentStatus,
 ): Promise<false | void> {
   if (!unit) return false;
-  await executeCommand('changeUnitStatus', { unit_ids: [unit.id], status });
+  await executeCommand('changeUnitStatus', {
+    unit_ids: [unit.id],
+    status,
+    status_reason: status === 'not_operational' ? random.pickItem(texts.defects) : null,
+  });
   unit.status = status;
 }
 

@@ -4,10 +4,9 @@ export const shellMessages = defineMessages({
   en: {
     tabs: { dashboard: 'Dashboard', units: 'Units', tasks: 'Tasks', logbook: 'Logbook', more: 'More' },
     sections: {
-      operation: 'Operation',
-      entrance: 'Arrival and departure',
-      records: 'Records',
-      device: 'This device',
+      setup: 'Setting up',
+      deviceChange: 'Changing devices',
+      afterwards: 'Afterwards',
     },
     /** Keyed by route. */
     links: {
@@ -24,7 +23,7 @@ export const shellMessages = defineMessages({
       exports: 'Exports',
       handover: 'Handover briefing',
       import: 'Import unit list',
-      meals: 'Meals',
+      meals: 'Meals and supply',
       organizations: 'Organizations',
       'personal-data': 'Personal data',
       privacy: 'Privacy',
@@ -74,10 +73,9 @@ export const shellMessages = defineMessages({
       more: 'Mehr',
     },
     sections: {
-      operation: 'Betrieb',
-      entrance: 'An- und Abmeldung',
-      records: 'Nachweise',
-      device: 'Dieses Gerät',
+      setup: 'Einrichten',
+      deviceChange: 'Gerätewechsel',
+      afterwards: 'Nach dem Einsatz',
     },
     links: {
       about: 'Über die App',
@@ -93,7 +91,7 @@ export const shellMessages = defineMessages({
       exports: 'Exporte',
       handover: 'Lageeinweisung',
       import: 'Einheitenliste importieren',
-      meals: 'Verpflegung',
+      meals: 'Versorgung',
       organizations: 'Organisationen',
       'personal-data': 'Personenauskunft',
       privacy: 'Datenschutz',

@@ -4,6 +4,8 @@ import { defineMessages, formatCount } from './define-messages';
 export const situationTextMessages = defineMessages({
   en: {
     subject: (reportNumber: number) => `Situation report no. ${reportNumber}`,
+    strengthSubject: (time: string) => `Strength report ${time}`,
+    contacts: 'Phone numbers at the destinations',
     exercise: 'EXERCISE',
     precedences: { routine: 'Routine', immediate: 'Immediate', flash: 'Flash' },
     sections: {
@@ -25,6 +27,10 @@ export const situationTextMessages = defineMessages({
       freeCapacity: 'Free capacity',
       total: 'Total',
       available: 'Available',
+      destinations: 'Deployed by destination',
+      otherDestinations: 'Elsewhere',
+      requests: 'Open requests',
+      reservations: 'Reservations',
       categories: 'By category',
       longestWait: 'Longest wait',
       since: 'Since',
@@ -48,6 +54,8 @@ export const situationTextMessages = defineMessages({
   },
   de: {
     subject: (reportNumber) => `Lagemeldung Nr. ${reportNumber}`,
+    strengthSubject: (time) => `Stärkemeldung ${time}`,
+    contacts: 'Erreichbarkeit an den Einsatzorten',
     exercise: 'ÜBUNG',
     precedences: { routine: 'Einfach', immediate: 'Sofort', flash: 'Blitz' },
     sections: {
@@ -69,6 +77,10 @@ export const situationTextMessages = defineMessages({
       freeCapacity: 'Freie Kapazität',
       total: 'Gesamt',
       available: 'Verfügbar',
+      destinations: 'Im Einsatz nach Einsatzort',
+      otherDestinations: 'Übrige',
+      requests: 'Offene Anforderungen',
+      reservations: 'Vormerkungen',
       categories: 'Nach Fahrzeugart',
       longestWait: 'Wartet am längsten',
       since: 'Seit',

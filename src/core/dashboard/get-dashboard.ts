@@ -1,75 +1,66 @@
 import { sql } from 'kysely';
-import type { Unit } from '../../domain/entities/unit';
+import { PRESENT_STATUSES, type Unit } from '../../domain/entities/unit';
 import type { ForceSummary } from '../../domain/units/force-summary';
-import { CATEGORY_KEY_PREFIX } from '../../domain/units/unit-index';
+import type { CategoryCount } from '../../domain/units/resource-counts';
+import { listDeadlines } from '../alerts/list-deadlines';
 import { toUnit } from '../database/row-mappers';
 import type { DatabaseReader } from '../database/schema';
+import { listPendingTasks, type PendingTask } from '../tasks/pending-tasks';
 import { findNextDeadlineMs } from '../units/find-next-deadline';
 import { getForceSummary } from '../units/get-force-summary';
-import { buildAvailableCondition, buildOverdueCondition } from '../units/unit-conditions';
+import { buildLeavingCondition, buildOverdueCondition } from '../units/unit-conditions';
+import { countCategories, type CategoryAvailability } from './count-categories';
+import { listDestinationForces, type DestinationForce } from './destination-queries';
 
-const MAX_LISTED_OVERDUE_UNITS = 3;
+const MAX_LISTED_RELIEF_COUNT = 3;
 
-export interface CategoryCount {
-  categoryId: string;
+/** The units of the relief alert. */
+export interface DueReliefs {
   unitCount: number;
-}
-
-export interface OverdueUnits {
-  unitCount: number;
-  /** The few that have been deployed the longest. */
-  longestDeployed: Unit[];
+  /** The few that have been due the longest. */
+  longestDue: Unit[];
 }
 
 export interface Dashboard {
   summary: ForceSummary;
-  /** Largest first. A unit counts in the category of each of its vehicles. */
+  categories: CategoryAvailability[];
+  /** The `categories` that have an available unit. */
   availableCategories: CategoryCount[];
-  overdue: OverdueUnits;
-  /** When the figures next change without a write: a rest period ends or a unit becomes overdue. */
+  destinations: DestinationForce[];
+  /** The tasks that lack units, the earliest due first. */
+  requests: PendingTask[];
+  /** The tasks that have reserved units, the earliest due first. */
+  reservations: PendingTask[];
+  /** Deployed for longer than the warning time, whatever their task's planned end. */
+  overdue: { unitCount: number };
+  dueReliefs: DueReliefs;
+  /** The units that must leave by the end of tomorrow. */
+  leavingUnitCount: number;
+  /** When the figures next change without a write: a rest period ends, a unit becomes overdue, or the day ends. */
   nextChangeAtMs: number | null;
 }
 
-async function countAvailableByCategory(
+async function getDueReliefs(
   reader: DatabaseReader,
   deploymentId: string,
   now: Date,
-): Promise<CategoryCount[]> {
+): Promise<DueReliefs & { nextDueMs?: number }> {
+  const { unitDueMs = [], unitNumbers = [] } =
+    (await listDeadlines(reader, now)).find((deadlines) => deadlines.deploymentId === deploymentId) ?? {};
+  const unitCount = unitDueMs.filter((dueMs) => dueMs <= now.getTime()).length;
+  const nextDueMs = unitDueMs[unitCount];
+  if (unitCount === 0) return { unitCount, longestDue: [], nextDueMs };
+  const listedNumbers = unitNumbers.slice(0, Math.min(unitCount, MAX_LISTED_RELIEF_COUNT));
   const rows = await reader
-    .selectFrom('unit_keys')
-    .innerJoin('units', 'units.id', 'unit_keys.unit_id')
-    .select(({ fn }) => ['key', fn.countAll<number>().as('unitCount')])
-    .where('unit_keys.deployment_id', '=', deploymentId)
-    .where('key', '>', CATEGORY_KEY_PREFIX)
-    .where('key', '<', `${CATEGORY_KEY_PREFIX}~`)
-    .where(buildAvailableCondition(now))
-    .groupBy('key')
-    .orderBy('unitCount', 'desc')
-    .orderBy('key')
-    .execute();
-  return rows.map(({ key, unitCount }) => ({ categoryId: key.slice(CATEGORY_KEY_PREFIX.length), unitCount }));
-}
-
-async function getOverdueUnits(
-  reader: DatabaseReader,
-  deploymentId: string,
-  now: Date,
-  deployWarnMin: number,
-): Promise<OverdueUnits> {
-  const query = reader
     .selectFrom('units')
-    .where('deployment_id', '=', deploymentId)
-    .where(buildOverdueCondition(now, deployWarnMin));
-  const { unitCount } = await query
-    .select(({ fn }) => fn.countAll<number>().as('unitCount'))
-    .executeTakeFirstOrThrow();
-  if (unitCount === 0) return { unitCount, longestDeployed: [] };
-  const rows = await query
     .selectAll()
-    .orderBy(sql`unixepoch(deployed_since)`)
-    .limit(MAX_LISTED_OVERDUE_UNITS)
+    .where('deployment_id', '=', deploymentId)
+    .where('unit_number', 'in', listedNumbers)
     .execute();
-  return { unitCount, longestDeployed: rows.map(toUnit) };
+  const sortedRows = listedNumbers.flatMap((unitNumber) =>
+    rows.filter((row) => row.unit_number === unitNumber),
+  );
+  return { unitCount, longestDue: sortedRows.map(toUnit), nextDueMs };
 }
 
 export async function getDashboard(
@@ -78,10 +69,38 @@ export async function getDashboard(
   now: Date,
   deployWarnMin: number,
 ): Promise<Dashboard> {
+  const summary = await getForceSummary(reader, deploymentId, now);
+  const hasDeployedUnits = summary.byStatus.deployed.unitCount > 0;
+  const categories = await countCategories(reader, deploymentId, now);
+  const pendingTasks = await listPendingTasks(reader, deploymentId);
+  const { overdueUnitCount, leavingUnitCount, timeLimitedUnitCount } = await reader
+    .selectFrom('units')
+    .select([
+      sql<number>`total(${buildOverdueCondition(now, deployWarnMin)})`.as('overdueUnitCount'),
+      sql<number>`total(${buildLeavingCondition(now)})`.as('leavingUnitCount'),
+      sql<number>`count(available_until)`.as('timeLimitedUnitCount'),
+    ])
+    .where('deployment_id', '=', deploymentId)
+    .where('status', 'in', PRESENT_STATUSES)
+    .executeTakeFirstOrThrow();
+  const { nextDueMs = Infinity, ...dueReliefs } = hasDeployedUnits
+    ? await getDueReliefs(reader, deploymentId, now)
+    : { unitCount: 0, longestDue: [] };
+  const nextChangeAtMs = Math.min(
+    nextDueMs,
+    timeLimitedUnitCount > leavingUnitCount ? new Date(now).setHours(24, 0, 0, 0) : Infinity,
+    (await findNextDeadlineMs(reader, deploymentId, now, deployWarnMin)) ?? Infinity,
+  );
   return {
-    summary: await getForceSummary(reader, deploymentId, now),
-    availableCategories: await countAvailableByCategory(reader, deploymentId, now),
-    overdue: await getOverdueUnits(reader, deploymentId, now, deployWarnMin),
-    nextChangeAtMs: await findNextDeadlineMs(reader, deploymentId, now, deployWarnMin),
+    summary,
+    categories,
+    availableCategories: categories.filter(({ unitCount }) => unitCount > 0),
+    destinations: hasDeployedUnits ? await listDestinationForces(reader, deploymentId) : [],
+    requests: pendingTasks.filter(({ missingCount }) => missingCount > 0),
+    reservations: pendingTasks.filter(({ reservedUnits }) => reservedUnits.length > 0),
+    overdue: { unitCount: overdueUnitCount },
+    dueReliefs,
+    leavingUnitCount,
+    nextChangeAtMs: Number.isFinite(nextChangeAtMs) ? nextChangeAtMs : null,
   };
 }

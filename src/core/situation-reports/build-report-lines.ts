@@ -1,5 +1,5 @@
 import { getAnnouncedUnitName } from '../../domain/announced-units/announced-details';
-import { PRESENT_STATUSES, type Unit } from '../../domain/entities/unit';
+import { PRESENT_STATUSES, type PresentStatus, type Unit } from '../../domain/entities/unit';
 import { formatQuantity } from '../../domain/format-quantity';
 import { normalizeSingleLine } from '../../domain/input/text';
 import { joinTextParts } from '../../domain/join-text-parts';
@@ -8,39 +8,33 @@ import { formatLocation } from '../../domain/location/location-values';
 import { FUEL_FIELDS } from '../../domain/meals/supply-needs';
 import type { SectionId } from '../../domain/situation-reports/report-schema';
 import { formatTacticalTime } from '../../domain/time/format-time';
-import type { ForceCount } from '../../domain/units/force-summary';
-import { formatStrength } from '../../domain/units/strength';
+import type { ForceSummary } from '../../domain/units/force-summary';
 import { getUnitLabel } from '../../domain/units/unit-labels';
-import { getCategoryName } from '../../domain/vehicles/vehicle-presets';
 import { entryMessages } from '../../i18n/entry-messages';
 import { formatNameAndRole } from '../../i18n/format-entry';
 import { summarizeEntry } from '../../i18n/format-entry-version';
+import { formatCategoryCounts, formatForces } from '../../i18n/format-forces';
 import { formatHeadCount } from '../../i18n/format-meal-plan';
 import { mealMessages } from '../../i18n/meal-messages';
 import { openItemMessages } from '../../i18n/open-item-messages';
 import { situationTextMessages } from '../../i18n/situation-text-messages';
-import { statusMessages } from '../../i18n/status-messages';
+import { statusMessages, unitStateMessages } from '../../i18n/status-messages';
+import { formatDestinationLine, formatPendingTaskLine } from './dispatch-lines';
+import { formatExamples, formatLine } from './format-report-line';
 import type { Situation } from './get-situation';
 
-function formatLine(label: string, value: string | number | null): string {
-  return `${label}: ${value === '' || value === null ? '–' : value}`;
-}
-
-/** Example: `12 (Pump cellar; Close road; …)`. */
-function formatExamples(totalCount: number, examples: readonly string[]): string {
-  if (totalCount === 0) return '0';
-  return `${totalCount} (${examples.join('; ')}${totalCount > examples.length ? '; …' : ''})`;
-}
-
-function formatForces(forces: ForceCount, language: Language): string {
-  const messages = situationTextMessages[language];
-  if (forces.unitCount === 0) return messages.none;
-  return joinTextParts([
-    formatStrength(forces.strength),
-    messages.unitCount(forces.unitCount),
-    messages.vehicleCount(forces.vehicleCount),
-    forces.trailerCount > 0 && messages.trailerCount(forces.trailerCount),
-  ]);
+/** Names the resting units that are not available, so that the line is not read as what can be sent. */
+function formatStatusLine(status: PresentStatus, summary: ForceSummary, language: Language): string {
+  const line = formatLine(statusMessages[language][status], formatForces(summary.byStatus[status], language));
+  const notes = (['reserved', 'rest_period'] as const)
+    .filter((state) => status === 'resting' && summary.byState[state].unitCount > 0)
+    .map((state) =>
+      formatLine(
+        unitStateMessages[language][state],
+        situationTextMessages[language].unitCount(summary.byState[state].unitCount),
+      ),
+    );
+  return notes.length > 0 ? `${line} (${notes.join('; ')})` : line;
 }
 
 function formatUnitSince(unit: Unit, language: Language): string {
@@ -48,7 +42,7 @@ function formatUnitSince(unit: Unit, language: Language): string {
   return situationTextMessages[language].unitSince(getUnitLabel(unit), time);
 }
 
-/** A section always has the same lines in the same order, which `refreshSectionEdit` relies on. */
+/** A section always has the same lines in the same order, which `refreshSectionEdit` relies on. Some can be empty. */
 export function buildReportLines(
   situation: Situation,
   recipient: string | null,
@@ -56,12 +50,9 @@ export function buildReportLines(
 ): Record<SectionId, string[]> {
   const { labels, chainBroken, unitExpectedAt } = situationTextMessages[language];
   const { needs } = mealMessages[language];
-  const { deployment, summary, movements, overdue, supply, head, writer, longestWaitingUnit } = situation;
-  const categories = situation.availableCategories.map(({ categoryId, unitCount }) =>
-    formatQuantity(formatQuantity(unitCount, '×'), getCategoryName(categoryId, language, unitCount)),
-  );
+  const { deployment, summary, movements, dueReliefs, supply, head, writer, longestWaitingUnit } = situation;
   const taskTitles = situation.urgentTasks.map(({ title }) => title);
-  const overdueLabels = overdue.longestDeployed.map((unit) => formatUnitSince(unit, language));
+  const overdueLabels = dueReliefs.longestDue.map((unit) => formatUnitSince(unit, language));
   const announcedLabels = situation.nextAnnouncedUnits.map((unit) =>
     unit.expected_at
       ? unitExpectedAt(getAnnouncedUnitName(unit), formatTacticalTime(unit.expected_at))
@@ -85,13 +76,12 @@ export function buildReportLines(
     ],
     strength: [
       formatLine(labels.total, formatForces(summary.total, language)),
-      ...PRESENT_STATUSES.map((status) =>
-        formatLine(statusMessages[language][status], formatForces(summary.byStatus[status], language)),
-      ),
+      ...PRESENT_STATUSES.map((status) => formatStatusLine(status, summary, language)),
+      formatDestinationLine(situation.destinations, language),
     ],
     available: [
       formatLine(labels.available, formatForces(summary.available, language)),
-      formatLine(labels.categories, joinTextParts(categories)),
+      formatLine(labels.categories, formatCategoryCounts(situation.availableCategories, language)),
       formatLine(labels.longestWait, longestWaitingUnit && formatUnitSince(longestWaitingUnit, language)),
     ],
     movements: [
@@ -102,9 +92,11 @@ export function buildReportLines(
     ],
     open_items: [
       formatLine(labels.openTasks, formatExamples(situation.openTaskCount, taskTitles)),
-      formatLine(labels.overdueUnits, formatExamples(overdue.unitCount, overdueLabels)),
+      formatLine(labels.overdueUnits, formatExamples(dueReliefs.unitCount, overdueLabels)),
       formatLine(labels.announcedUnits, formatExamples(situation.announcedCount, announcedLabels)),
       formatLine(openItemMessages[language].title, formatExamples(situation.openEntryCount, entryLabels)),
+      formatPendingTaskLine('requests', situation.requests, language),
+      formatPendingTaskLine('reservations', situation.reservations, language),
     ],
     supply: [
       formatLine(labels.meals, formatHeadCount(supply, language)),

@@ -61,7 +61,7 @@ describe('fileSituationReport', () => {
 
       4. Available now
       Available: 0/1/8/9 · 1\u00a0unit · 1\u00a0vehicle
-      By category: 1\u00a0×\u00a0Engine
+      By category: 1\u00a0Engine
       Longest wait: #1 Florian 1 since 141200MAR25
 
       5. Movements

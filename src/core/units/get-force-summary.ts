@@ -1,7 +1,8 @@
-import { sql, type Expression, type SqlBool } from 'kysely';
-import { PRESENT_STATUSES } from '../../domain/entities/unit';
-import { sumForceCounts, type ForceSummary } from '../../domain/units/force-summary';
+import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
+import { PRESENT_STATUSES, type Strength } from '../../domain/entities/unit';
+import { sumForceCounts, type ForceCount, type ForceSummary } from '../../domain/units/force-summary';
 import { getStrengthTotal } from '../../domain/units/strength';
+import { PRESENT_STATES, type UnitState } from '../../domain/units/unit-state';
 import type { DatabaseReader } from '../database/schema';
 import { buildAvailableCondition } from './unit-conditions';
 
@@ -9,6 +10,34 @@ import { buildAvailableCondition } from './unit-conditions';
 const TRAILER_MEMBER = '"is_trailer":true';
 /** Counts in the text: `json_each` would take as long as the rest of the query. */
 const TRAILER_COUNT = sql`(length(vehicles) - length(replace(vehicles, ${TRAILER_MEMBER}, ''))) / length(${TRAILER_MEMBER})`;
+
+/** The aggregates of a query on `units` that `toForceCount` reads. */
+export const FORCE_SUM_COLUMNS = [
+  sql<number>`sum(leaders)`.as('leaders'),
+  sql<number>`sum(subleaders)`.as('subleaders'),
+  sql<number>`sum(crew)`.as('crew'),
+  sql<number>`count(*)`.as('unitCount'),
+  sql<number>`sum(json_array_length(vehicles))`.as('vehicleAndTrailerCount'),
+  sql<number>`sum(${TRAILER_COUNT})`.as('trailerCount'),
+] as const;
+
+export function toForceCount(
+  row: Strength & Record<'unitCount' | 'vehicleAndTrailerCount' | 'trailerCount', number>,
+): ForceCount {
+  const { leaders, subleaders, crew, unitCount, vehicleAndTrailerCount, trailerCount } = row;
+  return {
+    strength: { leaders, subleaders, crew },
+    unitCount,
+    vehicleCount: vehicleAndTrailerCount - trailerCount,
+    trailerCount,
+  };
+}
+
+/** The SQL form of `getUnitState`. */
+function buildStateExpression(now: Date): RawBuilder<UnitState> {
+  return sql`CASE WHEN status != 'resting' THEN status WHEN reserved_task_id NOTNULL THEN 'reserved'
+    WHEN ${buildAvailableCondition(now)} THEN 'available' ELSE 'rest_period' END`;
+}
 
 export function getForceSummary(
   reader: DatabaseReader,
@@ -38,33 +67,28 @@ async function summarizeUnits(
     .select(({ fn }) => [
       'org_id as id',
       'status',
-      buildAvailableCondition(now).as('isAvailable'),
+      buildStateExpression(now).as('state'),
       // With one max(), SQLite takes the bare columns from that row: the organization's latest name and color.
       fn.max('unit_number').as('lastUnitNumber'),
       'org_name as name',
       'org_abbreviation as abbreviation',
       'org_color as color',
-      fn.sum<number>('leaders').as('leaders'),
-      fn.sum<number>('subleaders').as('subleaders'),
-      fn.sum<number>('crew').as('crew'),
-      fn.countAll<number>().as('unitCount'),
-      sql<number>`sum(json_array_length(vehicles))`.as('vehicleAndTrailerCount'),
-      sql<number>`sum(${TRAILER_COUNT})`.as('trailerCount'),
+      ...FORCE_SUM_COLUMNS,
     ])
     .where('deployment_id', '=', deploymentId)
     .where(condition)
-    .groupBy(['org_id', 'status', 'isAvailable'])
+    .groupBy(['org_id', 'state'])
     .orderBy('lastUnitNumber')
     .execute();
-  const groups = rows.map((row) => ({
-    ...row,
-    strength: row,
-    vehicleCount: row.vehicleAndTrailerCount - row.trailerCount,
-  }));
+  const groups = rows.map((row) => ({ ...row, ...toForceCount(row) }));
+  const byState = Object.fromEntries(
+    PRESENT_STATES.map((state) => [state, sumForceCounts(groups.filter((group) => group.state === state))]),
+  ) as ForceSummary['byState'];
   const latestGroupByOrganization = new Map(groups.map((group) => [group.id, group]));
   return {
     total: sumForceCounts(groups),
-    available: sumForceCounts(groups.filter(({ isAvailable }) => isAvailable)),
+    available: byState.available,
+    byState,
     byStatus: Object.fromEntries(
       PRESENT_STATUSES.map((status) => [
         status,

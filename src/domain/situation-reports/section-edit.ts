@@ -17,24 +17,35 @@ function findLineIndex(text: string, line: string): number {
   return index >= 0 && !/^(?:[\p{L}\d/]|[.,:]\d)/u.test(text.slice(index + line.length)) ? index : -1;
 }
 
-/** A three-way merge: each generated line that is still intact takes its current form, and the user's text stays. */
+/**
+ * A three-way merge: each generated line that is still intact takes its current form, and the user's text stays. An
+ * empty line is absent from the text, and is appended when it gets a value.
+ */
 export function refreshSectionEdit(
   edit: SectionEdit | null | undefined,
   currentLines: readonly string[],
 ): RefreshedEdit {
   if (!edit)
-    return { edit: { text: currentLines.join('\n'), base_lines: [...currentLines] }, outdatedLines: [] };
+    return {
+      edit: { text: currentLines.filter(Boolean).join('\n'), base_lines: [...currentLines] },
+      outdatedLines: [],
+    };
   let { text } = edit;
   const outdatedLines: string[] = [];
   const baseLines = currentLines.map((currentLine, lineIndex) => {
-    const baseLine = edit.base_lines[lineIndex] ?? null;
+    const baseLine = edit.base_lines[lineIndex];
     if (baseLine === null || baseLine === currentLine) return baseLine;
+    if (!baseLine) {
+      text = [text, currentLine].filter(Boolean).join('\n');
+      return currentLine;
+    }
     const index = findLineIndex(text, baseLine);
     if (index < 0) {
-      outdatedLines.push(currentLine);
+      outdatedLines.push(currentLine || baseLine.replace(/:[^]*/, ': –'));
       return baseLine;
     }
-    text = text.slice(0, index) + currentLine + text.slice(index + baseLine.length);
+    const textBefore = currentLine ? text.slice(0, index) : text.slice(0, index).replace(/\n$/, '');
+    text = textBefore + currentLine + text.slice(index + baseLine.length);
     return currentLine;
   });
   return { edit: { text, base_lines: baseLines }, outdatedLines };

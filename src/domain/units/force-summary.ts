@@ -1,6 +1,7 @@
 import type { PresentStatus, Strength, UnitFields } from '../entities/unit';
 import type { Organization } from '../organizations/organization';
 import { subtractStrength, sumStrengths } from './strength';
+import type { PresentState } from './unit-state';
 
 export interface ForceCount {
   strength: Strength;
@@ -14,7 +15,8 @@ export interface ForceCount {
 export interface ForceSummary {
   total: ForceCount;
   byStatus: Record<PresentStatus, ForceCount>;
-  /** Resting, with no rest period running. */
+  byState: Record<PresentState, ForceCount>;
+  /** Resting, neither reserved nor in a rest period. */
   available: ForceCount;
   /** Strongest first. */
   organizations: (Organization & ForceCount)[];

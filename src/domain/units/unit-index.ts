@@ -48,6 +48,7 @@ export function buildUnitSearchText(unit: UnitFields, destination?: string | nul
     unit.formation,
     ...listCapabilityTexts(unit),
     destination,
+    toCompactKey(destination ?? ''),
     unit.request_number,
     unit.parking_area,
     unit.contact_name,

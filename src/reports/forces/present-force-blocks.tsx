@@ -5,11 +5,12 @@ import { countPresentForces } from '../../domain/exports/force-totals';
 import { groupByOrganization } from '../../domain/exports/group-units';
 import type { UnitRecord } from '../../domain/exports/log-snapshot';
 import type { Language } from '../../domain/language';
-import { isUnitAvailable } from '../../domain/units/unit-state';
-import { getCategoryName, listVehicleCategories } from '../../domain/vehicles/vehicle-presets';
+import { countByCategory } from '../../domain/units/resource-counts';
+import { getUnitState, isUnitAvailable, PRESENT_STATES } from '../../domain/units/unit-state';
 import { forceReportMessages } from '../../i18n/force-report-messages';
+import { getResourceName } from '../../i18n/format-resource-count';
 import { reportMessages } from '../../i18n/report-messages';
-import { statusMessages } from '../../i18n/status-messages';
+import { statusMessages, unitStateMessages } from '../../i18n/status-messages';
 import type { ReportBlock, ReportTable, TableRow } from '../pdf/pdf-document';
 import { listStrengthCells } from './unit-cells';
 
@@ -42,14 +43,26 @@ function listStatusRows(records: readonly UnitRecord[], now: Date, language: Lan
   });
 }
 
-function listCategoryRows(records: readonly UnitRecord[], language: Language): TableRow[] {
-  const namesByRecord = records.map(({ unit }) =>
-    listVehicleCategories(unit.vehicles).map((category) => getCategoryName(category, language)),
+function createCategoryTable(records: readonly UnitRecord[], now: Date, language: Language): ReportTable {
+  const units = records.map(({ unit }) => unit);
+  const countsByState = PRESENT_STATES.map((state) =>
+    countByCategory(units.filter((unit) => getUnitState(unit, now) === state)),
   );
-  return [...new Set(namesByRecord.flat())].sort().map((name) => {
-    const members = records.filter((_record, index) => namesByRecord[index]?.includes(name));
-    return createCountRow(name, members);
-  });
+  const rows = countByCategory(units).map(({ categoryId, resourceCount }) => ({
+    cells: [
+      getResourceName(categoryId, Infinity, language),
+      ...countsByState.map(
+        (counts) => counts.find((count) => count.categoryId === categoryId)?.resourceCount ?? 0,
+      ),
+      resourceCount,
+    ],
+  }));
+  const countLabels = [
+    ...PRESENT_STATES.map((state) => unitStateMessages[language][state]),
+    reportMessages[language].total,
+  ];
+  const countColumns = countLabels.map((label) => ({ label, widthPercent: 12, isNumeric: true }));
+  return { columns: [{ label: forceReportMessages[language].category }, ...countColumns], rows };
 }
 
 /** The subtotals of the present units `records`, by status, organization and vehicle category. */
@@ -59,7 +72,7 @@ export function createPresentForceBlocks(
   language: Language,
 ): ReportBlock[] {
   const messages = reportMessages[language];
-  const { category, categoryNote } = forceReportMessages[language];
+  const { categoryNote } = forceReportMessages[language];
   const statusRows = [
     ...listStatusRows(records, now, language),
     createCountRow(messages.total, records, 'total'),
@@ -74,7 +87,7 @@ export function createPresentForceBlocks(
   return [
     statusTable,
     createCountTable(messages.organization, organizationRows, language),
-    createCountTable(category, listCategoryRows(records, language), language),
+    createCategoryTable(records, now, language),
     note,
   ];
 }

@@ -2,14 +2,13 @@ import type { ReactNode } from 'react';
 import { getAttendanceSummary } from '../../core/units/get-force-summary';
 import { formatDateTime } from '../../domain/time/format-time';
 import { archiveMessages } from '../../i18n/archive-messages';
-import { dashboardMessages } from '../../i18n/dashboard-messages';
 import { useCoreQuery, useDeployment, useLanguage } from '../application';
 import { KeyValue, QueryView, Tile, TileColumns } from '../components';
 import { LinkRow } from '../shell/link-row';
-import { DeploymentTiles } from './deployment-tiles';
+import { DeploymentStrip } from './deployment-strip';
 import { OrganizationBars } from './organization-bars';
 import { StatusChartTile } from './status-chart-tile';
-import { StrengthTiles } from './strength-tiles';
+import { StrengthTile } from './strength-tile';
 
 /** No unit is present in an archived deployment, so its dashboard totals the units that attended. */
 export function ArchiveTiles(): ReactNode {
@@ -25,12 +24,12 @@ export function ArchiveTiles(): ReactNode {
         <TileColumns
           first={
             <>
-              <DeploymentTiles />
+              <DeploymentStrip />
               <Tile>
                 <KeyValue label={messages.start} value={formatDateTime(started_at, language)} />
                 <KeyValue label={messages.end} value={ended_at && formatDateTime(ended_at, language)} />
               </Tile>
-              <StrengthTiles total={total} caption={dashboardMessages[language].attendance} />
+              <StrengthTile total={total} />
             </>
           }
           second={

@@ -1,51 +1,107 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import type { CategoryCount } from '../../core/dashboard/get-dashboard';
+import Plus from 'lucide-react-native/icons/plus';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import type { CategoryAvailability } from '../../core/dashboard/count-categories';
 import type { ForceCount } from '../../domain/units/force-summary';
-import { getCategoryName } from '../../domain/vehicles/vehicle-presets';
 import { dashboardMessages } from '../../i18n/dashboard-messages';
-import { useLanguage, useMessages } from '../application';
-import { controlStyles, Row, StrengthFigure, Surface, Text, Tile } from '../components';
+import { getResourceName } from '../../i18n/format-resource-count';
+import { SPACING } from '../../theme/scales';
+import { useDeployment, useLanguage, useMessages } from '../application';
+import { controlStyles, Icon, Row, StrengthFigure, Surface, Text, Tile } from '../components';
 import { useLinkHandlerFactory } from './dashboard-links';
 
 interface AvailableUnitsTileProps {
   available: ForceCount;
-  categories: CategoryCount[];
+  categories: CategoryAvailability[];
 }
 
+/** The window width, at a font scale of 1, from which the longest category name fits a half-width key. */
+const MIN_TWO_COLUMN_WIDTH = 340;
+
 const styles = StyleSheet.create({
-  category: { flexGrow: 1, minWidth: '49%', maxWidth: '100%', justifyContent: 'flex-start' },
+  header: { paddingBottom: SPACING.xs },
+  keys: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.sm, columnGap: 0 },
+  key: { justifyContent: 'flex-start', paddingHorizontal: SPACING.sm },
+  categoryKey: {
+    flexDirection: 'column',
+    alignItems: 'stretch',
+    justifyContent: 'center',
+    gap: 0,
+    paddingVertical: 0,
+  },
 });
 
-export function AvailableUnitsTile({ available, categories }: AvailableUnitsTileProps): ReactNode {
-  const messages = useMessages(dashboardMessages);
+const CategoryKey = memo(function CategoryKey({
+  category,
+  width,
+}: {
+  category: CategoryAvailability;
+  width: `${number}%`;
+}): ReactNode {
   const language = useLanguage();
   const createLinkHandler = useLinkHandlerFactory();
+  const { isReadOnly } = useDeployment();
+  const { categoryId, resourceCount, presentResourceCount } = category;
   return (
-    <Tile caption={messages.available} testID="available-units">
-      {available.unitCount === 0 ? (
-        <Text>{messages.noneAvailable}</Text>
-      ) : (
-        <>
+    <Surface
+      kind={resourceCount > 0 ? 'control' : 'neutral'}
+      testID={`category-${categoryId}`}
+      onPress={createLinkHandler(`/${isReadOnly ? 'units' : 'dispatch'}?category=${categoryId}`)}
+      style={[controlStyles.key, styles.key, styles.categoryKey, { width }]}
+    >
+      <Text variant="title">
+        {resourceCount}
+        {presentResourceCount > resourceCount && (
+          <Text variant="detail" color="secondaryInk">
+            {` ${dashboardMessages[language].outOf(presentResourceCount)}`}
+          </Text>
+        )}
+      </Text>
+      <Text variant="label">{getResourceName(categoryId, presentResourceCount, language)}</Text>
+    </Surface>
+  );
+});
+
+/** A category whose units are all out keeps its key, so that no key moves. */
+export function AvailableUnitsTile({ available, categories }: AvailableUnitsTileProps): ReactNode {
+  const messages = useMessages(dashboardMessages);
+  const createLinkHandler = useLinkHandlerFactory();
+  const { isReadOnly } = useDeployment();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const width = windowWidth / fontScale < MIN_TWO_COLUMN_WIDTH ? '100%' : '49.4%';
+  const openRequestForm = isReadOnly ? undefined : createLinkHandler('/request/new');
+  return (
+    <Surface kind="neutral" testID="available-units">
+      <Tile
+        caption={messages.available}
+        isCompact
+        style={styles.header}
+        onPress={createLinkHandler('/units?status=available')}
+      >
+        {available.unitCount === 0 ? (
+          <Text>{messages.noneAvailable}</Text>
+        ) : (
           <Row justify="space-between" isWrapping>
-            <Text variant="title">{messages.unitCount(available.unitCount)}</Text>
-            <StrengthFigure strength={available.strength} variant="title" />
+            <Text variant="heading">{messages.unitCount(available.unitCount)}</Text>
+            <StrengthFigure strength={available.strength} />
           </Row>
-          <Row gap="xs" isWrapping>
-            {categories.map(({ categoryId, unitCount }) => (
-              <Surface
-                key={categoryId}
-                kind="control"
-                onPress={createLinkHandler(`/units?category=${categoryId}&status=available`)}
-                style={[controlStyles.key, styles.category]}
-              >
-                <Text variant="title">{unitCount}</Text>
-                <Text variant="label">{getCategoryName(categoryId, language, unitCount)}</Text>
-              </Surface>
-            ))}
-          </Row>
-        </>
-      )}
-    </Tile>
+        )}
+      </Tile>
+      <Row gap="xs" align="stretch" justify="space-between" isWrapping style={styles.keys}>
+        {categories.map((category) => (
+          <CategoryKey key={category.categoryId} category={category} width={width} />
+        ))}
+        {openRequestForm && (
+          <Surface
+            kind="control"
+            onPress={openRequestForm}
+            style={[controlStyles.key, styles.key, { width }]}
+          >
+            <Icon icon={Plus} />
+            <Text variant="label">{messages.newRequest}</Text>
+          </Surface>
+        )}
+      </Row>
+    </Surface>
   );
 }

@@ -7,13 +7,13 @@ import { NotificationPermissionRow } from '../alerts/notification-permission-row
 import { AnnouncedUnitsTile } from '../announced-units/announced-units-tile';
 import { useDeployment, useMessages } from '../application';
 import { BackupStatusRow } from '../backup/backup-offer';
-import { Button, Pane } from '../components';
+import { Button, Pane, TileRow } from '../components';
+import { OpenEntriesRow } from '../logbook/open-entries-row';
 import { RefusalBanners } from '../share/station-warnings';
+import { LinkTile } from '../shell/link-row';
 import { WeatherStrip } from '../weather/weather-strip';
 import { ArchiveTiles } from './archive-tiles';
 import { DashboardTiles } from './dashboard-tiles';
-import { ReportDueRow } from './report-due-row';
-import { ShortcutTiles } from './shortcut-tiles';
 
 export function DashboardScreen(): ReactNode {
   const messages = useMessages(dashboardMessages);
@@ -39,16 +39,12 @@ export function DashboardScreen(): ReactNode {
     <Pane footer={checkInButton}>
       <DashboardTiles
         isBelowAlertBar
-        leadingTiles={
-          <>
-            <RefusalBanners />
-            <AnnouncedUnitsTile />
-          </>
-        }
+        leadingTiles={<RefusalBanners />}
         middleTiles={
           !isReadOnly && (
             <>
-              <ReportDueRow />
+              <AnnouncedUnitsTile />
+              <OpenEntriesRow />
               <BackupStatusRow />
               <NotificationPermissionRow isOffer />
             </>
@@ -57,7 +53,10 @@ export function DashboardScreen(): ReactNode {
         trailingTiles={
           <>
             <WeatherStrip />
-            <ShortcutTiles />
+            <TileRow>
+              <LinkTile route="meals" />
+              <LinkTile route="share" />
+            </TileRow>
           </>
         }
       />

@@ -2,13 +2,16 @@ import Truck from 'lucide-react-native/icons/truck';
 import type { ReactNode } from 'react';
 import type { Dashboard } from '../../core/dashboard/get-dashboard';
 import { dashboardMessages } from '../../i18n/dashboard-messages';
-import { useDeployment, useIsWide, useMessages } from '../application';
+import { useDeployment, useMessages } from '../application';
 import { Banner, QueryView, TileColumns } from '../components';
 import { AvailableUnitsTile } from './available-units-tile';
-import { DeploymentTiles } from './deployment-tiles';
+import { DeploymentStrip } from './deployment-strip';
+import { LeavingUnitsRow } from './leaving-units-row';
 import { OrganizationBars } from './organization-bars';
 import { OverdueUnitsBelowAlertBar, OverdueUnitsTile } from './overdue-units-tile';
-import { StatusRows, StrengthTiles } from './strength-tiles';
+import { RequestsTile } from './requests-tile';
+import { UnavailableRows } from './state-rows';
+import { StrengthTile } from './strength-tile';
 import { useDashboard } from './use-dashboard';
 
 /** Tiles that the caller creates do not re-render when the figures change. */
@@ -27,37 +30,32 @@ export function DashboardTiles({
 }: DashboardTilesProps): ReactNode {
   const messages = useMessages(dashboardMessages);
   const { isReadOnly } = useDeployment();
-  const isWide = useIsWide();
   const OverdueTile = isBelowAlertBar ? OverdueUnitsBelowAlertBar : OverdueUnitsTile;
 
-  function renderTiles({ summary, availableCategories, overdue }: Dashboard): ReactNode {
-    const hasUnits = summary.total.unitCount > 0;
-    const breakdownTiles = hasUnits && (
-      <>
-        <StatusRows summary={summary} />
-        <OrganizationBars organizations={summary.organizations} />
-      </>
-    );
+  function renderTiles(dashboard: Dashboard): ReactNode {
+    const { summary, categories, destinations, requests, dueReliefs, leavingUnitCount } = dashboard;
     return (
       <TileColumns
         first={
           <>
-            {overdue.unitCount > 0 && <OverdueTile overdue={overdue} />}
-            <DeploymentTiles />
+            <DeploymentStrip />
             {leadingTiles}
-            <StrengthTiles total={summary.total} />
-            {isWide && breakdownTiles}
+            <StrengthTile total={summary.total} />
+            <RequestsTile requests={requests} />
+            {dueReliefs.unitCount > 0 && <OverdueTile {...dueReliefs} />}
+            {summary.total.unitCount > 0 ? (
+              <AvailableUnitsTile available={summary.available} categories={categories} />
+            ) : (
+              <Banner icon={Truck} message={isReadOnly ? messages.noUnitsPresent : messages.noUnits} />
+            )}
           </>
         }
         second={
           <>
-            {hasUnits ? (
-              <AvailableUnitsTile available={summary.available} categories={availableCategories} />
-            ) : (
-              <Banner icon={Truck} message={isReadOnly ? messages.noUnitsPresent : messages.noUnits} />
-            )}
+            <UnavailableRows summary={summary} destinations={destinations} />
+            <LeavingUnitsRow unitCount={leavingUnitCount} />
             {middleTiles}
-            {!isWide && breakdownTiles}
+            <OrganizationBars organizations={summary.organizations} />
             {trailingTiles}
           </>
         }

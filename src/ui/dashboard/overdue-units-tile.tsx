@@ -1,6 +1,6 @@
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import type { ReactNode } from 'react';
-import type { OverdueUnits } from '../../core/dashboard/get-dashboard';
+import type { DueReliefs } from '../../core/dashboard/get-dashboard';
 import type { Unit } from '../../domain/entities/unit';
 import { formatDuration } from '../../domain/time/format-time';
 import { getDurationMs } from '../../domain/time/timestamp';
@@ -20,13 +20,7 @@ function DeployedTime({ unit }: { unit: Unit }): ReactNode {
   );
 }
 
-export function OverdueUnitsTile({
-  overdue: { unitCount, longestDeployed },
-  isCaptionHidden = false,
-}: {
-  overdue: OverdueUnits;
-  isCaptionHidden?: boolean;
-}): ReactNode {
+export function OverdueUnitsTile({ unitCount, longestDue }: DueReliefs): ReactNode {
   const messages = useMessages(dashboardMessages);
   const createLinkHandler = useLinkHandlerFactory();
   if (unitCount === 0) return null;
@@ -34,12 +28,12 @@ export function OverdueUnitsTile({
     <Tile
       tone="alarm"
       icon={ClockAlert}
-      caption={isCaptionHidden ? undefined : messages.overdue(unitCount)}
+      caption={messages.overdue(unitCount)}
       isCompact
       testID="overdue-units"
-      onPress={createLinkHandler('/units?status=overdue')}
+      onPress={createLinkHandler('/due-reliefs')}
     >
-      {longestDeployed.map((unit) => (
+      {longestDue.map((unit) => (
         <Row key={unit.id}>
           <Text variant="label" numberOfLines={2} style={layoutStyles.fill}>
             {getUnitTitle(unit)}
@@ -51,10 +45,10 @@ export function OverdueUnitsTile({
   );
 }
 
-/** Omits the caption while the alert bar above it shows the same text. */
-export function OverdueUnitsBelowAlertBar({ overdue }: { overdue: OverdueUnits }): ReactNode {
+/** Takes over from the alert bar, with one unit and about the same height, once that alert is postponed. */
+export function OverdueUnitsBelowAlertBar({ unitCount, longestDue }: DueReliefs): ReactNode {
   const { id } = useDeployment().deployment;
   const alert = useShownAlert();
   const isAlertShown = alert?.kind === 'deployment_time' && alert.deploymentId === id;
-  return <OverdueUnitsTile overdue={overdue} isCaptionHidden={isAlertShown} />;
+  return !isAlertShown && <OverdueUnitsTile unitCount={unitCount} longestDue={longestDue.slice(0, 1)} />;
 }

@@ -8,7 +8,7 @@ import {
   type QueryResult,
 } from '../application';
 
-/** Reloads after a change to a unit, and once when the clock passes `nextChangeAtMs`. */
+/** Reloads after a change to a unit or a task, and once when the clock passes `nextChangeAtMs`. */
 export function useDashboard(): QueryResult<Dashboard> {
   const {
     deployment: { id },
@@ -16,8 +16,10 @@ export function useDashboard(): QueryResult<Dashboard> {
   } = useDeployment();
   const { deploy_warn_min } = useSettings();
   const getNow = useDeploymentClock();
-  const query = useCoreQuery(['dashboard', id, transferredAt, deploy_warn_min], ['units'], (reader) =>
-    getDashboard(reader, id, getNow(), deploy_warn_min),
+  const query = useCoreQuery(
+    ['dashboard', id, transferredAt, deploy_warn_min],
+    ['units', 'tasks'],
+    (reader) => getDashboard(reader, id, getNow(), deploy_warn_min),
   );
   useRefetchAt(query.data?.nextChangeAtMs, query.refetch);
   return query;

@@ -1,12 +1,18 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { handoverMessages } from '../../i18n/handover-messages';
 import { useMessages } from '../application';
-import { Badge, layoutStyles, Row, Text, Tile } from '../components';
+import { Badge, Column, layoutStyles, Row, Text, Tile } from '../components';
 
 interface BriefingListProps extends ComponentProps<typeof Tile> {
   totalCount: number;
   /** The first of `totalCount` items. */
-  items: readonly { id: string; title: string; tag: string | null; isUrgent?: boolean }[];
+  items: readonly {
+    id: string;
+    title: string;
+    detail?: string | null;
+    tag: string | null;
+    isUrgent?: boolean;
+  }[];
 }
 
 /** Absent while `totalCount` is 0. */
@@ -15,11 +21,18 @@ export function BriefingList({ totalCount, items, ...tileProps }: BriefingListPr
   if (totalCount === 0) return null;
   return (
     <Tile {...tileProps}>
-      {items.map(({ id, title, tag, isUrgent }) => (
+      {items.map(({ id, title, detail, tag, isUrgent }) => (
         <Row key={id} align="flex-start">
-          <Text variant="strong" numberOfLines={2} style={layoutStyles.fill}>
-            {title}
-          </Text>
+          <Column gap={0} style={layoutStyles.fill}>
+            <Text variant="strong" numberOfLines={2}>
+              {title}
+            </Text>
+            {!!detail && (
+              <Text variant="detail" color="secondaryInk" numberOfLines={3}>
+                {detail}
+              </Text>
+            )}
+          </Column>
           {tag !== null && <Badge label={tag} tone={isUrgent ? 'selected' : 'neutral'} />}
         </Row>
       ))}

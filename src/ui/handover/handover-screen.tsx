@@ -21,12 +21,15 @@ import {
 } from '../application';
 import { BackupOffer } from '../backup/backup-offer';
 import { Banner, Button, QueryView, Screen, Text, Tile } from '../components';
+import { LeavingUnitsRow } from '../dashboard/leaving-units-row';
 import { OverdueUnitsTile } from '../dashboard/overdue-units-tile';
-import { StatusRows, StrengthTiles } from '../dashboard/strength-tiles';
+import { StateRow, UnavailableRows } from '../dashboard/state-rows';
+import { StrengthTile } from '../dashboard/strength-tile';
 import { useDashboard } from '../dashboard/use-dashboard';
 import { ReportDueText } from '../situation-reports/report-countdown';
 import { BriefingList } from './briefing-list';
 import { HandoverNoteTile, OpenItemTiles } from './open-item-tiles';
+import { PendingTaskTiles } from './pending-task-tiles';
 
 function OpenTasksTile(): ReactNode {
   const { id } = useDeployment().deployment;
@@ -39,9 +42,10 @@ function OpenTasksTile(): ReactNode {
           icon={ClipboardList}
           caption={messages.openTasks(openTaskCount)}
           totalCount={openTaskCount}
-          items={urgentTasks.map(({ id, title, priority }) => ({
+          items={urgentTasks.map(({ id, title, destination, priority }) => ({
             id,
             title,
+            detail: destination,
             tag: priorities[priority],
             isUrgent: priority === 'high',
           }))}
@@ -91,10 +95,10 @@ export function HandoverScreen(): ReactNode {
       )}
       <HandoverNoteTile />
       <QueryView query={useDashboard()}>
-        {({ summary, overdue }) => (
+        {({ summary, destinations, requests, reservations, dueReliefs, leavingUnitCount }) => (
           <>
-            <OverdueUnitsTile overdue={overdue} />
-            {overdue.unitCount === 0 && <Banner icon={CircleCheck} message={messages.noOverdueUnits} />}
+            <OverdueUnitsTile {...dueReliefs} />
+            {dueReliefs.unitCount === 0 && <Banner icon={CircleCheck} message={messages.noOverdueUnits} />}
             <Tile
               icon={Timer}
               caption={reportTitle}
@@ -103,10 +107,13 @@ export function HandoverScreen(): ReactNode {
             >
               <ReportDueText />
             </Tile>
-            <StrengthTiles total={summary.total} />
+            <StrengthTile total={summary.total} />
+            <PendingTaskTiles requests={requests} reservations={reservations} />
             <OpenTasksTile />
             <OpenItemTiles />
-            <StatusRows summary={summary} />
+            <LeavingUnitsRow unitCount={leavingUnitCount} />
+            <StateRow state="available" summary={summary} />
+            <UnavailableRows summary={summary} destinations={destinations} />
             <BackupOffer />
             <ChainHeadTile />
           </>

@@ -31,6 +31,7 @@ import type { ReactNode } from 'react';
 import { shellMessages } from '../../i18n/shell-messages';
 import { useMessages, useOptionalDeployment } from '../application';
 import { ListRow } from '../components';
+import { MenuTile } from './menu-tile';
 
 const ICONS_BY_ROUTE = {
   about: Info,
@@ -80,6 +81,18 @@ export function LinkRow({ route, ...rowProps }: LinkRowProps): ReactNode {
       {...rowProps}
       icon={ICONS_BY_ROUTE[route]}
       title={route === 'archive' && isArchived ? archiveDetails : links[route]}
+      onPress={() => router.navigate(`/${route}`)}
+    />
+  );
+}
+
+/** A half-width menu item for a `TileRow` that opens `route`. */
+export function LinkTile({ route }: { route: LinkedRoute }): ReactNode {
+  const { links } = useMessages(shellMessages);
+  return (
+    <MenuTile
+      icon={ICONS_BY_ROUTE[route]}
+      label={links[route]}
       onPress={() => router.navigate(`/${route}`)}
     />
   );

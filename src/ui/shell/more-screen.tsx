@@ -1,35 +1,53 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import type { DeploymentSelection } from '../../core/deployments/get-selection';
+import { joinTextParts } from '../../domain/join-text-parts';
+import { formatLocation } from '../../domain/location/location-values';
 import { shellMessages } from '../../i18n/shell-messages';
 import { useApplication, useCommand, useMessages, useOptionalDeployment } from '../application';
-import { Button, Pane, SectionHeader, Tile, TileColumns } from '../components';
+import { Pane, SectionHeader, Tile, TileColumns, TileRow } from '../components';
 import { ThemeSelector } from '../settings/theme-selector';
-import { LinkRow, type LinkedRoute } from './link-row';
+import { LinkRow, LinkTile, type LinkedRoute } from './link-row';
+import { MenuTile } from './menu-tile';
 
-type DeploymentLinks = Record<'operation' | 'entrance' | 'records', LinkedRoute[]>;
+/** The links that depend on the deployment, by when they are needed. */
+type DeploymentLinks = Record<'daily' | 'setup' | 'deviceChange' | 'afterwards', LinkedRoute[]>;
 
 function listDeploymentLinks(selection: DeploymentSelection | null): DeploymentLinks {
-  if (!selection) return { operation: ['profiles'], entrance: [], records: [] };
+  if (!selection) return { daily: ['profiles', 'backup'], setup: [], deviceChange: [], afterwards: [] };
   if (selection.isReadOnly) {
     const isArchived = selection.deployment.status === 'archived';
     return {
-      operation: ['profiles', 'meals'],
-      entrance: ['announced'],
-      records: isArchived ? ['exports', 'archive', 'anonymise', 'successor'] : ['exports', 'transfer'],
+      daily: ['exports', 'profiles', 'announced', 'meals', 'backup'],
+      setup: [],
+      deviceChange: isArchived ? [] : ['transfer'],
+      afterwards: isArchived ? ['archive', 'anonymise', 'successor'] : [],
     };
   }
   return {
-    operation: ['situation-report', 'profiles', 'handover', 'meals', 'weather', 'share', 'deployment/edit'],
-    entrance: ['scan', 'announced', 'import', 'checkout'],
-    records: ['exports', 'transfer', 'archive'],
+    daily: [
+      'situation-report',
+      'meals',
+      'profiles',
+      'handover',
+      'announced',
+      'checkout',
+      'scan',
+      'share',
+      'weather',
+      'exports',
+      'backup',
+    ],
+    setup: ['deployment/edit', 'import'],
+    deviceChange: ['transfer'],
+    afterwards: ['archive'],
   };
 }
 
 function LinkSection({ title, routes }: { title: string; routes: LinkedRoute[] }): ReactNode {
   return (
     <>
-      {routes.length > 0 && <SectionHeader title={title} />}
+      <SectionHeader title={title} />
       {routes.map((route) => (
         <LinkRow key={route} route={route} />
       ))}
@@ -42,26 +60,37 @@ export function MoreScreen(): ReactNode {
   const selection = useOptionalDeployment();
   const lockCommand = useCommand(useApplication().lock.lock);
   const links = listDeploymentLinks(selection);
+  const deployment = selection?.deployment;
   return (
     <Pane>
       <TileColumns
         first={
           <>
+            <TileRow>
+              {links.daily.map((route) => (
+                <LinkTile key={route} route={route} />
+              ))}
+              <MenuTile icon={Lock} label={lockNow} onPress={lockCommand.run} />
+            </TileRow>
             <Tile>
               <ThemeSelector />
-              <Button icon={Lock} label={lockNow} onPress={lockCommand.run} />
             </Tile>
-            <LinkRow route="deployments" subtitle={selection?.deployment.name} />
-            <LinkSection title={sections.operation} routes={links.operation} />
+            <LinkRow
+              route="deployments"
+              subtitle={
+                deployment &&
+                joinTextParts([deployment.name, deployment.incident_number, formatLocation(deployment)])
+              }
+            />
           </>
         }
         second={
           <>
-            <LinkSection title={sections.entrance} routes={links.entrance} />
-            <LinkSection title={sections.records} routes={[...links.records, 'personal-data', 'activity']} />
+            <LinkSection title={sections.setup} routes={[...links.setup, 'organizations', 'settings']} />
+            <LinkSection title={sections.deviceChange} routes={[...links.deviceChange, 'restore']} />
             <LinkSection
-              title={sections.device}
-              routes={['backup', 'restore', 'organizations', 'settings']}
+              title={sections.afterwards}
+              routes={[...links.afterwards, 'personal-data', 'activity']}
             />
           </>
         }

@@ -5,6 +5,7 @@ import { getNow } from '../../core/context';
 import { getLogEntry } from '../../core/logbook/entry-queries';
 import { buildReportLines } from '../../core/situation-reports/build-report-lines';
 import { composeReport, type SituationReport } from '../../core/situation-reports/compose-report';
+import { appendContacts } from '../../core/situation-reports/dispatch-lines';
 import { getSituation, type Situation } from '../../core/situation-reports/get-situation';
 import { getLastSeq } from '../../domain/commands/command-request';
 import { joinTextParts } from '../../domain/join-text-parts';
@@ -27,6 +28,7 @@ import {
 } from '../components';
 import { ControlField } from '../logbook/control-field';
 import { StationWarnings } from '../share/station-warnings';
+import { DestinationContactRows, useDestinationContacts } from './destination-contacts';
 import { ReportDueText } from './report-countdown';
 import { ReportSection, type ReportFormValues } from './report-section';
 
@@ -44,12 +46,13 @@ export function ReportForm({ situation, onFiled }: ReportFormProps): ReactNode {
   const messages = situationReportMessages[language];
   const { subject, precedences } = situationTextMessages[language];
   const deploymentId = situation.deployment.id;
+  const contacts = useDestinationContacts();
 
   /** Returns false, because a shared draft is still to be filed. */
   async function shareDraft(values: ReportFormValues): Promise<false> {
     const currentSituation = await getSituation(context.database, deploymentId, getNow(context));
     await context.ports.shareSheet.shareText(
-      formatSharedText(composeReport(currentSituation, values, language)),
+      appendContacts(formatSharedText(composeReport(currentSituation, values, language)), contacts, language),
     );
     return false;
   }
@@ -111,6 +114,7 @@ export function ReportForm({ situation, onFiled }: ReportFormProps): ReactNode {
       {SECTION_IDS.map((id) => (
         <ReportSection key={id} control={control} sectionId={id} lines={lines[id]} />
       ))}
+      <DestinationContactRows contacts={contacts} />
     </Screen>
   );
 }

@@ -73,7 +73,7 @@ export function ReportSection({ control, sectionId, lines }: ReportSectionProps)
         value={edit.text}
         onChange={(text) => field.onChange({ ...edit, text })}
         error={fieldState.error?.message}
-        style={hasFigures && { minHeight: (lines.length + 1) * HEIGHT_PER_LINE }}
+        style={hasFigures && { minHeight: (lines.filter(Boolean).length + 1) * HEIGHT_PER_LINE }}
       />
       {outdatedLines.length > 0 && (
         <Banner tone="warning" title={messages.currentFigures} message={outdatedLines.join('\n')} />

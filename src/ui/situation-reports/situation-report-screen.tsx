@@ -2,6 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { getNow } from '../../core/context';
 import type { SituationReport } from '../../core/situation-reports/compose-report';
+import { appendContacts } from '../../core/situation-reports/dispatch-lines';
 import { getSituation } from '../../core/situation-reports/get-situation';
 import { MINUTE_MS } from '../../domain/time/timestamp';
 import { commonMessages } from '../../i18n/common-messages';
@@ -12,12 +13,14 @@ import {
   useClockValue,
   useCoreQuery,
   useDeployment,
+  useLanguage,
   useMessages,
   useRouteState,
 } from '../application';
 import { BackupOffer } from '../backup/backup-offer';
 import { Button, QueryScreen, Screen, ShareTextButton, Text, Tile } from '../components';
 import { ReadOnlyScreen } from '../shell/read-only-screen';
+import { DestinationContactRows, useDestinationContacts } from './destination-contacts';
 import { ReportDueText } from './report-countdown';
 import { ReportForm } from './report-form';
 
@@ -40,17 +43,20 @@ function DraftScreen({ onFiled }: { onFiled: (report: SituationReport) => void }
 function FiledScreen({ report }: { report: SituationReport }): ReactNode {
   const messages = useMessages(situationReportMessages);
   const { done } = useMessages(commonMessages);
+  const language = useLanguage();
+  const contacts = useDestinationContacts();
   return (
     <Screen title={messages.title} footer={<Button variant="primary" label={done} onPress={goBack} />}>
       <Tile icon={CircleCheck} caption={messages.filed}>
         <Text variant="title">{report.subject}</Text>
         <ReportDueText />
-        <ShareTextButton text={formatSharedText(report)} />
+        <ShareTextButton text={appendContacts(formatSharedText(report), contacts, language)} />
       </Tile>
       <BackupOffer />
       <Tile>
         <Text selectable>{report.text}</Text>
       </Tile>
+      <DestinationContactRows contacts={contacts} />
     </Screen>
   );
 }

@@ -1,0 +1,1 @@
+export { StrengthReportScreen as default } from '../ui/situation-reports/strength-report-screen';
