@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { getPaperSize, resolveRegion } from '../../src/domain/region/region';
 import { getPageLayout } from '../../src/reports/pdf/page-layout';
 import type { PrintedPage } from './read-pdf-pages';
 
@@ -8,14 +9,15 @@ const MAX_INDENT_PT = 25;
 
 /** The text inside the margins without white space, whose extraction differs between engines. */
 export function getBodyText(page: PrintedPage): string {
-  const { top, bottom } = getPageLayout(null, page.width > page.height).margins;
+  const { top, bottom } = getPageLayout('A4', page.width > page.height).margins;
   const runs = page.runs.filter(({ y }) => y > top && y < page.height - bottom + TOLERANCE_PT);
   return runs.map(({ text }) => text.replace(/[\s\u00ad-]/g, '')).join('');
 }
 
 /** Asserts that `page` has the region's size and the running header, and that the margins apply exactly once. */
 export function assertPageLayout(page: PrintedPage, regionCode: string, pageName: string): void {
-  const { width, height, margins } = getPageLayout(regionCode, page.width > page.height);
+  const paperSize = getPaperSize(resolveRegion(regionCode), regionCode);
+  const { width, height, margins } = getPageLayout(paperSize, page.width > page.height);
   assert.deepEqual([page.width, page.height], [width, height], `${pageName} has the wrong size`);
   const headerRuns = page.runs.filter(({ y }) => y < margins.top);
   const bodyRuns = page.runs.filter(({ y }) => y > margins.top && y < height - margins.bottom + TOLERANCE_PT);

@@ -1,13 +1,15 @@
 import { Mutex } from 'async-mutex';
 import type { Kysely } from 'kysely';
 import { createEventEmitter, type EventEmitter } from '../domain/event-emitter';
-import { resolveLanguage, type Language } from '../domain/language';
+import { applyRegion, resolveLanguage, type Language } from '../domain/language';
 import type { ProgressOptions } from '../domain/progress';
+import { resolveRegion, type Region } from '../domain/region/region';
 import { toTimestamp, type Timestamp } from '../domain/time/timestamp';
 import { openDatabase, type DatabaseCredentials } from './database/open-database';
 import type { DatabaseReader, DatabaseSchema, DatabaseTransaction, TableName } from './database/schema';
 import { createCheckpointStore, type CheckpointStore } from './hash-chain/checkpoints';
 import type { Ports } from './ports/ports';
+import { readStoredRegion } from './settings/read-stored-region';
 
 /** An open database with its services: the first parameter of every command and query. */
 export interface CoreContext {
@@ -24,6 +26,8 @@ export interface CoreContext {
   readonly commandMutex: Mutex;
   /** Keeps verification apart from anonymisation and restore, which rewrite stored entries. */
   readonly chainMutex: Mutex;
+  /** The region setting as last committed, or else the device's region. */
+  getRegion(): Region;
   /** For data outside the log. A deployment's rows change through `executeCommand` only. */
   runTransaction<Result>(
     changedTables: Iterable<TableName>,
@@ -51,6 +55,8 @@ export async function openContext(
   const database = await openDatabase(ports.sqlDriver, credentials, corruptions.emit, onUpgradeProgress);
   const changes = createEventEmitter<readonly TableName[]>();
   const runningWork = new Set<Promise<unknown>>();
+  // A damaged `settings` table must not keep the database closed.
+  let storedRegion = await readStoredRegion(database).catch(() => undefined);
 
   async function trackWork<Result>(work: () => Promise<Result>): Promise<Result> {
     const promise = work();
@@ -76,11 +82,14 @@ export async function openContext(
     corruptions,
     commandMutex: new Mutex(),
     chainMutex: new Mutex(),
+    getRegion: () => storedRegion ?? resolveRegion(ports.localeSource.getRegionCode()),
     trackWork,
     waitUntilIdle,
     async runTransaction(changedTables, handler) {
       const result = await trackWork(() => database.transaction().execute(handler));
       const tables = [...changedTables];
+      if (tables.includes('settings'))
+        storedRegion = await readStoredRegion(database).catch(() => storedRegion);
       if (tables.length > 0) changes.emit(tables);
       return result;
     },
@@ -100,5 +109,5 @@ export function getNow(context: CoreContext): Timestamp {
 }
 
 export function getLanguage(context: CoreContext): Language {
-  return resolveLanguage(context.ports.localeSource.getLanguageTag());
+  return applyRegion(resolveLanguage(context.ports.localeSource.getLanguageTag()), context.getRegion());
 }

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { createIssueOptions } from './input/parse-input';
 import { normalizeText } from './input/text';
-import type { Language } from './language';
+import { getBaseLanguage, type Language } from './language';
 
 /** Reads a typed number with a decimal point or comma. "1.250" is refused, because it can also mean 1250. */
 export function createDecimalSchema(min: number, max: number): z.ZodType<number, string> {
@@ -21,5 +21,5 @@ export function createDecimalSchema(min: number, max: number): z.ZodType<number,
 /** At most two decimals and no digit grouping, so that `createDecimalSchema` reads the text back. */
 export function formatDecimal(value: number, language: Language): string {
   const text = String(Number(value.toFixed(2)));
-  return language === 'de' ? text.replace('.', ',') : text;
+  return getBaseLanguage(language) === 'de' ? text.replace('.', ',') : text;
 }

@@ -1,6 +1,7 @@
 import { hasFieldValue, type ComparedField } from '../domain/identity/compare-records';
 import type { UnitRecord } from '../domain/identity/unit-identity';
 import type { Language } from '../domain/language';
+import { toDisplayedText } from '../domain/region/fuel-units';
 import { formatDateTime } from '../domain/time/format-time';
 import { formatStrength } from '../domain/units/strength';
 import { formatVehicles } from '../domain/units/unit-labels';
@@ -28,6 +29,6 @@ export function formatRecordField(record: UnitRecord, field: ComparedField, lang
     case 'available_until':
       return formatDateTime(String(record[field]), language);
     default:
-      return String(record[field]);
+      return toDisplayedText(field, String(record[field]), language);
   }
 }

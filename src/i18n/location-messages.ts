@@ -9,6 +9,9 @@ export const locationMessages = defineMessages({
     locating: 'Searching for a GPS position. This can take up to 30 seconds.',
     lookUpAddress: 'Look up address (coordinates leave the device)',
   },
+  'en-US': {
+    coordinatesExample: '39.7285, -121.8375 or USNG',
+  },
   de: {
     address: 'Ort oder Adresse',
     coordinates: 'Koordinaten',

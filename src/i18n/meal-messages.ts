@@ -1,5 +1,7 @@
 import { defineMessages, formatCount } from './define-messages';
 
+const MEASURE_SYMBOLS = { g: 'g', kg: 'kg', l: 'l', oz: 'oz', fl_oz: 'fl\u00a0oz', lb: 'lb', gal: 'gal' };
+
 export const mealMessages = defineMessages({
   en: {
     title: 'Meals and supply',
@@ -15,7 +17,7 @@ export const mealMessages = defineMessages({
     withdrawPlan: 'Withdraw plan',
     planWithdrawn: 'Meal plan withdrawn',
     withdrawalSubject: (title: string) => `Meal plan withdrawn: ${title}`,
-    pieceWeight: (grams: number) => `of ${grams}\u00a0g`,
+    pieceWeight: (weight: string) => `of ${weight}`,
     needs: {
       persons: 'Persons',
       vegetarian_count: 'Vegetarian',
@@ -50,18 +52,22 @@ export const mealMessages = defineMessages({
       'Check the numbers above: at least one person and one meal, and no more diets than persons.',
     quantitiesHint: 'Planning values for raw, kitchen-ready goods. Change any of them; 0 leaves an item out.',
     portionCount: (count: number) => formatCount(count, 'portion', 'portions'),
-    portion: 'Portion (g)',
+    portion: (unit: string) => `Portion (${unit})`,
     total: (unit: string) => `Total (${unit})`,
     extraItem: 'Own item',
     addExtraItem: 'Add own item',
     quantity: 'Quantity',
     unit: 'Measure',
-    units: { kg: 'kg', l: 'l', piece: 'pcs' },
+    units: { ...MEASURE_SYMBOLS, piece: 'pcs' },
     singlePiece: 'pc',
     personCount: (count: number) => formatCount(count, 'person', 'persons'),
     vegetarianCount: (count: number) => `${count}\u00a0vegetarian`,
     veganCount: (count: number) => `${count}\u00a0vegan`,
     mealCount: (count: number) => formatCount(count, 'meal', 'meals'),
+  },
+  'en-US': {
+    checklistHint: 'Check off each unit that is supplied. The logbook records it.',
+    needs: { petrol_liters: 'Gasoline', two_stroke_mix_liters: 'Saw mix' },
   },
   de: {
     title: 'Versorgung',
@@ -77,7 +83,7 @@ export const mealMessages = defineMessages({
     withdrawPlan: 'Plan zurückziehen',
     planWithdrawn: 'Verpflegungsplan zurückgezogen',
     withdrawalSubject: (title) => `Verpflegungsplan zurückgezogen: ${title}`,
-    pieceWeight: (grams) => `à ${grams}\u00a0g`,
+    pieceWeight: (weight) => `à ${weight}`,
     needs: {
       persons: 'Personen',
       vegetarian_count: 'Vegetarisch',
@@ -113,13 +119,13 @@ export const mealMessages = defineMessages({
     quantitiesHint:
       'Planwerte für rohe, küchenfertige Ware. Jeder Wert ist änderbar; 0 lässt einen Posten weg.',
     portionCount: (count) => formatCount(count, 'Portion', 'Portionen'),
-    portion: 'Portion (g)',
+    portion: (unit: string) => `Portion (${unit})`,
     total: (unit) => `Gesamt (${unit})`,
     extraItem: 'Eigener Posten',
     addExtraItem: 'Eigenen Posten hinzufügen',
     quantity: 'Menge',
     unit: 'Maßeinheit',
-    units: { kg: 'kg', l: 'l', piece: 'Stück' },
+    units: { ...MEASURE_SYMBOLS, piece: 'Stück' },
     singlePiece: 'Stück',
     personCount: (count) => formatCount(count, 'Person', 'Personen'),
     vegetarianCount: (count) => `${count}\u00a0vegetarisch`,

@@ -20,6 +20,9 @@ export const scanMessages = defineMessages({
     updateTitle: 'Unit is already checked in',
     sheetDate: (dateTime: string) => `Sheet as of ${dateTime}`,
   },
+  'en-US': {
+    instruction: 'Point the camera at the QR code of the unit’s registration sheet.',
+  },
   de: {
     title: 'Erfassungsbogen scannen',
     instruction: 'Kamera auf den QR-Code des Erfassungsbogens richten.',

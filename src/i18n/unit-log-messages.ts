@@ -86,4 +86,6 @@ export const unitLogMessages = defineMessages({
       status_since: 'Status seit',
     },
   },
+  'en-US': { fields: checkInFormMessages['en-US'].fields },
+  'de-US': { fields: checkInFormMessages['de-US'].fields },
 });

@@ -17,6 +17,7 @@ export const workbookMessages = defineMessages({
       'A limited period cuts the hours, but not arrival and departure.',
     ],
   },
+  'en-US': { timeFormat: 'mm\\/dd\\/yyyy hh:mm' },
   de: {
     title: 'Arbeitsmappe',
     sheets: {

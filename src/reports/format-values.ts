@@ -1,5 +1,5 @@
 import type { ChainState } from '../domain/exports/log-snapshot';
-import type { Language } from '../domain/language';
+import { getBaseLanguage, type Language } from '../domain/language';
 import { formatDateTime, formatUtcOffset } from '../domain/time/format-time';
 import type { Timestamp } from '../domain/time/timestamp';
 import { reportMessages } from '../i18n/report-messages';
@@ -17,7 +17,7 @@ export function formatTableTime(timestamp: Timestamp, reference: Timestamp, lang
 
 /** Hours with two decimals: `1.234,50` in German, `1,234.50` in English. */
 export function formatHours(minuteCount: number, language: Language): string {
-  const [groupSeparator, decimalSeparator] = language === 'de' ? ['.', ','] : [',', '.'];
+  const [groupSeparator, decimalSeparator] = getBaseLanguage(language) === 'de' ? ['.', ','] : [',', '.'];
   const [integerDigits = '', fractionDigits = ''] = (minuteCount / 60).toFixed(2).split('.');
   return integerDigits.replace(/\B(?=(\d{3})+$)/g, groupSeparator) + decimalSeparator + fractionDigits;
 }

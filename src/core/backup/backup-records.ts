@@ -3,7 +3,7 @@ import { ACTIVITY_TYPES } from '../../domain/activity/activity-record';
 import { BACKUP_KINDS } from '../../domain/backup/restore-plan';
 import { storedTimestampSchema } from '../../domain/input/field-schemas';
 import { CHAIN_BREAK_CAUSES } from '../../domain/log/log-entry';
-import { DEFAULT_SETTINGS } from '../../domain/settings/settings';
+import { DEFAULT_SETTINGS, settingsSchema } from '../../domain/settings/settings';
 import { forecastSchema } from '../../domain/weather/forecast';
 import { TABLE_BY_ENTITY_TYPE } from '../database/entity-rows';
 import { exportedEntrySchema } from '../hash-chain/exported-entry';
@@ -47,14 +47,16 @@ export const storedOrganizationSchema = z.object({
   color: z.string().regex(/^#[0-9a-f]{6}$/i),
 });
 
-const storedSettingsSchema = z.object(
-  Object.fromEntries(
-    Object.keys(DEFAULT_SETTINGS satisfies Record<string, number>).map((key) => [
-      key,
-      z.int().positive().optional(),
-    ]),
-  ),
-);
+const storedSettingsSchema = z
+  .object(
+    Object.fromEntries(
+      Object.keys(DEFAULT_SETTINGS satisfies Record<string, number>).map((key) => [
+        key,
+        z.int().positive().optional(),
+      ]),
+    ),
+  )
+  .extend({ region: settingsSchema.shape.region });
 
 const activityRecordSchema = z.object({
   id: z.string(),

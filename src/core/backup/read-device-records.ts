@@ -1,6 +1,7 @@
 import { listRecordDeploymentIds, type ActivityRecord } from '../../domain/activity/activity-record';
 import { DEFAULT_SETTINGS, type Settings } from '../../domain/settings/settings';
 import { listActivityRecords } from '../activity/activity-records';
+import type { CoreContext } from '../context';
 import { ignoreCorruption } from '../database/ignore-corruption';
 import type { DatabaseReader } from '../database/schema';
 import { parseJsonColumn } from '../hash-chain/json-columns';
@@ -11,6 +12,7 @@ const TRANSFERRED_SETTINGS: (keyof Settings)[] = [
   'report_interval_min',
   'deploy_warn_min',
   'rest_period_min',
+  'region',
 ];
 
 /** The records that concern the deployment. One that covers several is narrowed to it. */
@@ -40,19 +42,22 @@ export async function readActivityRecords(
 }
 
 /** A transfer states the defaults too, because they replace the receiver's values. */
-async function readSettings(reader: DatabaseReader, isTransfer: boolean): Promise<object[]> {
-  const rows = (await reader.selectFrom('settings').selectAll().execute().catch(ignoreCorruption)) ?? [];
+async function readSettings(context: CoreContext, isTransfer: boolean): Promise<object[]> {
+  const rows =
+    (await context.database.selectFrom('settings').selectAll().execute().catch(ignoreCorruption)) ?? [];
   const values = new Map(rows.map(({ key, value }) => [key, parseJsonColumn(value)]));
+  const defaults: Settings = { ...DEFAULT_SETTINGS, region: context.getRegion() };
   return isTransfer
-    ? TRANSFERRED_SETTINGS.map((key) => ({ [key]: values.get(key) ?? DEFAULT_SETTINGS[key] }))
+    ? TRANSFERRED_SETTINGS.map((key) => ({ [key]: values.get(key) ?? defaults[key] }))
     : [...values].map(([key, value]) => ({ [key]: value }));
 }
 
 /** All profiles, with all organizations and settings or those that concern the deployment `transferredId`. */
 export async function readConfigurationRecords(
-  reader: DatabaseReader,
+  context: CoreContext,
   transferredId: string | null,
 ): Promise<BackupRecord[]> {
+  const reader = context.database;
   const profiles = reader.selectFrom('writer_profiles').selectAll();
   let organizations = reader.selectFrom('organizations').selectAll();
   if (transferredId !== null) {
@@ -65,6 +70,6 @@ export async function readConfigurationRecords(
   return [
     ...toValidRecords('profile', await profiles.execute().catch(ignoreCorruption)),
     ...toValidRecords('organization', await organizations.execute().catch(ignoreCorruption)),
-    ...toValidRecords('settings', await readSettings(reader, transferredId !== null)),
+    ...toValidRecords('settings', await readSettings(context, transferredId !== null)),
   ];
 }

@@ -138,7 +138,7 @@ export function writeBackupFile(
       yield* readSectionRecords(context, deploymentId, progress);
     }
     const transferredId = kind === 'transfer' ? (deploymentIds[0] ?? null) : null;
-    yield await readConfigurationRecords(context.database, transferredId);
+    yield await readConfigurationRecords(context, transferredId);
     yield await readActivityRecords(context.database, transferredId);
   }
 

@@ -24,7 +24,6 @@ export interface CommandScope {
   readonly deploymentId: string;
   readonly now: Timestamp;
   readonly language: Language;
-  readonly regionCode: string | null;
   readonly writer: EntryAuthor;
   /** The request's `base_seq`. */
   readonly baseSeq: number | undefined;
@@ -115,7 +114,6 @@ export function runCommandTransaction<Result>(
       deploymentId,
       now: getNow(context),
       language: getLanguage(context),
-      regionCode: context.ports.localeSource.getRegionCode(),
       writer,
       baseSeq,
       confirmations,

@@ -22,7 +22,9 @@ test('each spelling of an umlaut finds the others among present and announced un
 });
 
 test('a vehicle type is found without its umlaut', () => {
-  expect(searchVehicleTypes('rustwagen')).toContain(searchVehicleTypes('Rüstwagen')[0]);
+  expect(searchVehicleTypes('rustwagen', { language: 'de' })).toContain(
+    searchVehicleTypes('Rüstwagen', { language: 'de' })[0],
+  );
 });
 
 test.each([

@@ -47,7 +47,7 @@ export async function createSegment(
   const headSeq = (await salvageChainHead(context, id))?.seq ?? 0;
   const { entries, isComplete } = await readNextEntries(database, id, cursor.seq, headSeq);
   const activity = await readNewActivityRecords(database, id, cursor.activity_rowid);
-  const configuration = await readConfigurationRecords(database, null);
+  const configuration = await readConfigurationRecords(context, null);
   const configurationHash = isComplete
     ? ports.cryptoProvider.computeSha256(JSON.stringify([configuration, bytesToHex(passwordKey.key)]))
     : cursor.configuration_hash;

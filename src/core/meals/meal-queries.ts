@@ -1,9 +1,17 @@
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { MealPlan, MealPlanWithMenu } from '../../domain/entities/meal-plan';
 import { PRESENT_STATUSES, type PresentStatus } from '../../domain/entities/unit';
 import { AppError } from '../../domain/errors/app-error';
 import { listSurvivingChanges } from '../../domain/history/logged-change';
-import { NEED_FIELDS, type HeadCount, type SupplyNeeds } from '../../domain/meals/supply-needs';
+import type { Language } from '../../domain/language';
+import {
+  NEED_FIELDS,
+  type HeadCount,
+  type NeedField,
+  type SupplyNeeds,
+} from '../../domain/meals/supply-needs';
+import { GALLON_ROUNDING_LITERS, isInGallons } from '../../domain/region/fuel-units';
+import { LITERS_PER_GALLON } from '../../domain/region/us-units';
 import { toMealPlan } from '../database/row-mappers';
 import type { DatabaseReader, DatabaseSchema } from '../database/schema';
 import { readEntityChanges } from '../history/read-entity-changes';
@@ -27,9 +35,20 @@ export function selectHeadCount(
     .where('status', 'in', statuses);
 }
 
-export function getSupplyNeeds(reader: DatabaseReader, deploymentId: string): Promise<SupplyNeeds> {
+/** Fuel is in liters. For the US it sums whole gallons, so that the total equals the sum of the values shown. */
+export function sumNeed(field: NeedField, language?: Language): RawBuilder<number> {
+  if (!language || !isInGallons(field, language)) return sql`total(${sql.ref(field)})`;
+  const gallons = sql`CAST((${sql.ref(field)} + ${GALLON_ROUNDING_LITERS}) / ${LITERS_PER_GALLON} AS INTEGER)`;
+  return sql`round(total(${gallons}) * ${LITERS_PER_GALLON})`;
+}
+
+export function getSupplyNeeds(
+  reader: DatabaseReader,
+  deploymentId: string,
+  language?: Language,
+): Promise<SupplyNeeds> {
   return selectHeadCount(reader, deploymentId, PRESENT_STATUSES)
-    .select(NEED_FIELDS.map((field) => sql<number>`total(${sql.ref(field)})`.as(field)))
+    .select(NEED_FIELDS.map((field) => sumNeed(field, language).as(field)))
     .executeTakeFirstOrThrow();
 }
 

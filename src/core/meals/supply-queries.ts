@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
 import { PRESENT_STATUSES, type Unit } from '../../domain/entities/unit';
+import type { Language } from '../../domain/language';
 import { NEED_FIELDS, type HeadCounts, type NeedField } from '../../domain/meals/supply-needs';
 import { toUnit } from '../database/row-mappers';
 import type { DatabaseReader } from '../database/schema';
-import { selectHeadCount } from './meal-queries';
+import { selectHeadCount, sumNeed } from './meal-queries';
 
 export async function getHeadCounts(reader: DatabaseReader, deploymentId: string): Promise<HeadCounts> {
   const personCount = sql`coalesce(leaders, 0) + coalesce(subleaders, 0) + coalesce(crew, 0)`;
@@ -33,12 +34,16 @@ export interface OpenNeed {
 }
 
 /** The needs that at least one present unit has. */
-export async function listOpenNeeds(reader: DatabaseReader, deploymentId: string): Promise<OpenNeed[]> {
+export async function listOpenNeeds(
+  reader: DatabaseReader,
+  deploymentId: string,
+  language?: Language,
+): Promise<OpenNeed[]> {
   const needs: OpenNeed[] = [];
   for (const field of NEED_FIELDS) {
     const totals = await reader
       .selectFrom('units')
-      .select([sql<number>`total(${sql.ref(field)})`.as('quantity'), sql<number>`count(*)`.as('unitCount')])
+      .select([sumNeed(field, language).as('quantity'), sql<number>`count(*)`.as('unitCount')])
       .where('deployment_id', '=', deploymentId)
       .where('status', 'in', PRESENT_STATUSES)
       .where(field, '>', 0)

@@ -1,5 +1,9 @@
-import { matchOrganization, type OrganizationMatch } from '../../domain/organizations/match-organization';
-import { buildOrganization } from '../../domain/organizations/organization';
+import {
+  findNameOwner,
+  matchOrganization,
+  type OrganizationMatch,
+} from '../../domain/organizations/match-organization';
+import { buildOrganization, listAllSeededOrganizations } from '../../domain/organizations/organization';
 import type { CommandScope } from '../commands/command-transaction';
 import { listDeploymentOrganizations } from './organization-queries';
 
@@ -12,7 +16,13 @@ export async function resolveOrganization(scope: CommandScope, text: string): Pr
   );
   const match = matchOrganization(text, organizations);
   if (match) return match;
-  const organization = buildOrganization(scope.createId(), text, organizations.length);
+  const otherRegionOrganizations = listAllSeededOrganizations(scope.language).filter((seed) =>
+    organizations.every(({ id, name }) => id !== seed.id && name !== seed.name),
+  );
+  // Units that were checked in before a change of the region have the seeded id.
+  const organization =
+    findNameOwner(text, otherRegionOrganizations) ??
+    buildOrganization(scope.createId(), text, organizations.length);
   await scope.transaction.insertInto('organizations').values(organization).execute();
   scope.markChanged('organizations');
   return { organization, homeStation: null };

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { LanState } from '../../domain/lan/lan-api';
 import { toLanForceCount } from '../../domain/lan/lan-mappers';
+import type { Region } from '../../domain/region/region';
 import { getCategoryName } from '../../domain/vehicles/vehicle-presets';
 import { getDashboard } from '../dashboard/get-dashboard';
 import type { DatabaseReader } from '../database/schema';
@@ -28,6 +29,7 @@ export async function getLanState(
   reader: DatabaseReader,
   deploymentId: string,
   now: Date,
+  region: Region,
 ): Promise<{ value: LanState; expiresAtMs: number }> {
   const { deploy_warn_min } = await getSettings(reader);
   const { summary, availableCategories, overdue, nextChangeAtMs } = await getDashboard(
@@ -58,6 +60,7 @@ export async function getLanState(
       missing_count: missingCount,
     })),
     deploy_warn_min,
+    region,
     statuses: {
       resting: toLanForceCount(summary.byStatus.resting),
       deployed: toLanForceCount(summary.byStatus.deployed),

@@ -9,7 +9,7 @@ export const fileSituationReport = defineCommand({
   scope: 'deployment',
   accessLevel: 'leader',
   async handleCommand({ transaction, deploymentId, now, language, appendLogEntry }, input) {
-    const situation = await getSituation(transaction, deploymentId, now);
+    const situation = await getSituation(transaction, deploymentId, now, language);
     await appendLogEntry({
       ...composeReport(situation, input, language),
       kind: 'report',

@@ -1,5 +1,6 @@
 import type { Deployment } from '../../domain/entities/deployment';
 import type { Unit } from '../../domain/entities/unit';
+import type { Language } from '../../domain/language';
 import type { ChainBreak, ChainHead } from '../../domain/log/log-entry';
 import type { SupplyNeeds } from '../../domain/meals/supply-needs';
 import type { WriterProfile } from '../../domain/profiles/writer-profile';
@@ -55,6 +56,7 @@ export async function getSituation(
   reader: DatabaseReader,
   deploymentId: string,
   asOf: Timestamp,
+  language?: Language,
 ): Promise<Situation> {
   const now = new Date(asOf);
   const { deploy_warn_min, report_interval_min } = await getSettings(reader);
@@ -81,6 +83,6 @@ export async function getSituation(
     longestWaitingUnit: units[0] ?? null,
     movements: await countMovements(reader, deploymentId, lastReport?.seq ?? 0),
     lastAddressing: (await listRecentControlValues(reader, deploymentId, 'report', 1))[0],
-    supply: await getSupplyNeeds(reader, deploymentId),
+    supply: await getSupplyNeeds(reader, deploymentId, language),
   };
 }

@@ -184,6 +184,7 @@ test('a transfer file holds nothing of other deployments and no lock setting', a
       { type: 'settings', value: { report_interval_min: 30 } },
       { type: 'settings', value: { deploy_warn_min: 240 } },
       { type: 'settings', value: { rest_period_min: 60 } },
+      { type: 'settings', value: { region: 'germany' } },
       { type: 'activity_record', value: { detail: { deployment_ids: [sender.deploymentId] } } },
     ],
   });

@@ -2,6 +2,7 @@ import { OPTIONAL_FIELDS } from '../../domain/check-in/form-values';
 import { RANKS } from '../../domain/check-in/parse-strength';
 import type { UnitFields } from '../../domain/entities/unit';
 import type { Language } from '../../domain/language';
+import { toDisplayedText } from '../../domain/region/fuel-units';
 import { formatDateTime } from '../../domain/time/format-time';
 import { formatStrength } from '../../domain/units/strength';
 import { formatVehicles } from '../../domain/units/unit-labels';
@@ -44,7 +45,7 @@ function formatUnitField(
     case 'strength_since':
       return unit[field] && formatDateTime(unit[field], language);
     default:
-      return unit[field] === null ? null : String(unit[field]);
+      return unit[field] === null ? null : toDisplayedText(field, unit[field], language);
   }
 }
 

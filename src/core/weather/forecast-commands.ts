@@ -26,7 +26,7 @@ export const saveForecast = defineCommand({
   accessLevel: 'leader',
   async handleCommand(scope, { periods }) {
     const { language } = scope;
-    const units = getWeatherUnits(scope.regionCode);
+    const units = getWeatherUnits(scope.language);
     const messages = weatherMessages[language];
     const forecast = createForecast(periods, units, scope.now);
     const storedForecast = await getForecastValue(scope.deploymentId).read(scope.transaction);

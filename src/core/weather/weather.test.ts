@@ -123,7 +123,12 @@ describe('saveForecast', () => {
     clock.advanceMinutes(300);
     const forecast = await getForecastValue(deployment.id).read(context.database);
     const periods = toPeriodInputs(
-      createForecastFormValues(forecast, clock.getNow(), getWeatherUnits(region), 'en'),
+      createForecastFormValues(
+        forecast,
+        clock.getNow(),
+        getWeatherUnits(region === 'US' ? 'en-US' : 'en'),
+        'en',
+      ),
     );
     const getUpdateTime = async () => (await loadWeatherOutlook(context, deployment)).forecast.updatedAt;
 

@@ -4,7 +4,7 @@ import { RANKS } from '../check-in/parse-strength';
 import { CSV_LINE_BREAK_MARKER } from '../exports/export-kind';
 import { createFieldError, parseInput } from '../input/parse-input';
 import { DASH_PATTERN, UNKNOWN_PATTERN } from '../input/placeholders';
-import type { Language } from '../language';
+import { isUsVariant, type Language } from '../language';
 import { parseVehicleTypes } from '../vehicles/parse-vehicle-types';
 import { splitList, splitPlates, zipVehicles } from '../vehicles/split-vehicle-row';
 import { findVehiclePresets, isTrailerType } from '../vehicles/vehicle-presets';
@@ -141,7 +141,7 @@ function mapMergedStrength(
 
 /** Throws `invalid_input` with the invalid fields. */
 export function parseRow(row: SheetRow, layout: SheetLayout, { now, language }: RowContext): Announcement {
-  const { headCount, dateOrder } = layout.answers;
+  const { headCount, dateOrder = isUsVariant(language) ? 'month_first' : undefined } = layout.answers;
   const values = collectValues(row.cells, mapMergedStrength(row, layout), layout.headerCells);
   // A trailer's row, or a template's unfilled one, has only zeros.
   const strengthText = getStrengthText(values)?.replace(/^[0/ ]+$/, '');

@@ -81,7 +81,7 @@ test('names a strength that became a date, and keeps it as a note on request', a
 
   const [, ...results] = await parseSheet(
     { ...list.sheets[0], keepsInvalidValuesAsNotes: true },
-    { now: NOW },
+    { now: NOW, language: 'de' },
   );
   expect(results.map(({ unit }) => unit)).toMatchObject([
     { strength: null, notes: 'Stärke: 01.02.2006' },

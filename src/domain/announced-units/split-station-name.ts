@@ -1,4 +1,4 @@
-import type { Language } from '../language';
+import { mapLanguages, type Language } from '../language';
 import { memoizeByText } from '../memoize-by-text';
 import { findOrganization } from '../organizations/match-organization';
 import { listSeededOrganizations } from '../organizations/organization';
@@ -17,7 +17,7 @@ function createSplitter(language: Language): (text: string) => StationFields {
   });
 }
 
-const SPLITTER_BY_LANGUAGE = { de: createSplitter('de'), en: createSplitter('en') };
+const SPLITTER_BY_LANGUAGE = mapLanguages(createSplitter);
 
 /** The organization that starts a station's name, and the location after it: "FF Nordheim". */
 export function splitStationName(text: string, language: Language): StationFields {

@@ -1,3 +1,4 @@
+import { listTextVariants } from '../language';
 import { ANONYMISED_PLACEHOLDER } from '../log/log-entry';
 import { SEEDED_ORGANIZATIONS } from '../organizations/organization';
 import { createTimeSlicer } from '../progress';
@@ -34,8 +35,7 @@ const DISTRICT_PATTERN = /\b(?:Landkreis|Kreis|Stadt|Gemeinde) \S+|\S+ County\b/
 
 function listOrganizationNames(): string[] {
   return SEEDED_ORGANIZATIONS.flatMap(({ name, abbreviation, aliases }) => [
-    name.de,
-    name.en,
+    ...listTextVariants(name),
     abbreviation,
     ...aliases,
   ]);

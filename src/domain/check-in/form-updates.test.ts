@@ -209,11 +209,11 @@ test('reports every invalid field by its form path', () => {
 });
 
 test('searches rank an exact match before recent values and substrings', () => {
-  expect(searchVehicleTypes('lf20', { recentTypes: ['HLF 20'] }).slice(0, 2)).toEqual([
+  expect(searchVehicleTypes('lf20', { language: 'de', recentTypes: ['HLF 20'] }).slice(0, 2)).toEqual([
     'LF 20',
     'LF 20 KatS',
   ]);
-  expect(searchVehicleTypes('', { recentTypes: ['Eigenbau', 'gkw'] }).slice(0, 3)).toEqual([
+  expect(searchVehicleTypes('', { language: 'de', recentTypes: ['Eigenbau', 'gkw'] }).slice(0, 3)).toEqual([
     'Eigenbau',
     'GKW',
     'LF 20',

@@ -7,7 +7,7 @@ import {
   requiredShortTextSchema,
   timestampSchema,
 } from '../input/field-schemas';
-import type { Language } from '../language';
+import { localizeText, type Language, type LocalizedText } from '../language';
 import { MAX_RANK_COUNT } from './parse-strength';
 
 /** Anonymisation replaces a `personal` value whole, and hides the names within `free_text`. */
@@ -15,7 +15,7 @@ type PrivacyClass = 'personal' | 'free_text' | 'none';
 
 interface UnitFieldDefinition {
   schema: z.ZodType;
-  label: Record<Language, string>;
+  label: LocalizedText;
   /** Part of the log format: a field never returns to `none`. */
   privacyClass: PrivacyClass;
   /** The recognized column headers, separated by ", ", most specific first. Empty if a list cannot set the field. */
@@ -71,10 +71,10 @@ export const UNIT_FIELD_DEFINITIONS = {
   },
   formation: {
     schema: optionalShortTextSchema,
-    label: { en: 'Formation', de: 'Verband' },
+    label: { en: 'Formation', de: 'Verband', 'en-US': 'Strike team or task force' },
     privacyClass: 'free_text',
     importHeaders:
-      'Verband, Formation, Zug, Bereitschaft, Kontingent, Marschverband, Strike team, Task force, ST or TF, ST/TF, Convoy',
+      'Verband, Formation, Zug, Bereitschaft, Kontingent, Marschverband, Strike team or task force, Strike team, Task force, ST or TF, ST/TF, Convoy',
   },
   parking_area: {
     schema: optionalShortTextSchema,
@@ -143,19 +143,24 @@ export const UNIT_FIELD_DEFINITIONS = {
   },
   diesel_liters: {
     schema: literCountSchema,
-    label: { en: 'Diesel (l)', de: 'Diesel (l)' },
+    label: { en: 'Diesel (l)', de: 'Diesel (l)', 'en-US': 'Diesel (gal)', 'de-US': 'Diesel (gal)' },
     privacyClass: 'none',
     importHeaders: '',
   },
   petrol_liters: {
     schema: literCountSchema,
-    label: { en: 'Petrol (l)', de: 'Benzin (l)' },
+    label: { en: 'Petrol (l)', de: 'Benzin (l)', 'en-US': 'Gasoline (gal)', 'de-US': 'Benzin (gal)' },
     privacyClass: 'none',
     importHeaders: '',
   },
   two_stroke_mix_liters: {
     schema: literCountSchema,
-    label: { en: 'Two-stroke mix (l)', de: 'Gemisch (l)' },
+    label: {
+      en: 'Two-stroke mix (l)',
+      de: 'Gemisch (l)',
+      'en-US': 'Saw mix (gal)',
+      'de-US': 'Gemisch (gal)',
+    },
     privacyClass: 'none',
     importHeaders: '',
   },
@@ -175,7 +180,7 @@ export function pickFieldSchemas<Field extends DefinedField>(
 
 export function getUnitFieldLabels(language: Language): Record<DefinedField, string> {
   return Object.fromEntries(
-    DEFINED_FIELDS.map((field) => [field, UNIT_FIELD_DEFINITIONS[field].label[language]]),
+    DEFINED_FIELDS.map((field) => [field, localizeText(UNIT_FIELD_DEFINITIONS[field].label, language)]),
   ) as Record<DefinedField, string>;
 }
 

@@ -1,6 +1,4 @@
-import type { Language } from '../language';
-
-type LocalizedText = Record<Language, string>;
+import type { LocalizedText } from '../language';
 
 export interface Requirement {
   /** A test is evidence for the requirement if its title contains `@req:` and this id. */

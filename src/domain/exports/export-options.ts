@@ -1,11 +1,12 @@
 import * as z from 'zod';
 import { optionalShortTextSchema, timestampSchema } from '../input/field-schemas';
 import { createIssueOptions } from '../input/parse-input';
+import { LANGUAGES } from '../language';
 
 /** Each export applies the options that concern it. */
 export const exportOptionsSchema = z
   .object({
-    language: z.enum(['en', 'de']),
+    language: z.enum(LANGUAGES),
     from: timestampSchema.nullable().default(null),
     until: timestampSchema.nullable().default(null),
     org_id: optionalShortTextSchema,

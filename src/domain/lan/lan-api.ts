@@ -5,6 +5,7 @@ import type { PresentStatus, Strength, Unit } from '../entities/unit';
 import type { ErrorDescriptor } from '../errors/app-error';
 import type { LocalizedText } from '../language';
 import type { Organization } from '../organizations/organization';
+import type { Region } from '../region/region';
 
 // The wire format of the LAN API's unencrypted routes. No type here holds a contact, note, writer or log text.
 
@@ -74,6 +75,7 @@ export interface LanState extends LanForceCount {
   /** Earliest `due_at` first. */
   requests: LanRequest[];
   deploy_warn_min: number;
+  region: Region;
   overdue_unit_count: number;
   open_task_count: number;
   organizations: (Organization & LanForceCount)[];

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { ACCESS_LEVELS, COMMAND_ID_PATTERN, type AccessLevel } from '../commands/command-request';
 import { optionalShortTextSchema } from '../input/field-schemas';
+import type { Region } from '../region/region';
 import type { LanDeployment } from './lan-api';
 
 // The plaintext of `POST /api/commands` and `POST /api/queries`.
@@ -65,6 +66,7 @@ export type StationReport = z.output<typeof stationReportSchema>;
 
 export interface Heartbeat {
   deployment: LanDeployment;
+  region: Region;
   /** Changes with each commit that can change the result of a query. */
   revision: string;
 }

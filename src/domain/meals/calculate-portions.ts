@@ -1,8 +1,8 @@
 import type { MealItem } from '../entities/meal-plan';
-import type { Language } from '../language';
+import { localizeText, type Language } from '../language';
 import { getDish, getIngredient, type Ingredient } from './dishes';
 import type { Menu, PortionEdit } from './meal-plan-schema';
-import { getUnitWeightGrams, roundUpToOrderStep, roundUpTotal } from './meal-quantities';
+import { getTotalMeasure, getUnitWeightGrams, roundUpToOrderStep, roundUpTotal } from './meal-quantities';
 
 /** What one dish of the menu needs of an ingredient for one diet, without the reserve. */
 interface DishShare {
@@ -100,13 +100,16 @@ export function toMealItem(
 ): MealItem {
   const { ingredient, portionCount } = component;
   const portionGrams = getPortionGrams(component, edit);
-  const totalGrams = roundUpTotal(portionGrams * portionCount, ingredient);
+  const measure = getTotalMeasure(ingredient.display_unit, language);
+  const totalGrams = roundUpTotal(portionGrams * portionCount, { ...ingredient, display_unit: measure });
   const isTypedTotal = edit?.field === 'total' && isEditCurrent(component, edit);
   return {
-    name: ingredient.name[language],
+    name: localizeText(ingredient.name, language),
     per_person_g: Number(portionGrams.toFixed(1)),
     total_g:
-      isTypedTotal || ingredient.display_unit === 'piece' ? totalGrams : roundUpToOrderStep(totalGrams),
+      isTypedTotal || ingredient.display_unit === 'piece'
+        ? totalGrams
+        : roundUpToOrderStep(totalGrams, measure),
     display_unit: ingredient.display_unit,
     piece_weight_g: ingredient.piece_weight_g,
   };

@@ -1,15 +1,15 @@
 import portionData from '../../../assets/data/meal-portions.json';
 import type { MealItem } from '../entities/meal-plan';
-import type { Language } from '../language';
+import type { LocalizedText } from '../language';
 
 export interface Ingredient extends Pick<MealItem, 'display_unit' | 'piece_weight_g'> {
   id: string;
-  name: Record<Language, string>;
+  name: LocalizedText;
 }
 
 export interface Dish {
   id: string;
-  name: Record<Language, string>;
+  name: LocalizedText;
   /** The portions of a `daily_drink` are per day, all others per serving. */
   kind: 'meal' | 'drink' | 'daily_drink';
   /** What vegetarians get instead; the dish's own id if it suits them. The same holds for `vegan_id`. */

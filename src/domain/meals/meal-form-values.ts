@@ -1,9 +1,10 @@
 import { formatDecimal } from '../decimal';
-import type { MealItem, MealPlanWithMenu } from '../entities/meal-plan';
-import type { Language } from '../language';
+import type { MealPlanWithMenu } from '../entities/meal-plan';
+import { getRegion, type Language } from '../language';
 import { calculateComponents, getEditBasis } from './calculate-portions';
+import { getStoredMeasure, getTypedMeasure } from './edit-measures';
 import { DEFAULT_RESERVE_PERCENT, type Menu, type PortionEditInput } from './meal-plan-schema';
-import { getDisplayQuantity } from './meal-quantities';
+import { convertQuantity, getDisplayQuantity, getTotalMeasure, type TotalMeasure } from './meal-quantities';
 import type { HeadCount } from './supply-needs';
 
 export interface MealFormValues extends Menu {
@@ -12,20 +13,23 @@ export interface MealFormValues extends Menu {
   extra_items: {
     name: string;
     quantity: string;
-    display_unit: MealItem['display_unit'];
+    display_unit: TotalMeasure;
     piece_weight_g?: number | null;
   }[];
 }
 
 /** Starts with one dish, so that the form shows quantities at once. */
-export function createMealFormValues({ persons, vegetarian_count, vegan_count }: HeadCount): MealFormValues {
+export function createMealFormValues(
+  { persons, vegetarian_count, vegan_count }: HeadCount,
+  language: Language,
+): MealFormValues {
   return {
     title: '',
     persons: Math.max(1, persons),
     vegetarian_count,
     vegan_count,
     reserve_percent: DEFAULT_RESERVE_PERCENT,
-    dishes: [{ dish_id: 'pea_stew', serving_count: 1 }],
+    dishes: [{ dish_id: getRegion(language) === 'germany' ? 'pea_stew' : 'packed_meal', serving_count: 1 }],
     edits: {},
     extra_items: [],
   };
@@ -41,9 +45,15 @@ export function restoreMealFormValues(
   for (const component of menu ? calculateComponents({ ...plan, ...menu }) : []) {
     const { id } = component.ingredient;
     const edit = menu?.edits[id];
+    if (!edit) continue;
+    const measure = getTypedMeasure(edit.field, component.ingredient, language);
+    const quantity = convertQuantity(
+      edit.quantity,
+      getStoredMeasure(edit.field, component.ingredient),
+      measure,
+    );
     // An edit saved by 0.2.0 has no basis, and was typed for the saved menu.
-    if (edit)
-      edits[id] = { ...getEditBasis(component), ...edit, quantity: formatDecimal(edit.quantity, language) };
+    edits[id] = { ...getEditBasis(component), ...edit, measure, quantity: formatDecimal(quantity, language) };
   }
   return {
     title: menu?.has_default_title ? '' : plan.title,
@@ -55,8 +65,8 @@ export function restoreMealFormValues(
     edits,
     extra_items: extraItems.map((item) => ({
       name: item.name,
-      quantity: formatDecimal(getDisplayQuantity(item), language),
-      display_unit: item.display_unit,
+      quantity: formatDecimal(getDisplayQuantity(item, language), language),
+      display_unit: getTotalMeasure(item.display_unit, language),
       piece_weight_g: item.piece_weight_g,
     })),
   };

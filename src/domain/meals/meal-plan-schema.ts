@@ -7,6 +7,7 @@ import {
 } from '../input/field-schemas';
 import { createIssueOptions } from '../input/parse-input';
 import { DISHES } from './dishes';
+import { MEASURES, TOTAL_MEASURES } from './meal-quantities';
 
 export const MAX_PERSON_COUNT = 99_999;
 export const MAX_SERVING_COUNT = 99;
@@ -44,6 +45,8 @@ const portionEditSchema = z.object({
   /** `portion` is in grams per portion, `total` in the ingredient's display unit. */
   field: z.enum(['portion', 'total']),
   quantity: quantitySchema,
+  /** What `quantity` was typed in instead. A stored edit is metric and has none. */
+  measure: z.enum(MEASURES).optional(),
   /** The portions that a typed total was meant for, so that it follows a later change of the head count. */
   portion_count: z.number().positive(),
   /** The dishes that the edit scales. This and `calculated_portion_g` default to the current menu. */
@@ -62,7 +65,7 @@ export const mealPlanSchema = menuSchema.safeExtend({
       z.object({
         name: requiredShortTextSchema,
         quantity: quantitySchema,
-        display_unit: z.enum(DISPLAY_UNITS),
+        display_unit: z.enum(TOTAL_MEASURES),
         piece_weight_g: z.number().positive().nullable().default(null),
       }),
     )
@@ -71,6 +74,7 @@ export const mealPlanSchema = menuSchema.safeExtend({
 });
 
 export type Menu = z.output<typeof menuSchema>;
-export type PortionEdit = z.output<typeof portionEditSchema>;
+export type TypedPortionEdit = z.output<typeof portionEditSchema>;
+export type PortionEdit = Omit<TypedPortionEdit, 'measure'>;
 export type PortionEditInput = z.input<typeof portionEditSchema>;
 export type MealPlanInput = z.input<typeof mealPlanSchema>;

@@ -4,7 +4,12 @@ import { foldText } from '../input/text';
 import { splitVehicleRow } from '../vehicles/split-vehicle-row';
 import { findVehiclePresets } from '../vehicles/vehicle-presets';
 import { findOrganization } from './match-organization';
-import { findSeededOrganization, SEEDED_ORGANIZATIONS, type Organization } from './organization';
+import {
+  findSeededOrganization,
+  listOfferedOrganizations,
+  SEEDED_ORGANIZATIONS,
+  type Organization,
+} from './organization';
 
 interface OrganizationEvidence {
   /** The keys of the seeded organizations that fit, the most common first. */
@@ -24,13 +29,17 @@ function getSeededKey(organizationId: string | undefined): string | undefined {
   return SEEDED_ORGANIZATIONS.find(({ id }) => id === organizationId)?.key;
 }
 
+function findNamedKey(text: string, organizations: readonly Organization[]): string | undefined {
+  return getSeededKey(findOrganization(text, organizations)?.organization.id);
+}
+
 /** By a leading name, as in "DRK Koblenz 1/83", and by the radio prefix. */
 function listCallsignOwnerKeys(callsign: string, organizations: readonly Organization[]): string[] {
   const prefix = parseCallsign(callsign)?.prefix;
   const owners = SEEDED_ORGANIZATIONS.filter(({ callsign_prefixes }) =>
     callsign_prefixes.some((ownPrefix: string) => foldText(ownPrefix) === prefix),
   );
-  const namedKey = getSeededKey(findOrganization(callsign, organizations)?.organization.id);
+  const namedKey = findNamedKey(callsign, organizations);
   return [...(namedKey ? [namedKey] : []), ...owners.map(({ key }) => key)];
 }
 
@@ -39,6 +48,11 @@ function findEvidence(
   vehicles: readonly VehicleFormValues[],
   organizations: readonly Organization[],
 ): OrganizationEvidence {
+  // Radio prefixes, plate prefixes and the owners of vehicle types are German conventions.
+  if (organizations.some(({ is_foreign }) => is_foreign)) {
+    const namedKey = findNamedKey(callsign, listOfferedOrganizations(organizations));
+    return { keys: namedKey ? [namedKey] : [], isConclusive: namedKey !== undefined };
+  }
   const plateKeys = vehicles.flatMap(
     ({ plate }) => KEY_BY_PLATE_PREFIX[/^ *(thw|y|bp)[ -]*\d/.exec(foldText(plate))?.[1] ?? ''] ?? [],
   );
@@ -72,7 +86,7 @@ export function inferOrganizationName(
 ): string {
   const { keys, isConclusive } = findEvidence(callsign, vehicles, organizations);
   // A custom organization is typically a fire service under a local name.
-  const convoyKey = getSeededKey(findOrganization(convoyOrg, organizations)?.organization.id) ?? 'fire';
+  const convoyKey = findNamedKey(convoyOrg, organizations) ?? 'fire';
   if (convoyOrg && (!isConclusive || keys.includes(convoyKey))) return convoyOrg;
   return findSeededOrganization(keys[0], organizations)?.name ?? '';
 }

@@ -1,5 +1,6 @@
 import { createFieldError } from '../input/parse-input';
 import { toCompactKey } from '../input/text';
+import { listTextVariants } from '../language';
 import { SEEDED_ORGANIZATIONS, type Organization } from './organization';
 
 export interface OrganizationMatch {
@@ -15,7 +16,7 @@ function toMatchKey(text: string): string {
 export const SEEDED_KEYS_BY_ID = new Map(
   SEEDED_ORGANIZATIONS.map(({ id, name, abbreviation, aliases }) => [
     id,
-    [name.de, name.en, abbreviation, ...aliases].map(toMatchKey),
+    [...listTextVariants(name), abbreviation, ...aliases].map(toMatchKey),
   ]),
 );
 
@@ -26,16 +27,22 @@ function hasOrganizationName({ id, name, abbreviation }: Organization, text: str
   );
 }
 
+/** Custom organizations come last, and take precedence over a seeded one of the same name. */
 export function findOrganizationByName(
   text: string,
   organizations: readonly Organization[],
 ): Organization | undefined {
   const key = toMatchKey(text);
-  return organizations.find(({ name }) => toMatchKey(name) === key);
+  return organizations.findLast(({ name }) => toMatchKey(name) === key);
 }
 
 function listSeededMatches(key: string, organizations: readonly Organization[]): Organization[] {
-  return organizations.filter(({ id }) => SEEDED_KEYS_BY_ID.get(id)?.includes(key));
+  const matches = organizations.filter(({ id, abbreviation }) => {
+    const keys = SEEDED_KEYS_BY_ID.get(id);
+    return keys && (keys.includes(key) || abbreviation.toLowerCase() === key);
+  });
+  const namedMatch = matches.find(({ name }) => toMatchKey(name) === key);
+  return namedMatch ? [namedMatch] : matches;
 }
 
 /** The organizations that have `text` as their name, or else as their abbreviation or an alias. */
@@ -46,8 +53,8 @@ function listOrganizationsNamed(text: string, organizations: readonly Organizati
 
 /** Ordinary words that also start unrelated names, as in "El Paso Fire Department" or "Red Cross Youth". */
 const WHOLE_TEXT_KEYS = new Set(
-  `andere army command contractor el ema fire k9 kit military mountainrescue other police redcross sonstige tel utility
-  volunteers`.split(/\s+/),
+  `andere arc army command contractor cp el ema fire forestry k9 kit military mountainrescue other police redcross sonstige tel utility
+  vol volunteers works`.split(/\s+/),
 );
 const LEGAL_FORM_PATTERN = /,? (e\. ?V\.?|eV|gGmbH)(?= |$)/i;
 /** The text continues the name instead of stating a location. */

@@ -1,23 +1,50 @@
 import organizationData from '../../../assets/data/organizations.json';
-import type { Language } from '../language';
+import { getRegion, localizeText, type Language } from '../language';
 
 export interface Organization {
   id: string;
   name: string;
   abbreviation: string;
   color: string;
+  /** A German organization outside Germany: recognized when it is typed, but not offered. */
+  is_foreign?: true;
 }
 
 /** Their ids are the same on every device. */
 export const SEEDED_ORGANIZATIONS = organizationData.organizations;
 
+function toOrganization(seed: (typeof SEEDED_ORGANIZATIONS)[number], language: Language): Organization {
+  const abbreviations: Partial<Record<Language, string>> = seed.regional_abbreviations ?? {};
+  return {
+    id: seed.id,
+    name: localizeText(seed.name, language),
+    abbreviation: abbreviations[language] ?? seed.abbreviation,
+    color: seed.color,
+  };
+}
+
+/** The region's organizations, the most common first, then the remaining German ones. */
 export function listSeededOrganizations(language: Language): Organization[] {
-  return SEEDED_ORGANIZATIONS.map(({ id, name, abbreviation, color }) => ({
-    id,
-    name: name[language],
-    abbreviation,
-    color,
-  }));
+  const regionalKeys = organizationData.keys_by_region[getRegion(language)];
+  return [...new Set([...regionalKeys, ...organizationData.keys_by_region.germany])]
+    .flatMap((key) => SEEDED_ORGANIZATIONS.find((seed) => seed.key === key) ?? [])
+    .map((seed) => ({
+      ...toOrganization(seed, language),
+      ...(!regionalKeys.includes(seed.key) && { is_foreign: true }),
+    }));
+}
+
+/** Those of every region. */
+export function listAllSeededOrganizations(language: Language): Organization[] {
+  return SEEDED_ORGANIZATIONS.map((seed) => toOrganization(seed, language));
+}
+
+/** What a picker lists. A custom organization replaces a seeded one of the same name. */
+export function listOfferedOrganizations(organizations: readonly Organization[]): Organization[] {
+  const domesticOrganizations = organizations.filter(({ is_foreign }) => !is_foreign);
+  return [
+    ...new Map(domesticOrganizations.map((organization) => [organization.name, organization])).values(),
+  ];
 }
 
 export const ORGANIZATION_COLORS = {

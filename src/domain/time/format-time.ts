@@ -1,5 +1,5 @@
 import { formatQuantity } from '../format-quantity';
-import type { Language } from '../language';
+import { getBaseLanguage, isUsVariant, type Language } from '../language';
 import { MINUTE_MS, type Timestamp } from './timestamp';
 
 // A timestamp is shown as the wall-clock time that was recorded, so a log reads the same in every zone.
@@ -17,10 +17,14 @@ export function formatTime(timestamp: Timestamp): string {
   return timestamp.slice(11, 16);
 }
 
-/** `14.03.2025` in German. `2025-03-14` in English, whose readers disagree on the order of day and month. */
+/**
+ * `03/14/2025` in the US. Elsewhere `14.03.2025` in German, and `2025-03-14` in English, whose readers disagree on the
+ * order of day and month.
+ */
 export function formatDate(timestamp: Timestamp, language: Language): string {
   const isoDate = timestamp.slice(0, 10);
-  return language === 'de' ? isoDate.split('-').reverse().join('.') : isoDate;
+  if (isUsVariant(language)) return `${isoDate.slice(5, 7)}/${isoDate.slice(8)}/${isoDate.slice(0, 4)}`;
+  return getBaseLanguage(language) === 'de' ? isoDate.split('-').reverse().join('.') : isoDate;
 }
 
 export function formatDateTime(timestamp: Timestamp, language: Language): string {

@@ -48,7 +48,7 @@ function createRepeatedTimeError(timestamps: readonly Timestamp[]): AppError {
 
 /**
  * Reads a tactical time (`141530MAR25`, `141530`), a time of day, or a date with a time. Missing date parts give the
- * occurrence nearest to `now` in `direction`, or up to `toleranceMs` against it.
+ * occurrence nearest to `now` in `direction`, or up to `toleranceMs` against it. `3/4` is a date only with `isMonthFirst`.
  * Throws an `AppError` that names the cause.
  */
 export function parseTimestamp(
@@ -56,8 +56,9 @@ export function parseTimestamp(
   now: Date,
   direction: TimeDirection = 'past',
   toleranceMs = 0,
+  isMonthFirst = false,
 ): Timestamp {
-  const parts = parseTimestampParts(text, now.getFullYear());
+  const parts = parseTimestampParts(text, now.getFullYear(), isMonthFirst);
   const sign = direction === 'past' ? -1 : 1;
   const hasFullDate = parts.year !== undefined || parts.dayOffset !== undefined;
   const isInDirection = (instantMs: number): boolean =>

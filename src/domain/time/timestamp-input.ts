@@ -1,6 +1,6 @@
 import { AppError, toAppError } from '../errors/app-error';
 import { createFieldError } from '../input/parse-input';
-import type { Language } from '../language';
+import { isUsVariant, type Language } from '../language';
 import { CLOCK_SKEW_TOLERANCE_MS } from './event-time';
 import { formatDateTime, formatTime, formatUtcOffset } from './format-time';
 import { parseTimestamp, type TimeDirection } from './parse-timestamp';
@@ -13,7 +13,22 @@ export type InputDirection = TimeDirection | 'due';
  * The form value of a time field; null while the field is untouched or empty. It records when the text was typed, so
  * "2350" in a draft that is restored a day later still means the same instant.
  */
-export type TimestampInput = { text: string; typedAt: Timestamp; direction: InputDirection } | null;
+export type TimestampInput = {
+  text: string;
+  typedAt: Timestamp;
+  direction: InputDirection;
+  /** `3/4` means March 4. Without it, such a date is refused as ambiguous. */
+  isMonthFirst?: boolean;
+} | null;
+
+export function toTimestampInput(
+  text: string,
+  now: Date,
+  language: Language,
+  direction: InputDirection,
+): TimestampInput {
+  return { text, typedAt: toTimestamp(now), direction, ...(isUsVariant(language) && { isMonthFirst: true }) };
+}
 
 /** An occurrence up to `toleranceMs` against the direction is meant. Up to `ambiguityMs`, it may be meant. */
 const LIMITS_BY_DIRECTION: Record<InputDirection, { toleranceMs: number; ambiguityMs: number }> = {
@@ -24,7 +39,7 @@ const LIMITS_BY_DIRECTION: Record<InputDirection, { toleranceMs: number; ambigui
 
 /** One timestamp, or two for an ambiguous text: first the one near `typedAt`, then the one in its direction. */
 function listReadings(
-  { text, typedAt, direction }: NonNullable<TimestampInput>,
+  { text, typedAt, direction, isMonthFirst }: NonNullable<TimestampInput>,
   fixedToleranceMs?: number,
 ): Timestamp[] {
   const { toleranceMs, ambiguityMs } = LIMITS_BY_DIRECTION[direction];
@@ -34,6 +49,7 @@ function listReadings(
       new Date(typedAt),
       direction === 'past' ? 'past' : 'future',
       fixedToleranceMs ?? limitMs,
+      isMonthFirst,
     );
   const timestamp = parseWithin(toleranceMs);
   // No other day is nearer, and the wider limit could reach the second pass of a repeated hour.
@@ -93,7 +109,7 @@ export function createTimestampInput(
   direction: InputDirection = 'past',
 ): TimestampInput {
   const minuteMs = Math.floor(Date.parse(timestamp) / MINUTE_MS) * MINUTE_MS;
-  const toInput = (text: string): TimestampInput => ({ text, typedAt: toTimestamp(now), direction });
+  const toInput = (text: string): TimestampInput => toTimestampInput(text, now, language, direction);
   const dateTimeText = formatDateTime(timestamp, language);
   return (
     [formatTime(timestamp), dateTimeText]

@@ -56,6 +56,7 @@ const DATE_PATTERNS = [
   String.raw`(?<day>\d\d?)\. ?(?<month>\d\d?)\.(?:${YEAR}| (?<spacedYear>\d{4})${BEFORE_TIME})?`,
   String.raw`(?<day>\d\d?)\.(?<month>\d\d?)${BEFORE_TIME}`,
   String.raw`(?<day>\d\d?)\.? ?${MONTH_NAME}\.?(?: ${YEAR}${BEFORE_TIME})?`,
+  String.raw`${MONTH_NAME}\.? (?<day>\d\d?)(?:st|nd|rd|th)?(?:,? ${YEAR}${BEFORE_TIME})?`,
   String.raw`(?<first>\d\d?)/(?<second>\d\d?)(?:/${YEAR})?`,
   `(?<dayName>${Object.keys(DAY_OFFSETS).join('|')})`,
 ].map((date) => new RegExp(`^${date}(?:(?:t|${TIME_SEPARATOR})(?<time>.+))?$`));
@@ -64,12 +65,16 @@ const TIME_PATTERN =
 const ZONED_TIME_PATTERN = /^(?<hour>\d\d)(?<minute>\d\d) ?(?<zone>[ab])$/;
 const DURATION_PATTERN = /^(?:in |\+)?\d\d? ?(?:h|hrs?|hours?|std|stunden?|min|minute[ns])\.?$/;
 
-function readDate(groups: Groups): Pick<TimestampParts, 'year' | 'month' | 'day' | 'dayOffset'> {
+function readDate(
+  groups: Groups,
+  isMonthFirst = false,
+): Pick<TimestampParts, 'year' | 'month' | 'day' | 'dayOffset'> {
   const { first, second, monthName, dayName } = groups;
   if (dayName) return { dayOffset: DAY_OFFSETS[dayName] };
   const yearText = groups.year ?? groups.spacedYear;
   const year = yearText ? Number(yearText.padStart(4, '20')) : undefined;
   if (first && second) {
+    if (isMonthFirst && Number(first) <= 12) return { year, month: Number(first), day: Number(second) };
     const month = Math.min(Number(first), Number(second));
     const day = Math.max(Number(first), Number(second));
     if (day <= 12 && day !== month) {
@@ -112,7 +117,11 @@ function endsWithYear({ year, spacedYear, dayName, time }: Groups, referenceYear
   return !year && !spacedYear && !dayName && Math.abs(Number(time) - referenceYear) <= 1;
 }
 
-export function parseTimestampParts(text: string, referenceYear: number): TimestampParts {
+export function parseTimestampParts(
+  text: string,
+  referenceYear: number,
+  isMonthFirst: boolean,
+): TimestampParts {
   const fullText = foldText(normalizeSingleLine(text).normalize('NFKC'));
   if (DURATION_PATTERN.test(fullText)) {
     throw new AppError('time_is_duration', 'Ambiguous timestamp: text can be a duration');
@@ -135,5 +144,5 @@ export function parseTimestampParts(text: string, referenceYear: number): Timest
   if (!timeGroups || isRange) {
     throw new AppError('timestamp_invalid', 'Invalid timestamp: text has no known format');
   }
-  return { ...(dateGroups && readDate(dateGroups)), ...readTime(timeGroups) };
+  return { ...(dateGroups && readDate(dateGroups, isMonthFirst)), ...readTime(timeGroups) };
 }

@@ -3,6 +3,7 @@ import type { UnitFields } from '../entities/unit';
 import { toPlateKey } from '../identity/plate-identity';
 import { listIndexKeys, parseUnitIdentity } from '../identity/unit-identity';
 import { splitKeyTokens, toCompactKey, toSearchText } from '../input/text';
+import { LANGUAGES, localizeText } from '../language';
 import { findVehiclePresets, getCategoryName, listVehicleCategories } from '../vehicles/vehicle-presets';
 
 export const CATEGORY_KEY_PREFIX = 'category:';
@@ -29,9 +30,9 @@ type CapableUnit = Pick<UnitFields, 'vehicles' | 'unit_type'>;
 export function listCapabilityTexts({ vehicles, unit_type }: CapableUnit): string[] {
   const categoryIds = listVehicleCategories(vehicles);
   const presets = vehicles.flatMap(({ type }) => findVehiclePresets(type));
-  const names = (['en', 'de'] as const).flatMap((language) => [
+  const names = LANGUAGES.flatMap((language) => [
     ...categoryIds.flatMap((id) => [getCategoryName(id, language), getCategoryName(id, language, 1)]),
-    ...presets.map(({ name }) => name[language]),
+    ...presets.map(({ name }) => localizeText(name, language)),
   ]);
   return [...new Set(unit_type ? [unit_type, ...names] : names)];
 }

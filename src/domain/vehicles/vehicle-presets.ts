@@ -1,7 +1,7 @@
 import presetData from '../../../assets/data/vehicle-presets.json';
 import type { Vehicle } from '../entities/unit';
 import { foldText, toCompactKey } from '../input/text';
-import type { Language } from '../language';
+import { localizeText, type Language } from '../language';
 
 export const VEHICLE_PRESETS = presetData.presets;
 export type VehiclePreset = (typeof VEHICLE_PRESETS)[number];
@@ -58,5 +58,13 @@ export function listVehicleCategories(vehicles: readonly Vehicle[]): string[] {
 /** In the singular if it follows a `unitCount` of 1. */
 export function getCategoryName(categoryId: string, language: Language, unitCount?: number): string {
   const category = presetData.categories.find(({ id }) => id === categoryId);
-  return ((unitCount === 1 && category?.singular_name) || category?.name)?.[language] ?? categoryId;
+  if (!category) return categoryId;
+  return localizeText((unitCount === 1 && category.singular_name) || category.name, language);
+}
+
+/** The long name of the preset that `type` stands for, unless `type` is that name. */
+export function getVehicleTypeName(type: string, language: Language): string | undefined {
+  const [preset] = findVehiclePresets(type);
+  const name = preset && localizeText(preset.name, language);
+  return name === type ? undefined : name;
 }

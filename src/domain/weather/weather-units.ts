@@ -1,4 +1,5 @@
 import { formatQuantity } from '../format-quantity';
+import { isUsVariant, type Language } from '../language';
 
 /** The units that weather is typed and shown in. It is stored in degrees Celsius and meters per second. */
 export interface WeatherUnits {
@@ -26,8 +27,8 @@ const US_UNITS: WeatherUnits = {
   speedFactor: 3600 / 1609.344,
 };
 
-export function getWeatherUnits(regionCode: string | null): WeatherUnits {
-  return regionCode === 'US' ? US_UNITS : METRIC_UNITS;
+export function getWeatherUnits(language: Language): WeatherUnits {
+  return isUsVariant(language) ? US_UNITS : METRIC_UNITS;
 }
 
 export function formatTemperature(celsius: number, units: WeatherUnits): string {

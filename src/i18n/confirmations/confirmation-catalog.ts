@@ -1,6 +1,7 @@
 import type { ConfirmationAnswer, ConfirmationReason } from '../../domain/commands/confirmations';
 import type { ErrorParameters } from '../../domain/errors/app-error';
-import type { Catalog } from '../define-messages';
+import type { Language } from '../../domain/language';
+import type { MessageDefinitions } from '../define-messages';
 
 export interface ConfirmationText<Answer extends string = string> {
   title: string;
@@ -8,6 +9,9 @@ export interface ConfirmationText<Answer extends string = string> {
   answerLabels: Record<Answer, string>;
 }
 
-export type ConfirmationCatalog<Reasons extends ConfirmationReason> = Catalog<{
-  [Reason in Reasons]: (parameters: ErrorParameters) => ConfirmationText<ConfirmationAnswer<Reason>>;
+export type ConfirmationCatalog<Reasons extends ConfirmationReason> = MessageDefinitions<{
+  [Reason in Reasons]: (
+    parameters: ErrorParameters,
+    language: Language,
+  ) => ConfirmationText<ConfirmationAnswer<Reason>>;
 }>;

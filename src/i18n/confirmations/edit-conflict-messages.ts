@@ -1,9 +1,9 @@
 import type { ErrorParameters } from '../../domain/errors/app-error';
-import type { Catalog } from '../define-messages';
+import { defineMessages } from '../define-messages';
 import type { ConfirmationText } from './confirmation-catalog';
 
 /** `parameters` are those of an `edit_conflict` error, which has no values for a personal field. */
-export const editConflictMessages: Catalog<(parameters: ErrorParameters) => ConfirmationText> = {
+export const editConflictMessages = defineMessages<(parameters: ErrorParameters) => ConfirmationText>({
   en: ({ label, seq, stored_value, edited_value }) => ({
     title: `${label}: which is correct?`,
     message:
@@ -18,4 +18,4 @@ export const editConflictMessages: Catalog<(parameters: ErrorParameters) => Conf
       (stored_value ? `\n\nErfasst: ${stored_value}\nEigene Eingabe: ${edited_value}` : ''),
     answerLabels: { overwrite: 'Eigene Eingabe speichern', keep_stored: 'Erfassten Wert behalten' },
   }),
-};
+});

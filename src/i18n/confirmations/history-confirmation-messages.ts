@@ -41,9 +41,9 @@ export const historyConfirmationMessages: ConfirmationCatalog<keyof typeof HISTO
       message: `Already Deployed before this task:\n${units}`,
       answerLabels: { is_back: 'Yes, back', still_deployed: 'No, still deployed' },
     }),
-    later_changes: (parameters) => ({
+    later_changes: (parameters, language) => ({
       title: 'Was the later change a mistake?',
-      message: `${parameters.units}\nEntry no. ${parameters.seq} records another status or task from ${formatTimeParameter(parameters, 'en')}.`,
+      message: `${parameters.units}\nEntry no. ${parameters.seq} records another status or task from ${formatTimeParameter(parameters, language)}.`,
       answerLabels: { revert_later: 'Yes, undo it', keep_later: 'No, keep it' },
     }),
     edit_mode: () => ({
@@ -103,9 +103,9 @@ export const historyConfirmationMessages: ConfirmationCatalog<keyof typeof HISTO
       message: `Schon vor diesem Auftrag im Einsatz:\n${units}`,
       answerLabels: { is_back: 'Ja, zurück', still_deployed: 'Nein, noch im Einsatz' },
     }),
-    later_changes: (parameters) => ({
+    later_changes: (parameters, language) => ({
       title: 'War die spätere Änderung ein Irrtum?',
-      message: `${parameters.units}\nEintrag Nr. ${parameters.seq} nennt ab ${formatTimeParameter(parameters, 'de')} einen anderen Status oder Auftrag.`,
+      message: `${parameters.units}\nEintrag Nr. ${parameters.seq} nennt ab ${formatTimeParameter(parameters, language)} einen anderen Status oder Auftrag.`,
       answerLabels: { revert_later: 'Ja, zurücknehmen', keep_later: 'Nein, beibehalten' },
     }),
     edit_mode: () => ({

@@ -34,6 +34,9 @@ export const checkInErrorMessages: ErrorCatalog<keyof typeof CHECK_IN_ERROR_STAT
       `This sheet has the newer format ${version}; the app reads up to ${max}. Enter the unit by hand and update the app later.`,
     organization_name_taken: ({ name }) => `This name already stands for ${name}.`,
   },
+  'en-US': {
+    scan_not_recognized: 'This is not the code of a unit registration sheet.',
+  },
   de: {
     duplicate_unit: 'Diese Einheit ist bereits angemeldet.',
     diet_exceeds_strength: ({ total }) =>

@@ -6,15 +6,17 @@ export const exportErrorMessages: ErrorCatalog<keyof typeof EXPORT_ERROR_STATUSE
   en: {
     print_failed: 'The PDF could not be created. Try again.',
     time_range_reversed: 'The period must end after it starts.',
-    end_before_start: ({ time }) => `The deployment started later, at ${formatDateTime(String(time), 'en')}.`,
-    start_before_predecessor_end: ({ time }) =>
-      `The archived deployment ended later, at ${formatDateTime(String(time), 'en')}.`,
+    end_before_start: ({ time }, language) =>
+      `The deployment started later, at ${formatDateTime(String(time), language)}.`,
+    start_before_predecessor_end: ({ time }, language) =>
+      `The archived deployment ended later, at ${formatDateTime(String(time), language)}.`,
   },
   de: {
     print_failed: 'Das PDF konnte nicht erstellt werden. Bitte erneut versuchen.',
     time_range_reversed: 'Das Ende des Zeitraums muss nach seinem Beginn liegen.',
-    end_before_start: ({ time }) => `Der Einsatz begann erst am ${formatDateTime(String(time), 'de')}.`,
-    start_before_predecessor_end: ({ time }) =>
-      `Der archivierte Einsatz endete erst am ${formatDateTime(String(time), 'de')}.`,
+    end_before_start: ({ time }, language) =>
+      `Der Einsatz begann erst am ${formatDateTime(String(time), language)}.`,
+    start_before_predecessor_end: ({ time }, language) =>
+      `Der archivierte Einsatz endete erst am ${formatDateTime(String(time), language)}.`,
   },
 };

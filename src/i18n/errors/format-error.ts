@@ -1,6 +1,7 @@
 import type { ErrorDescriptor } from '../../domain/errors/app-error';
 import type { ErrorCode } from '../../domain/errors/error-codes';
 import type { Language } from '../../domain/language';
+import { selectMessages } from '../define-messages';
 import { announcementErrorMessages } from './announcement-error-messages';
 import { backupErrorMessages } from './backup-error-messages';
 import { checkInErrorMessages } from './check-in-error-messages';
@@ -16,18 +17,18 @@ import { unitErrorMessages } from './unit-error-messages';
 
 export function formatError({ code, parameters }: ErrorDescriptor, language: Language): string {
   const messages: Record<ErrorCode, ErrorMessage> = {
-    ...announcementErrorMessages[language],
-    ...backupErrorMessages[language],
-    ...checkInErrorMessages[language],
-    ...exportErrorMessages[language],
-    ...generalErrorMessages[language],
-    ...lanErrorMessages[language],
-    ...locationErrorMessages[language],
-    ...lockErrorMessages[language],
-    ...logbookErrorMessages[language],
-    ...timeErrorMessages[language],
-    ...unitErrorMessages[language],
+    ...selectMessages(announcementErrorMessages, language),
+    ...selectMessages(backupErrorMessages, language),
+    ...selectMessages(checkInErrorMessages, language),
+    ...selectMessages(exportErrorMessages, language),
+    ...selectMessages(generalErrorMessages, language),
+    ...selectMessages(lanErrorMessages, language),
+    ...selectMessages(locationErrorMessages, language),
+    ...selectMessages(lockErrorMessages, language),
+    ...selectMessages(logbookErrorMessages, language),
+    ...selectMessages(timeErrorMessages, language),
+    ...selectMessages(unitErrorMessages, language),
   };
   const message = messages[code];
-  return typeof message === 'string' ? message : message(parameters);
+  return typeof message === 'string' ? message : message(parameters, language);
 }

@@ -13,6 +13,10 @@ export const locationErrorMessages: ErrorCatalog<keyof typeof LOCATION_ERROR_STA
     grid_digits_unequal: 'Easting and northing need the same number of digits, at most five each.',
     grid_square_invalid: 'This grid square does not lie in this grid zone. Check the letters.',
   },
+  'en-US': {
+    coordinates_invalid: 'Enter coordinates such as 39.7285, -121.8375 or 10S EJ 996 982.',
+    grid_zone_missing: 'The grid zone is missing. Put it in front, for example 10S EJ 996 982.',
+  },
   de: {
     location_permission_denied:
       'Der Standortzugriff ist aus. Bitte in den Einstellungen des Telefons erlauben oder den Ort eintippen.',

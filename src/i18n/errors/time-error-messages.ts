@@ -17,6 +17,10 @@ export const timeErrorMessages: ErrorCatalog<keyof typeof TIME_ERROR_STATUSES> =
     time_skipped: 'The clocks go forward and skip this time.',
     period_ends_before_start: 'This period must end after the previous one, and in the future.',
   },
+  'en-US': {
+    timestamp_invalid: 'Enter a time such as 1530 or 3/14 1530.',
+    time_of_day_missing: 'Add the time of day, for example 3/14 1530.',
+  },
   de: {
     timestamp_invalid: 'Bitte eine Zeit wie 1530 oder 14.3. 15:30 eingeben.',
     time_of_day_missing: 'Bitte die Uhrzeit ergänzen, zum Beispiel 14.3. 15:30.',

@@ -7,7 +7,7 @@ import {
   type ComplianceReport,
   type RequirementResult,
 } from '../../domain/compliance/compliance-report';
-import type { Language } from '../../domain/language';
+import { localizeText, type Language } from '../../domain/language';
 import { complianceMessages, formatEvidence, listReportFacts } from '../../i18n/compliance-messages';
 import { Tiles } from '../parts/tiles';
 import type { ReportTable, TableRow } from '../pdf/pdf-document';
@@ -20,13 +20,13 @@ function buildRequirementRow(
   const messages = complianceMessages[language];
   const description = (
     <>
-      <b>{title[language]}</b>
+      <b>{localizeText(title, language)}</b>
       <div className="note">
         {id} · {messages.sources[source]}
       </div>
       {deviation && (
         <div>
-          {messages.deviation}: {deviation[language]}
+          {messages.deviation}: {localizeText(deviation, language)}
         </div>
       )}
     </>

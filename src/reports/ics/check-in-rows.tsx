@@ -59,7 +59,7 @@ function findTeamCode(names: readonly (string | null)[]): string | undefined {
 
 function formatKinds(vehicles: readonly Vehicle[]): string {
   const categories = listVehicleCategories(vehicles).filter((category) => category !== 'other');
-  return categories.map((category) => getCategoryName(category, 'en', 1)).join(', ');
+  return categories.map((category) => getCategoryName(category, 'en-US', 1)).join(', ');
 }
 
 function formatAssignment(unit: Unit, { tasksById }: LogSnapshot): string {

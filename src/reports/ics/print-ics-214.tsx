@@ -29,14 +29,18 @@ export function printIcs214(scope: ReportScope): Promise<ExportContent> {
   const { snapshot, options } = scope;
   const { started_at, ended_at } = snapshot.deployment;
   const selection = selectEntries(snapshot.entries, options);
-  const activityTable = createEntryTable({ ...scope, options: { ...options, language: 'en' } }, selection, {
-    labels: {
-      entries: messages.activities,
-      time: icsMessages.dateTime,
-      description: messages.notableActivities,
+  const activityTable = createEntryTable(
+    { ...scope, options: { ...options, language: 'en-US' } },
+    selection,
+    {
+      labels: {
+        entries: messages.activities,
+        time: icsMessages.dateTime,
+        description: messages.notableActivities,
+      },
+      formatTime: formatIcsTime,
     },
-    formatTime: formatIcsTime,
-  });
+  );
   const note = <p className="note">{messages.resourcesNote}</p>;
   return printIcsForm(scope, {
     title: messages.title,

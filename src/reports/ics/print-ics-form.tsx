@@ -43,7 +43,7 @@ export async function printIcsForm(scope: ReportScope, form: IcsForm): Promise<E
   );
   return printSnapshotDocument(scope, {
     title: form.title,
-    language: 'en',
+    language: 'en-US',
     isLandscape: form.isLandscape,
     tiles: [
       { label: icsMessages.incidentName, value: <b>{snapshot.deployment.name}</b>, width: 'half' },

@@ -1,10 +1,8 @@
 import type { PageLayout } from '../../core/ports/pdf-printer';
+import type { PaperSize } from '../../domain/region/region';
 
-/** The regions for which Unicode CLDR gives US Letter as the paper size. */
-const LETTER_REGION_CODES = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
-
-export function getPageLayout(regionCode: string | null, isLandscape = false): PageLayout {
-  const [shortEdge, longEdge] = LETTER_REGION_CODES.includes(regionCode ?? '') ? [612, 792] : [595, 842];
+export function getPageLayout(paperSize: PaperSize, isLandscape = false): PageLayout {
+  const [shortEdge, longEdge] = paperSize === 'Letter' ? [612, 792] : [595, 842];
   // The wider margin, on the long edge, leaves room for punch holes.
   return isLandscape
     ? { width: longEdge, height: shortEdge, margins: { top: 70, right: 36, bottom: 48, left: 36 } }

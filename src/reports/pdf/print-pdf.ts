@@ -1,6 +1,7 @@
 import type { ExportContent, ExportScope } from '../../core/exports/run-export';
 import { buildFileStem } from '../../domain/exports/file-name';
 import { createTimeSlicer, scaleProgress, type ProgressOptions } from '../../domain/progress';
+import { getPaperSize } from '../../domain/region/region';
 import { getPageLayout } from './page-layout';
 import type { PdfDocument } from './pdf-document';
 import { printWithRetry } from './print-with-retry';
@@ -42,7 +43,8 @@ async function* generateFile(
   document: PdfDocument,
 ): AsyncGenerator<Uint8Array> {
   const { pdfPrinter, localeSource } = context.ports;
-  const layout = getPageLayout(localeSource.getRegionCode(), document.isLandscape);
+  const paperSize = getPaperSize(context.getRegion(), localeSource.getRegionCode());
+  const layout = getPageLayout(paperSize, document.isLandscape);
 
   function printBody(bodyHtml: string): Promise<Uint8Array> {
     const html = renderHtmlPage(bodyHtml, document.language, layout);

@@ -28,6 +28,6 @@ export const heartbeatQuery = implementQuery(
         expiresAtMs: Infinity,
       }),
     });
-    return { deployment, revision };
+    return { deployment, region: context.getRegion(), revision };
   },
 );

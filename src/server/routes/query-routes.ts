@@ -26,7 +26,7 @@ function getStateResource({ context, deploymentId, cache }: RouteContext): Promi
   return cache.getResource({
     key: 'state',
     tables: ['announced_units', 'deployments', 'deployment_states', 'settings', 'tasks', 'units'],
-    loadValue: (now) => getLanState(context.database, deploymentId, now),
+    loadValue: (now) => getLanState(context.database, deploymentId, now, context.getRegion()),
   });
 }
 

@@ -6,6 +6,7 @@ import {
 } from '../../domain/check-in/form-values';
 import { splitIntoChunks } from '../../domain/collections';
 import { joinTextParts } from '../../domain/join-text-parts';
+import { toDisplayedText, toMetricText } from '../../domain/region/fuel-units';
 import { createTimestampInput } from '../../domain/time/timestamp-input';
 import { checkInFormMessages } from '../../i18n/check-in-form-messages';
 import { useApplication, useDeployment, useLanguage, useMessages } from '../application';
@@ -45,8 +46,10 @@ interface OptionalFieldsProps {
 function OptionalInput({ editor, field }: { editor: UnitEditor; field: OptionalField }): ReactNode {
   const label = useMessages(checkInFormMessages).fields[field];
   const { deployment } = useDeployment();
-  const value = editor.values[field];
-  const setValue = (text: string): void => editor.updateValues(() => ({ [field]: text }));
+  const language = useLanguage();
+  const value = toDisplayedText(field, editor.values[field], language);
+  const setValue = (text: string): void =>
+    editor.updateValues(() => ({ [field]: toMetricText(field, text, language) }));
   const sourceUnits = !value && FIELDS_WITH_RECENT_VALUES.includes(field) ? editor.recentUnits : [];
   const recentValues = new Set(
     sourceUnits
@@ -89,7 +92,10 @@ export function OptionalFields({ editor, fields, extraField }: OptionalFieldsPro
     extraField?.summary,
     ...textFields.map((field) => values[field]),
     availableUntil && `${messages.fields.available_until} ${availableUntil.text}`,
-    ...countFields.map((field) => values[field] && `${messages.fields[field]} ${values[field]}`),
+    ...countFields.map(
+      (field) =>
+        values[field] && `${messages.fields[field]} ${toDisplayedText(field, values[field], language)}`,
+    ),
   ];
   const renderInput = (field: OptionalField): ReactNode => (
     <OptionalInput key={field} editor={editor} field={field} />

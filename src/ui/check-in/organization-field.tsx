@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { setOrganization } from '../../domain/check-in/form-updates';
 import { findOrganization, SEEDED_KEYS_BY_ID } from '../../domain/organizations/match-organization';
+import { listOfferedOrganizations } from '../../domain/organizations/organization';
 import { checkInFormMessages } from '../../i18n/check-in-form-messages';
 import { checkInMessages } from '../../i18n/check-in-messages';
 import { SPACING } from '../../theme/scales';
@@ -33,7 +34,9 @@ export function OrganizationField({ editor }: { editor: UnitEditor }): ReactNode
   const recentOrganizations = recentUnits.flatMap(({ org_id }) =>
     organizations.filter(({ id }) => id === org_id),
   );
-  const orderedOrganizations = [...new Set([...recentOrganizations, ...organizations])];
+  const orderedOrganizations = [
+    ...new Set([...recentOrganizations, ...listOfferedOrganizations(organizations)]),
+  ];
   const openPicker = (): void => setIsPickerOpen(true);
   const selectOrganization = (org: string): void =>
     updateValues((currentValues) => setOrganization(currentValues, org, organizations));

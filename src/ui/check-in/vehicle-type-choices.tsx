@@ -2,7 +2,7 @@ import List from 'lucide-react-native/icons/list';
 import { useState, type ReactNode } from 'react';
 import { findSelectedOrganizationId } from '../../domain/check-in/vehicle-choices';
 import { searchVehicleTypes } from '../../domain/vehicles/search-vehicle-types';
-import { findVehiclePresets } from '../../domain/vehicles/vehicle-presets';
+import { findVehiclePresets, getVehicleTypeName } from '../../domain/vehicles/vehicle-presets';
 import { checkInFormMessages } from '../../i18n/check-in-form-messages';
 import { checkInMessages } from '../../i18n/check-in-messages';
 import { useLanguage, useMessages } from '../application';
@@ -37,7 +37,8 @@ export function VehicleTypeChoices({
     .flatMap(({ vehicles }) => vehicles)
     .filter(({ type, is_trailer }) => type && !(isFirstVehicle && is_trailer))
     .map(({ type }) => type);
-  const listTypes = (text: string): string[] => searchVehicleTypes(text, { organizationId, recentTypes });
+  const listTypes = (text: string): string[] =>
+    searchVehicleTypes(text, { language, organizationId, recentTypes });
 
   return (
     <>
@@ -65,7 +66,7 @@ export function VehicleTypeChoices({
             return {
               value: type,
               label: type,
-              description: preset?.name[language],
+              description: getVehicleTypeName(type, language),
               keywords: preset?.variants.join(' '),
             };
           })}

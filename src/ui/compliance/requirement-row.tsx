@@ -2,6 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactNode } from 'react';
 import type { RequirementResult } from '../../domain/compliance/compliance-report';
+import { localizeText } from '../../domain/language';
 import { complianceMessages, formatEvidence } from '../../i18n/compliance-messages';
 import { useLanguage } from '../application';
 import { Badge, Icon, ListRow, Row, Text } from '../components';
@@ -27,7 +28,7 @@ export function RequirementRow({ requirement, isExpanded, onToggle }: Requiremen
   const passedCount = evidence.filter((result) => result.status === 'passed').length;
   return (
     <ListRow
-      title={title[language]}
+      title={localizeText(title, language)}
       subtitle={`${messages.sources[source]} · ${messages.evidenceCount(passedCount, evidence.length)}`}
       trailing={<Icon icon={isExpanded ? ChevronUp : ChevronDown} />}
       onPress={onToggle}
@@ -35,7 +36,9 @@ export function RequirementRow({ requirement, isExpanded, onToggle }: Requiremen
       <Row>
         <Badge label={messages.statuses[status]} tone={TONE_BY_STATUS[status]} />
       </Row>
-      {deviation && <Text variant="detail">{`${messages.deviation}: ${deviation[language]}`}</Text>}
+      {deviation && (
+        <Text variant="detail">{`${messages.deviation}: ${localizeText(deviation, language)}`}</Text>
+      )}
       {isExpanded && (
         <Text variant="detail" color="secondaryInk">
           {evidence.map((result) => formatEvidence(result, language)).join('\n\n') || messages.noEvidence}

@@ -1,7 +1,7 @@
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { Controller, useFormState, type Control } from 'react-hook-form';
-import type { Language } from '../../domain/language';
+import { applyRegion, getBaseLanguage, getRegion, type BaseLanguage } from '../../domain/language';
 import { resolveTimestampInput, type TimestampInput } from '../../domain/time/timestamp-input';
 import { exportKindMessages } from '../../i18n/export-kind-messages';
 import { exportMessages } from '../../i18n/export-messages';
@@ -14,7 +14,7 @@ import { UnitFilterFields, type UnitFilter } from './unit-filter-fields';
 import { useStartExport } from './use-start-export';
 
 interface ExportFormValues {
-  language: Language;
+  language: BaseLanguage;
   from: TimestampInput;
   until: TimestampInput;
   unitFilter: UnitFilter;
@@ -68,18 +68,25 @@ export function ExportForm({
   const startExport = useStartExport();
   const form = useAppForm<ExportFormValues>({
     defaultValues: {
-      language,
+      language: getBaseLanguage(language),
       from: null,
       until: null,
       unitFilter: { org_id: null, home_station: null, unit_id: unitId ?? null },
     },
     draftKey: { deploymentId: deployment.id, key: `export:${kind}:${unitId ?? ''}` },
-    async onSubmit({ unitFilter, from, until, ...values }) {
+    async onSubmit({ unitFilter, from, until, language: baseLanguage }) {
       const timeRange = {
         from: resolveTimestampInput(from, 'from'),
         until: resolveTimestampInput(until, 'until'),
       };
-      startExport(createDeploymentExport(kind, deployment.id, { ...values, ...unitFilter, ...timeRange }));
+      const exportLanguage = applyRegion(baseLanguage, getRegion(language));
+      startExport(
+        createDeploymentExport(kind, deployment.id, {
+          language: exportLanguage,
+          ...unitFilter,
+          ...timeRange,
+        }),
+      );
     },
   });
   const { control, isDraftRestored } = form;

@@ -1,8 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { isUsVariant } from '../../domain/language';
 import { exportKindMessages } from '../../i18n/export-kind-messages';
 import { exportMessages } from '../../i18n/export-messages';
-import { useApplication, useDeployment, useMessages } from '../application';
+import { useDeployment, useLanguage, useMessages } from '../application';
 import { ListRow, Screen, SectionHeader } from '../components';
 import { EXPORT_DEFINITIONS, FORCE_REPORT_DEFINITION, type ExportDefinition } from './export-definitions';
 import { ExportForm } from './export-form';
@@ -32,7 +33,7 @@ export function ExportsScreen(): ReactNode {
   const messages = useMessages(exportMessages);
   const { deployment } = useDeployment();
   const { unitId } = useLocalSearchParams<{ unitId?: string }>();
-  const isIcsRegion = useApplication().ports.localeSource.getRegionCode() === 'US';
+  const isIcsRegion = isUsVariant(useLanguage());
   if (unitId) return <ExportForm key={unitId} definition={FORCE_REPORT_DEFINITION} unitId={unitId} />;
   return (
     <Screen title={messages.title}>

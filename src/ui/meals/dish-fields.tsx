@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useController, useFormState, useWatch, type Control } from 'react-hook-form';
-import type { Language } from '../../domain/language';
+import { localizeText, type Language } from '../../domain/language';
 import { DISHES, getDish, type Dish } from '../../domain/meals/dishes';
 import type { MealFormValues } from '../../domain/meals/meal-form-values';
 import { MAX_SERVING_COUNT } from '../../domain/meals/meal-plan-schema';
@@ -34,7 +34,7 @@ function describeAlternatives(
     { diet: needs.vegan_count, dishId: dish.vegan_id, personCount: veganCount },
   ]
     .filter(({ dishId, personCount }) => personCount > 0 && dishId !== dish.id)
-    .map(({ diet, dishId }) => alternative(diet, getDish(dishId).name[language]))
+    .map(({ diet, dishId }) => alternative(diet, localizeText(getDish(dishId).name, language)))
     .join('\n');
 }
 
@@ -67,7 +67,7 @@ export function DishFields({ control }: { control: Control<MealFormValues> }): R
                 <SelectField
                   label={messages.dish}
                   isLabelHidden
-                  text={dish.name[language]}
+                  text={localizeText(dish.name, language)}
                   hint={describeAlternatives(dish, ...dietCounts, language)}
                   onPress={() => setPickerIndex(index)}
                 />
@@ -75,7 +75,7 @@ export function DishFields({ control }: { control: Control<MealFormValues> }): R
               <IconButton
                 hasBorder
                 icon={X}
-                label={messages.removeItem(dish.name[language])}
+                label={messages.removeItem(localizeText(dish.name, language))}
                 onPress={() => onChange(servings.filter((serving) => serving.dish_id !== dish_id))}
               />
             </Row>
@@ -101,7 +101,7 @@ export function DishFields({ control }: { control: Control<MealFormValues> }): R
           options={DISHES.filter(({ id }) => servings.every(({ dish_id }) => dish_id !== id)).map(
             ({ id, name }) => ({
               value: id,
-              label: name[language],
+              label: localizeText(name, language),
             }),
           )}
           onSelect={(dishId) => setServing(pickerIndex, dishId)}

@@ -4,8 +4,9 @@ import type { ReactNode } from 'react';
 import { useFieldArray, type Control } from 'react-hook-form';
 import type { MealFormValues } from '../../domain/meals/meal-form-values';
 import { DISPLAY_UNITS, MAX_EXTRA_ITEM_COUNT } from '../../domain/meals/meal-plan-schema';
+import { getTotalMeasure, type TotalMeasure } from '../../domain/meals/meal-quantities';
 import { mealMessages } from '../../i18n/meal-messages';
-import { useMessages } from '../application';
+import { useLanguage, useMessages } from '../application';
 import {
   Button,
   Column,
@@ -22,9 +23,14 @@ const UNIT_COLUMN_STYLE = { flex: 2 };
 export function ExtraItemFields({ control }: { control: Control<MealFormValues> }): ReactNode {
   const messages = useMessages(mealMessages);
   const { fields, append, remove } = useFieldArray({ control, name: 'extra_items' });
+  const language = useLanguage();
+  // A draft can be older than the region setting.
+  const listMeasures = (draftMeasure: TotalMeasure): TotalMeasure[] => [
+    ...new Set([...DISPLAY_UNITS.map((unit) => getTotalMeasure(unit, language)), draftMeasure]),
+  ];
   return (
     <>
-      {fields.map(({ id }, index) => (
+      {fields.map(({ id, display_unit }, index) => (
         <Tile key={id}>
           <FormTextField
             control={control}
@@ -53,7 +59,7 @@ export function ExtraItemFields({ control }: { control: Control<MealFormValues> 
                 control={control}
                 name={`extra_items.${index}.display_unit`}
                 label={messages.unit}
-                options={DISPLAY_UNITS.map((value) => ({ value, label: messages.units[value] }))}
+                options={listMeasures(display_unit).map((value) => ({ value, label: messages.units[value] }))}
               />
             </Column>
           </Row>

@@ -4,6 +4,7 @@ import { listUnitsWithNeed } from '../../core/meals/supply-queries';
 import type { Unit } from '../../domain/entities/unit';
 import { joinTextParts } from '../../domain/join-text-parts';
 import type { NeedField } from '../../domain/meals/supply-needs';
+import { sumAsDisplayed } from '../../domain/region/fuel-units';
 import { formatNeed, formatNeedQuantity } from '../../i18n/format-meal-plan';
 import { mealMessages } from '../../i18n/meal-messages';
 import { statusMessages } from '../../i18n/status-messages';
@@ -46,7 +47,7 @@ export function NeedChecklistScreen({ field, onBack }: { field: NeedField; onBac
     ?.map((unit): ChecklistItem => ({ unit }))
     .concat(fulfilledItems)
     .sort((first, second) => first.unit.unit_number - second.unit.unit_number);
-  const openQuantity = openUnits?.reduce((sum, unit) => sum + (unit[field] ?? 0), 0) ?? 0;
+  const openQuantity = sumAsDisplayed(field, openUnits?.map((unit) => unit[field]) ?? [], language);
 
   function closeChecklist(): void {
     setFulfilledItems([]);
@@ -69,7 +70,9 @@ export function NeedChecklistScreen({ field, onBack }: { field: NeedField; onBac
           <ListRow
             title={getUnitTitle(item.unit)}
             subtitle={joinTextParts([statusMessages[language][item.unit.status], item.unit.parking_area])}
-            trailing={<Text variant="heading">{formatNeedQuantity(field, item.unit[field] ?? 0)}</Text>}
+            trailing={
+              <Text variant="heading">{formatNeedQuantity(field, item.unit[field] ?? 0, language)}</Text>
+            }
             isChecked={item.seqs !== undefined}
             onPress={() => toggleCommand.run(item)}
           />

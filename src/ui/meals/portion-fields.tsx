@@ -9,9 +9,11 @@ import {
   toMealItem,
   type MealComponent,
 } from '../../domain/meals/calculate-portions';
+import { getStoredMeasure, getTypedMeasure, toMetricEdit } from '../../domain/meals/edit-measures';
 import type { MealFormValues } from '../../domain/meals/meal-form-values';
 import { menuSchema, quantitySchema, type PortionEditInput } from '../../domain/meals/meal-plan-schema';
-import { getDisplayQuantity } from '../../domain/meals/meal-quantities';
+import { convertQuantity, getDisplayQuantity } from '../../domain/meals/meal-quantities';
+import { formatPieceWeight } from '../../i18n/format-meal-plan';
 import { mealMessages } from '../../i18n/meal-messages';
 import { useLanguage, useMessages } from '../application';
 import {
@@ -39,25 +41,35 @@ function PortionRow({ component, edit, error, onChange }: PortionRowProps): Reac
   const language = useLanguage();
   const messages = mealMessages[language];
   const typedQuantity = quantitySchema.safeParse(edit?.quantity).data;
-  const quantity = typedQuantity ?? 0;
-  const item = toMealItem(component, edit && { ...edit, quantity }, language);
-  const isRescaled = edit && typedQuantity !== undefined && !isEditCurrent(component, { ...edit, quantity });
+  const { ingredient } = component;
+  const metricEdit = edit && toMetricEdit({ ...edit, quantity: typedQuantity ?? 0 }, ingredient);
+  const item = toMealItem(component, metricEdit, language);
+  const isRescaled = metricEdit && typedQuantity !== undefined && !isEditCurrent(component, metricEdit);
 
-  const renderField = (
-    field: PortionEditInput['field'],
-    label: string,
-    calculatedValue: number,
-  ): ReactNode => (
-    <TextField
-      label={label}
-      aria-label={`${item.name}: ${label}`}
-      inputMode="decimal"
-      selectTextOnFocus
-      value={edit?.field === field && !isRescaled ? edit.quantity : formatDecimal(calculatedValue, language)}
-      onChange={(text) => onChange({ field, quantity: text, ...getEditBasis(component) })}
-      error={edit?.field === field ? error : null}
-    />
-  );
+  function renderField(field: PortionEditInput['field']): ReactNode {
+    const measure = getTypedMeasure(field, ingredient, language);
+    const label = messages[field](messages.units[measure]);
+    const calculatedValue =
+      field === 'portion'
+        ? convertQuantity(item.per_person_g, 'g', measure)
+        : getDisplayQuantity(item, language);
+    // A draft can be older than the region setting.
+    const isShownAsTyped =
+      edit?.field === field &&
+      !isRescaled &&
+      (edit.measure ?? getStoredMeasure(field, ingredient)) === measure;
+    return (
+      <TextField
+        label={label}
+        aria-label={`${item.name}: ${label}`}
+        inputMode="decimal"
+        selectTextOnFocus
+        value={isShownAsTyped ? edit.quantity : formatDecimal(calculatedValue, language)}
+        onChange={(text) => onChange({ field, quantity: text, measure, ...getEditBasis(component) })}
+        error={edit?.field === field ? error : null}
+      />
+    );
+  }
 
   return (
     <Tile isCompact>
@@ -65,7 +77,7 @@ function PortionRow({ component, edit, error, onChange }: PortionRowProps): Reac
         <Text variant="strong" style={layoutStyles.fill}>
           {item.name}
           {item.piece_weight_g !== null &&
-            `, ${messages.units.piece} ${messages.pieceWeight(item.piece_weight_g)}`}
+            `, ${messages.units.piece} ${formatPieceWeight(item.piece_weight_g, language)}`}
         </Text>
         <Text variant="detail" color="secondaryInk">
           {messages.portionCount(component.portionCount)}
@@ -73,8 +85,8 @@ function PortionRow({ component, edit, error, onChange }: PortionRowProps): Reac
       </Row>
       <Row align="flex-end">
         <Columns style={layoutStyles.fill}>
-          {renderField('portion', messages.portion, item.per_person_g)}
-          {renderField('total', messages.total(messages.units[item.display_unit]), getDisplayQuantity(item))}
+          {renderField('portion')}
+          {renderField('total')}
         </Columns>
         {edit && (
           <IconButton

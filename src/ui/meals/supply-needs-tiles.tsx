@@ -48,7 +48,9 @@ export function SupplyNeedsTiles({ onOpenNeed }: { onOpenNeed: (field: NeedField
   const { id } = useDeployment().deployment;
   const language = useLanguage();
   const messages = mealMessages[language];
-  const needsQuery = useCoreQuery(['open-needs', id], ['units'], (reader) => listOpenNeeds(reader, id));
+  const needsQuery = useCoreQuery(['open-needs', id, language], ['units'], (reader) =>
+    listOpenNeeds(reader, id, language),
+  );
   return (
     <>
       <SectionHeader title={messages.needs.persons} />

@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { getNextColor } from '../../domain/organizations/organization';
+import { getNextColor, listOfferedOrganizations } from '../../domain/organizations/organization';
 import { organizationMessages } from '../../i18n/organization-messages';
 import { useMessages } from '../application';
 import { Button, ListRow, OrganizationPlate, Screen, VirtualList } from '../components';
@@ -20,7 +20,7 @@ export function OrganizationsScreen(): ReactNode {
       footer={<Button variant="primary" icon={Plus} label={messages.add} onPress={addOrganization} />}
     >
       <VirtualList
-        query={query}
+        query={{ ...query, data: query.data && listOfferedOrganizations(query.data) }}
         getKey={({ id }) => id}
         empty={null}
         renderItem={(organization) => (

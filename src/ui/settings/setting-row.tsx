@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { updateSettings } from '../../core/settings/settings';
 import { formatQuantity } from '../../domain/format-quantity';
-import type { Settings } from '../../domain/settings/settings';
+import type { NumericSettings } from '../../domain/settings/settings';
 import { settingsMessages } from '../../i18n/settings-messages';
 import { useCoreContext, useMessages, useSettings } from '../application';
 import { ListRow, Text, ValueDialog, type IconComponent } from '../components';
 
-type SettingName = keyof Settings;
+type SettingName = keyof NumericSettings;
 
 const PRESET_VALUES: Record<SettingName, number[]> = {
   report_interval_min: [15, 30, 60, 120],

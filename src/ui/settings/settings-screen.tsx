@@ -10,6 +10,7 @@ import { useMessages } from '../application';
 import { BackupAge } from '../backup/backup-age';
 import { Screen, SectionHeader, Tile } from '../components';
 import { LinkRow } from '../shell/link-row';
+import { RegionRow } from './region-row';
 import { SettingRow } from './setting-row';
 import { ThemeSelector } from './theme-selector';
 
@@ -20,6 +21,7 @@ export function SettingsScreen(): ReactNode {
       <Tile>
         <ThemeSelector />
       </Tile>
+      <RegionRow />
       <SectionHeader title={sections.timers} />
       <SettingRow name="report_interval_min" icon={RadioTower} />
       <SettingRow name="deploy_warn_min" icon={ClockAlert} />

@@ -3,7 +3,8 @@ import { useFonts } from 'expo-font';
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { resolveLanguage } from '../../domain/language';
+import { applyRegion, resolveLanguage } from '../../domain/language';
+import { resolveRegion } from '../../domain/region/region';
 import { SHORT_WINDOW_MAX_HEIGHT, WIDE_LAYOUT_MIN_WIDTH } from '../../theme/scales';
 import { THEMES } from '../../theme/themes';
 import { ApplicationContext, type UiApplication } from '../application/application-context';
@@ -27,7 +28,11 @@ export function ApplicationProvider({ application, children }: ApplicationProvid
   const isWide = width >= WIDE_LAYOUT_MIN_WIDTH && height >= SHORT_WINDOW_MAX_HEIGHT;
   const language = useSyncExternalStore(
     (listener) => ports.appStateSource.subscribe(listener),
-    () => resolveLanguage(ports.localeSource.getLanguageTag()),
+    () =>
+      applyRegion(
+        resolveLanguage(ports.localeSource.getLanguageTag()),
+        resolveRegion(ports.localeSource.getRegionCode()),
+      ),
   );
   if (preference === null || (!areFontsLoaded && !fontError)) return null;
   return (

@@ -3,11 +3,13 @@ import type { DatabaseReader } from '../../core/database/schema';
 import { getDeploymentSelection, type DeploymentSelection } from '../../core/deployments/get-selection';
 import { getActiveWriter } from '../../core/profiles/profile-queries';
 import { getSettings } from '../../core/settings/settings';
+import { applyRegion, getRegion } from '../../domain/language';
 import type { WriterProfile } from '../../domain/profiles/writer-profile';
 import type { Settings } from '../../domain/settings/settings';
 import { commonMessages } from '../../i18n/common-messages';
 import { useCoreQuery, useLockState, useMessages } from '../application';
 import { OpenDatabaseContext } from '../application/application-context';
+import { LanguageContext, useLanguage } from '../application/use-language';
 import { ActiveWriterContext, DeploymentContext, SettingsContext } from '../application/workspace-contexts';
 import { ErrorBanner, Screen } from '../components';
 
@@ -61,6 +63,8 @@ export function WorkspaceProvider({ children }: { children: ReactNode }): ReactN
   const [loadedWorkspace, setLoadedWorkspace] = useState<Workspace>();
   const context = 'context' in lockState ? lockState.context : null;
   const workspace = context && loadedWorkspace;
+  const deviceLanguage = useLanguage();
+  const language = applyRegion(deviceLanguage, workspace?.settings.region ?? getRegion(deviceLanguage));
   const openAccess = lockState.status === 'unlocked' ? 'unlocked' : 'kiosk';
   return (
     <OpenDatabaseContext value={context}>
@@ -68,7 +72,9 @@ export function WorkspaceProvider({ children }: { children: ReactNode }): ReactN
       <WorkspaceAccessContext value={workspace ? openAccess : 'none'}>
         <SettingsContext value={workspace?.settings ?? null}>
           <ActiveWriterContext value={workspace?.writer ?? null}>
-            <DeploymentContext value={workspace?.selection ?? null}>{children}</DeploymentContext>
+            <DeploymentContext value={workspace?.selection ?? null}>
+              <LanguageContext value={language}>{children}</LanguageContext>
+            </DeploymentContext>
           </ActiveWriterContext>
         </SettingsContext>
       </WorkspaceAccessContext>

@@ -5,6 +5,7 @@ import { MINUTE_MS, toTimestamp, type Timestamp } from '../../domain/time/timest
 import {
   createTimestampInput,
   previewTimestampInput,
+  toTimestampInput,
   type InputDirection,
   type TimestampInput,
 } from '../../domain/time/timestamp-input';
@@ -54,7 +55,7 @@ export function TimestampField({
   const ambiguity = describeTimeQuestion(value, now, language, isFutureAllowed);
 
   function handleText(text: string): void {
-    onChange(text ? { text, typedAt: toTimestamp(clock.getNow()), direction } : null);
+    onChange(text ? toTimestampInput(text, clock.getNow(), language, direction) : null);
   }
 
   function handleOffset(minuteCount: number): void {

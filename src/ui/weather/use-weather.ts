@@ -1,7 +1,7 @@
 import { loadWeatherOutlook, type WeatherOutlook } from '../../core/weather/load-weather-outlook';
 import { HOUR_MS } from '../../domain/time/timestamp';
 import { getWeatherUnits, type WeatherUnits } from '../../domain/weather/weather-units';
-import { useApplication, useClockValue, useCoreQuery, useDeployment, type QueryResult } from '../application';
+import { useClockValue, useCoreQuery, useDeployment, useLanguage, type QueryResult } from '../application';
 
 /** Reloads when a new hour starts. */
 export function useWeatherOutlook(): QueryResult<WeatherOutlook> {
@@ -16,5 +16,5 @@ export function useWeatherOutlook(): QueryResult<WeatherOutlook> {
 }
 
 export function useWeatherUnits(): WeatherUnits {
-  return getWeatherUnits(useApplication().ports.localeSource.getRegionCode());
+  return getWeatherUnits(useLanguage());
 }

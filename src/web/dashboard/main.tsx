@@ -1,8 +1,9 @@
 /** @jsxImportSource preact */
-import { render } from 'preact';
+import { render, type ComponentChildren } from 'preact';
 import { createPageServices } from '../shared/page-services';
 import { startPolling } from '../shared/poller';
 import { PreferencesProvider } from '../shared/preferences';
+import { useStoreState } from '../shared/use-store-state';
 import { BOARD_POLL_INTERVAL_MS, createDashboardClient } from './dashboard-client';
 import { DashboardPage } from './dashboard-page';
 
@@ -10,9 +11,13 @@ const services = createPageServices('tab');
 const client = createDashboardClient(services);
 startPolling(client.synchronize, BOARD_POLL_INTERVAL_MS);
 
-render(
-  <PreferencesProvider storage={services.deviceStorage}>
-    <DashboardPage client={client} clock={services.clock} />
-  </PreferencesProvider>,
-  document.getElementById('page') as HTMLElement,
-);
+function Dashboard(): ComponentChildren {
+  const region = useStoreState(client).data?.summary.region;
+  return (
+    <PreferencesProvider storage={services.deviceStorage} region={region}>
+      <DashboardPage client={client} clock={services.clock} />
+    </PreferencesProvider>
+  );
+}
+
+render(<Dashboard />, document.getElementById('page') as HTMLElement);

@@ -1,4 +1,4 @@
-import type { Language } from '../../domain/language';
+import { getBaseLanguage, type Language } from '../../domain/language';
 import { formatDateTime, formatTime, isSameDate } from '../../domain/time/format-time';
 import { DAY_MS, type Timestamp } from '../../domain/time/timestamp';
 import { timeMessages } from '../../i18n/time-messages';
@@ -15,5 +15,5 @@ export function formatClockTime(timestamp: Timestamp, clock: ServerClock, langua
   if (Math.abs(Date.parse(timestamp) - nowMs) > MAX_WEEKDAY_DISTANCE_MS)
     return formatDateTime(timestamp, language);
   const weekday = timeMessages[language].weekdays[new Date(timestamp.slice(0, 10)).getUTCDay()];
-  return `${weekday?.slice(0, WEEKDAY_LENGTHS[language])} ${formatTime(timestamp)}`;
+  return `${weekday?.slice(0, WEEKDAY_LENGTHS[getBaseLanguage(language)])} ${formatTime(timestamp)}`;
 }

@@ -4,6 +4,7 @@ import type { ComponentChildren } from 'preact';
 import { useEffect } from 'preact/hooks';
 import { joinTextParts } from '../../domain/join-text-parts';
 import type { LanDeployment } from '../../domain/lan/lan-api';
+import { getBaseLanguage } from '../../domain/language';
 import { lanPageMessages } from '../../i18n/lan-page-messages';
 import { themeMessages } from '../../i18n/theme-messages';
 import { THEME_NAMES } from '../../theme/themes';
@@ -15,7 +16,7 @@ const THEME_ICONS = { light: Sun, dark: Eclipse, night: Moon };
 function PreferenceButtons(): ComponentChildren {
   const { language, themeName, updatePreferences } = usePreferences();
   const messages = themeMessages[language];
-  const nextLanguage = language === 'de' ? 'en' : 'de';
+  const nextLanguage = getBaseLanguage(language) === 'de' ? 'en' : 'de';
   const nextThemeName = THEME_NAMES[THEME_NAMES.indexOf(themeName) + 1] ?? THEME_NAMES[0];
   const ThemeIcon = THEME_ICONS[themeName];
   return (

@@ -1,7 +1,8 @@
 /** @jsxImportSource preact */
 import { createContext, type ComponentChildren } from 'preact';
-import { useContext, useLayoutEffect, useState } from 'preact/hooks';
-import { resolveLanguage, type Language } from '../../domain/language';
+import { useContext, useLayoutEffect, useMemo, useState } from 'preact/hooks';
+import { applyRegion, resolveLanguage, type Language } from '../../domain/language';
+import type { Region } from '../../domain/region/region';
 import type { Catalog } from '../../i18n/define-messages';
 import type { ThemeName } from '../../theme/themes';
 import type { JsonStorage } from './json-storage';
@@ -26,13 +27,17 @@ const PreferencesContext = createContext<PreferenceControls>({
 /** Language and theme follow the browser until the user chooses them. */
 export function PreferencesProvider({
   storage,
+  region,
   children,
 }: {
   storage: JsonStorage;
+  /** The phone's region setting. */
+  region?: Region | null;
   children: ComponentChildren;
 }): ComponentChildren {
   const [overrides, setOverrides] = useState(() => storage.readValue<Partial<Preferences>>(STORAGE_KEY));
-  const language = overrides?.language ?? resolveLanguage(navigator.language);
+  const baseLanguage = overrides?.language ?? resolveLanguage(navigator.language);
+  const language = region ? applyRegion(baseLanguage, region) : baseLanguage;
   const themeName =
     overrides?.themeName ?? (matchMedia('(prefers-color-scheme: dark)').matches ? 'dark' : 'light');
 
@@ -41,16 +46,19 @@ export function PreferencesProvider({
     document.documentElement.dataset.theme = themeName;
   }, [language, themeName]);
 
-  function updatePreferences(changes: Partial<Preferences>): void {
-    storage.writeValue(STORAGE_KEY, { ...overrides, ...changes });
-    setOverrides({ ...overrides, ...changes });
-  }
-
-  return (
-    <PreferencesContext.Provider value={{ language, themeName, updatePreferences }}>
-      {children}
-    </PreferencesContext.Provider>
+  const controls = useMemo(
+    (): PreferenceControls => ({
+      language,
+      themeName,
+      updatePreferences(changes) {
+        storage.writeValue(STORAGE_KEY, { ...overrides, ...changes });
+        setOverrides({ ...overrides, ...changes });
+      },
+    }),
+    [language, themeName, storage, overrides],
   );
+
+  return <PreferencesContext.Provider value={controls}>{children}</PreferencesContext.Provider>;
 }
 
 export function usePreferences(): PreferenceControls {

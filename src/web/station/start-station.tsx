@@ -5,8 +5,22 @@ import { startLiveBackup } from '../live-backup/start-live-backup';
 import { createPageServices } from '../shared/page-services';
 import { startPolling } from '../shared/poller';
 import { PreferencesProvider } from '../shared/preferences';
+import { useStoreState } from '../shared/use-store-state';
 import { createStationClient, STATION_POLL_INTERVAL_MS } from './station-client';
 import type { Station } from './station-context';
+
+function StationPreferences({
+  client,
+  deviceStorage,
+  children,
+}: Pick<Station, 'client' | 'deviceStorage'> & { children: ComponentChildren }): ComponentChildren {
+  const { region } = useStoreState(client);
+  return (
+    <PreferencesProvider storage={deviceStorage} region={region}>
+      {children}
+    </PreferencesProvider>
+  );
+}
 
 /** A page's entry point, after its import of `prepare-runtime`. `renderPage` is called once. */
 export function startStation(level: StationLevel, renderPage: (station: Station) => ComponentChildren): void {
@@ -22,9 +36,9 @@ export function startStation(level: StationLevel, renderPage: (station: Station)
   });
 
   render(
-    <PreferencesProvider storage={services.deviceStorage}>
+    <StationPreferences client={client} deviceStorage={services.deviceStorage}>
       {renderPage({ ...services, client, pollNow, liveBackup })}
-    </PreferencesProvider>,
+    </StationPreferences>,
     document.getElementById('page') as HTMLElement,
   );
 }

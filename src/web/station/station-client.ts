@@ -51,6 +51,7 @@ export function createStationClient(services: PageServices, level: StationLevel)
     );
     if (!result.isOk) return null;
     identityStore.saveDeployment(result.value.deployment);
+    identityStore.saveRegion(result.value.region);
     const errorMs = clock.synchronize(result.serverTime);
     for (const { commandId, time } of listPageEntries())
       if (time.lowerBoundMs !== null) queue.updateEntry(commandId, { time: resolveReading(time, errorMs) });
@@ -101,6 +102,7 @@ export function createStationClient(services: PageServices, level: StationLevel)
   return {
     getState: () => ({
       deployment: identityStore.getDeployment(),
+      region: identityStore.getRegion(),
       identity: identityStore.getIdentity(),
       failure: connection.getFailure(),
       pinPrompt: connection.getPinPrompt(),

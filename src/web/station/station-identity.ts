@@ -1,10 +1,12 @@
 import type { LanDeployment } from '../../domain/lan/lan-api';
 import type { StationIdentity, StationLevel } from '../../domain/lan/station-api';
+import type { Region } from '../../domain/region/region';
 import type { PageServices } from '../shared/page-services';
 import { createRandomId } from './queue/queue-entry';
 
 /** The gate keeps the key that 0.2.0 used. */
 const NAME_KEYS = { terminal: 'station-name', desk: 'desk-name' };
+const REGION_KEY = 'region';
 
 export type StationNames = Omit<StationIdentity, 'id'>;
 
@@ -15,6 +17,9 @@ export interface IdentityStore {
   /** Null until the phone has answered a request with this token. */
   getDeployment(): LanDeployment | null;
   saveDeployment(deployment: LanDeployment): void;
+  /** The phone's region setting. */
+  getRegion(): Region | null;
+  saveRegion(region: Region): void;
 }
 
 export function openIdentityStore(
@@ -25,6 +30,7 @@ export function openIdentityStore(
   const id = deviceStorage.readValue<string>(idKey) ?? createRandomId();
   deviceStorage.writeValue(idKey, id);
   let stored = deviceStorage.readValue<{ token: string; deployment: LanDeployment }>(deploymentKey);
+  let region = deviceStorage.readValue<Region>(REGION_KEY);
 
   return {
     getIdentity: () => ({
@@ -37,6 +43,11 @@ export function openIdentityStore(
       deviceStorage.writeValue(operatorKey, operator_name);
     },
     getDeployment: () => (stored?.token === token ? stored.deployment : null),
+    getRegion: () => region,
+    saveRegion(nextRegion) {
+      if (nextRegion !== region) deviceStorage.writeValue(REGION_KEY, nextRegion);
+      region = nextRegion;
+    },
     saveDeployment(deployment) {
       if (JSON.stringify(stored) === JSON.stringify({ token, deployment })) return;
       // Another deployment has another operator.

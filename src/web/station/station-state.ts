@@ -1,6 +1,7 @@
 import type * as z from 'zod';
 import type { LanDeployment } from '../../domain/lan/lan-api';
 import type { StationIdentity, StationQuery } from '../../domain/lan/station-api';
+import type { Region } from '../../domain/region/region';
 import type { ApiFailure, ApiResult } from '../shared/api-client';
 import type { Store } from '../shared/use-store-state';
 import type { CommandDraft, Delivery, QueueEntry } from './queue/queue-entry';
@@ -9,6 +10,7 @@ import type { StationNames } from './station-identity';
 
 export interface StationState {
   deployment: LanDeployment | null;
+  region: Region | null;
   identity: StationIdentity;
   failure: ApiFailure | null;
   pinPrompt: PinPrompt | null;

@@ -7,7 +7,7 @@ import { timeMessages } from '../../i18n/time-messages';
 import { usePreferences } from '../shared/preferences';
 import { TextField } from '../shared/text-field';
 import { useStation } from './station-context';
-import { toShiftedInput, type TypedTime } from './typed-time';
+import { createTypedTime, toShiftedInput, type TypedTime } from './typed-time';
 
 interface TimeFieldProps {
   label: string;
@@ -33,7 +33,7 @@ export function TimeField({ direction, value, onChange, ...fieldProps }: TimeFie
         {...fieldProps}
         hint={question?.question ?? preview ?? timeMessages[language].example}
         value={value?.text ?? ''}
-        onChange={(text) => onChange({ text, typedAtMs: clock.getNowMs() })}
+        onChange={(text) => onChange(createTypedTime(text, clock, language))}
       />
       {value &&
         question?.choices.map((choice) => (

@@ -1,3 +1,4 @@
+import { isUsVariant, type Language } from '../../domain/language';
 import { toTimestamp } from '../../domain/time/timestamp';
 import {
   resolveTimestampInput,
@@ -10,6 +11,11 @@ import { getUtcOffsetMs, type ServerClock } from '../shared/server-clock';
 export interface TypedTime {
   text: string;
   typedAtMs: number;
+  isMonthFirst?: boolean;
+}
+
+export function createTypedTime(text: string, clock: ServerClock, language: Language): TypedTime {
+  return { text, typedAtMs: clock.getNowMs(), isMonthFirst: isUsVariant(language) };
 }
 
 /** The parser works in this device's time zone, which may differ from the phone's. */
@@ -23,7 +29,12 @@ export function toShiftedInput(
   direction: InputDirection,
   clock: ServerClock,
 ): NonNullable<TimestampInput> {
-  return { text: time.text, typedAt: toTimestamp(time.typedAtMs + getZoneShiftMs(time, clock)), direction };
+  return {
+    text: time.text,
+    typedAt: toTimestamp(time.typedAtMs + getZoneShiftMs(time, clock)),
+    direction,
+    isMonthFirst: time.isMonthFirst,
+  };
 }
 
 /** Reads the text in the phone's time zone. Undefined for an empty field. Throws a field error for `fieldPath`. */

@@ -8,6 +8,7 @@ import { commonMessages } from '../../../i18n/common-messages';
 import { gateMessages } from '../../../i18n/gate-messages';
 import { Banner } from '../../shared/banner';
 import type { QueueEntry } from '../../station/queue/queue-entry';
+import { createTypedTime } from '../../station/typed-time';
 import { buildCheckInDraft } from '../gate-commands';
 import { useGate } from '../use-gate';
 import { createDraft } from './form-draft';
@@ -25,10 +26,11 @@ export function EditEntryForm({ entry, onClose }: EditEntryFormProps): Component
   const messages = commonMessages[language];
   const unit = describeCheckIn(entry.input);
   const title = gateMessages[language].editing(unit ? getUnitName(unit) : entry.label);
-  const arrival = {
-    text: formatDateTime(clock.toServerTimestamp(entry.time.timeMs), language),
-    typedAtMs: clock.getNowMs(),
-  };
+  const arrival = createTypedTime(
+    formatDateTime(clock.toServerTimestamp(entry.time.timeMs), language),
+    clock,
+    language,
+  );
   const editor = useDraftEditor(
     () => ({ ...createDraft(createFormValues(unit ?? {})), arrival }),
     config,

@@ -7,12 +7,14 @@ import {
   OPTIONAL_FIELDS,
   type OptionalField,
 } from '../../../domain/check-in/form-values';
+import { toDisplayedText, toMetricText } from '../../../domain/region/fuel-units';
 import { formatDateTime } from '../../../domain/time/format-time';
 import { checkInFormMessages } from '../../../i18n/check-in-form-messages';
 import { timeMessages } from '../../../i18n/time-messages';
 import { useMessages, usePreferences } from '../../shared/preferences';
 import { TextField } from '../../shared/text-field';
 import { TimeField } from '../../station/time-field';
+import { createTypedTime } from '../../station/typed-time';
 import type { DraftEditor } from './use-draft-editor';
 
 function getInputMode(field: OptionalField): 'numeric' | 'tel' | undefined {
@@ -32,12 +34,12 @@ export function OptionalFields({
   const hasError = ['occurred_at', 'available_until', ...OPTIONAL_FIELDS].some((field) => field in errors);
   const availabilityEnd =
     typeof draft.available_until === 'string'
-      ? { text: formatDateTime(draft.available_until, language), typedAtMs: clock.getNowMs() }
+      ? createTypedTime(formatDateTime(draft.available_until, language), clock, language)
       : draft.availabilityEnd;
   const filledValues = [
     draft.arrival?.text,
     availabilityEnd?.text,
-    ...OPTIONAL_FIELDS.map((field) => draft[field]),
+    ...OPTIONAL_FIELDS.map((field) => toDisplayedText(field, draft[field], language)),
   ].filter(Boolean);
   return (
     <details open={isOpen || hasError} onToggle={(event) => setIsOpen(event.currentTarget.open)}>
@@ -68,9 +70,9 @@ export function OptionalFields({
             label={fields[field]}
             variant={field === 'notes' ? 'multiline' : undefined}
             inputMode={getInputMode(field)}
-            value={draft[field]}
+            value={toDisplayedText(field, draft[field], language)}
             error={errors[field]}
-            onChange={(text) => updateDraft({ [field]: text })}
+            onChange={(text) => updateDraft({ [field]: toMetricText(field, text, language) })}
           />
         ))}
       </div>

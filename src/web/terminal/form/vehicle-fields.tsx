@@ -15,7 +15,7 @@ import {
   needsTrailerChoice,
 } from '../../../domain/check-in/vehicle-choices';
 import { searchVehicleTypes } from '../../../domain/vehicles/search-vehicle-types';
-import { findVehiclePresets } from '../../../domain/vehicles/vehicle-presets';
+import { getVehicleTypeName } from '../../../domain/vehicles/vehicle-presets';
 import { checkInFormMessages } from '../../../i18n/check-in-form-messages';
 import { useMessages, usePreferences } from '../../shared/preferences';
 import { FieldError, TextField } from '../../shared/text-field';
@@ -45,13 +45,13 @@ function TypeChips({
   const organizationId = findSelectedOrganizationId(draft, config.organizations);
   return (
     <div className="chips">
-      {searchVehicleTypes(query, { organizationId })
+      {searchVehicleTypes(query, { language, organizationId })
         .slice(0, CHIP_COUNT)
         .map((type) => (
           <button
             key={type}
             type="button"
-            title={findVehiclePresets(type)[0]?.name[language]}
+            title={getVehicleTypeName(type, language)}
             aria-pressed={type === selectedType}
             onClick={() => onSelect(type)}
           >
