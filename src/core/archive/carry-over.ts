@@ -123,7 +123,7 @@ async function continueAnnouncements({ scope, predecessorId }: Succession): Prom
 }
 
 /** Continues the units that archiving checked out. The first successor also gets the requests and the announced units. */
-export async function carryOver(
+export async function carryOverRecords(
   succession: Succession,
   includesUnits: boolean,
   isFirstSuccessor: boolean,

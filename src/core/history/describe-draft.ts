@@ -76,7 +76,7 @@ function describeFactCorrection(unit: UnitDraft, fact: UnitFact, language: Langu
     formatFact(storedFact) === formatFact(fact)
       ? []
       : formatValueChange(label, formatFact(storedFact), formatFact(fact));
-  const withForce = ({ value }: UnitFact): typeof unit.row => ({
+  const toForceRow = ({ value }: UnitFact): typeof unit.row => ({
     ...unit.row,
     ...pickFields(value, FORCE_FIELDS),
   });
@@ -84,7 +84,7 @@ function describeFactCorrection(unit: UnitDraft, fact: UnitFact, language: Langu
     describeChange(messages.attributes.status, ({ value }) =>
       joinTextParts([value.status && statusMessages[language][value.status], value.status_reason]),
     ),
-    describeUnitEdit(withForce(storedFact), withForce(fact), language),
+    describeUnitEdit(toForceRow(storedFact), toForceRow(fact), language),
   ].flat();
   const timeLabel = messages.timeOf(messages.attributes[fact.attribute], fact.seq);
   const changes = [

@@ -28,7 +28,11 @@ function enterStatus(state: UnitState, status: PresentStatus, time: Timestamp): 
   const isDeployed = status === 'deployed';
   return {
     ...state,
-    ...{ status, status_since: time, prev_status: null, task_id: null, endedTaskId: null },
+    status,
+    status_since: time,
+    prev_status: null,
+    task_id: null,
+    endedTaskId: null,
     deployed_since: isDeployed ? (state.deployed_since ?? time) : null,
     relieved_at: isDeployed ? state.relieved_at : null,
   };
@@ -38,7 +42,7 @@ function applyStatus(state: UnitState, value: FactValues, time: Timestamp): Unit
   const { status = 'resting', status_reason = null, rest_until = null } = value;
   if (status === state.status && value.task_id !== null)
     return status_reason ? { ...state, status_reason } : state;
-  return { ...enterStatus(state, status, time), status_reason, rest_until };
+  return Object.assign(enterStatus(state, status, time), { status_reason, rest_until });
 }
 
 /** Keeps `rest_until`, so that an interrupted rest period resumes after the task. */

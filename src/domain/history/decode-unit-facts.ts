@@ -12,7 +12,15 @@ function addFact(factByKey: Map<string, UnitFact>, seq: number, loggedFact: Logg
     Object.assign(original, time, { value: { ...original.value, ...value } });
     if (original.correctionSeqs.at(-1) !== seq) original.correctionSeqs.push(seq);
   } else if (time && supersedes_seq === undefined) {
-    factByKey.set(key, { seq, attribute, ...time, value, originalValue: value, correctionSeqs: [] });
+    factByKey.set(key, {
+      seq,
+      attribute,
+      valid_from: time.valid_from,
+      timeMs: time.timeMs,
+      value,
+      originalValue: value,
+      correctionSeqs: [],
+    });
   }
 }
 

@@ -2,7 +2,7 @@ export function addUnitIds(selectedIds: readonly string[], addedIds: readonly st
   return [...new Set([...selectedIds, ...addedIds])];
 }
 
-export function removeUnitIds(selectedIds: readonly string[], removedIds: readonly string[]): string[] {
+function removeUnitIds(selectedIds: readonly string[], removedIds: readonly string[]): string[] {
   return selectedIds.filter((unitId) => !removedIds.includes(unitId));
 }
 
