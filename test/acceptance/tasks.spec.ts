@@ -12,7 +12,7 @@ test('acceptance 3: a task deploys a resting unit, and its completion restores i
 
   await pressButton(page, 'New task');
   await pressButton(page, 'Choose units');
-  await page.getByRole('checkbox', { name: /Florian 1.*Resting/ }).click();
+  await page.getByRole('checkbox', { name: /Florian 1.*Available/ }).click();
   await pressButton(page, 'Done (1)');
   await pressButton(page, 'Create task');
   await expect(page.getByLabel('Title')).toHaveAttribute('aria-invalid', 'true');
@@ -29,7 +29,7 @@ test('acceptance 3: a task deploys a resting unit, and its completion restores i
   await expect(page.getByTestId('task-facts')).toContainText('Completed');
   await pressButton(page, 'Back');
   await openTab(page, 'Units');
-  await expect(getUnitRows(page)).toHaveText([/Resting/]);
+  await expect(getUnitRows(page)).toHaveText([/Available/]);
 
   await openTab(page, 'Logbook');
   await expect(page.getByTestId('entry-3')).toHaveText(/Task 1 issued.*Florian 1 · Resting → Deployed/s);
@@ -112,7 +112,7 @@ test('a whole formation is selected for a task @req:task-assignment', async ({ a
   await openTab(page, 'Units');
   await expect(getUnitRows(page)).toHaveText([
     /Florian 3.*Task 1/,
-    /Florian 2.*Resting/,
+    /Florian 2.*Available/,
     /Florian 1.*Task 1/,
   ]);
 });

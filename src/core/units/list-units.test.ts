@@ -109,7 +109,7 @@ test('each filter counts what it lists, and a search counts the matches that the
 
   const countHiddenMatches = async (filter) =>
     (await readUnitListPage(...target, filter, 0)).summary.hiddenMatchCount;
-  expect(await countHiddenMatches({ search: 'feuerwehr' })).toBe(1);
+  expect(await countHiddenMatches({ search: '#3' })).toBe(1);
   expect(await countHiddenMatches({ search: 'gkw', category: 'personnel' })).toBe(3);
   expect(await countHiddenMatches({ status: 'deployed' })).toBe(0);
 });
