@@ -45,4 +45,6 @@ export const checkInFormMessages = defineMessages({
     saveAndNext: 'Speichern und nächste',
     suggestionSources: { announced: 'Angekündigt', earlier: 'Früher erfasst' },
   },
+  'en-US': { fields: getUnitFieldLabels('en-US') },
+  'de-US': { fields: getUnitFieldLabels('de-US') },
 });

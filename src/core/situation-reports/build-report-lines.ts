@@ -1,11 +1,11 @@
 import { getAnnouncedUnitName } from '../../domain/announced-units/announced-details';
 import { PRESENT_STATUSES, type PresentStatus, type Unit } from '../../domain/entities/unit';
-import { formatQuantity } from '../../domain/format-quantity';
 import { normalizeSingleLine } from '../../domain/input/text';
 import { joinTextParts } from '../../domain/join-text-parts';
 import type { Language } from '../../domain/language';
 import { formatLocation } from '../../domain/location/location-values';
 import { FUEL_FIELDS } from '../../domain/meals/supply-needs';
+import { formatFuel } from '../../domain/region/fuel-units';
 import type { SectionId } from '../../domain/situation-reports/report-schema';
 import { formatTacticalTime } from '../../domain/time/format-time';
 import type { ForceSummary } from '../../domain/units/force-summary';
@@ -62,7 +62,7 @@ export function buildReportLines(
     (entry) => `${entryMessages[language].entryNumber(entry.seq)} ${summarizeEntry(entry)}`,
   );
   const fuels = FUEL_FIELDS.map(
-    (field) => supply[field] > 0 && `${formatQuantity(supply[field], 'l')} ${needs[field]}`,
+    (field) => supply[field] > 0 && `${formatFuel(supply[field], language)} ${needs[field]}`,
   );
   return {
     header: [

@@ -50,7 +50,11 @@ function findEvidence(
 ): OrganizationEvidence {
   // Radio prefixes, plate prefixes and the owners of vehicle types are German conventions.
   if (organizations.some(({ is_foreign }) => is_foreign)) {
-    const namedKey = findNamedKey(callsign, listOfferedOrganizations(organizations));
+    const [firstWord] = callsign.trim().toUpperCase().split(/[ -]/);
+    const owner = listOfferedOrganizations(organizations).find(
+      ({ abbreviation }) => abbreviation === firstWord,
+    );
+    const namedKey = getSeededKey(owner?.id);
     return { keys: namedKey ? [namedKey] : [], isConclusive: namedKey !== undefined };
   }
   const plateKeys = vehicles.flatMap(

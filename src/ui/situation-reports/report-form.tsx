@@ -1,7 +1,7 @@
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { getNow } from '../../core/context';
+import { getLanguage, getNow } from '../../core/context';
 import { getLogEntry } from '../../core/logbook/entry-queries';
 import { buildReportLines } from '../../core/situation-reports/build-report-lines';
 import { composeReport, type SituationReport } from '../../core/situation-reports/compose-report';
@@ -50,7 +50,12 @@ export function ReportForm({ situation, onFiled }: ReportFormProps): ReactNode {
 
   /** Returns false, because a shared draft is still to be filed. */
   async function shareDraft(values: ReportFormValues): Promise<false> {
-    const currentSituation = await getSituation(context.database, deploymentId, getNow(context));
+    const currentSituation = await getSituation(
+      context.database,
+      deploymentId,
+      getNow(context),
+      getLanguage(context),
+    );
     await context.ports.shareSheet.shareText(
       appendContacts(formatSharedText(composeReport(currentSituation, values, language)), contacts, language),
     );

@@ -1,6 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-import { getNow } from '../../core/context';
+import { getLanguage, getNow } from '../../core/context';
 import type { SituationReport } from '../../core/situation-reports/compose-report';
 import { appendContacts } from '../../core/situation-reports/dispatch-lines';
 import { getSituation } from '../../core/situation-reports/get-situation';
@@ -30,7 +30,7 @@ function DraftScreen({ onFiled }: { onFiled: (report: SituationReport) => void }
   const query = useCoreQuery(
     ['situation', id, minuteIndex],
     ['log_entries', 'settings'],
-    (reader, context) => getSituation(reader, id, getNow(context)),
+    (reader, context) => getSituation(reader, id, getNow(context), getLanguage(context)),
     { keepsPreviousData: true },
   );
   return (
