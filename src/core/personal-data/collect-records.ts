@@ -58,12 +58,15 @@ function createRecordBuilder(
     const { field, value, isGenerated = false } = entryValue;
     if (isOwnNameField(entryValue)) {
       const { text, hiddenIndexes } = parseNameField(value);
-      return { field, value: text, hiddenIndexes, needsReview: hiddenIndexes.size > 0 };
+      // The number in "Eva Lang / Zugführer 0171 1234567" can be someone else's.
+      const hasContactDetails = value.includes('@') || findPhoneNumbers(value).length > 0;
+      return { field, value: text, hiddenIndexes, needsReview: hiddenIndexes.size > 0 || hasContactDetails };
     }
     if (field === 'contact_phone' && isOwnContactField(entryValue)) {
       const isShared = isSharedPhoneField(entryValue);
       const hiddenIndexes = new Set(isShared ? splitWords(value).keys() : []);
-      return { field, value, hiddenIndexes, needsReview: isShared || findPhoneNumbers(value).length > 1 };
+      const isSingleNumber = !/\p{L}/u.test(value) && findPhoneNumbers(value).length <= 1;
+      return { field, value, hiddenIndexes, needsReview: isShared || !isSingleNumber };
     }
     const hiddenIndexes = classifier.findOtherWordIndexes(value, isGenerated);
     return {

@@ -41,20 +41,21 @@ function listOrganizationNames(): string[] {
   ]);
 }
 
-/** A known prefix and short numbers, as in "Heros Bonn 22/51". */
+/** A known prefix and short digit groups, as in "Heros Bonn 22/51". "Florian Weber (S2)" is a person. */
 function isCallsign(name: string): boolean {
-  return CALLSIGN_PREFIXES.has(tokenizeText(name)[0] ?? '') && /\d/.test(name) && !/\d{4}/.test(name);
+  return CALLSIGN_PREFIXES.has(tokenizeText(name)[0] ?? '') && /\d[ /.-]\d/.test(name) && !/\d{4}/.test(name);
 }
 
 export function createTerm(text: string, isSelected = true): Term {
   return { key: toTermKey(text), text, kind: /^[+\d]|@/.test(text) ? 'number' : 'name', isSelected };
 }
 
-/** The German genitive has no apostrophe, so "Müllers" is a token of its own. */
-function includeGenitive(term: Term): Term[] {
-  return /^\p{L}{3,}$/u.test(term.text) && !isPostToken(term.key)
-    ? [term, createTerm(`${term.text}s`, term.isSelected)]
-    : [term];
+/** Adds the spellings that are tokens of their own: the German genitive "Müllers", and "Muller" without umlaut dots. */
+function listTermSpellings(term: Term): Term[] {
+  if (!/^\p{L}{3,}$/u.test(term.text) || isPostToken(term.key)) return [term];
+  return [...new Set([term.text, term.text.normalize('NFD').replaceAll('\u0308', '').normalize('NFC')])]
+    .flatMap((text) => [text, `${text}s`])
+    .map((text) => createTerm(text, term.isSelected));
 }
 
 /** One term for each key. It is selected if any of its spellings is. */
@@ -108,7 +109,7 @@ export async function deriveTerms(
             tokenizeText(text).some((token) => isTitleToken(token) || isPersonalToken(token)),
         ),
       )
-      .flatMap(includeGenitive);
+      .flatMap(listTermSpellings);
   }
 
   function createCorrespondent(text: string): Correspondent {
@@ -130,7 +131,7 @@ export async function deriveTerms(
         [
           createTerm(text),
           ...listNameWords(text).map((word) => createTerm(word, personalTokens.includes(toTermKey(word)))),
-        ].flatMap(includeGenitive),
+        ].flatMap(listTermSpellings),
       ),
     };
   }

@@ -5,9 +5,9 @@ export function findEmailAddresses(text: string): string[] {
 }
 
 /** Address books and word processors write phone numbers with these instead of spaces and hyphens. */
-const TYPOGRAPHIC_SEPARATOR_PATTERN = /[\u00a0\u2009\u202f\u2010-\u2015]/g;
+const TYPOGRAPHIC_SEPARATOR_PATTERN = /[\u00a0\u2009\u202f\u200b\u200e-\u2015\u202a-\u202e\u2212_·]/g;
 /** Rejects most texts before the other patterns run. */
-const FIVE_DIGITS_PATTERN = /\d(?:[^\w:]{0,3}\d){4}/;
+const FIVE_DIGITS_PATTERN = /\p{Nd}(?:[^a-zA-Z\d:]{0,5}\p{Nd}){4}/u;
 /** Hashes, unit numbers, and designations such as "S3", whose digit belongs to no number. */
 const IDENTIFIER_PATTERN = /\b[0-9a-f]{32,}\b|hash(?: [0-9a-f]{4}){5}|(?:#\d{1,4}|\b[a-z]+\d\d?)\b/gi;
 const KNOWN_FORMAT_PATTERN = new RegExp(
@@ -26,7 +26,8 @@ const KNOWN_FORMAT_PATTERN = new RegExp(
 );
 const STRENGTH_PATTERN = /(?<![\d/])(\d{1,5})\/(\d{1,5})\/(\d{1,5})\/+(\d{1,5})(?![\d/])/g;
 /** Includes adjoining letters, because a term matches only whole tokens. */
-const DIGIT_RUN_PATTERN = /\+?(?<![\p{L}\p{N}])[\p{L}\p{N}]*?\d(?:(?:[ /()-]{1,3}|\.)?\d){4,}[\p{L}\p{N}]*/gu;
+const DIGIT_RUN_PATTERN =
+  /\+?(?<![\p{L}\p{N}])[\p{L}\p{N}]*?\p{Nd}(?:(?:[ \t/()-]{1,5}|\.)?\p{Nd}){4,}[\p{L}\p{N}]*/gu;
 /** The gap between two complete phone numbers in one run. */
 const NUMBER_BOUNDARY_PATTERN = /(?<=(?:\d\D{0,3}){7}\d)[ /(-]+(?=0(?:\D{0,3}\d){7})/;
 

@@ -1,5 +1,5 @@
 import { findDigitRuns, findEmailAddresses } from './find-contact-details';
-import { findNamesInPhoneField, findTitledNames } from './name-words';
+import { findNamesInPhoneField, findTitledNames, findUncertainNames } from './name-words';
 
 /** The distinct values of a log from which its terms are derived. */
 export interface TermSources {
@@ -69,6 +69,7 @@ export function addTermSource(sources: TermSources, field: string, value: string
   const isPhoneField = field === 'contact_phone';
   if (isPhoneField) for (const name of findNamesInPhoneField(value)) sources.correspondents.add(name);
   for (const name of findTitledNames(value)) sources.personNames.add(name);
+  for (const name of findUncertainNames(value)) sources.correspondents.add(name);
   for (const address of findEmailAddresses(value)) sources.contactDetails.add(address);
   for (const { text, hasKnownFormat } of findDigitRuns(value)) {
     if (isGenerated && hasKnownFormat) continue;

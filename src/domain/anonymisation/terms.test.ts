@@ -62,6 +62,13 @@ test.each([
     '0171 1234567, 2025-0417',
     '_ _ 2025-0417',
   ],
+  [{}, 'MR SMITH, DR. KOCH, dr. roth, Fam. Lenz, Capt. Miller', '_ _ _ _ _ _ _ _ _ _'],
+  [{}, 'Herr al-Hassan, Frau Anna Maria Lenz, Frau "Roth", Frau berg', '_ _ _ _ _ _ _ _ _ _'],
+  [{}, "Mrs Brown's dog bit Brown", '_ _ dog bit _'],
+  [{}, 'MR AB 123, FR RK 12, MS Boot 1', 'MR AB 123, FR RK 12, MS Boot 1'],
+  [{}, 'a 0171_1234 b 0172 - / 1234 c ０１７３ １２３４ d 0174\u200e 1234', 'a _ b _ _ _ _ c _ _ d _ _'],
+  [{ contact_name: 'Jörg Öztürk' }, 'Jorg and Ozturk', '_ and _'],
+  [{ writer_name: 'Florian Weber (S2)', sender: 'Johannes Roth, Zug 1' }, 'Weber an Roth', '_ an _'],
   [{}, 'Frau Lenz ruft an, Lenz wartet', '_ _ ruft an, _ wartet'],
   [{}, 'frau lenz und HERR ÖZ, Mr. van Dyke', '_ _ und _ _ _ _ _'],
   [

@@ -17,7 +17,8 @@ export function isSameName(spelling: string, name: string): boolean {
   );
 }
 
-const PERSON_SEPARATOR_PATTERN = /([/;&|(\n]|\+(?! ?\d)| (?:und|oder|bzw\.|u\.|and|or|-|–) )/i;
+const PERSON_SEPARATOR_PATTERN =
+  /([/\\;&|(\n]|\+(?! ?\d)| (?:und|oder|sowie|bzw\.?|[uo]\.|i\. ?V\.|and|or|-|–) )/i;
 
 /** The persons of a name field: "Eva Lang / Karl Roth" has two; "Lang, Eva (Zugführerin) / 0171 123" has one. */
 export function splitPersons(value: string): string[] {

@@ -192,3 +192,17 @@ test("a title and a country code do not hide the person's own data", async () =>
     /Call \+49 171 1111111, not _ _ _[^]*via Sabine Koch\nKoch, Sabine/,
   );
 });
+
+test.each([
+  { contact_name: 'Eva Lang / Zugführer 0172 2222222' },
+  { contact_name: 'Eva Lang', contact_phone: '0172 2222222 (karl)' },
+  { contact_name: 'Eva Lang i.V. Karl Roth', contact_phone: '0172 2222222' },
+  { contact_name: 'Eva Lang o. Karl Roth', contact_phone: '0172 2222222' },
+])('the contact %j is found, and not exported before its review', async (contact) => {
+  const { context, checkInTestUnit } = await createTestDeployment();
+  await checkInTestUnit(contact);
+  expect(await applyReview(await collectCandidates(context, 'Eva Lang'), EMPTY_REVIEW)).toMatchObject({
+    deployments: [],
+    omitted_record_count: 1,
+  });
+});
