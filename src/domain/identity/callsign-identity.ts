@@ -1,6 +1,6 @@
 import { listEquivalentKeys } from '../check-in/callsign-designators';
 import { PREFIX_BY_ABBREVIATION, toCallsignKey } from '../check-in/callsign-key';
-import { toCompactKey } from '../input/text';
+import { toBaseLetters, toCompactKey } from '../input/text';
 import { SEEDED_ORGANIZATIONS } from '../organizations/organization';
 import { hasCommonItem, type Agreement } from './agreement';
 
@@ -111,13 +111,21 @@ function isNumberOnly(callsign: CallsignIdentity): boolean {
   return callsign.names.includes('') && hasDistinctNumber(callsign);
 }
 
-/** `similar` if they differ only in the prefix, in the grouping of digits, or by a missing name or running number. */
+/** `name` without what people leave out: "Bad" and umlaut dots. Münster and Munster are two towns, so it is no `equal`. */
+function toBaseName(name: string): string {
+  return toBaseLetters(name.replace(/^bad(?=...)/, ''));
+}
+
+/** `similar` if they differ only in the prefix, the grouping of digits or the name's spelling, or lack a name or running number. */
 export function compareCallsigns(first: CallsignIdentity | null, second: CallsignIdentity | null): Agreement {
   if (!first || !second) return 'unknown';
   const [firstGroups, secondGroups] = [first.digitGroups, second.digitGroups];
   if (!hasCommonItem(first.names, second.names)) {
     const isNameMissing = isNumberOnly(first) || isNumberOnly(second);
-    return isNameMissing && isSameNumber(firstGroups, secondGroups) ? 'similar' : 'different';
+    const hasSameBaseName = hasCommonItem(first.names.map(toBaseName), second.names.map(toBaseName));
+    return (isNameMissing || hasSameBaseName) && isSameNumber(firstGroups, secondGroups)
+      ? 'similar'
+      : 'different';
   }
   if (isSameNumber(firstGroups, secondGroups))
     return first.prefix && second.prefix && first.prefix !== second.prefix ? 'similar' : 'equal';
@@ -134,7 +142,7 @@ const ANY_NAME = '*';
 function buildKeys(keyType: 'callsign' | 'stem', names: string[], digitGroups: string[] | null): string[] {
   if (!digitGroups) return [];
   const digits = digitGroups.join('').replaceAll('0', '');
-  return names.map((name) => `${keyType}:${name}:${digits}`);
+  return names.map((name) => `${keyType}:${toBaseName(name)}:${digits}`);
 }
 
 export function listCallsignIndexKeys(callsign: CallsignIdentity): string[] {

@@ -1,10 +1,10 @@
-import { foldText, toCompactKey } from '../input/text';
+import { foldText, toBaseLetters, toCompactKey } from '../input/text';
 import { splitPlates } from '../vehicles/split-vehicle-row';
 import type { Agreement } from './agreement';
 
 export interface PlateIdentity {
   key: string;
-  /** `key` without what people leave out: "THW" before the number, and the E or H after it. */
+  /** `key` without what people leave out: umlaut dots, "THW" before the number, and the E or H after it. */
   baseKey: string;
   /** The first of two letter groups: "k" in "K-LE 112". Null if the letters are not separated. */
   district: string | null;
@@ -18,11 +18,11 @@ export function toPlateKey(plate: string): string | null {
 
 /** One item for each plate in a plate field. */
 export function parsePlates(plateField: string): PlateIdentity[] {
-  return splitPlates(plateField.normalize('NFKC')).flatMap((plate) => {
+  return splitPlates(plateField.normalize('NFKC').replace(/[()]/g, ',')).flatMap((plate) => {
     const key = toPlateKey(plate);
     if (!key) return [];
     const district = /^([a-z]+)[^a-z\d]+[a-z]+[^a-z\d]*\d/.exec(foldText(plate))?.[1] ?? null;
-    return { key, baseKey: key.replace(/^thw(?=\d)|(?<=\d)[eh]$/g, ''), district };
+    return { key, baseKey: toBaseLetters(key).replace(/^thw(?=\d)|(?<=\d)[eh]$/g, ''), district };
   });
 }
 
