@@ -1,4 +1,4 @@
-import { enforceImportLimit } from '../../domain/announced-units/import-limits';
+import { enforceFileSizeLimit } from '../../domain/announced-units/import-limits';
 import type { FilePicker } from '../ports/file-picker';
 
 export interface ListFile {
@@ -11,7 +11,7 @@ export async function pickListFile(filePicker: FilePicker): Promise<ListFile | n
   const file = await filePicker.pickFile();
   if (!file) return null;
   try {
-    enforceImportLimit('import_file_too_large', file.size);
+    enforceFileSizeLimit(file.name, file.size);
     return { name: file.name, bytes: await file.readBytes(0, file.size) };
   } finally {
     await file.release();

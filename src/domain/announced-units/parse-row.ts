@@ -16,9 +16,8 @@ import type { SheetRow } from './readers/sheet-rows';
 import { isDittoMark } from './row-structure';
 import { splitHeadCount, type SheetAnswers } from './sheet-questions';
 import { splitStationName } from './split-station-name';
+import { TEAM_CODE_PATTERN } from './team-summaries';
 
-/** In ICS 211, a bare code marks a strike team or task force without naming it. */
-const TEAM_CODE_PATTERN = /^(ST|TF)$/i;
 /** The apostrophe with which a CSV export keeps `1/44` from becoming a date. */
 const TEXT_MARKER_PATTERN = /^'(?!\p{Ll})/u;
 

@@ -7,6 +7,7 @@ import { parseRow, type RowContext, type SheetLayout } from './parse-row';
 import type { RawSheet, SheetRow } from './readers/sheet-rows';
 import { isHeadingOrTotal, resolveDittoMarks } from './row-structure';
 import { findSheetQuestion, type SheetQuestion } from './sheet-questions';
+import { isTeamSummary } from './team-summaries';
 
 /** The optional fields whose text must follow a notation. */
 const PARSED_FIELDS: readonly (ColumnField | null)[] = [
@@ -77,15 +78,19 @@ function toRowError(cause: unknown): RowError {
   };
 }
 
+function createErrorResult({ rowNumber, cells }: SheetRow, code: RowError['code']): RowResult {
+  return {
+    rowNumber,
+    cells,
+    kind: 'error',
+    error: { code, parameters: {}, field: null, message: `Invalid row: ${code}` },
+  };
+}
+
 function classifyRow(row: SheetRow, sheet: Sheet, context: RowContext): RowResult {
   if (row.cells.every((cell, index) => cell === sheet.headerCells[index])) return { ...row, kind: 'header' };
   const code = findStructureError(row.cells, sheet);
-  if (code)
-    return {
-      ...row,
-      kind: 'error',
-      error: { code, parameters: {}, field: null, message: `Invalid row: ${code}` },
-    };
+  if (code) return createErrorResult(row, code);
   try {
     return { ...row, kind: 'unit', unit: parseRow(row, sheet, context) };
   } catch (cause) {
@@ -122,6 +127,11 @@ export async function parseSheet(
     if (!slicer.isExpired()) continue;
     onProgress?.(rowIndex / sheet.rows.length);
     await slicer.yieldToEventLoop();
+  }
+  for (const [rowIndex, result] of results.entries()) {
+    if (isTeamSummary(results, rowIndex))
+      results[rowIndex] = createErrorResult(result, 'import_team_summary');
+    if (slicer.isExpired()) await slicer.yieldToEventLoop();
   }
   return results;
 }

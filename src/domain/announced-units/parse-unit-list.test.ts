@@ -139,6 +139,8 @@ test.each([
   ['import_format_unsupported', 'a.xls', Buffer.of(0xd0, 0xcf)],
   ['import_format_unsupported', 'a.xlsx', Buffer.from(CLEAN_CSV)],
   ['import_file_too_large', 'a.csv', Buffer.alloc(10 * 2 ** 20 + 1)],
+  ['import_format_unsupported', 'a.xlsx', Buffer.alloc(10 * 2 ** 20 + 1)],
+  ['import_file_too_large', 'a.xlsx', Buffer.alloc(40 * 2 ** 20 + 1)],
   ['import_unpacked_too_large', 'a.xlsx', buildOversizedWorkbook()],
   ['import_too_many_rows', 'a.csv', Buffer.from(`Callsign${'\nA'.repeat(10_001)}`)],
 ])('rejects with %s for %s', async (code, fileName, bytes) => {

@@ -1,7 +1,7 @@
 import { AppError } from '../errors/app-error';
 import { scaleProgress, scaleStepProgress, type ProgressOptions } from '../progress';
 import type { Announcement } from './announcement-schema';
-import { enforceImportLimit } from './import-limits';
+import { enforceFileSizeLimit, enforceImportLimit, isWorkbookName } from './import-limits';
 import type { RowContext } from './parse-row';
 import { createSheet, parseSheet, type RowError, type RowResult, type Sheet } from './parse-sheet';
 import { decodeText, readDelimitedText, type TextEncoding } from './readers/read-delimited-text';
@@ -30,11 +30,11 @@ async function readSheets(
   encoding: TextEncoding,
   progress: ProgressOptions,
 ): Promise<RawSheet[]> {
-  enforceImportLimit('import_file_too_large', bytes.length);
+  enforceFileSizeLimit(fileName, bytes.length);
   if (/\.(xlsb?|ods|numbers|pdf|docx?|jpe?g|png|zip|brm)$/i.test(fileName)) {
     throw new AppError('import_format_unsupported', 'Unsupported file type; expected CSV or XLSX');
   }
-  if (/\.xls[xm]$/i.test(fileName)) return readWorkbook(bytes, progress);
+  if (isWorkbookName(fileName)) return readWorkbook(bytes, progress);
   return [{ name: '', rows: await readDelimitedText(decodeText(bytes, encoding), progress) }];
 }
 

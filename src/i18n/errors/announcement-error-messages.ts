@@ -25,6 +25,10 @@ export const announcementErrorMessages: ErrorCatalog<keyof typeof ANNOUNCEMENT_E
       'This row has more cells than the header. Put values that contain the separator in quotation marks.',
     import_not_a_unit:
       'This row looks like a heading or a total. If it is a unit, add its vehicle, callsign or organization.',
+    import_too_many_empty_rows: ({ max }) =>
+      `A worksheet has more than ${max}\u00a0formatted empty rows. Delete the rows below the list, or copy and paste its cells.`,
+    import_team_summary:
+      'This row adds up a strike team or task force whose units follow. If its leader has no row, announce them separately.',
     import_ditto_unresolved: 'There is no value above this ditto mark. Write the value out.',
     import_quantity_ambiguous:
       'It is unclear whether this number counts vehicles. List one type and each plate, or assign the column to another field.',
@@ -57,6 +61,10 @@ export const announcementErrorMessages: ErrorCatalog<keyof typeof ANNOUNCEMENT_E
       'Diese Zeile hat mehr Zellen als die Kopfzeile. Werte mit Trennzeichen bitte in Anführungszeichen setzen.',
     import_not_a_unit:
       'Diese Zeile sieht wie eine Überschrift oder Summe aus. Bei einer Einheit Fahrzeug, Funkrufname oder Organisation ergänzen.',
+    import_too_many_empty_rows: ({ max }) =>
+      `Ein Tabellenblatt hat mehr als ${max}\u00a0formatierte Leerzeilen. Die Zeilen unter der Liste löschen oder die Zellen kopieren und einfügen.`,
+    import_team_summary:
+      'Diese Zeile fasst einen Verband zusammen, dessen Einheiten folgen. Hat die Führung keine eigene Zeile, bitte einzeln ankündigen.',
     import_ditto_unresolved: 'Über diesem Wiederholungszeichen steht kein Wert. Bitte den Wert ausschreiben.',
     import_quantity_ambiguous:
       'Es ist unklar, ob diese Zahl Fahrzeuge zählt. Einen Typ und alle Kennzeichen angeben oder die Spalte anders zuordnen.',

@@ -56,6 +56,25 @@ async function normalizeLineBreaks(text: string, slicer: TimeSlicer): Promise<st
 }
 
 /**
+ * Shortens the runs of empty fields beyond `MAX_COLUMN_COUNT`, whose gaps `storeCell` closes anyway, and empties the
+ * records that have only quoted empty fields. The parser would allocate each of these fields.
+ */
+async function removeEmptyFields(text: string, delimiter: string, slicer: TimeSlicer): Promise<string> {
+  const delimiterRunPattern = new RegExp(`[${delimiter}]{16,}`, 'g');
+  const blankRecordPattern = new RegExp(`^""(?:[${delimiter}]"")+$`, 'gm');
+  if (!text.includes(delimiter.repeat(MAX_COLUMN_COUNT)) && !text.includes(`\n""${delimiter}`)) return text;
+  const chunks: string[] = [];
+  for (let startIndex = 0; startIndex < text.length;) {
+    const endIndex = text.indexOf('\n', startIndex + CHUNK_LENGTH) + 1 || text.length;
+    const chunk = text.slice(startIndex, endIndex).replace(blankRecordPattern, '');
+    chunks.push(chunk.replace(delimiterRunPattern, (run) => run.slice(0, MAX_COLUMN_COUNT)));
+    startIndex = endIndex;
+    if (slicer.isExpired()) await slicer.yieldToEventLoop();
+  }
+  return chunks.join('');
+}
+
+/**
  * Replaces each cell that is one bare quotation mark with U+3003. Two of them would otherwise enclose a valid quoted
  * cell and merge their rows. A quoted cell is skipped if at least one of its marks adjoins its text.
  */
@@ -124,7 +143,8 @@ export async function readDelimitedText(
   const slicer = createTimeSlicer(signal);
   const normalizedText = await normalizeLineBreaks(rawText, slicer);
   const delimiter = await findDelimiter(normalizedText, slicer);
-  const text = await replaceBareQuotes(normalizedText, delimiter, slicer);
+  const shortenedText = await removeEmptyFields(normalizedText, delimiter, slicer);
+  const text = await replaceBareQuotes(shortenedText, delimiter, slicer);
   const rows: SheetRow[] = [];
   for (let startIndex = 0, firstRowNumber = 1; startIndex < text.length;) {
     const { records, recordCount, endIndex } = parseChunk(text, delimiter, startIndex);

@@ -1,3 +1,4 @@
+import { enforceImportLimit } from '../import-limits';
 import { storeCell, type SheetRow } from './sheet-rows';
 import { createValueCollector, formatCellValue, type WorkbookTables } from './workbook-values';
 import type { XmlAttributes, XmlHandler } from './xml-archive';
@@ -36,6 +37,7 @@ export function createWorksheetHandler(
   const rowIndexByNumber = new Map<number, number>();
   let row: SheetRow = { rowNumber: 0, cells: [] };
   let columnIndex = -1;
+  let emptyRowCount = 0;
   let cellAttributes: XmlAttributes = {};
   const collectValue = createValueCollector('c', (value) =>
     storeCell(row.cells, columnIndex, formatCellValue(value, cellAttributes, tables)),
@@ -52,7 +54,8 @@ export function createWorksheetHandler(
     },
     onCloseTag(name, text) {
       collectValue(name, text);
-      if (name !== 'row' || row.cells.length === 0) return;
+      if (name !== 'row') return;
+      if (row.cells.length === 0) return enforceImportLimit('import_too_many_empty_rows', ++emptyRowCount);
       rowIndexByNumber.set(row.rowNumber, rows.push(row) - 1);
       onRow();
     },

@@ -45,6 +45,22 @@ test('blank CSV rows are counted and not stored', async () => {
   ]);
 });
 
+test('16,383 separators in a row and quoted blank rows shift no value and no row number', async () => {
+  const padding = ';'.repeat(16_383);
+  const rows = await readDelimitedText(
+    `Callsign;Plate${padding}\n${'"";""\n'.repeat(9000)}"";B${padding}C`,
+    {},
+  );
+  expect(rows.slice(1)).toEqual([{ rowNumber: 9002, cells: ['', 'B', ...Array(198).fill(''), 'C'] }]);
+});
+
+test('reads 65,536 empty row elements, and refuses more than 66,000', async () => {
+  const buildSheet = (emptyRowCount) =>
+    toSheetXml(`${'<row/>'.repeat(emptyRowCount)}<row><c><v>7</v></c></row>`);
+  expect(await readCells(buildSheet(65_536))).toEqual([['7']]);
+  await expect(readCells(buildSheet(66_001))).rejects.toMatchObject({ code: 'import_too_many_empty_rows' });
+});
+
 test('refuses a row with more than 200 values', async () => {
   await expect(readDelimitedText('x;'.repeat(201), {})).rejects.toMatchObject({
     code: 'import_too_many_columns',
