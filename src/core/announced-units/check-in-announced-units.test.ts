@@ -36,6 +36,7 @@ test('the selected units arrive with their announced values, each only once', as
     request_number: 'A-17',
     parking_area: 'P3',
     contact_name: 'Mara Test',
+    vegan_count: 2,
   };
   const { checkInFormation, listUnits, getExpectedCount, ids } = await createFormationEnvironment(
     [1, 2, 3].map((number) => buildAnnouncement(number, details)),

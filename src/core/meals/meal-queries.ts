@@ -16,21 +16,25 @@ import { toMealPlan } from '../database/row-mappers';
 import type { DatabaseReader, DatabaseSchema } from '../database/schema';
 import { readEntityChanges } from '../history/read-entity-changes';
 
+/** 0 for an announced unit without a strength. */
+export const PERSON_COUNT = sql`coalesce(leaders + subleaders + crew, 0)`;
+// A unit's diet counts can exceed its strength after people have left it.
+const VEGAN_COUNT = sql`min(coalesce(vegan_count, 0), ${PERSON_COUNT})`;
+/** A `HeadCount` of `units` or `announced_units`. */
+export const HEAD_COUNT_COLUMNS = [
+  sql<number>`total(${PERSON_COUNT})`.as('persons'),
+  sql<number>`total(min(vegetarian_count, ${PERSON_COUNT} - ${VEGAN_COUNT}))`.as('vegetarian_count'),
+  sql<number>`total(${VEGAN_COUNT})`.as('vegan_count'),
+];
+
 export function selectHeadCount(
   reader: DatabaseReader,
   deploymentId: string,
   statuses: readonly PresentStatus[],
 ): SelectQueryBuilder<DatabaseSchema, 'units', HeadCount> {
-  // A unit's diet counts can exceed its strength after people have left it.
-  const personCount = sql`(leaders + subleaders + crew)`;
-  const veganCount = sql`min(coalesce(vegan_count, 0), ${personCount})`;
   return reader
     .selectFrom('units')
-    .select([
-      sql<number>`total(${personCount})`.as('persons'),
-      sql<number>`total(min(vegetarian_count, ${personCount} - ${veganCount}))`.as('vegetarian_count'),
-      sql<number>`total(${veganCount})`.as('vegan_count'),
-    ])
+    .select(HEAD_COUNT_COLUMNS)
     .where('deployment_id', '=', deploymentId)
     .where('status', 'in', statuses);
 }

@@ -214,13 +214,13 @@ test('head counts separate the persons on site, out and expected', async () => {
   const unit = await checkInTestUnit({ crew: 3, vegan_count: 1 });
   await changeUnitStatus(context, deploymentId, { unit_ids: [unit.id], status: 'deployed' });
   await announceUnits(context, deploymentId, [
-    { callsign: 'Heros 1', strength: '0/1/5' },
+    { callsign: 'Heros 1', strength: '0/1/5', vegetarian_count: 3, vegan_count: 1 },
     { callsign: 'Heros 2' },
   ]);
   expect(await getHeadCounts(context.database, deploymentId)).toEqual({
     on_site: { persons: 9, vegetarian_count: 2, vegan_count: 0 },
     out: { persons: 4, vegetarian_count: 0, vegan_count: 1 },
-    expectedPersonCount: 6,
+    expected: { persons: 6, vegetarian_count: 3, vegan_count: 1 },
     unknownStrengthUnitCount: 1,
   });
 });

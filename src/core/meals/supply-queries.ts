@@ -4,16 +4,13 @@ import type { Language } from '../../domain/language';
 import { NEED_FIELDS, type HeadCounts, type NeedField } from '../../domain/meals/supply-needs';
 import { toUnit } from '../database/row-mappers';
 import type { DatabaseReader } from '../database/schema';
-import { selectHeadCount, sumNeed } from './meal-queries';
+import { HEAD_COUNT_COLUMNS, PERSON_COUNT, selectHeadCount, sumNeed } from './meal-queries';
 
 export async function getHeadCounts(reader: DatabaseReader, deploymentId: string): Promise<HeadCounts> {
-  const personCount = sql`coalesce(leaders, 0) + coalesce(subleaders, 0) + coalesce(crew, 0)`;
-  const announcedCounts = await reader
+  const { unknownStrengthUnitCount, ...expected } = await reader
     .selectFrom('announced_units')
-    .select([
-      sql<number>`total(${personCount})`.as('expectedPersonCount'),
-      sql<number>`total(${personCount} = 0)`.as('unknownStrengthUnitCount'),
-    ])
+    .select(HEAD_COUNT_COLUMNS)
+    .select(sql<number>`total(${PERSON_COUNT} = 0)`.as('unknownStrengthUnitCount'))
     .where('deployment_id', '=', deploymentId)
     .where('state', '=', 'expected')
     .executeTakeFirstOrThrow();
@@ -23,7 +20,8 @@ export async function getHeadCounts(reader: DatabaseReader, deploymentId: string
       'not_operational',
     ]).executeTakeFirstOrThrow(),
     out: await selectHeadCount(reader, deploymentId, ['deployed']).executeTakeFirstOrThrow(),
-    ...announcedCounts,
+    expected,
+    unknownStrengthUnitCount,
   };
 }
 

@@ -1,10 +1,10 @@
-import { toCallsignKey } from '../../domain/check-in/callsign-key';
 import type { Unit } from '../../domain/entities/unit';
-import { toPlateKey } from '../../domain/identity/plate-identity';
+import { matchUnit } from '../../domain/identity/match-unit';
 import { findDuplicateUnit } from '../check-in/find-duplicate-unit';
 import type { DatabaseReader } from '../database/schema';
+import { findUnitMatches } from '../identity/find-unit-matches';
 
-/** Checks only the keys that `changedUnit` adds to the present units, so a confirmed duplicate is not reported again. */
+/** Another present unit that `changedUnit` is or may be. One that `unit` matched as closely is not reported again. */
 export async function findNewDuplicate(
   reader: DatabaseReader,
   unit: Unit,
@@ -12,15 +12,11 @@ export async function findNewDuplicate(
 ): Promise<Unit | null> {
   if (changedUnit.status === 'checked_out') return null;
   if (unit.status === 'checked_out') return findDuplicateUnit(reader, changedUnit);
-  const plateKeys = new Set(unit.vehicles.map(({ plate }) => toPlateKey(plate)));
-  const hasSameCallsign =
-    unit.org_id === changedUnit.org_id &&
-    toCallsignKey(unit.callsign ?? '') === toCallsignKey(changedUnit.callsign ?? '');
-  const vehicles = changedUnit.vehicles.filter(({ plate }) => !plateKeys.has(toPlateKey(plate)));
-  if (hasSameCallsign && vehicles.length === 0) return null;
-  return findDuplicateUnit(reader, {
-    ...changedUnit,
-    vehicles,
-    callsign: hasSameCallsign ? null : changedUnit.callsign,
+  const { present } = await findUnitMatches(reader, unit.deployment_id, changedUnit);
+  const newMatch = present.find(({ unit: otherUnit, isDuplicate }) => {
+    if (otherUnit.id === unit.id) return false;
+    const oldMatch = matchUnit(unit, [otherUnit]);
+    return oldMatch.verdict === 'non_match' || (isDuplicate && !oldMatch.isDuplicate);
   });
+  return newMatch?.unit ?? null;
 }

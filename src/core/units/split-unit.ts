@@ -18,6 +18,7 @@ import { defineCommand } from '../commands/define-command';
 import { loadUnit } from '../history/load-draft';
 import { resolveValidDraft } from '../history/resolve-draft';
 import { addDatedFact, getDatedUnit } from './dated-units';
+import { findNewDuplicate } from './find-new-duplicate';
 import { getNextNumber } from './next-number';
 import { resolveChangeTime, toEntryTime } from './unit-entries';
 
@@ -57,8 +58,10 @@ export async function appendSplitEntry(
     checked_out_at: null,
   };
 
-  // The plates only move, so the callsign alone can be a new duplicate.
-  const duplicateUnit = await findDuplicateUnit(transaction, { ...child, vehicles: [] });
+  // The plates only move, so the callsign alone can be a new duplicate, of the parent too, or a possible match.
+  const duplicateUnit =
+    (await findDuplicateUnit(transaction, { ...child, vehicles: [] })) ??
+    (await findNewDuplicate(transaction, unit, child));
   if (duplicateUnit && !split.confirm_duplicate) throw createDuplicateError(duplicateUnit);
 
   addDatedFact(parent, 'force', { ...remainder, transfer: 'split', other_unit_id: child.id });

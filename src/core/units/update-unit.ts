@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { DETAIL_FIELDS } from '../../domain/announced-units/announcement-schema';
 import { requireConfirmation } from '../../domain/commands/confirmations';
 import type { ForceValues, Unit, UnitValues } from '../../domain/entities/unit';
 import { AppError } from '../../domain/errors/app-error';
@@ -6,6 +7,7 @@ import { FORCE_FIELDS, hasForceValues, pickFields } from '../../domain/history/a
 import { correctCurrentForce, findForceSource } from '../../domain/history/fact-corrections';
 import { HistoryDraft, type UnitDraft } from '../../domain/history/history-draft';
 import type { UnitFact } from '../../domain/history/unit-fact';
+import { chooseAllFields, combineRecords } from '../../domain/identity/combine-records';
 import { createDeferredSchema } from '../../domain/input/field-schemas';
 import { createFieldError, parseInput } from '../../domain/input/parse-input';
 import { joinTextParts } from '../../domain/join-text-parts';
@@ -18,6 +20,7 @@ import { getUnitLabel } from '../../domain/units/unit-labels';
 import { unitEditSchema, type UnitEdit, type UnitEditInput } from '../../domain/units/unit-schemas';
 import { checkInLogMessages } from '../../i18n/check-in-log-messages';
 import { unitLogMessages } from '../../i18n/unit-log-messages';
+import { fulfillAnnouncement } from '../announced-units/fulfill-announcement';
 import { createDuplicateError } from '../check-in/find-duplicate-unit';
 import { type CommandScope } from '../commands/command-transaction';
 import { defineCommand } from '../commands/define-command';
@@ -30,6 +33,7 @@ import { resolveValidDraft } from '../history/resolve-draft';
 import { addDatedFact, getDatedUnit } from './dated-units';
 import { describeUnitEdit, listUnitEdits } from './describe-unit-edit';
 import { findNewDuplicate } from './find-new-duplicate';
+import { getUnit } from './get-unit';
 import { listInputFields, resolveUnitPatch } from './resolve-unit-patch';
 import { resolveChangeTime, toEntryTime } from './unit-entries';
 
@@ -155,11 +159,26 @@ export async function appendUnitEditEntry(
 
 /**
  * Applies a patch, and logs each changed field as old → new. Throws `edit_conflict` if one of them changed after
- * `base_seq`, and `duplicate_unit` unless confirmed.
+ * `base_seq`, and `duplicate_unit` unless confirmed. `announced_unit_id` is an expected unit that the user recognized in
+ * this one, and whose values the patch already holds.
  */
 export const updateUnit = defineCommand({
-  inputSchema: createDeferredSchema<UnitEditInput>().and(z.object({ unit_id: z.string() })),
+  inputSchema: createDeferredSchema<UnitEditInput>().and(
+    z.object({ unit_id: z.string(), announced_unit_id: z.string().optional() }),
+  ),
   scope: 'deployment',
   accessLevel: 'leader',
-  handleCommand: (scope, { unit_id, ...input }) => appendUnitEditEntry(scope, unit_id, input),
+  async handleCommand(scope, { unit_id, announced_unit_id, ...input }) {
+    const oldUnit = await getUnit(scope.transaction, scope.deploymentId, unit_id);
+    await appendUnitEditEntry(scope, unit_id, input);
+    const unit = await getUnit(scope.transaction, scope.deploymentId, unit_id);
+    const announcement = await fulfillAnnouncement(scope, oldUnit, unit, announced_unit_id);
+    if (!announcement || announced_unit_id) return;
+    const filledUnit = combineRecords(unit, announcement, { ...chooseAllFields('known'), notes: 'both' });
+    await appendUnitEditEntry(
+      { ...scope, baseSeq: undefined },
+      unit_id,
+      pickFields(filledUnit, DETAIL_FIELDS),
+    );
+  },
 });

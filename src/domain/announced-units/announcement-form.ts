@@ -24,6 +24,8 @@ export function createAnnouncementFormValues(
 export function parseAnnouncementForm(values: AnnouncementFormValues): Announcement {
   return parseInput(announcementSchema, {
     ...values,
+    vegetarian_count: values.vegetarian_count.trim() || null,
+    vegan_count: values.vegan_count.trim() || null,
     available_until: resolveAvailableUntil(values),
     expected_at: resolveTimestampInput(values.expected_at, 'expected_at'),
   });

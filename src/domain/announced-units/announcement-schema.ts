@@ -33,6 +33,8 @@ export const optionalStrengthSchema = z
     }
   });
 
+export const DIET_FIELDS = ['vegetarian_count', 'vegan_count'] as const;
+
 /** The fields that an announcement stores as a unit does. */
 export const DETAIL_FIELDS = [
   'callsign',
@@ -45,6 +47,7 @@ export const DETAIL_FIELDS = [
   'contact_name',
   'contact_phone',
   'notes',
+  ...DIET_FIELDS,
 ] as const;
 
 /** One announced unit, from the form or from a row of a list. Its output is valid input. */

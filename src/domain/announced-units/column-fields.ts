@@ -26,6 +26,8 @@ const HEADERS_BY_FIELD = {
   parking_area: UNIT_FIELD_DEFINITIONS.parking_area.importHeaders,
   contact_name: UNIT_FIELD_DEFINITIONS.contact_name.importHeaders,
   contact_phone: UNIT_FIELD_DEFINITIONS.contact_phone.importHeaders,
+  vegetarian_count: UNIT_FIELD_DEFINITIONS.vegetarian_count.importHeaders,
+  vegan_count: UNIT_FIELD_DEFINITIONS.vegan_count.importHeaders,
   notes: UNIT_FIELD_DEFINITIONS.notes.importHeaders,
 };
 

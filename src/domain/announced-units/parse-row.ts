@@ -43,6 +43,12 @@ function isPlaceholder(field: ColumnField, text: string): boolean {
   return DASH_PATTERN.test(text) || (UNKNOWN_PATTERN.test(text) && !RANKS.some((rank) => rank === field));
 }
 
+/** A diet cell such as "ja" states no count. */
+function isNote(field: ColumnField, text: string): boolean {
+  if (field === 'vegetarian_count' || field === 'vegan_count') return !/^\d+$/.test(text);
+  return field === 'notes' || (field === 'formation' && TEAM_CODE_PATTERN.test(text));
+}
+
 /** A field takes its first filled column; notes collect all of theirs. */
 function collectValues(
   cells: readonly string[],
@@ -56,8 +62,7 @@ function collectValues(
     const header = headerCells[index];
     if (!field || !text || isPlaceholder(field, text)) return;
     if (isDittoMark(text)) throw createFieldError(field, 'import_ditto_unresolved');
-    const isNote = field === 'notes' || (field === 'formation' && TEAM_CODE_PATTERN.test(text));
-    if (!isNote) values[field] ??= text;
+    if (!isNote(field, text)) values[field] ??= text;
     else noteLines.push(header && matchHeader(header)?.field !== 'notes' ? `${header}: ${text}` : text);
   });
   return { ...values, notes: noteLines.join('\n') };

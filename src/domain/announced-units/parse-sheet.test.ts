@@ -68,3 +68,8 @@ test('a column "Fahrzeuge" holds types, or counts if all its cells are numbers',
   expect(await parseTypes('Funkrufname;Fahrzeuge\nA 1;RTW')).toEqual(['RTW']);
   expect(await parseTypes('Funkrufname;Fahrzeuge;Typ;Stärke\nA 1;2;RTW;0/2/2')).toEqual(['RTW', 'RTW']);
 });
+
+test('a diet cell is a count, or else a note', async () => {
+  const { units } = await parseUnitList(Buffer.from('Funkrufname;Vegetarier;Vegan\nA 1;2;ja'), 'units.csv');
+  expect(units).toMatchObject([{ vegetarian_count: 2, vegan_count: null, notes: 'Vegan: ja' }]);
+});

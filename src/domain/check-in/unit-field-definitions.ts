@@ -127,13 +127,13 @@ export const UNIT_FIELD_DEFINITIONS = {
     schema: personCountSchema,
     label: { en: 'Vegetarians', de: 'Vegetarisch' },
     privacyClass: 'none',
-    importHeaders: '',
+    importHeaders: 'Vegetarisch, Vegetarians, Vegetarier, Vegetarian, davon vegetarisch, davon Vegetarier',
   },
   vegan_count: {
     schema: personCountSchema,
     label: { en: 'Vegans', de: 'Vegan' },
     privacyClass: 'none',
-    importHeaders: '',
+    importHeaders: 'Vegan, Vegans, Veganer, davon vegan, davon Veganer',
   },
   bed_count: {
     schema: personCountSchema,

@@ -37,6 +37,8 @@ interface UnitDescription {
   contact_name: string | null;
   contact_phone: string | null;
   notes: string | null;
+  vegetarian_count: number | null;
+  vegan_count: number | null;
 }
 
 /** One unit is one stay: a unit that checks in again is a new unit with `previous_unit_id`. */
@@ -65,8 +67,6 @@ export interface UnitFields extends UnitDescription, Strength {
   checked_out_at: Timestamp | null;
   /** Set on a mistaken check-in, which has the status `checked_out` and counts in no report. */
   voided_at: Timestamp | null;
-  vegetarian_count: number | null;
-  vegan_count: number | null;
   bed_count: number | null;
   diesel_liters: number | null;
   petrol_liters: number | null;

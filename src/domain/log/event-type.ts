@@ -17,6 +17,7 @@ export type EventType =
   // Announced units
   | 'units_announced'
   | 'announcements_updated'
+  | 'announcements_fulfilled'
   | 'announcements_cancelled'
   | 'announcements_restored'
   // Units

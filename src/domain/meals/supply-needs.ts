@@ -17,9 +17,8 @@ export interface HeadCounts {
   on_site: HeadCount;
   /** Deployed. */
   out: HeadCount;
-  /** Announced units state no diets. */
-  expectedPersonCount: number;
-  /** The announced units without a strength, which `expectedPersonCount` lacks. */
+  expected: HeadCount;
+  /** The announced units without a strength, which `expected` lacks. */
   unknownStrengthUnitCount: number;
 }
 
@@ -37,12 +36,12 @@ export interface HeadCountPreset {
 }
 
 /** The distinct, non-empty head counts that a meal plan can start from, in ascending order. */
-export function listHeadCountPresets({ on_site, out, expectedPersonCount }: HeadCounts): HeadCountPreset[] {
+export function listHeadCountPresets({ on_site, out, expected }: HeadCounts): HeadCountPreset[] {
   const present = addHeadCounts(on_site, out);
   const presets: HeadCountPreset[] = [
     { group: 'on_site', headCount: on_site },
     { group: 'present', headCount: present },
-    { group: 'with_expected', headCount: { ...present, persons: present.persons + expectedPersonCount } },
+    { group: 'with_expected', headCount: addHeadCounts(present, expected) },
   ];
   return presets.filter(
     ({ headCount }, index) => headCount.persons > (presets[index - 1]?.headCount.persons ?? 0),

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { archiveDeployment } from '../../../test/support/commands';
 import { startTestServer } from '../../../test/support/test-server';
+import { createCommandExecutor } from '../../core/commands/execute-command';
 
 const EXAMPLE_BODY =
   '{"org":"Fire Dept","vehicle":"LF 20","plate":"ABC123","leaders":1,"subleaders":1,"crew":7}';
@@ -94,4 +95,19 @@ test('accepts an arrival up to 30 days before the start without a question, and 
     status: 400,
     json: { error: { fields: { occurred_at: { code: 'time_too_early' } } } },
   });
+});
+
+test('a returning unit whose occurred_at precedes its last checkout arrives at that checkout', async () => {
+  const { postCheckIn, getContext, clock } = await startTestServer();
+  const readUnits = () =>
+    getContext().database.selectFrom('units').selectAll().orderBy('unit_number').execute();
+  await postCheckIn({ plate: 'A1' });
+  const [{ id, deployment_id, checked_in_at }] = await readUnits();
+  clock.advanceMinutes(3);
+  await createCommandExecutor(getContext(), deployment_id)('checkOutUnits', { unit_ids: [id] });
+  clock.advanceMinutes(1);
+
+  expect((await postCheckIn({ plate: 'A1', occurred_at: checked_in_at })).status).toBe(201);
+  const [firstStay, secondStay] = await readUnits();
+  expect(secondStay).toMatchObject({ previous_unit_id: id, checked_in_at: firstStay.checked_out_at });
 });

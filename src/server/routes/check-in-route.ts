@@ -2,13 +2,14 @@ import { Mutex } from 'async-mutex';
 import { findUnitByIdempotencyKey } from '../../core/check-in/check-in-unit';
 import { createCommandExecutor } from '../../core/commands/execute-command';
 import { getUnit } from '../../core/units/get-unit';
-import { getEntityId } from '../../domain/commands/command-request';
+import { getEntityId, type CommandReceipt } from '../../domain/commands/command-request';
 import type { Unit } from '../../domain/entities/unit';
-import { AppError } from '../../domain/errors/app-error';
+import { AppError, toAppError } from '../../domain/errors/app-error';
 import { parseInput } from '../../domain/input/parse-input';
 import { LAN_HEADERS, type CheckInReceipt } from '../../domain/lan/lan-api';
 import { checkInHeadersSchema, checkInRequestSchema } from '../../domain/lan/request-schemas';
 import { KEEP_START_CONFIRMATION } from '../../domain/time/deployment-start';
+import type { Timestamp } from '../../domain/time/timestamp';
 import { createJsonResponse, type HttpRequest, type HttpResponse } from '../http/http-message';
 import { assertSharedDeployment, type Route, type RouteContext } from './route';
 
@@ -37,14 +38,18 @@ async function handleCheckIn(request: HttpRequest, routeContext: RouteContext): 
 
   const { deployment_id, ...input } = parseInput(checkInRequestSchema, parseJsonBody(request.body));
   assertSharedDeployment(routeContext, deployment_id ?? deploymentId);
-  const receipt = await createCommandExecutor(context, deploymentId)(
-    'checkInUnit',
-    {
-      ...input,
-      idempotency_key: idempotencyKey,
-    },
-    { confirmations: [KEEP_START_CONFIRMATION] },
-  );
+  const checkInUnit = (occurred_at: Timestamp | null | undefined): Promise<CommandReceipt> =>
+    createCommandExecutor(context, deploymentId)(
+      'checkInUnit',
+      { ...input, occurred_at, idempotency_key: idempotencyKey },
+      { confirmations: [KEEP_START_CONFIRMATION] },
+    );
+  // A client neither knows nor can correct the previous stay, so a refusal would lose the check-in.
+  const receipt = await checkInUnit(input.occurred_at).catch((error: unknown) => {
+    const timeError = toAppError(error).fields?.occurred_at;
+    if (timeError?.code !== 'stays_overlap') throw error;
+    return checkInUnit(String(timeError.parameters.time));
+  });
   return createReceiptResponse(201, await getUnit(context.database, deploymentId, getEntityId(receipt)));
 }
 

@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import type { AnnouncementFormValues } from '../../domain/announced-units/announcement-form';
+import { DIET_FIELDS } from '../../domain/announced-units/announcement-schema';
 import { OPTIONAL_TEXT_FIELDS } from '../../domain/check-in/form-values';
 import { announcedUnitMessages } from '../../i18n/announced-unit-messages';
 import { useMessages, type AppForm } from '../application';
 import { UnitDetailsFields } from '../check-in/unit-details-fields';
 import { DraftNotice } from '../components';
 import { FormTimestampField } from '../time/timestamp-field';
+
+const ANNOUNCEMENT_FIELDS = [...OPTIONAL_TEXT_FIELDS, ...DIET_FIELDS];
 
 export function AnnouncementFields({ form }: { form: AppForm<AnnouncementFormValues> }): ReactNode {
   const messages = useMessages(announcedUnitMessages);
@@ -22,7 +25,7 @@ export function AnnouncementFields({ form }: { form: AppForm<AnnouncementFormVal
   return (
     <>
       <DraftNotice form={form} />
-      <UnitDetailsFields form={form} optionalFields={OPTIONAL_TEXT_FIELDS} extraField={arrivalField} />
+      <UnitDetailsFields form={form} optionalFields={ANNOUNCEMENT_FIELDS} extraField={arrivalField} />
     </>
   );
 }

@@ -16,7 +16,13 @@ import { Badge, Column, Icon, IconButton, ListRow, StrengthFigure, Text } from '
 import { describeAnnouncedUnit } from './describe-announced-unit';
 import { useColumnLabels } from './use-column-labels';
 
-const LABELED_FIELDS = ['available_until', 'request_number', 'parking_area'] as const;
+const LABELED_FIELDS = [
+  'available_until',
+  'request_number',
+  'parking_area',
+  'vegetarian_count',
+  'vegan_count',
+] as const;
 
 interface SelectableRowProps {
   isSelected: boolean;

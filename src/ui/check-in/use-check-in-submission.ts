@@ -86,7 +86,10 @@ export function useCheckInSubmission(): CheckInSubmission {
         distinctUnitIds: listDistinctUnitIds(origin),
       },
     );
-    if (present[0]?.verdict === 'match' && !confirmsDuplicate) throw createDuplicateError(present[0].unit);
+    const announcedUnitId = origin?.kind === 'announced' ? origin.announcedUnitId : undefined;
+    // An announced unit is compared instead, since only "Same unit" ends its announcement without a second check-in.
+    if (present[0]?.verdict === 'match' && !confirmsDuplicate && !announcedUnitId)
+      throw createDuplicateError(present[0].unit);
     const questions = {
       candidate,
       present: confirmsDuplicate ? [] : present,
@@ -95,7 +98,7 @@ export function useCheckInSubmission(): CheckInSubmission {
     };
     const answers = await askIdentityQuestions(questions, askIdentity, language);
     if (answers.present) {
-      await combineIntoUnit(answers.present.unit, candidate, answers.present.choices);
+      await combineIntoUnit(answers.present.unit, candidate, answers.present.choices, announcedUnitId);
       return answers.present.unit.id;
     }
     const receipt = await executeCommand(

@@ -11,7 +11,12 @@ import { useConfirm } from '../components';
 import { getUnitTitle } from '../identity/get-unit-title';
 import { useChangeToast } from '../units/use-change-toast';
 
-type CombineIntoUnit = (unit: Unit, candidate: UnitRecord, choices: FieldChoices) => Promise<void>;
+type CombineIntoUnit = (
+  unit: Unit,
+  candidate: UnitRecord,
+  choices: FieldChoices,
+  announcedUnitId?: string,
+) => Promise<void>;
 
 /** Saves the answer "Same unit" about a present unit: a change of that unit from now on, and no second check-in. */
 export function useUnitCombination(): CombineIntoUnit {
@@ -21,7 +26,7 @@ export function useUnitCombination(): CombineIntoUnit {
   const showChangeToast = useChangeToast();
   const showToast = useToast();
 
-  return async (unit, candidate, choices) => {
+  return async (unit, candidate, choices, announcedUnitId) => {
     const combinedUnit = combineRecords(unit, candidate, choices);
     const details = toUnitDetailsInput(combinedUnit);
     const changes = pickChangedValues(toUnitDetailsInput(unit), details);
@@ -30,6 +35,7 @@ export function useUnitCombination(): CombineIntoUnit {
       ...changes,
       ...('vehicles' in changes && { vehicle, plate, is_trailer, additional_vehicles }),
       unit_id: unit.id,
+      announced_unit_id: announcedUnitId,
       mode: 'change' as const,
     };
     const receipt = await executeCommand('updateUnit', input).catch(async (error: unknown) => {

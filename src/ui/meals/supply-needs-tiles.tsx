@@ -12,14 +12,17 @@ import { useHeadCounts } from './use-head-counts';
 function HeadCountTiles({ counts }: { counts: HeadCounts }): ReactNode {
   const language = useLanguage();
   const messages = mealMessages[language];
-  const { on_site, out, expectedPersonCount, unknownStrengthUnitCount } = counts;
+  const { on_site, out, expected, unknownStrengthUnitCount } = counts;
   const tiles = [
     { group: 'on_site', personCount: on_site.persons, details: listDietCounts(on_site, language) },
     { group: 'out', personCount: out.persons, details: listDietCounts(out, language) },
     {
       group: 'expected',
-      personCount: expectedPersonCount,
-      details: unknownStrengthUnitCount > 0 ? [messages.unknownStrength(unknownStrengthUnitCount)] : [],
+      personCount: expected.persons,
+      details: [
+        ...listDietCounts(expected, language),
+        ...(unknownStrengthUnitCount > 0 ? [messages.unknownStrength(unknownStrengthUnitCount)] : []),
+      ],
     },
   ] as const;
   return (

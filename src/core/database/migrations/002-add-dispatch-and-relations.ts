@@ -19,6 +19,8 @@ export const ADD_DISPATCH_AND_RELATIONS: readonly string[] = [
     'available_until TEXT',
     'request_number TEXT',
     'parking_area TEXT',
+    'vegetarian_count INTEGER',
+    'vegan_count INTEGER',
   ]),
   ...addColumns('tasks', [
     'due_at TEXT',
