@@ -4,6 +4,8 @@ export const unitActionMessages = defineMessages({
   en: {
     time: 'Time',
     reason: 'Reason (optional)',
+    addReason: 'Add a reason',
+    changeReason: 'Change the reason',
     nothingChanged: 'Nothing changed.',
     backdate: 'Backdate',
     changeStatus: 'Change status',
@@ -38,6 +40,8 @@ export const unitActionMessages = defineMessages({
   de: {
     time: 'Zeitpunkt',
     reason: 'Grund (optional)',
+    addReason: 'Grund angeben',
+    changeReason: 'Grund ändern',
     nothingChanged: 'Nichts geändert.',
     backdate: 'Nachtragen',
     changeStatus: 'Status ändern',

@@ -13,7 +13,7 @@ async function buildFactCorrection({ scenario, unit_id, crew, status, minute }) 
     attribute: 'status',
     value: {},
   };
-  const fields = listCorrectableFields(fact);
+  const fields = listCorrectableFields(fact).filter((field) => field !== 'vehicles');
   const field = fields[crew % fields.length];
   const values = { valid_from: toModelTimestamp(minute), status, strength: toStrength(crew) };
   return { facts: [{ unit_id, seq: fact.seq, attribute: fact.attribute }], [field]: values[field] };

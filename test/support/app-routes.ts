@@ -20,6 +20,7 @@ export async function seedRouteParameters({ context, deploymentId, writer, check
     '/announced/[id]': `/announced/${announcedUnitId}`,
     '/entry/[seq]': '/entry/2',
     '/export/[kind]': '/export/force_report_pdf',
+    '/facts/[seq]': '/facts/2',
     '/meal-plan/[id]': `/meal-plan/${plan.id}`,
     '/profile/[id]': `/profile/${writer.id}`,
     '/task/[id]': `/task/${task.id}`,

@@ -1,6 +1,6 @@
 import { requireConfirmation } from '../../domain/commands/confirmations';
 import { AppError } from '../../domain/errors/app-error';
-import { correctFactTime, correctStrength } from '../../domain/history/fact-corrections';
+import { correctFactTime, correctStrength, correctVehicles } from '../../domain/history/fact-corrections';
 import type { UnitDraft } from '../../domain/history/history-draft';
 import {
   factCorrectionSchema,
@@ -58,14 +58,14 @@ async function correctFact(
   reference: FactReference,
   correction: Omit<FactCorrection, 'facts'>,
 ): Promise<void> {
-  const { valid_from, status, strength } = correction;
+  const { valid_from, status, strength, vehicles } = correction;
   const { fact, state } = findTransition(unit.history, reference) ?? {};
   if (!fact || !state)
     throw new AppError(
       'entry_already_reverted',
       `No fact with seq=${reference.seq} and attribute=${reference.attribute}`,
     );
-  for (const field of ['status', 'strength'] as const)
+  for (const field of ['status', 'strength', 'vehicles'] as const)
     if (correction[field] && !listCorrectableFields(fact).includes(field))
       throw createFieldError(field, 'value_invalid');
 
@@ -75,11 +75,14 @@ async function correctFact(
   const shouldShift = (): boolean =>
     requireConfirmation(scope, 'later_strengths', { units: getUnitLabel(unit.row) }) === 'shift_later';
   if (strength) correctStrength(unit, fact, strength, shouldShift);
+  const shouldCarryOver = (): boolean =>
+    requireConfirmation(scope, 'later_vehicles', { units: getUnitLabel(unit.row) }) === 'correct_later';
+  if (vehicles) correctVehicles(unit, fact, vehicles, shouldCarryOver);
   if (valid_from)
     await correctTypedTime(scope, unit, fact, resolveEventTime(valid_from, scope.now, 'valid_from'));
 }
 
-/** Corrects the time, status or strength of timeline rows, at any age. */
+/** Corrects the time, status, strength or vehicles of timeline rows, at any age. */
 export const correctFacts = defineCommand({
   inputSchema: factCorrectionSchema,
   scope: 'deployment',

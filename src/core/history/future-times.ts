@@ -35,7 +35,14 @@ async function listFutureFacts(
   deploymentId: string,
   limitMs: number,
 ): Promise<FutureTime[]> {
-  const timeColumns = ['checked_in_at', 'status_since', 'strength_since', 'deployed_since', 'relieved_at'];
+  const timeColumns = [
+    'checked_in_at',
+    'status_since',
+    'strength_since',
+    'deployed_since',
+    'relieved_at',
+    'checked_out_at',
+  ];
   const rows = await reader
     .selectFrom('units')
     .select('id')
@@ -140,4 +147,14 @@ export async function listFutureEntries(
     entries.push({ seq, subject, time, suggestedTime });
   }
   return entries;
+}
+
+/** The length of `listFutureEntries`, but 0 if only the deployment's start lies ahead, since that can be planned. */
+export async function countMisdatedEntries(
+  reader: DatabaseReader,
+  deploymentId: string,
+  now: Date,
+): Promise<number> {
+  const times = await listFutureTimes(reader, deploymentId, now);
+  return times.some(({ kind }) => kind !== 'start') ? new Set(times.map(({ seq }) => seq)).size : 0;
 }

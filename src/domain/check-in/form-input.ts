@@ -6,7 +6,7 @@ import { resolveTimestampInput } from '../time/timestamp-input';
 import { assertDietCounts, listVehicles, unitDetailsSchema, type UnitDetailsInput } from './check-in-schema';
 import { readStrength } from './form-updates';
 import { OPTIONAL_FIELDS, type CheckInFormValues } from './form-values';
-import { parseStrength } from './parse-strength';
+import { parseStrengthField } from './strength-input';
 
 export function toFormPath(inputPath: string): string {
   return inputPath
@@ -51,6 +51,7 @@ export function toCheckInInput(
   const validations = [
     () => assertDietCounts(parseInput(unitDetailsSchema, input)),
     () => (input.available_until = resolveAvailableUntil(values)),
+    () => parseStrengthField(values.strength),
   ];
   for (const validateFields of validations) {
     try {
@@ -58,12 +59,6 @@ export function toCheckInInput(
     } catch (error) {
       Object.assign(fields, toFormErrors(toAppError(error).fields));
     }
-  }
-  try {
-    parseStrength(values.strength);
-  } catch (error) {
-    const { code, parameters } = toAppError(error);
-    fields.strength = { code, parameters };
   }
   for (const path of Object.keys(fields)) if (!isValidated(path)) delete fields[path];
   const paths = Object.keys(fields);

@@ -1,5 +1,6 @@
 import type { Strength } from '../entities/unit';
 import { toAppError } from '../errors/app-error';
+import { createFieldError } from '../input/parse-input';
 import { getStrengthTotal } from '../units/strength';
 import { formatStrengthInput, MAX_RANK_COUNT, parseStrength } from './parse-strength';
 
@@ -32,5 +33,15 @@ export function listStrengthReadings(text: string): string[] {
     if (code === 'strength_ambiguous') return [String(parameters.short), String(parameters.long)];
     const total = code === 'strength_total_only' ? Number(parameters.total) : 0;
     return total >= 1 && total <= MAX_RANK_COUNT ? [`0/0/${total}`, `0/1/${total - 1}`] : [];
+  }
+}
+
+/** `parseStrength` that throws an error of the form field `strength`. */
+export function parseStrengthField(text: string): Strength {
+  try {
+    return parseStrength(text);
+  } catch (error) {
+    const { code, parameters } = toAppError(error);
+    throw createFieldError('strength', code, parameters);
   }
 }

@@ -7,6 +7,12 @@ import { findTransition } from '../units/unit-history';
 import { pickFields } from './arrival-fact';
 import type { UnitDraft } from './history-draft';
 import type { FactReference, UnitFact } from './unit-fact';
+import {
+  applyReplacements,
+  findVehicleIndex,
+  listReplacements,
+  type VehicleReplacement,
+} from './vehicle-replacements';
 
 // A split only moves persons and vehicles, so the force before it is the sum of its two parts. One corrected part
 // therefore corrects the check-in, while opposite corrections of both parts correct only the split.
@@ -33,20 +39,35 @@ export function findForceSource(
   return facts.findLast(({ value }) => field in value);
 }
 
-function isSameVehicle(first: Vehicle, second: Vehicle): boolean {
-  return Object.keys(pickChangedValues(first, second)).length === 0;
-}
-
 /** An unchanged vehicle keeps its index in `previousVehicles`, and a corrected one takes the first vacant index. */
 function restoreVehicleOrder(vehicles: readonly Vehicle[], previousVehicles: readonly Vehicle[]): Vehicle[] {
   const remainingVehicles = [...vehicles];
   const unchangedVehicles = previousVehicles.map((previousVehicle) => {
-    const index = remainingVehicles.findIndex((vehicle) => isSameVehicle(previousVehicle, vehicle));
+    const index = findVehicleIndex(remainingVehicles, previousVehicle);
     return index < 0 ? undefined : remainingVehicles.splice(index, 1)[0];
   });
   return unchangedVehicles
     .flatMap((vehicle) => vehicle ?? remainingVehicles.shift() ?? [])
     .concat(remainingVehicles);
+}
+
+/** Corrects each vehicle in the part that brought it. An added vehicle counts for the first of `sides`. */
+function replaceVehiclesBeforeJoin(
+  sides: readonly { unit: UnitDraft; fact: UnitFact }[],
+  joinedVehicles: readonly Vehicle[],
+): void {
+  const sources = sides.map(({ unit, fact }) => ({ unit, source: findForceSource(unit, 'vehicles', fact) }));
+  let replacements = listReplacements(
+    sources.flatMap(({ source }) => source?.value.vehicles ?? []),
+    joinedVehicles,
+  );
+  for (const { unit, source } of sources) {
+    const { vehicles, applied, skipped } = applyReplacements(source?.value.vehicles ?? [], replacements);
+    replacements = skipped;
+    if (!source || applied.length === 0) continue;
+    unit.correctFact(source, { field_values: { vehicles } });
+    recalculateBeforeTransfer(unit, source, 'vehicles');
+  }
 }
 
 /** If `fact` is one side of a split or a join, recalculates `field` before it, and so on towards the check-in. */
@@ -58,7 +79,15 @@ function recalculateBeforeTransfer(unit: UnitDraft, fact: UnitFact, field: Force
   const { previousState, state } = findTransition(unit.history, fact) ?? {};
   const source = findForceSource(unit, field, fact);
   const isSplit = fact.value.transfer === 'split';
-  if (!previousState || !state || !source || (!isSplit && field === 'vehicles')) return;
+  if (!previousState || !state || !source) return;
+  if (!isSplit && field === 'vehicles')
+    return replaceVehiclesBeforeJoin(
+      [
+        { unit, fact },
+        { unit: counterpart.unit, fact: counterpart.fact },
+      ],
+      state.vehicles,
+    );
 
   const emptyForce = { ...sumStrengths([]), vehicles: [] };
   const part = findTransition(counterpart.unit.history, counterpart.fact)?.state ?? emptyForce;
@@ -110,6 +139,53 @@ export function correctStrength(
   unit.correctFact(fact, { field_values: pickFields(strength, RANKS) });
   shiftStrengths(unit, facts.slice(facts.indexOf(fact) + 1), subtractStrength(strength, state), shouldShift);
   recalculateBeforeTransfer(unit, fact, 'crew');
+}
+
+/** Applies `replacements` to the vehicles of `firstFact` and the facts after it, following each into a split-off or joined unit. */
+function replaceLaterVehicles(
+  unit: UnitDraft,
+  firstFact: UnitFact | undefined,
+  replacements: readonly VehicleReplacement[],
+  shouldCarryOver: () => boolean,
+): void {
+  const { facts } = unit.history;
+  let remaining = replacements;
+  for (const fact of firstFact ? facts.slice(facts.indexOf(firstFact)) : []) {
+    const { transfer, vehicles: statedVehicles } = fact.value;
+    const other = unit.findCounterpart(fact);
+    if (fact.attribute === 'departure' && other)
+      return replaceLaterVehicles(other.unit, other.fact, remaining, shouldCarryOver);
+    if (!statedVehicles) continue;
+    // A later change that states an added vehicle has already recorded it.
+    const candidates = remaining.filter(
+      ({ oldVehicle, newVehicle }) =>
+        transfer || oldVehicle || !newVehicle || findVehicleIndex(statedVehicles, newVehicle) < 0,
+    );
+    // A join may already have been corrected through the other part.
+    const currentVehicles = findTransition(unit.history, fact)?.state.vehicles ?? statedVehicles;
+    const { vehicles, applied, skipped } = applyReplacements(currentVehicles, candidates);
+    if (other && transfer === 'split' && fact.attribute === 'force')
+      replaceLaterVehicles(other.unit, other.fact, skipped, shouldCarryOver);
+    if (applied.length === 0 || (!transfer && !shouldCarryOver())) return;
+    unit.correctFact(fact, { field_values: { vehicles } });
+    remaining = applied;
+  }
+}
+
+/** `shouldCarryOver` is called if a later change states vehicles too, and tells whether the correction applies to them. */
+export function correctVehicles(
+  unit: UnitDraft,
+  reference: FactReference,
+  vehicles: Vehicle[],
+  shouldCarryOver: () => boolean,
+): void {
+  const { fact, state } = findTransition(unit.history, reference) ?? {};
+  const replacements = listReplacements(state?.vehicles ?? [], vehicles);
+  if (!fact || replacements.length === 0) return;
+  const { facts } = unit.history;
+  replaceLaterVehicles(unit, facts[facts.indexOf(fact) + 1], replacements, shouldCarryOver);
+  unit.correctFact(fact, { field_values: { vehicles } });
+  recalculateBeforeTransfer(unit, fact, 'vehicles');
 }
 
 /** Replaces the current strength or vehicles, back to where they were stated. `values` has all three ranks or none. */

@@ -8,6 +8,7 @@ export const HISTORY_CONFIRMATIONS = {
   later_changes: ['revert_later', 'keep_later'],
   edit_mode: ['correction', 'change'],
   later_strengths: ['shift_later', 'keep_later'],
+  later_vehicles: ['correct_later', 'keep_later'],
   reopened_task_units: ['still_on_task', 'stay_released'],
   join_differing_status: ['confirmed'],
   revert_duplicate: ['confirmed'],

@@ -1,4 +1,10 @@
 import * as z from 'zod';
+import {
+  MAX_VEHICLE_COUNT,
+  TOO_MANY_VEHICLES_ISSUE,
+  toVehicles,
+  vehicleSchema,
+} from '../check-in/check-in-schema';
 import { PRESENT_STATUSES } from '../entities/unit';
 import { optionalShortTextSchema, timestampSchema } from '../input/field-schemas';
 import { MAX_SELECTED_UNIT_COUNT, strengthSchema, unitIdsSchema } from '../units/unit-schemas';
@@ -22,6 +28,11 @@ export const factCorrectionSchema = z.object({
   status: z.enum(PRESENT_STATUSES).nullish(),
   status_reason: optionalShortTextSchema,
   strength: strengthSchema.nullish(),
+  vehicles: z
+    .array(vehicleSchema)
+    .transform(toVehicles)
+    .refine(({ length }) => length <= MAX_VEHICLE_COUNT, TOO_MANY_VEHICLES_ISSUE)
+    .nullish(),
 });
 
 export const statusStartSchema = z.object({ unit_ids: unitIdsSchema.min(1), status_since: timestampSchema });

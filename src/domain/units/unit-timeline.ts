@@ -18,13 +18,14 @@ export type TimelineItem = { time: Timestamp; fact: UnitFact } & (
   | { kind: 'fact' }
 );
 
-export type CorrectableField = 'valid_from' | 'status' | 'strength';
+export type CorrectableField = 'valid_from' | 'status' | 'strength' | 'vehicles';
 
 /** The inputs of `correctFacts` that apply to `fact`. */
 export function listCorrectableFields({ attribute, value }: UnitFact): CorrectableField[] {
   if (attribute === 'status' || attribute === 'release') return ['valid_from', 'status'];
-  if (attribute === 'arrival' && !value.transfer) return ['valid_from', 'status', 'strength'];
-  return attribute === 'arrival' || attribute === 'force' ? ['valid_from', 'strength'] : ['valid_from'];
+  if (attribute === 'arrival' && !value.transfer) return ['valid_from', 'status', 'strength', 'vehicles'];
+  if (value.vehicles) return ['valid_from', 'strength', 'vehicles'];
+  return attribute === 'force' ? ['valid_from', 'strength'] : ['valid_from'];
 }
 
 /** One item for each fact, newest first. The arrival has a second one for the first status, if that lasted. */

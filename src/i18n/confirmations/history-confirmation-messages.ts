@@ -56,6 +56,11 @@ export const historyConfirmationMessages: ConfirmationCatalog<keyof typeof HISTO
       message: `${units}\nThe strength changed again after this time.`,
       answerLabels: { shift_later: 'Yes, by the same amount', keep_later: 'No, keep them' },
     }),
+    later_vehicles: ({ units }) => ({
+      title: 'Are the later vehicles wrong too?',
+      message: `${units}\nThe vehicles changed again after this time.`,
+      answerLabels: { correct_later: 'Yes, correct them too', keep_later: 'No, keep them' },
+    }),
     reopened_task_units: ({ units }) => ({
       title: 'Were these units on the task all along?',
       message: String(units),
@@ -117,6 +122,11 @@ export const historyConfirmationMessages: ConfirmationCatalog<keyof typeof HISTO
       title: 'Sind auch die späteren Stärken falsch?',
       message: `${units}\nDie Stärke hat sich danach noch einmal geändert.`,
       answerLabels: { shift_later: 'Ja, um dieselbe Zahl', keep_later: 'Nein, beibehalten' },
+    }),
+    later_vehicles: ({ units }) => ({
+      title: 'Sind auch die späteren Fahrzeuge falsch?',
+      message: `${units}\nDie Fahrzeuge haben sich danach noch einmal geändert.`,
+      answerLabels: { correct_later: 'Ja, mitkorrigieren', keep_later: 'Nein, beibehalten' },
     }),
     reopened_task_units: ({ units }) => ({
       title: 'Waren diese Einheiten durchgehend im Auftrag?',

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ErrorDescriptor } from '../../domain/errors/app-error';
 import type { Language } from '../../domain/language';
 import { commonMessages } from '../../i18n/common-messages';
+import { historyMessages } from '../../i18n/history-messages';
 
 /** Where the user can remove the cause of a refusal. */
 export interface ErrorLink {
@@ -11,9 +12,10 @@ export interface ErrorLink {
 
 /** An error with the parameter `seq` links to that entry of the selected deployment. */
 export function findErrorLink(
-  { parameters: { seq } }: ErrorDescriptor,
+  { code, parameters: { seq } }: ErrorDescriptor,
   language: Language,
 ): ErrorLink | undefined {
+  if (code === 'future_times_exist') return { label: historyMessages[language].redate, href: '/redate' };
   return seq ? { label: commonMessages[language].openEntry(Number(seq)), href: `/entry/${seq}` } : undefined;
 }
 

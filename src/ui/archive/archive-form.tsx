@@ -10,6 +10,7 @@ import { useAppForm, useCoreContext, useCoreQuery, useDeployment, useLanguage } 
 import { BackupOffer } from '../backup/backup-offer';
 import { useCommandExecutor } from '../commands/use-command-executor';
 import { DraftNotice, QueryView, Screen, SubmitButton, Text, Tile, useConfirm } from '../components';
+import { FutureTimesBanner } from '../history/future-times-banner';
 import { StationWarnings } from '../share/station-warnings';
 import { FormTimestampField } from '../time/timestamp-field';
 import { ArchivePreviewList } from './archive-preview-list';
@@ -48,6 +49,7 @@ export function ArchiveForm(): ReactNode {
 
   const header = (
     <>
+      <FutureTimesBanner />
       <StationWarnings />
       <DraftNotice form={form} />
       <Tile>

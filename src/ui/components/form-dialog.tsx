@@ -6,6 +6,7 @@ interface FormDialogProps extends ComponentProps<typeof Dialog> {
   form: ComponentProps<typeof SubmitButton>['form'];
   submitLabel: string;
   isDestructive?: boolean;
+  isSubmitDisabled?: boolean;
   onClose: () => void;
 }
 
@@ -14,6 +15,7 @@ export function FormDialog({
   form,
   submitLabel,
   isDestructive,
+  isSubmitDisabled,
   onClose,
   actions,
   children,
@@ -27,7 +29,12 @@ export function FormDialog({
   const buttons = (
     <>
       {actions}
-      <SubmitButton form={form} label={submitLabel} variant={isDestructive ? 'destructive' : 'primary'} />
+      <SubmitButton
+        form={form}
+        label={submitLabel}
+        isDisabled={isSubmitDisabled}
+        variant={isDestructive ? 'destructive' : 'primary'}
+      />
     </>
   );
   return (

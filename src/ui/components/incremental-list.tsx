@@ -8,14 +8,21 @@ const STEP_SIZE = 20;
 
 interface IncrementalListProps<Item> {
   items: readonly Item[];
+  /** Shows at least this many items, as for one with an invalid field. */
+  minCount?: number;
   /** Sets the element's `key`. */
   renderItem: (item: Item, index: number) => ReactNode;
 }
 
 /** For a list inside a scroll view, where it cannot be virtualized: renders more rows on request. */
-export function IncrementalList<Item>({ items, renderItem }: IncrementalListProps<Item>): ReactNode {
+export function IncrementalList<Item>({
+  items,
+  minCount = 0,
+  renderItem,
+}: IncrementalListProps<Item>): ReactNode {
   const messages = useMessages(commonMessages);
-  const [visibleCount, setVisibleCount] = useState(STEP_SIZE);
+  const [requestedCount, setRequestedCount] = useState(STEP_SIZE);
+  const visibleCount = Math.max(requestedCount, minCount);
   return (
     <>
       {items.slice(0, visibleCount).map(renderItem)}
@@ -24,7 +31,7 @@ export function IncrementalList<Item>({ items, renderItem }: IncrementalListProp
           icon={ChevronDown}
           title={messages.showMore(items.length - visibleCount)}
           trailing={null}
-          onPress={() => setVisibleCount(visibleCount + STEP_SIZE)}
+          onPress={() => setRequestedCount(visibleCount + STEP_SIZE)}
         />
       )}
     </>

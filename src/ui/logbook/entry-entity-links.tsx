@@ -8,7 +8,7 @@ import { useCoreQuery, useDeployment, useLanguage } from '../application';
 import { IncrementalList, ListRow } from '../components';
 import { getUnitTitle } from '../identity/get-unit-title';
 
-/** A correction changes no unit or task, so an automatic entry links to where they are edited. */
+/** The tasks and units that an automatic entry changed. */
 export function EntryEntityLinks({ seq }: { seq: number }): ReactNode {
   const { id } = useDeployment().deployment;
   const language = useLanguage();

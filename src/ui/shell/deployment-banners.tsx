@@ -10,6 +10,7 @@ import { SPACING } from '../../theme/scales';
 import { useDeadlines } from '../alerts/use-deadlines';
 import { useActiveWriter, useApplication, useMessages, useOptionalDeployment } from '../application';
 import { Banner, Icon, Surface, Text } from '../components';
+import { FutureTimesBanner } from '../history/future-times-banner';
 
 const styles = StyleSheet.create({
   strip: {
@@ -73,6 +74,7 @@ export function DeploymentBanners(): ReactNode {
       <DeploymentNameStrip name={deployment.name} />
       {deployment.is_exercise && <ExerciseStrip />}
       <TimeZoneBanner />
+      {!isReadOnly && <FutureTimesBanner />}
       {!writer && !isReadOnly && (
         <Banner
           tone="warning"

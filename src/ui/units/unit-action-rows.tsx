@@ -1,31 +1,53 @@
 import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import FileText from 'lucide-react-native/icons/file-text';
+import Merge from 'lucide-react-native/icons/merge';
 import Split from 'lucide-react-native/icons/split';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import type { Unit } from '../../domain/entities/unit';
+import type { UnitDetail } from '../../core/units/get-unit-detail';
 import { getStrengthTotal } from '../../domain/units/strength';
+import { formatUnitGroup } from '../../i18n/format-unit-group';
 import { unitActionMessages } from '../../i18n/unit-action-messages';
 import { unitDetailMessages } from '../../i18n/unit-detail-messages';
-import { useDeployment, useMessages, useRouteState } from '../application';
+import { useDeployment, useLanguage, useRouteState } from '../application';
 import { ListRow } from '../components';
+import { JoinDialog } from './join-dialog';
 import { VoidDialog } from './void-dialog';
 
 /** The rare actions on a unit. */
-export function UnitActionRows({ unit }: { unit: Unit }): ReactNode {
-  const messages = useMessages(unitDetailMessages);
-  const actionMessages = useMessages(unitActionMessages);
+export function UnitActionRows({ detail: { unit, joinableUnits } }: { detail: UnitDetail }): ReactNode {
+  const language = useLanguage();
+  const messages = unitDetailMessages[language];
+  const actionMessages = unitActionMessages[language];
   const { isReadOnly } = useDeployment();
   const [isVoidDialogOpen, setIsVoidDialogOpen] = useRouteState(`void:${unit.id}`, false);
-  const canSplit = !isReadOnly && unit.status !== 'checked_out' && getStrengthTotal(unit) > 1;
+  const [isJoinDialogOpen, setIsJoinDialogOpen] = useRouteState(`join:${unit.id}`, false);
+  const isEditable = !isReadOnly && unit.status !== 'checked_out';
   return (
     <>
-      {canSplit && (
+      {isEditable && (
+        <ListRow
+          icon={Users}
+          title={messages.crewChange}
+          subtitle={messages.crewChangeHint}
+          onPress={() => router.navigate(`/unit/${unit.id}/crew`)}
+        />
+      )}
+      {isEditable && getStrengthTotal(unit) > 1 && (
         <ListRow
           icon={Split}
           title={messages.split}
           subtitle={messages.splitHint}
           onPress={() => router.navigate(`/unit/${unit.id}/split`)}
+        />
+      )}
+      {isEditable && joinableUnits.length > 0 && (
+        <ListRow
+          icon={Merge}
+          title={messages.join}
+          subtitle={formatUnitGroup(joinableUnits, language)}
+          onPress={() => setIsJoinDialogOpen(true)}
         />
       )}
       <ListRow
@@ -41,6 +63,9 @@ export function UnitActionRows({ unit }: { unit: Unit }): ReactNode {
           subtitle={actionMessages.voidHint}
           onPress={() => setIsVoidDialogOpen(true)}
         />
+      )}
+      {isJoinDialogOpen && (
+        <JoinDialog unit={unit} joinableUnits={joinableUnits} onClose={() => setIsJoinDialogOpen(false)} />
       )}
       {isVoidDialogOpen && <VoidDialog unit={unit} onClose={() => setIsVoidDialogOpen(false)} />}
     </>

@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { UnitDetail } from '../../core/units/get-unit-detail';
-import { formatDateTime } from '../../domain/time/format-time';
 import { unitDetailMessages } from '../../i18n/unit-detail-messages';
-import { useDeployment, useLanguage, useMessages } from '../application';
+import { useDeployment, useMessages } from '../application';
 import { CheckInAgainButton } from '../check-in/check-in-again-button';
-import { Banner, Pane, QueryView, Screen } from '../components';
+import { Pane, QueryView, Screen } from '../components';
+import { DepartedUnitRows } from './departed-unit-rows';
 import { UnitActionRows } from './unit-action-rows';
 import { UnitFactsTile, UnitHeadingTile } from './unit-fact-tiles';
 import { useUnitDetail } from './unit-queries';
@@ -13,26 +13,21 @@ import { UnitStatusTiles } from './unit-status-tiles';
 import { UnitTimeline } from './unit-timeline';
 
 function UnitDetailTiles({ detail, onClose }: { detail: UnitDetail; onClose?: () => void }): ReactNode {
-  const { unit, tasks } = detail;
-  const language = useLanguage();
+  const { unit } = detail;
   const { isReadOnly } = useDeployment();
   return (
     <>
       <UnitHeadingTile unit={unit} onClose={onClose} />
-      {!!unit.voided_at && (
-        <Banner
-          tone="warning"
-          message={unitDetailMessages[language].voided(formatDateTime(unit.voided_at, language))}
-        />
-      )}
-      {!isReadOnly && unit.status !== 'checked_out' && (
-        <UnitStatusTiles unit={unit} task={tasks.find(({ id }) => id === unit.task_id)} />
+      {unit.status === 'checked_out' ? (
+        <DepartedUnitRows detail={detail} />
+      ) : (
+        !isReadOnly && <UnitStatusTiles detail={detail} />
       )}
       <UnitFactsTile unit={unit} />
       {!unit.voided_at && (
         <>
           <UnitTimeline detail={detail} />
-          <UnitActionRows unit={unit} />
+          <UnitActionRows detail={detail} />
         </>
       )}
     </>
@@ -46,8 +41,10 @@ function useUnitDetailContent(
   const { isReadOnly } = useDeployment();
   const query = useUnitDetail(unitId);
   const unit = query.data?.unit;
+  // A joined part has not left.
+  const isJoined = !!query.data?.history.departure?.value.transfer;
   return {
-    footer: !isReadOnly && unit?.status === 'checked_out' && <CheckInAgainButton unit={unit} />,
+    footer: !isReadOnly && unit?.status === 'checked_out' && !isJoined && <CheckInAgainButton unit={unit} />,
     children: (
       <QueryView query={query}>{(detail) => <UnitDetailTiles detail={detail} onClose={onClose} />}</QueryView>
     ),

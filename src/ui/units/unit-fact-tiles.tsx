@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { OPTIONAL_FIELDS } from '../../domain/check-in/form-values';
 import type { Unit } from '../../domain/entities/unit';
+import { toDisplayedText } from '../../domain/region/fuel-units';
 import { formatDateTime } from '../../domain/time/format-time';
 import { formatVehicles } from '../../domain/units/unit-labels';
 import { checkInFormMessages } from '../../i18n/check-in-form-messages';
@@ -86,7 +87,13 @@ export function UnitFactsTile({ unit }: { unit: Unit }): ReactNode {
           <KeyValue
             key={field}
             label={fields[field]}
-            value={field === 'contact_phone' && unit[field] ? <PhoneLink phone={unit[field]} /> : unit[field]}
+            value={
+              field === 'contact_phone' && unit[field] ? (
+                <PhoneLink phone={unit[field]} />
+              ) : (
+                toDisplayedText(field, unit[field], language)
+              )
+            }
           />
         ))}
       </Column>

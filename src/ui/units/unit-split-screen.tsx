@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { getUnit } from '../../core/units/get-unit';
 import { getEntityId } from '../../domain/commands/command-request';
 import type { Unit } from '../../domain/entities/unit';
@@ -47,11 +48,15 @@ function UnitSplitForm({ unit }: { unit: Unit }): ReactNode {
       ),
     onSuccess: goBack,
   });
+  // An error about the whole strength is shown at `crew`, but any rank can resolve it.
+  const { control, clearErrors } = form;
+  const [leaders, subleaders] = useWatch({ control, name: ['leaders', 'subleaders'] });
+  useEffect(() => clearErrors('crew'), [clearErrors, leaders, subleaders]);
   return (
     <Screen title={messages.split} footer={<SubmitButton form={form} label={messages.split} />}>
       <DraftNotice form={form} />
       <UnitRow unit={unit} />
-      <SplitFields control={form.control} unit={unit} />
+      <SplitFields control={control} unit={unit} />
       {duplicateDialog}
     </Screen>
   );

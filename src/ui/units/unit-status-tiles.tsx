@@ -4,46 +4,25 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import ClockArrowDown from 'lucide-react-native/icons/clock-arrow-down';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Task } from '../../domain/entities/task';
-import type { PresentStatus, Unit } from '../../domain/entities/unit';
-import { statusMessages } from '../../i18n/status-messages';
+import type { UnitDetail } from '../../core/units/get-unit-detail';
+import type { PresentStatus } from '../../domain/entities/unit';
 import { unitActionMessages } from '../../i18n/unit-action-messages';
 import { unitListMessages } from '../../i18n/unit-list-messages';
-import { useCommand, useLanguage } from '../application';
-import { useCommandExecutor } from '../commands/use-command-executor';
+import { useApplication, useLanguage } from '../application';
 import { ActionKey, Row, Segmented, STATUS_ICONS, Tile } from '../components';
 import { UnitDispatchRows } from '../dispatch/unit-dispatch-rows';
-import { getUnitTitle } from '../identity/get-unit-title';
 import { listStatusOptions } from './status-options';
-import { useChangeToast } from './use-change-toast';
+import { StatusReasonRow } from './status-reason-row';
+import { useStatusChange } from './use-status-change';
 import { useUnitDialog } from './use-unit-dialog';
 
 const styles = StyleSheet.create({ actionKey: { flexGrow: 1 } });
 
-/** The keys apply at once, and the toast offers Undo. */
-function StatusKeys({ unit }: { unit: Unit }): ReactNode {
-  const executeCommand = useCommandExecutor();
-  const language = useLanguage();
-  const showChangeToast = useChangeToast();
-  const statusCommand = useCommand(async (status: PresentStatus) => {
-    const receipt = await executeCommand('changeUnitStatus', { unit_ids: [unit.id], status });
-    // The second tap of a double tap changes nothing, and must not replace the toast with the Undo.
-    if (receipt.seqs.length > 0)
-      showChangeToast(`${getUnitTitle(unit)}: ${statusMessages[language][status]}`, receipt);
-  });
-  return (
-    <Segmented
-      isLarge
-      label={unitListMessages[language].status}
-      options={listStatusOptions(language)}
-      value={unit.status as PresentStatus}
-      onChange={statusCommand.run}
-    />
-  );
-}
-
 /** The frequent actions on a present unit. */
-export function UnitStatusTiles({ unit, task }: { unit: Unit; task: Task | undefined }): ReactNode {
+export function UnitStatusTiles({ detail: { unit, tasks, history } }: { detail: UnitDetail }): ReactNode {
+  const task = tasks.find(({ id }) => id === unit.task_id);
+  const { repeatedTaps } = useApplication();
+  const changeStatus = useStatusChange();
   const language = useLanguage();
   const messages = unitActionMessages[language];
   const { dialog, openDialog } = useUnitDialog(unit.id);
@@ -58,14 +37,25 @@ export function UnitStatusTiles({ unit, task }: { unit: Unit; task: Task | undef
     {
       icon: STATUS_ICONS.checked_out,
       label: messages.checkOut,
-      onPress: () => openDialog('checkout', [unit.id]),
+      onPress() {
+        repeatedTaps.blockRepeatedTap();
+        changeStatus(unit, 'checked_out');
+      },
     },
   ];
   return (
     <>
       <Tile>
-        <StatusKeys unit={unit} />
+        <Segmented
+          isLarge
+          label={unitListMessages[language].status}
+          isLabelHidden
+          options={listStatusOptions(language)}
+          value={unit.status as PresentStatus}
+          onChange={(status) => changeStatus(unit, status)}
+        />
       </Tile>
+      {unit.status === 'not_operational' && <StatusReasonRow unit={unit} history={history} />}
       <UnitDispatchRows unit={unit} task={task} />
       <Tile>
         <Row gap="xs" align="stretch" isWrapping>

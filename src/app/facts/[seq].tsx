@@ -1,0 +1,1 @@
+export { FactCorrectionScreen as default } from '../../ui/history/fact-correction-screen';

@@ -1,0 +1,1 @@
+export { RedateScreen as default } from '../ui/history/redate-screen';

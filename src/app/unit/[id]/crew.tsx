@@ -1,0 +1,1 @@
+export { CrewChangeScreen as default } from '../../../ui/units/crew-change-screen';

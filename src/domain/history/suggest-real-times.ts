@@ -1,0 +1,24 @@
+import { DAY_MS, toTimestamp, type Timestamp } from '../time/timestamp';
+
+interface MisdatedEntry {
+  time: Timestamp;
+  /** The latest time at which it can have happened. */
+  suggestedTime: Timestamp;
+}
+
+/**
+ * The latest possible times of `entries`, given in `seq` order, that keep the intervals between them. An interval that is
+ * negative or longer than a day is taken as a change of the clock.
+ */
+export function suggestRealTimes(entries: readonly MisdatedEntry[]): Timestamp[] {
+  let next = { recordedMs: Infinity, realMs: Infinity };
+  const times: Timestamp[] = [];
+  for (const { time, suggestedTime } of entries.toReversed()) {
+    const recordedMs = Date.parse(time);
+    const intervalMs = next.recordedMs - recordedMs;
+    const keptIntervalMs = intervalMs >= 0 && intervalMs <= DAY_MS ? intervalMs : 0;
+    next = { recordedMs, realMs: Math.min(Date.parse(suggestedTime), next.realMs - keptIntervalMs) };
+    times.push(toTimestamp(next.realMs));
+  }
+  return times.reverse();
+}
