@@ -21,19 +21,19 @@ async function requestExcavators(simulation: Simulation): Promise<void> {
   });
 }
 
-async function reservePumps(simulation: Simulation): Promise<false | void> {
+async function reserveLightingUnits(simulation: Simulation): Promise<false | void> {
   const { executeCommand, texts } = simulation;
   const units = simulation.units
-    .filter(({ status, taskKind }) => status === 'resting' && taskKind === 'pumping')
+    .filter(({ status, taskKind }) => status === 'resting' && taskKind === 'lighting')
     .slice(0, 2);
   if (units.length === 0 || units.length === countUnits(simulation, 'resting')) return false;
   await executeCommand(
     'createTask',
     {
-      title: texts.taskTitles.pumping,
+      title: texts.taskTitles.lighting,
       destination: texts.places[2],
       requester: texts.commandPosts[3],
-      required_category: 'pump',
+      required_category: 'power_lighting',
       required_count: units.length,
       due_at: getFutureTime(simulation, 6),
       planned_end_at: getFutureTime(simulation, 12),
@@ -92,7 +92,7 @@ async function enterForecast(simulation: Simulation): Promise<void> {
 export const PLANNING_ACTIONS: SampleAction[] = [
   enterForecast,
   announceReinforcements,
-  reservePumps,
+  reserveLightingUnits,
   startRestPeriod,
   logOpenEntry,
   requestExcavators,

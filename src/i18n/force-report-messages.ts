@@ -31,7 +31,6 @@ export const forceReportMessages = defineMessages({
     hoursNote:
       'Hours are the strength, or the number of vehicles without trailers, times the whole minutes present, in any status. A split or a change of strength or vehicles starts a new period; a correction applies from the start of its period. Units still present count until the time in the page header. Voided check-ins are left out. Totals are rounded after adding.',
     noPresentUnits: 'No unit is present.',
-    ofTheseAvailable: 'Of these available',
     category: 'Vehicle category',
     categoryNote: 'A category counts vehicles and trailers. Persons are those of the crews on foot.',
     chartTitle: 'Persons by status',
@@ -82,7 +81,6 @@ export const forceReportMessages = defineMessages({
     hoursNote:
       'Stunden sind die Stärke bzw. die Zahl der Fahrzeuge ohne Anhänger mal die Anwesenheit in ganzen Minuten, unabhängig vom Status. Eine Teilung oder eine Änderung von Stärke oder Fahrzeugen beginnt einen neuen Abschnitt; eine Korrektur gilt ab Beginn ihres Abschnitts. Noch anwesende Einheiten zählen bis zum Stand im Seitenkopf. Stornierte Anmeldungen entfallen. Summen werden erst nach dem Addieren gerundet.',
     noPresentUnits: 'Keine Einheit ist anwesend.',
-    ofTheseAvailable: 'Davon verfügbar',
     category: 'Fahrzeugart',
     categoryNote: 'Gezählt sind Fahrzeuge und Anhänger, unter Personen die Kräfte ohne Fahrzeug.',
     chartTitle: 'Personen nach Status',
@@ -92,7 +90,7 @@ export const forceReportMessages = defineMessages({
     noDestination: 'Im Einsatz, ohne Einsatzort',
     sinceTime: (time) => `seit ${time}`,
     availableUntil: (time) => `Verfügbar bis ${time}`,
-    reservedFor: (task) => `Reserviert für ${task}`,
+    reservedFor: (task) => `Vorgemerkt für ${task}`,
     position: 'Stellplatz oder Auftrag',
     restUntil: (time) => `Ruhezeit bis ${time}`,
     vehicle: 'Fahrzeug',

@@ -9,7 +9,7 @@ async function createSearchEnvironment() {
   const units = [
     await checkInTestUnit({ vehicle: 'MLW IV', additional_vehicles: [{ type: 'Anh SwPu' }] }),
     await checkInTestUnit({ vehicle: 'GKW', unit_type: 'Bergungsgruppe' }),
-    await checkInTestUnit({ vehicle: 'LF 20' }),
+    await checkInTestUnit({ vehicle: 'HLF 20' }),
   ];
   async function searchUnitNumbers(search) {
     return (await listUnits(context.database, deploymentId, clock.getNow(), { search })).units.map(

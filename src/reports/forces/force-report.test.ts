@@ -142,6 +142,20 @@ test('the force overview groups by destination in any spelling, with strengths a
   ]);
 });
 
+test('the force overview counts the vehicles of each category by state, and a crew on foot in persons', async () => {
+  const environment = await createTestDeployment();
+  const { context, deploymentId, checkInTestUnit } = environment;
+  await checkInTestUnit({ vehicle: 'ELW 1', additional_vehicles: Array(5).fill({ type: 'LF 10' }) });
+  await checkInTestUnit({ subleaders: 2, crew: 18 });
+  const reservedUnit = await checkInTestUnit({ vehicle: 'LF 20' });
+  await createTask(context, deploymentId, { title: 'Pump', reserved_unit_ids: [reservedUnit.id] });
+
+  const text = await readPdfText((await exportFile(environment, 'force_overview_pdf')).bytes);
+
+  expect(text).toContain('Reserved 1 1 0 0 1 8 9');
+  expect(text).toContain('Command 1 0 0 0 1 Engines 5 1 0 0 6 Persons 20 0 0 0 20');
+});
+
 test('the chart counts the persons in each status, in the force report and for an archive', async () => {
   const environment = await createRelief();
   const { context, deploymentId } = environment;

@@ -1,16 +1,15 @@
 /** @jsxImportSource preact */
 import type { ComponentChildren } from 'preact';
-import { PRESENT_STATUSES } from '../../domain/entities/unit';
 import { countPresentForces } from '../../domain/exports/force-totals';
 import { groupByOrganization } from '../../domain/exports/group-units';
 import type { UnitRecord } from '../../domain/exports/log-snapshot';
 import type { Language } from '../../domain/language';
 import { countByCategory } from '../../domain/units/resource-counts';
-import { getUnitState, isUnitAvailable, PRESENT_STATES } from '../../domain/units/unit-state';
+import { getUnitState, PRESENT_STATES } from '../../domain/units/unit-state';
 import { forceReportMessages } from '../../i18n/force-report-messages';
 import { getResourceName } from '../../i18n/format-resource-count';
 import { reportMessages } from '../../i18n/report-messages';
-import { statusMessages, unitStateMessages } from '../../i18n/status-messages';
+import { unitStateMessages } from '../../i18n/status-messages';
 import type { ReportBlock, ReportTable, TableRow } from '../pdf/pdf-document';
 import { listStrengthCells } from './unit-cells';
 
@@ -33,22 +32,24 @@ function createCountTable(label: string, rows: TableRow[], language: Language): 
   return { columns: [{ label }, ...countColumns], rows };
 }
 
-function listStatusRows(records: readonly UnitRecord[], now: Date, language: Language): TableRow[] {
-  const availableLabel = <div className="indent">{forceReportMessages[language].ofTheseAvailable}</div>;
-  return PRESENT_STATUSES.flatMap((status) => {
-    const members = records.filter(({ unit }) => unit.status === status);
-    const row = createCountRow(statusMessages[language][status], members);
-    const availableMembers = members.filter(({ unit }) => isUnitAvailable(unit, now));
-    return status === 'resting' ? [row, createCountRow(availableLabel, availableMembers, 'detail')] : [row];
+interface StateGroup {
+  label: string;
+  members: UnitRecord[];
+}
+
+/** Reserved and Rest period are omitted while no unit has them. */
+function groupByState(records: readonly UnitRecord[], now: Date, language: Language): StateGroup[] {
+  return PRESENT_STATES.flatMap((state) => {
+    const members = records.filter(({ unit }) => getUnitState(unit, now) === state);
+    const isOptional = state === 'reserved' || state === 'rest_period';
+    return isOptional && members.length === 0 ? [] : { label: unitStateMessages[language][state], members };
   });
 }
 
-function createCategoryTable(records: readonly UnitRecord[], now: Date, language: Language): ReportTable {
-  const units = records.map(({ unit }) => unit);
-  const countsByState = PRESENT_STATES.map((state) =>
-    countByCategory(units.filter((unit) => getUnitState(unit, now) === state)),
-  );
-  const rows = countByCategory(units).map(({ categoryId, resourceCount }) => ({
+function createCategoryTable(groups: readonly StateGroup[], language: Language): ReportTable {
+  const unitsByState = groups.map(({ members }) => members.map(({ unit }) => unit));
+  const countsByState = unitsByState.map(countByCategory);
+  const rows = countByCategory(unitsByState.flat()).map(({ categoryId, resourceCount }) => ({
     cells: [
       getResourceName(categoryId, Infinity, language),
       ...countsByState.map(
@@ -57,10 +58,7 @@ function createCategoryTable(records: readonly UnitRecord[], now: Date, language
       resourceCount,
     ],
   }));
-  const countLabels = [
-    ...PRESENT_STATES.map((state) => unitStateMessages[language][state]),
-    reportMessages[language].total,
-  ];
+  const countLabels = [...groups.map(({ label }) => label), reportMessages[language].total];
   const countColumns = countLabels.map((label) => ({ label, widthPercent: 12, isNumeric: true }));
   return { columns: [{ label: forceReportMessages[language].category }, ...countColumns], rows };
 }
@@ -73,8 +71,9 @@ export function createPresentForceBlocks(
 ): ReportBlock[] {
   const messages = reportMessages[language];
   const { categoryNote } = forceReportMessages[language];
+  const groups = groupByState(records, now, language);
   const statusRows = [
-    ...listStatusRows(records, now, language),
+    ...groups.map(({ label, members }) => createCountRow(label, members)),
     createCountRow(messages.total, records, 'total'),
   ];
   const statusTable = {
@@ -87,7 +86,7 @@ export function createPresentForceBlocks(
   return [
     statusTable,
     createCountTable(messages.organization, organizationRows, language),
-    createCategoryTable(records, now, language),
+    createCategoryTable(groups, language),
     note,
   ];
 }

@@ -4,10 +4,10 @@ import type { Unit } from '../../domain/entities/unit';
 import { getAsOfTime } from '../../domain/exports/log-snapshot';
 import { groupByDestination } from '../../domain/tasks/group-by-destination';
 import { sumStrengths } from '../../domain/units/strength';
-import { isInRestPeriod } from '../../domain/units/unit-state';
+import { getUnitState, isInRestPeriod } from '../../domain/units/unit-state';
 import { forceReportMessages } from '../../i18n/force-report-messages';
 import { reportMessages } from '../../i18n/report-messages';
-import { statusMessages } from '../../i18n/status-messages';
+import { unitStateMessages } from '../../i18n/status-messages';
 import { formatTableTime } from '../format-values';
 import { printReport } from '../parts/print-report';
 import type { ReportTable, TableRow } from '../pdf/pdf-document';
@@ -29,7 +29,8 @@ function createUnitRow({ snapshot, options: { language } }: ReportScope, unit: U
     formatTableTime(time, snapshot.deployment.started_at, language);
   const task = snapshot.tasksById.get(unit.task_id ?? '');
   const reservedTask = snapshot.tasksById.get(unit.reserved_task_id ?? '');
-  const restUntil = isInRestPeriod(unit, new Date(getAsOfTime(snapshot))) ? unit.rest_until : null;
+  const now = new Date(getAsOfTime(snapshot));
+  const restUntil = isInRestPeriod(unit, now) ? unit.rest_until : null;
   return {
     cells: [
       unit.unit_number,
@@ -38,7 +39,7 @@ function createUnitRow({ snapshot, options: { language } }: ReportScope, unit: U
       renderVehicleCell(unit.vehicles, language),
       ...listStrengthCells(unit),
       renderContactCell(unit),
-      renderWithNotes(statusMessages[language][unit.status], [
+      renderWithNotes(unitStateMessages[language][getUnitState(unit, now)], [
         unit.status_reason,
         messages.sinceTime(formatTime(unit.status_since)),
         restUntil && messages.restUntil(formatTime(restUntil)),

@@ -1,11 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { CategoryAvailability } from '../../core/dashboard/count-categories';
 import type { ForceCount } from '../../domain/units/force-summary';
 import { dashboardMessages } from '../../i18n/dashboard-messages';
 import { getResourceName } from '../../i18n/format-resource-count';
-import { SPACING } from '../../theme/scales';
+import { FONT_SIZES, SPACING } from '../../theme/scales';
 import { useDeployment, useLanguage, useMessages } from '../application';
 import { controlStyles, Icon, Row, StrengthFigure, Surface, Text, Tile } from '../components';
 import { useLinkHandlerFactory } from './dashboard-links';
@@ -15,13 +15,17 @@ interface AvailableUnitsTileProps {
   categories: CategoryAvailability[];
 }
 
-/** The window width, at a font scale of 1, from which the longest category name fits a half-width key. */
-const MIN_TWO_COLUMN_WIDTH = 340;
-
 const styles = StyleSheet.create({
   header: { paddingBottom: SPACING.xs },
-  keys: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.sm, columnGap: 0 },
-  key: { justifyContent: 'flex-start', paddingHorizontal: SPACING.sm },
+  keys: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.sm },
+  // A name that does not fit half of the row takes a row of its own, so that no word breaks.
+  key: {
+    flexGrow: 1,
+    minWidth: '49%',
+    maxWidth: '100%',
+    justifyContent: 'flex-start',
+    paddingHorizontal: SPACING.sm,
+  },
   categoryKey: {
     flexDirection: 'column',
     alignItems: 'stretch',
@@ -29,15 +33,10 @@ const styles = StyleSheet.create({
     gap: 0,
     paddingVertical: 0,
   },
+  categoryName: { fontSize: FONT_SIZES.detail },
 });
 
-const CategoryKey = memo(function CategoryKey({
-  category,
-  width,
-}: {
-  category: CategoryAvailability;
-  width: `${number}%`;
-}): ReactNode {
+const CategoryKey = memo(function CategoryKey({ category }: { category: CategoryAvailability }): ReactNode {
   const language = useLanguage();
   const createLinkHandler = useLinkHandlerFactory();
   const { isReadOnly } = useDeployment();
@@ -47,7 +46,7 @@ const CategoryKey = memo(function CategoryKey({
       kind={resourceCount > 0 ? 'control' : 'neutral'}
       testID={`category-${categoryId}`}
       onPress={createLinkHandler(`/${isReadOnly ? 'units' : 'dispatch'}?category=${categoryId}`)}
-      style={[controlStyles.key, styles.key, styles.categoryKey, { width }]}
+      style={[controlStyles.key, styles.key, styles.categoryKey]}
     >
       <Text variant="title">
         {resourceCount}
@@ -57,7 +56,9 @@ const CategoryKey = memo(function CategoryKey({
           </Text>
         )}
       </Text>
-      <Text variant="label">{getResourceName(categoryId, presentResourceCount, language)}</Text>
+      <Text variant="label" style={styles.categoryName}>
+        {getResourceName(categoryId, presentResourceCount, language)}
+      </Text>
     </Surface>
   );
 });
@@ -67,8 +68,6 @@ export function AvailableUnitsTile({ available, categories }: AvailableUnitsTile
   const messages = useMessages(dashboardMessages);
   const createLinkHandler = useLinkHandlerFactory();
   const { isReadOnly } = useDeployment();
-  const { width: windowWidth, fontScale } = useWindowDimensions();
-  const width = windowWidth / fontScale < MIN_TWO_COLUMN_WIDTH ? '100%' : '49.4%';
   const openRequestForm = isReadOnly ? undefined : createLinkHandler('/request/new');
   return (
     <Surface kind="neutral" testID="available-units">
@@ -89,14 +88,10 @@ export function AvailableUnitsTile({ available, categories }: AvailableUnitsTile
       </Tile>
       <Row gap="xs" align="stretch" justify="space-between" isWrapping style={styles.keys}>
         {categories.map((category) => (
-          <CategoryKey key={category.categoryId} category={category} width={width} />
+          <CategoryKey key={category.categoryId} category={category} />
         ))}
         {openRequestForm && (
-          <Surface
-            kind="control"
-            onPress={openRequestForm}
-            style={[controlStyles.key, styles.key, { width }]}
-          >
+          <Surface kind="control" onPress={openRequestForm} style={[controlStyles.key, styles.key]}>
             <Icon icon={Plus} />
             <Text variant="label">{messages.newRequest}</Text>
           </Surface>

@@ -1,15 +1,16 @@
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import type { DueReliefs } from '../../core/dashboard/get-dashboard';
 import type { Unit } from '../../domain/entities/unit';
 import { formatDuration } from '../../domain/time/format-time';
 import { getDurationMs } from '../../domain/time/timestamp';
+import { getUnitLabel } from '../../domain/units/unit-labels';
 import { dashboardMessages } from '../../i18n/dashboard-messages';
 import { useShownAlert } from '../alerts/use-shown-alert';
 import { useDeployment, useDeploymentClockValue, useMessages } from '../application';
 import { layoutStyles, Row, Text, Tile } from '../components';
 import { getUnitTitle } from '../identity/get-unit-title';
-import { useLinkHandlerFactory } from './dashboard-links';
+import { DashboardLinksContext, useLinkHandlerFactory } from './dashboard-links';
 
 function DeployedTime({ unit }: { unit: Unit }): ReactNode {
   const deployedSince = unit.deployed_since ?? unit.status_since;
@@ -23,6 +24,8 @@ function DeployedTime({ unit }: { unit: Unit }): ReactNode {
 export function OverdueUnitsTile({ unitCount, longestDue }: DueReliefs): ReactNode {
   const messages = useMessages(dashboardMessages);
   const createLinkHandler = useLinkHandlerFactory();
+  // Kiosk mode must not show the contact's name, which a title can contain.
+  const getName = use(DashboardLinksContext) ? getUnitTitle : getUnitLabel;
   if (unitCount === 0) return null;
   return (
     <Tile
@@ -36,7 +39,7 @@ export function OverdueUnitsTile({ unitCount, longestDue }: DueReliefs): ReactNo
       {longestDue.map((unit) => (
         <Row key={unit.id}>
           <Text variant="label" numberOfLines={2} style={layoutStyles.fill}>
-            {getUnitTitle(unit)}
+            {getName(unit)}
           </Text>
           <DeployedTime unit={unit} />
         </Row>

@@ -5,10 +5,11 @@ import type { Unit } from '../../domain/entities/unit';
 import { joinTextParts } from '../../domain/join-text-parts';
 import type { NeedField } from '../../domain/meals/supply-needs';
 import { sumAsDisplayed } from '../../domain/region/fuel-units';
+import { getUnitState } from '../../domain/units/unit-state';
 import { formatNeed, formatNeedQuantity } from '../../i18n/format-meal-plan';
 import { mealMessages } from '../../i18n/meal-messages';
-import { statusMessages } from '../../i18n/status-messages';
-import { useCommand, useCoreQuery, useDeployment, useLanguage, useRouteState } from '../application';
+import { unitStateMessages } from '../../i18n/status-messages';
+import { useCommand, useCoreQuery, useDeployment, useLanguage, useNow, useRouteState } from '../application';
 import { useCommandExecutor } from '../commands/use-command-executor';
 import { EmptyState, ListRow, Screen, Text, Tile, VirtualList } from '../components';
 import { getUnitTitle } from '../identity/get-unit-title';
@@ -22,6 +23,7 @@ interface ChecklistItem {
 export function NeedChecklistScreen({ field, onBack }: { field: NeedField; onBack: () => void }): ReactNode {
   const { id } = useDeployment().deployment;
   const language = useLanguage();
+  const now = useNow();
   const messages = mealMessages[language];
   const executeCommand = useCommandExecutor();
   const [fulfilledItems, setFulfilledItems] = useRouteState<ChecklistItem[]>('fulfilled-needs', []);
@@ -69,10 +71,13 @@ export function NeedChecklistScreen({ field, onBack }: { field: NeedField; onBac
         renderItem={(item) => (
           <ListRow
             title={getUnitTitle(item.unit)}
-            subtitle={joinTextParts([statusMessages[language][item.unit.status], item.unit.parking_area])}
             trailing={
               <Text variant="heading">{formatNeedQuantity(field, item.unit[field] ?? 0, language)}</Text>
             }
+            subtitle={joinTextParts([
+              unitStateMessages[language][getUnitState(item.unit, now)],
+              item.unit.parking_area,
+            ])}
             isChecked={item.seqs !== undefined}
             onPress={() => toggleCommand.run(item)}
           />
