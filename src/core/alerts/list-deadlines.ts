@@ -7,6 +7,7 @@ import { selectWritableDeployments } from '../deployments/list-writable-deployme
 import { getSettings } from '../settings/settings';
 import { REPORT_TIME, selectLastReport } from '../situation-reports/find-last-report';
 import { listTaskDeadlines } from './list-task-deadlines';
+import { AWAITS_RELIEF, buildReliefDeadline } from './relief-deadline';
 
 export const DEADLINE_TABLES: readonly TableName[] = [
   'deployments',
@@ -25,20 +26,11 @@ export async function listDeadlines(reader: DatabaseReader, now: Date): Promise<
   const { report_interval_min, deploy_warn_min } = await getSettings(reader);
   const limitMs = now.getTime() + CLOCK_SKEW_TOLERANCE_MS;
   const limitSeconds = limitMs / 1000;
-  const timerStart = sql`iif(unixepoch(deployed_since) <= ${limitSeconds}, unixepoch(deployed_since), coalesce((
-    SELECT unixepoch(ts) FROM log_entries
-    WHERE deployment_id = units.deployment_id AND unixepoch(ts) <= ${limitSeconds}
-      AND seq <= (SELECT max(seq) FROM log_entry_entities WHERE deployment_id = units.deployment_id AND entity_id = units.id)
-    ORDER BY seq DESC LIMIT 1), 0))`;
-  // A planned end that had already passed when the unit left, or its crew changed, says nothing about its relief.
   const unitDeadlines = sql<string>`(
     SELECT json_group_array(json_array(unit_number, due_seconds) ORDER BY due_seconds) FROM (
-      SELECT unit_number, iif(
-        unixepoch(planned_end_at) > ${timerStart}, unixepoch(planned_end_at), ${timerStart} + ${deploy_warn_min * 60}
-      ) AS due_seconds
+      SELECT unit_number, ${buildReliefDeadline(now, deploy_warn_min)} AS due_seconds
       FROM units LEFT JOIN tasks ON tasks.id = units.task_id
-      WHERE units.deployment_id = deployments.id AND units.status = 'deployed'
-        AND deployed_since IS NOT NULL AND relieved_at IS NULL))`;
+      WHERE units.deployment_id = deployments.id AND ${AWAITS_RELIEF}))`;
   const rows = await selectWritableDeployments(reader)
     .select(({ ref }) => [
       'id',

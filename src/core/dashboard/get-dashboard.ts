@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { PRESENT_STATUSES, type Unit } from '../../domain/entities/unit';
 import type { ForceSummary } from '../../domain/units/force-summary';
 import type { CategoryCount } from '../../domain/units/resource-counts';
-import { listDeadlines } from '../alerts/list-deadlines';
+import { AWAITS_RELIEF, buildReliefDeadline } from '../alerts/relief-deadline';
 import { toUnit } from '../database/row-mappers';
 import type { DatabaseReader } from '../database/schema';
 import { listPendingTasks, type PendingTask } from '../tasks/pending-tasks';
@@ -44,23 +44,29 @@ async function getDueReliefs(
   reader: DatabaseReader,
   deploymentId: string,
   now: Date,
-): Promise<DueReliefs & { nextDueMs?: number }> {
-  const { unitDueMs = [], unitNumbers = [] } =
-    (await listDeadlines(reader, now)).find((deadlines) => deadlines.deploymentId === deploymentId) ?? {};
-  const unitCount = unitDueMs.filter((dueMs) => dueMs <= now.getTime()).length;
-  const nextDueMs = unitDueMs[unitCount];
-  if (unitCount === 0) return { unitCount, longestDue: [], nextDueMs };
-  const listedNumbers = unitNumbers.slice(0, Math.min(unitCount, MAX_LISTED_RELIEF_COUNT));
-  const rows = await reader
+  deployWarnMin: number,
+): Promise<DueReliefs & { nextDueMs: number | null }> {
+  const deadlineMs = sql<number>`1000 * ${buildReliefDeadline(now, deployWarnMin)}`;
+  const unitQuery = reader
     .selectFrom('units')
-    .selectAll()
-    .where('deployment_id', '=', deploymentId)
-    .where('unit_number', 'in', listedNumbers)
+    .leftJoin('tasks', 'tasks.id', 'units.task_id')
+    .where('units.deployment_id', '=', deploymentId)
+    .where(AWAITS_RELIEF);
+  const { unitCount, nextDueMs } = await reader
+    // LIMIT keeps SQLite from flattening the subquery, which would compute each deadline three times.
+    .selectFrom(unitQuery.select(deadlineMs.as('due_ms')).limit(-1).as('deadlines'))
+    .select([
+      sql<number>`total(due_ms <= ${now.getTime()})`.as('unitCount'),
+      sql<number | null>`min(due_ms) FILTER (WHERE due_ms > ${now.getTime()})`.as('nextDueMs'),
+    ])
+    .executeTakeFirstOrThrow();
+  if (unitCount === 0) return { unitCount, longestDue: [], nextDueMs };
+  const rows = await unitQuery
+    .selectAll('units')
+    .orderBy(deadlineMs)
+    .limit(Math.min(unitCount, MAX_LISTED_RELIEF_COUNT))
     .execute();
-  const sortedRows = listedNumbers.flatMap((unitNumber) =>
-    rows.filter((row) => row.unit_number === unitNumber),
-  );
-  return { unitCount, longestDue: sortedRows.map(toUnit), nextDueMs };
+  return { unitCount, longestDue: rows.map(toUnit), nextDueMs };
 }
 
 export async function getDashboard(
@@ -83,11 +89,11 @@ export async function getDashboard(
     .where('deployment_id', '=', deploymentId)
     .where('status', 'in', PRESENT_STATUSES)
     .executeTakeFirstOrThrow();
-  const { nextDueMs = Infinity, ...dueReliefs } = hasDeployedUnits
-    ? await getDueReliefs(reader, deploymentId, now)
-    : { unitCount: 0, longestDue: [] };
+  const { nextDueMs, ...dueReliefs } = hasDeployedUnits
+    ? await getDueReliefs(reader, deploymentId, now, deployWarnMin)
+    : { unitCount: 0, longestDue: [], nextDueMs: null };
   const nextChangeAtMs = Math.min(
-    nextDueMs,
+    nextDueMs ?? Infinity,
     timeLimitedUnitCount > leavingUnitCount ? new Date(now).setHours(24, 0, 0, 0) : Infinity,
     (await findNextDeadlineMs(reader, deploymentId, now, deployWarnMin)) ?? Infinity,
   );
