@@ -69,6 +69,9 @@ test('the queue survives a closed tab, moves to a new address, and holds a dupli
   await pickFile(page, file, () => pressButton(page, 'Load file'));
   await expect(page.getByText('1 entry needs a decision')).toBeVisible();
   await expect(page.getByText('Check-in: Florian 2 (#2)')).toBeVisible();
+  await pressButton(page, 'Review');
+  await expect(page.getByRole('dialog', { name: 'Same unit?' })).toContainText('#1 Florian 1');
+  await pressButton(page, 'Cancel');
   await pressButton(page, 'Edit');
   await fillFields(page, { Callsign: 'Florian 3' });
   await pressButton(page, 'Save');

@@ -1,6 +1,9 @@
 import { listVehicles, unitDetailsSchema, type UnitDetails } from '../check-in/check-in-schema';
 import type { UnitFields } from '../entities/unit';
+import type { UnitMatch } from '../identity/match-unit';
+import type { UnitRecord } from '../identity/unit-identity';
 import { toGateDescription, type GateRecord, type GateTask, type GateUnit } from './gate-roster';
+import type { UnitMatcher } from './unit-matcher';
 
 export interface PendingCommand {
   commandId: string;
@@ -13,6 +16,7 @@ export interface GateView {
   /** Omits a stay that a later one continues. */
   units: GateUnit[];
   findUnit(idOrAlias: unknown): GateUnit | undefined;
+  listMatches(candidate: UnitRecord): UnitMatch<GateUnit>[];
   /** Every id under which a queued command can name the unit. */
   listUnitKeys(unit: GateUnit): string[];
   /** The task that a deployed unit is on, or that another unit is reserved for. */
@@ -38,7 +42,11 @@ function predictChanges(unit: GateUnit, { commandName, input }: PendingCommand):
   return null;
 }
 
-export function buildGateView(records: readonly GateRecord[], commands: readonly PendingCommand[]): GateView {
+export function buildGateView(
+  records: readonly GateRecord[],
+  commands: readonly PendingCommand[],
+  matchUnits: UnitMatcher,
+): GateView {
   const unitsById = new Map<unknown, GateUnit>();
   const tasksById = new Map<unknown, GateTask>();
   const unitIdsByAlias = new Map<unknown, string>();
@@ -81,10 +89,12 @@ export function buildGateView(records: readonly GateRecord[], commands: readonly
   }
 
   const continuedIds = new Set([...unitsById.values()].map((unit) => unit.previous_unit_id));
+  const units = [...unitsById.values()].filter(
+    ({ id, state }) => state !== 'checked_out' || !continuedIds.has(id),
+  );
   return {
-    units: [...unitsById.values()].filter(
-      ({ id, state }) => state !== 'checked_out' || !continuedIds.has(id),
-    ),
+    units,
+    listMatches: (candidate) => matchUnits(candidate, units),
     findUnit,
     listUnitKeys: ({ id }) => [
       id,

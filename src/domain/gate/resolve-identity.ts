@@ -1,5 +1,4 @@
 import type { UnitDetailsInput } from '../check-in/check-in-schema';
-import { listUnitMatches } from '../identity/match-unit';
 import type { GateUnit } from './gate-roster';
 import { describeCheckIn, type GateView } from './gate-view';
 
@@ -27,7 +26,7 @@ export function resolveIdentity(
 ): { input: GateCheckIn; uncertainUnit?: GateUnit } {
   const candidate = describeCheckIn(input);
   const distinctUnits = (input.distinct_unit_ids ?? []).map(view.findUnit);
-  const matches = (candidate ? listUnitMatches(candidate, view.units) : []).filter(
+  const matches = (candidate ? view.listMatches(candidate) : []).filter(
     ({ unit }) => !distinctUnits.includes(unit),
   );
   const presentMatch = matches.find(({ unit }) => !getLinkField(unit));

@@ -1,5 +1,7 @@
 import { buildSuggestionSearchText, listQueryAlternatives } from '../check-in/unit-suggestions';
-import { matchesSearchTerms, splitKeyTokens, toSearchText } from '../input/text';
+import { matchesSearchTerms, toSearchText } from '../input/text';
+import { memoizeByText } from '../memoize-by-text';
+import { toFormationKey } from '../units/unit-index';
 import { GATE_ACTIONS, getGateAction, type GateTarget } from './gate-actions';
 import type { GateUnit } from './gate-roster';
 import type { GateView } from './gate-view';
@@ -12,6 +14,8 @@ export const GATE_FILTERS = {
 };
 export type GateFilter = keyof typeof GATE_FILTERS;
 
+const getFormationKey = memoizeByText(toFormationKey);
+const toDestinationText = memoizeByText(toSearchText);
 const searchTextsByUnit = new WeakMap<GateUnit, string>();
 
 function getSearchText(unit: GateUnit): string {
@@ -36,7 +40,7 @@ export function searchGateUnits(view: GateView, query: string, filter: GateFilte
   const numberedUnits = units.filter(({ unit_number }) => unit_number === Number(digits));
   const alternatives = numberSign ? [] : listQueryAlternatives(query);
   const matchingUnits = units.filter((unit) => {
-    const text = `${getSearchText(unit)}\n${toSearchText(view.findTask(unit)?.destination ?? '')}`;
+    const text = `${getSearchText(unit)}\n${toDestinationText(view.findTask(unit)?.destination ?? '')}`;
     return alternatives.some((terms) => matchesSearchTerms(text, terms));
   });
   return [...new Set([...numberedUnits, ...matchingUnits.sort(compareUnits)])];
@@ -48,7 +52,7 @@ export function listGateTargets(view: GateView, units: readonly GateUnit[]): Gat
   for (const unit of view.units) {
     if (!unit.formation) continue;
     const key = [
-      splitKeyTokens(unit.formation).join('-'),
+      getFormationKey(unit.formation),
       getGateAction(unit),
       unit.state === 'expected',
       view.findTask(unit)?.id,

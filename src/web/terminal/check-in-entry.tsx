@@ -9,8 +9,8 @@ import { commonMessages } from '../../i18n/common-messages';
 import { formatRecordField, getRecordFieldLabel } from '../../i18n/format-record-field';
 import { gateMessages } from '../../i18n/gate-messages';
 import type { QueueEntry } from '../station/queue/queue-entry';
-import { buildActionDraft } from './gate-commands';
 import { IdentityDialog } from './identity-dialog';
+import { resolveAsSameUnit } from './resolve-as-same-unit';
 import { useGate } from './use-gate';
 
 /** Lists every field, so that the check-in can be passed on by radio or on paper. */
@@ -35,7 +35,7 @@ export function CheckInRefusalActions({
   entry: QueueEntry;
   onEdit: () => void;
 }): ComponentChildren {
-  const { client, pollNow, state, view, language } = useGate();
+  const { client, pollNow, view, language } = useGate();
   const messages = { ...commonMessages[language], ...gateMessages[language] };
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const { commandId, refusal } = entry;
@@ -49,17 +49,8 @@ export function CheckInRefusalActions({
     void pollNow();
   }
 
-  /** The check-in becomes the return of a deployed unit, with its time. Later commands apply to `unit`. */
-  function resolveAsSameUnit(unit: GateUnit): void {
-    for (const { commandId: laterId, input: laterInput } of state.entries) {
-      const unitIds = [laterInput.unit_ids].flat();
-      if (!unitIds.includes(commandId)) continue;
-      const unit_ids = unitIds.map((id) => (id === commandId ? unit.id : id));
-      client.resubmitEntry(laterId, { input: { ...laterInput, unit_ids } });
-    }
-    const returnDraft = unit.state === 'deployed' && buildActionDraft(view, { units: [unit] }, language);
-    if (returnDraft) client.resubmitEntry(commandId, returnDraft);
-    else client.discardEntry(commandId);
+  function confirmSameUnit(unit: GateUnit): void {
+    resolveAsSameUnit({ client, view, language }, commandId, unit);
     void pollNow();
   }
 
@@ -75,7 +66,7 @@ export function CheckInRefusalActions({
           input={input}
           unit={presentUnit}
           closeLabel={messages.cancel}
-          onSameUnit={() => resolveAsSameUnit(presentUnit)}
+          onSameUnit={() => confirmSameUnit(presentUnit)}
           onAnotherUnit={() => resubmitInput(markAsDistinct(input, presentUnit))}
           onClose={() => setIsDialogOpen(false)}
         />

@@ -13,6 +13,7 @@ import { getGateAction } from '../../domain/gate/gate-actions';
 import { GATE_ROSTER_QUERY } from '../../domain/gate/gate-roster';
 import { markAsDistinct, resolveIdentity } from '../../domain/gate/resolve-identity';
 import { buildArrivalDraft, formatDirections, getTargetLabel } from './gate-commands';
+import { resolveAsSameUnit } from './resolve-as-same-unit';
 
 async function startGate() {
   const server = await startTestServer();
@@ -152,6 +153,34 @@ test('a queued return keeps its time although the leader has closed the task sin
   expect(gate.getState().entries).toEqual([]);
   expect(await server.listUnits()).toMatchObject([
     { status: 'resting', status_since: '2025-03-14T12:01:00+01:00' },
+  ]);
+});
+
+test('a check-in that turns out to be a deployed unit becomes its return, and later commands follow', async () => {
+  const { server, gate, runCommand } = await startGate();
+  const unit = await server.checkInTestUnit({ callsign: 'Florian 1/44' });
+  await runCommand(createTask, { title: 'Pump', unit_ids: [unit.id] });
+  server.clock.advanceMinutes(1);
+  const commandId = gate.enqueueUnit({ callsign: 'Florian 1/44' });
+  server.clock.advanceMinutes(1);
+  gate.enqueueAction('1/44');
+  server.clock.advanceMinutes(1);
+  await gate.synchronize();
+  const view = gate.getView();
+  resolveAsSameUnit({ client: gate, view, language: 'en' }, commandId, view.findUnit(unit.id));
+  await gate.synchronize();
+  const entries = await server
+    .getContext()
+    .database.selectFrom('log_entries')
+    .selectAll()
+    .where('writer_number', '=', 2)
+    .orderBy('seq')
+    .execute();
+  expect(
+    entries.map(({ event, occurred_at }) => [JSON.parse(event).type, occurred_at.slice(11, 16)]),
+  ).toEqual([
+    ['task_units_released', '12:01'],
+    ['unit_checked_out', '12:02'],
   ]);
 });
 

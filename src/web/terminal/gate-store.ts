@@ -5,6 +5,7 @@ import {
   type GateRoster,
 } from '../../domain/gate/gate-roster';
 import { buildGateView, type GateView } from '../../domain/gate/gate-view';
+import { createUnitMatcher } from '../../domain/gate/unit-matcher';
 import { applyRosterPage } from '../../domain/lan/roster';
 import type { Organization } from '../../domain/organizations/organization';
 import type { JsonStorage } from '../shared/json-storage';
@@ -27,6 +28,7 @@ export function createGateStore(client: StationClient, storage: JsonStorage): Ga
   let roster = storage.readValue<GateRoster & { deploymentId?: string }>(ROSTER_KEY);
   /** Equals `roster`, except between the pages of one load. */
   let partialRoster: GateRoster | null = roster;
+  const matchUnits = createUnitMatcher();
   let deliveriesInRoster = new Set<Delivery>();
   let cachedView: { commandsJson: string; view: GateView } | null = null;
 
@@ -70,7 +72,7 @@ export function createGateStore(client: StationClient, storage: JsonStorage): Ga
       const commandsJson = JSON.stringify([deployment?.id, commands]);
       if (cachedView?.commandsJson !== commandsJson) {
         const records = roster && roster.deploymentId === deployment?.id ? roster.records : [];
-        cachedView = { commandsJson, view: buildGateView(records, commands) };
+        cachedView = { commandsJson, view: buildGateView(records, commands, matchUnits) };
       }
       return cachedView.view;
     },

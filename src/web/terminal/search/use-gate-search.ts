@@ -4,7 +4,6 @@ import { getGateAction, type GateTarget } from '../../../domain/gate/gate-action
 import type { GateUnit } from '../../../domain/gate/gate-roster';
 import type { GateView } from '../../../domain/gate/gate-view';
 import { listGateTargets, searchGateUnits, type GateFilter } from '../../../domain/gate/search-gate-units';
-import { listUnitMatches } from '../../../domain/identity/match-unit';
 import type { EebReport } from '../../../domain/scanning/eeb-report';
 import { addScannedText, INITIAL_SCAN_STATE, type ScanState } from '../../../domain/scanning/scan-state';
 import { toScannedUnit } from '../../../domain/scanning/scanned-unit';
@@ -39,7 +38,8 @@ export function isSheetText(text: string): boolean {
 }
 
 function findPresentUnits(view: GateView, report: EebReport): GateUnit[] {
-  return listUnitMatches(toScannedUnit(report), view.units)
+  return view
+    .listMatches(toScannedUnit(report))
     .filter(({ unit, verdict }) => verdict === 'match' && getGateAction(unit) !== 'checkIn')
     .map(({ unit }) => unit);
 }
