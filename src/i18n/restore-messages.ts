@@ -1,5 +1,5 @@
-import type { ExtraEntry, RestoreOutcome } from '../domain/backup/restore-plan';
-import { defineMessages, formatCount } from './define-messages';
+import type { RestoreOutcome } from '../domain/backup/restore-plan';
+import { defineMessages } from './define-messages';
 
 export const restoreMessages = defineMessages({
   en: {
@@ -10,7 +10,12 @@ export const restoreMessages = defineMessages({
     open: 'Open',
     newDatabaseNeeded: 'This database is damaged. Restore the file into a new one.',
     newDatabase: 'New database',
-    operations: { preview: 'Checking the file', restore: 'Restoring', merge: 'Carrying entries over' },
+    operations: {
+      preview: 'Checking the file',
+      restore: 'Restoring',
+      review: 'Comparing the logbooks',
+      merge: 'Carrying entries over',
+    },
     fileHeadings: { backup: 'Backup of', transfer: 'Transfer of' },
     apply: { backup: 'Restore', transfer: 'Take over' },
     applied: { backup: 'Restore complete', transfer: 'Deployment taken over' },
@@ -36,33 +41,13 @@ export const restoreMessages = defineMessages({
       equal: 'Stays unchanged.',
       older: 'Stays unchanged. This device already has all these entries.',
       anonymised: 'Stays unchanged, because one of the two copies is anonymised.',
-      diverged: 'The logbook on this device stays unchanged.',
+      diverged: 'The file’s extra entries can be carried over. Nothing on this device is overwritten.',
     } satisfies Record<RestoreOutcome, string>,
     results: { added: 'Added', extended: 'Updated', repaired: 'Repaired' },
     firstDifference: (seq: number) => `The two logbooks differ from entry ${seq} on.`,
     fileBreak: (seq: number) => `The file’s logbook is broken at entry ${seq}`,
     deviceBreak: (seq: number) => `This file cannot repair the break at entry ${seq} on this device`,
-    reviewExtraEntries: (count: number) => `Review ${formatCount(count, 'extra entry', 'extra entries')}`,
-    merge: {
-      title: 'Carry entries over',
-      hint: 'Selected entries are applied with their original times, and cite the original. Newer entries on this device take precedence.',
-      conflicts: (count: number) =>
-        `${formatCount(count, 'entry conflicts', 'entries conflict')} with the data on this device. Check the units and tasks named below.`,
-      similarHint: 'A similar unit was checked in on this device. Select this entry if it is another unit.',
-      selectAll: 'Select all',
-      entryCaption: (seq: number, time: string) => `No. ${seq} · ${time}`,
-      submit: (count: number) => `Carry over ${formatCount(count, 'entry', 'entries')}`,
-      actions: {
-        text: '',
-        check_in: 'Checks the unit in',
-        change: 'Applies the change',
-        duplicate_check_in: 'Adds no second unit',
-        similar_check_in: 'Possible duplicate',
-        merged: 'Already in this logbook',
-        conflict: 'Not applied in full',
-        altered: 'Fails the verification',
-      } satisfies Record<ExtraEntry['mergeAction'], string>,
-    },
+    restoreWithoutMerge: 'Restore only the rest of the file',
   },
   de: {
     chooseTitle: 'Sicherung oder Übergabedatei öffnen',
@@ -76,6 +61,7 @@ export const restoreMessages = defineMessages({
     operations: {
       preview: 'Datei wird geprüft',
       restore: 'Wird wiederhergestellt',
+      review: 'Tagebücher werden verglichen',
       merge: 'Einträge werden nachgetragen',
     },
     fileHeadings: { backup: 'Sicherung vom', transfer: 'Geräteübergabe vom' },
@@ -103,34 +89,13 @@ export const restoreMessages = defineMessages({
       equal: 'Bleibt unverändert.',
       older: 'Bleibt unverändert. Dieses Gerät hat bereits alle diese Einträge.',
       anonymised: 'Bleibt unverändert, weil eine der beiden Kopien anonymisiert ist.',
-      diverged: 'Das Tagebuch auf diesem Gerät bleibt unverändert.',
+      diverged:
+        'Die zusätzlichen Einträge der Datei lassen sich nachtragen. Auf diesem Gerät wird nichts überschrieben.',
     },
     results: { added: 'Hinzugefügt', extended: 'Aktualisiert', repaired: 'Repariert' },
     firstDifference: (seq) => `Die beiden Tagebücher unterscheiden sich ab Eintrag ${seq}.`,
     fileBreak: (seq) => `Das Tagebuch der Datei hat einen Bruch bei Eintrag ${seq}`,
     deviceBreak: (seq) => `Diese Datei kann den Bruch bei Eintrag ${seq} auf diesem Gerät nicht reparieren`,
-    reviewExtraEntries: (count) =>
-      `${formatCount(count, 'zusätzlichen Eintrag', 'zusätzliche Einträge')} prüfen`,
-    merge: {
-      title: 'Einträge nachtragen',
-      hint: 'Gewählte Einträge werden mit ihrer ursprünglichen Zeit übernommen und verweisen auf das Original. Neuere Einträge auf diesem Gerät haben Vorrang.',
-      conflicts: (count) =>
-        `${formatCount(count, 'Eintrag widerspricht', 'Einträge widersprechen')} den Daten auf diesem Gerät. Bitte die unten genannten Einheiten und Aufträge prüfen.`,
-      similarHint:
-        'Auf diesem Gerät wurde eine ähnliche Einheit angemeldet. Auswählen, wenn es eine andere ist.',
-      selectAll: 'Alle auswählen',
-      entryCaption: (seq, time) => `Nr. ${seq} · ${time}`,
-      submit: (count) => `${formatCount(count, 'Eintrag', 'Einträge')} nachtragen`,
-      actions: {
-        text: '',
-        check_in: 'Meldet die Einheit an',
-        change: 'Übernimmt die Änderung',
-        duplicate_check_in: 'Legt keine zweite Einheit an',
-        similar_check_in: 'Möglicherweise doppelt',
-        merged: 'Schon in diesem Tagebuch',
-        conflict: 'Nicht vollständig übernommen',
-        altered: 'Besteht die Prüfung nicht',
-      },
-    },
+    restoreWithoutMerge: 'Nur den Rest der Datei wiederherstellen',
   },
 });

@@ -1,3 +1,4 @@
+import type { ConflictReason } from '../domain/merge/merge-review';
 import { defineMessages } from './define-messages';
 
 export const transferLogMessages = defineMessages({
@@ -14,8 +15,19 @@ export const transferLogMessages = defineMessages({
     fileState: (createdAt: string) => `File of ${createdAt}`,
     laterEntriesMissing: 'Entries made on the original device after that are missing here.',
     conflict: 'Not applied in full, because it conflicts with the data on this device.',
+    conflictList: { subject: 'Check after carrying entries over', control_mark: 'Open' },
+    conflictReasons: {
+      value_differs: 'Changed differently on the two devices. This device’s version stays.',
+      change_blocked: 'The file’s change contradicts an entry on this device and is left out.',
+      target_missing: 'The file changes something that was undone here or is left out.',
+      unit_voided: 'Voided on this device, but still in use in the file. It stays voided.',
+      assignments_overlap: 'Sent to a different task on each device. The later task ends the earlier one.',
+      unit_duplicated: 'Their plates or callsigns are equal or similar. Is one unit listed twice?',
+      departure_unclear: 'One device has it back, the other checked it out later. Is it still here?',
+    } satisfies Record<ConflictReason, string>,
+    combined: 'Combined with the unit entered on this device',
+    earlierStay: (unitLabel: string) => `Earlier stay: ${unitLabel}`,
     originalWriter: (writer: string) => `Written by ${writer}`,
-    // A merge recognizes earlier copies by this wording in each language, so it must not change.
     citation: (seq: number) => `Carried over from another device, there no. ${seq} with hash`,
   },
   de: {
@@ -31,6 +43,20 @@ export const transferLogMessages = defineMessages({
     fileState: (createdAt) => `Datei vom ${createdAt}`,
     laterEntriesMissing: 'Spätere Einträge des ursprünglichen Geräts fehlen hier.',
     conflict: 'Nicht vollständig übernommen, weil es den Daten auf diesem Gerät widerspricht.',
+    conflictList: { subject: 'Nach dem Nachtragen prüfen', control_mark: 'Offen' },
+    conflictReasons: {
+      value_differs: 'Auf beiden Geräten verschieden geändert. Der Stand dieses Geräts bleibt.',
+      change_blocked: 'Die Änderung der Datei widerspricht einem Eintrag auf diesem Gerät und entfällt.',
+      target_missing: 'Die Datei ändert etwas, das hier rückgängig gemacht wurde oder entfällt.',
+      unit_voided: 'Auf diesem Gerät storniert, in der Datei weiter geführt. Sie bleibt storniert.',
+      assignments_overlap: 'Hat auf jedem Gerät einen anderen Auftrag. Der spätere beendet den früheren.',
+      unit_duplicated:
+        'Kennzeichen oder Funkrufname sind gleich oder ähnlich. Ist eine Einheit doppelt erfasst?',
+      departure_unclear:
+        'Auf einem Gerät ist sie zurück, das andere hat sie später abgemeldet. Ist sie noch da?',
+    },
+    combined: 'Mit der auf diesem Gerät erfassten Einheit zusammengeführt',
+    earlierStay: (unitLabel) => `Früherer Aufenthalt: ${unitLabel}`,
     originalWriter: (writer) => `Verfasst von ${writer}`,
     citation: (seq) => `Von anderem Gerät nachgetragen, dort Nr. ${seq} mit Hash`,
   },

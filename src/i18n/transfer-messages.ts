@@ -19,6 +19,10 @@ export const transferMessages = defineMessages({
     fileMissing: 'The file was not created',
     fileMissingHint:
       'The transfer is already logged, so the deployment is read-only here. Free some storage if it is full and create the file again, or resume on this device.',
+    makeReadOnly: 'Make read-only',
+    makeReadOnlyHint: 'If another device already continues this deployment',
+    makeReadOnlyMessage:
+      'Nobody can then write in this copy by mistake. You can still back it up, so that the other device can carry its entries over, or resume it.',
     receive: 'Receive it back',
     receiveHint: 'Open the transfer file of the other device',
     createAgain: 'Create the file again',
@@ -26,7 +30,7 @@ export const transferMessages = defineMessages({
     resume: 'Resume on this device',
     resumeHint: 'If the transfer is off, or the other device has failed',
     resumeMessage:
-      'Entries made on the other device will be missing here, and it can no longer simply transfer back. They can be carried over one by one from its file. Resuming is logged.',
+      'Entries made on the other device will be missing here, and it can no longer simply transfer back. They can be carried over from its file. Resuming is logged.',
     resumeAcknowledgement: 'Nobody is writing on the other device',
     resumeConfirm: 'Resume',
     anonymisationHint:
@@ -50,6 +54,10 @@ export const transferMessages = defineMessages({
     fileMissing: 'Die Datei wurde nicht erstellt',
     fileMissingHint:
       'Die Übergabe ist schon vermerkt, der Einsatz ist hier daher schreibgeschützt. Bei vollem Speicher Platz schaffen und die Datei erneut erstellen, oder auf diesem Gerät fortsetzen.',
+    makeReadOnly: 'Schreibschutz setzen',
+    makeReadOnlyHint: 'Wenn ein anderes Gerät den Einsatz schon weiterführt',
+    makeReadOnlyMessage:
+      'Dann schreibt niemand versehentlich in diese Kopie. Sie lässt sich weiter sichern, damit das andere Gerät ihre Einträge nachtragen kann, oder wieder fortsetzen.',
     receive: 'Rückgabe empfangen',
     receiveHint: 'Übergabedatei des anderen Geräts öffnen',
     createAgain: 'Datei erneut erstellen',
@@ -57,7 +65,7 @@ export const transferMessages = defineMessages({
     resume: 'Auf diesem Gerät fortsetzen',
     resumeHint: 'Wenn die Übergabe entfällt oder das andere Gerät ausgefallen ist',
     resumeMessage:
-      'Einträge des anderen Geräts fehlen dann hier, und eine einfache Rückgabe ist nicht mehr möglich. Sie lassen sich einzeln aus dessen Datei nachtragen. Das Fortsetzen wird im Tagebuch vermerkt.',
+      'Einträge des anderen Geräts fehlen dann hier, und eine einfache Rückgabe ist nicht mehr möglich. Sie lassen sich aus dessen Datei nachtragen. Das Fortsetzen wird im Tagebuch vermerkt.',
     resumeAcknowledgement: 'Auf dem anderen Gerät schreibt niemand',
     resumeConfirm: 'Fortsetzen',
     anonymisationHint:

@@ -1,7 +1,8 @@
 import { createProfile } from '../../src/core/profiles/profile-commands';
 import { expect, test } from '../support/app-fixture';
 import { captureDownload, pickFile, setPageVisibility } from '../support/browser-actions';
-import { addLogEntry } from '../support/commands';
+import { createDeployment, updateUnit } from '../support/commands';
+import { bindCheckIn } from '../support/core-access';
 import { BACKED_UP_TABLES, createBackupBytes, PASSWORD, restoreBytes } from '../support/test-backups';
 import { getButton, pressButton } from '../support/ui-steps';
 
@@ -97,28 +98,53 @@ test('after a dead battery the spare device carries the extra entries over', asy
   page,
   secondApp: firstDevice,
 }) => {
-  const { deploymentId, earlyBytes, lateBytes } = await firstDevice.seedDeployment(
+  const { deploymentId, unitId, earlyBytes, lateBytes } = await firstDevice.seedDeployment(
     async ({ context, deploymentId, checkInTestUnit }) => {
+      const unitId = (await checkInTestUnit({ callsign: 'Heros 1' })).id;
       const earlyBytes = await createBackupBytes(context);
-      await checkInTestUnit({ callsign: 'Florian 7' });
-      await addLogEntry(context, deploymentId, { subject: 'Bridge closed' });
-      return { deploymentId, earlyBytes, lateBytes: await createBackupBytes(context) };
+      await checkInTestUnit({ callsign: 'Florian 7', contact_name: 'Jo Driver' });
+      await updateUnit(context, deploymentId, unitId, { parking_area: 'A1' });
+      return { deploymentId, unitId, earlyBytes, lateBytes: await createBackupBytes(context) };
     },
   );
   await app.runInCore(async ({ context }) => {
     await createProfile(context, { name: 'Kim Spare' });
     await restoreBytes(context, earlyBytes);
-    await addLogEntry(context, deploymentId, { subject: 'Spare phone in use' });
+    await updateUnit(context, deploymentId, unitId, { parking_area: 'B3' });
+    await bindCheckIn(context, deploymentId, { org: 'Feuerwehr', leaders: 0, subleaders: 1, crew: 5 })({
+      callsign: 'florian 7',
+    });
+    await createDeployment(context, { name: 'Exercise' });
   });
 
   await app.openUnlocked('/restore');
   await chooseFile(page, { name: 'late.brm', buffer: lateBytes });
   await submitPassword(page);
-  await expect(page.getByTestId('restore-plan-diverged')).toContainText('differ from entry 2 on');
-  await pressButton(page, 'Review 2 extra entries');
-  await page.getByRole('checkbox', { name: 'Bridge closed' }).click();
-  await pressButton(page, 'Carry over 1 entry');
-  await expect(page.getByTestId('extra-entry-2')).toContainText('Already in this logbook');
-  await expect(page.getByRole('checkbox', { name: 'Bridge closed' })).not.toBeChecked();
-  expect(await app.executeRawSql('SELECT callsign FROM units')).toEqual([{ callsign: 'Florian 7' }]);
+  await expect(page.getByTestId('restore-plan-diverged')).toContainText('differ from entry 3 on');
+  await pressButton(page, 'Review extra entries');
+  await pressButton(page, 'Compare 1 unit');
+  await pressButton(page, 'Same unit');
+  await page.getByRole('radio', { name: '0/1/8/9, File' }).click();
+  await pressButton(page, 'Apply');
+  await expect(page.getByTestId('merge-conflict')).toContainText(/#1 Heros 1.*B3.*A1/);
+  const readNewUnits = () => app.executeRawSql('SELECT crew, contact_name FROM units WHERE unit_number > 1');
+  expect(await readNewUnits()).toEqual([{ crew: 5, contact_name: null }]);
+
+  await pressButton(page, 'Carry over 2 entries');
+  await expect(page.getByText('choose “Make read-only”')).toBeVisible();
+  await pressButton(page, 'Done');
+  await expect(getButton(page, /^Check in/)).toBeVisible();
+  await expect(page.getByText('Exercise', { exact: true })).toBeHidden();
+  expect(await readNewUnits()).toEqual([{ crew: 8, contact_name: 'Jo Driver' }]);
+});
+
+test('the first device’s copy can be made read-only', async ({ app, page }) => {
+  await app.seedDeployment();
+  await app.openUnlocked('/transfer');
+  await pressButton(page, /^Make read-only/);
+  await pressButton(page.getByRole('dialog'), 'Make read-only');
+  await expect(page.getByText(/read-only/i).first()).toBeVisible();
+  await expect
+    .poll(() => app.executeRawSql('SELECT 1 FROM deployment_states WHERE transferred_at NOTNULL'))
+    .toHaveLength(1);
 });

@@ -1,4 +1,6 @@
-import { mergeExtraEntries } from '../../src/core/merge/merge-entries';
+import { applyMerge, previewMerge } from '../../src/core/merge/merge-backup';
+import { chooseAllFields } from '../../src/domain/identity/combine-records';
+import { listUnansweredPairs } from '../../src/domain/merge/merge-review';
 import { createSourceDevice, createTargetDevice } from './backup-devices';
 import { addLogEntry } from './commands';
 import { createBackupBytes, previewBytes, restoreBytes } from './test-backups';
@@ -15,25 +17,26 @@ export async function setUpSpareDevice(prepareDevice) {
   return { first, spare, unitIds, deploymentId: first.deploymentId };
 }
 
-async function previewExtraEntries(source, target) {
-  const { backup, plans } = await previewBytes(target.context, await createBackupBytes(source.context));
-  return { backup, extraEntries: plans[0].divergence.extraEntries };
+/** The first review, which can have unanswered pairs. */
+export async function reviewMerge(source, target) {
+  const [branch] = (await previewBytes(target.context, await createBackupBytes(source.context))).branches;
+  return { branch, review: await previewMerge(target.context, branch) };
 }
 
-/** `isSelected` receives each extra entry and its index. */
-export async function mergeEntries(source, target, isSelected = () => true) {
-  const { backup, extraEntries } = await previewExtraEntries(source, target);
-  const seqs = new Set(extraEntries.filter(isSelected).map(({ seq }) => seq));
-  const mergedCount = await mergeExtraEntries(target.context, backup, {
-    deploymentId: target.deploymentId,
-    seqs,
-  });
-  return { mergeActions: extraEntries.map(({ mergeAction }) => mergeAction), mergedCount };
+/** Answers every question with `choices`, which is null for "Another unit". Returns the merge's result. */
+export async function mergeBranch(context, branch, choices = chooseAllFields('candidate'), answers = {}) {
+  const review = await previewMerge(context, branch, answers);
+  const newAnswers = listUnansweredPairs(review.pairs).map(({ key }) => [key, choices]);
+  return newAnswers.length > 0
+    ? mergeBranch(context, branch, choices, { ...answers, ...Object.fromEntries(newAnswers) })
+    : applyMerge(context, branch, review);
 }
 
-/** Merges everything, and returns the subjects of the entries that a second preview marks as conflicts. */
+export async function mergeEntries(source, target, choices) {
+  const [branch] = (await previewBytes(target.context, await createBackupBytes(source.context))).branches;
+  return mergeBranch(target.context, branch, choices);
+}
+
 export async function mergeAndListConflicts(source, target) {
-  await mergeEntries(source, target);
-  const { extraEntries } = await previewExtraEntries(source, target);
-  return extraEntries.filter(({ mergeAction }) => mergeAction === 'conflict').map(({ subject }) => subject);
+  return (await mergeEntries(source, target)).conflicts.map(({ reason, title }) => `${reason} ${title}`);
 }

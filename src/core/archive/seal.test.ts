@@ -15,7 +15,7 @@ import { COMMANDS } from '../commands/command-registry';
 import { createCommandExecutor } from '../commands/execute-command';
 import { writeDeploymentState } from '../deployments/deployment-state';
 import { verifyChain } from '../hash-chain/verify-chain';
-import { mergeExtraEntries } from '../merge/merge-entries';
+import { applyMerge, previewMerge } from '../merge/merge-backup';
 import { createProfile } from '../profiles/profile-commands';
 
 function listCommandNames(scope) {
@@ -85,9 +85,9 @@ test('a merge into an archive is refused @req:sealed-archive', async () => {
   await restoreBytes(spare.context, await createBackupBytes(context));
   await addLogEntry(spare.context, deploymentId, { text: 'Written on the second device' });
   await expectLogUnchangedBy(device, async () => {
-    const { backup } = await previewBytes(context, await createBackupBytes(spare.context));
-    await expect(
-      mergeExtraEntries(context, backup, { deploymentId, seqs: new Set([5]) }),
-    ).rejects.toMatchObject({ code: 'deployment_sealed' });
+    const [branch] = (await previewBytes(context, await createBackupBytes(spare.context))).branches;
+    const review = await previewMerge(context, branch);
+    expect(review).toMatchObject({ isWritable: false, entries: { length: 2 } });
+    await expect(applyMerge(context, branch, review)).rejects.toMatchObject({ code: 'deployment_sealed' });
   });
 });

@@ -1,9 +1,4 @@
-import type {
-  DeploymentPlan,
-  Divergence,
-  ExtraEntry,
-  RestoreOutcome,
-} from '../../domain/backup/restore-plan';
+import type { DeploymentPlan, RestoreOutcome } from '../../domain/backup/restore-plan';
 import type { Deployment } from '../../domain/entities/deployment';
 import { EMPTY_CHAIN_HEAD, type ChainBreak, type ChainHead } from '../../domain/log/log-entry';
 import { createTimeSlicer } from '../../domain/progress';
@@ -19,14 +14,10 @@ import {
   type StoredEntry,
 } from '../hash-chain/stored-entries';
 import { verifyChain } from '../hash-chain/verify-chain';
-import { toBranchEntry, type BranchEntry } from '../merge/branch-entry';
-import { classifyEntry } from '../merge/classify-entry';
-import { createMergeState } from '../merge/create-merge-state';
+import type { FileBranch } from '../merge/read-branches';
 import type { BackupRow, DeploymentSection } from './backup-records';
 import { isEntryIntact, selectMissingEntries } from './compare-logs';
 import { listRecordedOrganizations } from './restore-organizations';
-
-const MAX_PREVIEW_TEXT_LENGTH = 240;
 
 interface DeviceCopy {
   deployment: Deployment | null;
@@ -52,13 +43,12 @@ export async function inspectDeviceCopy(
 
 /** Compares one deployment of the file, page by page, with the device's copy. It changes nothing. */
 export class DeploymentPlanner {
+  /** The file's entries that the device lacks, if it does not simply continue the device's log. */
+  readonly branch: FileBranch;
   private readonly context: CoreContext;
   private readonly section: DeploymentSection;
   private readonly device: DeviceCopy;
   private readonly verifier: EntryVerifier;
-  /** `intactEntry` is null for an altered entry. */
-  private readonly extraEntries: (Omit<ExtraEntry, 'mergeAction'> & { intactEntry: BranchEntry | null })[] =
-    [];
   private fileHead: ChainHead = EMPTY_CHAIN_HEAD;
   /** A break that the file's own hashes show, as opposed to the one that its section declares. */
   private detectedBreak: ChainBreak | null = null;
@@ -72,6 +62,7 @@ export class DeploymentPlanner {
     this.context = context;
     this.section = section;
     this.device = device;
+    this.branch = { deploymentId: section.id, firstDifferingSeq: 0, intactEntries: [], alteredSeqs: [] };
     this.verifier = new EntryVerifier(context.ports.cryptoProvider.computeSha256);
     this.containsCheckpoint = !device.checkpoint;
     this.fileContainsDeviceHead = device.head.seq === 0;
@@ -108,19 +99,8 @@ export class DeploymentPlanner {
       fileBreak: section.chain_break ?? this.detectedBreak,
       deviceBreak: device.chainBreak,
       organizations: listRecordedOrganizations(this.verifier.replay, rows),
-      divergence: outcome === 'diverged' ? await this.describeDivergence() : null,
+      firstDifferingSeq: outcome === 'diverged' ? this.branch.firstDifferingSeq : null,
     };
-  }
-
-  private async describeDivergence(): Promise<Divergence> {
-    const firstDifferingSeq = this.extraEntries[0]?.seq ?? 1;
-    const intactEntries = this.extraEntries.flatMap(({ intactEntry }) => intactEntry ?? []);
-    const state = await createMergeState(this.context, this.section.id, firstDifferingSeq, intactEntries);
-    const extraEntries = this.extraEntries.map(({ intactEntry, ...entry }): ExtraEntry => ({
-      ...entry,
-      mergeAction: intactEntry ? classifyEntry(state, intactEntry) : 'altered',
-    }));
-    return { firstDifferingSeq, extraEntries };
   }
 
   private verifyEntry(entry: StoredEntry): ChainBreak | null {
@@ -129,11 +109,11 @@ export class DeploymentPlanner {
   }
 
   private async addExtraEntry(entry: StoredEntry): Promise<void> {
-    const { context, section, device } = this;
-    const { seq, occurred_at, subject } = entry;
-    const intactEntry = isEntryIntact(context, entry) ? toBranchEntry(entry) : null;
-    const text = entry.text.slice(0, MAX_PREVIEW_TEXT_LENGTH).toWellFormed();
-    this.extraEntries.push({ seq, occurred_at, subject, text, intactEntry });
+    const { context, section, device, branch } = this;
+    const { seq } = entry;
+    branch.firstDifferingSeq ||= seq;
+    if (isEntryIntact(context, entry)) branch.intactEntries.push(entry);
+    else branch.alteredSeqs.push(seq);
     // Up to the checkpoint, a log that contains the checkpoint is the genuine one. Beyond it, either log can be.
     if (!device.chainBreak || this.wouldDiscardIntactEntry || seq <= (device.checkpoint?.seq ?? 0)) return;
     const deviceEntry = await selectStoredEntries(context.database, section.id)

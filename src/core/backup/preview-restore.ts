@@ -1,6 +1,7 @@
 import type { DeploymentPlan } from '../../domain/backup/restore-plan';
 import type { ProgressOptions } from '../../domain/progress';
 import type { CoreContext } from '../context';
+import type { FileBranch } from '../merge/read-branches';
 import type { DeploymentSection } from './backup-records';
 import { DeploymentPlanner, inspectDeviceCopy } from './plan-deployment';
 import { readBackup, type BackupSummary, type OpenBackup, type SectionVisitor } from './read-backup';
@@ -8,6 +9,8 @@ import { readBackup, type BackupSummary, type OpenBackup, type SectionVisitor } 
 export interface RestorePreview extends BackupSummary {
   backup: OpenBackup;
   plans: DeploymentPlan[];
+  /** One for each diverged deployment. */
+  branches: FileBranch[];
 }
 
 /** Reads and verifies the whole file, and plans each of its deployments. It changes no deployment. */
@@ -17,6 +20,7 @@ export function previewRestore(
   options: ProgressOptions = {},
 ): Promise<RestorePreview> {
   const plans: DeploymentPlan[] = [];
+  const branches: FileBranch[] = [];
 
   async function createVisitor(section: DeploymentSection): Promise<SectionVisitor> {
     const planner = new DeploymentPlanner(
@@ -26,7 +30,11 @@ export function previewRestore(
     );
     return {
       visitEntries: (page) => planner.visitEntries(page),
-      finishSection: async (rows) => void plans.push(await planner.createPlan(rows, options.signal)),
+      async finishSection(rows) {
+        const plan = await planner.createPlan(rows, options.signal);
+        plans.push(plan);
+        if (plan.outcome === 'diverged') branches.push(planner.branch);
+      },
     };
   }
 
@@ -34,5 +42,6 @@ export function previewRestore(
     ...(await readBackup(backup, createVisitor, options)),
     backup,
     plans,
+    branches,
   }));
 }

@@ -92,7 +92,7 @@ test('appends the entries of a newer file, and ignores an equal or older one', a
   }
 });
 
-test('leaves a diverged deployment unchanged, and lists the extra entries', async () => {
+test('leaves a diverged deployment unchanged, and names the first differing entry', async () => {
   const source = await createSourceDevice();
   const target = await createTargetDevice(source);
   await restoreBytes(target.context, await createBackupBytes(source.context));
@@ -103,10 +103,7 @@ test('leaves a diverged deployment unchanged, and lists the extra entries', asyn
 
   expect(await restoreBytes(target.context, await createBackupBytes(source.context))).toMatchObject({
     outcome: 'diverged',
-    divergence: {
-      firstDifferingSeq: 5,
-      extraEntries: [{ text: 'First' }, { text: 'Second' }, { text: 'Third' }],
-    },
+    firstDifferingSeq: 5,
   });
   expect(await dumpTables(target.context)).toEqual(expectedDump);
 });

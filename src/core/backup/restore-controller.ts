@@ -1,10 +1,12 @@
 import { hasErrorCode, toAppError, type AppError } from '../../domain/errors/app-error';
 import { createEventEmitter } from '../../domain/event-emitter';
-import { floorToPercent, scaleProgress, type ProgressOptions } from '../../domain/progress';
+import type { MergeAnswers, MergeReview } from '../../domain/merge/merge-review';
+import { floorToPercent, type ProgressOptions } from '../../domain/progress';
 import type { CoreContext } from '../context';
 import type { LockController } from '../lock/lock-controller';
 import { runWhileOpen } from '../lock/run-while-open';
-import { mergeExtraEntries } from '../merge/merge-entries';
+import { applyMerge, previewMerge } from '../merge/merge-backup';
+import type { FileBranch } from '../merge/read-branches';
 import type { PickedFile } from '../ports/file-picker';
 import type { Ports } from '../ports/ports';
 import { readHeader } from './decrypt-chunks';
@@ -17,7 +19,11 @@ export interface RestoreState {
   /** Set once the password was accepted. */
   preview: RestorePreview | null;
   isRestored: boolean;
-  operation: { name: 'preview' | 'restore' | 'merge'; fraction: number } | null;
+  /** The merge that awaits the user's answers or confirmation. */
+  review: MergeReview | null;
+  /** By deployment id, the merges that are done. */
+  mergeResults: Readonly<Record<string, MergeReview>>;
+  operation: { name: 'preview' | 'restore' | 'review' | 'merge'; fraction: number } | null;
   /** The failure of the last step. */
   error: AppError | null;
 }
@@ -32,7 +38,10 @@ export interface RestoreController {
   pickFile: () => Promise<void>;
   submitPassword: (context: CoreContext, password: string) => Promise<void>;
   applyRestore: (context: CoreContext) => Promise<void>;
-  mergeEntries: (context: CoreContext, deploymentId: string, seqs: ReadonlySet<number>) => Promise<void>;
+  reviewMerge: (context: CoreContext, deploymentId: string, answers?: MergeAnswers) => Promise<void>;
+  closeReview: () => void;
+  /** Applies the reviewed merge, and then restores the rest of the file. */
+  applyMerge: (context: CoreContext) => Promise<void>;
   cancelOperation: () => void;
   /** Forgets the file and its key, and deletes the cached copy. */
   discardFile: () => void;
@@ -44,6 +53,8 @@ const INITIAL_STATE: RestoreState = {
   file: null,
   preview: null,
   isRestored: false,
+  review: null,
+  mergeResults: {},
   operation: null,
   error: null,
 };
@@ -51,6 +62,10 @@ const INITIAL_STATE: RestoreState = {
 function releaseFile(file: PickedFile | null | undefined): void {
   // The next start deletes a copy that remains.
   file?.release().catch(() => undefined);
+}
+
+function getBranch({ branches }: RestorePreview, deploymentId: string): FileBranch {
+  return branches.find((branch) => branch.deploymentId === deploymentId) as FileBranch;
 }
 
 export function createRestoreController(ports: Ports, lock: LockController): RestoreController {
@@ -95,11 +110,40 @@ export function createRestoreController(ports: Ports, lock: LockController): Res
   }
 
   function runPreviewStep(
-    name: 'restore' | 'merge',
+    name: 'restore' | 'review' | 'merge',
     handler: (preview: RestorePreview, progress: ProgressOptions) => ReturnType<StepHandler>,
   ): Promise<void> {
     const { preview } = state;
     return preview ? runStep(name, (progress) => handler(preview, progress)) : Promise.resolve();
+  }
+
+  function applyRestore(context: CoreContext): Promise<void> {
+    return runPreviewStep('restore', async (preview, progress) => {
+      try {
+        if (!state.isRestored) await restoreBackup(context, preview, progress);
+        return { isRestored: true };
+      } catch (error) {
+        if (!hasErrorCode(error, 'restore_preview_outdated')) throw error;
+        return { error, preview: await previewRestore(context, preview.backup, progress) };
+      }
+    });
+  }
+
+  async function applyReviewedMerge(context: CoreContext): Promise<void> {
+    const { review } = state;
+    if (!review) return;
+    const { deploymentId, answers } = review;
+    await runPreviewStep('merge', async (preview, progress) => {
+      const branch = getBranch(preview, deploymentId);
+      try {
+        const result = await applyMerge(context, branch, review, progress);
+        return { review: null, mergeResults: { ...state.mergeResults, [deploymentId]: result } };
+      } catch (error) {
+        if (!hasErrorCode(error, 'restore_preview_outdated')) throw error;
+        return { error, review: await previewMerge(context, branch, answers, progress) };
+      }
+    });
+    if (state.mergeResults[deploymentId]) await applyRestore(context);
   }
 
   // Whoever opens another database must not inherit a file whose password has been entered.
@@ -133,36 +177,12 @@ export function createRestoreController(ports: Ports, lock: LockController): Res
           return { preview: await previewRestore(context, backup, progress) };
         }),
       ),
-    applyRestore: (context) =>
-      runPreviewStep('restore', async (preview, progress) => {
-        try {
-          if (!state.isRestored) await restoreBackup(context, preview, progress);
-          return { isRestored: true };
-        } catch (error) {
-          if (!hasErrorCode(error, 'restore_preview_outdated')) throw error;
-          return { error, preview: await previewRestore(context, preview.backup, progress) };
-        }
-      }),
-    mergeEntries: (context, deploymentId, seqs) =>
-      runPreviewStep('merge', (preview, progress) =>
-        context.trackWork(async () => {
-          await mergeExtraEntries(
-            context,
-            preview.backup,
-            { deploymentId, seqs },
-            scaleProgress(progress, 0, 0.5),
-          );
-          const { plans: currentPlans } = await previewRestore(
-            context,
-            preview.backup,
-            scaleProgress(progress, 0.5, 1),
-          );
-          // The other plans stay, because they describe a restore that may already be applied.
-          const plans = preview.plans.map((plan, index) =>
-            plan.deploymentId === deploymentId ? (currentPlans[index] ?? plan) : plan,
-          );
-          return { preview: { ...preview, plans } };
-        }),
-      ),
+    applyRestore,
+    reviewMerge: (context, deploymentId, answers) =>
+      runPreviewStep('review', async (preview, progress) => ({
+        review: await previewMerge(context, getBranch(preview, deploymentId), answers, progress),
+      })),
+    closeReview: () => updateState({ review: null, error: null }),
+    applyMerge: (context) => context.trackWork(() => applyReviewedMerge(context)),
   };
 }

@@ -12,16 +12,19 @@ import { listOrganizations } from '../organizations/organization-queries';
 import { getOrganizationAliasesValue } from '../transfer/organization-aliases';
 import { storedOrganizationSchema, type BackupRow } from './backup-records';
 
-/** The organizations as the units of a log, and of its rows if it is broken, recorded them. */
-export function listRecordedOrganizations(replay: Replay, rows: readonly BackupRow[]): Organization[] {
-  const units: Partial<Unit>[] = [
-    ...[...replay.entities.units.values()].map(({ fieldValues }) => fieldValues),
-    ...rows.filter(({ table }) => table === 'units').map(({ columns }) => columns),
-  ];
+export function toRecordedOrganizations(units: readonly Partial<Unit>[]): Organization[] {
   return [...new Map(units.map((unit) => [unit.org_id, unit])).values()].flatMap(
     ({ org_id: id, org_name: name, org_abbreviation: abbreviation, org_color: color }) =>
       storedOrganizationSchema.safeParse({ id, name, abbreviation, color }).data ?? [],
   );
+}
+
+/** The organizations as the units of a log, and of its rows if it is broken, recorded them. */
+export function listRecordedOrganizations(replay: Replay, rows: readonly BackupRow[]): Organization[] {
+  return toRecordedOrganizations([
+    ...[...replay.entities.units.values()].map(({ fieldValues }) => fieldValues),
+    ...rows.filter(({ table }) => table === 'units').map(({ columns }) => columns),
+  ]);
 }
 
 /** Anonymisation deletes an organization that is named after a person; an older backup must not bring it back. */

@@ -1,4 +1,4 @@
-import { assertDietCounts, checkInCommandSchema, type CheckIn } from '../../domain/check-in/check-in-schema';
+import { checkInCommandSchema, type CheckIn } from '../../domain/check-in/check-in-schema';
 import type { Unit } from '../../domain/entities/unit';
 import { joinTextParts } from '../../domain/join-text-parts';
 import type { EntityChange } from '../../domain/log/log-entry';
@@ -32,12 +32,8 @@ export async function findUnitByIdempotencyKey(
   return row ? toUnit(row) : null;
 }
 
-/** `checkInUnit` inside another command. With `isReplay`, only `previous_unit_id` links a stay, as its first device decided. */
-export async function appendCheckInEntry(
-  scope: CommandScope,
-  input: CheckIn,
-  { isReplay = false } = {},
-): Promise<Unit> {
+/** `checkInUnit` inside another command. */
+export async function appendCheckInEntry(scope: CommandScope, input: CheckIn): Promise<Unit> {
   const { previous_unit_id, announced_unit_id, distinct_unit_ids, is_prefilled, ...checkIn } = input;
   const { idempotency_key, occurred_at, confirm_duplicate, station_name, ...details } = checkIn;
   const { transaction, deploymentId } = scope;
@@ -51,7 +47,7 @@ export async function appendCheckInEntry(
   const { announcement, duplicateUnit } = links;
   if (duplicateUnit && !confirm_duplicate && !distinct_unit_ids.includes(duplicateUnit.id))
     throw createDuplicateError(duplicateUnit);
-  const previousUnitId = isReplay ? previous_unit_id : (links.previousStay?.id ?? null);
+  const previousUnitId = links.previousStay?.id ?? null;
   await assertAfterPreviousStay(scope, previousUnitId, arrivedAt);
   const fields = {
     ...links.fields,
@@ -97,8 +93,5 @@ export const checkInUnit = defineCommand({
   inputSchema: checkInCommandSchema,
   scope: 'deployment',
   accessLevel: 'terminal',
-  handleCommand(scope, input) {
-    assertDietCounts(input);
-    return appendCheckInEntry(scope, input);
-  },
+  handleCommand: appendCheckInEntry,
 });

@@ -1,15 +1,11 @@
 import { requireConfirmation } from '../../domain/commands/confirmations';
 import type { Unit } from '../../domain/entities/unit';
 import { AppError } from '../../domain/errors/app-error';
-import { HistoryDraft, PENDING_SEQ, type UnitDraft } from '../../domain/history/history-draft';
+import { HistoryDraft, type UnitDraft } from '../../domain/history/history-draft';
 import { revertSchema, type RevertSelection } from '../../domain/history/history-schemas';
-import { type LoggedChange } from '../../domain/history/logged-change';
-import { getStatedValues, isCreationReverted } from '../../domain/history/stated-values';
+import { retractChange } from '../../domain/history/retract-change';
 import { joinTextParts } from '../../domain/join-text-parts';
-import type { EntityChange } from '../../domain/log/log-entry';
-import { pickChangedValues } from '../../domain/log/logged-fields';
 import { createTimeSlicer } from '../../domain/progress';
-import type { Timestamp } from '../../domain/time/timestamp';
 import { findTransition } from '../../domain/units/unit-history';
 import { getUnitLabel } from '../../domain/units/unit-labels';
 import { historyLogMessages } from '../../i18n/history-log-messages';
@@ -20,20 +16,6 @@ import { findNewDuplicate } from '../units/find-new-duplicate';
 import { appendDraftEntry } from './append-draft-entry';
 import { loadUnits } from './load-draft';
 import { readRevertibleEntry, type RevertibleEntry } from './revertible-entry';
-
-function retractChange(
-  draft: HistoryDraft,
-  changes: readonly LoggedChange[],
-  seq: number,
-  now: Timestamp,
-): void {
-  const { entity_type, entity_id } = changes[0] as LoggedChange;
-  const change = { entity_type, entity_id, field_values: {}, retracts: [{ seq }] };
-  const nextChanges = [...changes, { ...change, seq: PENDING_SEQ, event: { changes: [] } }];
-  const field_values = pickChangedValues(getStatedValues(changes, now), getStatedValues(nextChanges, now));
-  draft.addChange({ ...change, field_values } as EntityChange);
-  if (entity_type === 'task' && isCreationReverted(nextChanges)) draft.removedTaskIds.add(entity_id);
-}
 
 /** A check-in, split, join or voiding is reverted for all its entities, whichever of them was selected. */
 function isIndivisible({ seq, event }: RevertibleEntry, units: readonly UnitDraft[]): boolean {

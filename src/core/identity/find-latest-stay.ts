@@ -22,7 +22,11 @@ export async function listNextStays(
 /** The last of the stays that continue `unit`, or `unit` itself. */
 export async function findLatestStay(reader: DatabaseReader, unit: Unit): Promise<Unit> {
   const nextStays = await listNextStays(reader, unit.deployment_id, [unit.id]);
-  // The ascending `unit_number` bounds the recursion, also in altered rows.
-  const nextStay = nextStays.find(({ unit_number }) => unit_number > unit.unit_number);
+  // A merge can give the earlier stay the higher number. The strict order bounds the recursion, also in altered rows.
+  const nextStay = nextStays.find(
+    (stay) =>
+      (Date.parse(stay.checked_in_at) - Date.parse(unit.checked_in_at) ||
+        stay.unit_number - unit.unit_number) > 0,
+  );
   return nextStay ? findLatestStay(reader, nextStay) : unit;
 }

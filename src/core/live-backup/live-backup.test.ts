@@ -6,6 +6,7 @@ import {
   createBackupStation,
 } from '../../../test/support/backup-station';
 import { addLogEntry, archiveDeployment } from '../../../test/support/commands';
+import { mergeEntries } from '../../../test/support/diverged-devices';
 import {
   BACKED_UP_TABLES,
   createBackupBytes,
@@ -22,7 +23,6 @@ import { anonymiseDeployment } from '../anonymisation/anonymise-deployment';
 import { setBackupPassword } from '../backup/backup-password';
 import { executeCommand } from '../commands/execute-command';
 import { getNow } from '../context';
-import { mergeExtraEntries } from '../merge/merge-entries';
 import { createProfile } from '../profiles/profile-commands';
 import { updateSettings } from '../settings/settings';
 import { getForecastValue, writeForecast } from '../weather/weather-values';
@@ -184,14 +184,13 @@ test('a spare phone replaces a copy that its log contains, and never one with en
 });
 
 test("the old phone's unconfirmed entries can be carried over to the spare phone", async () => {
-  const { phone, context, deploymentId, station, checkInTestUnit } = await setUpLiveBackup();
+  const { phone, station, checkInTestUnit } = await setUpLiveBackup();
   await checkInTestUnit({ plate: 'AW-4' });
   const spare = await createTargetDevice(phone);
   await restoreBytes(spare.context, await station.readFileBytes());
   await spare.checkInTestUnit({ plate: 'AW-5' });
 
-  const { backup } = await previewBytes(spare.context, await createBackupBytes(context));
-  await mergeExtraEntries(spare.context, backup, { deploymentId, seqs: new Set([5]) });
+  await mergeEntries(phone, spare);
   expect((await dumpTables(spare.context, ['units'])).units).toHaveLength(5);
 });
 

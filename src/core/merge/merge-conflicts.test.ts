@@ -11,9 +11,12 @@ import {
   mergeEntries,
   setUpSpareDevice,
 } from '../../../test/support/diverged-devices';
+import { listEntries } from '../../../test/support/test-backups';
 import { toTestTime } from '../../../test/support/unit-scenario';
+import { filterUnitRecords } from '../../domain/exports/filter-unit-records';
 import { listExpectedUnits } from '../announced-units/announced-unit-queries';
 import { getDeployment } from '../deployments/deployment-queries';
+import { findLatestStay } from '../identity/find-latest-stay';
 import { listMealPlans } from '../meals/meal-queries';
 import { getTaskDetail } from '../tasks/task-units';
 
@@ -48,14 +51,17 @@ test('a checkout applies with its time, except to a unit that the spare device u
   await spare.checkOutUnits({ unit_ids: [unitIds[1]] });
   await spare.changeUnitStatus({ unit_ids: [unitIds[2]], status: 'deployed' });
 
-  expect(await mergeAndListConflicts(first, spare)).toEqual(['Checkout: 3\u00a0units']);
+  expect(await mergeAndListConflicts(first, spare)).toEqual(['change_blocked #3 AW-3']);
   const { units } = await spare.listUnits({ status: 'all' });
   expect(units.map(({ checked_out_at }) => checked_out_at)).toEqual([
     toTestTime('13:00'),
     toTestTime('13:00'),
     null,
   ]);
-  expect((await spare.getLastEntry()).text).toContain('Not applied in full');
+  expect((await listEntries(spare.context, spare.deploymentId)).slice(-2)).toMatchObject([
+    { text: expect.stringContaining('Not applied in full') },
+    { text: expect.stringContaining('#3 AW-3'), control_mark: 'Open' },
+  ]);
 });
 
 test('a unit and a task that were entered again are not added, and take the original times', async () => {
@@ -76,7 +82,7 @@ test('a unit and a task that were entered again are not added, and take the orig
   expect(await spare.getDeployedMinutes(id)).toBe(180);
 });
 
-test('an earlier stay of a unit that returned to the spare device is added', async () => {
+test('an earlier stay of a unit that returned to the spare device is added and linked', async () => {
   const { first, spare } = await setUpSpareDevice();
   const { id } = await first.checkInTestUnit({ plate: 'AW-7' });
   first.setTime('13:00');
@@ -86,9 +92,12 @@ test('an earlier stay of a unit that returned to the spare device is added', asy
 
   expect(await mergeAndListConflicts(first, spare)).toEqual([]);
   expect((await spare.listUnits({ status: 'all', search: 'AW-7' })).units).toMatchObject([
-    { checked_in_at: toTestTime('15:00'), checked_out_at: null },
+    { checked_in_at: toTestTime('15:00'), checked_out_at: null, previous_unit_id: id },
     { checked_in_at: toTestTime('12:00'), checked_out_at: toTestTime('13:00') },
   ]);
+  const records = (await spare.listUnits({ status: 'all' })).units.map((unit) => ({ unit }));
+  expect(filterUnitRecords(records, { unit_id: id })).toHaveLength(2);
+  expect((await findLatestStay(spare.context.database, await spare.getUnit(id))).unit_number).toBe(4);
 });
 
 test('an edit leaves the fields that the spare device edited too', async () => {
@@ -96,7 +105,9 @@ test('an edit leaves the fields that the spare device edited too', async () => {
   await first.updateUnit(unitIds[0], { crew: 5, callsign: 'Florian 1', contact_name: 'Jo Driver' });
   await spare.updateUnit(unitIds[0], { crew: 6 });
 
-  expect(await mergeAndListConflicts(first, spare)).toEqual(['Unit corrected: #1 Florian 1']);
+  expect((await mergeEntries(first, spare)).conflicts).toMatchObject([
+    { title: '#1 Florian 1', values: [{ label: 'Strength', deviceText: '0/1/6/7', fileText: '0/1/5/6' }] },
+  ]);
   expect(await spare.getUnit(unitIds[0])).toMatchObject({
     crew: 6,
     callsign: 'Florian 1',
@@ -156,49 +167,81 @@ test('announced units, meal plans and deployment details are merged, and archivi
   expect((await spare.listUnits()).totalCount).toBe(4);
 });
 
-test('one check-in without a plate or callsign to compare is a possible duplicate of each similar unit', async () => {
-  const { first, spare } = await setUpSpareDevice();
-  const details = { org: 'THW', vehicle: 'GKW', crew: 8 };
-  for (const values of [{ callsign: 'Heros 2' }, { crew: 5 }, { plate: 'THW-1' }, { plate: 'THW-2' }])
-    await first.checkInTestUnit({ ...details, ...values });
-  await spare.checkInTestUnit({ ...details, callsign: 'Heros 1' });
-
-  const { mergeActions } = await mergeEntries(first, spare);
-  expect(mergeActions).toEqual(['check_in', 'check_in', 'similar_check_in', 'check_in']);
-  expect((await spare.listUnits({ search: 'GKW' })).totalCount).toBe(5);
-});
-
-test('a return is a new stay, unless the spare device used or checked out the first stay afterwards', async () => {
-  const { first, spare } = await setUpSpareDevice((device) => device.checkInTestUnit());
-  const unitIds = (await first.listUnits()).units.map(({ id }) => id);
+test('a return is a new stay, unless the spare device used the first stay afterwards', async () => {
+  const { first, spare, unitIds } = await setUpSpareDevice();
   first.setTime('13:00');
-  await first.voidUnit(unitIds[2]);
-  await first.checkOutUnits({ unit_ids: unitIds.toSpliced(2, 1) });
+  await first.checkOutUnits({ unit_ids: unitIds });
   first.setTime('14:00');
-  await first.checkInTestUnit({ plate: 'AW-1', previous_unit_id: unitIds[0] });
-  await first.checkInTestUnit({ plate: 'AW-2' });
-  await first.checkInTestUnit({ plate: 'AW-3', occurred_at: toTestTime('12:00') });
-  await first.checkInTestUnit({ previous_unit_id: unitIds[3] });
+  for (const plate of ['AW-1', 'AW-2', 'AW-3']) await first.checkInTestUnit({ plate });
   spare.setTime('15:00');
   await spare.checkOutUnits({ unit_ids: [unitIds[1]] });
-  await spare.changeUnitStatus({ unit_ids: unitIds.slice(2), status: 'deployed' });
+  await spare.changeUnitStatus({ unit_ids: [unitIds[2]], status: 'deployed' });
 
-  expect(await mergeAndListConflicts(first, spare)).toHaveLength(2);
+  expect(await mergeAndListConflicts(first, spare)).toEqual([
+    'change_blocked #3 AW-3',
+    'departure_unclear #5 AW-2',
+  ]);
   expect((await spare.listUnits({ status: 'all' })).units).toMatchObject([
     { checked_out_at: toTestTime('13:00') },
-    { checked_out_at: toTestTime('15:00') },
+    { checked_out_at: toTestTime('13:00') },
     { status: 'deployed' },
-    { status: 'deployed' },
-    { status: 'resting', previous_unit_id: unitIds[0] },
+    { previous_unit_id: unitIds[0] },
+    { previous_unit_id: unitIds[1] },
   ]);
 });
 
-test('an edit does not confirm a duplicate of a unit that was entered on the spare device', async () => {
+test('a unit that the two devices sent to different tasks is listed, unless it was back in between', async () => {
+  const { first, spare, unitIds } = await setUpSpareDevice();
+  const { id } = await first.createTask({ title: 'Dike', unit_ids: unitIds });
+  first.setTime('13:00');
+  await first.releaseUnits(id, { unit_ids: unitIds.slice(1) });
+  spare.setTime('14:00');
+  await spare.createTask({ title: 'Pump', unit_ids: unitIds });
+
+  expect(await mergeAndListConflicts(first, spare)).toEqual([
+    'assignments_overlap #1 AW-1 · Task 1: Pump · Task 2: Dike',
+  ]);
+});
+
+test('voiding a unit that the other device used is a conflict in either direction', async () => {
+  const { first, spare, unitIds } = await setUpSpareDevice();
+  await first.voidUnit(unitIds[0]);
+  await spare.changeUnitStatus({ unit_ids: [unitIds[0]], status: 'deployed' });
+
+  expect(await mergeAndListConflicts(first, spare)).toEqual(['change_blocked #1 AW-1']);
+  expect(await mergeAndListConflicts(spare, first)).toEqual(['unit_voided #1 AW-1']);
+  expect((await spare.getUnit(unitIds[0])).status).toBe('deployed');
+});
+
+test('a change that was undone in the file is no conflict until its undo is undone', async () => {
+  const { first, spare, unitIds } = await setUpSpareDevice();
+  const checkout = await first.executeCommand('checkOutUnits', { unit_ids: [unitIds[0]] });
+  const revert = await first.executeCommand('revertEntries', checkout);
+  spare.setTime('14:00');
+  await spare.changeUnitStatus({ unit_ids: [unitIds[0]], status: 'deployed' });
+  expect(await mergeAndListConflicts(first, spare)).toEqual([]);
+
+  await first.executeCommand('revertEntries', revert);
+  expect(await mergeAndListConflicts(first, spare)).toEqual(['target_missing #1 AW-1']);
+});
+
+test('a split that was repeated on the spare device moves no person twice', async () => {
+  const { first, spare, unitIds } = await setUpSpareDevice();
+  for (const device of [first, spare]) {
+    device.clock.advanceMinutes(60);
+    await device.splitUnit(unitIds[0], { leaders: 0, subleaders: 0, crew: 2 });
+  }
+
+  expect(await mergeAndListConflicts(first, spare)).toEqual(['change_blocked #1 AW-1']);
+  expect((await spare.listUnits()).units.map(({ crew }) => crew)).toEqual([6, 8, 8, 2]);
+});
+
+test('an edit that duplicates a unit entered on the spare device is listed', async () => {
   const { first, spare, unitIds } = await setUpSpareDevice();
   await first.updateUnit(unitIds[0], { plate: 'AW-11' });
   await spare.checkInTestUnit({ plate: 'AW-11' });
 
-  expect(await mergeAndListConflicts(first, spare)).toEqual(['Unit corrected: #1 AW-11']);
+  expect(await mergeAndListConflicts(first, spare)).toEqual(['unit_duplicated #4 AW-11 · #1 AW-11']);
 });
 
 test('an assignment does not outlast a task that the spare device closed', async () => {
@@ -220,6 +263,9 @@ test('a unit that was entered again is not added, even if a split has since move
   await first.splitUnit(id, { vehicle_indexes: [0], leaders: 0, subleaders: 0, crew: 2 });
   await spare.checkInTestUnit({ plate: 'AW-7' });
 
-  expect(await mergeAndListConflicts(first, spare)).toEqual(['Unit split: #4 AW-7']);
-  expect((await spare.listUnits()).totalCount).toBe(4);
+  expect(await mergeAndListConflicts(first, spare)).toEqual([]);
+  expect((await spare.listUnits()).units.slice(3)).toMatchObject([
+    { crew: 6, vehicles: [] },
+    { crew: 2, vehicles: [{ plate: 'AW-7' }] },
+  ]);
 });

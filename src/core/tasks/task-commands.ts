@@ -67,12 +67,7 @@ export const createTask = defineCommand({
   },
 });
 
-/** `updateTask` inside another command. */
-export async function appendTaskEditEntry(
-  scope: CommandScope,
-  taskId: string,
-  input: TaskEditInput,
-): Promise<void> {
+async function appendTaskEditEntry(scope: CommandScope, taskId: string, input: TaskEditInput): Promise<void> {
   const { language } = scope;
   const task = await getOpenTask(scope, taskId);
   const fields = listPatchedFields(DETAIL_SCHEMAS, task, input);

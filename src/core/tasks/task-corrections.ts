@@ -42,8 +42,7 @@ export const reopenTask = defineCommand({
   },
 });
 
-/** `correctTaskTimes` inside another command. */
-export async function appendTaskTimesEntry(
+async function appendTaskTimesEntry(
   scope: CommandScope,
   task: Task,
   times: Partial<Record<'created_at' | 'done_at', Timestamp | null>>,

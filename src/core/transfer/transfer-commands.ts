@@ -8,12 +8,12 @@ import { getIsFilePendingValue } from './pending-file';
 
 const inputSchema = z.object({ deployment_id: z.string() });
 
-/** Logs the transfer and makes the deployment read-only. */
+/** Logs the transfer and makes the deployment read-only. `needs_file` is false if another device already continues it. */
 const markTransferred = defineCommand({
-  inputSchema,
+  inputSchema: inputSchema.extend({ needs_file: z.boolean().default(true) }),
   scope: 'device',
   accessLevel: 'leader',
-  async handleCommand({ transaction, markChanged, openScope }, { deployment_id }) {
+  async handleCommand({ transaction, markChanged, openScope }, { deployment_id, needs_file }) {
     if ((await getDeploymentState(transaction, deployment_id)).transferredAt) return;
     const { scope } = await openScope(deployment_id);
     await scope.appendLogEntry({
@@ -21,7 +21,7 @@ const markTransferred = defineCommand({
       event: { type: 'deployment_transferred', changes: [] },
     });
     await writeDeploymentState(transaction, deployment_id, { transferred_at: scope.now });
-    await getIsFilePendingValue(deployment_id).write(transaction, true);
+    await getIsFilePendingValue(deployment_id).write(transaction, needs_file || null);
     markChanged('deployment_states');
     markChanged('device_values');
   },

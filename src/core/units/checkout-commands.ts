@@ -57,8 +57,7 @@ async function resetAnnouncements(scope: CommandScope, draft: HistoryDraft, unit
     });
 }
 
-/** `voidUnit` inside another command. */
-export async function appendVoidEntry(scope: CommandScope, unitId: string, input: VoidInput): Promise<void> {
+async function appendVoidEntry(scope: CommandScope, unitId: string, input: VoidInput): Promise<void> {
   const { reason, occurred_at } = parseInput(voidSchema, input);
   const { occurredAt } = resolveChangeTime(scope, occurred_at);
   const draft = new HistoryDraft();

@@ -36,12 +36,7 @@ function describeSplit(unit: Unit, remainder: Unit, child: Unit, language: Langu
   return `${childLine}\n${remainderLine}`;
 }
 
-/** `splitUnit` inside another command. */
-export async function appendSplitEntry(
-  scope: CommandScope,
-  unitId: string,
-  input: SplitInput,
-): Promise<void> {
+async function appendSplitEntry(scope: CommandScope, unitId: string, input: SplitInput): Promise<void> {
   const { transaction, language } = scope;
   const split = parseInput(splitSchema, input);
   const time = resolveChangeTime(scope, split.occurred_at);

@@ -111,12 +111,7 @@ export async function previewForceCorrection(
   return describeCorrectionsBeforeSplits(unit.draft, language);
 }
 
-/** `updateUnit` inside another command. */
-export async function appendUnitEditEntry(
-  scope: CommandScope,
-  unitId: string,
-  input: UnitEditInput,
-): Promise<void> {
+async function appendUnitEditEntry(scope: CommandScope, unitId: string, input: UnitEditInput): Promise<void> {
   const { language } = scope;
   const edit = parseInput(unitEditSchema, input);
   const draft = new HistoryDraft();

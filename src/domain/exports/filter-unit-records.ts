@@ -9,11 +9,13 @@ export function toHomeStationKey(homeStation: string | null | undefined): string
 
 /** `unitId` and the stays that repeated check-ins link to it. */
 function listLinkedUnitIds(records: readonly { unit: Unit }[], unitId: string): string[] {
-  const firstIdByUnitId = new Map<string, string>();
-  for (const { unit } of records) {
-    firstIdByUnitId.set(unit.id, firstIdByUnitId.get(unit.previous_unit_id ?? '') ?? unit.id);
-  }
-  return [...firstIdByUnitId.keys()].filter((id) => firstIdByUnitId.get(id) === firstIdByUnitId.get(unitId));
+  const links = records.flatMap(({ unit }) =>
+    unit.previous_unit_id ? [[unit.id, unit.previous_unit_id]] : [],
+  );
+  const unitIds = new Set([unitId]);
+  for (const id of unitIds)
+    for (const linkedId of links.filter((link) => link.includes(id)).flat()) unitIds.add(linkedId);
+  return [...unitIds];
 }
 
 export function filterUnitRecords<Item extends { unit: Unit }>(

@@ -1,5 +1,6 @@
 import type { TaskFields } from '../entities/task';
 import type { PresentStatus, UnitFields } from '../entities/unit';
+import { ARCHIVE_EVENT_TYPE, type LogEvent, type LogHeader } from '../log/log-entry';
 import type { Timestamp } from '../time/timestamp';
 import { FORCE_FIELDS, hasForceValues, pickFields } from './arrival-fact';
 import type { LoggedChange } from './logged-change';
@@ -10,6 +11,10 @@ import type { FactReference, FactValues, LoggedFact, Retraction } from './unit-f
 
 const UNDO_EVENT_TYPE = 'change_undone';
 const TASK_END_EVENT_TYPES: readonly unknown[] = ['task_completed', 'task_cancelled'];
+const ARCHIVING_EVENT_TYPES = [...TASK_END_EVENT_TYPES, 'unit_checked_out', ARCHIVE_EVENT_TYPE];
+/** The end of a merged entry's text, in either language. */
+const CITATION_PATTERN =
+  /(?:Carried over from another device, there no\.|Von anderem Gerät nachgetragen, dort Nr\.) (\d+) (?:with hash|mit Hash) ([0-9a-f]{64})$/;
 
 interface LegacyPeriod extends FactReference {
   startMs: number;
@@ -29,7 +34,7 @@ interface Translation {
 }
 
 /** An undo reverted the entity's preceding change. Maps the `seq` of each undo to that of the change. */
-export function findUndoneSeqs(changes: readonly LoggedChange[]): Map<number, number> {
+function findUndoneSeqs(changes: readonly LoggedChange[]): Map<number, number> {
   const undoneSeqs = new Map<number, number>();
   const seqs: number[] = [];
   for (const { seq, event } of changes) {
@@ -204,11 +209,45 @@ export function findInsertedTaskId(change: Pick<LoggedChange, 'inserted_status'>
   return change.inserted_status?.task_id ?? null;
 }
 
-/** The status and rest facts of one `change` of another device's log, whose entry has the time `occurredAt`. */
-export function listLegacyStatusFacts(change: LoggedChange, occurredAt: Timestamp): LoggedFact[] {
-  const { status, rest_until }: Partial<UnitFields> = change.field_values;
-  if (status || rest_until === undefined) return [translateLegacyStatus(change) ?? []].flat();
-  return [{ attribute: 'rest_period', valid_from: occurredAt, field_values: { rest_until } }];
+/** A translated `change` without the keys that its `facts` replace. */
+export function omitLegacyKeys({
+  corrected_periods,
+  inserted_status,
+  ...change
+}: LoggedChange): LoggedChange {
+  return change;
+}
+
+/**
+ * Returns a function to call for consecutive entries. It gives a typed entry an event, and a merged one the `origin` that
+ * only its text named. A user's correction of a merged entry can end with the same citation, and is no copy.
+ */
+export function createLegacyEventTranslator(): (
+  entry: Pick<LogHeader, 'id' | 'corrects_id'> & { text: string },
+  event: LogEvent | null,
+) => LogEvent {
+  const citedHashById = new Map<string | null, string>();
+  return ({ id, corrects_id, text }, loggedEvent) => {
+    const event = loggedEvent ?? { type: corrects_id ? 'entry_corrected' : 'entry_added', changes: [] };
+    const [, seq, hash] = (!event.command_id && !event.origin && CITATION_PATTERN.exec(text)) || [];
+    if (!hash) return event;
+    citedHashById.set(id, hash);
+    return citedHashById.get(corrects_id) === hash ? event : { ...event, origin: { seq: Number(seq), hash } };
+  };
+}
+
+/** `event` as a merge logs it again. In another log, an undo would revert whatever happens to precede it. */
+export function toCurrentEvent(event: LogEvent, translatedChanges: readonly LoggedChange[]): LogEvent {
+  if (event.type !== UNDO_EVENT_TYPE) return event;
+  return { ...event, type: 'entry_reverted', reverts_seq: translatedChanges[0]?.retracts?.[0]?.seq };
+}
+
+/** The entries that archiving wrote shared no `command_id`, only their `ts`. */
+export function isLegacyArchiveEffect(
+  { ts, event }: { ts: Timestamp; event: LogEvent },
+  archiveEntry: { ts: Timestamp },
+): boolean {
+  return ts === archiveEntry.ts && ARCHIVING_EVENT_TYPES.includes(event.type);
 }
 
 /** The archive event did not list the tasks that it closed. */

@@ -13,7 +13,7 @@ function isRevert({ retracts }: LoggedChange): boolean {
   return retracts?.some(({ attribute }) => !attribute) ?? false;
 }
 
-function listStatedValues(change: LoggedChange): [string, unknown][] {
+export function listStatedValues(change: LoggedChange): [string, unknown][] {
   const derivedFields = DERIVED_FIELDS[change.entity_type] ?? [];
   return isRevert(change)
     ? []

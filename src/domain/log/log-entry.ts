@@ -64,6 +64,8 @@ export interface LogEvent {
   reverts_seq?: number;
   /** The entry of another device's log that a merge repeated as this one. */
   origin?: ChainHead;
+  /** Maps each entity that the original created, and that this log already had, to its id in this log. */
+  linked_ids?: Record<string, string>;
   /** The fields that the personal data has, which anonymisation deletes. `appendLogEntry` sets it. */
   correspondent_fields?: ('sender' | 'recipient')[];
 }

@@ -5,18 +5,19 @@ import { changesDeployment, type DeploymentPlan } from '../../domain/backup/rest
 import { chainBreakCauseMessages } from '../../i18n/chain-messages';
 import { restoreMessages } from '../../i18n/restore-messages';
 import { useMessages } from '../application';
-import { Badge, Banner, Button, Column, Row, Text, Tile } from '../components';
+import { Badge, Banner, Column, Row, Text, Tile } from '../components';
 
 interface DeploymentPlanTileProps {
   plan: DeploymentPlan;
   isRestored: boolean;
-  onReviewExtraEntries: () => void;
+  /** Shown at the end of the tile. */
+  children?: ReactNode;
 }
 
 function OutcomeBadge({ plan, isRestored }: Pick<DeploymentPlanTileProps, 'plan' | 'isRestored'>): ReactNode {
   const { outcomes, results } = useMessages(restoreMessages);
   const label = outcomes[plan.outcome];
-  if (plan.divergence) return <Badge label={label} icon={GitFork} tone="warning" />;
+  if (plan.outcome === 'diverged') return <Badge label={label} icon={GitFork} tone="warning" />;
   if (!changesDeployment(plan)) return <Badge label={label} />;
   return isRestored ? (
     <Badge label={results[plan.outcome]} icon={Check} tone="selected" />
@@ -25,14 +26,10 @@ function OutcomeBadge({ plan, isRestored }: Pick<DeploymentPlanTileProps, 'plan'
   );
 }
 
-export function DeploymentPlanTile({
-  plan,
-  isRestored,
-  onReviewExtraEntries,
-}: DeploymentPlanTileProps): ReactNode {
+export function DeploymentPlanTile({ plan, isRestored, children }: DeploymentPlanTileProps): ReactNode {
   const messages = useMessages(restoreMessages);
   const causes = useMessages(chainBreakCauseMessages);
-  const { outcome, fileBreak, deviceBreak, divergence } = plan;
+  const { outcome, fileBreak, deviceBreak, firstDifferingSeq } = plan;
   return (
     <Tile testID={`restore-plan-${outcome}`}>
       <Row justify="space-between" isWrapping>
@@ -41,8 +38,8 @@ export function DeploymentPlanTile({
       </Row>
       {!(isRestored && changesDeployment(plan)) && (
         <Column gap="xs">
-          {divergence && (
-            <Text variant="strong">{messages.firstDifference(divergence.firstDifferingSeq)}</Text>
+          {firstDifferingSeq !== null && (
+            <Text variant="strong">{messages.firstDifference(firstDifferingSeq)}</Text>
           )}
           <Text>{messages.effects[outcome]}</Text>
           <Text variant="detail" color="secondaryInk">
@@ -56,12 +53,7 @@ export function DeploymentPlanTile({
       {deviceBreak && outcome !== 'repaired' && outcome !== 'added' && (
         <Banner tone="warning" title={messages.deviceBreak(deviceBreak.seq)} />
       )}
-      {divergence && (
-        <Button
-          label={messages.reviewExtraEntries(divergence.extraEntries.length)}
-          onPress={onReviewExtraEntries}
-        />
-      )}
+      {children}
     </Tile>
   );
 }

@@ -3,22 +3,24 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import type { RestorePreview } from '../../core/backup/preview-restore';
 import type { RestoreState } from '../../core/backup/restore-controller';
-import { changesDeployment } from '../../domain/backup/restore-plan';
+import { selectRestoredDeployment } from '../../core/backup/select-restored-deployment';
+import { changesDeployment, type DeploymentPlan } from '../../domain/backup/restore-plan';
 import { formatDateTime } from '../../domain/time/format-time';
 import { commonMessages } from '../../i18n/common-messages';
+import { mergeMessages } from '../../i18n/merge-messages';
 import { restoreMessages } from '../../i18n/restore-messages';
 import { shellMessages } from '../../i18n/shell-messages';
 import {
   openDashboard,
   useActiveWriter,
   useApplication,
+  useCommand,
   useCoreContext,
   useLanguage,
-  useRouteState,
 } from '../application';
 import { Banner, Button, Screen, Text, Tile } from '../components';
+import { MergeResultTile } from '../merge/merge-result-tile';
 import { DeploymentPlanTile } from './deployment-plan-tile';
-import { MergeStep } from './merge-step';
 import { RestoreError } from './restore-error';
 
 interface RestorePreviewStepProps {
@@ -29,53 +31,68 @@ interface RestorePreviewStepProps {
 /** Shows what the restore will do, and afterwards what it did. */
 export function RestorePreviewStep({
   preview: { manifest, plans },
-  state: { isRestored, error },
+  state: { isRestored, mergeResults, error },
 }: RestorePreviewStepProps): ReactNode {
   const { restore } = useApplication();
   const context = useCoreContext();
   const writer = useActiveWriter();
   const language = useLanguage();
   const messages = restoreMessages[language];
-  const [reviewedId, setReviewedId] = useRouteState<string | null>('reviewed-deployment', null);
-  const divergence = plans.find(({ deploymentId }) => deploymentId === reviewedId)?.divergence;
-
-  function finishRestore(): void {
+  const nextDivergedPlan = plans.find(
+    ({ outcome, deploymentId }) => outcome === 'diverged' && !mergeResults[deploymentId],
+  );
+  const finishCommand = useCommand(async () => {
+    await selectRestoredDeployment(context, plans);
     restore.discardFile();
     openDashboard();
     // The file does not say who is on duty now.
     if (!writer) router.navigate('/profiles');
-  }
+  });
+  const applyRestore = (): void => void restore.applyRestore(context);
 
-  if (reviewedId !== null && divergence)
+  function renderReviewButton({ deploymentId }: DeploymentPlan, variant?: 'primary'): ReactNode {
     return (
-      <MergeStep
-        deploymentId={reviewedId}
-        extraEntries={divergence.extraEntries}
-        error={error}
-        onBack={() => setReviewedId(null)}
+      <Button
+        variant={variant}
+        label={mergeMessages[language].review}
+        onPress={() => void restore.reviewMerge(context, deploymentId)}
       />
     );
+  }
+
+  function renderPlan(plan: DeploymentPlan): ReactNode {
+    const { deploymentId, name, outcome } = plan;
+    const result = mergeResults[deploymentId];
+    if (result) return <MergeResultTile key={deploymentId} name={name ?? messages.unnamed} result={result} />;
+    return (
+      <DeploymentPlanTile key={deploymentId} plan={plan} isRestored={isRestored}>
+        {outcome === 'diverged' && (isRestored || plan !== nextDivergedPlan) && renderReviewButton(plan)}
+      </DeploymentPlanTile>
+    );
+  }
 
   const footer = isRestored ? (
     <>
-      <Banner
-        icon={Check}
-        title={plans.some(changesDeployment) ? messages.applied[manifest.kind] : messages.nothingChanged}
-      />
+      {Object.keys(mergeResults).length === 0 && (
+        <Banner
+          icon={Check}
+          title={plans.some(changesDeployment) ? messages.applied[manifest.kind] : messages.nothingChanged}
+        />
+      )}
       <Button
         variant="primary"
         label={writer ? commonMessages[language].done : shellMessages[language].chooseWriter}
-        onPress={finishRestore}
+        onPress={finishCommand.run}
       />
     </>
   ) : (
     <>
       <RestoreError error={error} />
-      <Button
-        variant="primary"
-        label={messages.apply[manifest.kind]}
-        onPress={() => void restore.applyRestore(context)}
-      />
+      {nextDivergedPlan ? (
+        renderReviewButton(nextDivergedPlan, 'primary')
+      ) : (
+        <Button variant="primary" label={messages.apply[manifest.kind]} onPress={applyRestore} />
+      )}
     </>
   );
   return (
@@ -83,15 +100,11 @@ export function RestorePreviewStep({
       <Tile caption={messages.fileHeadings[manifest.kind]} isCompact>
         <Text variant="title">{formatDateTime(manifest.created_at, language)}</Text>
       </Tile>
-      {plans.map((plan) => (
-        <DeploymentPlanTile
-          key={plan.deploymentId}
-          plan={plan}
-          isRestored={isRestored}
-          onReviewExtraEntries={() => setReviewedId(plan.deploymentId)}
-        />
-      ))}
+      {plans.map(renderPlan)}
       {!isRestored && <Banner message={messages.deviceDataHint} />}
+      {!isRestored && nextDivergedPlan && plans.some(changesDeployment) && (
+        <Button label={messages.restoreWithoutMerge} onPress={applyRestore} />
+      )}
     </Screen>
   );
 }

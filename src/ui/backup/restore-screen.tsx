@@ -2,6 +2,7 @@ import { useSyncExternalStore, type ReactNode } from 'react';
 import { restoreMessages } from '../../i18n/restore-messages';
 import { useApplication, useMessages, useRouteRemoval } from '../application';
 import { ProgressDialog } from '../components';
+import { MergeReviewStep } from '../merge/merge-review-step';
 import { RestoreFileStep } from './restore-file-step';
 import { RestorePreviewStep } from './restore-preview-step';
 
@@ -9,11 +10,13 @@ export function RestoreScreen(): ReactNode {
   const { restore } = useApplication();
   const messages = useMessages(restoreMessages);
   const state = useSyncExternalStore(restore.subscribe, restore.getState);
-  const { preview, operation } = state;
+  const { preview, review, operation } = state;
   useRouteRemoval(restore.discardFile);
   return (
     <>
-      {preview ? <RestorePreviewStep preview={preview} state={state} /> : <RestoreFileStep state={state} />}
+      {!preview && <RestoreFileStep state={state} />}
+      {preview && !review && <RestorePreviewStep preview={preview} state={state} />}
+      {review && <MergeReviewStep review={review} error={state.error} />}
       {operation && (
         <ProgressDialog
           title={messages.operations[operation.name]}

@@ -9,6 +9,7 @@ import { BackupOffer } from '../backup/backup-offer';
 import { EncryptedFileScreen } from '../backup/encrypted-file-screen';
 import { Banner, layoutStyles, Row, Screen, Text, Tile, useConfirm } from '../components';
 import { StationWarnings } from '../share/station-warnings';
+import { ReadOnlyRow } from './read-only-row';
 import { ResumeRow } from './resume-row';
 import { TransferredView } from './transferred-view';
 
@@ -71,6 +72,7 @@ export function TransferScreen(): ReactNode {
           </Row>
         ))}
       </Tile>
+      {!transferredAt && <ReadOnlyRow deploymentId={deployment.id} />}
     </EncryptedFileScreen>
   );
 }

@@ -1,0 +1,106 @@
+import type { Unit } from '../../domain/entities/unit';
+import type { MergeConflict, MergeReview, UnitPair } from '../../domain/merge/merge-review';
+import type { ProgressOptions } from '../../domain/progress';
+import { visitInTimeSlices } from '../../domain/visit-in-time-slices';
+import { transferLogMessages } from '../../i18n/transfer-log-messages';
+import type { CommandScope } from '../commands/command-transaction';
+import { getChainHead } from '../hash-chain/stored-entries';
+import { findUnits } from '../units/get-unit';
+import { checkMergedUnit, type MergeSides } from './check-merged-unit';
+import { linkArrival } from './link-arrival';
+import { linkOrganizations } from './link-organizations';
+import { mergeEntry } from './merge-entry';
+import { listPendingEntries, type Branches } from './read-branches';
+
+export type MergeResult = Pick<MergeReview, 'entries' | 'addedUnits' | 'conflicts'>;
+
+const MAX_LOGGED_CONFLICT_COUNT = 50;
+const ENTRY_PROGRESS_FRACTION = 0.9;
+
+async function getMergeSides(
+  scope: CommandScope,
+  { deviceEntries, state }: Branches,
+  pairs: UnitPair[],
+): Promise<MergeSides> {
+  const sharedSeqs = new Set([...state.counterpartBySeq.values()].map((entry) => entry?.seq));
+  const ownEntries = deviceEntries.filter(({ seq }) => !sharedSeqs.has(seq));
+  return {
+    headSeq: (await getChainHead(scope.transaction, scope.deploymentId)).seq,
+    ownSeqs: new Set(ownEntries.map(({ seq }) => seq)),
+    changedIds: new Set(ownEntries.flatMap(({ event }) => event.changes.map(({ entity_id }) => entity_id))),
+    pairs,
+  };
+}
+
+/** An open entry, so that the conflicts reach the next shift if nobody checks them now. */
+async function appendConflictList(
+  { appendLogEntry, language }: CommandScope,
+  conflicts: readonly MergeConflict[],
+): Promise<void> {
+  const messages = transferLogMessages[language];
+  const lines = [
+    ...new Set(conflicts.map(({ title, reason }) => `${title}: ${messages.conflictReasons[reason]}`)),
+  ];
+  if (lines.length === 0) return;
+  if (lines.length > MAX_LOGGED_CONFLICT_COUNT) lines.splice(MAX_LOGGED_CONFLICT_COUNT, Infinity, '…');
+  await appendLogEntry({
+    ...messages.conflictList,
+    text: lines.join('\n'),
+    event: { type: 'merge_conflicted', changes: [] },
+  });
+}
+
+/** Appends the file's entries that this device lacks. The retyped entities must be linked already. */
+export async function mergeBranches(
+  scope: CommandScope,
+  branches: Branches,
+  pairs: UnitPair[],
+  { signal, onProgress }: ProgressOptions,
+): Promise<MergeResult> {
+  const { state } = branches;
+  const result: MergeResult = { entries: [], addedUnits: [], conflicts: [] };
+  const pendingEntries = listPendingEntries(branches);
+  if (pendingEntries.length === 0) return result;
+  const sides = await getMergeSides(scope, branches, pairs);
+  const addedIds = new Set(state.missingIds);
+  const initialUnits = new Map<string, Unit>();
+  await linkOrganizations(scope, state);
+
+  await visitInTimeSlices(
+    pendingEntries,
+    async (entry, index) => {
+      const { summary, draft, conflicts } = await mergeEntry(scope, branches, entry);
+      result.entries.push(summary);
+      result.conflicts.push(...conflicts);
+      for (const { row, change } of draft.units.values())
+        if (change && !initialUnits.has(row.id))
+          initialUnits.set(row.id, addedIds.has(row.id) ? { ...row, status: 'checked_out' } : row);
+      onProgress?.((ENTRY_PROGRESS_FRACTION * (index + 1)) / pendingEntries.length);
+    },
+    signal,
+  );
+
+  const idsNewToDevice = new Set(addedIds);
+  await visitInTimeSlices(
+    [...initialUnits.values()],
+    async (initialUnit) => {
+      if (!initialUnit.checked_out_at) idsNewToDevice.add(initialUnit.id);
+      if (sides.changedIds.size > 0)
+        result.conflicts.push(...(await checkMergedUnit(scope, sides, initialUnit)));
+    },
+    signal,
+  );
+  await visitInTimeSlices(
+    [...addedIds, ...state.ownIds],
+    async (id) => {
+      const [unit] = await findUnits(scope.transaction, scope.deploymentId, [id]);
+      if (!unit) return;
+      if (addedIds.has(id) && !unit.voided_at) result.addedUnits.push(unit);
+      const unseenIds = addedIds.has(id) ? sides.changedIds : idsNewToDevice;
+      if (unseenIds.size > 0) await linkArrival(scope, unit, unseenIds);
+    },
+    signal,
+  );
+  await appendConflictList(scope, result.conflicts);
+  return result;
+}
