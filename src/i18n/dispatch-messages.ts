@@ -39,7 +39,6 @@ export const dispatchMessages = defineMessages({
     recordReturn: 'Record return',
     returnOf: (unitLabel: string) => `Return of ${unitLabel}`,
     unitReturned: (unitLabel: string) => `${unitLabel} is back`,
-    parkingArea: (name: string) => `Parking: ${name}`,
   },
   de: {
     sendUnits: 'Entsenden',
@@ -79,6 +78,5 @@ export const dispatchMessages = defineMessages({
     recordReturn: 'Rückkehr erfassen',
     returnOf: (unitLabel) => `Rückkehr von ${unitLabel}`,
     unitReturned: (unitLabel) => `${unitLabel} ist zurück`,
-    parkingArea: (name) => `Stellplatz: ${name}`,
   },
 });

@@ -45,6 +45,14 @@ async function checkInConvoy(page) {
   await pressButton(page, 'Zurück');
 }
 
+async function requestRescueUnit(page) {
+  await pressButtons(page, 'Anforderung', /^Benötigte Art/);
+  await page.getByRole('searchbox').last().fill('GKW');
+  await pressButton(page, /^Technische Hilfe/);
+  await fillFields(page, { Titel: 'Deichwache stellen' });
+  await pressButton(page, 'Anforderung speichern');
+}
+
 async function checkInAtTerminal(page, openLanPage) {
   await pressButton(page, 'Stationen');
   await fillFields(page, { Port: String(createStablePort()) });
@@ -58,6 +66,8 @@ async function checkInAtTerminal(page, openLanPage) {
   await fillFields(terminal, { Ansprechperson: 'Uwe Brandt' });
   await pressButton(terminal, 'Speichern und nächste');
   await expect(getText(terminal, '#5 Heros 22/51 angemeldet')).toBeVisible();
+
+  await expect(page.getByTestId('alert-bar')).toHaveText(/Passende Einheit verfügbar.*Deichwache/);
 
   await idleUntil(page, '06:30');
   await expect(getText(terminal, 'Keine Verbindung zum Telefon')).toBeVisible();
@@ -93,14 +103,11 @@ async function handOverShift(page, name) {
 
 async function completeTaskFromBriefing(page) {
   await expect(getText(page, '4 Ablösungen überfällig')).toBeVisible();
-  await pressButton(page, /^Offene Aufträge: 1/);
+  await pressButton(page, /^Offene Aufträge: 2/);
   await pressButtons(page, /^Keller bei Okonkwo/, 'Abschließen', 'Auftrag abschließen');
   await expect(page.getByRole('dialog')).toBeHidden();
   await pressButton(page, 'Zurück');
   await expect(page.getByRole('tablist', { includeHidden: true })).toHaveCount(1);
-  await pressButton(page, 'Neuer Auftrag');
-  await fillFields(page, { Titel: 'Deichwache stellen' });
-  await pressButton(page, 'Auftrag erteilen');
   await expect(getButton(page, /^Deichwache stellen/)).toBeVisible();
 }
 
@@ -155,6 +162,7 @@ test('a flood day on two devices ends in a verified logbook without names @req:a
   await setUpDevice(app, '06:00', 'Einrichten');
   await startDeployment(page);
   await checkInConvoy(page);
+  await requestRescueUnit(page);
   const terminal = await checkInAtTerminal(page, openLanPage);
   await dispatchFormation(page);
 

@@ -2,7 +2,6 @@ import type { Task } from '../../domain/entities/task';
 import type { DatabaseReader } from '../database/schema';
 import { getUnits } from '../units/get-unit';
 import { listPendingTasks, type PendingTask } from './pending-tasks';
-import { searchTasks } from './search-tasks';
 import { getTasks, selectTasks } from './task-queries';
 import type { TaskSummary } from './task-units';
 
@@ -41,10 +40,9 @@ export async function summarizeTasks(
 export async function readTaskListPage(
   reader: DatabaseReader,
   deploymentId: string,
-  { state, search = '' }: { state: 'open' | 'closed'; search?: string },
+  { state, matchingIds }: { state: 'open' | 'closed'; matchingIds?: ReadonlySet<string> },
   offset = 0,
 ): Promise<TaskListPage> {
-  const matchingIds = await searchTasks(reader, deploymentId, search);
   const pendingTasks = state === 'open' ? await listPendingTasks(reader, deploymentId) : [];
   const leadingTasks = [...pendingTasks.filter(({ missingCount }) => missingCount > 0), ...pendingTasks];
   const rows = await selectTasks(reader, deploymentId, state)

@@ -11,18 +11,11 @@ const TASK_TEXT = sql<string>`concat_ws(char(10), '#' || task_number, title, des
   (SELECT group_concat(callsign, char(10)) FROM json_each(coalesce(dispatched_unit_ids, unit_ids)) AS unit_id
     JOIN units ON units.id = unit_id.value))`;
 
-/**
- * The ids of the tasks whose number, texts, category in either language, or units' callsigns contain every word of
- * `search`. Null if `search` has no word.
- */
-export async function searchTasks(
+/** By task id: its number, its texts, its category in both languages, and its units' callsigns. */
+export async function readTaskSearchTexts(
   reader: DatabaseReader,
   deploymentId: string,
-  search: string,
-): Promise<Set<string> | null> {
-  const query = search.slice(0, MAX_SHORT_TEXT_LENGTH).replace(/^\s*(task|auftrag)\s*(?=\d+\s*$)/i, '#');
-  const terms = splitSearchTerms(query).map((term) => (/^#\d+$/.test(term) ? `${term}\n` : term));
-  if (terms.length === 0) return null;
+): Promise<Map<string, string>> {
   const rows = await reader
     .selectFrom('tasks')
     .select(['id', 'destination', 'required_category', TASK_TEXT.as('text')])
@@ -37,12 +30,19 @@ export async function searchTasks(
     .execute();
   const callsignsByTaskId = new Map(reservations.map((row) => [row.reserved_task_id, row.callsigns]));
   const slicer = createTimeSlicer();
-  const taskIds = new Set<string>();
+  const textsById = new Map<string, string>();
   for (const { id, destination, required_category: category, text } of rows) {
     const categoryNames = category ? [getCategoryName(category, 'de'), getCategoryName(category, 'en')] : [];
     const texts = [text, toDestinationKey(destination), callsignsByTaskId.get(id), ...categoryNames];
-    if (matchesSearchTerms(toSearchText(texts.join('\n')), terms)) taskIds.add(id);
+    textsById.set(id, toSearchText(texts.join('\n')));
     if (slicer.isExpired()) await slicer.yieldToEventLoop();
   }
-  return taskIds;
+  return textsById;
+}
+
+/** The ids of the tasks whose text contains every word of `search`. `#7` and `Task 7` match that number only. */
+export function searchTasks(textsById: ReadonlyMap<string, string>, search: string): Set<string> {
+  const query = search.slice(0, MAX_SHORT_TEXT_LENGTH).replace(/^\s*(task|auftrag)\s*(?=\d+\s*$)/i, '#');
+  const terms = splitSearchTerms(query).map((term) => (/^#\d+$/.test(term) ? `${term}\n` : term));
+  return new Set([...textsById].filter(([, text]) => matchesSearchTerms(text, terms)).map(([id]) => id));
 }

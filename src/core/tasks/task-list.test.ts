@@ -3,6 +3,7 @@ import { completeTask, createTask } from '../../../test/support/commands';
 import { createTestDeployment } from '../../../test/support/test-context';
 import { readTaskListPage } from './read-task-list-page';
 import { listRecentDestinations } from './recent-destinations';
+import { readTaskSearchTexts, searchTasks } from './search-tasks';
 import { getTaskDetail } from './task-units';
 
 async function createEnvironment() {
@@ -12,8 +13,11 @@ async function createEnvironment() {
     ...environment,
     addTask: (title, input) => createTask(context, deploymentId, { title, ...input }),
     checkIn: async (input) => [(await environment.checkInTestUnit(input)).id],
-    readPage: (search, offset) =>
-      readTaskListPage(context.database, deploymentId, { state: 'open', search }, offset),
+    async readPage(search, offset) {
+      const target = [context.database, deploymentId];
+      const matchingIds = search ? searchTasks(await readTaskSearchTexts(...target), search) : undefined;
+      return readTaskListPage(...target, { state: 'open', matchingIds }, offset);
+    },
   };
 }
 

@@ -1,13 +1,22 @@
+import type { QueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
+import type { DatabaseReader } from '../../core/database/schema';
 import { readTaskListPage } from '../../core/tasks/read-task-list-page';
+import { readTaskSearchTexts, searchTasks } from '../../core/tasks/search-tasks';
 import { commonMessages } from '../../i18n/common-messages';
 import { dispatchMessages } from '../../i18n/dispatch-messages';
 import { taskMessages } from '../../i18n/task-messages';
-import { useCoreInfiniteQuery, useDeployment, useMessages, useRouteState } from '../application';
+import {
+  useApplication,
+  useCoreInfiniteQuery,
+  useDeployment,
+  useMessages,
+  useRouteState,
+} from '../application';
 import {
   Banner,
   Button,
@@ -24,12 +33,26 @@ import { TaskRow } from './task-row';
 
 /** A shorter list needs neither the search nor the shortcut to a request. */
 const LONG_LIST_TASK_COUNT = 6;
+const TABLES = ['tasks', 'units'] as const;
 const LIST_STATES = ['open', 'closed'] as const;
 
 interface TaskListPaneProps {
   /** The task whose detail is shown beside the list. */
   openTaskId: string | undefined;
   onOpenTask: (taskId: string) => void;
+}
+
+/** Cached until a task or unit changes, so that a keystroke only compares texts. */
+function loadSearchTexts(
+  queryClient: QueryClient,
+  reader: DatabaseReader,
+  deploymentId: string,
+): Promise<Map<string, string>> {
+  return queryClient.fetchQuery({
+    queryKey: ['task-search-texts', deploymentId],
+    queryFn: () => readTaskSearchTexts(reader, deploymentId),
+    meta: { tables: TABLES },
+  });
 }
 
 export function TaskListPane({ openTaskId, onOpenTask }: TaskListPaneProps): ReactNode {
@@ -40,11 +63,16 @@ export function TaskListPane({ openTaskId, onOpenTask }: TaskListPaneProps): Rea
   const [selectedState, setSelectedState] = useState<(typeof LIST_STATES)[number]>();
   const state = selectedState ?? (deployment.status === 'archived' ? 'closed' : 'open');
   const [search, setSearch] = useRouteState('search', '');
+  const { queryClient } = useApplication();
   const query = useCoreInfiniteQuery(
     ['task-pages', deployment.id, state, search],
-    ['tasks', 'units'],
-    (reader, offset: number | null) =>
-      readTaskListPage(reader, deployment.id, { state, search }, offset ?? 0),
+    TABLES,
+    async (reader, offset: number | null) => {
+      const matchingIds = search.trim()
+        ? searchTasks(await loadSearchTexts(queryClient, reader, deployment.id), search)
+        : undefined;
+      return readTaskListPage(reader, deployment.id, { state, matchingIds }, offset ?? 0);
+    },
   );
   const { taskCount = 0, hiddenCount = 0 } = query.firstPage ?? {};
   const isLongList = taskCount >= LONG_LIST_TASK_COUNT;

@@ -9,6 +9,7 @@ import type { TaskSummary } from '../../core/tasks/task-units';
 import type { Unit } from '../../domain/entities/unit';
 import { dispatchMessages } from '../../i18n/dispatch-messages';
 import { taskMessages } from '../../i18n/task-messages';
+import { unitListMessages } from '../../i18n/unit-list-messages';
 import { SPACING } from '../../theme/scales';
 import { useLanguage, useMessages, useRouteState } from '../application';
 import {
@@ -30,7 +31,7 @@ import { UnitSectionHeader } from './unit-section-header';
 
 const styles = StyleSheet.create({ details: { paddingTop: 0, paddingBottom: SPACING.sm } });
 
-/** A unit with its parking place and phone. */
+/** The parking place and the phone have their own line, because `UnitRow` truncates. */
 function TaskUnitRow({
   unit,
   action,
@@ -40,11 +41,15 @@ function TaskUnitRow({
   action: ReactNode;
   button?: ReactNode;
 }): ReactNode {
-  const messages = useMessages(dispatchMessages);
+  const messages = useMessages(unitListMessages);
   const { parking_area, contact_phone } = unit;
   return (
     <View>
-      <UnitRow unit={unit} onPress={() => router.navigate(`/unit/${unit.id}`)} action={action} />
+      <UnitRow
+        unit={{ ...unit, parking_area: null }}
+        onPress={() => router.navigate(`/unit/${unit.id}`)}
+        action={action}
+      />
       {!!(parking_area || contact_phone || button) && (
         <Tile style={styles.details}>
           <Row justify="space-between" isWrapping>
