@@ -3,10 +3,10 @@ import type { LanState } from '../../domain/lan/lan-api';
 import { toLanForceCount } from '../../domain/lan/lan-mappers';
 import type { Region } from '../../domain/region/region';
 import { getCategoryName } from '../../domain/vehicles/vehicle-presets';
+import { getResourceName } from '../../i18n/format-resource-count';
 import { getDashboard } from '../dashboard/get-dashboard';
 import type { DatabaseReader } from '../database/schema';
 import { getSettings } from '../settings/settings';
-import { listOpenRequests } from '../tasks/pending-tasks';
 import { getLanDeployment } from './get-lan-deployment';
 
 function getCounters(
@@ -32,7 +32,7 @@ export async function getLanState(
   region: Region,
 ): Promise<{ value: LanState; expiresAtMs: number }> {
   const { deploy_warn_min } = await getSettings(reader);
-  const { summary, availableCategories, overdue, nextChangeAtMs } = await getDashboard(
+  const { summary, availableCategories, requests, overdue, nextChangeAtMs } = await getDashboard(
     reader,
     deploymentId,
     now,
@@ -44,15 +44,20 @@ export async function getLanState(
     ...(await getCounters(reader, deploymentId)),
     overdue_unit_count: overdue.unitCount,
     available: toLanForceCount(summary.available),
-    available_categories: availableCategories.map(({ categoryId, unitCount }) => ({
+    available_categories: availableCategories.map(({ categoryId, unitCount, resourceCount }) => ({
       id: categoryId,
       name: {
         en: getCategoryName(categoryId, 'en', unitCount),
         de: getCategoryName(categoryId, 'de', unitCount),
       },
       unit_count: unitCount,
+      resource_count: resourceCount,
+      resource_name: {
+        en: getResourceName(categoryId, resourceCount, 'en'),
+        de: getResourceName(categoryId, resourceCount, 'de'),
+      },
     })),
-    requests: (await listOpenRequests(reader, deploymentId)).map(({ task, missingCount }) => ({
+    requests: requests.map(({ task, missingCount }) => ({
       task_number: task.task_number,
       destination: task.destination,
       required_category: task.required_category,

@@ -56,6 +56,9 @@ interface LanCategoryCount {
   /** Follows `unit_count`. */
   name: LocalizedText;
   unit_count: number;
+  /** Vehicles, or persons for a crew on foot. */
+  resource_count: number;
+  resource_name: LocalizedText;
 }
 
 export interface LanRequest extends Pick<

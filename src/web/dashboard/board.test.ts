@@ -55,7 +55,7 @@ test('categories count vehicles and persons, and the API keeps its count of unit
   expect(rowTexts.join()).toContain('7 Engines,Strike team 5×,Florian 1,#3 LF 20');
   expect(rowTexts.join()).toContain('20 Persons,Crew 20×');
   expect(client.getState().data.summary.available_categories.find(({ id }) => id === 'engine')).toMatchObject(
-    { unit_count: 3 },
+    { unit_count: 3, resource_count: 7 },
   );
 });
 
