@@ -1,5 +1,8 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, vi } from 'vitest';
+import { createProcessScope } from './browser-process';
 
+const DRIVER_TIMEOUT_MS = 50_000;
 const WAIT_OPTIONS = { timeout: 60_000, interval: 100 };
 
 /** WebDriver's code points. */
@@ -18,15 +21,27 @@ function findClickPoint(text) {
   return target.contains(document.elementFromPoint(point.x, point.y)) ? point : null;
 }
 
-/** User actions on a Firefox or WebKit session. Each waits for a condition, and none for a duration. */
-export function createBrowserPage(session) {
+function limitDuration(promise, operationName) {
+  const timeout = sleep(DRIVER_TIMEOUT_MS, null, { ref: false }).then(() => {
+    throw new Error(`Driver timeout: operation=${operationName} exceeded ${DRIVER_TIMEOUT_MS} ms`);
+  });
+  return Promise.race([promise, timeout]);
+}
+
+/** User actions in a new browser, which ends with the test. Each waits for a condition, and none for a duration. */
+export async function openBrowserPage(startSession) {
+  const driver = await limitDuration(startSession(await createProcessScope()), 'startSession');
+  const callDriver = (operationName, argument) =>
+    limitDuration(driver[operationName](argument), operationName);
   const evaluateFunction = async (pageFunction, argument) =>
     JSON.parse(
-      await session.evaluateText(
+      await callDriver(
+        'evaluateText',
         `(async () => JSON.stringify((await (${pageFunction})(${JSON.stringify(argument)})) ?? null))()`,
       ),
     );
-  const performKeyActions = (actions) => session.performActions([{ type: 'key', id: 'keyboard', actions }]);
+  const performKeyActions = (actions) =>
+    callDriver('performActions', [{ type: 'key', id: 'keyboard', actions }]);
   const listKeyActions = (keys) => [
     ...keys.map((value) => ({ type: 'keyDown', value })),
     ...keys.map((value) => ({ type: 'keyUp', value })).reverse(),
@@ -41,11 +56,11 @@ export function createBrowserPage(session) {
       { type: 'pointerDown', button: 0 },
       { type: 'pointerUp', button: 0 },
     ];
-    await session.performActions([{ type: 'pointer', id: 'mouse', actions }]);
+    await callDriver('performActions', [{ type: 'pointer', id: 'mouse', actions }]);
   }
 
   return {
-    ...session,
+    loadUrl: (url) => callDriver('loadUrl', url),
     evaluateFunction,
     pollPage,
     typeText,
@@ -53,9 +68,13 @@ export function createBrowserPage(session) {
     pressKeys: (...keys) => performKeyActions(listKeyActions(keys)),
     waitForText: (text) => pollPage(() => document.getElementById('page')?.textContent ?? '').toContain(text),
     async fillField(label, text) {
-      await clickElement(label);
-      await pollPage(() => document.activeElement.labels?.[0].textContent).toBe(label);
+      // A notice can move the field between the measurement and the click.
+      await vi.waitUntil(async () => {
+        await clickElement(label);
+        return (await evaluateFunction(() => document.activeElement.labels?.[0]?.textContent)) === label;
+      }, WAIT_OPTIONS);
       await typeText(text);
+      await pollPage(() => document.activeElement.value).toBe(text);
     },
   };
 }

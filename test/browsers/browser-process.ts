@@ -3,10 +3,11 @@ import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { onTestFinished } from 'vitest';
 
 const REQUIREMENTS = 'it needs the Debian packages firefox-esr, webkit2gtk-driver and xvfb';
 
-/** Processes with a temporary home directory. `stopProcesses` also ends their descendants. */
+/** Processes with a temporary home directory. They and their descendants end with the test. */
 export async function createProcessScope() {
   const homeDirectory = await mkdtemp(path.join(tmpdir(), 'browser-'));
   const children = [];
@@ -40,5 +41,6 @@ export async function createProcessScope() {
     await rm(homeDirectory, { recursive: true, force: true, maxRetries: 10 });
   }
 
-  return { homeDirectory, startProcess, stopProcesses };
+  onTestFinished(stopProcesses);
+  return { homeDirectory, startProcess };
 }

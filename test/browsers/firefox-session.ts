@@ -41,13 +41,12 @@ export async function startFirefoxSession({ homeDirectory, startProcess }) {
     capabilities: { alwaysMatch: { unhandledPromptBehavior: { default: 'accept' } } },
   });
   const { context } = await sendCommand('browsingContext.create', { type: 'tab' });
+  await sendCommand('browsingContext.setViewport', { context, viewport: { width: 1366, height: 900 } });
   return {
-    setSize: (viewport) => sendCommand('browsingContext.setViewport', { context, viewport }),
     loadUrl: (url) => sendCommand('browsingContext.navigate', { context, url, wait: 'complete' }),
     evaluateText: async (expression) =>
       (await sendCommand('script.evaluate', { expression, target: { context }, awaitPromise: true })).result
         .value,
     performActions: (actions) => sendCommand('input.performActions', { context, actions }),
-    captureScreenshot: async () => (await sendCommand('browsingContext.captureScreenshot', { context })).data,
   };
 }

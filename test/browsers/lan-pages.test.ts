@@ -1,16 +1,12 @@
-import { mkdir, writeFile } from 'node:fs/promises';
-import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { setBackupPassword } from '../../src/core/backup/backup-password';
 import { startLiveBackup } from '../../src/core/live-backup/live-backup-commands';
 import { listLogEntries } from '../../src/core/logbook/entry-queries';
 import { NEW_PASSWORD_INPUT, previewBytes } from '../support/test-backups';
 import { startTestServer } from '../support/test-server';
-import { createBrowserPage, KEYS } from './browser-page';
-import { createProcessScope } from './browser-process';
+import { KEYS, openBrowserPage } from './browser-page';
 import { startFirefoxSession } from './firefox-session';
 import { startWebKitSession } from './webkit-session';
-
-const SCREENSHOT_DIRECTORY = '.cache/browser-screenshots';
 
 /** Runs in the page. Neither protocol can read a download, so this keeps its content instead. */
 function interceptDownload() {
@@ -24,21 +20,12 @@ function interceptDownload() {
 describe.each([
   ['Firefox', startFirefoxSession],
   ['WebKit', startWebKitSession],
-])('%s', (browserName, startSession) => {
-  let processScope, page, phone;
+])('%s', (_, startSession) => {
+  let page, phone;
 
-  beforeAll(async () => {
-    processScope = await createProcessScope();
-    page = createBrowserPage(await startSession(processScope));
-    await page.setSize({ width: 1366, height: 900 });
-  });
-  afterAll(() => processScope.stopProcesses());
-  beforeEach(async () => void (phone = await startTestServer()));
-  afterEach(async ({ task }) => {
-    await mkdir(SCREENSHOT_DIRECTORY, { recursive: true });
-    const fileName = `${browserName}-${task.name.split(' ')[1]}.png`;
-    await writeFile(`${SCREENSHOT_DIRECTORY}/${fileName}`, await page.captureScreenshot(), 'base64');
-    await page.loadUrl('about:blank');
+  beforeEach(async () => {
+    phone = await startTestServer();
+    page = await openBrowserPage(startSession);
   });
 
   async function openStation(pageName) {

@@ -1,7 +1,7 @@
 import { vi } from 'vitest';
 import { findFreePort } from '../../dev/host/find-free-port';
 
-/** WebKitGTK on a virtual display, over WebDriver. */
+/** WebKitGTK on a virtual display, over WebDriver. Its screenshot command hangs on a page that does not repaint. */
 export async function startWebKitSession({ startProcess }) {
   const waitForOutput = await startProcess('Xvfb', [
     '-displayfd',
@@ -31,14 +31,17 @@ export async function startWebKitSession({ startProcess }) {
 
   await vi.waitFor(() => sendRequest('/status'), { timeout: 60_000 });
   const { sessionId } = await sendRequest('/session', {
-    capabilities: { alwaysMatch: { unhandledPromptBehavior: 'accept' } },
+    capabilities: {
+      alwaysMatch: {
+        unhandledPromptBehavior: 'accept',
+        'webkitgtk:browserOptions': { args: ['--automation', '--geometry=1366x900'] },
+      },
+    },
   });
   const sendCommand = (name, body) => sendRequest(`/session/${sessionId}/${name}`, body);
   return {
-    setSize: (size) => sendCommand('window/rect', size),
     loadUrl: (url) => sendCommand('url', { url }),
     evaluateText: (expression) => sendCommand('execute/sync', { script: `return ${expression}`, args: [] }),
     performActions: (actions) => sendCommand('actions', { actions }),
-    captureScreenshot: () => sendCommand('screenshot'),
   };
 }
