@@ -62,6 +62,11 @@ function formatKinds(vehicles: readonly Vehicle[]): string {
   return categories.map((category) => getCategoryName(category, 'en-US', 1)).join(', ');
 }
 
+/** The ICS type that a name such as "Engine T3" or "Type 6 Engine" states. */
+function findTypeNumber(vehicle: Vehicle | undefined): string | undefined {
+  return /\b(?:(?:engine|tender|dozer) T|type ?)([1-7])\b/i.exec(vehicle?.type ?? '')?.[1];
+}
+
 function formatAssignment(unit: Unit, { tasksById }: LogSnapshot): string {
   if (unit.checked_out_at) return messages.checkedOut(formatIcsTime(unit.checked_out_at));
   const task = tasksById.get(unit.task_id ?? '');
@@ -74,7 +79,7 @@ function* generateUnitRows(unit: Unit, snapshot: LogSnapshot): Generator<TableRo
   yield createRow({
     agency: unit.org_abbreviation,
     kind: !hasSeveralVehicles && formatKinds(unit.vehicles),
-    type: unit.unit_type,
+    type: unit.unit_type ?? (!hasSeveralVehicles && findTypeNumber(unit.vehicles[0])),
     resource: renderWithNotes(<b>{getUnitName(unit)}</b>, [unit.formation]),
     teamCode: findTeamCode([unit.formation, unit.callsign, unit.unit_type]),
     requestNumber: unit.request_number,
@@ -87,7 +92,7 @@ function* generateUnitRows(unit: Unit, snapshot: LogSnapshot): Generator<TableRo
     assignment: formatAssignment(unit, snapshot),
   });
   for (const vehicle of hasSeveralVehicles ? unit.vehicles : []) {
-    yield createRow({ kind: formatKinds([vehicle]), resource: formatVehicles([vehicle]) }, 'detail');
+    yield createRow({ kind: formatKinds([vehicle]), type: findTypeNumber(vehicle), resource: formatVehicles([vehicle]) }, 'detail');
   }
 }
 
