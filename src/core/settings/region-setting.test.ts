@@ -1,7 +1,13 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { createTargetDevice } from '../../../test/support/backup-devices';
-import { checkInUnit, fileSituationReport, saveMealPlan, updateUnit } from '../../../test/support/commands';
+import {
+  announceUnit,
+  checkInUnit,
+  fileSituationReport,
+  saveMealPlan,
+  updateUnit,
+} from '../../../test/support/commands';
 import { lowCostCryptoProvider as cryptoProvider } from '../../../test/support/low-cost-crypto';
 import {
   createBackupBytes,
@@ -48,6 +54,13 @@ test('an organization keeps its id across a change of the region', async () => {
   const { org_id } = await checkInUnit(context, deploymentId, UNIT_INPUT);
   await updateSettings(context, { region: 'germany' });
   expect(await checkInUnit(context, deploymentId, UNIT_INPUT)).toMatchObject({ org_id });
+});
+
+test('a check-in finds the announcement that abbreviates its agency', async () => {
+  const { context, deploymentId } = await createTestDeployment(US_DEVICE);
+  await announceUnit(context, deploymentId, { org: 'USFS', callsign: 'E-31', request_number: 'E-12' });
+  const input = { ...UNIT_INPUT, org: 'US Forest Service', callsign: 'E-31' };
+  expect(await checkInUnit(context, deploymentId, input)).toMatchObject({ request_number: 'E-12' });
 });
 
 test('log texts state fuel in gallons, and a report sums the gallons shown', async () => {

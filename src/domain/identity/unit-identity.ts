@@ -1,8 +1,10 @@
 import type { AnnouncedUnitFields, UnitFields, Vehicle } from '../entities/unit';
 import { splitKeyTokens, toCompactKey } from '../input/text';
+import { applyRegion } from '../language';
 import { memoizeByText } from '../memoize-by-text';
 import { findOrganization } from '../organizations/match-organization';
 import { listSeededOrganizations } from '../organizations/organization';
+import { REGIONS } from '../region/region';
 import { findVehiclePresets } from '../vehicles/vehicle-presets';
 import { compareKeyLists, type Agreement } from './agreement';
 import {
@@ -53,16 +55,24 @@ export function listQueryKeys(identity: UnitIdentity): string[] {
   return listKeys(identity, listCallsignQueryKeys);
 }
 
-const DEFAULT_ORGANIZATIONS = listSeededOrganizations('de');
-
-const getSeededOrganizationId = memoizeByText(
-  (name) => findOrganization(name, DEFAULT_ORGANIZATIONS)?.organization.id ?? '',
+const REGIONAL_ORGANIZATION_LISTS = REGIONS.map((region) =>
+  listSeededOrganizations(applyRegion('en', region)),
 );
+
+/** What `name` stands for in any region. */
+const listSeededOrganizationIds = memoizeByText((name) => [
+  ...new Set(
+    REGIONAL_ORGANIZATION_LISTS.flatMap(
+      (organizations) => findOrganization(name, organizations)?.organization.id ?? [],
+    ),
+  ),
+]);
 const toMemoizedKey = memoizeByText(toCompactKey);
 
 /** The name counts besides the id, since a custom organization has another id on each device. */
 function listOrganizationKeys({ org_id, org_name }: UnitRecord): string[] {
-  return [org_id || getSeededOrganizationId(org_name ?? ''), toMemoizedKey(org_name ?? '')].filter(Boolean);
+  const ids = org_id ? [org_id] : listSeededOrganizationIds(org_name ?? '');
+  return [...ids, toMemoizedKey(org_name ?? '')].filter(Boolean);
 }
 
 export function compareOrganizations(first: UnitRecord, second: UnitRecord): Agreement {

@@ -92,7 +92,10 @@ function* generateUnitRows(unit: Unit, snapshot: LogSnapshot): Generator<TableRo
     assignment: formatAssignment(unit, snapshot),
   });
   for (const vehicle of hasSeveralVehicles ? unit.vehicles : []) {
-    yield createRow({ kind: formatKinds([vehicle]), type: findTypeNumber(vehicle), resource: formatVehicles([vehicle]) }, 'detail');
+    yield createRow(
+      { kind: formatKinds([vehicle]), type: findTypeNumber(vehicle), resource: formatVehicles([vehicle]) },
+      'detail',
+    );
   }
 }
 
