@@ -122,3 +122,32 @@ test('a corrected list is applied, and its formation of 25 arrives in 5 taps wit
   await pressButton(page, 'Undo');
   await expect(getButton(page, /^Check in Zug 1/)).toContainText('25 units');
 });
+
+test('"Same unit" about a present unit ends its announcement and keeps the announced diets', async ({
+  app,
+  page,
+}) => {
+  await app.seedDeployment(({ checkInTestUnit }) =>
+    checkInTestUnit({ callsign: 'Florian Sinzig 1/44', plate: '' }),
+  );
+  await app.openUnlocked('/announced');
+  await pressButton(page, 'Announce unit');
+  await page.getByLabel('Callsign').fill('Florian Sinzig 1/44-1');
+  await page.getByLabel('Strength', { exact: true }).fill('1/8');
+  await pressButton(page, /^More details/);
+  await page.getByLabel('Vegans').fill('2');
+  await pressButton(page, 'Announce unit');
+  await pressButton(page, 'Another unit');
+
+  await pressButton(page, /^Florian Sinzig 1\/44-1/);
+  await pressButton(page, 'Check in');
+  await pressButton(page, 'Same unit');
+  await page.getByRole('radio', { name: /1\/44-1/ }).click();
+  await pressButton(page, 'Apply');
+  await expect(page.getByText('#1 Florian Sinzig 1/44-1 updated')).toBeVisible();
+  expect(
+    await app.executeRawSql(
+      'SELECT state, units.vegan_count FROM units LEFT JOIN announced_units ON unit_id = units.id',
+    ),
+  ).toEqual([{ state: 'arrived', vegan_count: 2 }]);
+});

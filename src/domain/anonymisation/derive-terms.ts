@@ -58,6 +58,17 @@ function listTermSpellings(term: Term): Term[] {
     .map((text) => createTerm(text, term.isSelected));
 }
 
+const MAX_PAIRED_TOKEN_COUNT = 4;
+
+/** Each two words of `name` in both orders, so that "Dr. Berg, Anna" is found in "Anna Berg". Empty for a numbered unit. */
+function listNamePairs(name: string): string[] {
+  if (/\b\d/.test(name) && findPhoneNumbers(name).length === 0) return [];
+  const tokens = isCallsign(name) ? [] : listPersonTokens(name).slice(0, MAX_PAIRED_TOKEN_COUNT);
+  return tokens.flatMap((first) =>
+    tokens.filter((token) => token !== first).map((second) => `${first} ${second}`),
+  );
+}
+
 /** One term for each key. It is selected if any of its spellings is. */
 export function mergeTerms<MergedTerm extends Term>(terms: Iterable<MergedTerm>): MergedTerm[] {
   const termsByKey = new Map<string, MergedTerm>();
@@ -86,11 +97,7 @@ export async function deriveTerms(
   }
 
   // A person's full name that was typed into a callsign does not make its words operational.
-  const { hideWords: hideFullNames } = createTermMatcher(
-    await mapTexts(sources.personNames, (name) =>
-      listPersonTokens(name).length > 1 && !/\d/.test(name) ? [name] : [],
-    ),
-  );
+  const { hideWords: hideFullNames } = createTermMatcher(await mapTexts(sources.personNames, listNamePairs));
   const { hideWords: hideOrganizations } = createTermMatcher(listOrganizationNames());
   const listOperationalTokens = (text: string): string[] => tokenizeText(hideFullNames(text));
   const unitTokens = new Set(await mapTexts(sources.unitIdentifiers, listOperationalTokens));

@@ -45,6 +45,12 @@ test.each([
     '_ _ Florian Sinzig 1/46-1, 1/3/18/22, 14.03.2025, AW-FW 112',
   ],
   [{ contact_name: 'Mara Test', callsign: 'Mara Test 1' }, 'Mara called', '_ called'],
+  [{ contact_name: 'Berg, Anna', callsign: 'Anna Berg' }, 'Anna Berg, Berg', '_ _ _'],
+  [
+    { contact_name: 'Dr. Jens Uwe Kranz 0171 1234567', org_name: 'Hof Jens Kranz' },
+    'Hof Jens Kranz',
+    'Hof _ _',
+  ],
   [{ sender: 'Leitstelle', recipient: 'THW' }, 'Leitstelle an THW', 'Leitstelle an THW'],
   [
     { sender: 'Heros Bonn 22/51', recipient: 'Abschnitt 1' },
