@@ -129,7 +129,7 @@ export async function parseSheet(
     await slicer.yieldToEventLoop();
   }
   for (const [rowIndex, result] of results.entries()) {
-    if (isTeamSummary(results, rowIndex))
+    if (isTeamSummary(results, rowIndex, sheet.mapping.indexOf('formation')))
       results[rowIndex] = createErrorResult(result, 'import_team_summary');
     if (slicer.isExpired()) await slicer.yieldToEventLoop();
   }

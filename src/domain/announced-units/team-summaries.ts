@@ -1,3 +1,4 @@
+import { hasRadioPrefix } from '../identity/callsign-identity';
 import { toCompactKey } from '../input/text';
 import { getStrengthTotal } from '../units/strength';
 import type { Announcement } from './announcement-schema';
@@ -22,16 +23,16 @@ function toTeamKey(name: string | null): string {
   return toCompactKey((name ?? '').replace(TEAM_LABEL_PATTERN, ''));
 }
 
-function hasTeamCode(row: ListRow | undefined): boolean {
-  return row?.cells.some((cell) => TEAM_CODE_PATTERN.test(cell)) ?? false;
-}
-
 function isNamedAfterFormation({ callsign }: Announcement, formation: string | null): boolean {
   return Boolean(callsign && formation) && toTeamKey(callsign) === toTeamKey(formation);
 }
 
+/** In "Florian ST 1/46", the letters are a German district. */
 function hasTeamName(unit: Announcement): boolean {
-  return TEAM_LABEL_PATTERN.test(unit.callsign ?? '') || isNamedAfterFormation(unit, unit.formation);
+  const callsign = unit.callsign ?? '';
+  const hasLabel =
+    TEAM_LABEL_PATTERN.test(callsign) && !hasRadioPrefix(callsign) && !/\d[/-]\d/.test(callsign);
+  return hasLabel || isNamedAfterFormation(unit, unit.formation);
 }
 
 function countPersons(units: readonly Announcement[]): number {
@@ -53,10 +54,16 @@ function listMembers(
 }
 
 /** Whether the row at `rowIndex` counts the persons of the rows after it, so that importing both would double them. */
-export function isTeamSummary(rows: readonly ListRow[], rowIndex: number): boolean {
+export function isTeamSummary(
+  rows: readonly ListRow[],
+  rowIndex: number,
+  formationColumnIndex: number,
+): boolean {
   const team = rows[rowIndex]?.unit;
   if (!team) return false;
-  const [hasName, hasCode] = [hasTeamName(team), hasTeamCode(rows[rowIndex])];
+  const hasTeamCode = (index: number): boolean =>
+    TEAM_CODE_PATTERN.test(rows[index]?.cells[formationColumnIndex] ?? '');
+  const [hasName, hasCode] = [hasTeamName(team), hasTeamCode(rowIndex)];
   const personCount = countPersons([team]);
 
   const linkedMembers = listMembers(
@@ -73,8 +80,7 @@ export function isTeamSummary(rows: readonly ListRow[], rowIndex: number): boole
   }
 
   // Where each member has the code too, it does not single out the team's line.
-  if (!hasName && (!hasCode || hasTeamCode(rows[rowIndex - 1]) || hasTeamCode(rows[rowIndex + 1])))
-    return false;
+  if (!hasName && (!hasCode || hasTeamCode(rowIndex - 1) || hasTeamCode(rowIndex + 1))) return false;
   const members = listMembers(
     rows,
     rowIndex,

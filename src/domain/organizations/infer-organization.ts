@@ -33,9 +33,10 @@ function findNamedKey(text: string, organizations: readonly Organization[]): str
   return getSeededKey(findOrganization(text, organizations)?.organization.id);
 }
 
-/** By a leading name, as in "DRK Koblenz 1/83", and by the radio prefix. */
+/** By a leading name, as in "DRK Koblenz 1/83", and by the radio prefix, also in "HerosSinzig". */
 function listCallsignOwnerKeys(callsign: string, organizations: readonly Organization[]): string[] {
-  const prefix = parseCallsign(callsign)?.prefix;
+  const spacedCallsign = callsign.replace(/(?<=\p{Ll})(?=\p{Lu})/gu, ' ');
+  const prefix = parseCallsign(callsign)?.prefix ?? parseCallsign(spacedCallsign)?.prefix;
   const owners = SEEDED_ORGANIZATIONS.filter(({ callsign_prefixes }) =>
     callsign_prefixes.some((ownPrefix: string) => foldText(ownPrefix) === prefix),
   );
@@ -58,7 +59,8 @@ function findEvidence(
     return { keys: namedKey ? [namedKey] : [], isConclusive: namedKey !== undefined };
   }
   const plateKeys = vehicles.flatMap(
-    ({ plate }) => KEY_BY_PLATE_PREFIX[/^ *(thw|y|bp)[ -]*\d/.exec(foldText(plate))?.[1] ?? ''] ?? [],
+    ({ plate }) =>
+      KEY_BY_PLATE_PREFIX[/^ *(thw|y|bp)[ -]*\d/.exec(foldText(plate.normalize('NFKC')))?.[1] ?? ''] ?? [],
   );
   const presets = vehicles
     .flatMap(splitVehicleRow)
