@@ -2,7 +2,7 @@ import { buildSuggestionSearchText, listQueryAlternatives } from '../check-in/un
 import { matchesSearchTerms, toSearchText } from '../input/text';
 import { memoizeByText } from '../memoize-by-text';
 import { toFormationKey } from '../units/unit-index';
-import { GATE_ACTIONS, getGateAction, type GateTarget } from './gate-actions';
+import { GATE_ACTIONS, getGateAction, getGateUnitLabel, type GateTarget } from './gate-actions';
 import type { GateUnit } from './gate-roster';
 import type { GateView } from './gate-view';
 
@@ -14,6 +14,7 @@ export const GATE_FILTERS = {
 };
 export type GateFilter = keyof typeof GATE_FILTERS;
 
+const LABEL_COLLATOR = new Intl.Collator('de', { numeric: true });
 const getFormationKey = memoizeByText(toFormationKey);
 const toDestinationText = memoizeByText(toSearchText);
 const searchTextsByUnit = new WeakMap<GateUnit, string>();
@@ -29,7 +30,11 @@ function getSearchText(unit: GateUnit): string {
 function compareUnits(first: GateUnit, second: GateUnit): number {
   const getRank = (unit: GateUnit): number =>
     unit.state === 'checked_out' ? GATE_ACTIONS.length : GATE_ACTIONS.indexOf(getGateAction(unit));
-  return getRank(first) - getRank(second) || (first.unit_number ?? 0) - (second.unit_number ?? 0);
+  return (
+    getRank(first) - getRank(second) ||
+    (first.unit_number ?? 0) - (second.unit_number ?? 0) ||
+    LABEL_COLLATOR.compare(getGateUnitLabel(first), getGateUnitLabel(second))
+  );
 }
 
 /** By number, callsign, plate, vehicle, organization, home station, formation or destination. A blank query matches all. */

@@ -241,7 +241,9 @@ test('the roster arrives in pages, then as changes, and anew for a cursor from a
     announceUnits,
     Array.from({ length: 250 }, (_, index) => ({ callsign: `Florian ${index + 1}/44` })),
   );
-  expect((await createTestBrowser(server).openConnectedTab()).getView().units).toHaveLength(250);
+  expect(listResults(await createTestBrowser(server).openConnectedTab(), 'florian')).toEqual(
+    Array.from({ length: 250 }, (_, index) => `checkIn Florian ${index + 1}/44`),
+  );
   let cursor = null;
   async function readPage() {
     const { value } = await server.sendQuery(GATE_ROSTER_QUERY, { cursor });
