@@ -4,6 +4,7 @@ export const historyMessages = defineMessages({
   en: {
     corrected: 'corrected',
     joinedWith: (unitLabel: string) => `Joined with ${unitLabel}`,
+    reason: 'Reason',
     restEnded: 'Rest period ended',
     correctRecord: 'Correct the record',
     differingTimes: 'Differs by unit',
@@ -24,6 +25,8 @@ export const historyMessages = defineMessages({
     revertCheckout: 'Undo checkout',
     revertCheckoutHint: 'It never left: it comes back with its number, status, task and timers.',
     correctDeparture: 'Correct the departure time',
+    revertCheckIn: 'Undo check-in',
+    revertSplit: 'Undo split',
     revertJoin: 'Undo joining',
     revertVoiding: 'Undo voiding',
     unitRestored: (unitLabel: string) => `${unitLabel} is back as it was`,
@@ -43,6 +46,7 @@ export const historyMessages = defineMessages({
   de: {
     corrected: 'korrigiert',
     joinedWith: (unitLabel) => `Zusammengeführt mit ${unitLabel}`,
+    reason: 'Grund',
     restEnded: 'Ruhezeit beendet',
     correctRecord: 'Erfassung korrigieren',
     differingTimes: 'Je Einheit verschieden',
@@ -63,6 +67,8 @@ export const historyMessages = defineMessages({
     revertCheckout: 'Abmeldung zurücknehmen',
     revertCheckoutHint: 'Sie war nie weg: Nummer, Status, Auftrag und Zeiten gelten wieder.',
     correctDeparture: 'Abfahrtszeit korrigieren',
+    revertCheckIn: 'Anmeldung zurücknehmen',
+    revertSplit: 'Aufteilung zurücknehmen',
     revertJoin: 'Zusammenführung zurücknehmen',
     revertVoiding: 'Stornierung zurücknehmen',
     unitRestored: (unitLabel) => `${unitLabel} ist wieder wie zuvor`,

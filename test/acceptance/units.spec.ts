@@ -1,6 +1,6 @@
 import { updateSettings } from '../../src/core/settings/settings';
 import { expect, test } from '../support/app-fixture';
-import { changeUnitStatus, createDeployment } from '../support/commands';
+import { changeUnitStatus, createDeployment, createTask } from '../support/commands';
 import { getButton, getUnitRows, openTab, pressButton, selectOption } from '../support/ui-steps';
 
 test('acceptance 4: a unit deployed for 31 of 30 minutes has the red badge @req:acceptance-4 @req:deployment-warning @req:unit-list', async ({
@@ -65,8 +65,8 @@ test("one deployment's filter does not apply to the next", async ({ app, page })
   await expect(getUnitRows(page)).toHaveText([/Florian 1.*Available/]);
 
   await openTab(page, 'Dashboard');
-  await pressButton(page, /^Deployed/);
-  await expect(page.getByRole('radio', { name: 'Deployed' })).toBeChecked();
+  await pressButton(page, /^Available/);
+  await expect(page.getByRole('radio', { name: 'Available' })).toBeChecked();
 });
 
 test('a status key applies at once, and can be undone and backdated @req:unit-status', async ({
@@ -194,10 +194,37 @@ test('a formation changes status together, and checks out after a preview @req:b
   await openTab(page, 'Units');
   await expect(rows).toHaveText([/Florian 3/]);
 
-  await pressButton(page, 'Filter and sort');
   await selectOption(page, 'Checked out');
-  await pressButton(page, 'Show 2 units');
   await rows.filter({ hasText: 'Florian 2' }).click();
   await pressButton(page, 'Check in again');
   await expect(page.getByLabel('Callsign')).toHaveValue('Florian 2');
+});
+
+test('the list shows 7 rows on a phone, 9 on a tablet and 3 while selecting on a small phone, below an alert', async ({
+  app,
+  page,
+}) => {
+  await app.seedDeployment(async ({ context, deploymentId, clock, checkInTestUnit }) => {
+    clock.advanceMinutes(-300);
+    const unit_ids = [];
+    while (unit_ids.length < 9)
+      unit_ids.push(
+        (await checkInTestUnit({ callsign: `Florian Bad Neuenahr ${unit_ids.length}/46`, vehicle: 'LF 20' }))
+          .id,
+      );
+    await createTask(context, deploymentId, { title: 'Pump', destination: 'Norddeich', unit_ids });
+  });
+  await app.openUnlocked('/units?sort=number');
+  const expectVisibleRows = (rowCount) =>
+    expect(
+      getUnitRows(page).filter({ hasText: new RegExp(`#${rowCount} .*LF 20.*Norddeich`) }),
+    ).toBeInViewport({ ratio: 1 });
+
+  await expect(page.getByTestId('alert-bar')).toBeVisible();
+  await expectVisibleRows(7);
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await expectVisibleRows(9);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await pressButton(page, 'Select several units');
+  await expectVisibleRows(3);
 });

@@ -157,3 +157,24 @@ test.each([
   });
   expect(await scenario.getDeployedMinutes(scenario.id)).toBe(expectedMinutes);
 });
+
+test.each([
+  ['revert_later', ['12:00 resting', '12:30 deployed']],
+  ['keep_later', ['12:00 resting', '12:30 deployed', '13:00 not_operational', '14:00 deployed']],
+])(
+  'a status that is backdated before another change stays the current one: %s',
+  async (answer, expectedStarts) => {
+    const scenario = await createUnitScenario();
+    const unit_ids = await scenario.checkInTestUnits(1);
+    scenario.setTime('13:00');
+    await scenario.changeUnitStatus({ unit_ids, status: 'not_operational' });
+    scenario.setTime('14:00');
+    await scenario.changeUnitStatus({ unit_ids, status: 'deployed' });
+
+    const input = { unit_ids, status_since: toTestTime('12:30') };
+    await scenario.executeCommand('correctStatusStarts', input, {
+      confirmations: [`later_changes:${answer}`],
+    });
+    expect(await scenario.listStatusStarts(unit_ids[0])).toEqual(expectedStarts);
+  },
+);

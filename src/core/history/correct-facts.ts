@@ -1,4 +1,5 @@
 import { requireConfirmation } from '../../domain/commands/confirmations';
+import type { PresentStatus } from '../../domain/entities/unit';
 import { AppError } from '../../domain/errors/app-error';
 import { correctFactTime, correctStrength, correctVehicles } from '../../domain/history/fact-corrections';
 import type { UnitDraft } from '../../domain/history/history-draft';
@@ -18,6 +19,7 @@ import { listCorrectableFields } from '../../domain/units/unit-timeline';
 import type { CommandScope } from '../commands/command-transaction';
 import { defineCommand } from '../commands/define-command';
 import { getTasks } from '../tasks/task-queries';
+import { addDatedFact, getDatedUnit, resolveLaterFacts } from '../units/dated-units';
 import { assertUnitPresent } from '../units/get-unit';
 import { appendUnitEntries } from '../units/unit-entries';
 
@@ -98,6 +100,20 @@ export const correctFacts = defineCommand({
   },
 });
 
+/** Moving the fact before another status change would end the current status, so such a time is a backdated change. */
+async function correctStatusStart(scope: CommandScope, unit: UnitDraft, time: Timestamp): Promise<void> {
+  const fact = getStatusStartFact(unit);
+  const previousStart = unit.history.transitions.filter(startsStatusPeriod).at(-2);
+  const isBeforeOtherChange =
+    previousStart?.previousState &&
+    Date.parse(roundUpWithinMinute(time, [previousStart.time])) < previousStart.fact.timeMs;
+  if (!isBeforeOtherChange) return correctTypedTime(scope, unit, fact, time);
+  const status = unit.row.status as PresentStatus;
+  const datedUnit = getDatedUnit(unit, { occurredAt: time, now: scope.now });
+  if (datedUnit.state.status !== status) addDatedFact(datedUnit, 'status', { status });
+  resolveLaterFacts(scope, datedUnit, (state) => state.status === status);
+}
+
 /** Moves the start of each unit's current status to the same time. */
 export const correctStatusStarts = defineCommand({
   inputSchema: statusStartSchema,
@@ -110,7 +126,7 @@ export const correctStatusStarts = defineCommand({
       unit_ids,
       { type: 'facts_corrected', fieldPath: 'status_since' },
       async (units) => {
-        for (const unit of units) await correctTypedTime(scope, unit, getStatusStartFact(unit), time);
+        for (const unit of units) await correctStatusStart(scope, unit, time);
       },
     );
   },

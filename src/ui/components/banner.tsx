@@ -75,8 +75,9 @@ export function Banner({
       <View style={bannerStyles.content}>
         {!!title && <Text variant="label">{title}</Text>}
         {!!message && <Text variant="detail">{message}</Text>}
+        {action?.isStandalone && <InlineAction {...action} />}
       </View>
-      {action && <InlineAction {...action} />}
+      {action && !action.isStandalone && <InlineAction {...action} />}
     </Surface>
   );
 }
@@ -93,7 +94,7 @@ export function ErrorBanner({ error, onRetry }: ErrorBannerProps): ReactNode {
   if (!message) return null;
   const link = findErrorLink(error, language);
   const action = link
-    ? toLinkAction(link)
+    ? { ...toLinkAction(link), isStandalone: true }
     : onRetry && { label: commonMessages[language].retry, onPress: onRetry };
   return <Banner tone="alarm" message={message} action={action} />;
 }

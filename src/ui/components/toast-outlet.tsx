@@ -37,17 +37,18 @@ function ToastBar({ toast: { message, tone = 'neutral', onUndo, link } }: { toas
       <Icon icon={tone === 'neutral' ? Check : TONE_ICONS[tone]} size={22} />
       <View style={bannerStyles.content}>
         <Text variant="detail">{message}</Text>
+        {link && (
+          <InlineAction
+            isStandalone
+            label={link.label}
+            onPress={() => {
+              dismissToast();
+              toLinkAction(link).onPress();
+            }}
+          />
+        )}
       </View>
       {onUndo && <InlineAction label={messages.undo} onPress={undoCommand.run} />}
-      {link && (
-        <InlineAction
-          label={link.label}
-          onPress={() => {
-            dismissToast();
-            toLinkAction(link).onPress();
-          }}
-        />
-      )}
       <IconButton icon={X} label={messages.dismiss} onPress={dismissToast} />
     </Surface>
   );

@@ -8,6 +8,7 @@ import { listEntryFacts } from '../../core/history/entry-changes';
 import { getTasks } from '../../core/tasks/task-queries';
 import type { Task } from '../../domain/entities/task';
 import { createFactFormValues, toFactCorrectionInput, type EntryFact } from '../../domain/history/fact-form';
+import type { UnitFact } from '../../domain/history/unit-fact';
 import { joinTextParts } from '../../domain/join-text-parts';
 import { commonMessages } from '../../i18n/common-messages';
 import { formatTaskLabel } from '../../i18n/format-task-label';
@@ -46,6 +47,14 @@ import { RevertRow } from './revert-row';
 interface FactFormProps {
   items: readonly [EntryFact, ...EntryFact[]];
   task: Task | undefined;
+}
+
+function getRevertLabelKey({
+  attribute,
+  value,
+}: UnitFact): 'revertJoin' | 'revertSplit' | 'revertCheckIn' | 'revertRow' {
+  if (value.transfer) return value.transfer === 'join' ? 'revertJoin' : 'revertSplit';
+  return attribute === 'arrival' ? 'revertCheckIn' : 'revertRow';
 }
 
 /** The end of a task is reverted for the whole task. */
@@ -124,7 +133,7 @@ function FactForm({ items, task }: FactFormProps): ReactNode {
       ) : (
         isSingleFact && (
           <RevertRow
-            title={messages.revertRow}
+            title={messages[getRevertLabelKey(fact)]}
             subtitle={messages.revertHint}
             input={{ seqs: [seq], unit_ids: [unit.id], attribute }}
             toastMessage={reverted(joinTextParts([groupLabel, caption]))}

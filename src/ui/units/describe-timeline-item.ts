@@ -26,12 +26,13 @@ export function getItemTitle(item: TimelineItem, { relatedUnits }: UnitDetail, l
   if (attribute === 'reservation' && !value.task_id)
     return unitLogMessages[language].subjects.reservations_cancelled;
   if (attribute === 'rest_period' && !value.rest_until) return messages.restEnded;
+  if (item.fact.originalValue.status_reason) return messages.reason;
   if (attribute === 'status' && value.status) return statusMessages[language][value.status];
   return historyLogMessages[language].attributes[attribute];
 }
 
 export function getItemDescription(item: TimelineItem, { tasks }: UnitDetail, language: Language): string {
-  const { value, correctionSeqs } = item.fact;
+  const { attribute, value, correctionSeqs } = item.fact;
   const correctionText = correctionSeqs.length > 0 && historyMessages[language].corrected;
   if (item.kind === 'arrival' || item.kind === 'strength')
     return joinTextParts([
@@ -45,6 +46,6 @@ export function getItemDescription(item: TimelineItem, { tasks }: UnitDetail, la
     task && formatTaskLabel(task, language),
     value.status_reason,
     value.rest_until && unitLogMessages[language].restUntil(formatDateTime(value.rest_until, language)),
-    correctionText,
+    attribute !== 'arrival' && correctionText,
   ]);
 }

@@ -52,7 +52,6 @@ function UnitEditForm({ title, unit }: { title: string; unit: Unit }): ReactNode
       setIsModeDialogOpen(true);
       return false;
     }
-    // iOS cannot show a question of the command beside this dialog.
     setIsModeDialogOpen(false);
     try {
       const input = { ...toUnitEditInput(unit, values), confirm_duplicate: confirmation === 'duplicate' };

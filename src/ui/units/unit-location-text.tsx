@@ -28,18 +28,20 @@ export function UnitLocationText({
   const language = useLanguage();
   const messages = unitListMessages[language];
   const isOnSite = unit.status === 'resting' || unit.status === 'not_operational';
+  const leavingText = useDeploymentClockValue((now) => describeLeaving(unit, now, language));
+  const maxLineCount = [task, reservedTask, leavingText].filter(Boolean).length > 1 ? 2 : 1;
   const text = joinTextParts([
     task && `→\u00a0${task.destination ?? task.title}`,
     unit.relieved_at && unitLogMessages[language].beingRelieved,
     reservedTask && messages.reservedFor(reservedTask.destination ?? reservedTask.title),
     unit.status === 'not_operational' && unit.status_reason,
-    useDeploymentClockValue((now) => describeLeaving(unit, now, language)),
+    leavingText,
     !!recentDeployedMs && messages.recentlyDeployed(formatDuration(recentDeployedMs)),
     isOnSite && unit.parking_area && messages.parkingArea(unit.parking_area),
   ]);
   return (
     !!text && (
-      <Text variant={isHeading ? 'label' : 'tag'} numberOfLines={isHeading ? undefined : 1}>
+      <Text variant={isHeading ? 'label' : 'tag'} numberOfLines={isHeading ? undefined : maxLineCount}>
         {text}
       </Text>
     )

@@ -50,7 +50,7 @@ export function UnitStateCell({
   return (
     <Surface
       kind={isExpanded ? 'selected' : kind}
-      isLarge={kind !== 'neutral'}
+      isLarge={kind === 'warning'}
       {...(onPress && {
         onPress,
         'aria-label': `${changeStatusOf(unit.unit_number)}: ${label}, ${timeText}`,
