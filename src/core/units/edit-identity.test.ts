@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
+import { mergeAndListConflicts, setUpSpareDevice } from '../../../test/support/diverged-devices';
 import { createTestDeployment } from '../../../test/support/test-context';
-import { getAnnouncedUnit } from '../announced-units/announced-unit-queries';
+import { countExpectedUnits, getAnnouncedUnit } from '../announced-units/announced-unit-queries';
 import { createCommandExecutor } from '../commands/execute-command';
 import { getUnit } from './get-unit';
 
@@ -65,4 +66,15 @@ test('announced_unit_id marks the announcement as arrived, also if no field chan
   const unit = await checkInCallsign('Florian Sinzig 1/44');
   await executeCommand('updateUnit', { unit_id: unit.id, announced_unit_id: announcedId });
   expect(await readAnnouncement(announcedId)).toMatchObject({ state: 'arrived', unit_id: unit.id });
+});
+
+test('an arrival by an edit is merged', async () => {
+  const { first, spare, deploymentId } = await setUpSpareDevice();
+  await first.executeCommand('announceUnit', { callsign: 'Heros 22/51', vegan_count: 2 });
+  const { id } = await first.checkInTestUnit({ callsign: 'Heros 22/15' });
+  await first.executeCommand('updateUnit', { unit_id: id, callsign: 'Heros 22/51' });
+
+  expect(await mergeAndListConflicts(first, spare)).toEqual([]);
+  expect(await countExpectedUnits(spare.context.database, deploymentId)).toBe(0);
+  expect((await spare.listUnits()).units.at(-1)).toMatchObject({ callsign: 'Heros 22/51', vegan_count: 2 });
 });
