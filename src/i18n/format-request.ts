@@ -1,9 +1,9 @@
-import type { TaskFields } from '../domain/entities/task';
 import type { ForceValues } from '../domain/entities/unit';
 import { MAX_SHORT_TEXT_LENGTH } from '../domain/input/field-schemas';
 import { normalizeSingleLine } from '../domain/input/text';
 import type { Language } from '../domain/language';
-import { getTitleRequirement } from '../domain/tasks/task-form';
+import { getTitleRequirement, type TaskFormValues } from '../domain/tasks/task-form';
+import type { Requirement } from '../domain/tasks/task-requests';
 import { defineMessages, formatCount } from './define-messages';
 import { formatResourceCount } from './format-resource-count';
 
@@ -25,11 +25,15 @@ export function formatResources(count: number, category: string | null, language
 
 /** The title that a form suggests, such as `2 Pumps for North dike`. Empty without a count and a category. */
 export function formatTaskTitle(
-  task: Pick<TaskFields, 'required_count' | 'required_category'> & { destination?: string | null },
+  task: Requirement & Partial<Record<'destination' | 'vehicle_type', string | null>>,
   language: Language,
 ): string {
   if (!task.required_count && !task.required_category) return '';
-  const resources = formatResources(task.required_count || 1, task.required_category, language);
+  const count = task.required_count || 1;
+  const resources =
+    task.required_category && task.vehicle_type
+      ? `${count} × ${task.vehicle_type}`
+      : formatResources(count, task.required_category, language);
   const destination = task.destination?.trim();
   const title = destination ? messages[language].title(resources, destination) : resources;
   return normalizeSingleLine(title).slice(0, MAX_SHORT_TEXT_LENGTH);
@@ -37,12 +41,9 @@ export function formatTaskTitle(
 
 /** `formatTaskTitle` for a form with chosen `units`. */
 export function suggestTaskTitle(
-  values: Parameters<typeof getTitleRequirement>[0],
+  values: Pick<TaskFormValues, keyof Requirement | 'destination' | 'vehicle_type'>,
   units: readonly ForceValues[],
   language: Language,
 ): string {
-  return formatTaskTitle(
-    { ...getTitleRequirement(values, units), destination: values.destination },
-    language,
-  );
+  return formatTaskTitle({ ...values, ...getTitleRequirement(values, units) }, language);
 }

@@ -112,6 +112,8 @@ async function relieveOverdueUnits(page) {
   await pressButton(page, 'Back');
   await expect(getText(page, 'until 11:45').first()).toBeVisible();
   await pressButton(page, 'Back');
+  await expect(getText(page, 'Nothing is due any more')).toBeVisible();
+  await pressButton(page, 'Back');
   await openTab(page, 'Dashboard');
   await expect(page.getByTestId('available-units')).toContainText('10 units');
 }

@@ -83,7 +83,7 @@ async function checkInAtTerminal(page, openLanPage) {
 async function dispatchFormation(page) {
   await openTab(page, 'Einheiten');
   await pressButtons(page, 'Mehrere Einheiten auswählen', 'Verband', /^Zug Süd/);
-  await expect(getText(page, '4 ausgewählt')).toBeVisible();
+  await expect(getButton(page, /4 ausgewählt/)).toBeVisible();
   await pressButton(page, 'Auftrag');
   await fillFields(page, { Titel: 'Keller bei Okonkwo auspumpen' });
   await pressButton(page, 'Auftrag erteilen');

@@ -1,7 +1,16 @@
 import { HOUR_MS } from '../../src/domain/time/timestamp';
 import { expect, test } from '../support/app-fixture';
 import { changeUnitStatus, createTask, setRestPeriod } from '../support/commands';
-import { getButton, getUnitRows, openTab, pressButton } from '../support/ui-steps';
+import {
+  fillFields,
+  getButton,
+  getText,
+  getUnitRows,
+  openTab,
+  pressButton,
+  pressButtons,
+  toggleCheckbox,
+} from '../support/ui-steps';
 
 test('acceptance 3: a task deploys a resting unit, and its completion restores it @req:acceptance-3 @req:task-assignment @req:tasks', async ({
   app,
@@ -115,4 +124,40 @@ test('a whole formation is selected for a task @req:task-assignment', async ({ a
     /Florian 2.*Available/,
     /Florian 1.*Task 1/,
   ]);
+});
+
+test('a category leads to its request, whose edit can be undone and whose times corrected @req:tasks', async ({
+  app,
+  page,
+}) => {
+  await app.seedDeployment(async ({ context, deploymentId, clock, checkInTestUnit }) => {
+    clock.advanceMinutes(-60);
+    await checkInTestUnit({ callsign: 'Florian 1', vehicle: 'TSA' });
+    await checkInTestUnit({ callsign: 'Heros 1', vehicle: 'Bagger' });
+    clock.advanceMinutes(60);
+    const input = {
+      title: '2 Pumps for Dike',
+      destination: 'Dike',
+      required_category: 'pump',
+      required_count: 2,
+    };
+    await createTask(context, deploymentId, input);
+  });
+  await app.openUnlocked();
+
+  await page.getByTestId('category-pump').click();
+  await toggleCheckbox(page, /Florian 1/);
+  await page.getByRole('searchbox').last().fill('excavator');
+  await expect(getText(page, '1 match in other categories')).toBeVisible();
+  await pressButtons(page, 'Assign', 'Send now', /^Open requests: 1/i, /Missing: 1\sPump/, 'Edit task');
+  await fillFields(page, { Destination: 'Mill' });
+  await pressButton(page, 'Save');
+  await expect(page.getByTestId('task-facts')).toContainText('2 Pumps for Mill');
+  await pressButton(page, 'Undo');
+  await expect(page.getByTestId('task-facts')).toHaveText(/2 Pumps for Dike.*DestinationDike/);
+
+  await pressButtons(page, 'Complete', 'Complete task', 'Correct times');
+  await page.getByRole('radio', { name: '−30 min' }).first().click();
+  await pressButton(page, 'Save');
+  await expect(page.getByTestId('task-facts')).toHaveText(/Completed.*3\d\smin/);
 });

@@ -23,6 +23,8 @@ export interface TaskFormValues
   /** 0 if it is not stated. */
   required_count: number;
   required_category: string | null;
+  /** A type within `required_category`. Only the suggested title records it. */
+  vehicle_type: string | null;
   /** An edit ignores them. */
   unit_ids: string[];
 }
@@ -46,6 +48,7 @@ export function createTaskFormValues(
     priority: task.priority ?? 'medium',
     required_count: task.required_count ?? 0,
     required_category: task.required_category ?? null,
+    vehicle_type: null,
     due_at: toInput(task.due_at, 'due'),
     planned_end_at: toInput(task.planned_end_at, 'future'),
     unit_ids: [],
@@ -67,7 +70,7 @@ export function getTitleRequirement(
 }
 
 export function toTaskInput(
-  { unit_ids, ...values }: TaskFormValues,
+  { unit_ids, vehicle_type: _vehicleType, ...values }: TaskFormValues,
   suggestedTitle: string,
   action: UnitAction = 'send',
 ): TaskInput {

@@ -31,7 +31,7 @@ export function RequestsTile({ requests }: { requests: PendingTask[] }): ReactNo
       caption={dashboardMessages[language].openRequests(requests.length)}
       isCompact
       testID="open-requests"
-      onPress={createLinkHandler('/tasks')}
+      onPress={createLinkHandler('/tasks?list=open')}
     >
       {requests.slice(0, listedCount).map((request) => (
         <Row key={request.task.id}>

@@ -1,34 +1,62 @@
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
+import { joinTextParts } from '../../domain/join-text-parts';
 import type { Language } from '../../domain/language';
 import type { TaskFormValues } from '../../domain/tasks/task-form';
 import { PERSONNEL_CATEGORY } from '../../domain/units/resource-counts';
-import { getCategoryName, VEHICLE_PRESETS } from '../../domain/vehicles/vehicle-presets';
+import { listRegionalVehicleTypes } from '../../domain/vehicles/regional-vehicle-types';
+import {
+  findVehiclePresets,
+  getCategoryName,
+  getVehicleTypeName,
+  VEHICLE_PRESETS,
+  type VehiclePreset,
+} from '../../domain/vehicles/vehicle-presets';
 import { dispatchMessages } from '../../i18n/dispatch-messages';
 import { useLanguage, useRouteState } from '../application';
 import { PickerSheet, SelectField, useFieldBinding } from '../components';
 
-const MAX_EXAMPLE_COUNT = 4;
+interface CategoryOption {
+  value: { category: string | null; vehicleType: string | null };
+  label: string;
+  description?: string;
+  keywords?: string;
+}
 
-/** The vehicles' names are keywords, so that "excavator" finds Heavy equipment. */
-function listCategoryOptions(
-  language: Language,
-): Record<'value' | 'label' | 'description' | 'keywords', string>[] {
-  return [...new Set([PERSONNEL_CATEGORY, ...VEHICLE_PRESETS.map(({ category }) => category)])].map(
-    (value) => {
-      const presets = VEHICLE_PRESETS.filter(({ category }) => category === value);
-      const names = presets.flatMap(({ abbreviation, name }) => [abbreviation, name.de, name.en]);
-      return {
-        value,
-        label: getCategoryName(value, language),
-        description: presets
-          .slice(0, MAX_EXAMPLE_COUNT)
-          .map(({ abbreviation }) => abbreviation)
-          .join(', '),
-        keywords: [getCategoryName(value, 'de'), getCategoryName(value, 'en'), ...names].join(' '),
-      };
-    },
-  );
+function joinPresetNames(presets: readonly VehiclePreset[]): string {
+  return presets.flatMap(({ abbreviation, name }) => [abbreviation, name.de, name.en]).join(' ');
+}
+
+/** The categories, which their vehicles' names also find, followed by the region's vehicle types. */
+function listOptions(language: Language): CategoryOption[] {
+  const categories = new Set([PERSONNEL_CATEGORY, ...VEHICLE_PRESETS.map(({ category }) => category)]);
+  const categoryOptions = [...categories].map((category) => ({
+    value: { category, vehicleType: null },
+    label: getCategoryName(category, language),
+    keywords: [
+      getCategoryName(category, 'de'),
+      getCategoryName(category, 'en'),
+      joinPresetNames(VEHICLE_PRESETS.filter((preset) => preset.category === category)),
+    ].join(' '),
+  }));
+  const typeOptions = [...new Set(listRegionalVehicleTypes(language))].flatMap((vehicleType) => {
+    const [preset] = findVehiclePresets(vehicleType);
+    if (!preset || preset.category === PERSONNEL_CATEGORY) return [];
+    return {
+      value: { category: preset.category, vehicleType },
+      label: vehicleType,
+      description: joinTextParts([
+        getVehicleTypeName(vehicleType, language),
+        getCategoryName(preset.category, language),
+      ]),
+      keywords: joinPresetNames([preset]),
+    };
+  });
+  const anyOption = {
+    value: { category: null, vehicleType: null },
+    label: dispatchMessages[language].anyCategory,
+  };
+  return [anyOption, ...categoryOptions, ...typeOptions];
 }
 
 export function CategoryField({
@@ -39,27 +67,26 @@ export function CategoryField({
   label: string;
 }): ReactNode {
   const language = useLanguage();
-  const { anyCategory } = dispatchMessages[language];
-  const { value, onChange, error } = useFieldBinding<TaskFormValues, string | null>(
-    control,
-    'required_category',
-    null,
-  );
+  const category = useFieldBinding<TaskFormValues, string | null>(control, 'required_category', null);
+  const vehicleType = useFieldBinding<TaskFormValues, string | null>(control, 'vehicle_type', null);
   const [isOpen, setIsOpen] = useRouteState('category-picker', false);
+  const text = category.value
+    ? joinTextParts([vehicleType.value, getCategoryName(category.value, language)])
+    : dispatchMessages[language].anyCategory;
+
+  function selectOption(value: CategoryOption['value']): void {
+    category.onChange(value.category);
+    vehicleType.onChange(value.vehicleType);
+  }
+
   return (
     <>
-      <SelectField
-        label={label}
-        error={error}
-        text={value ? getCategoryName(value, language) : anyCategory}
-        onPress={() => setIsOpen(true)}
-      />
+      <SelectField label={label} error={category.error} text={text} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <PickerSheet
           title={label}
-          options={[{ value: null, label: anyCategory }, ...listCategoryOptions(language)]}
-          selectedValue={value}
-          onSelect={onChange}
+          options={listOptions(language)}
+          onSelect={selectOption}
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -1,5 +1,3 @@
-import Bookmark from 'lucide-react-native/icons/bookmark';
-import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import type { Unit } from '../../domain/entities/unit';
 import type { UnitAction } from '../../domain/tasks/task-form';
@@ -31,7 +29,6 @@ export function UnitActionButtons({
   const reserveProps = {
     isBusy,
     isDisabled,
-    icon: Bookmark,
     label: messages.reserve,
     onPress: () => form.submit('reserve'),
   };
@@ -50,7 +47,7 @@ export function UnitActionButtons({
     return (
       <Columns gap="xs">
         <Button {...reserveProps} />
-        <Button icon={Send} label={messages.sendNow} {...sendProps} />
+        <Button label={messages.sendNow} {...sendProps} />
       </Columns>
     );
   }

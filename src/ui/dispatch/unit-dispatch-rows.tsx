@@ -9,14 +9,15 @@ import type { Task } from '../../domain/entities/task';
 import type { Unit } from '../../domain/entities/unit';
 import { joinTextParts } from '../../domain/join-text-parts';
 import { formatDateTime } from '../../domain/time/format-time';
-import { countResources } from '../../domain/units/resource-counts';
 import { isUnitAvailable } from '../../domain/units/unit-state';
+import { listVehicleCategories } from '../../domain/vehicles/vehicle-presets';
 import { dispatchMessages } from '../../i18n/dispatch-messages';
 import { formatTaskLabel } from '../../i18n/format-task-label';
 import { unitDetailMessages } from '../../i18n/unit-detail-messages';
 import { useClockValue, useLanguage, useRouteState } from '../application';
-import { ActionKey, Banner, Button, Columns, ListRow, Tile } from '../components';
+import { ActionKey, Button, Columns, ListRow, Tile } from '../components';
 import { ReleaseDialog } from '../tasks/release-dialog';
+import { RequestBanner } from './request-banner';
 import { usePendingTasks } from './use-pending-tasks';
 import { useReservationActions } from './use-reservation-actions';
 
@@ -57,9 +58,6 @@ export function UnitDispatchRows({ unit, task }: { unit: Unit; task: Task | unde
   const pendingTasks = usePendingTasks();
   const isAvailable = useClockValue((now) => isUnitAvailable(unit, now));
   const reservedTask = pendingTasks?.find((item) => item.task.id === unit.reserved_task_id)?.task;
-  const request = pendingTasks?.find(
-    (item) => item.missingCount > 0 && countResources(unit, item.task.required_category ?? '') > 0,
-  )?.task;
   return (
     <>
       {task && <CurrentTaskRows unit={unit} task={task} />}
@@ -82,16 +80,11 @@ export function UnitDispatchRows({ unit, task }: { unit: Unit; task: Task | unde
           }
         />
       )}
-      {isAvailable && request && (
-        <Banner
-          tone="warning"
-          icon={ClipboardList}
-          title={messages.fitsRequest}
-          message={formatTaskLabel(request, language)}
-          action={{
-            label: messages.assign,
-            onPress: () => router.navigate(`/task/${request.id}/assign?unitId=${unit.id}`),
-          }}
+      {isAvailable && (
+        <RequestBanner
+          categories={listVehicleCategories(unit.vehicles)}
+          unitIds={[unit.id]}
+          onOpen={router.navigate}
         />
       )}
     </>

@@ -50,7 +50,7 @@ function OpenTasksTile(): ReactNode {
             isUrgent: priority === 'high',
           }))}
           testID="open-tasks"
-          onPress={() => openTab('/tasks')}
+          onPress={() => openTab('/tasks?list=open')}
         />
       )}
     </QueryView>

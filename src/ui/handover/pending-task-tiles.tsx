@@ -38,7 +38,7 @@ export function PendingTaskTiles({
           .slice(0, MAX_LISTED_TASK_COUNT)
           .map((request) => toItem(request, describeRequest(request, language)))}
         testID="briefing-requests"
-        onPress={() => openTab('/tasks')}
+        onPress={() => openTab('/tasks?list=open')}
       />
       <BriefingList
         icon={STATUS_ICONS.reserved}
@@ -49,7 +49,7 @@ export function PendingTaskTiles({
           detail: reservation.reservedUnits.map(getUnitLabel).join(', '),
         }))}
         testID="briefing-reservations"
-        onPress={() => openTab('/tasks')}
+        onPress={() => openTab('/tasks?list=open')}
       />
     </>
   );

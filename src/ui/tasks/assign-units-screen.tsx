@@ -21,17 +21,17 @@ import { useChangeToast } from '../units/use-change-toast';
 import { TaskBadges } from './task-badges';
 import { useTaskDetail } from './use-task-detail';
 
-/** The route parameter `unitId` preselects a unit. */
+/** The route parameter `unitIds` preselects units, separated by commas. */
 function AssignmentForm({ detail }: { detail: TaskDetail }): ReactNode {
   const { task } = detail;
-  const { unitId = '' } = useLocalSearchParams<{ unitId?: string }>();
+  const { unitIds = '' } = useLocalSearchParams<{ unitIds?: string }>();
   const executeCommand = useCommandExecutor();
   const language = useLanguage();
   const messages = taskMessages[language];
   const showChangeToast = useChangeToast();
   const form = useAppForm({
-    defaultValues: { unit_ids: unitId ? [unitId] : [], occurred_at: null as TimestampInput },
-    draftKey: { deploymentId: task.deployment_id, key: `task-assign:${task.id}${unitId}` },
+    defaultValues: { unit_ids: unitIds.split(',').filter(Boolean), occurred_at: null as TimestampInput },
+    draftKey: { deploymentId: task.deployment_id, key: `task-assign:${task.id}${unitIds}` },
     async onSubmit({ unit_ids, occurred_at }, action?: UnitAction) {
       const input = { task_id: task.id, unit_ids, occurred_at: resolveTimestampInput(occurred_at) };
       if (action === 'reserve')

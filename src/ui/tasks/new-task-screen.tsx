@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { getTask } from '../../core/tasks/task-queries';
@@ -25,6 +25,7 @@ import {
 } from '../application';
 import { useCommandExecutor } from '../commands/use-command-executor';
 import { Button, DraftNotice, Screen } from '../components';
+import { RequestBanner } from '../dispatch/request-banner';
 import { UnitActionButtons } from '../dispatch/unit-action-buttons';
 import { UnitPicker } from '../dispatch/unit-picker';
 import { ReadOnlyScreen } from '../shell/read-only-screen';
@@ -89,6 +90,11 @@ function TaskCreationScreen({ variant }: { variant: TaskFormVariant }): ReactNod
     setIsPickerOpen(!isPickerOpen);
   }
 
+  function replaceForm(href: string): void {
+    form.discardDraft();
+    router.replace(href);
+  }
+
   if (isReadOnly) return <ReadOnlyScreen title={title} />;
   if (isPickerOpen) {
     const label = startsWithPicker ? messages.proceed(unitCount) : messages.acceptUnits(unitCount);
@@ -105,7 +111,14 @@ function TaskCreationScreen({ variant }: { variant: TaskFormVariant }): ReactNod
           selectedIds={field.value}
           onChange={field.onChange}
           categories={requiredCategory ? [requiredCategory] : []}
-          header={startsWithPicker ? <DraftNotice form={form} /> : undefined}
+          header={
+            startsWithPicker ? (
+              <>
+                <DraftNotice form={form} />
+                <RequestBanner categories={[category]} unitIds={field.value} onOpen={replaceForm} />
+              </>
+            ) : undefined
+          }
         />
       </Screen>
     );

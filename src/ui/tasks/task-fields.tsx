@@ -73,12 +73,12 @@ function TitleField({
   label,
 }: Pick<TaskFieldsProps, 'control' | 'units'> & { label: string }): ReactNode {
   const language = useLanguage();
-  const [required_count, required_category, destination] = useWatch({
+  const [required_count, required_category, vehicle_type, destination] = useWatch({
     control,
-    name: ['required_count', 'required_category', 'destination'],
+    name: ['required_count', 'required_category', 'vehicle_type', 'destination'],
   });
   const suggestedTitle = suggestTaskTitle(
-    { required_count, required_category, destination },
+    { required_count, required_category, vehicle_type, destination },
     units,
     language,
   );

@@ -1,9 +1,9 @@
 import type { QueryClient } from '@tanstack/react-query';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import type { DatabaseReader } from '../../core/database/schema';
 import { readTaskListPage } from '../../core/tasks/read-task-list-page';
 import { readTaskSearchTexts, searchTasks } from '../../core/tasks/search-tasks';
@@ -60,9 +60,21 @@ export function TaskListPane({ openTaskId, onOpenTask }: TaskListPaneProps): Rea
   const { request, show } = useMessages(dispatchMessages);
   const searchPlaceholder = useMessages(commonMessages).search;
   const { deployment, isReadOnly } = useDeployment();
-  const [selectedState, setSelectedState] = useState<(typeof LIST_STATES)[number]>();
+  const [selectedState, setSelectedState] = useRouteState<(typeof LIST_STATES)[number] | undefined>(
+    'list-state',
+    undefined,
+  );
   const state = selectedState ?? (deployment.status === 'archived' ? 'closed' : 'open');
   const [search, setSearch] = useRouteState('search', '');
+  const { list } = useLocalSearchParams<{ list?: string }>();
+  const navigation = useNavigation<{ setParams: (parameters: { list: string }) => void }>();
+  // A link with `list=open` must show all open tasks.
+  useEffect(() => {
+    if (list !== 'open') return;
+    setSelectedState(undefined);
+    setSearch('');
+    navigation.setParams({ list: '' });
+  }, [list, navigation, setSearch, setSelectedState]);
   const { queryClient } = useApplication();
   const query = useCoreInfiniteQuery(
     ['task-pages', deployment.id, state, search],

@@ -29,9 +29,9 @@ import { UnitRow } from '../units/unit-row';
 import { ReleaseDialog } from './release-dialog';
 import { UnitSectionHeader } from './unit-section-header';
 
-const styles = StyleSheet.create({ details: { paddingTop: 0, paddingBottom: SPACING.sm } });
+const styles = StyleSheet.create({ details: { paddingTop: 0, paddingBottom: SPACING.xs } });
 
-/** The parking place and the phone have their own line, because `UnitRow` truncates. */
+/** A unit with its parking place and phone. */
 function TaskUnitRow({
   unit,
   action,
@@ -42,14 +42,12 @@ function TaskUnitRow({
   button?: ReactNode;
 }): ReactNode {
   const messages = useMessages(unitListMessages);
-  const { parking_area, contact_phone } = unit;
+  const { contact_phone } = unit;
+  // `UnitRow` shows it only for a unit on site.
+  const parking_area = unit.status === 'deployed' && unit.parking_area;
   return (
     <View>
-      <UnitRow
-        unit={{ ...unit, parking_area: null }}
-        onPress={() => router.navigate(`/unit/${unit.id}`)}
-        action={action}
-      />
+      <UnitRow unit={unit} onPress={() => router.navigate(`/unit/${unit.id}`)} action={action} />
       {!!(parking_area || contact_phone || button) && (
         <Tile style={styles.details}>
           <Row justify="space-between" isWrapping>

@@ -1,0 +1,37 @@
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import type { ReactNode } from 'react';
+import { dispatchMessages } from '../../i18n/dispatch-messages';
+import { formatTaskLabel } from '../../i18n/format-task-label';
+import { useLanguage } from '../application';
+import { Banner } from '../components';
+import { usePendingTasks } from './use-pending-tasks';
+
+interface RequestBannerProps {
+  categories: readonly (string | null)[];
+  /** Preselected on the assignment screen. */
+  unitIds: readonly string[];
+  onOpen: (href: string) => void;
+}
+
+/** Links to the most urgent request for one of `categories`. Absent without one. */
+export function RequestBanner({ categories, unitIds, onOpen }: RequestBannerProps): ReactNode {
+  const language = useLanguage();
+  const messages = dispatchMessages[language];
+  const request = usePendingTasks()?.find(
+    ({ task, missingCount }) => missingCount > 0 && categories.includes(task.required_category),
+  );
+  return (
+    request && (
+      <Banner
+        tone="warning"
+        icon={ClipboardList}
+        title={messages.fitsRequest}
+        message={formatTaskLabel(request.task, language)}
+        action={{
+          label: messages.assign,
+          onPress: () => onOpen(`/task/${request.task.id}/assign?unitIds=${unitIds.join()}`),
+        }}
+      />
+    )
+  );
+}
