@@ -38,6 +38,7 @@ test('a formation arrives, departs and returns, and a retyped unit is offered it
   await pressButton(page, 'To depart 2');
   expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
   await page.getByRole('button', { name: 'Depart: Zug 1' }).click();
+  await expect(page.getByRole('region', { name: 'Last entries' })).toContainText('Departure: Zug 1');
   await expect(page.getByText('Destination: Sinzig')).toBeVisible();
   await pressButton(page, 'Deployed 2');
   await page.getByRole('button', { name: 'Back: Zug 1' }).dblclick();
