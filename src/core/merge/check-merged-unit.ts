@@ -40,6 +40,7 @@ async function checkAssignments(
   });
   if (taskIds.length === 0) return [];
   const tasks = await getTasks(transaction, deploymentId, [...new Set(taskIds)]);
+  tasks.sort((first, second) => taskIds.indexOf(first.id) - taskIds.indexOf(second.id));
   const title = joinTextParts([getUnitLabel(unit), ...tasks.map((task) => formatTaskLabel(task, language))]);
   return [{ key: `${unit.id} assignments`, reason: 'assignments_overlap', title }];
 }

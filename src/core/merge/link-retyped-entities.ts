@@ -12,7 +12,7 @@ import type { MergeAnswers, UnitPair } from '../../domain/merge/merge-review';
 import {
   getFileEntity,
   isCreation,
-  listSharedSeqs,
+  listCounterpartSeqs,
   toDeviceId,
   type MergeState,
 } from '../../domain/merge/merge-state';
@@ -63,16 +63,19 @@ export function linkEntity(state: MergeState, fileId: string, deviceId: string):
 /** The user has combined these units on the file's device. Its record holds, unless this device changed the unit since. */
 async function addCombinedUnits(scope: ReadScope, { fileEntries, state }: Branches): Promise<void> {
   const { transaction, deploymentId } = scope;
-  await visitInTimeSlices(listLinkedIds(fileEntries), async ([deviceId, fileId]) => {
-    const [deviceUnit] = await findUnits(transaction, deploymentId, [deviceId]);
-    if (!deviceUnit || toDeviceId(state, fileId) !== deviceId) return;
-    const sharedSeqs = listSharedSeqs(state, fileId);
+  const counterpartSeqs = listCounterpartSeqs(state);
+  const links = fileEntries.flatMap((entry) =>
+    listLinkedIds([entry]).map((ids) => [...ids, entry.seq] as const),
+  );
+  await visitInTimeSlices(links, async ([deviceId, fileId, combinedSeq]) => {
+    if (state.fileEntities.get(fileId)?.entityType !== 'unit' || toDeviceId(state, fileId) !== deviceId)
+      return;
     const changes = (await readEntityChanges(transaction, deploymentId, [deviceId])).get(deviceId);
-    const choices = changes?.every(({ seq }) => sharedSeqs.has(seq))
+    const choices = changes?.every(({ seq }) => counterpartSeqs.has(seq))
       ? chooseAllFields('candidate')
       : undefined;
     const fileUnit = getFileEntity(state, fileId).finalValues as unknown as Unit;
-    state.pairByFileId.set(fileId, { key: fileId, deviceUnit, fileUnit, choices });
+    state.pairByFileId.set(fileId, { fileUnit, choices, combinedSeq });
   });
 }
 

@@ -1,5 +1,6 @@
 import type { Unit } from '../../domain/entities/unit';
 import type { MergeConflict, MergeReview, UnitPair } from '../../domain/merge/merge-review';
+import { listCounterpartSeqs } from '../../domain/merge/merge-state';
 import type { ProgressOptions } from '../../domain/progress';
 import { visitInTimeSlices } from '../../domain/visit-in-time-slices';
 import { transferLogMessages } from '../../i18n/transfer-log-messages';
@@ -22,8 +23,8 @@ async function getMergeSides(
   { deviceEntries, state }: Branches,
   pairs: UnitPair[],
 ): Promise<MergeSides> {
-  const sharedSeqs = new Set([...state.counterpartBySeq.values()].map((entry) => entry?.seq));
-  const ownEntries = deviceEntries.filter(({ seq }) => !sharedSeqs.has(seq));
+  const counterpartSeqs = listCounterpartSeqs(state);
+  const ownEntries = deviceEntries.filter(({ seq }) => !counterpartSeqs.has(seq));
   return {
     headSeq: (await getChainHead(scope.transaction, scope.deploymentId)).seq,
     ownSeqs: new Set(ownEntries.map(({ seq }) => seq)),

@@ -199,7 +199,7 @@ test('a unit that the two devices sent to different tasks is listed, unless it w
   await spare.createTask({ title: 'Pump', unit_ids: unitIds });
 
   expect(await mergeAndListConflicts(first, spare)).toEqual([
-    'assignments_overlap #1 AW-1 · Task 1: Pump · Task 2: Dike',
+    'assignments_overlap #1 AW-1 · Task 2: Dike · Task 1: Pump',
   ]);
 });
 

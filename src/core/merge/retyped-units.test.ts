@@ -90,21 +90,28 @@ test('combining fills the empty fields, takes the chosen values and holds in lat
 });
 
 test.each([
-  ['correction', 'known', 4 * 9],
+  ['correction', 'known', 4 * 10],
   ['correction', 'candidate', 4 * 7],
-  ['change', 'known', 9 + 2 * 7 + 9],
+  ['change', 'known', 9 + 2 * 7 + 10],
   ['change', 'candidate', 9 + 3 * 7],
 ])(
   'after a strength %s in the file, the choice %s gives %i person-hours',
   async (mode, side, expectedHours) => {
-    const { first, spare, deviceId } = await setUpRetypedUnit(RETYPED, RETYPED, (device, id) =>
-      device.updateUnit(id, { crew: 6, parking_area: 'C1', mode }),
+    const { first, spare, fileId, deviceId } = await setUpRetypedUnit(
+      RETYPED,
+      { ...RETYPED, crew: 9 },
+      (device, id) => device.updateUnit(id, { crew: 6, parking_area: 'C1', mode }),
     );
     spare.setTime('16:00');
 
     expect((await mergeEntries(first, spare, chooseAllFields(side))).conflicts).toEqual([]);
     expect(await spare.getPersonHours(deviceId)).toBe(expectedHours);
     expect((await spare.getUnit(deviceId)).parking_area).toBe(side === 'known' ? 'B3' : 'C1');
+
+    await spare.updateUnit(deviceId, { crew: 3, mode: 'change' });
+    spare.setTime('17:00');
+    expect(await mergeAndListConflicts(spare, first)).toEqual([]);
+    expect(await first.getPersonHours(fileId)).toBe(expectedHours + 4);
   },
 );
 

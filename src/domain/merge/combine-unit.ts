@@ -8,8 +8,8 @@ import { chooseAllFields, combineRecords } from '../identity/combine-records';
 import { COMPARED_FIELDS, listFieldColumns } from '../identity/compare-records';
 import { pickChangedValues } from '../log/logged-fields';
 import { getLaterTimestamp, toTimestamp } from '../time/timestamp';
-import type { UnitPair } from './merge-review';
-import type { FileEntity } from './merge-state';
+import { findStateAt } from '../units/unit-history';
+import type { FileEntity, UnitCombination } from './merge-state';
 
 const SECOND_MS = 1000;
 
@@ -25,36 +25,52 @@ function hasSameForce(first: Partial<ForceValues>, second: Partial<ForceValues>)
 function deferRetypedForce(unit: UnitDraft, fileFacts: [UnitFact, UnitFact], fileForce: ForceValues): void {
   const [fileArrival, lastForceFact] = fileFacts;
   const arrival = unit.history.arrival as UnitFact;
+  const valid_from = getLaterTimestamp(arrival.valid_from, toTimestamp(lastForceFact.timeMs + SECOND_MS));
+  const field_values = pickFields(findStateAt(unit.history, valid_from) ?? fileForce, FORCE_FIELDS);
   unit.correctFact(arrival, { field_values: pickFields(fileArrival.originalValue, FORCE_FIELDS) });
-  if (hasSameForce(arrival.value, fileForce)) return;
-  unit.addFact({
-    attribute: 'force',
-    valid_from: getLaterTimestamp(arrival.valid_from, toTimestamp(lastForceFact.timeMs + SECOND_MS)),
-    field_values: pickFields(arrival.value, FORCE_FIELDS),
-  });
+  if (!hasSameForce(field_values, fileForce)) unit.addFact({ attribute: 'force', valid_from, field_values });
+}
+
+/** Returns whether the first force is final, so that the file's corrections of it must be skipped. */
+function combineForce(
+  unit: UnitDraft,
+  force: ForceValues,
+  combination: UnitCombination,
+  entity: FileEntity,
+): boolean {
+  const { fileUnit, choices, combinedSeq } = combination;
+  const [fileArrival, ...fileFacts] = decodeUnitFacts(entity.changes);
+  const forceFacts = fileFacts.filter(({ attribute }) => attribute === 'force');
+  const { arrival } = unit.history;
+  if (!arrival || !fileArrival) return true;
+  if (combinedSeq) {
+    if (!choices) return true;
+    unit.correctFact(arrival, { field_values: pickFields(fileArrival.value, FORCE_FIELDS) });
+    for (const { valid_from, originalValue } of forceFacts.filter(({ seq }) => seq === combinedSeq))
+      unit.addFact({ attribute: 'force', valid_from, field_values: originalValue });
+    return true;
+  }
+  correctCurrentForce(unit, { ...force, vehicles: pickChangedValues(unit.row, force).vehicles });
+  const lastForceFact = forceFacts.at(-1);
+  if (lastForceFact && hasSameForce(entity.finalValues, fileUnit))
+    deferRetypedForce(unit, [fileArrival, lastForceFact], fileUnit);
+  return !lastForceFact;
 }
 
 /**
- * Gives `unit` the combined record of `pair` and the earlier arrival. Returns the fields whose later edits in the file
- * that record already includes.
+ * Gives `unit` the combined record and the earlier arrival. Returns the fields whose later edits in the file that record
+ * already includes.
  */
-export function combineUnit(unit: UnitDraft, { fileUnit, choices }: UnitPair, entity: FileEntity): string[] {
-  const { row } = unit;
+export function combineUnit(unit: UnitDraft, combination: UnitCombination, entity: FileEntity): string[] {
+  const { row, history } = unit;
+  const { fileUnit, choices } = combination;
   const combinedUnit = combineRecords(row, fileUnit, { ...chooseAllFields('known'), ...choices });
   // A station names a unit by this key until it knows the id.
   combinedUnit.idempotency_key ??= fileUnit.idempotency_key ?? null;
   const { leaders, subleaders, crew, vehicles, ...values } = pickChangedValues<UnitValues>(row, combinedUnit);
   unit.setValues(values);
-  correctCurrentForce(unit, { ...pickFields(combinedUnit, FORCE_FIELDS), vehicles });
-
-  const [fileArrival, ...fileFacts] = decodeUnitFacts(entity.changes);
-  const lastForceFact = fileFacts.findLast(({ attribute }) => attribute === 'force');
-  const { arrival } = unit.history;
-  if (arrival && fileArrival) {
-    if (lastForceFact && hasSameForce(entity.finalValues, fileUnit))
-      deferRetypedForce(unit, [fileArrival, lastForceFact], fileUnit);
-    if (fileArrival.timeMs < arrival.timeMs)
-      unit.correctFact(arrival, { valid_from: fileArrival.valid_from });
-  }
-  return [...DESCRIPTION_FIELDS, 'valid_from', ...(lastForceFact ? [] : FORCE_FIELDS)];
+  const isForceFinal = combineForce(unit, pickFields(combinedUnit, FORCE_FIELDS), combination, entity);
+  if (history.arrival && Date.parse(fileUnit.checked_in_at) < history.arrival.timeMs)
+    unit.correctFact(history.arrival, { valid_from: fileUnit.checked_in_at });
+  return [...DESCRIPTION_FIELDS, 'valid_from', ...(isForceFinal ? FORCE_FIELDS : [])];
 }

@@ -21,6 +21,11 @@ export interface FileEntity {
   finalValues: FieldValues;
 }
 
+export interface UnitCombination extends Pick<UnitPair, 'fileUnit' | 'choices'> {
+  /** The file's entry that has already combined the two units on its device. */
+  combinedSeq?: number;
+}
+
 export interface MergeState {
   fileEntities: Map<string, FileEntity>;
   /** By the `seq` of each entry in the file's branch: its copy or original on this device, or null. */
@@ -32,7 +37,7 @@ export interface MergeState {
   /** The entities that this device created, and that the file does not have. */
   ownIds: Set<string>;
   /** By file id, the units whose check-in is to be combined with a unit of this device. */
-  pairByFileId: Map<string, UnitPair>;
+  pairByFileId: Map<string, UnitCombination>;
   /** By file id, the fields that combining has given their final values. The file's later edits of them are skipped. */
   combinedFieldsById: Map<string, readonly string[]>;
 }
@@ -100,4 +105,9 @@ export function mapIds<Value extends object>(state: MergeState, value: Value): V
 /** The `seq` on this device of each entry that changed the entity in the file. */
 export function listSharedSeqs(state: MergeState, fileId: string): Set<number | undefined> {
   return new Set(getFileEntity(state, fileId).changes.map(({ seq }) => toDeviceSeq(state, seq)));
+}
+
+/** The entries of this device's branch of which the file has a copy or the original. */
+export function listCounterpartSeqs({ counterpartBySeq }: MergeState): Set<number | undefined> {
+  return new Set([...counterpartBySeq.values()].map((entry) => entry?.seq));
 }
