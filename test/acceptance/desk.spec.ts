@@ -41,6 +41,11 @@ test('a message, its reply and a request are taken down from the keyboard alone'
   await expect(page.getByText('Open tasks')).toBeHidden();
   expect(await listTasks(phone.getContext().database, phone.deploymentId, { state: 'open' })).toEqual([]);
 
+  await page.setViewportSize({ width: 1366, height: 560 });
+  const futureTime = new Date(Date.now() + 1_200_000).toTimeString().slice(0, 5);
+  await typeKeys(page, `{F2}{Tab}{Tab}Level{Tab}{Tab}${futureTime}{Control+Enter}`);
+  await expect(page.getByRole('button', { name: new RegExp(`${futureTime}$`) })).toBeInViewport({ ratio: 1 });
+
   await typeKeys(page, '{Control+f}leaks');
   await expect(page.getByRole('article')).toHaveText([/<b>Dike<\/b> leaks/]);
   await getButton(getRow(page, 3), 'Mark no. 3 as done').dblclick();

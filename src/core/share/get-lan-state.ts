@@ -1,24 +1,32 @@
-import { sql } from 'kysely';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import type { LanState } from '../../domain/lan/lan-api';
 import { toLanForceCount } from '../../domain/lan/lan-mappers';
 import type { Region } from '../../domain/region/region';
 import { getCategoryName } from '../../domain/vehicles/vehicle-presets';
 import { getResourceName } from '../../i18n/format-resource-count';
-import { getDashboard } from '../dashboard/get-dashboard';
+import { countCategories } from '../dashboard/count-categories';
 import type { DatabaseReader } from '../database/schema';
 import { getSettings } from '../settings/settings';
+import { listOpenRequests } from '../tasks/pending-tasks';
+import { findNextDeadlineMs } from '../units/find-next-deadline';
+import { getForceSummary } from '../units/get-force-summary';
+import { buildOverdueCondition } from '../units/unit-conditions';
 import { getLanDeployment } from './get-lan-deployment';
 
 function getCounters(
   reader: DatabaseReader,
   deploymentId: string,
-): Promise<Pick<LanState, 'revision' | 'open_task_count'>> {
+  isOverdue: Expression<SqlBool>,
+): Promise<Pick<LanState, 'revision' | 'open_task_count' | 'overdue_unit_count'>> {
   const isInDeployment = sql`deployment_id = ${deploymentId}`;
   return reader
     .selectNoFrom([
       sql<number>`(SELECT max(seq) FROM log_entries WHERE ${isInDeployment})`.as('revision'),
       sql<number>`(SELECT count(*) FROM tasks WHERE ${isInDeployment} AND state = 'open')`.as(
         'open_task_count',
+      ),
+      sql<number>`(SELECT count(*) FROM units WHERE ${isInDeployment} AND ${isOverdue})`.as(
+        'overdue_unit_count',
       ),
     ])
     .executeTakeFirstOrThrow();
@@ -32,17 +40,17 @@ export async function getLanState(
   region: Region,
 ): Promise<{ value: LanState; expiresAtMs: number }> {
   const { deploy_warn_min } = await getSettings(reader);
-  const { summary, availableCategories, requests, overdue, nextChangeAtMs } = await getDashboard(
-    reader,
-    deploymentId,
-    now,
-    deploy_warn_min,
+  // Not `getDashboard`, whose destinations and reliefs would nearly double the cost of each change.
+  const summary = await getForceSummary(reader, deploymentId, now);
+  const availableCategories = (await countCategories(reader, deploymentId, now)).filter(
+    ({ unitCount }) => unitCount > 0,
   );
+  const requests = await listOpenRequests(reader, deploymentId);
+  const nextChangeAtMs = await findNextDeadlineMs(reader, deploymentId, now, deploy_warn_min);
   const value: LanState = {
     deployment: await getLanDeployment(reader, deploymentId),
     ...toLanForceCount(summary.total),
-    ...(await getCounters(reader, deploymentId)),
-    overdue_unit_count: overdue.unitCount,
+    ...(await getCounters(reader, deploymentId, buildOverdueCondition(now, deploy_warn_min))),
     available: toLanForceCount(summary.available),
     available_categories: availableCategories.map(({ categoryId, unitCount, resourceCount }) => ({
       id: categoryId,

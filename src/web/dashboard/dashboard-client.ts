@@ -8,7 +8,7 @@ import type { PageServices } from '../shared/page-services';
 import type { Store } from '../shared/use-store-state';
 
 /** Leaves time for the two requests, so that a change shows within 1 s. */
-export const BOARD_POLL_INTERVAL_MS = 600;
+export const BOARD_POLL_INTERVAL_MS = 500;
 
 export interface DashboardData {
   summary: LanState;

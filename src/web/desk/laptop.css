@@ -42,7 +42,6 @@ main,
 
 .draft-panel {
   flex: 0 0 clamp(24rem, 33vw, 40rem);
-  scroll-padding: var(--space-xxl) 0 8rem;
 }
 
 .draft-panel > .draft-form {

@@ -51,10 +51,12 @@ export function DraftForm({ draft, onSave, onDiscard, children }: DraftFormProps
   const original = draft.kind === 'entry' ? draft.original : null;
   const isPrefilled = draft.kind === 'entry' && (original || draft.values.sender || draft.values.text);
   const [focusTarget, setFocusTarget] = useState({ selector: isPrefilled ? 'textarea' : 'input' });
-  useLayoutEffect(
-    () => formRef.current?.querySelector<HTMLElement>(focusTarget.selector)?.focus(),
-    [focusTarget],
-  );
+  useLayoutEffect(() => {
+    const field = formRef.current?.querySelector<HTMLElement>(focusTarget.selector);
+    field?.focus();
+    // The error, and a time question's answers, lie below the field.
+    field?.closest('.columns')?.scrollIntoView({ block: 'nearest' });
+  }, [focusTarget]);
 
   function validateDraft(checkedDraft: Draft): { command?: CommandDraft; fields: FieldErrors } {
     try {

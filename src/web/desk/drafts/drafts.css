@@ -1,3 +1,9 @@
+/* Keeps a focused field clear of the sticky footer. */
+:root,
+.draft-panel {
+  scroll-padding: var(--space-xxl) 0 9rem;
+}
+
 .toolbar {
   flex-wrap: wrap;
   padding-block: var(--space-sm);
@@ -62,6 +68,13 @@
 .form-footer .banner {
   min-height: var(--target-standard);
   padding-block: 0;
+}
+
+/* With an on-screen keyboard, a sticky footer would cover most of the remaining height. */
+@media (max-height: 440px) {
+  .form-footer {
+    position: static;
+  }
 }
 
 /* As wide as both fields of its row, for long callsigns. */
