@@ -56,7 +56,7 @@ test('the QR codes lead to a dashboard and a terminal, which keeps ten check-ins
 
   await app.enterPin();
   await expect(terminal.getByText('The phone has every entry.')).toBeVisible();
-  await expect(dashboard.getByText('0/1/63/64')).toBeVisible();
+  await expect(dashboard.getByRole('definition').getByText('0/1/63/64')).toBeVisible();
   const units = await app.executeRawSql('SELECT crew FROM units ORDER BY unit_number');
   expect(units.map(({ crew }) => crew)).toEqual([8, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10]);
   expect(await app.executeRawSql("SELECT seq FROM log_entries WHERE text LIKE '%North gate%'")).toHaveLength(
