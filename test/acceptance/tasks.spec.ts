@@ -94,7 +94,7 @@ test('the picker sorts by availability and asks about unavailable units; a relea
   await page.getByLabel('Title').fill('Sandbags');
   await pressButton(page, 'Create task');
   await pressButton(page, 'Use anyway');
-  await page.getByRole('button', { name: /Task 2: Sandbags/ }).click();
+  await page.getByRole('button', { name: /^Task 2: Sandbags/ }).click();
   await pressButton(page, 'Cancel task');
   await pressButton(page.getByRole('dialog'), 'Cancel task');
   await expect(page.getByTestId('task-facts').filter({ visible: true })).toContainText('Cancelled');

@@ -65,7 +65,7 @@ test("one deployment's filter does not apply to the next", async ({ app, page })
   await expect(getUnitRows(page)).toHaveText([/Florian 1.*Available/]);
 
   await openTab(page, 'Dashboard');
-  await pressButton(page, /^Available/);
+  await pressButton(page, /^What can you send now/);
   await expect(page.getByRole('radio', { name: 'Available' })).toBeChecked();
 });
 

@@ -169,7 +169,10 @@ test.each([
     scenario.setTime('13:00');
     await scenario.changeUnitStatus({ unit_ids, status: 'not_operational' });
     scenario.setTime('14:00');
-    await scenario.changeUnitStatus({ unit_ids, status: 'deployed' });
+    await scenario.changeUnitStatus(
+      { unit_ids, status: 'deployed' },
+      { confirmations: ['unit_not_operational'] },
+    );
 
     const input = { unit_ids, status_since: toTestTime('12:30') };
     await scenario.executeCommand('correctStatusStarts', input, {
