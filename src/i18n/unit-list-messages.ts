@@ -42,6 +42,7 @@ export const unitListMessages = defineMessages({
     selectFormation: 'Formation',
     task: 'Task',
   },
+  'en-US': { selectFormation: 'ST or TF' },
   de: {
     search: 'Einheiten suchen',
     unitCount: (count) => formatCount(count, 'Einheit', 'Einheiten'),

@@ -66,6 +66,9 @@ async function checkInFirstResources(page) {
   await fillFields(page, { Callsign: 'WT-44' });
   await pressButton(page, 'Check in');
   await expect(page.getByTestId('available-units')).toContainText('Water tender');
+  await pressButtons(page, /Request$/, /: Any/);
+  await expect(page.getByRole('dialog')).toContainText('Water tenders');
+  await pressButtons(page, 'Close', 'Back');
   await openTab(page, 'Units');
   await pressButton(page, /E-31/);
   await expect(getText(page, /^Diesel \(gal\)\s*50$/)).toBeVisible();

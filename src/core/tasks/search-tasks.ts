@@ -3,7 +3,7 @@ import { MAX_SHORT_TEXT_LENGTH } from '../../domain/input/field-schemas';
 import { matchesSearchTerms, splitSearchTerms, toSearchText } from '../../domain/input/text';
 import { createTimeSlicer } from '../../domain/progress';
 import { toDestinationKey } from '../../domain/tasks/group-by-destination';
-import { getCategoryName } from '../../domain/vehicles/vehicle-presets';
+import { listCategoryNames } from '../../domain/vehicles/vehicle-presets';
 import type { DatabaseReader } from '../database/schema';
 
 const TASK_TEXT = sql<string>`concat_ws(char(10), '#' || task_number, title, destination, requester, description,
@@ -32,7 +32,7 @@ export async function readTaskSearchTexts(
   const slicer = createTimeSlicer();
   const textsById = new Map<string, string>();
   for (const { id, destination, required_category: category, text } of rows) {
-    const categoryNames = category ? [getCategoryName(category, 'de'), getCategoryName(category, 'en')] : [];
+    const categoryNames = category ? listCategoryNames(category) : [];
     const texts = [text, toDestinationKey(destination), callsignsByTaskId.get(id), ...categoryNames];
     textsById.set(id, toSearchText(texts.join('\n')));
     if (slicer.isExpired()) await slicer.yieldToEventLoop();

@@ -1,7 +1,7 @@
 import presetData from '../../../assets/data/vehicle-presets.json';
 import type { Vehicle } from '../entities/unit';
 import { foldText, toCompactKey } from '../input/text';
-import { localizeText, type Language } from '../language';
+import { LANGUAGES, localizeText, type Language } from '../language';
 
 export const VEHICLE_PRESETS = presetData.presets;
 export type VehiclePreset = (typeof VEHICLE_PRESETS)[number];
@@ -60,6 +60,11 @@ export function getCategoryName(categoryId: string, language: Language, unitCoun
   const category = presetData.categories.find(({ id }) => id === categoryId);
   if (!category) return categoryId;
   return localizeText((unitCount === 1 && category.singular_name) || category.name, language);
+}
+
+/** For a search: the category's names in every language and region. */
+export function listCategoryNames(categoryId: string): string[] {
+  return [...new Set(LANGUAGES.map((language) => getCategoryName(categoryId, language)))];
 }
 
 /** The long name of the preset that `type` stands for, unless `type` is that name. */
