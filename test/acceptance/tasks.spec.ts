@@ -120,9 +120,9 @@ test('a whole formation is selected for a task @req:task-assignment', async ({ a
   await pressButton(page, 'Create task');
   await openTab(page, 'Units');
   await expect(getUnitRows(page)).toHaveText([
-    /Florian 3.*Task 1/,
+    /Florian 3.*Secure the dike/,
     /Florian 2.*Available/,
-    /Florian 1.*Task 1/,
+    /Florian 1.*Secure the dike/,
   ]);
 });
 
