@@ -1,7 +1,7 @@
 import { buildSuggestionSearchText, listQueryAlternatives } from '../check-in/unit-suggestions';
 import { matchesSearchTerms, toSearchText } from '../input/text';
 import { memoizeByText } from '../memoize-by-text';
-import { toFormationKey } from '../units/unit-index';
+import { listCapabilityTexts, toFormationKey } from '../units/unit-index';
 import { GATE_ACTIONS, getGateAction, getGateUnitLabel, type GateTarget } from './gate-actions';
 import type { GateUnit } from './gate-roster';
 import type { GateView } from './gate-view';
@@ -22,7 +22,7 @@ const searchTextsByUnit = new WeakMap<GateUnit, string>();
 function getSearchText(unit: GateUnit): string {
   const text =
     searchTextsByUnit.get(unit) ??
-    `${buildSuggestionSearchText(unit)}\n${toSearchText(unit.unit_type ?? '')}`;
+    `${buildSuggestionSearchText(unit)}\n${toSearchText(listCapabilityTexts(unit).join('\n'))}`;
   searchTextsByUnit.set(unit, text);
   return text;
 }
@@ -37,7 +37,7 @@ function compareUnits(first: GateUnit, second: GateUnit): number {
   );
 }
 
-/** By number, callsign, plate, vehicle, organization, home station, formation or destination. A blank query matches all. */
+/** By number, callsign, plate, capability, organization, home station, formation or destination. A blank query matches all. */
 export function searchGateUnits(view: GateView, query: string, filter: GateFilter | null = null): GateUnit[] {
   const units = filter ? view.units.filter(GATE_FILTERS[filter]) : [...view.units];
   if (!query.trim()) return units.sort(compareUnits);

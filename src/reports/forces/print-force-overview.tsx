@@ -7,7 +7,7 @@ import { sumStrengths } from '../../domain/units/strength';
 import { getUnitState, isInRestPeriod } from '../../domain/units/unit-state';
 import { forceReportMessages } from '../../i18n/force-report-messages';
 import { reportMessages } from '../../i18n/report-messages';
-import { unitStateMessages } from '../../i18n/status-messages';
+import { statusMessages, unitStateMessages } from '../../i18n/status-messages';
 import { formatTableTime } from '../format-values';
 import { printReport } from '../parts/print-report';
 import type { ReportTable, TableRow } from '../pdf/pdf-document';
@@ -41,6 +41,8 @@ function createUnitRow({ snapshot, options: { language } }: ReportScope, unit: U
       renderContactCell(unit),
       renderWithNotes(unitStateMessages[language][getUnitState(unit, now)], [
         unit.status_reason,
+        // `status_since` is the start of the status, not of a reservation or of the availability.
+        unit.status === 'resting' ? statusMessages[language].resting : null,
         messages.sinceTime(formatTime(unit.status_since)),
         restUntil && messages.restUntil(formatTime(restUntil)),
         unit.available_until && messages.availableUntil(formatTime(unit.available_until)),

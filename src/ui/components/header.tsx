@@ -12,7 +12,7 @@ import { IconButton } from './button';
 import { Icon, type IconComponent } from './icon';
 import { memoizeControl } from './memoize-control';
 import { Surface } from './surface';
-import { Text, type TextVariant } from './text';
+import { Text } from './text';
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1 },
@@ -29,9 +29,9 @@ const styles = StyleSheet.create({
   },
 });
 
-export function TacticalClock({ variant }: { variant: TextVariant }): ReactNode {
+function TacticalClock(): ReactNode {
   return (
-    <Text variant={variant} numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALES.fixedWidth}>
+    <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALES.fixedWidth}>
       {formatTacticalTime(toTimestamp(useNow()))}
     </Text>
   );
@@ -64,7 +64,7 @@ export function Header({ title, onBack, actions }: HeaderProps): ReactNode {
         >
           {title}
         </Text>
-        <TacticalClock variant="caption" />
+        <TacticalClock />
       </View>
       {actions}
     </Surface>

@@ -22,7 +22,7 @@ export {
   type BoundProps,
 } from './form-fields';
 export { DraftNotice, FormError, SubmitButton } from './form-status';
-export { Header, HeaderIndicator, TacticalClock } from './header';
+export { Header, HeaderIndicator } from './header';
 export { Icon, type IconComponent } from './icon';
 export { IncrementalList } from './incremental-list';
 export { KeyValue } from './key-value';

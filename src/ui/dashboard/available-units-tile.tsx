@@ -17,11 +17,10 @@ interface AvailableUnitsTileProps {
 
 const styles = StyleSheet.create({
   header: { paddingBottom: SPACING.xs },
-  keys: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.sm },
+  keys: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.sm, columnGap: 0 },
   // A name that does not fit half of the row takes a row of its own, so that no word breaks.
   key: {
-    flexGrow: 1,
-    minWidth: '49%',
+    minWidth: '49.4%',
     maxWidth: '100%',
     justifyContent: 'flex-start',
     paddingHorizontal: SPACING.sm,

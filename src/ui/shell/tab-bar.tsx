@@ -13,7 +13,7 @@ import { Icon, memoizeControl, Surface, Text } from '../components';
 import { isTabName, type TabName } from './routes';
 import { useHasTabRail } from './use-has-tab-rail';
 
-export const TAB_ICONS = {
+const TAB_ICONS = {
   dashboard: LayoutDashboard,
   units: Truck,
   tasks: ClipboardList,
