@@ -4,7 +4,7 @@ import { AppError } from '../../domain/errors/app-error';
 import { toTask } from '../database/row-mappers';
 import type { DatabaseReader, DatabaseSchema } from '../database/schema';
 
-export interface TaskListOptions {
+interface TaskListOptions {
   /** `open` sorts by priority, then oldest first; `closed` lists the last closed first; `all` sorts by number. */
   state: 'open' | 'closed' | 'all';
   offset?: number;

@@ -1,4 +1,3 @@
-import type { Task } from '../../domain/entities/task';
 import type { Unit } from '../../domain/entities/unit';
 import { findInsertedTaskId } from '../../domain/history/legacy-changes';
 import { countMissingResources } from '../../domain/tasks/task-requests';
@@ -8,33 +7,16 @@ import { listEntityEvents } from '../units/entity-events';
 import { getUnits } from '../units/get-unit';
 import { getUnitHistories } from '../units/unit-history-queries';
 import type { PendingTask } from './pending-tasks';
-import { getTask, listTasks, type TaskListOptions } from './task-queries';
+import { getTask } from './task-queries';
 
-export interface TaskWithUnits {
-  task: Task;
+export interface TaskSummary extends PendingTask {
   /** The units of `task.unit_ids`. */
   units: Unit[];
 }
 
-export type TaskSummary = TaskWithUnits & PendingTask;
-
 export interface TaskDetail extends TaskSummary {
   /** The assignments that have ended, by release, status change, checkout or the end of the task. */
   pastAssignments: { unit: Unit; period: Period }[];
-}
-
-export async function listTasksWithUnits(
-  reader: DatabaseReader,
-  deploymentId: string,
-  options: TaskListOptions,
-): Promise<TaskWithUnits[]> {
-  const tasks = await listTasks(reader, deploymentId, options);
-  const units = await getUnits(reader, deploymentId, [...new Set(tasks.flatMap(({ unit_ids }) => unit_ids))]);
-  const unitsById = new Map(units.map((unit) => [unit.id, unit]));
-  return tasks.map((task) => ({
-    task,
-    units: task.unit_ids.flatMap((unitId) => unitsById.get(unitId) ?? []),
-  }));
 }
 
 /** The units that were ever on the task or reserved for it, also by a fact that was reverted. */
