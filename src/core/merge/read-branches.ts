@@ -51,7 +51,9 @@ async function addFileEntities(
   firstDifferingSeq: number,
 ): Promise<void> {
   const branchChangesById = new Map<string, LoggedChange[]>();
-  for (const { seq, event } of fileEntries) collectChanges(branchChangesById, seq, event, () => true);
+  await visitInTimeSlices(fileEntries, async ({ seq, event }) =>
+    collectChanges(branchChangesById, seq, event, () => true),
+  );
   await visitInTimeSlices(splitIntoChunks([...branchChangesById.keys()], ENTITY_PAGE_SIZE), async (ids) => {
     for (const [id, deviceChanges] of await readEntityChanges(transaction, deploymentId, ids, {
       isUnmasked: true,
@@ -74,7 +76,7 @@ export async function readBranches(scope: ReadScope, branch: FileBranch): Promis
     readEntryPages(scope.transaction, deploymentId, firstDifferingSeq - 1, BRANCH_COLUMNS),
   );
   const state: MergeState = {
-    ...linkBranches(fileEntries, deviceEntries),
+    ...(await linkBranches(fileEntries, deviceEntries)),
     fileEntities: new Map(),
     missingIds: new Set(),
     pairByFileId: new Map(),

@@ -1,3 +1,4 @@
+import { visitInTimeSlices } from '../visit-in-time-slices';
 import { isCreation, type BranchEntry, type MergeState } from './merge-state';
 
 type BranchLinks = Pick<MergeState, 'counterpartBySeq' | 'deviceIdByFileId' | 'ownIds'>;
@@ -12,22 +13,35 @@ function listCreatedIds({ event }: BranchEntry): string[] {
 }
 
 /** Pairs copies with their originals, and the entries of a command that a station delivered to both devices. */
-function pairEntries(
+async function pairEntries(
   fileEntries: readonly BranchEntry[],
   deviceEntries: readonly BranchEntry[],
-): Map<number, BranchEntry | null> {
+): Promise<Map<number, BranchEntry | null>> {
   const fileHashes = new Set(fileEntries.map(getOriginalHash));
   const entryByHash = new Map<string, BranchEntry>();
   const entriesByCommandId = new Map<string | undefined, BranchEntry[]>();
-  for (const entry of deviceEntries) {
+  await visitInTimeSlices(deviceEntries, async (entry) => {
     const [hash, { command_id }] = [getOriginalHash(entry), entry.event];
     if (!entryByHash.get(hash)?.event.changes.length) entryByHash.set(hash, entry);
     if (command_id && !fileHashes.has(hash))
       entriesByCommandId.set(command_id, [...(entriesByCommandId.get(command_id) ?? []), entry]);
-  }
-  const findCounterpart = (entry: BranchEntry): BranchEntry | undefined =>
-    entryByHash.get(getOriginalHash(entry)) ?? entriesByCommandId.get(entry.event.command_id)?.shift();
-  return new Map(fileEntries.map((entry) => [entry.seq, findCounterpart(entry) ?? null]));
+  });
+  const counterpartBySeq = new Map<number, BranchEntry | null>();
+  await visitInTimeSlices(fileEntries, async (entry) => {
+    const counterpart =
+      entryByHash.get(getOriginalHash(entry)) ?? entriesByCommandId.get(entry.event.command_id)?.shift();
+    counterpartBySeq.set(entry.seq, counterpart ?? null);
+  });
+  return counterpartBySeq;
+}
+
+/** The `entries` that create or link an entity. */
+async function listCreatingEntries(entries: readonly BranchEntry[]): Promise<BranchEntry[]> {
+  const creatingEntries: BranchEntry[] = [];
+  await visitInTimeSlices(entries, async (entry) => {
+    if (entry.event.linked_ids || entry.event.changes.some(isCreation)) creatingEntries.push(entry);
+  });
+  return creatingEntries;
 }
 
 /** Pairs of `[idempotency_key, unit id]`. */
@@ -47,11 +61,15 @@ export function listLinkedIds(entries: readonly BranchEntry[]): [string, string]
 }
 
 /** Finds the entries and entities that the logs themselves show to be the same. */
-export function linkBranches(
-  fileEntries: readonly BranchEntry[],
-  deviceEntries: readonly BranchEntry[],
-): BranchLinks {
-  const counterpartBySeq = pairEntries(fileEntries, deviceEntries);
+export async function linkBranches(
+  fileBranch: readonly BranchEntry[],
+  deviceBranch: readonly BranchEntry[],
+): Promise<BranchLinks> {
+  const counterpartBySeq = await pairEntries(fileBranch, deviceBranch);
+  const [fileEntries, deviceEntries] = [
+    await listCreatingEntries(fileBranch),
+    await listCreatingEntries(deviceBranch),
+  ];
   const [fileIds, ownIds] = [fileEntries, deviceEntries].map(
     (entries) => new Set(entries.flatMap(listCreatedIds)),
   ) as [Set<string>, Set<string>];
