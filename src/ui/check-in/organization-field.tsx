@@ -1,4 +1,3 @@
-import List from 'lucide-react-native/icons/list';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { setOrganization } from '../../domain/check-in/form-updates';
@@ -8,20 +7,13 @@ import { checkInFormMessages } from '../../i18n/check-in-form-messages';
 import { checkInMessages } from '../../i18n/check-in-messages';
 import { SPACING } from '../../theme/scales';
 import { useMessages } from '../application';
-import {
-  Chip,
-  ChipStrip,
-  Field,
-  IconButton,
-  OrganizationPlate,
-  PickerSheet,
-  SelectField,
-} from '../components';
+import { Field, OrganizationPlate, PickerSheet, SelectField } from '../components';
+import { ChoiceStrip } from './choice-strip';
 import type { UnitEditor } from './use-unit-editor';
 
 const CHIP_COUNT = 8;
 
-const styles = StyleSheet.create({ chip: { gap: 0, paddingHorizontal: SPACING.xs } });
+const styles = StyleSheet.create({ chip: { paddingHorizontal: SPACING.xs } });
 
 /** Offers recent organizations as chips while empty. The picker lists all and accepts a new name. */
 export function OrganizationField({ editor }: { editor: UnitEditor }): ReactNode {
@@ -53,22 +45,18 @@ export function OrganizationField({ editor }: { editor: UnitEditor }): ReactNode
         />
       ) : (
         <Field label={label} error={error}>
-          <ChipStrip
-            trailing={
-              <IconButton hasBorder icon={List} label={messages.allOrganizations} onPress={openPicker} />
-            }
-          >
-            {orderedOrganizations.slice(0, CHIP_COUNT).map(({ id, name, abbreviation, color }) => (
-              <Chip
-                key={id}
-                label=""
-                leading={<OrganizationPlate abbreviation={abbreviation} color={color} />}
-                style={styles.chip}
-                accessibilityLabel={`${abbreviation}, ${name}`}
-                onPress={() => selectOrganization(name)}
-              />
-            ))}
-          </ChipStrip>
+          <ChoiceStrip
+            choices={orderedOrganizations.slice(0, CHIP_COUNT).map(({ name, abbreviation, color }) => ({
+              value: name,
+              label: '',
+              leading: <OrganizationPlate abbreviation={abbreviation} color={color} />,
+              style: styles.chip,
+              accessibilityLabel: `${abbreviation}, ${name}`,
+            }))}
+            pickerLabel={messages.allOrganizations}
+            onSelect={selectOrganization}
+            onOpenPicker={openPicker}
+          />
         </Field>
       )}
       {isPickerOpen && (

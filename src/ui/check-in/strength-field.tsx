@@ -21,6 +21,7 @@ import {
   Column,
   Columns,
   layoutStyles,
+  memoizeControl,
   Row,
   StrengthFigure,
   Text,
@@ -53,7 +54,7 @@ interface RankStepperProps {
 const styles = StyleSheet.create({
   // Six keys of 56 dp fit a 360 dp screen only by extending into the tile's padding.
   narrowSteppers: { marginHorizontal: -SPACING.sm },
-  key: { flex: 1, minWidth: 0, gap: 0, paddingHorizontal: 0 },
+  key: { flex: 1, minWidth: 0, paddingHorizontal: 0 },
 });
 
 /** A third of a row wide, so that the three ranks appear in the order of the notation. */
@@ -113,7 +114,11 @@ function StrengthReadings({
   );
 }
 
-export function StrengthField({ value, onChange, error }: StrengthFieldProps): ReactNode {
+export const StrengthField = memoizeControl(function StrengthField({
+  value,
+  onChange,
+  error,
+}: StrengthFieldProps): ReactNode {
   const { strengthPlaceholder } = useMessages(checkInMessages);
   const { fields } = useMessages(checkInFormMessages);
   const isNarrow = useWindowDimensions().width < MIN_SPACED_STEPPERS_WIDTH;
@@ -157,4 +162,4 @@ export function StrengthField({ value, onChange, error }: StrengthFieldProps): R
       )}
     </Column>
   );
-}
+});

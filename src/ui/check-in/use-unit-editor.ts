@@ -13,6 +13,7 @@ export interface UnitEditor {
   values: CheckInFormValues;
   organizations: readonly Organization[];
   recentUnits: readonly Unit[];
+  isLoadingRecentUnits: boolean;
   updateValues: (getChanges: (values: CheckInFormValues) => Partial<CheckInFormValues>) => void;
   getError: (path: string) => string | undefined;
 }
@@ -23,11 +24,13 @@ export function useUnitEditor<Values extends CheckInFormValues>(
   // react-hook-form's types are invariant in `Values`; only the fields of `CheckInFormValues` are used here.
   const form = extendedForm as unknown as UseFormReturn<CheckInFormValues>;
   const { errors } = useFormState({ control: form.control });
+  // Read once per mount, so that a check-in at a terminal does not reorder the chips of an open form.
+  const recentQuery = useCoreQuery(['recent-units', useId()], [], listRecentUnits);
   return {
     values: useWatch({ control: form.control }) as CheckInFormValues,
     organizations: useOrganizations(),
-    // Read once per mount, so that a check-in at a terminal does not reorder the chips of an open form.
-    recentUnits: useCoreQuery(['recent-units', useId()], [], listRecentUnits).data ?? [],
+    recentUnits: recentQuery.data ?? [],
+    isLoadingRecentUnits: !recentQuery.data && !recentQuery.error,
     updateValues(getChanges) {
       const values = form.getValues();
       for (const [name, value] of Object.entries(pickChangedValues(values, getChanges(values)))) {

@@ -1,4 +1,3 @@
-import List from 'lucide-react-native/icons/list';
 import { useState, type ReactNode } from 'react';
 import { findSelectedOrganizationId } from '../../domain/check-in/vehicle-choices';
 import { searchVehicleTypes } from '../../domain/vehicles/search-vehicle-types';
@@ -6,7 +5,8 @@ import { findVehiclePresets, getVehicleTypeName } from '../../domain/vehicles/ve
 import { checkInFormMessages } from '../../i18n/check-in-form-messages';
 import { checkInMessages } from '../../i18n/check-in-messages';
 import { useLanguage, useMessages } from '../application';
-import { Chip, ChipStrip, IconButton, PickerSheet } from '../components';
+import { PickerSheet } from '../components';
+import { ChoiceStrip } from './choice-strip';
 import type { UnitEditor } from './use-unit-editor';
 
 const CHIP_COUNT = 10;
@@ -39,25 +39,17 @@ export function VehicleTypeChoices({
     .map(({ type }) => type);
   const listTypes = (text: string): string[] =>
     searchVehicleTypes(text, { language, organizationId, recentTypes });
+  // The recent types would replace the default ones under the finger.
+  const chipTypes = editor.isLoadingRecentUnits && !query ? [] : listTypes(query).slice(0, CHIP_COUNT);
 
   return (
     <>
-      <ChipStrip
-        trailing={
-          <IconButton
-            hasBorder
-            icon={List}
-            label={messages.allVehicleTypes}
-            onPress={() => setIsPickerOpen(true)}
-          />
-        }
-      >
-        {listTypes(query)
-          .slice(0, CHIP_COUNT)
-          .map((type) => (
-            <Chip key={type} label={type} isSelected={type === selectedType} onPress={() => onSelect(type)} />
-          ))}
-      </ChipStrip>
+      <ChoiceStrip
+        choices={chipTypes.map((type) => ({ value: type, label: type, isSelected: type === selectedType }))}
+        pickerLabel={messages.allVehicleTypes}
+        onSelect={onSelect}
+        onOpenPicker={() => setIsPickerOpen(true)}
+      />
       {isPickerOpen && (
         <PickerSheet
           title={fields.vehicle}

@@ -70,13 +70,15 @@ export const Button = memoizeControl(function Button({
       style={[controlStyles.key, isLarge && controlStyles.large, style]}
     >
       {isBusy ? <Spinner aria-hidden /> : icon && <Icon icon={icon} />}
-      <Text
-        variant={variant === 'secondary' ? 'label' : emphasizedTextVariant}
-        maxFontSizeMultiplier={isLarge ? MAX_FONT_SCALES.fixedWidth : MAX_FONT_SCALES.label}
-        style={layoutStyles.centeredText}
-      >
-        {label}
-      </Text>
+      {label !== '' && (
+        <Text
+          variant={variant === 'secondary' ? 'label' : emphasizedTextVariant}
+          maxFontSizeMultiplier={isLarge ? MAX_FONT_SCALES.fixedWidth : MAX_FONT_SCALES.label}
+          style={layoutStyles.centeredText}
+        >
+          {label}
+        </Text>
+      )}
     </Surface>
   );
 });

@@ -79,9 +79,11 @@ export const Chip = memoizeControl(function Chip({
     >
       {icon && <Icon icon={icon} size={20} />}
       {leading}
-      <Text variant="label" style={layoutStyles.centeredText}>
-        {label}
-      </Text>
+      {label !== '' && (
+        <Text variant="label" style={layoutStyles.centeredText}>
+          {label}
+        </Text>
+      )}
       {matchCount !== undefined && <Text variant="heading">{matchCount}</Text>}
     </Surface>
   );

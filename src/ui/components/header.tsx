@@ -1,5 +1,5 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { formatTacticalTime } from '../../domain/time/format-time';
@@ -29,13 +29,13 @@ const styles = StyleSheet.create({
   },
 });
 
-function TacticalClock(): ReactNode {
+const TacticalClock = memo(function TacticalClock(): ReactNode {
   return (
     <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALES.fixedWidth}>
       {formatTacticalTime(toTimestamp(useNow()))}
     </Text>
   );
-}
+});
 
 export interface HeaderProps {
   title: string;

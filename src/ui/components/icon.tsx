@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { ThemeColors } from '../../theme/themes';
 import { useForegroundColor } from './foreground-color';
 
@@ -11,9 +12,9 @@ interface IconProps {
   color?: keyof ThemeColors;
 }
 
-const ICON_STYLE = { flexShrink: 0 };
+const styles = StyleSheet.create({ icon: { flexShrink: 0 } });
 
 /** Decorative: the text or the control beside it carries the accessible name. */
 export const Icon = memo(function Icon({ icon: Glyph, size = 24, color }: IconProps): ReactNode {
-  return <Glyph aria-hidden size={size} color={useForegroundColor(color)} style={ICON_STYLE} />;
+  return <Glyph aria-hidden size={size} color={useForegroundColor(color)} style={styles.icon} />;
 });

@@ -1,6 +1,7 @@
 import { Children, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { SPACING } from '../../theme/scales';
+import { createStyleCache } from './style-cache';
 
 interface LayoutProps extends ViewProps {
   /** A value or a key of `SPACING`. */
@@ -20,9 +21,19 @@ export const layoutStyles = StyleSheet.create({
   centeredText: { textAlign: 'center' },
 });
 
-function resolveGap(gap: LayoutProps['gap'] = 'sm'): number {
-  return typeof gap === 'number' ? gap : SPACING[gap];
-}
+const getLayoutStyle = createStyleCache(
+  (
+    flexDirection: 'row' | 'column',
+    gap: LayoutProps['gap'] = 'sm',
+    alignItems?: LayoutProps['align'],
+    justifyContent?: RowProps['justify'],
+  ): ViewStyle => ({
+    flexDirection,
+    gap: typeof gap === 'number' ? gap : SPACING[gap],
+    alignItems,
+    justifyContent,
+  }),
+);
 
 export function Row({
   gap,
@@ -32,14 +43,12 @@ export function Row({
   style,
   ...viewProps
 }: RowProps): ReactNode {
-  const rowStyle = { gap: resolveGap(gap), alignItems: align, justifyContent: justify };
-  return (
-    <View {...viewProps} style={[layoutStyles.row, isWrapping && layoutStyles.wrapping, rowStyle, style]} />
-  );
+  const rowStyle = getLayoutStyle('row', gap, align, justify);
+  return <View {...viewProps} style={[rowStyle, isWrapping && layoutStyles.wrapping, style]} />;
 }
 
 export function Column({ gap, align, style, ...viewProps }: LayoutProps): ReactNode {
-  return <View {...viewProps} style={[{ gap: resolveGap(gap), alignItems: align }, style]} />;
+  return <View {...viewProps} style={[getLayoutStyle('column', gap, align), style]} />;
 }
 
 /** Lays its children out side by side with equal widths. */

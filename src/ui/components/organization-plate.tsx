@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getReadableTextColor } from '../../theme/contrast';
 import { MAX_FONT_SCALES } from '../../theme/scales';
@@ -18,7 +18,11 @@ const styles = StyleSheet.create({
 });
 
 /** The night theme has no organization colors, so it shows the abbreviation in an outline. */
-export function OrganizationPlate({ abbreviation, color, isSmall }: OrganizationPlateProps): ReactNode {
+export const OrganizationPlate = memo(function OrganizationPlate({
+  abbreviation,
+  color,
+  isSmall,
+}: OrganizationPlateProps): ReactNode {
   const { name, colors } = useTheme();
   const isNight = name === 'night';
   const plateColors = {
@@ -36,4 +40,4 @@ export function OrganizationPlate({ abbreviation, color, isSmall }: Organization
       </Text>
     </View>
   );
-}
+});

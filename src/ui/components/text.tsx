@@ -1,13 +1,14 @@
-import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import { FONT_SIZES, MAX_FONT_SCALES } from '../../theme/scales';
 import type { ThemeColors } from '../../theme/themes';
 import { FONT_FAMILIES } from './fonts';
 import { useForegroundColor } from './foreground-color';
+import { createStyleCache } from './style-cache';
 
 const { regular, semibold, condensed } = FONT_FAMILIES;
 
-const variantStyles = StyleSheet.create({
+const VARIANT_STYLES = {
   caption: {
     fontFamily: condensed,
     fontSize: FONT_SIZES.caption,
@@ -24,13 +25,17 @@ const variantStyles = StyleSheet.create({
   title: { fontFamily: condensed, fontSize: FONT_SIZES.title, lineHeight: 30 },
   figure: { fontFamily: condensed, fontSize: FONT_SIZES.figure, lineHeight: 40 },
   display: { fontFamily: condensed, fontSize: FONT_SIZES.display, lineHeight: 62 },
-});
+} satisfies Record<string, TextStyle>;
 
-const styles = StyleSheet.create({
-  text: { flexShrink: 1, maxWidth: '100%', fontVariant: ['tabular-nums'] },
-});
+export type TextVariant = keyof typeof VARIANT_STYLES;
 
-export type TextVariant = keyof typeof variantStyles;
+const getTextStyle = createStyleCache((variant: TextVariant, color: string): TextStyle => ({
+  ...VARIANT_STYLES[variant],
+  color,
+  flexShrink: 1,
+  maxWidth: '100%',
+  fontVariant: ['tabular-nums'],
+}));
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -40,17 +45,22 @@ interface TextProps extends NativeTextProps {
 export function getMaxFontScale(variant: TextVariant): number {
   if (variant === 'figure' || variant === 'display') return MAX_FONT_SCALES.figure;
   if (variant === 'caption') return MAX_FONT_SCALES.caption;
-  return variantStyles[variant].fontFamily === condensed
+  return VARIANT_STYLES[variant].fontFamily === condensed
     ? MAX_FONT_SCALES.label
     : MAX_FONT_SCALES.runningText;
 }
 
-export function Text({ variant = 'body', color, style, ...textProps }: TextProps): ReactNode {
+export const Text = memo(function Text({
+  variant = 'body',
+  color,
+  style,
+  ...textProps
+}: TextProps): ReactNode {
   return (
     <NativeText
       maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...textProps}
-      style={[styles.text, variantStyles[variant], { color: useForegroundColor(color) }, style]}
+      style={[getTextStyle(variant, useForegroundColor(color)), style]}
     />
   );
-}
+});

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
-import { createContext, use, useDeferredValue, useSyncExternalStore, type ReactNode } from 'react';
+import { createContext, memo, use, useDeferredValue, useSyncExternalStore, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { commonMessages } from '../../i18n/common-messages';
 import { useApplication, useCommand, useIsScreenFocused, useMessages } from '../application';
@@ -18,7 +18,11 @@ export const ToastOutletContext = createContext(true);
 
 const styles = StyleSheet.create({ toast: { paddingRight: 0, gap: 8, borderWidth: 1 } });
 
-function ToastBar({ toast: { message, tone = 'neutral', onUndo, link } }: { toast: Toast }): ReactNode {
+const ToastBar = memo(function ToastBar({
+  toast: { message, tone = 'neutral', onUndo, link },
+}: {
+  toast: Toast;
+}): ReactNode {
   const messages = useMessages(commonMessages);
   const { dismissToast } = useApplication().toasts;
   const undoCommand = useCommand(async () => {
@@ -52,7 +56,7 @@ function ToastBar({ toast: { message, tone = 'neutral', onUndo, link } }: { toas
       <IconButton icon={X} label={messages.dismiss} onPress={dismissToast} />
     </Surface>
   );
-}
+});
 
 function CurrentToast(): ReactNode {
   const { toasts } = useApplication();
@@ -62,7 +66,7 @@ function CurrentToast(): ReactNode {
 }
 
 /** Takes its space from the body above it, so that it covers neither content nor the primary action. */
-export function ToastOutlet(): ReactNode {
+export const ToastOutlet = memo(function ToastOutlet(): ReactNode {
   const isFocused = useIsScreenFocused();
   return isFocused && use(ToastOutletContext) && <CurrentToast />;
-}
+});

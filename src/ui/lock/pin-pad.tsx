@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { lockMessages } from '../../i18n/lock-messages';
 import { CONTROL_BORDER, MAX_FONT_SCALES, TARGET_SIZES } from '../../theme/scales';
 import { useMessages } from '../application';
-import { Column, Icon, Row, Spinner, Surface, Text } from '../components';
+import { Column, Icon, memoizeControl, Row, Spinner, Surface, Text } from '../components';
 
 const KEY_ROWS = [
   ['1', '2', '3'],
@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
   },
 });
 
-export function PinPad({
+export const PinPad = memoizeControl(function PinPad({
   isCompact,
   isDisabled,
   isBusy,
@@ -101,4 +101,4 @@ export function PinPad({
       ))}
     </Column>
   );
-}
+});

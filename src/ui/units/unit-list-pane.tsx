@@ -1,19 +1,19 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import type { UnitListItem } from '../../core/units/read-unit-list-page';
-import type { PresentStatus, Unit } from '../../domain/entities/unit';
+import type { Unit } from '../../domain/entities/unit';
 import { hasGroupFilter } from '../../domain/units/unit-filter';
 import { addUnitIds, toggleUnitId } from '../../domain/units/unit-selection';
-import { useApplication, useDeployment, useIsWide, useRouteState } from '../application';
+import { useDeployment, useIsWide, useRouteState } from '../application';
 import { Pane, useIsShortWindow, VirtualList } from '../components';
 import { CheckInActions } from './check-in-actions';
 import { ToolbarTile } from './search-toolbar';
 import { SelectionActions } from './selection-actions';
 import { SelectionShortcuts } from './selection-shortcuts';
 import { StatusFilterStrip } from './status-filter-strip';
+import { StatusKeysProvider, StatusKeysRow } from './status-keys-row';
 import { UnitListEmptyState } from './unit-list-empty-state';
 import { UnitListHeader } from './unit-list-header';
 import { UnitListToolbar } from './unit-list-toolbar';
-import { UnitRow } from './unit-row';
 import { useStatusChange } from './use-status-change';
 import { useUnitFilter } from './use-unit-filter';
 import { useUnitPages } from './use-unit-pages';
@@ -26,47 +26,33 @@ interface UnitListPaneProps {
 
 export function UnitListPane({ openUnitId, onOpenUnit }: UnitListPaneProps): ReactNode {
   const { isReadOnly } = useDeployment();
-  const { repeatedTaps } = useApplication();
   const isWide = useIsWide();
   const isStripInToolbar = useIsShortWindow() || isWide;
   const control = useUnitFilter();
   const { filter } = control;
   const pages = useUnitPages(filter);
   const changeStatus = useStatusChange();
-  const [statusKeysUnitId, setStatusKeysUnitId] = useState<string | null>(null);
   // Null outside the selection mode.
   const [storedIds, setSelectedIds] = useRouteState<string[] | null>('selection', null);
   const selectedIds = isReadOnly ? null : storedIds;
 
   function pressRow(unit: Unit): void {
-    setStatusKeysUnitId(null);
     if (selectedIds) setSelectedIds(toggleUnitId(selectedIds, unit.id));
     else onOpenUnit(unit);
-  }
-
-  function changeRowStatus(unit: Unit, status: PresentStatus): void {
-    repeatedTaps.blockRepeatedTap();
-    setStatusKeysUnitId(null);
-    changeStatus(unit, status);
   }
 
   function renderRow(item: UnitListItem): ReactNode {
     const { id, status } = item.unit;
     const canChangeStatus = !isReadOnly && !selectedIds && status !== 'checked_out';
-    const hasStatusKeys = id === statusKeysUnitId;
     return (
-      <UnitRow
+      <StatusKeysRow
         {...item}
         hasColumns={isWide && !openUnitId}
         isChecked={selectedIds?.includes(id)}
         isSelected={!selectedIds && id === openUnitId}
         isDisabled={!!selectedIds && status === 'checked_out'}
         onPress={pressRow}
-        {...(canChangeStatus && {
-          hasStatusKeys,
-          onToggleStatusKeys: () => setStatusKeysUnitId(hasStatusKeys ? null : id),
-          onChangeStatus: changeRowStatus,
-        })}
+        onChangeStatus={canChangeStatus ? changeStatus : undefined}
       />
     );
   }
@@ -103,14 +89,16 @@ export function UnitListPane({ openUnitId, onOpenUnit }: UnitListPaneProps): Rea
       >
         {isStripInToolbar && strip}
       </UnitListToolbar>
-      <VirtualList
-        filterKey={JSON.stringify(filter)}
-        query={pages}
-        header={header}
-        getKey={({ unit }) => unit.id}
-        empty={<UnitListEmptyState isFiltered={isFiltered} onReset={control.resetFilter} />}
-        renderItem={renderRow}
-      />
+      <StatusKeysProvider>
+        <VirtualList
+          filterKey={JSON.stringify(filter)}
+          query={pages}
+          header={header}
+          getKey={({ unit }) => unit.id}
+          empty={<UnitListEmptyState isFiltered={isFiltered} onReset={control.resetFilter} />}
+          renderItem={renderRow}
+        />
+      </StatusKeysProvider>
     </Pane>
   );
 }
