@@ -6,6 +6,7 @@ export const checkInLogMessages = defineMessages({
     strength: (strength: string) => `strength ${strength}`,
     announced: 'was announced',
     station: (stationName: string) => `entered at station ${stationName}`,
+    enteredAgain: (time: string) => `Entered at the gate, ${time}:`,
     duplicateConfirmed: (unitLabel: string) => `confirmed despite the match with ${unitLabel}`,
   },
   de: {
@@ -13,6 +14,7 @@ export const checkInLogMessages = defineMessages({
     strength: (strength) => `Stärke ${strength}`,
     announced: 'war angekündigt',
     station: (stationName) => `erfasst an Station ${stationName}`,
+    enteredAgain: (time) => `An der Einfahrt erfasst, ${time}:`,
     duplicateConfirmed: (unitLabel) => `trotz Übereinstimmung mit ${unitLabel} bestätigt`,
   },
 });

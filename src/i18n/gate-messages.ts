@@ -27,6 +27,7 @@ export const gateMessages = defineMessages({
     editing: (unitName: string) => `Editing ${unitName}`,
     enteredUnit: 'Entered here',
     sameUnitReturns: 'Same unit: it is back',
+    differencesNoted: 'If it is the same unit, what differs goes into its notes. Tell the leader.',
     alreadyCheckedIn: (unitLabel: string) => `${unitLabel} is already checked in`,
     replaceDraftTitle: 'Replace the unfinished check-in?',
     replaceDraftWarning: 'The form holds a unit that is not checked in yet.',
@@ -58,6 +59,8 @@ export const gateMessages = defineMessages({
     editing: (unitName) => `${unitName} bearbeiten`,
     enteredUnit: 'Hier eingegeben',
     sameUnitReturns: 'Dieselbe Einheit: Sie ist zurück',
+    differencesNoted:
+      'Ist es dieselbe Einheit, werden Abweichungen bei ihr nur vermerkt. Bitte der Leitung melden.',
     alreadyCheckedIn: (unitLabel) => `${unitLabel} ist bereits angemeldet`,
     replaceDraftTitle: 'Begonnene Anmeldung ersetzen?',
     replaceDraftWarning: 'Im Formular steht eine Einheit, die noch nicht angemeldet ist.',

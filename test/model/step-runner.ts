@@ -12,12 +12,14 @@ const CONFIRMATIONS = [
     'unit_reserved',
     'unit_on_task',
     'join_differing_status',
+    'status_before_split',
   ],
   ...[
     'unit_back:still_deployed',
     'later_changes:keep_later',
     'later_strengths:keep_later',
     'reopened_task_units:still_on_task',
+    'status_since_arrival:move_arrival',
   ],
 ];
 

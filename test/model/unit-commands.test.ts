@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { readPeriods } from '../compatibility/read-periods';
 import { createUnitScenario } from '../support/unit-scenario';
 import { COMMAND_NAMES, createSequenceArbitrary } from './step-arbitraries';
 import { createRun, runStep } from './step-runner';
@@ -51,6 +52,28 @@ async function expectConsistentRows(scenario) {
   }
 }
 
+async function expectDocumentedHours({ context, deploymentId, clock, ...scenario }, unitIds) {
+  const rows = await context.database
+    .selectFrom('log_entries')
+    .select(['seq', 'event'])
+    .where('deployment_id', '=', deploymentId)
+    .orderBy('seq')
+    .execute();
+  const events = rows.map(({ seq, event }) => ({ seq, ...JSON.parse(event) }));
+  // Beyond every time that a clock jump left in the future.
+  clock.advanceMinutes(10_000);
+  for (const unitId of unitIds) {
+    const periods = readPeriods(events, unitId, clock.getNow().getTime());
+    const sumHours = (getWeight) =>
+      periods.reduce((sum, period) => sum + getWeight(period) * period.durationMs, 0) / 3_600_000;
+    expect(sumHours(({ personCount }) => personCount)).toBeCloseTo(await scenario.getPersonHours(unitId), 6);
+    expect(sumHours(({ status }) => Number(status === 'deployed')) * 60).toBeCloseTo(
+      await scenario.getDeployedMinutes(unitId),
+      6,
+    );
+  }
+}
+
 test('backdating, reverts and clock jumps keep rows and histories consistent @req:task-assignment @req:hash-chain', async () => {
   const environment = await createUnitScenario();
   const clockMinutes = fc.oneof(
@@ -70,5 +93,6 @@ test('backdating, reverts and clock jumps keep rows and histories consistent @re
       if (!error) await expectConsistentRows(scenario);
     }
     expect((await scenario.verifyChain()).chainBreak).toBeNull();
+    await expectDocumentedHours(scenario, state.unitIds);
   }
 });

@@ -1,10 +1,12 @@
+import { sql } from 'kysely';
 import { archiveSchema } from '../../domain/archive/archive-schemas';
+import { requireConfirmation } from '../../domain/commands/confirmations';
 import type { Task } from '../../domain/entities/task';
 import { joinTextParts } from '../../domain/join-text-parts';
 import { ARCHIVE_EVENT_TYPE, type EntityChange } from '../../domain/log/log-entry';
 import { createTimeSlicer } from '../../domain/progress';
 import { formatDateTime } from '../../domain/time/format-time';
-import type { Timestamp } from '../../domain/time/timestamp';
+import { HOUR_MS, type Timestamp } from '../../domain/time/timestamp';
 import { archiveLogMessages } from '../../i18n/archive-log-messages';
 import { type CommandScope } from '../commands/command-transaction';
 import { defineCommand } from '../commands/define-command';
@@ -13,6 +15,23 @@ import { listTasks } from '../tasks/task-queries';
 import { appendCheckoutEntries } from '../units/checkout-commands';
 import { listUnitIds } from '../units/list-units';
 import { resolveEndTime } from './resolve-end-time';
+
+const MAX_UNCONFIRMED_LEAD_MS = 12 * HOUR_MS;
+
+/** A clock that was behind leaves no future time, only an early arrival. */
+async function confirmEarlyArrival(scope: CommandScope, startedAt: Timestamp): Promise<void> {
+  const arrivalSeconds = sql<number>`unixepoch(checked_in_at)`;
+  const arrival = await scope.transaction
+    .selectFrom('units')
+    .select(['unit_number', 'checked_in_at as time'])
+    .where('deployment_id', '=', scope.deploymentId)
+    .where('voided_at', 'is', null)
+    .where(arrivalSeconds, '<', (Date.parse(startedAt) - MAX_UNCONFIRMED_LEAD_MS) / 1000)
+    .orderBy(arrivalSeconds)
+    .limit(1)
+    .executeTakeFirst();
+  if (arrival) requireConfirmation(scope, 'arrival_before_start', arrival);
+}
 
 /** A task that a unit served is completed, and any other is cancelled. */
 async function closeOpenTasks(scope: CommandScope, occurredAt: Timestamp): Promise<Task[]> {
@@ -40,6 +59,7 @@ export const archiveDeployment = defineCommand({
   async handleCommand(scope, { ended_at }, deployment) {
     const messages = archiveLogMessages[scope.language];
     const endedAt = await resolveEndTime(scope.transaction, deployment, ended_at, scope.now);
+    await confirmEarlyArrival(scope, deployment.started_at);
     const tasks = await closeOpenTasks(scope, endedAt);
     const unitIds = await listUnitIds(scope.transaction, scope.deploymentId, new Date(scope.now), {});
     await appendCheckoutEntries(scope, unitIds, endedAt, {

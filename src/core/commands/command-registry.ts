@@ -3,6 +3,7 @@ import { ANNOUNCEMENT_COMMANDS } from '../announced-units/announcement-commands'
 import { archiveDeployment } from '../archive/archive-deployment';
 import { createSuccessorDeployment } from '../archive/create-successor-deployment';
 import { checkInUnit } from '../check-in/check-in-unit';
+import { repeatCheckIn } from '../check-in/repeat-check-in';
 import { createDeployment, updateDeployment } from '../deployments/deployment-commands';
 import { handOverShift } from '../handover/hand-over';
 import { ENTRY_COMMANDS } from '../logbook/entry-commands';
@@ -24,6 +25,7 @@ export const COMMANDS = {
   ...TRANSFER_COMMANDS,
   ...ANNOUNCEMENT_COMMANDS,
   checkInUnit,
+  repeatCheckIn,
   ...UNIT_COMMANDS,
   ...TASK_COMMANDS,
   ...ENTRY_COMMANDS,

@@ -1,5 +1,6 @@
 import { deploymentSchema, type DeploymentInput } from '../../domain/deployments/deployment-schema';
 import type { Deployment, DeploymentFields } from '../../domain/entities/deployment';
+import { pickFields } from '../../domain/history/arrival-fact';
 import { createDeferredSchema } from '../../domain/input/field-schemas';
 import { parseInput } from '../../domain/input/parse-input';
 import { joinTextParts } from '../../domain/join-text-parts';
@@ -14,6 +15,7 @@ import { defineCommand } from '../commands/define-command';
 import type { CoreContext } from '../context';
 import { saveDeviceValue } from '../device-values/save-device-value';
 import type { LogEntryDraft } from '../hash-chain/append-log-entry';
+import { listPatchedFields } from '../history/field-edits';
 import { selectedDeploymentIdValue } from './deployment-queries';
 
 type EditableField = keyof DeploymentInput;
@@ -101,10 +103,11 @@ export const updateDeployment = defineCommand({
   scope: 'deployment',
   accessLevel: 'leader',
   async handleCommand({ appendLogEntry, language }, input, deployment) {
-    const { started_at = deployment.started_at, ...values } = parseInput(deploymentSchema, {
-      ...deployment,
-      ...input,
-    });
+    const fields = listPatchedFields(deploymentSchema.shape, deployment, input);
+    const { started_at = deployment.started_at, ...values } = pickFields(
+      parseInput(deploymentSchema.partial(), pickFields(input, fields)),
+      fields,
+    );
     const isStartUnchanged = Date.parse(started_at) === Date.parse(deployment.started_at);
     const changedValues: Partial<DeploymentFields> = pickChangedValues(
       deployment,

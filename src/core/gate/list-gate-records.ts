@@ -8,7 +8,15 @@ function toUnitRecord(unit: Unit): GateRecord {
   const { id, status, unit_number, org_id, task_id, reserved_task_id, previous_unit_id, idempotency_key } =
     unit;
   const references = { org_id, task_id, reserved_task_id, previous_unit_id, idempotency_key };
-  return { kind: 'unit', id, state: status, unit_number, ...references, ...toGateDescription(unit) };
+  return {
+    kind: 'unit',
+    id,
+    state: status,
+    unit_number,
+    rest_until: unit.rest_until,
+    ...references,
+    ...toGateDescription(unit),
+  };
 }
 
 function toAnnouncementRecord(announcedUnit: AnnouncedUnit): GateRecord {

@@ -89,6 +89,9 @@ function describeFactCorrection(unit: UnitDraft, fact: UnitFact, language: Langu
   const timeLabel = messages.timeOf(messages.attributes[fact.attribute], fact.seq);
   const changes = [
     describeChange(timeLabel, ({ valid_from }) => formatDateTime(valid_from, language)),
+    describeChange(unitLogMessages[language].fields.status_since, ({ value }) =>
+      value.status_since ? formatDateTime(value.status_since, language) : '',
+    ),
     valueChanges,
   ].flat();
   if (changes.length === 0) return [];

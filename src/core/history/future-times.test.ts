@@ -60,3 +60,33 @@ test('times in the future move no other unit, and archiving waits until they are
   await scenario.executeCommand('archiveDeployment', {});
   expect((await readForceTotals(scenario)).personMin).toBe(36 * 60);
 });
+
+test('re-dating can be reverted and repeated with other times', async () => {
+  const scenario = await createClockFault();
+  scenario.setTime('14:00');
+  const redateEntries = async (time) =>
+    scenario.executeCommand('redateEntries', {
+      times: (await scenario.listFutureEntries()).map(({ seq }) => ({ seq, occurred_at: toTestTime(time) })),
+    });
+  await scenario.revertEntries(await redateEntries('11:00'));
+  await expect(scenario.executeCommand('archiveDeployment', {})).rejects.toMatchObject({
+    code: 'future_times_exist',
+  });
+  await redateEntries('12:00');
+  await scenario.executeCommand('archiveDeployment', {});
+  expect(await scenario.getTask(scenario.task.id)).toMatchObject({ created_at: toTestTime('12:00') });
+  expect((await readForceTotals(scenario)).personMin).toBe(36 * 60);
+});
+
+test('archiving asks about an arrival that a clock a year behind recorded', async () => {
+  const scenario = await createUnitScenario();
+  scenario.clock.setNow('2024-03-14T12:00:00+01:00');
+  const { id } = await scenario.checkInTestUnit();
+  scenario.setTime('14:00');
+  await expect(scenario.executeCommand('archiveDeployment', {})).rejects.toMatchObject({
+    parameters: { reason: 'arrival_before_start', unit_number: 1 },
+  });
+  await scenario.updateUnit(id, { checked_in_at: toTestTime('12:00') });
+  await scenario.executeCommand('archiveDeployment', {});
+  expect((await readForceTotals(scenario)).personMin).toBe(18 * 60);
+});

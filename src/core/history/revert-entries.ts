@@ -65,11 +65,9 @@ async function appendRevertEntry(
     event: { type: 'entry_reverted', reverts_seq: entry.seq },
     mapErrorCode: (code) => (code === 'time_after_task' ? 'task_closed' : 'revert_blocked'),
     getRemark(unit) {
-      const { status_since, strength_since, checked_in_at, checked_out_at } = unit.row;
+      const { checked_in_at, checked_out_at } = unit.row;
       const revertedRow = {
         ...getRevertedRow(unit),
-        status_since,
-        strength_since,
         checked_in_at,
         checked_out_at,
       };

@@ -38,6 +38,8 @@ export async function executeStationCommand(
     .computeSha256(`${level} ${station.id} ${station.operator_name}`)
     .slice(0, WRITER_ID_LENGTH);
   const input = await resolveReferences(reader, command.deployment_id, command.input);
+  // The reverted command changed nothing, which the station could not know when it queued the revert.
+  if (input.reverted_command_id && (input.seqs as number[]).length === 0) return { seqs: [], entity_ids: [] };
   await STATION_RESTRICTIONS[command_name]?.(input, {
     reader,
     deploymentId: command.deployment_id,

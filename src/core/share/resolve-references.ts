@@ -4,6 +4,7 @@ import { findCommandReceipt } from '../commands/command-receipts';
 import type { DatabaseReader } from '../database/schema';
 
 const referencesSchema = z.object({
+  unit_id: z.string().optional(),
   unit_ids: z.array(z.string()).optional(),
   distinct_unit_ids: z.array(z.string()).optional(),
   previous_unit_id: z.string().nullish(),
@@ -41,15 +42,16 @@ export async function resolveReferences(
   deploymentId: string,
   input: Record<string, unknown>,
 ): Promise<Record<string, unknown>> {
-  const { unit_ids, distinct_unit_ids, previous_unit_id, reverted_command_id } = parseInput(
+  const { unit_id, unit_ids, distinct_unit_ids, previous_unit_id, reverted_command_id } = parseInput(
     referencesSchema,
     input,
   );
-  const aliases = [unit_ids, distinct_unit_ids, previous_unit_id].flatMap((ids) => ids ?? []);
+  const aliases = [unit_id, unit_ids, distinct_unit_ids, previous_unit_id].flatMap((ids) => ids ?? []);
   const unitIdsByAlias = await findAliasedUnitIds(reader, deploymentId, aliases);
   const resolveUnitId = (alias: string): string => unitIdsByAlias.get(alias) ?? alias;
   return {
     ...input,
+    ...(unit_id && { unit_id: resolveUnitId(unit_id) }),
     ...(unit_ids && { unit_ids: unit_ids.map(resolveUnitId) }),
     ...(distinct_unit_ids && { distinct_unit_ids: distinct_unit_ids.map(resolveUnitId) }),
     ...(previous_unit_id && { previous_unit_id: resolveUnitId(previous_unit_id) }),

@@ -45,6 +45,9 @@ export const STATION_RESTRICTIONS: Partial<Record<string, Restriction>> = {
     const unitCount = Object.values(parseInput(unitListsSchema, input)).flat().length;
     if (unitCount > 0) throw createAccessError(`Expected no unit_ids or reserved_unit_ids, got ${unitCount}`);
   },
+  async releaseUnits({ rest_period_min }) {
+    if (rest_period_min) throw createAccessError('Expected no rest_period_min');
+  },
   async revertEntries(input, scope) {
     const { seqs } = parseInput(seqListSchema, input);
     const lastSeqs = await listLastCommandSeqs(scope);

@@ -1,6 +1,8 @@
+import type * as z from 'zod';
 import type { Task } from '../../domain/entities/task';
+import type { AppError } from '../../domain/errors/app-error';
 import { listAssignments } from '../../domain/history/assignments';
-import { HistoryDraft, type UnitDraft } from '../../domain/history/history-draft';
+import { HistoryDraft } from '../../domain/history/history-draft';
 import { createFieldError } from '../../domain/input/parse-input';
 import { assignmentSchema, reliefSchema, unitReleaseSchema } from '../../domain/tasks/task-schemas';
 import { MINUTE_MS, toTimestamp } from '../../domain/time/timestamp';
@@ -9,7 +11,7 @@ import { unitLogMessages } from '../../i18n/unit-log-messages';
 import type { CommandScope } from '../commands/command-transaction';
 import { defineCommand } from '../commands/define-command';
 import { loadUnit, loadUnits } from '../history/load-draft';
-import { addDatedFact, findDatedUnit, getDatedUnit, type DatedUnit } from '../units/dated-units';
+import { addDatedFact, getDatedUnit, selectApplicableUnits, type DatedUnit } from '../units/dated-units';
 import { appendUnitEntries, appendUnitEntry, resolveChangeTime, toEntryTime } from '../units/unit-entries';
 import { addAssignments, addReleases, createUnitError } from './assignment-facts';
 import { describeTaskEdit } from './describe-task';
@@ -39,10 +41,10 @@ function takeBackUnits(
   restPeriodMin?: number | null,
 ): Promise<void> {
   return appendUnitEntries(scope, unitIds, { type: 'unit_status_changed', ...toEntryTime(time) }, (units) => {
-    for (const datedUnit of units.flatMap((unit) => findDatedUnit(unit, time) ?? [])) {
-      const { unit, state } = datedUnit;
-      if (state.task_id) throw createUnitError('unit_already_assigned', unit);
-      if (state.status !== 'deployed') continue;
+    const datedUnits = selectApplicableUnits(scope, units, { time }, ({ unit, state }) =>
+      state.task_id ? createUnitError('unit_already_assigned', unit) : null,
+    );
+    for (const datedUnit of datedUnits.filter(({ state }) => state.status === 'deployed')) {
       const rest_until = restPeriodMin
         ? toTimestamp(Date.parse(datedUnit.time) + restPeriodMin * MINUTE_MS)
         : undefined;
@@ -51,23 +53,38 @@ function takeBackUnits(
   });
 }
 
-/** Null if the unit had already left the task. A repeated release counts only if it `addsDetails` to the first. */
-function findReleasedUnit(
-  unit: UnitDraft,
-  task: Task,
-  time: ChangeTime,
-  addsDetails: boolean,
-): DatedUnit | null {
-  const datedUnit = findDatedUnit(unit, time, task);
+/** Null if the unit was on `task`, or had already come back from it. */
+function findReleaseError({ unit, time, state }: DatedUnit, task: Task): AppError | null {
   const start = listAssignments(unit.history).find(({ taskId }) => taskId === task.id)?.start;
-  if (!start) throw createUnitError('unit_not_assigned', unit);
-  if (datedUnit && Date.parse(datedUnit.time) < Date.parse(start.time)) {
+  if (start && Date.parse(time) < Date.parse(start.time)) {
     const parameters = { seq: start.fact.seq, time: start.time, unit_number: unit.row.unit_number };
-    throw createFieldError('occurred_at', 'time_before_last_change', parameters);
+    return createFieldError('occurred_at', 'time_before_last_change', parameters);
   }
-  return datedUnit?.state.task_id === task.id || (addsDetails && datedUnit?.state.endedTaskId === task.id)
-    ? datedUnit
-    : null;
+  const isDeployedElsewhere = state.status === 'deployed' && (state.task_id ?? state.endedTaskId) !== task.id;
+  return !start || isDeployedElsewhere ? createUnitError('unit_not_assigned', unit) : null;
+}
+
+/** `releaseUnits` inside another command. A repeated release counts only if it adds a rest period or `is_back`. */
+export async function appendReleaseEntries(
+  scope: CommandScope,
+  { task_id, unit_ids, occurred_at, rest_period_min, is_back }: z.output<typeof unitReleaseSchema>,
+): Promise<void> {
+  if (!task_id) return takeBackUnits(scope, unit_ids, resolveChangeTime(scope, occurred_at), rest_period_min);
+  const task = await getTask(scope.transaction, scope.deploymentId, task_id);
+  const time = await resolveTaskChangeTime(scope, task, occurred_at);
+  const draft = new HistoryDraft();
+  draft.setTaskValues(task);
+  const addsDetails = ({ state }: DatedUnit): boolean =>
+    state.endedTaskId === task_id && (!!rest_period_min || (!!is_back && state.status === 'deployed'));
+  const units = selectApplicableUnits(
+    scope,
+    await loadUnits(scope, draft, unit_ids),
+    { time, task },
+    (unit) => findReleaseError(unit, task),
+  ).filter((unit) => unit.state.task_id === task_id || addsDetails(unit));
+  if (units.length === 0) return;
+  addReleases(scope, units, { task_id, rest_period_min, is_back });
+  await appendTaskEntry(scope, draft, task, { type: 'task_units_released', ...toEntryTime(time) });
 }
 
 /**
@@ -78,26 +95,7 @@ export const releaseUnits = defineCommand({
   inputSchema: unitReleaseSchema,
   scope: 'deployment',
   accessLevel: 'terminal',
-  async handleCommand(scope, { task_id, unit_ids, occurred_at, rest_period_min, is_back }) {
-    if (!task_id)
-      return takeBackUnits(scope, unit_ids, resolveChangeTime(scope, occurred_at), rest_period_min);
-    const task = await getTask(scope.transaction, scope.deploymentId, task_id);
-    const time = await resolveTaskChangeTime(scope, task, occurred_at);
-    const draft = new HistoryDraft();
-    draft.setTaskValues(task);
-    const units = (await loadUnits(scope, draft, unit_ids)).flatMap(
-      (unit) =>
-        findReleasedUnit(
-          unit,
-          task,
-          time,
-          !!rest_period_min || (!!is_back && unit.row.status === 'deployed'),
-        ) ?? [],
-    );
-    if (units.length === 0) return;
-    addReleases(scope, units, { task_id, rest_period_min, is_back });
-    await appendTaskEntry(scope, draft, task, { type: 'task_units_released', ...toEntryTime(time) });
-  },
+  handleCommand: appendReleaseEntries,
 });
 
 /** Sends units to the task of a deployed unit. That one stays out until it is released, and causes no further alert. */

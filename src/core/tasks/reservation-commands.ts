@@ -10,6 +10,7 @@ import {
   confirmAvailability,
   confirmForUnits,
   getDatedUnit,
+  selectApplicableUnits,
   type DatedUnit,
 } from '../units/dated-units';
 import { appendUnitEntries, resolveChangeTime, toEntryTime } from '../units/unit-entries';
@@ -43,13 +44,14 @@ export const cancelReservations = defineCommand({
     }),
 });
 
-/** False if the unit had already been sent. A reservation or assignment that was recorded only later counts too. */
-function isAwaitingDispatch({ unit, time, state }: DatedUnit, task: Task): boolean {
-  if (state.task_id === task.id) return false;
-  if (state.reserved_task_id === task.id || unit.row.reserved_task_id === task.id) return true;
-  const start = listAssignments(unit.history).findLast(({ taskId }) => taskId === task.id)?.start;
-  if (!start) throw createUnitError('unit_not_reserved', unit);
-  return Date.parse(start.time) > Date.parse(time);
+/** A reservation or assignment that was recorded only later counts too. */
+function isReservedOrAssigned({ unit, time, state }: DatedUnit, task: Task): boolean {
+  return (
+    [state.task_id, state.reserved_task_id, unit.row.reserved_task_id].includes(task.id) ||
+    listAssignments(unit.history).some(
+      ({ taskId, start }) => taskId === task.id && Date.parse(start.time) > Date.parse(time),
+    )
+  );
 }
 
 /** Turns reservations into assignments. A unit that is sent twice keeps the earlier time. */
@@ -66,9 +68,9 @@ export const dispatchUnits = defineCommand({
     const units = unit_ids
       ? await loadUnits(scope, draft, unit_ids)
       : (await loadTaskUnits(scope, draft, task_id)).filter(({ row }) => row.reserved_task_id === task_id);
-    const datedUnits = units
-      .map((unit) => getDatedUnit(unit, time, task))
-      .filter((unit) => isAwaitingDispatch(unit, task));
+    const datedUnits = selectApplicableUnits(scope, units, { time, task }, (datedUnit) =>
+      isReservedOrAssigned(datedUnit, task) ? null : createUnitError('unit_not_reserved', datedUnit.unit),
+    ).filter(({ state }) => state.task_id !== task_id);
     confirmAvailability(scope, datedUnits, task);
     confirmForUnits(
       scope,

@@ -10,7 +10,7 @@ import { resolveEventTime } from '../../domain/time/event-time';
 import type { Timestamp } from '../../domain/time/timestamp';
 import type { CommandScope } from '../commands/command-transaction';
 import { defineCommand } from '../commands/define-command';
-import { correctTypedTime } from '../history/correct-facts';
+import { correctTypedTime } from '../history/correct-typed-time';
 import { loadTaskUnits } from '../history/load-draft';
 import { confirmForUnits } from '../units/dated-units';
 import { describeTaskEdit } from './describe-task';
@@ -66,7 +66,7 @@ async function appendTaskTimesEntry(
       ({ attribute, value }) => attribute === 'assignment' && value.task_id === task.id,
     );
     if (fact && roundUpWithinMinute(task.created_at, [fact.valid_from]) === fact.valid_from)
-      await correctTypedTime(scope, unit, fact, created_at);
+      await correctTypedTime(scope, unit, fact, created_at, 'created_at');
   }
   const text = describeTaskEdit(task, { ...task, ...values }, scope.language);
   await appendTaskEntry(scope, draft, task, { type: 'task_times_corrected', text, fieldPath });

@@ -4,6 +4,7 @@ import {
   type ConfirmationReason,
 } from '../../domain/commands/confirmations';
 import type { Task } from '../../domain/entities/task';
+import type { AppError } from '../../domain/errors/app-error';
 import type { UnitState } from '../../domain/history/apply-fact';
 import type { UnitDraft } from '../../domain/history/history-draft';
 import { resolveBackdatedChange } from '../../domain/history/resolve-backdated-change';
@@ -73,6 +74,29 @@ export function confirmForUnits<Reason extends ConfirmationReason, Item extends 
     .map((item) => joinTextParts([getUnitLabel(item.unit.row), getDetail?.(item)]));
   if (units.length > lines.length) lines.push('…');
   return requireConfirmation(scope, reason, { units: lines.join('\n') });
+}
+
+/**
+ * For a command that a station can have queued before the units changed. Throws if `findError` refuses all `units`, or
+ * they had left. If that concerns only some, it asks whether to continue without them.
+ */
+export function selectApplicableUnits(
+  scope: CommandScope,
+  units: readonly UnitDraft[],
+  { time, task }: { time: ChangeTime; task?: Task },
+  findError: (unit: DatedUnit) => AppError | null,
+): DatedUnit[] {
+  const refusals: { unit: UnitDraft; error: AppError }[] = [];
+  const datedUnits: DatedUnit[] = [];
+  for (const unit of units) {
+    const datedUnit = findDatedUnit(unit, time, task);
+    const error = datedUnit ? findError(datedUnit) : createCheckedOutError(unit.row);
+    if (error) refusals.push({ unit, error });
+    else if (datedUnit) datedUnits.push(datedUnit);
+  }
+  if (refusals[0] && datedUnits.length === 0) throw refusals[0].error;
+  confirmForUnits(scope, 'skip_changed_units', refusals);
+  return datedUnits;
 }
 
 /** Asks before units are sent out, or reserved for `plannedStart`, that are not free for `task`. */

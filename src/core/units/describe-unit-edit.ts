@@ -18,8 +18,6 @@ const DESCRIBED_FIELDS = [
   'available_until',
   'checked_in_at',
   'checked_out_at',
-  'status_since',
-  'strength_since',
 ] as const;
 
 /** Null or empty if the unit has no value. */
@@ -41,8 +39,6 @@ function formatUnitField(
     case 'available_until':
     case 'checked_in_at':
     case 'checked_out_at':
-    case 'status_since':
-    case 'strength_since':
       return unit[field] && formatDateTime(unit[field], language);
     default:
       return unit[field] === null ? null : toDisplayedText(field, unit[field], language);

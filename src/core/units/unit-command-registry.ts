@@ -1,4 +1,5 @@
-import { correctFacts, correctStatusStarts } from '../history/correct-facts';
+import { correctFacts } from '../history/correct-facts';
+import { correctStatusStarts } from '../history/correct-status-starts';
 import { redateEntries } from '../history/redate-entries';
 import { revertEntries } from '../history/revert-entries';
 import { changeCrew } from './change-crew';

@@ -73,10 +73,12 @@ export async function appendUnitEntries(
     const units = await loadUnitRows(scope, draft, rows);
     if (chunks.length > 1 && slicer.isExpired()) await slicer.yieldToEventLoop();
     await changeUnits(units);
+    // A correction of a split-off unit can change only its parent.
+    const subjectUnits = units.some(({ change }) => change) ? units : draft.listUnits();
     await appendUnitEntry(
       scope,
       draft,
-      units.filter(({ change }) => change),
+      subjectUnits.filter(({ change }) => change),
       entry,
     );
     onProgress?.((index + 1) / chunks.length);

@@ -6,7 +6,6 @@ import { AppError } from '../../domain/errors/app-error';
 import { FORCE_FIELDS, hasForceValues, pickFields } from '../../domain/history/arrival-fact';
 import { correctCurrentForce, findForceSource } from '../../domain/history/fact-corrections';
 import { HistoryDraft, type UnitDraft } from '../../domain/history/history-draft';
-import type { UnitFact } from '../../domain/history/unit-fact';
 import { chooseAllFields, combineRecords } from '../../domain/identity/combine-records';
 import { createDeferredSchema } from '../../domain/input/field-schemas';
 import { createFieldError, parseInput } from '../../domain/input/parse-input';
@@ -25,7 +24,7 @@ import { createDuplicateError } from '../check-in/find-duplicate-unit';
 import { type CommandScope } from '../commands/command-transaction';
 import { defineCommand } from '../commands/define-command';
 import type { DatabaseReader } from '../database/schema';
-import { correctTypedTime, getStatusStartFact } from '../history/correct-facts';
+import { correctTypedTime } from '../history/correct-typed-time';
 import { describeCorrectionsBeforeSplits } from '../history/describe-draft';
 import { omitInputFields, resolveEditConflicts } from '../history/field-edits';
 import { loadUnit } from '../history/load-draft';
@@ -37,15 +36,8 @@ import { getUnit } from './get-unit';
 import { listInputFields, resolveUnitPatch } from './resolve-unit-patch';
 import { resolveChangeTime, toEntryTime } from './unit-entries';
 
-const TIME_FIELDS = ['checked_in_at', 'checked_out_at', 'status_since', 'strength_since'] as const;
+const TIME_FIELDS = ['checked_in_at', 'checked_out_at'] as const;
 type TimeField = (typeof TIME_FIELDS)[number];
-
-function findTimeFact(unit: UnitDraft, field: TimeField): UnitFact | null {
-  const { arrival, departure, facts } = unit.history;
-  if (field === 'status_since') return getStatusStartFact(unit);
-  if (field === 'strength_since') return facts.findLast(({ attribute }) => attribute === 'force') ?? arrival;
-  return field === 'checked_in_at' ? arrival : departure;
-}
 
 /** Returns the fields whose facts it moved. */
 async function correctTimes(scope: CommandScope, unit: UnitDraft, edit: UnitEdit): Promise<TimeField[]> {
@@ -53,9 +45,9 @@ async function correctTimes(scope: CommandScope, unit: UnitDraft, edit: UnitEdit
   for (const field of TIME_FIELDS) {
     const [time, previousChange] = [edit[field], unit.change];
     if (!time || Date.parse(time) === Date.parse(unit.row[field] ?? '')) continue;
-    const fact = findTimeFact(unit, field);
+    const fact = unit.history[field === 'checked_in_at' ? 'arrival' : 'departure'];
     if (!fact) throw createFieldError(field, 'unit_not_checked_out');
-    await correctTypedTime(scope, unit, fact, resolveEventTime(time, scope.now, field));
+    await correctTypedTime(scope, unit, fact, resolveEventTime(time, scope.now, field), field);
     if (unit.change !== previousChange) fields.push(field);
   }
   return fields;
@@ -111,7 +103,12 @@ export async function previewForceCorrection(
   return describeCorrectionsBeforeSplits(unit.draft, language);
 }
 
-async function appendUnitEditEntry(scope: CommandScope, unitId: string, input: UnitEditInput): Promise<void> {
+/** `updateUnit` inside another command. */
+export async function appendUnitEditEntry(
+  scope: CommandScope,
+  unitId: string,
+  input: UnitEditInput,
+): Promise<void> {
   const { language } = scope;
   const edit = parseInput(unitEditSchema, input);
   const draft = new HistoryDraft();

@@ -20,6 +20,7 @@ export const UNIT_ERROR_STATUSES = {
   arrival_after_change: 400,
   time_before_arrival: 400,
   time_after_departure: 400,
+  time_after_return: 400,
   time_before_last_change: 400,
   stays_overlap: 400,
   time_before_split: 400,

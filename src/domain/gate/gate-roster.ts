@@ -27,7 +27,13 @@ export interface GateUnit
     Partial<
       Pick<
         Unit,
-        'unit_number' | 'org_id' | 'task_id' | 'reserved_task_id' | 'previous_unit_id' | 'idempotency_key'
+        | 'unit_number'
+        | 'org_id'
+        | 'task_id'
+        | 'reserved_task_id'
+        | 'rest_until'
+        | 'previous_unit_id'
+        | 'idempotency_key'
       >
     > {
   kind: 'unit';

@@ -39,6 +39,8 @@ function predictChanges(unit: GateUnit, { commandName, input }: PendingCommand):
     return { state: 'deployed', task_id: unit.reserved_task_id, reserved_task_id: null };
   if (commandName === 'releaseUnits' && unit.state === 'deployed' && unit.task_id === input.task_id)
     return { state: 'resting', task_id: null };
+  if (commandName === 'repeatCheckIn' && unit.state === 'deployed' && input.is_back)
+    return { state: 'resting', task_id: null };
   return null;
 }
 
@@ -69,7 +71,7 @@ export function buildGateView(
   }
 
   function applyUnitCommand(command: PendingCommand): void {
-    for (const unit of [command.input.unit_ids, command.input.announced_unit_ids]
+    for (const unit of [command.input.unit_id, command.input.unit_ids, command.input.announced_unit_ids]
       .flat()
       .flatMap((id) => findUnit(id) ?? []))
       unitsById.set(unit.id, { ...unit, ...predictChanges(unit, command) });

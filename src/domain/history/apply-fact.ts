@@ -68,7 +68,7 @@ function applyRelease(state: UnitState, value: FactValues, time: Timestamp): Uni
     rest_until = getLaterTimestamp(restEnd, rest_until ?? restEnd);
   }
   const nextState = startsPeriod || status !== state.status ? enterStatus(state, status, time) : state;
-  return { ...nextState, rest_until, endedTaskId: task_id };
+  return { ...nextState, ...pickFields(value, ['status_reason']), rest_until, endedTaskId: task_id };
 }
 
 /** The state after `fact`, which takes effect at `time`. */

@@ -12,4 +12,7 @@ export const HISTORY_CONFIRMATIONS = {
   reopened_task_units: ['still_on_task', 'stay_released'],
   join_differing_status: ['confirmed'],
   revert_duplicate: ['confirmed'],
+  status_since_arrival: ['move_arrival', 'keep_arrival'],
+  status_before_split: ['confirmed'],
+  skip_changed_units: ['confirmed'],
 } as const;

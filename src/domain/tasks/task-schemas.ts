@@ -8,6 +8,7 @@ import {
   timestampSchema,
 } from '../input/field-schemas';
 import { eventTimeSchema, unitIdsSchema, unitSelectionSchema } from '../units/unit-schemas';
+import { CATEGORY_IDS } from '../vehicles/vehicle-presets';
 
 export const taskEditSchema = eventTimeSchema.extend({
   title: requiredShortTextSchema,
@@ -17,7 +18,8 @@ export const taskEditSchema = eventTimeSchema.extend({
   description: optionalLongTextSchema,
   due_at: timestampSchema.nullable().default(null),
   required_count: createIntegerSchema(1, 9999).nullable().default(null),
-  required_category: optionalShortTextSchema,
+  /** Never free text: the wall board shows it, and anonymisation cannot hide it. */
+  required_category: optionalShortTextSchema.refine((id) => id === null || CATEGORY_IDS.includes(id)),
   planned_end_at: timestampSchema.nullable().default(null),
   reporting_contact: optionalShortTextSchema,
   radio_channel: optionalShortTextSchema,

@@ -68,10 +68,6 @@ export const unitEditSchema = eventTimeSchema.extend({
   mode: z.enum(['correction', 'change']).optional(),
   checked_in_at: timestampSchema.nullish(),
   checked_out_at: timestampSchema.nullish(),
-  /** Corrects the time of the last status change. */
-  status_since: timestampSchema.nullish(),
-  /** Corrects the time of the last strength change. */
-  strength_since: timestampSchema.nullish(),
   confirm_duplicate: z.boolean().default(false),
 });
 

@@ -4,6 +4,7 @@ import { foldText, toCompactKey } from '../input/text';
 import { LANGUAGES, localizeText, type Language } from '../language';
 
 export const VEHICLE_PRESETS = presetData.presets;
+export const CATEGORY_IDS = presetData.categories.map(({ id }) => id);
 export type VehiclePreset = (typeof VEHICLE_PRESETS)[number];
 
 let presetsByKey: Map<string, VehiclePreset[]> | undefined;

@@ -76,6 +76,21 @@ export const historyConfirmationMessages: ConfirmationCatalog<keyof typeof HISTO
       message: `${units} is checked in with the same plate or callsign.`,
       answerLabels: { confirmed: 'Undo anyway' },
     }),
+    status_since_arrival: ({ units }) => ({
+      title: 'Is this also the time of arrival?',
+      message: `In this status since arriving:\n${units}\nThe hours count from the arrival.`,
+      answerLabels: { move_arrival: 'Yes, correct the arrival', keep_arrival: 'No, keep the arrival' },
+    }),
+    status_before_split: ({ units }) => ({
+      title: 'The status began before the split',
+      message: `The new time also applies to:\n${units}`,
+      answerLabels: { confirmed: 'Change for all parts' },
+    }),
+    skip_changed_units: ({ units }) => ({
+      title: 'Leave these units out?',
+      message: `Their task or status has been changed in the meantime:\n${units}`,
+      answerLabels: { confirmed: 'Save for the others' },
+    }),
   },
   de: {
     unit_not_operational: ({ units }) => ({
@@ -142,6 +157,21 @@ export const historyConfirmationMessages: ConfirmationCatalog<keyof typeof HISTO
       title: 'Die Einheit könnte doppelt zählen',
       message: `${units} ist mit demselben Kennzeichen oder Funkrufnamen angemeldet.`,
       answerLabels: { confirmed: 'Trotzdem zurücknehmen' },
+    }),
+    status_since_arrival: ({ units }) => ({
+      title: 'Ist das auch die Ankunftszeit?',
+      message: `Seit der Ankunft in diesem Status:\n${units}\nDie Stunden zählen ab der Ankunft.`,
+      answerLabels: { move_arrival: 'Ja, Ankunft korrigieren', keep_arrival: 'Nein, Ankunft bleibt' },
+    }),
+    status_before_split: ({ units }) => ({
+      title: 'Der Status begann vor der Aufteilung',
+      message: `Die neue Zeit gilt auch für:\n${units}`,
+      answerLabels: { confirmed: 'Für alle Teile ändern' },
+    }),
+    skip_changed_units: ({ units }) => ({
+      title: 'Diese Einheiten auslassen?',
+      message: `Ihr Auftrag oder Status wurde inzwischen geändert:\n${units}`,
+      answerLabels: { confirmed: 'Für die übrigen speichern' },
     }),
   },
 };

@@ -37,6 +37,8 @@ export const unitErrorMessages: ErrorCatalog<keyof typeof UNIT_ERROR_STATUSES> =
       `This is before unit #${parameters.unit_number} arrived ${citeEntry(parameters, language)}.`,
     time_after_departure: (parameters, language) =>
       `This is after unit #${parameters.unit_number} left ${citeEntry(parameters, language)}.`,
+    time_after_return: (parameters, language) =>
+      `This is after unit #${parameters.unit_number} came back ${citeEntry(parameters, language)}.`,
     time_before_last_change: (parameters, language) =>
       `This is before a recorded change of unit #${parameters.unit_number} ${citeEntry(parameters, language)}. Enter a later time, or correct that entry.`,
     stays_overlap: (parameters, language) =>
@@ -85,6 +87,8 @@ export const unitErrorMessages: ErrorCatalog<keyof typeof UNIT_ERROR_STATUSES> =
       `Das liegt vor der Ankunft von Einheit #${parameters.unit_number} ${citeEntry(parameters, language)}.`,
     time_after_departure: (parameters, language) =>
       `Das liegt nach der Abfahrt von Einheit #${parameters.unit_number} ${citeEntry(parameters, language)}.`,
+    time_after_return: (parameters, language) =>
+      `Das liegt nach der Rückkehr von Einheit #${parameters.unit_number} ${citeEntry(parameters, language)}.`,
     time_before_last_change: (parameters, language) =>
       `Das liegt vor einer erfassten Änderung von Einheit #${parameters.unit_number} ${citeEntry(parameters, language)}. Bitte eine spätere Zeit eingeben oder diesen Eintrag korrigieren.`,
     stays_overlap: (parameters, language) =>

@@ -118,6 +118,8 @@ export function createStationClient(services: PageServices, level: StationLevel)
       queue.updateEntry(commandId, {
         ...entryChanges,
         ...(timeMs && { time: { timeMs, lowerBoundMs: null } }),
+        // An entry of 0.2.0 names no operator.
+        ...(!queue.findEntry(commandId)?.station.operator_name && { station: identityStore.getIdentity() }),
         refusal: null,
       });
       changes.emit();

@@ -50,7 +50,7 @@ export function CheckInRefusalActions({
   }
 
   function confirmSameUnit(unit: GateUnit): void {
-    resolveAsSameUnit({ client, view, language }, commandId, unit);
+    resolveAsSameUnit({ client, view, language }, entry, unit);
     void pollNow();
   }
 

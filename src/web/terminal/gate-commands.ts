@@ -11,8 +11,9 @@ import type { GateCheckIn } from '../../domain/gate/resolve-identity';
 import { joinTextParts } from '../../domain/join-text-parts';
 import type { Language } from '../../domain/language';
 import { getUnitName } from '../../domain/units/unit-labels';
+import { getUnitState } from '../../domain/units/unit-state';
 import { gateMessages } from '../../i18n/gate-messages';
-import { statusMessages } from '../../i18n/status-messages';
+import { unitStateMessages } from '../../i18n/status-messages';
 import { createRandomId, type CommandDraft } from '../station/queue/queue-entry';
 
 export function getTargetLabel({ units, formation }: GateTarget, language: Language): string {
@@ -20,12 +21,13 @@ export function getTargetLabel({ units, formation }: GateTarget, language: Langu
 }
 
 /** Example: `Deployed · Sinzig, Ahr bridge`. */
-export function formatUnitState(view: GateView, unit: GateUnit, language: Language): string {
+export function formatUnitState(view: GateView, unit: GateUnit, now: Date, language: Language): string {
   const messages = gateMessages[language];
   if (unit.state === 'expected') return messages.filters.expected;
   const task = unit.state === 'deployed' ? view.findTask(unit) : undefined;
+  const { state: status, rest_until = null, reserved_task_id = null } = unit;
   return joinTextParts([
-    statusMessages[language][unit.state],
+    unitStateMessages[language][getUnitState({ status, rest_until, reserved_task_id }, now)],
     task && (task.destination ?? messages.task(task.task_number)),
   ]);
 }
@@ -104,5 +106,21 @@ export function buildCheckInDraft(
     label: `${gateMessages[language].events.checkIn}: ${description ? getUnitName(description) : input.org}`,
     orderingKeys: previousUnit ? view.listUnitKeys(previousUnit) : [],
     hasEventTime: true,
+  };
+}
+
+/** For a check-in that the operator has identified as the present `unit`. That of a deployed unit is its return. */
+export function buildSameUnitDraft(
+  view: GateView,
+  input: GateCheckIn,
+  unit: GateUnit,
+  language: Language,
+): CommandDraft {
+  const is_back = unit.state === 'deployed';
+  return {
+    commandName: 'repeatCheckIn',
+    input: { ...input, unit_id: unit.id, is_back },
+    ...describeAction(view, { units: [unit] }, language),
+    ...(!is_back && { label: gateMessages[language].alreadyCheckedIn(getGateUnitLabel(unit)), detail: '' }),
   };
 }

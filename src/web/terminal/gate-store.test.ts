@@ -161,13 +161,17 @@ test('a check-in that turns out to be a deployed unit becomes its return, and la
   const unit = await server.checkInTestUnit({ callsign: 'Florian 1/44' });
   await runCommand(createTask, { title: 'Pump', unit_ids: [unit.id] });
   server.clock.advanceMinutes(1);
-  const commandId = gate.enqueueUnit({ callsign: 'Florian 1/44' });
+  gate.enqueueUnit({ callsign: 'Florian 1/44' });
   server.clock.advanceMinutes(1);
   gate.enqueueAction('1/44');
   server.clock.advanceMinutes(1);
   await gate.synchronize();
   const view = gate.getView();
-  resolveAsSameUnit({ client: gate, view, language: 'en' }, commandId, view.findUnit(unit.id));
+  resolveAsSameUnit(
+    { client: gate, view, language: 'en' },
+    gate.getState().entries[0],
+    view.findUnit(unit.id),
+  );
   await gate.synchronize();
   const entries = await server
     .getContext()
@@ -211,6 +215,11 @@ test('a gate sends off no unit without a reservation, and a desk enters a reques
     server.sendCommand('createTask', { title: 'Pump', ...input }, { level: 'desk' });
   for (const input of [{ unit_ids }, { reserved_unit_ids: unit_ids }])
     expect((await sendTask(input)).error.code).toBe('access_denied');
+  expect((await sendTask({ required_category: 'Mara Test' })).error.fields).toHaveProperty(
+    'required_category',
+  );
+  const release = { unit_ids, task_id: null, rest_period_min: 60 };
+  expect((await server.sendCommand('releaseUnits', release)).error.code).toBe('access_denied');
   const [task_id] = (await sendTask({ required_count: 2 })).value.entity_ids;
   expect((await server.sendCommand('dispatchUnits', { task_id, unit_ids })).error.code).toBe(
     'unit_not_reserved',

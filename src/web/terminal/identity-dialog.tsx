@@ -3,7 +3,7 @@ import type { ComponentChildren } from 'preact';
 import { getGateUnitLabel } from '../../domain/gate/gate-actions';
 import { toGateDescription, type GateUnit } from '../../domain/gate/gate-roster';
 import { describeCheckIn } from '../../domain/gate/gate-view';
-import type { GateCheckIn } from '../../domain/gate/resolve-identity';
+import { getLinkField, type GateCheckIn } from '../../domain/gate/resolve-identity';
 import { COMPARED_FIELDS, compareRecords, hasFieldValue } from '../../domain/identity/compare-records';
 import { formatRecordField, getRecordFieldLabel } from '../../i18n/format-record-field';
 import { gateMessages } from '../../i18n/gate-messages';
@@ -29,7 +29,7 @@ export function IdentityDialog({
   onAnotherUnit,
   ...dialogProps
 }: IdentityDialogProps): ComponentChildren {
-  const { view, language } = useGate();
+  const { view, clock, language } = useGate();
   const messages = { ...gateMessages[language], ...identityMessages[language] };
   const description = describeCheckIn(input);
   const candidate = description ? toGateDescription(description) : { vehicles: [] };
@@ -45,7 +45,7 @@ export function IdentityDialog({
         <div className="label">
           <p>
             {getGateUnitLabel(unit)}
-            <span className="detail">{`\n${formatUnitState(view, unit, language)}`}</span>
+            <span className="detail">{`\n${formatUnitState(view, unit, new Date(clock.getNowMs()), language)}`}</span>
           </p>
           <p>{messages.enteredUnit}</p>
         </div>
@@ -60,6 +60,9 @@ export function IdentityDialog({
           </dl>
         ))}
       </div>
+      {differingFields.length > 0 && !getLinkField(unit) && (
+        <p className="detail">{messages.differencesNoted}</p>
+      )}
       <button onClick={onSameUnit}>
         {unit.state === 'deployed' ? messages.sameUnitReturns : messages.sameUnit}
       </button>

@@ -1,25 +1,29 @@
 import type { GateUnit } from '../../domain/gate/gate-roster';
 import type { GateView } from '../../domain/gate/gate-view';
+import type { GateCheckIn } from '../../domain/gate/resolve-identity';
 import type { Language } from '../../domain/language';
+import type { QueueEntry } from '../station/queue/queue-entry';
 import type { StationClient } from '../station/station-state';
-import { buildActionDraft } from './gate-commands';
+import { buildSameUnitDraft } from './gate-commands';
 
-/**
- * Resolves the check-in `commandId`, which the phone refused as a duplicate of the present `unit`. It becomes the return
- * of a deployed unit, with its time, and is otherwise discarded. The commands that refer to it apply to `unit`.
- */
+const UNIT_REFERENCE_FIELDS = ['unit_id', 'unit_ids', 'previous_unit_id', 'distinct_unit_ids'];
+
+/** Applies a check-in that the phone refused as a duplicate, and the commands that refer to it, to the present `unit`. */
 export function resolveAsSameUnit(
   { client, view, language }: { client: StationClient; view: GateView; language: Language },
-  commandId: string,
+  { commandId, input: checkIn }: QueueEntry,
   unit: GateUnit,
 ): void {
-  for (const entry of client.getState().entries) {
-    const unitIds = [entry.input.unit_ids].flat();
-    if (!unitIds.includes(commandId)) continue;
-    const unit_ids = unitIds.map((id) => (id === commandId ? unit.id : id));
-    client.resubmitEntry(entry.commandId, { input: { ...entry.input, unit_ids } });
+  const replaceAlias = (value: unknown): unknown => {
+    if (Array.isArray(value)) return value.map(replaceAlias);
+    return value === commandId ? unit.id : value;
+  };
+  for (const { commandId: laterId, input } of client.getState().entries) {
+    const references = UNIT_REFERENCE_FIELDS.filter((field) => [input[field]].flat().includes(commandId)).map(
+      (field) => [field, replaceAlias(input[field])],
+    );
+    if (references.length > 0)
+      client.resubmitEntry(laterId, { input: { ...input, ...Object.fromEntries(references) } });
   }
-  const returnDraft = unit.state === 'deployed' && buildActionDraft(view, { units: [unit] }, language);
-  if (returnDraft) client.resubmitEntry(commandId, returnDraft);
-  else client.discardEntry(commandId);
+  client.resubmitEntry(commandId, buildSameUnitDraft(view, checkIn as GateCheckIn, unit, language));
 }

@@ -24,7 +24,9 @@ export function TerminalPage({ station }: { station: Station }): ComponentChildr
       station={station}
       title={useMessages(stationMessages).titles.terminal}
       sidePanel={<DeliveryList />}
-      renderDetail={(entry) => (isCheckIn(entry) ? <CheckInDetail entry={entry} /> : null)}
+      renderDetail={(entry) =>
+        isCheckIn(entry) || entry.commandName === 'repeatCheckIn' ? <CheckInDetail entry={entry} /> : null
+      }
       renderRefusalActions={(entry) =>
         isCheckIn(entry) ? <CheckInRefusalActions entry={entry} onEdit={() => editEntry(entry)} /> : null
       }

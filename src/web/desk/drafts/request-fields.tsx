@@ -1,7 +1,7 @@
 /** @jsxImportSource preact */
 import type { ComponentChildren } from 'preact';
 import { listCompletions } from '../../../domain/desk/list-completions';
-import { getCategoryName, VEHICLE_PRESETS } from '../../../domain/vehicles/vehicle-presets';
+import { CATEGORY_IDS, getCategoryName } from '../../../domain/vehicles/vehicle-presets';
 import { deskMessages } from '../../../i18n/desk-messages';
 import { entryMessages } from '../../../i18n/entry-messages';
 import { taskLogMessages } from '../../../i18n/task-log-messages';
@@ -15,8 +15,6 @@ import { ControlField } from './control-field';
 import { getEventTime, type RequestDraft } from './draft';
 import { formatRequiredResources } from './draft-commands';
 import { bindField, type FieldsProps } from './field-binding';
-
-const CATEGORY_IDS = [...new Set([...VEHICLE_PRESETS.map(({ category }) => category), 'personnel'])];
 
 export function RequestFields(props: FieldsProps<RequestDraft>): ComponentChildren {
   const { draft, errors, onChange } = props;

@@ -1,10 +1,8 @@
 import { useRef, useState } from 'preact/hooks';
-import { getGateUnitLabel } from '../../../domain/gate/gate-actions';
 import type { GateUnit } from '../../../domain/gate/gate-roster';
 import { getLinkField, markAsDistinct, resolveIdentity } from '../../../domain/gate/resolve-identity';
-import { gateMessages } from '../../../i18n/gate-messages';
 import type { GateOutcome } from '../command-status';
-import { buildActionDraft, buildCheckInDraft } from '../gate-commands';
+import { buildCheckInDraft, buildSameUnitDraft } from '../gate-commands';
 import { useGate } from '../use-gate';
 import type { FormDraft, ValidatedDraft } from './form-draft';
 import type { DraftEditor } from './use-draft-editor';
@@ -71,13 +69,8 @@ export function useSubmission(editor: DraftEditor, onOutcome: (outcome: GateOutc
       if (!isSameUnit) return continueSubmission({ ...question, input: markAsDistinct(input, unit) });
       const linkField = getLinkField(unit);
       if (linkField) return continueSubmission({ ...question, input: { ...input, [linkField]: unit.id } });
-      const returnDraft = unit.state === 'deployed' && buildActionDraft(view, { units: [unit] }, language);
-      finishSubmission(
-        question,
-        returnDraft
-          ? { commandId: client.enqueueCommand({ ...returnDraft, timeMs: arrivalMs }) }
-          : { notice: gateMessages[language].alreadyCheckedIn(getGateUnitLabel(unit)) },
-      );
+      const command = { ...buildSameUnitDraft(view, input, unit, language), timeMs: arrivalMs };
+      finishSubmission(question, { commandId: client.enqueueCommand(command) });
     },
   };
 }

@@ -32,7 +32,7 @@ function ResultRow({
   target,
   onSelect,
 }: { target: GateTarget } & Pick<ResultListProps, 'onSelect'>): ComponentChildren {
-  const { view, language } = useGate();
+  const { view, clock, language } = useGate();
   const action = getGateAction(target.units[0]);
   const actionLabel = gateMessages[language].actions[action];
   const label = getTargetLabel(target, language);
@@ -44,7 +44,7 @@ function ResultRow({
         <p className="label">
           {action === 'depart'
             ? formatDirections(view, target, language)
-            : formatUnitState(view, target.units[0], language)}
+            : formatUnitState(view, target.units[0], new Date(clock.getNowMs()), language)}
         </p>
       </div>
       <button
