@@ -17,6 +17,13 @@ export const checkInMessages = defineMessages({
     confirmDuplicate: 'Check in anyway',
     openExistingUnit: 'Open this unit',
     backToForm: 'Back to the form',
+    returnQuestion: {
+      title: 'Back in the staging area?',
+      message: (unitLabel: string) => `${unitLabel} is recorded as deployed.`,
+      confirmLabel: 'It is back',
+      cancelLabel: 'Still deployed',
+    },
+    returned: (unitLabel: string) => `${unitLabel} is back`,
     unitCheckedIn: 'Unit checked in',
     openCurrentStay: (unitNumber: number) => `Open current stay #${unitNumber}`,
     recordLabels: {
@@ -47,6 +54,13 @@ export const checkInMessages = defineMessages({
     confirmDuplicate: 'Trotzdem anmelden',
     openExistingUnit: 'Diese Einheit öffnen',
     backToForm: 'Zurück zum Formular',
+    returnQuestion: {
+      title: 'Zurück im Bereitstellungsraum?',
+      message: (unitLabel) => `${unitLabel} wird als im Einsatz geführt.`,
+      confirmLabel: 'Sie ist zurück',
+      cancelLabel: 'Noch im Einsatz',
+    },
+    returned: (unitLabel) => `${unitLabel} ist zurück`,
     unitCheckedIn: 'Einheit angemeldet',
     openCurrentStay: (unitNumber) => `Aktuellen Aufenthalt #${unitNumber} öffnen`,
     recordLabels: {

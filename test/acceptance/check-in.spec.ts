@@ -1,5 +1,5 @@
 import { expect, test } from '../support/app-fixture';
-import { announceUnits, archiveDeployment, checkOutUnits } from '../support/commands';
+import { announceUnits, archiveDeployment, checkOutUnits, createTask } from '../support/commands';
 import { createTapCounter } from '../support/tap-counter';
 import { getButton, getField, pressButton } from '../support/ui-steps';
 
@@ -218,4 +218,31 @@ test('an archived deployment takes no check-in', async ({ app, page }) => {
   await app.openUnlocked('/check-in');
   await expect(page.getByText('Deployment sealed')).toBeVisible();
   await expect(getButton(page, 'Check in')).toBeHidden();
+});
+
+test('"Same unit" in the duplicate warning adds the new details, offers the return and leaves no draft', async ({
+  app,
+  page,
+}) => {
+  await app.seedDeployment(async ({ context, deploymentId, checkInTestUnit }) => {
+    const unit = await checkInTestUnit({ callsign: 'Florian Ahr 1/44', vehicles: [{ type: 'LF 20' }] });
+    await createTask(context, deploymentId, { title: 'Pump', unit_ids: [unit.id] });
+  });
+  await app.openUnlocked('/dashboard');
+  await pressButton(page, 'Check in');
+  await pressButton(page, 'LF 20');
+  await getField(page, 'Plate').fill('AW-F 1');
+  await getField(page, 'Callsign').fill('Florian Ahr 1/44');
+  await pressButton(page, 'Check in');
+  await expect(page.getByRole('dialog')).toContainText('Deployed');
+  await pressButton(page, 'Same unit');
+  await pressButton(page, 'It is back');
+
+  await expect(page.getByText('#1 Florian Ahr 1/44 is back')).toBeVisible();
+  expect(await listUnitRows(app)).toMatchObject([
+    { status: 'resting', task_id: null, vehicles: expect.stringContaining('AW-F 1') },
+  ]);
+  await expect(getField(page, 'Plate')).toBeHidden();
+  await pressButton(page, 'Check in');
+  await expect(getField(page, 'Callsign')).toBeEmpty();
 });

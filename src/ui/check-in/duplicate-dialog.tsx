@@ -1,19 +1,23 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import type { UnitStatus } from '../../domain/entities/unit';
+import { getUnit } from '../../core/units/get-unit';
 import type { ErrorDescriptor } from '../../domain/errors/app-error';
 import { formatDateTime } from '../../domain/time/format-time';
 import { checkInFormMessages } from '../../i18n/check-in-form-messages';
 import { checkInMessages } from '../../i18n/check-in-messages';
-import { useLanguage, useMessages } from '../application';
-import { Banner, Button, Column, Dialog, KeyValue, StatusBadge, Text } from '../components';
+import { identityMessages } from '../../i18n/identity-messages';
+import { useCoreQuery, useDeployment, useLanguage, useMessages } from '../application';
+import { Banner, Button, Column, Dialog, KeyValue, Text } from '../components';
+import { UnitStateBadge } from '../units/unit-state-badge';
 
 interface DuplicateDialogProps {
   /** A `duplicate_unit` error, whose parameters describe the existing unit. */
   error: ErrorDescriptor;
   confirmLabel: string;
   onConfirm: () => void;
-  /** Also called before `onConfirm`. */
+  /** Offers the answer that the input describes the existing unit. */
+  onSameUnit?: () => void;
+  /** Also called before `onConfirm` and `onSameUnit`. */
   onClose: () => void;
 }
 
@@ -21,16 +25,21 @@ export function DuplicateDialog({
   error,
   confirmLabel,
   onConfirm,
+  onSameUnit,
   onClose,
 }: DuplicateDialogProps): ReactNode {
   const language = useLanguage();
   const messages = useMessages(checkInMessages);
   const { fields } = useMessages(checkInFormMessages);
   const unit = error.parameters;
+  const deploymentId = useDeployment().deployment.id;
+  const { data: storedUnit } = useCoreQuery(['duplicate-unit', unit.unit_id], ['units'], (reader) =>
+    getUnit(reader, deploymentId, String(unit.unit_id)),
+  );
 
-  function confirmDuplicate(): void {
+  function submitAnswer(onAnswer: () => void): void {
     onClose();
-    onConfirm();
+    onAnswer();
   }
 
   function openExistingUnit(): void {
@@ -41,7 +50,10 @@ export function DuplicateDialog({
   // The last button covers the form's submit button, so the second tap of a double tap must not confirm.
   const actions = (
     <>
-      <Button label={confirmLabel} onPress={confirmDuplicate} />
+      <Button label={confirmLabel} onPress={() => submitAnswer(onConfirm)} />
+      {onSameUnit && (
+        <Button label={identityMessages[language].sameUnit} onPress={() => submitAnswer(onSameUnit)} />
+      )}
       <Button label={messages.openExistingUnit} onPress={openExistingUnit} />
       <Button label={messages.backToForm} variant="primary" isLarge onPress={onClose} />
     </>
@@ -51,7 +63,7 @@ export function DuplicateDialog({
       <Banner tone="warning" message={messages.duplicateMessage} />
       <Column gap="xs">
         <Text variant="heading">{`#${unit.unit_number} ${unit.callsign || unit.org_name}`}</Text>
-        <StatusBadge status={unit.status as UnitStatus} />
+        {storedUnit && <UnitStateBadge unit={storedUnit} />}
         <KeyValue label={fields.org} value={unit.callsign && unit.org_name} />
         <KeyValue label={fields.vehicle} value={unit.vehicles} />
         <KeyValue label={fields.strength} value={unit.strength} />

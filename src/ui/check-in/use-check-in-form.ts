@@ -13,13 +13,13 @@ import {
 } from '../application';
 import { createCheckInDraft, getCheckInDraftKey, type CheckInDraft } from './check-in-draft';
 import { continueConvoy } from './convoy-parameters';
-import { useCheckInSubmission } from './use-check-in-submission';
+import { useCheckInSubmission, type DuplicateAnswer } from './use-check-in-submission';
 import { useDuplicateConfirmation } from './use-duplicate-confirmation';
 
 interface SubmitOptions {
   /** "Save and next". */
   hasNextUnit?: boolean;
-  confirmsDuplicate?: boolean;
+  duplicateAnswer?: DuplicateAnswer;
 }
 
 export type CheckInForm = AppForm<CheckInDraft, SubmitOptions>;
@@ -40,8 +40,12 @@ export function useCheckInForm(defaultValues: CheckInDraft, sourceName: string):
   );
 
   function submitUnit(values: CheckInDraft, options: SubmitOptions = {}): Promise<string | false> {
-    return submitDraft(values, options.confirmsDuplicate ?? false).catch((error) =>
-      catchDuplicate(error, () => form.submit({ ...options, confirmsDuplicate: true })),
+    return submitDraft(values, options.duplicateAnswer).catch((error) =>
+      catchDuplicate(
+        error,
+        () => form.submit({ ...options, duplicateAnswer: 'another_unit' }),
+        () => form.submit({ ...options, duplicateAnswer: 'same_unit' }),
+      ),
     );
   }
 

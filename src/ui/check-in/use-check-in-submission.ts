@@ -18,9 +18,11 @@ import { askIdentityQuestions, type IdentityAnswers } from './ask-identity-quest
 import type { CheckInDraft, CheckInOrigin } from './check-in-draft';
 import { useUnitCombination } from './use-unit-combination';
 
+export type DuplicateAnswer = 'same_unit' | 'another_unit';
+
 interface CheckInSubmission {
   /** Resolves to the id of the new unit, or of the present one that the user recognized. */
-  submitDraft: (draft: CheckInDraft, confirmsDuplicate: boolean) => Promise<string>;
+  submitDraft: (draft: CheckInDraft, duplicateAnswer?: DuplicateAnswer) => Promise<string>;
   identityDialog: ReactNode;
 }
 
@@ -72,8 +74,9 @@ export function useCheckInSubmission(): CheckInSubmission {
     });
   }
 
-  async function submitDraft(draft: CheckInDraft, confirmsDuplicate: boolean): Promise<string> {
+  async function submitDraft(draft: CheckInDraft, duplicateAnswer?: DuplicateAnswer): Promise<string> {
     const { origin } = draft;
+    const confirmsDuplicate = duplicateAnswer === 'another_unit';
     const input = { ...toCheckInInput(draft), occurred_at: resolveTimestampInput(draft.occurred_at) };
     Keyboard.dismiss();
     const { candidate, present, announced, departed } = await listIdentityQuestions(
@@ -88,8 +91,13 @@ export function useCheckInSubmission(): CheckInSubmission {
     );
     const announcedUnitId = origin?.kind === 'announced' ? origin.announcedUnitId : undefined;
     // An announced unit is compared instead, since only "Same unit" ends its announcement without a second check-in.
-    if (present[0]?.verdict === 'match' && !confirmsDuplicate && !announcedUnitId)
+    if (present[0]?.verdict === 'match' && !duplicateAnswer && !announcedUnitId)
       throw createDuplicateError(present[0].unit);
+    // Differing values need the side-by-side dialog.
+    if (duplicateAnswer === 'same_unit' && present[0]?.differingFields.length === 0) {
+      await combineIntoUnit(present[0].unit, candidate, {});
+      return present[0].unit.id;
+    }
     const questions = {
       candidate,
       present: confirmsDuplicate ? [] : present,

@@ -26,6 +26,18 @@ export function useUnitCombination(): CombineIntoUnit {
   const showChangeToast = useChangeToast();
   const showToast = useToast();
 
+  /** A deployed unit that is entered at the entrance has usually come back. */
+  async function offerReturn(unit: Unit): Promise<void> {
+    const { message, ...labels } = messages.returnQuestion;
+    if (!(await requestConfirmation({ ...labels, message: message(getUnitTitle(unit)) }))) return;
+    const receipt = await executeCommand('releaseUnits', {
+      task_id: unit.task_id,
+      unit_ids: [unit.id],
+      is_back: true,
+    });
+    showChangeToast(messages.returned(getUnitTitle(unit)), receipt);
+  }
+
   return async (unit, candidate, choices, announcedUnitId) => {
     const combinedUnit = combineRecords(unit, candidate, choices);
     const details = toUnitDetailsInput(combinedUnit);
@@ -50,5 +62,6 @@ export function useUnitCombination(): CombineIntoUnit {
     });
     if (receipt.seqs.length > 0) showChangeToast(messages.updated(getUnitTitle(combinedUnit)), receipt);
     else showToast({ message: messages.unchanged(getUnitTitle(unit)) });
+    if (unit.status === 'deployed') await offerReturn(unit);
   };
 }

@@ -9,10 +9,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { UnitStatus } from '../../domain/entities/unit';
 import type { UnitState } from '../../domain/units/unit-state';
-import { statusMessages } from '../../i18n/status-messages';
 import { CONTROL_BORDER, SPACING } from '../../theme/scales';
 import type { Tone } from '../../theme/surfaces';
-import { useMessages } from '../application';
 import { Icon, type IconComponent } from './icon';
 import { Surface } from './surface';
 import { Text } from './text';
@@ -57,9 +55,4 @@ export function Badge({ label, icon, tone = 'neutral', testID }: BadgeProps): Re
       </Surface>
     </View>
   );
-}
-
-export function StatusBadge({ status }: { status: UnitStatus }): ReactNode {
-  const tone = status === 'not_operational' ? 'warning' : 'neutral';
-  return <Badge label={useMessages(statusMessages)[status]} icon={STATUS_ICONS[status]} tone={tone} />;
 }

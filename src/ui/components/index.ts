@@ -1,6 +1,6 @@
 export { ActionKey } from './action-key';
 export { AppMark } from './app-mark';
-export { Badge, STATUS_ICONS, StatusBadge } from './badge';
+export { Badge, STATUS_ICONS } from './badge';
 export { Banner, bannerStyles, ErrorBanner, InlineAction } from './banner';
 export { Button, controlStyles, IconButton } from './button';
 export { CheckMark } from './check-mark';
