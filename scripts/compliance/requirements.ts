@@ -89,6 +89,10 @@ export const REQUIREMENTS: readonly Requirement[] = [
       en: 'A unit is Deployed, Resting or Not operational',
       de: 'Eine Einheit ist im Einsatz, in Ruhe oder nicht einsatzbereit',
     },
+    deviation: {
+      en: 'Lists and counts show a resting unit as Available, Reserved or Rest period, since only the first can be sent at once. The logbook records the status Resting.',
+      de: 'Listen und Zählungen zeigen eine Einheit in Ruhe als „Verfügbar“, „Vorgemerkt“ oder „Ruhezeit“, weil nur die erste sofort einsetzbar ist. Das Tagebuch hält den Status „In Ruhe“ fest.',
+    },
   },
   {
     id: 'unit-list',
@@ -172,8 +176,8 @@ export const REQUIREMENTS: readonly Requirement[] = [
     id: 'corrections',
     source: 'features',
     title: {
-      en: 'A correction is a new entry that references the original',
-      de: 'Eine Korrektur ist ein neuer Eintrag mit Verweis auf das Original',
+      en: 'A correction or undo, at any age, is a new entry that references the original',
+      de: 'Korrektur und Rücknahme sind jederzeit möglich, als neuer Eintrag mit Verweis auf das Original',
     },
   },
   {
@@ -283,8 +287,8 @@ export const REQUIREMENTS: readonly Requirement[] = [
     id: 'backup',
     source: 'features',
     title: {
-      en: 'Password-protected backup with scrypt and AES-256-GCM; a wrong password changes nothing',
-      de: 'Passwortgeschützte Sicherung mit scrypt und AES-256-GCM; ein falsches Passwort ändert nichts',
+      en: 'Password-protected backup with scrypt and AES-256-GCM, as a file or live on a station; a wrong password changes nothing',
+      de: 'Passwortgeschützte Sicherung mit scrypt und AES-256-GCM, als Datei oder laufend auf einer Station; ein falsches Passwort ändert nichts',
     },
     needsDevice: true,
     deviation: {
@@ -296,8 +300,8 @@ export const REQUIREMENTS: readonly Requirement[] = [
     id: 'lan-dashboard',
     source: 'features',
     title: {
-      en: 'LAN dashboard on a configurable port, shared through a QR code',
-      de: 'LAN-Übersicht auf einstellbarem Port, geteilt per QR-Code',
+      en: 'Wall board in the local network on a configurable port, shared through a QR code',
+      de: 'Lagetafel im lokalen Netz auf einstellbarem Port, geteilt per QR-Code',
     },
     needsDevice: true,
   },
@@ -305,8 +309,8 @@ export const REQUIREMENTS: readonly Requirement[] = [
     id: 'lan-terminal',
     source: 'features',
     title: {
-      en: 'Check-in terminal at the entrance, with an optional station PIN',
-      de: 'Anmeldeterminal an der Einfahrt mit optionaler Stations-PIN',
+      en: 'Gate and desk pages with encrypted traffic, a queue for outages and an optional station PIN',
+      de: 'Einfahrt und Schreibplatz mit verschlüsselter Übertragung, Warteschlange bei Ausfällen und optionaler Stations-PIN',
     },
     needsDevice: true,
   },
@@ -327,8 +331,8 @@ export const REQUIREMENTS: readonly Requirement[] = [
     },
     needsDevice: true,
     deviation: {
-      en: 'In kiosk mode, which is off by default, the idle timeout shows a read-only dashboard behind the PIN and keeps serving. Otherwise an unattended phone would cut off the entrance after five minutes.',
-      de: 'Im Kioskmodus, der standardmäßig aus ist, zeigt die App nach der Leerlaufzeit eine schreibgeschützte Übersicht hinter der PIN, und der Server läuft weiter. Sonst wäre die Einfahrt nach fünf Minuten ohne Bedienung abgeschnitten.',
+      en: 'In kiosk mode, which is off by default, the idle timeout shows a read-only dashboard behind the PIN and keeps serving. Otherwise an unattended phone would cut off the stations after five minutes.',
+      de: 'Im Kioskmodus, der standardmäßig aus ist, zeigt die App nach der Leerlaufzeit eine schreibgeschützte Übersicht hinter der PIN, und der Server läuft weiter. Sonst wären die Stationen nach fünf Minuten ohne Bedienung abgeschnitten.',
     },
   },
   {

@@ -14,7 +14,7 @@ export const privacyDocument = defineMessages<TextDocument>({
       {
         heading: 'What is recorded',
         paragraphs: [
-          'Names and roles of the writers; names and phone numbers of unit contacts; notes on units; senders and recipients of messages; and whatever is typed into free text. Callsigns and plates can also point to a person.',
+          'Names and roles of the writers; names of the people at gate and desk; names and phone numbers of unit contacts; notes on units; senders and recipients of messages; and whatever is typed into free text. Callsigns and plates can also point to a person.',
           'From a scanned registration sheet the app keeps the unit, its vehicles, one contact and the head counts. The list of people is discarded, and no camera image is saved.',
         ],
       },
@@ -29,7 +29,8 @@ export const privacyDocument = defineMessages<TextDocument>({
         heading: 'Sharing over the local network',
         paragraphs: [
           'The server is off until you start it under “Stations”. It then runs whenever the app is unlocked or in kiosk mode, until you stop it. Whoever has the wall board’s QR code sees the deployment, strengths, callsigns, vehicles with their plates, statuses and destinations. The gate’s code also records arrivals and departures and shows announced units and units from earlier stays. Only the desk’s code gives access to the logbook, with its writers, and to the tasks.',
-          'What gate and desk send and receive is encrypted with a key in their QR code. The wall board’s data, the access codes, the station PIN and the pages themselves are not, so use a password-protected hotspot or Wi-Fi. A station’s browser stores its operator’s name and the entries that wait for delivery unencrypted; a gate also stores the list of units, without contacts and notes.',
+          'What gate and desk send and receive is encrypted with a key in their QR code. The wall board’s data, the access codes, the station PIN and the pages themselves are not, so use a password-protected hotspot or Wi-Fi. A station’s browser stores its operator’s name and the entries that wait for delivery unencrypted; a gate also stores the list of units, without contacts and notes, and a desk its unfinished entries.',
+          'A station that you choose under “Live backup” keeps a copy of the whole deployment, with all names, in its browser. The copy is encrypted with the backup password; the deployment’s name, the number of entries and the time are not. The station deletes it when you end the live backup or anonymise the deployment. If it does not connect again, use “Delete copy” there.',
         ],
       },
       {
@@ -42,9 +43,9 @@ export const privacyDocument = defineMessages<TextDocument>({
       {
         heading: 'Rights of recorded persons',
         paragraphs: [
-          'Access and portability (Articles 15 and 20 GDPR): “Personal data” under “More” searches all deployments for a name and exports the result as PDF or JSON, with other known people hidden.',
+          'Access and portability (Articles 15 and 20 GDPR): “Personal data” under “More” searches all deployments for a name. You review each entry that it finds, then export the result as PDF or JSON, with other known people hidden.',
           'Rectification (Article 16): use “Edit unit”, or “Correct” on the logbook entry. The original entry stays visible as evidence.',
-          'Erasure (Article 17): under “More”, choose “Archive deployment” and then “Anonymise”, on every device that holds the deployment. Remove a writer under “Writers and handover”. Earlier backups and exports must be deleted wherever they were sent.',
+          'Erasure (Article 17): under “More”, choose “Archive deployment” and then “Anonymise”, on every device that holds the deployment. Remove a writer under “Writers and handover”. Earlier backups and exports must be deleted wherever they were sent, also files that a station has saved.',
           'Requests, objections and questions about the legal basis and the retention period go to the organization that ran the deployment. Anyone can complain to a data protection authority.',
         ],
       },
@@ -62,7 +63,7 @@ export const privacyDocument = defineMessages<TextDocument>({
       {
         heading: 'Was erfasst wird',
         paragraphs: [
-          'Namen und Funktionen der Verfasser, Namen und Telefonnummern der Ansprechpersonen, Bemerkungen zu Einheiten, Absender und Empfänger von Meldungen sowie alles, was in Freitexte geschrieben wird. Auch Funkrufnamen und Kennzeichen können auf eine Person hinweisen.',
+          'Namen und Funktionen der Verfasser, Namen der Personen an Einfahrt und Schreibplatz, Namen und Telefonnummern der Ansprechpersonen, Bemerkungen zu Einheiten, Absender und Empfänger von Meldungen sowie alles, was in Freitexte geschrieben wird. Auch Funkrufnamen und Kennzeichen können auf eine Person hinweisen.',
           'Aus einem gescannten Erfassungsbogen übernimmt die App die Einheit, ihre Fahrzeuge, eine Ansprechperson und die Personenzahlen. Die Personenliste wird verworfen, Kamerabilder werden nicht gespeichert.',
         ],
       },
@@ -77,7 +78,8 @@ export const privacyDocument = defineMessages<TextDocument>({
         heading: 'Freigabe im lokalen Netz',
         paragraphs: [
           'Der Server ist aus, bis er unter „Stationen“ gestartet wird. Danach läuft er bei entsperrter App oder im Kioskmodus, bis er gestoppt wird. Wer den QR-Code der Lagetafel hat, sieht Einsatz, Stärken, Funkrufnamen, Fahrzeuge mit Kennzeichen, Status und Ziele. Der Code der Einfahrt erfasst außerdem Zu- und Abgänge und zeigt angekündigte und früher erfasste Einheiten. Nur der Code des Schreibplatzes öffnet das Einsatztagebuch mit seinen Verfassern und die Aufträge.',
-          'Was Einfahrt und Schreibplatz senden und empfangen, ist mit einem Schlüssel aus ihrem QR-Code verschlüsselt. Die Daten der Lagetafel, die Zugangscodes, die Stations-PIN und die Seiten selbst sind es nicht; daher nur einen Hotspot oder ein WLAN mit Passwort nutzen. Der Browser einer Station speichert den Namen der bedienenden Person und noch nicht zugestellte Eingaben unverschlüsselt, an der Einfahrt auch die Liste der Einheiten ohne Ansprechpersonen und Bemerkungen.',
+          'Was Einfahrt und Schreibplatz senden und empfangen, ist mit einem Schlüssel aus ihrem QR-Code verschlüsselt. Die Daten der Lagetafel, die Zugangscodes, die Stations-PIN und die Seiten selbst sind es nicht; daher nur einen Hotspot oder ein WLAN mit Passwort nutzen. Der Browser einer Station speichert den Namen der bedienenden Person und noch nicht zugestellte Eingaben unverschlüsselt, an der Einfahrt auch die Liste der Einheiten ohne Ansprechpersonen und Bemerkungen, am Schreibplatz auch begonnene Einträge.',
+          'Eine unter „Live-Sicherung“ gewählte Station hält in ihrem Browser eine Kopie des ganzen Einsatzes mit allen Namen. Die Kopie ist mit dem Passwort der Sicherung verschlüsselt; Einsatzname, Zahl der Einträge und Zeitpunkt sind es nicht. Die Station löscht sie, wenn die Live-Sicherung beendet oder der Einsatz anonymisiert wird. Verbindet sie sich nicht mehr, dort „Kopie löschen“ wählen.',
         ],
       },
       {
@@ -90,9 +92,9 @@ export const privacyDocument = defineMessages<TextDocument>({
       {
         heading: 'Rechte erfasster Personen',
         paragraphs: [
-          'Auskunft und Übertragbarkeit (Art. 15 und 20 DSGVO): „Personenauskunft“ unter „Mehr“ durchsucht alle Einsätze nach einem Namen und exportiert das Ergebnis als PDF oder JSON; andere bekannte Personen werden verborgen.',
+          'Auskunft und Übertragbarkeit (Art. 15 und 20 DSGVO): „Personenauskunft“ unter „Mehr“ durchsucht alle Einsätze nach einem Namen. Jeder gefundene Eintrag wird geprüft und das Ergebnis dann als PDF oder JSON exportiert; andere bekannte Personen werden verborgen.',
           'Berichtigung (Art. 16): „Einheit bearbeiten“ wählen oder beim Tagebucheintrag „Korrigieren“. Der ursprüngliche Eintrag bleibt als Nachweis sichtbar.',
-          'Löschung (Art. 17): unter „Mehr“ erst „Einsatz archivieren“, dann „Anonymisieren“ wählen, auf jedem Gerät mit diesem Einsatz. Ein Profil lässt sich unter „Profile und Schichtübergabe“ entfernen. Frühere Sicherungen und Exporte müssen dort gelöscht werden, wohin sie gesendet wurden.',
+          'Löschung (Art. 17): unter „Mehr“ erst „Einsatz archivieren“, dann „Anonymisieren“ wählen, auf jedem Gerät mit diesem Einsatz. Ein Profil lässt sich unter „Profile und Schichtübergabe“ entfernen. Frühere Sicherungen und Exporte müssen dort gelöscht werden, wohin sie gesendet wurden, ebenso Dateien, die eine Station gespeichert hat.',
           'Anträge, Widersprüche und Fragen zu Rechtsgrundlage und Aufbewahrungsfrist gehen an die Organisation, die den Einsatz geführt hat. Jede Person kann sich bei einer Datenschutzaufsichtsbehörde beschweren.',
         ],
       },
