@@ -2,7 +2,7 @@ import { expect, test } from '../support/app-fixture';
 import { createTask } from '../support/commands';
 import { fillFields, getField, getText, pressButton, pressButtons, selectOption } from '../support/ui-steps';
 
-test('a mistaken checkout is undone, a refusal links its entry, and an old draft restores no strength', async ({
+test('a mistaken checkout is undone, a refusal links its entry, and an old draft restores no strength @req:corrections', async ({
   app,
   page,
 }) => {
@@ -58,4 +58,20 @@ test('a check-in with the clock a year ahead is pointed out and re-dated', async
   await expect(getText(page, /dated in the future/)).toHaveCount(0);
   await pressButtons(page, /^Change status of no. 1/, 'Not operational');
   await expect(page.getByTestId('unit-row')).toHaveText(/Not operational0\smin/);
+});
+
+test('the banner follows the clock and an undone re-dating while the app is open', async ({ app, page }) => {
+  await app.seedDeployment(({ checkInTestUnit }) => checkInTestUnit());
+  await page.clock.install();
+  await app.openUnlocked('/units');
+  const banner = getText(page, /dated in the future/);
+  await expect(page.getByTestId('unit-row')).toBeVisible();
+
+  await page.clock.setSystemTime(Date.now() - 3_600_000);
+  await expect(banner).toBeVisible();
+  await pressButtons(page, 'Correct times', /^Save 1\stime$/);
+  await expect(page.getByRole('status')).toContainText('Times corrected');
+  await expect(banner).toHaveCount(0);
+  await pressButtons(page, 'Undo');
+  await expect(banner).toBeVisible();
 });

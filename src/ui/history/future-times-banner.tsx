@@ -1,40 +1,54 @@
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { countMisdatedEntries } from '../../core/history/future-times';
+import { MINUTE_MS } from '../../domain/time/timestamp';
 import { historyMessages } from '../../i18n/history-messages';
 import { useApplication, useCoreContext, useDeployment, useMessages } from '../application';
 import { Banner } from '../components';
 
+function getEpochMinute(time: Date): number {
+  return Math.floor(time.getTime() / MINUTE_MS);
+}
+
 /**
- * The count scans all units, and no command records a future time. So it is read when the app is unlocked or the clock
- * moves back, and after each entry only once there has been a fault.
+ * A merge, a restore or a revert can bring future times. The count scans all units, so it is reloaded at the tick after a
+ * commit, where it delays no tap, and when the clock moves back.
  */
 function useMisdatedEntryCount(): number {
-  const { database } = useCoreContext();
+  const { database, changes } = useCoreContext();
   const {
     ticker,
     ports: { clock },
   } = useApplication();
   const { id } = useDeployment().deployment;
-  const [hasHadFault, setHasHadFault] = useState(false);
   const { data: entryCount = 0, refetch } = useQuery({
     queryKey: ['misdated-entry-count', id],
     queryFn: () => countMisdatedEntries(database, id, clock.getNow()),
     refetchOnMount: 'always',
-    meta: { tables: hasHadFault ? ['log_entries'] : ['deployments', 'deployment_states'] },
   });
-  if (entryCount > 0 && !hasHadFault) setHasHadFault(true);
+  const hasFutureTimes = useEffectEvent(() => entryCount > 0);
   useEffect(() => {
     let previousTime = clock.getNow();
-    return ticker.subscribe(() => {
+    let isOutdated = false;
+    const unsubscribeFromChanges = changes.subscribe((tables) => {
+      isOutdated ||= tables.includes('log_entries');
+    });
+    const unsubscribeFromTicker = ticker.subscribe(() => {
       const time = clock.getNow();
-      if (time < previousTime || (hasHadFault && time.getMinutes() !== previousTime.getMinutes()))
-        void refetch();
+      const isNewMinute = getEpochMinute(time) !== getEpochMinute(previousTime);
+      // Each visited tab has a banner, and all share one reload.
+      if (isOutdated || time < previousTime || (isNewMinute && hasFutureTimes()))
+        void refetch({ cancelRefetch: false });
+      isOutdated = false;
       previousTime = time;
     });
-  }, [ticker, clock, refetch, hasHadFault]);
+    return () => {
+      unsubscribeFromChanges();
+      unsubscribeFromTicker();
+    };
+  }, [changes, ticker, clock, refetch]);
   return entryCount;
 }
 
