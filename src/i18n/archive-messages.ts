@@ -30,14 +30,14 @@ export const archiveMessages = defineMessages({
     shareHash: 'Share master hash',
     successorTitle: 'Successor deployment',
     successorExplanation: (name: string) =>
-      `For a later addition, or after archiving by mistake. “${name}” stays sealed; the new deployment cites its master hash.`,
+      `For a later addition, or after archiving by mistake. “${name}” stays sealed; the new deployment cites its master hash. The first successor also takes over unfilled requests and announced units.`,
     existingSuccessor: (name: string) => `“${name}” already continues this deployment.`,
     open: 'Open',
     name: 'Name',
     successorSuffix: ' (continued)',
     includeUnits: (count: number) => `Carry over ${formatCount(count, 'unit', 'units')}`,
     includeUnitsHint:
-      'The units that archiving checked out are checked in again at the new start. Tasks are not carried over.',
+      'The units that archiving checked out are checked in again at the new start, without their tasks.',
     createSuccessor: 'Start successor deployment',
   },
   de: {
@@ -69,14 +69,14 @@ export const archiveMessages = defineMessages({
     shareHash: 'Master-Hash teilen',
     successorTitle: 'Folgeeinsatz',
     successorExplanation: (name) =>
-      `Für spätere Ergänzungen oder nach versehentlichem Archivieren. „${name}“ bleibt versiegelt; der neue Einsatz verweist auf dessen Master-Hash.`,
+      `Für spätere Ergänzungen oder nach versehentlichem Archivieren. „${name}“ bleibt versiegelt; der neue Einsatz verweist auf dessen Master-Hash. Der erste Folgeeinsatz übernimmt außerdem offene Anforderungen und angekündigte Einheiten.`,
     existingSuccessor: (name) => `„${name}“ setzt diesen Einsatz bereits fort.`,
     open: 'Öffnen',
     name: 'Name',
     successorSuffix: ' (Fortsetzung)',
     includeUnits: (count) => `${formatCount(count, 'Einheit', 'Einheiten')} übernehmen`,
     includeUnitsHint:
-      'Die beim Archivieren abgemeldeten Einheiten werden zum neuen Beginn wieder angemeldet. Aufträge werden nicht übernommen.',
+      'Die beim Archivieren abgemeldeten Einheiten werden zum neuen Beginn wieder angemeldet, ohne ihre Aufträge.',
     createSuccessor: 'Folgeeinsatz beginnen',
   },
 });

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { announceUnit, announceUnits, cancelAnnouncements, voidUnit } from '../../../test/support/commands';
 import { mergeAndListConflicts, setUpSpareDevice } from '../../../test/support/diverged-devices';
 import { createTestDeployment } from '../../../test/support/test-context';
+import { listQueryAlternatives } from '../../domain/check-in/unit-suggestions';
 import { createCommandExecutor } from '../commands/execute-command';
 import { verifyChain } from '../hash-chain/verify-chain';
 import { getForceSummary } from '../units/get-force-summary';
@@ -168,4 +169,20 @@ test('an edit made on another device is merged', async () => {
   expect((await listExpectedUnits(spare.context.database, deploymentId, { limit: 2 })).items).toMatchObject([
     { crew: 5 },
   ]);
+});
+
+test('the search finds announced units by category, long vehicle name and unit type', async () => {
+  const { context, deploymentId } = await createAnnouncedDeployment([
+    ANNOUNCEMENT,
+    { callsign: 'Heros 22/51', vehicles: [{ type: 'GKW' }], unit_type: 'Bergungsgruppe' },
+  ]);
+  async function searchCallsigns(query) {
+    const options = { alternatives: listQueryAlternatives(query), limit: 10 };
+    const { items } = await listExpectedUnits(context.database, deploymentId, options);
+    return items.map(({ callsign }) => callsign);
+  }
+
+  expect(await searchCallsigns('Löschfahrzeuge')).toEqual([ANNOUNCEMENT.callsign]);
+  expect(await searchCallsigns('Gerätekraftwagen')).toEqual(['Heros 22/51']);
+  expect(await searchCallsigns('bergungsgr')).toEqual(['Heros 22/51']);
 });

@@ -86,10 +86,10 @@ export async function searchUnitSuggestions(
   const alternatives = listQueryAlternatives(query);
   if (alternatives.length === 0) return [];
   const candidates = [
-    ...(await listAnnouncedSuggestions(reader, deploymentId, alternatives, SUGGESTION_COUNT)),
+    ...(await listAnnouncedSuggestions(reader, deploymentId, alternatives, CANDIDATE_ROW_COUNT)),
     ...(await listEarlierSuggestions(reader, deploymentId, alternatives, CANDIDATE_ROW_COUNT)),
   ];
-  // `unit_search` also matches contacts and notes, which a suggestion does not show.
+  // The search tables also match capabilities, contacts and notes, which a suggestion does not show.
   return matchSuggestions(query, candidates, SUGGESTION_COUNT);
 }
 

@@ -1,8 +1,12 @@
-import { buildSuggestionSearchText } from '../../domain/check-in/unit-suggestions';
 import { PRESENT_STATUSES, type AnnouncedUnit, type Unit } from '../../domain/entities/unit';
 import { listIndexKeys, parseUnitIdentity } from '../../domain/identity/unit-identity';
 import { countResources } from '../../domain/units/resource-counts';
-import { buildUnitSearchText, CATEGORY_KEY_PREFIX, listUnitKeys } from '../../domain/units/unit-index';
+import {
+  buildDescriptionSearchText,
+  buildUnitSearchText,
+  CATEGORY_KEY_PREFIX,
+  listUnitKeys,
+} from '../../domain/units/unit-index';
 import type { SqlRow } from '../ports/sql-driver';
 import { insertRows } from './insert-rows';
 import { toAnnouncedUnit, toUnit } from './row-mappers';
@@ -63,7 +67,7 @@ async function indexAnnouncedUnits(
   const searchRows = expectedUnits.map((unit) => ({
     deployment_id,
     announced_unit_id: unit.id,
-    search_text: buildSuggestionSearchText(unit),
+    search_text: buildDescriptionSearchText(unit),
   }));
   const unitIds = units.map(({ id }) => id);
   await transaction

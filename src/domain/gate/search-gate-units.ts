@@ -1,7 +1,7 @@
-import { buildSuggestionSearchText, listQueryAlternatives } from '../check-in/unit-suggestions';
+import { listQueryAlternatives } from '../check-in/unit-suggestions';
 import { matchesSearchTerms, toSearchText } from '../input/text';
 import { memoizeByText } from '../memoize-by-text';
-import { listCapabilityTexts, toFormationKey } from '../units/unit-index';
+import { buildDescriptionSearchText, toFormationKey } from '../units/unit-index';
 import { GATE_ACTIONS, getGateAction, getGateUnitLabel, type GateTarget } from './gate-actions';
 import type { GateUnit } from './gate-roster';
 import type { GateView } from './gate-view';
@@ -20,9 +20,7 @@ const toDestinationText = memoizeByText(toSearchText);
 const searchTextsByUnit = new WeakMap<GateUnit, string>();
 
 function getSearchText(unit: GateUnit): string {
-  const text =
-    searchTextsByUnit.get(unit) ??
-    `${buildSuggestionSearchText(unit)}\n${toSearchText(listCapabilityTexts(unit).join('\n'))}`;
+  const text = searchTextsByUnit.get(unit) ?? buildDescriptionSearchText(unit);
   searchTextsByUnit.set(unit, text);
   return text;
 }

@@ -120,6 +120,9 @@ function toBaseName(name: string): string {
 export function compareCallsigns(first: CallsignIdentity | null, second: CallsignIdentity | null): Agreement {
   if (!first || !second) return 'unknown';
   const [firstGroups, secondGroups] = [first.digitGroups, second.digitGroups];
+  const hasOtherPrefix = Boolean(first.prefix && second.prefix && first.prefix !== second.prefix);
+  // Every organization has a "1", so only a longer number suggests a mistyped prefix.
+  if (hasOtherPrefix && !(hasDistinctNumber(first) && hasDistinctNumber(second))) return 'different';
   if (!hasCommonItem(first.names, second.names)) {
     const isNameMissing = isNumberOnly(first) || isNumberOnly(second);
     const hasSameBaseName = hasCommonItem(first.names.map(toBaseName), second.names.map(toBaseName));
@@ -127,8 +130,7 @@ export function compareCallsigns(first: CallsignIdentity | null, second: Callsig
       ? 'similar'
       : 'different';
   }
-  if (isSameNumber(firstGroups, secondGroups))
-    return first.prefix && second.prefix && first.prefix !== second.prefix ? 'similar' : 'equal';
+  if (isSameNumber(firstGroups, secondGroups)) return hasOtherPrefix ? 'similar' : 'equal';
   const isSimilar =
     firstGroups.join('') === secondGroups.join('') ||
     isNumberStem(firstGroups, secondGroups) ||

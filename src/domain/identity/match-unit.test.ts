@@ -61,6 +61,8 @@ test.each([
   ['Florian Bonn 1/83', 'Rotkreuz Bonn 1/83', 'possible_match'],
   ['Florian Sinzig 1/44-1', 'Florian Sinzig 1/44-2', 'non_match'],
   ['Heros Sinzig 22/51', 'Heros Ahrweiler 22/51', 'non_match'],
+  ['Heros 1', 'Florian 1', 'non_match'],
+  ['Heros Bonn 12', 'Florian Bonn 1/2', 'non_match'],
   ['Engine 1', 'Engine 10', 'non_match'],
   ['Kipper 1', '1', 'non_match'],
   ['ohne', 'ohne', 'non_match'],

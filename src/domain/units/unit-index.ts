@@ -1,4 +1,5 @@
 import { toCallsignKey } from '../check-in/callsign-key';
+import { buildSuggestionSearchText, type SuggestedFields } from '../check-in/unit-suggestions';
 import type { UnitFields } from '../entities/unit';
 import { toPlateKey } from '../identity/plate-identity';
 import { listIndexKeys, parseUnitIdentity } from '../identity/unit-identity';
@@ -35,6 +36,11 @@ export function listCapabilityTexts({ vehicles, unit_type }: CapableUnit): strin
     ...presets.map(({ name }) => localizeText(name, language)),
   ]);
   return [...new Set(unit_type ? [unit_type, ...names] : names)];
+}
+
+/** The search text of an announced unit, or of a unit at the gate. It has no contact and no notes. */
+export function buildDescriptionSearchText(unit: SuggestedFields & CapableUnit): string {
+  return buildSuggestionSearchText(unit) + toSearchText(listCapabilityTexts(unit).join('\n'));
 }
 
 /** `destination` is that of the task which the unit is on, or else is reserved for. */

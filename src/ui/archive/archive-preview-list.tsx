@@ -5,9 +5,10 @@ import type { Task } from '../../domain/entities/task';
 import type { Unit } from '../../domain/entities/unit';
 import { joinTextParts } from '../../domain/join-text-parts';
 import { formatStrength } from '../../domain/units/strength';
+import { getUnitState } from '../../domain/units/unit-state';
 import { archiveMessages } from '../../i18n/archive-messages';
-import { statusMessages } from '../../i18n/status-messages';
-import { useMessages } from '../application';
+import { unitStateMessages } from '../../i18n/status-messages';
+import { useMessages, useNow } from '../application';
 import { ItemList, ListRow, OrganizationPlate, SectionHeader, Text, Tile } from '../components';
 import { getUnitTitle } from '../identity/get-unit-title';
 
@@ -16,7 +17,8 @@ type PreviewItem = string | Task | Unit;
 
 function PreviewRow({ item }: { item: PreviewItem }): ReactNode {
   const messages = useMessages(archiveMessages);
-  const statusNames = useMessages(statusMessages);
+  const stateNames = useMessages(unitStateMessages);
+  const now = useNow();
   if (typeof item === 'string') return <SectionHeader title={item} />;
   if ('task_number' in item) {
     return (
@@ -31,7 +33,7 @@ function PreviewRow({ item }: { item: PreviewItem }): ReactNode {
     <ListRow
       leading={<OrganizationPlate abbreviation={item.org_abbreviation} color={item.org_color} />}
       title={getUnitTitle(item)}
-      subtitle={joinTextParts([formatStrength(item), statusNames[item.status]])}
+      subtitle={joinTextParts([formatStrength(item), stateNames[getUnitState(item, now)]])}
     />
   );
 }

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { endLiveBackup, startLiveBackup } from '../../core/live-backup/live-backup-commands';
 import type { BackupStation } from '../../domain/live-backup/live-backup';
 import { liveBackupMessages } from '../../i18n/live-backup-messages';
+import { shareMessages } from '../../i18n/share-messages';
 import { useCommand, useCoreContext, useMessages, useOptionalDeployment } from '../application';
 import { NewPasswordDialog } from '../backup/password-dialogs';
 import { ListRow, Text, Tile } from '../components';
@@ -15,6 +16,7 @@ import { useBackupOverview } from './use-backup-overview';
 export function LiveBackupSection({ hasPassword }: { hasPassword: boolean }): ReactNode {
   const context = useCoreContext();
   const messages = useMessages(liveBackupMessages);
+  const pageNames = useMessages(shareMessages).pages;
   const selection = useOptionalDeployment();
   const deploymentId = selection?.deployment.id ?? '';
   const liveBackups = useBackupOverview()?.liveBackups;
@@ -26,10 +28,10 @@ export function LiveBackupSection({ hasPassword }: { hasPassword: boolean }): Re
   const endCommand = useCommand((stationId: string) => endLiveBackup(context, deploymentId, stationId));
   if (!selection || !liveBackups) return null;
 
-  const nameByStationId = new Map(
+  const nameByStationId = new Map<string, string | null>(
     stations
       .filter((station) => station.deploymentId === deploymentId && station.isConnected)
-      .map(({ id, stationName }) => [id, stationName]),
+      .map(({ id, level, stationName }) => [id, stationName ?? pageNames[level]]),
   );
   for (const { station_id, station_name } of liveBackups)
     if (!nameByStationId.has(station_id)) nameByStationId.set(station_id, station_name);
