@@ -33,7 +33,9 @@ function useMisdatedEntryCount(): number {
     let previousTime = clock.getNow();
     let isOutdated = false;
     const unsubscribeFromChanges = changes.subscribe((tables) => {
-      isOutdated ||= tables.includes('log_entries');
+      if (!tables.includes('log_entries')) return;
+      isOutdated = true;
+      if (hasFutureTimes()) void refetch({ cancelRefetch: false });
     });
     const unsubscribeFromTicker = ticker.subscribe(() => {
       const time = clock.getNow();
