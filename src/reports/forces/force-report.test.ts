@@ -32,7 +32,7 @@ test('0/1/80 corrected to 0/1/8 after ten hours gives 90 person-hours and a peak
   const file = await exportFile(environment, 'force_report_pdf', { org_id: unit.org_id });
 
   const [page] = await readPdfPages(file.bytes);
-  expect(file.name).toBe('Flood_2025-03-14_2200_Force-verification-report-FW.pdf');
+  expect(file.name).toBe('Flood_2025-03-14_2200_Force-verification-report-FD.pdf');
   expect(page).toMatchObject({ width: 792, height: 612 });
   expect(page.text).toContain('Auenfeld 1 0/1/8/9 90.00 10.00 0.00');
   expect(page.text).toContain('Total 1 0/1/8/9 90.00');
