@@ -26,6 +26,12 @@ import {
   setUpPhone,
 } from './phone-app';
 
+// jest-expo's region is US, which has other vehicle types and no registration sheets.
+jest.mock('expo-localization', () => ({
+  ...jest.requireActual('expo-localization'),
+  getLocales: () => [{ languageTag: 'en-DE', regionCode: 'DE' }],
+}));
+
 setUpPhone();
 
 async function expectStrength(expectedText) {
