@@ -10,7 +10,9 @@ export async function logMessage(simulation: Simulation, delayMin = 0): Promise<
   const { context, executeCommand, random, texts } = simulation;
   const [place, count] = [random.pickItem(texts.places), random.drawInteger(12, 40)];
   const messages = texts.messages(place, count);
-  const messageIndex = random.drawInteger(0, messages.length - 1);
+  const drawnIndex = random.drawInteger(0, messages.length - 1);
+  const isRepeated = messages[drawnIndex]?.subject === simulation.correctableEntry?.correction.subject;
+  const messageIndex = isRepeated ? (drawnIndex + 1) % messages.length : drawnIndex;
   const route = {
     sender: random.pickItem(texts.commandPosts),
     recipient: texts.stagingArea,

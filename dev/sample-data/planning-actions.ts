@@ -48,12 +48,17 @@ async function startRestPeriod(simulation: Simulation): Promise<false | void> {
 }
 
 async function announceReinforcements(simulation: Simulation): Promise<void> {
-  const units = [0, 1, 2].map((offset) => ({
-    ...buildCheckInInput(simulation, simulation.units.length + offset),
-    parking_area: null,
-    formation: simulation.texts.announcedFormation,
-    expected_at: getFutureTime(simulation, 2),
-  }));
+  const units = [0, 1, 2].map((offset) => {
+    const input = buildCheckInInput(simulation, simulation.units.length + offset);
+    return {
+      ...input,
+      vehicles: [{ type: input.vehicle, plate: input.plate }, ...(input.additional_vehicles ?? [])],
+      strength: [input.leaders, input.subleaders, input.crew].join('/'),
+      parking_area: null,
+      formation: simulation.texts.announcedFormation,
+      expected_at: getFutureTime(simulation, 2),
+    };
+  });
   await simulation.executeCommand('announceUnits', { units });
 }
 

@@ -10,8 +10,7 @@ export const backupMessages = defineMessages({
     confirmedAge: (duration: string, stationName: string) => `${duration} old, confirmed by ${stationName}`,
     anyStation: 'a station',
     days: (dayCount: number) => `${dayCount}\u00a0days`,
-    explanation:
-      'One encrypted file with all deployments, profiles and settings. Keep it on another device, so that work can go on there if this one fails.',
+    explanation: 'All data in one encrypted file. Keep it on another device.',
     create: 'Create backup',
     creating: 'Creating the file',
     created: 'File created. Check that it has arrived.',
@@ -43,8 +42,7 @@ export const backupMessages = defineMessages({
     confirmedAge: (duration, stationName) => `${duration} alt, bestätigt von ${stationName}`,
     anyStation: 'einer Station',
     days: (dayCount) => `${dayCount}\u00a0Tagen`,
-    explanation:
-      'Eine verschlüsselte Datei mit allen Einsätzen, Profilen und Einstellungen. Auf einem anderen Gerät ablegen, damit es dort weitergeht, wenn dieses ausfällt.',
+    explanation: 'Alle Daten in einer verschlüsselten Datei. Auf einem anderen Gerät ablegen.',
     create: 'Sicherung erstellen',
     creating: 'Datei wird erstellt',
     created: 'Datei erstellt. Bitte prüfen, ob sie angekommen ist.',

@@ -24,7 +24,6 @@ export const logbookMessages = defineMessages({
     flagName: (name: string) => `Flag ${name}`,
     defaultMedia: ['Radio', 'Phone', 'In person', 'Messenger', 'Email'],
     defaultControlMarks: ['Done', 'Open', 'Forwarded', 'Noted'],
-    hashHint: 'The hash covers this entry and all earlier ones.',
   },
   de: {
     newEntry: 'Neuer Eintrag',
@@ -50,6 +49,5 @@ export const logbookMessages = defineMessages({
     flagName: (name) => `${name} markieren`,
     defaultMedia: ['Funk', 'Telefon', 'Persönlich', 'Melder', 'E-Mail'],
     defaultControlMarks: ['Erledigt', 'Offen', 'Weitergeleitet', 'Zur Kenntnis'],
-    hashHint: 'Der Hash sichert diesen Eintrag und alle früheren.',
   },
 });

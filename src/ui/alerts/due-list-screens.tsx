@@ -52,6 +52,7 @@ export function DueReliefsScreen(): ReactNode {
             onPress={() => router.navigate(`/unit/${unit.id}`)}
             action={
               <ActionKey
+                isInRow
                 icon={ArrowLeftRight}
                 label={relieve}
                 onPress={() => router.navigate(`/unit/${unit.id}/relieve`)}
@@ -84,12 +85,14 @@ export function DueTasksScreen(): ReactNode {
             action={
               kind === 'departure' ? (
                 <ActionKey
+                  isInRow
                   icon={Send}
                   label={depart}
                   onPress={() => dispatchUnits(summary.task, summary.reservedUnits)}
                 />
               ) : (
                 <ActionKey
+                  isInRow
                   icon={Plus}
                   label={assign}
                   onPress={() => router.navigate(`/task/${summary.task.id}/assign`)}

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { listExpectedUnits } from '../../core/announced-units/announced-unit-queries';
@@ -8,16 +9,25 @@ import { listQueryAlternatives } from '../../domain/check-in/unit-suggestions';
 import type { AnnouncedUnit } from '../../domain/entities/unit';
 import { announcedUnitMessages } from '../../i18n/announced-unit-messages';
 import { commonMessages } from '../../i18n/common-messages';
-import { useCoreInfiniteQuery, useDeployment, useLanguage, useMessages } from '../application';
+import { formatDayAndTime } from '../../i18n/format-relative-time';
 import {
+  useCoreInfiniteQuery,
+  useDeployment,
+  useDeploymentClockValue,
+  useLanguage,
+  useMessages,
+} from '../application';
+import {
+  Badge,
   EmptyState,
   IconButton,
   ListRow,
+  Row,
   SearchField,
   StrengthFigure,
-  Tile,
   VirtualList,
 } from '../components';
+import { ToolbarTile } from '../units/search-toolbar';
 import { describeAnnouncedUnit } from './describe-announced-unit';
 import { FormationRows } from './formation-rows';
 
@@ -26,20 +36,30 @@ const PAGE_SIZE = 50;
 function AnnouncedUnitRow({ unit }: { unit: AnnouncedUnit }): ReactNode {
   const messages = useMessages(announcedUnitMessages);
   const { isReadOnly } = useDeployment();
-  const description = describeAnnouncedUnit(unit, useLanguage());
+  const language = useLanguage();
+  const description = describeAnnouncedUnit({ ...unit, expected_at: null }, language);
+  const expectedText = useDeploymentClockValue(
+    (now) => unit.expected_at && formatDayAndTime(unit.expected_at, now, language),
+  );
   const strength = getAnnouncedStrength(unit);
-  const figure = strength && <StrengthFigure strength={strength} variant="label" />;
-  if (isReadOnly) return <ListRow {...description} trailing={figure} />;
+  const figures = !!(strength || expectedText) && (
+    <Row justify="space-between" isWrapping>
+      {strength && <StrengthFigure strength={strength} variant="label" />}
+      {!!expectedText && <Badge icon={CalendarClock} label={expectedText} />}
+    </Row>
+  );
+  if (isReadOnly) return <ListRow {...description}>{figures}</ListRow>;
   const openEditForm = (): void => router.navigate(`/announced/${unit.id}/edit`);
   return (
     <ListRow
       {...description}
-      trailing={figure}
       onPress={() => router.navigate(`/check-in?announcedUnitId=${unit.id}`)}
       action={
         <IconButton icon={Pencil} label={messages.editUnit(description.title)} onPress={openEditForm} />
       }
-    />
+    >
+      {figures}
+    </ListRow>
   );
 }
 
@@ -58,9 +78,9 @@ export function AnnouncedUnitList({ formations }: { formations: readonly Expecte
   );
   return (
     <>
-      <Tile>
+      <ToolbarTile>
         <SearchField label={search} value={searchText} onChange={setSearchText} />
-      </Tile>
+      </ToolbarTile>
       <VirtualList
         query={query}
         header={isReadOnly ? undefined : <FormationRows allFormations={formations} searchText={searchText} />}

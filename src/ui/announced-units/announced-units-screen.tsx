@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ListX from 'lucide-react-native/icons/list-x';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { summarizeExpectedUnits } from '../../core/announced-units/announced-unit-queries';
 import { listExpectedFormations } from '../../core/announced-units/formation-queries';
 import { announcedUnitMessages } from '../../i18n/announced-unit-messages';
@@ -14,11 +15,14 @@ import {
   ListRow,
   ProgressDialog,
   QueryView,
+  Row,
   Screen,
   StrengthFigure,
   useConfirm,
 } from '../components';
 import { AnnouncedUnitList } from './announced-unit-list';
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });
 
 function CancelAllButton({ unitCount }: { unitCount: number }): ReactNode {
   const executeCommand = useCommandExecutor();
@@ -61,10 +65,19 @@ export function AnnouncedUnitsScreen(): ReactNode {
     }),
   );
   const footer = (
-    <>
-      <Button label={messages.announceUnit} onPress={() => router.navigate('/announced/new')} />
-      <Button variant="primary" label={messages.importList} onPress={() => router.navigate('/import')} />
-    </>
+    <Row gap="xs" align="stretch" isWrapping>
+      <Button
+        label={messages.announceUnit}
+        style={styles.button}
+        onPress={() => router.navigate('/announced/new')}
+      />
+      <Button
+        variant="primary"
+        label={messages.importList}
+        style={styles.button}
+        onPress={() => router.navigate('/import')}
+      />
+    </Row>
   );
   return (
     <Screen

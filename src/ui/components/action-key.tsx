@@ -11,6 +11,8 @@ interface ActionKeyProps {
   label: string;
   onPress: () => void;
   isDisabled?: boolean;
+  /** For the `action` of a row. */
+  isInRow?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -25,12 +27,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.gap,
     paddingVertical: SPACING.xs,
   },
+  rowKey: { minHeight: TARGET_SIZES.standard, margin: SPACING.sm, gap: SPACING.gap },
 });
 
 /** A square key with its label below the icon, for a footer with several actions. */
-export function ActionKey({ icon, label, style, ...pressProps }: ActionKeyProps): ReactNode {
+export function ActionKey({ icon, label, isInRow, style, ...pressProps }: ActionKeyProps): ReactNode {
   return (
-    <Surface {...pressProps} kind="control" style={[styles.key, style]}>
+    <Surface {...pressProps} kind="control" style={[styles.key, isInRow && styles.rowKey, style]}>
       <Icon icon={icon} />
       <Text
         variant="tag"

@@ -15,7 +15,7 @@ interface ListRowProps {
   /** Replaces the chevron. In a row with `onPress` it must not contain a control. */
   trailing?: ReactNode;
   onPress?: () => void;
-  /** A second control, in its own cell at the end of the row. */
+  /** A second control, in its own cell at the end of the row. It replaces the chevron. */
   action?: ReactNode;
   /** Marks the row whose detail is shown beside the list. */
   isSelected?: boolean;
@@ -37,6 +37,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   cells: { flexDirection: 'row', gap: SPACING.gap },
+  mainCell: { flexGrow: 1 },
   actionCell: { justifyContent: 'center' },
   content: { flex: 1, gap: SPACING.gap },
 });
@@ -50,10 +51,11 @@ function RowContent({
   isSelected,
   isChecked,
   children,
+  action,
   ...surfaceProps
-}: Omit<ListRowProps, 'action'>): ReactNode {
+}: ListRowProps): ReactNode {
   const isCheckbox = isChecked !== undefined;
-  const hasChevron = trailing === undefined && surfaceProps.onPress !== undefined && !isCheckbox;
+  const hasChevron = trailing === undefined && surfaceProps.onPress !== undefined && !isCheckbox && !action;
   return (
     <Surface
       {...surfaceProps}
@@ -61,7 +63,7 @@ function RowContent({
       {...(isSelected && { 'aria-current': true, accessibilityState: { selected: true } })}
       kind={isSelected ? 'selected' : 'neutral'}
       isLarge
-      style={styles.row}
+      style={[styles.row, !!action && styles.mainCell]}
     >
       {isCheckbox && <CheckMark isChecked={isChecked} />}
       {icon && <Icon icon={icon} />}
@@ -80,12 +82,13 @@ function RowContent({
   );
 }
 
-export function ListRow({ action, ...contentProps }: ListRowProps): ReactNode {
-  if (!action) return <RowContent {...contentProps} />;
+export function ListRow(props: ListRowProps): ReactNode {
+  const { action } = props;
+  if (!action) return <RowContent {...props} />;
   return (
     <View style={styles.cells}>
       <View style={styles.content}>
-        <RowContent {...contentProps} />
+        <RowContent {...props} />
       </View>
       <Surface kind="neutral" style={styles.actionCell}>
         {action}

@@ -2,7 +2,7 @@ import Truck from 'lucide-react-native/icons/truck';
 import type { ReactNode } from 'react';
 import type { Dashboard } from '../../core/dashboard/get-dashboard';
 import { dashboardMessages } from '../../i18n/dashboard-messages';
-import { useDeployment, useMessages } from '../application';
+import { useDeployment, useIsWide, useMessages } from '../application';
 import { Banner, QueryView, TileColumns } from '../components';
 import { AvailableUnitsTile } from './available-units-tile';
 import { DeploymentStrip } from './deployment-strip';
@@ -30,10 +30,12 @@ export function DashboardTiles({
 }: DashboardTilesProps): ReactNode {
   const messages = useMessages(dashboardMessages);
   const { isReadOnly } = useDeployment();
+  const isWide = useIsWide();
   const OverdueTile = isBelowAlertBar ? OverdueUnitsBelowAlertBar : OverdueUnitsTile;
 
   function renderTiles(dashboard: Dashboard): ReactNode {
     const { summary, categories, destinations, requests, dueReliefs, leavingUnitCount } = dashboard;
+    const organizationBars = <OrganizationBars organizations={summary.organizations} />;
     return (
       <TileColumns
         first={
@@ -48,6 +50,7 @@ export function DashboardTiles({
             ) : (
               <Banner icon={Truck} message={isReadOnly ? messages.noUnitsPresent : messages.noUnits} />
             )}
+            {isWide && organizationBars}
           </>
         }
         second={
@@ -55,7 +58,7 @@ export function DashboardTiles({
             <UnavailableRows summary={summary} destinations={destinations} />
             <LeavingUnitsRow unitCount={leavingUnitCount} />
             {middleTiles}
-            <OrganizationBars organizations={summary.organizations} />
+            {!isWide && organizationBars}
             {trailingTiles}
           </>
         }

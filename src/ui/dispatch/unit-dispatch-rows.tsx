@@ -8,10 +8,10 @@ import type { ReactNode } from 'react';
 import type { Task } from '../../domain/entities/task';
 import type { Unit } from '../../domain/entities/unit';
 import { joinTextParts } from '../../domain/join-text-parts';
-import { formatDateTime } from '../../domain/time/format-time';
 import { isUnitAvailable } from '../../domain/units/unit-state';
 import { listVehicleCategories } from '../../domain/vehicles/vehicle-presets';
 import { dispatchMessages } from '../../i18n/dispatch-messages';
+import { formatDayAndTime } from '../../i18n/format-relative-time';
 import { formatTaskLabel } from '../../i18n/format-task-label';
 import { unitDetailMessages } from '../../i18n/unit-detail-messages';
 import { useClockValue, useLanguage, useRouteState } from '../application';
@@ -58,6 +58,9 @@ export function UnitDispatchRows({ unit, task }: { unit: Unit; task: Task | unde
   const pendingTasks = usePendingTasks();
   const isAvailable = useClockValue((now) => isUnitAvailable(unit, now));
   const reservedTask = pendingTasks?.find((item) => item.task.id === unit.reserved_task_id)?.task;
+  const dueText = useClockValue((now) =>
+    reservedTask?.due_at ? formatDayAndTime(reservedTask.due_at, now, language) : null,
+  );
   return (
     <>
       {task && <CurrentTaskRows unit={unit} task={task} />}
@@ -65,14 +68,11 @@ export function UnitDispatchRows({ unit, task }: { unit: Unit; task: Task | unde
         <ListRow
           icon={Bookmark}
           title={formatTaskLabel(reservedTask, language)}
-          subtitle={joinTextParts([
-            messages.reserved,
-            reservedTask.due_at && formatDateTime(reservedTask.due_at, language),
-          ])}
-          trailing={null}
+          subtitle={joinTextParts([messages.reserved, dueText])}
           onPress={() => router.navigate(`/task/${reservedTask.id}`)}
           action={
             <ActionKey
+              isInRow
               icon={Send}
               label={messages.depart}
               onPress={() => dispatchUnits(reservedTask, [unit])}

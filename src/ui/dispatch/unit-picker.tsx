@@ -53,9 +53,17 @@ export function UnitPicker({
     setCategory('');
   }
 
+  const shortcuts = categories.length === 0 && (
+    <SelectionShortcuts
+      formationStatus="unassigned"
+      hasSelection={selectedIds.length > 0}
+      onAdd={(unitIds) => onChange(addUnitIds(selectedIds, unitIds))}
+      onClear={() => onChange([])}
+    />
+  );
   return (
     <>
-      <SearchToolbar search={search} onSearch={setSearch}>
+      <SearchToolbar search={search} onSearch={setSearch} actions={shortcuts}>
         {categories.length > 0 && (
           <ChipGroup
             isLabelHidden
@@ -67,14 +75,6 @@ export function UnitPicker({
             ]}
             value={category}
             onChange={setCategory}
-          />
-        )}
-        {categories.length === 0 && (
-          <SelectionShortcuts
-            formationStatus="unassigned"
-            hasSelection={selectedIds.length > 0}
-            onAdd={(unitIds) => onChange(addUnitIds(selectedIds, unitIds))}
-            onClear={() => onChange([])}
           />
         )}
       </SearchToolbar>

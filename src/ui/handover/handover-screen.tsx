@@ -90,7 +90,7 @@ export function HandoverScreen(): ReactNode {
     >
       {writer && (
         <Tile icon={UserPen} caption={messages.onDuty} isCompact>
-          <Text variant="title">{formatNameAndRole(writer)}</Text>
+          <Text variant="heading">{formatNameAndRole(writer)}</Text>
         </Tile>
       )}
       <HandoverNoteTile />

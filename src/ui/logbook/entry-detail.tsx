@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { getRevertState, listEntryFacts, type RevertState } from '../../core/history/entry-changes';
 import { getEntryDetails, type EntryDetails } from '../../core/logbook/entry-queries';
 import { joinTextParts } from '../../domain/join-text-parts';
+import { formatShortHash } from '../../domain/log/short-hash';
 import { CONTROL_FIELDS, isBackdated } from '../../domain/logbook/readable-entry';
 import { formatDateTime } from '../../domain/time/format-time';
 import { entryMessages } from '../../i18n/entry-messages';
@@ -93,17 +94,10 @@ function EntryTiles({ details, revertState, onOpen }: EntryTilesProps): ReactNod
             <KeyValue key={field} label={fields[field]} value={entry[field]} />
           ))}
           <KeyValue label={fields.flagged_names} value={entry.flagged_names.join(', ')} />
+          <KeyValue label={fields.hash} value={formatShortHash(entry.hash)} />
         </Column>
       </Tile>
       {entry.kind === 'auto' && <EntryEntityLinks seq={entry.seq} />}
-      <Tile caption={fields.hash} isCompact>
-        <Text variant="label" selectable testID="entry-hash">
-          {entry.hash}
-        </Text>
-        <Text variant="detail" color="secondaryInk">
-          {logbookMessages[language].hashHint}
-        </Text>
-      </Tile>
     </>
   );
 }

@@ -9,7 +9,8 @@ import { entryMessages } from '../../i18n/entry-messages';
 import { formatWriter } from '../../i18n/format-entry';
 import { logbookMessages } from '../../i18n/logbook-messages';
 import { useCoreQuery, useDeployment, useLanguage, useMessages, useRouteState } from '../application';
-import { ChipGroup, Column, IconButton, layoutStyles, Row, SearchField, Tile } from '../components';
+import { ChipGroup, Column, IconButton, layoutStyles, Row, SearchField } from '../components';
+import { ToolbarTile } from '../units/search-toolbar';
 
 interface FilterProps {
   filter: EntryFilter;
@@ -75,7 +76,7 @@ export function EntryFilterBar({ filter, onChange }: FilterProps): ReactNode {
   }
 
   return (
-    <Tile>
+    <ToolbarTile>
       <Row gap="xs">
         <Column style={layoutStyles.fill}>
           <SearchField
@@ -95,6 +96,6 @@ export function EntryFilterBar({ filter, onChange }: FilterProps): ReactNode {
         />
       </Row>
       {isExpanded && <FilterChips filter={filter} onChange={onChange} />}
-    </Tile>
+    </ToolbarTile>
   );
 }

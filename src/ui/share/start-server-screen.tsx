@@ -57,9 +57,11 @@ export function StartServerScreen({ title }: { title: string }): ReactNode {
         <Text variant="detail" color="secondaryInk">
           {messages.networkAdvice}
         </Text>
-        <FormTextField control={form.control} name="server_port" label={messages.port} inputMode="numeric" />
       </Tile>
       <ShareOptions />
+      <Tile>
+        <FormTextField control={form.control} name="server_port" label={messages.port} inputMode="numeric" />
+      </Tile>
     </Screen>
   );
 }

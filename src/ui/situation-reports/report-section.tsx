@@ -10,7 +10,7 @@ import {
 } from '../../domain/situation-reports/section-edit';
 import { situationReportMessages } from '../../i18n/situation-report-messages';
 import { useLanguage } from '../application';
-import { Banner, Button, Columns, Text, TextField, Tile, useConfirm } from '../components';
+import { Banner, Button, Column, Columns, Text, TextField, Tile, useConfirm } from '../components';
 
 export interface ReportFormValues {
   recipient: string;
@@ -60,7 +60,11 @@ export function ReportSection({ control, sectionId, lines }: ReportSectionProps)
         testID={`report-${sectionId}`}
         onPress={() => setIsEditing(true)}
       >
-        <Text>{edit.text}</Text>
+        <Column gap="xs">
+          {edit.text.split('\n').map((line, index) => (
+            <Text key={index}>{line}</Text>
+          ))}
+        </Column>
       </Tile>
     );
   }

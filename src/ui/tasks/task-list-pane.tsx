@@ -4,6 +4,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { DatabaseReader } from '../../core/database/schema';
 import { readTaskListPage } from '../../core/tasks/read-task-list-page';
 import { readTaskSearchTexts, searchTasks } from '../../core/tasks/search-tasks';
@@ -35,6 +36,12 @@ import { TaskRow } from './task-row';
 const LONG_LIST_TASK_COUNT = 6;
 const TABLES = ['tasks', 'units'] as const;
 const LIST_STATES = ['open', 'closed'] as const;
+
+// At 360 dp, both fit in one line.
+const styles = StyleSheet.create({
+  search: { flexGrow: 2, flexBasis: 184 },
+  stateFilter: { flexGrow: 1, minWidth: 164 },
+});
 
 interface TaskListPaneProps {
   /** The task whose detail is shown beside the list. */
@@ -110,21 +117,28 @@ export function TaskListPane({ openTaskId, onOpenTask }: TaskListPaneProps): Rea
   return (
     <Pane isScrollable={false} footer={footer}>
       <ToolbarTile>
-        {isLongList && (
-          <SearchField
-            label={messages.search}
-            placeholder={searchPlaceholder}
-            value={search}
-            onChange={setSearch}
-          />
-        )}
-        <Segmented
-          isLabelHidden
-          label={messages.listFilter}
-          options={LIST_STATES.map((value) => ({ value, label: messages.listFilters[value] }))}
-          value={state}
-          onChange={setSelectedState}
-        />
+        <Row gap="xs" isWrapping>
+          {isLongList && (
+            <View style={styles.search}>
+              {' '}
+              <SearchField
+                label={messages.search}
+                placeholder={searchPlaceholder}
+                value={search}
+                onChange={setSearch}
+              />
+            </View>
+          )}
+          <View style={styles.stateFilter}>
+            <Segmented
+              isLabelHidden
+              label={messages.listFilter}
+              options={LIST_STATES.map((value) => ({ value, label: messages.listFilters[value] }))}
+              value={state}
+              onChange={setSelectedState}
+            />
+          </View>
+        </Row>
       </ToolbarTile>
       {hiddenCount > 0 && (
         <Banner

@@ -29,9 +29,10 @@ import { UnitRow } from '../units/unit-row';
 import { ReleaseDialog } from './release-dialog';
 import { UnitSectionHeader } from './unit-section-header';
 
-const styles = StyleSheet.create({ details: { paddingTop: 0, paddingBottom: SPACING.xs } });
+// The left padding aligns the details with the text of `UnitRow`.
+const styles = StyleSheet.create({ details: { paddingTop: 0, paddingBottom: SPACING.xs, paddingLeft: 56 } });
 
-/** A unit with its parking place and phone. */
+/** A unit with its parking area and phone. */
 function TaskUnitRow({
   unit,
   action,

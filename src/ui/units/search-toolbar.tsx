@@ -16,7 +16,7 @@ interface SearchToolbarProps {
 
 const styles = StyleSheet.create({
   toolbar: { padding: SPACING.xs, gap: SPACING.xs },
-  trailingContent: { flex: 2, minWidth: 0 },
+  trailingContent: { flex: 2.5, minWidth: 0 },
 });
 
 /** Compact, because a small phone has room for only a few rows below it. */

@@ -1,3 +1,4 @@
+import ListX from 'lucide-react-native/icons/list-x';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { listFormations } from '../../core/units/filter-options';
@@ -5,10 +6,10 @@ import { listUnitIds } from '../../core/units/list-units';
 import type { UnitFilter } from '../../domain/units/unit-filter';
 import { unitListMessages } from '../../i18n/unit-list-messages';
 import { useCommand, useCoreContext, useCoreQuery, useDeployment, useMessages } from '../application';
-import { Button, PickerSheet, Row } from '../components';
+import { Button, IconButton, PickerSheet, Row } from '../components';
 
 interface SelectionShortcutsProps {
-  /** The units that "All" selects. Without it, only formations are offered. */
+  /** The units that "All" selects. Without it, only formations are offered, and the keys fit beside a search field. */
   listFilter?: UnitFilter;
   /** Which units of a formation can be selected. */
   formationStatus?: UnitFilter['status'];
@@ -39,6 +40,7 @@ export function SelectionShortcuts({
     { onSuccess: onAdd },
   );
   if (!listFilter && formations.length === 0) return null;
+  const clearProps = { label: messages.selectNone, isDisabled: !hasSelection, onPress: onClear };
   return (
     <>
       <Row gap="xs" isWrapping>
@@ -55,12 +57,11 @@ export function SelectionShortcuts({
           isDisabled={formations.length === 0}
           onPress={() => setIsPickerOpen(true)}
         />
-        <Button
-          label={messages.selectNone}
-          style={styles.button}
-          isDisabled={!hasSelection}
-          onPress={onClear}
-        />
+        {listFilter ? (
+          <Button {...clearProps} style={styles.button} />
+        ) : (
+          <IconButton {...clearProps} hasBorder icon={ListX} />
+        )}
       </Row>
       {isPickerOpen && (
         <PickerSheet

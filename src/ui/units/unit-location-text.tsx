@@ -29,7 +29,9 @@ export function UnitLocationText({
   const messages = unitListMessages[language];
   const isOnSite = unit.status === 'resting' || unit.status === 'not_operational';
   const leavingText = useDeploymentClockValue((now) => describeLeaving(unit, now, language));
-  const maxLineCount = [task, reservedTask, leavingText].filter(Boolean).length > 1 ? 2 : 1;
+  const parkingText = isOnSite && unit.parking_area && messages.parkingArea(unit.parking_area);
+  const longPartCount = [task, reservedTask, leavingText, recentDeployedMs].filter(Boolean).length;
+  const maxLineCount = longPartCount > 1 || (recentDeployedMs && parkingText) ? 2 : 1;
   const text = joinTextParts([
     task && `→\u00a0${task.destination ?? task.title}`,
     unit.relieved_at && unitLogMessages[language].beingRelieved,
@@ -37,7 +39,7 @@ export function UnitLocationText({
     unit.status === 'not_operational' && unit.status_reason,
     leavingText,
     !!recentDeployedMs && messages.recentlyDeployed(formatDuration(recentDeployedMs)),
-    isOnSite && unit.parking_area && messages.parkingArea(unit.parking_area),
+    parkingText,
   ]);
   return (
     !!text && (

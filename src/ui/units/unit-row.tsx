@@ -17,11 +17,11 @@ import {
 import { getUnitTitle } from '../identity/get-unit-title';
 import { RowStatusKeys } from './row-status-keys';
 import { UnitLocationText } from './unit-location-text';
-import { UnitStateCell } from './unit-state-badge';
+import { UnitStateBadge, UnitStateCell } from './unit-state-badge';
 
 interface UnitRowProps extends UnitListItem {
   onPress?: (unit: Unit) => void;
-  /** A further control, in its own cell at the end. */
+  /** A further control. It takes the last cell, and the state becomes a badge below the text. */
   action?: ReactNode;
   isSelected?: boolean;
   /** Makes the row a checkbox. */
@@ -35,7 +35,9 @@ interface UnitRowProps extends UnitListItem {
   hasStatusKeys?: boolean;
 }
 
-const STATE_CELL_WIDTHS = { stacked: 102, singleLine: 240 };
+const STATE_CELL_WIDTHS = { stacked: 102, singleLine: 232 };
+/** At 360 dp, a callsign of about 24 characters fits. */
+const TITLE_FONT_SIZE = 16;
 
 const styles = StyleSheet.create({
   // Three lines of text fit, so a destination does not change the height.
@@ -48,12 +50,15 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingLeft: SPACING.sm,
-    paddingRight: SPACING.xs,
+    paddingLeft: SPACING.xs,
+    paddingRight: SPACING.gap,
   },
-  lastWord: { flexShrink: 0 },
+  paddedLines: { paddingVertical: SPACING.sm, gap: SPACING.gap, alignItems: 'flex-start' },
+  title: { fontSize: TITLE_FONT_SIZE },
+  lastWord: { flexShrink: 0, fontSize: TITLE_FONT_SIZE },
   summary: { lineHeight: 18 },
-  strengthColumn: { width: 96 },
+  wideColumn: { flex: 1.4, minWidth: 0 },
+  strengthColumn: { width: 88 },
   actionCell: { justifyContent: 'center' },
 });
 
@@ -62,7 +67,7 @@ function renderTitle(unit: Unit, style?: ViewStyle): ReactNode {
   const [start, lastWord] = getUnitTitle(unit).split(/(?= \S{1,12}$)/);
   return (
     <View style={[layoutStyles.row, style]}>
-      <Text variant="label" numberOfLines={1}>
+      <Text variant="label" numberOfLines={1} style={styles.title}>
         {start}
       </Text>
       <Text variant="label" style={styles.lastWord}>
@@ -75,11 +80,11 @@ function renderTitle(unit: Unit, style?: ViewStyle): ReactNode {
 function renderColumns(item: UnitListItem, summary: string): ReactNode {
   return (
     <>
-      {renderTitle(item.unit, layoutStyles.fill)}
+      {renderTitle(item.unit, styles.wideColumn)}
       <View style={styles.strengthColumn}>
         <StrengthFigure strength={item.unit} variant="label" />
       </View>
-      <Text variant="detail" color="secondaryInk" numberOfLines={1} style={layoutStyles.fill}>
+      <Text variant="detail" color="secondaryInk" numberOfLines={1} style={styles.wideColumn}>
         {summary}
       </Text>
       <View style={layoutStyles.fill}>
@@ -89,15 +94,25 @@ function renderColumns(item: UnitListItem, summary: string): ReactNode {
   );
 }
 
-function renderLines(item: UnitListItem, summary: string): ReactNode {
+function renderLines(item: UnitListItem, summary: string, hasStateBadge: boolean): ReactNode {
+  const { unit, task, reservedTask } = item;
+  // Without a location, a second line of the title does not change the height.
+  const isTitleWrapping = hasStateBadge || !(task || reservedTask || unit.parking_area);
   return (
-    <View style={layoutStyles.fill}>
-      {renderTitle(item.unit)}
+    <View style={[layoutStyles.fill, hasStateBadge && styles.paddedLines]}>
+      {isTitleWrapping ? (
+        <Text variant="label" style={styles.title}>
+          {getUnitTitle(unit)}
+        </Text>
+      ) : (
+        renderTitle(unit)
+      )}
       <Text variant="detail" color="secondaryInk" numberOfLines={1} style={styles.summary}>
         <StrengthFigure strength={item.unit} variant="tag" />
         {summary && ` · ${summary}`}
       </Text>
       <UnitLocationText item={item} />
+      {hasStateBadge && <UnitStateBadge unit={unit} />}
     </View>
   );
 }
@@ -116,7 +131,7 @@ export const UnitRow = memoizeControl(function UnitRow(props: UnitRowProps): Rea
   const isCheckbox = isChecked !== undefined;
   const summary = joinTextParts([isCheckbox && unit.org_abbreviation, formatUnitSummary(unit)]);
   const fontScale = Math.min(Math.max(Dimensions.get('window').fontScale, 1), MAX_FONT_SCALES.fixedWidth);
-  const stateCell = (
+  const stateCell = !action && (
     <UnitStateCell
       unit={unit}
       width={fontScale * STATE_CELL_WIDTHS[hasColumns ? 'singleLine' : 'stacked']}
@@ -132,7 +147,7 @@ export const UnitRow = memoizeControl(function UnitRow(props: UnitRowProps): Rea
       ) : (
         <OrganizationPlate abbreviation={unit.org_abbreviation} color={unit.org_color} />
       )}
-      {(hasColumns ? renderColumns : renderLines)(props, summary)}
+      {hasColumns ? renderColumns(props, summary) : renderLines(props, summary, !!action)}
     </>
   );
   return (

@@ -26,14 +26,15 @@ export function UnitStatusTiles({ detail: { unit, tasks, history } }: { detail: 
   const language = useLanguage();
   const messages = unitActionMessages[language];
   const { dialog, openDialog } = useUnitDialog(unit.id);
+  const newTaskAction = {
+    icon: ClipboardList,
+    label: unitListMessages[language].task,
+    onPress: () => router.navigate(`/task/new?unitIds=${unit.id}`),
+  };
   const actions = [
     { icon: ClockArrowDown, label: messages.backdate, onPress: () => openDialog('status', [unit.id]) },
     { icon: BedDouble, label: messages.rest, onPress: () => openDialog('rest', [unit.id]) },
-    {
-      icon: ClipboardList,
-      label: unitListMessages[language].task,
-      onPress: () => router.navigate(task ? `/task/${task.id}` : `/task/new?unitIds=${unit.id}`),
-    },
+    ...(task ? [] : [newTaskAction]),
     {
       icon: STATUS_ICONS.checked_out,
       label: messages.checkOut,
