@@ -14,6 +14,18 @@ import { defineCommand } from '../commands/define-command';
 import { appendUnitEntries } from '../units/unit-entries';
 import { correctTypedTime } from './correct-typed-time';
 
+/** Each asks whether the unit's later strengths, or its later vehicles, are corrected too. */
+export function createForceQuestions(
+  scope: CommandScope,
+  { row }: UnitDraft,
+): Record<'shouldShift' | 'shouldCarryOver', () => boolean> {
+  const parameters = { units: getUnitLabel(row) };
+  return {
+    shouldShift: () => requireConfirmation(scope, 'later_strengths', parameters) === 'shift_later',
+    shouldCarryOver: () => requireConfirmation(scope, 'later_vehicles', parameters) === 'correct_later',
+  };
+}
+
 async function correctFact(
   scope: CommandScope,
   unit: UnitDraft,
@@ -34,11 +46,8 @@ async function correctFact(
   const status_reason = status === 'not_operational' ? correction.status_reason : null;
   if (status && (status !== state.status || status_reason !== state.status_reason))
     unit.correctFact(fact, { field_values: { status, status_reason } });
-  const shouldShift = (): boolean =>
-    requireConfirmation(scope, 'later_strengths', { units: getUnitLabel(unit.row) }) === 'shift_later';
+  const { shouldShift, shouldCarryOver } = createForceQuestions(scope, unit);
   if (strength) correctStrength(unit, fact, strength, shouldShift);
-  const shouldCarryOver = (): boolean =>
-    requireConfirmation(scope, 'later_vehicles', { units: getUnitLabel(unit.row) }) === 'correct_later';
   if (vehicles) correctVehicles(unit, fact, vehicles, shouldCarryOver);
   if (valid_from)
     await correctTypedTime(

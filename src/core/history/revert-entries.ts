@@ -1,6 +1,7 @@
 import { requireConfirmation } from '../../domain/commands/confirmations';
 import type { Unit } from '../../domain/entities/unit';
 import { AppError } from '../../domain/errors/app-error';
+import { correctAfterRetraction } from '../../domain/history/fact-corrections';
 import { HistoryDraft, type UnitDraft } from '../../domain/history/history-draft';
 import { revertSchema, type RevertSelection } from '../../domain/history/history-schemas';
 import { retractChange } from '../../domain/history/retract-change';
@@ -14,6 +15,7 @@ import { defineCommand } from '../commands/define-command';
 import { describeUnitEdit } from '../units/describe-unit-edit';
 import { findNewDuplicate } from '../units/find-new-duplicate';
 import { appendDraftEntry } from './append-draft-entry';
+import { createForceQuestions } from './correct-facts';
 import { loadUnits } from './load-draft';
 import { readRevertibleEntry, type RevertibleEntry } from './revertible-entry';
 
@@ -44,6 +46,10 @@ async function buildRevertDraft(
     if (!attribute || isWholeEntry || fact?.attribute === 'arrival')
       retractChange(draft, changesByEntityId.get(id) ?? [], seq, scope.now);
     else if (fact) unit.retractFact(fact);
+  }
+  for (const unit of draft.listUnits().filter(({ change }) => change)) {
+    const { shouldShift, shouldCarryOver } = createForceQuestions(scope, unit);
+    correctAfterRetraction(unit, shouldShift, shouldCarryOver);
   }
   return draft;
 }

@@ -103,3 +103,45 @@ test('a corrected vehicle keeps its index before the split, and can be anonymise
   expect(JSON.stringify(await dumpTables(context))).not.toContain('Mara');
   expect((await scenario.verifyChain()).chainBreak).toBeNull();
 });
+
+test.each(['split', 'join'])(
+  'reverting a %s asks about a later strength, so that nobody is lost or counts twice',
+  async (name) => {
+    const scenario = await createUnitScenario();
+    const { id } = await scenario.checkInTestUnit();
+    scenario.setTime('13:00');
+    const split = await scenario.splitUnit(id, { leaders: 0, subleaders: 0, crew: 3 });
+    const { seqs } =
+      name === 'split'
+        ? split
+        : await scenario.executeCommand('joinUnits', { unit_ids: [id, split.newUnit.id] });
+    scenario.setTime('14:00');
+    await scenario.updateUnit(id, { crew: (await scenario.getUnit(id)).crew - 1, mode: 'change' });
+    await expect(scenario.revertEntries({ seqs })).rejects.toMatchObject({
+      parameters: { reason: 'later_strengths' },
+    });
+    const receipt = await scenario.executeCommand(
+      'revertEntries',
+      { seqs },
+      { confirmations: ['later_strengths:shift_later'] },
+    );
+    expect((await scenario.getForceSummary()).total.strength.crew).toBe(7);
+    await scenario.revertEntries(receipt);
+    expect((await scenario.getForceSummary()).total.strength.crew).toBe(7);
+  },
+);
+
+test('reverting an added vehicle removes it from a later change on request', async () => {
+  const scenario = await createUnitScenario();
+  const { id } = await scenario.checkInTestUnit({ vehicle: 'LF 20' });
+  const setVehicles = (...types) =>
+    scenario.updateUnit(id, { additional_vehicles: types.map((type) => ({ type })), mode: 'change' });
+  const { seqs } = await setVehicles('MTW');
+  await setVehicles('MTW', 'GKW');
+  await scenario.executeCommand(
+    'revertEntries',
+    { seqs },
+    { confirmations: ['later_vehicles:correct_later'] },
+  );
+  expect((await scenario.getUnit(id)).vehicles).toMatchObject([{ type: 'LF 20' }, { type: 'GKW' }]);
+});

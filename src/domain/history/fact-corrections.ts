@@ -188,6 +188,36 @@ export function correctVehicles(
   recalculateBeforeTransfer(unit, fact, 'vehicles');
 }
 
+/** A change that followed a retracted one was entered on top of it. The callbacks tell whether it is corrected too. */
+export function correctAfterRetraction(
+  unit: UnitDraft,
+  shouldShift: () => boolean,
+  shouldCarryOver: () => boolean,
+): void {
+  const { transitions } = unit.storedHistory;
+  const index = transitions.findIndex(
+    ({ fact }) => fact.attribute === 'force' && !findTransition(unit.history, fact),
+  );
+  const { fact, previousState, state } = transitions[index] ?? {};
+  if (!fact || !previousState || !state) return;
+  const laterFacts = transitions
+    .slice(index + 1)
+    .flatMap((later) => findTransition(unit.history, later.fact)?.fact ?? []);
+  const isRestated = (field: ForceField): boolean => {
+    const nextFact = laterFacts.find(({ value }) => field in value);
+    return field in fact.value && !!nextFact && !nextFact.value.transfer;
+  };
+  if (isRestated('vehicles'))
+    replaceLaterVehicles(
+      unit,
+      laterFacts[0],
+      listReplacements(state.vehicles, previousState.vehicles),
+      shouldCarryOver,
+    );
+  if (isRestated('crew') && formatStrength(previousState) !== formatStrength(state))
+    shiftStrengths(unit, laterFacts, subtractStrength(previousState, state), shouldShift);
+}
+
 /** Replaces the current strength or vehicles, back to where they were stated. `values` has all three ranks or none. */
 export function correctCurrentForce(unit: UnitDraft, values: Partial<ForceValues>): void {
   const strengthSource = 'crew' in values && findForceSource(unit, 'crew');
