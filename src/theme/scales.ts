@@ -15,7 +15,7 @@ export const FONT_SIZES = {
 
 /**
  * Limits for the system's font scale. Labels and titles are often in narrow cells, where a larger scale breaks words.
- * `fixedWidth` is for text that must not wrap, as in bars and plates. A `figure` is already twice the body size.
+ * `fixedWidth` is for text that must not wrap, as in bars and badges. A `figure` is already twice the body size.
  */
 export const MAX_FONT_SCALES = {
   runningText: 2,

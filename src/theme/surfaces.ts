@@ -12,10 +12,10 @@ export interface SurfaceColors {
 type ColorToken = keyof ThemeColors;
 
 const TOKENS_BY_KIND: Record<SurfaceKind, [background: ColorToken, border: ColorToken, text: ColorToken]> = {
-  neutral: ['tile', 'border', 'ink'],
-  control: ['field', 'border', 'ink'],
+  neutral: ['tile', 'border', 'text'],
+  control: ['field', 'border', 'text'],
   bar: ['bar', 'border', 'onBar'],
-  selected: ['ink', 'ink', 'field'],
+  selected: ['text', 'text', 'field'],
   selectedOnBar: ['onBar', 'onBar', 'bar'],
   primary: ['primary', 'primary', 'onPrimary'],
   warning: ['warning', 'warning', 'onWarning'],
@@ -30,7 +30,7 @@ export function getSurfaceColors({ colors }: Theme, kind: SurfaceKind): SurfaceC
 
 /**
  * Like `getSurfaceColors`, except in the night theme: a thick outline replaces a bright fill, to limit glare, and a
- * tile gets a thin outline, because its fill is too dark to stand out from the ground.
+ * tile gets a thin outline, because its fill is too dark to stand out from the background.
  */
 export function getLargeSurfaceColors(
   theme: Theme,
@@ -38,9 +38,9 @@ export function getLargeSurfaceColors(
 ): SurfaceColors & { borderWidth?: number } {
   const surface = getSurfaceColors(theme, kind);
   if (theme.name !== 'night') return surface;
-  const { ink, field, divider } = theme.colors;
+  const { text, field, divider } = theme.colors;
   if (kind === 'neutral') return { ...surface, borderColor: divider, borderWidth: 1 };
-  return surface.backgroundColor === ink
-    ? { backgroundColor: field, borderColor: ink, color: ink, borderWidth: 3 }
+  return surface.backgroundColor === text
+    ? { backgroundColor: field, borderColor: text, color: text, borderWidth: 3 }
     : surface;
 }

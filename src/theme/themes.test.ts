@@ -27,13 +27,13 @@ test.each([
   ['night', 5],
 ])('all text of the %s theme has a contrast ratio of at least %d', (themeName, minRatio) => {
   const theme = THEMES[themeName];
-  const { ink, secondaryInk, placeholder, alarm, ground, tile, field } = theme.colors;
+  const { text, secondaryText, placeholder, alarm, background, tile, field } = theme.colors;
   const surfaces = SURFACE_KINDS.flatMap((kind) => [
     getSurfaceColors(theme, kind),
     getLargeSurfaceColors(theme, kind),
   ]);
   const colorPairs = [
-    ...[ink, secondaryInk].flatMap((color) => [ground, tile, field].map((background) => [color, background])),
+    ...[text, secondaryText].flatMap((color) => [background, tile, field].map((fill) => [color, fill])),
     [placeholder, field],
     [alarm, tile],
     [alarm, field],

@@ -2,16 +2,16 @@ export const THEME_NAMES = ['light', 'dark', 'night'] as const;
 export type ThemeName = (typeof THEME_NAMES)[number];
 
 export interface ThemeColors {
-  ground: string;
+  background: string;
   tile: string;
   field: string;
   bar: string;
   onBar: string;
-  ink: string;
-  secondaryInk: string;
+  text: string;
+  secondaryText: string;
   placeholder: string;
   border: string;
-  /** Separates areas where the night theme has no visible fill. Elsewhere it equals `ground`. */
+  /** Separates areas where the night theme has no visible fill. Elsewhere it equals `background`. */
   divider: string;
   primary: string;
   onPrimary: string;
@@ -37,13 +37,13 @@ export const THEMES: Readonly<Record<ThemeName, Theme>> = {
   light: {
     name: 'light',
     colors: {
-      ground: '#CFD3D6',
+      background: '#CFD3D6',
       tile: '#EEF0F1',
       field: '#FFFFFF',
       bar: '#23292E',
       onBar: '#F4F6F7',
-      ink: '#111518',
-      secondaryInk: '#333B42',
+      text: '#111518',
+      secondaryText: '#333B42',
       placeholder: '#505962',
       border: '#66707A',
       divider: '#CFD3D6',
@@ -60,13 +60,13 @@ export const THEMES: Readonly<Record<ThemeName, Theme>> = {
   dark: {
     name: 'dark',
     colors: {
-      ground: '#0E1113',
+      background: '#0E1113',
       tile: '#20252A',
       field: '#121619',
       bar: '#2B3238',
       onBar: '#F4F6F7',
-      ink: '#F1F3F4',
-      secondaryInk: '#C2C9CE',
+      text: '#F1F3F4',
+      secondaryText: '#C2C9CE',
       placeholder: '#9BA5AD',
       border: '#7C8791',
       divider: '#0E1113',
@@ -83,13 +83,13 @@ export const THEMES: Readonly<Record<ThemeName, Theme>> = {
   night: {
     name: 'night',
     colors: {
-      ground: BLACK,
+      background: BLACK,
       tile: '#0C0000',
       field: BLACK,
       bar: '#0C0000',
       onBar: RED,
-      ink: RED,
-      secondaryInk: RED,
+      text: RED,
+      secondaryText: RED,
       placeholder: RED,
       border: '#B00000',
       divider: '#480000',

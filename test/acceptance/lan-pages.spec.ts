@@ -138,13 +138,13 @@ test.describe('on a small German phone in another time zone', () => {
       expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(360);
       expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
       await pressButton(page, 'English');
-      for (const [themeName, ink] of Object.entries({
+      for (const [themeName, textColor] of Object.entries({
         Dark: '241, 243, 244',
         Night: '255, 0, 0',
         Light: '17, 21, 24',
       })) {
         await pressButton(page, `Switch theme to ${themeName}`);
-        await expect(page.locator('body')).toHaveCSS('color', `rgb(${ink})`);
+        await expect(page.locator('body')).toHaveCSS('color', `rgb(${textColor})`);
       }
       await pressButton(page, 'Deutsch');
     }

@@ -39,7 +39,7 @@ export function ArrivalValuesDialog({
   const strengthBinding = useFieldBinding<Partial<ArrivalValues>, string>(form.control, 'strength', '');
   return (
     <FormDialog form={form} title={title} submitLabel={done} onClose={onClose}>
-      {!!hint && <Text color="secondaryInk">{hint}</Text>}
+      {!!hint && <Text color="secondaryText">{hint}</Text>}
       {'strength' in initialValues && <StrengthField {...strengthBinding} />}
       {'org' in initialValues && (
         <Column gap="xs">

@@ -25,7 +25,7 @@ export function ColumnMappingRow({ sheet, remapping }: Pick<SheetPreview, 'sheet
         isDisabled={remapping.isRunning}
         onPress={() => setIsDialogOpen(true)}
       >
-        <Text variant="detail" color="secondaryInk" numberOfLines={2}>
+        <Text variant="detail" color="secondaryText" numberOfLines={2}>
           {ignoredNames ? messages.ignoredColumns(ignoredNames) : messages.allColumnsMapped}
         </Text>
       </ListRow>

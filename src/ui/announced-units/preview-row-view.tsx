@@ -33,7 +33,7 @@ function ValueList({ values }: { values: readonly (string | null | undefined)[] 
   const text = joinTextParts(values).replaceAll('\n', ' · ');
   return (
     !!text && (
-      <Text variant="detail" color="secondaryInk" numberOfLines={3}>
+      <Text variant="detail" color="secondaryText" numberOfLines={3}>
         {text}
       </Text>
     )
@@ -72,7 +72,7 @@ export function PlannedRowView({
   );
   const trailing = (
     <Column gap="gap" align="flex-end">
-      <Text variant="tag" color="secondaryInk">
+      <Text variant="tag" color="secondaryText">
         {messages.rowName(row.rowNumber)}
       </Text>
       {strength && <StrengthFigure strength={strength} variant="label" />}

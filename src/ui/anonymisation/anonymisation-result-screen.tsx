@@ -36,7 +36,7 @@ export function AnonymisationResultScreen({ result }: { result: AnonymisationRes
         <Text variant="title">{messages.doneTitle}</Text>
         <Text>{messages.done(redactedEntryCount)}</Text>
         {!chainBreak && <Text variant="strong">{messages.chainIntact}</Text>}
-        <Text variant="detail" color="secondaryInk">
+        <Text variant="detail" color="secondaryText">
           {messages.profilesNote}
         </Text>
       </Tile>

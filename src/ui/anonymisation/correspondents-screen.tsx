@@ -65,7 +65,7 @@ export function CorrespondentsScreen({
         renderItem={(correspondent) => (
           <Tile isCompact>
             <Text variant="strong">{correspondent.text}</Text>
-            <Text variant="detail" color="secondaryInk" numberOfLines={2}>
+            <Text variant="detail" color="secondaryText" numberOfLines={2}>
               {correspondent.terms.find(({ example }) => example)?.example}
             </Text>
             <Segmented

@@ -77,7 +77,7 @@ export function RemainingTextsScreen({
           <Tile onPress={() => setOpenText(text)}>
             <Row align="baseline">
               <Text style={layoutStyles.fill}>{collapsePlaceholders(matcher.hideWords(text))}</Text>
-              <Text variant="tag" color="secondaryInk">
+              <Text variant="tag" color="secondaryText">
                 {entryNumber(seq)}
               </Text>
             </Row>

@@ -9,7 +9,7 @@ import { getUnitState } from '../../domain/units/unit-state';
 import { archiveMessages } from '../../i18n/archive-messages';
 import { unitStateMessages } from '../../i18n/status-messages';
 import { useMessages, useNow } from '../application';
-import { ItemList, ListRow, OrganizationPlate, SectionHeader, Text, Tile } from '../components';
+import { ItemList, ListRow, OrganizationBadge, SectionHeader, Text, Tile } from '../components';
 import { getUnitTitle } from '../identity/get-unit-title';
 
 /** A string is a section title. */
@@ -31,7 +31,7 @@ function PreviewRow({ item }: { item: PreviewItem }): ReactNode {
   }
   return (
     <ListRow
-      leading={<OrganizationPlate abbreviation={item.org_abbreviation} color={item.org_color} />}
+      leading={<OrganizationBadge abbreviation={item.org_abbreviation} color={item.org_color} />}
       title={getUnitTitle(item)}
       subtitle={joinTextParts([formatStrength(item), stateNames[getUnitState(item, now)]])}
     />

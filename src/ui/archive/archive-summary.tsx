@@ -14,7 +14,7 @@ function MasterHashTile({ name, hash }: { name: string; hash: string }): ReactNo
       <Text variant="strong" selectable>
         {hash}
       </Text>
-      <Text variant="detail" color="secondaryInk">
+      <Text variant="detail" color="secondaryText">
         {messages.masterHashHint}
       </Text>
       <ShareTextButton text={`${name}\n${messages.masterHash}: ${hash}`} label={messages.shareHash} />

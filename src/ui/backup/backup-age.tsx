@@ -30,7 +30,7 @@ export function BackupAge({ isFileOnly = false }: { isFileOnly?: boolean }): Rea
   if (!text) return null;
   return (
     <>
-      <Text variant={isFileOnly ? 'strong' : 'detail'} color={isFileOnly ? 'ink' : 'secondaryInk'}>
+      <Text variant={isFileOnly ? 'strong' : 'detail'} color={isFileOnly ? 'text' : 'secondaryText'}>
         {text}
       </Text>
       {fault && <Badge tone="warning" label={liveBackupMessages[language].faults[fault]} />}

@@ -40,7 +40,7 @@ export function BackupScreen(): ReactNode {
       {hasBreak && <Banner tone="warning" message={messages.hasBreak} />}
       <Tile caption={messages.lastBackup} isCompact>
         <BackupAge isFileOnly />
-        <Text variant="detail" color="secondaryInk">
+        <Text variant="detail" color="secondaryText">
           {passwordSetAt ? messages.explanation : `${messages.explanation} ${messages.setPasswordHint}`}
         </Text>
       </Tile>

@@ -42,7 +42,7 @@ export function DeploymentPlanTile({ plan, isRestored, children }: DeploymentPla
             <Text variant="strong">{messages.firstDifference(firstDifferingSeq)}</Text>
           )}
           <Text>{messages.effects[outcome]}</Text>
-          <Text variant="detail" color="secondaryInk">
+          <Text variant="detail" color="secondaryText">
             {messages.entryCounts(plan.fileHead.seq, plan.deviceHead.seq)}
           </Text>
         </Column>

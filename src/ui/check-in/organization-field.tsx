@@ -7,7 +7,7 @@ import { checkInFormMessages } from '../../i18n/check-in-form-messages';
 import { checkInMessages } from '../../i18n/check-in-messages';
 import { SPACING } from '../../theme/scales';
 import { useMessages } from '../application';
-import { Field, OrganizationPlate, PickerSheet, SelectField } from '../components';
+import { Field, OrganizationBadge, PickerSheet, SelectField } from '../components';
 import { ChoiceStrip } from './choice-strip';
 import type { UnitEditor } from './use-unit-editor';
 
@@ -40,7 +40,7 @@ export function OrganizationField({ editor }: { editor: UnitEditor }): ReactNode
           label={label}
           error={error}
           text={match && !match.homeStation ? match.organization.name : values.org}
-          leading={match && <OrganizationPlate {...match.organization} isSmall />}
+          leading={match && <OrganizationBadge {...match.organization} isSmall />}
           onPress={openPicker}
         />
       ) : (
@@ -49,7 +49,7 @@ export function OrganizationField({ editor }: { editor: UnitEditor }): ReactNode
             choices={orderedOrganizations.slice(0, CHIP_COUNT).map(({ name, abbreviation, color }) => ({
               value: name,
               label: '',
-              leading: <OrganizationPlate abbreviation={abbreviation} color={color} />,
+              leading: <OrganizationBadge abbreviation={abbreviation} color={color} />,
               style: styles.chip,
               accessibilityLabel: `${abbreviation}, ${name}`,
             }))}
@@ -68,7 +68,7 @@ export function OrganizationField({ editor }: { editor: UnitEditor }): ReactNode
             keywords: [organization.abbreviation, ...(SEEDED_KEYS_BY_ID.get(organization.id) ?? [])].join(
               ' ',
             ),
-            leading: <OrganizationPlate {...organization} />,
+            leading: <OrganizationBadge {...organization} />,
           }))}
           selectedValue={match?.organization.name}
           onSelect={selectOrganization}

@@ -64,7 +64,7 @@ function RankStepper({ label, count, onChange }: RankStepperProps): ReactNode {
     <Column gap="xs">
       <Text
         variant="tag"
-        color="secondaryInk"
+        color="secondaryText"
         numberOfLines={1}
         ellipsizeMode="middle"
         maxFontSizeMultiplier={MAX_FONT_SCALES.fixedWidth}
@@ -102,7 +102,7 @@ function StrengthReadings({
 }): ReactNode {
   return (
     <Column gap="xs">
-      <Text variant="tag" color="secondaryInk">
+      <Text variant="tag" color="secondaryText">
         {useMessages(checkInFormMessages).strengthReadings}
       </Text>
       <Columns>

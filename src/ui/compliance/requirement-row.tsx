@@ -40,7 +40,7 @@ export function RequirementRow({ requirement, isExpanded, onToggle }: Requiremen
         <Text variant="detail">{`${messages.deviation}: ${localizeText(deviation, language)}`}</Text>
       )}
       {isExpanded && (
-        <Text variant="detail" color="secondaryInk">
+        <Text variant="detail" color="secondaryText">
           {evidence.map((result) => formatEvidence(result, language)).join('\n\n') || messages.noEvidence}
         </Text>
       )}

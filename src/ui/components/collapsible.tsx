@@ -51,7 +51,7 @@ export function Collapsible({
         <View style={layoutStyles.fill}>
           <Text variant="label">{title}</Text>
           {!isOpen && !!summary && (
-            <Text variant="detail" color="secondaryInk" numberOfLines={1}>
+            <Text variant="detail" color="secondaryText" numberOfLines={1}>
               {summary}
             </Text>
           )}

@@ -35,7 +35,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   panel: { width: '100%', maxWidth: 520, flexShrink: 1, borderWidth: 1 },
   titleBar: { minHeight: TARGET_SIZES.standard, flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
-  fixedContent: { flex: 1, gap: SPACING.gap, backgroundColor: colors.ground },
+  fixedContent: { flex: 1, gap: SPACING.gap, backgroundColor: colors.background },
   actions: { padding: SPACING.md, gap: SPACING.sm },
 }));
 

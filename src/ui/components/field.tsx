@@ -43,7 +43,7 @@ export function Field({
   return (
     <View ref={viewRef} collapsable={false} style={styles.field}>
       {!isLabelHidden && (
-        <Text variant="caption" color="secondaryInk">
+        <Text variant="caption" color="secondaryText">
           {label}
         </Text>
       )}
@@ -58,7 +58,7 @@ export function Field({
       )}
       {errorLink && <InlineAction {...toLinkAction(errorLink)} isStandalone />}
       {!error && !!hint && (
-        <Text variant="detail" color="secondaryInk">
+        <Text variant="detail" color="secondaryText">
           {hint}
         </Text>
       )}

@@ -17,7 +17,7 @@ const styles = StyleSheet.create({ tile: { flexGrow: 1, minWidth: '30%', maxWidt
 export function FigureTile({ caption, value, testID }: FigureTileProps): ReactNode {
   return (
     <Tile isCompact style={styles.tile}>
-      <Text variant="caption" color="secondaryInk">
+      <Text variant="caption" color="secondaryText">
         {caption}
       </Text>
       {typeof value === 'object' ? (

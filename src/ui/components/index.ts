@@ -29,7 +29,7 @@ export { KeyValue } from './key-value';
 export { Column, Columns, layoutStyles, Row } from './layout';
 export { ListRow } from './list-row';
 export { memoizeControl } from './memoize-control';
-export { OrganizationPlate } from './organization-plate';
+export { OrganizationBadge } from './organization-badge';
 export { Pane } from './pane';
 export { PhoneLink } from './phone-link';
 export { PickerSheet } from './picker-sheet';

@@ -18,7 +18,7 @@ export function KeyValue({ label, value }: { label: string; value: ReactNode }):
   if (value === null || value === undefined || value === '') return null;
   return (
     <View style={styles.row}>
-      <Text variant="detail" color="secondaryInk">
+      <Text variant="detail" color="secondaryText">
         {label}
       </Text>
       {typeof value === 'object' ? value : <Text variant="strong">{value}</Text>}

@@ -71,13 +71,13 @@ function RowContent({
       <View style={styles.content}>
         <Text variant="strong">{title}</Text>
         {!!subtitle && (
-          <Text variant="detail" color="secondaryInk">
+          <Text variant="detail" color="secondaryText">
             {subtitle}
           </Text>
         )}
         {children}
       </View>
-      {hasChevron ? <Icon icon={ChevronRight} size={20} color="secondaryInk" /> : trailing}
+      {hasChevron ? <Icon icon={ChevronRight} size={20} color="secondaryText" /> : trailing}
     </Surface>
   );
 }

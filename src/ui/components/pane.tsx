@@ -29,7 +29,7 @@ interface KeyboardProps {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  pane: { flex: 1, backgroundColor: colors.ground },
+  pane: { flex: 1, backgroundColor: colors.background },
   fixedBody: { flex: 1, gap: SPACING.gap },
   limitedWidth: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   footer: {
@@ -37,7 +37,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: SPACING.sm,
     borderTopWidth: 1,
     borderColor: colors.divider,
-    backgroundColor: colors.ground,
+    backgroundColor: colors.background,
   },
 }));
 

@@ -16,7 +16,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.field,
   },
-  bar: { height: SPACING.md, backgroundColor: colors.ink },
+  bar: { height: SPACING.md, backgroundColor: colors.text },
 }));
 
 export function ProgressBar({ fraction, label }: { fraction: number; label: string }): ReactNode {

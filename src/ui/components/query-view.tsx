@@ -38,7 +38,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
         {title}
       </Text>
       {!!message && (
-        <Text color="secondaryInk" style={[layoutStyles.centeredText, styles.message]}>
+        <Text color="secondaryText" style={[layoutStyles.centeredText, styles.message]}>
           {message}
         </Text>
       )}

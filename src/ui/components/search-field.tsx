@@ -32,7 +32,7 @@ export const SearchField = memoizeControl(function SearchField(inputProps: TextI
         style={[styles.input, hasText && styles.clearableInput]}
       />
       <View style={styles.searchIcon}>
-        <Icon icon={Search} size={22} color="secondaryInk" />
+        <Icon icon={Search} size={22} color="secondaryText" />
       </View>
       {hasText && (
         <View style={styles.clearButton}>

@@ -24,13 +24,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: SPACING.md,
     borderColor: colors.border,
     backgroundColor: colors.field,
-    color: colors.ink,
+    color: colors.text,
     fontFamily: FONT_FAMILIES.regular,
     fontSize: FONT_SIZES.body,
     outlineStyle: 'solid',
     outlineWidth: 0,
     outlineOffset: -2,
-    outlineColor: colors.ink,
+    outlineColor: colors.text,
   },
   // The font weight distinguishes a value from a placeholder, also in the night theme with its single text color.
   filled: { fontFamily: FONT_FAMILIES.semibold },
@@ -66,9 +66,9 @@ export function TextInput({
       autoCorrect={false}
       maxFontSizeMultiplier={MAX_FONT_SCALES.runningText}
       placeholderTextColor={colors.placeholder}
-      cursorColor={colors.ink}
+      cursorColor={colors.text}
       selectionColor={colors.textSelection}
-      selectionHandleColor={colors.ink}
+      selectionHandleColor={colors.text}
       keyboardAppearance={name === 'light' ? 'light' : 'dark'}
       selectTextOnFocus={selectTextOnFocus && selectsNatively}
       {...inputProps}

@@ -43,11 +43,11 @@ export function Tile({
     >
       {caption !== undefined && (
         <Row gap="xs">
-          {icon && <Icon icon={icon} size={18} color="secondaryInk" />}
-          <Text variant="caption" color="secondaryInk" style={layoutStyles.fill}>
+          {icon && <Icon icon={icon} size={18} color="secondaryText" />}
+          <Text variant="caption" color="secondaryText" style={layoutStyles.fill}>
             {caption}
           </Text>
-          {isPressable && <Icon icon={ChevronRight} size={18} color="secondaryInk" />}
+          {isPressable && <Icon icon={ChevronRight} size={18} color="secondaryText" />}
         </Row>
       )}
       {children}
@@ -58,7 +58,7 @@ export function Tile({
 /** Names the tiles or rows that follow it. */
 export function SectionHeader({ title }: { title: string }): ReactNode {
   return (
-    <Text role="heading" aria-level={2} variant="caption" color="secondaryInk" style={styles.sectionHeader}>
+    <Text role="heading" aria-level={2} variant="caption" color="secondaryText" style={styles.sectionHeader}>
       {title}
     </Text>
   );

@@ -25,7 +25,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.field,
   },
-  checkedTrack: { alignItems: 'flex-end', borderColor: colors.ink, backgroundColor: colors.ink },
+  checkedTrack: { alignItems: 'flex-end', borderColor: colors.text, backgroundColor: colors.text },
   thumb: {
     width: 24,
     height: 24,
@@ -59,7 +59,7 @@ function BooleanRow({
       <View style={layoutStyles.fill}>
         <Text variant="strong">{label}</Text>
         {!!description && (
-          <Text variant="detail" color="secondaryInk">
+          <Text variant="detail" color="secondaryText">
             {description}
           </Text>
         )}

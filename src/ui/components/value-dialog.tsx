@@ -63,7 +63,7 @@ export function ValueDialog({
         />
       )}
       {/* Last, because the keyboard leaves room for about one field. */}
-      {!!helpText && <Text color="secondaryInk">{helpText}</Text>}
+      {!!helpText && <Text color="secondaryText">{helpText}</Text>}
     </Dialog>
   );
 }

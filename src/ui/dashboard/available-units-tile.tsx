@@ -50,7 +50,7 @@ const CategoryKey = memo(function CategoryKey({ category }: { category: Category
       <Text variant="title">
         {resourceCount}
         {presentResourceCount > resourceCount && (
-          <Text variant="detail" color="secondaryInk">
+          <Text variant="detail" color="secondaryText">
             {` ${dashboardMessages[language].outOf(presentResourceCount)}`}
           </Text>
         )}

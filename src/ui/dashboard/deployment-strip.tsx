@@ -29,7 +29,7 @@ export const DeploymentStrip = memo(function DeploymentStrip(): ReactNode {
       <Text variant="label" numberOfLines={2} style={layoutStyles.fill}>
         {name}
       </Text>
-      <Text variant="tag" color="secondaryInk">
+      <Text variant="tag" color="secondaryText">
         {messages.shortDuration}
       </Text>
       <Text variant="label">{duration}</Text>

@@ -32,7 +32,7 @@ import {
   ItemList,
   layoutStyles,
   ListRow,
-  OrganizationPlate,
+  OrganizationBadge,
   PhoneLink,
   QueryScreen,
   Screen,
@@ -60,12 +60,12 @@ function TaskHeader({ task }: { task: Task }): ReactNode {
       <Column gap={0} style={layoutStyles.fill}>
         <Text variant="label">{formatTaskLabel(task, useLanguage())}</Text>
         {details !== '' && (
-          <Text variant="detail" color="secondaryInk">
+          <Text variant="detail" color="secondaryText">
             {details}
           </Text>
         )}
       </Column>
-      <Icon icon={ChevronRight} size={20} color="secondaryInk" />
+      <Icon icon={ChevronRight} size={20} color="secondaryText" />
     </Touchable>
   );
 }
@@ -84,7 +84,7 @@ function DeployedUnitRow({ unit }: { unit: Unit }): ReactNode {
   const contact = joinTextParts([unit.contact_name, unit.contact_phone]);
   return (
     <ListRow
-      leading={<OrganizationPlate abbreviation={unit.org_abbreviation} color={unit.org_color} />}
+      leading={<OrganizationBadge abbreviation={unit.org_abbreviation} color={unit.org_color} />}
       title={getUnitTitle(unit)}
       subtitle={formatUnitDetails(unit)}
       trailing={null}
@@ -133,7 +133,7 @@ function DestinationDetail({ items }: { items: DeployedUnit[] }): ReactNode {
           <Tile isCompact testID="destination-forces">
             <StrengthFigure strength={forces.strength} variant="figure" />
             <Text variant="label">{formatUnitAndVehicleCounts(forces, language)}</Text>
-            <Text variant="detail" color="secondaryInk">
+            <Text variant="detail" color="secondaryText">
               {formatCategoryCounts(countByCategory(units), language)}
             </Text>
           </Tile>

@@ -8,7 +8,7 @@ import {
   Button,
   Column,
   layoutStyles,
-  OrganizationPlate,
+  OrganizationBadge,
   Row,
   StrengthFigure,
   Text,
@@ -32,7 +32,7 @@ const OrganizationBar = memo(function OrganizationBar({
   const { name, abbreviation, color, strength } = organization;
   return (
     <Row gap="md">
-      <OrganizationPlate abbreviation={abbreviation} color={color} />
+      <OrganizationBadge abbreviation={abbreviation} color={color} />
       <Column gap="xs" style={layoutStyles.fill}>
         <Row>
           <Text variant="detail" numberOfLines={2} style={layoutStyles.fill}>
@@ -41,7 +41,7 @@ const OrganizationBar = memo(function OrganizationBar({
           <StrengthFigure strength={strength} variant="label" />
         </Row>
         <Svg aria-hidden width="100%" height={BAR_HEIGHT}>
-          <Rect width="100%" height={BAR_HEIGHT} fill={colors.ground} />
+          <Rect width="100%" height={BAR_HEIGHT} fill={colors.background} />
           <Rect
             width={`${(100 * getStrengthTotal(strength)) / maxTotal}%`}
             height={BAR_HEIGHT}

@@ -16,7 +16,7 @@ const FONT_SIZE = FONT_SIZES.caption;
 
 function ChartDrawing({ steps, width }: { steps: readonly TimelineStep[]; width: number }): ReactNode {
   const language = useLanguage();
-  const color = useTheme().colors.ink;
+  const color = useTheme().colors.text;
   const { paths, labels } = useMemo(
     () => buildStatusChart(steps, { width, height: CHART_HEIGHT, fontSize: FONT_SIZE }, language),
     [steps, width, language],
@@ -46,7 +46,7 @@ function ChartDrawing({ steps, width }: { steps: readonly TimelineStep[]; width:
 function ChartTile({ steps }: { steps: readonly TimelineStep[] }): ReactNode {
   const language = useLanguage();
   const messages = forceReportMessages[language];
-  const swatchStyle = { width: SPACING.lg, height: SPACING.lg, backgroundColor: useTheme().colors.ink };
+  const swatchStyle = { width: SPACING.lg, height: SPACING.lg, backgroundColor: useTheme().colors.text };
   const [width, setWidth] = useState(0);
   const maxima = CHART_SERIES.map(({ status }) =>
     messages.statusMaximum(

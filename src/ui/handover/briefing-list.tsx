@@ -28,7 +28,7 @@ export function BriefingList({ totalCount, items, ...tileProps }: BriefingListPr
               {title}
             </Text>
             {!!detail && (
-              <Text variant="detail" color="secondaryInk" numberOfLines={3}>
+              <Text variant="detail" color="secondaryText" numberOfLines={3}>
                 {detail}
               </Text>
             )}

@@ -70,7 +70,7 @@ function ChainHeadTile(): ReactNode {
           <Text variant="label" selectable>
             {chainHead(seq, hash)}
           </Text>
-          <Text variant="detail" color="secondaryInk">
+          <Text variant="detail" color="secondaryText">
             {messages.logStateHint}
           </Text>
         </Tile>

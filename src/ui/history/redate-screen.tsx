@@ -89,7 +89,7 @@ function RedateForm({ entries }: { entries: readonly FutureEntry[] }): ReactNode
       <Tile key={entry.seq}>
         <Column gap="gap">
           <Text variant="strong">{entry.subject}</Text>
-          <Text variant="detail" color="secondaryInk">
+          <Text variant="detail" color="secondaryText">
             {messages.recordedAs(entry.seq, formatDateTime(entry.time, language))}
           </Text>
         </Column>

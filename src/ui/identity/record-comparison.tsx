@@ -34,7 +34,7 @@ export function RecordComparison(pair: RecordPair): ReactNode {
           <Surface key={field} kind={isDiffering ? 'warning' : 'neutral'} isLarge style={styles.row}>
             <Row gap="xs">
               {isDiffering && <Icon icon={EqualNot} size={16} />}
-              <Text variant="tag" color="secondaryInk">
+              <Text variant="tag" color="secondaryText">
                 {isDiffering ? `${label} (${identityMessages[language].differs})` : label}
               </Text>
             </Row>

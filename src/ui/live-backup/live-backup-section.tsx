@@ -39,7 +39,7 @@ export function LiveBackupSection({ hasPassword }: { hasPassword: boolean }): Re
   return (
     <>
       <Tile caption={messages.title} isCompact>
-        <Text variant="detail" color="secondaryInk">
+        <Text variant="detail" color="secondaryText">
           {messages.explanation}
         </Text>
       </Tile>

@@ -107,7 +107,7 @@ export function PinScreen({
     if (pin === '' && submitCommand.error) return <ErrorBanner error={submitCommand.error} />;
     if (pin === '' && warning) return <Banner tone="alarm" message={warning} />;
     return (
-      <Text variant="detail" color="secondaryInk" style={layoutStyles.centeredText}>
+      <Text variant="detail" color="secondaryText" style={layoutStyles.centeredText}>
         {hint}
       </Text>
     );

@@ -48,7 +48,7 @@ export function SetupFlow(): ReactNode {
       <Tile style={styles.title}>
         <AppMark size={64} />
         <Text variant="figure">{appName}</Text>
-        <Text color="secondaryInk">{messages.tagline}</Text>
+        <Text color="secondaryText">{messages.tagline}</Text>
       </Tile>
       {FEATURES.map(([name, icon]) => (
         <ListRow key={name} icon={icon} {...messages[name]} />

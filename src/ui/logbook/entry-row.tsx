@@ -96,11 +96,11 @@ export const EntryRow = memoizeControl(function EntryRow({
             ? formatTime(occurred_at)
             : formatDateTime(occurred_at, language)}
         </Text>
-        {kindIcon && <Icon icon={kindIcon} size={16} color="secondaryInk" />}
-        <Text variant="tag" color="secondaryInk" style={styles.time}>
+        {kindIcon && <Icon icon={kindIcon} size={16} color="secondaryText" />}
+        <Text variant="tag" color="secondaryText" style={styles.time}>
           {entryMessages[language].entryNumber(entry.seq)}
         </Text>
-        <Text variant="tag" color="secondaryInk" numberOfLines={1} style={[layoutStyles.fill, styles.writer]}>
+        <Text variant="tag" color="secondaryText" numberOfLines={1} style={[layoutStyles.fill, styles.writer]}>
           {formatWriter(entry, language)}
         </Text>
       </Row>
@@ -115,7 +115,7 @@ export const EntryRow = memoizeControl(function EntryRow({
         </Text>
       )}
       {!!controlText && (
-        <Text variant="detail" color="secondaryInk" numberOfLines={2}>
+        <Text variant="detail" color="secondaryText" numberOfLines={2}>
           {controlText}
         </Text>
       )}

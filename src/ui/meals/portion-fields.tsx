@@ -79,7 +79,7 @@ function PortionRow({ component, edit, error, onChange }: PortionRowProps): Reac
           {item.piece_weight_g !== null &&
             `, ${messages.units.piece} ${formatPieceWeight(item.piece_weight_g, language)}`}
         </Text>
-        <Text variant="detail" color="secondaryInk">
+        <Text variant="detail" color="secondaryText">
           {messages.portionCount(component.portionCount)}
         </Text>
       </Row>

@@ -20,7 +20,7 @@ function ConflictSide({ heading, entry, lines }: ConflictSideProps): ReactNode {
       <Text variant="label">{heading}</Text>
       <Text variant="detail">{lines.join('\n') || entry?.subject || '–'}</Text>
       {entry && (
-        <Text variant="detail" color="secondaryInk">
+        <Text variant="detail" color="secondaryText">
           {formatDateTime(entry.occurred_at, language)}
         </Text>
       )}

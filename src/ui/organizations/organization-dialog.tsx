@@ -16,7 +16,7 @@ import {
   DraftNotice,
   FormChipGroup,
   FormTextField,
-  OrganizationPlate,
+  OrganizationBadge,
   SubmitButton,
 } from '../components';
 
@@ -84,7 +84,7 @@ export function OrganizationDialog({
         placeholder={abbreviateOrganizationName(name)}
         autoCapitalize="characters"
         trailing={
-          <OrganizationPlate abbreviation={abbreviation || abbreviateOrganizationName(name)} color={color} />
+          <OrganizationBadge abbreviation={abbreviation || abbreviateOrganizationName(name)} color={color} />
         }
       />
       <FormChipGroup control={control} name="color" label={messages.color} options={colorOptions} />

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { getNextColor, listOfferedOrganizations } from '../../domain/organizations/organization';
 import { organizationMessages } from '../../i18n/organization-messages';
 import { useMessages } from '../application';
-import { Button, ListRow, OrganizationPlate, Screen, VirtualList } from '../components';
+import { Button, ListRow, OrganizationBadge, Screen, VirtualList } from '../components';
 import { OrganizationDialog, type EditedOrganization } from './organization-dialog';
 import { useOrganizationsQuery } from './use-organizations';
 
@@ -26,7 +26,7 @@ export function OrganizationsScreen(): ReactNode {
         renderItem={(organization) => (
           <ListRow
             title={organization.name}
-            leading={<OrganizationPlate {...organization} />}
+            leading={<OrganizationBadge {...organization} />}
             onPress={() => setEditedOrganization(organization)}
           />
         )}

@@ -31,7 +31,7 @@ export function RecordTile({ record, review, onOpenWords, onChangeInclusion }: R
   const title = `${record.deployment.name} · ${messages.seq} ${record.seq}`;
   return (
     <Tile isCompact>
-      <Text variant="tag" color="secondaryInk">
+      <Text variant="tag" color="secondaryText">
         {joinTextParts([
           title,
           formatDateTime(record.occurred_at, language),

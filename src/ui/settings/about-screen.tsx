@@ -26,7 +26,7 @@ export function AboutScreen(): ReactNode {
           <AppMark />
           <Column gap="gap" style={layoutStyles.fill}>
             <Text variant="heading">{appName}</Text>
-            <Text variant="detail" color="secondaryInk">
+            <Text variant="detail" color="secondaryText">
               {messages.version(packageJson.version)}
             </Text>
           </Column>

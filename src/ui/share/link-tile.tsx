@@ -31,7 +31,7 @@ export function LinkTile({ session }: { session: ShareSessionState }): ReactNode
       <Text variant="strong" style={layoutStyles.centeredText}>
         {messages.pageHints[pageName]}
       </Text>
-      <Text variant="detail" color="secondaryInk" selectable style={layoutStyles.centeredText}>
+      <Text variant="detail" color="secondaryText" selectable style={layoutStyles.centeredText}>
         {url}
       </Text>
       <ShareTextButton text={url} label={messages.sendLink} />

@@ -21,7 +21,7 @@ interface QrCodeProps {
 export const QrCode = memo(function QrCode({ text, label }: QrCodeProps): ReactNode {
   const { name, colors } = useTheme();
   const [lightColor, darkColor] =
-    name === 'night' ? [colors.ink, colors.field] : [THEMES.light.colors.field, THEMES.light.colors.ink];
+    name === 'night' ? [colors.text, colors.field] : [THEMES.light.colors.field, THEMES.light.colors.text];
   const { data, size } = encode(text, { ecc: 'M', border: QUIET_ZONE_MODULE_COUNT });
   const pathData = data
     .flatMap((row, y) => row.map((isDark, x) => (isDark ? `M${x} ${y}h1v1h-1z` : '')))

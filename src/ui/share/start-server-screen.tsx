@@ -54,7 +54,7 @@ export function StartServerScreen({ title }: { title: string }): ReactNode {
       <StationList deploymentId={deployment.id} />
       <Tile>
         <Text>{messages.introduction}</Text>
-        <Text variant="detail" color="secondaryInk">
+        <Text variant="detail" color="secondaryText">
           {messages.networkAdvice}
         </Text>
       </Tile>

@@ -21,10 +21,10 @@ const styles = StyleSheet.create({
 });
 
 function toNavigationTheme({ name, colors }: Theme): NavigationTheme {
-  const { primary, ground, bar, ink, border, alarm } = colors;
+  const { primary, background, bar, text, border, alarm } = colors;
   return {
     ...(name === 'light' ? DefaultTheme : DarkTheme),
-    colors: { primary, background: ground, card: bar, text: ink, border, notification: alarm },
+    colors: { primary, background, card: bar, text, border, notification: alarm },
   };
 }
 
@@ -56,7 +56,7 @@ function RootNavigator(): ReactNode {
 
 export function RootLayout(): ReactNode {
   const theme = useTheme();
-  const backgroundColor = theme.colors.ground;
+  const backgroundColor = theme.colors.background;
   const { deviceControls } = useApplication().ports;
   const colorScheme = theme.name === 'light' ? 'light' : 'dark';
   useEffect(() => hideSplashScreen(), []);

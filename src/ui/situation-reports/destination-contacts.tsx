@@ -27,7 +27,7 @@ export function DestinationContactRows({ contacts }: { contacts: DestinationCont
   return (
     <>
       <Tile caption={situationTextMessages[language].contacts} isCompact>
-        <Text variant="detail" color="secondaryInk">
+        <Text variant="detail" color="secondaryText">
           {situationReportMessages[language].contactsHint}
         </Text>
       </Tile>

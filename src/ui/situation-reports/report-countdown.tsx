@@ -27,7 +27,7 @@ export function ReportDueText(): ReactNode {
   const timer = useReportTimer();
   if (!timer) return null;
   return (
-    <Text variant="label" color={timer.isDue ? 'alarm' : 'ink'}>
+    <Text variant="label" color={timer.isDue ? 'alarm' : 'text'}>
       {timer.description}
     </Text>
   );

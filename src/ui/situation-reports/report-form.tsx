@@ -98,7 +98,7 @@ export function ReportForm({ situation, onFiled }: ReportFormProps): ReactNode {
       <DraftNotice form={form} />
       <Tile isCompact>
         <ReportDueText />
-        <Text variant="detail" color="secondaryInk">
+        <Text variant="detail" color="secondaryText">
           {messages.draftHint}
         </Text>
       </Tile>

@@ -87,7 +87,7 @@ function StrengthReportForm({ currentFigures }: { currentFigures: Figures }): Re
       <StationWarnings />
       <Tile isCompact>
         <Text variant="label">{`${situationTextMessages[language].labels.asOf} ${formatTacticalTime(figures.asOf)}`}</Text>
-        <Text variant="detail" color="secondaryInk">
+        <Text variant="detail" color="secondaryText">
           {dashboardMessages[language].strengthLegend}
         </Text>
       </Tile>

@@ -4,7 +4,7 @@ import type { TaskDetail } from '../../core/tasks/task-units';
 import { formatTime } from '../../domain/time/format-time';
 import { taskMessages } from '../../i18n/task-messages';
 import { useMessages } from '../application';
-import { IncrementalList, ListRow, OrganizationPlate, SectionHeader } from '../components';
+import { IncrementalList, ListRow, OrganizationBadge, SectionHeader } from '../components';
 import { getUnitTitle } from '../identity/get-unit-title';
 import { PeriodDuration } from '../units/timeline-row';
 
@@ -22,7 +22,7 @@ export function PastAssignments({ detail: { task, pastAssignments } }: { detail:
             testID="past-assignment"
             title={getUnitTitle(unit)}
             subtitle={`${formatTime(period.start)} – ${formatTime(period.end ?? '')}`}
-            leading={<OrganizationPlate abbreviation={unit.org_abbreviation} color={unit.org_color} />}
+            leading={<OrganizationBadge abbreviation={unit.org_abbreviation} color={unit.org_color} />}
             trailing={<PeriodDuration period={period} />}
             onPress={() => router.navigate(`/unit/${unit.id}`)}
           />

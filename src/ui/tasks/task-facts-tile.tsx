@@ -26,7 +26,7 @@ export function TaskFactsTile({
     <Tile testID="task-facts">
       <Row align="flex-start">
         <Column gap="gap" style={layoutStyles.fill}>
-          <Text variant="caption" color="secondaryInk">
+          <Text variant="caption" color="secondaryText">
             {formatTaskNumber(task.task_number)}
           </Text>
           <Text role="heading" aria-level={2} variant="title">

@@ -25,7 +25,7 @@ function ForceTile({
           <StrengthFigure strength={force.strength} variant="title" />
           <Text
             variant="tag"
-            color="secondaryInk"
+            color="secondaryText"
           >{`${unitCount(force.unitCount)}\n${vehicleCount(force.vehicleCount)}`}</Text>
         </>
       )}

@@ -56,7 +56,7 @@ export function RestDialog({ units, onClose, onDone }: UnitDialogProps): ReactNo
     >
       <Column gap="gap">
         <Text variant="strong">{groupLabel}</Text>
-        <Text variant="detail" color="secondaryInk">
+        <Text variant="detail" color="secondaryText">
           {messages.restHint}
         </Text>
       </Column>

@@ -22,9 +22,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingLeft: SPACING.sm,
     paddingVertical: SPACING.xs,
     borderLeftWidth: SPACING.xs,
-    borderColor: colors.ground,
+    borderColor: colors.background,
   },
-  deployedContent: { borderColor: colors.ink },
+  deployedContent: { borderColor: colors.text },
 }));
 
 export function PeriodDuration({ period }: { period: Period }): ReactNode {
@@ -55,13 +55,13 @@ export function TimelineRow({ item, detail }: { item: TimelineItem; detail: Unit
       <View style={[styles.content, isDeployed && styles.deployedContent]}>
         <Text variant="label">{getItemTitle(item, detail, language)}</Text>
         {!!description && (
-          <Text variant="detail" color="secondaryInk">
+          <Text variant="detail" color="secondaryText">
             {description}
           </Text>
         )}
       </View>
       {item.kind === 'status' && <PeriodDuration period={item.period} />}
-      {!isReadOnly && <Icon icon={Pencil} size={18} color="secondaryInk" />}
+      {!isReadOnly && <Icon icon={Pencil} size={18} color="secondaryText" />}
     </Surface>
   );
 }

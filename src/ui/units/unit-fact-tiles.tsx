@@ -17,7 +17,7 @@ import {
   IconButton,
   KeyValue,
   layoutStyles,
-  OrganizationPlate,
+  OrganizationBadge,
   PhoneLink,
   Row,
   StrengthFigure,
@@ -35,7 +35,7 @@ export function UnitHeadingTile({ unit, onClose }: { unit: Unit; onClose?: () =>
   return (
     <Tile isCompact testID="unit-heading">
       <Row gap="md">
-        <OrganizationPlate abbreviation={unit.org_abbreviation} color={unit.org_color} />
+        <OrganizationBadge abbreviation={unit.org_abbreviation} color={unit.org_color} />
         <Text role="heading" aria-level={2} variant="title" style={layoutStyles.fill}>
           {getUnitTitle(unit)}
         </Text>

@@ -9,7 +9,7 @@ import {
   CheckMark,
   layoutStyles,
   memoizeControl,
-  OrganizationPlate,
+  OrganizationBadge,
   StrengthFigure,
   Surface,
   Text,
@@ -84,7 +84,7 @@ function renderColumns(item: UnitListItem, summary: string): ReactNode {
       <View style={styles.strengthColumn}>
         <StrengthFigure strength={item.unit} variant="label" />
       </View>
-      <Text variant="detail" color="secondaryInk" numberOfLines={1} style={styles.wideColumn}>
+      <Text variant="detail" color="secondaryText" numberOfLines={1} style={styles.wideColumn}>
         {summary}
       </Text>
       <View style={layoutStyles.fill}>
@@ -107,7 +107,7 @@ function renderLines(item: UnitListItem, summary: string, hasStateBadge: boolean
       ) : (
         renderTitle(unit)
       )}
-      <Text variant="detail" color="secondaryInk" numberOfLines={1} style={styles.summary}>
+      <Text variant="detail" color="secondaryText" numberOfLines={1} style={styles.summary}>
         <StrengthFigure strength={item.unit} variant="tag" />
         {summary && ` · ${summary}`}
       </Text>
@@ -145,7 +145,7 @@ export const UnitRow = memoizeControl(function UnitRow(props: UnitRowProps): Rea
       {isCheckbox ? (
         <CheckMark isChecked={isChecked} />
       ) : (
-        <OrganizationPlate abbreviation={unit.org_abbreviation} color={unit.org_color} />
+        <OrganizationBadge abbreviation={unit.org_abbreviation} color={unit.org_color} />
       )}
       {hasColumns ? renderColumns(props, summary) : renderLines(props, summary, !!action)}
     </>

@@ -44,7 +44,7 @@ export function UnitTimeline({ detail }: { detail: UnitDetail }): ReactNode {
     return (
       <Fragment key={index}>
         {startsDay && (
-          <Text variant="detail" color="secondaryInk">
+          <Text variant="detail" color="secondaryText">
             {date}
           </Text>
         )}

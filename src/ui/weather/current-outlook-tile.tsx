@@ -31,7 +31,7 @@ export function CurrentOutlookTile(): ReactNode {
     <Tile>
       <QueryView query={query}>{(outlook) => <WeatherOutlookView outlook={outlook} />}</QueryView>
       {region && (
-        <Text variant="detail" color="secondaryInk">
+        <Text variant="detail" color="secondaryText">
           {messages.station(region.station.name, region.station.elevation_m)}{' '}
           {messages.credits[region.country]}
         </Text>

@@ -40,11 +40,11 @@ function HourColumn({ hour }: { hour: WeatherHour }): ReactNode {
       }
       style={styles.column}
     >
-      <Text variant="tag" color="secondaryInk">
+      <Text variant="tag" color="secondaryText">
         {time}
       </Text>
       {!hour.is_typical && <Icon icon={CONDITION_ICONS[getCondition(hour.code)]} />}
-      <Text variant="label" color={hour.is_typical ? 'secondaryInk' : 'ink'} style={styles.values}>
+      <Text variant="label" color={hour.is_typical ? 'secondaryText' : 'text'} style={styles.values}>
         {values.map((value) => (value === null ? '–' : prefix + Math.round(value))).join('\n')}
       </Text>
     </View>
@@ -57,7 +57,7 @@ export const HourTable = memo(function HourTable({ hours }: { hours: readonly We
   const { temperatureUnit, speedUnit } = useWeatherUnits();
   return (
     <Row gap="gap" align="flex-end">
-      <Text aria-hidden variant="tag" color="secondaryInk" style={styles.legend}>
+      <Text aria-hidden variant="tag" color="secondaryText" style={styles.legend}>
         {[temperatureUnit, speedUnit, messages.precipitationShort].join('\n')}
       </Text>
       <ScrollView horizontal tabIndex={0} showsHorizontalScrollIndicator={false}>
@@ -66,7 +66,7 @@ export const HourTable = memo(function HourTable({ hours }: { hours: readonly We
         ))}
       </ScrollView>
       <View style={styles.scrollHint}>
-        <Icon icon={ChevronRight} size={16} color="secondaryInk" />
+        <Icon icon={ChevronRight} size={16} color="secondaryText" />
       </View>
     </Row>
   );

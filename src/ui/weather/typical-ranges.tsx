@@ -29,7 +29,7 @@ export function TypicalRanges({ hours }: { hours: readonly WeatherHour[] }): Rea
           `ø ${formatWindSpeed(getMean(range.map(({ wind_ms }) => wind_ms ?? 0)), units)}`,
         ];
         return (
-          <Text key={time} variant="tag" color="secondaryInk" testID="typical-range">
+          <Text key={time} variant="tag" color="secondaryText" testID="typical-range">
             {lines.join('\n')}
           </Text>
         );

@@ -13,7 +13,7 @@ import { TypicalRanges } from './typical-ranges';
 function CacheAge({ updatedAt }: { updatedAt: Timestamp }): ReactNode {
   const age = useClockValue((now) => formatDuration(getDurationMs(updatedAt, now)));
   return (
-    <Text variant="detail" color="secondaryInk">
+    <Text variant="detail" color="secondaryText">
       {useMessages(weatherMessages).cacheAge(age)}
     </Text>
   );
@@ -57,7 +57,7 @@ export function WeatherOutlookView({
       {!forecast && !typical && (
         <Column gap="xs">
           <Text variant="heading">{messages.noData}</Text>
-          <Text variant="detail" color="secondaryInk">
+          <Text variant="detail" color="secondaryText">
             {hasCoordinates ? messages.outsideRegionsHint : messages.noCoordinatesHint}
           </Text>
         </Column>

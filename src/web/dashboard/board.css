@@ -60,7 +60,7 @@ summary::-webkit-details-marker {
   align-items: center;
   column-gap: 0.25em;
   padding: var(--space-sm) 12px;
-  border-top: 1px solid var(--ground);
+  border-top: 1px solid var(--background);
   font: 600 1em / 1.25 var(--condensed);
   font-variant-numeric: tabular-nums;
 }
@@ -81,8 +81,8 @@ h2.board-row {
   flex: none;
   min-width: 3em;
   padding-left: 0.25em;
-  border-left: 0.25em solid var(--plate);
-  color: var(--secondary-ink);
+  border-left: 0.25em solid var(--organization-color);
+  color: var(--secondary-text);
 }
 
 .row-name {
@@ -90,7 +90,7 @@ h2.board-row {
 }
 
 .row-detail {
-  color: var(--secondary-ink);
+  color: var(--secondary-text);
 }
 
 :root:not([data-theme='light']) .board h2.board-row {
@@ -103,7 +103,7 @@ h2.board-row {
 
 /* An outline would cover the text of so low a row. */
 [data-theme='night'] p.board-row.alarm {
-  --secondary-ink: var(--on-alarm);
+  --secondary-text: var(--on-alarm);
   background: var(--alarm);
   color: var(--on-alarm);
 }

@@ -38,7 +38,7 @@ export function RowView({ row }: { row: BoardRow }): ComponentChildren {
   return (
     <Element className={`board-row ${isAlarm ? 'alarm' : ''}`}>
       {organization && (
-        <span className="organization" style={{ '--plate': organization.color }}>
+        <span className="organization" style={{ '--organization-color': organization.color }}>
           {organization.abbreviation}
         </span>
       )}

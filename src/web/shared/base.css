@@ -17,7 +17,7 @@
 :root {
   --condensed: 'IBM Plex Sans Condensed', system-ui, sans-serif;
   color-scheme: dark;
-  scrollbar-color: var(--border) var(--ground);
+  scrollbar-color: var(--border) var(--background);
   -webkit-text-size-adjust: 100%;
 }
 
@@ -32,8 +32,8 @@ body {
 }
 
 body {
-  background: var(--ground);
-  color: var(--ink);
+  background: var(--background);
+  color: var(--text);
   font:
     var(--font-body) / 1.3 'IBM Plex Sans',
     system-ui,
@@ -82,14 +82,14 @@ h2 {
 }
 
 .caption {
-  color: var(--secondary-ink);
+  color: var(--secondary-text);
   font-size: var(--font-caption);
   letter-spacing: 0.06em;
   text-transform: uppercase;
 }
 
 .detail {
-  color: var(--secondary-ink);
+  color: var(--secondary-text);
   font-size: var(--font-detail);
 }
 
@@ -134,7 +134,7 @@ h2 {
 }
 
 .bar {
-  --secondary-ink: var(--on-bar);
+  --secondary-text: var(--on-bar);
   display: flex;
   flex-wrap: wrap;
   align-items: center;

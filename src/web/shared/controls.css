@@ -9,7 +9,7 @@ button {
   border: var(--border-width) solid var(--border);
   border-radius: var(--border-radius);
   background: var(--field);
-  color: var(--ink);
+  color: var(--text);
   font-size: var(--font-body);
   line-height: 1.15;
   cursor: pointer;
@@ -34,9 +34,9 @@ button.plain {
 
 button[aria-pressed='true'],
 .selected {
-  --secondary-ink: var(--field);
-  border-color: var(--ink);
-  background: var(--ink);
+  --secondary-text: var(--field);
+  border-color: var(--text);
+  background: var(--text);
   color: var(--field);
 }
 
@@ -52,14 +52,14 @@ button[aria-pressed='true'],
 }
 
 .warning {
-  --secondary-ink: var(--on-warning);
+  --secondary-text: var(--on-warning);
   --badge-border: var(--warning);
   background: var(--warning);
   color: var(--on-warning);
 }
 
 .alarm {
-  --secondary-ink: var(--on-alarm);
+  --secondary-text: var(--on-alarm);
   --badge-border: var(--alarm);
   background: var(--alarm);
   color: var(--on-alarm);
@@ -91,8 +91,8 @@ button[aria-pressed='true'],
 /* The night theme outlines large areas to limit glare. */
 
 [data-theme='night'] :is(.primary, .warning, .alarm, .selected, [aria-pressed='true']):not(.badge) {
-  --secondary-ink: var(--ink);
+  --secondary-text: var(--text);
   background: var(--field);
-  box-shadow: inset 0 0 0 0.2rem var(--ink);
-  color: var(--ink);
+  box-shadow: inset 0 0 0 0.2rem var(--text);
+  color: var(--text);
 }

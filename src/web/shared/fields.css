@@ -31,7 +31,7 @@ textarea {
   border: var(--border-width) solid var(--border);
   border-radius: var(--border-radius);
   background: var(--field);
-  color: var(--ink);
+  color: var(--text);
   font: inherit;
   resize: none;
 }
@@ -41,7 +41,7 @@ textarea {
 }
 
 ::placeholder {
-  color: var(--secondary-ink);
+  color: var(--secondary-text);
   font-style: italic;
   opacity: 1;
 }

@@ -43,7 +43,7 @@
   width: 1.25rem;
   height: 1.25rem;
   min-height: 0;
-  accent-color: var(--ink);
+  accent-color: var(--text);
 }
 
 .checkbox input:focus-visible {
@@ -82,7 +82,7 @@
   position: absolute;
   inset: calc(1.3 * var(--font-caption) + var(--target-standard) + var(--space-sm)) 0 auto;
   z-index: 1;
-  border: var(--border-width) solid var(--ink);
+  border: var(--border-width) solid var(--text);
   background: var(--field);
 }
 

@@ -7,7 +7,7 @@
 
 .date-header {
   padding: var(--space-xs) var(--space-md);
-  color: var(--ink);
+  color: var(--text);
 }
 
 .log-row {
@@ -30,7 +30,7 @@
 }
 
 [data-kind='auto'] > div > :is(.subject, .entry-text) {
-  color: var(--secondary-ink);
+  color: var(--secondary-text);
   font-size: var(--font-detail);
 }
 

@@ -5,7 +5,7 @@ import { MAX_FONT_SCALES } from '../../theme/scales';
 import { useTheme } from '../application';
 import { Text } from './text';
 
-interface OrganizationPlateProps {
+interface OrganizationBadgeProps {
   abbreviation: string;
   color: string;
   /** For chips and dense rows. */
@@ -13,28 +13,28 @@ interface OrganizationPlateProps {
 }
 
 const styles = StyleSheet.create({
-  plate: { minWidth: 44, height: 44, borderWidth: 1, alignItems: 'center', justifyContent: 'center' },
+  badge: { minWidth: 44, height: 44, borderWidth: 1, alignItems: 'center', justifyContent: 'center' },
   small: { height: 28 },
 });
 
 /** The night theme has no organization colors, so it shows the abbreviation in an outline. */
-export const OrganizationPlate = memo(function OrganizationPlate({
+export const OrganizationBadge = memo(function OrganizationBadge({
   abbreviation,
   color,
   isSmall,
-}: OrganizationPlateProps): ReactNode {
+}: OrganizationBadgeProps): ReactNode {
   const { name, colors } = useTheme();
   const isNight = name === 'night';
-  const plateColors = {
+  const badgeColors = {
     backgroundColor: isNight ? colors.field : color,
     borderColor: name === 'light' ? color : colors.border,
   };
   return (
-    <View style={[styles.plate, isSmall && styles.small, plateColors]}>
+    <View style={[styles.badge, isSmall && styles.small, badgeColors]}>
       <Text
         variant={isSmall || abbreviation.length > 3 ? 'tag' : 'label'}
         maxFontSizeMultiplier={MAX_FONT_SCALES.fixedWidth}
-        style={{ color: isNight ? colors.ink : getReadableTextColor(color) }}
+        style={{ color: isNight ? colors.text : getReadableTextColor(color) }}
       >
         {abbreviation}
       </Text>
