@@ -1,7 +1,7 @@
-// Renders the PNG files in assets/images from `APP_MARK`. Run `npx tsx scripts/render-icons.ts` after changing it.
+// Renders the PNG files in assets/images from `APP_LOGO`. Run `npx tsx scripts/render-icons.ts` after changing it.
 import { chromium } from 'playwright-core';
 import { findChromium } from '../dev/host/chromium';
-import { APP_MARK } from '../src/theme/app-mark';
+import { APP_LOGO } from '../src/theme/app-logo';
 import { THEMES } from '../src/theme/themes';
 
 interface IconSpecification {
@@ -29,9 +29,9 @@ function renderIconPage({
   isMonochrome,
 }: IconSpecification): string {
   return `<body style="margin: 0; height: 100vh; display: grid; place-items: center; background: ${backgroundColor}">
-    <svg viewBox="${APP_MARK.viewBox}" style="width: ${markScale * 100}vw">
-      <path d="${APP_MARK.formationPath}" fill="${isMonochrome ? 'white' : onBar}" />
-      <path d="${APP_MARK.departurePath}" fill="${isMonochrome ? 'white' : warning}" />
+    <svg viewBox="${APP_LOGO.viewBox}" style="width: ${markScale * 100}vw">
+      <path d="${APP_LOGO.formationPath}" fill="${isMonochrome ? 'white' : onBar}" />
+      <path d="${APP_LOGO.departurePath}" fill="${isMonochrome ? 'white' : warning}" />
     </svg>
   </body>`;
 }

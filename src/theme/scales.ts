@@ -18,14 +18,14 @@ export const FONT_SIZES = {
  * `fixedWidth` is for text that must not wrap, as in bars and badges. A `figure` is already twice the body size.
  */
 export const MAX_FONT_SCALES = {
-  runningText: 2,
+  bodyText: 2,
   label: 1.4,
   caption: 1.3,
   fixedWidth: 1.2,
   figure: 1,
 } as const;
 
-/** `large` is for check-in, status and PIN keys. */
+/** `large` is for check-in, status and PIN buttons. */
 export const TARGET_SIZES = { standard: 56, large: 76 } as const;
 
 export const CONTROL_BORDER = { borderWidth: 1, borderRadius: 2 } as const;

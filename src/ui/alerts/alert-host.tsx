@@ -19,7 +19,7 @@ import {
   useOptionalDeployment,
 } from '../application';
 import { bannerStyles, Icon, InlineAction, layoutStyles, Surface, Text, Touchable } from '../components';
-import { useShownAlert } from './use-shown-alert';
+import { useVisibleAlert } from './use-visible-alert';
 
 const styles = StyleSheet.create({
   link: {
@@ -96,7 +96,7 @@ function AlertBar({
 /** Shows the first due alert as a non-modal bar. A snoozed alert returns until it is resolved. */
 export function AlertHost(): ReactNode {
   const selectedId = useOptionalDeployment()?.deployment.id;
-  const alert = useShownAlert();
+  const alert = useVisibleAlert();
   return (
     alert && (
       <AlertBar key={alert.key} alert={alert} isSelectedDeployment={alert.deploymentId === selectedId} />

@@ -12,7 +12,7 @@ import { TASK_ALERT_KINDS, type AlertKind } from '../../domain/alerts/deadlines'
 import { alertMessages } from '../../i18n/alert-messages';
 import { dispatchMessages } from '../../i18n/dispatch-messages';
 import { useClockValue, useCoreQuery, useDeployment, useMessages, type QueryResult } from '../application';
-import { ActionKey, EmptyState, Screen, VirtualList } from '../components';
+import { ActionButton, EmptyState, Screen, VirtualList } from '../components';
 import { useReservationActions } from '../dispatch/use-reservation-actions';
 import { TaskRow } from '../tasks/task-row';
 import { UnitRow } from '../units/unit-row';
@@ -51,7 +51,7 @@ export function DueReliefsScreen(): ReactNode {
             task={task ?? undefined}
             onPress={() => router.navigate(`/unit/${unit.id}`)}
             action={
-              <ActionKey
+              <ActionButton
                 isInRow
                 icon={ArrowLeftRight}
                 label={relieve}
@@ -84,14 +84,14 @@ export function DueTasksScreen(): ReactNode {
             onPress={() => router.navigate(`/task/${summary.task.id}`)}
             action={
               kind === 'departure' ? (
-                <ActionKey
+                <ActionButton
                   isInRow
                   icon={Send}
                   label={depart}
                   onPress={() => dispatchUnits(summary.task, summary.reservedUnits)}
                 />
               ) : (
-                <ActionKey
+                <ActionButton
                   isInRow
                   icon={Plus}
                   label={assign}

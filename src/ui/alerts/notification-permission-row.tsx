@@ -16,7 +16,7 @@ function describeStatus(status: NotificationStatus, messages: typeof alertMessag
   return status.isOfferAnswered ? messages.permissionRefused : messages.permissionMissing;
 }
 
-/** With `isOffer`, for the dashboard, it shows only while a permission is missing and the user has not answered. */
+/** With `isOffer`, renders only while a permission is missing and `isOfferAnswered` is false. */
 export function NotificationPermissionRow({ isOffer = false }: { isOffer?: boolean }): ReactNode {
   const context = useCoreContext();
   const messages = useMessages(alertMessages);

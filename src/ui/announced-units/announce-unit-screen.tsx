@@ -22,7 +22,7 @@ export function AnnounceUnitScreen(): ReactNode {
   const messages = useMessages(announcedUnitMessages);
   const showToast = useToast();
   const { deployment, isReadOnly } = useDeployment();
-  const { askIdentity, identityDialog } = useIdentityDialog();
+  const { promptForIdentity, identityDialog } = useIdentityDialog();
 
   /** Announces a unit, or updates the expected one that the user recognizes. Resolves to the toast's message. */
   async function saveAnnouncement(values: AnnouncementFormValues): Promise<string> {
@@ -31,7 +31,7 @@ export function AnnounceUnitScreen(): ReactNode {
     const knownUnits = await listConflictingUnits(database, deployment.id, record);
     for (const unit of knownUnits) {
       const isExpected = 'state' in unit;
-      const choices = await askIdentity({
+      const choices = await promptForIdentity({
         known: { label: messages.knownStates[isExpected ? 'expected' : 'present'], record: unit },
         candidate: { label: messages.newAnnouncement, record },
         combinesRecords: isExpected,

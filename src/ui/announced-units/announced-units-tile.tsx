@@ -6,7 +6,7 @@ import { announcedUnitMessages } from '../../i18n/announced-unit-messages';
 import { useCoreQuery, useDeployment, useMessages } from '../application';
 import { ListRow } from '../components';
 
-/** The dashboard's link to the announced units. Absent while none is expected. */
+/** The dashboard's link to the announced units. Renders nothing while `unitCount` is 0. */
 export function AnnouncedUnitsTile(): ReactNode {
   const messages = useMessages(announcedUnitMessages);
   const { deployment, isReadOnly } = useDeployment();

@@ -7,7 +7,7 @@ import { ListRow, Spinner, Text } from '../components';
 import { ColumnMappingDialog } from './column-mapping-dialog';
 import type { SheetPreview } from './use-import-preview';
 
-/** Names the ignored columns and opens the mapping, at once for a list without a header. */
+/** Lists the ignored columns and opens `ColumnMappingDialog`, which starts open if `sheet.mapping` has no field. */
 export function ColumnMappingRow({ sheet, remapping }: Pick<SheetPreview, 'sheet' | 'remapping'>): ReactNode {
   const messages = useMessages(importMessages);
   const [isDialogOpen, setIsDialogOpen] = useState(!sheet.mapping.some(Boolean));

@@ -20,7 +20,7 @@ const EMPTY_PLAN: ImportPlan = { rows: [], missingUnits: [], listId: null };
 interface ImportPreviewProps {
   sheets: readonly ParsedSheet[];
   onBack: () => void;
-  /** Called after the last sheet is imported; an earlier one leads to the next. */
+  /** Called after the last sheet is imported. Importing an earlier one selects the next sheet. */
   onFinish: () => void;
 }
 
@@ -31,7 +31,7 @@ export function ImportPreview({ sheets, onBack, onFinish }: ImportPreviewProps):
   const showChangeToast = useChangeToast();
   const preview = useImportPreview(sheets);
   const { sheet, sheetIndex, query, selection, remapping } = preview;
-  const { askAboutRows, identityDialog } = useRowQuestions(preview.updateAnswers);
+  const { promptForUndecidedRows, identityDialog } = useRowQuestions(preview.updateAnswers);
   const plan = query.data?.plan ?? EMPTY_PLAN;
   const openQuestion = useMemo(() => findOpenQuestion(sheet.results), [sheet]);
   const { newCount, changeCount, undecidedCount } = countImportChanges(plan, selection);
@@ -64,7 +64,7 @@ export function ImportPreview({ sheets, onBack, onFinish }: ImportPreviewProps):
         variant="primary"
         label={getActionLabel()}
         isDisabled={preview.isStale}
-        onPress={undecidedCount > 0 ? () => askAboutRows(plan.rows) : importOperation.run}
+        onPress={undecidedCount > 0 ? () => promptForUndecidedRows(plan.rows) : importOperation.run}
       />
     </>
   );
@@ -94,7 +94,11 @@ export function ImportPreview({ sheets, onBack, onFinish }: ImportPreviewProps):
       ) : (
         <QueryView query={query}>
           {({ items }) => (
-            <PreviewRowList preview={preview} items={items} onAskAboutRow={(row) => askAboutRows([row])} />
+            <PreviewRowList
+              preview={preview}
+              items={items}
+              onCompareRow={(row) => promptForUndecidedRows([row])}
+            />
           )}
         </QueryView>
       )}

@@ -42,7 +42,7 @@ export function MissingUnitsCheckbox({ preview, items }: NoticeProps): ReactNode
   );
 }
 
-/** Rows that would need a choice between differing values stay undecided after "the same". */
+/** With `isSameUnit`, a row whose values differ from those of its `counterpart` stays `undecided`. */
 export function BulkAnswerButtons({ preview, items }: NoticeProps): ReactNode {
   const messages = useMessages(importMessages);
 

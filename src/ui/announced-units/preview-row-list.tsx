@@ -19,10 +19,10 @@ import type { SheetPreview } from './use-import-preview';
 interface PreviewRowListProps {
   preview: SheetPreview;
   items: readonly PreviewItem[];
-  onAskAboutRow: (row: PlannedRow) => void;
+  onCompareRow: (row: PlannedRow) => void;
 }
 
-export function PreviewRowList({ preview, items, onAskAboutRow }: PreviewRowListProps): ReactNode {
+export function PreviewRowList({ preview, items, onCompareRow }: PreviewRowListProps): ReactNode {
   const messages = useMessages(importMessages);
   const { all } = useMessages(commonMessages);
   const [selectedGroup, setSelectedGroup] = useState<PreviewGroup | null>(null);
@@ -46,7 +46,7 @@ export function PreviewRowList({ preview, items, onAskAboutRow }: PreviewRowList
       <PlannedRowView
         row={row}
         isSelected={isSelected}
-        onPress={isUndecided ? () => onAskAboutRow(row) : toggleItem}
+        onPress={isUndecided ? () => onCompareRow(row) : toggleItem}
         onResetAnswer={answers[row.rowNumber] && !isUndecided ? resetAnswer : undefined}
       />
     );

@@ -18,7 +18,7 @@ interface ArrivalForm {
   rows: ArrivalRow[];
 }
 
-/** A formation's units are selected at first. Units without a formation do not travel together, so they are not. */
+/** Preselects all `candidates` unless `formationKey` is empty: units without a formation arrive separately. */
 export function useArrivalForm(formationKey: string, candidates: readonly ArrivalCandidate[]): ArrivalForm {
   const executeCommand = useCommandExecutor();
   const messages = useMessages(formationArrivalMessages);

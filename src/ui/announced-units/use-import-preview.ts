@@ -84,7 +84,7 @@ export function useImportPreview(initialSheets: readonly ParsedSheet[]): SheetPr
   );
   const remapping = useLongOperation(async (progress, changes: Partial<Sheet>) => {
     const results = await parseSheet({ ...sheet, ...changes }, { now: clock.getNow(), language }, progress);
-    // Other columns give other callsigns and plates, to which the earlier decisions do not apply.
+    // A new `mapping` changes the callsigns and plates, which invalidates `answers` and `selection`.
     updateSheetEdits({
       sheet: { ...sheet, ...changes, results },
       ...(changes.mapping && { answers: {}, selection: {} }),

@@ -12,22 +12,22 @@ import { useIdentityDialog } from '../identity/use-identity-dialog';
 
 interface RowQuestions {
   /** Shows each undecided row beside its counterpart. Closing the dialog keeps the answers given so far. */
-  askAboutRows: (rows: readonly PlannedRow[]) => void;
+  promptForUndecidedRows: (rows: readonly PlannedRow[]) => void;
   identityDialog: ReactNode;
 }
 
 export function useRowQuestions(onAnswers: (answers: RowAnswers) => void): RowQuestions {
   const messages = useMessages(importMessages);
   const { knownStates } = useMessages(announcedUnitMessages);
-  const { askIdentity, identityDialog } = useIdentityDialog();
-  const command = useCommand(async (rows: readonly PlannedRow[]) => {
+  const { promptForIdentity, identityDialog } = useIdentityDialog();
+  const promptCommand = useCommand(async (rows: readonly PlannedRow[]) => {
     const answers: Record<number, RowAnswer> = {};
     try {
       for (const { status, rowNumber, record, counterpart } of rows) {
         if (status !== 'undecided' || !counterpart) continue;
         const isKnownUnit = 'id' in counterpart;
         const label = isKnownUnit ? knownStates[counterpart.state] : messages.rowName(counterpart.rowNumber);
-        const choices = await askIdentity({
+        const choices = await promptForIdentity({
           known: { label, record: counterpart },
           candidate: { label: messages.rowName(rowNumber), record },
           combinesRecords: !isKnownUnit,
@@ -40,5 +40,5 @@ export function useRowQuestions(onAnswers: (answers: RowAnswers) => void): RowQu
       if (Object.keys(answers).length > 0) onAnswers(answers);
     }
   });
-  return { askAboutRows: command.run, identityDialog };
+  return { promptForUndecidedRows: promptCommand.run, identityDialog };
 }

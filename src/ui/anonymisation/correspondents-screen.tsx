@@ -23,24 +23,24 @@ export function CorrespondentsScreen({
 
   function setType(correspondents: readonly Correspondent[], type: CorrespondentType): void {
     const types = Object.fromEntries(correspondents.map(({ key }) => [key, type]));
-    setSelection((previous) => ({
-      ...previous,
-      correspondentTypes: { ...previous.correspondentTypes, ...types },
+    setSelection((previousSelection) => ({
+      ...previousSelection,
+      correspondentTypes: { ...previousSelection.correspondentTypes, ...types },
     }));
   }
 
   async function completeStep(): Promise<void> {
-    const unanswered = preview.correspondents.filter(
+    const unansweredCorrespondents = preview.correspondents.filter(
       (correspondent) => !getCorrespondentType(correspondent, selection),
     );
-    if (unanswered.length > 0) {
+    if (unansweredCorrespondents.length > 0) {
       const type = await requestChoice({
-        title: messages.unansweredTitle(unanswered.length),
-        message: unanswered.map(({ text }) => text).join('\n'),
+        title: messages.unansweredTitle(unansweredCorrespondents.length),
+        message: unansweredCorrespondents.map(({ text }) => text).join('\n'),
         answerLabels: messages.remainingTypes,
       });
       if (!type) return;
-      setType(unanswered, type as CorrespondentType);
+      setType(unansweredCorrespondents, type as CorrespondentType);
     }
     onContinue();
   }

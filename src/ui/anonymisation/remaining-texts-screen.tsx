@@ -10,10 +10,10 @@ import { Button, ItemList, layoutStyles, Row, Screen, Segmented, Text, Tile } fr
 import type { StepProps } from './step-props';
 import { WordPickerDialog } from './word-picker-dialog';
 
-/** Up to this many texts are always listed in full. */
+/** Up to this text count, the list has no filter. */
 const MAX_UNFILTERED_TEXT_COUNT = 50;
 
-/** One placeholder for each run of them leaves more of the screen to the words that need reading. */
+/** Replaces consecutive `ANONYMISED_PLACEHOLDER` words in `text` with a single one. */
 function collapsePlaceholders(text: string): string {
   return text
     .split(' ')

@@ -41,7 +41,7 @@ export function TermSelectionScreen({
   const [typedText, setTypedText] = useRouteState('typed-term', '');
   const typedTerm = createTerm(typedText.trim());
   const { addedTerms, correspondentTypes } = selection;
-  // A term that no remaining text holds needs no decision.
+  // A term with an `entryCount` of 0 is listed only if the user added it.
   const terms = useMemo(
     () =>
       listOfferedTerms(preview, { addedTerms, correspondentTypes, overrides: {} }).filter(
@@ -51,7 +51,7 @@ export function TermSelectionScreen({
   );
 
   function acceptTerm(term: CountedTerm): void {
-    setSelection((previous) => addTerm(previous, term));
+    setSelection((previousSelection) => addTerm(previousSelection, term));
     setTypedText('');
   }
 
@@ -60,7 +60,7 @@ export function TermSelectionScreen({
   });
 
   function completeStep(): void {
-    // A term that was typed but not yet added is meant to be hidden too.
+    // `typedTerm` is selected even if its Add button was not pressed.
     if (typedTerm.key) acceptTerm({ ...typedTerm, entryCount: null, example: null });
     onContinue();
   }

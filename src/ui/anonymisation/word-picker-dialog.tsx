@@ -15,7 +15,7 @@ interface WordPickerDialogProps<Word> {
   onClose: () => void;
 }
 
-/** Shows each word of a text as a key, because a word in running text is too small a target. */
+/** Renders each of `words` as a chip, because an inline word is too small a touch target. */
 export function WordPickerDialog<Word extends { text: string; isHidden: boolean }>({
   words,
   hint,

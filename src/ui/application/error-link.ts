@@ -4,7 +4,7 @@ import type { Language } from '../../domain/language';
 import { commonMessages } from '../../i18n/common-messages';
 import { historyMessages } from '../../i18n/history-messages';
 
-/** Where the user can remove the cause of a refusal. */
+/** The route on which the user can resolve an error. */
 export interface ErrorLink {
   label: string;
   href: string;

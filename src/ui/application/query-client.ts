@@ -20,7 +20,7 @@ export function createQueryClient(lock: LockController): QueryClient {
       meta?.tables.some((table) => changedTables.includes(table)) ?? false;
     // Invalidation alone does not restart a first fetch, which may have read rows before the commit.
     await queryClient.cancelQueries({ predicate: readsChangedTable });
-    // A list that opens later would show its outdated rows first, and reorder them under the finger.
+    // An unobserved query would first render its stale rows on the next mount, and reorder them during a tap.
     queryClient.removeQueries({
       predicate: (query) => readsChangedTable(query) && query.getObserversCount() === 0,
     });

@@ -7,10 +7,10 @@ interface TouchPoint {
   pageY: number;
 }
 
-/** Tracks where the second tap of a double tap would land. */
+/** Tracks the point at which touches are blocked for `DOUBLE_TAP_TIMEOUT_MS`. */
 export interface RepeatedTapStore {
   recordTouch: (point: TouchPoint) => void;
-  /** Call it when a tap moves another control under the finger. */
+  /** Blocks the last touch point. Call it when a tap moves another control to that point. */
   blockRepeatedTap: () => void;
   getBlockedPoint: () => TouchPoint | null;
   subscribe: (listener: () => void) => () => void;

@@ -34,8 +34,8 @@ interface AppFormOptions<Values, Result, SubmitOptions> {
   /** Null for a form with a PIN or a password. */
   draftKey: DraftKey | null;
   /**
-   * The form changes a stored record, which `defaultValues` describe on each render. Untouched fields are submitted with
-   * their latest stored values, and a draft does not restore a field that has changed in the record.
+   * The form edits a stored record, whose current values are `defaultValues`. Unedited fields are submitted with those
+   * values, and a draft does not restore a field that has changed in the record.
    */
   isEdit?: boolean;
   /** Validates and saves. Returning false keeps the draft and skips `onSuccess`. */

@@ -5,7 +5,7 @@ import { findErrorLink } from './error-link';
 import { useLanguage } from './use-language';
 import { useToast } from './use-toast';
 
-/** Work that finishes sooner shows no spinner, which would only flicker. */
+/** A command that finishes within this delay shows no spinner, to avoid flicker. */
 export const SPINNER_DELAY_MS = 200;
 
 export interface CommandOptions<Result> {
@@ -20,7 +20,7 @@ export interface Command<Arguments extends unknown[]> {
   /** Ignored while an earlier call is running. */
   run: (...commandArguments: Arguments) => void;
   isRunning: boolean;
-  /** The failure of the last call. A cancellation is no failure. */
+  /** The error of the last call, unless its code is `cancelled`. */
   error: AppError | null;
 }
 

@@ -27,7 +27,10 @@ export function useNow(resolutionMs = MINUTE_MS): Date {
   return useApplication().ports.clock.getNow();
 }
 
-/** Returns the time of the selected deployment. It stops at a transfer, because the copy learns nothing after that. */
+/**
+ * The returned function gives the current time, or `transferredAt` for a transferred deployment, whose data ends
+ * there.
+ */
 export function useDeploymentClock(): () => Date {
   const { clock } = useApplication().ports;
   const { transferredAt } = useDeployment();

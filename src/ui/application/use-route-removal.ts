@@ -7,7 +7,7 @@ export function useRouteRemoval(listener: () => void): void {
   const handleRemoval = useEffectEvent(listener);
   useEffect(() => {
     const unsubscribe = navigation.addListener('removed', () => handleRemoval());
-    // The event follows the cleanup.
+    // The navigator emits `removed` after this cleanup has run, so `unsubscribe` is deferred by a microtask.
     return () => queueMicrotask(unsubscribe);
   }, [navigation]);
 }

@@ -29,7 +29,7 @@ interface EncryptedFileScreenProps {
   onBack?: () => void;
   /** Shown above the password fields. */
   children: ReactNode;
-  /** Shown below them. */
+  /** Rendered below the password fields. */
   trailingContent?: ReactNode;
   /** Replaces the error's banner unless it is null, and its toast unless it is undefined. */
   failureNotice?: ReactNode;

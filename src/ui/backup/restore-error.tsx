@@ -4,7 +4,7 @@ import { restoreMessages } from '../../i18n/restore-messages';
 import { useApplication, useMessages } from '../application';
 import { Banner, ErrorBanner } from '../components';
 
-/** An unreadable page cannot be rewritten in place, so that error leads to a new database. */
+/** A corrupt SQLite page cannot be rewritten in place, so `database_corrupt` offers a new database. */
 export function RestoreError({ error }: { error: AppError | null }): ReactNode {
   const { lock } = useApplication();
   const messages = useMessages(restoreMessages);

@@ -28,7 +28,7 @@ interface RestorePreviewStepProps {
   state: RestoreState;
 }
 
-/** Shows what the restore will do, and afterwards what it did. */
+/** Renders `plans` before the restore, and their results once `isRestored` is true. */
 export function RestorePreviewStep({
   preview: { manifest, plans },
   state: { isRestored, mergeResults, error },
@@ -45,7 +45,7 @@ export function RestorePreviewStep({
     await selectRestoredDeployment(context, plans);
     restore.discardFile();
     openDashboard();
-    // The file does not say who is on duty now.
+    // A backup does not store the active writer.
     if (!writer) router.navigate('/profiles');
   });
   const applyRestore = (): void => void restore.applyRestore(context);

@@ -7,7 +7,7 @@ import { useMessages } from '../application';
 import { Chip, Columns, layoutStyles } from '../components';
 import type { UnitEditor } from './use-unit-editor';
 
-/** What a convoy carries over into the collapsed fields. A tap removes a value from this unit, or applies it again. */
+/** A chip for each value inherited from the convoy's previous unit. Pressing it toggles `isApplied`. */
 export function CarriedValues({ editor }: { editor: UnitEditor }): ReactNode {
   const { fields } = useMessages(checkInFormMessages);
   const carriedValues = listCarriedValues(editor.values);

@@ -2,7 +2,7 @@ import type { DraftKey } from '../../core/drafts/drafts';
 import { createFormValues, type CheckInFormValues, type FormSource } from '../../domain/check-in/form-values';
 import type { TimestampInput } from '../../domain/time/timestamp-input';
 
-/** Where prefilled values came from. */
+/** The source of the prefilled values. */
 export type CheckInOrigin =
   | { kind: 'announced'; announcedUnitId: string; unitName: string }
   | { kind: 'previous'; previousUnitId: string; unitName: string }

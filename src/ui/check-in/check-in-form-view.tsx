@@ -74,7 +74,7 @@ export function CheckInFormView({ defaultValues, sourceName }: CheckInFormViewPr
       onPress={() => openScanner(form.getValues())}
     />
   );
-  // The key scrolls back to the top and collapses the details for the next unit of a convoy.
+  // A new `key` scrolls back to the top and collapses the details for the next unit of a convoy.
   return (
     <Screen key={savedUnitCount} title={messages.title} actions={scanButton} footer={footer}>
       <OriginNotice form={form} />

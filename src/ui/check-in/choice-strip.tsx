@@ -9,7 +9,7 @@ interface ChoiceStripProps {
   onOpenPicker: () => void;
 }
 
-/** The likely values of a field as chips, and a key that opens the picker with all values. */
+/** The likely values of a field as chips, and a button that opens the picker with all values. */
 export const ChoiceStrip = memoizeControl(function ChoiceStrip({
   choices,
   pickerLabel,

@@ -14,7 +14,7 @@ export function continueConvoy(
   router.replace({ pathname, params: { org, home_station, formation } });
 }
 
-/** Leaves an unsaved form. A prefilled one that is abandoned passes on only its formation. */
+/** Replaces the form with the scanner. A `draft` with an `origin` passes only its `formation` to the route. */
 export function openScanner(draft: CheckInDraft): void {
   continueConvoy('/scan', draft.origin ? { ...draft, org: '', home_station: '' } : draft);
 }

@@ -47,7 +47,7 @@ export function DuplicateDialog({
     router.navigate(`/unit/${unit.unit_id}`);
   }
 
-  // The last button covers the form's submit button, so the second tap of a double tap must not confirm.
+  // The last button has the position of the form's submit button, so it must not confirm on a double tap.
   const actions = (
     <>
       <Button label={confirmLabel} onPress={() => submitAnswer(onConfirm)} />

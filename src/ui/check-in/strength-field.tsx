@@ -34,7 +34,7 @@ const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'phone
 /** A longer strength would wrap inside a number on a 360 dp screen. */
 const MAX_LARGE_FIGURE_LENGTH = 8;
 
-/** From this window width, the keys fit inside the tile's padding with a gap between the ranks. */
+/** From this window width, the buttons fit inside the tile's padding with a gap between the ranks. */
 const MIN_SPACED_STEPPERS_WIDTH = 390;
 
 interface StrengthFieldProps {
@@ -47,18 +47,18 @@ interface StrengthFieldProps {
 interface RankStepperProps {
   label: string;
   /** Undefined while the typed strength is invalid. */
-  count: number | undefined;
-  onChange: (count: number) => void;
+  personCount: number | undefined;
+  onChange: (personCount: number) => void;
 }
 
 const styles = StyleSheet.create({
-  // Six keys of 56 dp fit a 360 dp screen only by extending into the tile's padding.
+  // Six buttons of 56 dp fit a 360 dp screen only by extending into the tile's padding.
   narrowSteppers: { marginHorizontal: -SPACING.sm },
-  key: { flex: 1, minWidth: 0, paddingHorizontal: 0 },
+  button: { flex: 1, minWidth: 0, paddingHorizontal: 0 },
 });
 
 /** A third of a row wide, so that the three ranks appear in the order of the notation. */
-function RankStepper({ label, count, onChange }: RankStepperProps): ReactNode {
+function RankStepper({ label, personCount, onChange }: RankStepperProps): ReactNode {
   const messages = useMessages(commonMessages);
   return (
     <Column gap="xs">
@@ -69,30 +69,30 @@ function RankStepper({ label, count, onChange }: RankStepperProps): ReactNode {
         ellipsizeMode="middle"
         maxFontSizeMultiplier={MAX_FONT_SCALES.fixedWidth}
         style={layoutStyles.centeredText}
-      >{`${label}: ${count ?? '–'}`}</Text>
+      >{`${label}: ${personCount ?? '–'}`}</Text>
       <Row gap="gap">
         <Button
           label=""
           icon={Minus}
           accessibilityLabel={messages.decrease(label)}
-          isDisabled={!count}
-          onPress={() => onChange((count ?? 0) - 1)}
-          style={styles.key}
+          isDisabled={!personCount}
+          onPress={() => onChange((personCount ?? 0) - 1)}
+          style={styles.button}
         />
         <Button
           label=""
           icon={Plus}
           accessibilityLabel={messages.increase(label)}
-          isDisabled={count === undefined}
-          onPress={() => onChange((count ?? 0) + 1)}
-          style={styles.key}
+          isDisabled={personCount === undefined}
+          onPress={() => onChange((personCount ?? 0) + 1)}
+          style={styles.button}
         />
       </Row>
     </Column>
   );
 }
 
-/** As high as the steppers that it replaces, so that the form does not move while a strength is typed. */
+/** Has the height of the steppers that it replaces, to avoid a layout shift while a strength is typed. */
 function StrengthReadings({
   readings,
   onSelect,
@@ -154,8 +154,8 @@ export const StrengthField = memoizeControl(function StrengthField({
             <RankStepper
               key={rank}
               label={fields[rank]}
-              count={stepperStrength?.[rank]}
-              onChange={(count) => onChange(setRankCount(value, rank, count))}
+              personCount={stepperStrength?.[rank]}
+              onChange={(personCount) => onChange(setRankCount(value, rank, personCount))}
             />
           ))}
         </Columns>

@@ -60,7 +60,7 @@ export function useCheckInForm(defaultValues: CheckInDraft, sourceName: string):
   function startNextUnit(): void {
     const nextValues = { ...createCheckInDraft(), ...createNextConvoyValues(form.getValues()) };
     form.reset(nextValues, { keepDefaultValues: true });
-    setSavedUnitCount((count) => count + 1);
+    setSavedUnitCount((previousCount) => previousCount + 1);
   }
 
   const form: CheckInForm = useAppForm({

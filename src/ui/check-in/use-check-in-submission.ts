@@ -14,7 +14,7 @@ import { useCoreContext, useDeployment, useLanguage, useToast } from '../applica
 import { useCommandExecutor } from '../commands/use-command-executor';
 import { getUnitTitle } from '../identity/get-unit-title';
 import { useIdentityDialog } from '../identity/use-identity-dialog';
-import { askIdentityQuestions, type IdentityAnswers } from './ask-identity-questions';
+import { collectIdentityAnswers, type IdentityAnswers } from './collect-identity-answers';
 import type { CheckInDraft, CheckInOrigin } from './check-in-draft';
 import { useUnitCombination } from './use-unit-combination';
 
@@ -51,7 +51,7 @@ export function useCheckInSubmission(): CheckInSubmission {
   const language = useLanguage();
   const showToast = useToast();
   const deploymentId = useDeployment().deployment.id;
-  const { askIdentity, identityDialog } = useIdentityDialog();
+  const { promptForIdentity, identityDialog } = useIdentityDialog();
   const unconfirmedCommandRef = useRef<{ commandId: string; draftJson: string } | null>(null);
 
   /** A retry of an unchanged draft repeats its `command_id`, in case the failure came after the commit. */
@@ -104,7 +104,7 @@ export function useCheckInSubmission(): CheckInSubmission {
       announced: origin?.kind === 'announced' ? [] : announced,
       departed: origin?.kind === 'previous' ? [] : departed,
     };
-    const answers = await askIdentityQuestions(questions, askIdentity, language);
+    const answers = await collectIdentityAnswers(questions, promptForIdentity, language);
     if (answers.present) {
       await combineIntoUnit(answers.present.unit, candidate, answers.present.choices, announcedUnitId);
       return answers.present.unit.id;

@@ -26,8 +26,8 @@ export function useUnitCombination(): CombineIntoUnit {
   const showChangeToast = useChangeToast();
   const showToast = useToast();
 
-  /** A deployed unit that is entered at the entrance has usually come back. */
-  async function offerReturn(unit: Unit): Promise<void> {
+  /** Offers `releaseUnits` with `is_back`, since a deployed `unit` that is checked in again has usually returned. */
+  async function confirmUnitReturn(unit: Unit): Promise<void> {
     const { message, ...labels } = messages.returnQuestion;
     if (!(await requestConfirmation({ ...labels, message: message(getUnitTitle(unit)) }))) return;
     const receipt = await executeCommand('releaseUnits', {
@@ -62,6 +62,6 @@ export function useUnitCombination(): CombineIntoUnit {
     });
     if (receipt.seqs.length > 0) showChangeToast(messages.updated(getUnitTitle(combinedUnit)), receipt);
     else showToast({ message: messages.unchanged(getUnitTitle(unit)) });
-    if (unit.status === 'deployed') await offerReturn(unit);
+    if (unit.status === 'deployed') await confirmUnitReturn(unit);
   };
 }

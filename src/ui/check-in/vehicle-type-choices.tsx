@@ -39,7 +39,7 @@ export function VehicleTypeChoices({
     .map(({ type }) => type);
   const listTypes = (text: string): string[] =>
     searchVehicleTypes(text, { language, organizationId, recentTypes });
-  // The recent types would replace the default ones under the finger.
+  // Empty while `recentUnits` load, because `recentTypes` would replace the default chips during a tap.
   const chipTypes = editor.isLoadingRecentUnits && !query ? [] : listTypes(query).slice(0, CHIP_COUNT);
 
   return (

@@ -16,7 +16,7 @@ export function useCommandExecutor(): CommandExecutor {
   const language = useLanguage();
   const requestChoice = useChoice();
 
-  /** Rethrows an error that is no question. */
+  /** Rethrows `error` unless its code is `confirmation_required` or `edit_conflict`. */
   async function requestConfirmation(error: unknown): Promise<string> {
     const { code, parameters } = toAppError(error);
     const isConflict = code === 'edit_conflict';

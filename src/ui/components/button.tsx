@@ -26,7 +26,7 @@ export interface ButtonProps {
 }
 
 export const controlStyles = StyleSheet.create({
-  key: {
+  button: {
     ...CONTROL_BORDER,
     minHeight: TARGET_SIZES.standard,
     minWidth: TARGET_SIZES.standard,
@@ -67,7 +67,7 @@ export const Button = memoizeControl(function Button({
       aria-busy={isBusy}
       aria-pressed={isSelected}
       accessibilityState={{ selected: isSelected }}
-      style={[controlStyles.key, isLarge && controlStyles.large, style]}
+      style={[controlStyles.button, isLarge && controlStyles.large, style]}
     >
       {isBusy ? <Spinner aria-hidden /> : icon && <Icon icon={icon} />}
       {label !== '' && (

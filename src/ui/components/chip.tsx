@@ -75,7 +75,7 @@ export const Chip = memoizeControl(function Chip({
         'aria-label': accessibilityLabel ?? label,
         accessibilityHint: String(matchCount),
       })}
-      style={[controlStyles.key, styles.chip, style]}
+      style={[controlStyles.button, styles.chip, style]}
     >
       {icon && <Icon icon={icon} size={20} />}
       {leading}

@@ -52,7 +52,7 @@ function useIsPresentable(): boolean {
   return useIsScreenFocused() && hasDelayElapsed;
 }
 
-/** The keyboard of a field behind the dialog would take the dialog's space. */
+/** An open keyboard would reduce the height available to the dialog. */
 function dismissKeyboard(): void {
   if (Keyboard.isVisible()) Keyboard.dismiss();
 }

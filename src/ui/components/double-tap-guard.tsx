@@ -6,8 +6,8 @@ import { DOUBLE_TAP_TIMEOUT_MS } from '../application/repeated-tap-store';
 const styles = StyleSheet.create({ blocked: { pointerEvents: 'box-only' } });
 
 /**
- * Ignores touches for a moment after it appears. All primary actions share one position, so the second tap of a
- * double tap would otherwise trigger the action of the next screen or dialog.
+ * Ignores touches for `DOUBLE_TAP_TIMEOUT_MS` after it mounts or its screen gets the focus. All primary actions share
+ * one position, so the second tap of a double tap would otherwise trigger the action of the next screen or dialog.
  */
 export function DoubleTapGuard({ style, ...viewProps }: ViewProps): ReactNode {
   const isFocused = useIsScreenFocused();

@@ -4,12 +4,12 @@ import { commonMessages } from '../../i18n/common-messages';
 import { useMessages } from '../application';
 import { ListRow } from './list-row';
 
-const STEP_SIZE = 20;
+const PAGE_SIZE = 20;
 
 interface IncrementalListProps<Item> {
   items: readonly Item[];
   /** Shows at least this many items, as for one with an invalid field. */
-  minCount?: number;
+  minVisibleCount?: number;
   /** Sets the element's `key`. */
   renderItem: (item: Item, index: number) => ReactNode;
 }
@@ -17,12 +17,12 @@ interface IncrementalListProps<Item> {
 /** For a list inside a scroll view, where it cannot be virtualized: renders more rows on request. */
 export function IncrementalList<Item>({
   items,
-  minCount = 0,
+  minVisibleCount = 0,
   renderItem,
 }: IncrementalListProps<Item>): ReactNode {
   const messages = useMessages(commonMessages);
-  const [requestedCount, setRequestedCount] = useState(STEP_SIZE);
-  const visibleCount = Math.max(requestedCount, minCount);
+  const [requestedCount, setRequestedCount] = useState(PAGE_SIZE);
+  const visibleCount = Math.max(requestedCount, minVisibleCount);
   return (
     <>
       {items.slice(0, visibleCount).map(renderItem)}
@@ -31,7 +31,7 @@ export function IncrementalList<Item>({
           icon={ChevronDown}
           title={messages.showMore(items.length - visibleCount)}
           trailing={null}
-          onPress={() => setRequestedCount(visibleCount + STEP_SIZE)}
+          onPress={() => setRequestedCount(visibleCount + PAGE_SIZE)}
         />
       )}
     </>

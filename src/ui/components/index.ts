@@ -1,5 +1,5 @@
-export { ActionKey } from './action-key';
-export { AppMark } from './app-mark';
+export { ActionButton } from './action-button';
+export { AppLogo } from './app-logo';
 export { Badge, STATUS_ICONS } from './badge';
 export { Banner, bannerStyles, ErrorBanner, InlineAction } from './banner';
 export { Button, controlStyles, IconButton } from './button';

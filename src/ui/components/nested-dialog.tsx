@@ -37,14 +37,14 @@ export function NestedDialogProvider({
 export function NestedDialogOutlet(): ReactNode {
   const outletId = useId();
   const setOutletIds = use(OutletRegistryContext);
-  const nested = use(NestedDialogContext);
+  const nestedDialog = use(NestedDialogContext);
   useEffect(() => {
     setOutletIds?.((ids) => [...ids, outletId]);
     return () => setOutletIds?.((ids) => ids.filter((id) => id !== outletId));
   }, [setOutletIds, outletId]);
   return (
-    nested?.outletId === outletId && (
-      <OutletRegistryContext value={null}>{nested.dialog}</OutletRegistryContext>
+    nestedDialog?.outletId === outletId && (
+      <OutletRegistryContext value={null}>{nestedDialog.dialog}</OutletRegistryContext>
     )
   );
 }

@@ -22,8 +22,8 @@ export interface PaneProps {
 
 interface KeyboardProps {
   /**
-   * Keeps the footer of a non-scrollable pane above the keyboard, as a scrollable pane always does, unless the window is
-   * short. The tabs omit it: while the keyboard is open, their search results need the space.
+   * Keeps the footer of a non-scrollable pane above the keyboard, unless the window is short. A scrollable pane always
+   * does. The tabs omit it, to leave the height to their search results.
    */
   avoidsKeyboard?: boolean;
 }

@@ -14,7 +14,7 @@ import { Touchable } from './touchable';
 interface PhoneLinkProps {
   /** A phone field as it was typed. */
   phone: string | null | undefined;
-  /** Only a key for the first number, as the `action` of a row. */
+  /** Only a button for the first number, as the `action` of a row. */
   isCompact?: boolean;
 }
 
@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
   number: { textDecorationLine: 'underline' },
 });
 
-/** Opens the system's dialer. Text without a number stays text. */
+/** Opens the system's dialer. A `phone` without a number is rendered as plain text. */
 export function PhoneLink({ phone, isCompact }: PhoneLinkProps): ReactNode {
   const { deviceControls } = useApplication().ports;
   const { call } = useMessages(commonMessages);

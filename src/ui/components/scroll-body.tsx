@@ -6,11 +6,11 @@ import { useScrollProps } from './use-scroll-props';
 
 export type ViewInstance = ComponentRef<typeof View>;
 
-/** Scrolls a descendant into view. Of several calls in one commit, the first wins. */
+/** Scrolls a descendant into view. Only the first call in an animation frame has an effect. */
 export const ScrollIntoViewContext = createContext<((view: ViewInstance) => void) | null>(null);
 
 interface ScrollBodyProps {
-  /** The height of whatever sticks to the top of the keyboard. */
+  /** The height of the sticky footer above the keyboard. */
   keyboardOffset: number;
   contentStyle: StyleProp<ViewStyle>;
   children: ReactNode;

@@ -22,7 +22,7 @@ export function SelectField({ text, leading, onPress, ...fieldProps }: SelectFie
         kind="control"
         aria-label={`${fieldProps.label}: ${text}`}
         onPress={onPress}
-        style={controlStyles.key}
+        style={controlStyles.button}
       >
         {leading}
         <Text variant="strong" numberOfLines={1} style={layoutStyles.fill}>

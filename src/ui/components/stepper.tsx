@@ -13,7 +13,7 @@ import { Text } from './text';
 import { TextInput } from './text-input';
 
 export interface StepperProps extends FieldProps, ValueProps<number> {
-  /** `min` and `max` limit the keys. A typed value is passed on unchanged, for the schema to refuse. */
+  /** `min` and `max` limit the buttons. A typed value is passed on unchanged, for the schema to refuse. */
   min?: number;
   max?: number;
   step?: number;
@@ -29,7 +29,7 @@ const styles = StyleSheet.create({
   },
 });
 
-/** One row: the label, then a number between a minus key and a plus key. */
+/** One row: the label, then a number between a minus button and a plus button. */
 export function Stepper({
   value,
   onChange,
@@ -47,7 +47,7 @@ export function Stepper({
     onChange(Math.min(max, Math.max(min, value + difference)));
   }
 
-  function handleText(text: string): void {
+  function handleTextChange(text: string): void {
     if (!/^\d{0,9}$/.test(text.trim())) return;
     setIsBlank(text === '');
     onChange(Number(text));
@@ -70,7 +70,7 @@ export function Stepper({
           <TextInput
             label={label}
             value={isBlank && value === 0 ? '' : String(value)}
-            onChange={handleText}
+            onChange={handleTextChange}
             onBlur={() => setIsBlank(false)}
             isInvalid={!!error}
             inputMode="numeric"

@@ -64,7 +64,7 @@ export function TextInput({
       aria-invalid={isInvalid}
       autoComplete="off"
       autoCorrect={false}
-      maxFontSizeMultiplier={MAX_FONT_SCALES.runningText}
+      maxFontSizeMultiplier={MAX_FONT_SCALES.bodyText}
       placeholderTextColor={colors.placeholder}
       cursorColor={colors.text}
       selectionColor={colors.textSelection}

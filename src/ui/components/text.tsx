@@ -45,9 +45,7 @@ interface TextProps extends NativeTextProps {
 export function getMaxFontScale(variant: TextVariant): number {
   if (variant === 'figure' || variant === 'display') return MAX_FONT_SCALES.figure;
   if (variant === 'caption') return MAX_FONT_SCALES.caption;
-  return VARIANT_STYLES[variant].fontFamily === condensed
-    ? MAX_FONT_SCALES.label
-    : MAX_FONT_SCALES.runningText;
+  return VARIANT_STYLES[variant].fontFamily === condensed ? MAX_FONT_SCALES.label : MAX_FONT_SCALES.bodyText;
 }
 
 export const Text = memo(function Text({

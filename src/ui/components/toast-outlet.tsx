@@ -65,7 +65,7 @@ function CurrentToast(): ReactNode {
   return toast && <ToastBar toast={toast} />;
 }
 
-/** Takes its space from the body above it, so that it covers neither content nor the primary action. */
+/** Part of the layout flow instead of an overlay, so that it covers neither content nor the primary action. */
 export const ToastOutlet = memo(function ToastOutlet(): ReactNode {
   const isFocused = useIsScreenFocused();
   return isFocused && use(ToastOutletContext) && <CurrentToast />;

@@ -20,7 +20,7 @@ interface ValueDialogProps extends Pick<TextFieldProps, 'label' | 'hint' | 'inpu
   onClose: () => void;
 }
 
-/** Asks for one value, and shows a field error of `onSave` beside it. */
+/** A form with one field, which also displays the field errors of `onSave`. */
 export function ValueDialog({
   title,
   helpText,

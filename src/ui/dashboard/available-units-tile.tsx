@@ -17,15 +17,15 @@ interface AvailableUnitsTileProps {
 
 const styles = StyleSheet.create({
   header: { paddingBottom: SPACING.xs },
-  keys: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.sm, columnGap: 0 },
-  // A name that does not fit half of the row takes a row of its own, so that no word breaks.
-  key: {
+  buttons: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.sm, columnGap: 0 },
+  // A button whose label exceeds half of the row wraps to its own row, so that no word breaks.
+  button: {
     minWidth: '49.4%',
     maxWidth: '100%',
     justifyContent: 'flex-start',
     paddingHorizontal: SPACING.sm,
   },
-  categoryKey: {
+  categoryButton: {
     flexDirection: 'column',
     alignItems: 'stretch',
     justifyContent: 'center',
@@ -35,7 +35,11 @@ const styles = StyleSheet.create({
   categoryName: { fontSize: FONT_SIZES.detail },
 });
 
-const CategoryKey = memo(function CategoryKey({ category }: { category: CategoryAvailability }): ReactNode {
+const CategoryButton = memo(function CategoryButton({
+  category,
+}: {
+  category: CategoryAvailability;
+}): ReactNode {
   const language = useLanguage();
   const createLinkHandler = useLinkHandlerFactory();
   const { isReadOnly } = useDeployment();
@@ -45,7 +49,7 @@ const CategoryKey = memo(function CategoryKey({ category }: { category: Category
       kind={resourceCount > 0 ? 'control' : 'neutral'}
       testID={`category-${categoryId}`}
       onPress={createLinkHandler(`/${isReadOnly ? 'units' : 'dispatch'}?category=${categoryId}`)}
-      style={[controlStyles.key, styles.key, styles.categoryKey]}
+      style={[controlStyles.button, styles.button, styles.categoryButton]}
     >
       <Text variant="title">
         {resourceCount}
@@ -62,7 +66,7 @@ const CategoryKey = memo(function CategoryKey({ category }: { category: Category
   );
 });
 
-/** A category whose units are all out keeps its key, so that no key moves. */
+/** A category with a `resourceCount` of 0 keeps its button, so that the positions are stable. */
 export function AvailableUnitsTile({ available, categories }: AvailableUnitsTileProps): ReactNode {
   const messages = useMessages(dashboardMessages);
   const createLinkHandler = useLinkHandlerFactory();
@@ -85,12 +89,12 @@ export function AvailableUnitsTile({ available, categories }: AvailableUnitsTile
           </Row>
         )}
       </Tile>
-      <Row gap="xs" align="stretch" justify="space-between" isWrapping style={styles.keys}>
+      <Row gap="xs" align="stretch" justify="space-between" isWrapping style={styles.buttons}>
         {categories.map((category) => (
-          <CategoryKey key={category.categoryId} category={category} />
+          <CategoryButton key={category.categoryId} category={category} />
         ))}
         {openRequestForm && (
-          <Surface kind="control" onPress={openRequestForm} style={[controlStyles.key, styles.key]}>
+          <Surface kind="control" onPress={openRequestForm} style={[controlStyles.button, styles.button]}>
             <Icon icon={Plus} />
             <Text variant="label">{messages.newRequest}</Text>
           </Surface>

@@ -8,7 +8,7 @@ import { Banner } from '../components';
 import { useHasDisconnectedStation, useShareState } from '../share/use-share-state';
 import { useReportTimer } from '../situation-reports/use-report-timer';
 
-/** What the header above the tabs would report. A station's name is omitted, because it can name a person. */
+/** The warnings of `TabHeader` for kiosk mode. `stationName` is omitted, because it can be personal data. */
 export function KioskBanners(): ReactNode {
   const { notifications } = useMessages(alertMessages);
   const messages = useMessages(shareMessages);

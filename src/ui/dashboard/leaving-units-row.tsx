@@ -5,7 +5,7 @@ import { useMessages } from '../application';
 import { ListRow } from '../components';
 import { useLinkHandlerFactory } from './dashboard-links';
 
-/** Absent while `unitCount` is 0. */
+/** Renders nothing while `unitCount` is 0. */
 export function LeavingUnitsRow({ unitCount }: { unitCount: number }): ReactNode {
   const messages = useMessages(unitListMessages);
   const createLinkHandler = useLinkHandlerFactory();

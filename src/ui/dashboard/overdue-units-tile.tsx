@@ -6,7 +6,7 @@ import { formatDuration } from '../../domain/time/format-time';
 import { getDurationMs } from '../../domain/time/timestamp';
 import { getUnitLabel } from '../../domain/units/unit-labels';
 import { dashboardMessages } from '../../i18n/dashboard-messages';
-import { useShownAlert } from '../alerts/use-shown-alert';
+import { useVisibleAlert } from '../alerts/use-visible-alert';
 import { useDeployment, useDeploymentClockValue, useMessages } from '../application';
 import { layoutStyles, Row, Text, Tile } from '../components';
 import { getUnitTitle } from '../identity/get-unit-title';
@@ -48,10 +48,10 @@ export function OverdueUnitsTile({ unitCount, longestDue }: DueReliefs): ReactNo
   );
 }
 
-/** Takes over from the alert bar, with one unit and about the same height, once that alert is postponed. */
+/** Replaces `AlertBar` while the `deployment_time` alert is snoozed. It lists one unit, for a similar height. */
 export function OverdueUnitsBelowAlertBar({ unitCount, longestDue }: DueReliefs): ReactNode {
   const { id } = useDeployment().deployment;
-  const alert = useShownAlert();
+  const alert = useVisibleAlert();
   const isAlertShown = alert?.kind === 'deployment_time' && alert.deploymentId === id;
   return !isAlertShown && <OverdueUnitsTile unitCount={unitCount} longestDue={longestDue.slice(0, 1)} />;
 }

@@ -18,7 +18,7 @@ function DueTime({ dueAt }: { dueAt: Timestamp }): ReactNode {
   );
 }
 
-/** Absent without a request. Kiosk mode shows only the count, because a title can name a person. */
+/** Renders nothing if `requests` is empty. Kiosk mode omits the titles, which can be personal data. */
 export function RequestsTile({ requests }: { requests: PendingTask[] }): ReactNode {
   const language = useLanguage();
   const createLinkHandler = useLinkHandlerFactory();

@@ -29,7 +29,7 @@ interface ForceRowProps {
   testID: string;
 }
 
-/** Absent without a unit. */
+/** Renders nothing while `unitCount` is 0. */
 function ForceRow({ forces: { strength, unitCount }, href, ...rowProps }: ForceRowProps): ReactNode {
   const messages = useMessages(dashboardMessages);
   const createLinkHandler = useLinkHandlerFactory();
@@ -59,7 +59,7 @@ export function StateRow({
   );
 }
 
-/** Where the units that are not available are: the deployed ones by destination, then the other states. */
+/** The unavailable units: the deployed ones by destination, then one row for each other state. */
 export function UnavailableRows({
   summary,
   destinations,

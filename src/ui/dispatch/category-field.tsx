@@ -27,7 +27,7 @@ function joinPresetNames(presets: readonly VehiclePreset[]): string {
   return presets.flatMap(({ abbreviation, name }) => [abbreviation, name.de, name.en]).join(' ');
 }
 
-/** The categories, which their vehicles' names also find, followed by the region's vehicle types. */
+/** The categories, with their vehicle names as `keywords`, followed by the vehicle types of the region of `language`. */
 function listOptions(language: Language): CategoryOption[] {
   const categories = new Set([PERSONNEL_CATEGORY, ...VEHICLE_PRESETS.map(({ category }) => category)]);
   const categoryOptions = [...categories].map((category) => ({

@@ -13,7 +13,7 @@ interface RequestBannerProps {
   onOpen: (href: string) => void;
 }
 
-/** Links to the most urgent request for one of `categories`. Absent without one. */
+/** Links to the most urgent request for one of `categories`. Renders nothing if there is none. */
 export function RequestBanner({ categories, unitIds, onOpen }: RequestBannerProps): ReactNode {
   const language = useLanguage();
   const messages = dispatchMessages[language];

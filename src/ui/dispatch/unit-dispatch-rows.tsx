@@ -15,7 +15,7 @@ import { formatDayAndTime } from '../../i18n/format-relative-time';
 import { formatTaskLabel } from '../../i18n/format-task-label';
 import { unitDetailMessages } from '../../i18n/unit-detail-messages';
 import { useClockValue, useLanguage, useRouteState } from '../application';
-import { ActionKey, Button, Columns, ListRow, Tile } from '../components';
+import { ActionButton, Button, Columns, ListRow, Tile } from '../components';
 import { ReleaseDialog } from '../tasks/release-dialog';
 import { RequestBanner } from './request-banner';
 import { usePendingTasks } from './use-pending-tasks';
@@ -71,7 +71,7 @@ export function UnitDispatchRows({ unit, task }: { unit: Unit; task: Task | unde
           subtitle={joinTextParts([messages.reserved, dueText])}
           onPress={() => router.navigate(`/task/${reservedTask.id}`)}
           action={
-            <ActionKey
+            <ActionButton
               isInRow
               icon={Send}
               label={messages.depart}

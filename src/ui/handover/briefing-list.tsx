@@ -15,7 +15,7 @@ interface BriefingListProps extends ComponentProps<typeof Tile> {
   }[];
 }
 
-/** Absent while `totalCount` is 0. */
+/** Renders nothing while `totalCount` is 0. */
 export function BriefingList({ totalCount, items, ...tileProps }: BriefingListProps): ReactNode {
   const { moreItems } = useMessages(handoverMessages);
   if (totalCount === 0) return null;

@@ -13,8 +13,8 @@ function getEpochMinute(time: Date): number {
 }
 
 /**
- * A merge, a restore or a revert can bring future times. The count scans all units, so it is reloaded at the tick after a
- * commit, where it delays no tap, and when the clock moves back.
+ * A merge, a restore or a revert can add future timestamps. `countMisdatedEntries` scans all units, so it runs on the
+ * first tick after a commit, where it delays no tap, and when the clock moves back.
  */
 function useMisdatedEntryCount(): number {
   const { database, changes } = useCoreContext();

@@ -119,14 +119,14 @@ function RedateForm({ entries }: { entries: readonly FutureEntry[] }): ReactNode
       </Tile>
       <IncrementalList
         items={entries}
-        minCount={entries.findIndex((entry) => errors[toFieldName(entry)]) + 1}
+        minVisibleCount={entries.findIndex((entry) => errors[toFieldName(entry)]) + 1}
         renderItem={renderEntry}
       />
     </Screen>
   );
 }
 
-/** Gives the entries that were written with a wrong clock their real times. */
+/** Corrects the times of entries that were written while the device clock was wrong. */
 export function RedateScreen(): ReactNode {
   const messages = useMessages(historyMessages);
   const title = messages.redateTitle;

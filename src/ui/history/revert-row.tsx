@@ -14,7 +14,7 @@ interface RevertRowProps {
   onDone?: () => void;
 }
 
-/** Reverts at once. The toast offers to undo the revert. */
+/** Executes `revertEntries` with `input` without a confirmation. The toast offers Undo. */
 export function RevertRow({ input, toastMessage, onDone, ...rowProps }: RevertRowProps): ReactNode {
   const { repeatedTaps } = useApplication();
   const executeCommand = useCommandExecutor();

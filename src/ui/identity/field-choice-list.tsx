@@ -13,7 +13,7 @@ interface FieldChoiceListProps extends RecordPair {
   onChange: (choices: FieldChoices) => void;
 }
 
-/** For each differing field, both values as keys. */
+/** For each differing field, both values as chips. */
 export function FieldChoiceList({ fields, choices, onChange, ...pair }: FieldChoiceListProps): ReactNode {
   const language = useLanguage();
   const messages = identityMessages[language];

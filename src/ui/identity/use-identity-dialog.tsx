@@ -5,15 +5,15 @@ import { useApplication } from '../application';
 import { IdentityDialog, type IdentityQuestion } from './identity-dialog';
 
 /** Resolves to the choices for "Same unit" and to null for "Another unit". Closing the dialog rejects with `cancelled`. */
-export type AskIdentity = (question: IdentityQuestion) => Promise<FieldChoices | null>;
+export type PromptForIdentity = (question: IdentityQuestion) => Promise<FieldChoices | null>;
 
 /** `identityDialog` is null while no question is open. */
-export function useIdentityDialog(): { askIdentity: AskIdentity; identityDialog: ReactNode } {
+export function useIdentityDialog(): { promptForIdentity: PromptForIdentity; identityDialog: ReactNode } {
   const { deviceControls } = useApplication().ports;
   const [identityDialog, setIdentityDialog] = useState<ReactNode>(null);
   const questionCountRef = useRef(0);
 
-  const askIdentity: AskIdentity = (question) =>
+  const promptForIdentity: PromptForIdentity = (question) =>
     new Promise<FieldChoices | null>((resolve, reject) => {
       deviceControls.playHaptic('warning');
       setIdentityDialog(
@@ -29,5 +29,5 @@ export function useIdentityDialog(): { askIdentity: AskIdentity; identityDialog:
       );
     }).finally(() => setIdentityDialog(null));
 
-  return { askIdentity, identityDialog };
+  return { promptForIdentity, identityDialog };
 }

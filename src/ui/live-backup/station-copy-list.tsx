@@ -6,7 +6,7 @@ import { useLanguage } from '../application';
 import { Banner, ListRow } from '../components';
 import { formatConfirmation } from './format-confirmation';
 
-/** The stations whose copies an anonymisation has not reached. */
+/** The stations whose live backup predates the anonymisation. */
 export function StationCopyList({ liveBackups }: { liveBackups: readonly LiveBackup[] }): ReactNode {
   const language = useLanguage();
   const messages = liveBackupMessages[language];

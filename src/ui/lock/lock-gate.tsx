@@ -7,7 +7,9 @@ import { UnavailableScreen } from './unavailable-screen';
 import { UnlockFlow } from './unlock-flow';
 import { UpgradeScreen } from './upgrade-screen';
 
-const useStyles = createThemedStyles(({ colors }) => ({ gate: { flex: 1, backgroundColor: colors.background } }));
+const useStyles = createThemedStyles(({ colors }) => ({
+  gate: { flex: 1, backgroundColor: colors.background },
+}));
 
 /**
  * True from the app's start or its return to the foreground until the next unlock. After an idle or manual lock it is

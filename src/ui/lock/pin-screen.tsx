@@ -7,7 +7,7 @@ import { lockMessages } from '../../i18n/lock-messages';
 import { FONT_SIZES, SPACING } from '../../theme/scales';
 import { useApplication, useClockValue, useCommand, useLanguage } from '../application';
 import {
-  AppMark,
+  AppLogo,
   Banner,
   Columns,
   ErrorBanner,
@@ -23,7 +23,7 @@ import {
 } from '../components';
 import { PinPad } from './pin-pad';
 
-const MIN_APP_MARK_LAYOUT_HEIGHT = 800;
+const MIN_LOGO_LAYOUT_HEIGHT = 800;
 
 interface PinScreenProps {
   title: string;
@@ -90,10 +90,10 @@ export function PinScreen({
     if (pin !== '' && delaySeconds === 0) submitCommand.run();
   }
 
-  function editPin(edit: (currentPin: string) => string): void {
+  function editPin(getNextPin: (currentPin: string) => string): void {
     ports.deviceControls.playHaptic('selection');
     setPin((currentPin) =>
-      edit(currentPin)
+      getNextPin(currentPin)
         .replace(/\D/g, '')
         .slice(0, MAX_PIN_LENGTH + 1),
     );
@@ -124,9 +124,9 @@ export function PinScreen({
           >
             <Tile style={styles.prompt}>
               <View style={styles.prompt}>
-                {height >= MIN_APP_MARK_LAYOUT_HEIGHT && (
+                {height >= MIN_LOGO_LAYOUT_HEIGHT && (
                   <Row justify="center">
-                    <AppMark />
+                    <AppLogo />
                   </Row>
                 )}
                 <Text role="heading" aria-level={2} variant="title" style={layoutStyles.centeredText}>

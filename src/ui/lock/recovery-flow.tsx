@@ -17,7 +17,7 @@ interface RecoveryFlowProps {
   children: ReactNode;
 }
 
-/** The ways to continue without the active database: a new one, a backup, or an inactive one. */
+/** Replaces the active database with an empty one, a restored one or an inactive one. */
 export function RecoveryFlow({ title, onBack, children }: RecoveryFlowProps): ReactNode {
   const { lock } = useApplication();
   const messages = useMessages(lockMessages).recovery;

@@ -9,7 +9,7 @@ import { commonMessages } from '../../i18n/common-messages';
 import { lockMessages } from '../../i18n/lock-messages';
 import { SPACING } from '../../theme/scales';
 import { useApplication, useMessages } from '../application';
-import { AppMark, Banner, Button, ListRow, Screen, Text, ThemeSwitchButton, Tile } from '../components';
+import { AppLogo, Banner, Button, ListRow, Screen, Text, ThemeSwitchButton, Tile } from '../components';
 import { NewPinFlow } from './new-pin-flow';
 import { openStartRoute, type SetupMode } from './open-start-route';
 
@@ -21,7 +21,7 @@ const FEATURES = [
 
 const styles = StyleSheet.create({ title: { flexGrow: 1, justifyContent: 'center', gap: SPACING.sm } });
 
-/** The first start: what the app is, then the PIN setup. */
+/** The first start: the introduction, then the PIN setup. */
 export function SetupFlow(): ReactNode {
   const { lock } = useApplication();
   const messages = useMessages(lockMessages).intro;
@@ -46,7 +46,7 @@ export function SetupFlow(): ReactNode {
   return (
     <Screen title={messages.title} onBack={null} actions={<ThemeSwitchButton />} footer={footer}>
       <Tile style={styles.title}>
-        <AppMark size={64} />
+        <AppLogo size={64} />
         <Text variant="figure">{appName}</Text>
         <Text color="secondaryText">{messages.tagline}</Text>
       </Tile>

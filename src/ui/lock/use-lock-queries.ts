@@ -5,11 +5,11 @@ import { lockMessages } from '../../i18n/lock-messages';
 import { useApplication, useLanguage } from '../application';
 
 // No commit invalidates these values, because they are stored outside the database.
-const UNCACHED = { staleTime: 0, gcTime: 0 };
+const UNCACHED_QUERY_OPTIONS = { staleTime: 0, gcTime: 0 };
 
 export function useBiometricsStatus(): UseQueryResult<BiometricsStatus> {
   return useQuery({
-    ...UNCACHED,
+    ...UNCACHED_QUERY_OPTIONS,
     queryKey: ['biometrics-status'],
     queryFn: useApplication().lock.getBiometricsStatus,
   });
@@ -18,7 +18,7 @@ export function useBiometricsStatus(): UseQueryResult<BiometricsStatus> {
 export function useInactiveDatabases(): UseQueryResult<{ fileName: string; title: string }[]> {
   const language = useLanguage();
   return useQuery({
-    ...UNCACHED,
+    ...UNCACHED_QUERY_OPTIONS,
     queryKey: ['inactive-databases'],
     queryFn: useApplication().lock.listInactiveDatabases,
     select: (files) =>

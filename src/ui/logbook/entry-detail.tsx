@@ -111,7 +111,7 @@ export function EntryDetail({ seq, onOpen }: EntryLinkProps & { seq: number }): 
   return <QueryView query={query}>{(data) => <EntryTiles {...data} onOpen={onOpen} />}</QueryView>;
 }
 
-/** Corrects what the entry recorded about units, and its text if it recorded nothing. */
+/** Opens the fact correction of entry `seq`, or its text correction if it has no facts. */
 export function CorrectButton({
   seq,
   variant,

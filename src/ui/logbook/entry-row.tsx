@@ -100,7 +100,12 @@ export const EntryRow = memoizeControl(function EntryRow({
         <Text variant="tag" color="secondaryText" style={styles.time}>
           {entryMessages[language].entryNumber(entry.seq)}
         </Text>
-        <Text variant="tag" color="secondaryText" numberOfLines={1} style={[layoutStyles.fill, styles.writer]}>
+        <Text
+          variant="tag"
+          color="secondaryText"
+          numberOfLines={1}
+          style={[layoutStyles.fill, styles.writer]}
+        >
           {formatWriter(entry, language)}
         </Text>
       </Row>

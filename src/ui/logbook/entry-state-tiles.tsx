@@ -28,7 +28,7 @@ export function LinkedEntryTile({
   );
 }
 
-/** What has happened to an entry since it was written: its correction, and whether it is open or done. */
+/** The later state of an entry: its latest correction and its `item_state`. */
 export function EntryStateTiles({ details, onOpen }: EntryLinkProps & { details: EntryDetails }): ReactNode {
   const { entry, latest, resolutionSeq } = details;
   const { correctedBy } = useMessages(entryMessages);

@@ -16,7 +16,7 @@ export function ItemStateButton({ seq, isOpen }: { seq: number; isOpen: boolean 
   const { repeatedTaps } = useApplication();
 
   async function toggleState(): Promise<void> {
-    // The next entry's button, or the opposite one, moves under the finger.
+    // The next entry's button, or the opposite one, moves to the touch point.
     repeatedTaps.blockRepeatedTap();
     const { seqs } = await executeCommand(isOpen ? 'resolveEntry' : 'reopenEntry', { seq });
     if (seqs.length === 0) return;

@@ -6,7 +6,7 @@ import { openItemMessages } from '../../i18n/open-item-messages';
 import { useCoreQuery, useDeployment, useMessages } from '../application';
 import { ListRow } from '../components';
 
-/** The link to the open entries. Absent while there are none. */
+/** The link to the open entries. Renders nothing while `entryCount` is 0. */
 export function OpenEntriesRow(): ReactNode {
   const messages = useMessages(openItemMessages);
   const { id } = useDeployment().deployment;

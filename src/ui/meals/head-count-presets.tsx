@@ -7,16 +7,16 @@ import { useMessages } from '../application';
 import { Segmented } from '../components';
 import { useHeadCounts } from './use-head-counts';
 
-/** Fills the three counts of a meal plan. It is hidden while nobody is out or expected. */
+/** Sets `persons`, `vegetarian_count` and `vegan_count`. Renders nothing with fewer than two presets. */
 export function HeadCountPresets({ control }: { control: Control<MealFormValues> }): ReactNode {
   const messages = useMessages(mealMessages);
-  const counts = useHeadCounts().data;
+  const headCounts = useHeadCounts().data;
   const fields = [
     useController({ control, name: 'persons' }).field,
     useController({ control, name: 'vegetarian_count' }).field,
     useController({ control, name: 'vegan_count' }).field,
   ];
-  const presets = counts ? listHeadCountPresets(counts) : [];
+  const presets = headCounts ? listHeadCountPresets(headCounts) : [];
   if (presets.length < 2) return null;
   return (
     <Segmented<HeadCount>

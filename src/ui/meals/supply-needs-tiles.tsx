@@ -9,10 +9,10 @@ import { useCoreQuery, useDeployment, useLanguage } from '../application';
 import { FigureTile, ListRow, QueryView, SectionHeader, Text, TileRow } from '../components';
 import { useHeadCounts } from './use-head-counts';
 
-function HeadCountTiles({ counts }: { counts: HeadCounts }): ReactNode {
+function HeadCountTiles({ headCounts }: { headCounts: HeadCounts }): ReactNode {
   const language = useLanguage();
   const messages = mealMessages[language];
-  const { on_site, out, expected, unknownStrengthUnitCount } = counts;
+  const { on_site, out, expected, unknownStrengthUnitCount } = headCounts;
   const tiles = [
     { group: 'on_site', personCount: on_site.persons, details: listDietCounts(on_site, language) },
     { group: 'out', personCount: out.persons, details: listDietCounts(out, language) },
@@ -57,7 +57,9 @@ export function SupplyNeedsTiles({ onOpenNeed }: { onOpenNeed: (field: NeedField
   return (
     <>
       <SectionHeader title={messages.needs.persons} />
-      <QueryView query={useHeadCounts()}>{(counts) => <HeadCountTiles counts={counts} />}</QueryView>
+      <QueryView query={useHeadCounts()}>
+        {(headCounts) => <HeadCountTiles headCounts={headCounts} />}
+      </QueryView>
       <QueryView query={needsQuery}>
         {(needs) => (
           <>

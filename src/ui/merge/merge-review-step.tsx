@@ -25,7 +25,7 @@ function ReviewSummary({ review }: { review: MergeReview }): ReactNode {
   );
 }
 
-/** Asks about the units that both devices may have, then shows what the merge will write. */
+/** Prompts for each unanswered item of `review.pairs`, then lists the entries that the merge will append. */
 export function MergeReviewStep({
   review,
   error,
@@ -37,7 +37,7 @@ export function MergeReviewStep({
   const context = useCoreContext();
   const language = useLanguage();
   const messages = mergeMessages[language];
-  const { askIdentity, identityDialog } = useIdentityDialog();
+  const { promptForIdentity, identityDialog } = useIdentityDialog();
   const { deploymentId, entries, alteredSeqs } = review;
   const unansweredPairs = listUnansweredPairs(review.pairs);
 
@@ -45,12 +45,12 @@ export function MergeReviewStep({
     let { answers } = review;
     try {
       for (const { key, deviceUnit, fileUnit } of pairs) {
-        const choices = await askIdentity({
+        const choices = await promptForIdentity({
           known: { label: messages.deviceUnit(deviceUnit.unit_number), record: deviceUnit },
           candidate: { label: messages.file, record: fileUnit },
         });
         answers = { ...answers, [key]: choices };
-        // The next question, or the confirmation, appears under the finger.
+        // The next dialog, or the submit button, appears at the touch point.
         repeatedTaps.blockRepeatedTap();
       }
     } finally {

@@ -30,7 +30,7 @@ import {
 import { useStartExport } from '../exports/use-start-export';
 import { RecordTile } from './record-tile';
 
-/** One button includes this many records. It follows them, so the user has scrolled past each. */
+/** The record count of one Include button, which is rendered after its records so that each has been scrolled past. */
 const BATCH_SIZE = 10;
 
 interface RecordReviewScreenProps {

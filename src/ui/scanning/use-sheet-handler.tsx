@@ -24,7 +24,7 @@ export function useSheetHandler(): { handleReport: (report: EebReport) => void; 
   const deploymentId = useDeployment().deployment.id;
   const convoyValues = useConvoyValues();
   const combineIntoUnit = useUnitCombination();
-  const { askIdentity, identityDialog } = useIdentityDialog();
+  const { promptForIdentity, identityDialog } = useIdentityDialog();
 
   async function openPrefilledForm(report: EebReport, distinctUnitIds: string[]): Promise<void> {
     const unit = toScannedUnit(report);
@@ -53,7 +53,7 @@ export function useSheetHandler(): { handleReport: (report: EebReport) => void; 
     );
     for (const { unit, verdict } of present) {
       const record = addWithdrawnCounts(candidate, unit);
-      const choices = await askIdentity({
+      const choices = await promptForIdentity({
         title: verdict === 'match' ? messages.updateTitle : undefined,
         notice: <SheetWarnings isExercise={report.is_exercise} isTemplate={report.is_template} />,
         known: { label: checkInMessages[language].recordLabels.present(unit.unit_number), record: unit },

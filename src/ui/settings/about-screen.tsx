@@ -4,7 +4,7 @@ import { aboutMessages } from '../../i18n/about-messages';
 import { commonMessages } from '../../i18n/common-messages';
 import { useMessages } from '../application';
 import {
-  AppMark,
+  AppLogo,
   Banner,
   Column,
   layoutStyles,
@@ -23,7 +23,7 @@ export function AboutScreen(): ReactNode {
     <Screen title={messages.title}>
       <Tile>
         <Row gap="md">
-          <AppMark />
+          <AppLogo />
           <Column gap="gap" style={layoutStyles.fill}>
             <Text variant="heading">{appName}</Text>
             <Text variant="detail" color="secondaryText">

@@ -9,7 +9,7 @@ import { PAGE_ICONS } from './station-list';
 
 const PAGE_NAMES: readonly LanPageName[] = ['dashboard', 'terminal', 'desk'];
 
-/** Shows one code at a time, so that a wall board's camera never sees a station's. */
+/** Renders the QR code of one page at a time, so that a viewer's camera cannot read a station's token. */
 export function LinkTile({ session }: { session: ShareSessionState }): ReactNode {
   const messages = useMessages(shareMessages);
   const [pageName, setPageName] = useRouteState<LanPageName>('page', 'dashboard');

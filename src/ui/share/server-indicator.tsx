@@ -11,7 +11,7 @@ function openShareScreen(): void {
   router.navigate('/share');
 }
 
-/** The header cell for the server. It is absent while the server is off and no terminal is disconnected. */
+/** The server's header indicator. Renders nothing while the server is off and no station is disconnected. */
 export function ServerIndicator(): ReactNode {
   const messages = useMessages(shareMessages);
   const { session } = useShareState();

@@ -18,7 +18,7 @@ interface ApplicationProviderProps {
   children: ReactNode;
 }
 
-/** Provides everything that works without an open database. */
+/** Provides the contexts that need no open database. */
 export function ApplicationProvider({ application, children }: ApplicationProviderProps): ReactNode {
   const { ports, themePreference, queryClient } = application;
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);

@@ -18,7 +18,7 @@ interface ScreenLayoutProps {
 function DeploymentGuard({ routeName, children }: ScreenLayoutProps): ReactNode {
   const selection = useOptionalDeployment();
   if (!selection) return <NoDeploymentScreen isTab={isTabName(routeName)} />;
-  // The key keeps one deployment's filters, selections and form values out of the next.
+  // A new `key` keeps one deployment's filters, selections and form values out of the next.
   return <Fragment key={selection.deployment.id}>{children}</Fragment>;
 }
 

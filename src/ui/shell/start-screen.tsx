@@ -24,7 +24,7 @@ function FirstDeploymentStep(): ReactNode {
   );
 }
 
-/** Asks for whatever is missing, a writer and then a deployment, and redirects to the dashboard. */
+/** Prompts for a missing writer, then for a missing deployment, and then redirects to the dashboard. */
 export function StartScreen(): ReactNode {
   const writer = useActiveWriter();
   const selection = useOptionalDeployment();

@@ -26,7 +26,7 @@ const styles = StyleSheet.create({
   rail: { borderRightWidth: 1 },
   tab: { alignItems: 'center', justifyContent: 'center', gap: SPACING.gap },
   barTab: { width: '20%', minHeight: TARGET_SIZES.standard },
-  // A short window is too low for five large keys.
+  // A short window is too low for five large buttons.
   railTab: { width: 96, height: TARGET_SIZES.large, flexShrink: 1 },
 });
 

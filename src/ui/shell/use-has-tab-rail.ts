@@ -1,7 +1,7 @@
 import { useIsWide } from '../application';
 import { useIsShortWindow } from '../components';
 
-/** A short window has no height to spare for a bottom tab bar. */
+/** True in the wide layout, and in a short window, where a bottom tab bar would take too much height. */
 export function useHasTabRail(): boolean {
   const isShortWindow = useIsShortWindow();
   return useIsWide() || isShortWindow;

@@ -23,7 +23,7 @@ export function useReportTimer(): ReportTimer | null {
   if (!dueAt) return null;
 
   const isDue = remainingMinutes <= 0;
-  const describe = isDue ? messages.dueSince : messages.dueAt;
+  const describeDueTime = isDue ? messages.dueSince : messages.dueAt;
   const duration = formatDuration(Math.abs(remainingMinutes) * MINUTE_MS).replaceAll(' ', NO_BREAK_SPACE);
-  return { remainingMinutes, isDue, description: describe(formatTime(dueAt), duration) };
+  return { remainingMinutes, isDue, description: describeDueTime(formatTime(dueAt), duration) };
 }

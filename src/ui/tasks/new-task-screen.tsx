@@ -99,7 +99,7 @@ function TaskCreationScreen({ variant }: { variant: TaskFormVariant }): ReactNod
   if (isPickerOpen) {
     const label = startsWithPicker ? messages.proceed(unitCount) : messages.acceptUnits(unitCount);
     return (
-      // The key remounts the footer, whose double-tap guard keeps a second tap on Done from creating the task.
+      // A new `key` remounts the footer, whose double-tap guard keeps a second tap on Done from creating the task.
       <Screen
         key="picker"
         title={messages.chooseUnits}

@@ -89,12 +89,12 @@ function ReopenRow({ task }: { task: Task }): ReactNode {
   const language = useLanguage();
   const executeCommand = useCommandExecutor();
   const showChangeToast = useChangeToast();
-  const command = useCommand(async () => {
+  const reopenCommand = useCommand(async () => {
     const receipt = await executeCommand('reopenTask', { task_id: task.id });
     repeatedTaps.blockRepeatedTap();
     showChangeToast(formatTaskLabel(task, language, 'task_reopened'), receipt);
   });
-  return <ListRow icon={RotateCcw} title={taskMessages[language].reopenTask} onPress={command.run} />;
+  return <ListRow icon={RotateCcw} title={taskMessages[language].reopenTask} onPress={reopenCommand.run} />;
 }
 
 function CancelRow({ task }: { task: Task }): ReactNode {

@@ -34,7 +34,7 @@ import { TaskRow } from './task-row';
 
 /** A shorter list needs neither the search nor the shortcut to a request. */
 const LONG_LIST_TASK_COUNT = 6;
-const TABLES = ['tasks', 'units'] as const;
+const TASK_LIST_TABLES = ['tasks', 'units'] as const;
 const LIST_STATES = ['open', 'closed'] as const;
 
 // At 360 dp, both fit in one line.
@@ -58,7 +58,7 @@ function loadSearchTexts(
   return queryClient.fetchQuery({
     queryKey: ['task-search-texts', deploymentId],
     queryFn: () => readTaskSearchTexts(reader, deploymentId),
-    meta: { tables: TABLES },
+    meta: { tables: TASK_LIST_TABLES },
   });
 }
 
@@ -85,7 +85,7 @@ export function TaskListPane({ openTaskId, onOpenTask }: TaskListPaneProps): Rea
   const { queryClient } = useApplication();
   const query = useCoreInfiniteQuery(
     ['task-pages', deployment.id, state, search],
-    TABLES,
+    TASK_LIST_TABLES,
     async (reader, offset: number | null) => {
       const matchingIds = search.trim()
         ? searchTasks(await loadSearchTexts(queryClient, reader, deployment.id), search)

@@ -32,7 +32,7 @@ import { UnitSectionHeader } from './unit-section-header';
 // The left padding aligns the details with the text of `UnitRow`.
 const styles = StyleSheet.create({ details: { paddingTop: 0, paddingBottom: SPACING.xs, paddingLeft: 56 } });
 
-/** A unit with its parking area and phone. */
+/** A unit with its `parking_area` and `contact_phone`. */
 function TaskUnitRow({
   unit,
   action,

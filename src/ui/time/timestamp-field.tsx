@@ -54,11 +54,11 @@ export function TimestampField({
   const timestamp = previewTimestampInput(value);
   const ambiguity = describeTimeQuestion(value, now, language, isFutureAllowed);
 
-  function handleText(text: string): void {
+  function handleTextChange(text: string): void {
     onChange(text ? toTimestampInput(text, clock.getNow(), language, direction) : null);
   }
 
-  function handleOffset(minuteCount: number): void {
+  function applyOffset(minuteCount: number): void {
     const pressedAt = clock.getNow();
     const baseMs = offsetBase ? Date.parse(offsetBase) : pressedAt.getTime();
     const selectedTime = toTimestamp(baseMs + minuteCount * MINUTE_MS);
@@ -70,7 +70,7 @@ export function TimestampField({
       <TextField
         {...fieldProps}
         value={value?.text ?? ''}
-        onChange={handleText}
+        onChange={handleTextChange}
         placeholder={placeholder ?? (direction === 'past' ? messages.now : messages.example)}
         hint={
           value &&
@@ -100,7 +100,7 @@ export function TimestampField({
             label: minuteCount === 0 ? (placeholder ?? messages.now) : formatOffset(minuteCount),
           }))}
           value={value ? null : 0}
-          onChange={handleOffset}
+          onChange={applyOffset}
         />
       )}
     </Column>

@@ -8,7 +8,7 @@ import { checkInFormMessages } from '../../i18n/check-in-form-messages';
 import { unitListMessages } from '../../i18n/unit-list-messages';
 import { SPACING } from '../../theme/scales';
 import { useMessages } from '../application';
-import { ActionKey, Button, Row } from '../components';
+import { ActionButton, Button, Row } from '../components';
 
 // With this padding, the German labels fit a 360 dp screen at the largest font scale.
 const styles = StyleSheet.create({
@@ -21,13 +21,13 @@ export const CheckInActions = memo(function CheckInActions(): ReactNode {
   const { checkIn } = useMessages(checkInFormMessages);
   return (
     <Row gap="xs" align="stretch">
-      <ActionKey
+      <ActionButton
         icon={CalendarClock}
         label={messages.announced}
         style={styles.announced}
         onPress={() => router.navigate('/announced')}
       />
-      <ActionKey icon={ScanQrCode} label={messages.scan} onPress={() => router.navigate('/scan')} />
+      <ActionButton icon={ScanQrCode} label={messages.scan} onPress={() => router.navigate('/scan')} />
       <Button
         variant="primary"
         isLarge

@@ -12,7 +12,7 @@ import { openFact } from '../history/open-fact';
 import { RevertRow } from '../history/revert-row';
 import { getUnitTitle } from '../identity/get-unit-title';
 
-/** For a unit that was checked out, joined into another or voided: the ways to put that right. */
+/** The revert and correction actions for a unit that was checked out, joined into another or voided. */
 export function DepartedUnitRows({ detail }: { detail: UnitDetail }): ReactNode {
   const { unit, history, relatedUnits, voidingSeq } = detail;
   const language = useLanguage();

@@ -9,7 +9,7 @@ import { layoutStyles, Row, SearchField, Tile, useIsShortWindow } from '../compo
 interface SearchToolbarProps {
   search: string;
   onSearch: (text: string) => void;
-  /** Keys beside the search field. */
+  /** Buttons beside the search field. */
   actions?: ReactNode;
   children?: ReactNode;
 }

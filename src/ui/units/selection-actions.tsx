@@ -8,11 +8,11 @@ import { unitActionMessages } from '../../i18n/unit-action-messages';
 import { unitListMessages } from '../../i18n/unit-list-messages';
 import { TARGET_SIZES } from '../../theme/scales';
 import { useMessages } from '../application';
-import { ActionKey, Columns, STATUS_ICONS } from '../components';
+import { ActionButton, Columns, STATUS_ICONS } from '../components';
 import { useUnitDialog } from './use-unit-dialog';
 
 const styles = StyleSheet.create({
-  key: { minWidth: TARGET_SIZES.standard, minHeight: TARGET_SIZES.standard },
+  button: { minWidth: TARGET_SIZES.standard, minHeight: TARGET_SIZES.standard },
 });
 
 /** The footer of the unit list while several units are being selected. */
@@ -46,7 +46,12 @@ export function SelectionActions({
     <>
       <Columns gap="xs">
         {actions.map((action) => (
-          <ActionKey key={action.label} {...action} isDisabled={unitIds.length === 0} style={styles.key} />
+          <ActionButton
+            key={action.label}
+            {...action}
+            isDisabled={unitIds.length === 0}
+            style={styles.button}
+          />
         ))}
       </Columns>
       {dialog}

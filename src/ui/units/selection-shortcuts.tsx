@@ -9,7 +9,7 @@ import { useCommand, useCoreContext, useCoreQuery, useDeployment, useMessages } 
 import { Button, IconButton, PickerSheet, Row } from '../components';
 
 interface SelectionShortcutsProps {
-  /** The units that "All" selects. Without it, only formations are offered, and the keys fit beside a search field. */
+  /** The units that "All" selects. Without it, only formations are offered, and the buttons fit beside a search field. */
   listFilter?: UnitFilter;
   /** Which units of a formation can be selected. */
   formationStatus?: UnitFilter['status'];

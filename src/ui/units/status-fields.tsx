@@ -12,7 +12,7 @@ export interface StatusValues {
   status_reason: string;
 }
 
-/** The status keys of a form, and the reason for Not operational. */
+/** The status buttons of a form, and the reason for Not operational. */
 export function StatusFields<Values extends StatusValues>({
   control,
 }: {

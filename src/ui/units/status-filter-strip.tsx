@@ -13,7 +13,7 @@ interface StatusFilterStripProps {
   statusCounts: StatusCounts | undefined;
 }
 
-/** Shown with no unit too, so that they keep their positions. */
+/** Rendered even with a match count of 0, so that their positions are stable. */
 const FIXED_FILTERS: readonly UnitStatusFilter[] = ['present', 'available', 'deployed'];
 
 const MIN_CHIP_WIDTH = 96;
@@ -42,15 +42,15 @@ export function StatusFilterStrip({ control, statusCounts }: StatusFilterStripPr
       fixedFilters.includes(status) ||
       (status !== 'all' && statusCounts?.[status]),
   );
-  // A link can select a chip beyond the edge.
+  // A route parameter can select a chip outside the viewport.
   const offset = Math.max(0, filters.indexOf(filter.status) - 1) * MIN_CHIP_WIDTH;
-  const x = fixedFilters.includes(filter.status) ? 0 : offset;
-  useEffect(() => scrollViewRef.current?.scrollTo({ x, animated: false }), [x]);
+  const scrollX = fixedFilters.includes(filter.status) ? 0 : offset;
+  useEffect(() => scrollViewRef.current?.scrollTo({ x: scrollX, animated: false }), [scrollX]);
   return (
     <ScrollView
       ref={scrollViewRef}
       horizontal
-      contentOffset={{ x, y: 0 }}
+      contentOffset={{ x: scrollX, y: 0 }}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -41,7 +41,7 @@ function useUnitDetailContent(
   const { isReadOnly } = useDeployment();
   const query = useUnitDetail(unitId);
   const unit = query.data?.unit;
-  // A joined part has not left.
+  // A `departure` with `transfer` is a join, after which the unit cannot check in again.
   const isJoined = !!query.data?.history.departure?.value.transfer;
   return {
     footer: !isReadOnly && unit?.status === 'checked_out' && !isJoined && <CheckInAgainButton unit={unit} />,

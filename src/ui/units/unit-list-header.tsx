@@ -16,7 +16,7 @@ interface UnitListHeaderProps {
   hiddenMatchCount?: number;
 }
 
-const NO_GROUPS = { org: '', category: '', formation: '' };
+const EMPTY_GROUP_PARAMETERS = { org: '', category: '', formation: '' };
 
 function GroupFilterRow({ control: { filter, setParameters } }: UnitListHeaderProps): ReactNode {
   const language = useLanguage();
@@ -42,14 +42,14 @@ function GroupFilterRow({ control: { filter, setParameters } }: UnitListHeaderPr
         <IconButton
           icon={X}
           label={unitListMessages[language].resetFilter}
-          onPress={() => setParameters(NO_GROUPS)}
+          onPress={() => setParameters(EMPTY_GROUP_PARAMETERS)}
         />
       }
     />
   );
 }
 
-/** Names what narrows the list besides the status filter and the search. */
+/** Renders the active group filters, and a banner for `hiddenMatchCount`. */
 export function UnitListHeader({ control, hiddenMatchCount }: UnitListHeaderProps): ReactNode {
   const messages = useMessages(unitListMessages);
   return (
@@ -61,7 +61,7 @@ export function UnitListHeader({ control, hiddenMatchCount }: UnitListHeaderProp
           message={messages.hiddenMatches(hiddenMatchCount)}
           action={{
             label: messages.showAllMatches,
-            onPress: () => control.setParameters({ ...NO_GROUPS, status: 'all' }),
+            onPress: () => control.setParameters({ ...EMPTY_GROUP_PARAMETERS, status: 'all' }),
           }}
         />
       )}

@@ -10,7 +10,7 @@ import { ToolbarTile } from './search-toolbar';
 import { SelectionActions } from './selection-actions';
 import { SelectionShortcuts } from './selection-shortcuts';
 import { StatusFilterStrip } from './status-filter-strip';
-import { StatusKeysProvider, StatusKeysRow } from './status-keys-row';
+import { StatusButtonsProvider, StatusButtonsRow } from './status-buttons-row';
 import { UnitListEmptyState } from './unit-list-empty-state';
 import { UnitListHeader } from './unit-list-header';
 import { UnitListToolbar } from './unit-list-toolbar';
@@ -45,7 +45,7 @@ export function UnitListPane({ openUnitId, onOpenUnit }: UnitListPaneProps): Rea
     const { id, status } = item.unit;
     const canChangeStatus = !isReadOnly && !selectedIds && status !== 'checked_out';
     return (
-      <StatusKeysRow
+      <StatusButtonsRow
         {...item}
         hasColumns={isWide && !openUnitId}
         isChecked={selectedIds?.includes(id)}
@@ -89,7 +89,7 @@ export function UnitListPane({ openUnitId, onOpenUnit }: UnitListPaneProps): Rea
       >
         {isStripInToolbar && strip}
       </UnitListToolbar>
-      <StatusKeysProvider>
+      <StatusButtonsProvider>
         <VirtualList
           filterKey={JSON.stringify(filter)}
           query={pages}
@@ -98,7 +98,7 @@ export function UnitListPane({ openUnitId, onOpenUnit }: UnitListPaneProps): Rea
           empty={<UnitListEmptyState isFiltered={isFiltered} onReset={control.resetFilter} />}
           renderItem={renderRow}
         />
-      </StatusKeysProvider>
+      </StatusButtonsProvider>
     </Pane>
   );
 }

@@ -16,7 +16,7 @@ function describeLeaving(unit: Unit, now: Date, language: Language): string | nu
   return unitListMessages[language].leaves(formatDayAndTime(unit.available_until, now, language));
 }
 
-/** Where a unit is, where it goes next, and what limits its use. Renders nothing if none of that is recorded. */
+/** The unit's destination, reservation, availability limits and parking area. Renders nothing if all are empty. */
 export function UnitLocationText({
   item,
   isHeading,

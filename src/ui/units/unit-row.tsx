@@ -15,7 +15,7 @@ import {
   Text,
 } from '../components';
 import { getUnitTitle } from '../identity/get-unit-title';
-import { RowStatusKeys } from './row-status-keys';
+import { RowStatusButtons } from './row-status-buttons';
 import { UnitLocationText } from './unit-location-text';
 import { UnitStateBadge, UnitStateCell } from './unit-state-badge';
 
@@ -29,10 +29,10 @@ interface UnitRowProps extends UnitListItem {
   isDisabled?: boolean;
   /** One line in columns, for the full width of a tablet. */
   hasColumns?: boolean;
-  /** With `onChangeStatus`, makes the state cell a key. */
-  onToggleStatusKeys?: (unit: Unit) => void;
+  /** With `onChangeStatus`, makes the state cell a button. */
+  onToggleStatusButtons?: (unit: Unit) => void;
   onChangeStatus?: (unit: Unit, status: PresentStatus) => void;
-  hasStatusKeys?: boolean;
+  hasStatusButtons?: boolean;
 }
 
 const STATE_CELL_WIDTHS = { stacked: 102, singleLine: 232 };
@@ -125,8 +125,8 @@ export const UnitRow = memoizeControl(function UnitRow(props: UnitRowProps): Rea
     isSelected,
     isChecked,
     hasColumns = false,
-    onToggleStatusKeys,
-    hasStatusKeys,
+    onToggleStatusButtons,
+    hasStatusButtons,
   } = props;
   const isCheckbox = isChecked !== undefined;
   const summary = joinTextParts([isCheckbox && unit.org_abbreviation, formatUnitSummary(unit)]);
@@ -136,8 +136,8 @@ export const UnitRow = memoizeControl(function UnitRow(props: UnitRowProps): Rea
       unit={unit}
       width={fontScale * STATE_CELL_WIDTHS[hasColumns ? 'singleLine' : 'stacked']}
       isSingleLine={hasColumns}
-      onPress={onToggleStatusKeys && (() => onToggleStatusKeys(unit))}
-      isExpanded={hasStatusKeys}
+      onPress={onToggleStatusButtons && (() => onToggleStatusButtons(unit))}
+      isExpanded={hasStatusButtons}
     />
   );
   const content = (
@@ -152,8 +152,8 @@ export const UnitRow = memoizeControl(function UnitRow(props: UnitRowProps): Rea
   );
   return (
     <View testID="unit-row" style={[styles.row, hasColumns && styles.singleLineRow]}>
-      {hasStatusKeys ? (
-        <RowStatusKeys unit={unit} onSelect={(status) => props.onChangeStatus?.(unit, status)} />
+      {hasStatusButtons ? (
+        <RowStatusButtons unit={unit} onSelect={(status) => props.onChangeStatus?.(unit, status)} />
       ) : (
         <Surface
           {...(isCheckbox && { role: 'checkbox', 'aria-checked': isChecked })}
@@ -162,13 +162,13 @@ export const UnitRow = memoizeControl(function UnitRow(props: UnitRowProps): Rea
           isLarge
           isDisabled={props.isDisabled}
           onPress={onPress && (() => onPress(unit))}
-          style={onToggleStatusKeys ? styles.content : styles.surface}
+          style={onToggleStatusButtons ? styles.content : styles.surface}
         >
-          {onToggleStatusKeys ? content : <View style={styles.content}>{content}</View>}
-          {!onToggleStatusKeys && stateCell}
+          {onToggleStatusButtons ? content : <View style={styles.content}>{content}</View>}
+          {!onToggleStatusButtons && stateCell}
         </Surface>
       )}
-      {onToggleStatusKeys && stateCell}
+      {onToggleStatusButtons && stateCell}
       {!!action && (
         <Surface kind="neutral" style={styles.actionCell}>
           {action}

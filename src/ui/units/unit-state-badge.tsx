@@ -13,7 +13,7 @@ interface UnitStateCellProps {
   width: number;
   /** Puts the time beside the state. */
   isSingleLine: boolean;
-  /** Makes the cell the key that shows and hides the row's status keys. */
+  /** Makes the cell the button that shows and hides the row's status buttons. */
   onPress?: () => void;
   isExpanded?: boolean;
 }

@@ -9,14 +9,14 @@ import type { PresentStatus } from '../../domain/entities/unit';
 import { unitActionMessages } from '../../i18n/unit-action-messages';
 import { unitListMessages } from '../../i18n/unit-list-messages';
 import { useApplication, useLanguage } from '../application';
-import { ActionKey, Row, Segmented, STATUS_ICONS, Tile } from '../components';
+import { ActionButton, Row, Segmented, STATUS_ICONS, Tile } from '../components';
 import { UnitDispatchRows } from '../dispatch/unit-dispatch-rows';
 import { listStatusOptions } from './status-options';
 import { StatusReasonRow } from './status-reason-row';
 import { useStatusChange } from './use-status-change';
 import { useUnitDialog } from './use-unit-dialog';
 
-const styles = StyleSheet.create({ actionKey: { flexGrow: 1 } });
+const styles = StyleSheet.create({ actionButton: { flexGrow: 1 } });
 
 /** The frequent actions on a present unit. */
 export function UnitStatusTiles({ detail: { unit, tasks, history } }: { detail: UnitDetail }): ReactNode {
@@ -61,7 +61,7 @@ export function UnitStatusTiles({ detail: { unit, tasks, history } }: { detail: 
       <Tile>
         <Row gap="xs" align="stretch" isWrapping>
           {actions.map((action) => (
-            <ActionKey key={action.label} {...action} style={styles.actionKey} />
+            <ActionButton key={action.label} {...action} style={styles.actionButton} />
           ))}
         </Row>
       </Tile>

@@ -10,7 +10,7 @@ import { Button, QueryView, Text, Tile, useConfirm } from '../components';
 import { useWeatherOutlook } from './use-weather';
 import { WeatherOutlookView } from './weather-outlook-view';
 
-/** What the dashboard shows now, with the source of the typical values. */
+/** The current `WeatherOutlook`, with the source of the typical values. */
 export function CurrentOutlookTile(): ReactNode {
   const executeCommand = useCommandExecutor();
   const { deployment } = useDeployment();

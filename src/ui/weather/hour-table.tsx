@@ -51,7 +51,7 @@ function HourColumn({ hour }: { hour: WeatherHour }): ReactNode {
   );
 }
 
-/** Typical values carry the sign for a mean and have no weather symbol, so that they do not look like a forecast. */
+/** An hour with `is_typical` has the prefix ø and no condition icon, to distinguish it from a forecast. */
 export const HourTable = memo(function HourTable({ hours }: { hours: readonly WeatherHour[] }): ReactNode {
   const messages = useMessages(weatherMessages);
   const { temperatureUnit, speedUnit } = useWeatherUnits();

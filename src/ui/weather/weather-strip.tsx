@@ -23,7 +23,7 @@ function WeatherTile(): ReactNode {
   );
 }
 
-/** The next 24 hours on the dashboard. They do not concern a read-only deployment. */
+/** The dashboard's outlook for the next 24 hours. Renders nothing for a read-only deployment. */
 export function WeatherStrip(): ReactNode {
   return useDeployment().isReadOnly ? null : <WeatherTile />;
 }

@@ -9,7 +9,7 @@ export interface BoardRow {
   organization?: { abbreviation: string; color: string };
   /** Shown where the width allows. */
   detail?: string;
-  /** A time or a count at the end of the row. */
+  /** A time or a itemCount at the end of the row. */
   value?: string;
   strength?: Strength;
   isAlarm?: boolean;
@@ -24,7 +24,7 @@ export interface BoardRow {
 export interface BoardSection {
   title: string;
   /** Undefined for a section that has no figure above the board. */
-  count?: number;
+  itemCount?: number;
   /** Starts with the section's heading. */
   rows: BoardRow[];
 }

@@ -16,9 +16,9 @@ import { describeDueTime, listUnitSections, type BoardContext } from './unit-sec
 /** A long imported list must not displace the units that are present. */
 const MAX_LISTED_ANNOUNCEMENT_COUNT = 12;
 
-function createSection(title: string, rows: Omit<BoardRow, 'level'>[], count?: number): BoardSection {
+function createSection(title: string, rows: Omit<BoardRow, 'level'>[], itemCount?: number): BoardSection {
   const items = rows.map((row) => ({ ...row, level: ROW_LEVELS.item }));
-  return { title, count, rows: [{ level: ROW_LEVELS.section, name: title }, ...items] };
+  return { title, itemCount, rows: [{ level: ROW_LEVELS.section, name: title }, ...items] };
 }
 
 function buildRequestSection(requests: readonly LanRequest[], context: BoardContext): BoardSection {

@@ -101,7 +101,7 @@ h2.board-row {
   border-color: var(--border);
 }
 
-/* An outline would cover the text of so low a row. */
+/* The row is too low for an outline, which would overlap its text. */
 [data-theme='night'] p.board-row.alarm {
   --secondary-text: var(--on-alarm);
   background: var(--alarm);

@@ -9,7 +9,7 @@ import { fitBoard } from './board-layout';
 import { listBoardSections } from './board-sections';
 import { createDashboardClient } from './dashboard-client';
 
-/** What a 1920×1080 screen leaves below the header, an exercise's banner and the figures. */
+/** The area of a 1920×1080 screen below the header, the exercise banner and the figures. */
 const FULL_HD_AREA = { width: 1920, height: 905, minFontSize: 16 };
 
 async function startBoard() {
@@ -29,7 +29,7 @@ async function startBoard() {
   async function listRowTexts() {
     expect(await client.synchronize()).toBeNull();
     return listBoardSections(client.getState().data, clock, 'en')
-      .filter(({ count }) => count)
+      .filter(({ itemCount }) => itemCount)
       .map(({ rows }) =>
         rows.map(({ name, value, isAlarm }) =>
           [name, value, isAlarm && '!'].filter(Boolean).join(' ').replace(/\s/g, ' '),
@@ -45,7 +45,7 @@ async function startBoard() {
   };
 }
 
-test('categories count vehicles and persons, and the API keeps its count of units', async () => {
+test('categories itemCount vehicles and persons, and the API keeps its itemCount of units', async () => {
   const { checkInTestUnit, listRowTexts, client } = await startBoard();
   await checkInTestUnit({ callsign: 'Strike team', vehicle: '5x LF 20' });
   await checkInTestUnit({ callsign: 'Florian 1', vehicle: 'LF 20' });

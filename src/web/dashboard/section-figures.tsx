@@ -34,11 +34,11 @@ export function SectionFigures({ summary, sections }: BoardProps): ComponentChil
   const messages = useMessages(dashboardMessages);
   const { overdue } = useMessages(boardMessages);
   const { available } = useMessages(unitStateMessages);
-  const counts = [
-    { title: messages.units, count: summary.unit_count },
-    { title: messages.vehicles, count: summary.vehicle_count },
-    { title: messages.trailers, count: summary.trailer_count || undefined },
-    { title: available, count: sections.some(({ title }) => title === available) ? undefined : 0 },
+  const figures = [
+    { title: messages.units, itemCount: summary.unit_count },
+    { title: messages.vehicles, itemCount: summary.vehicle_count },
+    { title: messages.trailers, itemCount: summary.trailer_count || undefined },
+    { title: available, itemCount: sections.some(({ title }) => title === available) ? undefined : 0 },
     ...sections,
   ];
   return (
@@ -46,11 +46,11 @@ export function SectionFigures({ summary, sections }: BoardProps): ComponentChil
       <Figure label={messages.strength}>
         <StrengthFigure strength={summary.strength} />
       </Figure>
-      {counts.map(
-        ({ title, count }) =>
-          count !== undefined && (
+      {figures.map(
+        ({ title, itemCount }) =>
+          itemCount !== undefined && (
             <Figure key={title} label={title}>
-              {count}
+              {itemCount}
             </Figure>
           ),
       )}

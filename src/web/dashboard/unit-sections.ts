@@ -55,11 +55,17 @@ function listAvailableRows(units: BoardUnit[], { language }: BoardContext): Boar
   return countByCategory(units).flatMap(({ categoryId, resourceCount }) => [
     { level: ROW_LEVELS.group, name: formatResourceCount(categoryId, resourceCount, language) },
     ...units.flatMap((unit): BoardRow[] => {
-      const count = countResources(unit, categoryId);
-      if (count === 0) return [];
+      const unitResourceCount = countResources(unit, categoryId);
+      if (unitResourceCount === 0) return [];
       const vehicles = unit.vehicles.filter((vehicle) => listVehicleCategories([vehicle])[0] === categoryId);
       const isOptional = listVehicleCategories(unit.vehicles)[0] !== categoryId;
-      return [{ ...toUnitRow(unit, vehicles), value: count > 1 ? `${count}×` : undefined, isOptional }];
+      return [
+        {
+          ...toUnitRow(unit, vehicles),
+          value: unitResourceCount > 1 ? `${unitResourceCount}×` : undefined,
+          isOptional,
+        },
+      ];
     }),
   ]);
 }
@@ -118,6 +124,10 @@ export function listUnitSections(units: readonly BoardUnit[], context: BoardCont
     const stateUnits = sortedUnits.filter((unit) => getUnitState(unit, now) === state);
     const title = unitStateMessages[language][state];
     const heading = { level: ROW_LEVELS.section, name: title, strength: sumStrengths(stateUnits) };
-    return { title, count: stateUnits.length, rows: [heading, ...ROW_BUILDERS[state](stateUnits, context)] };
+    return {
+      title,
+      itemCount: stateUnits.length,
+      rows: [heading, ...ROW_BUILDERS[state](stateUnits, context)],
+    };
   });
 }

@@ -87,7 +87,7 @@ h1,
   text-overflow: ellipsis;
 }
 
-/* Content that does not fit wraps behind the empty first item, to a line that is cut off. */
+/* Content that does not fit wraps after the empty `::before` item, to a line that `overflow` clips. */
 .optional {
   display: flex;
   flex-wrap: wrap;

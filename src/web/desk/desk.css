@@ -3,7 +3,7 @@
 @import './log/log.css';
 @import './laptop.css' (min-width: 1000px);
 
-/* A mouse needs smaller targets than a glove. */
+/* A fine pointer allows smaller targets than touch input. */
 @media (pointer: fine) {
   body {
     --target-standard: 2.25rem;

@@ -22,7 +22,10 @@ interface Popup {
   options: string[];
 }
 
-/** Only an arrow key or a click takes an option, because "Florian 1/4" may be meant although "Florian 1/44" is known. */
+/**
+ * An option is selected only by an arrow key or a click, because a valid input ("Florian 1/4") can be the prefix of an
+ * option ("Florian 1/44").
+ */
 export function CompletionField({
   label,
   name,

@@ -41,7 +41,7 @@
   min-width: 0;
 }
 
-/* Six keys of 56 px fit a 360 px screen only by extending into the tile's padding. */
+/* Six buttons of 56 px fit a 360 px screen only by extending into the tile's padding. */
 @media (max-width: 389px) {
   .columns.steppers {
     gap: var(--space-xs);

@@ -7,18 +7,18 @@ import { useMessages } from '../application';
 import { layoutStyles, Surface, Text } from '../components';
 import { getUnitTitle } from '../identity/get-unit-title';
 
-interface RowStatusKeysProps {
+interface RowStatusButtonsProps {
   unit: Unit;
   onSelect: (status: PresentStatus) => void;
 }
 
 const styles = StyleSheet.create({
   title: { flex: 3, minWidth: 44, justifyContent: 'center', paddingLeft: SPACING.sm },
-  key: { ...CONTROL_BORDER, flexGrow: 1, flexBasis: 84, justifyContent: 'center' },
+  button: { ...CONTROL_BORDER, flexGrow: 1, flexBasis: 84, justifyContent: 'center' },
 });
 
 /** Takes the position of a row's content, so that no other row moves: the unit's title and its two other statuses. */
-export function RowStatusKeys({ unit, onSelect }: RowStatusKeysProps): ReactNode {
+export function RowStatusButtons({ unit, onSelect }: RowStatusButtonsProps): ReactNode {
   const labels = useMessages(statusMessages);
   return (
     <>
@@ -28,7 +28,7 @@ export function RowStatusKeys({ unit, onSelect }: RowStatusKeysProps): ReactNode
         </Text>
       </Surface>
       {PRESENT_STATUSES.filter((status) => status !== unit.status).map((status) => (
-        <Surface key={status} kind="control" onPress={() => onSelect(status)} style={styles.key}>
+        <Surface key={status} kind="control" onPress={() => onSelect(status)} style={styles.button}>
           <Text
             variant="tag"
             maxFontSizeMultiplier={MAX_FONT_SCALES.fixedWidth}

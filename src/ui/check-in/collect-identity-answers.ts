@@ -5,7 +5,7 @@ import type { UnitMatch } from '../../domain/identity/match-unit';
 import type { UnitRecord } from '../../domain/identity/unit-identity';
 import type { Language } from '../../domain/language';
 import { checkInMessages } from '../../i18n/check-in-messages';
-import type { AskIdentity } from '../identity/use-identity-dialog';
+import type { PromptForIdentity } from '../identity/use-identity-dialog';
 
 interface SameUnitAnswer<Known> {
   unit: Known;
@@ -22,14 +22,14 @@ export interface IdentityAnswers {
 }
 
 /** Whether exactly one unit has the verdict `match`. The check-in command links that one by itself. */
-function hasSoleMatch(matches: readonly UnitMatch<UnitRecord>[]): boolean {
+function hasSingleMatch(matches: readonly UnitMatch<UnitRecord>[]): boolean {
   return matches.filter(({ verdict }) => verdict === 'match').length === 1;
 }
 
 /** Asks about each known unit for which the check-in command cannot decide, until one is the same. */
-export async function askIdentityQuestions(
+export async function collectIdentityAnswers(
   { candidate, present, announced, departed }: IdentityQuestions,
-  askIdentity: AskIdentity,
+  promptForIdentity: PromptForIdentity,
   language: Language,
 ): Promise<IdentityAnswers> {
   const labels = checkInMessages[language].recordLabels;
@@ -41,7 +41,7 @@ export async function askIdentityQuestions(
     combinesRecords = true,
   ): Promise<SameUnitAnswer<Known> | undefined> {
     for (const { unit } of matches) {
-      const choices = await askIdentity({
+      const choices = await promptForIdentity({
         known: { label: getLabel(unit), record: unit },
         candidate: { label: labels.entered, record: candidate },
         combinesRecords,
@@ -55,10 +55,10 @@ export async function askIdentityQuestions(
   const presentAnswer = await findSameUnit(present, (unit) => labels.present(unit.unit_number));
   if (presentAnswer) return { present: presentAnswer, distinctUnitIds };
 
-  const isAsAnnounced = hasSoleMatch(announced) && announced[0]?.differingFields.length === 0;
-  const announcedAnswer = await findSameUnit(isAsAnnounced ? [] : announced, () => labels.announced);
+  const equalsAnnouncement = hasSingleMatch(announced) && announced[0]?.differingFields.length === 0;
+  const announcedAnswer = await findSameUnit(equalsAnnouncement ? [] : announced, () => labels.announced);
   const departedAnswer = await findSameUnit(
-    hasSoleMatch(departed) ? [] : departed,
+    hasSingleMatch(departed) ? [] : departed,
     (unit) => labels.departed(unit.unit_number),
     false,
   );

@@ -6,7 +6,7 @@ import { layoutStyles } from './layout';
 import { Surface } from './surface';
 import { Text } from './text';
 
-interface ActionKeyProps {
+interface ActionButtonProps {
   icon: IconComponent;
   label: string;
   onPress: () => void;
@@ -17,7 +17,7 @@ interface ActionKeyProps {
 }
 
 const styles = StyleSheet.create({
-  key: {
+  button: {
     ...CONTROL_BORDER,
     minWidth: TARGET_SIZES.large,
     minHeight: TARGET_SIZES.large,
@@ -30,10 +30,10 @@ const styles = StyleSheet.create({
   rowKey: { minHeight: TARGET_SIZES.standard, margin: SPACING.sm, gap: SPACING.gap },
 });
 
-/** A square key with its label below the icon, for a footer with several actions. */
-export function ActionKey({ icon, label, isInRow, style, ...pressProps }: ActionKeyProps): ReactNode {
+/** A square button with its label below the icon, for a footer with several actions. */
+export function ActionButton({ icon, label, isInRow, style, ...pressProps }: ActionButtonProps): ReactNode {
   return (
-    <Surface {...pressProps} kind="control" style={[styles.key, isInRow && styles.rowKey, style]}>
+    <Surface {...pressProps} kind="control" style={[styles.button, isInRow && styles.rowKey, style]}>
       <Icon icon={icon} />
       <Text
         variant="tag"

@@ -3,8 +3,8 @@ import { listActiveAlerts, type Alert } from '../../domain/alerts/active-alerts'
 import { useClockValue, useCoreQuery, useOptionalDeployment } from '../application';
 import { useDeadlines } from './use-deadlines';
 
-/** The alert that the bar above the tabs shows: the first due one, preferably of the selected deployment. */
-export function useShownAlert(): Alert | undefined {
+/** The first active alert of the selected deployment, or else of any deployment. */
+export function useVisibleAlert(): Alert | undefined {
   const selectedId = useOptionalDeployment()?.deployment.id;
   const deadlines = useDeadlines();
   const { data: snoozes } = useCoreQuery(['snooze-times'], ['device_values'], getSnoozes);

@@ -1,5 +1,5 @@
-/** The app's mark: units in formation behind a gate, one of them leaving. Icon, splash screen and About share it. */
-export const APP_MARK = {
+/** The SVG paths of the logo, shared by the app icon, the splash screen and `AppLogo`. */
+export const APP_LOGO = {
   viewBox: '0 0 100 100',
   /** Filled with the text color of the bar. */
   formationPath: 'M0 0h56v8H8v84h84V44h8v56H0zM18 18h28v28H18zM18 54h28v28H18zM54 54h28v28H54z',
