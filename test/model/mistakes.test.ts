@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { TASK_COMMANDS } from '../../src/core/tasks/task-command-registry';
-import { UNIT_COMMANDS } from '../../src/core/units/unit-command-registry';
+import * as taskCommands from '../../src/core/tasks/task-command-registry';
+import * as unitCommands from '../../src/core/units/unit-command-registry';
 import { createUnitScenario } from '../support/unit-scenario';
 import { COMMAND_NAMES, createSequenceArbitrary, createStepArbitrary } from './step-arbitraries';
 import { buildCommand, createRun, describeUnits, runCommand, runStep, tryCommand } from './step-runner';
@@ -77,7 +77,7 @@ async function expectSameRecords({ run, twin, twinIdById }, commands) {
 
 test('the model covers every command of units and tasks', () => {
   expect([...COMMAND_NAMES, 'revertEntries', 'redateEntries'].sort()).toEqual(
-    ['checkInUnit', ...Object.keys({ ...UNIT_COMMANDS, ...TASK_COMMANDS })].sort(),
+    ['checkInUnit', ...Object.keys({ ...unitCommands, ...taskCommands })].sort(),
   );
 });
 

@@ -18,8 +18,7 @@ import {
   changeAnnouncementStates,
   type AnnouncementChange,
 } from './announcement-entries';
-import { checkInAnnouncedUnits } from './check-in-announced-units';
-import { updateAnnouncedUnit, updateAnnouncements } from './update-announcements';
+import { updateAnnouncements } from './update-announcements';
 
 function buildCreation(
   scope: CommandScope,
@@ -31,7 +30,7 @@ function buildCreation(
 }
 
 /** Announces one typed unit. Refuses one that is or may be expected or present, unless `distinct_unit_ids` has that id. */
-const announceUnit = defineCommand({
+export const announceUnit = defineCommand({
   inputSchema: announcementSchema.safeExtend({ distinct_unit_ids: z.array(z.string()).default([]) }),
   scope: 'deployment',
   accessLevel: 'leader',
@@ -53,7 +52,7 @@ const announceUnit = defineCommand({
 });
 
 /** Applies an imported list, wholly or not at all. Announced units count toward no strength. */
-const announceUnits = defineCommand({
+export const announceUnits = defineCommand({
   inputSchema: importSchema,
   scope: 'deployment',
   accessLevel: 'leader',
@@ -80,18 +79,10 @@ const announceUnits = defineCommand({
 });
 
 /** Skips units that are no longer expected. */
-const cancelAnnouncements = defineCommand({
+export const cancelAnnouncements = defineCommand({
   inputSchema: z.object({ announced_unit_ids: z.union([z.array(z.string()), z.literal('all')]) }),
   scope: 'deployment',
   accessLevel: 'leader',
   handleCommand: (scope, { announced_unit_ids }) =>
     changeAnnouncementStates(scope, 'announcements_cancelled', announced_unit_ids),
 });
-
-export const ANNOUNCEMENT_COMMANDS = {
-  announceUnit,
-  announceUnits,
-  updateAnnouncedUnit,
-  checkInAnnouncedUnits,
-  cancelAnnouncements,
-};

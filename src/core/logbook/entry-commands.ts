@@ -7,7 +7,7 @@ import { openItemMessages } from '../../i18n/open-item-messages';
 import { defineCommand, type CommandDefinition } from '../commands/define-command';
 import { getEntryDetails } from './entry-queries';
 
-const addLogEntry = defineCommand({
+export const addLogEntry = defineCommand({
   inputSchema: entrySchema,
   scope: 'deployment',
   accessLevel: 'desk',
@@ -24,7 +24,7 @@ const addLogEntry = defineCommand({
  * Appends the next version of the entry at `original_seq`, which references the latest one and by default keeps its
  * time. It changes no unit and no timer. Throws `entry_already_corrected` for a version after `base_seq`.
  */
-const correctLogEntry = defineCommand({
+export const correctLogEntry = defineCommand({
   inputSchema: entrySchema.safeExtend({ original_seq: z.int() }),
   scope: 'deployment',
   accessLevel: 'desk',
@@ -77,9 +77,5 @@ function defineItemCommand(
   });
 }
 
-export const ENTRY_COMMANDS = {
-  addLogEntry,
-  correctLogEntry,
-  resolveEntry: defineItemCommand('entry_resolved', 'open'),
-  reopenEntry: defineItemCommand('entry_reopened', 'done'),
-};
+export const resolveEntry = defineItemCommand('entry_resolved', 'open');
+export const reopenEntry = defineItemCommand('entry_reopened', 'done');

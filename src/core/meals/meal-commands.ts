@@ -11,7 +11,7 @@ import { assertUnitPresent, getUnit } from '../units/get-unit';
 import { getSavedMealPlan } from './meal-queries';
 
 /** Replaces the plan with `plan_id`, or adds one. */
-const saveMealPlan = defineCommand({
+export const saveMealPlan = defineCommand({
   inputSchema: createDeferredSchema<MealPlanInput>().and(z.object({ plan_id: z.string().optional() })),
   scope: 'deployment',
   accessLevel: 'leader',
@@ -35,7 +35,7 @@ const saveMealPlan = defineCommand({
   },
 });
 
-const withdrawMealPlan = defineCommand({
+export const withdrawMealPlan = defineCommand({
   inputSchema: z.object({ plan_id: z.string() }),
   scope: 'deployment',
   accessLevel: 'leader',
@@ -53,7 +53,7 @@ const withdrawMealPlan = defineCommand({
 });
 
 /** Logs that a unit has received its fuel or beds, and sets `field` to 0. Without an open need it appends nothing. */
-const fulfillNeed = defineCommand({
+export const fulfillNeed = defineCommand({
   inputSchema: z.object({ unit_id: z.string(), field: z.enum(NEED_FIELDS) }),
   scope: 'deployment',
   accessLevel: 'leader',
@@ -72,5 +72,3 @@ const fulfillNeed = defineCommand({
     });
   },
 });
-
-export const MEAL_COMMANDS = { saveMealPlan, withdrawMealPlan, fulfillNeed };

@@ -12,7 +12,8 @@ import { createAccessError, STATION_RESTRICTIONS } from './station-restrictions'
 const WRITER_ID_LENGTH = 32;
 
 function isCommandName(name: string): name is CommandName {
-  return Object.hasOwn(COMMANDS, name);
+  // `Object.hasOwn` would accept the `__esModule` marker of the bundled module.
+  return Object.keys(COMMANDS).includes(name);
 }
 
 /** `executeCommand` within a station's rights, with its operator as the writer. Calls must not overlap. */

@@ -1,20 +1,5 @@
-import { assignUnits, releaseUnits, relieveUnit } from './assignment-commands';
-import { cancelTask, completeTask } from './closing-commands';
-import { cancelReservations, dispatchUnits, reserveUnits } from './reservation-commands';
-import { createTask, updateTask } from './task-commands';
-import { correctTaskTimes, reopenTask } from './task-corrections';
-
-export const TASK_COMMANDS = {
-  createTask,
-  updateTask,
-  assignUnits,
-  releaseUnits,
-  relieveUnit,
-  reserveUnits,
-  cancelReservations,
-  dispatchUnits,
-  completeTask,
-  cancelTask,
-  reopenTask,
-  correctTaskTimes,
-};
+export { assignUnits, releaseUnits, relieveUnit } from './assignment-commands';
+export { cancelTask, completeTask } from './closing-commands';
+export { cancelReservations, dispatchUnits, reserveUnits } from './reservation-commands';
+export { createTask, updateTask } from './task-commands';
+export { correctTaskTimes, reopenTask } from './task-corrections';

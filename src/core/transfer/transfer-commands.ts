@@ -9,7 +9,7 @@ import { getIsFilePendingValue } from './pending-file';
 const inputSchema = z.object({ deployment_id: z.string() });
 
 /** Logs the transfer and makes the deployment read-only. `needs_file` is false if another device already continues it. */
-const markTransferred = defineCommand({
+export const markTransferred = defineCommand({
   inputSchema: inputSchema.extend({ needs_file: z.boolean().default(true) }),
   scope: 'device',
   accessLevel: 'leader',
@@ -28,7 +28,7 @@ const markTransferred = defineCommand({
 });
 
 /** Makes a transferred deployment writable without its return. The logs diverge if the receiver has written too. */
-const resumeDeployment = defineCommand({
+export const resumeDeployment = defineCommand({
   inputSchema,
   scope: 'device',
   accessLevel: 'leader',
@@ -43,5 +43,3 @@ const resumeDeployment = defineCommand({
     });
   },
 });
-
-export const TRANSFER_COMMANDS = { markTransferred, resumeDeployment };
