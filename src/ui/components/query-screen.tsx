@@ -1,5 +1,8 @@
 import type { ReactNode } from 'react';
-import type { QueryResult } from '../application';
+import { View } from 'react-native';
+import { goBack, type QueryResult } from '../application';
+import { Header } from './header';
+import { layoutStyles } from './layout';
 import { QueryView } from './query-view';
 import { Screen } from './screen';
 
@@ -13,9 +16,15 @@ interface QueryScreenProps<Data> {
 /** The loading and error states of a screen whose form takes its default values from `query`. */
 export function QueryScreen<Data>({ title, query, children }: QueryScreenProps<Data>): ReactNode {
   if (query.data !== undefined) return children(query.data);
+  const status = <QueryView query={query}>{children}</QueryView>;
+  if (query.error) return <Screen title={title}>{status}</Screen>;
+  // No `Screen`, whose keyboard handling would be set up only to be replaced a moment later.
   return (
-    <Screen title={title}>
-      <QueryView query={query}>{children}</QueryView>
-    </Screen>
+    <View style={layoutStyles.fill}>
+      <Header title={title} onBack={goBack} />
+      <View role="main" style={layoutStyles.fill}>
+        {status}
+      </View>
+    </View>
   );
 }
