@@ -24,6 +24,8 @@ export const transferLogMessages = defineMessages({
       assignments_overlap: 'Sent to a different task on each device. The later task ends the earlier one.',
       unit_duplicated: 'Their plates or callsigns are equal or similar. Is one unit listed twice?',
       departure_unclear: 'One device has it back, the other checked it out later. Is it still here?',
+      parts_unclear:
+        'Split or joined on only one device. Are the strengths and checkouts of all parts right?',
     } satisfies Record<ConflictReason, string>,
     combined: 'Combined with the unit entered on this device',
     earlierStay: (unitLabel: string) => `Earlier stay: ${unitLabel}`,
@@ -54,6 +56,8 @@ export const transferLogMessages = defineMessages({
         'Kennzeichen oder Funkrufname sind gleich oder ähnlich. Ist eine Einheit doppelt erfasst?',
       departure_unclear:
         'Auf einem Gerät ist sie zurück, das andere hat sie später abgemeldet. Ist sie noch da?',
+      parts_unclear:
+        'Nur auf einem Gerät aufgeteilt oder zusammengeführt. Stimmen Stärke und Abmeldung aller Teile?',
     },
     combined: 'Mit der auf diesem Gerät erfassten Einheit zusammengeführt',
     earlierStay: (unitLabel) => `Früherer Aufenthalt: ${unitLabel}`,

@@ -1,6 +1,6 @@
 import type { Unit } from '../../domain/entities/unit';
 import { listAssignments } from '../../domain/history/assignments';
-import { HistoryDraft } from '../../domain/history/history-draft';
+import { HistoryDraft, type UnitDraft } from '../../domain/history/history-draft';
 import { joinTextParts } from '../../domain/join-text-parts';
 import type { MergeConflict, UnitPair } from '../../domain/merge/merge-review';
 import type { UnitHistory } from '../../domain/units/unit-history';
@@ -60,6 +60,28 @@ async function checkDepartures(
   return [{ key: `${unit.id} departures`, reason: 'departure_unclear', title: getUnitLabel(stay) }];
 }
 
+/** One device stated a force or a checkout without knowing the other's earlier split or join, so it can mean other parts. */
+function checkParts({ headSeq, ownSeqs }: MergeSides, unit: UnitDraft): MergeConflict[] {
+  const { facts } = unit.history;
+  return facts.flatMap((transfer, index): MergeConflict[] => {
+    const part = transfer.attribute === 'force' && unit.findCounterpart(transfer)?.unit.row;
+    if (!part || part.voided_at) return [];
+    const isUnclear = facts.slice(index + 1).some(({ seq, attribute, value }) => {
+      const isFromOtherDevice =
+        transfer.seq > headSeq ? ownSeqs.has(seq) : ownSeqs.has(transfer.seq) && seq > headSeq;
+      return (
+        isFromOtherDevice &&
+        !value.transfer &&
+        (attribute === 'force' || (attribute === 'departure' && !part.checked_out_at))
+      );
+    });
+    const title = joinTextParts([unit.row, part].map(getUnitLabel));
+    return isUnclear
+      ? [{ key: `${part.id} ${transfer.value.transfer}`, reason: 'parts_unclear', title }]
+      : [];
+  });
+}
+
 async function checkDuplicate(
   { transaction }: CommandScope,
   { changedIds, pairs }: MergeSides,
@@ -80,8 +102,10 @@ export async function checkMergedUnit(
   sides: MergeSides,
   initialUnit: Unit,
 ): Promise<MergeConflict[]> {
-  const { row, history } = await loadUnit(scope, new HistoryDraft(), initialUnit.id);
+  const unit = await loadUnit(scope, new HistoryDraft(), initialUnit.id);
+  const { row, history } = unit;
   return [
+    ...checkParts(sides, unit),
     ...(await checkAssignments(scope, sides, row, history)),
     ...(await checkDepartures(scope, sides, row, history)),
     ...(await checkDuplicate(scope, sides, initialUnit, row)),

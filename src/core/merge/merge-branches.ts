@@ -1,4 +1,5 @@
 import type { Unit } from '../../domain/entities/unit';
+import { listRetypedParts } from '../../domain/merge/list-retyped-parts';
 import type { MergeConflict, MergeReview, UnitPair } from '../../domain/merge/merge-review';
 import { listCounterpartSeqs } from '../../domain/merge/merge-state';
 import type { ProgressOptions } from '../../domain/progress';
@@ -91,17 +92,21 @@ export async function mergeBranches(
     },
     signal,
   );
+  const ownUnits: Unit[] = [];
   await visitInTimeSlices(
     [...addedIds, ...state.ownIds],
     async (id) => {
       const [unit] = await findUnits(scope.transaction, scope.deploymentId, [id]);
       if (!unit) return;
-      if (addedIds.has(id) && !unit.voided_at) result.addedUnits.push(unit);
+      if (!unit.voided_at) (addedIds.has(id) ? result.addedUnits : ownUnits).push(unit);
       const unseenIds = addedIds.has(id) ? sides.changedIds : idsNewToDevice;
       if (unseenIds.size > 0) await linkArrival(scope, unit, unseenIds);
     },
     signal,
   );
+  const listedTitles = new Set(result.conflicts.map(({ title }) => title));
+  const retypedParts = await listRetypedParts(result.addedUnits, ownUnits);
+  result.conflicts.push(...retypedParts.filter(({ title }) => !listedTitles.has(title)));
   await appendConflictList(scope, result.conflicts);
   return result;
 }

@@ -269,3 +269,28 @@ test('a unit that was entered again is not added, even if a split has since move
     { crew: 2, vehicles: [{ plate: 'AW-7' }] },
   ]);
 });
+
+const PART_STRENGTH = { leaders: 0, subleaders: 0, crew: 2 };
+
+test.each([
+  ['a strength', 'updateUnit', { crew: 7, mode: 'change' }],
+  ['a checkout', 'checkOutUnits', {}],
+  ['a check-in of the part', 'checkInUnit', { org: 'Feuerwehr', ...PART_STRENGTH }],
+])(
+  '%s that was entered without knowing a split is listed in either direction',
+  async (_, commandName, input) => {
+    for (const isSplitInFile of [true, false]) {
+      const { first, spare, unitIds } = await setUpSpareDevice();
+      const [splittingDevice, otherDevice] = isSplitInFile ? [first, spare] : [spare, first];
+      first.setTime('13:00');
+      await splittingDevice.splitUnit(unitIds[0], PART_STRENGTH);
+      first.setTime('14:00');
+      await otherDevice.executeCommand(commandName, {
+        unit_id: unitIds[0],
+        unit_ids: [unitIds[0]],
+        ...input,
+      });
+      expect(await mergeAndListConflicts(first, spare)).toEqual([expect.stringMatching(/^parts_unclear /)]);
+    }
+  },
+);

@@ -23,7 +23,8 @@ export type ConflictReason =
   // Both devices' changes apply, and the result needs a check.
   | 'assignments_overlap'
   | 'unit_duplicated'
-  | 'departure_unclear';
+  | 'departure_unclear'
+  | 'parts_unclear';
 
 export interface EntrySummary {
   seq: number;
