@@ -24,7 +24,7 @@ export interface CoreContext {
   readonly corruptions: EventEmitter<void>;
   /** Held by a command from the start of its transaction until the checkpoint has moved. */
   readonly commandMutex: Mutex;
-  /** Keeps verification apart from anonymisation and restore, which rewrite stored entries. */
+  /** Makes verification mutually exclusive with anonymisation and restore, which rewrite stored entries. */
   readonly chainMutex: Mutex;
   /** The region setting as last committed, or else the device's region. */
   getRegion(): Region;
@@ -55,7 +55,7 @@ export async function openContext(
   const database = await openDatabase(ports.sqlDriver, credentials, corruptions.emit, onUpgradeProgress);
   const changes = createEventEmitter<readonly TableName[]>();
   const runningWork = new Set<Promise<unknown>>();
-  // A damaged `settings` table must not keep the database closed.
+  // A damaged `settings` table must not prevent opening the database.
   let storedRegion = await readStoredRegion(database).catch(() => undefined);
 
   async function trackWork<Result>(work: () => Promise<Result>): Promise<Result> {

@@ -87,7 +87,7 @@ describe('notifications', () => {
     expect((await listTriggerTimes('report'))[0]).toBe('13:20');
   });
 
-  test('stay below the 64 that iOS keeps, nearest first', async () => {
+  test('stay below the iOS limit of 64, nearest first', async () => {
     const { context, clock, scheduler, deployUnit, listTriggerTimes } = await createAlertEnvironment();
     for (let index = 0; index < 35; index++) {
       await deployUnit();

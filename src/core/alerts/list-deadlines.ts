@@ -20,7 +20,7 @@ export const DEADLINE_TABLES: readonly TableName[] = [
 
 /**
  * Covers every writable deployment, whichever one the tabs show. It follows every command, so it reads few rows.
- * A time after `now` comes from a wrong clock and silences no alert: the earliest time that it can stand for counts.
+ * A time after `now` comes from a wrong clock and suppresses no alert: its lower bound is used.
  */
 export async function listDeadlines(reader: DatabaseReader, now: Date): Promise<Deadlines[]> {
   const { report_interval_min, deploy_warn_min } = await getSettings(reader);
@@ -53,7 +53,7 @@ export async function listDeadlines(reader: DatabaseReader, now: Date): Promise<
       return {
         deploymentId: id,
         deploymentName: name,
-        // Without any real time, the report is due. Rounding keeps the deadline the same, so that it can be postponed.
+        // Without a valid start time, the report is due. Rounding keeps the deadline the same, so that it can be snoozed.
         reportDueMs:
           intervalStartMs <= limitMs
             ? intervalStartMs + reportIntervalMs

@@ -10,7 +10,7 @@ export async function getSnoozes(reader: DatabaseReader): Promise<Snoozes> {
   return (await snoozesValue.read(reader)) ?? {};
 }
 
-/** Stored, so that unlocking does not bring a postponed alert back early. */
+/** Persists the snooze of `alertKey`, so that an unlock does not reactivate the alert. */
 export function snoozeAlert(context: CoreContext, alertKey: string): Promise<void> {
   return context.runTransaction(['device_values'], async (transaction) => {
     const now = context.ports.clock.getNow();

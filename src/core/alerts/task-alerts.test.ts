@@ -44,7 +44,7 @@ describe('task alerts', () => {
     expect(await listAlertKinds()).toEqual([]);
   });
 
-  test('a request is pointed out once for each fitting unit that checks in, returns or ends its rest', async () => {
+  test('a request alerts once for each matching unit that checks in, returns or ends its rest', async () => {
     const { context, deploymentId, clock, executeCommand, addTask, checkInVehicle, listAlertKinds } =
       await createEnvironment();
     async function expectAndSnoozeMatch() {

@@ -124,7 +124,7 @@ export async function getAnnouncedUnits(
   });
 }
 
-/** A bare "1/44" resembles the 1/44 of every town. */
+/** A callsign without a name, such as "1/44", is similar to that of every town. */
 const MAX_CONFLICTING_UNIT_COUNT = 3;
 
 /** The present and expected units that a new announcement of `record` is most likely to repeat. */

@@ -82,7 +82,7 @@ test.each([
   expect(await getExpectedUnitCount()).toBe(expectedCount);
 });
 
-test('a prefilled arrival keeps cleared fields empty, ignores a stale id, and can be undone', async () => {
+test('a prefilled arrival keeps cleared fields empty, ignores an outdated id, and can be voided', async () => {
   const { context, deploymentId, checkInTestUnit, getExpectedUnitCount, ids } =
     await createAnnouncedDeployment();
   const unit = await checkInTestUnit({ announced_unit_id: ids[0], is_prefilled: true });

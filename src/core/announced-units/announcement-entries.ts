@@ -53,7 +53,7 @@ export async function appendAnnouncementEntries<Item>(
   }
 }
 
-const TRANSITIONS = {
+const STATE_TRANSITIONS = {
   announcements_cancelled: { oldState: 'expected', newState: 'cancelled' },
   announcements_restored: { oldState: 'cancelled', newState: 'expected' },
 } as const;
@@ -61,12 +61,12 @@ const TRANSITIONS = {
 /** Skips the units that are not in the transition's old state. */
 export async function changeAnnouncementStates(
   scope: CommandScope,
-  type: keyof typeof TRANSITIONS,
+  type: keyof typeof STATE_TRANSITIONS,
   ids: readonly string[] | 'all',
 ): Promise<void> {
   if (ids.length === 0) return;
   const { transaction, deploymentId } = scope;
-  const { oldState, newState } = TRANSITIONS[type];
+  const { oldState, newState } = STATE_TRANSITIONS[type];
   const rows = await transaction
     .selectFrom('announced_units')
     .select('id')

@@ -5,9 +5,9 @@ import { createCommandExecutor } from '../commands/execute-command';
 import { countExpectedUnits } from './announced-unit-queries';
 import { listArrivalCandidates, listExpectedFormations } from './formation-queries';
 
-const buildAnnouncement = (number, fields) => ({
-  callsign: `Florian Sinzig ${number}/46`,
-  vehicles: [{ type: 'LF 20', plate: `AW-FW ${number}` }],
+const buildAnnouncement = (unitNumber, fields) => ({
+  callsign: `Florian Sinzig ${unitNumber}/46`,
+  vehicles: [{ type: 'LF 20', plate: `AW-FW ${unitNumber}` }],
   strength: '1/8',
   formation: 'Zug 1',
   ...fields,
@@ -39,7 +39,7 @@ test('the selected units arrive with their announced values, each only once', as
     vegan_count: 2,
   };
   const { checkInFormation, listUnits, getExpectedCount, ids } = await createFormationEnvironment(
-    [1, 2, 3].map((number) => buildAnnouncement(number, details)),
+    [1, 2, 3].map((unitNumber) => buildAnnouncement(unitNumber, details)),
   );
   await checkInFormation({ announced_unit_ids: [ids[0], ids[0], ids[2]] });
   expect(await listUnits()).toMatchObject(Array(2).fill({ ...details, org_abbreviation: 'FW', crew: 8 }));
@@ -88,7 +88,7 @@ test('a possible duplicate stays expected after a confirmation that names it', a
 test('similar announcements both arrive, and so does one that was cancelled meanwhile', async () => {
   const { checkInFormation, executeCommand, listUnits, getExpectedCount, ids } =
     await createFormationEnvironment(
-      [1, 2].map((number) => buildAnnouncement(number, { callsign: 'Florian 1/46' })),
+      [1, 2].map((unitNumber) => buildAnnouncement(unitNumber, { callsign: 'Florian 1/46' })),
     );
   await executeCommand('cancelAnnouncements', { announced_unit_ids: [ids[0]] });
   await checkInFormation();

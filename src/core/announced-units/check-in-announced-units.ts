@@ -74,7 +74,7 @@ async function needsComparison(
 }
 
 /**
- * Checks in several announced units, each with its own entry. Units that have already arrived are skipped, and one that
+ * Checks in several announced units, each with a separate entry. Units that have already arrived are skipped, and one that
  * was cancelled meanwhile arrives nevertheless. Possible duplicates stay expected, after a confirmation that names them.
  */
 export const checkInAnnouncedUnits = defineCommand({

@@ -96,14 +96,14 @@ test('cancelled, present and departed units return only when they are selected',
   expect(listStatuses(await planRows(rows))).toEqual(['unchanged', 'unchanged', 'present', 'present']);
 });
 
-test('another list makes no unit missing, and its equal unnamed row is a question', async () => {
+test('another list makes no unit missing, and its equal unnamed row is undecided', async () => {
   const { planRows } = await createImportEnvironment([FLORIAN, HEROS, UNNAMED]);
   const plan = await planRows([AKKON, 'Akkon Bonn 2/83;JUH;KTW;BN-JU 84', UNNAMED]);
   expect(listStatuses(plan)).toEqual(['new', 'new', 'undecided']);
   expect(plan).toMatchObject({ missingUnits: [], listId: null });
 });
 
-test('an unnamed row with another strength is a question, and changes the unit once confirmed', async () => {
+test('an unnamed row with another strength is undecided, and changes the unit once confirmed', async () => {
   const { planRows, applyPlan, listUnits, ids } = await createImportEnvironment([HEROS, UNNAMED]);
   const rows = [HEROS, ';DRK;RTW;;1/2'];
   const plan = await planRows(rows);
@@ -113,7 +113,7 @@ test('an unnamed row with another strength is a question, and changes the unit o
   expect(await listUnits()).toMatchObject([{ id: ids[0] }, { id: ids[1], crew: 2 }]);
 });
 
-test('a repeated row adds its values to the first, and a contradiction is a question', async () => {
+test('a repeated row adds its values to the first, and a contradiction is undecided', async () => {
   const { planRows, applyPlan, listUnits } = await createImportEnvironment();
   const rows = [FLORIAN, `${FLORIAN};Allrad`, FLORIAN.replace('1/8', '1/5')];
   const plan = await planRows(rows);
@@ -149,7 +149,7 @@ test('two rows that name one known unit, by its callsign and by its plate, add n
   ]);
 });
 
-test('a retyped row is never new, whether its unit is expected or was checked in by hand', async () => {
+test('a row with a spelling variant is never new, whether its unit is expected or was checked in manually', async () => {
   const announced = await createImportEnvironment([FLORIAN]);
   const present = await createImportEnvironment();
   await present.checkInTestUnit({

@@ -9,6 +9,7 @@ import {
   announcementUpdateSchema,
   type AnnouncementUpdate,
 } from '../../domain/announced-units/announcement-schema';
+import { omitFields } from '../../domain/collections';
 import { requireConfirmation } from '../../domain/commands/confirmations';
 import type { AnnouncedUnit } from '../../domain/entities/unit';
 import { AppError } from '../../domain/errors/app-error';
@@ -21,12 +22,7 @@ import { pickChangedValues } from '../../domain/log/logged-fields';
 import { describeFieldChange } from '../../i18n/format-field-change';
 import type { CommandScope } from '../commands/command-transaction';
 import { defineCommand } from '../commands/define-command';
-import {
-  describeFieldEdit,
-  omitInputFields,
-  resolveEditConflicts,
-  type FieldEdit,
-} from '../history/field-edits';
+import { describeFieldEdit, resolveEditConflicts, type FieldEdit } from '../history/field-edits';
 import { getAnnouncedUnit, getAnnouncedUnits, listConflictingUnits } from './announced-unit-queries';
 import { appendAnnouncementEntries, type AnnouncementChange } from './announcement-entries';
 
@@ -76,7 +72,7 @@ export function updateAnnouncements(
   );
 }
 
-/** Asks before the unit newly resembles another one. */
+/** Requires a confirmation if `patch` makes the unit similar to another one. */
 export const updateAnnouncedUnit = defineCommand({
   inputSchema: announcementUpdateSchema,
   scope: 'deployment',
@@ -85,14 +81,14 @@ export const updateAnnouncedUnit = defineCommand({
     const { transaction, deploymentId, language } = scope;
     const unit = await getAnnouncedUnit(transaction, deploymentId, update.announced_unit_id);
     const editedUnit = { ...unit, ...buildUpdate(unit, update.patch, language).values };
-    const keptColumns = await resolveEditConflicts(
+    const retainedColumns = await resolveEditConflicts(
       scope,
       unit.id,
       listFieldEdits(unit, editedUnit, language),
     );
-    const patch = omitInputFields(
+    const patch = omitFields(
       update.patch,
-      keptColumns.map((column) => PATCH_FIELD_BY_COLUMN[column] ?? column),
+      retainedColumns.map((column) => PATCH_FIELD_BY_COLUMN[column] ?? column),
     );
     const updatedUnit = { ...unit, ...buildUpdate(unit, patch, language).values };
     const similarUnits = (await listConflictingUnits(transaction, deploymentId, updatedUnit)).filter(

@@ -35,7 +35,7 @@ import { verifyChain } from '../hash-chain/verify-chain';
 import { createProfile } from '../profiles/profile-commands';
 import { getUnit } from '../units/get-unit';
 import { anonymiseDeployment } from './anonymise-deployment';
-import { LOG_CATALOGS } from './log-wording';
+import { LOG_CATALOGS } from './log-templates';
 import { runPendingVacuum } from './pending-vacuum';
 import { countTerm, previewAnonymisation } from './preview-anonymisation';
 
@@ -148,7 +148,7 @@ async function readExportText(environment, kind) {
   return name + bytes.toString(kind.endsWith('_csv') ? 'utf16le' : 'utf8');
 }
 
-test('a name typed into every free-text field is gone from all files and exports @req:anonymisation', async () => {
+test('a name typed into every free-text field is removed from all files and exports @req:anonymisation', async () => {
   const environment = await createTestDeployment();
   const { context, deploymentId, dataDirectory, ports } = environment;
   const unit = await writeNameToAllTextFields(environment);
@@ -195,7 +195,7 @@ test('a name typed into every free-text field is gone from all files and exports
   }
 });
 
-test('operational data survives a writer named Florian, and a repeat hides further terms @req:anonymisation', async () => {
+test('operational data survives a writer named Florian, and a second run redacts further terms @req:anonymisation', async () => {
   const { context, deploymentId, checkInTestUnit } = await createTestDeployment();
   await handOverShift(context, (await createProfile(context, { name: 'Florian' })).id);
   const unit = await checkInTestUnit({ callsign: 'Florian Sinzig 1/46-1', plate: 'AW-FW 112' });
@@ -293,7 +293,7 @@ test('a term counts once for each entry, also if texts repeat', async () => {
   ]);
 });
 
-test("the app's own wording stays, and the same words are hidden where they were typed", async () => {
+test('template text is preserved, and the same words are redacted in user input', async () => {
   const { context, deploymentId } = await createTestDeployment();
   const task = await createTask(context, deploymentId, {
     title: 'Call Ann High',

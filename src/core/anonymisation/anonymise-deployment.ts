@@ -20,7 +20,7 @@ import { previewAnonymisation } from './preview-anonymisation';
 import { deletePersonalOrganizations, redactEntries, redactRows } from './redact-deployment';
 
 interface AnonymisationOptions extends ProgressOptions {
-  /** The terms to hide in free text. Defaults to those that the preview selects. */
+  /** The terms to redact in free text. Defaults to those that the preview selects. */
   terms?: readonly string[];
 }
 

@@ -12,7 +12,7 @@ export interface EntryValue {
   value: string;
   /** It is in the entry's personal data, which anonymisation deletes whole. */
   isPersonalData: boolean;
-  /** The app composed it from its own wording and typed values. */
+  /** `value` is a message template with interpolated values. */
   isGenerated?: boolean;
   /** For `contact_phone` and `notes`: the unit's contact at this entry, which an earlier entry may have set. */
   contactName?: string;
@@ -47,7 +47,7 @@ function listEntryValues(entry: ScannedEntry, contactNameByEntityId: Map<unknown
       values.push({ field, value, ...attributes });
   }
 
-  /** Visits what `redactContent` may hide: the free-text keys within any `field_values`, at any depth. */
+  /** Visits what `redactContent` may redact: the free-text keys within any `field_values`, at any depth. */
   function addMembers(
     node: unknown,
     isPersonalData: boolean,

@@ -1,8 +1,8 @@
 import { findPhoneNumbers } from '../../domain/anonymisation/find-contact-details';
+import type { TemplateMatcher } from '../../domain/anonymisation/template-matcher';
 import { listLetterTokens, replaceWords } from '../../domain/anonymisation/term-matcher';
 import type { RemainingText } from '../../domain/anonymisation/term-selection';
 import { addTermSource, type TermSources } from '../../domain/anonymisation/term-sources';
-import type { WordingMatcher } from '../../domain/anonymisation/wording-matcher';
 import { createTimeSlicer, type ProgressOptions } from '../../domain/progress';
 import type { DatabaseReader } from '../database/schema';
 import { scanEntryValues } from './entry-values';
@@ -20,11 +20,11 @@ export interface LogText {
 const QUANTITY_PATTERN = /(?<![^ \n(])[1-9]\d{0,5}(?:[.,]\d\d?)?\u00a0(?!\d)/g;
 
 /** Removes the counts and entry numbers that the app wrote, which would otherwise be proposed as phone numbers. */
-function removeGeneratedNumbers(text: string, wording: WordingMatcher): string {
+function removeGeneratedNumbers(text: string, templateMatcher: TemplateMatcher): string {
   if (findPhoneNumbers(text).length === 0) return text;
   return replaceWords(
     text,
-    wording.findWordIndexes(text, () => true),
+    templateMatcher.findWordIndexes(text, () => true),
   ).replace(QUANTITY_PATTERN, '');
 }
 
@@ -32,7 +32,7 @@ function removeGeneratedNumbers(text: string, wording: WordingMatcher): string {
 export async function collectLogTexts(
   reader: DatabaseReader,
   deploymentId: string,
-  wording: WordingMatcher,
+  templateMatcher: TemplateMatcher,
   options: ProgressOptions,
   sources?: TermSources,
 ): Promise<LogText[]> {
@@ -44,7 +44,7 @@ export async function collectLogTexts(
         addTermSource(
           sources,
           field,
-          isGenerated ? removeGeneratedNumbers(value, wording) : value,
+          isGenerated ? removeGeneratedNumbers(value, templateMatcher) : value,
           isGenerated,
         );
       if (isPersonalData) continue;
@@ -60,17 +60,17 @@ export async function collectLogTexts(
 const SEGMENT_SEPARATOR_PATTERN = /\n| · /;
 
 /**
- * The typed texts, and each segment of a generated text that has a word from neither the app's wording nor a logged
+ * The typed texts, and each segment of a generated text that has a word from neither the message templates nor a logged
  * field: a reason, a note, or a typed section of a report.
  */
 export async function listRemainingTexts(
   logTexts: readonly LogText[],
-  wording: WordingMatcher,
+  templateMatcher: TemplateMatcher,
   signal?: AbortSignal,
 ): Promise<RemainingText[]> {
   const slicer = createTimeSlicer(signal);
   const isProse = ({ field }: LogText): boolean => field === 'subject' || field === 'text';
-  const knownTokens = new Set(wording.tokens);
+  const knownTokens = new Set(templateMatcher.tokens);
   const listedTokens = new Set<string>();
   const visitedSegments = new Set<string>();
   const fieldTexts: RemainingText[] = [];

@@ -1,21 +1,21 @@
 import { createTerm, deriveTerms, type Term } from '../../domain/anonymisation/derive-terms';
+import type { TemplateMatcher } from '../../domain/anonymisation/template-matcher';
 import { createTermMatcher, formatMatchExcerpt } from '../../domain/anonymisation/term-matcher';
 import type { AnonymisationPreview, CountedTerm } from '../../domain/anonymisation/term-selection';
 import { createTermSources } from '../../domain/anonymisation/term-sources';
-import type { WordingMatcher } from '../../domain/anonymisation/wording-matcher';
 import { createTimeSlicer, scaleProgress, type ProgressOptions } from '../../domain/progress';
 import type { DatabaseReader } from '../database/schema';
 import { listProfiles } from '../profiles/profile-queries';
+import { createLogTemplateMatcher } from './log-templates';
 import { collectLogTexts, listRemainingTexts, type LogText } from './log-texts';
-import { createLogWordingMatcher } from './log-wording';
 
 const SCAN_PROGRESS_FRACTION = 0.7;
 
-/** Returns a function that adds its occurrences outside the app's own wording to one of `terms`. */
+/** Returns a function that adds its occurrences outside template text to one of `terms`. */
 async function createTermCounter(
   logTexts: readonly LogText[],
   terms: readonly Term[],
-  wording: WordingMatcher,
+  templateMatcher: TemplateMatcher,
   options: ProgressOptions,
 ): Promise<(term: Term) => CountedTerm> {
   const { onProgress, signal } = scaleProgress(options, SCAN_PROGRESS_FRACTION, 1);
@@ -24,10 +24,10 @@ async function createTermCounter(
   const occurrencesByKey = new Map<string, { example: string; seqs: Set<number> }>();
   for (const [textIndex, { text, seqs, isGenerated }] of logTexts.entries()) {
     const matches = findMatches(text);
-    const wordingIndexes =
-      isGenerated && matches.length > 0 ? wording.findWordIndexes(text, () => true) : null;
+    const templateIndexes =
+      isGenerated && matches.length > 0 ? templateMatcher.findWordIndexes(text, () => true) : null;
     for (const match of matches) {
-      if (wordingIndexes?.has(match.firstWordIndex) && wordingIndexes.has(match.lastWordIndex)) continue;
+      if (templateIndexes?.has(match.firstWordIndex) && templateIndexes.has(match.lastWordIndex)) continue;
       const occurrences = occurrencesByKey.get(match.termKey) ?? {
         example: formatMatchExcerpt(text, match),
         seqs: new Set(),
@@ -52,14 +52,14 @@ export async function countTerm(
   options: ProgressOptions = {},
 ): Promise<CountedTerm> {
   const term = createTerm(text);
-  const wording = createLogWordingMatcher();
+  const templateMatcher = createLogTemplateMatcher();
   const logTexts = await collectLogTexts(
     reader,
     deploymentId,
-    wording,
+    templateMatcher,
     scaleProgress(options, 0, SCAN_PROGRESS_FRACTION),
   );
-  return (await createTermCounter(logTexts, [term], wording, options))(term);
+  return (await createTermCounter(logTexts, [term], templateMatcher, options))(term);
 }
 
 export async function previewAnonymisation(
@@ -68,24 +68,24 @@ export async function previewAnonymisation(
   options: ProgressOptions = {},
 ): Promise<AnonymisationPreview> {
   const sources = createTermSources();
-  const wording = createLogWordingMatcher();
+  const templateMatcher = createLogTemplateMatcher();
   const logTexts = await collectLogTexts(
     reader,
     deploymentId,
-    wording,
+    templateMatcher,
     scaleProgress(options, 0, SCAN_PROGRESS_FRACTION),
     sources,
   );
   for (const { name } of await listProfiles(reader)) sources.personNames.add(name);
   const { terms, correspondents } = await deriveTerms(sources, options.signal);
   const allTerms = terms.concat(correspondents.flatMap((correspondent) => correspondent.terms));
-  const addOccurrences = await createTermCounter(logTexts, allTerms, wording, options);
+  const addOccurrences = await createTermCounter(logTexts, allTerms, templateMatcher, options);
   return {
     terms: terms.map(addOccurrences),
     correspondents: correspondents
       .map((correspondent) => ({ ...correspondent, terms: correspondent.terms.map(addOccurrences) }))
       .filter((correspondent) => correspondent.terms.some(({ entryCount }) => entryCount !== 0))
       .sort((first, second) => Number(first.isCertain) - Number(second.isCertain)),
-    texts: await listRemainingTexts(logTexts, wording, options.signal),
+    texts: await listRemainingTexts(logTexts, templateMatcher, options.signal),
   };
 }

@@ -20,7 +20,7 @@ import type { PartialEntry } from '../hash-chain/stored-entries';
 import { INDEXED_COLUMNS, indexEntryTexts } from '../hash-chain/write-entries';
 import type { SqlRow, SqlValue } from '../ports/sql-driver';
 import { hasGeneratedText } from './entry-values';
-import { createLogWordingMatcher } from './log-wording';
+import { createLogTemplateMatcher } from './log-templates';
 
 export interface RedactionScope extends TermMatcher {
   transaction: DatabaseTransaction;
@@ -40,14 +40,14 @@ function createEntryRedactor({
   findMatches,
   hideWords,
 }: TermMatcher): (entry: RedactedEntry, text: string, isInEvent: boolean) => string {
-  const wording = createLogWordingMatcher();
+  const templateMatcher = createLogTemplateMatcher();
   const redactedValueKeys = new Set<string>();
   return (entry, text, isInEvent) => {
     const redactedText = hideWords(text);
     // An event's values must stay equal to the rows, which are redacted by the terms alone.
     if (isInEvent && redactedText !== text) redactedValueKeys.add(toTermKey(text));
     if (isInEvent || (redactedText === text && entry.flagged_names === null)) return redactedText;
-    // A flagged name is hidden in its own entry even where the term is deselected because it also names a unit.
+    // A flagged name is redacted in the entry that flags it even where the term is deselected because it also names a unit.
     const flaggedMatches = entry.flagged_names
       ? createTermMatcher([parseJsonColumn(entry.flagged_names)].flat().map(String)).findMatches(text)
       : [];
@@ -58,7 +58,7 @@ function createEntryRedactor({
         (value) => value && toTermKey(value) === key,
       );
     if (hasGeneratedText(entry.kind))
-      for (const index of wording.findWordIndexes(text, isTypedValue)) hiddenIndexes.delete(index);
+      for (const index of templateMatcher.findWordIndexes(text, isTypedValue)) hiddenIndexes.delete(index);
     return replaceWords(text, hiddenIndexes);
   };
 }
@@ -116,7 +116,7 @@ function redactPage(page: readonly SqlRow[], hideWords: TextRedactor): SqlRow[] 
 }
 
 /**
- * Redacts the rows in place, which for an intact log equals its replay. Rebuilding them instead would drop the units
+ * Redacts the rows in place, which for an intact log equals its replay. Rebuilding them instead would delete the units
  * whose entries a broken log has lost.
  */
 export async function redactRows(

@@ -9,7 +9,7 @@ export interface ArchivePreview {
   openTasks: Task[];
 }
 
-/** What `archiveDeployment` would close. */
+/** The units and tasks that `archiveDeployment` would close. */
 export async function previewArchive(
   reader: DatabaseReader,
   deploymentId: string,

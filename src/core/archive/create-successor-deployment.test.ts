@@ -100,7 +100,7 @@ test('a rest period that archiving interrupted continues in the successor', asyn
   ]);
 });
 
-test('a successor carries waiting times, numbers, announced units and requests with their reservations', async () => {
+test('a successor inherits waiting times, numbers, announced units and requests with their reservations', async () => {
   const scenario = await createUnitScenario();
   const { context, deploymentId } = scenario;
   const [reservedId, departedId] = await scenario.checkInTestUnits(2);

@@ -55,9 +55,13 @@ export async function resolveEndTime(
   const time = { occurredAt: resolveEventTime(statedTime, now, 'ended_at'), now };
   assertNotBefore(time, { time: deployment.started_at, code: 'end_before_start' }, 'ended_at');
   const endedAt = getLaterTimestamp(time.occurredAt, deployment.started_at);
-  const latest = await findLatestTime(reader, deployment.id);
-  if (!latest) return endedAt;
-  const seq = await findLastChangeSeq(reader, deployment.id, latest.id, [latest.field]);
-  assertNotBefore(time, { time: latest.time, code: 'end_before_entry', parameters: { seq } }, 'ended_at');
-  return getLaterTimestamp(endedAt, latest.time);
+  const latestRecord = await findLatestTime(reader, deployment.id);
+  if (!latestRecord) return endedAt;
+  const seq = await findLastChangeSeq(reader, deployment.id, latestRecord.id, [latestRecord.field]);
+  assertNotBefore(
+    time,
+    { time: latestRecord.time, code: 'end_before_entry', parameters: { seq } },
+    'ended_at',
+  );
+  return getLaterTimestamp(endedAt, latestRecord.time);
 }

@@ -16,7 +16,7 @@ interface ChunkPosition {
   isLast: boolean;
 }
 
-/** What the versions of the container differ in. */
+/** The parameters that depend on the container's version. */
 export interface ChunkLayout {
   isPasswordCorrect: boolean;
   firstChunkOffset: number;

@@ -3,7 +3,7 @@ import type { DatabaseReader } from '../database/schema';
 import { EntryVerifier } from '../hash-chain/entry-verifier';
 import type { StoredEntry } from '../hash-chain/stored-entries';
 
-/** Checks one entry against its own hashes, regardless of its neighbours. */
+/** Checks one entry against its stored hashes, regardless of adjacent entries. */
 export function isEntryIntact(context: CoreContext, entry: StoredEntry): boolean {
   const verifier = new EntryVerifier(context.ports.cryptoProvider.computeSha256);
   verifier.head = { seq: entry.seq - 1, hash: entry.prev_hash };

@@ -20,7 +20,7 @@ function readBytes(file: PickedFile, offset: number, length: number): Promise<Ui
   });
 }
 
-/** Refuses a foreign, newer or truncated file before the user types a password. */
+/** Rejects an unrecognized, newer or truncated file before the user types a password. */
 export async function readHeader(file: PickedFile): Promise<Uint8Array> {
   const header = await readBytes(file, 0, HEADER_BYTE_COUNT);
   validateHeader(header);

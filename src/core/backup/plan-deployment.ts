@@ -50,7 +50,7 @@ export class DeploymentPlanner {
   private readonly device: DeviceCopy;
   private readonly verifier: EntryVerifier;
   private fileHead: ChainHead = EMPTY_CHAIN_HEAD;
-  /** A break that the file's own hashes show, as opposed to the one that its section declares. */
+  /** A break found by verifying the file's hashes, as opposed to the one that its section declares. */
   private detectedBreak: ChainBreak | null = null;
   private hasPersonalData = false;
   private containsCheckpoint: boolean;
@@ -114,7 +114,7 @@ export class DeploymentPlanner {
     branch.firstDifferingSeq ||= seq;
     if (isEntryIntact(context, entry)) branch.intactEntries.push(entry);
     else branch.alteredSeqs.push(seq);
-    // Up to the checkpoint, a log that contains the checkpoint is the genuine one. Beyond it, either log can be.
+    // Up to the checkpoint, a log that contains the checkpoint is the authentic one. Beyond it, either log can be.
     if (!device.chainBreak || this.wouldDiscardIntactEntry || seq <= (device.checkpoint?.seq ?? 0)) return;
     const deviceEntry = await selectStoredEntries(context.database, section.id)
       .where('entry.seq', '=', seq)
@@ -132,7 +132,7 @@ export class DeploymentPlanner {
     return this.deviceContainsFileHead ? 'older' : 'diverged';
   }
 
-  /** No checkpoint backs an inherited break, so only a file that is intact at that `seq` disproves it. */
+  /** No checkpoint confirms an inherited break, so only a file that is intact at that `seq` disproves it. */
   private resolvesInheritedBreak(): boolean {
     const { inheritedBreak } = this.device;
     if (!inheritedBreak || inheritedBreak.cause === 'row') return true;

@@ -96,7 +96,7 @@ test('typographic and ASCII punctuation are the same password', async () => {
   expect((await previewBytes(context, readFileSync(file.uri), `"Geht's"--los`)).plans).toHaveLength(1);
 });
 
-test('a later backup reuses the password under a key of its own, and the database holds no password', async () => {
+test('a later backup reuses the password with a new file key, and the database holds no password', async () => {
   const { context } = await createSourceDevice();
   await expect(createBackup(context, null)).rejects.toMatchObject({ code: 'backup_password_required' });
   const firstBytes = await createBackupBytes(context);
@@ -143,7 +143,7 @@ test('a short or unconfirmed password and a cancellation leave no file', async (
   expect(context.chainMutex.isLocked()).toBe(false);
 });
 
-test('foreign, newer and truncated files and excessive scrypt parameters are refused before scrypt runs', async () => {
+test('unrecognized, newer and truncated files and excessive scrypt parameters are refused before scrypt runs', async () => {
   const { ports, bytes, expectRefusal } = await setUpRestore();
   const deriveScryptKey = vi.fn();
   ports.cryptoProvider = { ...ports.cryptoProvider, deriveScryptKey };

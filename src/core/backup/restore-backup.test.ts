@@ -51,7 +51,7 @@ test('adds deployments that are not on the device, with the device data @req:bac
   expect(await listActivityRecords(context.database)).toMatchObject([{ type: 'restore', detail }]);
 });
 
-test('a new database with an older backup raises no alarm, and its first write logs the restore', async () => {
+test('a new database with an older backup reports no chain break, and its first write logs the restore', async () => {
   const source = await createSourceDevice();
   const bytes = await createBackupBytes(source.context);
   await source.checkInTestUnit();

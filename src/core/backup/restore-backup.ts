@@ -142,7 +142,7 @@ async function applyPreview(
   throwIfCancelled(options.signal);
 }
 
-/** Carries out `preview` in one transaction. Rejects with `restore_preview_outdated` if a log has changed since. */
+/** Applies `preview` in one transaction. Rejects with `restore_preview_outdated` if a log has changed since. */
 export function restoreBackup(
   context: CoreContext,
   preview: RestorePreview,

@@ -43,7 +43,7 @@ export interface RestoreController {
   /** Applies the reviewed merge, and then restores the rest of the file. */
   applyMerge: (context: CoreContext) => Promise<void>;
   cancelOperation: () => void;
-  /** Forgets the file and its key, and deletes the cached copy. */
+  /** Discards the file and its key, and deletes the cached copy. */
   discardFile: () => void;
 }
 

@@ -40,7 +40,7 @@ function reportPageProgress(
   onProgress?.((page[0]?.seq ?? 0) / plan.fileHead.seq);
 }
 
-/** The device's rows that its log does not explain, for example because the last entries were removed. */
+/** The device's rows that differ from the replay of its log, for example because the last entries were removed. */
 async function readUnloggedRows(
   { transaction, plan, progress: { signal } }: RestoreScope,
   replay: Replay,
@@ -86,7 +86,7 @@ async function overlayRows(
   await reindexUnits(transaction, deploymentId);
 }
 
-/** True if the file is broken only where the device has intact entries of its own. */
+/** True if the file is broken only where the device has intact entries. */
 async function isBreakSuperseded({ context, transaction, plan }: RestoreScope): Promise<boolean> {
   if (plan.deviceBreak || !plan.fileBreak || plan.fileBreak.seq > plan.deviceHead.seq) return false;
   const verifier = new EntryVerifier(context.ports.cryptoProvider.computeSha256);
@@ -133,7 +133,7 @@ async function createAppendVisitor(
   const { signal } = progress;
   const replay = await reindexLog(transaction, deploymentId, { signal });
   const unloggedRows = plan.deviceBreak ? await readUnloggedRows(scope, replay) : [];
-  // Entries that were removed from the database can have left their personal data behind.
+  // Entries that were removed from the database can have orphaned personal data.
   await transaction
     .deleteFrom('log_personal_data')
     .where('deployment_id', '=', deploymentId)
@@ -153,7 +153,7 @@ async function createAppendVisitor(
       });
       return overlayRows(scope, unloggedRows);
     }
-    // Altered events may not fit the tables. Those beside an unreadable page are genuine and replace unreadable rows.
+    // Altered events may not fit the tables. Those beside an unreadable page are authentic and replace unreadable rows.
     if (declaredBreak.cause === 'unreadable_page')
       await rebuildRows(transaction, deploymentId, replay, signal);
     await overlayRows(scope, unloggedRows);
@@ -178,7 +178,7 @@ async function createAppendVisitor(
   };
 }
 
-/** The visitor that carries out a plan with the outcome `added`, `extended` or `repaired`. */
+/** The visitor that applies a plan with the outcome `added`, `extended` or `repaired`. */
 export function createRestoreVisitor(
   scope: RestoreScope,
   section: DeploymentSection,

@@ -27,7 +27,7 @@ export function listRecordedOrganizations(replay: Replay, rows: readonly BackupR
   ]);
 }
 
-/** Anonymisation deletes an organization that is named after a person; an older backup must not bring it back. */
+/** Anonymisation deletes an organization that is named after a person; an older backup must not restore it. */
 function isOnlyInAnonymisedDeployments(organizationId: string, plans: readonly DeploymentPlan[]): boolean {
   const usingPlans = plans.filter(({ organizations }) =>
     organizations.some(({ id }) => id === organizationId),

@@ -54,7 +54,7 @@ test('checking an old record in again follows its later stays', async () => {
   });
 });
 
-test('a possible match is neither linked nor refused, and "Another unit" overrules a match', async () => {
+test('a possible match is neither linked nor refused, and "Another unit" overrides a match', async () => {
   const { checkInTestUnit, recordStay } = await createScenario();
   const departedUnit = await recordStay(UNIT, '13:00');
   expect((await checkInTestUnit({ plate: 'KL-E 112' })).previous_unit_id).toBeNull();
@@ -74,7 +74,7 @@ test('a voided check-in is not continued', async () => {
   expect((await checkInTestUnit(UNIT)).previous_unit_id).toBe(firstStay.id);
 });
 
-test('sheets of one section are one unit only if nothing tells them apart', async () => {
+test('sheets of one section are one unit only if no field distinguishes them', async () => {
   const { checkInTestUnit, listQuestions } = await createScenario();
   const section = { org_name: 'THW', home_station: 'Sinzig' };
   const crew = { ...section, unit_type: 'Bergungsgruppe' };
@@ -104,7 +104,7 @@ test('sheets of one section are one unit only if nothing tells them apart', asyn
 });
 
 test.each(['present', 'departed', 'announced'])(
-  'a retyped %s unit is never a non_match @req:duplicate-check',
+  'a spelling variant of a %s unit is never a non_match @req:duplicate-check',
   async (state) => {
     const { context, deploymentId, checkInTestUnit, recordStay, listQuestions } = await createScenario();
     const records = ORIGINAL_RECORDS;

@@ -4,10 +4,10 @@ import type { Language } from '../../domain/language';
 import { findOrganization } from '../../domain/organizations/match-organization';
 import { mergeHomeStations } from '../../domain/organizations/merge-home-stations';
 import type { DatabaseReader } from '../database/schema';
-import { findUnitMatches, type ResemblanceField, type UnitMatches } from '../identity/find-unit-matches';
+import { findUnitMatches, type DescriptionField, type UnitMatches } from '../identity/find-unit-matches';
 import { listDeploymentOrganizations } from '../organizations/organization-queries';
 
-/** A bare "1/44" resembles the 1/44 of every town. The best few are enough to ask about. */
+/** A callsign without a name, such as "1/44", is similar to that of every town, so only the best matches are listed. */
 const MAX_QUESTIONS_PER_LIST = 3;
 
 interface QuestionOptions {
@@ -23,8 +23,8 @@ export interface IdentityQuestions extends UnitMatches {
   candidate: UnitRecord;
 }
 
-/** A sheet describes its unit fully, and a person on foot has only a name. Typed convoy vehicles all look alike. */
-function listResemblanceFields({ callsign, vehicles }: UnitRecord, isScanned: boolean): ResemblanceField[] {
+/** A sheet describes its unit fully, and a person on foot has only a name. Typed convoy vehicles have equal descriptions. */
+function listDescriptionFields({ callsign, vehicles }: UnitRecord, isScanned: boolean): DescriptionField[] {
   if (isScanned) return ['contact_name', 'home_station'];
   return callsign || vehicles.length > 0 ? [] : ['contact_name'];
 }
@@ -51,7 +51,7 @@ export async function listIdentityQuestions(
     reader,
     deploymentId,
     candidate,
-    listResemblanceFields(record, isScanned),
+    listDescriptionFields(record, isScanned),
   );
   const selectOpenMatches = <Known extends UnitRecord & { id: string }>(
     list: UnitMatch<Known>[],

@@ -72,7 +72,7 @@ async function addDetails(
   });
 }
 
-/** A check-in that the operator has identified as the present unit `unit_id`. It overwrites no value and drops none. */
+/** A check-in that the operator has identified as the present unit `unit_id`. It neither overwrites nor discards a value. */
 export const repeatCheckIn = defineCommand({
   inputSchema: unitDetailsSchema.safeExtend({
     ...eventTimeSchema.shape,

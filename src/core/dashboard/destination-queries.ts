@@ -75,11 +75,11 @@ const MAX_CONTACTS_PER_DESTINATION = 3;
 
 export interface DestinationContacts {
   name: string;
-  /** The few with a phone number that have the most leaders, and then the most sub-leaders. */
+  /** The units with a phone number that have the most leaders, and then the most sub-leaders. */
   units: Unit[];
 }
 
-/** Whom to call at each of `forces`. A destination without a phone number is omitted. */
+/** The contact units of each of `forces`. A destination without a phone number is omitted. */
 export async function listDestinationContacts(
   reader: DatabaseReader,
   deploymentId: string,

@@ -8,7 +8,7 @@ import type { DatabaseReader } from '../database/schema';
 import { listPendingTasks, type PendingTask } from '../tasks/pending-tasks';
 import { findNextDeadlineMs } from '../units/find-next-deadline';
 import { getForceSummary } from '../units/get-force-summary';
-import { buildLeavingCondition, buildOverdueCondition } from '../units/unit-conditions';
+import { buildLeavingCondition } from '../units/unit-conditions';
 import { countCategories, type CategoryAvailability } from './count-categories';
 import { listDestinationForces, type DestinationForce } from './destination-queries';
 
@@ -17,7 +17,7 @@ const MAX_LISTED_RELIEF_COUNT = 3;
 /** The units of the relief alert. */
 export interface DueReliefs {
   unitCount: number;
-  /** The few that have been due the longest. */
+  /** Up to `MAX_LISTED_RELIEF_COUNT` units with the earliest deadlines. */
   longestDue: Unit[];
 }
 
@@ -31,8 +31,6 @@ export interface Dashboard {
   requests: PendingTask[];
   /** The tasks that have reserved units, the earliest due first. */
   reservations: PendingTask[];
-  /** Deployed for longer than the warning time, whatever their task's planned end. */
-  overdue: { unitCount: number };
   dueReliefs: DueReliefs;
   /** The units that must leave by the end of tomorrow. */
   leavingUnitCount: number;
@@ -79,10 +77,9 @@ export async function getDashboard(
   const hasDeployedUnits = summary.byStatus.deployed.unitCount > 0;
   const categories = await countCategories(reader, deploymentId, now);
   const pendingTasks = await listPendingTasks(reader, deploymentId);
-  const { overdueUnitCount, leavingUnitCount, timeLimitedUnitCount } = await reader
+  const { leavingUnitCount, timeLimitedUnitCount } = await reader
     .selectFrom('units')
     .select([
-      sql<number>`total(${buildOverdueCondition(now, deployWarnMin)})`.as('overdueUnitCount'),
       sql<number>`total(${buildLeavingCondition(now)})`.as('leavingUnitCount'),
       sql<number>`count(available_until)`.as('timeLimitedUnitCount'),
     ])
@@ -104,7 +101,6 @@ export async function getDashboard(
     destinations: hasDeployedUnits ? await listDestinationForces(reader, deploymentId) : [],
     requests: pendingTasks.filter(({ missingCount }) => missingCount > 0),
     reservations: pendingTasks.filter(({ reservedUnits }) => reservedUnits.length > 0),
-    overdue: { unitCount: overdueUnitCount },
     dueReliefs,
     leavingUnitCount,
     nextChangeAtMs: Number.isFinite(nextChangeAtMs) ? nextChangeAtMs : null,

@@ -22,7 +22,7 @@ async function addColumnUnchecked(
   await sql`PRAGMA writable_schema = RESET`.execute(transaction);
 }
 
-/** What replaces `statement` on a table with an unreadable page or an altered row; null if nothing can. */
+/** The fallback for `statement` on a table with an unreadable page or an altered row; null if there is none. */
 function findFallbackStep(statement: string, error: unknown): MigrationStep | null {
   const [, table, definition] = /^ALTER TABLE (\w+) ADD COLUMN (.+)$/.exec(statement) ?? [];
   if (table && definition) return (transaction) => addColumnUnchecked(transaction, table, definition);

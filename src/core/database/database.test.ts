@@ -73,14 +73,14 @@ test('a wrong key, a short key and a newer schema block opening @req:database-un
 
 test('a SQLite build without SQLCipher is refused before the first write @req:database-encryption', async () => {
   const statements = [];
-  const plainConnection = {
+  const unencryptedConnection = {
     executeQuery: async (sql) => {
       statements.push(sql);
       return [];
     },
     close: async () => undefined,
   };
-  const { ports } = createTestPorts({ sqlDriver: { openConnection: async () => plainConnection } });
+  const { ports } = createTestPorts({ sqlDriver: { openConnection: async () => unencryptedConnection } });
 
   await expect(openTestContext(ports)).rejects.toMatchObject({ code: 'database_unavailable' });
   expect(statements.filter((sql) => !sql.startsWith('PRAGMA'))).toEqual([]);

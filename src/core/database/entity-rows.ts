@@ -21,7 +21,7 @@ export type EntityTable = (typeof TABLE_BY_ENTITY_TYPE)[EntityType];
 
 export const ENTITY_TABLES: readonly EntityTable[] = Object.values(TABLE_BY_ENTITY_TYPE);
 
-/** Replay is a plain merge, so it addresses the entity tables without their column types. */
+/** Replay is a shallow merge, so it addresses the entity tables without their column types. */
 export function withUntypedRows(reader: DatabaseReader): Transaction<Record<EntityTable, SqlRow>> {
   return reader as unknown as Transaction<Record<EntityTable, SqlRow>>;
 }

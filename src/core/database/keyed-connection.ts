@@ -15,7 +15,7 @@ async function applyKey(connection: SqlConnection, keyHex: string): Promise<void
   // SQLCipher would take a shorter value as a passphrase.
   if (!/^[0-9a-f]{64}$/.test(keyHex)) throw new Error('keyHex must be 64 lowercase hex digits');
   await connection.executeQuery(`PRAGMA key = "x'${keyHex}'"`, []);
-  // Plain SQLite ignores these pragmas and would write an unencrypted file.
+  // SQLite without SQLCipher ignores these pragmas and would write an unencrypted file.
   const [version] = await connection.executeQuery('PRAGMA cipher_version', []);
   const [status] = await connection.executeQuery('PRAGMA cipher_status', []);
   if (!version || String(status?.cipher_status) !== '1')

@@ -24,22 +24,22 @@ function catchDataError(error: unknown): { error: unknown } {
   return { error };
 }
 
-/** Indexes each page in a transaction of its own, and leaves out the items that cannot be indexed. */
+/** Indexes each page in a separate transaction, and skips the items that cannot be indexed. */
 async function indexPages<Item>(
   database: Database,
   pages: AsyncIterable<Item[]>,
   indexItems: (transaction: DatabaseTransaction, items: Item[]) => Promise<void>,
 ): Promise<void> {
-  const tryIndexing = (items: Item[]): Promise<{ error: unknown } | void> =>
+  const tryIndexItems = (items: Item[]): Promise<{ error: unknown } | void> =>
     database
       .transaction()
       .execute((transaction) => indexItems(transaction, items))
       .catch(catchDataError);
   const slicer = createTimeSlicer();
   for await (const page of pages) {
-    const failure = await tryIndexing(page);
+    const failure = await tryIndexItems(page);
     if (failure && !hasErrorCode(failure.error, 'database_corrupt'))
-      await visitInTimeSlices(page, (item) => tryIndexing([item]));
+      await visitInTimeSlices(page, (item) => tryIndexItems([item]));
     if (slicer.isExpired()) await slicer.yieldToEventLoop();
   }
 }

@@ -43,7 +43,7 @@ export interface PersonalDataColumns {
   changes: string | null;
 }
 
-/** What this device knows about a deployment, outside its log. */
+/** The device-local state of a deployment, which is not logged. */
 export interface DeploymentStateRow {
   deployment_id: string;
   /** Set while the deployment is read-only because it was sent to another device. */
@@ -54,7 +54,7 @@ export interface DeploymentStateRow {
   verified_at: Timestamp | null;
   break_seq: number | null;
   break_cause: ChainBreakCause | null;
-  /** A break whose evidence did not survive an anonymisation or a restore. Verification keeps reporting it. */
+  /** A break that is no longer detectable after an anonymisation or a restore. Verification keeps reporting it. */
   inherited_break_seq: number | null;
   inherited_break_cause: ChainBreakCause | null;
 }

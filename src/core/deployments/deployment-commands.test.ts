@@ -81,7 +81,7 @@ test('the edit form logs changed fields as old → new, keeps the start time, an
   expect((await verifyChain(context, deploymentId)).chainBreak).toBeNull();
 });
 
-test("an edit leaves stored values alone that today's input rules would refuse or change", async () => {
+test('an edit preserves stored values that the current input rules would reject or change', async () => {
   const { context, deploymentId } = await createTestDeployment();
   const storedValues = { name: '\u200B', address: '\u202AAm Markt 1\u202C' };
   await context.runStatement('deployments', (database) =>

@@ -73,7 +73,7 @@ test('the receipt omits the entry that moves the start', async () => {
   expect(await addEntry()).toEqual({ seqs: [2], entity_ids: [] });
 });
 
-test('last year as a start or as a planned time is a question', async () => {
+test('last year as a start or as a planned time requires a confirmation', async () => {
   const { executeCommand } = await createScenario();
   for (const [commandName, input] of [
     ['announceUnit', { org: 'THW', callsign: 'Heros 1', expected_at: LAST_YEAR }],

@@ -18,7 +18,7 @@ export async function getLogPage(
   return { entries: items, next_before_seq: nextCursor };
 }
 
-/** The entries that those after `deskHead` correct, resolve or reopen. Null if the desk's entries are void. */
+/** The entries that those after `deskHead` correct, resolve or reopen. Null if the desk's cached entries are invalid. */
 async function findChangedSeqs(
   reader: DatabaseReader,
   deploymentId: string,

@@ -2,7 +2,7 @@ import type { DeskList, DeskTask } from '../../domain/desk/desk-queries';
 import { getUnitLabel } from '../../domain/units/unit-labels';
 import type { DatabaseReader } from '../database/schema';
 import { listPendingTasks } from '../tasks/pending-tasks';
-import { listTasks } from '../tasks/task-queries';
+import { countOpenTasks, listTasks } from '../tasks/task-queries';
 import { getUnits } from '../units/get-unit';
 
 /** The open tasks, with the requests and reservations first. */
@@ -23,12 +23,7 @@ export async function listDeskTasks(
     listedTasks.flatMap(({ task }) => task.unit_ids),
   );
   const labelsByUnitId = new Map(units.map((unit) => [unit.id, getUnitLabel(unit)]));
-  const { total_count } = await reader
-    .selectFrom('tasks')
-    .select(({ fn }) => fn.countAll<number>().as('total_count'))
-    .where('deployment_id', '=', deploymentId)
-    .where('state', '=', 'open')
-    .executeTakeFirstOrThrow();
+  const total_count = await countOpenTasks(reader, deploymentId);
   const items = listedTasks.map(
     ({ task: { unit_ids, dispatched_unit_ids: _, ...task }, missingCount, reservedUnits }) => ({
       ...task,

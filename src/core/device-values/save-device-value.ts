@@ -1,7 +1,7 @@
 import type { CoreContext } from '../context';
 import type { DeviceValue } from './device-values';
 
-/** Writes `value` in a transaction of its own. */
+/** Writes `value` in a separate transaction. */
 export function saveDeviceValue<Value>(
   context: CoreContext,
   deviceValue: DeviceValue<Value>,

@@ -26,7 +26,7 @@ test.each([
   async (_name, interruptExport) => {
     const environment = await setUpController();
     const { context, controller, lock, sharedTexts } = environment;
-    const fileWritten = new Promise((resolve) => {
+    const fileWrittenPromise = new Promise((resolve) => {
       controller.subscribe(() => controller.getState().status !== 'running' && resolve());
     });
 
@@ -34,7 +34,7 @@ test.each([
       context,
       createJob(() => interruptExport(environment)),
     );
-    await fileWritten;
+    await fileWrittenPromise;
     await expect.poll(() => lock.getState().status, { timeout: 60_000 }).toBe('locked');
     expect(sharedTexts).toEqual([]);
 

@@ -5,7 +5,7 @@ import { getDeploymentState } from '../deployments/deployment-state';
 import { getChainHead } from '../hash-chain/stored-entries';
 import { readLogSnapshot } from './read-log-snapshot';
 
-/** Replaying a large log takes seconds, and an archive does not change, so the last result is kept. */
+/** Replaying a large log takes seconds, and an archive does not change, so the last result is cached. */
 const cachedTimelines = new WeakMap<CoreContext, { headHash: string; steps: Promise<TimelineStep[]> }>();
 
 /** The same steps as in the force report of the whole deployment. */
@@ -15,8 +15,8 @@ export async function getArchiveTimeline(
 ): Promise<TimelineStep[]> {
   const verifiedHead = await getChainHead(context.database, deploymentId);
   const { chainBreak } = await getDeploymentState(context.database, deploymentId);
-  const cached = cachedTimelines.get(context);
-  if (cached?.headHash === verifiedHead.hash) return cached.steps;
+  const cachedTimeline = cachedTimelines.get(context);
+  if (cachedTimeline?.headHash === verifiedHead.hash) return cachedTimeline.steps;
 
   const steps = readLogSnapshot(context, deploymentId, { chainBreak, verifiedHead })
     .then(collectStays)

@@ -1,6 +1,6 @@
 import type { Task } from '../../domain/entities/task';
 import type { DatabaseReader } from '../database/schema';
-import { listTasks } from '../tasks/task-queries';
+import { countOpenTasks, listTasks } from '../tasks/task-queries';
 
 const MAX_LISTED_TASK_COUNT = 8;
 
@@ -12,12 +12,7 @@ export interface OpenTasks {
 }
 
 export async function getOpenTasks(reader: DatabaseReader, deploymentId: string): Promise<OpenTasks> {
-  const { openTaskCount } = await reader
-    .selectFrom('tasks')
-    .select(({ fn }) => fn.countAll<number>().as('openTaskCount'))
-    .where('deployment_id', '=', deploymentId)
-    .where('state', '=', 'open')
-    .executeTakeFirstOrThrow();
+  const openTaskCount = await countOpenTasks(reader, deploymentId);
   const urgentTasks = await listTasks(reader, deploymentId, { state: 'open', limit: MAX_LISTED_TASK_COUNT });
   return { openTaskCount, urgentTasks };
 }

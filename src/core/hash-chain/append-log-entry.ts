@@ -59,7 +59,10 @@ interface AppendTarget {
 
 const SALT_BYTE_COUNT = 16;
 
-/** What the next entry links to. If the log lacks the checkpoint, that is the checkpoint, so the break stays visible. */
+/**
+ * The chain head that the next entry links to. If the log lacks the checkpoint, that is the checkpoint, so the break
+ * stays visible.
+ */
 export async function findAppendPosition(
   reader: DatabaseReader,
   deploymentId: string,
@@ -160,7 +163,7 @@ function buildEntry(
   return { ...header, ...content, ...personalData, hash, redaction_proofs: null };
 }
 
-/** Sorts keys, drops undefined values and normalizes text, so that the rows equal what a replay of the entry gives. */
+/** Sorts keys, omits undefined values and normalizes text, so that the rows equal what a replay of the entry gives. */
 function normalizeDraft(draft: LogEntryDraft): LogEntryDraft {
   const json = JSON.stringify(draft, (_key, value: unknown) =>
     typeof value === 'string' ? normalizeText(value) : value,

@@ -44,11 +44,11 @@ export async function readItems(
 ): Promise<{ items: (CheckpointItem | 'unreadable')[]; isComplete: boolean }> {
   const items: (CheckpointItem | 'unreadable')[] = [];
   const slicer = createTimeSlicer();
-  const readAt = (index: number): ReturnType<typeof readItem> =>
+  const readItemAt = (index: number): ReturnType<typeof readItem> =>
     readItem(secureStore, getItemKey(databaseFileName, index));
   for (let unreadableCount = 0; unreadableCount < MAX_UNREADABLE_ITEM_COUNT;) {
-    const item = await readAt(items.length);
-    if (item === null && items.length > lastWrittenIndex && (await readAt(items.length + 1)) === null)
+    const item = await readItemAt(items.length);
+    if (item === null && items.length > lastWrittenIndex && (await readItemAt(items.length + 1)) === null)
       return { items, isComplete: true };
     items.push(item ?? 'unreadable');
     if (items.at(-1) === 'unreadable') unreadableCount++;

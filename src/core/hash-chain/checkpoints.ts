@@ -7,7 +7,7 @@ export interface Checkpoint extends ChainHead {
 }
 
 /**
- * Each log's head, kept in the secure store so that a truncated or replaced database file is detected. Items are read
+ * Each log's head, stored in the secure store so that a truncated or replaced database file is detected. Items are read
  * on demand: two for the deployment that was written last, and all for any other.
  */
 export interface CheckpointStore {

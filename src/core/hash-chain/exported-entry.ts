@@ -4,8 +4,8 @@ import { toCanonicalHeader, toCanonicalJson } from './canonical-parts';
 import { parseJsonColumn } from './json-columns';
 import { type StoredEntry } from './stored-entries';
 
-const optionalText = z.string().optional();
-const optionalJson = z.unknown().optional();
+const optionalTextSchema = z.string().optional();
+const optionalJsonSchema = z.unknown().optional();
 
 /**
  * An entry in logbook.json and in a backup: each part exactly as hashed. It checks only what the columns need, so
@@ -19,7 +19,7 @@ export const exportedEntrySchema = z.strictObject({
     ts: z.string(),
     occurred_at: z.string(),
     kind: z.string(),
-    corrects_id: optionalText,
+    corrects_id: optionalTextSchema,
     writer_number: z.int(),
     content_hash: z.string(),
     redactable_hash: z.string(),
@@ -27,24 +27,24 @@ export const exportedEntrySchema = z.strictObject({
     prev_hash: z.string(),
   }),
   content: z.strictObject({
-    salt: optionalText,
+    salt: optionalTextSchema,
     subject: z.string(),
     text: z.string(),
-    medium: optionalText,
-    control_mark: optionalText,
-    writer_role: optionalText,
-    event: optionalJson,
-    redaction_proofs: optionalJson,
+    medium: optionalTextSchema,
+    control_mark: optionalTextSchema,
+    writer_role: optionalTextSchema,
+    event: optionalJsonSchema,
+    redaction_proofs: optionalJsonSchema,
   }),
   personal_data: z
     .strictObject({
       salt: z.string(),
-      writer_id: optionalText,
-      writer_name: optionalText,
-      sender: optionalText,
-      recipient: optionalText,
-      flagged_names: optionalJson,
-      changes: optionalJson,
+      writer_id: optionalTextSchema,
+      writer_name: optionalTextSchema,
+      sender: optionalTextSchema,
+      recipient: optionalTextSchema,
+      flagged_names: optionalJsonSchema,
+      changes: optionalJsonSchema,
     })
     .nullable(),
   hash: z.string(),
@@ -87,7 +87,7 @@ export function toExportedEntry(entry: StoredEntry): ExportedEntry {
   };
 }
 
-/** A value with no canonical form, such as a lone surrogate, is kept as plain JSON and fails verification. */
+/** A value with no canonical form, such as a lone surrogate, is stored as non-canonical JSON and fails verification. */
 function importJsonValue(value: unknown): string | null {
   try {
     return toCanonicalJson(value ?? null);

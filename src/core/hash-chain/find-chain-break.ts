@@ -50,14 +50,14 @@ export async function findChainBreak(
   }
 
   async function verifyFirstSeq(reader: DatabaseReader): Promise<ChainBreak | null> {
-    const surplusEntry = await reader
+    const outOfRangeEntry = await reader
       .selectFrom('log_entries')
       .select('seq')
       .where('deployment_id', '=', deploymentId)
       .where('seq', '<', 1)
       .limit(1)
       .executeTakeFirst();
-    return surplusEntry ? { seq: 1, cause: 'link' } : null;
+    return outOfRangeEntry ? { seq: 1, cause: 'link' } : null;
   }
 
   async function confirmRowBreak(reader: DatabaseReader, rows: RowReference[]): Promise<ChainBreak | null> {

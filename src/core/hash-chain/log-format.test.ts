@@ -16,9 +16,9 @@ import { insertEntries } from './write-entries';
 // so a failure here means that the code is wrong, never the vectors.
 
 const computeSha256 = (text) => hash('sha256', text);
-const toPlainJson = (value) => JSON.parse(JSON.stringify(value));
-const createWordHider = (hiddenWords) => (text) =>
-  text.replace(/[^ \n]+/g, (word) => (hiddenWords.includes(word) ? '[anonymised]' : word));
+const roundTripJson = (value) => JSON.parse(JSON.stringify(value));
+const createWordRedactor = (redactedWords) => (text) =>
+  text.replace(/[^ \n]+/g, (word) => (redactedWords.includes(word) ? '[anonymised]' : word));
 
 function verifyEntries(entries) {
   const verifier = new EntryVerifier(computeSha256);
@@ -66,7 +66,7 @@ test('appendLogEntry reproduces the version 1 vectors @req:hash-chain', async ()
   }
 
   const { value: entries } = await readEntryPages(context.database, deploymentId).next();
-  expect(toPlainJson(entries.map(toExportedEntry))).toEqual(vectors.entries);
+  expect(roundTripJson(entries.map(toExportedEntry))).toEqual(vectors.entries);
 });
 
 test('the fixed key order equals RFC 8785', () => {
@@ -83,17 +83,17 @@ test.each(vectors.redactions)(
   (redaction) => {
     let entry = toStoredEntry(vectors.entries[redaction.seq - 1]);
     for (const word of redaction.hidden_words)
-      entry = { ...entry, ...redactContent(entry, createWordHider([word]), computeSha256) };
+      entry = { ...entry, ...redactContent(entry, createWordRedactor([word]), computeSha256) };
 
-    expect(toPlainJson(toExportedEntry(entry).content)).toEqual(redaction.content);
+    expect(roundTripJson(toExportedEntry(entry).content)).toEqual(redaction.content);
     expect(computeHashFromProofs(entry, computeSha256)).toBe(entry.redactable_hash);
   },
 );
 
-test('redaction never hides an id, enum or timestamp', () => {
+test('redaction never replaces an id, enum or timestamp', () => {
   const entry = toStoredEntry(vectors.entries[0]);
   const protectedWords = ['active', 'deployment', 'deployment_created', entry.ts, entry.deployment_id];
-  expect(redactContent(entry, createWordHider(protectedWords), computeSha256)).toBeNull();
+  expect(redactContent(entry, createWordRedactor(protectedWords), computeSha256)).toBeNull();
 });
 
 test('the original and the anonymised log verify', () => {
@@ -110,7 +110,7 @@ test.each([
     2,
     (content) => Object.defineProperty(content.event, '__proto__', { value: 1, enumerable: true }),
   ],
-  ['a surplus proof', 3, (content) => content.redaction_proofs.push('0'.repeat(64))],
+  ['an extra proof', 3, (content) => content.redaction_proofs.push('0'.repeat(64))],
   [
     'a character moved into its proof',
     3,
@@ -120,7 +120,7 @@ test.each([
     },
   ],
   [
-    'a hidden enum with its correct word hash',
+    'a redacted enum with its correct word hash',
     2,
     (content) => {
       // The word "expected" follows the entity id, the entity type and the contact's placeholder.

@@ -32,7 +32,7 @@ function mapEventColumn(json: string, mapString: StringMapper): string {
   return event === undefined ? mapString(json, true) : JSON.stringify(mapEventStrings(event, mapString));
 }
 
-/** Maps each string value in canonical order, and drops the salt. */
+/** Maps each string value in canonical order, and sets `salt` to null. */
 function mapContentStrings(content: ContentColumns, mapString: StringMapper): ContentColumns {
   return {
     control_mark: content.control_mark && mapString(content.control_mark, true),
@@ -77,7 +77,7 @@ function parseProofs(json: string | null): unknown[] {
   return Array.isArray(proofs) ? proofs : [];
 }
 
-/** The `redactable_hash` of a redacted content; null if a proof is malformed or a protected value is hidden. */
+/** The `redactable_hash` of a redacted content; null if a proof is malformed or a protected value is redacted. */
 export function computeHashFromProofs(
   content: RedactableContent,
   computeSha256: HashFunction,
@@ -100,8 +100,8 @@ export function computeHashFromProofs(
 }
 
 /**
- * Hides words of the free text and keeps `redactable_hash` verifiable. `hideWords` replaces whole words with the
- * placeholder, one for one. An already redacted content can be redacted further. Returns null if nothing was hidden.
+ * Redacts words of the free text and keeps `redactable_hash` verifiable. `hideWords` replaces whole words with the
+ * placeholder, one for one. An already redacted content can be redacted further. Returns null if no word was redacted.
  */
 export function redactContent(
   content: RedactableContent,
@@ -109,14 +109,14 @@ export function redactContent(
   computeSha256: HashFunction,
 ): RedactableContent | null {
   const originalTexts: string[] = [];
-  let hasHiddenWords = false;
+  let hasRedactedWords = false;
   const redactedContent = mapContentStrings(content, (text, isFreeText, isInEvent = false) => {
     const redactedText = isFreeText ? hideWords(text, isInEvent) : text;
     originalTexts.push(text);
-    hasHiddenWords ||= redactedText !== text;
+    hasRedactedWords ||= redactedText !== text;
     return redactedText;
   });
-  if (!hasHiddenWords) return null;
+  if (!hasRedactedWords) return null;
 
   const originalWords = originalTexts.flatMap((text) => text.match(WORD_PATTERN) ?? []);
   const previousProofs = parseProofs(content.redaction_proofs);

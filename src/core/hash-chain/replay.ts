@@ -37,7 +37,7 @@ function mergeChanges(replay: Replay, changes: readonly EntityChange[], seq: num
   }
 }
 
-/** A plain merge with no business rule, so that it keeps working when the rules change. */
+/** A shallow merge with no business rule, so that it keeps working when the rules change. */
 export function replayEntry(
   replay: Replay,
   entry: PartialEntry<(typeof REPLAYED_COLUMNS)[number]>,

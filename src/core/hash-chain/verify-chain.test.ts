@@ -107,10 +107,10 @@ test('an older copy of the database is reported at the first missing seq @req:ta
 
 test('a removed deployment, a removed unit and an added row are reported', async () => {
   const { deploymentId, findBreakAfter } = await createClosedDatabase();
-  const removeDeployment = ['deployments', 'units', 'log_entries', 'log_personal_data'].map(
+  const deleteStatements = ['deployments', 'units', 'log_entries', 'log_personal_data'].map(
     (table) => `DELETE FROM ${table}`,
   );
-  expect(await findBreakAfter(removeDeployment)).toEqual({ seq: 1, cause: 'checkpoint' });
+  expect(await findBreakAfter(deleteStatements)).toEqual({ seq: 1, cause: 'checkpoint' });
   expect(await findBreakAfter(['DELETE FROM units WHERE unit_number = 2'])).toEqual({ seq: 3, cause: 'row' });
   expect(
     await findBreakAfter([
@@ -162,7 +162,7 @@ test('a flipped bit in any page is reported or harmless, and never a false resul
   expect([...outcomes].sort()).toEqual(['database_unavailable', 'intact', 'unreadable_page']);
 });
 
-test('no user text raises a false alarm @req:hash-chain', async () => {
+test('no user text causes a false chain break @req:hash-chain', async () => {
   const { context, deploymentId, checkInTestUnit } = await createTestDeployment();
   const specialUnits = fc.constantFrom(
     '\0',
@@ -215,7 +215,7 @@ test('no user text raises a false alarm @req:hash-chain', async () => {
   });
 });
 
-test('commands that commit during a verification raise no alarm', async () => {
+test('commands that commit during a verification cause no chain break', async () => {
   const { context, deploymentId, checkInTestUnit } = await createTestDeployment();
   let concurrentCheckIn;
   // The first progress report comes after the entries were read and before the rows are.

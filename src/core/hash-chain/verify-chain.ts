@@ -30,7 +30,7 @@ function selectReportedBreak(
  * Verification stops at the first break, so a further alteration shows as an earlier one. It compares the rows last, so
  * after a break in the rows, one in the log is new at any `seq`.
  */
-function isFurtherBreak(chainBreak: ChainBreak, previousBreak: ChainBreak): boolean {
+function isAdditionalBreak(chainBreak: ChainBreak, previousBreak: ChainBreak): boolean {
   return chainBreak.seq < previousBreak.seq || (previousBreak.cause === 'row' && chainBreak.cause !== 'row');
 }
 
@@ -41,7 +41,7 @@ function recordVerification(
   chainBreak: ChainBreak | null,
   previousBreak: ChainBreak | null,
 ): Promise<void> {
-  const isNewBreak = chainBreak !== null && (!previousBreak || isFurtherBreak(chainBreak, previousBreak));
+  const isNewBreak = chainBreak !== null && (!previousBreak || isAdditionalBreak(chainBreak, previousBreak));
   const changedTables: TableName[] = isNewBreak
     ? ['deployment_states', 'activity_records']
     : ['deployment_states'];

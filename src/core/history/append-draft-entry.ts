@@ -5,9 +5,9 @@ import type { LogEvent } from '../../domain/log/log-entry';
 import type { CommandScope } from '../commands/command-transaction';
 import type { LogEntryDraft } from '../hash-chain/append-log-entry';
 import { describeCorrections, describeUnitChange } from './describe-draft';
-import { resolveValidDraft, type RefusalOptions } from './resolve-draft';
+import { resolveValidDraft, type BlockerErrorOptions } from './resolve-draft';
 
-export interface DraftEntry extends RefusalOptions, Omit<LogEntryDraft, 'text' | 'event'> {
+export interface DraftEntry extends BlockerErrorOptions, Omit<LogEntryDraft, 'text' | 'event'> {
   event: Omit<LogEvent, 'changes'>;
   /** Precedes the lines of the units. */
   text?: string | null;
@@ -25,7 +25,7 @@ function hasStatusLine({ change }: UnitDraft): boolean {
   );
 }
 
-/** Logs `draft` as one entry, with all that follows from it. Logs nothing for an empty draft. Throws if it is forbidden. */
+/** Logs `draft` as one entry, with its derived changes. Skips an empty draft. Throws if it violates an invariant. */
 export async function appendDraftEntry(
   scope: CommandScope,
   draft: HistoryDraft,

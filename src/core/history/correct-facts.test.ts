@@ -43,7 +43,7 @@ test.each([
   expect((await scenario.getLastEntry()).text).toContain('#1 LF 20 · Strength: 0/1/18/19 → 0/1/8/9');
 });
 
-test('joined parts count nobody twice, and a corrected check-in reaches through the split and the join', async () => {
+test('joined parts count nobody twice, and a corrected check-in propagates through the split and the join', async () => {
   const scenario = await createScenario();
   const { id, context, deploymentId } = scenario;
   const split = await scenario.splitUnit(id, { ...PAIR, vehicle_indexes: [0] });

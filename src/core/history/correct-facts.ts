@@ -18,11 +18,11 @@ import { correctTypedTime } from './correct-typed-time';
 export function createForceQuestions(
   scope: CommandScope,
   { row }: UnitDraft,
-): Record<'shouldShift' | 'shouldCarryOver', () => boolean> {
+): Record<'shouldShift' | 'shouldPropagate', () => boolean> {
   const parameters = { units: getUnitLabel(row) };
   return {
     shouldShift: () => requireConfirmation(scope, 'later_strengths', parameters) === 'shift_later',
-    shouldCarryOver: () => requireConfirmation(scope, 'later_vehicles', parameters) === 'correct_later',
+    shouldPropagate: () => requireConfirmation(scope, 'later_vehicles', parameters) === 'correct_later',
   };
 }
 
@@ -46,9 +46,9 @@ async function correctFact(
   const status_reason = status === 'not_operational' ? correction.status_reason : null;
   if (status && (status !== state.status || status_reason !== state.status_reason))
     unit.correctFact(fact, { field_values: { status, status_reason } });
-  const { shouldShift, shouldCarryOver } = createForceQuestions(scope, unit);
+  const { shouldShift, shouldPropagate } = createForceQuestions(scope, unit);
   if (strength) correctStrength(unit, fact, strength, shouldShift);
-  if (vehicles) correctVehicles(unit, fact, vehicles, shouldCarryOver);
+  if (vehicles) correctVehicles(unit, fact, vehicles, shouldPropagate);
   if (valid_from)
     await correctTypedTime(
       scope,

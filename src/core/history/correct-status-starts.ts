@@ -67,7 +67,7 @@ async function correctStatusStart(
   resolveLaterFacts(scope, datedUnit, (state) => state.status === status);
 }
 
-/** A part that was split off before `time` no longer inherits the status, so it gets a fact of its own. */
+/** A part that was split off before `time` no longer inherits the status, so it gets a separate fact. */
 function restateInheritedStatus(part: UnitDraft, { state, fact }: Transition, time: Timestamp): void {
   if (Date.parse(time) <= Date.parse(part.row.checked_in_at)) return;
   if (fact.attribute !== 'arrival')

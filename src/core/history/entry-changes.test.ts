@@ -41,7 +41,7 @@ test('the correction form sends only what was edited, so an untouched time keeps
   expect(await scenario.getUnit(unit.id)).toMatchObject({ crew: 5, checked_in_at: unit.checked_in_at });
 });
 
-test('a time without a date has two readings only if the recorded time is on another day', () => {
+test('a time without a date has two interpretations only if the recorded time is on another day', () => {
   const input = { text: '0930', typedAt: toTestTime('12:00'), direction: 'past' };
   const recordedTime = '2025-03-11T10:00:00+01:00';
 

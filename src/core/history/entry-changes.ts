@@ -8,7 +8,7 @@ import { readRevertibleEntry } from './revertible-entry';
 
 export interface RevertState {
   isRevertible: boolean;
-  /** The units for which the entry can be reverted singly. Empty if it goes only as a whole. */
+  /** The units for which the entry can be reverted singly. Empty for an atomic entry. */
   separableUnits: Unit[];
   revertedBySeqs: number[];
   revertsSeq: number | null;
@@ -47,8 +47,8 @@ export async function getRevertState(
   if (!entry) return null;
   const { revertibleIds, revertedBySeqs, event } = entry;
   const facts = await listEntryFacts(reader, deploymentId, seq);
-  const isIndivisible = facts.some(({ fact: { value } }) => value.transfer || value.is_task_end);
-  const units = isIndivisible ? [] : await findUnits(reader, deploymentId, revertibleIds);
+  const isAtomicEntry = facts.some(({ fact: { value } }) => value.transfer || value.is_task_end);
+  const units = isAtomicEntry ? [] : await findUnits(reader, deploymentId, revertibleIds);
   return {
     isRevertible: revertibleIds.length > 0,
     separableUnits: units.length > 1 ? units : [],

@@ -10,7 +10,7 @@ import { readEntityChanges } from './read-entity-changes';
 
 /** A field that an edit changes, as users read it. */
 export interface FieldEdit {
-  /** The logged fields behind it. */
+  /** The names of its logged fields. */
   fields: readonly string[];
   label: string;
   oldText: string | null;
@@ -29,8 +29,8 @@ export function describeFieldEdit(edit: FieldEdit, language: Language): string {
     : formatValueChange(label, oldText, newText);
 }
 
-/** A form returns an untouched value as it is stored, or as today's rules normalize it. */
-export function isUntouchedValue(schema: z.ZodType, storedValue: unknown, value: unknown): boolean {
+/** True if `value` is undefined, or equals `storedValue` before or after `schema` normalizes it. */
+export function isUnchangedValue(schema: z.ZodType, storedValue: unknown, value: unknown): boolean {
   return value === undefined || value === storedValue || value === schema.safeParse(storedValue).data;
 }
 
@@ -41,7 +41,7 @@ export function listPatchedFields<Field extends string>(
   input: Partial<Record<NoInfer<Field>, unknown>>,
 ): Field[] {
   return (Object.keys(schemas) as Field[]).filter(
-    (field) => !isUntouchedValue(schemas[field], storedValues[field], input[field]),
+    (field) => !isUnchangedValue(schemas[field], storedValues[field], input[field]),
   );
 }
 
@@ -71,8 +71,4 @@ export async function resolveEditConflicts(
       parameters: { seq, field, label: edit.label, ...values },
     });
   });
-}
-
-export function omitInputFields<Input extends object>(input: Input, fields: readonly string[]): Input {
-  return Object.fromEntries(Object.entries(input).filter(([field]) => !fields.includes(field))) as Input;
 }

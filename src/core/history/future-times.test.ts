@@ -24,7 +24,7 @@ async function createClockFault() {
   };
 }
 
-test('times in the future silence no alert', async () => {
+test('times in the future suppress no alert', async () => {
   const { context, clock, setTime } = await createClockFault();
   setTime('16:00');
   expect(

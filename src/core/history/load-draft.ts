@@ -14,7 +14,7 @@ function listCounterpartIds(units: readonly UnitDraft[]): string[] {
   return units.flatMap(({ history }) => history.facts.flatMap(({ value }) => value.other_unit_id ?? []));
 }
 
-/** A broken log can lack a unit's check-in, which must not stop the work. The row then stands in for it. */
+/** A broken log can lack a unit's check-in, which must not block commands. `row` is then the fallback. */
 function ensureCreation(row: Unit, changes: LoggedChange[]): LoggedChange[] {
   if (changes.some(({ field_values }) => 'unit_number' in field_values)) return changes;
   const facts = row.checked_out_at

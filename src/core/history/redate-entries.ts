@@ -27,7 +27,7 @@ async function redateFact(
   unit.correctFact(item, { valid_from, field_values });
 }
 
-/** Gives entries from `listFutureEntries` their real times. They move together, so their order need not be kept in between. */
+/** Gives entries from `listFutureEntries` their actual times. They move together, so no intermediate order is validated. */
 export const redateEntries = defineCommand({
   inputSchema: redatingSchema,
   scope: 'deployment',

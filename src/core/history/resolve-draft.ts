@@ -8,7 +8,7 @@ import type { CommandScope } from '../commands/command-transaction';
 import { loadAffectedEntities } from './load-draft';
 import { findLastChangeSeq, readEntityChanges } from './read-entity-changes';
 
-/** Completes `draft` with all that follows from its changes, and returns what forbids it. */
+/** Adds the derived changes to `draft`, and returns the invariant violations that block it. */
 export async function resolveDraft(scope: CommandScope, draft: HistoryDraft): Promise<Blocker[]> {
   await loadAffectedEntities(scope, draft);
   reconcileDraft(draft);
@@ -24,10 +24,20 @@ export async function resolveDraft(scope: CommandScope, draft: HistoryDraft): Pr
   return omitRestoredViolations(draft, blockers, revert.seq, changesByTaskId);
 }
 
-export interface RefusalOptions {
-  /** The input that a refusal is reported for. Without it, the error is not one of a field. */
+/** The entry that made the statement `source`. */
+export async function getBlockingSeq(
+  { transaction, deploymentId }: CommandScope,
+  source: Blocker['source'],
+): Promise<number> {
+  return typeof source === 'number'
+    ? source
+    : findLastChangeSeq(transaction, deploymentId, source.taskId, [source.field]);
+}
+
+export interface BlockerErrorOptions {
+  /** The input path that a blocker is reported for. Without it, the error is not a field error. */
   fieldPath?: string | null;
-  /** Replaces the code of a refusal. */
+  /** Maps the error code of a blocker. */
   mapErrorCode?: (code: Blocker['code']) => Blocker['code'];
 }
 
@@ -35,16 +45,13 @@ export interface RefusalOptions {
 export async function resolveValidDraft(
   scope: CommandScope,
   draft: HistoryDraft,
-  { fieldPath, mapErrorCode }: RefusalOptions,
+  { fieldPath, mapErrorCode }: BlockerErrorOptions,
 ): Promise<void> {
   const [blocker] = await resolveDraft(scope, draft);
   if (!blocker) return;
   const { unit, time, source } = blocker;
   const code = mapErrorCode?.(blocker.code) ?? blocker.code;
-  const seq =
-    typeof source === 'number'
-      ? source
-      : await findLastChangeSeq(scope.transaction, scope.deploymentId, source.taskId, [source.field]);
+  const seq = await getBlockingSeq(scope, source);
   const parameters = { seq, time, unit_id: unit.row.id, unit_number: unit.row.unit_number };
   if (fieldPath) throw createFieldError(fieldPath, code, parameters);
   throw new AppError(

@@ -20,7 +20,7 @@ import { loadUnits } from './load-draft';
 import { readRevertibleEntry, type RevertibleEntry } from './revertible-entry';
 
 /** A check-in, split, join or voiding is reverted for all its entities, whichever of them was selected. */
-function isIndivisible({ seq, event }: RevertibleEntry, units: readonly UnitDraft[]): boolean {
+function isAtomicEntry({ seq, event }: RevertibleEntry, units: readonly UnitDraft[]): boolean {
   if (units.some(({ history }) => history.facts.some((fact) => fact.seq === seq && fact.value.transfer)))
     return true;
   const entityTypes = event.changes.map(({ entity_type }) => entity_type);
@@ -39,7 +39,7 @@ async function buildRevertDraft(
   const selectedUnits = (await loadUnits(scope, draft, revertibleIds.filter(isUnit))).filter(({ row }) =>
     isSelected(row.id),
   );
-  const isWholeEntry = isIndivisible(entry, selectedUnits);
+  const isWholeEntry = isAtomicEntry(entry, selectedUnits);
   for (const id of revertibleIds.filter((entityId) => isWholeEntry || isSelected(entityId))) {
     const unit = draft.units.get(id);
     const fact = attribute && unit && findTransition(unit.history, { seq, attribute })?.fact;
@@ -48,8 +48,8 @@ async function buildRevertDraft(
     else if (fact) unit.retractFact(fact);
   }
   for (const unit of draft.listUnits().filter(({ change }) => change)) {
-    const { shouldShift, shouldCarryOver } = createForceQuestions(scope, unit);
-    correctAfterRetraction(unit, shouldShift, shouldCarryOver);
+    const { shouldShift, shouldPropagate } = createForceQuestions(scope, unit);
+    correctAfterRetraction(unit, shouldShift, shouldPropagate);
   }
   return draft;
 }

@@ -33,7 +33,7 @@ async function createSplitScenario() {
   };
 }
 
-test('a correction of the parent reaches back to the arrival', async () => {
+test('a correction of the parent propagates back to the arrival', async () => {
   const scenario = await createSplitScenario();
   await scenario.updateUnit(scenario.parentId, { crew: 5 });
 
@@ -45,7 +45,7 @@ test('a correction of the parent reaches back to the arrival', async () => {
   ]);
 });
 
-test('a correction reaches back through several splits, also into a parent that has checked out', async () => {
+test('a correction propagates back through several splits, also into a parent that has checked out', async () => {
   const scenario = await createSplitScenario();
   const { newUnit } = await scenario.splitUnit(scenario.childId, { leaders: 0, subleaders: 0, crew: 2 });
   await scenario.checkOutUnits({ unit_ids: [scenario.parentId] });

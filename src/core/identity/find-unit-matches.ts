@@ -7,7 +7,7 @@ import { toAnnouncedUnit, toUnit } from '../database/row-mappers';
 import type { DatabaseReader } from '../database/schema';
 import { listNextStays } from './find-latest-stay';
 
-const MAX_RESEMBLING_UNIT_COUNT = 50;
+const MAX_SIMILAR_UNIT_COUNT = 50;
 
 /** Each list has the best match first, and among equals the latest stay. */
 export interface UnitMatches {
@@ -18,13 +18,13 @@ export interface UnitMatches {
   announced: UnitMatch<AnnouncedUnit>[];
 }
 
-export type ResemblanceField = 'contact_name' | 'home_station';
+export type DescriptionField = 'contact_name' | 'home_station';
 
 async function listCandidateIds(
   reader: DatabaseReader,
   deploymentId: string,
   candidate: UnitRecord,
-  resemblanceFields: readonly ResemblanceField[],
+  descriptionFields: readonly DescriptionField[],
 ): Promise<string[]> {
   const rows = await reader
     .selectFrom('unit_keys')
@@ -32,7 +32,7 @@ async function listCandidateIds(
     .where('deployment_id', '=', deploymentId)
     .where('key', 'in', listQueryKeys(parseUnitIdentity(candidate)))
     .execute();
-  for (const field of resemblanceFields) {
+  for (const field of descriptionFields) {
     const value = candidate[field];
     if (!value) continue;
     const query = reader
@@ -41,22 +41,22 @@ async function listCandidateIds(
       .where('deployment_id', '=', deploymentId)
       .where(field, '=', value)
       .where('voided_at', 'is', null);
-    rows.push(...(await query.orderBy('unit_number', 'desc').limit(MAX_RESEMBLING_UNIT_COUNT).execute()));
+    rows.push(...(await query.orderBy('unit_number', 'desc').limit(MAX_SIMILAR_UNIT_COUNT).execute()));
   }
   return [...new Set(rows.map(({ id }) => id))];
 }
 
 /**
  * The units of the deployment that are or may be `candidate`, loaded by key. A unit with the same value in one of
- * `resemblanceFields` is also compared by its description.
+ * `descriptionFields` is also compared by its description.
  */
 export async function findUnitMatches(
   reader: DatabaseReader,
   deploymentId: string,
   candidate: UnitRecord,
-  resemblanceFields: readonly ResemblanceField[] = [],
+  descriptionFields: readonly DescriptionField[] = [],
 ): Promise<UnitMatches> {
-  const ids = await listCandidateIds(reader, deploymentId, candidate, resemblanceFields);
+  const ids = await listCandidateIds(reader, deploymentId, candidate, descriptionFields);
   if (ids.length === 0) return { present: [], departed: [], announced: [] };
 
   const unitRows = await reader
@@ -72,7 +72,7 @@ export async function findUnitMatches(
     .orderBy(sql`rowid`)
     .execute();
   const unitIndex = createUnitIndex(unitRows.map(toUnit), {
-    includesResemblance: resemblanceFields.length > 0,
+    includesResemblance: descriptionFields.length > 0,
   });
   const matches = listUnitMatches(candidate, unitIndex);
   const departedMatches = matches.filter(({ unit }) => unit.status === 'checked_out');

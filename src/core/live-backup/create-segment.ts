@@ -54,7 +54,7 @@ export async function createSegment(
   const replacesConfiguration = configurationHash !== cursor.configuration_hash;
   if (entries.length === 0 && activity.records.length === 0 && !replacesConfiguration) return null;
 
-  // Each change of the name or the forecast is logged, so they need no comparison of their own.
+  // Each change of the name or the forecast is logged, so they need no separate comparison.
   const sectionValues = await readSectionValues(database, id);
   const created_at = getNow(context);
   const recordPages: BackupRecord[][] = [];

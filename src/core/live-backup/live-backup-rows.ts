@@ -1,4 +1,4 @@
-import { isRunning, type LiveBackup } from '../../domain/live-backup/live-backup';
+import { isLiveBackupRunning, type LiveBackup } from '../../domain/live-backup/live-backup';
 import type { CoreContext } from '../context';
 import { insertRows } from '../database/insert-rows';
 import type { DatabaseReader, DatabaseTransaction } from '../database/schema';
@@ -53,7 +53,7 @@ export async function inheritLiveBackups(
   successorId: string,
 ): Promise<void> {
   const rows = (await listLiveBackups(transaction, { deployment_id: predecessorId }))
-    .filter(isRunning)
+    .filter(isLiveBackupRunning)
     .map((row) => ({ ...row, deployment_id: successorId, confirmed_seq: 0, confirmed_at: null }));
   await insertRows(transaction, 'live_backups', rows);
 }

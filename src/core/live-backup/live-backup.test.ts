@@ -183,7 +183,7 @@ test('a spare phone replaces a copy that its log contains, and never one with en
   ]);
 });
 
-test("the old phone's unconfirmed entries can be carried over to the spare phone", async () => {
+test("the old phone's unconfirmed entries can be merged into the spare phone", async () => {
   const { phone, station, checkInTestUnit } = await setUpLiveBackup();
   await checkInTestUnit({ plate: 'AW-4' });
   const spare = await createTargetDevice(phone);
@@ -264,7 +264,7 @@ test('a successor inherits the station, which deletes only the copy whose live b
   expect(JSON.stringify(deviceRecords)).not.toContain(deploymentId);
 });
 
-test('anonymisation lists the station, forgets its name and makes it delete the copy', async () => {
+test('anonymisation lists the station, deletes its name and makes it delete the copy', async () => {
   const { context, deploymentId, station } = await setUpLiveBackup();
   await archiveDeployment(context, deploymentId, {});
   expect((await anonymiseDeployment(context, deploymentId)).stationCopies).toMatchObject([

@@ -1,5 +1,5 @@
 import {
-  isRunning,
+  isLiveBackupRunning,
   isSameStream,
   type BackupStation,
   type LiveBackup,
@@ -95,7 +95,7 @@ async function continueLiveBackup(
   };
 }
 
-/** Forgets each ended live backup whose copies are gone, and returns the ids of the remaining copies. */
+/** Deletes the row of each ended live backup that has no copy left, and returns the ids of the remaining copies. */
 async function listEndedCopyIds(
   context: CoreContext,
   liveBackups: readonly LiveBackup[],
@@ -120,7 +120,9 @@ export function synchronizeLiveBackup(
 ): Promise<LiveBackupResponse> {
   return context.trackWork(async () => {
     const liveBackups = await listLiveBackups(context.database, { station_id: station.id });
-    const liveBackup = liveBackups.find((row) => row.deployment_id === deploymentId && isRunning(row));
+    const liveBackup = liveBackups.find(
+      (row) => row.deployment_id === deploymentId && isLiveBackupRunning(row),
+    );
     const response = liveBackup
       ? await continueLiveBackup(context, liveBackup, station, request)
       : EMPTY_RESPONSE;

@@ -3,7 +3,7 @@ import type { DatabaseCredentials } from '../database/open-database';
 import type { SecureStore } from '../ports/secure-store';
 import type { BiometricsStatus } from './lock-controller';
 
-// Reading the biometric item shows a prompt, so a plain item records that it exists. The flag is written first and
+// Reading the biometric item shows a prompt, so a non-biometric item records that it exists. The flag is written first and
 // deleted last: a crash can leave a flag without a key, but never a usable key that the settings show as disabled.
 const getFlagItemKey = (fileName: string): string => `biometrics-enabled.${fileName}`;
 const getBiometricItemKey = (fileName: string): string => `database-key.${fileName}`;

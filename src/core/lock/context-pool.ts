@@ -6,7 +6,7 @@ import type { Ports } from '../ports/ports';
 interface PooledContext {
   context: CoreContext;
   referenceCount: number;
-  closing?: Promise<void>;
+  closePromise?: Promise<void>;
 }
 
 /** At most one connection for each file. Calls of `acquire` must not overlap. */
@@ -24,25 +24,25 @@ export function createContextPool(ports: Ports, onUpgradeProgress: (fraction: nu
 
   async function closeWhenIdle(context: CoreContext): Promise<void> {
     await context.waitUntilIdle();
-    const pooled = pooledContexts.get(context.fileName);
-    if (!pooled || --pooled.referenceCount > 0) return;
+    const pooledContext = pooledContexts.get(context.fileName);
+    if (!pooledContext || --pooledContext.referenceCount > 0) return;
     // All work is committed, so a failure to close loses nothing and must not prevent the next unlock.
-    pooled.closing = context
+    pooledContext.closePromise = context
       .close()
       .catch(() => undefined)
       .then(() => void pooledContexts.delete(context.fileName));
-    await pooled.closing;
+    await pooledContext.closePromise;
   }
 
   return {
     async acquire(credentials) {
       const { fileName } = credentials;
-      const pooled = pooledContexts.get(fileName);
-      if (pooled && !pooled.closing) {
-        pooled.referenceCount++;
-        return pooled.context;
+      const pooledContext = pooledContexts.get(fileName);
+      if (pooledContext && !pooledContext.closePromise) {
+        pooledContext.referenceCount++;
+        return pooledContext.context;
       }
-      await pooled?.closing;
+      await pooledContext?.closePromise;
       // Opening a missing file would silently create an empty database.
       if (!(await ports.sqlDriver.listDatabases()).includes(fileName))
         throw new AppError('database_unavailable', `The database file is missing: fileName=${fileName}`);
@@ -51,9 +51,9 @@ export function createContextPool(ports: Ports, onUpgradeProgress: (fraction: nu
       return context;
     },
     release(context) {
-      const released = closeWhenIdle(context);
-      pendingReleases = pendingReleases.then(() => released);
-      return released;
+      const releasePromise = closeWhenIdle(context);
+      pendingReleases = pendingReleases.then(() => releasePromise);
+      return releasePromise;
     },
     waitUntilReleased: () => pendingReleases,
   };

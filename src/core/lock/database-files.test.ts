@@ -8,7 +8,7 @@ import { listDeployments } from '../deployments/deployment-queries';
 import { createProfile } from '../profiles/profile-commands';
 import { readActiveCredentials } from './database-files';
 
-test('a database without its key is unavailable and stays untouched @req:database-unavailable', async () => {
+test('a database without its key is unavailable and is not modified @req:database-unavailable', async () => {
   const { ports, lock, context, dataDirectory } = await setUpTestLock();
   await lock.lock();
   const filePath = path.join(dataDirectory, context.fileName);

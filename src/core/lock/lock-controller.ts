@@ -27,7 +27,7 @@ export interface LockController {
   start: () => Promise<void>;
   /** Creates a database and unlocks it. Refused unless the status is `setup`. */
   setUpPin: (pin: string) => Promise<void>;
-  /** Creates an additional database and unlocks it. The previous file and its wrapped key are kept. */
+  /** Creates an additional database and unlocks it. The previous file and its wrapped key are retained. */
   createNewDatabase: (pin: string) => Promise<void>;
   /** Rejects with `pin_incorrect` or `pin_delayed`, or with the cause of the `unavailable` state that it enters. */
   unlockWithPin: (pin: string) => Promise<void>;

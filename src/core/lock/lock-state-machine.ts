@@ -55,8 +55,8 @@ export function createLockStateMachine(ports: Ports): LockStateMachine {
     } finally {
       enforceDeadlines();
       // Leaving `kiosk` keeps the same context, so an unlock has no reason to wait for its tracked work.
-      const released = releasePreviousContext?.();
-      if (!releaseNextContext) await released;
+      const releasePromise = releasePreviousContext?.();
+      if (!releaseNextContext) await releasePromise;
     }
   }
 

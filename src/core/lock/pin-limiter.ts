@@ -28,10 +28,10 @@ export async function loadPinLimiter(secureStore: SecureStore, fileName: string)
   let failureCount = Number(await secureStore.getItem(getItemKey(fileName))) || 0;
   let lastFailureMs = performance.now();
 
-  async function setFailureCount(count: number): Promise<void> {
-    failureCount = count;
+  async function setFailureCount(newFailureCount: number): Promise<void> {
+    failureCount = newFailureCount;
     // A full disk must not lock the user out; the count in memory still applies.
-    await secureStore.setItem(getItemKey(fileName), String(count)).catch(() => undefined);
+    await secureStore.setItem(getItemKey(fileName), String(newFailureCount)).catch(() => undefined);
   }
 
   function getDelayMs(): number {

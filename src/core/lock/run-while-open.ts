@@ -6,12 +6,12 @@ export function runWhileOpen(
   lock: LockController,
   startService: (context: CoreContext) => (() => void) | undefined,
 ): void {
-  let running: { context: CoreContext; stopService?: () => void } | null = null;
+  let runningService: { context: CoreContext; stopService?: () => void } | null = null;
   lock.subscribe(() => {
     const state = lock.getState();
     const context = 'context' in state ? state.context : undefined;
-    if (context === running?.context) return;
-    running?.stopService?.();
-    running = context ? { context, stopService: startService(context) } : null;
+    if (context === runningService?.context) return;
+    runningService?.stopService?.();
+    runningService = context ? { context, stopService: startService(context) } : null;
   });
 }

@@ -134,7 +134,7 @@ test('a summary ends before a phone number that it would cut', () => {
   expect(summarizeEntry({ subject: '', text })).toBe(`${'Pump '.repeat(14)}…`);
 });
 
-test('a merge carries over Done and Reopen, for common and for copied entries', async () => {
+test('a merge applies Done and Reopen, for common and for copied entries', async () => {
   const addOpenEntry = async ({ context, deploymentId }, subject) =>
     (await createCommandExecutor(context, deploymentId)('addLogEntry', { subject, control_mark: 'Open' }))
       .seqs[0];

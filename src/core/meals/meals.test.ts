@@ -61,7 +61,7 @@ describe('buildMealPlan', () => {
     expect(buildMealPlan({ ...STEW, dishes }, 'en').meals).toBe(3);
   });
 
-  test('@req:meals an edited portion or total is kept, and follows a later change of the head count', () => {
+  test('@req:meals an edited portion or total is preserved, and follows a later change of the head count', () => {
     const edits = {
       peas: { field: 'portion', quantity: '92,5', portion_count: 100 },
       sausage: { field: 'total', quantity: '137', portion_count: 100 },
@@ -159,7 +159,7 @@ test('supply needs sum persons, diets, beds and fuel', async () => {
   });
 });
 
-test('@req:meals an edited plan replaces the saved one, and keeps its edited portions and own items', async () => {
+test('@req:meals an edited plan replaces the saved one, and keeps its edited portions and extra items', async () => {
   const { context, deploymentId } = await createTestDeployment();
   const input = {
     ...STEW,
@@ -176,12 +176,12 @@ test('@req:meals an edited plan replaces the saved one, and keeps its edited por
   expect((await verifyChain(context, deploymentId)).chainBreak).toBeNull();
 });
 
-test('a plan without a logged menu is edited as a list of own items', () => {
+test('a plan without a logged menu is edited as a list of extra items', () => {
   const values = restoreMealFormValues({ ...buildMealPlan(STEW, 'en'), menu: undefined }, 'en');
   expect(getQuantities(values)).toEqual(getQuantities());
 });
 
-test('a stored plan with every ingredient and 30 own items can be saved again without its menu', () => {
+test('a stored plan with every ingredient and 30 extra items can be saved again without its menu', () => {
   const dishes = DISHES.map(({ id }) => ({ dish_id: id, serving_count: 1 }));
   const extra_items = Array(30).fill({ name: 'Spoons', quantity: '1', display_unit: 'piece' });
   const plan = buildMealPlan({ ...STEW, dishes, extra_items }, 'en');
@@ -249,7 +249,7 @@ test('a fulfilled need is logged once, leaves the open needs, and can be reverte
   expect((await verifyChain(context, deploymentId)).chainBreak).toBeNull();
 });
 
-test('a merge carries over a fulfilled need and a withdrawal', async () => {
+test('a merge applies a fulfilled need and a withdrawal', async () => {
   const { first, spare, deploymentId } = await setUpSpareDevice();
   const executeCommand = createCommandExecutor(first.context, deploymentId);
   await spare.checkInTestUnit({ callsign: 'Heros 1', plate: 'THW-1', diesel_liters: 30 });

@@ -14,11 +14,10 @@ import {
 import { visitInTimeSlices } from '../../domain/visit-in-time-slices';
 import type { CommandScope } from '../commands/command-transaction';
 import { loadUnitRows } from '../history/load-draft';
-import { findLastChangeSeq } from '../history/read-entity-changes';
-import { resolveDraft } from '../history/resolve-draft';
+import { getBlockingSeq, resolveDraft } from '../history/resolve-draft';
 import { getTasks } from '../tasks/task-queries';
 import { findUnits } from '../units/get-unit';
-import { linkEntity } from './link-retyped-entities';
+import { linkEntity } from './link-duplicate-entities';
 import { mergeChange } from './merge-change';
 import type { FileEntry } from './read-branches';
 
@@ -55,17 +54,14 @@ function listDanglingChanges({ missingIds }: MergeState, changes: readonly Logge
   });
 }
 
-/** A changed task is suspected first, then the unit that the invariant names, and last the whole entry. */
+/** Rejects the first that exists of: the changes of stored tasks, the change of `unit`, and all `changes`. */
 async function toRejections(
   scope: CommandScope,
   state: MergeState,
   changes: readonly LoggedChange[],
   { unit, source }: Blocker,
 ): Promise<Rejection[]> {
-  const seq =
-    typeof source === 'number'
-      ? source
-      : await findLastChangeSeq(scope.transaction, scope.deploymentId, source.taskId, [source.field]);
+  const seq = await getBlockingSeq(scope, source);
   const blockedChanges = [
     changes.filter(
       ({ entity_type, entity_id }) => entity_type === 'task' && !state.missingIds.has(entity_id),
@@ -77,7 +73,7 @@ async function toRejections(
 }
 
 /** A split, a join and an announced unit's arrival apply to all their entities or to none. */
-function isIndivisible(state: MergeState, changes: readonly LoggedChange[]): boolean {
+function isAtomicEntry(state: MergeState, changes: readonly LoggedChange[]): boolean {
   return changes.some((change) => change.entity_type === 'announced_unit' || affectsTransfer(state, change));
 }
 
@@ -110,37 +106,38 @@ export async function buildEntryDraft(
   const draft = await loadEntities(scope, state, entry);
   if (changes.length === 0) return { draft, rejections: [] };
 
-  async function retryWithout(refusals: Rejection[]): Promise<EntryDraft> {
+  async function retryWithoutChanges(blockingRejections: Rejection[]): Promise<EntryDraft> {
     const isWholeEntry =
-      refusals.some(({ change }) => change.entity_type === 'unit') && isIndivisible(state, changes);
+      blockingRejections.some(({ change }) => change.entity_type === 'unit') && isAtomicEntry(state, changes);
     const remainingChanges = changes.filter(
-      (change) => !isWholeEntry && refusals.every((refusal) => refusal.change !== change),
+      (change) => !isWholeEntry && blockingRejections.every((rejection) => rejection.change !== change),
     );
     const result = await buildEntryDraft(scope, state, entry, remainingChanges);
-    return { ...result, rejections: [...refusals, ...result.rejections] };
+    return { ...result, rejections: [...blockingRejections, ...result.rejections] };
   }
 
   const danglingChanges = listDanglingChanges(state, changes);
   if (danglingChanges.length > 0)
-    return retryWithout(danglingChanges.map((change) => ({ reason: 'target_missing', change })));
+    return retryWithoutChanges(danglingChanges.map((change) => ({ reason: 'target_missing', change })));
 
   const rejections: Rejection[] = [];
   await visitInTimeSlices(changes, async (change) =>
     rejections.push(...(await mergeChange({ scope, state, draft, time: entry.ts }, change))),
   );
   // Any other rejection has left out only its own part of a change.
-  const refusals = rejections.filter(
+  const blockingRejections = rejections.filter(
     ({ reason, change }) =>
       reason === 'change_blocked' ||
       (change.entity_type === 'unit' && reason !== 'unit_voided' && affectsTransfer(state, change)),
   );
-  if (refusals.length > 0) return retryWithout(refusals);
+  if (blockingRejections.length > 0) return retryWithoutChanges(blockingRejections);
 
   const blockers = (await resolveDraft(scope, draft)).filter(
     (blocker) => !isViolatedInFile(state, changes, blocker),
   );
   if (blockers.length === 0) return { draft, rejections };
-  if (linkOverlappingStay(state, changes, blockers)) return retryWithout([]);
-  for (const blocker of blockers) refusals.push(...(await toRejections(scope, state, changes, blocker)));
-  return retryWithout(refusals);
+  if (linkOverlappingStay(state, changes, blockers)) return retryWithoutChanges([]);
+  for (const blocker of blockers)
+    blockingRejections.push(...(await toRejections(scope, state, changes, blocker)));
+  return retryWithoutChanges(blockingRejections);
 }

@@ -2,7 +2,7 @@ import type { Unit } from '../../domain/entities/unit';
 import { getUnitLabel } from '../../domain/units/unit-labels';
 import { transferLogMessages } from '../../i18n/transfer-log-messages';
 import { unitLogMessages } from '../../i18n/unit-log-messages';
-import { appendAnnouncementEntries } from '../announced-units/announcement-entries';
+import { appendFulfillmentEntry } from '../announced-units/fulfill-announcement';
 import type { CommandScope } from '../commands/command-transaction';
 import { findUnitMatches } from '../identity/find-unit-matches';
 
@@ -17,22 +17,12 @@ export async function linkArrival(
 ): Promise<void> {
   if (unit.voided_at || unit.split_from_unit_id) return;
   const { announced, departed } = await findUnitMatches(scope.transaction, scope.deploymentId, unit);
-  const isUnseenMatch = (match: { verdict: string; unit: { id: string } }): boolean =>
+  const isUnsyncedMatch = (match: { verdict: string; unit: { id: string } }): boolean =>
     match.verdict === 'match' && match.unit.id !== unit.id && unseenIds.has(match.unit.id);
 
-  await appendAnnouncementEntries(
-    scope,
-    'announcements_fulfilled',
-    announced.filter(isUnseenMatch).slice(0, 1),
-    (matches) =>
-      matches.map((match) => ({
-        id: match.unit.id,
-        unit: match.unit,
-        values: { state: 'arrived', unit_id: unit.id },
-        remark: `#${unit.unit_number}`,
-      })),
-  );
-  const stay = departed.find(isUnseenMatch)?.unit;
+  const announcement = announced.find(isUnsyncedMatch)?.unit;
+  if (announcement) await appendFulfillmentEntry(scope, announcement, unit);
+  const stay = departed.find(isUnsyncedMatch)?.unit;
   if (
     unit.previous_unit_id ||
     !stay?.checked_out_at ||

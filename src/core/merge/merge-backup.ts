@@ -4,13 +4,13 @@ import type { ProgressOptions } from '../../domain/progress';
 import { runCommandTransaction } from '../commands/command-transaction';
 import type { CoreContext } from '../context';
 import { listWritableDeployments } from '../deployments/list-writable-deployments';
-import { linkRetypedEntities } from './link-retyped-entities';
+import { linkDuplicateEntities } from './link-duplicate-entities';
 import { mergeBranches, type MergeResult } from './merge-branches';
 import { listPendingEntries, readBranches, type FileBranch } from './read-branches';
 
 const EMPTY_RESULT: MergeResult = { entries: [], addedUnits: [], conflicts: [] };
 
-/** Carries a result out of a transaction that must not commit. */
+/** Thrown to roll back the transaction and still return `review`. */
 class Rollback extends Error {
   readonly review: MergeReview;
 
@@ -31,7 +31,7 @@ function runMerge(
   return runCommandTransaction(context, {}, async ({ openScope }) => {
     const { scope } = await openScope(deploymentId);
     const branches = await readBranches(scope, branch);
-    const pairs = await linkRetypedEntities(scope, branches, answers);
+    const pairs = await linkDuplicateEntities(scope, branches, answers);
     const result =
       listUnansweredPairs(pairs).length > 0
         ? EMPTY_RESULT

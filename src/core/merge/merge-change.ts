@@ -24,8 +24,8 @@ import {
   type Rejection,
 } from '../../domain/merge/merge-state';
 import {
-  mergeRetypedRecord,
-  mergeRetypedTask,
+  mergeDuplicateRecord,
+  mergeDuplicateTask,
   mergeStatedValues,
   type ValueMerge,
 } from '../../domain/merge/merge-values';
@@ -83,14 +83,14 @@ async function createEntity(step: MergeStep, change: LoggedChange): Promise<void
 }
 
 /** `change` creates an entity that this device has under another id. */
-function mergeRetypedEntity(
+function mergeDuplicateEntity(
   { state, draft }: MergeStep,
   change: LoggedChange,
   deviceValues: FieldValues,
 ): ValueMerge {
-  if (change.entity_type === 'task') return mergeRetypedTask(change, deviceValues);
+  if (change.entity_type === 'task') return mergeDuplicateTask(change, deviceValues);
   const pair = state.pairByFileId.get(change.entity_id);
-  const merge = mergeRetypedRecord(
+  const merge = mergeDuplicateRecord(
     pair?.fileUnit ?? (change.field_values as UnitRecord),
     deviceValues as UnitRecord,
   );
@@ -137,7 +137,7 @@ export async function mergeChange(step: MergeStep, change: LoggedChange): Promis
     const deviceValues = replayValues(deviceChanges);
     const { acceptedValues, rejectedValues } =
       isCreation(change) && id !== change.entity_id
-        ? mergeRetypedEntity(step, change, deviceValues)
+        ? mergeDuplicateEntity(step, change, deviceValues)
         : mergeStatedValues(state, change, deviceValues);
     if (Object.keys(acceptedValues).length > 0) addValues(step, change, acceptedValues);
     const blockingSeq = deviceChanges.findLast(({ field_values }) =>
@@ -154,8 +154,9 @@ export async function mergeChange(step: MergeStep, change: LoggedChange): Promis
   const unit = draft.units.get(id);
   if (!unit) return change.entity_type === 'unit' ? [{ reason: 'target_missing', change }] : rejections;
   rejections.push(...mergeFacts(state, unit, change), ...checkVoiding(state, unit, change));
-  const isVoidedOnlyHere = unit.row.voided_at && !replayValues(listEarlierChanges(state, change)).voided_at;
-  return isVoidedOnlyHere && !getFileEntity(state, change.entity_id).finalValues.voided_at
+  const isVoidedOnlyOnDevice =
+    unit.row.voided_at && !replayValues(listEarlierChanges(state, change)).voided_at;
+  return isVoidedOnlyOnDevice && !getFileEntity(state, change.entity_id).finalValues.voided_at
     ? [{ reason: 'unit_voided', change }]
     : rejections;
 }

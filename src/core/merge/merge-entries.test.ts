@@ -74,7 +74,7 @@ test('merges nothing twice, in either direction', async () => {
   expect((await mergeEntries(first, spare)).entries).toEqual([]);
 });
 
-test('counts no unit twice that was also checked in on the spare device, by hand or by a terminal', async () => {
+test('counts no unit twice that was also checked in on the spare device, manually or by a terminal', async () => {
   const { first, spare } = await setUpSpareDevice();
   for (const device of [first, spare]) {
     await device.checkInTestUnit({ plate: 'AW-7' });

@@ -122,8 +122,8 @@ export async function mergeEntry(
   const fileEvent = toCurrentEvent(entry.event, statements);
   const event = mapEvent(state, entry, fileEvent, changes);
   // The last report and the last handover of this device's log stay the ones that its timer and briefing start from.
-  const isQuoted = entry.kind === 'report' || entry.kind === 'handover';
-  if (isQuoted || (changes.length === 0 && fileEvent.changes.length > 0)) event.type = 'entry_copied';
+  const isCopiedAsText = entry.kind === 'report' || entry.kind === 'handover';
+  if (isCopiedAsText || (changes.length === 0 && fileEvent.changes.length > 0)) event.type = 'entry_copied';
 
   const correctedSeq = corrects_id && fileEntries.find(({ id }) => id === corrects_id)?.seq;
   const referencedSeqs = [
@@ -142,7 +142,7 @@ export async function mergeEntry(
   ]);
   const appendedEntry = await scope.appendLogEntry({
     ...{ subject, occurred_at, sender, recipient, medium, control_mark, event },
-    kind: isQuoted ? 'manual' : entry.kind,
+    kind: isCopiedAsText ? 'manual' : entry.kind,
     text: [
       text,
       ...describeCombinedUnits(draft, event, scope.language),

@@ -25,7 +25,7 @@ function listFileLabels({ fileEntities }: MergeState, fileId: string): string[] 
 }
 
 /**
- * The subject and text of `entry` with this device's numbers for its own units and tasks, which `draft` has loaded, and
+ * The subject and text of `entry` with this device's numbers for the entry's units and tasks, which `draft` has loaded, and
  * for the entries `referencedSeqs`. Other numbers stay as they were typed. One that this device lacks becomes `?`.
  */
 export function renumberEntry(

@@ -36,7 +36,7 @@ test('a correction refers to the copy or the original of its entry, in either di
   });
 });
 
-test('a revert and a correction reach an entry that an earlier merge carried over', async () => {
+test('a revert and a correction apply to an entry that an earlier merge copied', async () => {
   const { first, spare, unitIds } = await setUpSpareDevice();
   first.setTime('14:00');
   const { seqs } = await first.executeCommand('changeUnitStatus', { unit_ids: unitIds, status: 'deployed' });

@@ -1,5 +1,5 @@
 import {
-  findNameOwner,
+  findOrganizationByAnyName,
   matchOrganization,
   type OrganizationMatch,
 } from '../../domain/organizations/match-organization';
@@ -21,7 +21,7 @@ export async function resolveOrganization(scope: CommandScope, text: string): Pr
   );
   // Units that were checked in before a change of the region have the seeded id.
   const organization =
-    findNameOwner(text, otherRegionOrganizations) ??
+    findOrganizationByAnyName(text, otherRegionOrganizations) ??
     buildOrganization(scope.createId(), text, organizations.length);
   await scope.transaction.insertInto('organizations').values(organization).execute();
   scope.markChanged('organizations');

@@ -1,5 +1,5 @@
 import { createFieldError, parseInput } from '../../domain/input/parse-input';
-import { findNameOwner } from '../../domain/organizations/match-organization';
+import { findOrganizationByAnyName } from '../../domain/organizations/match-organization';
 import { abbreviateOrganizationName, type Organization } from '../../domain/organizations/organization';
 import { organizationSchema, type OrganizationInput } from '../../domain/organizations/organization-schema';
 import { getLanguage, type CoreContext } from '../context';
@@ -19,7 +19,7 @@ export async function saveOrganization(
     const isNameUnchanged = organizations.some((other) => other.id === id && other.name === name);
     const conflict =
       !isNameUnchanged &&
-      findNameOwner(
+      findOrganizationByAnyName(
         name,
         organizations.filter((other) => other.id !== id),
       );

@@ -8,7 +8,7 @@ import type { CandidateData, CandidateRecord, RecordPart } from '../../domain/pe
 import { createTextClassifier, type TextClassifier } from '../../domain/personal-data/text-classifier';
 import { scaleStepProgress, type ProgressOptions } from '../../domain/progress';
 import { scanEntryValues, type EntryValue } from '../anonymisation/entry-values';
-import { createLogWordingMatcher } from '../anonymisation/log-wording';
+import { createLogTemplateMatcher } from '../anonymisation/log-templates';
 import type { DatabaseReader } from '../database/schema';
 import { listDeployments } from '../deployments/deployment-queries';
 import { listProfiles } from '../profiles/profile-queries';
@@ -31,44 +31,44 @@ function createRecordBuilder(
 ): (values: readonly EntryValue[]) => RecordContent | null {
   const parseNameField = memoizeByText((value) => {
     const persons = splitPersons(value);
-    const ownFlags = persons.map((person) => spellingKeys.has(toSpellingKey(person)));
-    // The separator after each person is a word of its own.
-    const hiddenFlags = persons.flatMap((person, index) => [
-      ...splitWords(person).map(() => !ownFlags[index]),
+    const dataSubjectFlags = persons.map((person) => spellingKeys.has(toSpellingKey(person)));
+    // The separator after each person counts as a separate word.
+    const redactionFlags = persons.flatMap((person, index) => [
+      ...splitWords(person).map(() => !dataSubjectFlags[index]),
       false,
     ]);
     return {
-      hasPerson: ownFlags.includes(true),
+      hasPerson: dataSubjectFlags.includes(true),
       text: persons.join(' / '),
-      hiddenIndexes: new Set(hiddenFlags.flatMap((isHidden, index) => (isHidden ? index : []))),
+      hiddenIndexes: new Set(redactionFlags.flatMap((isHidden, index) => (isHidden ? index : []))),
     };
   });
-  const isOwnContactField = ({ contactName }: EntryValue): boolean =>
+  const isDataSubjectContactField = ({ contactName }: EntryValue): boolean =>
     !!contactName && parseNameField(contactName).hasPerson;
-  const isOwnNameField = ({ field, value }: EntryValue): boolean =>
+  const isDataSubjectNameField = ({ field, value }: EntryValue): boolean =>
     isNameField(field) && parseNameField(value).hasPerson;
 
   function findRole(entryValue: EntryValue): PersonRole | null {
-    if (isOwnNameField(entryValue)) return ROLE_BY_FIELD[entryValue.field] ?? 'mentioned';
-    if (isOwnContactField(entryValue)) return 'contact';
+    if (isDataSubjectNameField(entryValue)) return ROLE_BY_FIELD[entryValue.field] ?? 'mentioned';
+    if (isDataSubjectContactField(entryValue)) return 'contact';
     return !isNameField(entryValue.field) && classifier.mentionsPerson(entryValue.value) ? 'mentioned' : null;
   }
 
   function buildPart(entryValue: EntryValue): RecordPart & { needsReview: boolean } {
     const { field, value, isGenerated = false } = entryValue;
-    if (isOwnNameField(entryValue)) {
+    if (isDataSubjectNameField(entryValue)) {
       const { text, hiddenIndexes } = parseNameField(value);
       // The number in "Eva Lang / Zugführer 0171 1234567" can be someone else's.
       const hasContactDetails = value.includes('@') || findPhoneNumbers(value).length > 0;
       return { field, value: text, hiddenIndexes, needsReview: hiddenIndexes.size > 0 || hasContactDetails };
     }
-    if (field === 'contact_phone' && isOwnContactField(entryValue)) {
+    if (field === 'contact_phone' && isDataSubjectContactField(entryValue)) {
       const isShared = isSharedPhoneField(entryValue);
       const hiddenIndexes = new Set(isShared ? splitWords(value).keys() : []);
       const isSingleNumber = !/\p{L}/u.test(value) && findPhoneNumbers(value).length <= 1;
       return { field, value, hiddenIndexes, needsReview: isShared || !isSingleNumber };
     }
-    const hiddenIndexes = classifier.findOtherWordIndexes(value, isGenerated);
+    const hiddenIndexes = classifier.findThirdPartyWordIndexes(value, isGenerated);
     return {
       field,
       value,
@@ -93,7 +93,7 @@ function createRecordBuilder(
   };
 }
 
-/** The profiles and entries of the person whose spellings have `selectedKeys`, with other people proposed for hiding. */
+/** The profiles and entries of the person whose spellings have `selectedKeys`, with third parties proposed for redaction. */
 export async function collectRecords(
   reader: DatabaseReader,
   result: PersonalDataSearchResult,
@@ -104,7 +104,7 @@ export async function collectRecords(
   const classifier = await createTextClassifier(
     result,
     spellingKeys,
-    createLogWordingMatcher(),
+    createLogTemplateMatcher(),
     options.signal,
   );
   const buildRecord = createRecordBuilder(classifier, spellingKeys);
@@ -114,7 +114,7 @@ export async function collectRecords(
     const deployment = {
       id,
       started_at,
-      name: replaceWords(name, classifier.findOtherWordIndexes(name, false)),
+      name: replaceWords(name, classifier.findThirdPartyWordIndexes(name, false)),
     };
     await scanEntryValues(
       reader,

@@ -57,7 +57,7 @@ async function listSpellings(
     };
     if (entry && lastEntryByKey.get(key)?.id !== entry.id) spelling.entryCount++;
     spelling.phoneNumbers.push(
-      ...findPhoneNumbers(phoneText).filter((number) => !spelling.phoneNumbers.includes(number)),
+      ...findPhoneNumbers(phoneText).filter((phoneNumber) => !spelling.phoneNumbers.includes(phoneNumber)),
     );
     spellingsByKey.set(key, spelling);
     lastEntryByKey.set(key, entry);

@@ -16,6 +16,6 @@ export interface FileStore {
   createExportFile(name: string, mimeType: string): Promise<FileWriter>;
   /** Ignores a file that no longer exists. */
   deleteExportFile(file: ExportFile): Promise<void>;
-  /** Deletes all exports, and any cached copy that printing or picking left behind. */
+  /** Deletes all exports, and any cached copy that printing or picking created. */
   deleteCachedFiles(): Promise<void>;
 }

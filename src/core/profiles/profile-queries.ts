@@ -1,5 +1,5 @@
 import { createFieldError } from '../../domain/input/parse-input';
-import { toCompactKey } from '../../domain/input/text';
+import { toNameKey } from '../../domain/input/text';
 import type { WriterProfile } from '../../domain/profiles/writer-profile';
 import type { DatabaseReader } from '../database/schema';
 import { defineDeviceValue } from '../device-values/device-values';
@@ -33,7 +33,6 @@ export async function assertUniqueName(
   name: string,
   profileId?: string,
 ): Promise<void> {
-  const toNameKey = (text: string): string => toCompactKey(text) || text;
   const profiles = await listProfiles(reader);
   if (profiles.some((profile) => profile.id !== profileId && toNameKey(profile.name) === toNameKey(name)))
     throw createFieldError('name', 'writer_name_taken');

@@ -41,7 +41,7 @@ test('the setting overrides the device, survives a restart and follows a backup'
   expect(getLanguage(await openTestContext(source.ports))).toBe('en-US');
 });
 
-test('a transfer carries the region that the sender has by default', async () => {
+test('a transfer includes the region that the sender has by default', async () => {
   const source = await createTestDeployment(US_DEVICE);
   const { context } = await createTargetDevice(source);
   const { uri } = await transferDeployment(source.context, source.deploymentId, NEW_PASSWORD_INPUT);

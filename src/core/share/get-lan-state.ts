@@ -79,12 +79,12 @@ export async function getLanState(
       deployed: toLanForceCount(summary.byStatus.deployed),
       not_operational: toLanForceCount(summary.byStatus.not_operational),
     },
-    organizations: summary.organizations.map(({ id, name, abbreviation, color, ...count }) => ({
+    organizations: summary.organizations.map(({ id, name, abbreviation, color, ...forceCount }) => ({
       id,
       name,
       abbreviation,
       color,
-      ...toLanForceCount(count),
+      ...toLanForceCount(forceCount),
     })),
   };
   return { value, expiresAtMs: nextChangeAtMs ?? Infinity };

@@ -7,7 +7,7 @@ import { composeStrengthReport } from './compose-strength-report';
 import { appendContacts } from './dispatch-lines';
 import { getSituation } from './get-situation';
 
-function toPlainSpaces(text) {
+function normalizeSpaces(text) {
   return text.replaceAll('\u00a0', ' ');
 }
 
@@ -34,7 +34,7 @@ test('a report lists destinations, requests and reservations, and only its share
   });
   await createTask(context, deploymentId, { title: 'Night watch', reserved_unit_ids: [reservedUnit.id] });
 
-  const text = toPlainSpaces((await fileSituationReport(context, deploymentId)).text);
+  const text = normalizeSpaces((await fileSituationReport(context, deploymentId)).text);
   expect(text).toContain('Resting: 0/1/3/4 · 1 unit · 0 vehicles (Reserved: 1 unit)');
   expect(text).toContain('Deployed by destination:\n– North dike: 0/1/8/9 · 1 unit · 1 vehicle\n\n');
   expect(text).toContain(
@@ -46,7 +46,7 @@ test('a report lists destinations, requests and reservations, and only its share
   const contacts = await listDestinationContacts(context.database, deploymentId, situation.destinations);
   expect(appendContacts(text, contacts, 'en')).toMatch(/\nNorth dike: #1 Florian 1 · 0171 3920011$/);
   expect(
-    toPlainSpaces(composeStrengthReport({ ...situation, isExercise: false }, 'en').text).split('\n'),
+    normalizeSpaces(composeStrengthReport({ ...situation, isExercise: false }, 'en').text).split('\n'),
   ).toEqual([
     'Total: 0/2/11/13 · 2 units · 1 vehicle',
     'Available: none',
@@ -54,7 +54,7 @@ test('a report lists destinations, requests and reservations, and only its share
   ]);
 });
 
-test('the weakest of more than twelve destinations are summed in one row', async () => {
+test('the smallest of more than twelve destinations are summed in one row', async () => {
   const { context, deploymentId, checkInTestUnit } = await createTestDeployment();
   for (let crew = 1; crew <= 14; crew++)
     await createTask(context, deploymentId, {
@@ -62,7 +62,7 @@ test('the weakest of more than twelve destinations are summed in one row', async
       destination: `Site ${crew}`,
       unit_ids: [(await checkInTestUnit({ crew })).id],
     });
-  const rows = toPlainSpaces((await fileSituationReport(context, deploymentId)).text).match(/^– .*/gm);
+  const rows = normalizeSpaces((await fileSituationReport(context, deploymentId)).text).match(/^– .*/gm);
   expect(rows).toHaveLength(13);
   expect(rows.at(-1)).toBe('– Elsewhere: 0/2/3/5 · 2 units · 0 vehicles');
 });

@@ -16,13 +16,13 @@ import { formatExamples, formatLine } from './format-report-line';
 const MAX_DESTINATION_COUNT = 12;
 const MAX_TASK_COUNT = 5;
 
-/** The strongest named destinations, in their order in `forces`. */
+/** The named destinations with the highest strength, in their order in `forces`. */
 export function selectReportedDestinations(forces: readonly DestinationForce[]): DestinationForce[] {
-  const strongestForces = forces
+  const largestForces = forces
     .filter(({ key }) => key)
     .sort((first, second) => getStrengthTotal(second.strength) - getStrengthTotal(first.strength))
     .slice(0, MAX_DESTINATION_COUNT);
-  return forces.filter((force) => strongestForces.includes(force));
+  return forces.filter((force) => largestForces.includes(force));
 }
 
 /** One row for each destination. The rows add up to the deployed forces. */
@@ -37,7 +37,7 @@ export function formatDestinationLine(forces: readonly DestinationForce[], langu
   return [`${labels.destinations}:`, ...rows].join('\n');
 }
 
-/** What a request lacks, and where: `3 Pumps · North dike`. The title stands in for a missing category. */
+/** The missing resources and the destination: `3 Pumps · North dike`. The title is the fallback for a missing category. */
 export function describeRequest({ task, missingCount }: PendingTask, language: Language): string {
   const { required_count, required_category, title, destination } = task;
   return joinTextParts([

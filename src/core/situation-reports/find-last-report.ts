@@ -2,7 +2,7 @@ import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
 import type { Timestamp } from '../../domain/time/timestamp';
 import type { DatabaseReader, DatabaseSchema } from '../database/schema';
 
-/** The time of a report in a query on `log_entries`: that of its last `times_redated` entry, or else its own. */
+/** The time of a report in a query on `log_entries`: that of its last `times_redated` entry, or else its `occurred_at`. */
 export const REPORT_TIME = sql<Timestamp>`coalesce((
   SELECT occurred_at FROM log_entries AS redating
   WHERE corrects_id = log_entries.id AND iif(json_valid(event), event ->> 'type', NULL) = 'times_redated'

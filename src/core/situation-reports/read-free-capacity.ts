@@ -2,9 +2,9 @@ import { situationTextMessages } from '../../i18n/situation-text-messages';
 import type { DatabaseReader } from '../database/schema';
 import { getEntryDetails } from '../logbook/entry-queries';
 
-const LABELS = Object.values(situationTextMessages).map(({ labels }) => labels.freeCapacity);
+const CAPACITY_LABELS = Object.values(situationTextMessages).map(({ labels }) => labels.freeCapacity);
 /** Skips the dash of the empty line, after which the value may have been typed. */
-const CAPACITY_PATTERN = new RegExp(`^(?:${LABELS.join('|')}):[ –]*(.*)$`, 'm');
+const CAPACITY_PATTERN = new RegExp(`^(?:${CAPACITY_LABELS.join('|')}):[ –]*(.*)$`, 'm');
 
 /** The free capacity that the user typed into the latest version of the report at `seq`. */
 export async function readFreeCapacity(

@@ -10,7 +10,7 @@ import {
 } from '../../../test/support/commands';
 import { createTestDeployment, executeRawSql } from '../../../test/support/test-context';
 import { formatShortHash } from '../../domain/log/short-hash';
-import { confirmOwnWording, refreshSectionEdit } from '../../domain/situation-reports/section-edit';
+import { detachRewrittenLines, refreshSectionEdit } from '../../domain/situation-reports/section-edit';
 import { getNow } from '../context';
 import { getChainHead } from '../hash-chain/stored-entries';
 import { verifyChain } from '../hash-chain/verify-chain';
@@ -173,6 +173,6 @@ describe('an older draft', () => {
     await expect(fileReport(edit)).rejects.toMatchObject({
       fields: { 'edits.supply': { code: 'report_section_outdated' } },
     });
-    expect((await fileReport(confirmOwnWording(edit))).text).toContain('Meals: 18\u00a0persons\nBeds: 12');
+    expect((await fileReport(detachRewrittenLines(edit))).text).toContain('Meals: 18\u00a0persons\nBeds: 12');
   });
 });

@@ -34,7 +34,7 @@ export const assignUnits = defineCommand({
 });
 
 /** Skips a unit that is no longer Deployed. */
-function takeBackUnits(
+function releaseUnitsWithoutTask(
   scope: CommandScope,
   unitIds: readonly string[],
   time: ChangeTime,
@@ -53,7 +53,7 @@ function takeBackUnits(
   });
 }
 
-/** Null if the unit was on `task`, or had already come back from it. */
+/** Null if the unit was on `task`, or had already been released from it. */
 function findReleaseError({ unit, time, state }: DatedUnit, task: Task): AppError | null {
   const start = listAssignments(unit.history).find(({ taskId }) => taskId === task.id)?.start;
   if (start && Date.parse(time) < Date.parse(start.time)) {
@@ -69,7 +69,8 @@ export async function appendReleaseEntries(
   scope: CommandScope,
   { task_id, unit_ids, occurred_at, rest_period_min, is_back }: z.output<typeof unitReleaseSchema>,
 ): Promise<void> {
-  if (!task_id) return takeBackUnits(scope, unit_ids, resolveChangeTime(scope, occurred_at), rest_period_min);
+  if (!task_id)
+    return releaseUnitsWithoutTask(scope, unit_ids, resolveChangeTime(scope, occurred_at), rest_period_min);
   const task = await getTask(scope.transaction, scope.deploymentId, task_id);
   const time = await resolveTaskChangeTime(scope, task, occurred_at);
   const draft = new HistoryDraft();
@@ -98,7 +99,10 @@ export const releaseUnits = defineCommand({
   handleCommand: appendReleaseEntries,
 });
 
-/** Sends units to the task of a deployed unit. That one stays out until it is released, and causes no further alert. */
+/**
+ * Sends units to the task of a deployed unit. That unit remains Deployed until it is released, and causes no further
+ * alert.
+ */
 export const relieveUnit = defineCommand({
   inputSchema: reliefSchema,
   scope: 'deployment',

@@ -66,8 +66,10 @@ export function addReleases(
     ...values
   }: Pick<FactValues, 'task_id' | 'is_back' | 'rest_period_min' | 'is_task_end'>,
 ): void {
-  const unclearUnits = rest_period_min ? [] : units.filter(({ state }) => state.prev_status === 'deployed');
-  const isBack = is_back ?? confirmForUnits(scope, 'unit_back', unclearUnits) === 'is_back';
+  const previouslyDeployedUnits = rest_period_min
+    ? []
+    : units.filter(({ state }) => state.prev_status === 'deployed');
+  const isBack = is_back ?? confirmForUnits(scope, 'unit_back', previouslyDeployedUnits) === 'is_back';
   for (const unit of units)
     addDatedFact(unit, 'release', {
       ...values,

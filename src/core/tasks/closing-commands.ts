@@ -8,13 +8,13 @@ import type { ChangeTime } from '../../domain/units/change-times';
 import { type CommandScope } from '../commands/command-transaction';
 import { defineCommand } from '../commands/define-command';
 import { loadTaskUnits } from '../history/load-draft';
-import type { RefusalOptions } from '../history/resolve-draft';
+import type { BlockerErrorOptions } from '../history/resolve-draft';
 import { findDatedUnit } from '../units/dated-units';
 import { toEntryTime } from '../units/unit-entries';
 import { addReleases } from './assignment-facts';
 import { appendTaskEntry, getOpenTask, resolveTaskChangeTime } from './task-entries';
 
-interface TaskClosing extends RefusalOptions {
+interface TaskClosing extends BlockerErrorOptions {
   state: 'done' | 'cancelled';
   rest_period_min?: number | null;
   is_back?: boolean;
@@ -26,7 +26,7 @@ export async function appendTaskClosingEntry(
   scope: CommandScope,
   task: Task,
   time: ChangeTime,
-  { state, rest_period_min, is_back, reason, ...refusalOptions }: TaskClosing,
+  { state, rest_period_min, is_back, reason, ...errorOptions }: TaskClosing,
 ): Promise<void> {
   const draft = new HistoryDraft();
   draft.setTaskValues(task);
@@ -49,7 +49,7 @@ export async function appendTaskClosingEntry(
     ...(rest_period_min && { rest_period_min }),
   });
   const type = state === 'done' ? 'task_completed' : 'task_cancelled';
-  await appendTaskEntry(scope, draft, task, { type, text: reason, ...toEntryTime(time), ...refusalOptions });
+  await appendTaskEntry(scope, draft, task, { type, text: reason, ...toEntryTime(time), ...errorOptions });
 }
 
 async function closeTask(

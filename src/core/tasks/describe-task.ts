@@ -34,7 +34,7 @@ export function describeTaskEdit(task: TaskFields, editedTask: TaskFields, langu
   );
 }
 
-/** What the subject and the time of the task's first entry leave out, without personal fields. */
+/** The non-null fields of `task`, except `title`, `created_at` and personal fields. */
 export function describeNewTask(task: TaskFields, language: Language): string {
   const fields = DESCRIBED_FIELDS.filter(
     (field) =>

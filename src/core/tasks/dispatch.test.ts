@@ -90,7 +90,7 @@ test.each([
   expect(await scenario.createTask(taskInput, { confirmations: [reason] })).toMatchObject({ unit_ids });
 });
 
-test('completion asks whether a unit that was Deployed before its task is back, and the gate can take it back', async () => {
+test('completion asks whether a unit that was Deployed before its task is back, and the gate can release it', async () => {
   const scenario = await createScenario();
   const unit_ids = [scenario.otherId];
   await scenario.changeUnitStatus({ unit_ids, status: 'deployed' });
@@ -107,7 +107,7 @@ test('completion asks whether a unit that was Deployed before its task is back, 
   expect(await getStatus()).toBe('resting');
 });
 
-test('a gate’s queue lands in the past, and each change that the leader made too keeps the earlier time', async () => {
+test('a gate’s queued commands are backdated, and each change that the leader made too keeps the earlier time', async () => {
   const scenario = await createScenario();
   const { unitId, task_id, selection } = scenario;
   const deliverCommand = (name, time) =>
@@ -137,7 +137,7 @@ test('a gate’s queue lands in the past, and each change that the leader made t
   expect(await scenario.getUnit(unitId)).toMatchObject({ checked_out_at: toTestTime('14:30') });
 });
 
-test('a queued trip that the leader never saw ends before the unit’s next task', async () => {
+test('a queued dispatch and release end before the unit’s next task', async () => {
   const scenario = await createScenario();
   const { unitId, selection } = scenario;
   scenario.setTime('15:00');
@@ -156,7 +156,7 @@ test('a queued trip that the leader never saw ends before the unit’s next task
   expect(await scenario.getDeployedMinutes(unitId)).toBe(60);
 });
 
-test('the relief alert sounds at the planned end, and not for a unit whose relief was sent', async () => {
+test('the relief alert is due at the planned end, and not for a unit whose relief was sent', async () => {
   const scenario = await createScenario({ planned_end_at: toTestTime('18:00') });
   const { unitId, otherId, task_id } = scenario;
   await scenario.executeCommand('dispatchUnits', { task_id });
@@ -172,7 +172,7 @@ test('the relief alert sounds at the planned end, and not for a unit whose relie
   expect(await scenario.findReliefAlert()).toMatchObject({ dueCount: 1 });
 });
 
-test('a postponed alert returns for a unit that is backdated past the limit', async () => {
+test('a snoozed alert returns for a unit that is backdated past the limit', async () => {
   const scenario = await createScenario();
   await scenario.executeCommand('dispatchUnits', scenario.selection);
   scenario.setTime('17:00');

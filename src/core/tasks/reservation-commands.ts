@@ -18,7 +18,7 @@ import { addReservations, createUnitError } from './assignment-facts';
 import { appendTaskEntry, createTaskClosedError, getOpenTask, resolveTaskChangeTime } from './task-entries';
 import { getTask } from './task-queries';
 
-/** Changes no status and starts no timer. A unit has one reservation, also while it is out on another task. */
+/** Changes no status and starts no timer. A unit has one reservation, also while it is assigned to another task. */
 export const reserveUnits = defineCommand({
   inputSchema: assignmentSchema,
   scope: 'deployment',

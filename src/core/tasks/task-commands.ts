@@ -1,4 +1,5 @@
 import type * as z from 'zod';
+import { omitFields } from '../../domain/collections';
 import type { Task, TaskFields } from '../../domain/entities/task';
 import { pickFields } from '../../domain/history/arrival-fact';
 import { HistoryDraft } from '../../domain/history/history-draft';
@@ -14,7 +15,7 @@ import {
 import type { ChangeTime } from '../../domain/units/change-times';
 import { type CommandScope } from '../commands/command-transaction';
 import { defineCommand } from '../commands/define-command';
-import { listPatchedFields, omitInputFields, resolveEditConflicts } from '../history/field-edits';
+import { listPatchedFields, resolveEditConflicts } from '../history/field-edits';
 import { loadUnits } from '../history/load-draft';
 import { getNextNumber } from '../units/next-number';
 import { resolveChangeTime, toEntryTime } from '../units/unit-entries';
@@ -77,8 +78,8 @@ async function appendTaskEditEntry(scope: CommandScope, taskId: string, input: T
   const editedTask = { ...task, ...values };
   const text = describeTaskEdit(task, editedTask, language);
   if (!text) return;
-  const keptFields = await resolveEditConflicts(scope, taskId, listTaskEdits(task, editedTask, language));
-  if (keptFields.length > 0) return appendTaskEditEntry(scope, taskId, omitInputFields(input, keptFields));
+  const retainedFields = await resolveEditConflicts(scope, taskId, listTaskEdits(task, editedTask, language));
+  if (retainedFields.length > 0) return appendTaskEditEntry(scope, taskId, omitFields(input, retainedFields));
   const draft = new HistoryDraft();
   draft.setTaskValues(task, values);
   await appendTaskEntry(scope, draft, editedTask, {

@@ -72,7 +72,7 @@ async function appendTaskTimesEntry(
   await appendTaskEntry(scope, draft, task, { type: 'task_times_corrected', text, fieldPath });
 }
 
-/** The assignments that began with the task, and those that ended with it, move along. */
+/** The assignments that began with the task, and those that ended with it, are shifted with it. */
 export const correctTaskTimes = defineCommand({
   inputSchema: taskTimesSchema,
   scope: 'deployment',

@@ -12,7 +12,7 @@ async function createEnvironment() {
   return {
     ...environment,
     addTask: (title, input) => createTask(context, deploymentId, { title, ...input }),
-    checkIn: async (input) => [(await environment.checkInTestUnit(input)).id],
+    checkInUnit: async (input) => [(await environment.checkInTestUnit(input)).id],
     async readPage(search, offset) {
       const target = [context.database, deploymentId];
       const matchingIds = search ? searchTasks(await readTaskSearchTexts(...target), search) : undefined;
@@ -25,10 +25,10 @@ const listTitles = ({ items }) => items.map(({ task }) => task.title);
 
 describe('task list', () => {
   test('requests come first with their missing vehicles, then reservations, then the priorities', async () => {
-    const { context, deploymentId, addTask, checkIn, readPage } = await createEnvironment();
-    await addTask('Running', { priority: 'high', unit_ids: await checkIn() });
-    await addTask('Reserved', { reserved_unit_ids: await checkIn() });
-    const checkInEngines = () => checkIn({ vehicle: 'LF 20', additional_vehicles: [{ type: 'LF 10' }] });
+    const { context, deploymentId, addTask, checkInUnit, readPage } = await createEnvironment();
+    await addTask('Running', { priority: 'high', unit_ids: await checkInUnit() });
+    await addTask('Reserved', { reserved_unit_ids: await checkInUnit() });
+    const checkInEngines = () => checkInUnit({ vehicle: 'LF 20', additional_vehicles: [{ type: 'LF 10' }] });
     await addTask('Met', {
       required_category: 'engine',
       required_count: 2,
@@ -50,9 +50,9 @@ describe('task list', () => {
   });
 
   test('the pages hold each task once', async () => {
-    const { addTask, checkIn, readPage } = await createEnvironment();
+    const { addTask, checkInUnit, readPage } = await createEnvironment();
     const titles = Array.from({ length: 32 }, (_, index) => `Request ${index}`);
-    await addTask('Running', { unit_ids: await checkIn() });
+    await addTask('Running', { unit_ids: await checkInUnit() });
     for (const title of titles) await addTask(title);
 
     const firstPage = await readPage();
@@ -62,14 +62,14 @@ describe('task list', () => {
   });
 
   test('the search reads texts, numbers, categories and callsigns, and counts hidden matches', async () => {
-    const { context, deploymentId, addTask, checkIn, readPage } = await createEnvironment();
+    const { context, deploymentId, addTask, checkInUnit, readPage } = await createEnvironment();
     await addTask('Cellar', {
       destination: 'Nord-Deich',
-      unit_ids: await checkIn({ callsign: 'Heros 22/51' }),
+      unit_ids: await checkInUnit({ callsign: 'Heros 22/51' }),
     });
     await addTask('Mühle 1', {
       required_category: 'pump',
-      reserved_unit_ids: await checkIn({ callsign: 'Florian 7' }),
+      reserved_unit_ids: await checkInUnit({ callsign: 'Florian 7' }),
     });
     await completeTask(context, deploymentId, (await addTask('Closed', { destination: 'norddeich' })).id);
 

@@ -65,3 +65,13 @@ export async function getTask(reader: DatabaseReader, deploymentId: string, task
   if (!task) throw new AppError('not_found', `No task with id=${taskId} in deployment_id=${deploymentId}`);
   return task;
 }
+
+export async function countOpenTasks(reader: DatabaseReader, deploymentId: string): Promise<number> {
+  const { taskCount } = await reader
+    .selectFrom('tasks')
+    .select(({ fn }) => fn.countAll<number>().as('taskCount'))
+    .where('deployment_id', '=', deploymentId)
+    .where('state', '=', 'open')
+    .executeTakeFirstOrThrow();
+  return taskCount;
+}

@@ -31,9 +31,9 @@ export async function listTaskUnitIds(
       change.field_values,
       ...(change.facts ?? []).map(({ field_values }) => field_values ?? {}),
     ];
-    const namesTask =
+    const referencesTask =
       findInsertedTaskId(change) === taskId || values.some((item) => Object.values(item).includes(taskId));
-    return change.entity_type === 'unit' && namesTask ? change.entity_id : [];
+    return change.entity_type === 'unit' && referencesTask ? change.entity_id : [];
   });
   return [...new Set(unitIds)];
 }

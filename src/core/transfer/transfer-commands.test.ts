@@ -194,7 +194,7 @@ test('an organization that both devices created stays one organization in each d
   const sender = await createSourceDevice();
   const receiver = await createTargetDevice(sender);
   const sentUnit = await sender.checkInTestUnit({ org: 'Spedition Klein', callsign: 'Kipper 1' });
-  const ownUnit = await checkInAtOtherDeployment(receiver, 'spedition klein');
+  const receiverUnit = await checkInAtOtherDeployment(receiver, 'spedition klein');
   await restoreBytes(receiver.context, await createTransferBytes(sender));
 
   await expect(
@@ -203,7 +203,7 @@ test('an organization that both devices created stays one organization in each d
     code: 'duplicate_unit',
   });
   expect((await receiver.checkInTestUnit({ org: 'Spedition Klein' })).org_id).toBe(sentUnit.org_id);
-  expect((await checkInAtOtherDeployment(receiver, 'Spedition Klein')).org_id).toBe(ownUnit.org_id);
+  expect((await checkInAtOtherDeployment(receiver, 'Spedition Klein')).org_id).toBe(receiverUnit.org_id);
   expect((await dumpTables(receiver.context, ['organizations'])).organizations).toHaveLength(1);
 });
 

@@ -10,7 +10,7 @@ import { addDatedFact, getDatedUnit } from './dated-units';
 import { describeUnitEdit } from './describe-unit-edit';
 import { appendUnitEntry, resolveChangeTime, toEntryTime } from './unit-entries';
 
-/** A fresh crew takes over the vehicles: the deployment timer restarts and a rest period ends. The unit stays on its task. */
+/** A new crew takes over the vehicles: the deployment timer restarts and a rest period ends. The unit stays on its task. */
 export const changeCrew = defineCommand({
   inputSchema: crewChangeSchema,
   scope: 'deployment',

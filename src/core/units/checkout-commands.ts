@@ -11,7 +11,7 @@ import { unitLogMessages } from '../../i18n/unit-log-messages';
 import { type CommandScope } from '../commands/command-transaction';
 import { defineCommand } from '../commands/define-command';
 import { loadUnit } from '../history/load-draft';
-import type { RefusalOptions } from '../history/resolve-draft';
+import type { BlockerErrorOptions } from '../history/resolve-draft';
 import { addDatedFact, findDatedUnit } from './dated-units';
 import { appendUnitEntries, appendUnitEntry, resolveChangeTime, toEntryTime } from './unit-entries';
 
@@ -20,12 +20,12 @@ export function appendCheckoutEntries(
   scope: CommandScope,
   unitIds: readonly string[],
   occurredAt: Timestamp,
-  { remark, ...refusalOptions }: RefusalOptions & { remark?: string } = {},
+  { remark, ...errorOptions }: BlockerErrorOptions & { remark?: string } = {},
 ): Promise<void> {
   const time = { occurredAt, now: scope.now };
   const getRemark = ({ row }: UnitDraft): string =>
     joinTextParts([checkInLogMessages[scope.language].strength(formatStrength(row)), remark]);
-  const entry = { type: 'unit_checked_out', getRemark, ...toEntryTime(time), ...refusalOptions } as const;
+  const entry = { type: 'unit_checked_out', getRemark, ...toEntryTime(time), ...errorOptions } as const;
   return appendUnitEntries(scope, unitIds, entry, (units) => {
     for (const datedUnit of units.flatMap((unit) => findDatedUnit(unit, time) ?? []))
       addDatedFact(datedUnit, 'departure');

@@ -10,7 +10,7 @@ import {
 
 export type StatusCounts = Record<UnitStatusFilter, number>;
 
-/** How many units `filter` would match with each status filter instead of its own. */
+/** For each status filter, the number of units that match `filter` with that `status`. */
 export async function countUnitsByStatus(
   reader: DatabaseReader,
   deploymentId: string,
@@ -24,7 +24,7 @@ export async function countUnitsByStatus(
   return selectUnitsOfAnyStatus(reader, deploymentId, filter).select(columns).executeTakeFirstOrThrow();
 }
 
-/** How many units `filter` would match with another value of `group`: by organization id, or by key of `unit_keys`. */
+/** The number of units that match `filter` with another value of `group`: by organization id, or by key of `unit_keys`. */
 export async function countUnitsByGroup(
   reader: DatabaseReader,
   deploymentId: string,

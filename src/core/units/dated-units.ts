@@ -5,7 +5,7 @@ import {
 } from '../../domain/commands/confirmations';
 import type { Task } from '../../domain/entities/task';
 import type { AppError } from '../../domain/errors/app-error';
-import type { UnitState } from '../../domain/history/apply-fact';
+import type { UnitHistoryState } from '../../domain/history/apply-fact';
 import type { UnitDraft } from '../../domain/history/history-draft';
 import { resolveBackdatedChange } from '../../domain/history/resolve-backdated-change';
 import type { FactAttribute, FactValues, UnitFact } from '../../domain/history/unit-fact';
@@ -25,7 +25,7 @@ import { createCheckedOutError } from './get-unit';
 export interface DatedUnit {
   unit: UnitDraft;
   time: Timestamp;
-  state: UnitState;
+  state: UnitHistoryState;
 }
 
 const MAX_LISTED_UNIT_COUNT = 8;
@@ -41,7 +41,7 @@ export function findDatedUnit(unit: UnitDraft, changeTime: ChangeTime, task?: Ta
   return state && !hasDeparted(time) ? { unit, time, state } : null;
 }
 
-/** Throws unless the unit was there. */
+/** Throws unless `unit` was present at `changeTime`. */
 export function getDatedUnit(unit: UnitDraft, changeTime: ChangeTime, task?: Task): DatedUnit {
   const datedUnit = findDatedUnit(unit, changeTime, task);
   if (!datedUnit) throw createCheckedOutError(unit.row);
@@ -86,16 +86,16 @@ export function selectApplicableUnits(
   { time, task }: { time: ChangeTime; task?: Task },
   findError: (unit: DatedUnit) => AppError | null,
 ): DatedUnit[] {
-  const refusals: { unit: UnitDraft; error: AppError }[] = [];
+  const failures: { unit: UnitDraft; error: AppError }[] = [];
   const datedUnits: DatedUnit[] = [];
   for (const unit of units) {
     const datedUnit = findDatedUnit(unit, time, task);
     const error = datedUnit ? findError(datedUnit) : createCheckedOutError(unit.row);
-    if (error) refusals.push({ unit, error });
+    if (error) failures.push({ unit, error });
     else if (datedUnit) datedUnits.push(datedUnit);
   }
-  if (refusals[0] && datedUnits.length === 0) throw refusals[0].error;
-  confirmForUnits(scope, 'skip_changed_units', refusals);
+  if (failures[0] && datedUnits.length === 0) throw failures[0].error;
+  confirmForUnits(scope, 'skip_changed_units', failures);
   return datedUnits;
 }
 
@@ -110,7 +110,7 @@ export function confirmAvailability(
   const formatTime = (time: Timestamp | null): string => formatDateTime(time ?? '', scope.language);
   const getStartMs = ({ time }: DatedUnit): number =>
     Math.max(Date.parse(time), Date.parse(plannedStart ?? time));
-  const isOutlasted = (item: DatedUnit): boolean =>
+  const exceedsAvailability = (item: DatedUnit): boolean =>
     Date.parse(item.unit.row.available_until ?? '') <
     Math.max(getStartMs(item), Date.parse(task?.planned_end_at ?? item.time));
 
@@ -132,19 +132,19 @@ export function confirmAvailability(
       ({ unit, state }) => unit.row.reserved_task_id && state.reserved_task_id === unit.row.reserved_task_id,
     ),
   );
-  confirmForUnits(scope, 'task_outlasts_availability', otherUnits.filter(isOutlasted), ({ unit }) =>
+  confirmForUnits(scope, 'task_outlasts_availability', otherUnits.filter(exceedsAvailability), ({ unit }) =>
     messages.availableUntil(formatTime(unit.row.available_until)),
   );
 }
 
 /**
- * A backdated change lasts until the next recorded one, unless that was the mistake which the user is putting right.
+ * A backdated change lasts until the next recorded one, unless the user is correcting that one.
  * Asks, and retracts the later facts after which `isStatedResult` no longer holds.
  */
 export function resolveLaterFacts(
   scope: CommandScope,
   { unit, time }: DatedUnit,
-  isStatedResult: (state: UnitState) => boolean,
+  isStatedResult: (state: UnitHistoryState) => boolean,
 ): void {
   const findLaterFact = (): UnitFact | undefined =>
     unit.history.transitions.find(

@@ -1,3 +1,4 @@
+import { OPTIONAL_COUNT_FIELDS } from '../../domain/check-in/form-values';
 import type { Unit, UnitValues } from '../../domain/entities/unit';
 import { AppError } from '../../domain/errors/app-error';
 import { HistoryDraft, type UnitDraft } from '../../domain/history/history-draft';
@@ -16,17 +17,8 @@ import { confirmForUnits, getDatedUnit } from './dated-units';
 import { getUnits } from './get-unit';
 import { appendUnitEntry, resolveChangeTime, toEntryTime } from './unit-entries';
 
-const SUMMED_FIELDS = [
-  'vegetarian_count',
-  'vegan_count',
-  'bed_count',
-  'diesel_liters',
-  'petrol_liters',
-  'two_stroke_mix_liters',
-] as const;
-
 function sumSupplyNeeds(target: Unit, part: Unit): UnitValues {
-  const fields = SUMMED_FIELDS.filter((field) => part[field]);
+  const fields = OPTIONAL_COUNT_FIELDS.filter((field) => part[field]);
   return Object.fromEntries(fields.map((field) => [field, (target[field] ?? 0) + (part[field] ?? 0)]));
 }
 

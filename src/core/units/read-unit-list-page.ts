@@ -59,7 +59,7 @@ async function readSummary(
   };
 }
 
-/** One page of `listUnits`, with what a row shows besides the unit. */
+/** One page of `listUnits`, with the tasks and durations that a row displays. */
 export async function readUnitListPage(
   reader: DatabaseReader,
   deploymentId: string,

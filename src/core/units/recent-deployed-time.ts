@@ -25,8 +25,8 @@ export async function getRecentDeployedDurations(
     const history = unitId && histories.get(unitId);
     if (!history) return 0;
     const { split_from_unit_id, checked_in_at } = history.unit;
-    const ownMs = getDeployedDurationMs(history, { now, fromMs, untilMs });
-    return ownMs + sumDeployedMs(split_from_unit_id, Math.min(untilMs, Date.parse(checked_in_at)));
+    const unitDeployedMs = getDeployedDurationMs(history, { now, fromMs, untilMs });
+    return unitDeployedMs + sumDeployedMs(split_from_unit_id, Math.min(untilMs, Date.parse(checked_in_at)));
   }
 
   return new Map(unitIds.map((unitId) => [unitId, sumDeployedMs(unitId, now.getTime())]));

@@ -12,7 +12,7 @@ import { pickChangedValues } from '../../domain/log/logged-fields';
 import { toUnitDetailsInput, type UnitEditInput } from '../../domain/units/unit-schemas';
 import { resolveUnitDetails } from '../check-in/resolve-unit-details';
 import type { CommandScope } from '../commands/command-transaction';
-import { isUntouchedValue, listPatchedFields } from '../history/field-edits';
+import { isUnchangedValue, listPatchedFields } from '../history/field-edits';
 
 type VehicleRow = Partial<Record<keyof Vehicle, unknown>>;
 
@@ -24,11 +24,11 @@ export function listInputFields(loggedField: string): readonly string[] {
   return [loggedField === 'org_name' ? 'org' : loggedField];
 }
 
-function findUntouchedVehicle({ vehicles }: Unit, row: VehicleRow): Vehicle | undefined {
+function findUnchangedVehicle({ vehicles }: Unit, row: VehicleRow): Vehicle | undefined {
   return vehicles.find(
     ({ type, plate, is_trailer }) =>
-      isUntouchedValue(vehicleSchema.shape.type, type, row.type ?? '') &&
-      isUntouchedValue(vehicleSchema.shape.plate, plate, row.plate ?? '') &&
+      isUnchangedValue(vehicleSchema.shape.type, type, row.type ?? '') &&
+      isUnchangedValue(vehicleSchema.shape.plate, plate, row.plate ?? '') &&
       is_trailer === (row.is_trailer ?? is_trailer),
   );
 }
@@ -43,10 +43,10 @@ function resolveVehicles(
   if ('vehicle' in patch) delete storedInput.is_trailer;
   const { vehicle, plate, is_trailer, additional_vehicles = [] } = { ...storedInput, ...patch };
   const rows = [{ type: vehicle, plate, is_trailer }, ...additional_vehicles];
-  const untouchedVehicles = rows.map((row) => findUntouchedVehicle(unit, row));
+  const unchangedVehicles = rows.map((row) => findUnchangedVehicle(unit, row));
   const storedTypes = rows.map((row) => unit.vehicles.find(({ type }) => type && type === row.type)?.type);
   const [firstRow, ...otherRows] = rows.map((row, index) =>
-    untouchedVehicles[index] ? {} : { ...row, ...(storedTypes[index] && { type: null }) },
+    unchangedVehicles[index] ? {} : { ...row, ...(storedTypes[index] && { type: null }) },
   ) as typeof rows;
   const details = parseInput(unitDetailsSchema, {
     ...requiredInput,
@@ -56,7 +56,7 @@ function resolveVehicles(
   });
   return [{ ...details, type: details.vehicle }, ...details.additional_vehicles].flatMap(
     (row, index) =>
-      untouchedVehicles[index] ?? toVehicles([{ ...row, type: storedTypes[index] ?? row.type }]),
+      unchangedVehicles[index] ?? toVehicles([{ ...row, type: storedTypes[index] ?? row.type }]),
   );
 }
 
@@ -67,10 +67,10 @@ export async function resolveUnitPatch(
   input: UnitEditInput,
 ): Promise<UnitValues> {
   const patchedFields = listPatchedFields(unitDetailsSchema.shape, toUnitDetailsInput(unit), input);
-  const plainFields = patchedFields.filter((field) => !VEHICLE_FIELDS.includes(field));
+  const scalarFields = patchedFields.filter((field) => !VEHICLE_FIELDS.includes(field));
   const requiredInput = { org: unit.org_id, ...pickFields(unit, RANKS) };
-  const details = parseInput(unitDetailsSchema, { ...requiredInput, ...pickFields(input, plainFields) });
-  const { org, ...values }: UnitValues & { org?: string } = pickFields(details, plainFields);
+  const details = parseInput(unitDetailsSchema, { ...requiredInput, ...pickFields(input, scalarFields) });
+  const { org, ...values }: UnitValues & { org?: string } = pickFields(details, scalarFields);
   // An untouched name is not resolved again: the organization may since have been renamed, or be unknown on this device.
   if (org && org !== unit.org_name) {
     const fields = await resolveUnitDetails(scope, {
@@ -82,7 +82,7 @@ export async function resolveUnitPatch(
       pickFields(fields, ['org_id', 'org_name', 'org_abbreviation', 'org_color', 'home_station']),
     );
   }
-  if (plainFields.length < patchedFields.length)
+  if (scalarFields.length < patchedFields.length)
     values.vehicles = resolveVehicles(
       unit,
       pickFields(input, [...patchedFields, 'is_trailer']),

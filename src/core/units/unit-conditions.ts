@@ -1,5 +1,5 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
-import { getLeavingHorizon } from '../../domain/units/unit-state';
+import { getLeavingThreshold } from '../../domain/units/unit-state';
 
 // The SQL forms of the rules in unit-state.ts, for a query on the table `units`.
 
@@ -12,5 +12,5 @@ export function buildOverdueCondition(now: Date, deployWarnMin: number): RawBuil
 }
 
 export function buildLeavingCondition(now: Date): RawBuilder<SqlBool> {
-  return sql`(units.status != 'checked_out' AND unixepoch(units.available_until) <= ${getLeavingHorizon(now).getTime() / 1000})`;
+  return sql`(units.status != 'checked_out' AND unixepoch(units.available_until) <= ${getLeavingThreshold(now).getTime() / 1000})`;
 }

@@ -95,7 +95,7 @@ test('the arrival and the departure can be corrected together', async () => {
   expect(await scenario.getPersonHours(id)).toBe(18);
 });
 
-test('another strength is neither a correction nor a change until the user says so', async () => {
+test('another strength is neither a correction nor a change until the user confirms the mode', async () => {
   const scenario = await createUnitScenario();
   const [unit_id] = await scenario.checkInTestUnits(1);
   scenario.setTime('14:00');
@@ -128,7 +128,7 @@ test('an edit that began before a split keeps the split, or conflicts with it', 
   expect(await answerConflict('overwrite')).toMatchObject({ crew: 20 });
 });
 
-test('stored values that input rules would now change or refuse stay untouched', async () => {
+test('stored values that input rules would now change or reject are not modified', async () => {
   const scenario = await createUnitScenario();
   const { id } = await scenario.checkInTestUnit();
   const type = 'x'.repeat(250);
@@ -161,7 +161,7 @@ test('names a changed personal field without its values, and logs no unchanged u
   expect(await scenario.getLastEntry()).toEqual(entry);
 });
 
-test('an untouched organization keeps its recorded name after a renaming', async () => {
+test('an unchanged organization keeps its recorded name after a renaming', async () => {
   const scenario = await createUnitScenario();
   const { id, org_id } = await scenario.checkInTestUnit({ org: 'Water Board' });
   await scenario.context.runTransaction([], (transaction) =>

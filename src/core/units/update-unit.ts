@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { DETAIL_FIELDS } from '../../domain/announced-units/announcement-schema';
+import { omitFields } from '../../domain/collections';
 import { requireConfirmation } from '../../domain/commands/confirmations';
 import type { ForceValues, Unit, UnitValues } from '../../domain/entities/unit';
 import { AppError } from '../../domain/errors/app-error';
@@ -26,7 +27,7 @@ import { defineCommand } from '../commands/define-command';
 import type { DatabaseReader } from '../database/schema';
 import { correctTypedTime } from '../history/correct-typed-time';
 import { describeCorrectionsBeforeSplits } from '../history/describe-draft';
-import { omitInputFields, resolveEditConflicts } from '../history/field-edits';
+import { resolveEditConflicts } from '../history/field-edits';
 import { loadUnit } from '../history/load-draft';
 import { resolveValidDraft } from '../history/resolve-draft';
 import { addDatedFact, getDatedUnit } from './dated-units';
@@ -61,9 +62,9 @@ function resolveEditMode(
   edit: UnitEdit,
 ): NonNullable<UnitEdit['mode']> {
   if (edit.mode || edit.occurred_at) return edit.mode ?? 'change';
-  const hasSameFigures =
+  const hasSameForceCount =
     JSON.stringify(countForce([row])) === JSON.stringify(countForce([{ ...row, ...values }]));
-  return hasSameFigures || row.status === 'checked_out'
+  return hasSameForceCount || row.status === 'checked_out'
     ? 'correction'
     : requireConfirmation(scope, 'edit_mode');
 }
@@ -121,16 +122,15 @@ export async function appendUnitEditEntry(
   const timeFields = await correctTimes(scope, unit, edit);
   if (Object.keys(values).length + timeFields.length === 0) return;
   const editedRow = { ...row, ...values, ...pickFields(edit, timeFields) } as Unit;
-  const keptFields = await resolveEditConflicts(scope, unitId, listUnitEdits(row, editedRow, language));
-  const omittedFields = keptFields.flatMap(listInputFields).filter((field) => field in input);
-  if (omittedFields.length > 0)
-    return appendUnitEditEntry(scope, unitId, omitInputFields(input, omittedFields));
+  const retainedFields = await resolveEditConflicts(scope, unitId, listUnitEdits(row, editedRow, language));
+  const omittedFields = retainedFields.flatMap(listInputFields).filter((field) => field in input);
+  if (omittedFields.length > 0) return appendUnitEditEntry(scope, unitId, omitFields(input, omittedFields));
   const isChange = resolveEditMode(scope, row, values, edit) === 'change';
   const duplicateUnit = await findNewDuplicate(scope.transaction, row, editedRow);
   if (duplicateUnit && !edit.confirm_duplicate) throw createDuplicateError(duplicateUnit);
 
-  const { leaders, subleaders, crew, vehicles, ...plainValues } = values;
-  unit.setValues(plainValues);
+  const { leaders, subleaders, crew, vehicles, ...nonForceValues } = values;
+  unit.setValues(nonForceValues);
   const forceText =
     hasForceValues(values) &&
     applyForce(unit, pickFields(values, FORCE_FIELDS), isChange ? time : null, language);

@@ -19,7 +19,7 @@ async function replaceForecast(scope: CommandScope, forecast: Forecast | null): 
   scope.markChanged('device_values');
 }
 
-/** Replaces the deployment's forecast and logs it, since later decisions rest on it. An unchanged one keeps its age. */
+/** Replaces the deployment's forecast and logs it, since later decisions depend on it. An unchanged one keeps its age. */
 export const saveForecast = defineCommand({
   inputSchema: z.object({ periods: z.array(createDeferredSchema<ForecastPeriodInput>()) }),
   scope: 'deployment',

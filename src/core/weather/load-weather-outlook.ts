@@ -14,7 +14,7 @@ export interface WeatherSeries {
   updatedAt: Timestamp;
 }
 
-/** The two kinds are kept apart so that no screen can show typical values as a forecast. */
+/** The two series are separate, so that no screen can show typical values as a forecast. */
 export interface WeatherOutlook {
   forecast: WeatherSeries | null;
   /** The hours that the forecast does not cover. */
@@ -59,7 +59,7 @@ export function loadWeatherOutlook(
   createSource: typeof createWeatherSource = createWeatherSource,
 ): Promise<WeatherOutlook> {
   const { clock } = context.ports;
-  // The mutex keeps `saveForecast` from running between the read of the forecast and the write of the cache.
+  // The mutex prevents `saveForecast` from running between the read of the forecast and the write of the cache.
   return context.commandMutex.runExclusive(async () => {
     const now = clock.getNow();
     const forecast = await getForecastValue(deployment.id).read(context.database);

@@ -101,12 +101,12 @@ describe('loadWeatherOutlook', () => {
 describe('saveForecast', () => {
   test('an hour shows its worst period', async () => {
     const { context, deployment } = await createLocatedDeployment();
-    const calm = { condition: 'clear', temperature: '15', wind_speed: '', precip_prob: '0' };
+    const clearPeriod = { condition: 'clear', temperature: '15', wind_speed: '', precip_prob: '0' };
     await saveForecast(context, deployment.id, [
-      { ...calm, until: '2025-03-14T13:15:00+01:00' },
+      { ...clearPeriod, until: '2025-03-14T13:15:00+01:00' },
       { ...STORM, until: '2025-03-14T14:00:00+01:00' },
-      { ...calm, condition: 'rain', until: '2025-03-14T15:30:00+01:00' },
-      { ...calm, wind_speed: '108', until: '2025-03-14T15:45:00+01:00' },
+      { ...clearPeriod, condition: 'rain', until: '2025-03-14T15:30:00+01:00' },
+      { ...clearPeriod, wind_speed: '108', until: '2025-03-14T15:45:00+01:00' },
     ]);
     expect((await loadWeatherOutlook(context, deployment)).forecast.hours).toMatchObject([
       { code: 0, wind_ms: null },

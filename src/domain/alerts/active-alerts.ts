@@ -16,7 +16,7 @@ interface DueAlert extends Alert {
   deadlineIds: string[];
 }
 
-/** By alert key: when the user postponed the alert, in epoch milliseconds, and the deadlines that it covered then. */
+/** By alert key: when the user snoozed the alert, in epoch milliseconds, and the deadlines that it covered then. */
 export type Snoozes = Readonly<Record<string, { snoozedMs: number; deadlineIds: string[] }>>;
 
 const SNOOZE_DURATIONS_MS: Record<AlertKind, number> = {
@@ -37,7 +37,7 @@ function listDeadlinesOfKind(
   return taskDeadlines.filter((deadline) => deadline.kind === kind);
 }
 
-/** Includes the postponed ones. */
+/** The alerts that are due at `now`, including snoozed ones. */
 export function listDueAlerts(allDeadlines: readonly Deadlines[], now: Date): DueAlert[] {
   return allDeadlines.flatMap((deadlines) =>
     ALERT_KINDS.flatMap((kind) => {
@@ -60,7 +60,10 @@ export function listDueAlerts(allDeadlines: readonly Deadlines[], now: Date): Du
   );
 }
 
-/** A postponed alert returns after its snooze period, when another deadline has passed, or when the clock is set back. */
+/**
+ * A snoozed alert is active again after its snooze period, when another deadline has passed, or when the clock is set
+ * back.
+ */
 export function listActiveAlerts(allDeadlines: readonly Deadlines[], snoozes: Snoozes, now: Date): Alert[] {
   return listDueAlerts(allDeadlines, now).flatMap(({ deadlineIds, ...alert }) => {
     const snooze = snoozes[alert.key];

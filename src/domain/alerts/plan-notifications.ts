@@ -8,17 +8,20 @@ interface PlannedNotification {
   triggerMs: number;
 }
 
-/** iOS keeps 64 pending notifications per app. 60 leave room for the app's other notifications. */
-const MAX_COUNT = 60;
-/** Departures and requests each take up to this many, and the repeating kinds share the rest. */
+/** iOS keeps 64 pending notifications per app. The remaining 4 are reserved for the app's other notifications. */
+const MAX_NOTIFICATION_COUNT = 60;
+/** The limit for `departure` and for `request`. The repeating kinds share the remaining capacity. */
 const MAX_TASK_COUNT_PER_KIND = 15;
 const REPORT_REMINDER_DELAYS_MS = [5 * MINUTE_MS, 15 * MINUTE_MS];
 const DEPLOYMENT_TIME_REPEAT_MS = HOUR_MS;
 
 /** The upcoming times of the series that starts at `firstMs`. */
 function listRepetitions(firstMs: number, periodMs: number, nowMs: number): number[] {
-  const passedCount = Math.max(0, Math.floor((nowMs - firstMs) / periodMs) + 1);
-  return Array.from({ length: MAX_COUNT / 2 }, (_, index) => firstMs + (passedCount + index) * periodMs);
+  const elapsedPeriodCount = Math.max(0, Math.floor((nowMs - firstMs) / periodMs) + 1);
+  return Array.from(
+    { length: MAX_NOTIFICATION_COUNT / 2 },
+    (_, index) => firstMs + (elapsedPeriodCount + index) * periodMs,
+  );
 }
 
 function listReportTimes({ reportDueMs, reportIntervalMs }: Deadlines, nowMs: number): number[] {
@@ -39,7 +42,7 @@ function listDeploymentTimeWarnings({ unitDueMs }: Deadlines, nowMs: number): nu
 /** A locked app cannot read its deadlines, so the repetitions are planned in advance. */
 export function planNotifications(allDeadlines: readonly Deadlines[], now: Date): PlannedNotification[] {
   const nowMs = now.getTime();
-  function planKind(
+  function planNotificationsOfKind(
     kind: NotificationKind,
     maxCount: number,
     listTimes: typeof listReportTimes,
@@ -51,14 +54,14 @@ export function planNotifications(allDeadlines: readonly Deadlines[], now: Date)
       .map((triggerMs) => ({ kind, triggerMs }));
   }
   const taskNotifications = (['departure', 'request'] as const).flatMap((kind) =>
-    planKind(kind, MAX_TASK_COUNT_PER_KIND, ({ taskDeadlines }) =>
+    planNotificationsOfKind(kind, MAX_TASK_COUNT_PER_KIND, ({ taskDeadlines }) =>
       taskDeadlines.filter((deadline) => deadline.kind === kind).map(({ dueMs }) => dueMs),
     ),
   );
-  const repeatCount = Math.floor((MAX_COUNT - taskNotifications.length) / 2);
+  const repeatCount = Math.floor((MAX_NOTIFICATION_COUNT - taskNotifications.length) / 2);
   return [
     ...taskNotifications,
-    ...planKind('report', repeatCount, listReportTimes),
-    ...planKind('deployment_time', repeatCount, listDeploymentTimeWarnings),
+    ...planNotificationsOfKind('report', repeatCount, listReportTimes),
+    ...planNotificationsOfKind('deployment_time', repeatCount, listDeploymentTimeWarnings),
   ];
 }

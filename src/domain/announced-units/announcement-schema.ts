@@ -82,7 +82,7 @@ export const importSchema = z.object({
   updates: z.array(announcementUpdateSchema).default([]),
   restored_ids: z.array(z.string()).default([]),
   cancelled_ids: z.array(z.string()).default([]),
-  /** That of the list's earlier version. Defaults to a new id. */
+  /** The `list_id` of the list's earlier version. Defaults to a new id. */
   list_id: z.uuid().nullable().default(null),
 });
 

@@ -11,7 +11,7 @@ export interface ArrivalCandidate<Unit extends ArrivingUnit = AnnouncedUnit> {
 
 export interface ArrivalFormValues {
   selectedIds: string[];
-  /** By announced unit id: what the user typed. */
+  /** The values that the user entered, by announced unit id. */
   overrides: Record<string, Partial<ArrivalValues>>;
   /** The units whose suggested strength the user has confirmed. */
   confirmedIds: string[];

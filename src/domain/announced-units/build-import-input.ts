@@ -3,14 +3,14 @@ import { buildAnnouncementPatch, toAnnouncement } from './announced-details';
 import type { ImportInput } from './announcement-schema';
 import type { ImportPlan, PlannedRow } from './import-plan';
 
-/** The user's ticks, by row number or by the id of a missing unit. */
+/** The checkbox states, by row number or by the id of a missing unit. */
 export type ImportSelection = Readonly<Partial<Record<string, boolean>>>;
 
 export function isRowSelected({ rowNumber, status }: PlannedRow, selection: ImportSelection): boolean {
   return status !== 'undecided' && (selection[rowNumber] ?? (status === 'new' || status === 'changed'));
 }
 
-/** A selected row updates a changed or cancelled unit. Any other selected row is announced as a unit of its own. */
+/** A selected row updates a changed or cancelled unit. Any other selected row is announced as a new unit. */
 function isUpdateRow({ status }: PlannedRow): boolean {
   return status === 'changed' || status === 'cancelled';
 }

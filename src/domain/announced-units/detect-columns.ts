@@ -59,7 +59,7 @@ function isRowNumberColumn(
   return columnIndex === 0 && dataRows.every(({ cells }) => /^\d*\.?$/.test(cells[0] ?? ''));
 }
 
-/** Only the app's own exports have this column. Their unknown columns describe a past stay, not the unit. */
+/** Only an export of this app has one of these headers. Their unknown columns describe a past stay, not the unit. */
 const EXPORT_HEADER_KEYS = ['highesttotal', 'hoechstegesamtstaerke'];
 
 /**
@@ -73,7 +73,7 @@ export function detectColumnMapping(
   const matches = reinterpretSingleRank(
     headerCells.map((_, index) => matchColumn(headerCells, index, dataRows)),
   );
-  const isOwnExport = headerCells.some((cell) => EXPORT_HEADER_KEYS.includes(toCompactKey(cell)));
+  const isAppExport = headerCells.some((cell) => EXPORT_HEADER_KEYS.includes(toCompactKey(cell)));
   const bestColumnByField = new Map<ColumnField, { index: number; rank: number }>();
   matches.forEach((match, index) => {
     const bestColumn = match && bestColumnByField.get(match.field);
@@ -81,7 +81,7 @@ export function detectColumnMapping(
       bestColumnByField.set(match.field, { index, rank: match.rank });
   });
   return matches.map((match, index) => {
-    if (!match) return isOwnExport || isRowNumberColumn(headerCells, index, dataRows) ? null : 'notes';
+    if (!match) return isAppExport || isRowNumberColumn(headerCells, index, dataRows) ? null : 'notes';
     const bestIndex = bestColumnByField.get(match.field)?.index ?? index;
     const isFallbackType = match.field === 'vehicle' && index > bestIndex;
     return index === bestIndex || isFallbackType ? match.field : 'notes';

@@ -20,7 +20,7 @@ export const formationArrivalSchema = z.object({
   station_name: optionalShortTextSchema,
 });
 
-/** What a check-in needs and an announcement may lack, as form text. Empty if unknown. */
+/** The fields that a check-in requires and an announcement may lack, as form text. Empty if unknown. */
 export interface ArrivalValues {
   org: string;
   strength: string;

@@ -2,10 +2,10 @@ import { AppError } from '../errors/app-error';
 
 const MIB = 1024 * 1024;
 export const MAX_COLUMN_COUNT = 200;
-/** Pictures and the logbook sheet of the app's own workbook are never unpacked. */
+/** Pictures and the logbook sheet of an exported workbook are never unpacked. */
 const MAX_WORKBOOK_MIB = 40;
 
-const LIMITS = {
+const IMPORT_LIMITS = {
   import_file_too_large: { max: 10, unit: 'MiB', scale: MIB },
   import_unpacked_too_large: { max: 50, unit: 'MiB unpacked', scale: MIB },
   import_too_many_rows: { max: 10_000, unit: 'rows', scale: 1 },
@@ -15,8 +15,12 @@ const LIMITS = {
 };
 
 /** Throws `code` if `size`, in bytes, rows or columns, exceeds its limit. */
-export function enforceImportLimit(code: keyof typeof LIMITS, size: number, max = LIMITS[code].max): void {
-  const { unit, scale } = LIMITS[code];
+export function enforceImportLimit(
+  code: keyof typeof IMPORT_LIMITS,
+  size: number,
+  max = IMPORT_LIMITS[code].max,
+): void {
+  const { unit, scale } = IMPORT_LIMITS[code];
   if (size > max * scale)
     throw new AppError(code, `Import exceeds the limit of ${max} ${unit}`, { parameters: { max } });
 }

@@ -6,11 +6,11 @@ import { toAnnouncement } from './announced-details';
 import { KNOWN_STATES, type KnownUnit, type ListedUnit } from './import-plan';
 
 type ListId = KnownUnit['list_id'];
-type Pairs = Map<ListedUnit, KnownUnit>;
+type KnownUnitByRow = Map<ListedUnit, KnownUnit>;
 
 interface Pairing {
   /** One to one. */
-  pairs: Pairs;
+  pairs: KnownUnitByRow;
   /** The earlier lists of which this one is a version, the most similar first. */
   earlierListIds: ListId[];
   /** Holds at least every known unit that is not in `pairs`. */
@@ -33,7 +33,11 @@ function countByListId(units: Iterable<KnownUnit>): Map<ListId, number> {
 }
 
 /** Two lists are versions of one if they share at least half of the shorter one's units. */
-function findEarlierListIds(pairs: Pairs, rowCount: number, knownUnits: readonly KnownUnit[]): ListId[] {
+function findEarlierListIds(
+  pairs: KnownUnitByRow,
+  rowCount: number,
+  knownUnits: readonly KnownUnit[],
+): ListId[] {
   const sizeByListId = countByListId(knownUnits);
   return [...countByListId(pairs.values())]
     .filter(([listId, pairCount]) => 2 * pairCount >= Math.min(rowCount, sizeByListId.get(listId) ?? 0))
@@ -50,7 +54,7 @@ export async function pairKnownUnits(
   knownUnits: readonly KnownUnit[],
   slicer: TimeSlicer,
 ): Promise<Pairing> {
-  const pairs: Pairs = new Map();
+  const pairs: KnownUnitByRow = new Map();
   const pairedIds = new Set<string>();
   function addPair(row: ListedUnit, candidates: readonly KnownUnit[] = []): void {
     const unit = candidates.find(({ id }) => !pairedIds.has(id));

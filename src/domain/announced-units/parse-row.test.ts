@@ -50,7 +50,7 @@ test.each([
   expect(units[0].expected_at).toBe(`2025-03-${expectedTime}:00+01:00`);
 });
 
-test('one answer splits every plain head count', async () => {
+test('one answer splits every single-number head count', async () => {
   const list = await parseText('Unit;Personnel\nA 1;16\nA 2;4 persons\nA 3;1/2/6');
   expect(list.errors.map(({ code }) => code)).toEqual(['strength_total_only', 'strength_total_only']);
   const listStrengths = async (headCount) =>

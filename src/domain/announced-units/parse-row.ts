@@ -18,7 +18,7 @@ import { splitHeadCount, type SheetAnswers } from './sheet-questions';
 import { splitStationName } from './split-station-name';
 import { TEAM_CODE_PATTERN } from './team-summaries';
 
-/** The apostrophe with which a CSV export keeps `1/44` from becoming a date. */
+/** The apostrophe that a CSV export adds, so that a spreadsheet does not parse `1/44` as a date. */
 const TEXT_MARKER_PATTERN = /^'(?!\p{Ll})/u;
 
 /** How the cells of a sheet's rows are interpreted. */
@@ -114,13 +114,13 @@ const HEAD_COUNT_PATTERN =
 function getStrengthText(values: RowValues): string | undefined {
   const strength = values.strength?.replace(HEAD_COUNT_PATTERN, '$1');
   if (!RANKS.some((rank) => values[rank]) || (strength && !INTEGER_PATTERN.test(strength))) return strength;
-  const counts = RANKS.map((rank) => {
+  const rankCounts = RANKS.map((rank) => {
     const text = values[rank]?.normalize('NFKC') ?? '0';
     if (!INTEGER_PATTERN.test(text)) throw createFieldError(rank, 'integer_required');
     return parseInt(text, 10);
   });
-  const total = strength ? parseInt(strength, 10) : counts.reduce((sum, count) => sum + count);
-  return [...counts, total].join('/');
+  const total = strength ? parseInt(strength, 10) : rankCounts.reduce((sum, rankCount) => sum + rankCount);
+  return [...rankCounts, total].join('/');
 }
 
 /** An ICS type is a number that has a meaning only with its kind: "Type 3 Engine". */

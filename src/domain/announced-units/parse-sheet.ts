@@ -30,7 +30,7 @@ export interface RowError extends ErrorDescriptor {
   message: string;
 }
 
-/** What became of a row that is not empty. */
+/** The parse result of a non-empty row. */
 export type RowResult = SheetRow &
   ({ kind: 'unit'; unit: Announcement } | { kind: 'error'; error: RowError } | { kind: 'title' | 'header' });
 

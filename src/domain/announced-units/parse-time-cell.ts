@@ -4,7 +4,7 @@ import { resolveTimestampInput } from '../time/timestamp-input';
 import { formatSerialDate } from './readers/serial-date';
 import type { SheetAnswers } from './sheet-questions';
 
-/** A time of day that passed this recently belongs to a late unit, not to tomorrow. */
+/** A time of day up to this long before `now` is parsed as a late arrival, not as tomorrow. */
 const LATE_ARRIVAL_TOLERANCE_MS = 6 * HOUR_MS;
 /** For a cell that has only a date. */
 const DEFAULT_TIME_BY_FIELD = { expected_at: '00:00', available_until: '23:59' };

@@ -18,7 +18,7 @@ const LIST_CHOICES = chooseAllFields('candidate');
 /** Keeps the work linear when a wrongly mapped column gives every row the same callsign. */
 const MAX_SIMILAR_ROW_COUNT = 10;
 
-/** The list's values replace the announced ones. An empty cell erases nothing. */
+/** The list's values replace the announced ones. An empty cell clears no value. */
 function planKnownRow(record: ListedUnit, knownUnit: KnownUnit): Pick<PlannedRow, 'status' | 'update'> {
   if (knownUnit.state === 'present' || knownUnit.state === 'departed') return { status: knownUnit.state };
   const isEqual = serializeRecord(record) === serializeRecord(knownUnit);
@@ -41,7 +41,7 @@ export async function planImport(
   const { pairs, earlierListIds, knownIndex } = await pairKnownUnits(listedUnits, knownUnits, slicer);
   const claimedIds = new Set([...pairs.values()].map(({ id }) => id));
   const rowByNumber = new Map<number, PlannedRow>();
-  // Rows that only look alike are distinct units of the list, unless they are equal in every value.
+  // Rows with only a similar description are distinct units of the list, unless they are equal in every value.
   const rowIndex = createUnitIndex<ListedUnit>();
   const recordByJson = new Map<string, ListedUnit>();
 

@@ -22,7 +22,7 @@ test.each([
 
 test.each([
   ['a team without member rows', ['ST 9110C;ST;E-12;21', 'E-7;;E-13;3', 'E-8;;E-14;3']],
-  ['the leader’s own line', ['ST 9110C;ST;E-12;1', 'E-361;;E-12.1;4', 'E-362;;E-12.2;4']],
+  ['the leader’s separate line', ['ST 9110C;ST;E-12;1', 'E-361;;E-12.1;4', 'E-362;;E-12.2;4']],
   ['the only line with a strength', ['ST 9110C;ST;E-12;9', 'E-361;;E-12.1;', 'E-362;;E-12.2;']],
   ['a callsign of the district ST', ['Florian ST 1/46;;;9', 'Florian 1/19;;;4', 'Florian 1/33;;;4']],
   ['a row with ST in another column', ['Florian 1/46;;ST;9', 'Florian 1/19;;;4', 'Florian 1/33;;;4']],

@@ -3,7 +3,7 @@ import { toCompactKey } from '../input/text';
 import { getStrengthTotal } from '../units/strength';
 import type { Announcement } from './announcement-schema';
 
-// In ICS 211, a strike team or task force has one line, and its resources follow with their own personnel.
+// In ICS 211, a strike team or task force has one line, and its resources follow with separate personnel counts.
 
 /** In ICS 211, a bare code marks a strike team or task force without naming it. */
 export const TEAM_CODE_PATTERN = /^(ST|TF)$/i;
@@ -11,7 +11,7 @@ const TEAM_LABEL_PATTERN =
   /\b(S\/?T|T\/?F|[Ss]trike [Tt]eam|[Tt]ask [Ff]orce|STRIKE TEAM|TASK FORCE)(?![A-Za-z.])/;
 const MIN_MEMBER_COUNT = 2;
 const MAX_MEMBER_COUNT = 20;
-/** The leader and a trainee count toward the team's line, and often have none of their own. */
+/** The leader and a trainee count toward the team's line, and often have no separate line. */
 const MAX_LEADER_COUNT = 2;
 
 interface ListRow {
@@ -74,12 +74,12 @@ export function isTeamSummary(
       ((hasName || hasCode) && (request_number ?? '').startsWith(`${team.request_number}.`)),
   );
   if (linkedMembers.length >= MIN_MEMBER_COUNT) {
-    // A line with fewer persons is the leader's own, and one above rows without a strength is the only count.
+    // A line with fewer persons is the leader's line, and one above rows without a strength is the only count.
     const memberPersonCount = countPersons(linkedMembers);
     return personCount === 0 || (memberPersonCount > 0 && personCount >= memberPersonCount);
   }
 
-  // Where each member has the code too, it does not single out the team's line.
+  // Where each member has the code too, it does not identify the team's line.
   if (!hasName && (!hasCode || hasTeamCode(rowIndex - 1) || hasTeamCode(rowIndex + 1))) return false;
   const members = listMembers(
     rows,

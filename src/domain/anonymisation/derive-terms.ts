@@ -50,7 +50,7 @@ export function createTerm(text: string, isSelected = true): Term {
   return { key: toTermKey(text), text, kind: /^[+\d]|@/.test(text) ? 'number' : 'name', isSelected };
 }
 
-/** Adds the spellings that are tokens of their own: the German genitive "Müllers", and "Muller" without umlaut dots. */
+/** Adds the spellings that are separate tokens: the German genitive "Müllers", and "Muller" without umlaut dots. */
 function listTermSpellings(term: Term): Term[] {
   if (!/^\p{L}{3,}$/u.test(term.text) || isPostToken(term.key)) return [term];
   return [...new Set([term.text, term.text.normalize('NFD').replaceAll('\u0308', '').normalize('NFC')])]
@@ -97,9 +97,11 @@ export async function deriveTerms(
   }
 
   // A person's full name that was typed into a callsign does not make its words operational.
-  const { hideWords: hideFullNames } = createTermMatcher(await mapTexts(sources.personNames, listNamePairs));
-  const { hideWords: hideOrganizations } = createTermMatcher(listOrganizationNames());
-  const listOperationalTokens = (text: string): string[] => tokenizeText(hideFullNames(text));
+  const { hideWords: redactFullNames } = createTermMatcher(
+    await mapTexts(sources.personNames, listNamePairs),
+  );
+  const { hideWords: redactOrganizations } = createTermMatcher(listOrganizationNames());
+  const listOperationalTokens = (text: string): string[] => tokenizeText(redactFullNames(text));
   const unitTokens = new Set(await mapTexts(sources.unitIdentifiers, listOperationalTokens));
   const contextTokens = new Set(await mapTexts(sources.contextNames, listOperationalTokens));
   const unitKeys = new Set(await mapTexts(sources.unitIdentifiers, (text) => [toTermKey(text)]));
@@ -122,7 +124,7 @@ export async function deriveTerms(
   function createCorrespondent(text: string): Correspondent {
     const key = toTermKey(text);
     const otherTokens = listPersonTokens(
-      hideOrganizations(text.replace(DISTRICT_PATTERN, '')).replaceAll(ANONYMISED_PLACEHOLDER, ''),
+      redactOrganizations(text.replace(DISTRICT_PATTERN, '')).replaceAll(ANONYMISED_PLACEHOLDER, ''),
     );
     const personalTokens = otherTokens.filter((token) => isPersonalToken(token) && !contextTokens.has(token));
     const isPost =

@@ -58,8 +58,8 @@ export function findDigitRuns(text: string): DigitRun[] {
     )
     .match(DIGIT_RUN_PATTERN);
   for (const run of otherRuns ?? [])
-    for (const number of run.split(NUMBER_BOUNDARY_PATTERN))
-      runs.push({ text: number, hasKnownFormat: false });
+    for (const phoneNumber of run.split(NUMBER_BOUNDARY_PATTERN))
+      runs.push({ text: phoneNumber, hasKnownFormat: false });
   return runs;
 }
 
@@ -69,8 +69,8 @@ export function findPhoneNumbers(text: string): string[] {
 
 const MIN_COMPARED_DIGIT_COUNT = 6;
 
-function toSignificantDigits(number: string): string {
-  return number.replace(/\(0\)|\D/g, '').replace(/^0+/, '');
+function toSignificantDigits(phoneNumber: string): string {
+  return phoneNumber.replace(/\(0\)|\D/g, '').replace(/^0+/, '');
 }
 
 /** True also if one number lacks the other's country code or area code. */

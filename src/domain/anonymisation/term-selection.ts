@@ -18,7 +18,7 @@ export interface RemainingText {
   text: string;
   /** Of its first occurrence. */
   seq: number;
-  /** A term is hidden in the whole log, so these texts are enough to see every word. */
+  /** True if no earlier text has one of its words. Terms apply to the whole log, so only such texts need a review. */
   hasNewWord: boolean;
 }
 
@@ -91,7 +91,7 @@ export function addTerm(selection: TermSelection, term: CountedTerm): TermSelect
   };
 }
 
-/** Shows a hidden word of `text` by deselecting the terms that cover it, or hides a visible one by adding a term. */
+/** Deselects the terms that cover the word at `wordIndex` of `text`, or else adds a term that redacts it. */
 export function toggleWord(
   selection: TermSelection,
   matcher: TermMatcher,
@@ -113,7 +113,7 @@ export function toggleWord(
   );
   if (deselectedKeys.length > 0) return setTermsSelected(selection, deselectedKeys, true);
   const words = splitWords(text);
-  // On its own, a house number or an initial would also hide times and strengths, so the term includes a neighbor.
+  // A house number or an initial alone would also redact times and strengths, so the term includes a neighbor.
   const isAmbiguous = /^(?:\d{1,4}[a-z]?|[a-z])$/i.test(trimPunctuation(words[wordIndex] ?? ''));
   const startIndex = isAmbiguous ? Math.max(0, wordIndex - 1) : wordIndex;
   const term = createTerm(

@@ -19,8 +19,8 @@ function createMatcher(preview, selection) {
   return createTermMatcher(listSelectedTerms(preview, selection).map(({ key }) => key));
 }
 
-/** Hides the selected terms of `fieldValues` in `text`, with `_` for the placeholder. */
-async function hideTerms(fieldValues, text, selection) {
+/** Redacts the selected terms of `fieldValues` in `text`, with `_` for the placeholder. */
+async function redactTerms(fieldValues, text, selection) {
   const { hideWords } = createMatcher(await deriveFromFields({ ...fieldValues, text }), selection);
   return hideWords(text).replaceAll('[anonymised]', '_');
 }
@@ -89,9 +89,9 @@ test.each([
   ],
   [{ reporting_contact: 'Abschnittsleiter Brandt' }, 'Abschnittsleiter ist Brandt', 'Abschnittsleiter ist _'],
 ])(
-  'the default terms of %j hide the right words in %j @req:anonymisation',
+  'the default terms of %j redact the expected words in %j @req:anonymisation',
   async (fieldValues, text, expected) => {
-    expect(await hideTerms(fieldValues, text)).toBe(expected);
+    expect(await redactTerms(fieldValues, text)).toBe(expected);
   },
 );
 
@@ -119,7 +119,7 @@ test.each([
   expect(findPhoneNumbers(text)).toEqual(expected);
 });
 
-test('a known plate, time or coordinate is offered unticked', async () => {
+test('a known plate, time or coordinate is listed as unselected', async () => {
   const { terms } = await deriveFromFields({
     plate: 'THW-87654',
     callsign: 'Florian 11/46-1',
@@ -149,9 +149,9 @@ test.each([
   ['person', '_ _ der _'],
 ])('the answer %j applies to every word of a correspondent', async (type, expected) => {
   const selection = { ...EMPTY_SELECTION, correspondentTypes: { 'deichwache mitte': type } };
-  expect(await hideTerms({ sender: 'Deichwache Mitte' }, 'Deichwache Mitte, der Deichwache', selection)).toBe(
-    expected,
-  );
+  expect(
+    await redactTerms({ sender: 'Deichwache Mitte' }, 'Deichwache Mitte, der Deichwache', selection),
+  ).toBe(expected);
 });
 
 test.each([
@@ -168,7 +168,7 @@ test.each([
     (previous, wordIndex) => toggleWord(previous, createMatcher(preview, previous), text, wordIndex),
     EMPTY_SELECTION,
   );
-  expect(await hideTerms(fields, text, selection)).toBe(expected);
+  expect(await redactTerms(fields, text, selection)).toBe(expected);
 });
 
 test.each([

@@ -1,5 +1,5 @@
 import type { Unit, UnitFields } from '../entities/unit';
-import type { UnitState } from '../history/apply-fact';
+import type { UnitHistoryState } from '../history/apply-fact';
 import { pickFields } from '../history/arrival-fact';
 import { ANONYMISED_PLACEHOLDER } from '../log/log-entry';
 import { PERSONAL_FIELDS } from '../log/logged-fields';
@@ -18,7 +18,7 @@ export function omitPlaceholders<Values extends object>(values: Values): Values 
 export function findStateBeforeArchiving(
   history: UnitHistory | undefined,
   interruptedTaskIds: ReadonlySet<string>,
-): UnitState | undefined {
+): UnitHistoryState | undefined {
   return history?.transitions.findLast(
     ({ fact: { attribute, value } }) =>
       attribute !== 'departure' && !(value.is_task_end && interruptedTaskIds.has(value.task_id ?? '')),
@@ -31,7 +31,7 @@ export function findStateBeforeArchiving(
  */
 export function buildContinuedUnit(
   previousUnit: Unit,
-  state: UnitState | undefined,
+  state: UnitHistoryState | undefined,
   startedAt: Timestamp,
 ): UnitFields {
   const { id, deployment_id, ...fields } = omitPlaceholders(previousUnit);

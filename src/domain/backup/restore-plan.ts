@@ -7,7 +7,7 @@ export type BackupKind = (typeof BACKUP_KINDS)[number];
 type ChangingOutcome = 'added' | 'repaired' | 'extended';
 export type RestoreOutcome = ChangingOutcome | 'anonymised' | 'equal' | 'older' | 'diverged';
 
-/** What a restore would do with one deployment of the file. */
+/** The planned outcome of a restore for one deployment of the file. */
 export interface DeploymentPlan {
   deploymentId: string;
   /** Null if neither copy has a readable name. */

@@ -77,7 +77,7 @@ export type UnitDetailsInput = z.input<typeof unitDetailsSchema>;
 export type CheckIn = z.output<typeof checkInCommandSchema>;
 export type CheckInInput = z.input<typeof checkInSchema>;
 
-/** Splits a row such as "2x RTW". Drops blank rows, rows such as "-" or "none", and the preset for a crew on foot. */
+/** Splits a row such as "2x RTW". Omits blank rows, rows such as "-" or "none", and the preset for a crew on foot. */
 export function toVehicles(rows: readonly z.output<typeof vehicleSchema>[]): Vehicle[] {
   return rows
     .flatMap((row) => splitVehicleRow({ ...row, type: row.type ?? '', plate: row.plate ?? '' }))

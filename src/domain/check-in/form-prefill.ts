@@ -11,7 +11,7 @@ import {
 
 const IDENTITY_FIELDS = ['org', 'callsign', 'home_station', 'formation'] as const;
 
-/** Undoes the last suggestion in the fields that the user has not changed since. */
+/** Reverts the last suggestion in the fields that the user has not changed since. */
 function removeSuggestedValues(values: CheckInFormValues): CheckInFormValues {
   const emptyValues = { ...createFormValues(), formation: values.inherited?.formation ?? '' };
   const fields = (Object.keys(values.suggested ?? {}) as (keyof UnitFormFields)[]).filter(
@@ -25,8 +25,8 @@ function removeSuggestedValues(values: CheckInFormValues): CheckInFormValues {
 }
 
 /**
- * Takes the unit's identity from `suggestion`, and keeps the strength and optional fields that the user typed. Nothing
- * remains of an earlier suggestion.
+ * Takes the unit's identity from `suggestion`, and keeps the strength and optional fields that the user typed. The
+ * values of an earlier suggestion are reset.
  */
 export function applySuggestion(
   currentValues: CheckInFormValues,
@@ -62,14 +62,14 @@ export function inheritConvoy(
   return { org, home_station, formation };
 }
 
-interface CarriedValue {
+interface InheritedValue {
   field: 'home_station' | 'formation';
   text: string;
   isApplied: boolean;
 }
 
 /** The previous unit's values in the collapsed fields, for the form to show as switches. */
-export function listCarriedValues(values: CheckInFormValues): CarriedValue[] {
+export function listCarriedValues(values: CheckInFormValues): InheritedValue[] {
   return (['home_station', 'formation'] as const).flatMap((field) => {
     const text = values.inherited?.[field];
     return text ? { field, text, isApplied: values[field] === text } : [];

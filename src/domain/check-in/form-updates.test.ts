@@ -124,7 +124,7 @@ test.each([
   }
 });
 
-test('a second suggestion leaves nothing of the first', () => {
+test('a second suggestion resets all values of the first', () => {
   const suggestionArbitrary = fc.record(
     {
       callsign: fc.constantFrom('Florian 1', 'Heros 22/51'),

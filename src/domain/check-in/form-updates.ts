@@ -14,10 +14,10 @@ import { isTrailer } from './vehicle-choices';
 function findPresetStrength(vehicle: VehicleFormValues): Strength | null {
   if (isTrailer(vehicle) || !vehicle.type.trim()) return ZERO_STRENGTH;
   const [preset, ...otherPresets] = findVehiclePresets(vehicle.type);
-  const isUnanimous = otherPresets.every(
+  const hasUniformStrength = otherPresets.every(
     ({ strength }) => JSON.stringify(strength) === JSON.stringify(preset?.strength),
   );
-  return (isUnanimous && preset?.strength) || null;
+  return (hasUniformStrength && preset?.strength) || null;
 }
 
 /** Empty if one vehicle has no usual crew, since a partial sum would undercount the unit. */
@@ -52,7 +52,8 @@ function getDefaultHomeStation(
 }
 
 /**
- * Call after a change to the vehicles, the callsign or the organization. Keeps what the user set. The other values
+ * Call after a change to the vehicles, the callsign or the organization. Preserves the values that the user set. The
+ * other values
  * depend only on the current fields, and not on the order in which they were filled.
  */
 export function applyDefaults(
@@ -141,7 +142,7 @@ export function removeVehicle(
   );
 }
 
-/** What the live total shows: zeros while `text` is incomplete or invalid. */
+/** The strength for the live total: zeros while `text` is incomplete or invalid. */
 export function readStrength(text: string): Strength {
   return readStepperStrength(text) ?? ZERO_STRENGTH;
 }

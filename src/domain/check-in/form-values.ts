@@ -39,16 +39,16 @@ export interface UnitFormFields extends Record<OptionalField, string> {
   available_until: Timestamp | TimestampInput;
 }
 
-/** What the units of a convoy share. */
+/** The fields that the units of a convoy share. */
 export type Convoy = Pick<UnitFormFields, 'org' | 'home_station' | 'formation'>;
 
-/** The check-in form as typed. Plain JSON, so it can be stored as a draft. */
+/** The check-in form as typed. JSON-serializable, so it can be stored as a draft. */
 export interface CheckInFormValues extends UnitFormFields {
   /** The last automatically filled values. A field that differs from them was set by the user. */
   defaults: { org: string; strength: string; home_station?: string };
-  /** What "Save and next" copied from the previous unit. */
+  /** The values that "Save and next" copied from the previous unit. */
   inherited: Partial<Convoy> | null;
-  /** What the last selected suggestion filled in. */
+  /** The values that the last selected suggestion set. */
   suggested: Partial<UnitFormFields> | null;
 }
 
@@ -95,11 +95,14 @@ export function createNextConvoyValues({
   };
 }
 
-/** Whether nothing was entered besides what a convoy shares. */
+/** Whether all fields of `values` are empty, except those of `Convoy`. */
 export function hasOnlyConvoyValues(values: CheckInFormValues): boolean {
-  const ownFields = OPTIONAL_FIELDS.filter((field) => field !== 'home_station' && field !== 'formation');
+  const unitSpecificFields = OPTIONAL_FIELDS.filter(
+    (field) => field !== 'home_station' && field !== 'formation',
+  );
   return (
-    (['callsign', 'strength', 'available_until', ...ownFields] as const).every((field) => !values[field]) &&
-    values.vehicles.every(({ type, plate }) => !type && !plate)
+    (['callsign', 'strength', 'available_until', ...unitSpecificFields] as const).every(
+      (field) => !values[field],
+    ) && values.vehicles.every(({ type, plate }) => !type && !plate)
   );
 }

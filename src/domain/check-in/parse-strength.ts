@@ -41,13 +41,13 @@ function parseCounts(text: string): number[] {
 }
 
 /** "1/8/9" is the usual short form of 0/1/8 with its total; as three ranks it would double the count. */
-function isAmbiguous({ leaders, subleaders, crew }: Strength): boolean {
+function isAmbiguousStrength({ leaders, subleaders, crew }: Strength): boolean {
   return leaders === 1 && subleaders >= 3 && crew === subleaders + 1;
 }
 
 function validateStrength(strength: Strength, statedTotal: number | undefined): void {
   const total = getStrengthTotal(strength);
-  if (Object.values(strength).some((count) => count > MAX_RANK_COUNT)) {
+  if (Object.values(strength).some((rankCount) => rankCount > MAX_RANK_COUNT)) {
     throw createStrengthError('strength_out_of_range', `a count exceeds ${MAX_RANK_COUNT}`, {
       max: MAX_RANK_COUNT,
     });
@@ -59,7 +59,7 @@ function validateStrength(strength: Strength, statedTotal: number | undefined): 
     });
   }
   if (total === 0) throw createStrengthError('strength_empty', 'total must be at least 1');
-  if (statedTotal === undefined && isAmbiguous(strength)) {
+  if (statedTotal === undefined && isAmbiguousStrength(strength)) {
     throw createStrengthError('strength_ambiguous', 'ambiguous, the third number may be the total', {
       short: formatStrength({ leaders: 0, subleaders: 1, crew: strength.subleaders }),
       long: formatStrength(strength),
@@ -91,5 +91,5 @@ export function parseStrength(text: string): Strength {
 /** Omits the total where `parseStrength` does not need it, so that editing one rank causes no mismatch. */
 export function formatStrengthInput(strength: Strength): string {
   const text = formatStrength(strength);
-  return isAmbiguous(strength) ? text : text.slice(0, text.lastIndexOf('/'));
+  return isAmbiguousStrength(strength) ? text : text.slice(0, text.lastIndexOf('/'));
 }

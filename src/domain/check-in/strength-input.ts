@@ -6,7 +6,7 @@ import { formatStrengthInput, MAX_RANK_COUNT, parseStrength } from './parse-stre
 
 export const ZERO_STRENGTH: Strength = { leaders: 0, subleaders: 0, crew: 0 };
 
-/** What the steppers start from: zeros for an empty `text`, and null for an invalid one, which they must not replace. */
+/** The steppers' initial value: zeros for an empty `text`, and null for an invalid one, which they must not replace. */
 export function readStepperStrength(text: string): Strength | null {
   try {
     return parseStrength(text);
@@ -16,14 +16,14 @@ export function readStepperStrength(text: string): Strength | null {
 }
 
 /** The strength text after a stepper changed one rank. */
-export function setRankCount(text: string, rank: keyof Strength, count: number): string {
+export function setRankCount(text: string, rank: keyof Strength, rankCount: number): string {
   const currentStrength = readStepperStrength(text);
   if (!currentStrength) return text;
-  const strength = { ...currentStrength, [rank]: Math.min(Math.max(count, 0), MAX_RANK_COUNT) };
+  const strength = { ...currentStrength, [rank]: Math.min(Math.max(rankCount, 0), MAX_RANK_COUNT) };
   return getStrengthTotal(strength) > 0 ? formatStrengthInput(strength) : '';
 }
 
-/** The valid strengths that a plain head count or an ambiguous `text` can mean. Empty for any other text. */
+/** The valid strengths that a single total or an ambiguous `text` can mean. Empty for any other text. */
 export function listStrengthReadings(text: string): string[] {
   try {
     parseStrength(text);

@@ -10,7 +10,7 @@ import {
 import { localizeText, type Language, type LocalizedText } from '../language';
 import { MAX_RANK_COUNT } from './parse-strength';
 
-/** Anonymisation replaces a `personal` value whole, and hides the names within `free_text`. */
+/** Anonymisation replaces a `personal` value whole, and redacts the names within `free_text`. */
 type PrivacyClass = 'personal' | 'free_text' | 'none';
 
 interface UnitFieldDefinition {

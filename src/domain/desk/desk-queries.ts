@@ -28,7 +28,10 @@ export interface LogPage {
   next_before_seq: number | null;
 }
 
-/** The first page if the desk's entries are void. Otherwise the matching new entries, and the older ones that have changed. */
+/**
+ * The first page if the desk's cached entries are invalid. Otherwise the matching new entries, and the older ones
+ * that have changed.
+ */
 export type LogUpdate = { head: LogHead } & (
   { first_page: LogPage } | { new_entries: ListedEntry[]; changed_entries: ListedEntry[] }
 );

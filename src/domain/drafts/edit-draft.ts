@@ -3,7 +3,7 @@ type FormValues = Record<string, unknown>;
 /** One edited field of a form that changes a stored record. */
 interface DraftEdit {
   value: unknown;
-  /** What the record held when the field was edited. */
+  /** The stored value when the field was edited. */
   base_value?: unknown;
   /** The last entry that the user had seen by then; 0 if unknown. */
   base_seq: number;
@@ -33,7 +33,7 @@ export function getEditValues(edits: DraftEdits): FormValues {
 
 /**
  * Splits a stored draft into the values that can be restored, and the edits of fields that have changed in the record
- * since. A draft of release 0.2.0 holds plain values without a base, so all of them count as outdated.
+ * since. A draft of release 0.2.0 holds values without a base, so all of them count as outdated.
  */
 export function readEditDraft(
   draft: FormValues,

@@ -40,7 +40,7 @@ export interface MealPlanMenu {
       calculated_portion_g?: number;
     }
   >;
-  /** The user's own items are the last of the plan's `items`. */
+  /** The number of custom items, which are the last of the plan's `items`. */
   extra_item_count: number;
   has_default_title: boolean;
 }

@@ -13,7 +13,7 @@ export interface Vehicle {
   is_trailer: boolean;
 }
 
-/** What the force report counts by the hour. */
+/** The values from which the force report computes hours. */
 export interface ForceValues extends Strength {
   vehicles: Vehicle[];
 }

@@ -5,10 +5,10 @@ import type { UnitRecord } from './log-snapshot';
 
 // The events of an altered log can hold values of any type, and such a log must still export.
 
-const optionalText = z.string().nullish();
+const optionalTextSchema = z.string().nullish();
 const strengthShape = { leaders: z.number(), subleaders: z.number(), crew: z.number() };
 const vehiclesSchema = z.array(z.object({ type: z.string(), plate: z.string() }));
-const periodShape = { start: z.string(), end: optionalText };
+const periodShape = { start: z.string(), end: optionalTextSchema };
 
 const printableUnitSchema = z.object({
   unit: z.object({
@@ -17,8 +17,8 @@ const printableUnitSchema = z.object({
     org_name: z.string(),
     vehicles: vehiclesSchema,
     status_since: z.string(),
-    rest_until: optionalText,
-    home_station: optionalText,
+    rest_until: optionalTextSchema,
+    home_station: optionalTextSchema,
   }),
   statusPeriods: z.array(z.object(periodShape)),
   strengthPeriods: z.array(
@@ -32,20 +32,20 @@ export function isPrintableUnit(record: UnitRecord): boolean {
 
 /** Replaces each missing or malformed field with a neutral value. */
 export function parseDeploymentFields(values: object, fallbackStart: Timestamp): DeploymentFields {
-  const text = z.string().nullable().catch(null);
-  const coordinate = z.number().nullable().catch(null);
+  const textSchema = z.string().nullable().catch(null);
+  const coordinateSchema = z.number().nullable().catch(null);
   const schema = z.object({
     name: z.string().catch(''),
-    incident_number: text,
+    incident_number: textSchema,
     is_exercise: z.boolean().catch(false),
-    location_lat: coordinate,
-    location_lon: coordinate,
-    address: text,
+    location_lat: coordinateSchema,
+    location_lon: coordinateSchema,
+    address: textSchema,
     started_at: z.string().catch(fallbackStart),
-    ended_at: text,
+    ended_at: textSchema,
     status: z.enum(['active', 'archived']).catch('active'),
-    predecessor_id: text,
-    predecessor_master_hash: text,
+    predecessor_id: textSchema,
+    predecessor_master_hash: textSchema,
   });
   return schema.parse(values);
 }

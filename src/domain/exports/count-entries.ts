@@ -9,10 +9,10 @@ interface WriterCount extends EntryWriter {
 
 /** A writer whose profile was edited has one item for each name and role that entries were written with. */
 export function countEntriesByWriter(entries: readonly EntrySummary[]): WriterCount[] {
-  const counts = new Map<string, WriterCount>();
+  const countsByWriter = new Map<string, WriterCount>();
   for (const { seq, writer_number, writer_name, writer_role } of entries) {
     const key = `${writer_number}\n${writer_name}\n${writer_role}`;
-    const count = counts.get(key) ?? {
+    const writerCount = countsByWriter.get(key) ?? {
       writer_number,
       writer_name,
       writer_role,
@@ -20,9 +20,9 @@ export function countEntriesByWriter(entries: readonly EntrySummary[]): WriterCo
       firstSeq: seq,
       lastSeq: seq,
     };
-    count.entryCount++;
-    count.lastSeq = seq;
-    counts.set(key, count);
+    writerCount.entryCount++;
+    writerCount.lastSeq = seq;
+    countsByWriter.set(key, writerCount);
   }
-  return [...counts.values()].sort((first, second) => first.writer_number - second.writer_number);
+  return [...countsByWriter.values()].sort((first, second) => first.writer_number - second.writer_number);
 }

@@ -3,7 +3,7 @@ import { optionalShortTextSchema, timestampSchema } from '../input/field-schemas
 import { createIssueOptions } from '../input/parse-input';
 import { LANGUAGES } from '../language';
 
-/** Each export applies the options that concern it. */
+/** An export ignores the options that do not apply to its kind. */
 export const exportOptionsSchema = z
   .object({
     language: z.enum(LANGUAGES),

@@ -27,20 +27,20 @@ export interface ChartGeometry {
   labels: { text: string; x: number; y: number; anchor: 'middle' | 'end' }[];
 }
 
-/** False if nothing ever changed, so that a chart would be one rectangle. */
+/** False if `steps` are constant or all 0. */
 export function isChartable(steps: readonly TimelineStep[]): boolean {
   return steps.length > 2 && steps.some((step) => getStepTotal(step) > 0);
 }
 
-/** Keeps the strongest and the last step of each x coordinate, so the peak stays and the size is bounded. */
+/** Retains the maximum and the last step of each x coordinate, so the peak is preserved and the size is bounded. */
 function downsampleSteps(
   steps: readonly TimelineStep[],
   getX: (step: TimelineStep) => number,
 ): TimelineStep[] {
-  const stepsByX = new Map<number, [strongest: TimelineStep, last: TimelineStep]>();
+  const stepsByX = new Map<number, [peakStep: TimelineStep, last: TimelineStep]>();
   for (const step of steps) {
-    const [strongest = step] = stepsByX.get(getX(step)) ?? [];
-    stepsByX.set(getX(step), [getStepTotal(step) > getStepTotal(strongest) ? step : strongest, step]);
+    const [peakStep = step] = stepsByX.get(getX(step)) ?? [];
+    stepsByX.set(getX(step), [getStepTotal(step) > getStepTotal(peakStep) ? step : peakStep, step]);
   }
   return [...new Set([...stepsByX.values()].flat())];
 }

@@ -15,7 +15,7 @@ export function getStepTotal({ resting, deployed, not_operational }: TimelineSte
   return resting + deployed + not_operational;
 }
 
-/** One step for each minute in which a period starts or ends. The last step ends the timeline and counts nobody. */
+/** One step for each minute in which a period starts or ends. The last step ends the timeline and has a total of 0. */
 export async function computeStatusTimeline(
   stays: readonly Stay[],
   signal?: AbortSignal,

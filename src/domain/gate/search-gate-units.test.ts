@@ -8,8 +8,8 @@ test('the gate finds a unit by category and long vehicle name, in both languages
     vehicles: [{ type, plate: '' }],
   }));
   const view = { units, findTask: () => undefined };
-  const results = ['engine', 'Pumpe', 'Gerätekraftwagen'].map((query) =>
+  const unitNumbers = ['engine', 'Pumpe', 'Gerätekraftwagen'].map((query) =>
     searchGateUnits(view, query).map((unit) => unit.unit_number),
   );
-  expect(results).toEqual([[1], [2], [3]]);
+  expect(unitNumbers).toEqual([[1], [2], [3]]);
 });

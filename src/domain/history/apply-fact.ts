@@ -3,15 +3,15 @@ import { getLaterTimestamp, MINUTE_MS, toTimestamp, type Timestamp } from '../ti
 import { FORCE_FIELDS, pickFields, STATUS_FIELDS } from './arrival-fact';
 import type { FactValues, UnitFact } from './unit-fact';
 
-/** What the facts up to some time give. A departure does not change it. */
-export interface UnitState
+/** The result of applying a unit's facts up to some time. A departure does not change it. */
+export interface UnitHistoryState
   extends ForceValues, Pick<UnitFields, (typeof STATUS_FIELDS)[number] | 'strength_since'> {
   status: PresentStatus;
   /** The task whose release started the current status. */
   endedTaskId: string | null;
 }
 
-export function createArrivalState({ valid_from, value }: UnitFact): UnitState {
+export function createArrivalState({ valid_from, value }: UnitFact): UnitHistoryState {
   const status_since = value.status_since ?? valid_from;
   return {
     ...{ leaders: 0, subleaders: 0, crew: 0, vehicles: [], strength_since: valid_from },
@@ -24,7 +24,7 @@ export function createArrivalState({ valid_from, value }: UnitFact): UnitState {
 }
 
 /** Ends the assignment. A running deployment timer continues. */
-function enterStatus(state: UnitState, status: PresentStatus, time: Timestamp): UnitState {
+function enterStatus(state: UnitHistoryState, status: PresentStatus, time: Timestamp): UnitHistoryState {
   const isDeployed = status === 'deployed';
   return {
     ...state,
@@ -38,7 +38,7 @@ function enterStatus(state: UnitState, status: PresentStatus, time: Timestamp): 
   };
 }
 
-function applyStatus(state: UnitState, value: FactValues, time: Timestamp): UnitState {
+function applyStatus(state: UnitHistoryState, value: FactValues, time: Timestamp): UnitHistoryState {
   const { status = 'resting', status_reason = null, rest_until = null } = value;
   if (status === state.status && value.task_id !== null)
     return status_reason ? { ...state, status_reason } : state;
@@ -46,7 +46,7 @@ function applyStatus(state: UnitState, value: FactValues, time: Timestamp): Unit
 }
 
 /** Keeps `rest_until`, so that an interrupted rest period resumes after the task. */
-function applyAssignment(state: UnitState, value: FactValues, time: Timestamp): UnitState {
+function applyAssignment(state: UnitHistoryState, value: FactValues, time: Timestamp): UnitHistoryState {
   const { task_id = null, rest_until = state.rest_until } = value;
   if (task_id === state.task_id) return state;
   return {
@@ -57,7 +57,7 @@ function applyAssignment(state: UnitState, value: FactValues, time: Timestamp): 
 }
 
 /** A second release from the same task adds only its rest period or `is_back`. */
-function applyRelease(state: UnitState, value: FactValues, time: Timestamp): UnitState {
+function applyRelease(state: UnitHistoryState, value: FactValues, time: Timestamp): UnitHistoryState {
   const { task_id = null, rest_period_min, is_back } = value;
   const startsPeriod = state.task_id === task_id || value.status !== undefined;
   if (!startsPeriod && state.endedTaskId !== task_id) return state;
@@ -73,10 +73,10 @@ function applyRelease(state: UnitState, value: FactValues, time: Timestamp): Uni
 
 /** The state after `fact`, which takes effect at `time`. */
 export function applyFact(
-  state: UnitState,
+  state: UnitHistoryState,
   { attribute, value }: Pick<UnitFact, 'attribute' | 'value'>,
   time: Timestamp,
-): UnitState {
+): UnitHistoryState {
   switch (attribute) {
     case 'status':
       return applyStatus(state, value, time);

@@ -3,7 +3,7 @@ import type { FactValues, LoggedFact } from './unit-fact';
 
 export const FORCE_FIELDS = ['leaders', 'subleaders', 'crew', 'vehicles'] as const;
 
-/** What a split-off unit shares with its parent. */
+/** The fields that a split-off unit inherits from its parent. */
 export const STATUS_FIELDS = [
   'status',
   'prev_status',
@@ -31,7 +31,7 @@ export function hasForceValues(values: object): boolean {
 }
 
 /** The change that creates a unit states its arrival through its `field_values`, unless its `facts` have one. */
-export function statesArrivalByValues({
+export function hasImplicitArrival({
   field_values,
   facts,
 }: {

@@ -10,14 +10,14 @@ export interface Assignment {
 
 export function listAssignments({ transitions }: UnitHistory): Assignment[] {
   const assignments: Assignment[] = [];
-  let current: Assignment | undefined;
+  let currentAssignment: Assignment | undefined;
   for (const transition of transitions) {
     if (transition.isAfterDeparture) break;
     const taskId = transition.fact.attribute === 'departure' ? null : transition.state.task_id;
-    if (taskId === (current?.taskId ?? null)) continue;
-    if (current) current.end = transition;
-    current = taskId ? { taskId, start: transition, end: null } : undefined;
-    if (current) assignments.push(current);
+    if (taskId === (currentAssignment?.taskId ?? null)) continue;
+    if (currentAssignment) currentAssignment.end = transition;
+    currentAssignment = taskId ? { taskId, start: transition, end: null } : undefined;
+    if (currentAssignment) assignments.push(currentAssignment);
   }
   return assignments;
 }

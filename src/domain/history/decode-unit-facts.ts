@@ -1,4 +1,4 @@
-import { statesArrivalByValues, toArrivalFact } from './arrival-fact';
+import { hasImplicitArrival, toArrivalFact } from './arrival-fact';
 import { translateLegacyChanges } from './legacy-changes';
 import { listSurvivingChanges, type LoggedChange } from './logged-change';
 import { toFactKey, type LoggedFact, type UnitFact } from './unit-fact';
@@ -42,7 +42,7 @@ export function decodeUnitFacts(changes: readonly LoggedChange[]): UnitFact[] {
   for (const { seq, field_values, facts, retracts } of listSurvivingChanges(
     translateLegacyChanges(changes),
   )) {
-    if (statesArrivalByValues({ field_values, facts })) addFact(factByKey, seq, toArrivalFact(field_values));
+    if (hasImplicitArrival({ field_values, facts })) addFact(factByKey, seq, toArrivalFact(field_values));
     facts?.forEach((fact) => addFact(factByKey, seq, fact));
     retracts?.forEach((retraction) => factByKey.delete(toFactKey(retraction)));
   }

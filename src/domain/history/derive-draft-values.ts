@@ -1,7 +1,7 @@
 import type { UnitValues } from '../entities/unit';
 import { pickChangedValues } from '../log/logged-fields';
 import type { Timestamp } from '../time/timestamp';
-import { pickFields, statesArrivalByValues, toArrivalFact } from './arrival-fact';
+import { hasImplicitArrival, pickFields, toArrivalFact } from './arrival-fact';
 import { getTaskMemberships } from './assignments';
 import { deriveUnitValues } from './derive-unit-values';
 import type { HistoryDraft, UnitDraft } from './history-draft';
@@ -19,7 +19,7 @@ function addUnitValues(unit: UnitDraft, now: Timestamp): void {
   );
   if (Object.keys(changedValues).length === 0) return;
   // The task of a unit that is split off in the past can have ended since. Its values then no longer state its arrival.
-  if (change && statesArrivalByValues(change)) unit.addFact(toArrivalFact(change.field_values as UnitValues));
+  if (change && hasImplicitArrival(change)) unit.addFact(toArrivalFact(change.field_values as UnitValues));
   unit.setValues(changedValues);
 }
 

@@ -16,7 +16,7 @@ function buildDepartureValues(time: Timestamp): UnitValues {
   };
 }
 
-/** A start in the future would silence the deployment-time warning, so the timer runs from when that was noticed. */
+/** A start in the future would suppress the deployment-time warning, so `storedStart` or else `now` replaces it. */
 function getTimerStart(
   start: Timestamp | null,
   storedStart: Timestamp | null,
@@ -28,18 +28,18 @@ function getTimerStart(
 /** The `DERIVED_FIELDS` of the row `unit` according to `history`. */
 export function deriveUnitValues(unit: Unit, history: UnitHistory, now: Timestamp): UnitValues {
   const { transitions, arrival, departure } = history;
-  const last = transitions.at(-1);
-  if (!last || !arrival) {
+  const lastTransition = transitions.at(-1);
+  if (!lastTransition || !arrival) {
     const voidedAt = history.unit.voided_at ?? now;
     return buildDepartureValues(unit.checked_out_at ?? getLaterTimestamp(voidedAt, unit.checked_in_at));
   }
-  const { state } = last;
+  const { state } = lastTransition;
   return {
     ...pickFields(state, [...FORCE_FIELDS, ...STATUS_FIELDS, 'strength_since']),
     status_reason: state.status === 'not_operational' ? state.status_reason : null,
     deployed_since: getTimerStart(state.deployed_since, unit.deployed_since, now),
     checked_in_at: arrival.valid_from,
     checked_out_at: null,
-    ...(departure && buildDepartureValues(last.time)),
+    ...(departure && buildDepartureValues(lastTransition.time)),
   };
 }

@@ -39,7 +39,7 @@ export function findForceSource(
   return facts.findLast(({ value }) => field in value);
 }
 
-/** An unchanged vehicle keeps its index in `previousVehicles`, and a corrected one takes the first vacant index. */
+/** An unchanged vehicle keeps its index in `previousVehicles`, and a corrected one takes the first free index. */
 function restoreVehicleOrder(vehicles: readonly Vehicle[], previousVehicles: readonly Vehicle[]): Vehicle[] {
   const remainingVehicles = [...vehicles];
   const unchangedVehicles = previousVehicles.map((previousVehicle) => {
@@ -51,7 +51,7 @@ function restoreVehicleOrder(vehicles: readonly Vehicle[], previousVehicles: rea
     .concat(remainingVehicles);
 }
 
-/** Corrects each vehicle in the part that brought it. An added vehicle counts for the first of `sides`. */
+/** Corrects each vehicle in the part that had it before the join. An added vehicle counts for the first of `sides`. */
 function replaceVehiclesBeforeJoin(
   sides: readonly { unit: UnitDraft; fact: UnitFact }[],
   joinedVehicles: readonly Vehicle[],
@@ -101,7 +101,7 @@ function recalculateBeforeTransfer(unit: UnitDraft, fact: UnitFact, field: Force
   recalculateBeforeTransfer(unit, source, field);
 }
 
-/** Adds `difference` to the strengths of `facts`. A split or a join always passes it on, also into the joined unit. */
+/** Adds `difference` to the strengths of `facts`. A split or a join always propagates it, also into the joined unit. */
 function shiftStrengths(
   unit: UnitDraft,
   facts: readonly UnitFact[],
@@ -146,18 +146,18 @@ function replaceLaterVehicles(
   unit: UnitDraft,
   firstFact: UnitFact | undefined,
   replacements: readonly VehicleReplacement[],
-  shouldCarryOver: () => boolean,
+  shouldPropagate: () => boolean,
 ): void {
   const { facts } = unit.history;
-  let remaining = replacements;
+  let remainingReplacements = replacements;
   for (const fact of firstFact ? facts.slice(facts.indexOf(firstFact)) : []) {
     const { transfer, vehicles: statedVehicles } = fact.value;
     const other = unit.findCounterpart(fact);
     if (fact.attribute === 'departure' && other)
-      return replaceLaterVehicles(other.unit, other.fact, remaining, shouldCarryOver);
+      return replaceLaterVehicles(other.unit, other.fact, remainingReplacements, shouldPropagate);
     if (!statedVehicles) continue;
     // A later change that states an added vehicle has already recorded it.
-    const candidates = remaining.filter(
+    const candidates = remainingReplacements.filter(
       ({ oldVehicle, newVehicle }) =>
         transfer || oldVehicle || !newVehicle || findVehicleIndex(statedVehicles, newVehicle) < 0,
     );
@@ -165,25 +165,25 @@ function replaceLaterVehicles(
     const currentVehicles = findTransition(unit.history, fact)?.state.vehicles ?? statedVehicles;
     const { vehicles, applied, skipped } = applyReplacements(currentVehicles, candidates);
     if (other && transfer === 'split' && fact.attribute === 'force')
-      replaceLaterVehicles(other.unit, other.fact, skipped, shouldCarryOver);
-    if (applied.length === 0 || (!transfer && !shouldCarryOver())) return;
+      replaceLaterVehicles(other.unit, other.fact, skipped, shouldPropagate);
+    if (applied.length === 0 || (!transfer && !shouldPropagate())) return;
     unit.correctFact(fact, { field_values: { vehicles } });
-    remaining = applied;
+    remainingReplacements = applied;
   }
 }
 
-/** `shouldCarryOver` is called if a later change states vehicles too, and tells whether the correction applies to them. */
+/** `shouldPropagate` is called if a later change states vehicles too, and tells whether the correction applies to them. */
 export function correctVehicles(
   unit: UnitDraft,
   reference: FactReference,
   vehicles: Vehicle[],
-  shouldCarryOver: () => boolean,
+  shouldPropagate: () => boolean,
 ): void {
   const { fact, state } = findTransition(unit.history, reference) ?? {};
   const replacements = listReplacements(state?.vehicles ?? [], vehicles);
   if (!fact || replacements.length === 0) return;
   const { facts } = unit.history;
-  replaceLaterVehicles(unit, facts[facts.indexOf(fact) + 1], replacements, shouldCarryOver);
+  replaceLaterVehicles(unit, facts[facts.indexOf(fact) + 1], replacements, shouldPropagate);
   unit.correctFact(fact, { field_values: { vehicles } });
   recalculateBeforeTransfer(unit, fact, 'vehicles');
 }
@@ -192,7 +192,7 @@ export function correctVehicles(
 export function correctAfterRetraction(
   unit: UnitDraft,
   shouldShift: () => boolean,
-  shouldCarryOver: () => boolean,
+  shouldPropagate: () => boolean,
 ): void {
   const { transitions } = unit.storedHistory;
   const index = transitions.findIndex(
@@ -212,7 +212,7 @@ export function correctAfterRetraction(
       unit,
       laterFacts[0],
       listReplacements(state.vehicles, previousState.vehicles),
-      shouldCarryOver,
+      shouldPropagate,
     );
   if (isRestated('crew') && formatStrength(previousState) !== formatStrength(state))
     shiftStrengths(unit, laterFacts, subtractStrength(previousState, state), shouldShift);

@@ -13,7 +13,7 @@ import {
   type TimestampInput,
 } from '../time/timestamp-input';
 import { listCorrectableFields, type CorrectableField } from '../units/unit-timeline';
-import type { UnitState } from './apply-fact';
+import type { UnitHistoryState } from './apply-fact';
 import type { factCorrectionSchema } from './history-schemas';
 import type { UnitFact } from './unit-fact';
 
@@ -21,7 +21,7 @@ import type { UnitFact } from './unit-fact';
 export interface EntryFact {
   unit: Unit;
   fact: UnitFact;
-  state: UnitState;
+  state: UnitHistoryState;
 }
 
 /** Of `CheckInFormValues`, it uses `strength` and `vehicles`. */

@@ -8,7 +8,7 @@ import type { HistoryDraft, UnitDraft } from './history-draft';
 import type { LoggedChange } from './logged-change';
 import { impliesPresence, toFactKey, type UnitFact } from './unit-fact';
 
-/** The statement that forbids a change. */
+/** The logged statement that a change conflicts with. */
 export interface Blocker {
   code: ErrorCode;
   unit: UnitDraft;
@@ -29,13 +29,13 @@ interface HistoryView {
   removedTaskIds: ReadonlySet<string>;
 }
 
-function citeFact(code: ErrorCode, unit: UnitDraft, { seq, valid_from }: UnitFact): Blocker {
+function createFactBlocker(code: ErrorCode, unit: UnitDraft, { seq, valid_from }: UnitFact): Blocker {
   return { code, unit, time: valid_from, source: seq };
 }
 
 /** `fact` lies beyond `bound`. Whichever of the two the draft did not move is the blocker. */
 function createViolation(code: ErrorCode, unit: UnitDraft, fact: UnitFact, bound?: Blocker): Violation {
-  const blocker = bound && unit.isFactMoved(fact) ? bound : citeFact(code, unit, fact);
+  const blocker = bound && unit.isFactMoved(fact) ? bound : createFactBlocker(code, unit, fact);
   return { ...blocker, key: `${code} ${unit.row.id} ${toFactKey(fact)}` };
 }
 
@@ -52,7 +52,7 @@ function listStayViolations(unit: UnitDraft, view: HistoryView): Violation[] {
           'arrival_after_change',
           unit,
           fact,
-          citeFact('time_before_arrival', unit, arrival),
+          createFactBlocker('time_before_arrival', unit, arrival),
         );
       if (
         !departure ||
@@ -64,7 +64,7 @@ function listStayViolations(unit: UnitDraft, view: HistoryView): Violation[] {
         'time_before_last_change',
         unit,
         fact,
-        citeFact('time_after_departure', unit, departure),
+        createFactBlocker('time_after_departure', unit, departure),
       );
     });
 }
@@ -104,7 +104,7 @@ function listOverlapViolations(unit: UnitDraft, view: HistoryView): Violation[] 
   if (!previousUnit || !arrival) return [];
   const { transitions, departure } = view.getHistory(previousUnit);
   if (transitions.length === 0 || (departure && departure.timeMs <= arrival.timeMs)) return [];
-  const bound = departure ? citeFact('stays_overlap', previousUnit, departure) : undefined;
+  const bound = departure ? createFactBlocker('stays_overlap', previousUnit, departure) : undefined;
   return [createViolation('stays_overlap', unit, arrival, bound)];
 }
 
@@ -146,7 +146,7 @@ function listViolations(draft: HistoryDraft, view: HistoryView): Violation[] {
     .flatMap((unit) => rules.flatMap((listRuleViolations) => listRuleViolations(unit, view)));
 }
 
-/** What forbids the draft: the invariants that it newly breaks. A time after `now` is a clock fault, and blocks nothing. */
+/** The invariants that `draft` newly violates. A time after `now` is a clock fault, and blocks nothing. */
 export function listBlockers(draft: HistoryDraft, now: Timestamp): Violation[] {
   const violations = listViolations(draft, {
     getHistory: (unit) => unit.history,

@@ -13,7 +13,7 @@ const UNDO_EVENT_TYPE = 'change_undone';
 const TASK_END_EVENT_TYPES: readonly unknown[] = ['task_completed', 'task_cancelled'];
 const ARCHIVING_EVENT_TYPES = [...TASK_END_EVENT_TYPES, 'unit_checked_out', ARCHIVE_EVENT_TYPE];
 /** The end of a merged entry's text, in either language. */
-const CITATION_PATTERN =
+const ORIGIN_REFERENCE_PATTERN =
   /(?:Carried over from another device, there no\.|Von anderem Gerät nachgetragen, dort Nr\.) (\d+) (?:with hash|mit Hash) ([0-9a-f]{64})$/;
 
 interface LegacyPeriod extends FactReference {
@@ -71,8 +71,8 @@ function addCorrection(
   if (target) facts.push({ attribute: target.attribute, supersedes_seq: target.seq, ...correction });
 }
 
-/** A period dropped those that started after it, except the first. */
-function dropLaterPeriods({ retracts }: Translation, periods: LegacyPeriod[], startMs: number): void {
+/** Retracts the `periods` that start after `startMs`, except the first. */
+function retractLaterPeriods({ retracts }: Translation, periods: LegacyPeriod[], startMs: number): void {
   const index = Math.max(1, periods.findLastIndex((period) => period.startMs <= startMs) + 1);
   for (const { seq, attribute } of periods.splice(index)) retracts.push({ seq, attribute });
 }
@@ -94,7 +94,7 @@ function replaceLastPeriod(
 ): void {
   const period = periods.pop() as LegacyPeriod;
   const startMs = Date.parse(fact.valid_from);
-  dropLaterPeriods(translation, periods, startMs);
+  retractLaterPeriods(translation, periods, startMs);
   const previousPeriod = periods.at(-1);
   // A corrected fact keeps its `seq`, so it would sort before a newer one with the same time.
   if (previousPeriod?.startMs === startMs && previousPeriod.seq > period.seq) {
@@ -136,7 +136,8 @@ function translateChange(translation: Translation, state: LegacyState, change: L
   const values: Partial<UnitFields> = change.field_values;
   const statusFact = translateLegacyStatus(change);
   if (statusFact) {
-    if (!change.inserted_status) dropLaterPeriods(translation, statusPeriods, Date.parse(unit.status_since));
+    if (!change.inserted_status)
+      retractLaterPeriods(translation, statusPeriods, Date.parse(unit.status_since));
     addPeriod(translation, statusPeriods, seq, statusFact);
   } else if ('rest_until' in values && !values.status) {
     addCorrection(translation, statusPeriods.at(-1), { field_values: { rest_until: values.rest_until } });
@@ -152,7 +153,7 @@ function translateChange(translation: Translation, state: LegacyState, change: L
     ...pickFields(unit, FORCE_FIELDS),
     ...(event.type === 'unit_split' && { transfer: 'split', other_unit_id: event.changes[1]?.entity_id }),
   };
-  dropLaterPeriods(translation, forcePeriods, Date.parse(unit.strength_since));
+  retractLaterPeriods(translation, forcePeriods, Date.parse(unit.strength_since));
   addPeriod(translation, forcePeriods, seq, {
     attribute: 'force',
     valid_from: unit.strength_since,
@@ -220,19 +221,21 @@ export function omitLegacyKeys({
 
 /**
  * Returns a function to call for consecutive entries. It gives a typed entry an event, and a merged one the `origin` that
- * only its text named. A user's correction of a merged entry can end with the same citation, and is no copy.
+ * only its text named. A user's correction of a merged entry can end with the same origin reference, and is no copy.
  */
 export function createLegacyEventTranslator(): (
   entry: Pick<LogHeader, 'id' | 'corrects_id'> & { text: string },
   event: LogEvent | null,
 ) => LogEvent {
-  const citedHashById = new Map<string | null, string>();
+  const originHashById = new Map<string | null, string>();
   return ({ id, corrects_id, text }, loggedEvent) => {
     const event = loggedEvent ?? { type: corrects_id ? 'entry_corrected' : 'entry_added', changes: [] };
-    const [, seq, hash] = (!event.command_id && !event.origin && CITATION_PATTERN.exec(text)) || [];
+    const [, seq, hash] = (!event.command_id && !event.origin && ORIGIN_REFERENCE_PATTERN.exec(text)) || [];
     if (!hash) return event;
-    citedHashById.set(id, hash);
-    return citedHashById.get(corrects_id) === hash ? event : { ...event, origin: { seq: Number(seq), hash } };
+    originHashById.set(id, hash);
+    return originHashById.get(corrects_id) === hash
+      ? event
+      : { ...event, origin: { seq: Number(seq), hash } };
   };
 }
 

@@ -11,14 +11,17 @@ interface MisdatedEntry {
  * negative or longer than a day is taken as a change of the clock.
  */
 export function suggestRealTimes(entries: readonly MisdatedEntry[]): Timestamp[] {
-  let next = { recordedMs: Infinity, realMs: Infinity };
+  let nextEntry = { recordedMs: Infinity, actualMs: Infinity };
   const times: Timestamp[] = [];
   for (const { time, suggestedTime } of entries.toReversed()) {
     const recordedMs = Date.parse(time);
-    const intervalMs = next.recordedMs - recordedMs;
-    const keptIntervalMs = intervalMs >= 0 && intervalMs <= DAY_MS ? intervalMs : 0;
-    next = { recordedMs, realMs: Math.min(Date.parse(suggestedTime), next.realMs - keptIntervalMs) };
-    times.push(toTimestamp(next.realMs));
+    const intervalMs = nextEntry.recordedMs - recordedMs;
+    const preservedIntervalMs = intervalMs >= 0 && intervalMs <= DAY_MS ? intervalMs : 0;
+    nextEntry = {
+      recordedMs,
+      actualMs: Math.min(Date.parse(suggestedTime), nextEntry.actualMs - preservedIntervalMs),
+    };
+    times.push(toTimestamp(nextEntry.actualMs));
   }
   return times.reverse();
 }

@@ -39,7 +39,7 @@ export interface FactValues extends Partial<ForceValues> {
   relieved_at?: Timestamp | null;
 }
 
-/** An item of a change's `facts`. The values are under `field_values`, where redaction can hide free text. */
+/** An item of a change's `facts`. The values are under `field_values`, where free text can be redacted. */
 export interface LoggedFact {
   attribute: FactAttribute;
   /** Required, except in a correction. */
@@ -73,7 +73,10 @@ export function toFactKey({ seq, attribute }: Retraction): string {
   return `${seq} ${attribute}`;
 }
 
-/** Whether the fact shows that the unit was there. A task can end, or a reservation be made, after it left unnoticed. */
+/**
+ * Whether the fact implies that the unit was present. A task can end, or a reservation be made, after an unrecorded
+ * departure.
+ */
 export function impliesPresence({ attribute, value }: Pick<UnitFact, 'attribute' | 'value'>): boolean {
   return attribute !== 'reservation' && attribute !== 'relief' && !value.is_task_end;
 }

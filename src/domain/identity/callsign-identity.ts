@@ -7,7 +7,7 @@ import { hasCommonItem, type Agreement } from './agreement';
 /** "Fl. Sinzig 01/44-1" has the prefix "florian", the name "sinzig" and the digit groups 01, 44 and 1. */
 export interface CallsignIdentity {
   prefix: string | null;
-  /** The possible readings of the letters after the prefix. `['']` if there are none. */
+  /** The possible interpretations of the letters after the prefix. `['']` if there are none. */
   names: string[];
   digitGroups: string[];
 }
@@ -38,17 +38,17 @@ const MIN_DISTINCT_DIGIT_COUNT = 3;
  * a radio prefix is a name, also if it is spelled like an organization: "Florian RD" is Rendsburg.
  */
 function splitPrefix(tokens: string[]): { prefix: string | null; remainder: string } {
-  for (let count = Math.min(MAX_PREFIX_TOKEN_COUNT, tokens.length - 1); count > 0; count--) {
-    const prefix = PREFIX_BY_SPELLING.get(tokens.slice(0, count).join(''));
+  for (let tokenCount = Math.min(MAX_PREFIX_TOKEN_COUNT, tokens.length - 1); tokenCount > 0; tokenCount--) {
+    const prefix = PREFIX_BY_SPELLING.get(tokens.slice(0, tokenCount).join(''));
     if (!prefix) continue;
-    const remainder = tokens.slice(count).join(' ');
+    const remainder = tokens.slice(tokenCount).join(' ');
     return { prefix, remainder: remainder.slice(remainder.startsWith(prefix) ? prefix.length : 0).trim() };
   }
   return { prefix: null, remainder: tokens.join(' ') };
 }
 
 /** "floriansinzig" can be a name, or a prefix and a name without a space. */
-function listUnspacedReadings(name: string): string[] {
+function listNameCandidates(name: string): string[] {
   const spellings = PREFIX_SPELLINGS.filter((spelling) => name.startsWith(spelling));
   return [name, ...spellings.map(({ length }) => name.slice(length))];
 }
@@ -62,7 +62,7 @@ export function parseCallsign(callsign: string): CallsignIdentity | null {
   const names = [...new Set([typedKey, canonicalKey])].map((text) => text.replace(/[\d ]/g, ''));
   return {
     prefix,
-    names: prefix ? names : names.flatMap(listUnspacedReadings),
+    names: prefix ? names : names.flatMap(listNameCandidates),
     digitGroups: callsign.normalize('NFKC').match(/\d+/g) ?? [],
   };
 }
@@ -111,7 +111,7 @@ function isNumberOnly(callsign: CallsignIdentity): boolean {
   return callsign.names.includes('') && hasDistinctNumber(callsign);
 }
 
-/** `name` without what people leave out: "Bad" and umlaut dots. Münster and Munster are two towns, so it is no `equal`. */
+/** `name` without its optional parts: "Bad" and umlaut dots. Münster and Munster are two towns, so it is no `equal`. */
 function toBaseName(name: string): string {
   return toBaseLetters(name.replace(/^bad(?=...)/, ''));
 }

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { canKeepBoth, combineRecords } from './combine-records';
 
 const buildVehicle = (type, plate = '') => ({ type, plate, is_trailer: false });
-const RETYPED = {
+const DUPLICATE = {
   callsign: 'Heros 22/51',
   vehicles: [buildVehicle('gkw')],
   leaders: 0,
@@ -19,27 +19,27 @@ const ORIGINAL = {
 };
 
 test('a differing field needs a choice', () => {
-  expect(() => combineRecords(RETYPED, ORIGINAL, { vehicles: 'candidate' })).toThrow('choices.strength');
+  expect(() => combineRecords(DUPLICATE, ORIGINAL, { vehicles: 'candidate' })).toThrow('choices.strength');
 });
 
 test('empty fields are filled, and agreeing ones keep their spelling', () => {
-  expect(combineRecords(RETYPED, ORIGINAL, { vehicles: 'candidate', strength: 'candidate' })).toEqual({
+  expect(combineRecords(DUPLICATE, ORIGINAL, { vehicles: 'candidate', strength: 'candidate' })).toEqual({
     ...ORIGINAL,
-    callsign: RETYPED.callsign,
+    callsign: DUPLICATE.callsign,
   });
-  expect(combineRecords(RETYPED, ORIGINAL, { vehicles: 'known', strength: 'known' })).toEqual({
-    ...RETYPED,
+  expect(combineRecords(DUPLICATE, ORIGINAL, { vehicles: 'known', strength: 'known' })).toEqual({
+    ...DUPLICATE,
     vehicles: [buildVehicle('gkw', 'THW-1')],
     contact_name: 'Mara Test',
   });
 });
 
-test('both notes and both vehicle lists can be kept, with a shared vehicle once', () => {
+test('both notes and both vehicle lists can be combined, with a shared vehicle once', () => {
   const known = { vehicles: [buildVehicle('GKW'), buildVehicle('Kipper')], notes: 'Winch' };
   const candidate = { vehicles: ORIGINAL.vehicles, notes: 'Pump' };
 
   expect(canKeepBoth(known, candidate, 'vehicles')).toBe(true);
-  expect(canKeepBoth(RETYPED, ORIGINAL, 'vehicles')).toBe(false);
+  expect(canKeepBoth(DUPLICATE, ORIGINAL, 'vehicles')).toBe(false);
   expect(combineRecords(known, candidate, { vehicles: 'both', notes: 'both' })).toEqual({
     vehicles: [buildVehicle('GKW', 'THW-1'), buildVehicle('Kipper'), buildVehicle('MTW', 'THW-2')],
     notes: 'Winch\nPump',

@@ -26,9 +26,9 @@ function combineField(
   field: ComparedField,
   choice: FieldChoice | undefined,
 ): Partial<UnitRecord> {
-  const [chosen, other] = choice === 'candidate' ? [candidate, known] : [known, candidate];
+  const [chosenRecord, otherRecord] = choice === 'candidate' ? [candidate, known] : [known, candidate];
   if (field === 'vehicles') {
-    const { filledVehicles, unpairedVehicles } = pairVehicles(chosen.vehicles, other.vehicles);
+    const { filledVehicles, unpairedVehicles } = pairVehicles(chosenRecord.vehicles, otherRecord.vehicles);
     return {
       vehicles: !choice || choice === 'both' ? [...filledVehicles, ...unpairedVehicles] : filledVehicles,
     };
@@ -37,8 +37,8 @@ function combineField(
   if (choice === 'both') throw createFieldError(`choices.${field}`, 'value_invalid');
   return Object.fromEntries(
     listFieldColumns(field).flatMap((column) => {
-      const isEmpty = (chosen[column] ?? '') === '';
-      const value = (isEmpty && !choice ? other[column] : chosen[column]) ?? null;
+      const isEmpty = (chosenRecord[column] ?? '') === '';
+      const value = (isEmpty && !choice ? otherRecord[column] : chosenRecord[column]) ?? null;
       return value === null && known[column] === undefined ? [] : [[column, value]];
     }),
   );
@@ -46,7 +46,7 @@ function combineField(
 
 /**
  * `known` with its empty fields filled from `candidate`, and each differing field as chosen. Throws `invalid_input` if
- * `choices` lacks a differing field, so that no value is dropped unseen. An organization chosen from a record without
+ * `choices` lacks a differing field, so that no value is discarded silently. An organization chosen from a record without
  * `org_id` sets `org_id` to null; the caller resolves `org_name` again.
  */
 export function combineRecords<Known extends UnitRecord>(

@@ -1,7 +1,7 @@
 import { compareCallsigns } from './callsign-identity';
 import { compareRecords, type RecordComparison } from './compare-records';
+import { hasSimilarDescription } from './description-similarity';
 import { comparePlates, countSharedPlates } from './plate-identity';
-import { hasResemblance } from './resemblance';
 import {
   compareNames,
   compareOrganizations,
@@ -36,8 +36,8 @@ function classifyPair(
   const plates = comparePlates(first.plates, second.plates);
   const callsigns = compareCallsigns(first.callsign, second.callsign);
   if (plates === 'unknown' && callsigns === 'unknown') {
-    const isResembling = includesResemblance && hasResemblance(first.record, second.record);
-    return isResembling ? { verdict: 'possible_match', isDuplicate: false } : null;
+    const isDescriptionSimilar = includesResemblance && hasSimilarDescription(first.record, second.record);
+    return isDescriptionSimilar ? { verdict: 'possible_match', isDuplicate: false } : null;
   }
   const hasOtherOrganization = compareOrganizations(first.record, second.record) === 'different';
   const hasOtherStation =

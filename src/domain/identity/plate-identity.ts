@@ -4,7 +4,7 @@ import type { Agreement } from './agreement';
 
 export interface PlateIdentity {
   key: string;
-  /** `key` without what people leave out: umlaut dots, "THW" before the number, and the E or H after it. */
+  /** `key` without its optional parts: umlaut dots, "THW" before the number, and the E or H after it. */
   baseKey: string;
   /** The first of two letter groups: "k" in "K-LE 112". Null if the letters are not separated. */
   district: string | null;

@@ -1,4 +1,4 @@
-import { listResemblanceIndexKeys, listResemblanceQueryKeys } from './resemblance';
+import { listDescriptionIndexKeys, listDescriptionQueryKeys } from './description-similarity';
 import {
   listIndexKeys,
   listQueryKeys,
@@ -8,16 +8,16 @@ import {
 } from './unit-identity';
 
 /** Bounds the work for one candidate, since hundreds of units can share a vehicle type or a head count. */
-const MAX_RESEMBLING_UNITS_PER_KEY = 20;
+const MAX_SIMILAR_UNITS_PER_KEY = 20;
 
 interface UnitIndexOptions {
-  /** Also offers units that have no plate or callsign to compare but a similar description. For an import or a merge. */
+  /** Also returns units that have no plate or callsign to compare but a similar description. For an import or a merge. */
   includesResemblance?: boolean;
 }
 
 export interface UnitIndex<Unit extends UnitRecord> extends Required<UnitIndexOptions> {
   addUnit(unit: Unit): void;
-  /** For matching one to one: a removed unit is not offered again. */
+  /** For matching one to one: a removed unit is not returned again. */
   removeUnit(unit: Unit): void;
   /** The units that share a key with `candidate`. `matchUnit` decides about them. */
   listIdentities(candidate: UnitIdentity): UnitIdentity<Unit>[];
@@ -30,7 +30,7 @@ export function createUnitIndex<Unit extends UnitRecord>(
   const bucketsByKey = new Map<string, Map<Unit, UnitIdentity<Unit>>>();
 
   function listStoredKeys(identity: UnitIdentity): string[] {
-    return [...listIndexKeys(identity), ...(includesResemblance ? listResemblanceIndexKeys(identity) : [])];
+    return [...listIndexKeys(identity), ...(includesResemblance ? listDescriptionIndexKeys(identity) : [])];
   }
 
   function readBucket(key: string, limit = Infinity): UnitIdentity<Unit>[] {
@@ -55,11 +55,11 @@ export function createUnitIndex<Unit extends UnitRecord>(
       for (const key of listStoredKeys(parseUnitIdentity(unit))) bucketsByKey.get(key)?.delete(unit);
     },
     listIdentities(candidate) {
-      const resemblanceKeys = includesResemblance ? listResemblanceQueryKeys(candidate) : [];
+      const descriptionKeys = includesResemblance ? listDescriptionQueryKeys(candidate) : [];
       return [
         ...new Set([
           ...listQueryKeys(candidate).flatMap((key) => readBucket(key)),
-          ...resemblanceKeys.flatMap((key) => readBucket(key, MAX_RESEMBLING_UNITS_PER_KEY)),
+          ...descriptionKeys.flatMap((key) => readBucket(key, MAX_SIMILAR_UNITS_PER_KEY)),
         ]),
       ];
     },

@@ -2,7 +2,7 @@ import type * as z from 'zod';
 import { AppError, type ErrorDescriptor, type ErrorParameters } from '../errors/app-error';
 import type { ErrorCode } from '../errors/error-codes';
 
-/** Options for `refine` and `addIssue` that carry an error code to `parseInput`. */
+/** Options for `refine` and `addIssue` that pass an error code to `parseInput`. */
 export function createIssueOptions(
   code: ErrorCode,
   parameters: ErrorParameters = {},

@@ -1,4 +1,4 @@
-// What people type into a field instead of leaving it empty.
+// Placeholder texts that users enter for a missing value.
 
 export const DASH_PATTERN = /^[-–—./]+$/;
 export const UNKNOWN_PATTERN = /^(\?+|n\/?a|#n\/?[av]|k\.? ?a\.?|null|none|tbd|unknown|unbekannt|offen)$/i;

@@ -46,6 +46,11 @@ export function toCompactKey(text: string): string {
   return foldText(text).replace(/[^\p{L}\p{N}]/gu, '');
 }
 
+/** `toCompactKey(name)`, or `name` itself if it has no letter or digit. */
+export function toNameKey(name: string): string {
+  return toCompactKey(name) || name;
+}
+
 /** The folded runs of letters and of digits: "KatS-Zug1" gives `['kats', 'zug', '1']`. */
 export function splitKeyTokens(text: string): string[] {
   return foldText(text).match(/\p{L}+|\d+/gu) ?? [];

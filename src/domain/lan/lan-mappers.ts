@@ -8,12 +8,12 @@ function toLanStrength({ leaders, subleaders, crew }: Strength): LanStrength {
   return { leaders, subleaders, crew, total: getStrengthTotal({ leaders, subleaders, crew }) };
 }
 
-export function toLanForceCount(count: ForceCount): LanForceCount {
+export function toLanForceCount(forceCount: ForceCount): LanForceCount {
   return {
-    strength: toLanStrength(count.strength),
-    unit_count: count.unitCount,
-    vehicle_count: count.vehicleCount,
-    trailer_count: count.trailerCount,
+    strength: toLanStrength(forceCount.strength),
+    unit_count: forceCount.unitCount,
+    vehicle_count: forceCount.vehicleCount,
+    trailer_count: forceCount.trailerCount,
   };
 }
 

@@ -15,7 +15,7 @@ export interface Roster<Item> {
 
 export interface RosterPage<Item> extends Roster<Item> {
   removed_ids: string[];
-  /** The client's records are void, as after a restore of an older backup. */
+  /** The client's cached records are invalid, as after a restore of an older backup. */
   is_reset: boolean;
   has_more: boolean;
 }

@@ -50,7 +50,7 @@ export interface StationQuery<Schema extends z.ZodType = z.ZodType, Result = unk
   /** The lowest level that may run the query. */
   accessLevel: StationLevel;
   inputSchema: Schema;
-  /** Never set: it carries the type of the result. */
+  /** A phantom property that is never set: it declares the result type. */
   resultType?: Result;
 }
 

@@ -1,5 +1,5 @@
 import { getDurationMs, type Timestamp } from '../time/timestamp';
-import { isRunning, type LiveBackup } from './live-backup';
+import { isLiveBackupRunning, type LiveBackup } from './live-backup';
 
 /** A station polls every two seconds, so an entry that stays unconfirmed for this long means an interruption. */
 const MAX_CONFIRMATION_DELAY_MS = 10_000;
@@ -48,7 +48,7 @@ export function findBackupFault({ liveBackups }: BackupOverview, now: Date): Liv
 /** The age of the most recent backup: a station's confirmed copy, or a file of which only the creation is known. */
 export function getBackupAge({ createdAt, liveBackups }: BackupOverview, now: Date): BackupAge {
   const [liveBackup] = liveBackups
-    .filter((row) => isRunning(row) && row.confirmed_seq > 0)
+    .filter((row) => isLiveBackupRunning(row) && row.confirmed_seq > 0)
     .sort((first, second) => second.confirmed_seq - first.confirmed_seq);
   const fileAgeMs = createdAt ? getDurationMs(createdAt, now) : Infinity;
   const lagMs = liveBackup ? getLagMs(liveBackup, now) : Infinity;

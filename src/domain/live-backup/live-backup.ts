@@ -26,7 +26,7 @@ export interface BackupStation {
 }
 
 /** Whether the phone sends segments to the station. */
-export function isRunning({ status }: LiveBackup): boolean {
+export function isLiveBackupRunning({ status }: LiveBackup): boolean {
   return status === 'active' || status === 'storage_failed';
 }
 

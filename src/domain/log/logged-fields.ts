@@ -8,7 +8,7 @@ export const PERSONAL_FIELDS: ReadonlySet<string> = new Set([
 ]);
 
 /**
- * The keys, at any depth of `field_values`, whose words anonymisation may hide. All others are ids, enums or
+ * The keys, at any depth of `field_values`, whose words anonymisation may redact. All others are ids, enums or
  * timestamps. This set is part of the log format: keys can be added and never removed.
  */
 export const FREE_TEXT_FIELDS: ReadonlySet<string> = new Set([

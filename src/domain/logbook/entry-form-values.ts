@@ -21,7 +21,10 @@ export interface EntryVersion {
   latest: ListedEntry;
 }
 
-/** A correction starts from the latest version, so that only the mistake needs to be retyped. Automatic text is not copied. */
+/**
+ * A correction starts from the latest version, so that only the mistake needs to be edited. Automatic text is not
+ * copied.
+ */
 export function createEntryFormValues(subject = '', latest?: LogEntry): EntryFormValues {
   const source = latest?.kind === 'auto' || latest?.kind === 'handover' ? undefined : latest;
   return {

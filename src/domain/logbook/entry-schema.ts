@@ -18,7 +18,7 @@ export const entrySchema = z
     recipient: optionalShortTextSchema,
     medium: optionalShortTextSchema,
     control_mark: optionalShortTextSchema,
-    /** Names of persons in the subject or text, which anonymisation hides. */
+    /** Names of persons in the subject or text, which anonymisation redacts. */
     flagged_names: z
       .array(shortTextSchema)
       .max(MAX_FLAGGED_NAME_COUNT)

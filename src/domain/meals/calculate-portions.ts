@@ -4,7 +4,7 @@ import { getDish, getIngredient, type Ingredient } from './dishes';
 import type { Menu, PortionEdit } from './meal-plan-schema';
 import { getTotalMeasure, getUnitWeightGrams, roundUpToOrderStep, roundUpTotal } from './meal-quantities';
 
-/** What one dish of the menu needs of an ingredient for one diet, without the reserve. */
+/** The quantity of an ingredient for one dish and one diet, without the reserve. */
 interface DishShare {
   dishId: string;
   portionCount: number;
@@ -53,7 +53,7 @@ export function calculateComponents(menu: Menu): MealComponent[] {
   }));
 }
 
-/** What an edit of `component` refers to. It is stored with the edit. */
+/** The base values of an edit of `component`. They are stored with the edit. */
 export function getEditBasis({
   portionCount,
   shares,

@@ -12,7 +12,7 @@ export interface Dish {
   name: LocalizedText;
   /** The portions of a `daily_drink` are per day, all others per serving. */
   kind: 'meal' | 'drink' | 'daily_drink';
-  /** What vegetarians get instead; the dish's own id if it suits them. The same holds for `vegan_id`. */
+  /** The id of the vegetarian variant, or `id` if the dish is vegetarian. `vegan_id` is analogous. */
   vegetarian_id: string;
   vegan_id: string;
   portions: { ingredient_id: string; per_person_g: number }[];
@@ -20,16 +20,16 @@ export interface Dish {
 
 export const DISHES = portionData.dishes as Dish[];
 
-function getById<Item extends { id: string }>(items: readonly Item[], id: string): Item {
+function getItemById<Item extends { id: string }>(items: readonly Item[], id: string): Item {
   const item = items.find((candidate) => candidate.id === id);
   if (!item) throw new Error(`meal-portions.json has no item with id=${id}`);
   return item;
 }
 
 export function getDish(dishId: string): Dish {
-  return getById(DISHES, dishId);
+  return getItemById(DISHES, dishId);
 }
 
 export function getIngredient(ingredientId: string): Ingredient {
-  return getById(portionData.ingredients as Ingredient[], ingredientId);
+  return getItemById(portionData.ingredients as Ingredient[], ingredientId);
 }

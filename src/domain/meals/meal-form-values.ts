@@ -35,7 +35,7 @@ export function createMealFormValues(
   };
 }
 
-/** The form of a saved plan. Without a menu, all its items become the user's own. */
+/** The form of a saved plan. Without a menu, all its items become `extra_items`. */
 export function restoreMealFormValues(
   { menu, ...plan }: MealPlanWithMenu,
   language: Language,

@@ -13,7 +13,7 @@ export const MAX_PERSON_COUNT = 99_999;
 export const MAX_SERVING_COUNT = 99;
 export const DEFAULT_RESERVE_PERCENT = 10;
 export const DISPLAY_UNITS = ['kg', 'l', 'piece'] as const;
-/** A plan without a logged menu is edited as own items, and has up to 70 of them. */
+/** A plan without a logged menu is edited as `extra_items`, and has up to 70 of them. */
 export const MAX_EXTRA_ITEM_COUNT = 100;
 
 const dishIdSchema = z.enum(DISHES.map(({ id }) => id));
@@ -45,7 +45,7 @@ const portionEditSchema = z.object({
   /** `portion` is in grams per portion, `total` in the ingredient's display unit. */
   field: z.enum(['portion', 'total']),
   quantity: quantitySchema,
-  /** What `quantity` was typed in instead. A stored edit is metric and has none. */
+  /** The measure of `quantity`, if it differs from the stored one. A stored edit is metric and has none. */
   measure: z.enum(MEASURES).optional(),
   /** The portions that a typed total was meant for, so that it follows a later change of the head count. */
   portion_count: z.number().positive(),

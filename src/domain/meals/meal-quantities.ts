@@ -22,7 +22,7 @@ const GRAMS_BY_MEASURE = {
 const US_MEASURE_BY_UNIT = { kg: 'lb', l: 'gal', piece: 'piece' } as const;
 const UNIT_BY_MEASURE = { kg: 'kg', lb: 'kg', l: 'l', gal: 'l', piece: 'piece' } as const;
 
-/** What a quantity is typed and shown in. Only `kg`, `l` and `piece` are stored. */
+/** The unit of measure for input and display. Only `kg`, `l` and `piece` are stored. */
 export type Measure = keyof typeof GRAMS_BY_MEASURE;
 export type TotalMeasure = keyof typeof UNIT_BY_MEASURE;
 

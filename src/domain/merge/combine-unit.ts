@@ -21,8 +21,8 @@ function hasSameForce(first: Partial<ForceValues>, second: Partial<ForceValues>)
   return Object.keys(pickChangedValues(first, pickFields(second, FORCE_FIELDS))).length === 0;
 }
 
-/** Leaves the time up to `lastForceFact` to the file's strength periods. The retyped force holds from then on. */
-function deferRetypedForce(unit: UnitDraft, fileFacts: [UnitFact, UnitFact], fileForce: ForceValues): void {
+/** Applies the file's strength periods up to `lastForceFact`, and the force entered on this device after it. */
+function deferDeviceForce(unit: UnitDraft, fileFacts: [UnitFact, UnitFact], fileForce: ForceValues): void {
   const [fileArrival, lastForceFact] = fileFacts;
   const arrival = unit.history.arrival as UnitFact;
   const valid_from = getLaterTimestamp(arrival.valid_from, toTimestamp(lastForceFact.timeMs + SECOND_MS));
@@ -53,7 +53,7 @@ function combineForce(
   correctCurrentForce(unit, { ...force, vehicles: pickChangedValues(unit.row, force).vehicles });
   const lastForceFact = forceFacts.at(-1);
   if (lastForceFact && hasSameForce(entity.finalValues, fileUnit))
-    deferRetypedForce(unit, [fileArrival, lastForceFact], fileUnit);
+    deferDeviceForce(unit, [fileArrival, lastForceFact], fileUnit);
   return !lastForceFact;
 }
 

@@ -1,3 +1,4 @@
+import { omitFields } from '../collections';
 import { STATUS_FIELDS } from '../history/arrival-fact';
 import { decodeUnitFacts } from '../history/decode-unit-facts';
 import type { UnitDraft } from '../history/history-draft';
@@ -16,7 +17,7 @@ import {
   type MergeState,
   type Rejection,
 } from './merge-state';
-import { mergeThreeWay, omitFields } from './merge-values';
+import { mergeThreeWay } from './merge-values';
 
 /** The invariants that depend on the order of one unit's facts alone. */
 const STAY_ERROR_CODES = [
@@ -90,7 +91,7 @@ function mergeCorrection(
   return [];
 }
 
-/** A list of vehicles is stated whole, so it would hide a plate that this device has corrected before that time. */
+/** A list of vehicles is stated whole, so it would overwrite a plate that this device has corrected before that time. */
 function checkVehicles(
   state: MergeState,
   unit: UnitDraft,
@@ -133,7 +134,10 @@ export function affectsTransfer(state: MergeState, change: LoggedChange): boolea
   );
 }
 
-/** The file's own log can have a fact outside the stay, from 0.2.0 or a wrong clock. That is no conflict between devices. */
+/**
+ * The file's log alone can have a fact outside the stay, from 0.2.0 or a wrong clock. That is no conflict between
+ * devices.
+ */
 export function isViolatedInFile(
   state: MergeState,
   changes: readonly LoggedChange[],

@@ -1,4 +1,5 @@
 import canonicalize from 'canonicalize';
+import { omitFields } from '../collections';
 import { pickFields } from '../history/arrival-fact';
 import type { LoggedChange } from '../history/logged-change';
 import { listStatedValues } from '../history/stated-values';
@@ -30,10 +31,6 @@ function isSameValue(first: unknown, second: unknown): boolean {
 
 function isEarlier(first: unknown, second: unknown): boolean {
   return Date.parse(String(first)) < Date.parse(String(second));
-}
-
-export function omitFields(values: object, fields: readonly string[]): FieldValues {
-  return Object.fromEntries(Object.entries(values).filter(([field]) => !fields.includes(field)));
 }
 
 /**
@@ -82,7 +79,7 @@ export function mergeStatedValues(
 }
 
 /** For the creation of a task that was also entered on this device: fills empty fields and takes the earlier start. */
-export function mergeRetypedTask(change: LoggedChange, deviceValues: FieldValues): ValueMerge {
+export function mergeDuplicateTask(change: LoggedChange, deviceValues: FieldValues): ValueMerge {
   const { task_number, state, created_at, ...values } = Object.fromEntries(listStatedValues(change));
   const merge: ValueMerge = {
     acceptedValues: isEarlier(created_at, deviceValues.created_at) ? { created_at } : {},
@@ -97,7 +94,7 @@ export function mergeRetypedTask(change: LoggedChange, deviceValues: FieldValues
 }
 
 /** For two records of a unit about which the user is not asked: fills the empty fields, and rejects the differing ones. */
-export function mergeRetypedRecord(fileRecord: UnitRecord, deviceRecord: UnitRecord): ValueMerge {
+export function mergeDuplicateRecord(fileRecord: UnitRecord, deviceRecord: UnitRecord): ValueMerge {
   const { differingFields } = compareRecords(deviceRecord, fileRecord);
   return {
     acceptedValues: pickChangedValues(

@@ -21,7 +21,7 @@ function getMatchRank({ verdict, isDuplicate, differingFields }: PairMatch): num
   return 4 * Number(verdict !== 'match') + 2 * Number(!isDuplicate) + Number(differingFields.length > 0);
 }
 
-/** A unit can have been retyped as it arrived, although the file has since split off the vehicle that identifies it. */
+/** A duplicate can have the unit's arrival values, although the file has since split off the vehicle that identifies it. */
 function listPairMatches(state: MergeState, finalUnit: Unit, unitIndex: UnitIndex<Unit>): PairMatch[] {
   const listMatches = (fileUnit: Unit): PairMatch[] =>
     listUnitMatches(fileUnit, unitIndex)

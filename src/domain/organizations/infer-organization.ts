@@ -6,6 +6,7 @@ import { findVehiclePresets } from '../vehicles/vehicle-presets';
 import { findOrganization } from './match-organization';
 import {
   findSeededOrganization,
+  getSeededKey,
   listOfferedOrganizations,
   SEEDED_ORGANIZATIONS,
   type Organization,
@@ -25,23 +26,19 @@ const KEY_BY_PLATE_PREFIX: Readonly<Record<string, string>> = {
 };
 const EXCLUSIVE_PRESET_PATTERN = /^(\w*LF|TSF|DLK|V?RW|FwK|GKW|Mz[KG]W|MLW|MTW (TZ|FGr|OV))\b/;
 
-function getSeededKey(organizationId: string | undefined): string | undefined {
-  return SEEDED_ORGANIZATIONS.find(({ id }) => id === organizationId)?.key;
-}
-
 function findNamedKey(text: string, organizations: readonly Organization[]): string | undefined {
   return getSeededKey(findOrganization(text, organizations)?.organization.id);
 }
 
 /** By a leading name, as in "DRK Koblenz 1/83", and by the radio prefix, also in "HerosSinzig". */
-function listCallsignOwnerKeys(callsign: string, organizations: readonly Organization[]): string[] {
+function listCallsignOrganizationKeys(callsign: string, organizations: readonly Organization[]): string[] {
   const spacedCallsign = callsign.replace(/(?<=\p{Ll})(?=\p{Lu})/gu, ' ');
   const prefix = parseCallsign(callsign)?.prefix ?? parseCallsign(spacedCallsign)?.prefix;
-  const owners = SEEDED_ORGANIZATIONS.filter(({ callsign_prefixes }) =>
-    callsign_prefixes.some((ownPrefix: string) => foldText(ownPrefix) === prefix),
+  const prefixOrganizations = SEEDED_ORGANIZATIONS.filter(({ callsign_prefixes }) =>
+    callsign_prefixes.some((seededPrefix: string) => foldText(seededPrefix) === prefix),
   );
   const namedKey = findNamedKey(callsign, organizations);
-  return [...(namedKey ? [namedKey] : []), ...owners.map(({ key }) => key)];
+  return [...(namedKey ? [namedKey] : []), ...prefixOrganizations.map(({ key }) => key)];
 }
 
 function findEvidence(
@@ -49,13 +46,13 @@ function findEvidence(
   vehicles: readonly VehicleFormValues[],
   organizations: readonly Organization[],
 ): OrganizationEvidence {
-  // Radio prefixes, plate prefixes and the owners of vehicle types are German conventions.
+  // Radio prefixes, plate prefixes and the organizations of vehicle types are German conventions.
   if (organizations.some(({ is_foreign }) => is_foreign)) {
     const [firstWord] = callsign.trim().toUpperCase().split(/[ -]/);
-    const owner = listOfferedOrganizations(organizations).find(
+    const namedOrganization = listOfferedOrganizations(organizations).find(
       ({ abbreviation }) => abbreviation === firstWord,
     );
-    const namedKey = getSeededKey(owner?.id);
+    const namedKey = getSeededKey(namedOrganization?.id);
     return { keys: namedKey ? [namedKey] : [], isConclusive: namedKey !== undefined };
   }
   const plateKeys = vehicles.flatMap(
@@ -72,7 +69,7 @@ function findEvidence(
   const typeKeys = exclusiveKeys.includes('fire')
     ? [...exclusiveKeys, 'industrial_fire', 'civil_protection', 'military']
     : exclusiveKeys;
-  const keys = [listCallsignOwnerKeys(callsign, organizations), plateKeys, typeKeys].find(
+  const keys = [listCallsignOrganizationKeys(callsign, organizations), plateKeys, typeKeys].find(
     ({ length }) => length > 0,
   );
   return {
@@ -83,7 +80,7 @@ function findEvidence(
 
 /**
  * The organization that the callsign, else a plate, else a vehicle type implies, or the empty string. `convoyOrg`, the
- * previous unit's organization, stays unless one of them rules it out.
+ * previous unit's organization, is returned unless one of them contradicts it.
  */
 export function inferOrganizationName(
   { callsign, vehicles }: { callsign: string; vehicles: readonly VehicleFormValues[] },

@@ -1,5 +1,5 @@
 import { createFieldError } from '../input/parse-input';
-import { toCompactKey } from '../input/text';
+import { toNameKey } from '../input/text';
 import { listTextVariants } from '../language';
 import { SEEDED_ORGANIZATIONS, type Organization } from './organization';
 
@@ -9,21 +9,17 @@ export interface OrganizationMatch {
   homeStation: string | null;
 }
 
-function toMatchKey(text: string): string {
-  return toCompactKey(text) || text;
-}
-
 export const SEEDED_KEYS_BY_ID = new Map(
   SEEDED_ORGANIZATIONS.map(({ id, name, abbreviation, aliases }) => [
     id,
-    [...listTextVariants(name), abbreviation, ...aliases].map(toMatchKey),
+    [...listTextVariants(name), abbreviation, ...aliases].map(toNameKey),
   ]),
 );
 
 /** Whether `text` is the name or abbreviation of `organization`, or one of its seeded names and aliases. */
 function hasOrganizationName({ id, name, abbreviation }: Organization, text: string): boolean {
-  return [toMatchKey(name), toMatchKey(abbreviation), ...(SEEDED_KEYS_BY_ID.get(id) ?? [])].includes(
-    toMatchKey(text),
+  return [toNameKey(name), toNameKey(abbreviation), ...(SEEDED_KEYS_BY_ID.get(id) ?? [])].includes(
+    toNameKey(text),
   );
 }
 
@@ -32,8 +28,8 @@ export function findOrganizationByName(
   text: string,
   organizations: readonly Organization[],
 ): Organization | undefined {
-  const key = toMatchKey(text);
-  return organizations.findLast(({ name }) => toMatchKey(name) === key);
+  const key = toNameKey(text);
+  return organizations.findLast(({ name }) => toNameKey(name) === key);
 }
 
 function listSeededMatches(key: string, organizations: readonly Organization[]): Organization[] {
@@ -41,18 +37,18 @@ function listSeededMatches(key: string, organizations: readonly Organization[]):
     const keys = SEEDED_KEYS_BY_ID.get(id);
     return keys && (keys.includes(key) || abbreviation.toLowerCase() === key);
   });
-  const namedMatch = matches.find(({ name }) => toMatchKey(name) === key);
+  const namedMatch = matches.find(({ name }) => toNameKey(name) === key);
   return namedMatch ? [namedMatch] : matches;
 }
 
 /** The organizations that have `text` as their name, or else as their abbreviation or an alias. */
 function listOrganizationsNamed(text: string, organizations: readonly Organization[]): Organization[] {
   const namedOrganization = findOrganizationByName(text, organizations);
-  return namedOrganization ? [namedOrganization] : listSeededMatches(toMatchKey(text), organizations);
+  return namedOrganization ? [namedOrganization] : listSeededMatches(toNameKey(text), organizations);
 }
 
 /** Ordinary words that also start unrelated names, as in "El Paso Fire Department" or "Red Cross Youth". */
-const WHOLE_TEXT_KEYS = new Set(
+const EXACT_MATCH_KEYS = new Set(
   `andere arc army command contractor cp el ema fire forestry k9 kit military mountainrescue other police redcross sonstige tel utility
   vol volunteers works`.split(/\s+/),
 );
@@ -72,8 +68,8 @@ function findLeadingName(
 ): { candidates: Organization[]; remainder: string } | null {
   for (const word of [...text.matchAll(/[\p{L}\p{M}\p{N}'’]+/gu)].reverse()) {
     const endIndex = word.index + word[0].length;
-    const key = toMatchKey(text.slice(0, endIndex));
-    const candidates = WHOLE_TEXT_KEYS.has(key) ? [] : listSeededMatches(key, organizations);
+    const key = toNameKey(text.slice(0, endIndex));
+    const candidates = EXACT_MATCH_KEYS.has(key) ? [] : listSeededMatches(key, organizations);
     if (candidates.length > 0) return { candidates, remainder: trimLocation(text.slice(endIndex)) };
   }
   return null;
@@ -116,7 +112,7 @@ export function matchOrganization(
 }
 
 /** The organization that `text` already stands for, also as "THW e.V." or "Johanniter (JUH)". */
-export function findNameOwner(
+export function findOrganizationByAnyName(
   text: string,
   organizations: readonly Organization[],
 ): Organization | undefined {

@@ -34,12 +34,12 @@ export function listSeededOrganizations(language: Language): Organization[] {
     }));
 }
 
-/** Those of every region. */
+/** The seeded organizations of every region. */
 export function listAllSeededOrganizations(language: Language): Organization[] {
   return SEEDED_ORGANIZATIONS.map((seed) => toOrganization(seed, language));
 }
 
-/** What a picker lists. A custom organization replaces a seeded one of the same name. */
+/** The options of an organization picker. A custom organization replaces a seeded one of the same name. */
 export function listOfferedOrganizations(organizations: readonly Organization[]): Organization[] {
   const domesticOrganizations = organizations.filter(({ is_foreign }) => !is_foreign);
   return [
@@ -88,4 +88,9 @@ export function findSeededOrganization(
 ): Organization | undefined {
   const seededId = SEEDED_ORGANIZATIONS.find((organization) => organization.key === key)?.id;
   return organizations.find(({ id }) => id === seededId);
+}
+
+/** Undefined for a custom organization. */
+export function getSeededKey(organizationId: string | undefined): string | undefined {
+  return SEEDED_ORGANIZATIONS.find(({ id }) => id === organizationId)?.key;
 }

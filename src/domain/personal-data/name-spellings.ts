@@ -62,7 +62,7 @@ function canContinueName(word: string): boolean {
   );
 }
 
-/** `recordedTokens` are the words of all recorded names; they tell "Hans Peter Meier" from "Anruf Peter Meier". */
+/** `recordedTokens` are the words of all recorded names; they distinguish "Hans Peter Meier" from "Anruf Peter Meier". */
 export function createMentionFinder(
   name: string,
   recordedTokens: ReadonlySet<string> = new Set(),

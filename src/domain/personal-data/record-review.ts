@@ -6,7 +6,7 @@ import type { DeploymentRecords, PersonalData, PersonalDataRecord } from './pers
 export interface RecordPart {
   field: string;
   value: string;
-  /** The words that are proposed for hiding. */
+  /** The indexes of the words that are proposed for redaction. */
   hiddenIndexes: ReadonlySet<number>;
 }
 
@@ -29,12 +29,12 @@ export interface CandidateData {
 /** The user's decisions. */
 export interface RecordReview {
   isIncludedById: Record<string, boolean>;
-  /** A word is hidden in every record, and revealed in only one. */
-  hiddenWordKeys: string[];
-  revealedWordIds: string[];
+  /** A redaction applies to every record, and an exemption from it to only one. */
+  redactedWordKeys: string[];
+  unredactedWordIds: string[];
 }
 
-export const EMPTY_REVIEW: RecordReview = { isIncludedById: {}, hiddenWordKeys: [], revealedWordIds: [] };
+export const EMPTY_REVIEW: RecordReview = { isIncludedById: {}, redactedWordKeys: [], unredactedWordIds: [] };
 
 /** Null while the record awaits its review. */
 export function getInclusion({ id, needsReview }: CandidateRecord, review: RecordReview): boolean | null {
@@ -59,30 +59,30 @@ export interface RecordWord {
 /** One list for each of the record's parts. */
 export function listRecordWords(
   record: CandidateRecord,
-  { hiddenWordKeys, revealedWordIds }: RecordReview,
+  { redactedWordKeys, unredactedWordIds }: RecordReview,
 ): RecordWord[][] {
   return record.parts.map(({ value, hiddenIndexes }, partIndex) =>
     splitWords(value).map((text, wordIndex) => {
       const id = `${record.id}:${partIndex}:${wordIndex}`;
-      const isHiddenByUser = hiddenWordKeys.length > 0 && hiddenWordKeys.includes(toTermKey(text));
+      const isRedactedByUser = redactedWordKeys.length > 0 && redactedWordKeys.includes(toTermKey(text));
       return {
         id,
         text,
-        isHidden: (isHiddenByUser || hiddenIndexes.has(wordIndex)) && !revealedWordIds.includes(id),
+        isHidden: (isRedactedByUser || hiddenIndexes.has(wordIndex)) && !unredactedWordIds.includes(id),
       };
     }),
   );
 }
 
 export function toggleRecordWord(review: RecordReview, { id, text, isHidden }: RecordWord): RecordReview {
-  const { hiddenWordKeys, revealedWordIds } = review;
+  const { redactedWordKeys, unredactedWordIds } = review;
   const key = toTermKey(text);
-  if (revealedWordIds.includes(id))
-    return { ...review, revealedWordIds: revealedWordIds.filter((otherId) => otherId !== id) };
-  if (!isHidden) return { ...review, hiddenWordKeys: [...hiddenWordKeys, key] };
-  return hiddenWordKeys.includes(key)
-    ? { ...review, hiddenWordKeys: hiddenWordKeys.filter((otherKey) => otherKey !== key) }
-    : { ...review, revealedWordIds: [...revealedWordIds, id] };
+  if (unredactedWordIds.includes(id))
+    return { ...review, unredactedWordIds: unredactedWordIds.filter((otherId) => otherId !== id) };
+  if (!isHidden) return { ...review, redactedWordKeys: [...redactedWordKeys, key] };
+  return redactedWordKeys.includes(key)
+    ? { ...review, redactedWordKeys: redactedWordKeys.filter((otherKey) => otherKey !== key) }
+    : { ...review, unredactedWordIds: [...unredactedWordIds, id] };
 }
 
 /** The review screen and both file formats show this. */
@@ -101,7 +101,7 @@ export function toExportedRecord(record: CandidateRecord, review: RecordReview):
   return exportedRecord;
 }
 
-/** What is handed to the person. */
+/** The data subject's export: `records` as included and redacted by `review`. */
 export async function applyReview(
   { name, profiles, records }: CandidateData,
   review: RecordReview,

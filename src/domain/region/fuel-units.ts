@@ -36,7 +36,7 @@ export function toMetricText(field: string, text: string, language: Language): s
 }
 
 /** The sum of `values` of the unit field `field`, such that it is shown as the sum of the values shown. */
-export function sumAsDisplayed(
+export function sumDisplayedValues(
   field: string,
   values: readonly (number | null)[],
   language: Language,

@@ -9,7 +9,7 @@ import { formatDate } from '../time/format-time';
 import { createTimestampInput, resolveTimestampInput, toTimestampInput } from '../time/timestamp-input';
 import { searchVehicleTypes } from '../vehicles/search-vehicle-types';
 import { findVehiclePresets, getCategoryName, listVehicleCategories } from '../vehicles/vehicle-presets';
-import { formatFuel, sumAsDisplayed, toDisplayedText, toMetricText } from './fuel-units';
+import { formatFuel, sumDisplayedValues, toDisplayedText, toMetricText } from './fuel-units';
 import { getPaperSize, resolveRegion } from './region';
 
 const NOW = new Date('2025-06-14T12:00:00+02:00');
@@ -48,16 +48,19 @@ test.each(LANGUAGES)('%s keeps the organization of every name that Germany store
     expect(matchOrganization(name, organizations).organization.id, name).toBe(id);
 });
 
-test.each(['en-US', 'en-001'])('%s offers no German preset, and reads its own abbreviations', (language) => {
-  const organizations = listSeededOrganizations(language);
-  for (const { id, abbreviation } of searchOrganizations('', organizations)) {
-    expect(abbreviation).not.toMatch(/^(THW|DRK|FW|RD|Bw|Bauhof|Firma|Sonstige)$/);
-    expect(matchOrganization(abbreviation, organizations).organization.id).toBe(id);
-  }
-  for (const query of ['', 't', 'eng', 'tank', 'amb'])
-    expect(searchVehicleTypes(query, { language }).join()).not.toMatch(/LF|TSF|RTW|Anh/);
-  expect(searchVehicleTypes('lf 20', { language })[0]).toBe('LF 20');
-});
+test.each(['en-US', 'en-001'])(
+  '%s offers no German preset, and parses its regional abbreviations',
+  (language) => {
+    const organizations = listSeededOrganizations(language);
+    for (const { id, abbreviation } of searchOrganizations('', organizations)) {
+      expect(abbreviation).not.toMatch(/^(THW|DRK|FW|RD|Bw|Bauhof|Firma|Sonstige)$/);
+      expect(matchOrganization(abbreviation, organizations).organization.id).toBe(id);
+    }
+    for (const query of ['', 't', 'eng', 'tank', 'amb'])
+      expect(searchVehicleTypes(query, { language }).join()).not.toMatch(/LF|TSF|RTW|Anh/);
+    expect(searchVehicleTypes('lf 20', { language })[0]).toBe('LF 20');
+  },
+);
 
 test.each([
   ['en', 'Red Cross', 'German Red Cross', null],
@@ -123,5 +126,5 @@ test('gallons read back as typed, alone and summed', () => {
   );
   expect(toMetricText(field, '100', 'en-US')).toBe('379');
   expect(toMetricText('bed_count', '100', 'en-US')).toBe('100');
-  expect(formatFuel(sumAsDisplayed(field, Array(40).fill(4), 'en-US'), 'en-US')).toBe('40\u00a0gal');
+  expect(formatFuel(sumDisplayedValues(field, Array(40).fill(4), 'en-US'), 'en-US')).toBe('40\u00a0gal');
 });

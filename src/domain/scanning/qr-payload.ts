@@ -9,7 +9,7 @@ const WRONG_LAYOUT_PATTERN = /^https?(Ö--|>&&)/i;
 export interface SegmentHeader {
   /** Starts at 1. */
   index: number;
-  count: number;
+  segmentCount: number;
   checksum: number;
 }
 
@@ -61,13 +61,13 @@ export function parseQrPayload(qrText: string): QrPayload {
     return { bytes: decodeData(fragment.slice(isTemplate ? 2 : 0)), isTemplate, segment: null };
   }
   const [header = '', ...fields] = /^EEBS\.(\d+)\.(\d+)\.(\d+)\./.exec(fragment) ?? [];
-  const [index = 0, count = 0, checksum = 0] = fields.map(Number);
-  if (count < 2 || count > MAX_SEGMENT_COUNT || index < 1 || index > count) {
-    throw createDamagedError(`invalid segment header: index=${index}, count=${count}`);
+  const [index = 0, segmentCount = 0, checksum = 0] = fields.map(Number);
+  if (segmentCount < 2 || segmentCount > MAX_SEGMENT_COUNT || index < 1 || index > segmentCount) {
+    throw createDamagedError(`invalid segment header: index=${index}, segmentCount=${segmentCount}`);
   }
   return {
     bytes: decodeData(fragment.slice(header.length)),
     isTemplate: false,
-    segment: { index, count, checksum },
+    segment: { index, segmentCount, checksum },
   };
 }

@@ -26,14 +26,14 @@ function addQrText(state: ScanState, qrText: string): ScanState {
   try {
     const { segment } = parseQrPayload(qrText);
     if (!segment) return { ...nextState, report: decodeEebReport([qrText]) };
-    const setKey = `${segment.checksum}.${segment.count}`;
+    const setKey = `${segment.checksum}.${segment.segmentCount}`;
     const { [setKey]: earlierTexts = [], ...otherSets } = state.pendingTexts;
     const qrTexts = [...new Set([...earlierTexts, qrText])];
     const receivedParts = listChunks(qrTexts.map(parseQrPayload), segment).map(Boolean);
     if (receivedParts.includes(false)) {
       return { ...nextState, receivedParts, pendingTexts: { ...otherSets, [setKey]: qrTexts } };
     }
-    // A complete set is dropped even if it fails to decode, so that it can be scanned again.
+    // A complete set is removed even if it fails to decode, so that it can be scanned again.
     nextState = { ...nextState, receivedParts: [], pendingTexts: otherSets };
     return { ...nextState, report: decodeEebReport(qrTexts) };
   } catch (error) {

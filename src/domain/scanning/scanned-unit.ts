@@ -27,7 +27,7 @@ function listSheetVehicles({ vehicles }: EebReport): VehicleFormValues[] {
   );
 }
 
-/** The end of the sheet's period, unless that is left over from a template or from an earlier mission. */
+/** The end of the sheet's period, or null for a template and for an end before `modified_at`. */
 function getAvailabilityEnd({ is_template, modified_at, mission }: EebReport): Timestamp | null {
   const endMs = Date.parse(mission.period_ends_at ?? `${mission.period_end}T23:59`);
   return is_template || endMs < Date.parse(modified_at) ? null : toTimestamp(endMs);

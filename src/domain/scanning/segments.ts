@@ -13,9 +13,9 @@ export function listChunks(
   payloads: readonly QrPayload[],
   header: SegmentHeader,
 ): (Uint8Array | undefined)[] {
-  const chunks = Array.from<Uint8Array | undefined>({ length: header.count });
+  const chunks = Array.from<Uint8Array | undefined>({ length: header.segmentCount });
   for (const { segment, bytes } of payloads) {
-    if (segment?.checksum === header.checksum && segment.count === header.count)
+    if (segment?.checksum === header.checksum && segment.segmentCount === header.segmentCount)
       chunks[segment.index - 1] ??= bytes;
   }
   return chunks;
@@ -26,9 +26,13 @@ export function joinSegments(payloads: readonly QrPayload[], header: SegmentHead
   const chunks = listChunks(payloads, header);
   if (!chunks.every((chunk) => chunk !== undefined)) {
     const missing = chunks.flatMap((chunk, index) => (chunk ? [] : index + 1)).join(', ');
-    throw new AppError('scan_incomplete', `Missing segments ${missing} of count=${header.count}`, {
-      parameters: { missing, count: header.count },
-    });
+    throw new AppError(
+      'scan_incomplete',
+      `Missing segments ${missing} of segmentCount=${header.segmentCount}`,
+      {
+        parameters: { missing, count: header.segmentCount },
+      },
+    );
   }
   const container = concatBytes(...chunks);
   const checksum = computeChecksum(container);

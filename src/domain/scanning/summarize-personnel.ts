@@ -3,7 +3,7 @@ import { getStrengthTotal } from '../units/strength';
 import type { PersonnelRecord } from './read-record';
 import { CONTACT_KIND, ROLE, type PersonRecord } from './record-parts';
 
-/** All that leaves the decoder about the listed people: the counts and one contact. */
+/** The only personnel data that the decoder returns: the counts and one contact. */
 export interface PersonnelSummary {
   strength: Strength & { total: number };
   listed_person_count: number;

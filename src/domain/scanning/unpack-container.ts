@@ -7,7 +7,7 @@ import { createNotRecognizedError } from './qr-payload';
 const MAX_RECORD_KIB = 256;
 const MAX_SIGNER_COUNT = 32;
 const KEY_AND_SIGNATURE_LENGTH = 32 + 64;
-/** DEFLATE expands at most 1,032-fold, so one chunk overshoots the limit by about 1 MiB at most. */
+/** DEFLATE expands at most 1,032-fold, so one chunk exceeds the limit by about 1 MiB at most. */
 const INFLATE_CHUNK_LENGTH = 1024;
 
 function skipSigners(reader: ByteReader): void {

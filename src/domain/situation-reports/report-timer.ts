@@ -3,7 +3,7 @@ import { MINUTE_MS, toTimestamp, type Timestamp } from '../time/timestamp';
 
 /** `startedAt` is the time of the last report, or the start of the deployment. */
 export function getReportDueTime(startedAt: Timestamp, intervalMinutes: number): Timestamp {
-  // An altered database can hold an unreadable time, which must not stop the work.
+  // An altered database can hold an unreadable time, which must not throw.
   return toTimestamp((Date.parse(startedAt) || 0) + intervalMinutes * MINUTE_MS);
 }
 

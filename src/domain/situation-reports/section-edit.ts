@@ -1,7 +1,7 @@
 /** A section as the user edited it. */
 export interface SectionEdit {
   text: string;
-  /** The generated lines that `text` started from. Null for a line whose own wording the user has confirmed. */
+  /** The generated lines that `text` started from. Null for a line that `detachRewrittenLines` has detached. */
   base_lines: (string | null)[];
 }
 
@@ -52,7 +52,7 @@ export function refreshSectionEdit(
 }
 
 /** Detaches the rewritten lines from the data, so that they are never reported as outdated again. */
-export function confirmOwnWording({ text, base_lines }: SectionEdit): SectionEdit {
+export function detachRewrittenLines({ text, base_lines }: SectionEdit): SectionEdit {
   return {
     text,
     base_lines: base_lines.map((line) => (line !== null && findLineIndex(text, line) >= 0 ? line : null)),

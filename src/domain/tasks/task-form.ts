@@ -56,17 +56,20 @@ export function createTaskFormValues(
   };
 }
 
-/** What the suggested title names: the stated requirement, or else the chosen `units`. */
+/** The requirement for the suggested title: the stated one, or else one derived from `units`. */
 export function getTitleRequirement(
   { required_count, required_category, destination }: Pick<TaskFormValues, keyof Requirement | 'destination'>,
   units: readonly ForceValues[],
 ): Requirement {
   if (required_count || units.length === 0 || !(required_category || destination.trim()))
     return { required_count, required_category };
-  const counts = units.map((unit) => countResources(unit, required_category ?? ''));
-  return counts.includes(0)
+  const resourceCounts = units.map((unit) => countResources(unit, required_category ?? ''));
+  return resourceCounts.includes(0)
     ? { required_count: units.length, required_category: null }
-    : { required_count: counts.reduce((sum, count) => sum + count), required_category };
+    : {
+        required_count: resourceCounts.reduce((sum, resourceCount) => sum + resourceCount),
+        required_category,
+      };
 }
 
 export function toTaskInput(

@@ -18,7 +18,7 @@ export const taskEditSchema = eventTimeSchema.extend({
   description: optionalLongTextSchema,
   due_at: timestampSchema.nullable().default(null),
   required_count: createIntegerSchema(1, 9999).nullable().default(null),
-  /** Never free text: the wall board shows it, and anonymisation cannot hide it. */
+  /** Never free text: the wall board shows it, and anonymisation cannot redact it. */
   required_category: optionalShortTextSchema.refine((id) => id === null || CATEGORY_IDS.includes(id)),
   planned_end_at: timestampSchema.nullable().default(null),
   reporting_contact: optionalShortTextSchema,
@@ -41,7 +41,7 @@ export const taskIdSchema = z.object({ task_id: z.string() });
 export const assignmentSchema = unitSelectionSchema.extend(taskIdSchema.shape);
 /** Without `unit_ids`, all units that are reserved for the task. */
 export const dispatchSchema = assignmentSchema.partial({ unit_ids: true });
-/** A `task_id` of null takes back units that are Deployed without a task. */
+/** A `task_id` of null releases units that are Deployed without a task. */
 export const unitReleaseSchema = unitSelectionSchema.extend({
   task_id: z.string().nullable(),
   ...returnShape,

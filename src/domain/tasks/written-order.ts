@@ -3,7 +3,7 @@ import type { Task } from '../entities/task';
 import type { Unit } from '../entities/unit';
 import type { EntryWriter } from '../logbook/readable-entry';
 
-/** What a unit's leader takes along. */
+/** The data of a task's printed order. */
 export interface WrittenOrder {
   deployment: Deployment;
   task: Task;

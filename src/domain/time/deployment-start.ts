@@ -50,13 +50,13 @@ export function resolveDeploymentStart(input: object, check: StartCheck): Timest
   if (!(Date.parse(time) < minTimeMs)) return startedAt;
 
   const parameters = { time, started_at: startedAt };
-  const isStartKept = confirmations.includes(KEEP_START_CONFIRMATION);
+  const isStartRetained = confirmations.includes(KEEP_START_CONFIRMATION);
   const isTooEarly = Date.parse(time) < minTimeMs - MAX_DAYS_BEFORE_START * DAY_MS;
-  if (canMoveStart && !isStartKept) {
+  if (canMoveStart && !isStartRetained) {
     const reason = isTooEarly ? 'time_long_before_start' : 'time_before_start';
     if (requireConfirmation(check, reason, parameters) === 'move_start') return time;
   }
   if (isTooEarly) throw createFieldError(fieldPath, 'time_too_early', { max_days: MAX_DAYS_BEFORE_START });
-  if (!isStartKept) requireConfirmation(check, 'station_time_before_start', parameters);
+  if (!isStartRetained) requireConfirmation(check, 'station_time_before_start', parameters);
   return startedAt;
 }

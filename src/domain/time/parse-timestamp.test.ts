@@ -96,9 +96,9 @@ describe('parseTimestamp', () => {
       fc.property(fc.nat(200 * 1440), fc.nat(DAY_MS - 1), (minuteCount, ageMs) => {
         const expected = toTimestamp(summerStartMs + minuteCount * MINUTE_MS);
         const now = new Date(Date.parse(expected) + ageMs);
-        for (const format of [formatTacticalTime, formatTime, formatDateTime])
+        for (const formatTimestamp of [formatTacticalTime, formatTime, formatDateTime])
           for (const language of ['de', 'en'])
-            expect(parseTimestamp(format(expected, language), now)).toBe(expected);
+            expect(parseTimestamp(formatTimestamp(expected, language), now)).toBe(expected);
       }),
       { seed: 1 },
     );
@@ -113,7 +113,7 @@ describe('resolveTimestampInput', () => {
     expect(resolveTimestampInput({ text: ' ', typedAt, direction: 'past' })).toBeUndefined();
   });
 
-  test('a watch that is one minute fast does not give yesterday', () => {
+  test('a clock skew of one minute does not resolve to yesterday', () => {
     expect(resolveTimestampInput({ text: '1601', typedAt, direction: 'past' })).toBe(
       '2025-03-14T16:01:00+01:00',
     );
@@ -145,7 +145,7 @@ describe('resolveTimestampInput', () => {
     ['14.3. 08:48', '2025-03-14T08:44:00+01:00', 'past', ['Today 08:44', 'Thursday, 2024-03-14 08:48']],
     ['0840', '2025-03-14T08:47:00+01:00', 'future', ['Today 08:40', 'Tomorrow 08:40']],
     ['0600', '2025-03-14T08:47:00+01:00', 'due', ['Today 06:00', 'Tomorrow 06:00']],
-  ])('%j typed at %s in a %s field is a question', (text, typedAt, direction, expectedLabels) => {
+  ])('%j typed at %s in a %s field is ambiguous', (text, typedAt, direction, expectedLabels) => {
     const input = { text, typedAt, direction };
     const now = new Date(typedAt);
     expect(() => resolveTimestampInput(input)).toThrow(/day_ambiguous/);
@@ -160,13 +160,13 @@ describe('resolveTimestampInput', () => {
     ['0100', 'due', '2025-03-15T01:00:00+01:00'],
     ['0948', 'past', '2025-03-13T09:48:00+01:00'],
     ['gestern 0850', 'past', '2025-03-13T08:50:00+01:00'],
-  ])('%j typed at 08:47 in a %s field is no question', (text, direction, expected) => {
+  ])('%j typed at 08:47 in a %s field is unambiguous', (text, direction, expected) => {
     const input = { text, typedAt: '2025-03-14T08:47:00+01:00', direction };
     expect(resolveTimestampInput(input)).toBe(expected);
     expect(describeTimeQuestion(input, new Date(input.typedAt), 'en')).toBeNull();
   });
 
-  test('a time in the first pass of a repeated hour is no question', () => {
+  test('a time in the first pass of a repeated hour is unambiguous', () => {
     const input = { text: '0220', typedAt: '2024-10-27T02:40:00+02:00', direction: 'past' };
     expect(resolveTimestampInput(input)).toBe('2024-10-27T02:20:00+02:00');
   });

@@ -38,12 +38,12 @@ const LIMITS_BY_DIRECTION: Record<InputDirection, { toleranceMs: number; ambigui
 };
 
 /** One timestamp, or two for an ambiguous text: first the one near `typedAt`, then the one in its direction. */
-function listReadings(
+function listInterpretations(
   { text, typedAt, direction, isMonthFirst }: NonNullable<TimestampInput>,
   fixedToleranceMs?: number,
 ): Timestamp[] {
   const { toleranceMs, ambiguityMs } = LIMITS_BY_DIRECTION[direction];
-  const parseWithin = (limitMs: number): Timestamp =>
+  const parseWithTolerance = (limitMs: number): Timestamp =>
     parseTimestamp(
       text,
       new Date(typedAt),
@@ -51,10 +51,10 @@ function listReadings(
       fixedToleranceMs ?? limitMs,
       isMonthFirst,
     );
-  const timestamp = parseWithin(toleranceMs);
+  const timestamp = parseWithTolerance(toleranceMs);
   // No other day is nearer, and the wider limit could reach the second pass of a repeated hour.
   if (Math.abs(Date.parse(timestamp) - Date.parse(typedAt)) <= HOUR_MS) return [timestamp];
-  return [...new Set([parseWithin(ambiguityMs), timestamp])];
+  return [...new Set([parseWithTolerance(ambiguityMs), timestamp])];
 }
 
 /**
@@ -68,7 +68,7 @@ export function resolveTimestampInput(
 ): Timestamp | undefined {
   if (!input?.text.trim()) return undefined;
   try {
-    const [timestamp, alternative] = listReadings(input, toleranceMs);
+    const [timestamp, alternative] = listInterpretations(input, toleranceMs);
     if (alternative) throw new AppError('day_ambiguous', `Ambiguous day: ${timestamp} or ${alternative}`);
     return timestamp;
   } catch (error) {
@@ -84,7 +84,7 @@ export function resolveTimestampInput(
 export function listTimeChoices(input: TimestampInput, isFutureAllowed = false): Timestamp[] {
   if (!input) return [];
   try {
-    const [nearTime, farTime] = listReadings(input);
+    const [nearTime, farTime] = listInterpretations(input);
     if (!nearTime || !farTime) return [];
     return [input.direction === 'past' && !isFutureAllowed ? input.typedAt : nearTime, farTime];
   } catch {

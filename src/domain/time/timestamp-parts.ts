@@ -1,7 +1,7 @@
 import { AppError } from '../errors/app-error';
 import { foldText, normalizeSingleLine } from '../input/text';
 
-/** What a typed time states. A date part that is undefined is inferred from the reference time. */
+/** The components parsed from a timestamp input. A date part that is undefined is inferred from the reference time. */
 export interface TimestampParts {
   year?: number;
   /** 1 to 12. */

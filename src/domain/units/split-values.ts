@@ -1,6 +1,6 @@
 import { RANKS } from '../check-in/parse-strength';
 import type { ForceValues, Strength, Unit, UnitValues } from '../entities/unit';
-import type { UnitState } from '../history/apply-fact';
+import type { UnitHistoryState } from '../history/apply-fact';
 import { pickFields, STATUS_FIELDS } from '../history/arrival-fact';
 import { createFieldError } from '../input/parse-input';
 import type { Timestamp } from '../time/timestamp';
@@ -36,7 +36,7 @@ function getRemainingStrength(unit: Strength, movedStrength: Strength): Strength
  */
 export function buildSplitValues(
   unit: Unit,
-  state: UnitState,
+  state: UnitHistoryState,
   split: Split,
   splitAt: Timestamp,
 ): { remainder: ForceValues; childValues: UnitValues } {

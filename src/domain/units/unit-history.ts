@@ -1,5 +1,5 @@
 import type { PresentStatus, Strength, UnitFields, Vehicle } from '../entities/unit';
-import { applyFact, createArrivalState, type UnitState } from '../history/apply-fact';
+import { applyFact, createArrivalState, type UnitHistoryState } from '../history/apply-fact';
 import { decodeUnitFacts } from '../history/decode-unit-facts';
 import type { LoggedChange } from '../history/logged-change';
 import type { FactReference, UnitFact } from '../history/unit-fact';
@@ -27,8 +27,8 @@ export interface Transition {
   /** The fact's time, clamped to the stay. */
   time: Timestamp;
   /** Null for the arrival. */
-  previousState: UnitState | null;
-  state: UnitState;
+  previousState: UnitHistoryState | null;
+  state: UnitHistoryState;
   isAfterDeparture: boolean;
 }
 
@@ -52,14 +52,23 @@ function listTransitions(
   arrival: UnitFact,
   departure: UnitFact | null,
 ): Transition[] {
-  let previous: Transition | undefined;
+  let previousTransition: Transition | undefined;
   return facts.map((fact) => {
-    const isAfterDeparture = !!previous && (previous.isAfterDeparture || previous.fact === departure);
-    const ownTime = fact.timeMs > arrival.timeMs ? fact.valid_from : arrival.valid_from;
-    const time = previous && isAfterDeparture ? previous.time : ownTime;
-    const state = previous ? applyFact(previous.state, fact, ownTime) : createArrivalState(fact);
-    previous = { fact, time, previousState: previous?.state ?? null, state, isAfterDeparture };
-    return previous;
+    const isAfterDeparture =
+      !!previousTransition && (previousTransition.isAfterDeparture || previousTransition.fact === departure);
+    const clampedTime = fact.timeMs > arrival.timeMs ? fact.valid_from : arrival.valid_from;
+    const time = previousTransition && isAfterDeparture ? previousTransition.time : clampedTime;
+    const state = previousTransition
+      ? applyFact(previousTransition.state, fact, clampedTime)
+      : createArrivalState(fact);
+    previousTransition = {
+      fact,
+      time,
+      previousState: previousTransition?.state ?? null,
+      state,
+      isAfterDeparture,
+    };
+    return previousTransition;
   });
 }
 
@@ -105,7 +114,7 @@ export function buildUnitHistory(changes: readonly LoggedChange[]): UnitHistory 
 }
 
 /** The state that a new fact at `time` follows. Undefined for a voided unit. */
-export function findStateAt({ transitions }: UnitHistory, time: Timestamp): UnitState | undefined {
+export function findStateAt({ transitions }: UnitHistory, time: Timestamp): UnitHistoryState | undefined {
   const timeMs = Date.parse(time);
   return (transitions.findLast(({ fact }) => fact.timeMs <= timeMs) ?? transitions[0])?.state;
 }

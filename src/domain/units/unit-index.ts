@@ -27,7 +27,7 @@ export function listUnitKeys(unit: UnitFields): string[] {
 
 type CapableUnit = Pick<UnitFields, 'vehicles' | 'unit_type'>;
 
-/** What a unit can do, in every language: its unit type, its categories and its vehicles' long names. */
+/** A unit's capabilities in every language: its unit type, its categories and its vehicles' long names. */
 export function listCapabilityTexts({ vehicles, unit_type }: CapableUnit): string[] {
   const categoryIds = listVehicleCategories(vehicles);
   const presets = vehicles.flatMap(({ type }) => findVehiclePresets(type));

@@ -18,7 +18,7 @@ export function getUnitLabel(unit: NamedUnit & Pick<UnitFields, 'unit_number'>):
   return `#${unit.unit_number} ${getUnitName(unit)}`;
 }
 
-/** What the unit is, as far as its name leaves that out. Example: `GKW, 2 × MTW · Bergungsgruppe · Sinzig`. */
+/** The descriptive fields that `getUnitName` omits. Example: `GKW, 2 × MTW · Bergungsgruppe · Sinzig`. */
 export function formatUnitSummary({
   callsign,
   vehicles,

@@ -59,7 +59,7 @@ export const splitSchema = eventTimeSchema.extend({
   confirm_duplicate: z.boolean().default(false),
 });
 
-/** What an edit holds besides the fields of `unitDetailsSchema`. */
+/** The fields of an edit besides those of `unitDetailsSchema`. */
 export const unitEditSchema = eventTimeSchema.extend({
   /**
    * A `correction` replaces the current strength and vehicles retroactively; a `change` applies from `occurred_at`.

@@ -1,7 +1,7 @@
 import type { UnitFields } from '../entities/unit';
 import { getDurationMs, MINUTE_MS } from '../time/timestamp';
 
-/** What a present unit is shown as. The first three divide the status `resting`. */
+/** The display states of a present unit. The first three divide the status `resting`. */
 export const PRESENT_STATES = [
   'available',
   'reserved',
@@ -46,7 +46,7 @@ export function getTimeInStatusMs(
 }
 
 /** The end of tomorrow. */
-export function getLeavingHorizon(now: Date): Date {
+export function getLeavingThreshold(now: Date): Date {
   return new Date(now.getFullYear(), now.getMonth(), now.getDate() + 2);
 }
 
@@ -54,6 +54,6 @@ export function getLeavingHorizon(now: Date): Date {
 export function isLeavingSoon(unit: Pick<UnitFields, 'status' | 'available_until'>, now: Date): boolean {
   return (
     unit.status !== 'checked_out' &&
-    Date.parse(unit.available_until ?? '') <= getLeavingHorizon(now).getTime()
+    Date.parse(unit.available_until ?? '') <= getLeavingThreshold(now).getTime()
   );
 }

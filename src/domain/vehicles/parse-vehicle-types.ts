@@ -13,7 +13,7 @@ const SPACED_DRIVE_FORMULA_PATTERN = /\b[468] [x×] [2468]$/;
 
 interface CountedType {
   type: string;
-  count?: number;
+  vehicleCount?: number;
 }
 
 function isPreset(type: string): boolean {
@@ -23,25 +23,30 @@ function isPreset(type: string): boolean {
 function parseCount(text: string): CountedType {
   for (const pattern of [COUNT_PATTERN, PRESET_COUNT_PATTERN]) {
     const match = pattern.exec(text);
-    const count = Number(match?.[1] ?? match?.[2]);
-    if (!count) continue;
+    const vehicleCount = Number(match?.[1] ?? match?.[2]);
+    if (!vehicleCount) continue;
     const type = text.replace(pattern, '');
     const presetType = [type, type.replace(/s$/, '')].find(isPreset);
     if (pattern === COUNT_PATTERN || (presetType && !SPACED_DRIVE_FORMULA_PATTERN.test(text)))
-      return { type: presetType ?? type, count };
+      return { type: presetType ?? type, vehicleCount };
   }
   return { type: text };
 }
 
 /** After "mit" or "with", everything except a trailer is equipment, as in "LKW mit Winde und Kran". */
-function startsVehicle(previous: CountedType, separator: string, { type, count }: CountedType): boolean {
-  if (!previous.type || previous.type.endsWith('-')) return false;
+function startsVehicle(
+  previousItem: CountedType,
+  separator: string,
+  { type, vehicleCount }: CountedType,
+): boolean {
+  if (!previousItem.type || previousItem.type.endsWith('-')) return false;
   if (isTrailerType(type))
-    return !/and|&/i.test(separator) || isPreset(previous.type.replace(/ with .*/i, ''));
-  if (separator.includes('+')) return isPreset(type) || Boolean(count && previous.count);
-  if (ATTACHMENT_PATTERN.test(previous.type + separator)) return false;
+    return !/and|&/i.test(separator) || isPreset(previousItem.type.replace(/ with .*/i, ''));
+  if (separator.includes('+')) return isPreset(type) || Boolean(vehicleCount && previousItem.vehicleCount);
+  if (ATTACHMENT_PATTERN.test(previousItem.type + separator)) return false;
   return Boolean(
-    (previous.count || isPreset(previous.type)) && (isPreset(type) || (count && previous.count)),
+    (previousItem.vehicleCount || isPreset(previousItem.type)) &&
+    (isPreset(type) || (vehicleCount && previousItem.vehicleCount)),
   );
 }
 
@@ -53,22 +58,22 @@ export function parseVehicleTypes(text: string): string[] {
     .replace(/\s+/g, ' ')
     .trim()
     .split(SEPARATOR_PATTERN);
-  let previous = parseCount(firstToken);
-  const items = [previous];
+  let previousItem = parseCount(firstToken);
+  const items = [previousItem];
   for (let index = 0; index < tokens.length; index += 2) {
     const [separator = '', token = ''] = tokens.slice(index);
     const item = parseCount(token);
-    if (!startsVehicle(previous, separator, item)) {
-      Object.assign(previous, parseCount(previous.type + separator + token));
+    if (!startsVehicle(previousItem, separator, item)) {
+      Object.assign(previousItem, parseCount(previousItem.type + separator + token));
       continue;
     }
-    if (ATTACHMENT_PATTERN.test(separator)) item.count ??= previous.count;
+    if (ATTACHMENT_PATTERN.test(separator)) item.vehicleCount ??= previousItem.vehicleCount;
     items.push(item);
-    previous = item;
+    previousItem = item;
   }
-  if (items.length === 1 && !previous.count) return [text];
+  if (items.length === 1 && !previousItem.vehicleCount) return [text];
   // The bound only limits the allocation; the schemas refuse far fewer vehicles.
-  return items.flatMap(({ type, count = 1 }) => Array<string>(Math.min(count, 100)).fill(type));
+  return items.flatMap(({ type, vehicleCount = 1 }) => Array<string>(Math.min(vehicleCount, 100)).fill(type));
 }
 
 /** Whether a plus sign precedes an unknown name, which may be a vehicle ("RTW + Unimog") or equipment ("LF 20 + Pumpe"). */

@@ -1,5 +1,5 @@
 import { getBaseLanguage, getRegion, type Language } from '../language';
-import { SEEDED_ORGANIZATIONS } from '../organizations/organization';
+import { getSeededKey } from '../organizations/organization';
 import { VEHICLE_PRESETS } from './vehicle-presets';
 
 type TypesByOrganizationKey = Readonly<Record<string, readonly string[]>>;
@@ -93,7 +93,7 @@ function listCountryTypes(countryCode: string): string[] {
 
 /** The types that the region offers, the organization's usual ones first. A type can occur twice. */
 export function listRegionalVehicleTypes(language: Language, organizationId?: string): string[] {
-  const key = SEEDED_ORGANIZATIONS.find(({ id }) => id === organizationId)?.key ?? '';
+  const key = getSeededKey(organizationId) ?? '';
   const region = getRegion(language);
   if (region === 'united_states')
     return [

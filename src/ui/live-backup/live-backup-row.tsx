@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { findLiveBackupFault, type LiveBackupProgress } from '../../domain/live-backup/backup-status';
-import { isRunning } from '../../domain/live-backup/live-backup';
+import { isLiveBackupRunning } from '../../domain/live-backup/live-backup';
 import { liveBackupMessages } from '../../i18n/live-backup-messages';
 import { useClockValue, useLanguage } from '../application';
 import { Badge, IconButton, ListRow, Text, useConfirm } from '../components';
@@ -20,7 +20,7 @@ export function LiveBackupRow({ stationName, liveBackup, onStart, onEnd }: LiveB
   const messages = liveBackupMessages[language];
   const requestConfirmation = useConfirm();
   const fault = useClockValue((now) => (liveBackup ? findLiveBackupFault(liveBackup, now) : null));
-  const isChecked = !!liveBackup && isRunning(liveBackup);
+  const isChecked = !!liveBackup && isLiveBackupRunning(liveBackup);
 
   async function confirmEnd(): Promise<void> {
     const isConfirmed = await requestConfirmation({

@@ -4,7 +4,7 @@ import { listUnitsWithNeed } from '../../core/meals/supply-queries';
 import type { Unit } from '../../domain/entities/unit';
 import { joinTextParts } from '../../domain/join-text-parts';
 import type { NeedField } from '../../domain/meals/supply-needs';
-import { sumAsDisplayed } from '../../domain/region/fuel-units';
+import { sumDisplayedValues } from '../../domain/region/fuel-units';
 import { getUnitState } from '../../domain/units/unit-state';
 import { formatNeed, formatNeedQuantity } from '../../i18n/format-meal-plan';
 import { mealMessages } from '../../i18n/meal-messages';
@@ -49,7 +49,7 @@ export function NeedChecklistScreen({ field, onBack }: { field: NeedField; onBac
     ?.map((unit): ChecklistItem => ({ unit }))
     .concat(fulfilledItems)
     .sort((first, second) => first.unit.unit_number - second.unit.unit_number);
-  const openQuantity = sumAsDisplayed(field, openUnits?.map((unit) => unit[field]) ?? [], language);
+  const openQuantity = sumDisplayedValues(field, openUnits?.map((unit) => unit[field]) ?? [], language);
 
   function closeChecklist(): void {
     setFulfilledItems([]);

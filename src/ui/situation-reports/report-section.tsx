@@ -4,7 +4,7 @@ import { useController, type Control } from 'react-hook-form';
 import { formatSectionTitle } from '../../core/situation-reports/compose-report';
 import type { Precedence, SectionId } from '../../domain/situation-reports/report-schema';
 import {
-  confirmOwnWording,
+  detachRewrittenLines,
   refreshSectionEdit,
   type SectionEdit,
 } from '../../domain/situation-reports/section-edit';
@@ -86,7 +86,7 @@ export function ReportSection({ control, sectionId, lines }: ReportSectionProps)
         <Columns>
           <Button label={messages.resetSection} onPress={() => void resetSection()} />
           {outdatedLines.length > 0 && (
-            <Button label={messages.keepWording} onPress={() => field.onChange(confirmOwnWording(edit))} />
+            <Button label={messages.keepWording} onPress={() => field.onChange(detachRewrittenLines(edit))} />
           )}
         </Columns>
       )}

@@ -9,7 +9,7 @@ import { enforceReadRowLimit, HEADER_SEARCH_ROW_COUNT, storeCell, type SheetRow 
 export type TextEncoding = 'utf-8' | 'windows-1252';
 
 const DELIMITERS = ['\t', ';', ',', '|'];
-/** Papa Parse's own `chunkSize` slices the whole remaining text for each chunk, and Hermes copies every slice. */
+/** Papa Parse's `chunkSize` option slices the whole remaining text for each chunk, and Hermes copies every slice. */
 const CHUNK_LENGTH = 16_384;
 const MAX_RECORD_LENGTH = 16 * CHUNK_LENGTH;
 const CONTENT_PATTERN = /[^\s;,|]/;
@@ -22,14 +22,14 @@ export function decodeText(bytes: Uint8Array, encoding: TextEncoding): string {
   return text;
 }
 
-/** Title rows mislead a count of fields, so the delimiter that reveals the most known headers is chosen. */
+/** The delimiter that yields the most known headers. The field count is unreliable because of title rows. */
 async function findDelimiter(text: string, slicer: TimeSlicer): Promise<string> {
   const startIndex = Math.max(0, text.search(CONTENT_PATTERN));
   const sample = text.slice(startIndex, startIndex + CHUNK_LENGTH);
   const scores: number[] = [];
   for (const delimiter of DELIMITERS) {
     const { data } = Papa.parse<string[]>(sample, { delimiter, skipEmptyLines: 'greedy' });
-    // A known header beside other cells outranks one alone in its row, which every delimiter reveals.
+    // A known header beside other cells outranks one alone in its row, which every delimiter yields.
     const rowScores = data
       .slice(0, HEADER_SEARCH_ROW_COUNT)
       .map((cells) => scoreHeaderRow(cells) * Math.min(cells.length, 2));
@@ -105,7 +105,7 @@ interface ParsedChunk {
 
 /** Parses the complete records in `length` characters from `startIndex`, and at least one. */
 function parseChunk(text: string, delimiter: string, startIndex: number, length = CHUNK_LENGTH): ParsedChunk {
-  // Papa Parse drops a leading U+FEFF without counting it in `cursor`.
+  // Papa Parse strips a leading U+FEFF without counting it in `cursor`.
   if (text[startIndex] === '\ufeff') startIndex++;
   const chunk = text.slice(startIndex, startIndex + length);
   if (!CONTENT_PATTERN.test(chunk) && chunk.includes('\n')) {
@@ -127,7 +127,7 @@ function parseChunk(text: string, delimiter: string, startIndex: number, length 
   };
 }
 
-/** Empty for a blank record. Trailing empty fields are kept, since the header's length reveals surplus cells. */
+/** Empty for a blank record. Trailing empty fields are retained, since extra cells are detected by the header's length. */
 function toCells(fields: readonly string[]): string[] {
   const cells: string[] = [];
   fields.forEach((field, index) => storeCell(cells, index, field));
@@ -150,7 +150,7 @@ export async function readDelimitedText(
     const { records, recordCount, endIndex } = parseChunk(text, delimiter, startIndex);
     for (const [index, { data, errors }] of records.entries()) {
       const rowNumber = firstRowNumber + index;
-      // A stray quote merges the following rows into one cell.
+      // An unbalanced quote merges the following rows into one cell.
       if (errors.some(({ type }) => type === 'Quotes')) {
         const parameters = { row: rowNumber };
         throw new AppError('import_quote_unclosed', `Malformed quotes in row=${rowNumber}`, { parameters });

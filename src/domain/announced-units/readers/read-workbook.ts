@@ -28,13 +28,13 @@ function getEntryPath({ Target: target = '' }: XmlAttributes = {}): string {
   return (target.startsWith('/') ? target.slice(1) : `xl/${target}`).toLowerCase();
 }
 
-/** The names of the stays sheet and the logbook sheet in the app's own workbook, in each language. */
+/** The names of the stays sheet and the logbook sheet in a workbook that this app exports, in each language. */
 const EXPORT_SHEET_NAMES = [
   ['Stays', 'Logbook'],
   ['Aufenthalte', 'Einsatztagebuch'],
 ];
 
-/** The visible sheets. Of the app's own workbook, only the stays are units. */
+/** The visible sheets. In an export of this app, only the stays sheet lists units. */
 function selectUnitSheets(sheets: readonly XmlAttributes[]): XmlAttributes[] {
   const [staysSheetName] =
     EXPORT_SHEET_NAMES.find((names) => names.every((name) => sheets.some((sheet) => sheet.name === name))) ??

@@ -60,7 +60,10 @@ export function linkEntity(state: MergeState, fileId: string, deviceId: string):
   state.missingIds.delete(fileId);
 }
 
-/** The user has combined these units on the file's device. Its record holds, unless this device changed the unit since. */
+/**
+ * The user has combined these units on the file's device. Its record takes precedence, unless this device changed the
+ * unit since.
+ */
 async function addCombinedUnits(scope: ReadScope, { fileEntries, state }: Branches): Promise<void> {
   const { transaction, deploymentId } = scope;
   const counterpartSeqs = listCounterpartSeqs(state);
@@ -102,7 +105,10 @@ async function linkTasks(state: MergeState, fileTasks: Task[], deviceTasks: Task
   });
 }
 
-/** A doubled announcement counts in no strength, so only a `match` or an equal record is linked, and nobody is asked. */
+/**
+ * A duplicate announcement counts in no strength, so only a `match` or an equal record is linked, without a
+ * confirmation.
+ */
 async function linkAnnouncements(
   state: MergeState,
   fileUnits: AnnouncedUnit[],
@@ -126,7 +132,7 @@ async function linkAnnouncements(
 }
 
 /** Links the records that were entered on both devices, and returns the pairs of units. */
-export async function linkRetypedEntities(
+export async function linkDuplicateEntities(
   scope: ReadScope,
   branches: Branches,
   answers: MergeAnswers,

@@ -1,7 +1,7 @@
 import { createTermMatcher, splitWords, tokenizeText, toTermKey } from './term-matcher';
 
-/** Tells the app's own wording in a generated text from the typed values that it quotes. */
-export interface WordingMatcher {
+/** Distinguishes the template text of a generated entry from its interpolated values. */
+export interface TemplateMatcher {
   tokens: ReadonlySet<string>;
   /** `isTypedValue` is true for the key of a value that the text may quote, such as a requester named "High". */
   findWordIndexes: (text: string, isTypedValue: (termKey: string) => boolean) => Set<number>;
@@ -15,10 +15,10 @@ const COUNT_OR_STRENGTH_PATTERN = /^(?:[1-9]\d{0,3}|1\d{4}|\d{1,4}(?:\/\d{1,4}){
 const SEQ_PATTERN = /^[1-9]\d{0,5},?$/;
 
 /**
- * A phrase of several words is wording wherever it stands. A single word can also be a name, so it is wording only where
- * the app puts it: as a label, before or after a count, or as a whole value.
+ * A phrase of several words is template text at any position. A single word can also be a name, so it is template
+ * text only at a template's positions: as a label, before or after a count, or as a whole value.
  */
-export function createWordingMatcher(phrases: readonly string[]): WordingMatcher {
+export function createTemplateMatcher(phrases: readonly string[]): TemplateMatcher {
   const { findMatches } = createTermMatcher(phrases);
 
   function findLineIndexes(line: string, isTypedValue: (termKey: string) => boolean): Set<number> {

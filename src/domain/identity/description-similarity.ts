@@ -21,7 +21,7 @@ function countPersons({ leaders, subleaders, crew }: UnitRecord): number {
 }
 
 /** Whether no descriptive field contradicts, and one of them besides the organization, or the head count, agrees. */
-export function hasResemblance(first: UnitRecord, second: UnitRecord): boolean {
+export function hasSimilarDescription(first: UnitRecord, second: UnitRecord): boolean {
   const agreements = NAME_FIELDS.map((field) => compareNames(first[field], second[field]));
   if (agreements.includes('different') || compareOrganizations(first, second) === 'different') return false;
   const typeAgreement = compareKeyLists(listVehicleTypeKeys(first), listVehicleTypeKeys(second));
@@ -50,12 +50,12 @@ function getIdentifierMask({ callsign, plates }: UnitIdentity): number {
   return (callsign ? 0b01 : 0) | (plates.length > 0 ? 0b10 : 0);
 }
 
-export function listResemblanceIndexKeys(identity: UnitIdentity): string[] {
+export function listDescriptionIndexKeys(identity: UnitIdentity): string[] {
   const mask = getIdentifierMask(identity);
   return listDescriptionKeys(identity.record).map((key) => `${mask}:${key}`);
 }
 
-export function listResemblanceQueryKeys(identity: UnitIdentity): string[] {
+export function listDescriptionQueryKeys(identity: UnitIdentity): string[] {
   const masks = IDENTIFIER_MASKS.filter((mask) => (mask & getIdentifierMask(identity)) === 0);
   return listDescriptionKeys(identity.record).flatMap((key) => masks.map((mask) => `${mask}:${key}`));
 }

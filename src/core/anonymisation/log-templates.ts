@@ -1,4 +1,4 @@
-import { createWordingMatcher, type WordingMatcher } from '../../domain/anonymisation/wording-matcher';
+import { createTemplateMatcher, type TemplateMatcher } from '../../domain/anonymisation/template-matcher';
 import { announcementLogMessages } from '../../i18n/announcement-log-messages';
 import { archiveLogMessages } from '../../i18n/archive-log-messages';
 import { checkInLogMessages } from '../../i18n/check-in-log-messages';
@@ -52,6 +52,6 @@ function listPhrases(message: unknown): string[] {
   return [...text.split(PARAMETER_MARKER), ...(hasCount ? formatMessage(1).split('1') : [])];
 }
 
-export function createLogWordingMatcher(): WordingMatcher {
-  return createWordingMatcher(listPhrases(LOG_CATALOGS));
+export function createLogTemplateMatcher(): TemplateMatcher {
+  return createTemplateMatcher(listPhrases(LOG_CATALOGS));
 }

@@ -26,7 +26,7 @@ const ORIGINAL = {
   },
   ...{ additional_vehicles: [{ type: 'MTW', plate: 'THW-2' }], contact_name: 'Jo Driver' },
 };
-const RETYPED = {
+const DUPLICATE = {
   org: 'THW',
   callsign: 'heros sinzig 2251',
   vehicle: 'GKW',
@@ -34,13 +34,13 @@ const RETYPED = {
   ...STRENGTH,
 };
 
-async function setUpRetypedUnit(original = ORIGINAL, retyped = RETYPED, changeOriginal) {
+async function setUpDuplicateUnit(original = ORIGINAL, duplicate = DUPLICATE, changeOriginal) {
   const devices = await setUpSpareDevice();
   const fileUnit = await devices.first.checkInTestUnit(original);
   devices.first.setTime('13:00');
   await changeOriginal?.(devices.first, fileUnit.id);
   devices.spare.setTime('15:00');
-  return { ...devices, fileId: fileUnit.id, deviceId: (await devices.spare.checkInTestUnit(retyped)).id };
+  return { ...devices, fileId: fileUnit.id, deviceId: (await devices.spare.checkInTestUnit(duplicate)).id };
 }
 
 test.each([
@@ -54,8 +54,8 @@ test.each([
   ],
   [{ plate: 'AW-F 1' }, { callsign: 'Florian 1/44' }],
   [{ callsign: 'Florian 1/44' }, { callsign: 'Florian 1/44-1' }],
-])('%j and %j are a question, and "Another unit" keeps both', async (...records) => {
-  const { first, spare } = await setUpRetypedUnit(
+])('%j and %j require an answer, and "Another unit" keeps both', async (...records) => {
+  const { first, spare } = await setUpDuplicateUnit(
     ...records.map((record) => ({ org: 'Feuerwehr', vehicle: 'LF 20', ...STRENGTH, ...record })),
   );
   const { branch, review } = await reviewMerge(first, spare);
@@ -72,7 +72,7 @@ test.each([
 });
 
 test('combining fills the empty fields, takes the chosen values and holds in later merges', async () => {
-  const { first, spare, fileId, deviceId } = await setUpRetypedUnit();
+  const { first, spare, fileId, deviceId } = await setUpDuplicateUnit();
   const expectedUnit = {
     ...{ crew: 12, contact_name: 'Jo Driver', parking_area: 'B3', checked_in_at: toTestTime('12:00') },
     vehicles: [{ plate: 'THW-1' }, { plate: 'THW-2' }],
@@ -97,9 +97,9 @@ test.each([
 ])(
   'after a strength %s in the file, the choice %s gives %i person-hours',
   async (mode, side, expectedHours) => {
-    const { first, spare, fileId, deviceId } = await setUpRetypedUnit(
-      RETYPED,
-      { ...RETYPED, crew: 9 },
+    const { first, spare, fileId, deviceId } = await setUpDuplicateUnit(
+      DUPLICATE,
+      { ...DUPLICATE, crew: 9 },
       (device, id) => device.updateUnit(id, { crew: 6, parking_area: 'C1', mode }),
     );
     spare.setTime('16:00');
@@ -115,7 +115,7 @@ test.each([
   },
 );
 
-test('a retyped unit is never added without a question @req:duplicate-check', async () => {
+test('a spelling variant of a unit is never added without confirmation @req:duplicate-check', async () => {
   const { first, spare } = await setUpSpareDevice();
   for (const record of ORIGINAL_RECORDS) await first.checkInTestUnit({ ...record, vehicle: 'MTW' });
   const { branch } = await reviewMerge(first, spare);
@@ -136,7 +136,7 @@ test('a retyped unit is never added without a question @req:duplicate-check', as
 });
 
 test('an organization that both devices added has one id', async () => {
-  const { first, spare } = await setUpRetypedUnit(
+  const { first, spare } = await setUpDuplicateUnit(
     { org: 'Spedition Klein', plate: 'K-L 1' },
     { org: 'spedition klein', plate: 'BN-X 22' },
   );
