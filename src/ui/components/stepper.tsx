@@ -9,6 +9,7 @@ import { IconButton } from './button';
 import { Field, type FieldProps, type ValueProps } from './field';
 import { FONT_FAMILIES } from './fonts';
 import { layoutStyles, Row } from './layout';
+import { memoizeControl } from './memoize-control';
 import { Text } from './text';
 import { TextInput } from './text-input';
 
@@ -30,7 +31,7 @@ const styles = StyleSheet.create({
 });
 
 /** One row: the label, then a number between a minus button and a plus button. */
-export function Stepper({
+export const Stepper = memoizeControl(function Stepper({
   value,
   onChange,
   min = 0,
@@ -89,4 +90,4 @@ export function Stepper({
       </Row>
     </Field>
   );
-}
+});

@@ -7,6 +7,7 @@ import { CheckMark } from './check-mark';
 import type { ValueProps } from './field';
 import { Icon } from './icon';
 import { layoutStyles } from './layout';
+import { memoizeControl } from './memoize-control';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -36,7 +37,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   checkedThumb: { backgroundColor: colors.field },
 }));
 
-function BooleanRow({
+const BooleanRow = memoizeControl(function BooleanRow({
   role,
   label,
   description,
@@ -73,7 +74,7 @@ function BooleanRow({
       )}
     </Touchable>
   );
-}
+});
 
 export function Toggle(props: ToggleProps): ReactNode {
   return <BooleanRow {...props} role="switch" />;

@@ -55,7 +55,9 @@ const OrganizationBar = memo(function OrganizationBar({
   );
 });
 
-export function OrganizationBars({ organizations }: Pick<ForceSummary, 'organizations'>): ReactNode {
+export const OrganizationBars = memo(function OrganizationBars({
+  organizations,
+}: Pick<ForceSummary, 'organizations'>): ReactNode {
   const messages = useMessages(dashboardMessages);
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const [largestOrganization] = organizations;
@@ -74,4 +76,4 @@ export function OrganizationBars({ organizations }: Pick<ForceSummary, 'organiza
       )}
     </Tile>
   );
-}
+});

@@ -1,5 +1,5 @@
 import Megaphone from 'lucide-react-native/icons/megaphone';
-import { use, type ReactNode } from 'react';
+import { memo, use, type ReactNode } from 'react';
 import { describeRequest } from '../../core/situation-reports/dispatch-lines';
 import type { PendingTask } from '../../core/tasks/pending-tasks';
 import type { Timestamp } from '../../domain/time/timestamp';
@@ -19,7 +19,7 @@ function DueTime({ dueAt }: { dueAt: Timestamp }): ReactNode {
 }
 
 /** Renders nothing if `requests` is empty. Kiosk mode omits the titles, which can be personal data. */
-export function RequestsTile({ requests }: { requests: PendingTask[] }): ReactNode {
+export const RequestsTile = memo(function RequestsTile({ requests }: { requests: PendingTask[] }): ReactNode {
   const language = useLanguage();
   const createLinkHandler = useLinkHandlerFactory();
   const listedCount = use(DashboardLinksContext) ? MAX_LISTED_REQUEST_COUNT : 0;
@@ -43,4 +43,4 @@ export function RequestsTile({ requests }: { requests: PendingTask[] }): ReactNo
       ))}
     </Tile>
   );
-}
+});

@@ -1,6 +1,6 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Dashboard } from '../../core/dashboard/get-dashboard';
 import type { ForceCount } from '../../domain/units/force-summary';
@@ -30,7 +30,11 @@ interface ForceRowProps {
 }
 
 /** Renders nothing while `unitCount` is 0. */
-function ForceRow({ forces: { strength, unitCount }, href, ...rowProps }: ForceRowProps): ReactNode {
+const ForceRow = memo(function ForceRow({
+  forces: { strength, unitCount },
+  href,
+  ...rowProps
+}: ForceRowProps): ReactNode {
   const messages = useMessages(dashboardMessages);
   const createLinkHandler = useLinkHandlerFactory();
   if (unitCount === 0) return null;
@@ -42,7 +46,7 @@ function ForceRow({ forces: { strength, unitCount }, href, ...rowProps }: ForceR
       onPress={createLinkHandler(href)}
     />
   );
-}
+});
 
 export function StateRow({
   state,

@@ -21,6 +21,7 @@ import {
   Columns,
   IconButton,
   layoutStyles,
+  memoizeControl,
   Row,
   SectionHeader,
   Text,
@@ -37,7 +38,12 @@ interface PortionRowProps {
 }
 
 /** Typing in one of the two fields recalculates the other. */
-function PortionRow({ component, edit, error, onChange }: PortionRowProps): ReactNode {
+const PortionRow = memoizeControl(function PortionRow({
+  component,
+  edit,
+  error,
+  onChange,
+}: PortionRowProps): ReactNode {
   const language = useLanguage();
   const messages = mealMessages[language];
   const typedQuantity = quantitySchema.safeParse(edit?.quantity).data;
@@ -99,7 +105,7 @@ function PortionRow({ component, edit, error, onChange }: PortionRowProps): Reac
       </Row>
     </Tile>
   );
-}
+});
 
 export function PortionFields({ control }: { control: Control<MealFormValues> }): ReactNode {
   const messages = useMessages(mealMessages);
