@@ -33,7 +33,7 @@ test('the demo has nobody overdue, and uses requests, reservations, destinations
   const { situation } = await createSample({ unitCount: 40, entryCount: 160 });
 
   expect(situation).toMatchObject({
-    overdue: { unitCount: 0 },
+    dueReliefs: { unitCount: 0 },
     requests: [{ missingCount: 3 }],
     reservations: [{ missingCount: 0 }],
     openEntryCount: 1,

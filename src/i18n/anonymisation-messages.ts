@@ -25,7 +25,7 @@ export const anonymisationMessages = defineMessages({
     textsWithNewWords: (textCount: number) => `Short list (${textCount})`,
     allTexts: (textCount: number) => `All (${textCount})`,
     newWordsHint: 'Shows each typed word at least once.',
-    hideWords: 'Hide words',
+    redactWords: 'Hide words',
     hideWordsHint: 'Selected words are hidden in the whole logbook.',
     occurrences: (entryCount: number) =>
       entryCount === 0 ? 'Not in free text' : `In ${formatCount(entryCount, 'entry', 'entries')}`,
@@ -80,7 +80,7 @@ export const anonymisationMessages = defineMessages({
     textsWithNewWords: (textCount) => `Kurzliste (${textCount})`,
     allTexts: (textCount) => `Alle (${textCount})`,
     newWordsHint: 'Zeigt jedes getippte Wort mindestens einmal.',
-    hideWords: 'Wörter verbergen',
+    redactWords: 'Wörter verbergen',
     hideWordsHint: 'Markierte Wörter werden im ganzen Tagebuch verborgen.',
     occurrences: (entryCount) =>
       entryCount === 0 ? 'Nicht in Freitexten' : `In ${formatCount(entryCount, 'Eintrag', 'Einträgen')}`,

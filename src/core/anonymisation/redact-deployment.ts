@@ -28,7 +28,7 @@ export interface RedactionScope extends TermMatcher {
   computeSha256: (text: string) => string;
 }
 
-type TextRedactor = TermMatcher['hideWords'];
+type TextRedactor = TermMatcher['redactWords'];
 type RedactedEntry = PartialEntry<
   'kind' | 'flagged_names' | 'sender' | 'recipient' | 'medium' | 'writer_role'
 >;
@@ -38,12 +38,12 @@ const LIST_COLUMNS = new Set(['vehicles', 'items']);
 /** The returned function must receive the entries in log order, because a text can quote an earlier event's value. */
 function createEntryRedactor({
   findMatches,
-  hideWords,
+  redactWords,
 }: TermMatcher): (entry: RedactedEntry, text: string, isInEvent: boolean) => string {
   const templateMatcher = createLogTemplateMatcher();
   const redactedValueKeys = new Set<string>();
   return (entry, text, isInEvent) => {
-    const redactedText = hideWords(text);
+    const redactedText = redactWords(text);
     // An event's values must stay equal to the rows, which are redacted by the terms alone.
     if (isInEvent && redactedText !== text) redactedValueKeys.add(toTermKey(text));
     if (isInEvent || (redactedText === text && entry.flagged_names === null)) return redactedText;
@@ -51,15 +51,15 @@ function createEntryRedactor({
     const flaggedMatches = entry.flagged_names
       ? createTermMatcher([parseJsonColumn(entry.flagged_names)].flat().map(String)).findMatches(text)
       : [];
-    const hiddenIndexes = collectWordIndexes([...findMatches(text), ...flaggedMatches]);
+    const redactedIndexes = collectWordIndexes([...findMatches(text), ...flaggedMatches]);
     const isTypedValue = (key: string): boolean =>
       redactedValueKeys.has(key) ||
       [entry.sender, entry.recipient, entry.medium, entry.writer_role].some(
         (value) => value && toTermKey(value) === key,
       );
     if (hasGeneratedText(entry.kind))
-      for (const index of templateMatcher.findWordIndexes(text, isTypedValue)) hiddenIndexes.delete(index);
-    return replaceWords(text, hiddenIndexes);
+      for (const index of templateMatcher.findWordIndexes(text, isTypedValue)) redactedIndexes.delete(index);
+    return replaceWords(text, redactedIndexes);
   };
 }
 
@@ -95,22 +95,23 @@ export async function redactEntries(
   return redactedEntryCount;
 }
 
-function redactColumn(column: string, value: SqlValue, hideWords: TextRedactor): SqlValue {
+function redactColumn(column: string, value: SqlValue, redactWords: TextRedactor): SqlValue {
   if (typeof value !== 'string') return value;
   if (PERSONAL_FIELDS.has(column)) return ANONYMISED_PLACEHOLDER;
   return toSqlValue(
-    redactFieldValue(column, LIST_COLUMNS.has(column) ? JSON.parse(value) : value, hideWords),
+    redactFieldValue(column, LIST_COLUMNS.has(column) ? JSON.parse(value) : value, redactWords),
   );
 }
 
 /** The `id` and the redacted text columns of each row of `page` that changes. */
-function redactPage(page: readonly SqlRow[], hideWords: TextRedactor): SqlRow[] {
+function redactPage(page: readonly SqlRow[], redactWords: TextRedactor): SqlRow[] {
   const columns = Object.keys(page[0] ?? {}).filter(
     (column) => FREE_TEXT_FIELDS.has(column) || LIST_COLUMNS.has(column),
   );
   return page.flatMap((row) => {
     const redactedRow: SqlRow = { id: String(row.id) };
-    for (const column of columns) redactedRow[column] = redactColumn(column, row[column] ?? null, hideWords);
+    for (const column of columns)
+      redactedRow[column] = redactColumn(column, row[column] ?? null, redactWords);
     return columns.some((column) => redactedRow[column] !== row[column]) ? [redactedRow] : [];
   });
 }
@@ -120,13 +121,13 @@ function redactPage(page: readonly SqlRow[], hideWords: TextRedactor): SqlRow[] 
  * whose entries a broken log has lost.
  */
 export async function redactRows(
-  { transaction, deploymentId, hideWords }: RedactionScope,
+  { transaction, deploymentId, redactWords }: RedactionScope,
   signal?: AbortSignal,
 ): Promise<void> {
   const slicer = createTimeSlicer(signal);
   for (const table of ENTITY_TABLES) {
     for await (const page of readRowPages(transaction, table, deploymentId)) {
-      await updateRows(transaction, table, ['id'], redactPage(page, hideWords));
+      await updateRows(transaction, table, ['id'], redactPage(page, redactWords));
       if (slicer.isExpired()) await slicer.yieldToEventLoop();
     }
   }
@@ -136,7 +137,7 @@ export async function redactRows(
 export async function deletePersonalOrganizations({
   transaction,
   deploymentId,
-  hideWords,
+  redactWords,
 }: RedactionScope): Promise<void> {
   const organizationIds = transaction.selectFrom('units').select('org_id');
   const organizations = await transaction
@@ -149,6 +150,6 @@ export async function deletePersonalOrganizations({
       transaction.selectFrom('units').select('org_name').where('deployment_id', '!=', deploymentId),
     )
     .execute();
-  const personalIds = organizations.filter(({ name }) => hideWords(name) !== name).map(({ id }) => id);
+  const personalIds = organizations.filter(({ name }) => redactWords(name) !== name).map(({ id }) => id);
   await transaction.deleteFrom('organizations').where('id', 'in', personalIds).execute();
 }

@@ -112,7 +112,7 @@ test.each(['present', 'departed', 'announced'])(
     else
       for (const record of records)
         await (state === 'present' ? checkInTestUnit(record) : recordStay(record, '13:00'));
-    const importIndex = createUnitIndex(records, { includesResemblance: true });
+    const importIndex = createUnitIndex(records, { matchesByDescription: true });
 
     await fc.assert(
       fc.asyncProperty(retypingArbitrary, fc.boolean(), async (retyping, isScanned) => {

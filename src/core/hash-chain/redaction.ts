@@ -100,18 +100,18 @@ export function computeHashFromProofs(
 }
 
 /**
- * Redacts words of the free text and keeps `redactable_hash` verifiable. `hideWords` replaces whole words with the
+ * Redacts words of the free text and keeps `redactable_hash` verifiable. `redactWords` replaces whole words with the
  * placeholder, one for one. An already redacted content can be redacted further. Returns null if no word was redacted.
  */
 export function redactContent(
   content: RedactableContent,
-  hideWords: (text: string, isInEvent: boolean) => string,
+  redactWords: (text: string, isInEvent: boolean) => string,
   computeSha256: HashFunction,
 ): RedactableContent | null {
   const originalTexts: string[] = [];
   let hasRedactedWords = false;
   const redactedContent = mapContentStrings(content, (text, isFreeText, isInEvent = false) => {
-    const redactedText = isFreeText ? hideWords(text, isInEvent) : text;
+    const redactedText = isFreeText ? redactWords(text, isInEvent) : text;
     originalTexts.push(text);
     hasRedactedWords ||= redactedText !== text;
     return redactedText;
@@ -132,11 +132,11 @@ export function redactContent(
   return { ...redactedContent, redaction_proofs: JSON.stringify(proofs) };
 }
 
-/** Applies `hideWords` to the value of a logged field, as `redactContent` does inside an event. Mutates `value`. */
+/** Applies `redactWords` to the value of a logged field, as `redactContent` does inside an event. Mutates `value`. */
 export function redactFieldValue(
   field: string,
   value: unknown,
-  hideWords: (text: string) => string,
+  redactWords: (text: string) => string,
 ): unknown {
-  return mapEventStrings(value, (text, isFreeText) => (isFreeText ? hideWords(text) : text), field, true);
+  return mapEventStrings(value, (text, isFreeText) => (isFreeText ? redactWords(text) : text), field, true);
 }

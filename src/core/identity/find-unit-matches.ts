@@ -72,7 +72,7 @@ export async function findUnitMatches(
     .orderBy(sql`rowid`)
     .execute();
   const unitIndex = createUnitIndex(unitRows.map(toUnit), {
-    includesResemblance: descriptionFields.length > 0,
+    matchesByDescription: descriptionFields.length > 0,
   });
   const matches = listUnitMatches(candidate, unitIndex);
   const departedMatches = matches.filter(({ unit }) => unit.status === 'checked_out');

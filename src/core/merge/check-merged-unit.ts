@@ -12,14 +12,14 @@ import { findLatestStay } from '../identity/find-latest-stay';
 import { getTasks } from '../tasks/task-queries';
 import { findNewDuplicate } from '../units/find-new-duplicate';
 
-// Two logs can break no invariant together, and still not both be right. That shows only once all entries are merged.
+// Two logs can contradict each other without violating an invariant. These checks run after all entries are merged.
 
-/** Tells the contributions of the two devices apart. */
+/** Distinguishes this device's changes from the file's. */
 export interface MergeSides {
   /** This device's last `seq` before the merge. */
   headSeq: number;
   /** This device's entries that the file lacks, and the entities that they change. */
-  ownSeqs: ReadonlySet<number>;
+  deviceOnlySeqs: ReadonlySet<number>;
   changedIds: ReadonlySet<string>;
   pairs: readonly UnitPair[];
 }
@@ -27,14 +27,14 @@ export interface MergeSides {
 /** Each device sent the unit to another task. The later assignment ends the earlier one. */
 async function checkAssignments(
   { transaction, deploymentId, language }: CommandScope,
-  { headSeq, ownSeqs }: MergeSides,
+  { headSeq, deviceOnlySeqs }: MergeSides,
   unit: Unit,
   history: UnitHistory,
 ): Promise<MergeConflict[]> {
   const taskIds = listAssignments(history).flatMap(({ taskId, start, end }) => {
     if (!end?.state.task_id || end.fact.attribute !== 'assignment') return [];
     const seqs = [start.fact.seq, end.fact.seq];
-    return seqs.some((seq) => seq > headSeq) && seqs.some((seq) => ownSeqs.has(seq))
+    return seqs.some((seq) => seq > headSeq) && seqs.some((seq) => deviceOnlySeqs.has(seq))
       ? [taskId, end.state.task_id]
       : [];
   });
@@ -61,14 +61,14 @@ async function checkDepartures(
 }
 
 /** One device stated a force or a checkout without knowing the other's earlier split or join, so it can mean other parts. */
-function checkParts({ headSeq, ownSeqs }: MergeSides, unit: UnitDraft): MergeConflict[] {
+function checkParts({ headSeq, deviceOnlySeqs }: MergeSides, unit: UnitDraft): MergeConflict[] {
   const { facts } = unit.history;
   return facts.flatMap((transfer, index): MergeConflict[] => {
     const part = transfer.attribute === 'force' && unit.findCounterpart(transfer)?.unit.row;
     if (!part || part.voided_at) return [];
     const isUnclear = facts.slice(index + 1).some(({ seq, attribute, value }) => {
       const isFromOtherDevice =
-        transfer.seq > headSeq ? ownSeqs.has(seq) : ownSeqs.has(transfer.seq) && seq > headSeq;
+        transfer.seq > headSeq ? deviceOnlySeqs.has(seq) : deviceOnlySeqs.has(transfer.seq) && seq > headSeq;
       return (
         isFromOtherDevice &&
         !value.transfer &&

@@ -5,7 +5,7 @@ import type { HistoryDraft } from '../../domain/history/history-draft';
 import { COMPARED_FIELDS } from '../../domain/identity/compare-records';
 import type { UnitRecord } from '../../domain/identity/unit-identity';
 import type { Language } from '../../domain/language';
-import type { EntrySummary, MergeConflict } from '../../domain/merge/merge-review';
+import type { MergeConflict, MergeEntrySummary } from '../../domain/merge/merge-review';
 import { getFileEntity, toDeviceId, type MergeState, type Rejection } from '../../domain/merge/merge-state';
 import { getUnitLabel } from '../../domain/units/unit-labels';
 import { formatRecordField, getRecordFieldLabel } from '../../i18n/format-record-field';
@@ -56,7 +56,7 @@ export async function describeRejections(
   { transaction, deploymentId, language }: CommandScope,
   state: MergeState,
   { draft, rejections }: EntryDraft,
-  fileEntry: EntrySummary,
+  fileEntry: MergeEntrySummary,
 ): Promise<MergeConflict[]> {
   const conflictByKey = new Map<string, MergeConflict>();
   for (const rejection of rejections) {

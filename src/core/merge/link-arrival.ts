@@ -7,18 +7,18 @@ import type { CommandScope } from '../commands/command-transaction';
 import { findUnitMatches } from '../identity/find-unit-matches';
 
 /**
- * Links `unit` to its announcement and to its earlier stay, as its check-in would have done. `unseenIds` are the
+ * Links `unit` to its announcement and to its earlier stay, as its check-in would have done. `unsyncedIds` are the
  * entities that its device did not know as expected or departed.
  */
 export async function linkArrival(
   scope: CommandScope,
   unit: Unit,
-  unseenIds: ReadonlySet<string>,
+  unsyncedIds: ReadonlySet<string>,
 ): Promise<void> {
   if (unit.voided_at || unit.split_from_unit_id) return;
   const { announced, departed } = await findUnitMatches(scope.transaction, scope.deploymentId, unit);
   const isUnsyncedMatch = (match: { verdict: string; unit: { id: string } }): boolean =>
-    match.verdict === 'match' && match.unit.id !== unit.id && unseenIds.has(match.unit.id);
+    match.verdict === 'match' && match.unit.id !== unit.id && unsyncedIds.has(match.unit.id);
 
   const announcement = announced.find(isUnsyncedMatch)?.unit;
   if (announcement) await appendFulfillmentEntry(scope, announcement, unit);

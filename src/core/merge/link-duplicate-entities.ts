@@ -43,7 +43,7 @@ async function listUnlinkedRows<Row>(
     );
   const deviceIds = deviceEntries.flatMap(({ event }) =>
     event.changes.flatMap((change) =>
-      change.entity_type === entityType && state.ownIds.has(change.entity_id) ? change.entity_id : [],
+      change.entity_type === entityType && state.deviceOnlyIds.has(change.entity_id) ? change.entity_id : [],
     ),
   );
   const deviceRows: Row[] = [];
@@ -114,7 +114,7 @@ async function linkAnnouncements(
   fileUnits: AnnouncedUnit[],
   deviceUnits: AnnouncedUnit[],
 ): Promise<void> {
-  const unitIndex = createUnitIndex<AnnouncedUnit>([], { includesResemblance: true });
+  const unitIndex = createUnitIndex<AnnouncedUnit>([], { matchesByDescription: true });
   await visitInTimeSlices(deviceUnits, async (unit) => unitIndex.addUnit(unit));
   await visitInTimeSlices(fileUnits, async (fileUnit) => {
     const match = listUnitMatches(fileUnit, unitIndex).find(

@@ -25,11 +25,13 @@ async function getMergeSides(
   pairs: UnitPair[],
 ): Promise<MergeSides> {
   const counterpartSeqs = listCounterpartSeqs(state);
-  const ownEntries = deviceEntries.filter(({ seq }) => !counterpartSeqs.has(seq));
+  const deviceOnlyEntries = deviceEntries.filter(({ seq }) => !counterpartSeqs.has(seq));
   return {
     headSeq: (await getChainHead(scope.transaction, scope.deploymentId)).seq,
-    ownSeqs: new Set(ownEntries.map(({ seq }) => seq)),
-    changedIds: new Set(ownEntries.flatMap(({ event }) => event.changes.map(({ entity_id }) => entity_id))),
+    deviceOnlySeqs: new Set(deviceOnlyEntries.map(({ seq }) => seq)),
+    changedIds: new Set(
+      deviceOnlyEntries.flatMap(({ event }) => event.changes.map(({ entity_id }) => entity_id)),
+    ),
     pairs,
   };
 }
@@ -94,13 +96,13 @@ export async function mergeBranches(
   );
   const ownUnits: Unit[] = [];
   await visitInTimeSlices(
-    [...addedIds, ...state.ownIds],
+    [...addedIds, ...state.deviceOnlyIds],
     async (id) => {
       const [unit] = await findUnits(scope.transaction, scope.deploymentId, [id]);
       if (!unit) return;
       if (!unit.voided_at) (addedIds.has(id) ? result.addedUnits : ownUnits).push(unit);
-      const unseenIds = addedIds.has(id) ? sides.changedIds : idsNewToDevice;
-      if (unseenIds.size > 0) await linkArrival(scope, unit, unseenIds);
+      const unsyncedIds = addedIds.has(id) ? sides.changedIds : idsNewToDevice;
+      if (unsyncedIds.size > 0) await linkArrival(scope, unit, unsyncedIds);
     },
     signal,
   );

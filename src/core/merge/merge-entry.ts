@@ -6,7 +6,7 @@ import { hasStatement } from '../../domain/history/stated-values';
 import { joinTextParts } from '../../domain/join-text-parts';
 import type { Language } from '../../domain/language';
 import { ARCHIVE_EVENT_TYPE, type EntityChange, type LogEvent } from '../../domain/log/log-entry';
-import type { EntrySummary, MergeConflict } from '../../domain/merge/merge-review';
+import type { MergeConflict, MergeEntrySummary } from '../../domain/merge/merge-review';
 import {
   getFileEntity,
   isCreation,
@@ -25,7 +25,7 @@ import { renumberEntry } from './renumber-entry';
 
 interface MergedEntry {
   /** With the entry's `seq` in the file. */
-  summary: EntrySummary;
+  summary: MergeEntrySummary;
   draft: HistoryDraft;
   conflicts: MergeConflict[];
 }

@@ -40,7 +40,7 @@ function createRecordBuilder(
     return {
       hasPerson: dataSubjectFlags.includes(true),
       text: persons.join(' / '),
-      hiddenIndexes: new Set(redactionFlags.flatMap((isHidden, index) => (isHidden ? index : []))),
+      redactedIndexes: new Set(redactionFlags.flatMap((isRedacted, index) => (isRedacted ? index : []))),
     };
   });
   const isDataSubjectContactField = ({ contactName }: EntryValue): boolean =>
@@ -57,23 +57,28 @@ function createRecordBuilder(
   function buildPart(entryValue: EntryValue): RecordPart & { needsReview: boolean } {
     const { field, value, isGenerated = false } = entryValue;
     if (isDataSubjectNameField(entryValue)) {
-      const { text, hiddenIndexes } = parseNameField(value);
+      const { text, redactedIndexes } = parseNameField(value);
       // The number in "Eva Lang / Zugführer 0171 1234567" can be someone else's.
       const hasContactDetails = value.includes('@') || findPhoneNumbers(value).length > 0;
-      return { field, value: text, hiddenIndexes, needsReview: hiddenIndexes.size > 0 || hasContactDetails };
+      return {
+        field,
+        value: text,
+        redactedIndexes,
+        needsReview: redactedIndexes.size > 0 || hasContactDetails,
+      };
     }
     if (field === 'contact_phone' && isDataSubjectContactField(entryValue)) {
       const isShared = isSharedPhoneField(entryValue);
-      const hiddenIndexes = new Set(isShared ? splitWords(value).keys() : []);
+      const redactedIndexes = new Set(isShared ? splitWords(value).keys() : []);
       const isSingleNumber = !/\p{L}/u.test(value) && findPhoneNumbers(value).length <= 1;
-      return { field, value, hiddenIndexes, needsReview: isShared || !isSingleNumber };
+      return { field, value, redactedIndexes, needsReview: isShared || !isSingleNumber };
     }
-    const hiddenIndexes = classifier.findThirdPartyWordIndexes(value, isGenerated);
+    const redactedIndexes = classifier.findThirdPartyWordIndexes(value, isGenerated);
     return {
       field,
       value,
-      hiddenIndexes,
-      needsReview: !isGenerated || hiddenIndexes.size > 0 || !classifier.isOperational(value),
+      redactedIndexes,
+      needsReview: !isGenerated || redactedIndexes.size > 0 || !classifier.isOperational(value),
     };
   }
 

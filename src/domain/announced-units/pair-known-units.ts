@@ -63,7 +63,7 @@ export async function pairKnownUnits(
     pairedIds.add(unit.id);
   }
 
-  const knownIndex = createUnitIndex<KnownUnit>([], { includesResemblance: true });
+  const knownIndex = createUnitIndex<KnownUnit>([], { matchesByDescription: true });
   const unitsByJson = new Map<string, KnownUnit[]>();
   for (const unit of [...knownUnits].sort(compareStates)) {
     const json = serializeRecord(unit);

@@ -20,8 +20,8 @@ const PARSED_FIELDS: readonly (ColumnField | null)[] = [
 export interface Sheet extends RawSheet, SheetLayout {
   /** An index of `rows`; -1 if no header was found. */
   headerRowIndex: number;
-  /** A row with an error that satisfies `canKeepAsNote` becomes a unit with that text in its notes. */
-  keepsInvalidValuesAsNotes?: boolean;
+  /** A row with an error that satisfies `canImportAsNote` becomes a unit with that text in its notes. */
+  importsInvalidValuesAsNotes?: boolean;
 }
 
 export interface RowError extends ErrorDescriptor {
@@ -53,7 +53,7 @@ export function createSheet({ name, rows }: RawSheet): Sheet {
 }
 
 /** False for an error that the answer to a `SheetQuestion` removes. */
-export function canKeepAsNote({ field, code }: RowError): boolean {
+export function canImportAsNote({ field, code }: RowError): boolean {
   return PARSED_FIELDS.includes(field) && !findSheetQuestion(code);
 }
 
@@ -96,7 +96,7 @@ function classifyRow(row: SheetRow, sheet: Sheet, context: RowContext): RowResul
   } catch (cause) {
     const error = toRowError(cause);
     const isNote =
-      sheet.keepsInvalidValuesAsNotes && canKeepAsNote(error) && sheet.mapping.includes(error.field);
+      sheet.importsInvalidValuesAsNotes && canImportAsNote(error) && sheet.mapping.includes(error.field);
     if (!isNote) return { ...row, kind: 'error', error };
     const mapping = sheet.mapping.map((field) => (field === error.field ? 'notes' : field));
     return classifyRow(row, { ...sheet, mapping }, context);

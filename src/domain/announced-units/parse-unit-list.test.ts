@@ -80,7 +80,7 @@ test('names a strength that became a date, and keeps it as a note on request', a
   expect(list).toMatchObject(expected);
 
   const [, ...results] = await parseSheet(
-    { ...list.sheets[0], keepsInvalidValuesAsNotes: true },
+    { ...list.sheets[0], importsInvalidValuesAsNotes: true },
     { now: NOW, language: 'de' },
   );
   expect(results.map(({ unit }) => unit)).toMatchObject([

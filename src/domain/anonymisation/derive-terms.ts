@@ -97,10 +97,10 @@ export async function deriveTerms(
   }
 
   // A person's full name that was typed into a callsign does not make its words operational.
-  const { hideWords: redactFullNames } = createTermMatcher(
+  const { redactWords: redactFullNames } = createTermMatcher(
     await mapTexts(sources.personNames, listNamePairs),
   );
-  const { hideWords: redactOrganizations } = createTermMatcher(listOrganizationNames());
+  const { redactWords: redactOrganizations } = createTermMatcher(listOrganizationNames());
   const listOperationalTokens = (text: string): string[] => tokenizeText(redactFullNames(text));
   const unitTokens = new Set(await mapTexts(sources.unitIdentifiers, listOperationalTokens));
   const contextTokens = new Set(await mapTexts(sources.contextNames, listOperationalTokens));

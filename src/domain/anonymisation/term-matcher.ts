@@ -52,7 +52,7 @@ interface TermMatch extends WordRange {
 export interface TermMatcher {
   findMatches: (text: string) => TermMatch[];
   /** Replaces each word that holds part of a term with the placeholder, one for one. */
-  hideWords: (text: string) => string;
+  redactWords: (text: string) => string;
 }
 
 /** A trie of tokens. `termKey` is set where a term ends. */
@@ -108,7 +108,7 @@ export function createTermMatcher(terms: Iterable<string>): TermMatcher {
 
   return {
     findMatches,
-    hideWords: memoizeByText((text) => replaceWords(text, collectWordIndexes(findMatches(text)))),
+    redactWords: memoizeByText((text) => replaceWords(text, collectWordIndexes(findMatches(text)))),
   };
 }
 

@@ -21,8 +21,8 @@ function createMatcher(preview, selection) {
 
 /** Redacts the selected terms of `fieldValues` in `text`, with `_` for the placeholder. */
 async function redactTerms(fieldValues, text, selection) {
-  const { hideWords } = createMatcher(await deriveFromFields({ ...fieldValues, text }), selection);
-  return hideWords(text).replaceAll('[anonymised]', '_');
+  const { redactWords } = createMatcher(await deriveFromFields({ ...fieldValues, text }), selection);
+  return redactWords(text).replaceAll('[anonymised]', '_');
 }
 
 test.each([

@@ -69,7 +69,7 @@ interface InheritedValue {
 }
 
 /** The previous unit's values in the collapsed fields, for the form to show as switches. */
-export function listCarriedValues(values: CheckInFormValues): InheritedValue[] {
+export function listInheritedValues(values: CheckInFormValues): InheritedValue[] {
   return (['home_station', 'formation'] as const).flatMap((field) => {
     const text = values.inherited?.[field];
     return text ? { field, text, isApplied: values[field] === text } : [];

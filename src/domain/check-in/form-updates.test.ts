@@ -5,7 +5,7 @@ import { searchOrganizations } from '../organizations/search-organizations';
 import { searchVehicleTypes } from '../vehicles/search-vehicle-types';
 import { isTrailerType } from '../vehicles/vehicle-presets';
 import { toCheckInInput } from './form-input';
-import { applySuggestion, inheritConvoy, listCarriedValues } from './form-prefill';
+import { applySuggestion, inheritConvoy, listInheritedValues } from './form-prefill';
 import {
   addVehicle,
   applyDefaults,
@@ -15,7 +15,7 @@ import {
   updateVehicle,
 } from './form-updates';
 import { createFormValues, createNextConvoyValues } from './form-values';
-import { listStrengthReadings, setRankCount } from './strength-input';
+import { listStrengthInterpretations, setRankCount } from './strength-input';
 
 const ORGANIZATIONS = listSeededOrganizations('de');
 const EMPTY_VALUES = createFormValues();
@@ -118,7 +118,7 @@ test.each([
   for (const orderedEntries of [entries, [...entries].reverse()]) {
     const values = orderedEntries.reduce(typeField, convoyValues);
     expect(values).toMatchObject({ org, home_station });
-    expect(listCarriedValues(values)).toEqual([
+    expect(listInheritedValues(values)).toEqual([
       { field: 'home_station', text: 'Mainz', isApplied: home_station !== '' },
     ]);
   }
@@ -164,7 +164,7 @@ test.each([
   ['0', []],
   ['1000', []],
 ])('the strength %j offers %j', (text, expected) => {
-  expect(listStrengthReadings(text)).toEqual(expected);
+  expect(listStrengthInterpretations(text)).toEqual(expected);
 });
 
 test('vegetarians and vegans cannot exceed the strength', () => {

@@ -24,7 +24,7 @@ export function setRankCount(text: string, rank: keyof Strength, rankCount: numb
 }
 
 /** The valid strengths that a single total or an ambiguous `text` can mean. Empty for any other text. */
-export function listStrengthReadings(text: string): string[] {
+export function listStrengthInterpretations(text: string): string[] {
   try {
     parseStrength(text);
     return [];

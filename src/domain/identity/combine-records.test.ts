@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { canKeepBoth, combineRecords } from './combine-records';
+import { canCombineValues, combineRecords } from './combine-records';
 
 const buildVehicle = (type, plate = '') => ({ type, plate, is_trailer: false });
 const DUPLICATE = {
@@ -38,8 +38,8 @@ test('both notes and both vehicle lists can be combined, with a shared vehicle o
   const known = { vehicles: [buildVehicle('GKW'), buildVehicle('Kipper')], notes: 'Winch' };
   const candidate = { vehicles: ORIGINAL.vehicles, notes: 'Pump' };
 
-  expect(canKeepBoth(known, candidate, 'vehicles')).toBe(true);
-  expect(canKeepBoth(DUPLICATE, ORIGINAL, 'vehicles')).toBe(false);
+  expect(canCombineValues(known, candidate, 'vehicles')).toBe(true);
+  expect(canCombineValues(DUPLICATE, ORIGINAL, 'vehicles')).toBe(false);
   expect(combineRecords(known, candidate, { vehicles: 'both', notes: 'both' })).toEqual({
     vehicles: [buildVehicle('GKW', 'THW-1'), buildVehicle('Kipper'), buildVehicle('MTW', 'THW-2')],
     notes: 'Winch\nPump',

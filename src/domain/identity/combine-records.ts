@@ -13,7 +13,7 @@ export type FieldChoice = z.output<typeof fieldChoiceSchema>;
 export type FieldChoices = z.output<typeof fieldChoicesSchema>;
 
 /** Whether the choice `both` gives a value that neither record has alone. */
-export function canKeepBoth(known: UnitRecord, candidate: UnitRecord, field: ComparedField): boolean {
+export function canCombineValues(known: UnitRecord, candidate: UnitRecord, field: ComparedField): boolean {
   if (field !== 'vehicles') return field === 'notes';
   const addedCount = pairVehicles(known.vehicles, candidate.vehicles).unpairedVehicles.length;
   return addedCount > 0 && known.vehicles.length + addedCount > candidate.vehicles.length;

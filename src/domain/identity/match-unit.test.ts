@@ -93,7 +93,7 @@ test.each([
   [{ crew: 5 }, { crew: 5, org_name: 'THW' }, 'non_match'],
   [{ crew: 1, contact_name: 'Mara Test' }, { crew: 1, contact_name: 'Jonas Test' }, 'non_match'],
 ])('%j and %j by description: %s', (first, second, expected) => {
-  expect(getVerdict(first, second, { includesResemblance: true })).toBe(expected);
+  expect(getVerdict(first, second, { matchesByDescription: true })).toBe(expected);
   expect(getVerdict(first, second)).toBe('non_match');
 });
 

@@ -31,12 +31,12 @@ function hasUniqueCallsign({ callsign }: UnitIdentity): boolean {
 function classifyPair(
   first: UnitIdentity,
   second: UnitIdentity,
-  includesResemblance: boolean,
+  matchesByDescription: boolean,
 ): Classification | null {
   const plates = comparePlates(first.plates, second.plates);
   const callsigns = compareCallsigns(first.callsign, second.callsign);
   if (plates === 'unknown' && callsigns === 'unknown') {
-    const isDescriptionSimilar = includesResemblance && hasSimilarDescription(first.record, second.record);
+    const isDescriptionSimilar = matchesByDescription && hasSimilarDescription(first.record, second.record);
     return isDescriptionSimilar ? { verdict: 'possible_match', isDuplicate: false } : null;
   }
   const hasOtherOrganization = compareOrganizations(first.record, second.record) === 'different';
@@ -78,7 +78,7 @@ export function listUnitMatches<Unit extends UnitRecord>(
   return unitIndex
     .listIdentities(identity)
     .flatMap((knownIdentity) => {
-      const classification = classifyPair(knownIdentity, identity, unitIndex.includesResemblance);
+      const classification = classifyPair(knownIdentity, identity, unitIndex.matchesByDescription);
       const unit = knownIdentity.record;
       return classification ? { ...classification, ...compareRecords(unit, candidate), unit } : [];
     })

@@ -12,7 +12,7 @@ const MAX_SIMILAR_UNITS_PER_KEY = 20;
 
 interface UnitIndexOptions {
   /** Also returns units that have no plate or callsign to compare but a similar description. For an import or a merge. */
-  includesResemblance?: boolean;
+  matchesByDescription?: boolean;
 }
 
 export interface UnitIndex<Unit extends UnitRecord> extends Required<UnitIndexOptions> {
@@ -25,12 +25,12 @@ export interface UnitIndex<Unit extends UnitRecord> extends Required<UnitIndexOp
 
 export function createUnitIndex<Unit extends UnitRecord>(
   units: readonly Unit[] = [],
-  { includesResemblance = false }: UnitIndexOptions = {},
+  { matchesByDescription = false }: UnitIndexOptions = {},
 ): UnitIndex<Unit> {
   const bucketsByKey = new Map<string, Map<Unit, UnitIdentity<Unit>>>();
 
   function listStoredKeys(identity: UnitIdentity): string[] {
-    return [...listIndexKeys(identity), ...(includesResemblance ? listDescriptionIndexKeys(identity) : [])];
+    return [...listIndexKeys(identity), ...(matchesByDescription ? listDescriptionIndexKeys(identity) : [])];
   }
 
   function readBucket(key: string, limit = Infinity): UnitIdentity<Unit>[] {
@@ -49,13 +49,13 @@ export function createUnitIndex<Unit extends UnitRecord>(
 
   units.forEach(addUnit);
   return {
-    includesResemblance,
+    matchesByDescription,
     addUnit,
     removeUnit(unit) {
       for (const key of listStoredKeys(parseUnitIdentity(unit))) bucketsByKey.get(key)?.delete(unit);
     },
     listIdentities(candidate) {
-      const descriptionKeys = includesResemblance ? listDescriptionQueryKeys(candidate) : [];
+      const descriptionKeys = matchesByDescription ? listDescriptionQueryKeys(candidate) : [];
       return [
         ...new Set([
           ...listQueryKeys(candidate).flatMap((key) => readBucket(key)),

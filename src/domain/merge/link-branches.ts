@@ -1,7 +1,7 @@
 import { visitInTimeSlices } from '../visit-in-time-slices';
 import { isCreation, type BranchEntry, type MergeState } from './merge-state';
 
-type BranchLinks = Pick<MergeState, 'counterpartBySeq' | 'deviceIdByFileId' | 'ownIds'>;
+type BranchLinks = Pick<MergeState, 'counterpartBySeq' | 'deviceIdByFileId' | 'deviceOnlyIds'>;
 
 /** Equal for an entry and all its copies. */
 function getOriginalHash({ hash, event }: BranchEntry): string {
@@ -70,13 +70,13 @@ export async function linkBranches(
     await listCreatingEntries(fileBranch),
     await listCreatingEntries(deviceBranch),
   ];
-  const [fileIds, ownIds] = [fileEntries, deviceEntries].map(
+  const [fileIds, deviceOnlyIds] = [fileEntries, deviceEntries].map(
     (entries) => new Set(entries.flatMap(listCreatedIds)),
   ) as [Set<string>, Set<string>];
   const deviceIdByFileId = new Map(listLinkedIds(deviceEntries));
 
   function linkEntities(fileId: string, deviceId = ''): void {
-    if (fileIds.has(fileId) && !ownIds.has(fileId) && ownIds.has(deviceId))
+    if (fileIds.has(fileId) && !deviceOnlyIds.has(fileId) && deviceOnlyIds.has(deviceId))
       deviceIdByFileId.set(fileId, deviceId);
   }
 
@@ -93,6 +93,6 @@ export async function linkBranches(
     const deviceIds = listCreatedIds(counterpart).filter((id) => !fileIds.has(id));
     listCreatedIds(entry).forEach((fileId, index) => linkEntities(fileId, deviceIds[index]));
   }
-  for (const fileId of fileIds) ownIds.delete(deviceIdByFileId.get(fileId) ?? fileId);
-  return { counterpartBySeq, deviceIdByFileId, ownIds };
+  for (const fileId of fileIds) deviceOnlyIds.delete(deviceIdByFileId.get(fileId) ?? fileId);
+  return { counterpartBySeq, deviceIdByFileId, deviceOnlyIds };
 }

@@ -14,7 +14,7 @@ export async function listRetypedParts(
 ): Promise<MergeConflict[]> {
   if (![...addedUnits, ...ownUnits].some((unit) => unit.split_from_unit_id)) return [];
   const conflicts: MergeConflict[] = [];
-  const unitIndex = createUnitIndex<Unit>([], { includesResemblance: true });
+  const unitIndex = createUnitIndex<Unit>([], { matchesByDescription: true });
   await visitInTimeSlices(ownUnits, async (unit) => unitIndex.addUnit(unit));
   await visitInTimeSlices(addedUnits, async (addedUnit) => {
     for (const { unit } of listUnitMatches(addedUnit, unitIndex)) {

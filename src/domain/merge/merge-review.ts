@@ -26,7 +26,7 @@ export type ConflictReason =
   | 'departure_unclear'
   | 'parts_unclear';
 
-export interface EntrySummary {
+export interface MergeEntrySummary {
   seq: number;
   occurred_at: Timestamp;
   subject: string;
@@ -40,14 +40,14 @@ export interface MergeConflict {
   reason: ConflictReason;
   /** The labels of the units and tasks. */
   title: string;
-  fileEntry?: EntrySummary;
+  fileEntry?: MergeEntrySummary;
   /** The entry that contradicts `fileEntry`. */
-  deviceEntry?: EntrySummary;
+  deviceEntry?: MergeEntrySummary;
   /** Can hold personal values, so they are never logged. */
   values?: { label: string; deviceText: string | null; fileText: string | null }[];
 }
 
-/** What merging a diverged file would do. */
+/** The preview of merging a diverged file. */
 export interface MergeReview {
   deploymentId: string;
   answers: MergeAnswers;
@@ -55,7 +55,7 @@ export interface MergeReview {
   isWritable: boolean;
   pairs: UnitPair[];
   /** The file's entries that this device lacks. This and the following lists are empty while a pair is unanswered. */
-  entries: EntrySummary[];
+  entries: MergeEntrySummary[];
   addedUnits: Unit[];
   conflicts: MergeConflict[];
   /** The file's entries that do not match their own hashes, and are never merged. */

@@ -35,7 +35,7 @@ export interface MergeState {
   /** The file's entities that this device does not have yet. */
   missingIds: Set<string>;
   /** The entities that this device created, and that the file does not have. */
-  ownIds: Set<string>;
+  deviceOnlyIds: Set<string>;
   /** By file id, the units whose check-in is to be combined with a unit of this device. */
   pairByFileId: Map<string, UnitCombination>;
   /** By file id, the fields that combining has given their final values. The file's later edits of them are skipped. */

@@ -53,7 +53,7 @@ export async function pairUnits(
 ): Promise<UnitPair[]> {
   const slicer = createTimeSlicer();
   const isCheckedIn = (unit: Unit): boolean => !unit.voided_at && !unit.split_from_unit_id;
-  const unitIndex = createUnitIndex<Unit>([], { includesResemblance: true });
+  const unitIndex = createUnitIndex<Unit>([], { matchesByDescription: true });
   for (const unit of deviceUnits.filter(isCheckedIn)) {
     unitIndex.addUnit(unit);
     if (slicer.isExpired()) await slicer.yieldToEventLoop();

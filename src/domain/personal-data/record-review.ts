@@ -7,7 +7,7 @@ export interface RecordPart {
   field: string;
   value: string;
   /** The indexes of the words that are proposed for redaction. */
-  hiddenIndexes: ReadonlySet<number>;
+  redactedIndexes: ReadonlySet<number>;
 }
 
 /** A log entry that concerns the person, before the user's review. */
@@ -53,7 +53,7 @@ export function setInclusion(
 export interface RecordWord {
   id: string;
   text: string;
-  isHidden: boolean;
+  isRedacted: boolean;
 }
 
 /** One list for each of the record's parts. */
@@ -61,25 +61,25 @@ export function listRecordWords(
   record: CandidateRecord,
   { redactedWordKeys, unredactedWordIds }: RecordReview,
 ): RecordWord[][] {
-  return record.parts.map(({ value, hiddenIndexes }, partIndex) =>
+  return record.parts.map(({ value, redactedIndexes }, partIndex) =>
     splitWords(value).map((text, wordIndex) => {
       const id = `${record.id}:${partIndex}:${wordIndex}`;
       const isRedactedByUser = redactedWordKeys.length > 0 && redactedWordKeys.includes(toTermKey(text));
       return {
         id,
         text,
-        isHidden: (isRedactedByUser || hiddenIndexes.has(wordIndex)) && !unredactedWordIds.includes(id),
+        isRedacted: (isRedactedByUser || redactedIndexes.has(wordIndex)) && !unredactedWordIds.includes(id),
       };
     }),
   );
 }
 
-export function toggleRecordWord(review: RecordReview, { id, text, isHidden }: RecordWord): RecordReview {
+export function toggleRecordWord(review: RecordReview, { id, text, isRedacted }: RecordWord): RecordReview {
   const { redactedWordKeys, unredactedWordIds } = review;
   const key = toTermKey(text);
   if (unredactedWordIds.includes(id))
     return { ...review, unredactedWordIds: unredactedWordIds.filter((otherId) => otherId !== id) };
-  if (!isHidden) return { ...review, redactedWordKeys: [...redactedWordKeys, key] };
+  if (!isRedacted) return { ...review, redactedWordKeys: [...redactedWordKeys, key] };
   return redactedWordKeys.includes(key)
     ? { ...review, redactedWordKeys: redactedWordKeys.filter((otherKey) => otherKey !== key) }
     : { ...review, unredactedWordIds: [...unredactedWordIds, id] };
@@ -93,7 +93,7 @@ export function toExportedRecord(record: CandidateRecord, review: RecordReview):
     const { field, value: originalValue } = parts[partIndex] as RecordPart;
     const value = replaceWords(
       originalValue,
-      new Set(words.flatMap(({ isHidden }, index) => (isHidden ? index : []))),
+      new Set(words.flatMap(({ isRedacted }, index) => (isRedacted ? index : []))),
     );
     if (field === 'subject' || field === 'text') exportedRecord[field] = value;
     else exportedRecord.fields.push({ field, value });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { getCounterpartKey, type RowAnswer } from '../../domain/announced-units/import-plan';
-import { canKeepAsNote } from '../../domain/announced-units/parse-sheet';
+import { canImportAsNote } from '../../domain/announced-units/parse-sheet';
 import type { PreviewItem } from '../../domain/announced-units/preview-items';
 import { importMessages } from '../../i18n/import-messages';
 import { useMessages } from '../application';
@@ -15,14 +15,14 @@ interface NoticeProps {
 
 export function ErrorNotice({ preview: { sheet, remapping }, items }: NoticeProps): ReactNode {
   const messages = useMessages(importMessages);
-  const hasUnreadableValue = items.some((item) => item.kind === 'error' && canKeepAsNote(item.error));
+  const hasUnreadableValue = items.some((item) => item.kind === 'error' && canImportAsNote(item.error));
   return (
     <>
       <Banner tone="warning" message={messages.errorHint(items.length)} />
-      {hasUnreadableValue && !sheet.keepsInvalidValuesAsNotes && (
+      {hasUnreadableValue && !sheet.importsInvalidValuesAsNotes && (
         <Button
           label={messages.importAsNotes}
-          onPress={() => remapping.run({ keepsInvalidValuesAsNotes: true })}
+          onPress={() => remapping.run({ importsInvalidValuesAsNotes: true })}
         />
       )}
     </>

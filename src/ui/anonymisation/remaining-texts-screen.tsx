@@ -42,7 +42,7 @@ export function RemainingTextsScreen({
       ),
     [preview, selection],
   );
-  const hiddenIndexes = collectWordIndexes(matcher.findMatches(openText ?? ''));
+  const redactedIndexes = collectWordIndexes(matcher.findMatches(openText ?? ''));
   return (
     <Screen
       title={messages.title}
@@ -76,7 +76,7 @@ export function RemainingTextsScreen({
         renderItem={({ text, seq }) => (
           <Tile onPress={() => setOpenText(text)}>
             <Row align="baseline">
-              <Text style={layoutStyles.fill}>{collapsePlaceholders(matcher.hideWords(text))}</Text>
+              <Text style={layoutStyles.fill}>{collapsePlaceholders(matcher.redactWords(text))}</Text>
               <Text variant="tag" color="secondaryText">
                 {entryNumber(seq)}
               </Text>
@@ -88,7 +88,7 @@ export function RemainingTextsScreen({
         <WordPickerDialog
           words={splitWords(openText).map((text, wordIndex) => ({
             text,
-            isHidden: hiddenIndexes.has(wordIndex),
+            isRedacted: redactedIndexes.has(wordIndex),
           }))}
           hint={messages.hideWordsHint}
           onToggle={(_word, wordIndex) => setSelection(toggleWord(selection, matcher, openText, wordIndex))}

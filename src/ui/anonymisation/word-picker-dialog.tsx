@@ -16,7 +16,7 @@ interface WordPickerDialogProps<Word> {
 }
 
 /** Renders each of `words` as a chip, because an inline word is too small a touch target. */
-export function WordPickerDialog<Word extends { text: string; isHidden: boolean }>({
+export function WordPickerDialog<Word extends { text: string; isRedacted: boolean }>({
   words,
   hint,
   onToggle,
@@ -27,7 +27,7 @@ export function WordPickerDialog<Word extends { text: string; isHidden: boolean 
   const [visibleCount, setVisibleCount] = useState(PAGE_WORD_COUNT);
   return (
     <Dialog
-      title={anonymisationMessages[language].hideWords}
+      title={anonymisationMessages[language].redactWords}
       onClose={onClose}
       actions={<Button variant="primary" label={done} onPress={onClose} />}
     >
@@ -43,7 +43,7 @@ export function WordPickerDialog<Word extends { text: string; isHidden: boolean 
                   key={wordIndex}
                   role="checkbox"
                   label={word.text}
-                  isSelected={word.isHidden}
+                  isSelected={word.isRedacted}
                   onPress={() => onToggle(word, wordIndex)}
                 />
               ),

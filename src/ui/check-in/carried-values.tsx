@@ -1,7 +1,7 @@
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
-import { listCarriedValues } from '../../domain/check-in/form-prefill';
+import { listInheritedValues } from '../../domain/check-in/form-prefill';
 import { checkInFormMessages } from '../../i18n/check-in-form-messages';
 import { useMessages } from '../application';
 import { Chip, Columns, layoutStyles } from '../components';
@@ -10,7 +10,7 @@ import type { UnitEditor } from './use-unit-editor';
 /** A chip for each value inherited from the convoy's previous unit. Pressing it toggles `isApplied`. */
 export function CarriedValues({ editor }: { editor: UnitEditor }): ReactNode {
   const { fields } = useMessages(checkInFormMessages);
-  const carriedValues = listCarriedValues(editor.values);
+  const carriedValues = listInheritedValues(editor.values);
   if (carriedValues.length === 0) return null;
   return (
     <Columns gap="xs">

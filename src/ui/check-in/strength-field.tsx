@@ -5,7 +5,7 @@ import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { readStrength } from '../../domain/check-in/form-updates';
 import { RANKS } from '../../domain/check-in/parse-strength';
 import {
-  listStrengthReadings,
+  listStrengthInterpretations,
   readStepperStrength,
   setRankCount,
 } from '../../domain/check-in/strength-input';
@@ -124,7 +124,7 @@ export const StrengthField = memoizeControl(function StrengthField({
   const isNarrow = useWindowDimensions().width < MIN_SPACED_STEPPERS_WIDTH;
   const strength = readStrength(value);
   const stepperStrength = readStepperStrength(value);
-  const readings = listStrengthReadings(value);
+  const readings = listStrengthInterpretations(value);
   const figure = (
     <Column align="center" style={layoutStyles.fill} aria-live="polite">
       <StrengthFigure

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { listFutureEntries, type FutureEntry } from '../../core/history/future-times';
-import { suggestRealTimes } from '../../domain/history/suggest-real-times';
+import { suggestActualTimes } from '../../domain/history/suggest-actual-times';
 import { formatDateTime } from '../../domain/time/format-time';
 import { MINUTE_MS, toTimestamp, type Timestamp } from '../../domain/time/timestamp';
 import {
@@ -133,7 +133,7 @@ export function RedateScreen(): ReactNode {
   const { deployment, isReadOnly } = useDeployment();
   const query = useCoreQuery(['future-entries', deployment.id], [], async (reader, { ports }) => {
     const entries = await listFutureEntries(reader, deployment.id, ports.clock.getNow());
-    const realTimes = suggestRealTimes(entries);
+    const realTimes = suggestActualTimes(entries);
     return entries.map((entry, index) => ({ ...entry, suggestedTime: realTimes[index] as Timestamp }));
   });
   if (isReadOnly) return <ReadOnlyScreen title={title} />;

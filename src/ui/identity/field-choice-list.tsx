@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { canKeepBoth, chooseAllFields, type FieldChoices } from '../../domain/identity/combine-records';
+import { canCombineValues, chooseAllFields, type FieldChoices } from '../../domain/identity/combine-records';
 import type { ComparedField } from '../../domain/identity/compare-records';
 import { formatRecordField, getRecordFieldLabel } from '../../i18n/format-record-field';
 import { identityMessages } from '../../i18n/identity-messages';
@@ -54,7 +54,7 @@ export function FieldChoiceList({ fields, choices, onChange, ...pair }: FieldCho
                 );
               })}
             </Columns>
-            {canKeepBoth(pair.known.record, pair.candidate.record, field) && (
+            {canCombineValues(pair.known.record, pair.candidate.record, field) && (
               <Chip
                 role="radio"
                 label={messages.keepBoth}

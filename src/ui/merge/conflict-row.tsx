@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { EntrySummary, MergeConflict } from '../../domain/merge/merge-review';
+import type { MergeConflict, MergeEntrySummary } from '../../domain/merge/merge-review';
 import { formatDateTime } from '../../domain/time/format-time';
 import { mergeMessages } from '../../i18n/merge-messages';
 import { transferLogMessages } from '../../i18n/transfer-log-messages';
@@ -8,7 +8,7 @@ import { Column, Columns, ListRow, Text } from '../components';
 
 interface ConflictSideProps {
   heading: string;
-  entry: EntrySummary | undefined;
+  entry: MergeEntrySummary | undefined;
   /** The differing values. They replace the entry's subject. */
   lines: string[];
 }
@@ -33,7 +33,7 @@ export function ConflictRow({ conflict }: { conflict: MergeConflict }): ReactNod
   const messages = mergeMessages[language];
   const { title, reason, fileEntry, deviceEntry, values = [] } = conflict;
 
-  function listLines(side: 'deviceText' | 'fileText', entry: EntrySummary | undefined): string[] {
+  function listLines(side: 'deviceText' | 'fileText', entry: MergeEntrySummary | undefined): string[] {
     // Only the entry's text describes a corrected time or a meal plan.
     if (reason === 'value_differs' && values.length === 0 && entry) return [entry.subject, entry.text];
     return values.map((value) => `${value.label}: ${value[side] || '–'}`);

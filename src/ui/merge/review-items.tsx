@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { joinTextParts } from '../../domain/join-text-parts';
 import type { Language } from '../../domain/language';
-import type { EntrySummary, MergeReview, UnitPair } from '../../domain/merge/merge-review';
+import type { MergeEntrySummary, MergeReview, UnitPair } from '../../domain/merge/merge-review';
 import { formatDateTime } from '../../domain/time/format-time';
 import { formatStrength } from '../../domain/units/strength';
 import { formatUnitSummary } from '../../domain/units/unit-labels';
@@ -28,7 +28,7 @@ function buildSection<Item>(
     : rows;
 }
 
-function renderEntry({ seq, subject, text, occurred_at }: EntrySummary, language: Language): ReactNode {
+function renderEntry({ seq, subject, text, occurred_at }: MergeEntrySummary, language: Language): ReactNode {
   const time = formatDateTime(occurred_at, language);
   return (
     <ListRow testID={`extra-entry-${seq}`} title={subject || time} subtitle={subject && time}>

@@ -4,7 +4,7 @@ import type { ComponentChildren } from 'preact';
 import { readStrength } from '../../../domain/check-in/form-updates';
 import { RANKS } from '../../../domain/check-in/parse-strength';
 import {
-  listStrengthReadings,
+  listStrengthInterpretations,
   readStepperStrength,
   setRankCount,
 } from '../../../domain/check-in/strength-input';
@@ -42,7 +42,7 @@ export function StrengthField({
         </p>
       </div>
       <div className="chips">
-        {listStrengthReadings(draft.strength).map((text) => (
+        {listStrengthInterpretations(draft.strength).map((text) => (
           <button key={text} type="button" onClick={() => updateDraft({ strength: text })}>
             {text}
           </button>

@@ -2,7 +2,7 @@
 import { Square, SquareCheck } from 'lucide-preact';
 import type { ComponentChildren } from 'preact';
 import { useState } from 'preact/hooks';
-import { applySuggestion, listCarriedValues } from '../../../domain/check-in/form-prefill';
+import { applySuggestion, listInheritedValues } from '../../../domain/check-in/form-prefill';
 import { applyDefaults } from '../../../domain/check-in/form-updates';
 import type { UnitSuggestion } from '../../../domain/check-in/unit-suggestions';
 import { checkInFormMessages } from '../../../i18n/check-in-form-messages';
@@ -66,7 +66,7 @@ export function UnitFields({ editor }: { editor: DraftEditor }): ComponentChildr
         {renderSuggestions(draft.callsign)}
         <OrganizationField editor={editor} />
         <div className="chips">
-          {listCarriedValues(draft).map(({ field, text, isApplied }) => (
+          {listInheritedValues(draft).map(({ field, text, isApplied }) => (
             <button
               key={field}
               type="button"

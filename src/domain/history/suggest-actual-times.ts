@@ -10,7 +10,7 @@ interface MisdatedEntry {
  * The latest possible times of `entries`, given in `seq` order, that keep the intervals between them. An interval that is
  * negative or longer than a day is taken as a change of the clock.
  */
-export function suggestRealTimes(entries: readonly MisdatedEntry[]): Timestamp[] {
+export function suggestActualTimes(entries: readonly MisdatedEntry[]): Timestamp[] {
   let nextEntry = { recordedMs: Infinity, actualMs: Infinity };
   const times: Timestamp[] = [];
   for (const { time, suggestedTime } of entries.toReversed()) {
