@@ -30,7 +30,8 @@ export const shareMessages = defineMessages({
     sendLink: 'Send link',
     address: 'Address of this phone',
     addressUnknown: 'This phone’s address is unknown',
-    addressUnknownHint: 'Join a Wi-Fi network, or switch on the hotspot and enter the address.',
+    addressUnknownHint:
+      'Join a Wi-Fi network. If it has no internet, switch mobile data off. With this phone’s hotspot, enter the address.',
     enterAddress: 'Enter address',
     addressHelp:
       'If this phone is the hotspot, connect the second device to it and open the Wi-Fi details there. The address is shown as “Router” or “Gateway”. An iPhone usually has 172.20.10.1.',
@@ -95,7 +96,8 @@ export const shareMessages = defineMessages({
     sendLink: 'Link senden',
     address: 'Adresse dieses Telefons',
     addressUnknown: 'Adresse dieses Telefons unbekannt',
-    addressUnknownHint: 'Mit einem WLAN verbinden oder den Hotspot einschalten und die Adresse eingeben.',
+    addressUnknownHint:
+      'Mit einem WLAN verbinden. Hat es kein Internet, mobile Daten ausschalten. Beim Hotspot dieses Telefons die Adresse eingeben.',
     enterAddress: 'Adresse eingeben',
     addressHelp:
       'Ist dieses Telefon der Hotspot, das zweite Gerät damit verbinden und dort die WLAN-Details öffnen. Die Adresse steht unter „Router“ oder „Gateway“. Ein iPhone hat meist 172.20.10.1.',
