@@ -36,6 +36,7 @@ export interface ChoiceProps<Value> extends FieldProps {
 
 const styles = StyleSheet.create({
   chip: { maxWidth: '100%' },
+  wrappingChip: { flexGrow: 1, paddingHorizontal: SPACING.sm },
   chips: { flexDirection: 'row', gap: SPACING.xs },
   segments: { flexDirection: 'row', gap: SPACING.gap },
   segment: {
@@ -106,7 +107,7 @@ function renderRadioChips<Value>(
   ));
 }
 
-/** A single choice. The chips wrap, or with `isScrollable` stay in one line. */
+/** A single choice. The chips wrap and fill their lines, or with `isScrollable` stay in one line. */
 export function ChipGroup<Value>(props: ChoiceProps<Value> & { isScrollable?: boolean }): ReactNode {
   const chips = (
     <View
@@ -114,7 +115,7 @@ export function ChipGroup<Value>(props: ChoiceProps<Value> & { isScrollable?: bo
       aria-label={props.label}
       style={[styles.chips, !props.isScrollable && layoutStyles.wrapping]}
     >
-      {renderRadioChips(props)}
+      {renderRadioChips(props, !props.isScrollable && styles.wrappingChip)}
     </View>
   );
   return <Field {...props}>{props.isScrollable ? <ChipStrip>{chips}</ChipStrip> : chips}</Field>;

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import LogIn from 'lucide-react-native/icons/log-in';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -13,7 +12,7 @@ import { ActionButton, Button, Row } from '../components';
 // With this padding, the German labels fit a 360 dp screen at the largest font scale.
 const styles = StyleSheet.create({
   announced: { paddingHorizontal: SPACING.xs },
-  checkIn: { flex: 1, gap: SPACING.xs, paddingHorizontal: SPACING.gap },
+  checkIn: { flex: 1, paddingHorizontal: SPACING.gap },
 });
 
 export const CheckInActions = memo(function CheckInActions(): ReactNode {
@@ -31,7 +30,6 @@ export const CheckInActions = memo(function CheckInActions(): ReactNode {
       <Button
         variant="primary"
         isLarge
-        icon={LogIn}
         label={checkIn}
         style={styles.checkIn}
         onPress={() => router.navigate('/check-in')}

@@ -53,6 +53,7 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.xs,
     paddingRight: SPACING.gap,
   },
+  checkboxContent: { paddingLeft: SPACING.sm },
   paddedLines: { paddingVertical: SPACING.sm, gap: SPACING.gap, alignItems: 'flex-start' },
   title: { fontSize: TITLE_FONT_SIZE },
   lastWord: { flexShrink: 0, fontSize: TITLE_FONT_SIZE },
@@ -164,7 +165,11 @@ export const UnitRow = memoizeControl(function UnitRow(props: UnitRowProps): Rea
           onPress={onPress && (() => onPress(unit))}
           style={onToggleStatusButtons ? styles.content : styles.surface}
         >
-          {onToggleStatusButtons ? content : <View style={styles.content}>{content}</View>}
+          {onToggleStatusButtons ? (
+            content
+          ) : (
+            <View style={[styles.content, isCheckbox && styles.checkboxContent]}>{content}</View>
+          )}
           {!onToggleStatusButtons && stateCell}
         </Surface>
       )}

@@ -1,5 +1,6 @@
 import { countUnitsByGroup } from '../../core/units/count-units';
 import { listFormations, listUnitCategories, listUnitOrganizations } from '../../core/units/filter-options';
+import { sortByCategory } from '../../domain/units/resource-counts';
 import type { UnitFilter } from '../../domain/units/unit-filter';
 import { CATEGORY_KEY_PREFIX, toFormationKey } from '../../domain/units/unit-index';
 import { getCategoryName } from '../../domain/vehicles/vehicle-presets';
@@ -30,6 +31,7 @@ export function useFilterOptions(filter: UnitFilter): QueryResult<FilterOptions>
       const orgCounts = await countUnitsByGroup(reader, id, getNow(), filter, 'orgId');
       const categoryCounts = await countUnitsByGroup(reader, id, getNow(), filter, 'category');
       const formationCounts = await countUnitsByGroup(reader, id, getNow(), filter, 'formation');
+      const categories = (await listUnitCategories(reader, id)).map((categoryId) => ({ categoryId }));
       return {
         org: (await listUnitOrganizations(reader, id)).map(({ id: value, name, abbreviation }) => ({
           value,
@@ -37,7 +39,7 @@ export function useFilterOptions(filter: UnitFilter): QueryResult<FilterOptions>
           accessibilityLabel: name,
           matchCount: orgCounts.get(value) ?? 0,
         })),
-        category: (await listUnitCategories(reader, id)).map((value) => ({
+        category: sortByCategory(categories).map(({ categoryId: value }) => ({
           value,
           label: getCategoryName(value, language),
           matchCount: categoryCounts.get(CATEGORY_KEY_PREFIX + value) ?? 0,

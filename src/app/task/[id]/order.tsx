@@ -1,0 +1,1 @@
+export { WrittenOrderScreen as default } from '../../../ui/exports/written-order-screen';
