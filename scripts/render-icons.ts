@@ -7,8 +7,8 @@ import { THEMES } from '../src/theme/themes';
 interface IconSpecification {
   fileName: string;
   size: number;
-  /** The mark's share of the image width. Android masks everything outside the central circle. */
-  markScale: number;
+  /** The logo's fraction of the image width. Android masks everything outside the central circle. */
+  logoScale: number;
   backgroundColor?: string;
   isMonochrome?: boolean;
 }
@@ -16,20 +16,20 @@ interface IconSpecification {
 const { bar, onBar, warning } = THEMES.light.colors;
 
 const ICONS: IconSpecification[] = [
-  { fileName: 'icon.png', size: 1024, markScale: 0.58, backgroundColor: bar },
-  { fileName: 'adaptive-icon.png', size: 1024, markScale: 0.4 },
-  { fileName: 'monochrome-icon.png', size: 1024, markScale: 0.4, isMonochrome: true },
-  { fileName: 'splash-icon.png', size: 1024, markScale: 0.6 },
-  { fileName: 'notification-icon.png', size: 96, markScale: 0.84, isMonochrome: true },
+  { fileName: 'icon.png', size: 1024, logoScale: 0.58, backgroundColor: bar },
+  { fileName: 'adaptive-icon.png', size: 1024, logoScale: 0.4 },
+  { fileName: 'monochrome-icon.png', size: 1024, logoScale: 0.4, isMonochrome: true },
+  { fileName: 'splash-icon.png', size: 1024, logoScale: 0.6 },
+  { fileName: 'notification-icon.png', size: 96, logoScale: 0.84, isMonochrome: true },
 ];
 
 function renderIconPage({
-  markScale,
+  logoScale,
   backgroundColor = 'transparent',
   isMonochrome,
 }: IconSpecification): string {
   return `<body style="margin: 0; height: 100vh; display: grid; place-items: center; background: ${backgroundColor}">
-    <svg viewBox="${APP_LOGO.viewBox}" style="width: ${markScale * 100}vw">
+    <svg viewBox="${APP_LOGO.viewBox}" style="width: ${logoScale * 100}vw">
       <path d="${APP_LOGO.formationPath}" fill="${isMonochrome ? 'white' : onBar}" />
       <path d="${APP_LOGO.departurePath}" fill="${isMonochrome ? 'white' : warning}" />
     </svg>

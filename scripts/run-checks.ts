@@ -63,10 +63,10 @@ async function runChecks(): Promise<void> {
   const testRun = saveTestRun('.', sourceHash);
   failures.push(...listTagFailures(testRun));
   for (const failure of failures) console.error(`FAILED: ${failure}`);
-  const counts = ['passed', 'failed', 'skipped'].map(
+  const statusCounts = ['passed', 'failed', 'skipped'].map(
     (status) => `${testRun.results.filter((result) => result.status === status).length} ${status}`,
   );
-  console.log(counts.join(', '));
+  console.log(statusCounts.join(', '));
   process.exitCode = failures.length === 0 ? 0 : 1;
 }
 

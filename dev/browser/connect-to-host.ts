@@ -7,7 +7,7 @@ import {
 } from '../rpc/rpc-protocol';
 import { showSystemDialog } from './system-dialog';
 
-async function offerReload({ code }: CloseEvent): Promise<void> {
+async function showReloadDialog({ code }: CloseEvent): Promise<void> {
   const text =
     code === SUPERSEDED_CLOSE_CODE
       ? 'The app is now open in another tab. Reload to use it here.'
@@ -19,13 +19,13 @@ async function offerReload({ code }: CloseEvent): Promise<void> {
 /** `getPageMethods` is first called after this function has returned. */
 export function connectToHost(getPageMethods: () => PageMethods): HostMethods {
   const webSocket = new WebSocket(`ws://${location.host}${HOST_SOCKET_PATH}`);
-  const opening = new Promise((resolve) => webSocket.addEventListener('open', resolve));
+  const openPromise = new Promise((resolve) => webSocket.addEventListener('open', resolve));
   const peer = createRpcPeer<HostMethods>(async (frame) => {
-    await opening;
+    await openPromise;
     if (webSocket.readyState === WebSocket.OPEN) webSocket.send(frame);
   });
   webSocket.binaryType = 'arraybuffer';
   webSocket.addEventListener('message', ({ data }) => peer.receiveFrame(data, getPageMethods()));
-  webSocket.addEventListener('close', offerReload);
+  webSocket.addEventListener('close', showReloadDialog);
   return peer.remote;
 }

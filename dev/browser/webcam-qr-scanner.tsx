@@ -36,15 +36,15 @@ function WebcamPreview({ onScan, onError }: QrPreviewProps): ReactNode {
   const reportError = useEffectEvent(onError);
 
   useEffect(() => {
-    const opening = openCamera();
-    void opening.then((stream) => {
+    const streamPromise = openCamera();
+    void streamPromise.then((stream) => {
       if (!stream) reportError();
       else if (videoRef.current) videoRef.current.srcObject = stream;
     });
     const timer = setInterval(() => reportCode(), SCAN_INTERVAL_MS);
     return () => {
       clearInterval(timer);
-      void opening.then(closeCamera);
+      void streamPromise.then(closeCamera);
     };
   }, []);
 

@@ -45,12 +45,12 @@ function createTcpMethods(
 
   return {
     async startServer(serverId, port) {
-      const opening = listener.listen({
+      const serverPromise = listener.listen({
         port,
         onConnection: (socket) => relaySocket(serverId, socket),
         onFailure: () => page.handleServerFailure(serverId),
       });
-      return (await servers.addResource(serverId, opening)).port;
+      return (await servers.addResource(serverId, serverPromise)).port;
     },
     closeServer: servers.closeResource,
     endSocket: async (socketId, bytes) => socketsById.get(socketId)?.end(bytes),
@@ -71,11 +71,11 @@ export function startPageSession(webSocket: WebSocket, ports: Ports): PageSessio
     deriveScryptKey: ports.cryptoProvider.deriveScryptKey,
     getLanAddress: () => ports.localNetwork.getAddress(),
   };
-  let closing: Promise<unknown> | undefined;
+  let closePromise: Promise<unknown> | undefined;
 
   async function closeSession(closeCode?: number): Promise<void> {
     webSocket.removeAllListeners('message').close(closeCode);
-    await (closing ??= Promise.all([connections.closeAll(), servers.closeAll()]));
+    await (closePromise ??= Promise.all([connections.closeAll(), servers.closeAll()]));
   }
 
   webSocket.binaryType = 'arraybuffer';

@@ -1,5 +1,5 @@
 export interface ResourceRegistry<Resource> {
-  addResource(resourceId: number, opening: Promise<Resource>): Promise<Resource>;
+  addResource(resourceId: number, resourcePromise: Promise<Resource>): Promise<Resource>;
   getResource(resourceId: number): Promise<Resource>;
   /** A no-op for a resource that is closed or failed to open. */
   closeResource(resourceId: number): Promise<void>;
@@ -14,16 +14,16 @@ export function createResourceRegistry<
   const resourcesById = new Map<number, Promise<Resource>>();
 
   async function closeResource(resourceId: number): Promise<void> {
-    const opening = resourcesById.get(resourceId);
+    const resourcePromise = resourcesById.get(resourceId);
     resourcesById.delete(resourceId);
-    const resource = await opening?.catch(() => undefined);
+    const resource = await resourcePromise?.catch(() => undefined);
     await resource?.close();
   }
 
   return {
-    addResource(resourceId, opening) {
-      resourcesById.set(resourceId, opening);
-      return opening;
+    addResource(resourceId, resourcePromise) {
+      resourcesById.set(resourceId, resourcePromise);
+      return resourcePromise;
     },
     getResource: (resourceId) =>
       resourcesById.get(resourceId) ?? Promise.reject(new Error(`resourceId=${resourceId} is closed`)),

@@ -67,14 +67,14 @@ test.each([
   ]) {
     await firstPage.database.executeQuery(sql, []);
   }
-  const closing = once(firstPage.webSocket, 'close');
+  const closePromise = once(firstPage.webSocket, 'close');
   leavePage(firstPage);
 
   const { database, tcpListener } = await connectPage(host);
   await database.executeQuery('INSERT INTO items VALUES (?)', [2]);
   expect(await database.executeQuery('SELECT id FROM items', [])).toEqual([{ id: 1 }, { id: 2 }]);
   expect(await tcpListener.listen({ port })).toMatchObject({ port });
-  expect((await closing)[0]).toBe(expectedCloseCode);
+  expect((await closePromise)[0]).toBe(expectedCloseCode);
 });
 
 test('relays bytes in both directions, and errors with their message', async () => {

@@ -56,10 +56,10 @@ export async function startHost({ port, ports, webAppSource }: HostOptions): Pro
   return {
     url: `http://localhost:${(server.address() as AddressInfo).port}`,
     async close() {
-      const closing = new Promise((resolve) => server.close(resolve));
+      const closePromise = new Promise((resolve) => server.close(resolve));
       for (const socket of sockets) socket.destroy();
       await sessionMutex.runExclusive(() => session?.close());
-      await closing;
+      await closePromise;
     },
   };
 }

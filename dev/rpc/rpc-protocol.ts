@@ -22,13 +22,13 @@ export interface TcpMethods {
   destroySocket(socketId: number): Promise<void>;
 }
 
-/** What the page calls on the host. */
+/** The host's methods, which the page calls. */
 export interface HostMethods extends SqlMethods, TcpMethods, SecureStore, PdfPrinter {
   deriveScryptKey: CryptoProvider['deriveScryptKey'];
   getLanAddress: LocalNetwork['getAddress'];
 }
 
-/** What the host calls on the page. */
+/** The page's methods, which the host calls. */
 export interface PageMethods {
   handleSocketOpen(serverId: number, socketId: number, remoteAddress: string, localAddress: string): void;
   handleSocketData(socketId: number, bytes: Uint8Array): void;

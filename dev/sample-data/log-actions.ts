@@ -8,12 +8,12 @@ import type { Simulation } from './simulation';
 
 export async function logMessage(simulation: Simulation, delayMin = 0): Promise<void> {
   const { context, executeCommand, random, texts } = simulation;
-  const [place, count] = [random.pickItem(texts.places), random.drawInteger(12, 40)];
-  const messages = texts.messages(place, count);
-  const drawnIndex = random.drawInteger(0, messages.length - 1);
+  const [placeName, quantity] = [random.pickItem(texts.placeNames), random.generateInteger(12, 40)];
+  const messages = texts.buildMessages(placeName, quantity);
+  const drawnIndex = random.generateInteger(0, messages.length - 1);
   const isRepeated = messages[drawnIndex]?.subject === simulation.correctableEntry?.correction.subject;
   const messageIndex = isRepeated ? (drawnIndex + 1) % messages.length : drawnIndex;
-  const route = {
+  const addressing = {
     sender: random.pickItem(texts.commandPosts),
     recipient: texts.stagingArea,
     medium: random.pickItem(texts.media),
@@ -22,22 +22,22 @@ export async function logMessage(simulation: Simulation, delayMin = 0): Promise<
     'addLogEntry',
     {
       ...messages[messageIndex],
-      ...route,
-      control_mark: random.drawBoolean(0.4) ? texts.controlMark : null,
+      ...addressing,
+      control_mark: random.generateBoolean(0.4) ? texts.controlMark : null,
       occurred_at: toTimestamp(context.ports.clock.getNow().getTime() - delayMin * MINUTE_MS),
     },
     { confirmations: [KEEP_START_CONFIRMATION] },
   );
-  const correctedMessage = texts.messages(place, count + 10)[messageIndex];
+  const correctedMessage = texts.buildMessages(placeName, quantity + 10)[messageIndex];
   const text = `${correctedMessage?.text} ${texts.correctionText}`;
   simulation.correctableEntry = {
     seq: getLastSeq(receipt),
-    correction: { ...correctedMessage, ...route, text },
+    correction: { ...correctedMessage, ...addressing, text },
   };
 }
 
 export function logBackdatedMessage(simulation: Simulation): Promise<void> {
-  return logMessage(simulation, simulation.random.drawInteger(3, 15));
+  return logMessage(simulation, simulation.random.generateInteger(3, 15));
 }
 
 export async function logContactMessage({ executeCommand, texts }: Simulation): Promise<void> {

@@ -13,7 +13,7 @@ async function requestExcavators(simulation: Simulation): Promise<void> {
   await executeCommand('createTask', {
     title: texts.requestTitle,
     priority: 'high',
-    destination: texts.places[0],
+    destination: texts.placeNames[0],
     requester: texts.commandPosts[0],
     required_category: 'heavy_equipment',
     required_count: 3,
@@ -31,7 +31,7 @@ async function reserveLightingUnits(simulation: Simulation): Promise<false | voi
     'createTask',
     {
       title: texts.taskTitles.lighting,
-      destination: texts.places[2],
+      destination: texts.placeNames[2],
       requester: texts.commandPosts[3],
       required_category: 'power_lighting',
       required_count: units.length,

@@ -36,14 +36,14 @@ interface SimulationPlan {
 /** The fraction of the entries after which all units have arrived. */
 const ARRIVAL_FRACTION = 0.6;
 /** The entries that the final actions need beyond one each: a dispatch reserves one for the archiving. */
-const SPARE_ENTRY_COUNT = 3;
+const ENTRY_COUNT_MARGIN = 3;
 
-async function dispatchOrComplete(simulation: Simulation): Promise<false | void> {
+async function dispatchUnitsOrCompleteTask(simulation: Simulation): Promise<false | void> {
   return (await dispatchUnits(simulation)) === false ? completeOpenTask(simulation) : undefined;
 }
 
 const ACTION_WEIGHTS: [SampleAction, number][] = [
-  [dispatchOrComplete, 36],
+  [dispatchUnitsOrCompleteTask, 36],
   [logMessage, 42],
   [correctLastMessage, 3],
   [logBackdatedMessage, 7],
@@ -82,7 +82,7 @@ export async function runSimulation(simulation: Simulation, plan: SimulationPlan
   const finalActions = [...STATUS_ACTIONS, ...(plan.isArchived ? [] : PLANNING_ACTIONS), fileReport];
   const readLastSeq = async (): Promise<number> => (await context.checkpoints.get(deploymentId))?.seq ?? 0;
   let lastSeq = await readLastSeq();
-  const countFreeEntries = (): number => entryCount - lastSeq - plan.countReservedEntries();
+  const countRemainingEntries = (): number => entryCount - lastSeq - plan.countReservedEntries();
 
   function selectAction(): SampleAction {
     if (isReliefDue(simulation)) return completeOpenTask;
@@ -104,9 +104,9 @@ export async function runSimulation(simulation: Simulation, plan: SimulationPlan
 
   if (unitCount > 0) await runAction(checkInNextUnit);
   await runAction(logContactMessage);
-  while (countFreeEntries() > unitCount - units.length + finalActions.length + SPARE_ENTRY_COUNT)
+  while (countRemainingEntries() > unitCount - units.length + finalActions.length + ENTRY_COUNT_MARGIN)
     await runAction(selectAction());
   while (units.length < unitCount) await runAction(checkInNextUnit);
-  for (const action of finalActions) if (countFreeEntries() > 1) await runAction(action);
-  while (countFreeEntries() > 0) await runAction(logMessage);
+  for (const action of finalActions) if (countRemainingEntries() > 1) await runAction(action);
+  while (countRemainingEntries() > 0) await runAction(logMessage);
 }

@@ -42,7 +42,7 @@ export const sampleTexts = defineMessages({
     controlMark: 'done',
     formation: (formationNumber: number) => `Task force ${formationNumber}`,
     notes: ['Relief needed after 24 hours', 'Carries 500 sandbags', 'Needs a power connection'],
-    places: [
+    placeNames: [
       'North levee',
       'Old town bridge',
       'Sewage works',
@@ -75,25 +75,28 @@ export const sampleTexts = defineMessages({
       text: `${SAMPLE_CONTACT_NAME} asks for relief of the crew before the night shift.`,
     },
     correctionText: 'Figure misheard, confirmed on query.',
-    messages: (place: string, count: number) => [
-      { subject: 'Water level', text: `${place}: level up ${count} cm in the last hour, still rising.` },
+    buildMessages: (placeName: string, quantity: number) => [
+      {
+        subject: 'Water level',
+        text: `${placeName}: level up ${quantity} cm in the last hour, still rising.`,
+      },
       {
         subject: 'Road closed',
-        text: `${place}: access road flooded. The diversion takes ${count} minutes longer.`,
+        text: `${placeName}: access road flooded. The diversion takes ${quantity} minutes longer.`,
       },
       {
         subject: 'Sandbags',
-        text: `${count} pallets of filled sandbags are ready for collection. Destination: ${place}.`,
+        text: `${quantity} pallets of filled sandbags are ready for collection. Destination: ${placeName}.`,
       },
       {
         subject: 'Fuel',
-        text: `The tanker arrives in ${count} minutes. Refuelling by parking area, pumps first.`,
+        text: `The tanker arrives in ${quantity} minutes. Refuelling by parking area, pumps first.`,
       },
       {
         subject: 'Seepage',
-        text: `${place}: seepage over a length of ${count} m, water runs clear. Adviser is on the way.`,
+        text: `${placeName}: seepage over a length of ${quantity} m, water runs clear. Adviser is on the way.`,
       },
-      { subject: 'Accommodation', text: `${count} more camp beds are set up in the sports hall.` },
+      { subject: 'Accommodation', text: `${quantity} more camp beds are set up in the sports hall.` },
     ],
   },
   de: {
@@ -106,7 +109,7 @@ export const sampleTexts = defineMessages({
     controlMark: 'erledigt',
     formation: (formationNumber) => `Kontingent ${formationNumber}`,
     notes: ['Ablösung nach 24 Stunden nötig', 'Führt 500 Sandsäcke mit', 'Benötigt Stromanschluss'],
-    places: [
+    placeNames: [
       'Norddeich',
       'Altstadtbrücke',
       'Klärwerk',
@@ -139,28 +142,28 @@ export const sampleTexts = defineMessages({
       text: `${SAMPLE_CONTACT_NAME} bittet um Ablösung der Besatzung vor der Nachtschicht.`,
     },
     correctionText: 'Zahl falsch aufgenommen, auf Rückfrage bestätigt.',
-    messages: (place, count) => [
+    buildMessages: (placeName, quantity) => [
       {
         subject: 'Pegelmeldung',
-        text: `${place}: Pegel in der letzten Stunde um ${count} cm gestiegen, weiter steigend.`,
+        text: `${placeName}: Pegel in der letzten Stunde um ${quantity} cm gestiegen, weiter steigend.`,
       },
       {
         subject: 'Straßensperrung',
-        text: `${place}: Zufahrt überflutet. Die Umleitung dauert ${count} Minuten länger.`,
+        text: `${placeName}: Zufahrt überflutet. Die Umleitung dauert ${quantity} Minuten länger.`,
       },
       {
         subject: 'Sandsäcke',
-        text: `${count} Paletten gefüllte Sandsäcke stehen zur Abholung bereit. Ziel: ${place}.`,
+        text: `${quantity} Paletten gefüllte Sandsäcke stehen zur Abholung bereit. Ziel: ${placeName}.`,
       },
       {
         subject: 'Betriebsstoff',
-        text: `Tankwagen trifft in ${count} Minuten ein. Betankung nach Stellplätzen, Pumpen zuerst.`,
+        text: `Tankwagen trifft in ${quantity} Minuten ein. Betankung nach Stellplätzen, Pumpen zuerst.`,
       },
       {
         subject: 'Sickerstelle',
-        text: `${place}: Sickerstelle auf ${count} m Länge, Wasser klar. Fachberater ist unterwegs.`,
+        text: `${placeName}: Sickerstelle auf ${quantity} m Länge, Wasser klar. Fachberater ist unterwegs.`,
       },
-      { subject: 'Unterkunft', text: `In der Sporthalle stehen ${count} weitere Feldbetten bereit.` },
+      { subject: 'Unterkunft', text: `In der Sporthalle stehen ${quantity} weitere Feldbetten bereit.` },
     ],
   },
 });

@@ -56,7 +56,7 @@ export function buildCheckInInput({ random, texts, endMs }: Simulation, unitInde
         : `${town.slice(0, 3).toUpperCase()}-${org.charAt(0)}${'WKS'.charAt(vehicleIndex)} ${101 + unitIndex}`,
   }));
   const formationIndex = Math.floor(unitIndex / UNITS_PER_FORMATION);
-  const hasContact = unitIndex === 0 || random.drawBoolean(0.85);
+  const hasContact = unitIndex === 0 || random.generateBoolean(0.85);
   return {
     org,
     ...parseStrength(strength),
@@ -71,14 +71,14 @@ export function buildCheckInInput({ random, texts, endMs }: Simulation, unitInde
         : null,
     home_station: town,
     formation: formationIndex % 2 === 1 ? texts.formation((formationIndex + 1) / 2) : null,
-    parking_area: `${random.pickItem(['A', 'B', 'C', 'D'])}${random.drawInteger(1, 12)}`,
+    parking_area: `${random.pickItem(['A', 'B', 'C', 'D'])}${random.generateInteger(1, 12)}`,
     ...(hasContact && {
       contact_name: unitIndex === 0 ? SAMPLE_CONTACT_NAME : random.pickItem(CONTACT_NAMES),
-      contact_phone: `0171 39200${random.drawInteger(10, 99)}`,
+      contact_phone: `0171 39200${random.generateInteger(10, 99)}`,
     }),
-    notes: random.drawBoolean(0.15) ? random.pickItem(texts.notes) : null,
+    notes: random.generateBoolean(0.15) ? random.pickItem(texts.notes) : null,
     diesel_liters: taskKind === 'pumping' ? 120 : null,
     bed_count: unitIndex % 20 === 4 ? 2 : null,
-    vegetarian_count: random.drawBoolean(0.4) ? 1 : null,
+    vegetarian_count: random.generateBoolean(0.4) ? 1 : null,
   };
 }

@@ -1,7 +1,7 @@
 export interface SeededRandom {
   /** From `min` to `max`, both included. */
-  drawInteger(min: number, max: number): number;
-  drawBoolean(probability: number): boolean;
+  generateInteger(min: number, max: number): number;
+  generateBoolean(probability: number): boolean;
   /** `items` must not be empty. */
   pickItem<Item>(items: readonly Item[]): Item;
 }
@@ -10,14 +10,14 @@ export interface SeededRandom {
 export function createSeededRandom(seed: number): SeededRandom {
   let state = seed >>> 0;
 
-  function drawFraction(): number {
+  function generateFraction(): number {
     state = (Math.imul(state, 1_664_525) + 1_013_904_223) >>> 0;
     return state / 2 ** 32;
   }
 
   return {
-    drawInteger: (min, max) => min + Math.floor(drawFraction() * (max - min + 1)),
-    drawBoolean: (probability) => drawFraction() < probability,
-    pickItem: <Item>(items: readonly Item[]) => items[Math.floor(drawFraction() * items.length)] as Item,
+    generateInteger: (min, max) => min + Math.floor(generateFraction() * (max - min + 1)),
+    generateBoolean: (probability) => generateFraction() < probability,
+    pickItem: <Item>(items: readonly Item[]) => items[Math.floor(generateFraction() * items.length)] as Item,
   };
 }

@@ -42,7 +42,7 @@ export type SampleAction = (simulation: Simulation) => Promise<false | void>;
 
 /** All picked units have the same `taskKind`. */
 export function pickUnits({ units, random }: Simulation, status: UnitStatus, maxCount = 1): SimulatedUnit[] {
-  const offset = random.drawInteger(0, units.length);
+  const offset = random.generateInteger(0, units.length);
   const pickedUnits: SimulatedUnit[] = [];
   for (let index = 0; index < units.length && pickedUnits.length < maxCount; index++) {
     const unit = units[(offset + index) % units.length];
@@ -53,5 +53,5 @@ export function pickUnits({ units, random }: Simulation, status: UnitStatus, max
 }
 
 export function countUnits({ units }: Simulation, status: UnitStatus): number {
-  return units.reduce((count, unit) => count + Number(unit.status === status), 0);
+  return units.reduce((unitCount, unit) => unitCount + Number(unit.status === status), 0);
 }

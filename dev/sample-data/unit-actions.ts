@@ -19,9 +19,9 @@ export async function checkInNextUnit(simulation: Simulation): Promise<void> {
   units.push({ id, status: 'resting', crew: Number(input.crew), taskKind: getTaskKind(units.length) });
 }
 
-async function openTask(simulation: Simulation, units: SimulatedUnit[]): Promise<void> {
+async function createTaskForUnits(simulation: Simulation, units: SimulatedUnit[]): Promise<void> {
   const { context, executeCommand, random, texts } = simulation;
-  const destination = random.pickItem(texts.places);
+  const destination = random.pickItem(texts.placeNames);
   const receipt = await executeCommand(
     'createTask',
     {
@@ -29,7 +29,7 @@ async function openTask(simulation: Simulation, units: SimulatedUnit[]): Promise
       priority: random.pickItem(TASK_PRIORITIES),
       destination,
       reporting_contact: texts.reportingContact,
-      radio_channel: `DMO ${307 + texts.places.indexOf(destination)}`,
+      radio_channel: `DMO ${307 + texts.placeNames.indexOf(destination)}`,
       requester: random.pickItem(texts.commandPosts),
       unit_ids: units.map((unit) => unit.id),
     },
@@ -50,12 +50,12 @@ function pickRestingUnits(
   maxFraction: number,
   maxCount = 1,
 ): SimulatedUnit[] {
-  const freeCount =
+  const remainingCapacity =
     Math.max(1, Math.floor(maxFraction * simulation.units.length)) - countUnits(simulation, status);
   return pickUnits(
     simulation,
     'resting',
-    Math.min(maxCount, freeCount, countUnits(simulation, 'resting') - 1),
+    Math.min(maxCount, remainingCapacity, countUnits(simulation, 'resting') - 1),
   );
 }
 
@@ -64,9 +64,9 @@ export async function dispatchUnits(simulation: Simulation): Promise<false | voi
     simulation,
     'deployed',
     MAX_DEPLOYED_FRACTION,
-    simulation.random.drawInteger(1, 3),
+    simulation.random.generateInteger(1, 3),
   );
-  return units.length > 0 && openTask(simulation, units);
+  return units.length > 0 && createTaskForUnits(simulation, units);
 }
 
 /** True if the oldest task would soon cause a relief alert, which is after 4 hours by default. */
@@ -76,11 +76,11 @@ export function isReliefDue({ context, openTasks: [task] }: Simulation): boolean
 
 export async function completeOpenTask(
   simulation: Simulation,
-  restPeriodMin = simulation.random.drawBoolean(0.3) ? 30 : null,
+  restPeriodMin = simulation.random.generateBoolean(0.3) ? 30 : null,
 ): Promise<false | void> {
   const { executeCommand, random, openTasks } = simulation;
   const [task] = openTasks.splice(
-    isReliefDue(simulation) ? 0 : random.drawInteger(0, Math.floor(openTasks.length / 2)),
+    isReliefDue(simulation) ? 0 : random.generateInteger(0, Math.floor(openTasks.length / 2)),
     1,
   );
   if (!task) return false;
@@ -127,8 +127,8 @@ export async function changeStrength(simulation: Simulation): Promise<false | vo
   const { executeCommand, random } = simulation;
   const [unit] = pickUnits(simulation, 'resting');
   if (!unit) return false;
-  unit.crew += unit.crew > 1 && random.drawBoolean(0.5) ? -1 : 1;
-  const mode = random.drawBoolean(0.7) ? 'change' : 'correction';
+  unit.crew += unit.crew > 1 && random.generateBoolean(0.5) ? -1 : 1;
+  const mode = random.generateBoolean(0.7) ? 'change' : 'correction';
   await executeCommand('updateUnit', {
     crew: unit.crew,
     mode,

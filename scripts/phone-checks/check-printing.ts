@@ -41,9 +41,9 @@ export async function checkPrinting(): Promise<void> {
         assertContent?.(pages, fileName);
         pageCounts.push(pages.length);
       }
-      const [webKitCount = 0, chromiumCount = 0] = pageCounts;
-      const summary = `${name}: ${webKitCount} pages in WebKit, ${chromiumCount} in Chromium`;
-      assert.ok(Math.abs(webKitCount - chromiumCount) <= Math.ceil(chromiumCount / 10), summary);
+      const [webKitPageCount = 0, chromiumPageCount = 0] = pageCounts;
+      const summary = `${name}: ${webKitPageCount} pages in WebKit, ${chromiumPageCount} in Chromium`;
+      assert.ok(Math.abs(webKitPageCount - chromiumPageCount) <= Math.ceil(chromiumPageCount / 10), summary);
       console.log(`ok: ${summary}`);
     }
   } finally {

@@ -28,7 +28,7 @@ interface PrintCase {
   assertContent?: (pages: PrintedPage[], fileName: string) => void;
 }
 
-/** What a continuation page may start with: a heading or a table header, without white space. */
+/** The expected start of a continuation page: a heading or a table header, without white space. */
 const PAGE_START_PATTERNS: Record<Extract<DeploymentExportKind, `${string}_pdf`>, RegExp> = {
   logbook_pdf: /^(Lfd\.Nr\.|Einträge|Integrität|Hashjedes)/,
   integrity_pdf: /^(Lfd\.Nr\.|Einträge|Hashjedes|Verfasser)/,

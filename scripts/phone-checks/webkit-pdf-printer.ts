@@ -5,7 +5,7 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 import type { PdfPrinter } from '../../src/core/ports/pdf-printer';
 
-const REQUIREMENTS = 'it needs the Debian packages python3-gi, gir1.2-webkit2-4.1, xvfb and xauth';
+const PREREQUISITES_MESSAGE = 'it needs the Debian packages python3-gi, gir1.2-webkit2-4.1, xvfb and xauth';
 
 interface WebKitPdfPrinter extends PdfPrinter {
   close(): void;
@@ -20,7 +20,7 @@ export async function startWebKitPdfPrinter(temporaryDirectory: string): Promise
     stdio: ['pipe', 'pipe', 'inherit'],
   });
   await once(child, 'spawn').catch((cause: unknown) => {
-    throw new Error(`Cannot start WebKitGTK; ${REQUIREMENTS}`, { cause });
+    throw new Error(`Cannot start WebKitGTK; ${PREREQUISITES_MESSAGE}`, { cause });
   });
   // An early exit is reported by the missing response.
   child.stdin.on('error', () => undefined);
@@ -30,7 +30,7 @@ export async function startWebKitPdfPrinter(temporaryDirectory: string): Promise
     async printHtml(html, layout) {
       const outputPath = path.join(temporaryDirectory, `webkit-${requestCount++}.pdf`);
       child.stdin.write(`${JSON.stringify({ html, layout, output_path: outputPath })}\n`);
-      const { value = `the process ended; ${REQUIREMENTS}` } = await responses.next();
+      const { value = `the process ended; ${PREREQUISITES_MESSAGE}` } = await responses.next();
       if (value !== 'ok') throw new Error(`WebKitGTK failed: ${value}`);
       return new Uint8Array(await readFile(outputPath));
     },

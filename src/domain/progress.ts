@@ -1,4 +1,5 @@
 import { AppError } from './errors/app-error';
+import { sleep } from './sleep';
 
 /** Options of every long-running operation. */
 export interface ProgressOptions {
@@ -25,7 +26,7 @@ export function createTimeSlicer(signal?: AbortSignal): TimeSlicer {
   return {
     isExpired: () => signal?.aborted === true || performance.now() > deadline,
     async yieldToEventLoop() {
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await sleep(0);
       throwIfCancelled(signal);
       deadline = performance.now() + TIME_SLICE_MS;
     },

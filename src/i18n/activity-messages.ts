@@ -13,8 +13,8 @@ export const activityMessages = defineMessages({
     brokenAt: (seq: number) => `Broken at entry ${seq}`,
     verifiedAt: (time: string) => `Verified ${time}`,
     allIntact: 'All logbooks are intact.',
-    someBroken: (count: number) =>
-      `${formatCount(count, 'logbook fails', 'logbooks fail')} the verification.`,
+    someBroken: (deploymentCount: number) =>
+      `${formatCount(deploymentCount, 'logbook fails', 'logbooks fail')} the verification.`,
     breakAdvice: 'Work can go on, and every export states the break. An intact backup repairs the logbook.',
     restore: 'Restore',
     noRecords: 'No activity yet',
@@ -23,7 +23,7 @@ export const activityMessages = defineMessages({
     missingDeployment: 'Deployment is missing from the database',
     entry: (seq: string) => `Entry ${seq}`,
     port: (port: string) => `Port ${port}`,
-    redactedEntries: (count: number) => `${formatCount(count, 'entry', 'entries')} redacted`,
+    redactedEntries: (entryCount: number) => `${formatCount(entryCount, 'entry', 'entries')} redacted`,
     liveBackupStarted: 'Live backup started',
     checkpointUnreadable:
       'The phone’s note of where one logbook ends was unreadable, so removed final entries could not be detected. All other checks ran.',
@@ -50,8 +50,8 @@ export const activityMessages = defineMessages({
     brokenAt: (seq) => `Bruch bei Eintrag ${seq}`,
     verifiedAt: (time) => `Geprüft ${time}`,
     allIntact: 'Alle Tagebücher sind intakt.',
-    someBroken: (count) =>
-      `${formatCount(count, 'Tagebuch besteht', 'Tagebücher bestehen')} die Prüfung nicht.`,
+    someBroken: (deploymentCount) =>
+      `${formatCount(deploymentCount, 'Tagebuch besteht', 'Tagebücher bestehen')} die Prüfung nicht.`,
     breakAdvice:
       'Die Arbeit kann weitergehen, jeder Export weist den Bruch aus. Eine intakte Sicherung repariert das Tagebuch.',
     restore: 'Wiederherstellen',
@@ -61,7 +61,7 @@ export const activityMessages = defineMessages({
     missingDeployment: 'Einsatz fehlt in der Datenbank',
     entry: (seq) => `Eintrag ${seq}`,
     port: (port) => `Port ${port}`,
-    redactedEntries: (count) => `${formatCount(count, 'Eintrag', 'Einträge')} geschwärzt`,
+    redactedEntries: (entryCount) => `${formatCount(entryCount, 'Eintrag', 'Einträge')} geschwärzt`,
     liveBackupStarted: 'Live-Sicherung gestartet',
     checkpointUnreadable:
       'Der Vermerk des Telefons über das Ende eines Tagebuchs war nicht lesbar. Entfernte letzte Einträge waren daher nicht erkennbar. Alle anderen Prüfungen liefen.',

@@ -3,15 +3,15 @@ import { defineMessages, formatCount } from './define-messages';
 export const announcedUnitMessages = defineMessages({
   en: {
     title: 'Announced units',
-    expectedCount: (count: number) => `${formatCount(count, 'unit', 'units')} expected`,
-    unknownStrengthCount: (count: number) => `${count} without a strength`,
+    expectedCount: (unitCount: number) => `${formatCount(unitCount, 'unit', 'units')} expected`,
+    unknownStrengthCount: (unitCount: number) => `${unitCount} without a strength`,
     emptyTitle: 'No unit is expected',
     emptyHint: 'Import a list or announce a unit. When it arrives, one tap opens its prefilled check-in.',
     importList: 'Import list',
     announceUnit: 'Announce unit',
     expectedAt: 'Expected arrival',
     expectedTime: (time: string) => `expected ${time}`,
-    announced: (count: number) => `${formatCount(count, 'unit', 'units')} announced`,
+    announced: (unitCount: number) => `${formatCount(unitCount, 'unit', 'units')} announced`,
     knownStates: {
       expected: 'Announced',
       present: 'Checked in',
@@ -25,13 +25,13 @@ export const announcedUnitMessages = defineMessages({
     cancelUnit: 'No longer expect',
     cancelled: (unitName: string) => `${unitName} is no longer expected`,
     cancelAll: 'Clear the list',
-    cancelAllHint: (count: number) =>
-      `${formatCount(count, 'unit', 'units')} will no longer be expected. The logbook records this.`,
+    cancelAllHint: (unitCount: number) =>
+      `${formatCount(unitCount, 'unit', 'units')} will no longer be expected. The logbook records this.`,
   },
   de: {
     title: 'Angekündigte Einheiten',
-    expectedCount: (count) => `${formatCount(count, 'Einheit', 'Einheiten')} erwartet`,
-    unknownStrengthCount: (count) => `${count} ohne Stärkeangabe`,
+    expectedCount: (unitCount) => `${formatCount(unitCount, 'Einheit', 'Einheiten')} erwartet`,
+    unknownStrengthCount: (unitCount) => `${unitCount} ohne Stärkeangabe`,
     emptyTitle: 'Keine Einheit wird erwartet',
     emptyHint:
       'Liste importieren oder Einheit ankündigen. Bei der Ankunft öffnet ein Tipp die ausgefüllte Anmeldung.',
@@ -39,7 +39,7 @@ export const announcedUnitMessages = defineMessages({
     announceUnit: 'Einheit ankündigen',
     expectedAt: 'Erwartete Ankunft',
     expectedTime: (time) => `erwartet ${time}`,
-    announced: (count) => `${formatCount(count, 'Einheit', 'Einheiten')} angekündigt`,
+    announced: (unitCount) => `${formatCount(unitCount, 'Einheit', 'Einheiten')} angekündigt`,
     knownStates: {
       expected: 'Angekündigt',
       present: 'Angemeldet',
@@ -53,7 +53,7 @@ export const announcedUnitMessages = defineMessages({
     cancelUnit: 'Nicht mehr erwarten',
     cancelled: (unitName) => `${unitName} wird nicht mehr erwartet`,
     cancelAll: 'Liste leeren',
-    cancelAllHint: (count) =>
-      `${formatCount(count, 'Einheit wird', 'Einheiten werden')} nicht mehr erwartet. Das Einsatztagebuch hält das fest.`,
+    cancelAllHint: (unitCount) =>
+      `${formatCount(unitCount, 'Einheit wird', 'Einheiten werden')} nicht mehr erwartet. Das Einsatztagebuch hält das fest.`,
   },
 });

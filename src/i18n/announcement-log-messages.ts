@@ -3,19 +3,25 @@ import { defineMessages, formatCount } from './define-messages';
 /** The subject for each event type. */
 export const announcementLogMessages = defineMessages({
   en: {
-    units_announced: (count: number) => `Announced: ${formatCount(count, 'unit', 'units')}`,
-    announcements_updated: (count: number) => `Announcement changed: ${formatCount(count, 'unit', 'units')}`,
-    announcements_fulfilled: (count: number) =>
-      `Announced and already here: ${formatCount(count, 'unit', 'units')}`,
-    announcements_cancelled: (count: number) => `No longer expected: ${formatCount(count, 'unit', 'units')}`,
-    announcements_restored: (count: number) => `Expected again: ${formatCount(count, 'unit', 'units')}`,
+    units_announced: (unitCount: number) => `Announced: ${formatCount(unitCount, 'unit', 'units')}`,
+    announcements_updated: (unitCount: number) =>
+      `Announcement changed: ${formatCount(unitCount, 'unit', 'units')}`,
+    announcements_fulfilled: (unitCount: number) =>
+      `Announced and already here: ${formatCount(unitCount, 'unit', 'units')}`,
+    announcements_cancelled: (unitCount: number) =>
+      `No longer expected: ${formatCount(unitCount, 'unit', 'units')}`,
+    announcements_restored: (unitCount: number) =>
+      `Expected again: ${formatCount(unitCount, 'unit', 'units')}`,
   },
   de: {
-    units_announced: (count) => `Angekündigt: ${formatCount(count, 'Einheit', 'Einheiten')}`,
-    announcements_updated: (count) => `Ankündigung geändert: ${formatCount(count, 'Einheit', 'Einheiten')}`,
-    announcements_fulfilled: (count) =>
-      `Angekündigt und schon da: ${formatCount(count, 'Einheit', 'Einheiten')}`,
-    announcements_cancelled: (count) => `Nicht mehr erwartet: ${formatCount(count, 'Einheit', 'Einheiten')}`,
-    announcements_restored: (count) => `Wieder erwartet: ${formatCount(count, 'Einheit', 'Einheiten')}`,
+    units_announced: (unitCount) => `Angekündigt: ${formatCount(unitCount, 'Einheit', 'Einheiten')}`,
+    announcements_updated: (unitCount) =>
+      `Ankündigung geändert: ${formatCount(unitCount, 'Einheit', 'Einheiten')}`,
+    announcements_fulfilled: (unitCount) =>
+      `Angekündigt und schon da: ${formatCount(unitCount, 'Einheit', 'Einheiten')}`,
+    announcements_cancelled: (unitCount) =>
+      `Nicht mehr erwartet: ${formatCount(unitCount, 'Einheit', 'Einheiten')}`,
+    announcements_restored: (unitCount) =>
+      `Wieder erwartet: ${formatCount(unitCount, 'Einheit', 'Einheiten')}`,
   },
 });

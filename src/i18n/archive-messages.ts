@@ -6,8 +6,8 @@ export const archiveMessages = defineMessages({
     explanation:
       'Archiving seals the logbook for good. The deployment can still be viewed and exported, but nothing can be added or corrected.',
     endedAt: 'End of the deployment',
-    presentUnits: (count: number) => `Still present, will be checked out (${count})`,
-    openTasks: (count: number) => `Open tasks, will be closed (${count})`,
+    presentUnits: (unitCount: number) => `Still present, will be checked out (${unitCount})`,
+    openTasks: (taskCount: number) => `Open tasks, will be closed (${taskCount})`,
     taskOutcome: (unitCount: number): string =>
       unitCount > 0
         ? `${formatCount(unitCount, 'unit', 'units')} · counts as completed`
@@ -16,8 +16,8 @@ export const archiveMessages = defineMessages({
     archive: 'Archive',
     confirmTitle: 'Archive and seal?',
     confirmEnd: (name: string, time: string) => `“${name}” ends at ${time}.`,
-    confirmUnits: (count: number) =>
-      `The hours of ${formatCount(count, 'unit', 'units')} still present count until then.`,
+    confirmUnits: (unitCount: number) =>
+      `The hours of ${formatCount(unitCount, 'unit', 'units')} still present count until then.`,
     acknowledgement: 'I understand that this cannot be undone.',
     confirm: 'Archive and seal',
     archiveTitle: 'Archive',
@@ -35,7 +35,7 @@ export const archiveMessages = defineMessages({
     open: 'Open',
     name: 'Name',
     successorSuffix: ' (continued)',
-    includeUnits: (count: number) => `Carry over ${formatCount(count, 'unit', 'units')}`,
+    includeUnits: (unitCount: number) => `Carry over ${formatCount(unitCount, 'unit', 'units')}`,
     includeUnitsHint:
       'The units that archiving checked out are checked in again at the new start, without their tasks.',
     createSuccessor: 'Start successor deployment',
@@ -45,8 +45,8 @@ export const archiveMessages = defineMessages({
     explanation:
       'Das Archivieren versiegelt das Einsatztagebuch endgültig. Ansehen und Exportieren bleiben möglich, Ergänzen und Korrigieren nicht.',
     endedAt: 'Einsatzende',
-    presentUnits: (count) => `Noch anwesend, wird abgemeldet (${count})`,
-    openTasks: (count) => `Offene Aufträge, werden beendet (${count})`,
+    presentUnits: (unitCount) => `Noch anwesend, wird abgemeldet (${unitCount})`,
+    openTasks: (taskCount) => `Offene Aufträge, werden beendet (${taskCount})`,
     taskOutcome: (unitCount) =>
       unitCount > 0
         ? `${formatCount(unitCount, 'Einheit', 'Einheiten')} · gilt als erledigt`
@@ -55,8 +55,8 @@ export const archiveMessages = defineMessages({
     archive: 'Archivieren',
     confirmTitle: 'Archivieren und versiegeln?',
     confirmEnd: (name, time) => `„${name}“ endet am ${time}.`,
-    confirmUnits: (count) =>
-      `Bis dahin zählen die Stunden von ${formatCount(count, 'noch anwesenden Einheit', 'noch anwesenden Einheiten')}.`,
+    confirmUnits: (unitCount) =>
+      `Bis dahin zählen die Stunden von ${formatCount(unitCount, 'noch anwesenden Einheit', 'noch anwesenden Einheiten')}.`,
     acknowledgement: 'Mir ist klar, dass das endgültig ist.',
     confirm: 'Archivieren und versiegeln',
     archiveTitle: 'Archiv',
@@ -74,7 +74,7 @@ export const archiveMessages = defineMessages({
     open: 'Öffnen',
     name: 'Name',
     successorSuffix: ' (Fortsetzung)',
-    includeUnits: (count) => `${formatCount(count, 'Einheit', 'Einheiten')} übernehmen`,
+    includeUnits: (unitCount) => `${formatCount(unitCount, 'Einheit', 'Einheiten')} übernehmen`,
     includeUnitsHint:
       'Die beim Archivieren abgemeldeten Einheiten werden zum neuen Beginn wieder angemeldet, ohne ihre Aufträge.',
     createSuccessor: 'Folgeeinsatz beginnen',

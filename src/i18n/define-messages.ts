@@ -40,6 +40,6 @@ export function defineMessages<Messages>(definitions: MessageDefinitions<Message
 }
 
 /** German and English share one plural rule, and Hermes has no `Intl.PluralRules`. */
-export function formatCount(count: number, singular: string, plural: string): string {
-  return formatQuantity(count, count === 1 ? singular : plural);
+export function formatCount(itemCount: number, singular: string, plural: string): string {
+  return formatQuantity(itemCount, itemCount === 1 ? singular : plural);
 }

@@ -25,7 +25,7 @@ export const deskMessages = defineMessages({
     logOffline: 'The logbook appears when the phone is back.',
     searchOffline: 'The search needs the phone. It runs when the phone is back.',
     openTasks: (taskCount: number) => `Open tasks: ${taskCount}`,
-    missing: (count: number) => `${count} missing`,
+    missing: (missingCount: number) => `${missingCount} missing`,
   },
   de: {
     logbook: 'Einsatztagebuch',
@@ -51,6 +51,6 @@ export const deskMessages = defineMessages({
     logOffline: 'Das Tagebuch erscheint, sobald das Telefon erreichbar ist.',
     searchOffline: 'Die Suche braucht das Telefon. Sie läuft, sobald es erreichbar ist.',
     openTasks: (taskCount) => `Offene Aufträge: ${taskCount}`,
-    missing: (count) => (count === 1 ? '1 fehlt' : `${count} fehlen`),
+    missing: (missingCount) => (missingCount === 1 ? '1 fehlt' : `${missingCount} fehlen`),
   },
 });

@@ -36,7 +36,7 @@ export function summarizeEntry({ subject, text }: Pick<LogEntry, 'subject' | 'te
   return `${summary.slice(0, MAX_SUMMARY_LENGTH).replace(/( [\d+/().-]+)* \S*$/, '')} …`;
 }
 
-/** The latest version as text to share. A corrected one says so in its first line. */
+/** The latest version as text to share. The first line of a corrected version names the correction. */
 export function formatLatestVersion({ original, latest }: EntryVersion, language: Language): string {
   if (latest.seq === original.seq) return formatSharedText(original);
   const note = logbookMessages[language].correctedVersion(formatDateTime(latest.ts, language));

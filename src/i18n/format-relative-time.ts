@@ -25,7 +25,7 @@ interface TimeQuestion {
   choices: { label: string; input: TimestampInput }[];
 }
 
-/** What a time field asks about an ambiguous text. Null for any other text. */
+/** The question and the choices for an ambiguous time text. Null for any other text. */
 export function describeTimeQuestion(
   input: TimestampInput,
   now: Date,

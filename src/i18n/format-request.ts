@@ -9,18 +9,20 @@ import { formatResourceCount } from './format-resource-count';
 
 const messages = defineMessages({
   en: {
-    units: (count: number) => formatCount(count, 'unit', 'units'),
+    units: (resourceCount: number) => formatCount(resourceCount, 'unit', 'units'),
     title: (resources: string, destination: string) => `${resources} for ${destination}`,
   },
   de: {
-    units: (count) => formatCount(count, 'Einheit', 'Einheiten'),
+    units: (resourceCount) => formatCount(resourceCount, 'Einheit', 'Einheiten'),
     title: (resources, destination) => `${resources} für ${destination}`,
   },
 });
 
-/** Without a category, `count` is a number of units. */
-export function formatResources(count: number, category: string | null, language: Language): string {
-  return category ? formatResourceCount(category, count, language) : messages[language].units(count);
+/** Without a category, `resourceCount` is a number of units. */
+export function formatResources(resourceCount: number, category: string | null, language: Language): string {
+  return category
+    ? formatResourceCount(category, resourceCount, language)
+    : messages[language].units(resourceCount);
 }
 
 /** The title that a form suggests, such as `2 Pumps for North dike`. Empty without a count and a category. */
@@ -29,11 +31,11 @@ export function formatTaskTitle(
   language: Language,
 ): string {
   if (!task.required_count && !task.required_category) return '';
-  const count = task.required_count || 1;
+  const resourceCount = task.required_count || 1;
   const resources =
     task.required_category && task.vehicle_type
-      ? `${count} × ${task.vehicle_type}`
-      : formatResources(count, task.required_category, language);
+      ? `${resourceCount} × ${task.vehicle_type}`
+      : formatResources(resourceCount, task.required_category, language);
   const destination = task.destination?.trim();
   const title = destination ? messages[language].title(resources, destination) : resources;
   return normalizeSingleLine(title).slice(0, MAX_SHORT_TEXT_LENGTH);

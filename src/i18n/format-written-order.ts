@@ -13,7 +13,7 @@ import { writtenOrderMessages } from './written-order-messages';
 
 export type OrderField = keyof (typeof writtenOrderMessages)['en']['fields'];
 
-/** A closed task says so, so that nobody carries out its order. */
+/** The title of a closed task includes its state, so that its order is not executed. */
 export function formatOrderTitle({ task }: WrittenOrder, language: Language): string {
   const title = writtenOrderMessages[language].numberedTitle(task.task_number);
   return task.state === 'open' ? title : `${title} (${taskLogMessages[language].states[task.state]})`;

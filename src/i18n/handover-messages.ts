@@ -4,7 +4,7 @@ export const handoverMessages = defineMessages({
   en: {
     title: 'Handover briefing',
     onDuty: 'Now on duty',
-    openTasks: (count: number) => `Open tasks: ${count}`,
+    openTasks: (taskCount: number) => `Open tasks: ${taskCount}`,
     reservations: (taskCount: number) => `Reservations: ${taskCount}`,
     announcedUnits: (unitCount: number) => `Announced units: ${unitCount}`,
     moreItems: (itemCount: number) => `and ${itemCount} more`,
@@ -20,7 +20,7 @@ export const handoverMessages = defineMessages({
   de: {
     title: 'Lageeinweisung',
     onDuty: 'Jetzt im Dienst',
-    openTasks: (count) => `Offene Aufträge: ${count}`,
+    openTasks: (taskCount) => `Offene Aufträge: ${taskCount}`,
     reservations: (taskCount) => `Vormerkungen: ${taskCount}`,
     announcedUnits: (unitCount) => `Angekündigte Einheiten: ${unitCount}`,
     moreItems: (itemCount) => `und ${itemCount} weitere`,

@@ -49,10 +49,10 @@ export const importMessages = defineMessages({
     addedAgain: 'Will be added as another unit',
     missingKept: 'Gone from the list, stays expected',
     missingCancelled: 'Gone from the list, no longer expected',
-    cancelMissing: (count: number) =>
-      count === 1
+    cancelMissing: (unitCount: number) =>
+      unitCount === 1
         ? 'No longer expect the unit that is gone'
-        : `No longer expect the ${count} units that are gone`,
+        : `No longer expect the ${unitCount} units that are gone`,
     allSameUnits: 'All are the same units',
     allOtherUnits: 'All are other units',
     resetAnswer: (rowNumber: number) => `Ask again about row ${rowNumber}`,
@@ -66,15 +66,15 @@ export const importMessages = defineMessages({
       unchanged: 'Unchanged',
       skipped: 'Skipped',
     },
-    errorHint: (count: number) =>
-      `${formatCount(count, 'row has an error and is', 'rows have errors and are')} not imported.`,
+    errorHint: (rowCount: number) =>
+      `${formatCount(rowCount, 'row has an error and is', 'rows have errors and are')} not imported.`,
     importAsNotes: 'Keep unreadable values as notes',
     comparing: 'Comparing the list',
-    compareRows: (count: number) => `Compare ${formatCount(count, 'unclear row', 'unclear rows')}`,
+    compareRows: (rowCount: number) => `Compare ${formatCount(rowCount, 'unclear row', 'unclear rows')}`,
     noChanges: 'Continue without changes',
-    applyChanges: (count: number) => `Apply ${formatCount(count, 'change', 'changes')}`,
-    changesApplied: (count: number) => `${formatCount(count, 'change', 'changes')} applied`,
-    importUnits: (count: number) => `Import ${formatCount(count, 'unit', 'units')}`,
+    applyChanges: (changeCount: number) => `Apply ${formatCount(changeCount, 'change', 'changes')}`,
+    changesApplied: (changeCount: number) => `${formatCount(changeCount, 'change', 'changes')} applied`,
+    importUnits: (unitCount: number) => `Import ${formatCount(unitCount, 'unit', 'units')}`,
   },
   de: {
     fileCaption: 'Aus einer Datei',
@@ -130,8 +130,8 @@ export const importMessages = defineMessages({
     addedAgain: 'Wird als weitere Einheit angelegt',
     missingKept: 'Entfallen, wird weiter erwartet',
     missingCancelled: 'Entfallen, wird nicht mehr erwartet',
-    cancelMissing: (count) =>
-      `${formatCount(count, 'entfallene Einheit', 'entfallene Einheiten')} nicht mehr erwarten`,
+    cancelMissing: (unitCount) =>
+      `${formatCount(unitCount, 'entfallene Einheit', 'entfallene Einheiten')} nicht mehr erwarten`,
     allSameUnits: 'Alle sind dieselben Einheiten',
     allOtherUnits: 'Alle sind andere Einheiten',
     resetAnswer: (rowNumber) => `Zu Zeile ${rowNumber} erneut fragen`,
@@ -145,14 +145,14 @@ export const importMessages = defineMessages({
       unchanged: 'Unverändert',
       skipped: 'Ausgelassen',
     },
-    errorHint: (count) =>
-      `${formatCount(count, 'Zeile ist fehlerhaft und wird', 'Zeilen sind fehlerhaft und werden')} nicht importiert.`,
+    errorHint: (rowCount) =>
+      `${formatCount(rowCount, 'Zeile ist fehlerhaft und wird', 'Zeilen sind fehlerhaft und werden')} nicht importiert.`,
     importAsNotes: 'Unlesbare Werte als Bemerkung übernehmen',
     comparing: 'Liste wird abgeglichen',
-    compareRows: (count) => `${formatCount(count, 'unklare Zeile', 'unklare Zeilen')} vergleichen`,
+    compareRows: (rowCount) => `${formatCount(rowCount, 'unklare Zeile', 'unklare Zeilen')} vergleichen`,
     noChanges: 'Ohne Änderungen fortfahren',
-    applyChanges: (count) => `${formatCount(count, 'Änderung', 'Änderungen')} übernehmen`,
-    changesApplied: (count) => `${formatCount(count, 'Änderung', 'Änderungen')} übernommen`,
-    importUnits: (count) => `${formatCount(count, 'Einheit', 'Einheiten')} importieren`,
+    applyChanges: (changeCount) => `${formatCount(changeCount, 'Änderung', 'Änderungen')} übernehmen`,
+    changesApplied: (changeCount) => `${formatCount(changeCount, 'Änderung', 'Änderungen')} übernommen`,
+    importUnits: (unitCount) => `${formatCount(unitCount, 'Einheit', 'Einheiten')} importieren`,
   },
 });

@@ -1,6 +1,6 @@
 import { defineMessages } from './define-messages';
 
-/** What all LAN pages share. */
+/** The messages of all LAN pages. */
 export const lanPageMessages = defineMessages({
   en: {
     languageName: 'English',

@@ -1,6 +1,6 @@
 import { defineMessages, formatCount } from './define-messages';
 
-/** The wording of a situation report. */
+/** The text templates of a situation report. */
 export const situationTextMessages = defineMessages({
   en: {
     subject: (reportNumber: number) => `Situation report no. ${reportNumber}`,
@@ -48,9 +48,9 @@ export const situationTextMessages = defineMessages({
     chainBroken: (seq: number) => `hash chain broken at no. ${seq}`,
     unitSince: (unitLabel: string, time: string) => `${unitLabel} since ${time}`,
     unitExpectedAt: (unitName: string, time: string) => `${unitName} at ${time}`,
-    unitCount: (count: number) => formatCount(count, 'unit', 'units'),
-    vehicleCount: (count: number) => formatCount(count, 'vehicle', 'vehicles'),
-    trailerCount: (count: number) => formatCount(count, 'trailer', 'trailers'),
+    unitCount: (unitCount: number) => formatCount(unitCount, 'unit', 'units'),
+    vehicleCount: (vehicleCount: number) => formatCount(vehicleCount, 'vehicle', 'vehicles'),
+    trailerCount: (trailerCount: number) => formatCount(trailerCount, 'trailer', 'trailers'),
   },
   de: {
     subject: (reportNumber) => `Lagemeldung Nr. ${reportNumber}`,
@@ -98,8 +98,8 @@ export const situationTextMessages = defineMessages({
     chainBroken: (seq) => `Hashkette bei Nr. ${seq} unterbrochen`,
     unitSince: (unitLabel, time) => `${unitLabel} seit ${time}`,
     unitExpectedAt: (unitName, time) => `${unitName} um ${time}`,
-    unitCount: (count) => formatCount(count, 'Einheit', 'Einheiten'),
-    vehicleCount: (count) => formatCount(count, 'Fahrzeug', 'Fahrzeuge'),
-    trailerCount: (count) => `${count}\u00a0Anhänger`,
+    unitCount: (unitCount) => formatCount(unitCount, 'Einheit', 'Einheiten'),
+    vehicleCount: (vehicleCount) => formatCount(vehicleCount, 'Fahrzeug', 'Fahrzeuge'),
+    trailerCount: (trailerCount) => `${trailerCount}\u00a0Anhänger`,
   },
 });

@@ -1,6 +1,6 @@
 import { defineMessages, formatCount } from './define-messages';
 
-/** What the gate and the desk share. */
+/** The messages that the gate and the desk share. */
 export const stationMessages = defineMessages({
   en: {
     titles: { terminal: 'Gate', desk: 'Desk' },

@@ -4,7 +4,7 @@ import { unitStateMessages } from './status-messages';
 export const unitListMessages = defineMessages({
   en: {
     search: 'Search units',
-    unitCount: (count: number) => formatCount(count, 'unit', 'units'),
+    unitCount: (unitCount: number) => formatCount(unitCount, 'unit', 'units'),
     status: 'Status',
     statusFilters: {
       ...unitStateMessages.en,
@@ -20,7 +20,7 @@ export const unitListMessages = defineMessages({
     sort: 'Order',
     sortOrders: { newest: 'Newest first', number: 'By number', longest_wait: 'Longest in status' },
     resetFilter: 'Reset filter',
-    showUnits: (count: number) => `Show ${formatCount(count, 'unit', 'units')}`,
+    showUnits: (unitCount: number) => `Show ${formatCount(unitCount, 'unit', 'units')}`,
     overdue: (duration: string) => `${duration}, overdue`,
     until: (time: string) => `until ${time}`,
     leaves: (time: string) => `Leaves: ${time}`,
@@ -45,7 +45,7 @@ export const unitListMessages = defineMessages({
   'en-US': { selectFormation: 'ST or TF' },
   de: {
     search: 'Einheiten suchen',
-    unitCount: (count) => formatCount(count, 'Einheit', 'Einheiten'),
+    unitCount: (unitCount) => formatCount(unitCount, 'Einheit', 'Einheiten'),
     status: 'Status',
     statusFilters: {
       ...unitStateMessages.de,
@@ -61,7 +61,7 @@ export const unitListMessages = defineMessages({
     sort: 'Reihenfolge',
     sortOrders: { newest: 'Neueste zuerst', number: 'Nach Nummer', longest_wait: 'Am längsten im Status' },
     resetFilter: 'Filter zurücksetzen',
-    showUnits: (count) => `${formatCount(count, 'Einheit', 'Einheiten')} anzeigen`,
+    showUnits: (unitCount) => `${formatCount(unitCount, 'Einheit', 'Einheiten')} anzeigen`,
     overdue: (duration) => `${duration}, überfällig`,
     until: (time) => `bis ${time}`,
     leaves: (time) => `Rückt ab: ${time}`,

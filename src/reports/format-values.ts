@@ -9,9 +9,9 @@ export function formatZonedTime(timestamp: Timestamp, language: Language): strin
   return `${formatDateTime(timestamp, language)} (${formatUtcOffset(timestamp)})`;
 }
 
-/** Adds the UTC offset only if it differs from that of `reference`, as after a change to summer time. */
-export function formatTableTime(timestamp: Timestamp, reference: Timestamp, language: Language): string {
-  const hasSameOffset = formatUtcOffset(timestamp) === formatUtcOffset(reference);
+/** Adds the UTC offset only if it differs from that of `referenceTime`, as after a change to summer time. */
+export function formatTableTime(timestamp: Timestamp, referenceTime: Timestamp, language: Language): string {
+  const hasSameOffset = formatUtcOffset(timestamp) === formatUtcOffset(referenceTime);
   return (hasSameOffset ? formatDateTime : formatZonedTime)(timestamp, language);
 }
 

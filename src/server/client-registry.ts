@@ -9,7 +9,7 @@ const MAX_STATION_COUNT = 32;
 
 type StationUpdate = KnownStation & Partial<Omit<StationStatus, 'isConnected' | 'disconnectedAt'>>;
 
-const UNREPORTED_VALUES = {
+const DEFAULT_STATION_VALUES = {
   level: 'terminal',
   stationName: null,
   operatorName: null,
@@ -40,7 +40,7 @@ export interface ClientRegistry {
   listStations(): StationStatus[];
 }
 
-/** The registry outlives a lock, so it asks for the current context on each write. */
+/** The registry persists across a lock, so it calls `getOpenContext` for each write. */
 export async function loadClientRegistry(
   getOpenContext: () => CoreContext,
   onChange: () => void,
@@ -60,7 +60,7 @@ export async function loadClientRegistry(
   }: StationRecord): StationStatus {
     const isConnected = hasReconnected && isRecent({ lastContactMs });
     const disconnectedAt = !isConnected && lastContactMs ? toTimestamp(lastContactMs) : null;
-    return { ...UNREPORTED_VALUES, ...report, isConnected, disconnectedAt };
+    return { ...DEFAULT_STATION_VALUES, ...report, isConnected, disconnectedAt };
   }
 
   async function saveStations(): Promise<void> {

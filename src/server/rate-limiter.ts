@@ -4,7 +4,7 @@ import { MINUTE_MS } from '../domain/time/timestamp';
 
 const MAX_FAILURE_COUNT = 5;
 /** Both the window in which failures count and the length of a block. */
-const PERIOD_MS = MINUTE_MS;
+const FAILURE_WINDOW_MS = MINUTE_MS;
 
 export interface RateLimiter {
   /** Throws `rate_limited` while `address` is blocked. */
@@ -18,7 +18,7 @@ export function createRateLimiter(clock: Clock): RateLimiter {
 
   /** The absolute difference keeps a clock that was set back from prolonging a block. */
   function getRemainingMs(failureTimeMs = 0): number {
-    return PERIOD_MS - Math.abs(clock.getNow().getTime() - failureTimeMs);
+    return FAILURE_WINDOW_MS - Math.abs(clock.getNow().getTime() - failureTimeMs);
   }
 
   function assertNotBlocked(address: string): void {

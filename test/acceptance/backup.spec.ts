@@ -93,7 +93,7 @@ test('a transfer makes the sender read-only, and a new device takes the deployme
   await expect(getButton(page, /^Check in/)).toBeVisible();
 });
 
-test('after a dead battery the spare device carries the extra entries over', async ({
+test('the spare device merges the extra entries of a diverged backup', async ({
   app,
   page,
   secondApp: firstDevice,

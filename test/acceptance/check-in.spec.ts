@@ -180,7 +180,7 @@ test('a possible match is shown side by side, and the answer combines, links or 
   expect(units.slice(3)).toMatchObject([{ previous_unit_id: units[1].id }, { contact_name: 'Mara Test' }]);
 });
 
-test('a walk-in is checked in once although the read after the commit fails, and is listed by name', async ({
+test('a unit without a vehicle is checked in once although the read after the commit fails, and is listed by name', async ({
   app,
   page,
 }) => {
@@ -213,7 +213,7 @@ test('a walk-in is checked in once although the read after the commit fails, and
   );
 });
 
-test('an archived deployment takes no check-in', async ({ app, page }) => {
+test('an archived deployment refuses a check-in', async ({ app, page }) => {
   await app.seedDeployment(({ context, deploymentId }) => archiveDeployment(context, deploymentId, {}));
   await app.openUnlocked('/check-in');
   await expect(page.getByText('Deployment sealed')).toBeVisible();

@@ -18,7 +18,7 @@ async function typeKeys(page, text) {
     await (index % 2 ? page.keyboard.press(part) : page.keyboard.type(part));
 }
 
-test('a message, its reply and a request are taken down from the keyboard alone @req:lan-terminal', async ({
+test('a message, its reply and a request are entered with the keyboard only @req:lan-terminal', async ({
   phone,
   openLanPage,
 }) => {

@@ -1,10 +1,6 @@
 import { expect, test } from '../support/app-fixture';
 
-test('a second tab takes the host over, and the first one can take it back', async ({
-  app,
-  page,
-  context,
-}) => {
+test('a second tab supersedes the first, which reconnects after a reload', async ({ app, page, context }) => {
   await app.seedDeployment(({ checkInTestUnit }) => checkInTestUnit());
   await app.openUnlocked('/dashboard');
   const secondPage = await context.newPage();

@@ -1,5 +1,5 @@
 import { expect, test } from '../support/app-fixture';
-import { resumeAt, setUpDevice } from '../support/device-steps';
+import { lockAndUnlockAt, setUpDevice } from '../support/device-steps';
 import { readPdfText } from '../support/read-pdf';
 import {
   acknowledgeAndConfirm,
@@ -68,7 +68,7 @@ async function issueTask(page) {
 }
 
 async function fileDueReport(page, time) {
-  await resumeAt(page, time);
+  await lockAndUnlockAt(page, time);
   await pressButtons(page, 'Situation report due', 'File report');
   await expect(getText(page, 'Report filed')).toBeVisible();
 }
@@ -96,7 +96,7 @@ async function correctStrength(page) {
 async function addInterruptedEntry(page) {
   await pressButton(page, 'New entry');
   await fillFields(page, { Subject: 'Hydrant 7 is dry' });
-  await resumeAt(page, '09:20');
+  await lockAndUnlockAt(page, '09:20');
   await expect(getField(page, 'Subject')).toHaveValue('Hydrant 7 is dry');
   await pressButton(page, 'Save entry');
   await expect(getButton(page, /Hydrant 7 is dry/)).toBeVisible();
@@ -106,7 +106,7 @@ async function relieveOverdueUnits(page) {
   await pressButton(page.getByTestId('alert-bar'), '2 units overdue for relief');
   await pressButtons(page, /Florian 41.*2\sh 05\smin/, /^Task 1: Lay the supply line/, 'Complete');
   await selectOption(page, '1 h');
-  await resumeAt(page, '10:45');
+  await lockAndUnlockAt(page, '10:45');
   await pressButton(page, 'Complete task');
   await expect(page.getByRole('dialog')).toBeHidden();
   await pressButton(page, 'Back');
@@ -146,24 +146,24 @@ test('a new user runs a four-hour exercise with twelve vehicles @req:force-repor
   await checkInUnits(page, FIRST_ARRIVALS);
   await expect(page.getByTestId('total-strength')).toHaveText('1/11/64/76');
 
-  await resumeAt(page, '08:30');
+  await lockAndUnlockAt(page, '08:30');
   await checkInUnits(page, LATE_ARRIVALS);
   await issueTask(page);
   await fileDueReport(page, '09:00');
   // A lock while the report is read out must not open the next draft.
-  await resumeAt(page, '09:05');
+  await lockAndUnlockAt(page, '09:05');
   await shareFiledReport(page, '1/13/76/90');
   await correctStrength(page);
   await addInterruptedEntry(page);
   await fileDueReport(page, '10:00');
   await shareFiledReport(page, '1/13/66/80');
-  await resumeAt(page, '10:35');
+  await lockAndUnlockAt(page, '10:35');
   await relieveOverdueUnits(page);
   await fileDueReport(page, '11:00');
   await pressButton(page, 'Done');
   await checkOutLateArrivals(page);
 
-  await resumeAt(page, '12:00');
+  await lockAndUnlockAt(page, '12:00');
   await pressButtons(page, 'Archive deployment', 'Archive');
   await acknowledgeAndConfirm(page, 'Archive and seal');
   const masterHash = await getText(page, /^[0-9a-f]{64}$/).textContent();

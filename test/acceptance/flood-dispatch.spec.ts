@@ -3,7 +3,7 @@ import { MINUTE_MS } from '../../src/domain/time/timestamp';
 import { expect, test } from '../support/app-fixture';
 import { createTask } from '../support/commands';
 import { createWriterAndDeployment } from '../support/core-access';
-import { resumeAt } from '../support/device-steps';
+import { lockAndUnlockAt } from '../support/device-steps';
 import {
   fillFields,
   getButton,
@@ -17,7 +17,7 @@ import {
   toggleCheckbox,
 } from '../support/ui-steps';
 
-/** The day before that of `resumeAt`. */
+/** The day before that of `lockAndUnlockAt`. */
 const START_TIME = new Date('2026-07-14T10:00:00+02:00');
 const UNIT_COUNT = 150;
 const DESTINATIONS = ['Norddeich', 'Kläranlage', 'Altstadt', 'Brücke Süd'];
@@ -57,7 +57,7 @@ async function seedFlood({ context, clock }) {
 }
 
 const getAlertBar = (page) => page.getByTestId('alert-bar').filter({ visible: true });
-const searchFor = (scope, text) => scope.getByRole('searchbox').last().fill(text);
+const fillSearchField = (scope, text) => scope.getByRole('searchbox').last().fill(text);
 
 /** Runs `runSteps` from the dashboard and counts the page's pointer events, of which typing causes none. */
 async function countTaps(page, runSteps) {
@@ -95,7 +95,7 @@ async function showDestination(page) {
 
 async function requestExcavators(page) {
   await pressButtons(page, 'Anforderung', /^Benötigte Art/);
-  await searchFor(page, 'Bagger');
+  await fillSearchField(page, 'Bagger');
   await pressButtons(page, /^Bagger/, /^Benötigte Anzahl erhöhen/, /^Benötigte Anzahl erhöhen/);
   await fillFields(page, { 'Melden bis': '1400' });
   await pressButton(page, 'Anforderung speichern');
@@ -111,7 +111,7 @@ async function reservePumps(page) {
 
 async function relieveUnit(page) {
   await openTab(page, 'Einheiten');
-  await searchFor(page, '22/51');
+  await fillSearchField(page, '22/51');
   await pressButton(page, /Heros 22\/51/);
   await pressButton(page, 'Ablösen');
   await expect(getUnitRows(page)).toHaveText([/Heros 24\/51/, /Heros 22\/51/]);
@@ -133,7 +133,7 @@ async function showStrength(page) {
 
 async function assignReturningExcavator(page) {
   await openTab(page, 'Aufträge');
-  await searchFor(page, '41/72');
+  await fillSearchField(page, '41/72');
   await pressButtons(page, /^Treibgut räumen/, /^THW.*#2 Heros 41\/72/, 'Rückkehr');
   await page.getByRole('switch', { name: 'Auftrag abschließen' }).click();
   await pressButtons(page, 'Rückkehr erfassen');
@@ -176,7 +176,7 @@ test('a flood day with 150 units takes few taps for each order of incident comma
   expect(await countTaps(page, showStrength)).toBe(1);
   await assignReturningExcavator(page);
 
-  await resumeAt(page, '06:00');
+  await lockAndUnlockAt(page, '06:00');
   expect(await countTaps(page, dispatchReservedPumps)).toBe(2);
   await expect(getAlertBar(page)).toContainText('Lagemeldung fällig');
   await pressButton(page, 'Später');

@@ -1,9 +1,9 @@
-import { createHash } from 'node:crypto';
 import { logFileSchema } from '../../src/reports/json/log-file';
 import { verifyLogFile } from '../../src/reports/json/verify-log-file';
 import { pickFile } from '../support/browser-actions';
-import { idleUntil, resumeAt, setUpDevice, unlockDevice } from '../support/device-steps';
+import { lockAndUnlockAt, lockByIdleTimeoutAt, setUpDevice, unlockDevice } from '../support/device-steps';
 import { expect, scanQrCode, signIn, test } from '../support/lan-fixture';
+import { lowCostCryptoProvider } from '../support/low-cost-crypto';
 import { createStablePort } from '../support/test-phone';
 import {
   acknowledgeAndConfirm,
@@ -69,7 +69,7 @@ async function checkInAtTerminal(page, openLanPage) {
 
   await expect(page.getByTestId('alert-bar')).toHaveText(/Passende Einheit verfügbar.*Deichwache/);
 
-  await idleUntil(page, '06:30');
+  await lockByIdleTimeoutAt(page, '06:30');
   await expect(getText(terminal, 'Keine Verbindung zum Telefon')).toBeVisible();
   await fillFields(terminal, { Fahrzeug: 'RTW', Funkrufname: 'Rotkreuz 83/1' });
   await pressButton(terminal, 'Anmelden');
@@ -144,7 +144,7 @@ async function anonymiseDeployment(page) {
   await pressButton(page, 'Begriff hinzufügen');
   await expect(page.getByRole('checkbox', { name: /^Okonkwo/ })).toBeChecked();
   // A lock must not drop the added term.
-  await resumeAt(page, '23:10');
+  await lockAndUnlockAt(page, '23:10');
   await pressButton(page, 'Weiter');
   await pressButton(page, 'Einsatz anonymisieren');
   await acknowledgeAndConfirm(page, 'Anonymisieren');
@@ -166,11 +166,11 @@ test('a flood day on two devices ends in a verified logbook without names @req:a
   const terminal = await checkInAtTerminal(page, openLanPage);
   await dispatchFormation(page);
 
-  await resumeAt(page, '14:00');
+  await lockAndUnlockAt(page, '14:00');
   await handOverShift(page, 'Ayşe Demir');
   await completeTaskFromBriefing(page);
 
-  await resumeAt(page, '22:00');
+  await lockAndUnlockAt(page, '22:00');
   await handOverShift(page, 'Łukasz Nowak');
   await pressButton(page, 'Zur Übersicht');
   const transferFile = await createTransferFile(page);
@@ -185,8 +185,7 @@ test('a flood day on two devices ends in a verified logbook without names @req:a
   const json = (await downloadWithButton(secondPage, 'Erstellen und teilen')).buffer.toString();
 
   const logFile = logFileSchema.parse(JSON.parse(json));
-  const computeSha256 = (text) => createHash('sha256').update(text).digest('hex');
-  expect(verifyLogFile(logFile, computeSha256, masterHash)).toMatchObject({
+  expect(verifyLogFile(logFile, lowCostCryptoProvider.computeSha256, masterHash)).toMatchObject({
     failures: [],
     isAnonymised: true,
   });

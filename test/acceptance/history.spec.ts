@@ -43,7 +43,7 @@ test('a mistaken checkout is undone, a refusal links its entry, and an old draft
   await expect(heading).toContainText('0/1/21/22');
 });
 
-test('a check-in with the clock a year ahead is pointed out and re-dated', async ({ app, page }) => {
+test('a check-in with the clock a year ahead is reported and re-dated', async ({ app, page }) => {
   await app.seedDeployment(async ({ clock, checkInTestUnit }) => {
     const yearMinutes = 365 * 24 * 60;
     clock.advanceMinutes(yearMinutes);

@@ -1,6 +1,6 @@
 import { expect, test } from '../support/app-fixture';
 import { createDeployment } from '../support/commands';
-import { lockByIdling, unlockDevice } from '../support/device-steps';
+import { lockByIdleTimeout, unlockDevice } from '../support/device-steps';
 import {
   fillFields,
   getButton,
@@ -12,7 +12,7 @@ import {
 } from '../support/ui-steps';
 
 async function lockAndUnlock(page) {
-  await lockByIdling(page);
+  await lockByIdleTimeout(page);
   await unlockDevice(page);
 }
 

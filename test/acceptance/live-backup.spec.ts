@@ -10,11 +10,11 @@ import { NEW_PASSWORD_INPUT, PASSWORD, previewBytes, restoreBytes } from '../sup
 import { createStablePort } from '../support/test-phone';
 import { getButton, pressButton } from '../support/ui-steps';
 
-/** Saves the wait for the next poll. */
+/** Starts a poll immediately. */
 const triggerPoll = (page) => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 const saveFile = (page) => captureDownload(page, () => pressButton(page, 'Save backup'));
 
-test('with the phone dead and the tab closed, the station saves a file that an empty phone restores @req:backup', async ({
+test('with the phone unreachable and the tab closed, the station saves a file that an empty phone restores @req:backup', async ({
   app,
   page,
   secondApp,
@@ -57,7 +57,7 @@ test('with the phone dead and the tab closed, the station saves a file that an e
   expect(await secondApp.executeRawSql('SELECT callsign FROM units')).toEqual([{ callsign: 'Heros 22/51' }]);
 });
 
-test('a cleared or full IndexedDB and a new address lose no copy unnoticed', async ({
+test('a cleared or full IndexedDB is reported, and a new address gets its own copy', async ({
   phone,
   openLanPage,
 }) => {
@@ -65,7 +65,7 @@ test('a cleared or full IndexedDB and a new address lose no copy unnoticed', asy
   const context = phone.getContext();
   await setBackupPassword(context, NEW_PASSWORD_INPUT);
 
-  async function openChosenDesk(stationCount) {
+  async function openBackupDesk(stationCount) {
     const desk = await openLanPage(phone.getPageUrl('desk'));
     await expect.poll(() => share.getState().stations).toHaveLength(stationCount);
     const { id } = share.getState().stations.at(-1);
@@ -74,7 +74,7 @@ test('a cleared or full IndexedDB and a new address lose no copy unnoticed', asy
     return { desk, id };
   }
 
-  const { desk } = await openChosenDesk(1);
+  const { desk } = await openBackupDesk(1);
   await expect(desk.getByText('Up to date, up to entry 1')).toBeVisible();
   const devTools = await desk.context().newCDPSession(desk);
   const { origin } = new URL(desk.url());
@@ -95,7 +95,7 @@ test('a cleared or full IndexedDB and a new address lose no copy unnoticed', asy
 
   // Another port is another origin, as another IP address is.
   await share.startSharing(deploymentId, 0);
-  const { desk: newDesk, id: newId } = await openChosenDesk(2);
+  const { desk: newDesk, id: newId } = await openBackupDesk(2);
   for (const page of [desk, newDesk])
     expect((await previewBytes(context, (await saveFile(page)).buffer)).plans).toMatchObject([
       { outcome: 'equal' },

@@ -1,7 +1,7 @@
 import { expect, test } from '../support/app-fixture';
 import { captureDownload } from '../support/browser-actions';
 import { addLogEntry, archiveDeployment } from '../support/commands';
-import { readPdfPages } from '../support/read-pdf';
+import { readPdfText } from '../support/read-pdf';
 import { pressButton, selectOption, toggleCheckbox } from '../support/ui-steps';
 
 async function hideWord(page, word) {
@@ -89,7 +89,7 @@ for (const [route, requirementId, expectedTexts] of [
       page.getByRole('button', { name: 'Export PDF' }).click(),
     );
 
-    const pdfText = (await readPdfPages(download.buffer)).map((pdfPage) => pdfPage.text).join(' ');
+    const pdfText = await readPdfText(download.buffer);
     for (const text of expectedTexts) expect(pdfText).toContain(text);
   });
 }

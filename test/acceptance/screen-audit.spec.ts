@@ -4,7 +4,7 @@ import { shellMessages } from '../../src/i18n/shell-messages';
 import { ROUTE_PATTERNS, seedRouteParameters } from '../support/app-routes';
 import { archiveDeployment, voidUnit } from '../support/commands';
 import { expect, test } from '../support/lan-fixture';
-import { listScreenFaults } from '../support/screen-audit';
+import { listScreenViolations } from '../support/screen-audit';
 import { pressButton, selectOption } from '../support/ui-steps';
 
 const { notFound, error, links } = shellMessages.de;
@@ -21,7 +21,7 @@ const LARGE_TARGET_PATTERNS = {
 
 async function auditScreen(page, screenName, options) {
   await expect(page.getByRole('progressbar')).toHaveCount(0);
-  expect.soft(await listScreenFaults(page, options), screenName).toEqual([]);
+  expect.soft(await listScreenViolations(page, options), screenName).toEqual([]);
 }
 
 /** Navigates without a page load, and returns the title, which must differ from that of the previous screen. */

@@ -45,7 +45,7 @@ test('acceptance 4: a unit deployed for 31 of 30 minutes has the red badge @req:
   await page.getByRole('searchbox').fill('abc 123');
   await expect(rows).toHaveText([/Florian 2/]);
 
-  // So does an alert, although the list keeps the focus.
+  // A link from an alert also replaces them, although the list keeps the focus.
   await pressButton(page, 'Later');
   await pressButton(page, /overdue for relief$/);
   await expect(rows).toHaveText([/Florian 1/]);
@@ -69,7 +69,7 @@ test("one deployment's filter does not apply to the next", async ({ app, page })
   await expect(page.getByRole('radio', { name: 'Available' })).toBeChecked();
 });
 
-test('a status key applies at once, and can be undone and backdated @req:unit-status', async ({
+test('a status button applies at once, and can be undone and backdated @req:unit-status', async ({
   app,
   page,
 }) => {

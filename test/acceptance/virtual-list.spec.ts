@@ -1,7 +1,7 @@
 import { expect, test } from '../support/app-fixture';
 import { getUnitRows } from '../support/ui-steps';
 
-/** Holds back the timers that a ResizeObserver's callback starts, which deliver the layout events. */
+/** Defers the timers that a ResizeObserver's callback starts, which deliver the layout events. */
 function deferLayoutEvents() {
   const { setTimeout, ResizeObserver } = window;
   window.deferredCallbacks = [];

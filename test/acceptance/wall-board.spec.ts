@@ -20,7 +20,7 @@ function measureBoard() {
   return { unitCount: visibleNumbers.size, minFontSize, scrollHeight: document.documentElement.scrollHeight };
 }
 
-test('150 units fit one 1920×1080 screen, a smaller one turns pages, and a phone scrolls @req:lan-dashboard', async ({
+test('150 units fit one 1920×1080 screen, a smaller one is paginated, and a phone scrolls @req:lan-dashboard', async ({
   phone,
   openLanPage,
 }) => {

@@ -55,7 +55,7 @@ test('deletes one export, also if the system has already removed it', async () =
   expect(files.map(({ uri }) => new File(uri).exists)).toEqual([false, true]);
 });
 
-test('deletes exports and what printing and picking left behind, and nothing else', async () => {
+test('deletes exports and the temporary files of the printer and the picker, and no other file', async () => {
   await fileStore.deleteCachedFiles();
   const uris = ['Print/a.pdf', 'DocumentPicker/b.xlsx', 'font.ttf'].map((name) => writeCacheFile(name, 'x'));
   uris.push((await writeExport('units.csv', 'x')).uri);

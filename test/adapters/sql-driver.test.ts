@@ -26,8 +26,8 @@ test.each(['android', 'ios'])(
 
 test('a wrong key does not get the connection that is already open', async () => {
   const { ports } = await createTestDeployment({ sqlDriver });
-  const opening = openContext(ports, { ...TEST_CREDENTIALS, keyHex: '00'.repeat(32) });
-  await expect(opening).rejects.toMatchObject({ code: 'database_unavailable' });
+  const contextPromise = openContext(ports, { ...TEST_CREDENTIALS, keyHex: '00'.repeat(32) });
+  await expect(contextPromise).rejects.toMatchObject({ code: 'database_unavailable' });
 });
 
 test('lists database files only, and deletes a missing one without an error', async () => {

@@ -33,7 +33,7 @@ async function acceptClient() {
   const [connection] = onConnection.mock.lastCall;
   const onClose = vi.fn();
   connection.onClose(onClose);
-  return { client, connection, onClose, closing: new Promise((resolve) => connection.onClose(resolve)) };
+  return { client, connection, onClose, closePromise: new Promise((resolve) => connection.onClose(resolve)) };
 }
 
 beforeEach(async () => {
@@ -48,7 +48,7 @@ afterEach(async () => {
 });
 
 test('passes on bytes that split a character, and answers a peer that has shut down its output', async () => {
-  const { client, connection, closing } = await acceptClient();
+  const { client, connection, closePromise } = await acceptClient();
   const chunks = [];
   connection.onData((bytes) => chunks.push(bytes));
   client.sendBytes([0x4d, 0xc3]);
@@ -57,7 +57,7 @@ test('passes on bytes that split a character, and answers a peer that has shut d
   await waitForEvents();
   connection.end(RESPONSE);
   connection.end(RESPONSE);
-  await closing;
+  await closePromise;
   expect(Buffer.concat(chunks).toString()).toBe('Mü');
   expect(connection).toMatchObject({ remoteAddress: '192.168.1.20', localAddress: '192.168.1.10' });
   expect(client).toMatchObject({ receivedText: 'Grüße', isClosed: true });
@@ -67,9 +67,9 @@ test.each([
   ['the platform has closed', ({ client }) => client.closeNatively()],
   ['the app has destroyed', ({ connection }) => connection.destroy()],
 ])('does not write to a socket that %s, and reports the close once', async (_, closeSocket) => {
-  const { client, connection, onClose, closing } = await acceptClient();
+  const { client, connection, onClose, closePromise } = await acceptClient();
   closeSocket({ client, connection });
-  await closing;
+  await closePromise;
   connection.end(RESPONSE);
   connection.destroy();
   await waitForEvents();
@@ -78,10 +78,10 @@ test.each([
 });
 
 test('closes a connection whose write fails after a silent reset', async () => {
-  const { client, connection, closing } = await acceptClient();
+  const { client, connection, closePromise } = await acceptClient();
   client.isReset = true;
   connection.end(RESPONSE);
-  await closing;
+  await closePromise;
   expect(client.isClosed).toBe(true);
 });
 
@@ -110,9 +110,9 @@ test('rejects a port in use without reporting a failure', async () => {
 });
 
 test('reports a failed server, and does not close it a second time', async () => {
-  const { client, closing } = await acceptClient();
+  const { client, closePromise } = await acceptClient();
   failServer(PORT);
-  await closing;
+  await closePromise;
   await server.close();
   expect(onFailure).toHaveBeenCalledTimes(1);
   expect(client.isClosed).toBe(true);

@@ -21,7 +21,7 @@ function findClickPoint(text) {
   return target.contains(document.elementFromPoint(point.x, point.y)) ? point : null;
 }
 
-function limitDuration(promise, operationName) {
+function applyDriverTimeout(promise, operationName) {
   const timeout = sleep(DRIVER_TIMEOUT_MS, null, { ref: false }).then(() => {
     throw new Error(`Driver timeout: operation=${operationName} exceeded ${DRIVER_TIMEOUT_MS} ms`);
   });
@@ -30,9 +30,9 @@ function limitDuration(promise, operationName) {
 
 /** User actions in a new browser, which ends with the test. Each waits for a condition, and none for a duration. */
 export async function openBrowserPage(startSession) {
-  const driver = await limitDuration(startSession(await createProcessScope()), 'startSession');
+  const driver = await applyDriverTimeout(startSession(await createProcessScope()), 'startSession');
   const callDriver = (operationName, argument) =>
-    limitDuration(driver[operationName](argument), operationName);
+    applyDriverTimeout(driver[operationName](argument), operationName);
   const evaluateFunction = async (pageFunction, argument) =>
     JSON.parse(
       await callDriver(

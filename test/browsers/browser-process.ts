@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { onTestFinished } from 'vitest';
 
-const REQUIREMENTS = 'it needs the Debian packages firefox-esr, webkit2gtk-driver and xvfb';
+const PREREQUISITES_MESSAGE = 'it needs the Debian packages firefox-esr, webkit2gtk-driver and xvfb';
 
 /** Processes with a temporary home directory. They and their descendants end with the test. */
 export async function createProcessScope() {
@@ -17,10 +17,10 @@ export async function createProcessScope() {
     const env = { PATH: process.env.PATH, HOME: homeDirectory, LC_ALL: 'C.UTF-8', ...variables };
     const child = spawn(command, commandArguments, { env, detached: true });
     await once(child, 'spawn').catch((cause) => {
-      throw new Error(`Cannot start command=${command}; ${REQUIREMENTS}`, { cause });
+      throw new Error(`Cannot start command=${command}; ${PREREQUISITES_MESSAGE}`, { cause });
     });
-    const exit = once(child, 'exit');
-    children.unshift({ child, exit });
+    const exitPromise = once(child, 'exit');
+    children.unshift({ child, exitPromise });
     let output = '';
     const streams = [child.stdout, child.stderr];
     for (const stream of streams) stream.on('data', (chunk) => (output += chunk));
@@ -29,14 +29,14 @@ export async function createProcessScope() {
         const checkOutput = () => pattern.test(output) && resolve(pattern.exec(output));
         for (const stream of streams) stream.on('data', checkOutput);
         checkOutput();
-        void exit.then(() => reject(new Error(`command=${command} exited with output: ${output}`)));
+        void exitPromise.then(() => reject(new Error(`command=${command} exited with output: ${output}`)));
       });
   }
 
   async function stopProcesses() {
-    for (const { child, exit } of children) {
+    for (const { child, exitPromise } of children) {
       if (child.exitCode === null && child.signalCode === null) process.kill(-child.pid, 'SIGKILL');
-      await exit;
+      await exitPromise;
     }
     await rm(homeDirectory, { recursive: true, force: true, maxRetries: 10 });
   }

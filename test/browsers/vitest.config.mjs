@@ -8,7 +8,7 @@ export default defineConfig({
     include: ['test/browsers/*.test.ts'],
     exclude: [],
     testTimeout: 240_000,
-    // A driver that stops answering says nothing about the page. A failed assertion is never retried.
+    // A driver timeout is no failure of the page, so it is retried. A failed assertion is not.
     retry: { count: 2, condition: /^Driver timeout/ },
   },
 });

@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { cpSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { expect, test } from 'vitest';
@@ -10,6 +9,7 @@ import { createProfile } from '../../src/core/profiles/profile-commands';
 import { logFileSchema } from '../../src/reports/json/log-file';
 import { verifyLogFile } from '../../src/reports/json/verify-log-file';
 import { addLogEntry } from '../support/commands';
+import { lowCostCryptoProvider } from '../support/low-cost-crypto';
 import { previewBytes, restoreBytes } from '../support/test-backups';
 import { createTestPorts, openTestContext } from '../support/test-context';
 import { startLockController } from '../support/test-lock';
@@ -92,8 +92,7 @@ test.each(VERSIONS.flatMap((version) => LOG_FILE_NAMES.map((name) => [version, n
   'the version %i %s verifies',
   (version, name) => {
     const logFile = logFileSchema.parse(JSON.parse(readFixture(version, name)));
-    const computeSha256 = (text) => createHash('sha256').update(text).digest('hex');
-    expect(verifyLogFile(logFile, computeSha256)).toMatchObject({
+    expect(verifyLogFile(logFile, lowCostCryptoProvider.computeSha256)).toMatchObject({
       failures: [],
       head: { seq: logFile.entries.length },
       isAnonymised: name.startsWith('anonymised'),

@@ -37,7 +37,7 @@ async function seedDatabase() {
 }
 
 /** Null if the database does not open. */
-async function salvageDatabase(lock) {
+async function backUpReadableData(lock) {
   await lock.unlockWithPin(PIN).catch(() => undefined);
   const { context } = lock.getState();
   return context ? createBackupBytes(context) : null;
@@ -53,14 +53,14 @@ test('a flipped bit in the database file leads to recovery @req:database-unavail
 
   for (const pageIndex of pageIndexes) {
     const lock = await startWithFlippedBit(pageIndex);
-    const salvagedBytes = await salvageDatabase(lock);
+    const recoveredBytes = await backUpReadableData(lock);
     causes.add(lock.getState().cause);
     await lock.lock();
     await lock.createNewDatabase(PIN);
     const { context } = lock.getState();
 
-    if (salvagedBytes) {
-      await restoreBytes(context, salvagedBytes);
+    if (recoveredBytes) {
+      await restoreBytes(context, recoveredBytes);
       const dump = await dumpTables(context);
       expect(dump.units, `pageIndex=${pageIndex}`).toEqual(expectedDump.units);
       const isComplete = dump.log_entries.length === expectedDump.log_entries.length;

@@ -1,8 +1,8 @@
 import { createNodeTcpListener } from '../../dev/host/node-tcp-listener';
 
-/** Real sockets, of which one in five is cut at a random byte of the request or of the response. Records all bytes. */
+/** Real sockets, of which one in five is closed at a random byte of the request or of the response. Records all bytes. */
 export function createFaultyListener(getRandomInteger) {
-  const counts = { cutRequests: 0, lostConfirmations: 0 };
+  const faultCounts = { truncatedRequestCount: 0, lostConfirmationCount: 0 };
   const capturedChunks = [];
 
   function injectFault(connection) {
@@ -16,21 +16,21 @@ export function createFaultyListener(getRandomInteger) {
           capturedChunks.push(Buffer.from(bytes));
           isCommand ||= capturedChunks.at(-1).includes('POST /api/commands');
           if (faultKind !== 'request') return listener(bytes);
-          counts.cutRequests++;
+          faultCounts.truncatedRequestCount++;
           listener(truncateBytes(bytes));
           connection.destroy();
         }),
       end(bytes) {
         capturedChunks.push(Buffer.from(bytes));
         if (faultKind !== 'response') return connection.end(bytes);
-        if (isCommand && capturedChunks.at(-1).includes('200 OK')) counts.lostConfirmations++;
+        if (isCommand && capturedChunks.at(-1).includes('200 OK')) faultCounts.lostConfirmationCount++;
         connection.end(truncateBytes(bytes));
       },
     };
   }
 
   return {
-    counts,
+    faultCounts,
     getCapturedBytes: () => Buffer.concat(capturedChunks),
     listen: (options) =>
       createNodeTcpListener('127.0.0.1').listen({

@@ -65,7 +65,7 @@ function sampleValues(arbitrary, name, numRuns) {
 }
 
 test.each(SCENARIO_NAMES)(
-  'SIGKILL during %s loses nothing acknowledged, applies nothing by half and raises no alarm',
+  'SIGKILL during %s keeps acknowledged steps, applies no partial step and breaks no chain',
   { timeout: 600_000 },
   async (name) => {
     const runScenario = await createScenarioRunner(name);
@@ -84,7 +84,7 @@ test.each(SCENARIO_NAMES)(
 
 // Unlike a kill between two calls, these can hit a COMMIT or a VACUUM while it writes.
 test.runIf(TIMED_KILL_COUNT > 0).each(SCENARIO_NAMES)(
-  'SIGKILL at random times during %s is as harmless',
+  'SIGKILL at random times during %s leaves a consistent state',
   { timeout: 600_000 },
   async (name) => {
     const runScenario = await createScenarioRunner(name);

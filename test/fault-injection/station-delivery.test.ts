@@ -35,7 +35,7 @@ async function restartDuringDelivery(server, stations) {
   await Promise.all([restart, ...stations.map(synchronizeUntilRestart)]);
 }
 
-test('1,000 commands of two gates, a desk and the phone survive cut connections and a restart, unreadably @req:lan-terminal', async () => {
+test('1,000 commands of two gates, a desk and the phone are delivered once and encrypted, despite dropped connections and a restart @req:lan-terminal', async () => {
   const tcpListener = createFaultyListener(createIntegerSource(4));
   const server = await startTestServer({ tcpListener });
   const model = createStationModel(server, createIntegerSource(5));
@@ -92,8 +92,8 @@ test('1,000 commands of two gates, a desk and the phone survive cut connections 
 
   expect(new Set(loggedEntries.map(([, , eventType]) => eventType)).size).toBe(7);
   expect(queueEntries.length).toBeGreaterThan(30);
-  expect(tcpListener.counts.cutRequests).toBeGreaterThan(50);
-  expect(tcpListener.counts.lostConfirmations).toBeGreaterThan(50);
+  expect(tcpListener.faultCounts.truncatedRequestCount).toBeGreaterThan(50);
+  expect(tcpListener.faultCounts.lostConfirmationCount).toBeGreaterThan(50);
   const capturedBytes = tcpListener.getCapturedBytes();
   expect(['POST /api/commands', PRIVATE_MARKER].map((text) => capturedBytes.includes(text))).toEqual([
     true,

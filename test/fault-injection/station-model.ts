@@ -44,12 +44,12 @@ export function createStationModel(server, getRandomInteger) {
   }
 
   function issueGateCommand(gate) {
-    const ownUnits = units.filter(
+    const gateUnits = units.filter(
       (unit) => unit.gate === gate && unit.state !== 'checked_out' && !unit.isBlocked,
     );
     const percentage = getRandomInteger(100);
     const unit = pickItem(
-      percentage < 70 ? ownUnits.filter(({ state }) => state !== 'resting') : ownUnits.slice(-5),
+      percentage < 70 ? gateUnits.filter(({ state }) => state !== 'resting') : gateUnits.slice(-5),
     );
     if (percentage < 3) {
       expectedQueueEntries.push([gate.enqueueUnit({ crew: 1000, notes: PRIVATE_MARKER }), 'invalid_input']);

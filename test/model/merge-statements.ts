@@ -18,8 +18,8 @@ function listFactTexts({ attribute, timeMs, value: { is_task_end, ...value } }) 
 }
 
 /**
- * Everything that the device states: its facts, and its fields without a history. Maps a text that is equal on both
- * devices to the entity and the hashes of the entries behind it.
+ * The device's facts and its fields without a history. Maps a text that is equal on both devices to the entity id and
+ * the hashes of the entries that set it.
  */
 export async function readStatements(device) {
   const { database } = device.context;

@@ -7,70 +7,74 @@ import { COMMAND_NAMES, createSequenceArbitrary, createStepArbitrary } from './s
 import { buildCommand, createRun, describeUnits, runCommand, runStep, tryCommand } from './step-runner';
 import { toModelTimestamp, toStrength } from './unit-operations';
 
-// Each case runs two deployments. One gets a mistake, further commands, and then its revert or correction. Its twin never
+// Each case runs two deployments. One gets a mistake, further commands, and then its revert or correction. The control never
 // gets the mistake, and repeats what those further commands stated.
 
 const CASE_COUNT = 3;
 /** A correction addresses whichever fact is the last, so it would not state the same in both deployments. */
-const FURTHER_NAMES = COMMAND_NAMES.filter((name) => !name.startsWith('correct'));
+const LATER_COMMAND_NAMES = COMMAND_NAMES.filter((name) => !name.startsWith('correct'));
 
 function sampleCases(name, overrides) {
   const arbitrary = fc.tuple(
     createStepArbitrary([name], overrides),
-    createSequenceArbitrary(FURTHER_NAMES, 6, overrides),
+    createSequenceArbitrary(LATER_COMMAND_NAMES, 6, overrides),
   );
   return fc.sample(arbitrary, { seed: 20250314 + COMMAND_NAMES.indexOf(name), numRuns: 20 * CASE_COUNT });
 }
 
-async function createTwinRuns(environment) {
-  const [run, twin] = [await createRun(environment), await createRun(environment)];
+async function createRunPair(environment) {
+  const [run, control] = [await createRun(environment), await createRun(environment)];
   const listIds = ({ state }) => [...state.unitIds, ...state.taskIds];
-  return { run, twin, twinIdById: new Map(listIds(run).map((id, index) => [id, listIds(twin)[index]])) };
+  return {
+    run,
+    control,
+    controlIdById: new Map(listIds(run).map((id, index) => [id, listIds(control)[index]])),
+  };
 }
 
-/** Repeats `command` for the units that it changed. False if the twin does not change as many entities in the same way. */
-async function repeatOnTwin({ twin, twinIdById }, command) {
+/** Repeats `command` for the units that it changed. False if the control does not change as many entities in the same way. */
+async function repeatOnControl({ control, controlIdById }, command) {
   const { name, now, entity_ids } = command;
   const unit_ids = command.input.unit_ids.filter((id) => entity_ids.includes(id));
   const input = JSON.parse(
     JSON.stringify({ ...command.input, unit_ids }),
-    (_key, value) => twinIdById.get(value) ?? value,
+    (_key, value) => controlIdById.get(value) ?? value,
   );
-  const result = await runCommand(twin.scenario, twin.state, { name, now, input });
+  const result = await runCommand(control.scenario, control.state, { name, now, input });
   const index = { checkInUnit: 0, createTask: 0, splitUnit: 1 }[name];
-  if (index !== undefined) twinIdById.set(entity_ids[index], result.entity_ids[index]);
+  if (index !== undefined) controlIdById.set(entity_ids[index], result.entity_ids[index]);
   return !result.error;
 }
 
 /** `isIndependent` is false if a command was possible only because of the mistake. */
-async function runFurtherSteps(runs, steps) {
+async function runLaterSteps(runs, steps) {
   const commands = [];
   let isIndependent = true;
   for (const step of steps) {
     const command = await runStep(runs.run.scenario, runs.run.state, step);
     if (command.seqs.length === 0) continue;
     commands.push(command);
-    isIndependent &&= await repeatOnTwin(runs, command);
+    isIndependent &&= await repeatOnControl(runs, command);
   }
   return { commands, isIndependent };
 }
 
-async function expectSameRecords({ run, twin, twinIdById }, commands) {
+async function expectSameRecords({ run, control, controlIdById }, commands) {
   const message = commands
     .map(({ name, now, input }) => `${now} ${name} ${JSON.stringify(input)}`)
     .join('\n');
-  const toTwinId = (id) => twinIdById.get(id) ?? id;
-  expect(await describeUnits(run.scenario, toTwinId), message).toEqual(
-    await describeUnits(twin.scenario, toTwinId),
+  const toControlId = (id) => controlIdById.get(id) ?? id;
+  expect(await describeUnits(run.scenario, toControlId), message).toEqual(
+    await describeUnits(control.scenario, toControlId),
   );
   const describeTask = ({ title, state, created_at, done_at, unit_ids, dispatched_unit_ids }) => ({
     ...{ title, state, created_at, done_at },
-    unitIds: [unit_ids, dispatched_unit_ids].map((ids) => ids.map(toTwinId).sort()),
+    unitIds: [unit_ids, dispatched_unit_ids].map((ids) => ids.map(toControlId).sort()),
   });
   for (const task of await run.scenario.listTasks({ state: 'all' })) {
-    const twinTask = twinIdById.has(task.id) && (await twin.scenario.getTask(toTwinId(task.id)));
+    const controlTask = controlIdById.has(task.id) && (await control.scenario.getTask(toControlId(task.id)));
     expect(describeTask(task), message).toMatchObject(
-      twinTask ? describeTask(twinTask) : { state: 'cancelled', unitIds: [[], []] },
+      controlTask ? describeTask(controlTask) : { state: 'cancelled', unitIds: [[], []] },
     );
   }
 }
@@ -86,12 +90,12 @@ test.each([...COMMAND_NAMES, 'revertEntries'])(
   async (name) => {
     const environment = await createUnitScenario();
     let comparedCount = 0;
-    let runs = await createTwinRuns(environment);
-    for (const [mistakeStep, furtherSteps] of sampleCases(name)) {
+    let runs = await createRunPair(environment);
+    for (const [mistakeStep, laterSteps] of sampleCases(name)) {
       const { scenario, state } = runs.run;
       const mistake = await runStep(scenario, state, mistakeStep);
       if (mistake.seqs.length === 0) continue;
-      const { commands, isIndependent } = await runFurtherSteps(runs, furtherSteps);
+      const { commands, isIndependent } = await runLaterSteps(runs, laterSteps);
       const { error } = await tryCommand(scenario, 'revertEntries', { seqs: mistake.seqs });
       if (error) {
         // Without the mistake, the blocking command is impossible, or a split or join of other persons.
@@ -105,7 +109,7 @@ test.each([...COMMAND_NAMES, 'revertEntries'])(
         await expectSameRecords(runs, [mistake, ...commands]);
         if (++comparedCount === CASE_COUNT) break;
       }
-      runs = await createTwinRuns(environment);
+      runs = await createRunPair(environment);
     }
     expect(comparedCount).toBe(CASE_COUNT);
   },
@@ -155,8 +159,8 @@ test.each([
   const environment = await createUnitScenario();
   let comparedCount = 0;
   const overrides = { backdatingMinutes: fc.constant(0), clockMinutes: fc.integer({ min: 5, max: 90 }) };
-  let runs = await createTwinRuns(environment);
-  for (const [step, furtherSteps] of sampleCases(name, overrides)) {
+  let runs = await createRunPair(environment);
+  for (const [step, laterSteps] of sampleCases(name, overrides)) {
     const { scenario, state } = runs.run;
     const command = await buildCommand(scenario, state, step);
     const [wrongInput, correction] = MISTAKES[field](command);
@@ -165,17 +169,17 @@ test.each([
       input: { ...command.input, ...wrongInput },
     });
     if (receipt.seqs.length === 0) continue;
-    await repeatOnTwin(runs, { ...command, ...receipt });
-    const { commands, isIndependent } = await runFurtherSteps(
+    await repeatOnControl(runs, { ...command, ...receipt });
+    const { commands, isIndependent } = await runLaterSteps(
       runs,
-      furtherSteps.filter((item) => !['reopenTask', 'voidUnit'].includes(item.name)),
+      laterSteps.filter((item) => !['reopenTask', 'voidUnit'].includes(item.name)),
     );
     if (isIndependent) {
       expect((await correctMistake(runs.run, receipt, target, correction)).error).toBeUndefined();
       await expectSameRecords(runs, [command, ...commands]);
       if (++comparedCount === CASE_COUNT) break;
     }
-    runs = await createTwinRuns(environment);
+    runs = await createRunPair(environment);
   }
   expect(comparedCount).toBe(CASE_COUNT);
 });

@@ -87,7 +87,7 @@ test('backdating, reverts and clock jumps keep rows and histories consistent @re
     const { scenario, state } = await createRun(environment);
     for (const step of steps) {
       const { error } = await runStep(scenario, state, step);
-      // Whatever the clock did, only a typed time can be refused.
+      // After any clock change, only a typed time can be refused.
       if (step.backdatingMinutes === 0 && !RETROACTIVE_NAMES.includes(step.name))
         expect(error?.parameters.seq, `${step.name} ${error?.code}`).toBeUndefined();
       if (!error) await expectConsistentRows(scenario);

@@ -29,8 +29,8 @@ export async function createBoardScenario(phone) {
   await executeCommand('updateDeployment', { name: 'Flood', started_at: getTime(-9) });
   const unitIds = [];
   for (let index = 0; index < 150; index++) {
-    const [org, callWord, vehicle] = UNIT_KINDS[index % UNIT_KINDS.length];
-    const callsign = `${callWord} ${TOWNS[index % TOWNS.length]} ${index + 1}/44-1`;
+    const [org, callsignPrefix, vehicle] = UNIT_KINDS[index % UNIT_KINDS.length];
+    const callsign = `${callsignPrefix} ${TOWNS[index % TOWNS.length]} ${index + 1}/44-1`;
     unitIds.push((await phone.checkInTestUnit({ org, vehicle, callsign, occurred_at: getTime(-8) })).id);
   }
   for (let index = 0; index < 25; index++) {

@@ -20,8 +20,8 @@ function reportOffline() {
 }
 
 /**
- * Airplane mode, also after a reload; `context.setOffline` would cut the WebSocket to the host too.
- * Returns a live array of the non-loopback URLs that the page requests from now on.
+ * Blocks the network, also after a reload; `context.setOffline` would close the WebSocket to the host too. Returns a
+ * live array of the non-loopback URLs that the page requests from now on.
  */
 export async function goOffline(page) {
   const blockedUrls = [];

@@ -25,14 +25,14 @@ export async function setUpDevice({ page, openPage }, time, buttonName) {
   await submitPin(page);
 }
 
-export async function lockByIdling(page) {
+export async function lockByIdleTimeout(page) {
   await page.clock.fastForward(DEFAULT_IDLE_MS);
   await expect(page.getByTestId('pin-submit')).toBeVisible();
 }
 
-export async function idleUntil(page, time) {
+export async function lockByIdleTimeoutAt(page, time) {
   await setTime(page, time);
-  await lockByIdling(page);
+  await lockByIdleTimeout(page);
 }
 
 export async function unlockDevice(page) {
@@ -41,7 +41,7 @@ export async function unlockDevice(page) {
 }
 
 /** Lets the idle lock engage, and unlocks at `time`. */
-export async function resumeAt(page, time) {
-  await idleUntil(page, time);
+export async function lockAndUnlockAt(page, time) {
+  await lockByIdleTimeoutAt(page, time);
   await unlockDevice(page);
 }

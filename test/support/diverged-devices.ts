@@ -6,7 +6,7 @@ import { addLogEntry } from './commands';
 import { createBackupBytes, previewBytes, restoreBytes } from './test-backups';
 import { bindUnitScenario } from './unit-scenario';
 
-/** The spare device continues from a backup that lacks whatever the first device writes after `prepareDevice`. */
+/** The spare device is restored from a backup that is created after `prepareDevice`, and then appends an entry. */
 export async function setUpSpareDevice(prepareDevice) {
   const first = bindUnitScenario(await createSourceDevice());
   const unitIds = (await first.listUnits()).units.map(({ id }) => id);

@@ -74,7 +74,7 @@ export async function scanQrCode(page, pageName) {
   );
 }
 
-/** Passes the first form of a gate or desk, in either language. */
+/** Submits the sign-in form of a gate or desk, in either language. */
 export async function signIn(page, { operatorName = 'Robin Test', stationName = '' } = {}) {
   await page.getByLabel(/^(Your name|Eigener Name)$/).fill(operatorName);
   await page.getByLabel(/^(Station name|Name der Station)$/).fill(stationName);

@@ -51,10 +51,10 @@ async function countGreenOrBluePixels(page) {
 }
 
 /**
- * Returns one line per fault of the visible screen. `largeTargetPattern` matches the test id or the name of the
+ * Returns one line per violation on the visible screen. `largeTargetPattern` matches the test id or the name of the
  * targets that must have the large size.
  */
-export async function listScreenFaults(page, { isNight = true, largeTargetPattern } = {}) {
+export async function listScreenViolations(page, { isNight = true, largeTargetPattern } = {}) {
   const pixelCount = isNight ? await countGreenOrBluePixels(page) : 0;
   return [
     ...(await listSeriousViolations(page)),

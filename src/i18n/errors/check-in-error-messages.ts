@@ -24,7 +24,8 @@ export const checkInErrorMessages: ErrorCatalog<keyof typeof CHECK_IN_ERROR_STAT
     vehicle_type_ambiguous:
       'The part after “+” can be a vehicle or equipment. Enter a vehicle separately, or write “with” for equipment.',
     scan_damaged: 'The code is damaged or cut off. Scan it again, or enter the unit by hand.',
-    scan_incomplete: ({ missing, count }) => `This code has ${count}\u00a0parts. Still missing: ${missing}.`,
+    scan_incomplete: ({ missing, count: partCount }) =>
+      `This code has ${partCount}\u00a0parts. Still missing: ${missing}.`,
     scan_keyboard_layout:
       'The scanner types with a different keyboard layout than this device. Set both to the same layout.',
     scan_not_recognized: 'This is not the code of a unit registration sheet (Erfassungsbogen).',
@@ -57,8 +58,8 @@ export const checkInErrorMessages: ErrorCatalog<keyof typeof CHECK_IN_ERROR_STAT
       'Nach „+“ kann ein Fahrzeug oder Ausstattung gemeint sein. Fahrzeuge einzeln eintragen, bei Ausstattung „mit“ schreiben.',
     scan_damaged:
       'Der Code ist beschädigt oder abgeschnitten. Erneut scannen oder die Einheit von Hand erfassen.',
-    scan_incomplete: ({ missing, count }) =>
-      `Dieser Code hat ${count}\u00a0Teile. Es fehlen noch: ${missing}.`,
+    scan_incomplete: ({ missing, count: partCount }) =>
+      `Dieser Code hat ${partCount}\u00a0Teile. Es fehlen noch: ${missing}.`,
     scan_keyboard_layout:
       'Der Handscanner nutzt ein anderes Tastaturlayout als dieses Gerät. Bitte beide gleich einstellen.',
     scan_not_recognized: 'Das ist kein Code eines Einheiten-Erfassungsbogens.',

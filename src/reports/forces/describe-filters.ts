@@ -32,7 +32,7 @@ export function describeFilters({ snapshot: { unitRecords }, options }: ReportSc
   return descriptions;
 }
 
-/** Names the filters in a title, so that the files of several bodies differ. Empty without a filter. */
+/** The filter values for a title, so that each filtered export has its own file name. Empty without a filter. */
 export function formatFilterSubtitle(scope: ReportScope): string {
   const { language, from, until } = scope.options;
   const names = describeFilters(scope).map(({ text, shortText }) => shortText ?? text);

@@ -53,7 +53,8 @@ function createCategoryTable(groups: readonly StateGroup[], language: Language):
     cells: [
       getResourceName(categoryId, Infinity, language),
       ...countsByState.map(
-        (counts) => counts.find((count) => count.categoryId === categoryId)?.resourceCount ?? 0,
+        (categoryCounts) =>
+          categoryCounts.find((categoryCount) => categoryCount.categoryId === categoryId)?.resourceCount ?? 0,
       ),
       resourceCount,
     ],

@@ -16,11 +16,11 @@ export function formatStayTasks({ statusPeriods }: Stay, { tasksById }: LogSnaps
   return [...tasks].map(formatTask).join('; ');
 }
 
-/** Null unless the time range cuts the stay. */
+/** Null unless the time range excludes a part of the stay. */
 function formatWholeStay({ unit, firstPeriod, lastPeriod }: Stay, language: Language): string | null {
   const messages = forceReportMessages[language];
-  const hasRealEnd = lastPeriod.isOpen || lastPeriod.end === unit.checked_out_at;
-  if (firstPeriod.start === unit.checked_in_at && hasRealEnd) return null;
+  const includesStayEnd = lastPeriod.isOpen || lastPeriod.end === unit.checked_out_at;
+  if (firstPeriod.start === unit.checked_in_at && includesStayEnd) return null;
   const departure = unit.checked_out_at
     ? formatDateTime(unit.checked_out_at, language)
     : messages.stillPresent;

@@ -27,12 +27,12 @@ function listFigureCells(
   const periods = period ? [period] : stay.strengthPeriods;
   const firstPeriod = period ?? stay.firstPeriod;
   const { end, isOpen } = period ?? stay.lastPeriod;
-  const reference = snapshot.deployment.started_at;
+  const referenceTime = snapshot.deployment.started_at;
   return [
     period && renderVehicleCell(period.vehicles, language),
-    ...listStrengthCells(firstPeriod.strength).map((count) => period && count),
-    formatTableTime(firstPeriod.start, reference, language),
-    isOpen ? forceReportMessages[language].stillPresent : formatTableTime(end, reference, language),
+    ...listStrengthCells(firstPeriod.strength).map((personCount) => period && personCount),
+    formatTableTime(firstPeriod.start, referenceTime, language),
+    isOpen ? forceReportMessages[language].stillPresent : formatTableTime(end, referenceTime, language),
     formatHoursAndMinutes(sumResourceMinutes(periods).durationMin),
     formatHoursAndMinutes(getDeployedMinutes(stay, period)),
     ...listHourCells(periods, language),
@@ -42,15 +42,15 @@ function listFigureCells(
 function* generateStayRows(scope: ReportScope, stay: Stay): Generator<TableRow> {
   const { language } = scope.options;
   const { unit, strengthPeriods } = stay;
-  const onlyPeriod = strengthPeriods.length === 1 ? strengthPeriods[0] : undefined;
+  const singlePeriod = strengthPeriods.length === 1 ? strengthPeriods[0] : undefined;
   yield {
     cells: [
       unit.unit_number,
       renderUnitCell(unit, unit.contact_name),
-      ...listFigureCells(scope, stay, onlyPeriod),
+      ...listFigureCells(scope, stay, singlePeriod),
     ],
   };
-  for (const [index, period] of onlyPeriod ? [] : strengthPeriods.entries()) {
+  for (const [index, period] of singlePeriod ? [] : strengthPeriods.entries()) {
     const label = forceReportMessages[language].period(index + 1);
     yield { variant: 'detail', cells: [null, label, ...listFigureCells(scope, stay, period)] };
   }
@@ -80,7 +80,7 @@ function* generateRows(scope: ReportScope, stays: readonly Stay[]): Generator<Ta
   if (stays.length > 0) yield createSumRow(reportMessages[language].total, stays, language, 'total');
 }
 
-/** One row a stay, grouped by the body that claims its costs. */
+/** One row per stay, grouped by organization and home station. */
 export function createStayTable(scope: ReportScope, stays: readonly Stay[]): ReportTable {
   const { language } = scope.options;
   const messages = forceReportMessages[language];

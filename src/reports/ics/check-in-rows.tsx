@@ -50,7 +50,7 @@ function createRow(
   };
 }
 
-/** `ST` or `TF` only if one of `names` says so: several vehicles alone make no strike team. */
+/** `ST` or `TF` if one of `names` contains that designation. The vehicle count does not imply one. */
 function findTeamCode(names: readonly (string | null)[]): string | undefined {
   const text = names.join(' ');
   if (/strike.?team/i.test(text) || /\bS\/?T\b(?!\.)/.test(text)) return 'ST';
@@ -99,7 +99,7 @@ function* generateUnitRows(unit: Unit, snapshot: LogSnapshot): Generator<TableRo
   }
 }
 
-/** A split is no check-in, except at the instant of one: the parent's first period then lacks the part that was split off. */
+/** A split-off unit counts only if its `checked_in_at` equals its parent's, whose first period then excludes it. */
 function isCheckIn(unit: Unit, snapshot: LogSnapshot): boolean {
   if (!unit.split_from_unit_id) return true;
   const parent = snapshot.unitRecords.find((record) => record.unit.id === unit.split_from_unit_id)?.unit;

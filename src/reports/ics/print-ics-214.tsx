@@ -12,7 +12,7 @@ import { formatIcsTime, formatStagingArea, printIcsForm } from './print-ics-form
 
 const messages = icsMessages.activityLog;
 
-/** The staff that the log knows are its writers. The blank rows are for the others. */
+/** One row per writer of `selection`, and two blank rows for further staff. */
 function createStaffTable(selection: readonly EntrySummary[]): ReportTable {
   const blankRow: TableRow = { cells: ['\u00a0', null, null] };
   const writerRows = countEntriesByWriter(selection).map((writer) => ({

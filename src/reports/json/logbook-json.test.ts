@@ -60,7 +60,7 @@ test('the export of a broken log holds every stored entry and the break', async 
   expect(log.entries.map(({ header }) => header.seq)).toEqual([-1, 1, 3, 4, 5]);
 });
 
-test('an unreadable database page costs only its own entries', async () => {
+test('an unreadable database page excludes only its own entries', async () => {
   const { context, ports, deploymentId, dataDirectory } = await createTestDeployment();
   const databasePath = path.join(dataDirectory, TEST_CREDENTIALS.fileName);
   const addLongEntry = () => addLogEntry(context, deploymentId, { text: 'x'.repeat(10_000) });

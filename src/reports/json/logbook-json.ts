@@ -5,7 +5,7 @@ import { buildFileStem } from '../../domain/exports/file-name';
 import type { ReportScope } from '../report-scope';
 import { LOG_FILE_FORMAT } from './log-file';
 
-/** One entry a line. */
+/** One entry per line. */
 async function* generateChunks({ context, snapshot, progress }: ReportScope): AsyncGenerator<string> {
   const { head, masterHash, chainBreak } = snapshot.chain;
   const members = JSON.stringify({ ...LOG_FILE_FORMAT, master_hash: masterHash, chain_break: chainBreak });

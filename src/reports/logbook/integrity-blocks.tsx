@@ -55,9 +55,17 @@ function createWriterTable(entries: readonly EntrySummary[], language: Language)
       { label: messages.role },
       ...countLabels.map((label) => ({ label, widthPercent: 11, isNumeric: true })),
     ],
-    rows: countEntriesByWriter(entries).map((count) => {
-      const name = formatWriter({ ...count, writer_role: null }, language);
-      return { cells: [name, count.writer_role, count.entryCount, count.firstSeq, count.lastSeq] };
+    rows: countEntriesByWriter(entries).map((writerSummary) => {
+      const name = formatWriter({ ...writerSummary, writer_role: null }, language);
+      return {
+        cells: [
+          name,
+          writerSummary.writer_role,
+          writerSummary.entryCount,
+          writerSummary.firstSeq,
+          writerSummary.lastSeq,
+        ],
+      };
     }),
   };
 }

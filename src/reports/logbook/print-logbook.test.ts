@@ -64,7 +64,7 @@ test('the logbook PDF holds every entry and every hash @req:logbook-pdf @req:int
   }
 });
 
-test('the PDF of a tampered log says so on page 1 and still holds the later entries @req:tamper-detection @req:integrity-page', async () => {
+test('the PDF of a tampered log reports the chain break on page 1 and still holds the later entries @req:tamper-detection @req:integrity-page', async () => {
   const environment = await createTestDeployment();
   const { context, ports, deploymentId } = environment;
   for (const text of ['Before', 'Original', 'After the break'])

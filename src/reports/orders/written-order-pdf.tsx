@@ -27,7 +27,7 @@ const TILE_WIDTHS: Partial<Record<OrderField, Tile['width']>> = {
   requester: 'half',
   issued: 'half',
 };
-/** These are read in a moving vehicle. */
+/** Printed in a larger font, for reading in a moving vehicle. */
 const EMPHASIZED_FIELDS: readonly OrderField[] = [
   'task',
   'destination',

@@ -66,7 +66,7 @@ test('the text names the task, the assigned and the reserved units, and omits em
   `);
 });
 
-test('the order of a cancelled task says so in its title', async () => {
+test('the order of a cancelled task has the state in its title', async () => {
   const { context, deploymentId, task, readText } = await createOrder(0);
   await cancelTask(context, deploymentId, task.id);
 

@@ -16,7 +16,7 @@ import { SignatureLines } from './signature-lines';
 import type { Tile } from './tiles';
 
 interface Report extends Pick<PdfDocument, 'title' | 'isLandscape' | 'blocks'> {
-  /** What an excerpt is limited to. It follows the title on every page and in the file name. */
+  /** The filter of an excerpt. It follows `title` on every page and in the file name. */
   subtitle?: string;
   /** Added to the header data. */
   extraTiles?: readonly Tile[];

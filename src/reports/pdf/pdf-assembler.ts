@@ -53,7 +53,7 @@ function drawChainFooter(page: PDFPage, { chain, language }: PdfDocument, { marg
   page.drawText(chain.head.hash.replace(/[^ -~]/g, '?'), { ...options, y: FOOTER_BASELINE });
 }
 
-/** What all pages have in common, as one page that they reference instead of each holding its operators. */
+/** The running header and the footer, as one page that all pages reference instead of repeating its operators. */
 async function createStampPage(
   document: PdfDocument,
   layout: PageLayout,

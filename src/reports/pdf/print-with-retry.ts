@@ -1,7 +1,7 @@
 import { AppError } from '../../domain/errors/app-error';
 import { throwIfCancelled } from '../../domain/progress';
 
-/** For one chunk of a document. A print view that the system has discarded never answers. */
+/** Applies to one chunk. The call never settles if the system has discarded its print view. */
 export const PRINT_TIMEOUT_MS = 60_000;
 
 type PrintCall = () => Promise<Uint8Array>;

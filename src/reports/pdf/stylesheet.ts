@@ -1,4 +1,4 @@
-// Greys only, so that a photocopy loses nothing.
+// Grayscale only, so that a monochrome copy keeps all information.
 const TEXT_COLOR = '#111518';
 const SECONDARY_TEXT_COLOR = '#333B42';
 const BORDER_COLOR = '#66707A';

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { addLogEntry, createDeployment, createTask, updateUnit } from '../../../test/support/commands';
-import { readPdfPages } from '../../../test/support/read-pdf';
+import { readPdfText } from '../../../test/support/read-pdf';
 import { createTestDeployment } from '../../../test/support/test-context';
 import { listActivityRecords } from '../../core/activity/activity-records';
 import { runExport } from '../../core/exports/run-export';
@@ -90,10 +90,7 @@ test('both exports hide other people, and no record holds the name @req:personal
   const jsonFile = await exportFile('json');
   const pdfFile = await exportFile('pdf');
 
-  for (const text of [
-    readFileSync(jsonFile.uri, 'utf8'),
-    (await readPdfPages(readFileSync(pdfFile.uri))).map((pdfPage) => pdfPage.text).join(' '),
-  ]) {
+  for (const text of [readFileSync(jsonFile.uri, 'utf8'), await readPdfText(readFileSync(pdfFile.uri))]) {
     expect(text).toContain('Anna Müller');
     expect(text).toContain('0171 1111111');
     expect(text).toContain('Mueller met [anonymised]');

@@ -94,7 +94,7 @@ test('the workbook has real dates and numbers, the hours of the force report, an
   for (const { xml } of [stays, tasks, logbook, deployment]) expect(xml).not.toMatch(/<f[ >]| t="e"/);
 });
 
-test('a time range cuts the hours of stays and tasks', async () => {
+test('a time range limits the hours of stays and tasks', async () => {
   const environment = await createSettlement();
 
   const [stays, , tasks] = await exportSheets(environment, { until: '2025-03-14T12:30:00+01:00' });
@@ -117,7 +117,7 @@ test.each(['de', 'en'])('the stays of the workbook in %s import as announced uni
   ]);
 });
 
-test('the first sheet of a tampered log says so', async () => {
+test('the first sheet of a tampered log reports the chain break', async () => {
   const environment = await createSettlement();
   await executeRawSql(environment.ports, "UPDATE log_entries SET occurred_at = 'altered' WHERE seq = 3");
 
@@ -145,7 +145,7 @@ test('a long logbook is compressed whole, and its export can be cancelled', asyn
   });
 });
 
-test('text stays within what a cell can hold', () => {
+test('text is truncated to the maximum cell length and escaped', () => {
   expect(toCellValue('x'.repeat(40_000))).toMatch(/^x{32763} \[…\]$/);
   expect(toCellValue('_x0041_ \uffff')).toBe('_x005F_x0041_ \ufffd');
 });

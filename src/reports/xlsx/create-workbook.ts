@@ -29,7 +29,7 @@ async function createSheets(scope: ReportScope): Promise<XlsxStreamSheet[]> {
   const stays = await collectStays(snapshot, options, progress.signal);
   const tasks = await computeTaskTotals(snapshot, stays, options, progress.signal);
   const entries = selectEntries(snapshot.entries, options);
-  // Whoever opens only the first sheet must not settle an exercise, or altered figures, unawares.
+  // An exercise or a chain break must also be visible on the first sheet, which can be the only one that is read.
   const needsWarning = snapshot.deployment.is_exercise || snapshot.chain.chainBreak !== null;
   const staysSheet = {
     name: names.stays,

@@ -18,7 +18,7 @@ function createTimeProperty(label: string, time: Timestamp | null): Property {
   return [time ? `${label} (${formatUtcOffset(time)})` : label, time, 'time'];
 }
 
-/** What a PDF has in its header and footer. */
+/** The deployment's header data, the time range and the verification result. */
 export function createDeploymentSheet(scope: ReportScope): XlsxStreamSheet {
   const { deployment, chain } = scope.snapshot;
   const { language, from, until } = scope.options;

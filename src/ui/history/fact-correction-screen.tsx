@@ -1,7 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import BookText from 'lucide-react-native/icons/book-text';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { listEntryFacts } from '../../core/history/entry-changes';
@@ -16,12 +15,10 @@ import { formatUnitGroup } from '../../i18n/format-unit-group';
 import { historyLogMessages } from '../../i18n/history-log-messages';
 import { historyMessages } from '../../i18n/history-messages';
 import { logbookMessages } from '../../i18n/logbook-messages';
-import { taskMessages } from '../../i18n/task-messages';
 import {
   goBack,
   useAppForm,
   useApplication,
-  useCommand,
   useCoreQuery,
   useDeployment,
   useLanguage,
@@ -39,6 +36,7 @@ import {
   Tile,
 } from '../components';
 import { ReadOnlyScreen } from '../shell/read-only-screen';
+import { ReopenTaskRow } from '../tasks/reopen-task-row';
 import { UnitCheckboxes } from '../units/unit-checkboxes';
 import { useChangeToast } from '../units/use-change-toast';
 import { FactFields } from './fact-fields';
@@ -55,28 +53,6 @@ function getRevertLabelKey({
 }: UnitFact): 'revertJoin' | 'revertSplit' | 'revertCheckIn' | 'revertRow' {
   if (value.transfer) return value.transfer === 'join' ? 'revertJoin' : 'revertSplit';
   return attribute === 'arrival' ? 'revertCheckIn' : 'revertRow';
-}
-
-/** The end of a task is reverted for the whole task. */
-function ReopenTaskRow({ task, onDone }: { task: Task; onDone: () => void }): ReactNode {
-  const language = useLanguage();
-  const executeCommand = useCommandExecutor();
-  const showChangeToast = useChangeToast();
-  const reopenCommand = useCommand(async () => {
-    showChangeToast(
-      formatTaskLabel(task, language, 'task_reopened'),
-      await executeCommand('reopenTask', { task_id: task.id }),
-    );
-    onDone();
-  });
-  return (
-    <ListRow
-      icon={RotateCcw}
-      title={taskMessages[language].reopenTask}
-      trailing={null}
-      onPress={reopenCommand.run}
-    />
-  );
 }
 
 function FactForm({ items, task }: FactFormProps): ReactNode {
@@ -129,7 +105,7 @@ function FactForm({ items, task }: FactFormProps): ReactNode {
         <Text variant="title">{groupLabel}</Text>
       </Tile>
       {fact.value.is_task_end && task ? (
-        <ReopenTaskRow task={task} onDone={closeScreen} />
+        <ReopenTaskRow task={task} trailing={null} onDone={closeScreen} />
       ) : (
         isSingleFact && (
           <RevertRow

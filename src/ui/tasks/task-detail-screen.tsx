@@ -2,31 +2,21 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import type { TaskDetail } from '../../core/tasks/task-units';
 import type { Task } from '../../domain/entities/task';
 import { hasRequirement } from '../../domain/tasks/task-requests';
 import { dispatchMessages } from '../../i18n/dispatch-messages';
-import { formatTaskLabel } from '../../i18n/format-task-label';
 import { taskMessages } from '../../i18n/task-messages';
-import {
-  useApplication,
-  useCommand,
-  useDeployment,
-  useLanguage,
-  useMessages,
-  useRouteState,
-} from '../application';
-import { useCommandExecutor } from '../commands/use-command-executor';
+import { useDeployment, useMessages, useRouteState } from '../application';
 import { Button, ListRow, Pane, QueryView, Screen } from '../components';
 import { useReservationActions } from '../dispatch/use-reservation-actions';
 import { WrittenOrderRow } from '../exports/written-order-row';
-import { useChangeToast } from '../units/use-change-toast';
 import { CancelTaskDialog } from './cancel-task-dialog';
 import { PastAssignments } from './past-assignments';
 import { ReleaseDialog } from './release-dialog';
+import { ReopenTaskRow } from './reopen-task-row';
 import { TaskFactsTile } from './task-facts-tile';
 import { TaskTimesRow } from './task-times-row';
 import { TaskUnitRows } from './task-unit-rows';
@@ -84,19 +74,6 @@ function PrimaryButton({ detail }: { detail: TaskDetail }): ReactNode {
   }
 }
 
-function ReopenRow({ task }: { task: Task }): ReactNode {
-  const { repeatedTaps } = useApplication();
-  const language = useLanguage();
-  const executeCommand = useCommandExecutor();
-  const showChangeToast = useChangeToast();
-  const reopenCommand = useCommand(async () => {
-    const receipt = await executeCommand('reopenTask', { task_id: task.id });
-    repeatedTaps.blockRepeatedTap();
-    showChangeToast(formatTaskLabel(task, language, 'task_reopened'), receipt);
-  });
-  return <ListRow icon={RotateCcw} title={taskMessages[language].reopenTask} onPress={reopenCommand.run} />;
-}
-
 function CancelRow({ task }: { task: Task }): ReactNode {
   const messages = useMessages(taskMessages);
   const [isDialogOpen, setIsDialogOpen] = useRouteState(`cancel:${task.id}`, false);
@@ -124,7 +101,7 @@ function TaskDetailTiles({ detail, isEditable }: { detail: TaskDetail; isEditabl
       )}
       {!isReadOnly && task.state !== 'open' && (
         <>
-          <ReopenRow task={task} />
+          <ReopenTaskRow task={task} />
           <TaskTimesRow task={task} />
         </>
       )}

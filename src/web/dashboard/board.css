@@ -61,7 +61,7 @@ summary::-webkit-details-marker {
   column-gap: 0.25em;
   padding: var(--space-sm) 12px;
   border-top: 1px solid var(--background);
-  font: 600 1em / 1.25 var(--condensed);
+  font: 600 1em / 1.25 var(--font-family-condensed);
   font-variant-numeric: tabular-nums;
 }
 

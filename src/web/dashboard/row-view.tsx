@@ -21,7 +21,7 @@ function RowName({ name, organization }: BoardRow): ComponentChildren {
   return (
     <span className="row-name" title={name}>
       {prefix && (
-        <span className="optional name-prefix">
+        <span className="optional-text name-prefix">
           <span>{prefix}</span>
         </span>
       )}
@@ -44,7 +44,7 @@ export function RowView({ row }: { row: BoardRow }): ComponentChildren {
       )}
       {isContinuation && '…'}
       <RowName {...row} />
-      <span className="optional row-detail">{detail && <span>{detail}</span>}</span>
+      <span className="optional-text row-detail">{detail && <span>{detail}</span>}</span>
       {isReserved && <Bookmark role="img" aria-label={unitStateMessages[language].reserved} />}
       {isAlarm && <ClockAlert role="img" aria-label={boardMessages[language].overdue} />}
       {value && <span className="row-value">{value}</span>}

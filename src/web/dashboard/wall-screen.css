@@ -88,7 +88,7 @@ h1,
 }
 
 /* Content that does not fit wraps after the empty `::before` item, to a line that `overflow` clips. */
-.optional {
+.optional-text {
   display: flex;
   flex-wrap: wrap;
   justify-content: flex-end;
@@ -96,7 +96,7 @@ h1,
   overflow: hidden;
 }
 
-.optional::before {
+.optional-text::before {
   height: 100%;
   content: '';
 }

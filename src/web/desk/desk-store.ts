@@ -54,10 +54,10 @@ export function createDeskStore(client: StationClient, storage: JsonStorage): De
     openTasks: createLiveList(client, OPEN_TASKS_QUERY),
     getSuggestions() {
       const { deliveries, entries } = client.getState();
-      const ownValues = [...deliveries, ...entries]
+      const localValues = [...deliveries, ...entries]
         .filter(({ commandName }) => commandName === 'addLogEntry')
         .map(({ input }) => input as ControlValues);
-      return { ...suggestions, control_values: [...ownValues.reverse(), ...suggestions.control_values] };
+      return { ...suggestions, control_values: [...localValues.reverse(), ...suggestions.control_values] };
     },
   };
 }

@@ -25,7 +25,7 @@ export interface LiveBackupClient extends Store<LiveBackupState> {
   synchronize: () => Promise<ApiFailure | null>;
   /** The `.brm` file. It needs no connection. */
   readFile: (copy: StoredCopy) => Promise<Blob>;
-  /** Also ends the live backup that feeds the copy. */
+  /** Also ends the live backup stream that writes `copy`. */
   deleteCopy: (copy: StoredCopy) => Promise<void>;
 }
 

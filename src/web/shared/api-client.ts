@@ -90,7 +90,7 @@ export function createApiClient(origin: string, token: string, storage: JsonStor
       return { isOk: true, value: envelope.value as Value, serverTime, etag: '' };
     }
     const value = status === 304 ? cachedResult?.value : await response.json();
-    // Only the phone's successful responses have this header, so a captive portal cannot pass for the phone.
+    // Only the phone's successful responses have `serverTime`, which distinguishes them from a captive portal's.
     if (!serverTime || message)
       return value.error?.parameters
         ? { isOk: false, status, error: value.error, isRefusal: value.error.code === 'body_too_large' }

@@ -1,4 +1,4 @@
-/* The variables come from theme-stylesheet.ts. Running text uses the system font, to keep the page small. */
+/* The variables come from theme-stylesheet.ts. Body text uses the system font, to keep the page small. */
 
 @font-face {
   font-family: 'IBM Plex Sans Condensed';
@@ -15,7 +15,7 @@
 }
 
 :root {
-  --condensed: 'IBM Plex Sans Condensed', system-ui, sans-serif;
+  --font-family-condensed: 'IBM Plex Sans Condensed', system-ui, sans-serif;
   color-scheme: dark;
   scrollbar-color: var(--border) var(--background);
   -webkit-text-size-adjust: 100%;
@@ -71,7 +71,7 @@ summary,
 .figure,
 .strength,
 .badge {
-  font-family: var(--condensed);
+  font-family: var(--font-family-condensed);
   font-weight: 600;
 }
 

@@ -13,7 +13,7 @@ interface DialogProps {
   children: ComponentChildren;
 }
 
-/** Open while mounted. Closing has the focus and the lowest button, so a repeated tap or key press never confirms. */
+/** Open while mounted. The close button is last and focused, so a repeated tap or key press never confirms. */
 export function Dialog({
   title,
   confirmLabel,

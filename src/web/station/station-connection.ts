@@ -9,7 +9,7 @@ const ACCEPTED_PIN_KEY = 'station-pin';
 const PIN_PROMPT_KEY = 'station-pin-prompt';
 const PIN_ERROR_CODES: readonly (ErrorCode | undefined)[] = ['station_pin_required', 'station_pin_incorrect'];
 
-/** From the phone's demand for a PIN until it accepts a request, also across a reload and an outage. */
+/** Set from a PIN error until the phone accepts a request. It persists across a reload and an outage. */
 export interface PinPrompt {
   /** `incorrect` refers to a PIN that was just typed, `changed` to one that the phone had accepted. */
   reason: 'required' | 'incorrect' | 'changed';

@@ -10,7 +10,7 @@ const REGION_KEY = 'region';
 
 export type StationNames = Omit<StationIdentity, 'id'>;
 
-/** What a page needs in order to queue commands when it is opened without the phone. */
+/** The stored values with which a page can queue commands while the phone is unreachable. */
 export interface IdentityStore {
   getIdentity(): StationIdentity;
   saveNames(names: StationNames): void;
@@ -29,7 +29,7 @@ export function openIdentityStore(
   const [idKey, operatorKey, deploymentKey] = [`${level}-id`, `${level}-operator`, `${level}-deployment`];
   const id = deviceStorage.readValue<string>(idKey) ?? createRandomId();
   deviceStorage.writeValue(idKey, id);
-  let stored = deviceStorage.readValue<{ token: string; deployment: LanDeployment }>(deploymentKey);
+  let storedDeployment = deviceStorage.readValue<{ token: string; deployment: LanDeployment }>(deploymentKey);
   let region = deviceStorage.readValue<Region>(REGION_KEY);
 
   return {
@@ -42,18 +42,19 @@ export function openIdentityStore(
       deviceStorage.writeValue(NAME_KEYS[level], name);
       deviceStorage.writeValue(operatorKey, operator_name);
     },
-    getDeployment: () => (stored?.token === token ? stored.deployment : null),
+    getDeployment: () => (storedDeployment?.token === token ? storedDeployment.deployment : null),
     getRegion: () => region,
     saveRegion(nextRegion) {
       if (nextRegion !== region) deviceStorage.writeValue(REGION_KEY, nextRegion);
       region = nextRegion;
     },
     saveDeployment(deployment) {
-      if (JSON.stringify(stored) === JSON.stringify({ token, deployment })) return;
+      if (JSON.stringify(storedDeployment) === JSON.stringify({ token, deployment })) return;
       // Another deployment has another operator.
-      if (stored && stored.deployment.id !== deployment.id) deviceStorage.removeValue(operatorKey);
-      stored = { token, deployment };
-      deviceStorage.writeValue(deploymentKey, stored);
+      if (storedDeployment && storedDeployment.deployment.id !== deployment.id)
+        deviceStorage.removeValue(operatorKey);
+      storedDeployment = { token, deployment };
+      deviceStorage.writeValue(deploymentKey, storedDeployment);
     },
   };
 }

@@ -14,7 +14,7 @@ export function ConnectionIndicator(): ComponentChildren {
   const { failure, deployment } = useStation().state;
   if (!deployment) return null;
   return (
-    <p className={`indicator label ${failure ? 'warning' : ''}`}>
+    <p className={`connection-indicator label ${failure ? 'warning' : ''}`}>
       {failure ? <WifiOff /> : <Wifi />}
       {failure ? messages.offline : messages.connected}
     </p>

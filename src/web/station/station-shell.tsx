@@ -18,11 +18,11 @@ interface StationShellProps extends EntryRenderers {
   title: string;
   /** Shown below the queue, whenever `children` are. */
   sidePanel?: ComponentChildren;
-  /** Mounted while the deployment is known, the operator is named and no PIN is demanded. */
+  /** Mounted while `deployment` and `operator_name` are set and `pinPrompt` is null. */
   children?: ComponentChildren;
 }
 
-/** What the gate and the desk share: header, notices, sign-in and queue. */
+/** The layout of the gate and the desk: header, notices, sign-in and queue. */
 export function StationShell({
   station,
   title,

@@ -48,7 +48,7 @@ export interface StationClient extends Store<StationState> {
     query: StationQuery<Schema, Result>,
     input: z.input<Schema>,
   ) => Promise<ApiResult<Result>>;
-  /** Runs `loadData` in the next `synchronize`, and again after each change on the phone. Returns its removal. */
+  /** Runs `loadData` in the next `synchronize` and after each change on the phone. Returns a function that removes it. */
   addDataLoader(loadData: DataLoader): () => void;
   /** Contacts the phone, sends the waiting entries in order and runs the data loaders. Calls must not overlap. */
   synchronize: () => Promise<ApiFailure | null>;

@@ -15,7 +15,7 @@
   display: none;
 }
 
-.indicator {
+.connection-indicator {
   display: flex;
   flex-direction: column;
   align-items: center;

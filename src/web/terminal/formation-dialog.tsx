@@ -22,7 +22,7 @@ interface FormationDialogProps {
   onClose: () => void;
 }
 
-/** The arrival of an announced formation: which units have come, and with what strength. */
+/** Selects the arriving units of an announced formation and edits their strengths. */
 export function FormationDialog({ target, onConfirm, onClose }: FormationDialogProps): ComponentChildren {
   const { config, language } = useGate();
   const messages = gateMessages[language];
@@ -76,7 +76,7 @@ export function FormationDialog({ target, onConfirm, onClose }: FormationDialogP
         const isSelected = selectedUnits.includes(unit);
         const otherAbsentIds = absentIds.filter((id) => id !== unit.id);
         return (
-          <div key={unit.id} className="arrival" role="group" aria-label={getGateUnitLabel(unit)}>
+          <div key={unit.id} className="arrival-row" role="group" aria-label={getGateUnitLabel(unit)}>
             <button
               aria-pressed={isSelected}
               onClick={() => setAbsentIds(isSelected ? [...absentIds, unit.id] : otherAbsentIds)}

@@ -32,7 +32,7 @@ export function formatUnitState(view: GateView, unit: GateUnit, now: Date, langu
   ]);
 }
 
-/** What the operator tells the crew: where to drive, or where to park. */
+/** The destination, task and radio channel of a departure, or the parking areas of an arrival. */
 export function formatDirections(view: GateView, { units }: GateTarget, language: Language): string {
   const messages = gateMessages[language];
   const [unit] = units;

@@ -21,7 +21,7 @@ import { SearchTile } from './search/search-tile';
 import { useGateSearch } from './search/use-gate-search';
 import { useGate } from './use-gate';
 
-/** An action puts another control under the finger, which the second tap of a double tap must not reach. */
+/** Taps are ignored for this interval after an action, which moves another control to the touch point. */
 const DOUBLE_TAP_INTERVAL_MS = 500;
 
 interface GatePanelProps {

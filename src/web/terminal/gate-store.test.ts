@@ -68,7 +68,7 @@ test('one search finds expected, present and departed units, each with its actio
   expect(JSON.stringify(browser.localStorage)).not.toMatch(/Mara Test|Private (note|title)/);
 });
 
-test('while the phone is away, a reopened gate takes a formation out, back and away, with each time @req:lan-terminal', async () => {
+test('while the phone is unreachable, a reopened gate queues a departure, return and checkout with their times @req:lan-terminal', async () => {
   const { server, browser, gate: closedGate, runCommand } = await startGate();
   const units = [
     await server.checkInTestUnit({ formation: 'Zug 1', callsign: 'Florian 1/44' }),
@@ -156,7 +156,7 @@ test('a queued return keeps its time although the leader has closed the task sin
   ]);
 });
 
-test('a check-in that turns out to be a deployed unit becomes its return, and later commands follow', async () => {
+test('a check-in that is identified as a deployed unit becomes its return, and later commands follow', async () => {
   const { server, gate, runCommand } = await startGate();
   const unit = await server.checkInTestUnit({ callsign: 'Florian 1/44' });
   await runCommand(createTask, { title: 'Pump', unit_ids: [unit.id] });
@@ -208,7 +208,7 @@ test('a gate reverts only its own last command @req:lan-authentication', async (
   expect(gate.getView().units).toMatchObject([{ crew: 1 }]);
 });
 
-test('a gate sends off no unit without a reservation, and a desk enters a request without units @req:lan-authentication', async () => {
+test('a gate dispatches no unit without a reservation, and a desk enters a request without units @req:lan-authentication', async () => {
   const { server } = await startGate();
   const unit_ids = [(await server.checkInTestUnit()).id];
   const sendTask = (input) =>
@@ -244,7 +244,7 @@ test('a typed unit is linked to its earlier stay, and compared with a present or
   expect(await server.listUnits()).toMatchObject([{ previous_unit_id: expect.any(String) }]);
 });
 
-test('the roster arrives in pages, then as changes, and anew for a cursor from another log', async () => {
+test('the roster arrives in pages, then as changes, and in full for a cursor from another log', async () => {
   const { server, runCommand } = await startGate();
   await runCommand(
     announceUnits,

@@ -41,7 +41,7 @@ export function IdentityDialog({
       confirmLabel={messages.anotherUnit}
       onConfirm={onAnotherUnit}
     >
-      <div className="stack comparison">
+      <div className="stack record-comparison">
         <div className="label">
           <p>
             {getGateUnitLabel(unit)}

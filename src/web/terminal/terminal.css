@@ -16,7 +16,7 @@
   flex: none;
 }
 
-.result {
+.search-result {
   display: grid;
   grid-template-columns: 1fr 7.5rem;
   align-items: center;
@@ -24,12 +24,12 @@
   padding-block: var(--space-sm);
 }
 
-.result button {
+.search-result button {
   min-height: var(--target-large);
   font-size: var(--font-heading);
 }
 
-.comparison > * {
+.record-comparison > * {
   display: grid;
   grid-template-columns: 1fr 1fr;
   gap: 0 var(--space-sm);
@@ -37,18 +37,18 @@
   white-space: pre-line;
 }
 
-.comparison dt {
+.record-comparison dt {
   grid-column: span 2;
 }
 
-.arrival {
+.arrival-row {
   display: grid;
   grid-template-columns: 1fr 7.5rem;
   align-items: start;
   gap: var(--space-sm);
 }
 
-.arrival > button {
+.arrival-row > button {
   justify-content: flex-start;
   margin-top: calc(1.3 * var(--font-caption) + var(--space-gap));
   text-align: left;

@@ -7,7 +7,7 @@ const portsByServerId = new Map();
 const clientsBySocketId = new Map();
 let lastSocketId = 0;
 
-const emitLater = (eventName, event) => setImmediate(() => events.emit(eventName, event));
+const scheduleEvent = (eventName, event) => setImmediate(() => events.emit(eventName, event));
 
 /** The calls that would have thrown on a native thread, which kills the app. */
 export const crashes = [];
@@ -23,14 +23,15 @@ function closeSocket(id) {
   const client = clientsBySocketId.get(id);
   if (!clientsBySocketId.delete(id)) return;
   client.isClosed = true;
-  emitLater('close', { id });
+  scheduleEvent('close', { id });
 }
 
 export const TcpSockets = {
   listen(id, { port, host }) {
-    if ([...portsByServerId.values()].includes(port)) return emitLater('error', { id, error: 'bind failed' });
+    if ([...portsByServerId.values()].includes(port))
+      return scheduleEvent('error', { id, error: 'bind failed' });
     portsByServerId.set(id, port);
-    emitLater('listening', { id, connection: { localAddress: host, localPort: port } });
+    scheduleEvent('listening', { id, connection: { localAddress: host, localPort: port } });
   },
   close(id) {
     if (!portsByServerId.delete(id)) crashes.push(`close: no server with id ${id}`);
@@ -40,9 +41,9 @@ export const TcpSockets = {
     if (!client) return crashes.push(`write: no socket with id ${id}`);
     if (client.isStalled) return;
     setImmediate(() => {
-      if (client.isClosed || client.isReset) return emitLater('error', { id, error: 'Broken pipe' });
+      if (client.isClosed || client.isReset) return scheduleEvent('error', { id, error: 'Broken pipe' });
       client.receivedText += Buffer.from(base64, 'base64').toString();
-      emitLater('written', { id, msgId });
+      scheduleEvent('written', { id, msgId });
     });
   },
   // `end` closes at once, ahead of queued writes.
@@ -53,21 +54,21 @@ export const TcpSockets = {
 const findServerId = (port) => [...portsByServerId].find(([, boundPort]) => boundPort === port)[0];
 
 export function failServer(port) {
-  emitLater('error', { id: findServerId(port), error: 'accept failed' });
+  scheduleEvent('error', { id: findServerId(port), error: 'accept failed' });
 }
 
-/** Set `isReset` or `isStalled` on the result for a peer that is gone or does not read; neither emits an event. */
+/** Set `isReset` or `isStalled` on the result for a peer that has reset or does not read; neither emits an event. */
 export function connectClient(port) {
   const id = --lastSocketId;
   const client = {
     receivedText: '',
     isClosed: false,
-    sendBytes: (bytes) => emitLater('data', { id, data: Buffer.from(bytes).toString('base64') }),
-    shutDownOutput: () => emitLater('end', { id }),
+    sendBytes: (bytes) => scheduleEvent('data', { id, data: Buffer.from(bytes).toString('base64') }),
+    shutDownOutput: () => scheduleEvent('end', { id }),
     closeNatively: () => closeSocket(id),
   };
   clientsBySocketId.set(id, client);
   const connection = { remoteAddress: '192.168.1.20', localAddress: '192.168.1.10' };
-  emitLater('connection', { id: findServerId(port), info: { id, connection } });
+  scheduleEvent('connection', { id: findServerId(port), info: { id, connection } });
   return client;
 }

@@ -15,7 +15,7 @@ export const keystore = {
       if ([...items.values()].some(({ options }) => options.requireAuthentication)) items.clear();
     }
   },
-  /** Keeps what an iOS backup carries to another phone. */
+  /** Keeps only the items that an iOS backup includes. */
   moveToNewDevice() {
     for (const items of keystore.itemsByService.values()) {
       for (const [key, { options }] of items) {

@@ -97,7 +97,7 @@ function buildRequestCommand(
   };
 }
 
-/** Applies the phone's rules before the command is queued, while the message is fresh. Throws `invalid_input`. */
+/** Validates `draft` with the phone's schemas before it is queued. Throws `invalid_input`. */
 export function buildDraftCommand(draft: Draft, context: DraftContext): CommandDraft {
   const { clock } = context;
   const command =
@@ -122,7 +122,7 @@ export function restoreDraft(
   { clock, language }: DraftContext,
 ): Draft {
   const { commandName, input, hasEventTime, time } = command;
-  const progress = {
+  const editState = {
     isEdited: true,
     startedAtMs: time.timeMs,
     eventTime: hasEventTime ? toTypedTime(time.timeMs, clock) : null,
@@ -131,9 +131,9 @@ export function restoreDraft(
     const values = fillValues(createEntryDraft().values, input);
     if (original)
       values.subject = formatCorrectionSubject({ ...original, subject: values.subject }, language);
-    return { ...createEntryDraft(values), ...progress, original };
+    return { ...createEntryDraft(values), ...editState, original };
   }
   const draft = createRequestDraft();
   const dueTime = input.due_at ? toTypedTime(Date.parse(String(input.due_at)), clock) : null;
-  return { ...draft, ...progress, values: fillValues(draft.values, input), dueTime };
+  return { ...draft, ...editState, values: fillValues(draft.values, input), dueTime };
 }

@@ -31,7 +31,7 @@ function getFormLabels(draft: Draft, language: Language): { title: string; save:
   return { title: messages.correctionTitle(draft.original.seq), save: messages.saveCorrection };
 }
 
-/** The schema requires a subject or a text, and here the text comes first. */
+/** The schema reports a missing subject and text at `subject`; this form shows that error at `text`. */
 function toFormErrors(fields: FieldErrors): FieldErrors {
   const errors = Object.entries(fields).map(([path, error]) => [
     path === 'subject' && error.code === 'value_required' ? 'text' : path.replace(/\.\d+$/, ''),
@@ -54,7 +54,7 @@ export function DraftForm({ draft, onSave, onDiscard, children }: DraftFormProps
   useLayoutEffect(() => {
     const field = formRef.current?.querySelector<HTMLElement>(focusTarget.selector);
     field?.focus();
-    // The error, and a time question's answers, lie below the field.
+    // The field's error and the buttons for an ambiguous time are rendered below it.
     field?.closest('.columns')?.scrollIntoView({ block: 'nearest' });
   }, [focusTarget]);
 

@@ -10,7 +10,7 @@ import type { ServerClock } from '../../shared/server-clock';
 import { createRandomId } from '../../station/queue/queue-entry';
 import type { TypedTime } from '../../station/typed-time';
 
-/** A message that took longer was interrupted, so the time of saving is not the time of its event. */
+/** After this duration, a draft's event time defaults to `startedAtMs` instead of the time of saving. */
 const MAX_TYPING_DURATION_MS = 3 * MINUTE_MS;
 
 interface BaseDraft {
@@ -107,7 +107,7 @@ export function toTypedTime(timeMs: number, clock: ServerClock): TypedTime {
   return { text: formatTime(clock.toServerTimestamp(timeMs)), typedAtMs: timeMs };
 }
 
-/** The value of the time field. That of an interrupted message is filled with the time at which typing began. */
+/** The value of the time field: `eventTime`, or `startedAtMs` once `MAX_TYPING_DURATION_MS` has elapsed. */
 export function getEventTime(draft: Draft, clock: ServerClock): TypedTime | null {
   const { eventTime, startedAtMs } = draft;
   if (eventTime || startedAtMs === null || (draft.kind === 'entry' && draft.original)) return eventTime;

@@ -14,7 +14,7 @@ interface SaveStatusProps {
   onWithdraw: (commandId: string | null) => void;
 }
 
-/** What has become of the draft that was saved last. Before the first one, it explains the keys. */
+/** The delivery status of the command with `commandId`. Without one, it renders the keyboard hint. */
 export function SaveStatus({ commandId, onWithdraw }: SaveStatusProps): ComponentChildren {
   const { client, state, pollNow, language } = useDesk();
   const messages = deskMessages[language];

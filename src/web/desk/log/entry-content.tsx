@@ -17,13 +17,13 @@ export type EntryTexts = Pick<LogEntry, 'subject' | 'text' | 'sender' | 'recipie
 export function EntryContent({ entry }: { entry: EntryTexts }): ComponentChildren {
   const messages = useMessages(deskMessages);
   const [isExpanded, setIsExpanded] = useState(false);
-  const route = joinTextParts([formatCorrespondents(entry), entry.medium]);
+  const addressingText = joinTextParts([formatCorrespondents(entry), entry.medium]);
   const preview = entry.text.slice(0, MAX_PREVIEW_LENGTH).split('\n', MAX_PREVIEW_LINE_COUNT).join('\n');
   const isTruncated = !isExpanded && preview !== entry.text;
   return (
     <>
-      {route && <p className="label">{route}</p>}
-      {entry.subject && <p className="subject">{entry.subject}</p>}
+      {addressingText && <p className="label">{addressingText}</p>}
+      {entry.subject && <p className="entry-subject">{entry.subject}</p>}
       <p className="entry-text">
         {isTruncated ? `${preview} … ` : entry.text}
         {isTruncated && (

@@ -62,7 +62,7 @@ function OlderEntriesButton({ list }: { list: LogList }): ComponentChildren {
   );
 }
 
-/** Newest first, below the entries that the phone does not have yet. */
+/** The entries in descending order, preceded by the pending commands. */
 export function EntryList({ list }: { list: LogList }): ComponentChildren {
   const { state, store, language, isReadOnly } = useDesk();
   const { entries = [], deliveries = [], next_before_seq = null } = list.getLog() ?? {};

@@ -93,7 +93,7 @@ function EntryArticle({ entry, itemState, onOpenDraft }: EntryRowProps): Compone
               {note.text}
             </button>
           ))}
-          <p className="detail writer">
+          <p className="detail entry-writer">
             {joinTextParts([
               !itemState && entry.control_mark,
               (kind === 'auto' || kind === 'report') && messages.kinds[kind],

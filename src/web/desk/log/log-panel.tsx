@@ -36,7 +36,7 @@ export function LogPanel(): ComponentChildren {
     listRef.current?.scrollTo(0, 0);
     void pollNow();
   }, [store, pollNow, filter, isFiltered]);
-  // A search could hide the entry that was just saved. Hiding the automatic entries is a way of working, and stays.
+  // A filter could hide the entry that was just saved, so it is reset, except `kind === 'manual'`.
   useLayoutEffect(
     () => setFilter(({ kind }) => ({ searchText: '', kind: kind === 'manual' ? kind : null })),
     [lastEntryCommandId],

@@ -21,7 +21,7 @@
   white-space: nowrap;
 }
 
-.subject {
+.entry-subject {
   font-weight: 600;
 }
 
@@ -29,7 +29,7 @@
   white-space: pre-wrap;
 }
 
-[data-kind='auto'] > div > :is(.subject, .entry-text) {
+[data-kind='auto'] > div > :is(.entry-subject, .entry-text) {
   color: var(--secondary-text);
   font-size: var(--font-detail);
 }
@@ -45,7 +45,7 @@
   font-size: var(--font-caption);
 }
 
-.writer {
+.entry-writer {
   flex: 1 1 auto;
   font-size: var(--font-caption);
 }

@@ -11,7 +11,7 @@ export interface CommandDraft {
   commandId?: string;
   commandName: string;
   input: Record<string, unknown>;
-  /** What the operator, and after a refusal the leader, reads. Example: `Back: #3 Florian 1/44`. */
+  /** Shown to the operator, and after a refusal to the leader. Example: `Back: #3 Florian 1/44`. */
   label: string;
   /** Shown in the queue, so that the entry can be passed on by radio or on paper. */
   detail?: string;

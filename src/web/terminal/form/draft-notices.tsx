@@ -6,7 +6,7 @@ import { Banner } from '../../shared/banner';
 import { useGate } from '../use-gate';
 import type { DraftEditor } from './use-draft-editor';
 
-/** Where the values of a prefilled form come from. */
+/** Banners for the source of the prefilled values: `announcement`, `previousUnit` or `sheet`. */
 export function DraftNotices({ editor: { draft, updateDraft } }: { editor: DraftEditor }): ComponentChildren {
   const { state, language } = useGate();
   const messages = { ...scanMessages[language], ...checkInMessages[language] };

@@ -34,7 +34,7 @@ export function createDraft(values = createFormValues()): FormDraft {
   };
 }
 
-/** Applies the phone's rules before an entry is queued, while the unit is still at the entrance. Throws `invalid_input`. */
+/** Validates `draft` with the phone's rules before it is queued. Throws `invalid_input`. */
 export function validateDraft(
   draft: FormDraft,
   organizations: readonly Organization[],

@@ -10,13 +10,13 @@
 }
 
 /* Level with the input beside it, below that input's label. */
-.vehicle > button,
+.vehicle-row > button,
 .entered-strength {
   height: var(--target-standard);
   margin-top: calc(1.3 * var(--font-caption) + var(--space-gap));
 }
 
-.vehicle > button {
+.vehicle-row > button {
   flex: none;
 }
 

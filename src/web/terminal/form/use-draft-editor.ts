@@ -26,7 +26,7 @@ export function useDraftEditor(
   const [submitCount, setSubmitCount] = useState(0);
   useEffect(() => document.querySelector<HTMLElement>('[aria-invalid=true]')?.focus(), [submitCount]);
 
-  function checkDraft(checkedDraft: FormDraft): { result: ValidatedDraft | null; fields: FieldErrors } {
+  function tryValidateDraft(checkedDraft: FormDraft): { result: ValidatedDraft | null; fields: FieldErrors } {
     try {
       return { result: validateDraft(checkedDraft, config.organizations, clock), fields: {} };
     } catch (error) {
@@ -43,11 +43,11 @@ export function useDraftEditor(
       setDraft((currentDraft) => ({ ...currentDraft, ...changes }));
       if (Object.keys(errors).length === 0) return;
       // Typing removes the errors that it fixes, and adds none.
-      const { fields } = checkDraft({ ...draft, ...changes });
+      const { fields } = tryValidateDraft({ ...draft, ...changes });
       setErrors(Object.fromEntries(Object.entries(errors).filter(([path]) => path in fields)));
     },
     validateForm() {
-      const { result, fields } = checkDraft(draft);
+      const { result, fields } = tryValidateDraft(draft);
       setErrors(toFormErrors(fields));
       setSubmitCount(submitCount + 1);
       return result;

@@ -26,11 +26,11 @@ interface Submission {
 /** Validates the draft and asks about known units before queueing, so that neither depends on the phone. */
 export function useSubmission(editor: DraftEditor, onOutcome: (outcome: GateOutcome) => void): Submission {
   const { client, pollNow, view, language } = useGate();
-  const [askedQuestion, setQuestion] = useState<Submission['question']>(null);
+  const [storedQuestion, setQuestion] = useState<Submission['question']>(null);
   // The unit can change while the dialog is open.
-  const question = askedQuestion && {
-    ...askedQuestion,
-    unit: view.findUnit(askedQuestion.unit.id) ?? askedQuestion.unit,
+  const question = storedQuestion && {
+    ...storedQuestion,
+    unit: view.findUnit(storedQuestion.unit.id) ?? storedQuestion.unit,
   };
   const lastSubmissionRef = useRef({ draftJsons: [''], timeMs: 0 });
 

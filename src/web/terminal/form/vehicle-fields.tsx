@@ -78,7 +78,7 @@ function VehicleRow({
     updateDraft(updateVehicle(draft, index, { is_trailer: !isTrailer(vehicle) }, organizations));
   return (
     <>
-      <div className="columns vehicle">
+      <div className="columns vehicle-row">
         <TextField
           label={messages.fields.vehicle + labelSuffix}
           value={vehicle.type}

@@ -37,7 +37,7 @@ function ResultRow({
   const actionLabel = gateMessages[language].actions[action];
   const label = getTargetLabel(target, language);
   return (
-    <li className="tile result">
+    <li className="tile search-result">
       <div>
         <h2>{label}</h2>
         <p className="detail">{formatTargetDetail(target)}</p>

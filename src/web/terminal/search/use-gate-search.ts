@@ -21,7 +21,7 @@ export interface GateSearch {
   setQuery: (query: string) => void;
   setFilter: (filter: GateFilter | null) => void;
   readSheetText: (text: string) => void;
-  /** Keeps the filter, whose units pass the gate one after another. */
+  /** Clears `query` and `report`, and keeps `filter` for its remaining units. */
   startNextSearch: () => void;
   closeResults: () => void;
 }

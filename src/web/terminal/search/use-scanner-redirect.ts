@@ -11,7 +11,7 @@ export function useScannerRedirect({ inputRef, setQuery, readSheetText }: GateSe
       if (isText && !(target as Element).closest('input, textarea, dialog')) inputRef.current?.focus();
     }
 
-    function moveLink({ target }: Event): void {
+    function moveLinkToSearch({ target }: Event): void {
       const searchInput = inputRef.current;
       if (!(target instanceof HTMLInputElement) || !searchInput || !target.value.endsWith(LINK_PREFIX))
         return;
@@ -32,11 +32,11 @@ export function useScannerRedirect({ inputRef, setQuery, readSheetText }: GateSe
 
     addEventListener('paste', readPastedLink);
     addEventListener('keydown', focusSearch);
-    addEventListener('input', moveLink, true);
+    addEventListener('input', moveLinkToSearch, true);
     return () => {
       removeEventListener('paste', readPastedLink);
       removeEventListener('keydown', focusSearch);
-      removeEventListener('input', moveLink, true);
+      removeEventListener('input', moveLinkToSearch, true);
     };
   });
 }
