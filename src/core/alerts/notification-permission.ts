@@ -22,7 +22,7 @@ export function setOfferAnswered(context: CoreContext, isAnswered: boolean): Pro
   return saveDeviceValue(context, isOfferAnsweredValue, isAnswered);
 }
 
-/** Asks for what is missing: the notification permission, or else Android's exact alarms. */
+/** Requests the notification permission or, if it is granted, Android's exact alarms. */
 export async function requestNotificationPermission(context: CoreContext): Promise<void> {
   const scheduler = context.ports.notificationScheduler;
   const { isGranted: wasGranted } = await scheduler.getPermission();

@@ -58,7 +58,7 @@ test('a reverted arrival leaves the units expected, and they can arrive again', 
   expect((await checkInFormation()).seqs).toHaveLength(2);
 });
 
-test('a strength that was not announced must be stated, or nobody arrives', async () => {
+test('a strength that was not announced must be stated, or no unit arrives', async () => {
   const { checkInFormation, listUnits, ids } = await createFormationEnvironment([
     buildAnnouncement(1),
     buildAnnouncement(2, { strength: null }),

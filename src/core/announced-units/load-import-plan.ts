@@ -49,7 +49,7 @@ async function omitRevertedUnits(
   return units.filter(({ id }) => !revertedIds.has(id));
 }
 
-/** Each unit's latest stay, and every announcement. One that has arrived stands for that stay. */
+/** Each unit's latest stay, and every announcement. One that has arrived has the id and state of that stay. */
 async function listKnownUnits(reader: DatabaseReader, deploymentId: string): Promise<KnownUnit[]> {
   // All stays of one unit map to one object, which each later stay overwrites.
   const latestStayById = new Map<string | null, KnownUnit>();

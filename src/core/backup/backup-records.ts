@@ -88,7 +88,7 @@ export type DeviceRecord = Exclude<
   { type: 'manifest' | 'deployment' | 'entry' | 'row' | 'update' }
 >;
 
-/** Leaves out a row that was altered outside the app, because the reader would refuse the whole file. */
+/** Omits a row that was altered outside the app, because the reader would refuse the whole file. */
 export function toValidRecords(type: DeviceRecord['type'], values: readonly object[] = []): BackupRecord[] {
   return values.flatMap((value) => backupRecordSchema.safeParse({ type, value }).data ?? []);
 }

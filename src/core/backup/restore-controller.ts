@@ -146,7 +146,7 @@ export function createRestoreController(ports: Ports, lock: LockController): Res
     if (state.mergeResults[deploymentId]) await applyRestore(context);
   }
 
-  // Whoever opens another database must not inherit a file whose password has been entered.
+  // Another database must not inherit a file whose password has been entered.
   runWhileOpen(lock, ({ fileName }) => {
     if (fileName !== databaseFileName) discardFile();
     databaseFileName = fileName;

@@ -1,7 +1,11 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { announceUnits } from '../../../test/support/commands';
-import { ORIGINAL_RECORDS, retypeUnit, retypingArbitrary } from '../../../test/support/retyped-units';
+import {
+  createSpellingVariant,
+  ORIGINAL_RECORDS,
+  spellingVariationArbitrary,
+} from '../../../test/support/spelling-variants';
 import { createUnitScenario, toTestTime } from '../../../test/support/unit-scenario';
 import { matchUnit } from '../../domain/identity/match-unit';
 import { createUnitIndex } from '../../domain/identity/unit-match-index';
@@ -115,12 +119,12 @@ test.each(['present', 'departed', 'announced'])(
     const importIndex = createUnitIndex(records, { matchesByDescription: true });
 
     await fc.assert(
-      fc.asyncProperty(retypingArbitrary, fc.boolean(), async (retyping, isScanned) => {
-        const [original, retyped] = [records[retyping.index], retypeUnit(retyping)];
-        const questions = await listQuestions(retyped, isScanned);
-        expect(questions[state][0]?.unit.callsign, retyped.callsign).toBe(original.callsign);
-        expect(matchUnit(retyped, importIndex).unit, retyped.callsign).toBe(original);
-        expect(matchUnit(original, [retyped]).unit, retyped.callsign).toBe(retyped);
+      fc.asyncProperty(spellingVariationArbitrary, fc.boolean(), async (variation, isScanned) => {
+        const [original, variant] = [records[variation.index], createSpellingVariant(variation)];
+        const questions = await listQuestions(variant, isScanned);
+        expect(questions[state][0]?.unit.callsign, variant.callsign).toBe(original.callsign);
+        expect(matchUnit(variant, importIndex).unit, variant.callsign).toBe(original);
+        expect(matchUnit(original, [variant]).unit, variant.callsign).toBe(variant);
       }),
       { seed: 1, numRuns: 200 },
     );

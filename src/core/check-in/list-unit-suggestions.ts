@@ -93,7 +93,10 @@ export async function searchUnitSuggestions(
   return matchSuggestions(query, candidates, SUGGESTION_COUNT);
 }
 
-/** What the terminal matches locally with `matchSuggestions`: expected units, then the newest earlier ones. */
+/**
+ * The suggestions that the terminal matches locally with `matchSuggestions`: expected units, then the newest earlier
+ * ones.
+ */
 export async function listTerminalSuggestions(
   reader: DatabaseReader,
   deploymentId: string,

@@ -42,7 +42,7 @@ test('a stated writer signs the entries of the command, and not the pending entr
   ]);
 });
 
-test('a command asks its question until confirmations has one of its answers', async () => {
+test('a command requires a confirmation until confirmations has one of its answers', async () => {
   const { context, deploymentId, clock } = await createSourceDevice();
   await archiveDeployment(context, deploymentId);
   clock.setNow('2025-03-20T08:00:00+01:00');

@@ -44,7 +44,7 @@ test('sums the present units in total, by status and by organization, with trail
   expect(availableCategories).toMatchObject([{ categoryId: 'engine', unitCount: 1 }]);
 });
 
-test('counts each trailer of a unit, and no typed text that resembles the stored flag', async () => {
+test('counts each trailer of a unit, and no typed text that contains the stored flag', async () => {
   const { checkInTestUnit, loadDashboard } = await createDashboardEnvironment();
   const trailer = { type: 'Anhänger 🚤', is_trailer: true };
   await checkInTestUnit({

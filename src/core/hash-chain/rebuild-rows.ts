@@ -55,7 +55,7 @@ export async function reindexUnits(transaction: DatabaseTransaction, deploymentI
   }
 }
 
-/** Replaces a deployment's rows with `replay`. An entity whose first entry is missing is left out. */
+/** Replaces a deployment's rows with `replay`. An entity whose first entry is missing is omitted. */
 export async function rebuildRows(
   transaction: DatabaseTransaction,
   deploymentId: string,

@@ -43,7 +43,7 @@ test.each([
   expect((await scenario.getLastEntry()).text).toContain('#1 LF 20 · Strength: 0/1/18/19 → 0/1/8/9');
 });
 
-test('joined parts count nobody twice, and a corrected check-in propagates through the split and the join', async () => {
+test('joined parts count no person twice, and a corrected check-in propagates through the split and the join', async () => {
   const scenario = await createScenario();
   const { id, context, deploymentId } = scenario;
   const split = await scenario.splitUnit(id, { ...PAIR, vehicle_indexes: [0] });
@@ -69,7 +69,7 @@ test('joined parts count nobody twice, and a corrected check-in propagates throu
   });
 });
 
-test('backdating Deployed over a mistaken Resting asks, and restores the task and the timer', async () => {
+test('backdating Deployed over a mistaken Resting requires a confirmation, and restores the task and the timer', async () => {
   const scenario = await createScenario();
   const { id, unit_ids } = scenario;
   await scenario.createTask({ title: 'Dike', unit_ids, occurred_at: toTestTime('12:00') });

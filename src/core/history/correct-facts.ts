@@ -14,7 +14,7 @@ import { defineCommand } from '../commands/define-command';
 import { appendUnitEntries } from '../units/unit-entries';
 import { correctTypedTime } from './correct-typed-time';
 
-/** Each asks whether the unit's later strengths, or its later vehicles, are corrected too. */
+/** Each callback requires a confirmation of whether the unit's later strengths, or its later vehicles, are corrected too. */
 export function createForceQuestions(
   scope: CommandScope,
   { row }: UnitDraft,

@@ -78,7 +78,7 @@ test('re-dating can be reverted and repeated with other times', async () => {
   expect((await readForceTotals(scenario)).personMin).toBe(36 * 60);
 });
 
-test('archiving asks about an arrival that a clock a year behind recorded', async () => {
+test('archiving requires a confirmation for an arrival that a clock a year behind recorded', async () => {
   const scenario = await createUnitScenario();
   scenario.clock.setNow('2024-03-14T12:00:00+01:00');
   const { id } = await scenario.checkInTestUnit();

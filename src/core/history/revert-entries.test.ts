@@ -111,7 +111,7 @@ test('undoing the creation of a task cancels it and restores the waiting time', 
   expect(await scenario.getTask(task.id)).toMatchObject({ state: 'cancelled', unit_ids: [] });
 });
 
-test('undoing an edit asks once another unit has checked in with the previous plate', async () => {
+test('undoing an edit requires a confirmation once another unit has checked in with the previous plate', async () => {
   const scenario = await createUnitScenario();
   const { id } = await scenario.checkInTestUnit({ plate: 'AW-1' });
   const receipt = await scenario.updateUnit(id, { plate: 'AW-2' });

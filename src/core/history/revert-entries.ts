@@ -82,7 +82,7 @@ async function appendRevertEntry(
   });
 }
 
-/** Asks if a unit that is back, or has its old plate or callsign again, would now be present twice. */
+/** Requires a confirmation if a restored unit, plate or callsign among `units` duplicates a present unit. */
 async function confirmDuplicates(
   scope: CommandScope,
   units: readonly UnitDraft[],

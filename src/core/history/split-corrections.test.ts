@@ -73,7 +73,7 @@ test('a correction stops at the last change', async () => {
 test.each([
   ['voidChild', 'restoreParent'],
   ['restoreParent', 'voidChild'],
-])('reverting a split by %s and %s counts nobody twice', async (...stepNames) => {
+])('reverting a split by %s and %s counts no person twice', async (...stepNames) => {
   const scenario = await createSplitScenario();
   const additional_vehicles = [{ type: 'MTW' }, { type: 'LF 20' }];
   const steps = {
@@ -105,7 +105,7 @@ test('a corrected vehicle keeps its index before the split, and can be anonymise
 });
 
 test.each(['split', 'join'])(
-  'reverting a %s asks about a later strength, so that nobody is lost or counts twice',
+  'reverting a %s requires a confirmation for a later strength, so that each person counts once',
   async (name) => {
     const scenario = await createUnitScenario();
     const { id } = await scenario.checkInTestUnit();

@@ -32,7 +32,7 @@ test.each([
   ['correct_later', 'HLF 20'],
   ['keep_later', 'LF 20'],
 ])(
-  'correcting the vehicles of an earlier period asks about the later ones: %s',
+  'correcting the vehicles of an earlier period requires a confirmation for the later ones: %s',
   async (answer, expectedType) => {
     const scenario = await createVehicleScenario();
     await scenario.updateUnit(scenario.id, { vehicle: 'LF 20', additional_vehicles: [], mode: 'change' });

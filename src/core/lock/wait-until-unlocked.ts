@@ -1,6 +1,6 @@
 import type { LockController } from './lock-controller';
 
-/** Resolves once the database `fileName` is unlocked. Whoever sets up a new database must not receive its files. */
+/** Resolves once the database `fileName` is unlocked. Unlocking another database must not expose its files. */
 export function waitUntilUnlocked(lock: LockController, fileName: string): Promise<void> {
   lock.enforceDeadlines();
   return new Promise((resolve) => {

@@ -34,7 +34,7 @@ describe('buildMealPlan', () => {
     });
   });
 
-  test('vegetarians and vegans get their own dish, and shared ingredients are summed', () => {
+  test('vegetarians and vegans get a variant of the dish, and shared ingredients are summed', () => {
     expect(getQuantities({ vegetarian_count: 8, vegan_count: 2 })).toMatchObject({
       Sausage: '90\u00a0pcs',
       'Potatoes, peeled': '13\u00a0kg',

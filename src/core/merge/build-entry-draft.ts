@@ -124,7 +124,7 @@ export async function buildEntryDraft(
   await visitInTimeSlices(changes, async (change) =>
     rejections.push(...(await mergeChange({ scope, state, draft, time: entry.ts }, change))),
   );
-  // Any other rejection has left out only its own part of a change.
+  // Any other rejection omits only the rejected part of a change.
   const blockingRejections = rejections.filter(
     ({ reason, change }) =>
       reason === 'change_blocked' ||

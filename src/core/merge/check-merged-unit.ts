@@ -66,7 +66,7 @@ function checkParts({ headSeq, deviceOnlySeqs }: MergeSides, unit: UnitDraft): M
   return facts.flatMap((transfer, index): MergeConflict[] => {
     const part = transfer.attribute === 'force' && unit.findCounterpart(transfer)?.unit.row;
     if (!part || part.voided_at) return [];
-    const isUnclear = facts.slice(index + 1).some(({ seq, attribute, value }) => {
+    const isAmbiguous = facts.slice(index + 1).some(({ seq, attribute, value }) => {
       const isFromOtherDevice =
         transfer.seq > headSeq ? deviceOnlySeqs.has(seq) : deviceOnlySeqs.has(transfer.seq) && seq > headSeq;
       return (
@@ -76,7 +76,7 @@ function checkParts({ headSeq, deviceOnlySeqs }: MergeSides, unit: UnitDraft): M
       );
     });
     const title = joinTextParts([unit.row, part].map(getUnitLabel));
-    return isUnclear
+    return isAmbiguous
       ? [{ key: `${part.id} ${transfer.value.transfer}`, reason: 'parts_unclear', title }]
       : [];
   });

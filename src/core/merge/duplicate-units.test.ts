@@ -7,7 +7,11 @@ import {
   reviewMerge,
   setUpSpareDevice,
 } from '../../../test/support/diverged-devices';
-import { ORIGINAL_RECORDS, retypeUnit, retypingArbitrary } from '../../../test/support/retyped-units';
+import {
+  createSpellingVariant,
+  ORIGINAL_RECORDS,
+  spellingVariationArbitrary,
+} from '../../../test/support/spelling-variants';
 import { toTestTime } from '../../../test/support/unit-scenario';
 import { chooseAllFields } from '../../domain/identity/combine-records';
 import { listExpectedUnits } from '../announced-units/announced-unit-queries';
@@ -119,8 +123,8 @@ test('a spelling variant of a unit is never added without confirmation @req:dupl
   const { first, spare } = await setUpSpareDevice();
   for (const record of ORIGINAL_RECORDS) await first.checkInTestUnit({ ...record, vehicle: 'MTW' });
   const { branch } = await reviewMerge(first, spare);
-  for (const retyping of fc.sample(retypingArbitrary, { seed: 1, numRuns: 60 })) {
-    const { org_name, callsign, plate, vehicles } = retypeUnit(retyping);
+  for (const variation of fc.sample(spellingVariationArbitrary, { seed: 1, numRuns: 60 })) {
+    const { org_name, callsign, plate, vehicles } = createSpellingVariant(variation);
     const { id } = await spare.checkInTestUnit({
       org: org_name || 'Bauhof',
       callsign,
@@ -129,7 +133,7 @@ test('a spelling variant of a unit is never added without confirmation @req:dupl
     });
     const { pairs } = await previewMerge(spare.context, branch);
     expect(pairs, callsign).toMatchObject([
-      { fileUnit: { callsign: ORIGINAL_RECORDS[retyping.index].callsign } },
+      { fileUnit: { callsign: ORIGINAL_RECORDS[variation.index].callsign } },
     ]);
     await spare.voidUnit(id);
   }

@@ -1,5 +1,5 @@
 import type { Unit } from '../../domain/entities/unit';
-import { listRetypedParts } from '../../domain/merge/list-retyped-parts';
+import { listDuplicateParts } from '../../domain/merge/list-duplicate-parts';
 import type { MergeConflict, MergeReview, UnitPair } from '../../domain/merge/merge-review';
 import { listCounterpartSeqs } from '../../domain/merge/merge-state';
 import type { ProgressOptions } from '../../domain/progress';
@@ -36,7 +36,7 @@ async function getMergeSides(
   };
 }
 
-/** An open entry, so that the conflicts reach the next shift if nobody checks them now. */
+/** An open entry, so that the conflicts reach the next shift if they are not checked now. */
 async function appendConflictList(
   { appendLogEntry, language }: CommandScope,
   conflicts: readonly MergeConflict[],
@@ -54,7 +54,7 @@ async function appendConflictList(
   });
 }
 
-/** Appends the file's entries that this device lacks. The retyped entities must be linked already. */
+/** Appends the file's entries that this device lacks. The duplicate entities must be linked already. */
 export async function mergeBranches(
   scope: CommandScope,
   branches: Branches,
@@ -94,21 +94,21 @@ export async function mergeBranches(
     },
     signal,
   );
-  const ownUnits: Unit[] = [];
+  const deviceOnlyUnits: Unit[] = [];
   await visitInTimeSlices(
     [...addedIds, ...state.deviceOnlyIds],
     async (id) => {
       const [unit] = await findUnits(scope.transaction, scope.deploymentId, [id]);
       if (!unit) return;
-      if (!unit.voided_at) (addedIds.has(id) ? result.addedUnits : ownUnits).push(unit);
+      if (!unit.voided_at) (addedIds.has(id) ? result.addedUnits : deviceOnlyUnits).push(unit);
       const unsyncedIds = addedIds.has(id) ? sides.changedIds : idsNewToDevice;
       if (unsyncedIds.size > 0) await linkArrival(scope, unit, unsyncedIds);
     },
     signal,
   );
   const listedTitles = new Set(result.conflicts.map(({ title }) => title));
-  const retypedParts = await listRetypedParts(result.addedUnits, ownUnits);
-  result.conflicts.push(...retypedParts.filter(({ title }) => !listedTitles.has(title)));
+  const duplicateParts = await listDuplicateParts(result.addedUnits, deviceOnlyUnits);
+  result.conflicts.push(...duplicateParts.filter(({ title }) => !listedTitles.has(title)));
   await appendConflictList(scope, result.conflicts);
   return result;
 }

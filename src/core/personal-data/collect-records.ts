@@ -86,7 +86,7 @@ function createRecordBuilder(
     const valueRoles = values.map(findRole);
     const roles = [...new Set(valueRoles.filter((role) => role !== null))];
     if (roles.length === 0) return null;
-    // What a person logged about others is not that person's data.
+    // The text of an entry that the data subject only wrote is not their personal data.
     const includesProse = roles.some((role) => role !== 'writer');
     const parts = values
       .filter(

@@ -2,7 +2,7 @@ export type SqlValue = string | number | null;
 export type SqlRow = Record<string, SqlValue>;
 
 export interface SqlConnection {
-  /** Runs one statement and returns its rows. A rejection carries SQLite's own message. */
+  /** Runs one statement and returns its rows. A rejection has SQLite's error message. */
   executeQuery(sql: string, parameters: readonly SqlValue[]): Promise<SqlRow[]>;
   close(): Promise<void>;
 }

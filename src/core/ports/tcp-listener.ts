@@ -24,6 +24,6 @@ export interface TcpListenOptions {
 }
 
 export interface TcpListener {
-  /** Rejects if listening fails. The phone's errors carry no code. */
+  /** Rejects if listening fails. The phone's errors have no code. */
   listen(options: TcpListenOptions): Promise<TcpServer>;
 }

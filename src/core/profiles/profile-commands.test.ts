@@ -19,7 +19,7 @@ test('only the first profile becomes the active writer', async () => {
   });
 });
 
-test('a rename is logged, and each name keeps its own entries', async () => {
+test('a rename is logged, and each entry keeps its writer name', async () => {
   const { context, deploymentId, writer, checkInTestUnit } = await createTestDeployment();
   for (const name of ['Alex Second', 'Alex Third']) {
     await renameWriter(context, writer, name);

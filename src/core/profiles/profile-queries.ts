@@ -27,7 +27,7 @@ export function listProfiles(reader: DatabaseReader): Promise<WriterProfile[]> {
     .execute();
 }
 
-/** Readers of the log could not tell two writers of one name apart. `profileId` is the profile that gets `name`. */
+/** Two writers of one name would be indistinguishable in the log. `profileId` is the profile that gets `name`. */
 export async function assertUniqueName(
   reader: DatabaseReader,
   name: string,

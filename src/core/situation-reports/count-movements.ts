@@ -12,7 +12,7 @@ export interface Movements {
 
 const UNIT_PAGE_SIZE = 50;
 
-/** A split or a join moves nobody in or out, and neither does a new task for a unit that is already deployed. */
+/** A split or a join is no movement, and neither is a new task for a unit that is already deployed. */
 function addMovements(
   movements: Movements,
   { transitions, arrival, departure }: UnitHistory,

@@ -56,7 +56,10 @@ export function addReservations(
   for (const unit of datedUnits) addDatedFact(unit, 'reservation', { task_id: task.id });
 }
 
-/** Unless `is_back` is given, asks about the units that would stay Deployed because they were before the task. */
+/**
+ * Unless `is_back` is given, requires a confirmation for the units that would stay Deployed because they were before
+ * the task.
+ */
 export function addReleases(
   scope: CommandScope,
   units: readonly DatedUnit[],

@@ -39,7 +39,7 @@ test('refuses a second open task for one unit, and writes nothing @req:task-assi
   expect(await scenario.getUnit(unassignedId)).toMatchObject({ status: 'resting' });
 });
 
-test('a released, a checked-out and a remaining unit each get their own time @req:tasks', async () => {
+test('a released, a checked-out and a remaining unit get separate deployed times @req:tasks', async () => {
   const scenario = await createUnitScenario();
   const unitIds = await scenario.checkInTestUnits(3);
   scenario.setTime('13:00');

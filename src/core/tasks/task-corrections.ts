@@ -23,7 +23,7 @@ function listTaskEnds(unit: UnitDraft, taskId: string): { unit: UnitDraft; fact:
   );
 }
 
-/** Opens a completed or cancelled task again. Asks whether the units that closing it released have been on it since. */
+/** Reopens a completed or cancelled task. `reopened_task_units` decides whether its released units remain assigned. */
 export const reopenTask = defineCommand({
   inputSchema: taskIdSchema,
   scope: 'deployment',

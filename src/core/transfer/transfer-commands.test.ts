@@ -79,7 +79,7 @@ test('a broken log goes from A to B and back with all its units and its break', 
   expect(await getChainBreak(deviceA.context, deviceA.deploymentId)).toEqual({ seq: 3, cause: 'link' });
 });
 
-test('the sender stays read-only after its own file and the receiver’s backup, until it resumes', async () => {
+test('the sender stays read-only after restoring its transfer file and the receiver’s backup, until it resumes', async () => {
   const sender = await createSourceDevice();
   const receiver = await createTargetDevice(sender);
   const transferBytes = await createTransferBytes(sender);

@@ -61,7 +61,7 @@ export function addDatedFact(
   unit.addFact({ attribute, valid_from: time, field_values });
 }
 
-/** Asks one question about all `units`. Null if there are none. */
+/** Requires one confirmation for all `units`. Null if there are none. */
 export function confirmForUnits<Reason extends ConfirmationReason, Item extends { unit: UnitDraft }>(
   scope: CommandScope,
   reason: Reason,
@@ -78,7 +78,7 @@ export function confirmForUnits<Reason extends ConfirmationReason, Item extends 
 
 /**
  * For a command that a station can have queued before the units changed. Throws if `findError` refuses all `units`, or
- * they had left. If that concerns only some, it asks whether to continue without them.
+ * they had left. If that concerns only some, it requires a confirmation to skip them.
  */
 export function selectApplicableUnits(
   scope: CommandScope,
@@ -99,7 +99,7 @@ export function selectApplicableUnits(
   return datedUnits;
 }
 
-/** Asks before units are sent out, or reserved for `plannedStart`, that are not free for `task`. */
+/** Requires a confirmation for the `units` that are unavailable for `task` at their dispatch or at `plannedStart`. */
 export function confirmAvailability(
   scope: CommandScope,
   units: readonly DatedUnit[],
@@ -139,7 +139,7 @@ export function confirmAvailability(
 
 /**
  * A backdated change lasts until the next recorded one, unless the user is correcting that one.
- * Asks, and retracts the later facts after which `isStatedResult` no longer holds.
+ * After a confirmation, retracts the later facts after which `isStatedResult` no longer holds.
  */
 export function resolveLaterFacts(
   scope: CommandScope,

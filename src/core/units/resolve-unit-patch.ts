@@ -39,7 +39,7 @@ function resolveVehicles(
   requiredInput: UnitDetailsInput,
 ): Vehicle[] {
   const storedInput = toUnitDetailsInput(unit);
-  // Another vehicle type derives its own default.
+  // A new vehicle type determines the default of `is_trailer`.
   if ('vehicle' in patch) delete storedInput.is_trailer;
   const { vehicle, plate, is_trailer, additional_vehicles = [] } = { ...storedInput, ...patch };
   const rows = [{ type: vehicle, plate, is_trailer }, ...additional_vehicles];

@@ -178,7 +178,7 @@ test('an unchanged organization keeps its recorded name after a renaming', async
   });
 });
 
-test('asks about a new duplicate once @req:duplicate-check', async () => {
+test('requires a confirmation for a new duplicate once @req:duplicate-check', async () => {
   const scenario = await createUnitScenario();
   await scenario.checkInTestUnit({ plate: 'ABC123' });
   const { id } = await scenario.checkInTestUnit({ plate: 'XYZ9' });

@@ -54,7 +54,7 @@ async function correctTimes(scope: CommandScope, unit: UnitDraft, edit: UnitEdit
   return fields;
 }
 
-/** Without a stated mode, it asks if the answer changes a figure of the force report. */
+/** Without `edit.mode`, requires the confirmation `edit_mode` if `values` change the force count. */
 function resolveEditMode(
   scope: CommandScope,
   row: Unit,

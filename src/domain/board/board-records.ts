@@ -1,7 +1,7 @@
 import type { Task } from '../entities/task';
 import type { AnnouncedUnit, Unit } from '../entities/unit';
 
-// What the viewer token may read. The fields are listed, so that a new one never reaches the network by default.
+// The fields that the viewer token may read. They are listed, so that a new one never reaches the network by default.
 
 export const BOARD_UNIT_FIELDS = [
   ...(['id', 'unit_number', 'callsign', 'org_name', 'org_abbreviation', 'org_color'] as const),

@@ -7,7 +7,7 @@ import { formatStrength, getStrengthTotal } from '../units/strength';
 export const RANKS = ['leaders', 'subleaders', 'crew'] as const;
 export const MAX_RANK_COUNT = 999;
 
-/** What a spreadsheet makes of "1/2/6", "1/8" or "1:8": dates, times, month names and serial numbers. */
+/** A spreadsheet's conversions of "1/2/6", "1/8" or "1:8": dates, times, month names and serial numbers. */
 const DATE_PATTERNS = [
   /^0?[1-9]\d?[./-]0?[1-9]\d?[./-](0\d|(19|20)\d\d)(\s+\d+:.*)?$/,
   /^(18|19|20)\d\d[./-]\d\d?[./-]\d\d?/,

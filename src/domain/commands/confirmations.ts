@@ -4,7 +4,7 @@ import { AppError, type ErrorParameters } from '../errors/app-error';
 import { HISTORY_CONFIRMATIONS } from '../history/history-confirmations';
 import { TIME_CONFIRMATIONS } from '../time/time-confirmations';
 
-/** Every question that a command can ask, with its answers. A question with no alternative has the answer `confirmed`. */
+/** Every confirmation reason with its answers. A reason with no alternative has the answer `confirmed`. */
 const ANSWERS_BY_REASON = {
   ...ARCHIVE_CONFIRMATIONS,
   ...ANNOUNCEMENT_CONFIRMATIONS,

@@ -125,7 +125,7 @@ function shiftStrengths(
   }
 }
 
-/** `shouldShift` is called if a later change states another strength, and tells whether that shifts by the same amount. */
+/** `shouldShift` is called if a later change states another strength, and returns whether that shifts by the same amount. */
 export function correctStrength(
   unit: UnitDraft,
   reference: FactReference,
@@ -172,7 +172,7 @@ function replaceLaterVehicles(
   }
 }
 
-/** `shouldPropagate` is called if a later change states vehicles too, and tells whether the correction applies to them. */
+/** `shouldPropagate` is called if a later change states vehicles too, and returns whether the correction applies to them. */
 export function correctVehicles(
   unit: UnitDraft,
   reference: FactReference,
@@ -188,7 +188,7 @@ export function correctVehicles(
   recalculateBeforeTransfer(unit, fact, 'vehicles');
 }
 
-/** A change that followed a retracted one was entered on top of it. The callbacks tell whether it is corrected too. */
+/** A change that followed a retracted one was based on it. The callbacks return whether it is corrected too. */
 export function correctAfterRetraction(
   unit: UnitDraft,
   shouldShift: () => boolean,

@@ -1,6 +1,6 @@
 import type { EntityChange, LogEvent } from '../log/log-entry';
 
-/** What one entry changed on one entity. */
+/** One entry's change of one entity. */
 export interface LoggedChange extends Omit<EntityChange, 'field_values'> {
   seq: number;
   event: Pick<LogEvent, 'changes'> & Partial<LogEvent>;
@@ -22,7 +22,7 @@ export function collectChanges(
   }
 }
 
-/** Leaves out the changes that a surviving change retracts as a whole. `changes` are in `seq` order. */
+/** Omits the changes that a surviving change retracts as a whole. `changes` are in `seq` order. */
 export function listSurvivingChanges(changes: readonly LoggedChange[]): LoggedChange[] {
   const retractedSeqs = new Set<number>();
   for (const { seq, retracts } of changes.toReversed()) {

@@ -5,7 +5,7 @@ import { listAssignments } from './assignments';
 import { PENDING_SEQ, type HistoryDraft, type UnitDraft } from './history-draft';
 import type { FactReference, FactValues } from './unit-fact';
 
-// Some facts follow from others, and are logged so that a unit's history can be read from its own changes alone.
+// Some facts follow from others, and are logged so that a unit's history can be read from its changes alone.
 
 function findStatusValues(history: UnitHistory, reference: FactReference): FactValues {
   const state = findTransition(history, reference)?.state;

@@ -13,8 +13,9 @@ export function roundUpWithinMinute(time: Timestamp, earlierTimes: readonly Time
 }
 
 /**
- * The `valid_from` of a new fact of `unit`, for a form, a station's queue and a merge alike. The fact then lands at that
- * time and drops no other; `listBlockers` tells whether it may. `lowerBounds` are other times that it must not precede.
+ * The `valid_from` of a new fact of `unit`, for a form, a station's queue and a merge alike. The fact is inserted at
+ * that time and removes no other; `listBlockers` validates it. `lowerBounds` are other times that it must not
+ * precede.
  *
  * Facts after `now` were recorded with a wrong clock, and precede the new one. If the unit has arrived by `now`, they
  * are corrected to the new fact's time. Otherwise the present clock may be the wrong one, so the new fact follows them.

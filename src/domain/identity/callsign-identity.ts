@@ -15,7 +15,7 @@ export interface CallsignIdentity {
 /** Bergwacht or Bundeswehr. */
 const AMBIGUOUS_ABBREVIATION = 'bw';
 
-/** An organization's name or abbreviation stands for its usual radio prefix: "DRK Bonn" is "Rotkreuz Bonn". */
+/** An organization's name or abbreviation maps to its usual radio prefix: "DRK Bonn" is "Rotkreuz Bonn". */
 const PREFIX_BY_SPELLING = new Map<string, string>([
   ...PREFIX_BY_ABBREVIATION,
   ...SEEDED_ORGANIZATIONS.flatMap(({ callsign_prefixes, name, abbreviation, aliases }) => {
@@ -93,7 +93,7 @@ function isSameNumber(first: string[], second: string[]): boolean {
   );
 }
 
-/** The groups without the running number, which people leave out: 1/44 for 1/44-1. */
+/** The groups without the optional running number: 1/44 for 1/44-1. */
 function getNumberStem(digitGroups: string[]): string[] | null {
   return digitGroups.length > 2 ? digitGroups.slice(0, -1) : null;
 }

@@ -59,7 +59,7 @@ const REGIONAL_ORGANIZATION_LISTS = REGIONS.map((region) =>
   listSeededOrganizations(applyRegion('en', region)),
 );
 
-/** What `name` stands for in any region. */
+/** The ids of the seeded organizations that `name` matches in any region. */
 const listSeededOrganizationIds = memoizeByText((name) => [
   ...new Set(
     REGIONAL_ORGANIZATION_LISTS.flatMap(

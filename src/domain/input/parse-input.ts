@@ -35,7 +35,7 @@ export function createFieldError(path: string, code: ErrorCode, parameters: Erro
 
 const MAX_ISSUES_PER_LIST = 50;
 
-/** The path of the outermost list that contains the value with `issue`, or else that value's own path. */
+/** The path of the outermost list that contains the value with `issue`, or else the path of that value. */
 function getListPath({ path }: z.core.$ZodIssue): string {
   const itemIndex = path.findIndex((key) => typeof key === 'number');
   return (itemIndex < 0 ? path : path.slice(0, itemIndex)).join('.');

@@ -72,7 +72,7 @@ export function toBaseLetters(foldedText: string): string {
   return foldedText.replace(/([aou])e/g, '$1');
 }
 
-/** What a search scans: the folded text, and a last line with its umlaut words in base letters. */
+/** The search index of `text`: its folded form, and a last line with its umlaut words in base letters. */
 export function toSearchText(text: string): string {
   const foldedText = foldText(text);
   const umlautWords = new Set(foldedText.split(/\s/).filter((word) => /[aou]e/.test(word)));

@@ -19,7 +19,7 @@ export const unitsQuerySchema = z.object({
 
 export type UnitsQuery = z.output<typeof unitsQuerySchema>;
 
-/** What a terminal reports about itself, for the leader's warning. */
+/** A terminal's status report, for the leader's warning. */
 export const terminalReportSchema = z.object({
   station_name: optionalShortTextSchema,
   queue_length: createIntegerSchema(0, MAX_QUERY_INTEGER),

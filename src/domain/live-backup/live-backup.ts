@@ -6,7 +6,7 @@ import type { Timestamp } from '../time/timestamp';
  */
 export type LiveBackupStatus = 'active' | 'storage_failed' | 'deleted' | 'ended';
 
-/** What the phone knows about one station's copy of one deployment. */
+/** The phone's record of one station's copy of one deployment. */
 export interface LiveBackup {
   deployment_id: string;
   station_id: string;

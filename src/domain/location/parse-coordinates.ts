@@ -5,7 +5,7 @@ import { parseGridReference } from './grid-reference';
 
 const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
 const MARKED_ANGLE = String.raw`\d+ ?° ?\d+ ?' ?${NUMBER}(?: ?")?|\d+ ?° ?${NUMBER} ?'|${NUMBER}(?: ?°)?`;
-/** Hemisphere letters delimit the two angles, so the marks for degrees and minutes can be left out. */
+/** Hemisphere letters delimit the two angles, so the marks for degrees and minutes are optional. */
 const ANGLE = String.raw`${MARKED_ANGLE}|\d+[° ]+(?:\d+ )?${NUMBER}`;
 const SEPARATOR = '(?: ?[,;/] ?| )';
 const SIGNED_PAIR_PATTERN = new RegExp(

@@ -13,7 +13,7 @@ function buildDefaultTitle(names: readonly string[]): string {
   return names.slice(0, MAX_TITLE_NAME_COUNT).join(' + ') + (names.length > MAX_TITLE_NAME_COUNT ? ' …' : '');
 }
 
-/** Calculates the items and applies the edits. An item with a quantity of 0 is left out. */
+/** Calculates the items and applies the edits. An item with a quantity of 0 is omitted. */
 export function buildMealPlan(input: MealPlanInput, language: Language): MealPlanWithMenu {
   const components = calculateComponents(parseInput(menuSchema, input));
   // The edit of an ingredient that has left the menu has no field that could show its error.

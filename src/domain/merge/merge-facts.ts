@@ -109,7 +109,7 @@ function checkVehicles(
   return acceptedValues.vehicles ? [] : listValueRejections(change, { vehicles }, deviceValues);
 }
 
-/** Adds the facts and corrections of the file's `change` to `unit`, except its arrival, and returns those that it leaves out. */
+/** Adds the facts and corrections of the file's `change` to `unit`, except its arrival, and returns the rejections. */
 export function mergeFacts(state: MergeState, unit: UnitDraft, change: LoggedChange): Rejection[] {
   return mapIds(state, change.facts ?? []).flatMap((fact) => {
     if (fact.supersedes_seq !== undefined) return mergeCorrection(state, unit, change, fact);

@@ -14,7 +14,7 @@ import {
 
 /**
  * Adds the retractions of the file's `change`, which was recorded at `time`, to `draft`. `deviceChanges` are the entity's
- * changes on this device. Returns the retractions that it leaves out.
+ * changes on this device. Returns the rejected retractions.
  */
 export function mergeRetractions(
   state: MergeState,

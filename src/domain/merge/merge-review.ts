@@ -15,7 +15,7 @@ export interface UnitPair {
 }
 
 export type ConflictReason =
-  // The file's change is left out.
+  // The file's change is rejected.
   | 'value_differs'
   | 'change_blocked'
   | 'target_missing'
@@ -58,7 +58,7 @@ export interface MergeReview {
   entries: MergeEntrySummary[];
   addedUnits: Unit[];
   conflicts: MergeConflict[];
-  /** The file's entries that do not match their own hashes, and are never merged. */
+  /** The file's entries that do not match their stored hashes, and are never merged. */
   alteredSeqs: number[];
 }
 

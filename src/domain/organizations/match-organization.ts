@@ -111,7 +111,7 @@ export function matchOrganization(
   return matches[0] ?? null;
 }
 
-/** The organization that `text` already stands for, also as "THW e.V." or "Johanniter (JUH)". */
+/** The organization that `text` names, also as "THW e.V." or "Johanniter (JUH)". */
 export function findOrganizationByAnyName(
   text: string,
   organizations: readonly Organization[],

@@ -61,7 +61,7 @@ export interface PersonalData {
   name: string;
   profiles: WriterProfile[];
   deployments: DeploymentRecords[];
-  /** The records that the user left out or did not check. */
+  /** The records that the user excluded or did not review. */
   omitted_record_count: number;
 }
 

@@ -9,7 +9,7 @@ import type { PersonalDataSearchResult } from './personal-data';
 export interface TextClassifier {
   /** True if `text` has one of the person's spellings or phone numbers. */
   mentionsPerson: (text: string) => boolean;
-  /** The words that name other people or are their contact details. */
+  /** The indexes of the words in `text` that are names or contact details of third parties. */
   findThirdPartyWordIndexes: (text: string, isGenerated: boolean) => Set<number>;
   /** True if `text` has only template text and unit identifiers, and none of them is also another person's name. */
   isOperational: (text: string) => boolean;

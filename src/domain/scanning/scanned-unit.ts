@@ -46,7 +46,7 @@ function findLabeledRemark(
     ?.trim();
 }
 
-/** A count that the sheet states as 0 is null, and a part that it leaves out is undefined. */
+/** A count that the sheet states as 0 is null, and a part that it omits is undefined. */
 export function toScannedUnit(report: EebReport): UnitRecord {
   const { total, ...strength } = report.strength;
   const { callsign, needs, diet, contact } = report;

@@ -44,7 +44,7 @@ function inflateRecord(stream: Uint8Array): Uint8Array {
   return concatBytes(...chunks);
 }
 
-/** Returns the inflated record. Signatures are skipped: their keys are self-generated and identify nobody. */
+/** Returns the inflated record. Signatures are skipped: their keys are self-generated and authenticate no sender. */
 export function unpackContainer(container: Uint8Array): Uint8Array {
   const [magic] = /^EEB2C?/.exec(String.fromCharCode(...container.subarray(0, 5))) ?? [];
   if (!magic) throw createNotRecognizedError('expected the magic EEB2 or EEB2C');

@@ -6,7 +6,7 @@ import type { Timestamp } from '../time/timestamp';
 
 export interface ShareSecrets {
   tokens: Record<TokenLevel, string>;
-  /** Encrypt a station's commands and queries. Each level has its own, so a gate cannot read the desk's traffic. */
+  /** Encrypt a station's commands and queries. Each level has a separate key, so a gate cannot read the desk's traffic. */
   linkKeys: Record<StationLevel, string>;
 }
 

@@ -31,7 +31,7 @@ function getRemainingStrength(unit: Strength, movedStrength: Strength): Strength
 }
 
 /**
- * `state` is that of `unit` at `splitAt`. The new unit's stay starts when the parent's strength drops, so no
+ * `state` is that of `unit` at `splitAt`. The new unit's stay starts when the parent's strength decreases, so no
  * person-hour counts twice. It shares the parent's status and timers. Diets, beds, fuel and the contact stay with the parent.
  */
 export function buildSplitValues(

@@ -3,7 +3,7 @@ import { toCallsignKey } from '../check-in/callsign-key';
 import { toPlateKey } from '../identity/plate-identity';
 import { splitSearchTerms } from '../input/text';
 
-/** `checked_out` and `all` leave out voided units. */
+/** `checked_out` and `all` exclude voided units. */
 export const UNIT_STATUS_FILTERS = [
   'present',
   'available',

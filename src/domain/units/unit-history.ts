@@ -85,7 +85,7 @@ export function toStrengthPeriod({ time, state }: Transition, end: Timestamp | n
   return { start: time, end, strength: { leaders, subleaders, crew }, vehicles };
 }
 
-/** Leaves out the periods without duration. A stay without duration keeps its last one. */
+/** Omits the periods without duration. A stay without duration keeps its last one. */
 function buildPeriods<Item extends Period>(
   starts: readonly Transition[],
   departedAt: Timestamp | null,

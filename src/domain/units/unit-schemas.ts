@@ -63,7 +63,7 @@ export const splitSchema = eventTimeSchema.extend({
 export const unitEditSchema = eventTimeSchema.extend({
   /**
    * A `correction` replaces the current strength and vehicles retroactively; a `change` applies from `occurred_at`.
-   * `occurred_at` implies `change`. Without both, the command asks if a figure of the force report changes.
+   * `occurred_at` implies `change`. Without both, a changed force count requires the confirmation `edit_mode`.
    */
   mode: z.enum(['correction', 'change']).optional(),
   checked_in_at: timestampSchema.nullish(),

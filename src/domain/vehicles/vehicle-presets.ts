@@ -68,7 +68,7 @@ export function listCategoryNames(categoryId: string): string[] {
   return [...new Set(LANGUAGES.map((language) => getCategoryName(categoryId, language)))];
 }
 
-/** The long name of the preset that `type` stands for, unless `type` is that name. */
+/** The long name of the preset that `type` matches, unless `type` is that name. */
 export function getVehicleTypeName(type: string, language: Language): string | undefined {
   const [preset] = findVehiclePresets(type);
   const name = preset && localizeText(preset.name, language);

@@ -13,7 +13,7 @@ export interface WorkbookTables {
 const DATE_FORMAT_IDS = [14, 15, 16, 17, 18, 19, 20, 21, 22, 45, 46, 47];
 const SIGNIFICANT_DIGIT_COUNT = 15;
 
-/** Calls `onValue` for each `elementName` with its value or its joined text runs. Phonetic runs are left out. */
+/** Calls `onValue` for each `elementName` with its value or its joined text runs. Phonetic runs are omitted. */
 export function createValueCollector(
   elementName: string,
   onValue: (value: string) => void,

@@ -8,14 +8,14 @@ import type { MergeConflict } from './merge-review';
 import { isBeforeEnd } from './pair-units';
 
 /** A split-off unit is never combined, so it is listed if the other device checked in one that it may be. */
-export async function listRetypedParts(
+export async function listDuplicateParts(
   addedUnits: readonly Unit[],
-  ownUnits: readonly Unit[],
+  deviceOnlyUnits: readonly Unit[],
 ): Promise<MergeConflict[]> {
-  if (![...addedUnits, ...ownUnits].some((unit) => unit.split_from_unit_id)) return [];
+  if (![...addedUnits, ...deviceOnlyUnits].some((unit) => unit.split_from_unit_id)) return [];
   const conflicts: MergeConflict[] = [];
   const unitIndex = createUnitIndex<Unit>([], { matchesByDescription: true });
-  await visitInTimeSlices(ownUnits, async (unit) => unitIndex.addUnit(unit));
+  await visitInTimeSlices(deviceOnlyUnits, async (unit) => unitIndex.addUnit(unit));
   await visitInTimeSlices(addedUnits, async (addedUnit) => {
     for (const { unit } of listUnitMatches(addedUnit, unitIndex)) {
       const parentIds = [unit, addedUnit].flatMap(({ split_from_unit_id }) => split_from_unit_id ?? []);

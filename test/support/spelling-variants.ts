@@ -19,7 +19,7 @@ const spacingArbitrary = fc.constantFrom(
   (text) => text.replace(/[/-]/g, ' '),
   (text) => text.replace(/[ /-]/g, ' - '),
 );
-export const retypingArbitrary = fc.record({
+export const spellingVariationArbitrary = fc.record({
   index: fc.nat(ORIGINALS.length - 1),
   prefixIndex: fc.nat(4),
   prefixSeparator: fc.constantFrom('', ' ', '  '),
@@ -28,7 +28,14 @@ export const retypingArbitrary = fc.record({
   missingField: fc.constantFrom('none', 'callsign', 'plate', 'type', 'org_name'),
 });
 
-export function retypeUnit({ index, prefixIndex, prefixSeparator, spacings, caseMethod, missingField }) {
+export function createSpellingVariant({
+  index,
+  prefixIndex,
+  prefixSeparator,
+  spacings,
+  caseMethod,
+  missingField,
+}) {
   const { org, prefixes, name, number, plate } = ORIGINALS[index];
   const { type, ...fields } = {
     org_name: org,
@@ -42,7 +49,7 @@ export function retypeUnit({ index, prefixIndex, prefixSeparator, spacings, case
   return { ...fields, vehicles: [{ type, plate: fields.plate, is_trailer: false }] };
 }
 
-/** The units that `retypeUnit` spells differently, by `index`. */
+/** The units that `createSpellingVariant` spells differently, by `index`. */
 export const ORIGINAL_RECORDS = ORIGINALS.map(({ org, prefixes, name, number, plate }) => ({
   org,
   org_name: org,
