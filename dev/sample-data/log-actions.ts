@@ -10,9 +10,9 @@ export async function logMessage(simulation: Simulation, delayMin = 0): Promise<
   const { context, executeCommand, random, texts } = simulation;
   const [placeName, quantity] = [random.pickItem(texts.placeNames), random.generateInteger(12, 40)];
   const messages = texts.buildMessages(placeName, quantity);
-  const drawnIndex = random.generateInteger(0, messages.length - 1);
-  const isRepeated = messages[drawnIndex]?.subject === simulation.correctableEntry?.correction.subject;
-  const messageIndex = isRepeated ? (drawnIndex + 1) % messages.length : drawnIndex;
+  const randomIndex = random.generateInteger(0, messages.length - 1);
+  const isRepeated = messages[randomIndex]?.subject === simulation.correctableEntry?.correction.subject;
+  const messageIndex = isRepeated ? (randomIndex + 1) % messages.length : randomIndex;
   const addressing = {
     sender: random.pickItem(texts.commandPosts),
     recipient: texts.stagingArea,

@@ -11,7 +11,7 @@ import type { UnitSuggestion } from '../../domain/check-in/unit-suggestions';
 import { checkInFormMessages } from '../../i18n/check-in-form-messages';
 import { useMessages } from '../application';
 import { Column, TextField, Tile } from '../components';
-import { CarriedValues } from './carried-values';
+import { InheritedValueChips } from './inherited-value-chips';
 import { OptionalFields, type ExtraField } from './optional-fields';
 import { OrganizationField } from './organization-field';
 import { StrengthField } from './strength-field';
@@ -76,7 +76,7 @@ export function UnitDetailsFields<Values extends CheckInFormValues>({
           />
           {renderSuggestions('callsign', values.callsign)}
           <OrganizationField editor={editor} />
-          <CarriedValues editor={editor} />
+          <InheritedValueChips editor={editor} />
         </Column>
       </Tile>
       <Tile>

@@ -16,14 +16,14 @@ interface QueryScreenProps<Data> {
 /** The loading and error states of a screen whose form takes its default values from `query`. */
 export function QueryScreen<Data>({ title, query, children }: QueryScreenProps<Data>): ReactNode {
   if (query.data !== undefined) return children(query.data);
-  const status = <QueryView query={query}>{children}</QueryView>;
-  if (query.error) return <Screen title={title}>{status}</Screen>;
+  const queryStatusView = <QueryView query={query}>{children}</QueryView>;
+  if (query.error) return <Screen title={title}>{queryStatusView}</Screen>;
   // No `Screen`, whose keyboard handling would be set up only to be replaced a moment later.
   return (
     <View style={layoutStyles.fill}>
       <Header title={title} onBack={goBack} />
       <View role="main" style={layoutStyles.fill}>
-        {status}
+        {queryStatusView}
       </View>
     </View>
   );

@@ -45,10 +45,10 @@ export function ItemList<Item>({
 }: ItemListProps<Item>): ReactNode {
   const scrollProps = useScrollProps();
   const listRef = useRef<FlashListRef<Item>>(null);
-  const shownFilterKeyRef = useRef(filterKey);
+  const previousFilterKeyRef = useRef(filterKey);
   useEffect(() => {
-    if (filterKey !== shownFilterKeyRef.current) listRef.current?.scrollToTop({ animated: false });
-    shownFilterKeyRef.current = filterKey;
+    if (filterKey !== previousFilterKeyRef.current) listRef.current?.scrollToTop({ animated: false });
+    previousFilterKeyRef.current = filterKey;
   }, [filterKey]);
   if (items.length === 0) {
     return (

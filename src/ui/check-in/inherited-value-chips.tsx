@@ -8,13 +8,13 @@ import { Chip, Columns, layoutStyles } from '../components';
 import type { UnitEditor } from './use-unit-editor';
 
 /** A chip for each value inherited from the convoy's previous unit. Pressing it toggles `isApplied`. */
-export function CarriedValues({ editor }: { editor: UnitEditor }): ReactNode {
+export function InheritedValueChips({ editor }: { editor: UnitEditor }): ReactNode {
   const { fields } = useMessages(checkInFormMessages);
-  const carriedValues = listInheritedValues(editor.values);
-  if (carriedValues.length === 0) return null;
+  const inheritedValues = listInheritedValues(editor.values);
+  if (inheritedValues.length === 0) return null;
   return (
     <Columns gap="xs">
-      {carriedValues.map(({ field, text, isApplied }) => (
+      {inheritedValues.map(({ field, text, isApplied }) => (
         <Chip
           key={field}
           role="checkbox"
