@@ -1,4 +1,4 @@
-import { defineMessages } from './define-messages';
+import { defineMessages, formatCount } from './define-messages';
 
 export const alertMessages = defineMessages({
   en: {
@@ -22,6 +22,7 @@ export const alertMessages = defineMessages({
     dueReliefs: 'Due for relief',
     nothingDue: 'Nothing is due any more',
     snooze: 'Later',
+    otherAlerts: (alertCount: number) => `+${formatCount(alertCount, 'more reminder', 'more reminders')}`,
     permissionTitle: 'Reminders while locked',
     permissionGranted: 'On. The phone also reports a due situation report or relief while the app is locked.',
     permissionMissing: 'Off. Allow notifications so that a due situation report or relief is not missed.',
@@ -50,6 +51,7 @@ export const alertMessages = defineMessages({
     dueReliefs: 'Ablösung fällig',
     nothingDue: 'Nichts mehr fällig',
     snooze: 'Später',
+    otherAlerts: (alertCount) => `+${formatCount(alertCount, 'weitere Erinnerung', 'weitere Erinnerungen')}`,
     permissionTitle: 'Erinnerungen trotz Sperre',
     permissionGranted: 'An. Das Telefon meldet fällige Lagemeldungen und Ablösungen auch bei gesperrter App.',
     permissionMissing: 'Aus. Mitteilungen erlauben, um keine Lagemeldung oder Ablösung zu verpassen.',

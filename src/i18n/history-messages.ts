@@ -3,6 +3,7 @@ import { defineMessages, formatCount } from './define-messages';
 export const historyMessages = defineMessages({
   en: {
     corrected: 'corrected',
+    repeated: 'Already recorded earlier',
     joinedWith: (unitLabel: string) => `Joined with ${unitLabel}`,
     reason: 'Reason',
     restEnded: 'Rest period ended',
@@ -45,6 +46,7 @@ export const historyMessages = defineMessages({
   },
   de: {
     corrected: 'korrigiert',
+    repeated: 'Schon früher erfasst',
     joinedWith: (unitLabel) => `Zusammengeführt mit ${unitLabel}`,
     reason: 'Grund',
     restEnded: 'Ruhezeit beendet',

@@ -47,7 +47,7 @@ test('the dashboard updates by itself when a rest period ends and a unit becomes
   await page.clock.fastForward('21:00');
   await expect(categoryButtons).toHaveText(['1Engine', '0 of 1Technical rescue', '1Ambulance']);
   await expect(page.getByTestId('overdue-units')).toContainText('Heros 22/51');
-  // The first alert is the due situation report.
+  await expect(page.getByTestId('alert-bar')).toContainText(/Situation report due.*\+1\smore reminder/);
   await pressButton(page, 'Later');
   await expect(page.getByTestId('alert-bar')).toContainText('1 unit overdue for relief');
   await expect(page.getByText('1 unit overdue for relief')).toHaveCount(1);

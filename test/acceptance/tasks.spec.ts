@@ -1,3 +1,4 @@
+import { createCommandExecutor } from '../../src/core/commands/execute-command';
 import { HOUR_MS } from '../../src/domain/time/timestamp';
 import { expect, test } from '../support/app-fixture';
 import { changeUnitStatus, createTask, setRestPeriod } from '../support/commands';
@@ -160,4 +161,28 @@ test('a category leads to its request, whose edit can be undone and whose times 
   await page.getByRole('radio', { name: '−30 min' }).first().click();
   await pressButton(page, 'Save');
   await expect(page.getByTestId('task-facts')).toHaveText(/Completed.*3\d\smin/);
+});
+
+test('a return that was entered twice is marked, and its task says that no unit is left', async ({
+  app,
+  page,
+}) => {
+  const task = await app.seedDeployment(async ({ context, deploymentId, clock, checkInTestUnit }) => {
+    const executeCommand = createCommandExecutor(context, deploymentId);
+    clock.advanceMinutes(-60);
+    const unit_ids = [(await checkInTestUnit()).id];
+    const { id } = await createTask(context, deploymentId, { title: 'Dike', unit_ids });
+    clock.advanceMinutes(30);
+    const returnTime = clock.getNow().toISOString();
+    clock.advanceMinutes(30);
+    for (const occurred_at of [undefined, returnTime])
+      await executeCommand('releaseUnits', { task_id: id, unit_ids, occurred_at, is_back: true });
+    return { id };
+  });
+  await app.openUnlocked(`/task/${task.id}`);
+
+  await expect(page.getByText('No unit left on site')).toBeVisible();
+  await page.getByTestId('past-assignment').click();
+  await expect(getButton(page, /Already recorded earlier/)).toHaveCount(1);
+  await expect(getButton(page, /Deployed.*Dike.*30\smin/)).toBeVisible();
 });

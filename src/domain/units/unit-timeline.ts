@@ -28,6 +28,15 @@ export function listCorrectableFields({ attribute, value }: UnitFact): Correctab
   return attribute === 'force' ? ['valid_from', 'strength'] : ['valid_from'];
 }
 
+/** Whether an earlier item already states this departure or status, as when the gate and the leader both entered it. */
+export function isRepeatedItem({ kind, fact }: TimelineItem): boolean {
+  return (
+    kind === 'fact' &&
+    ['departure', 'status', 'assignment', 'release'].includes(fact.attribute) &&
+    !fact.originalValue.status_reason
+  );
+}
+
 /** One item for each fact, newest first. The arrival has a second one for the first status, if that lasted. */
 export function buildUnitTimeline({ transitions }: UnitHistory): TimelineItem[] {
   const items: TimelineItem[] = [];

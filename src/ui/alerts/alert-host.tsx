@@ -19,7 +19,7 @@ import {
   useOptionalDeployment,
 } from '../application';
 import { bannerStyles, Icon, InlineAction, layoutStyles, Surface, Text, Touchable } from '../components';
-import { useVisibleAlert } from './use-visible-alert';
+import { useVisibleAlert, type VisibleAlert } from './use-visible-alert';
 
 const styles = StyleSheet.create({
   link: {
@@ -48,7 +48,7 @@ function AlertBar({
   alert,
   isSelectedDeployment,
 }: {
-  alert: Alert;
+  alert: VisibleAlert;
   isSelectedDeployment: boolean;
 }): ReactNode {
   const context = useCoreContext();
@@ -56,6 +56,7 @@ function AlertBar({
   const detail = joinTextParts([
     alert.dueCount === 1 ? alert.tasks[0]?.title : null,
     isSelectedDeployment ? null : alert.deploymentName,
+    alert.hiddenAlertCount > 0 && alertMessages[language].otherAlerts(alert.hiddenAlertCount),
   ]);
   const { deviceControls } = useApplication().ports;
   const snoozeCommand = useCommand(() => snoozeAlert(context, alert.key));
@@ -64,7 +65,10 @@ function AlertBar({
     router.navigate(getAlertRoute(alert));
     await snoozeAlert(context, alert.key);
   });
-  useEffect(() => deviceControls.playHaptic('warning'), [deviceControls, alert.dueCount]);
+  useEffect(
+    () => deviceControls.playHaptic('warning'),
+    [deviceControls, alert.dueCount, alert.hiddenAlertCount],
+  );
 
   return (
     <Surface

@@ -3,8 +3,13 @@ import { listActiveAlerts, type Alert } from '../../domain/alerts/active-alerts'
 import { useClockValue, useCoreQuery, useOptionalDeployment } from '../application';
 import { useDeadlines } from './use-deadlines';
 
+export interface VisibleAlert extends Alert {
+  /** The other active alerts, which this one hides until it is resolved or postponed. */
+  hiddenAlertCount: number;
+}
+
 /** The first active alert of the selected deployment, or else of any deployment. */
-export function useVisibleAlert(): Alert | undefined {
+export function useVisibleAlert(): VisibleAlert | undefined {
   const selectedId = useOptionalDeployment()?.deployment.id;
   const deadlines = useDeadlines();
   const { data: snoozes } = useCoreQuery(['snooze-times'], ['device_values'], getSnoozes);
@@ -14,5 +19,6 @@ export function useVisibleAlert(): Alert | undefined {
       JSON.stringify(deadlines && snoozes ? listActiveAlerts(deadlines, snoozes, now) : []),
     ),
   );
-  return alerts.find(({ deploymentId }) => deploymentId === selectedId) ?? alerts[0];
+  const alert = alerts.find(({ deploymentId }) => deploymentId === selectedId) ?? alerts[0];
+  return alert && { ...alert, hiddenAlertCount: alerts.length - 1 };
 }

@@ -12,6 +12,8 @@ interface UnitActionButtonsProps {
   /** For the button that is shown when nothing can be reserved. */
   label: string;
   offersReservation: boolean;
+  /** The form has a time, so the units did not leave now. */
+  isBackdated: boolean;
   isDisabled?: boolean;
 }
 
@@ -21,6 +23,7 @@ export function UnitActionButtons({
   units,
   label,
   offersReservation,
+  isBackdated,
   isDisabled,
 }: UnitActionButtonsProps): ReactNode {
   const messages = useMessages(dispatchMessages);
@@ -47,7 +50,7 @@ export function UnitActionButtons({
     return (
       <Columns gap="xs">
         <Button {...reserveProps} />
-        <Button label={messages.sendNow} {...sendProps} />
+        <Button label={isBackdated ? messages.sendUnits : messages.sendNow} {...sendProps} />
       </Columns>
     );
   }

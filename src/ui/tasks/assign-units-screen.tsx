@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import type { TaskDetail } from '../../core/tasks/task-units';
 import type { UnitAction } from '../../domain/tasks/task-form';
 import { hasRequirement } from '../../domain/tasks/task-requests';
@@ -46,6 +46,7 @@ function AssignmentForm({ detail }: { detail: TaskDetail }): ReactNode {
   });
   const { field } = useController({ control: form.control, name: 'unit_ids' });
   const { data: units = [] } = useUnits(field.value);
+  const isBackdated = useWatch({ control: form.control, name: 'occurred_at', compute: Boolean });
   const isPlanned = !!task.due_at || hasRequirement(task);
   const header = (
     <>
@@ -69,6 +70,7 @@ function AssignmentForm({ detail }: { detail: TaskDetail }): ReactNode {
       units={units}
       label={messages.assignUnits(field.value.length)}
       offersReservation={isPlanned}
+      isBackdated={isBackdated}
       isDisabled={field.value.length === 0}
     />
   );

@@ -80,6 +80,7 @@ function TaskCreationScreen({ variant }: { variant: TaskFormVariant }): ReactNod
   const { control } = form;
   const { field } = useController({ control, name: 'unit_ids' });
   const requiredCategory = useWatch({ control, name: 'required_category' });
+  const isBackdated = useWatch({ control, name: 'occurred_at', compute: Boolean });
   const hasDueTime = useWatch({ control, name: 'due_at', compute: Boolean });
   const unitsQuery = useUnits(field.value);
   const units = unitsQuery.data ?? [];
@@ -124,13 +125,21 @@ function TaskCreationScreen({ variant }: { variant: TaskFormVariant }): ReactNod
     );
   }
   const fieldProps = { control, variant, units, timeLabel: messages.issuedAt };
-  const label =
-    variant === 'task' ? messages.createTask : unitCount > 0 ? messages.sendNow : messages.saveRequest;
+  const sendLabel = isBackdated ? messages.sendUnits : messages.sendNow;
+  const label = variant === 'task' ? messages.createTask : unitCount > 0 ? sendLabel : messages.saveRequest;
   return (
     <Screen
       title={title}
       onBack={startsWithPicker ? togglePicker : undefined}
-      footer={<UnitActionButtons form={form} units={units} label={label} offersReservation={hasDueTime} />}
+      footer={
+        <UnitActionButtons
+          form={form}
+          units={units}
+          label={label}
+          offersReservation={hasDueTime}
+          isBackdated={isBackdated}
+        />
+      }
     >
       <DraftNotice form={form} />
       <LeadingTaskFields {...fieldProps} />

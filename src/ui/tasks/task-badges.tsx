@@ -45,10 +45,11 @@ export function TaskBadges({ task, units, missingCount, reservedUnits }: TaskSum
     isOpen ? units.filter((unit) => isUnitOverdue(unit, now, deploy_warn_min)).length : 0,
   );
   const dueAt = (missingCount > 0 || reservedUnits.length > 0) && task.due_at;
+  const noUnitText = task.dispatched_unit_ids.length > 0 ? messages.noUnitRemaining : messages.noUnit;
   const shortage =
     missingCount > 0 && hasRequirement(task)
       ? missing(formatResources(missingCount, task.required_category, language))
-      : isOpen && units.length + reservedUnits.length === 0 && messages.noUnit;
+      : isOpen && units.length + reservedUnits.length === 0 && noUnitText;
   return (
     <Row gap="xs" isWrapping>
       {!isOpen && <Badge icon={task.state === 'done' ? Check : Ban} label={states[task.state]} />}

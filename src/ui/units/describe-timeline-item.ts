@@ -4,7 +4,7 @@ import type { Language } from '../../domain/language';
 import { formatDateTime } from '../../domain/time/format-time';
 import { formatStrength } from '../../domain/units/strength';
 import { formatVehicles } from '../../domain/units/unit-labels';
-import type { TimelineItem } from '../../domain/units/unit-timeline';
+import { isRepeatedItem, type TimelineItem } from '../../domain/units/unit-timeline';
 import { formatTaskLabel } from '../../i18n/format-task-label';
 import { historyLogMessages } from '../../i18n/history-log-messages';
 import { historyMessages } from '../../i18n/history-messages';
@@ -43,6 +43,7 @@ export function getItemDescription(item: TimelineItem, { tasks }: UnitDetail, la
   const taskId = item.kind === 'status' ? item.period.taskId : value.task_id;
   const task = tasks.find(({ id }) => id === taskId);
   return joinTextParts([
+    isRepeatedItem(item) && historyMessages[language].repeated,
     task && formatTaskLabel(task, language),
     value.status_reason,
     value.rest_until && unitLogMessages[language].restUntil(formatDateTime(value.rest_until, language)),

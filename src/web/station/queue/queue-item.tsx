@@ -2,12 +2,12 @@
 import { Trash2 } from 'lucide-preact';
 import type { ComponentChildren } from 'preact';
 import { useState } from 'preact/hooks';
-import { formatTime } from '../../../domain/time/format-time';
 import { commonMessages } from '../../../i18n/common-messages';
 import { stationMessages } from '../../../i18n/station-messages';
 import { Banner } from '../../shared/banner';
 import { Dialog } from '../../shared/dialog';
-import { useMessages } from '../../shared/preferences';
+import { formatClockTime } from '../../shared/format-clock-time';
+import { useMessages, usePreferences } from '../../shared/preferences';
 import { useStation } from '../station-context';
 import type { QueueEntry } from './queue-entry';
 import { RefusalPanel } from './refusal-panel';
@@ -26,10 +26,13 @@ export function EntryTitle({
   entry: Pick<QueueEntry, 'label' | 'time'>;
 }): ComponentChildren {
   const { clock } = useStation();
+  const { language } = usePreferences();
   return (
     <p className="row">
       <span className="fill label">{label}</span>
-      <span className="detail entry-time">{formatTime(clock.toServerTimestamp(time.timeMs))}</span>
+      <span className="detail entry-time">
+        {formatClockTime(clock.toServerTimestamp(time.timeMs), clock, language)}
+      </span>
     </p>
   );
 }
