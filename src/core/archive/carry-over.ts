@@ -135,8 +135,8 @@ export async function carryOverRecords(
   const previousUnits = includesUnits ? await listContinuableUnits(scope.transaction, predecessorId) : [];
   const units: ContinuedUnit[] = [];
   for (const chunk of splitIntoChunks(previousUnits, MAX_UNITS_PER_ENTRY)) {
-    units.push(...(await continueUnits(succession, chunk, taskIds)));
     if (slicer.isExpired()) await slicer.yieldToEventLoop();
+    units.push(...(await continueUnits(succession, chunk, taskIds)));
   }
   if (!isFirstSuccessor) return;
   for (const task of tasks) {

@@ -3,12 +3,12 @@ import type { Task } from '../../domain/entities/task';
 import type { Unit } from '../../domain/entities/unit';
 import { isClosedByLegacyArchive } from '../../domain/history/legacy-changes';
 import type { LogEvent } from '../../domain/log/log-entry';
-import { toUnit } from '../database/row-mappers';
+import { toTask, toUnit } from '../database/row-mappers';
 import type { DatabaseReader } from '../database/schema';
 import { getDeployment, listDeployments } from '../deployments/deployment-queries';
 import { parseEvent } from '../hash-chain/json-columns';
 import { selectStoredEntries } from '../hash-chain/stored-entries';
-import { listTasks } from '../tasks/task-queries';
+import { selectTasks } from '../tasks/task-queries';
 
 export async function listSuccessors(reader: DatabaseReader, deploymentId: string): Promise<Deployment[]> {
   return (await listDeployments(reader)).filter(({ predecessor_id }) => predecessor_id === deploymentId);
@@ -27,10 +27,13 @@ export async function listInterruptedTasks(reader: DatabaseReader, deploymentId:
   const event = await readArchiveEvent(reader, deploymentId);
   const entityIds = new Set(event?.changes.map(({ entity_id }) => entity_id));
   const { ended_at } = await getDeployment(reader, deploymentId);
-  const tasks = await listTasks(reader, deploymentId, { state: 'all' });
-  return tasks.filter(
-    (task) => entityIds.has(task.id) || (event && isClosedByLegacyArchive(event, task, ended_at)),
-  );
+  const rows = await selectTasks(reader, deploymentId, 'all')
+    .selectAll()
+    .where((eb) => eb('id', 'in', [...entityIds]).or('done_at', '=', ended_at))
+    .execute();
+  return rows
+    .map(toTask)
+    .filter((task) => entityIds.has(task.id) || (event && isClosedByLegacyArchive(event, task, ended_at)));
 }
 
 /**

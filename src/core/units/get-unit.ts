@@ -20,6 +20,7 @@ export async function findUnits(
   deploymentId: string,
   unitIds: readonly string[],
 ): Promise<Unit[]> {
+  if (unitIds.length === 0) return [];
   // With `deployment_id` in the condition, SQLite scans the deployment's index instead of using the primary key.
   const rows = await reader
     .selectFrom('units')

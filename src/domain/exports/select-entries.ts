@@ -7,6 +7,7 @@ export function selectEntries(
   entries: readonly EntrySummary[],
   { from, until }: ExportTimeRange,
 ): EntrySummary[] {
+  if (!from && !until) return [...entries];
   const firstMinute = from ? toEpochMinutes(from) : -Infinity;
   const lastMinute = until ? toEpochMinutes(until) : Infinity;
   const selectedIds = new Set<string | null>();

@@ -36,7 +36,11 @@ export async function computeTaskTotals(
     for (const segment of listStaySegments(stay)) usageByTaskId.get(segment.taskId)?.segments.push(segment);
     if (slicer.isExpired()) await slicer.yieldToEventLoop();
   }
-  return [...usageByTaskId.values()]
-    .filter(({ task, units }) => units.size > 0 || isOpenInRange(task, range))
-    .map(({ task, units, segments }) => ({ task, units: [...units], ...sumResourceMinutes(segments) }));
+  const totals: TaskTotals[] = [];
+  for (const { task, units, segments } of usageByTaskId.values()) {
+    if (units.size > 0 || isOpenInRange(task, range))
+      totals.push({ task, units: [...units], ...sumResourceMinutes(segments) });
+    if (slicer.isExpired()) await slicer.yieldToEventLoop();
+  }
+  return totals;
 }

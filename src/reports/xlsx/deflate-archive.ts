@@ -1,6 +1,9 @@
 import { Unzip, Zip, ZipDeflate } from 'fflate';
 import { createTimeSlicer } from '../../domain/progress';
 
+/** Takes about one time slice to compress without a JIT compiler. */
+const SLICE_BYTE_COUNT = 24 * 1024;
+
 /** Compresses the stored entries of a streamed ZIP archive. The XLSX writer needs `CompressionStream`, which Hermes lacks. */
 export async function* deflateArchive(
   archive: ReadableStream<Uint8Array>,
@@ -24,9 +27,11 @@ export async function* deflateArchive(
   const reader = archive.getReader();
   try {
     for (let result = await reader.read(); !result.done; result = await reader.read()) {
-      unzip.push(result.value);
+      for (let offset = 0; offset < result.value.length; offset += SLICE_BYTE_COUNT) {
+        unzip.push(result.value.subarray(offset, offset + SLICE_BYTE_COUNT));
+        if (slicer.isExpired()) await slicer.yieldToEventLoop();
+      }
       yield* outputChunks.splice(0);
-      if (slicer.isExpired()) await slicer.yieldToEventLoop();
     }
   } finally {
     await reader.cancel();
