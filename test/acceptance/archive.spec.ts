@@ -1,6 +1,6 @@
 import { expect, test } from '../support/app-fixture';
 import { captureDownload } from '../support/browser-actions';
-import { createTask } from '../support/commands';
+import { addLogEntry, changeUnitStatus, createTask } from '../support/commands';
 import { readPdfText } from '../support/read-pdf';
 import { pressButton } from '../support/ui-steps';
 
@@ -11,10 +11,15 @@ test('acceptance 7: adding a unit to an archived deployment shows "Deployment se
   await app.seedDeployment(async ({ context, deploymentId, checkInTestUnit }) => {
     const unit = await checkInTestUnit({ callsign: 'Florian 1' });
     await createTask(context, deploymentId, { title: 'Fill sandbags', unit_ids: [unit.id] });
+    await changeUnitStatus(context, deploymentId, { unit_ids: [unit.id], status: 'resting' });
+    await addLogEntry(context, deploymentId, { text: 'Order diesel', control_mark: 'Open' });
   });
   await app.openUnlocked('/archive');
+  await expect(page.getByText('Open entries: 1')).toBeVisible();
   await expect(page.getByText('Fill sandbags')).toBeVisible();
+  await expect(page.getByText(/1\sunit · counts as completed/)).toBeVisible();
   await expect(page.getByText('#1 Florian 1')).toBeVisible();
+  await expect(page.getByText('0/1/8/9 · Available')).toBeVisible();
 
   const archiveButton = page.getByRole('button', { name: 'Archive', exact: true });
   await page.getByLabel('End of the deployment').fill('2020-01-01 12:00');

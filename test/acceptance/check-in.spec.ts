@@ -225,7 +225,7 @@ test('"Same unit" in the duplicate warning adds the new details, offers the retu
   page,
 }) => {
   await app.seedDeployment(async ({ context, deploymentId, checkInTestUnit }) => {
-    const unit = await checkInTestUnit({ callsign: 'Florian Ahr 1/44', vehicles: [{ type: 'LF 20' }] });
+    const unit = await checkInTestUnit({ callsign: 'Florian Ahr 1/44', vehicle: 'LF 20' });
     await createTask(context, deploymentId, { title: 'Pump', unit_ids: [unit.id] });
   });
   await app.openUnlocked('/dashboard');

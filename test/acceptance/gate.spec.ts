@@ -4,7 +4,7 @@ import { createCommandExecutor } from '../../src/core/commands/execute-command';
 import { vectors } from '../fixtures/eeb-vectors.json';
 import { announceUnits, createTask } from '../support/commands';
 import { expect, signIn, test } from '../support/lan-fixture';
-import { fillFields, pressButton } from '../support/ui-steps';
+import { fillFields, getButton, pressButton } from '../support/ui-steps';
 
 const SEARCH_LABEL = 'Find a unit or scan its sheet';
 
@@ -54,8 +54,12 @@ test('a formation arrives, departs and returns, and a retyped unit is offered it
     'Another unit',
     'Back to the form',
   ]);
+  await page.clock.install();
   await pressButton(page, 'Same unit: it is back');
   await expect.poll(listStatuses).toEqual(['resting', 'deployed']);
+  await expect(getButton(page, 'Undo')).toBeVisible();
+  await page.clock.fastForward('16:00');
+  await expect(getButton(page, 'Undo')).toBeHidden();
 });
 
 test('a sheet is read from a keyboard scanner, a photo and a pasted link while the phone is away @req:lan-terminal', async ({

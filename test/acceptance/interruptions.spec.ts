@@ -6,6 +6,7 @@ import {
   getButton,
   getField,
   getText,
+  openTab,
   pressButton,
   pressButtons,
   toggleCheckbox,
@@ -35,7 +36,9 @@ test('an alert switches to its deployment visibly, and each deployment keeps its
   await expect(getButton(page, /Dike holds/)).not.toContainText('Roof');
 
   await app.openUnlocked('/deployments');
-  await pressButtons(page, /^Storm/, 'Logbook', 'New entry');
+  await pressButtons(page, /^Storm/);
+  await openTab(page, 'Logbook');
+  await pressButtons(page, 'New entry');
   await expect(getField(page, 'Subject')).toHaveValue('Roof torn off');
 });
 

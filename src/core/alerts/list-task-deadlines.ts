@@ -1,35 +1,42 @@
 import type { TaskDeadline } from '../../domain/alerts/deadlines';
+import { countMatchingResources } from '../../domain/tasks/task-requests';
 import { CATEGORY_KEY_PREFIX } from '../../domain/units/unit-index';
 import type { DatabaseReader } from '../database/schema';
 import { listPendingTasks, type PendingTask } from '../tasks/pending-tasks';
 
-/** Pairs each free unit with the most urgent request for its category, from the end of its rest period. */
+/** Pairs each free unit with the most urgent request that it matches, from the end of its rest period. */
 async function listRequestMatches(
   reader: DatabaseReader,
   deploymentId: string,
   pendingTasks: readonly PendingTask[],
 ): Promise<TaskDeadline[]> {
-  const tasksByKey = new Map<string, TaskDeadline['task']>();
-  for (const { task, missingCount } of [...pendingTasks].reverse()) {
-    if (missingCount > 0 && task.required_category)
-      tasksByKey.set(CATEGORY_KEY_PREFIX + task.required_category, { id: task.id, title: task.title });
-  }
-  if (tasksByKey.size === 0) return [];
+  const tasks = pendingTasks.flatMap(({ task, missingCount }) =>
+    missingCount > 0 && task.required_category ? task : [],
+  );
+  if (tasks.length === 0) return [];
   const rows = await reader
-    .selectFrom('unit_keys')
-    .innerJoin('units', 'units.id', 'unit_keys.unit_id')
-    .select(['key', 'unit_number', 'status_since', 'rest_until'])
-    .where('unit_keys.deployment_id', '=', deploymentId)
-    .where('key', 'in', [...tasksByKey.keys()])
+    .selectFrom('units')
+    .select(['unit_number', 'status_since', 'rest_until', 'vehicles', 'leaders', 'subleaders', 'crew'])
+    .where('id', 'in', (eb) =>
+      eb
+        .selectFrom('unit_keys')
+        .select('unit_id')
+        .where('unit_keys.deployment_id', '=', deploymentId)
+        .where('key', 'in', [...new Set(tasks.map((task) => CATEGORY_KEY_PREFIX + task.required_category))]),
+    )
     .where('status', '=', 'resting')
     .where('reserved_task_id', 'is', null)
     .execute();
-  return rows.flatMap(({ key, unit_number, status_since, rest_until }) => {
-    const task = tasksByKey.get(key);
-    const dueMs = rest_until ? Date.parse(rest_until) : 0;
-    return task
-      ? { kind: 'request_match', task, dueMs, id: `${task.id} ${unit_number} ${status_since}` }
-      : [];
+  return rows.flatMap(({ unit_number, status_since, rest_until, vehicles, ...strength }) => {
+    const force = { ...strength, vehicles: JSON.parse(vehicles) };
+    const task = tasks.find((request) => countMatchingResources(force, request) > 0);
+    if (!task) return [];
+    return {
+      kind: 'request_match',
+      task: { id: task.id, title: task.title },
+      dueMs: rest_until ? Date.parse(rest_until) : 0,
+      id: `${task.id} ${unit_number} ${status_since}`,
+    };
   });
 }
 

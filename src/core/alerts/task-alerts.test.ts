@@ -5,6 +5,8 @@ import { listActiveAlerts } from '../../domain/alerts/active-alerts';
 import { planNotifications } from '../../domain/alerts/plan-notifications';
 import { MINUTE_MS, toTimestamp } from '../../domain/time/timestamp';
 import { createCommandExecutor } from '../commands/execute-command';
+import { describeRequest } from '../situation-reports/dispatch-lines';
+import { listOpenRequests } from '../tasks/pending-tasks';
 import { listDueReliefs, listDueTasks } from './list-alert-subjects';
 import { listDeadlines } from './list-deadlines';
 import { getSnoozes, snoozeAlert } from './snooze-alert';
@@ -67,6 +69,32 @@ describe('task alerts', () => {
     expect(await listAlertKinds()).toEqual([]);
     clock.advanceMinutes(30);
     await expectAndSnoozeMatch();
+  });
+
+  test('a request for a vehicle type matches and counts only that type, in any spelling', async () => {
+    const {
+      context,
+      deploymentId,
+      executeCommand,
+      addTask,
+      checkInTestUnit,
+      checkInVehicle,
+      listAlertKinds,
+    } = await createEnvironment();
+    const requirement = { required_category: 'heavy_equipment', required_count: 3 };
+    const { id: task_id } = await addTask({ ...requirement, required_vehicle_type: 'Bagger' });
+    await checkInVehicle('Gabelstapler');
+    expect(await listAlertKinds()).toEqual([]);
+
+    const additional_vehicles = [{ type: 'Kettenbagger' }, { type: 'Stapler' }];
+    const unit = await checkInTestUnit({ vehicle: 'Radlader', additional_vehicles });
+    expect(await listAlertKinds()).toEqual(['request_match']);
+    await executeCommand('assignUnits', { task_id, unit_ids: [unit.id] });
+    const [request] = await listOpenRequests(context.database, deploymentId);
+    expect(describeRequest(request, 'de')).toMatch(/^2\s×\sBagger$/);
+    await expect(addTask({ ...requirement, required_vehicle_type: 'Mara Test' })).rejects.toHaveProperty(
+      'fields.required_vehicle_type',
+    );
   });
 
   test('the lists hold exactly the units and tasks that an alert counts', async () => {

@@ -50,10 +50,25 @@ async function findLastSeq(
   return ((await salvageChainHead(context, deploymentId)) ?? verifiedHead).seq;
 }
 
-function toEntrySummary(entry: PartialEntry<(typeof SNAPSHOT_COLUMNS)[number]>): EntrySummary {
+function toEntrySummary(
+  entry: PartialEntry<(typeof SNAPSHOT_COLUMNS)[number]>,
+  reverts_seq: number | undefined,
+): EntrySummary {
   const { id, seq, ts, occurred_at, kind, corrects_id, hash, writer_number, writer_name, writer_role } =
     entry;
-  return { id, seq, ts, occurred_at, kind, corrects_id, hash, writer_number, writer_name, writer_role };
+  return {
+    id,
+    seq,
+    ts,
+    occurred_at,
+    kind,
+    corrects_id,
+    hash,
+    writer_number,
+    writer_name,
+    writer_role,
+    reverts_seq,
+  };
 }
 
 async function buildUnitRecords(
@@ -94,8 +109,8 @@ export async function readLogSnapshot(
   const pages = readStoredEntries(context.database, deploymentId, lastSeq, options, SNAPSHOT_COLUMNS);
   for await (const page of pages) {
     for (const entry of page) {
-      entries.push(toEntrySummary(entry));
       const event = parseEvent(entry.event);
+      entries.push(toEntrySummary(entry, event?.reverts_seq));
       replayEntry(replay, entry, event);
       if (event)
         collectChanges(changesByUnitId, entry.seq, event, ({ entity_type }) => entity_type === 'unit');

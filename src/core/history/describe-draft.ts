@@ -53,7 +53,8 @@ export function describeUnitChange(unit: UnitDraft, language: Language, subjectT
     'task_id' in values && describeTask(row.task_id, messages.releasedFrom),
     describeTask(values.task_id, messages.onTask),
     'reserved_task_id' in values && describeTask(row.reserved_task_id, messages.reservationEnded),
-    describeTask(values.reserved_task_id, messages.reservedFor),
+    values.reserved_task_id &&
+      (describeTask(values.reserved_task_id, messages.reservedFor) ?? messages.reserved),
     ...[...new Set(retractedSeqs)].map(historyLogMessages[language].retracted),
   ]);
 }

@@ -69,6 +69,7 @@ export async function getLanState(
       task_number: task.task_number,
       destination: task.destination,
       required_category: task.required_category,
+      required_vehicle_type: task.required_vehicle_type,
       due_at: task.due_at,
       missing_count: missingCount,
     })),

@@ -41,8 +41,7 @@ export function formatDestinationLine(forces: readonly DestinationForce[], langu
 export function describeRequest({ task, missingCount }: PendingTask, language: Language): string {
   const { required_count, required_category, title, destination } = task;
   return joinTextParts([
-    (required_count ?? required_category) !== null &&
-      formatResources(missingCount, required_category, language),
+    (required_count ?? required_category) !== null && formatResources(missingCount, task, language),
     !required_category && title,
     (required_category || !title.includes(destination ?? '')) && destination,
   ]);

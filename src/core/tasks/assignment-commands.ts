@@ -85,7 +85,11 @@ export async function appendReleaseEntries(
   ).filter((unit) => unit.state.task_id === task_id || addsDetails(unit));
   if (units.length === 0) return;
   addReleases(scope, units, { task_id, rest_period_min, is_back });
-  await appendTaskEntry(scope, draft, task, { type: 'task_units_released', ...toEntryTime(time) });
+  await appendTaskEntry(scope, draft, task, {
+    type: 'task_units_released',
+    subjectType: is_back ? 'units_returned' : undefined,
+    ...toEntryTime(time),
+  });
 }
 
 /**

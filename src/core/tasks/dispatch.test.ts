@@ -213,3 +213,11 @@ test('a crew change restarts the timer with the new strength, and its names can 
   expect(JSON.stringify(await dumpTables(context))).not.toMatch(/Mara|Pfandl/);
   expect((await scenario.verifyChain()).chainBreak).toBeNull();
 });
+
+test('the log names a reservation in a new task, and a return as such', async () => {
+  const scenario = await createScenario();
+  expect((await scenario.getLastEntry()).text).toMatch(/Resting · reserved$/);
+  await scenario.executeCommand('dispatchUnits', scenario.selection);
+  await scenario.executeCommand('releaseUnits', { ...scenario.selection, is_back: true });
+  expect((await scenario.getLastEntry()).subject).toBe('Task 1 – units back: Dike');
+});

@@ -7,7 +7,7 @@ import { listCategoryNames } from '../../domain/vehicles/vehicle-presets';
 import type { DatabaseReader } from '../database/schema';
 
 const TASK_TEXT = sql<string>`concat_ws(char(10), '#' || task_number, title, destination, requester, description,
-  reporting_contact, radio_channel,
+  reporting_contact, radio_channel, required_vehicle_type,
   (SELECT group_concat(callsign, char(10)) FROM json_each(coalesce(dispatched_unit_ids, unit_ids)) AS unit_id
     JOIN units ON units.id = unit_id.value))`;
 

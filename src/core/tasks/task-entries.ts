@@ -36,13 +36,19 @@ export async function resolveTaskChangeTime(
   return time;
 }
 
+interface TaskEntry extends Omit<DraftEntry, 'subject' | 'event'> {
+  type: Exclude<TaskEventType, 'units_returned'>;
+  /** Replaces `type` in the subject. */
+  subjectType?: TaskEventType;
+}
+
 /** One entry holds the change of the task and the facts of its units. */
 export function appendTaskEntry(
   scope: CommandScope,
   draft: HistoryDraft,
   task: Task,
-  { type, ...entry }: Omit<DraftEntry, 'subject' | 'event'> & { type: TaskEventType },
+  { type, subjectType = type, ...entry }: TaskEntry,
 ): Promise<void> {
-  const subject = formatTaskLabel(task, scope.language, type);
+  const subject = formatTaskLabel(task, scope.language, subjectType);
   return appendDraftEntry(scope, draft, { ...entry, subject, subjectTaskId: task.id, event: { type } });
 }

@@ -23,6 +23,8 @@ export interface TaskFields {
   due_at: Timestamp | null;
   required_count: number | null;
   required_category: string | null;
+  /** Narrows `required_category` to one vehicle preset. */
+  required_vehicle_type: string | null;
   planned_end_at: Timestamp | null;
   reporting_contact: string | null;
   radio_channel: string | null;

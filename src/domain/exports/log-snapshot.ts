@@ -16,6 +16,8 @@ export interface ChainState {
 export interface EntrySummary
   extends EntryWriter, Pick<LogHeader, 'id' | 'seq' | 'ts' | 'occurred_at' | 'kind' | 'corrects_id'> {
   hash: string;
+  /** The entry that this one reverts, wholly or in part. */
+  reverts_seq?: number;
 }
 
 /** A log omits the null fields of a new unit. */

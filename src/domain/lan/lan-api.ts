@@ -63,7 +63,7 @@ interface LanCategoryCount {
 
 export interface LanRequest extends Pick<
   Task,
-  'task_number' | 'destination' | 'required_category' | 'due_at'
+  'task_number' | 'destination' | 'required_category' | 'required_vehicle_type' | 'due_at'
 > {
   missing_count: number;
 }

@@ -9,8 +9,7 @@ import {
   type InputDirection,
   type TimestampInput,
 } from '../time/timestamp-input';
-import { countResources } from '../units/resource-counts';
-import type { Requirement } from './task-requests';
+import { countMatchingResources, type Requirement } from './task-requests';
 import type { TaskEditInput, TaskInput } from './task-schemas';
 
 type TextFieldName = 'description' | 'destination' | 'requester' | 'reporting_contact' | 'radio_channel';
@@ -23,8 +22,7 @@ export interface TaskFormValues
   /** 0 if it is not stated. */
   required_count: number;
   required_category: string | null;
-  /** A type within `required_category`. Only the suggested title records it. */
-  vehicle_type: string | null;
+  required_vehicle_type: string | null;
   /** An edit ignores them. */
   unit_ids: string[];
 }
@@ -48,7 +46,7 @@ export function createTaskFormValues(
     priority: task.priority ?? 'medium',
     required_count: task.required_count ?? 0,
     required_category: task.required_category ?? null,
-    vehicle_type: null,
+    required_vehicle_type: task.required_vehicle_type ?? null,
     due_at: toInput(task.due_at, 'due'),
     planned_end_at: toInput(task.planned_end_at, 'future'),
     unit_ids: [],
@@ -58,12 +56,13 @@ export function createTaskFormValues(
 
 /** The requirement for the suggested title: the stated one, or else one derived from `units`. */
 export function getTitleRequirement(
-  { required_count, required_category, destination }: Pick<TaskFormValues, keyof Requirement | 'destination'>,
+  values: Pick<TaskFormValues, keyof Requirement | 'destination'>,
   units: readonly ForceValues[],
 ): Requirement {
+  const { required_count, required_category, destination } = values;
   if (required_count || units.length === 0 || !(required_category || destination.trim()))
     return { required_count, required_category };
-  const resourceCounts = units.map((unit) => countResources(unit, required_category ?? ''));
+  const resourceCounts = units.map((unit) => countMatchingResources(unit, values));
   return resourceCounts.includes(0)
     ? { required_count: units.length, required_category: null }
     : {
@@ -73,7 +72,7 @@ export function getTitleRequirement(
 }
 
 export function toTaskInput(
-  { unit_ids, vehicle_type: _vehicleType, ...values }: TaskFormValues,
+  { unit_ids, ...values }: TaskFormValues,
   suggestedTitle: string,
   action: UnitAction = 'send',
 ): TaskInput {

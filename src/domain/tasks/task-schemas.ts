@@ -8,7 +8,7 @@ import {
   timestampSchema,
 } from '../input/field-schemas';
 import { eventTimeSchema, unitIdsSchema, unitSelectionSchema } from '../units/unit-schemas';
-import { CATEGORY_IDS } from '../vehicles/vehicle-presets';
+import { CATEGORY_IDS, findVehiclePresets } from '../vehicles/vehicle-presets';
 
 export const taskEditSchema = eventTimeSchema.extend({
   title: requiredShortTextSchema,
@@ -20,6 +20,10 @@ export const taskEditSchema = eventTimeSchema.extend({
   required_count: createIntegerSchema(1, 9999).nullable().default(null),
   /** Never free text: the wall board shows it, and anonymisation cannot redact it. */
   required_category: optionalShortTextSchema.refine((id) => id === null || CATEGORY_IDS.includes(id)),
+  /** A preset's name, for the same reason. */
+  required_vehicle_type: optionalShortTextSchema.refine(
+    (type) => type === null || findVehiclePresets(type).length > 0,
+  ),
   planned_end_at: timestampSchema.nullable().default(null),
   reporting_contact: optionalShortTextSchema,
   radio_channel: optionalShortTextSchema,

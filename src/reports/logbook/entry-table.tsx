@@ -1,6 +1,7 @@
 /** @jsxImportSource preact */
 import type { VNode } from 'preact';
 import { readSelectedEntries } from '../../core/exports/read-export-entries';
+import { indexAmendments, type EntryAmendment } from '../../domain/exports/entry-amendments';
 import type { EntrySummary } from '../../domain/exports/log-snapshot';
 import type { Language } from '../../domain/language';
 import { CONTROL_FIELDS, type LogEntry } from '../../domain/logbook/readable-entry';
@@ -27,10 +28,20 @@ function renderControlFields(entry: LogEntry, language: Language): VNode | null 
 }
 
 /** The app's own remarks are framed, so that typed text cannot imitate them. */
-function renderDescription(entry: LogEntry, isBroken: boolean, language: Language): VNode {
+function renderDescription(
+  entry: LogEntry,
+  amendments: readonly EntryAmendment[],
+  isBroken: boolean,
+  language: Language,
+): VNode {
   const remarks = [
     isBroken && logbookReportMessages[language].breakMark,
     ...listCorrectionNotes(entry, language).map(({ text }) => text),
+    ...amendments.map(({ kind, seq }) =>
+      kind === 'revert'
+        ? logbookReportMessages[language].revertMark(seq)
+        : entryMessages[language].correctedBy(seq),
+    ),
     formatBackdatingNote(entry, language),
   ].filter(Boolean);
   return (
@@ -52,6 +63,7 @@ async function* generateRows(
   selection: readonly EntrySummary[],
   formatTime: typeof formatTableTime,
 ): AsyncGenerator<TableRow> {
+  const amendmentsBySeq = indexAmendments(snapshot);
   for await (const page of readSelectedEntries(context.database, snapshot, selection, { signal })) {
     for (const entry of page) {
       const isBroken = entry.seq === snapshot.chain.chainBreak?.seq;
@@ -60,7 +72,7 @@ async function* generateRows(
         cells: [
           entry.seq,
           formatTime(entry.occurred_at, snapshot.deployment.started_at, language),
-          renderDescription(entry, isBroken, language),
+          renderDescription(entry, amendmentsBySeq.get(entry.seq) ?? [], isBroken, language),
           entry.writer_name ?? formatWriter(entry, language),
         ],
       };

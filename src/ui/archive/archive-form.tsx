@@ -11,6 +11,7 @@ import { BackupOffer } from '../backup/backup-offer';
 import { useCommandExecutor } from '../commands/use-command-executor';
 import { DraftNotice, QueryView, Screen, SubmitButton, Text, Tile, useConfirm } from '../components';
 import { FutureTimesBanner } from '../history/future-times-banner';
+import { OpenEntriesRow } from '../logbook/open-entries-row';
 import { StationWarnings } from '../share/station-warnings';
 import { FormTimestampField } from '../time/timestamp-field';
 import { ArchivePreviewList } from './archive-preview-list';
@@ -62,6 +63,7 @@ export function ArchiveForm(): ReactNode {
         />
         <Text>{messages.explanation}</Text>
       </Tile>
+      <OpenEntriesRow />
       <BackupOffer />
     </>
   );

@@ -25,7 +25,7 @@ function PreviewRow({ item }: { item: PreviewItem }): ReactNode {
       <ListRow
         icon={ClipboardList}
         title={item.title}
-        subtitle={messages.taskOutcome(item.unit_ids.length)}
+        subtitle={messages.taskOutcome(item.dispatched_unit_ids.length)}
       />
     );
   }

@@ -68,7 +68,7 @@ export function CategoryField({
 }): ReactNode {
   const language = useLanguage();
   const category = useFieldBinding<TaskFormValues, string | null>(control, 'required_category', null);
-  const vehicleType = useFieldBinding<TaskFormValues, string | null>(control, 'vehicle_type', null);
+  const vehicleType = useFieldBinding<TaskFormValues, string | null>(control, 'required_vehicle_type', null);
   const [isOpen, setIsOpen] = useRouteState('category-picker', false);
   const text = category.value
     ? joinTextParts([vehicleType.value, getCategoryName(category.value, language)])

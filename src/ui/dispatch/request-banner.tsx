@@ -1,5 +1,6 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactNode } from 'react';
+import type { Task } from '../../domain/entities/task';
 import { dispatchMessages } from '../../i18n/dispatch-messages';
 import { formatTaskLabel } from '../../i18n/format-task-label';
 import { useLanguage } from '../application';
@@ -7,25 +8,24 @@ import { Banner } from '../components';
 import { usePendingTasks } from './use-pending-tasks';
 
 interface RequestBannerProps {
-  categories: readonly (string | null)[];
+  isMatch: (task: Task) => boolean;
+  title: string;
   /** Preselected on the assignment screen. */
   unitIds: readonly string[];
   onOpen: (href: string) => void;
 }
 
-/** Links to the most urgent request for one of `categories`. Renders nothing if there is none. */
-export function RequestBanner({ categories, unitIds, onOpen }: RequestBannerProps): ReactNode {
+/** Links to the most urgent request that `isMatch` accepts. Renders nothing if there is none. */
+export function RequestBanner({ isMatch, title, unitIds, onOpen }: RequestBannerProps): ReactNode {
   const language = useLanguage();
   const messages = dispatchMessages[language];
-  const request = usePendingTasks()?.find(
-    ({ task, missingCount }) => missingCount > 0 && categories.includes(task.required_category),
-  );
+  const request = usePendingTasks()?.find(({ task, missingCount }) => missingCount > 0 && isMatch(task));
   return (
     request && (
       <Banner
         tone="warning"
         icon={ClipboardList}
-        title={messages.fitsRequest}
+        title={title}
         message={formatTaskLabel(request.task, language)}
         action={{
           label: messages.assign,

@@ -8,8 +8,8 @@ import type { ReactNode } from 'react';
 import type { Task } from '../../domain/entities/task';
 import type { Unit } from '../../domain/entities/unit';
 import { joinTextParts } from '../../domain/join-text-parts';
+import { countMatchingResources } from '../../domain/tasks/task-requests';
 import { isUnitAvailable } from '../../domain/units/unit-state';
-import { listVehicleCategories } from '../../domain/vehicles/vehicle-presets';
 import { dispatchMessages } from '../../i18n/dispatch-messages';
 import { formatDayAndTime } from '../../i18n/format-relative-time';
 import { formatTaskLabel } from '../../i18n/format-task-label';
@@ -82,7 +82,8 @@ export function UnitDispatchRows({ unit, task }: { unit: Unit; task: Task | unde
       )}
       {isAvailable && (
         <RequestBanner
-          categories={listVehicleCategories(unit.vehicles)}
+          isMatch={(request) => countMatchingResources(unit, request) > 0}
+          title={messages.fitsRequest}
           unitIds={[unit.id]}
           onOpen={router.navigate}
         />

@@ -116,7 +116,12 @@ function TaskCreationScreen({ variant }: { variant: TaskFormVariant }): ReactNod
             startsWithPicker ? (
               <>
                 <DraftNotice form={form} />
-                <RequestBanner categories={[category]} unitIds={field.value} onOpen={replaceForm} />
+                <RequestBanner
+                  isMatch={(request) => request.required_category === category}
+                  title={messages.categoryRequest}
+                  unitIds={field.value}
+                  onOpen={replaceForm}
+                />
               </>
             ) : undefined
           }

@@ -48,7 +48,7 @@ export function TaskBadges({ task, units, missingCount, reservedUnits }: TaskSum
   const noUnitText = task.dispatched_unit_ids.length > 0 ? messages.noUnitRemaining : messages.noUnit;
   const shortage =
     missingCount > 0 && hasRequirement(task)
-      ? missing(formatResources(missingCount, task.required_category, language))
+      ? missing(formatResources(missingCount, task, language))
       : isOpen && units.length + reservedUnits.length === 0 && noUnitText;
   return (
     <Row gap="xs" isWrapping>

@@ -48,11 +48,7 @@ export function TaskFactsTile({
         <KeyValue label={fields.destination} value={task.destination} />
         <KeyValue
           label={dispatchMessages[language].needed}
-          value={
-            task.required_count
-              ? formatResources(task.required_count, task.required_category, language)
-              : null
-          }
+          value={task.required_count ? formatResources(task.required_count, task, language) : null}
         />
         <KeyValue label={fields.reporting_contact} value={task.reporting_contact} />
         <KeyValue label={fields.due_at} value={task.due_at && formatDateTime(task.due_at, language)} />

@@ -73,12 +73,12 @@ function TitleField({
   label,
 }: Pick<TaskFieldsProps, 'control' | 'units'> & { label: string }): ReactNode {
   const language = useLanguage();
-  const [required_count, required_category, vehicle_type, destination] = useWatch({
+  const [required_count, required_category, required_vehicle_type, destination] = useWatch({
     control,
-    name: ['required_count', 'required_category', 'vehicle_type', 'destination'],
+    name: ['required_count', 'required_category', 'required_vehicle_type', 'destination'],
   });
   const suggestedTitle = suggestTaskTitle(
-    { required_count, required_category, vehicle_type, destination },
+    { required_count, required_category, required_vehicle_type, destination },
     units,
     language,
   );

@@ -23,10 +23,11 @@ function createSection(title: string, rows: Omit<BoardRow, 'level'>[], itemCount
 
 function buildRequestSection(requests: readonly LanRequest[], context: BoardContext): BoardSection {
   const { language } = context;
-  const rows = requests.map(({ task_number, required_category, missing_count, destination, due_at }) => {
+  const rows = requests.map((request) => {
+    const { task_number, required_category, missing_count, destination, due_at } = request;
     const subject =
       required_category || missing_count > 1
-        ? formatResources(missing_count, required_category, language)
+        ? formatResources(missing_count, request, language)
         : taskLogMessages[language].task(task_number);
     return {
       name: destination ? `${subject} → ${destination}` : subject,

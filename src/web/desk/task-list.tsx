@@ -25,6 +25,7 @@ function TaskItem({ task }: { task: DeskTask }): ComponentChildren {
   const valuesByLabel = {
     [fields.required_count]: task.required_count,
     [fields.required_category]: task.required_category && getCategoryName(task.required_category, language),
+    [fields.required_vehicle_type]: task.required_vehicle_type,
     [fields.due_at]: formatTime(task.due_at),
     [fields.priority]: priorities[task.priority],
     [fields.requester]: task.requester,

@@ -1,9 +1,10 @@
 /** @jsxImportSource preact */
 import type { ComponentChildren } from 'preact';
-import { useState } from 'preact/hooks';
+import { useEffect, useState } from 'preact/hooks';
 import { hasOnlyConvoyValues } from '../../domain/check-in/form-values';
 import type { ArrivalValuesById } from '../../domain/gate/arrival-values';
 import type { GateTarget } from '../../domain/gate/gate-actions';
+import { MINUTE_MS } from '../../domain/time/timestamp';
 import { checkInMessages } from '../../i18n/check-in-messages';
 import { gateMessages } from '../../i18n/gate-messages';
 import { Dialog } from '../shared/dialog';
@@ -23,6 +24,8 @@ import { useGate } from './use-gate';
 
 /** Taps are ignored for this interval after an action, which moves another control to the touch point. */
 const DOUBLE_TAP_INTERVAL_MS = 500;
+/** The outcome has no time, so hours later its Undo would be taken for that of a recent command. */
+const OUTCOME_TIMEOUT_MS = 15 * MINUTE_MS;
 
 interface GatePanelProps {
   /** The refused check-in whose form replaces the search. */
@@ -43,6 +46,11 @@ export function GatePanel({ editedCommandId, onEditEnd }: GatePanelProps): Compo
   const editedEntry = state.entries.find(
     ({ commandId, refusal }) => commandId === editedCommandId && refusal,
   );
+
+  useEffect(() => {
+    const timer = setTimeout(() => setOutcome(null), OUTCOME_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [outcome]);
 
   function replaceDraft(draft: FormDraft): void {
     // After "Save and next", a scanned unit joins the convoy's formation.

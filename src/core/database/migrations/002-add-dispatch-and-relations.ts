@@ -12,6 +12,7 @@ export const ADD_DISPATCH_AND_RELATIONS: readonly string[] = [
     'relieved_at TEXT',
   ]),
   'CREATE INDEX units_by_previous_unit ON units (previous_unit_id) WHERE previous_unit_id IS NOT NULL',
+  'CREATE INDEX units_by_reservation ON units (deployment_id, unit_number) WHERE reserved_task_id IS NOT NULL',
   ...addColumns('deployments', ['unit_number_offset INTEGER', 'task_number_offset INTEGER']),
   ...addColumns('announced_units', [
     'list_id TEXT',
@@ -26,6 +27,7 @@ export const ADD_DISPATCH_AND_RELATIONS: readonly string[] = [
     'due_at TEXT',
     'required_count INTEGER',
     'required_category TEXT',
+    'required_vehicle_type TEXT',
     'planned_end_at TEXT',
     'reporting_contact TEXT',
     'radio_channel TEXT',
