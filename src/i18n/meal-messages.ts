@@ -5,7 +5,7 @@ const MEASURE_SYMBOLS = { g: 'g', kg: 'kg', l: 'l', oz: 'oz', fl_oz: 'fl\u00a0oz
 export const mealMessages = defineMessages({
   en: {
     title: 'Meals and supply',
-    groups: { on_site: 'On site', out: 'Out', expected: 'Expected' },
+    groups: { on_site: 'On site', out: 'Deployed', expected: 'Expected' },
     unknownStrength: (unitCount: number) => `+ ${formatCount(unitCount, 'unit', 'units')},\nno strength`,
     openNeeds: 'Open needs',
     unitCount: (unitCount: number) => formatCount(unitCount, 'unit', 'units'),
@@ -13,7 +13,7 @@ export const mealMessages = defineMessages({
     noOpenNeed: 'Every unit is supplied',
     fulfilledSubject: (unitLabel: string) => `Supplied: ${unitLabel}`,
     planFor: 'Plan for',
-    presets: { on_site: 'On site', present: '+ out', with_expected: '+ expected' },
+    presets: { on_site: 'On site', present: '+ deployed', with_expected: '+ expected' },
     withdrawPlan: 'Withdraw plan',
     planWithdrawn: 'Meal plan withdrawn',
     withdrawalSubject: (title: string) => `Meal plan withdrawn: ${title}`,

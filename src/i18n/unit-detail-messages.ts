@@ -3,7 +3,6 @@ import { defineMessages } from './define-messages';
 export const unitDetailMessages = defineMessages({
   en: {
     unit: 'Unit',
-    releaseHint: 'Another status releases the unit from this task.',
     voided: (time: string) => `Voided on ${time}. This check-in counts in no total and no report.`,
     details: 'Details',
     onFoot: 'No vehicle',
@@ -45,7 +44,6 @@ export const unitDetailMessages = defineMessages({
   },
   de: {
     unit: 'Einheit',
-    releaseHint: 'Ein anderer Status löst die Einheit aus diesem Auftrag.',
     voided: (time) => `Storniert am ${time}. Diese Anmeldung zählt in keiner Summe und keinem Nachweis.`,
     details: 'Angaben',
     onFoot: 'Ohne Fahrzeug',

@@ -10,7 +10,6 @@ export const FONT_SIZES = {
   heading: 20,
   title: 24,
   figure: 34,
-  display: 52,
 } as const;
 
 /**

@@ -24,7 +24,6 @@ const VARIANT_STYLES = {
   heading: { fontFamily: condensed, fontSize: FONT_SIZES.heading, lineHeight: 25 },
   title: { fontFamily: condensed, fontSize: FONT_SIZES.title, lineHeight: 30 },
   figure: { fontFamily: condensed, fontSize: FONT_SIZES.figure, lineHeight: 40 },
-  display: { fontFamily: condensed, fontSize: FONT_SIZES.display, lineHeight: 62 },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof VARIANT_STYLES;
@@ -43,7 +42,7 @@ interface TextProps extends NativeTextProps {
 }
 
 export function getMaxFontScale(variant: TextVariant): number {
-  if (variant === 'figure' || variant === 'display') return MAX_FONT_SCALES.figure;
+  if (variant === 'figure') return MAX_FONT_SCALES.figure;
   if (variant === 'caption') return MAX_FONT_SCALES.caption;
   return VARIANT_STYLES[variant].fontFamily === condensed ? MAX_FONT_SCALES.label : MAX_FONT_SCALES.bodyText;
 }

@@ -34,8 +34,8 @@ export const RequestsTile = memo(function RequestsTile({ requests }: { requests:
       onPress={createLinkHandler('/tasks?list=open')}
     >
       {requests.slice(0, listedCount).map((request) => (
-        <Row key={request.task.id}>
-          <Text variant="label" numberOfLines={1} style={layoutStyles.fill}>
+        <Row key={request.task.id} align="flex-start">
+          <Text variant="label" numberOfLines={2} style={layoutStyles.fill}>
             {describeRequest(request, language)}
           </Text>
           {request.task.due_at && <DueTime dueAt={request.task.due_at} />}

@@ -13,7 +13,6 @@ import { isUnitAvailable } from '../../domain/units/unit-state';
 import { dispatchMessages } from '../../i18n/dispatch-messages';
 import { formatDayAndTime } from '../../i18n/format-relative-time';
 import { formatTaskLabel } from '../../i18n/format-task-label';
-import { unitDetailMessages } from '../../i18n/unit-detail-messages';
 import { useClockValue, useLanguage, useRouteState } from '../application';
 import { ActionButton, Button, Columns, ListRow, Tile } from '../components';
 import { ReleaseDialog } from '../tasks/release-dialog';
@@ -30,7 +29,11 @@ function CurrentTaskRows({ unit, task }: { unit: Unit; task: Task }): ReactNode 
       <ListRow
         icon={ClipboardList}
         title={formatTaskLabel(task, language)}
-        subtitle={unitDetailMessages[language].releaseHint}
+        subtitle={joinTextParts([
+          !task.title.endsWith(task.destination ?? '') && task.destination,
+          task.reporting_contact,
+          task.radio_channel,
+        ])}
         onPress={() => router.navigate(`/task/${task.id}`)}
       />
       <Tile>

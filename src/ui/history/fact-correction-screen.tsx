@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import BookText from 'lucide-react-native/icons/book-text';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { listEntryFacts } from '../../core/history/entry-changes';
@@ -167,7 +168,7 @@ export function FactCorrectionScreen(): ReactNode {
           <FactForm items={[firstItem, ...otherItems]} task={tasks[0]} />
         ) : (
           <Screen title={title}>
-            <EmptyState title={messages.noFacts} />
+            <EmptyState icon={Undo2} title={messages.noFacts} />
           </Screen>
         )
       }

@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { listFutureEntries, type FutureEntry } from '../../core/history/future-times';
@@ -144,7 +145,7 @@ export function RedateScreen(): ReactNode {
           <RedateForm entries={entries} />
         ) : (
           <Screen title={title}>
-            <EmptyState title={messages.noFutureTimes} />
+            <EmptyState icon={Check} title={messages.noFutureTimes} />
           </Screen>
         )
       }

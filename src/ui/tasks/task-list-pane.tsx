@@ -39,7 +39,7 @@ const LIST_STATES = ['open', 'closed'] as const;
 
 // At 360 dp, both fit in one line.
 const styles = StyleSheet.create({
-  search: { flexGrow: 2, flexBasis: 184 },
+  search: { flexGrow: 2, flexBasis: 176 },
   stateFilter: { flexGrow: 1, minWidth: 164 },
 });
 

@@ -1,11 +1,15 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { getForceSummary } from '../../core/units/get-force-summary';
 import type { Unit } from '../../domain/entities/unit';
 import { countForce, subtractForceCount, type ForceCount } from '../../domain/units/force-summary';
 import { unitActionMessages } from '../../i18n/unit-action-messages';
 import { unitListMessages } from '../../i18n/unit-list-messages';
 import { useCoreQuery, useDeployment, useMessages } from '../application';
-import { layoutStyles, StrengthFigure, Text, Tile, TileRow } from '../components';
+import { StrengthFigure, Text, Tile, TileRow } from '../components';
+
+// The tile is as wide as its strength, so that no number wraps.
+const styles = StyleSheet.create({ tile: { flexGrow: 1, maxWidth: '100%' } });
 
 function ForceTile({
   caption,
@@ -19,7 +23,7 @@ function ForceTile({
   const { unitCount } = useMessages(unitListMessages);
   const { vehicleCount } = useMessages(unitActionMessages);
   return (
-    <Tile caption={caption} isCompact style={layoutStyles.fill} testID={testID}>
+    <Tile caption={caption} isCompact style={styles.tile} testID={testID}>
       {force && (
         <>
           <StrengthFigure strength={force.strength} variant="title" />

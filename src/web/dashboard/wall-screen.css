@@ -53,7 +53,7 @@ h1,
 }
 
 .figure-bar .tile {
-  padding-block: 0;
+  padding: 0 var(--space-sm);
 }
 
 .board {

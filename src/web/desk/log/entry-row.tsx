@@ -28,7 +28,7 @@ function EntryActions({ entry, itemState, onOpenDraft }: Required<EntryRowProps>
   const { language } = usePreferences();
   const messages = deskMessages[language];
   return (
-    <>
+    <div className="row entry-actions">
       {itemState && <ItemStateButton seq={entry.seq} isOpen={itemState === 'open'} />}
       {entry.sender && (
         <button
@@ -48,7 +48,7 @@ function EntryActions({ entry, itemState, onOpenDraft }: Required<EntryRowProps>
           {logbookMessages[language].correct}
         </button>
       )}
-    </>
+    </div>
   );
 }
 

@@ -45,6 +45,11 @@
   font-size: var(--font-caption);
 }
 
+.entry-actions {
+  flex-wrap: wrap;
+  margin-left: auto;
+}
+
 .entry-writer {
   flex: 1 1 auto;
   font-size: var(--font-caption);
