@@ -12,7 +12,7 @@ import { getDeployment } from '../deployments/deployment-queries';
 import { inheritLiveBackups } from '../live-backup/live-backup-rows';
 import { copyOrganizationAliases } from '../transfer/organization-aliases';
 import { getNextNumber } from '../units/next-number';
-import { carryOverRecords } from './carry-over';
+import { continueRecords } from './continue-records';
 import { listSuccessors } from './successor-queries';
 
 /** Up to this gap after the predecessor's end, its units' stays continue without a question. */
@@ -67,6 +67,6 @@ export const createSuccessorDeployment = defineCommand({
     });
     await copyOrganizationAliases(transaction, predecessorId, scope.deploymentId);
     await inheritLiveBackups(transaction, predecessorId, scope.deploymentId);
-    await carryOverRecords({ scope, predecessorId, startedAt }, includes_units, isFirstSuccessor);
+    await continueRecords({ scope, predecessorId, startedAt }, includes_units, isFirstSuccessor);
   },
 });

@@ -5,7 +5,7 @@ import {
   UNSET_UNIT_FIELDS,
   type EntrySummary,
   type LogSnapshot,
-  type UnitRecord,
+  type UnitHistoryRecord,
 } from '../../domain/exports/log-snapshot';
 import { collectChanges, type LoggedChange } from '../../domain/history/logged-change';
 import { EMPTY_CHAIN_HEAD } from '../../domain/log/log-entry';
@@ -23,7 +23,7 @@ import {
   replayEntry,
   type Replay,
 } from '../hash-chain/replay';
-import { salvageChainHead } from '../hash-chain/salvage-entries';
+import { recoverChainHead } from '../hash-chain/salvage-entries';
 import type { PartialEntry } from '../hash-chain/stored-entries';
 import type { VerificationResult } from '../hash-chain/verify-chain';
 import { readStoredEntries } from './read-export-entries';
@@ -47,7 +47,7 @@ async function findLastSeq(
   { chainBreak, verifiedHead }: VerificationResult,
 ): Promise<number> {
   if (!chainBreak) return verifiedHead.seq;
-  return ((await salvageChainHead(context, deploymentId)) ?? verifiedHead).seq;
+  return ((await recoverChainHead(context, deploymentId)) ?? verifiedHead).seq;
 }
 
 function toEntrySummary(
@@ -76,9 +76,9 @@ async function buildUnitRecords(
   replay: Replay,
   changesByUnitId: ReadonlyMap<string, LoggedChange[]>,
   signal: AbortSignal | undefined,
-): Promise<UnitRecord[]> {
+): Promise<UnitHistoryRecord[]> {
   const slicer = createTimeSlicer(signal);
-  const records: UnitRecord[] = [];
+  const records: UnitHistoryRecord[] = [];
   for (const [id, changes] of changesByUnitId) {
     const history = buildUnitHistory(changes);
     const unit = {

@@ -14,7 +14,7 @@ import {
 const SINGLE_READ_COUNT = 200;
 
 /** The last stored entry, or the checkpoint if that entry is on an unreadable page. */
-export async function salvageChainHead(
+export async function recoverChainHead(
   { database, checkpoints }: CoreContext,
   deploymentId: string,
 ): Promise<ChainHead | undefined> {

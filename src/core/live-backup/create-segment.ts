@@ -11,7 +11,7 @@ import { readConfigurationRecords } from '../backup/read-device-records';
 import { readRowRecords, readSectionValues } from '../backup/read-section-values';
 import { getNow, type CoreContext } from '../context';
 import { toExportedEntry } from '../hash-chain/exported-entry';
-import { salvageChainHead } from '../hash-chain/salvage-entries';
+import { recoverChainHead } from '../hash-chain/salvage-entries';
 import { readChangedRows, readNewActivityRecords, readNextEntries } from './read-segment-records';
 
 /** The cursor of a copy that has no bytes yet. Its `tag` is the file salt. */
@@ -44,7 +44,7 @@ export async function createSegment(
   const { deployment_id: id } = cursor;
   const isFirst = cursor.tag === cursor.copy_id;
   const passwordKey = await getPasswordKey(database);
-  const headSeq = (await salvageChainHead(context, id))?.seq ?? 0;
+  const headSeq = (await recoverChainHead(context, id))?.seq ?? 0;
   const { entries, isComplete } = await readNextEntries(database, id, cursor.seq, headSeq);
   const activity = await readNewActivityRecords(database, id, cursor.activity_rowid);
   const configuration = await readConfigurationRecords(context, null);

@@ -75,7 +75,7 @@ test.each([
   ['unit_in_rest_period', 'setRestPeriod', { rest_until: toTestTime('20:00') }],
   ['unit_reserved', 'reserveUnits', {}],
   ['task_outlasts_availability', 'updateUnit', { available_until: toTestTime('17:00') }],
-])('sending a unit asks %s', async (reason, name, input) => {
+])('sending a unit requires the confirmation %s', async (reason, name, input) => {
   const scenario = await createScenario();
   const { otherId, task_id } = scenario;
   const unit_ids = [otherId];
@@ -90,7 +90,7 @@ test.each([
   expect(await scenario.createTask(taskInput, { confirmations: [reason] })).toMatchObject({ unit_ids });
 });
 
-test('completion asks whether a unit that was Deployed before its task is back, and the gate can release it', async () => {
+test('completion requires an answer on whether a unit that was Deployed before its task is back, and the gate can release it', async () => {
   const scenario = await createScenario();
   const unit_ids = [scenario.otherId];
   await scenario.changeUnitStatus({ unit_ids, status: 'deployed' });

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import type { DeploymentFields } from '../entities/deployment';
 import type { Timestamp } from '../time/timestamp';
-import type { UnitRecord } from './log-snapshot';
+import type { UnitHistoryRecord } from './log-snapshot';
 
 // The events of an altered log can hold values of any type, and such a log must still export.
 
@@ -26,7 +26,7 @@ const printableUnitSchema = z.object({
   ),
 });
 
-export function isPrintableUnit(record: UnitRecord): boolean {
+export function isPrintableUnit(record: UnitHistoryRecord): boolean {
   return printableUnitSchema.safeParse(record).success;
 }
 

@@ -55,7 +55,7 @@ export const UNSET_UNIT_FIELDS: { [Field in keyof Unit as null extends Unit[Fiel
   };
 
 /** `unit` has the real personal values. */
-export interface UnitRecord extends UnitHistory {
+export interface UnitHistoryRecord extends UnitHistory {
   unit: Unit;
 }
 
@@ -70,7 +70,7 @@ export interface LogSnapshot {
   isAnonymised: boolean;
   entries: EntrySummary[];
   /** By `unit_number`, without voided units. */
-  unitRecords: UnitRecord[];
+  unitRecords: UnitHistoryRecord[];
   tasksById: ReadonlyMap<string, TaskFields>;
 }
 

@@ -13,7 +13,7 @@ export function selectEntries(
   const selectedIds = new Set<string | null>();
   return entries.filter(({ id, occurred_at, corrects_id }) => {
     const minute = toEpochMinutes(occurred_at);
-    // An altered, unparsable time compares as false, so its entry is kept.
+    // An altered, unparsable time compares as false, so its entry is included.
     const isOutsideRange = minute < firstMinute || minute > lastMinute;
     if (isOutsideRange && !selectedIds.has(corrects_id)) return false;
     selectedIds.add(id);

@@ -20,7 +20,7 @@ export const taskEditSchema = eventTimeSchema.extend({
   required_count: createIntegerSchema(1, 9999).nullable().default(null),
   /** Never free text: the wall board shows it, and anonymisation cannot redact it. */
   required_category: optionalShortTextSchema.refine((id) => id === null || CATEGORY_IDS.includes(id)),
-  /** A preset's name, for the same reason. */
+  /** A preset's name, and never free text. */
   required_vehicle_type: optionalShortTextSchema.refine(
     (type) => type === null || findVehiclePresets(type).length > 0,
   ),
@@ -37,7 +37,7 @@ export const taskSchema = taskEditSchema.extend({
 const returnShape = {
   /** The rest period starts at `occurred_at`. */
   rest_period_min: createIntegerSchema(1, 1440).nullish(),
-  /** Whether a unit that was Deployed before the task is Resting now. Without it, the command asks. */
+  /** Whether a unit that was Deployed before the task is Resting now. If omitted, the command requires `unit_back`. */
   is_back: z.boolean().optional(),
 };
 

@@ -2,7 +2,7 @@
 import type { ComponentChildren } from 'preact';
 import { countPresentForces } from '../../domain/exports/force-totals';
 import { groupByOrganization } from '../../domain/exports/group-units';
-import type { UnitRecord } from '../../domain/exports/log-snapshot';
+import type { UnitHistoryRecord } from '../../domain/exports/log-snapshot';
 import type { Language } from '../../domain/language';
 import { countByCategory } from '../../domain/units/resource-counts';
 import { getUnitState, PRESENT_STATES } from '../../domain/units/unit-state';
@@ -15,7 +15,7 @@ import { listStrengthCells } from './unit-cells';
 
 function createCountRow(
   label: ComponentChildren,
-  records: readonly UnitRecord[],
+  records: readonly UnitHistoryRecord[],
   variant?: TableRow['variant'],
 ): TableRow {
   const { unitCount, vehicleCount, trailerCount, strength } = countPresentForces(records);
@@ -34,11 +34,11 @@ function createCountTable(label: string, rows: TableRow[], language: Language): 
 
 interface StateGroup {
   label: string;
-  members: UnitRecord[];
+  members: UnitHistoryRecord[];
 }
 
 /** Reserved and Rest period are omitted while no unit has them. */
-function groupByState(records: readonly UnitRecord[], now: Date, language: Language): StateGroup[] {
+function groupByState(records: readonly UnitHistoryRecord[], now: Date, language: Language): StateGroup[] {
   return PRESENT_STATES.flatMap((state) => {
     const members = records.filter(({ unit }) => getUnitState(unit, now) === state);
     const isOptional = state === 'reserved' || state === 'rest_period';
@@ -66,7 +66,7 @@ function createCategoryTable(groups: readonly StateGroup[], language: Language):
 
 /** The subtotals of the present units `records`, by status, organization and vehicle category. */
 export function createPresentForceBlocks(
-  records: readonly UnitRecord[],
+  records: readonly UnitHistoryRecord[],
   now: Date,
   language: Language,
 ): ReportBlock[] {

@@ -83,7 +83,7 @@ async function continueUnits(
   return units;
 }
 
-/** The new request keeps its number and its reservations, and asks for what was not sent yet. */
+/** The new request keeps its number and its reservations, and requires the resources that were not dispatched yet. */
 async function continueRequest(
   { scope, predecessorId, startedAt }: Succession,
   task: Task,
@@ -123,7 +123,7 @@ async function continueAnnouncements({ scope, predecessorId }: Succession): Prom
 }
 
 /** Continues the units that archiving checked out. The first successor also gets the requests and the announced units. */
-export async function carryOverRecords(
+export async function continueRecords(
   succession: Succession,
   includesUnits: boolean,
   isFirstSuccessor: boolean,
