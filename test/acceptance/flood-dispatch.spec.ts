@@ -185,5 +185,5 @@ test('a flood day with 150 units takes few taps for each order of incident comma
   await expect(getButton(page, 'Ablösen').first()).toBeVisible();
   await pressButton(page, 'Zurück');
   await pressButton(getAlertBar(page), /^Anforderung fällig/);
-  await expect(page.getByTestId('task-facts')).toContainText('Fehlt noch: 2 × Baumaschinen');
+  await expect(page.getByTestId('task-facts')).toContainText('Fehlt noch: 2 × Bagger');
 });

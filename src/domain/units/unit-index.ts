@@ -28,7 +28,7 @@ export function listUnitKeys(unit: UnitFields): string[] {
 type CapableUnit = Pick<UnitFields, 'vehicles' | 'unit_type'>;
 
 /** A unit's capabilities in every language: its unit type, its categories and its vehicles' long names. */
-export function listCapabilityTexts({ vehicles, unit_type }: CapableUnit): string[] {
+function listCapabilityTexts({ vehicles, unit_type }: CapableUnit): string[] {
   const categoryIds = listVehicleCategories(vehicles);
   const presets = vehicles.flatMap(({ type }) => findVehiclePresets(type));
   const names = LANGUAGES.flatMap((language) => [
