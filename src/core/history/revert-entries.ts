@@ -106,20 +106,26 @@ export const revertEntries = defineCommand({
   accessLevel: 'terminal',
   async handleCommand(scope, { seqs, ...selection }) {
     const slicer = createTimeSlicer(scope.progress.signal);
+    async function yieldDuringBatch(): Promise<void> {
+      if (seqs.length > 1 && slicer.isExpired()) await slicer.yieldToEventLoop();
+    }
     const revertedIds = new Set<string>();
     let errorCode: 'entry_not_revertible' | 'entry_already_reverted' | null = 'entry_not_revertible';
     for (const seq of [...new Set(seqs)].sort((first, second) => second - first)) {
       const entry = await readRevertibleEntry(scope.transaction, scope.deploymentId, seq);
       if (!entry) continue;
+      await yieldDuringBatch();
       const draft = await buildRevertDraft(scope, entry, selection);
+      await yieldDuringBatch();
       errorCode &&= draft.changes.size > 0 ? null : 'entry_already_reverted';
       await appendRevertEntry(scope, draft, entry);
+      await yieldDuringBatch();
       await confirmDuplicates(
         scope,
         draft.listUnits().filter(({ change }) => change),
         revertedIds,
       );
-      if (slicer.isExpired()) await slicer.yieldToEventLoop();
+      await yieldDuringBatch();
     }
     if (errorCode)
       throw new AppError(errorCode, `seqs=${seqs.join()} have no surviving change in the selection`);

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { MAX_SHORT_TEXT_LENGTH } from '../../domain/input/field-schemas';
 import { matchesSearchTerms, splitSearchTerms, toSearchText } from '../../domain/input/text';
+import { memoizeByText } from '../../domain/memoize-by-text';
 import { createTimeSlicer } from '../../domain/progress';
 import { toDestinationKey } from '../../domain/tasks/group-by-destination';
 import { listCategoryNames } from '../../domain/vehicles/vehicle-presets';
@@ -10,6 +11,8 @@ const TASK_TEXT = sql<string>`concat_ws(char(10), '#' || task_number, title, des
   reporting_contact, radio_channel, required_vehicle_type,
   (SELECT group_concat(callsign, char(10)) FROM json_each(coalesce(dispatched_unit_ids, unit_ids)) AS unit_id
     JOIN units ON units.id = unit_id.value))`;
+
+const toMemoizedDestinationKey = memoizeByText(toDestinationKey);
 
 /** By task id: its number, its texts, its category in both languages, and its units' callsigns. */
 export async function readTaskSearchTexts(
@@ -33,7 +36,12 @@ export async function readTaskSearchTexts(
   const textsById = new Map<string, string>();
   for (const { id, destination, required_category: category, text } of rows) {
     const categoryNames = category ? listCategoryNames(category) : [];
-    const texts = [text, toDestinationKey(destination), callsignsByTaskId.get(id), ...categoryNames];
+    const texts = [
+      text,
+      toMemoizedDestinationKey(destination ?? ''),
+      callsignsByTaskId.get(id),
+      ...categoryNames,
+    ];
     textsById.set(id, toSearchText(texts.join('\n')));
     if (slicer.isExpired()) await slicer.yieldToEventLoop();
   }

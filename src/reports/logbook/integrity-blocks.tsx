@@ -4,6 +4,7 @@ import type { EntrySummary, LogSnapshot } from '../../domain/exports/log-snapsho
 import type { Language } from '../../domain/language';
 import { LOG_ENTRY_KINDS } from '../../domain/log/log-entry';
 import { isBackdated } from '../../domain/logbook/readable-entry';
+import { createTimeSlicer } from '../../domain/progress';
 import { entryMessages } from '../../i18n/entry-messages';
 import { formatWriter } from '../../i18n/format-entry';
 import { logbookReportMessages } from '../../i18n/logbook-report-messages';
@@ -31,17 +32,21 @@ function listResultTiles({ chain, createdAt, deploymentId }: LogSnapshot, langua
   ];
 }
 
-function listCountTiles(entries: readonly EntrySummary[], language: Language): Tile[] {
-  const kindTiles = LOG_ENTRY_KINDS.map((kind) =>
-    createFigureTile(
-      entryMessages[language].kinds[kind],
-      entries.filter((entry) => entry.kind === kind).length,
-    ),
-  );
+async function listCountTiles(entries: readonly EntrySummary[], language: Language): Promise<Tile[]> {
+  const slicer = createTimeSlicer();
+  const countsByKind = new Map<string, number>();
+  let backdatedCount = 0;
+  for (const entry of entries) {
+    countsByKind.set(entry.kind, (countsByKind.get(entry.kind) ?? 0) + 1);
+    if (isBackdated(entry)) backdatedCount++;
+    if (slicer.isExpired()) await slicer.yieldToEventLoop();
+  }
   return [
     createFigureTile(reportMessages[language].total, entries.length),
-    ...kindTiles,
-    createFigureTile(logbookReportMessages[language].backdated, entries.filter(isBackdated).length),
+    ...LOG_ENTRY_KINDS.map((kind) =>
+      createFigureTile(entryMessages[language].kinds[kind], countsByKind.get(kind) ?? 0),
+    ),
+    createFigureTile(logbookReportMessages[language].backdated, backdatedCount),
   ];
 }
 
@@ -108,11 +113,11 @@ function createHashTable(
 }
 
 /** The result and the counts cover the whole log; hashes are listed for `selection`. */
-export function createIntegrityBlocks(
+export async function createIntegrityBlocks(
   snapshot: LogSnapshot,
   selection: readonly EntrySummary[],
   language: Language,
-): ReportBlock[] {
+): Promise<ReportBlock[]> {
   const messages = logbookReportMessages[language];
   const summary = (
     <section>
@@ -122,7 +127,7 @@ export function createIntegrityBlocks(
         {messages.methodText} {snapshot.isAnonymised && messages.anonymisedText}
       </p>
       <h2>{messages.counts}</h2>
-      <Tiles tiles={listCountTiles(snapshot.entries, language)} />
+      <Tiles tiles={await listCountTiles(snapshot.entries, language)} />
     </section>
   );
   return [

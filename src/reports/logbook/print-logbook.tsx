@@ -35,7 +35,7 @@ export async function printLogbook(scope: ReportScope): Promise<ExportContent> {
       ),
       createEntryTable(scope, selection),
       integrityStart,
-      ...createIntegrityBlocks(snapshot, selection, language),
+      ...(await createIntegrityBlocks(snapshot, selection, language)),
     ],
   });
 }
@@ -47,7 +47,7 @@ export async function printIntegrityReport(scope: ReportScope): Promise<ExportCo
     title: logbookReportMessages[language].integrityTitle,
     blocks: [
       ...createStrengthOverview(await collectStays(snapshot, {}, scope.progress.signal), language),
-      ...createIntegrityBlocks(snapshot, snapshot.entries, language),
+      ...(await createIntegrityBlocks(snapshot, snapshot.entries, language)),
     ],
   });
 }

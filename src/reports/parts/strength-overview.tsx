@@ -65,17 +65,18 @@ function createTotalsTable(
     return { variant, cells: [label, items.length, renderStrength(peak.strength), ...hours] };
   }
 
-  const rows = groupByOrganization(stays).flatMap((organization) => {
-    if (!hasHomeStations) return [createRow(organization.name, organization.items)];
-    const stations = groupByHomeStation(organization.items);
-    if (stations.length === 1) {
-      return [createRow(joinTextParts([organization.name, stations[0]?.name]), organization.items, 'group')];
+  function* generateRows(): Generator<TableRow> {
+    for (const organization of groupByOrganization(stays)) {
+      const stations = hasHomeStations ? groupByHomeStation(organization.items) : [];
+      const label = joinTextParts([organization.name, stations.length === 1 && stations[0]?.name]);
+      yield createRow(label, organization.items, hasHomeStations ? 'group' : undefined);
+      if (stations.length === 1) continue;
+      for (const { name, items } of stations)
+        yield createRow(<div className="indent">{name || messages.noHomeStation}</div>, items);
     }
-    const stationRows = stations.map(({ name, items }) =>
-      createRow(<div className="indent">{name || messages.noHomeStation}</div>, items),
-    );
-    return [createRow(organization.name, organization.items, 'group'), ...stationRows];
-  });
+    yield createRow(messages.total, stays, 'total');
+  }
+
   return {
     columns: [
       {
@@ -89,7 +90,7 @@ function createTotalsTable(
         isNumeric: true,
       })),
     ],
-    rows: [...rows, createRow(messages.total, stays, 'total')],
+    rows: generateRows(),
   };
 }
 
