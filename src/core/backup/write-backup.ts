@@ -16,7 +16,7 @@ import { getDeploymentState } from '../deployments/deployment-state';
 import { defineDeviceValue } from '../device-values/device-values';
 import { writeExportFile } from '../exports/write-export-file';
 import { toExportedEntry } from '../hash-chain/exported-entry';
-import { recoverChainHead, salvageEntryPages } from '../hash-chain/salvage-entries';
+import { recoverChainHead, recoverEntryPages } from '../hash-chain/recover-entries';
 import { verifyChain } from '../hash-chain/verify-chain';
 import type { ExportFile } from '../ports/file-store';
 import { getIsFilePendingValue } from '../transfer/pending-file';
@@ -67,7 +67,7 @@ async function* readSectionRecords(
   try {
     yield [{ type: 'deployment', value: section }];
     const head = await recoverChainHead(context, deploymentId);
-    for await (const page of salvageEntryPages(context.database, deploymentId, head?.seq ?? 0)) {
+    for await (const page of recoverEntryPages(context.database, deploymentId, head?.seq ?? 0)) {
       yield page.map((entry) => ({ type: 'entry', value: toExportedEntry(entry) }));
       if (page[0]) onProgress?.(Math.min(1, page[0].seq / expectedEntryCount));
     }

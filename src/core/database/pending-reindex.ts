@@ -4,7 +4,7 @@ import { createTimeSlicer, scaleProgress, type ProgressOptions } from '../../dom
 import { visitInTimeSlices } from '../../domain/visit-in-time-slices';
 import { readRowPages } from '../hash-chain/compare-rows';
 import { deleteLogLookups, reindexLog, reindexUnits } from '../hash-chain/rebuild-rows';
-import { salvageEntryPages } from '../hash-chain/salvage-entries';
+import { recoverEntryPages } from '../hash-chain/recover-entries';
 import { getChainHead } from '../hash-chain/stored-entries';
 import { indexEntries } from '../hash-chain/write-entries';
 import { ENTITY_TABLES } from './entity-rows';
@@ -63,7 +63,7 @@ async function reindexDeployment(
   // Beside an unreadable page the previous release's lookup rows stay, because not all of them can be derived again.
   if (!hasErrorCode(failure.error, 'database_corrupt'))
     await database.transaction().execute((transaction) => deleteLogLookups(transaction, id));
-  await indexPages(database, salvageEntryPages(database, id, headSeq), (transaction, entries) => {
+  await indexPages(database, recoverEntryPages(database, id, headSeq), (transaction, entries) => {
     if (entries[0]) options.onProgress?.(Math.min(1, entries[0].seq / headSeq));
     return indexEntries(transaction, entries);
   });

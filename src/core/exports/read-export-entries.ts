@@ -2,7 +2,7 @@ import type { EntrySummary, LogSnapshot } from '../../domain/exports/log-snapsho
 import type { LogEntry } from '../../domain/logbook/readable-entry';
 import { createTimeSlicer, type ProgressOptions } from '../../domain/progress';
 import type { DatabaseReader } from '../database/schema';
-import { salvageEntryPages } from '../hash-chain/salvage-entries';
+import { recoverEntryPages } from '../hash-chain/recover-entries';
 import type { EntryColumn, PartialEntry } from '../hash-chain/stored-entries';
 import { toLogEntry, type CorrectionLink } from '../logbook/to-log-entry';
 
@@ -17,7 +17,7 @@ export async function* readStoredEntries<Column extends EntryColumn = EntryColum
   const slicer = createTimeSlicer(signal);
   let entryCount = 0;
   // An altered file can hold a `seq` below 1.
-  for await (const page of salvageEntryPages(
+  for await (const page of recoverEntryPages(
     reader,
     deploymentId,
     lastSeq,

@@ -16,6 +16,7 @@ import { ignoreCorruption } from '../database/ignore-corruption';
 import { findDeployment } from '../deployments/deployment-queries';
 import { getDeploymentState } from '../deployments/deployment-state';
 import { parseEvent } from '../hash-chain/json-columns';
+import { recoverChainHead } from '../hash-chain/recover-entries';
 import {
   createReplay,
   isReplayAnonymised,
@@ -23,7 +24,6 @@ import {
   replayEntry,
   type Replay,
 } from '../hash-chain/replay';
-import { recoverChainHead } from '../hash-chain/salvage-entries';
 import type { PartialEntry } from '../hash-chain/stored-entries';
 import type { VerificationResult } from '../hash-chain/verify-chain';
 import { readStoredEntries } from './read-export-entries';

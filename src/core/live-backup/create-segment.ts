@@ -11,7 +11,7 @@ import { readConfigurationRecords } from '../backup/read-device-records';
 import { readRowRecords, readSectionValues } from '../backup/read-section-values';
 import { getNow, type CoreContext } from '../context';
 import { toExportedEntry } from '../hash-chain/exported-entry';
-import { recoverChainHead } from '../hash-chain/salvage-entries';
+import { recoverChainHead } from '../hash-chain/recover-entries';
 import { readChangedRows, readNewActivityRecords, readNextEntries } from './read-segment-records';
 
 /** The cursor of a copy that has no bytes yet. Its `tag` is the file salt. */

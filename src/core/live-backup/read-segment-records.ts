@@ -7,7 +7,7 @@ import { ENTITY_TABLES, ROW_PAGE_SIZE, withUntypedRows } from '../database/entit
 import { ignoreCorruption } from '../database/ignore-corruption';
 import type { DatabaseReader } from '../database/schema';
 import { parseEvent } from '../hash-chain/json-columns';
-import { salvageEntryPages } from '../hash-chain/salvage-entries';
+import { recoverEntryPages } from '../hash-chain/recover-entries';
 import type { StoredEntry } from '../hash-chain/stored-entries';
 
 /** The approximate length of an exported entry's hashes, ids and keys. */
@@ -22,7 +22,7 @@ export async function readNextEntries(
 ): Promise<{ entries: StoredEntry[]; isComplete: boolean }> {
   const entries: StoredEntry[] = [];
   let chunkLength = 0;
-  for await (const page of salvageEntryPages(reader, deploymentId, headSeq, afterSeq)) {
+  for await (const page of recoverEntryPages(reader, deploymentId, headSeq, afterSeq)) {
     for (const entry of page) {
       if (chunkLength >= CHUNK_TARGET_LENGTH) return { entries, isComplete: false };
       entries.push(entry);

@@ -24,7 +24,7 @@ export async function recoverChainHead(
 }
 
 /** `readEntryPages` without the entries on unreadable database pages. No single read goes beyond `headSeq`. */
-export async function* salvageEntryPages<Column extends EntryColumn = EntryColumn>(
+export async function* recoverEntryPages<Column extends EntryColumn = EntryColumn>(
   reader: DatabaseReader,
   deploymentId: string,
   headSeq: number,
