@@ -13,10 +13,11 @@ export const alertMessages = defineMessages({
       request: { title: 'Request due', body: 'A request still lacks units.' },
     },
     taskAlerts: {
-      departure: (count: number) => (count === 1 ? 'Departure due' : `${count} departures due`),
-      request: (count: number) => (count === 1 ? 'Request due' : `${count} requests due`),
-      request_match: (count: number) =>
-        count === 1 ? 'Unit available for a request' : `Units available for ${count} requests`,
+      departure: (taskCount: number) => (taskCount === 1 ? 'Departure due' : `${taskCount} departures due`),
+      request: (requestCount: number) =>
+        requestCount === 1 ? 'Request due' : `${requestCount} requests due`,
+      request_match: (requestCount: number) =>
+        requestCount === 1 ? 'Unit available for a request' : `Units available for ${requestCount} requests`,
     },
     listTitles: { departure: 'Due departures', request: 'Due requests', request_match: 'Requests' },
     dueReliefs: 'Due for relief',
@@ -42,10 +43,14 @@ export const alertMessages = defineMessages({
       request: { title: 'Anforderung fällig', body: 'Für eine Anforderung fehlen noch Einheiten.' },
     },
     taskAlerts: {
-      departure: (count) => (count === 1 ? 'Abmarsch fällig' : `Abmarsch für ${count} Aufträge fällig`),
-      request: (count) => (count === 1 ? 'Anforderung fällig' : `${count} Anforderungen fällig`),
-      request_match: (count) =>
-        count === 1 ? 'Passende Einheit verfügbar' : `Einheiten für ${count} Anforderungen verfügbar`,
+      departure: (taskCount) =>
+        taskCount === 1 ? 'Abmarsch fällig' : `Abmarsch für ${taskCount} Aufträge fällig`,
+      request: (requestCount) =>
+        requestCount === 1 ? 'Anforderung fällig' : `${requestCount} Anforderungen fällig`,
+      request_match: (requestCount) =>
+        requestCount === 1
+          ? 'Passende Einheit verfügbar'
+          : `Einheiten für ${requestCount} Anforderungen verfügbar`,
     },
     listTitles: { departure: 'Abmarsch fällig', request: 'Anforderungen', request_match: 'Anforderungen' },
     dueReliefs: 'Ablösung fällig',

@@ -58,7 +58,10 @@ test('the dashboard updates by itself when a rest period ends and a unit becomes
 test.describe('on a phone with an alert', () => {
   test.use({ viewport: { width: 390, height: 844 } });
 
-  test('the dashboard answers what is requested, who is where, and the strength', async ({ app, page }) => {
+  test('the dashboard shows the requests, the units by destination and the strength', async ({
+    app,
+    page,
+  }) => {
     await app.seedDeployment(async ({ context, deploymentId, clock, checkInTestUnit }) => {
       const available_until = new Date(clock.getNow().getTime() + 20 * 3_600_000).toISOString();
       await checkInTestUnit({ callsign: 'Florian 1/44', vehicle: 'LF 20', available_until });

@@ -62,7 +62,7 @@ test('a formation arrives, departs and returns, and a retyped unit is offered it
   await expect(getButton(page, 'Undo')).toBeHidden();
 });
 
-test('a sheet is read from a keyboard scanner, a photo and a pasted link while the phone is away @req:lan-terminal', async ({
+test('a sheet is read from a keyboard scanner, a photo and a pasted link while the phone is unreachable @req:lan-terminal', async ({
   phone,
   openLanPage,
 }) => {

@@ -51,18 +51,18 @@ test('the picker sorts by availability and asks about unavailable units; a relea
   page,
 }) => {
   const task = await app.seedDeployment(async ({ context, deploymentId, clock, checkInTestUnit }) => {
-    const checkIn = async (callsign) => [(await checkInTestUnit({ callsign })).id];
+    const checkInCallsign = async (callsign) => [(await checkInTestUnit({ callsign })).id];
     const setStatus = (unit_ids, status) => changeUnitStatus(context, deploymentId, { unit_ids, status });
     clock.advanceMinutes(-180);
-    await setStatus(await checkIn('Defective'), 'not_operational');
+    await setStatus(await checkInCallsign('Defective'), 'not_operational');
     const rest_until = new Date(Date.now() + 5 * HOUR_MS).toISOString();
-    await setRestPeriod(context, deploymentId, { unit_ids: await checkIn('Asleep'), rest_until });
-    const returnedIds = await checkIn('Returned');
-    await checkIn('Waiting');
+    await setRestPeriod(context, deploymentId, { unit_ids: await checkInCallsign('Asleep'), rest_until });
+    const returnedIds = await checkInCallsign('Returned');
+    await checkInCallsign('Waiting');
     await setStatus(returnedIds, 'deployed');
     clock.advanceMinutes(130);
     await setStatus(returnedIds, 'resting');
-    return createTask(context, deploymentId, { title: 'Dike', unit_ids: await checkIn('Assigned') });
+    return createTask(context, deploymentId, { title: 'Dike', unit_ids: await checkInCallsign('Assigned') });
   });
   await app.openUnlocked(`/task/${task.id}`);
 
@@ -163,7 +163,7 @@ test('a category leads to its request, whose edit can be undone and whose times 
   await expect(page.getByTestId('task-facts')).toHaveText(/Completed.*3\d\smin/);
 });
 
-test('a return that was entered twice is marked, and its task says that no unit is left', async ({
+test('a return that was entered twice is marked, and its task shows that no unit remains', async ({
   app,
   page,
 }) => {

@@ -4,7 +4,7 @@ import { useClockValue, useCoreQuery, useOptionalDeployment } from '../applicati
 import { useDeadlines } from './use-deadlines';
 
 export interface VisibleAlert extends Alert {
-  /** The other active alerts, which this one hides until it is resolved or postponed. */
+  /** The other active alerts, which this one hides until it is resolved or snoozed. */
   hiddenAlertCount: number;
 }
 

@@ -12,7 +12,7 @@ interface UnitActionButtonsProps {
   /** For the button that is shown when nothing can be reserved. */
   label: string;
   offersReservation: boolean;
-  /** The form has a time, so the units did not leave now. */
+  /** The form's `occurred_at` is set. */
   isBackdated: boolean;
   isDisabled?: boolean;
 }

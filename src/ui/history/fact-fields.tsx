@@ -44,7 +44,7 @@ function RecordedTimeField({ form: { control, setValue }, items }: FactFieldsPro
       />
       {input && dayChoices.length > 0 && (
         <Segmented
-          label={messages.whichDay}
+          label={messages.dayQuestion}
           options={dayChoices.map((value) => ({
             value,
             label: formatDayAndTime(value, new Date(input.typedAt), language),

@@ -78,7 +78,7 @@ export function DeploymentBanners(): ReactNode {
       {!writer && !isReadOnly && (
         <Banner
           tone="warning"
-          title={messages.nobodyOnDuty}
+          title={messages.noActiveWriter}
           action={{ label: messages.chooseWriter, onPress: () => router.navigate('/profiles') }}
         />
       )}

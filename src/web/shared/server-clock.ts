@@ -32,7 +32,7 @@ export interface ServerClock {
   readTime(): ClockReading;
   /** In the phone's time zone, which can differ from this device's. */
   toServerTimestamp(timeMs: number): Timestamp;
-  /** Returns how far this clock was ahead, for `resolveReading`. */
+  /** Returns this clock's error in milliseconds (positive if it was ahead), for `resolveReading`. */
   synchronize(serverTime: Timestamp): number;
 }
 
@@ -44,7 +44,7 @@ function advanceReading(
   const hasJumped = Math.abs(wallDeltaMs - monotonicDeltaMs) > TOLERANCE_MS;
   const previousBoundMs = lowerBoundMs ?? (hasJumped ? timeMs : null);
   return {
-    // A forward jump is taken for sleep, until the next synchronization shows that it was a clock change.
+    // A forward jump is treated as device sleep, until the next `synchronize` identifies it as a clock change.
     timeMs: timeMs + (hasJumped ? Math.max(wallDeltaMs, monotonicDeltaMs) : monotonicDeltaMs),
     lowerBoundMs: previousBoundMs === null ? null : previousBoundMs + monotonicDeltaMs,
   };

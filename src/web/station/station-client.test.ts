@@ -227,7 +227,7 @@ test('a missing or wrong key keeps the queue until the link is scanned again', a
   expect(await listCallsigns()).toEqual(['Florian 1']);
 });
 
-test("a gate leaves the desk's entries in the same browser alone, and an oversized entry blocks nothing", async () => {
+test("a gate does not send the desk's entries in the same browser, and an oversized entry blocks nothing", async () => {
   const { server, browser, tab } = await startTerminal();
   const desk = await browser.openConnectedTab({ level: 'desk' });
   for (const text of ['x'.repeat(70_000), 'Water is rising'])

@@ -35,7 +35,7 @@
   text-decoration: underline;
 }
 
-.entry {
+.queue-entry {
   display: grid;
   grid-template-columns: 1fr auto;
   align-items: start;

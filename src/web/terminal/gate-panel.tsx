@@ -24,7 +24,7 @@ import { useGate } from './use-gate';
 
 /** Taps are ignored for this interval after an action, which moves another control to the touch point. */
 const DOUBLE_TAP_INTERVAL_MS = 500;
-/** The outcome has no time, so hours later its Undo would be taken for that of a recent command. */
+/** `outcome` shows no timestamp, so it is cleared before its Undo can be mistaken for that of a recent command. */
 const OUTCOME_TIMEOUT_MS = 15 * MINUTE_MS;
 
 interface GatePanelProps {

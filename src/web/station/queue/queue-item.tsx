@@ -57,7 +57,7 @@ export function QueueItem({
 
   return (
     <li className="tile fields">
-      <div className="entry">
+      <div className="queue-entry">
         <div>
           <EntryTitle entry={entry} />
           {renderDetail?.(entry) ?? (detail && <p className="detail entry-detail">{detail}</p>)}
