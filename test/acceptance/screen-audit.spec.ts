@@ -3,7 +3,7 @@ import { lockMessages } from '../../src/i18n/lock-messages';
 import { shellMessages } from '../../src/i18n/shell-messages';
 import { ROUTE_PATTERNS, seedRouteParameters } from '../support/app-routes';
 import { archiveDeployment, voidUnit } from '../support/commands';
-import { expect, test } from '../support/lan-fixture';
+import { expect, signIn, test } from '../support/lan-fixture';
 import { listScreenViolations } from '../support/screen-audit';
 import { pressButton, selectOption } from '../support/ui-steps';
 
@@ -18,6 +18,12 @@ const LARGE_TARGET_PATTERNS = {
   '/check-in': /^Anmelden$/,
   '/unit/[id]': /^Status: /,
 };
+const LAN_PAGES = [
+  { pageName: 'dashboard', expectedText: 'Stärke' },
+  { pageName: 'terminal', expectedText: 'Stärke', largeTargetPattern: /^Anmelden$/ },
+  // With a mouse, the minimum of WCAG 2.5.8 applies.
+  { pageName: 'desk', expectedText: 'Nr. 2', minTargetSize: 24, viewport: { width: 1280, height: 720 } },
+];
 
 async function auditScreen(page, screenName, options) {
   await expect(page.getByRole('progressbar')).toHaveCount(0);
@@ -102,13 +108,15 @@ test.describe('axe, target sizes and night colors', () => {
     await auditRoutes(page, ['/archive', ...ARCHIVE_ROUTES]);
   });
 
-  test('both LAN pages @req:themes', async ({ phone, openLanPage }) => {
+  test('the wall board, the gate and the desk @req:themes', async ({ phone, openLanPage }) => {
     await phone.checkInTestUnit({ callsign: 'Florian 1', vehicle: 'LF 20' });
-    for (const [pageName, largeTargetPattern] of [['dashboard'], ['terminal', /^Anmelden$/]]) {
+    for (const { pageName, expectedText, viewport, ...options } of LAN_PAGES) {
       const page = await openLanPage(phone.getPageUrl(pageName));
-      await expect(page.getByText('Stärke', { exact: true })).toBeVisible();
+      if (viewport) await page.setViewportSize(viewport);
+      if (pageName !== 'dashboard') await signIn(page);
+      await expect(page.getByText(expectedText, { exact: true })).toBeVisible();
       for (const name of [/Dunkel/, /Nacht/]) await page.getByRole('button', { name }).click();
-      await auditScreen(page, pageName, { largeTargetPattern });
+      await auditScreen(page, pageName, options);
       await page.getByRole('button', { name: /Hell/ }).click();
     }
   });

@@ -16,7 +16,7 @@ async function listSeriousViolations(page) {
     .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
 }
 
-async function listSmallTargets(page, largeTargetPattern) {
+async function listSmallTargets(page, largeTargetPattern, minTargetSize = TARGET_SIZES.standard) {
   const targets = await page.locator(TARGET_SELECTOR).evaluateAll((elements) =>
     elements.map((element) => {
       const { offsetWidth, offsetHeight } = element.closest('label') ?? element;
@@ -31,7 +31,7 @@ async function listSmallTargets(page, largeTargetPattern) {
   return visibleTargets
     .filter(
       (target) =>
-        Math.min(target.width, target.height) < TARGET_SIZES[isLarge(target) ? 'large' : 'standard'],
+        Math.min(target.width, target.height) < (isLarge(target) ? TARGET_SIZES.large : minTargetSize),
     )
     .map(({ name, width, height }) => `${name}: ${width}x${height}`);
 }
@@ -54,11 +54,11 @@ async function countGreenOrBluePixels(page) {
  * Returns one line per violation on the visible screen. `largeTargetPattern` matches the test id or the name of the
  * targets that must have the large size.
  */
-export async function listScreenViolations(page, { isNight = true, largeTargetPattern } = {}) {
+export async function listScreenViolations(page, { isNight = true, largeTargetPattern, minTargetSize } = {}) {
   const pixelCount = isNight ? await countGreenOrBluePixels(page) : 0;
   return [
     ...(await listSeriousViolations(page)),
-    ...(await listSmallTargets(page, largeTargetPattern)),
+    ...(await listSmallTargets(page, largeTargetPattern, minTargetSize)),
     ...(pixelCount > 0 ? [`${pixelCount} green or blue pixels`] : []),
   ];
 }

@@ -43,7 +43,29 @@
   width: 1.25rem;
   height: 1.25rem;
   min-height: 0;
-  accent-color: var(--text);
+  padding: 0;
+  appearance: none;
+}
+
+/* The browser's own checkbox and resize handle are grey in the night theme. */
+.checkbox input:checked {
+  background: var(--text);
+}
+
+.checkbox input:checked::after {
+  content: '';
+  display: block;
+  width: 0.3rem;
+  height: 0.7rem;
+  margin-inline: auto;
+  border: solid var(--field);
+  border-width: 0 2px 2px 0;
+  box-sizing: content-box;
+  rotate: 45deg;
+}
+
+[data-theme='night'] .draft-form textarea {
+  resize: none;
 }
 
 .checkbox input:focus-visible {
