@@ -8,6 +8,7 @@ const PAGE_SIZE = 20;
 
 interface IncrementalListProps<Item> {
   items: readonly Item[];
+  initialCount?: number;
   /** Shows at least this many items, as for one with an invalid field. */
   minVisibleCount?: number;
   /** Sets the element's `key`. */
@@ -17,11 +18,12 @@ interface IncrementalListProps<Item> {
 /** For a list inside a scroll view, where it cannot be virtualized: renders more rows on request. */
 export function IncrementalList<Item>({
   items,
+  initialCount = PAGE_SIZE,
   minVisibleCount = 0,
   renderItem,
 }: IncrementalListProps<Item>): ReactNode {
   const messages = useMessages(commonMessages);
-  const [requestedCount, setRequestedCount] = useState(PAGE_SIZE);
+  const [requestedCount, setRequestedCount] = useState(initialCount);
   const visibleCount = Math.max(requestedCount, minVisibleCount);
   return (
     <>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import {
   listDestinationContacts,
   listDestinationForces,
@@ -10,7 +10,9 @@ import { getUnitLabel } from '../../domain/units/unit-labels';
 import { situationReportMessages } from '../../i18n/situation-report-messages';
 import { situationTextMessages } from '../../i18n/situation-text-messages';
 import { useCoreQuery, useDeployment, useLanguage } from '../application';
-import { ListRow, PhoneLink, Text, Tile } from '../components';
+import { IncrementalList, ListRow, PhoneLink, Text, Tile } from '../components';
+
+const INITIAL_ROW_COUNT = 4;
 
 /** The contacts that a shared report lists. Empty while they load. */
 export function useDestinationContacts(): DestinationContacts[] {
@@ -21,7 +23,11 @@ export function useDestinationContacts(): DestinationContacts[] {
   return query.data ?? [];
 }
 
-export function DestinationContactRows({ contacts }: { contacts: DestinationContacts[] }): ReactNode {
+export const DestinationContactRows = memo(function DestinationContactRows({
+  contacts,
+}: {
+  contacts: DestinationContacts[];
+}): ReactNode {
   const language = useLanguage();
   if (contacts.length === 0) return null;
   return (
@@ -31,16 +37,18 @@ export function DestinationContactRows({ contacts }: { contacts: DestinationCont
           {situationReportMessages[language].contactsHint}
         </Text>
       </Tile>
-      {contacts.flatMap(({ name, units }) =>
-        units.map((unit) => (
+      <IncrementalList
+        items={contacts.flatMap(({ name, units }) => units.map((unit) => ({ name, unit })))}
+        initialCount={INITIAL_ROW_COUNT}
+        renderItem={({ name, unit }) => (
           <ListRow
             key={unit.id}
             title={joinTextParts([name, unit.contact_phone])}
             subtitle={getUnitLabel(unit)}
             action={<PhoneLink phone={unit.contact_phone} isCompact />}
           />
-        )),
-      )}
+        )}
+      />
     </>
   );
-}
+});

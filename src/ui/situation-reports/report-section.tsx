@@ -10,7 +10,17 @@ import {
 } from '../../domain/situation-reports/section-edit';
 import { situationReportMessages } from '../../i18n/situation-report-messages';
 import { useLanguage } from '../application';
-import { Banner, Button, Column, Columns, Text, TextField, Tile, useConfirm } from '../components';
+import {
+  Banner,
+  Button,
+  Column,
+  Columns,
+  memoizeControl,
+  Text,
+  TextField,
+  Tile,
+  useConfirm,
+} from '../components';
 
 export interface ReportFormValues {
   recipient: string;
@@ -28,7 +38,11 @@ interface ReportSectionProps {
 /** Leaves room for lines that wrap. */
 const HEIGHT_PER_LINE = 44;
 
-export function ReportSection({ control, sectionId, lines }: ReportSectionProps): ReactNode {
+export const ReportSection = memoizeControl(function ReportSection({
+  control,
+  sectionId,
+  lines,
+}: ReportSectionProps): ReactNode {
   const language = useLanguage();
   const messages = situationReportMessages[language];
   const requestConfirmation = useConfirm();
@@ -92,4 +106,4 @@ export function ReportSection({ control, sectionId, lines }: ReportSectionProps)
       )}
     </Tile>
   );
-}
+});
