@@ -83,6 +83,12 @@ export function createTestBrowser(server) {
       return tab;
     },
     shiftWallClock: (minuteCount) => void (clockOffsets.wallMs += minuteCount * 60_000),
+    /** Changes the phone's clock while no time passes. */
+    shiftPhoneClock(minuteCount) {
+      server.clock.advanceMinutes(minuteCount);
+      clockOffsets.wallMs -= minuteCount * 60_000;
+      clockOffsets.monotonicMs -= minuteCount * 60_000;
+    },
     /** Time passes while the monotonic clock is paused. */
     suspendDevice(minuteCount) {
       server.clock.advanceMinutes(minuteCount);

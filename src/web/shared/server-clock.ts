@@ -1,7 +1,8 @@
-import { toTimestamp, type Timestamp } from '../../domain/time/timestamp';
+import { MINUTE_MS, toTimestamp, type Timestamp } from '../../domain/time/timestamp';
 import type { JsonStorage } from './json-storage';
 
 const STORAGE_KEY = 'server-clock';
+const CHANGE_COUNT_KEY = 'server-clock-change-count';
 const UTC_OFFSET_INDEX = 'YYYY-MM-DDThh:mm:ss'.length;
 /** A smaller difference between two clocks is timer jitter, network latency or the server's rounding to seconds. */
 const TOLERANCE_MS = 3000;
@@ -23,6 +24,15 @@ export interface ClockReading {
 interface ClockSample extends ClockReading {
   wallMs: number;
   lastServerTime: Timestamp;
+  /** The value of `CHANGE_COUNT_KEY` at the last synchronization. */
+  changeCount?: number;
+}
+
+export interface ClockDeviation {
+  /** Positive if this clock was ahead of the phone's. */
+  errorMs: number;
+  /** Whether a change of the phone's clock caused `errorMs`. True only in the first tab that detects it. */
+  isServerClockChanged: boolean;
 }
 
 /** Follows the phone's clock while the phone is unreachable. */
@@ -32,8 +42,8 @@ export interface ServerClock {
   readTime(): ClockReading;
   /** In the phone's time zone, which can differ from this device's. */
   toServerTimestamp(timeMs: number): Timestamp;
-  /** Returns this clock's error in milliseconds (positive if it was ahead), for `resolveReading`. */
-  synchronize(serverTime: Timestamp): number;
+  /** `latencyMs` is the maximum age of `serverTime`. */
+  synchronize(serverTime: Timestamp, latencyMs?: number): ClockDeviation;
 }
 
 function advanceReading(
@@ -58,20 +68,21 @@ export function createServerClock(
   storage: JsonStorage,
   { getWallMs, getMonotonicMs }: LocalClocks,
 ): ServerClock {
-  let sample = storage.readValue<ClockSample>(STORAGE_KEY) ?? {
+  let sample: ClockSample = storage.readValue<ClockSample>(STORAGE_KEY) ?? {
     timeMs: getWallMs(),
     lowerBoundMs: 0,
     wallMs: getWallMs(),
     lastServerTime: toTimestamp(getWallMs()),
   };
   let sampleMonotonicMs = getMonotonicMs();
+  let changeCount = sample.changeCount ?? 0;
 
   function getReading(): ClockReading {
     return advanceReading(sample, getMonotonicMs() - sampleMonotonicMs, getWallMs() - sample.wallMs);
   }
 
   function saveSample(reading: ClockReading, lastServerTime = sample.lastServerTime): ClockReading {
-    sample = { ...reading, wallMs: getWallMs(), lastServerTime };
+    sample = { ...reading, wallMs: getWallMs(), lastServerTime, changeCount };
     sampleMonotonicMs = getMonotonicMs();
     storage.writeValue(STORAGE_KEY, sample);
     return reading;
@@ -83,10 +94,18 @@ export function createServerClock(
     toServerTimestamp: (timeMs) =>
       new Date(timeMs + getUtcOffsetMs(sample.lastServerTime)).toISOString().slice(0, UTC_OFFSET_INDEX) +
       sample.lastServerTime.slice(UTC_OFFSET_INDEX),
-    synchronize(serverTime) {
-      const errorMs = getReading().timeMs - Date.parse(serverTime);
-      saveSample({ timeMs: Date.parse(serverTime), lowerBoundMs: null }, serverTime);
-      return errorMs;
+    synchronize(serverTime, latencyMs = 0) {
+      const { timeMs, lowerBoundMs } = getReading();
+      const serverMs = Date.parse(serverTime);
+      const errorMs = timeMs - serverMs;
+      // The part of `errorMs` that a change of this device's wall clock cannot have caused.
+      const serverErrorMs = lowerBoundMs === null ? Math.abs(errorMs) : lowerBoundMs - serverMs;
+      const storedCount = storage.readValue<number>(CHANGE_COUNT_KEY) ?? 0;
+      const isServerClockChanged = serverErrorMs > MINUTE_MS + latencyMs && storedCount === changeCount;
+      changeCount = storedCount;
+      if (isServerClockChanged) storage.writeValue(CHANGE_COUNT_KEY, ++changeCount);
+      saveSample({ timeMs: serverMs, lowerBoundMs: null }, serverTime);
+      return { errorMs, isServerClockChanged };
     },
   };
 }

@@ -57,14 +57,47 @@ test.each([
   ]);
 });
 
-test("an entry is delivered although the phone's clock was set back", async () => {
-  const { server, tab } = await startTerminal();
-  tab.enqueueUnit();
+test.each([
+  [-60, 'waits 10 min', '11:00'],
+  [-60, 'sleeps 10 min', '11:00'],
+  [60, 'waits 10 min', '13:00'],
+])(
+  "an entry keeps its age if the phone's clock changes by %i min and the terminal %s",
+  async (minuteCount, eventName, expectedTime) => {
+    const terminal = await startTerminal();
+    const { server, browser, tab } = terminal;
+    const desk = await browser.openConnectedTab({ level: 'desk' });
+    tab.enqueueUnit();
+    await server.lockPhone();
+    EVENTS[eventName](terminal);
+    browser.shiftPhoneClock(minuteCount);
+    await server.unlockPhone();
+    await desk.synchronize();
+    await tab.synchronize();
+    expect(await server.listUnits()).toMatchObject([
+      { checked_in_at: `2025-03-14T${expectedTime}:00+01:00` },
+    ]);
+  },
+);
+
+test("a typed past time stays if the phone's clock changes, and a future time waits for the operator", async () => {
+  const { server, browser, tab } = await startTerminal();
+  const [pastId, futureId] = [tab.enqueueUnit(), tab.enqueueUnit()];
+  tab.resubmitEntry(pastId, { timeMs: Date.parse('2025-03-14T12:00:00+01:00') });
+  tab.resubmitEntry(futureId, { timeMs: Date.parse('2025-03-14T15:00:00+01:00') });
   await server.lockPhone();
-  server.clock.advanceMinutes(-60);
+  browser.shiftPhoneClock(60);
   await server.unlockPhone();
   await tab.synchronize();
-  expect(await server.listUnits()).toHaveLength(1);
+  expect(tab.getState().entries).toMatchObject([
+    { refusal: { fields: { occurred_at: { code: 'time_in_future' } } } },
+  ]);
+  tab.resubmitEntry(futureId);
+  await tab.synchronize();
+  expect(await server.listUnits()).toMatchObject([
+    { checked_in_at: '2025-03-14T12:00:00+01:00' },
+    { checked_in_at: '2025-03-14T13:00:00+01:00' },
+  ]);
 });
 
 test('a duplicate and an invalid entry wait for the operator without blocking later entries', async () => {

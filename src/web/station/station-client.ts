@@ -4,10 +4,15 @@ import { LAN_PATHS } from '../../domain/lan/lan-api';
 import { hasAccess, HEARTBEAT_QUERY, type StationLevel } from '../../domain/lan/station-api';
 import { KEEP_START_CONFIRMATION } from '../../domain/time/deployment-start';
 import type { PageServices } from '../shared/page-services';
-import { resolveReading } from '../shared/server-clock';
 import { openCommandQueue } from './queue/command-queue';
 import { buildStationReport } from './queue/describe-refusal';
-import { createRandomId, listSendableEntries, type CommandDraft, type QueueEntry } from './queue/queue-entry';
+import {
+  createRandomId,
+  listSendableEntries,
+  resolveEntryTime,
+  type CommandDraft,
+  type QueueEntry,
+} from './queue/queue-entry';
 import { decodeQueueFile } from './queue/queue-file';
 import { createQueueSender } from './queue/queue-sender';
 import { createStationConnection } from './station-connection';
@@ -22,7 +27,7 @@ export function createStationClient(services: PageServices, level: StationLevel)
   const connection = createStationConnection(services);
   const identityStore = openIdentityStore(services, level);
   const queue = openCommandQueue(services.deviceStorage);
-  const sender = createQueueSender(queue, connection, clock);
+  const sender = createQueueSender(queue, connection);
   const changes = createEventEmitter();
   const revisionsByLoader = new Map<DataLoader, string | null>();
   let wasConnected = false;
@@ -40,7 +45,7 @@ export function createStationClient(services: PageServices, level: StationLevel)
   /** Resolves to the phone's revision, or to null on a failure. */
   async function sendHeartbeat(): Promise<string | null> {
     // Sampling on each poll distinguishes a clock change from elapsed time.
-    clock.readTime();
+    const sentMs = clock.readTime().timeMs;
     const entries = listDeploymentEntries();
     // An entry that is about to be sent on a working connection would only make the leader's warning flicker.
     const omittedEntries = new Set(wasConnected ? listSendableEntries(entries) : []);
@@ -52,9 +57,12 @@ export function createStationClient(services: PageServices, level: StationLevel)
     if (!result.isOk) return null;
     identityStore.saveDeployment(result.value.deployment);
     identityStore.saveRegion(result.value.region);
-    const errorMs = clock.synchronize(result.serverTime);
-    for (const { commandId, time } of listPageEntries())
-      if (time.lowerBoundMs !== null) queue.updateEntry(commandId, { time: resolveReading(time, errorMs) });
+    const deviation = clock.synchronize(result.serverTime, clock.getNowMs() - sentMs);
+    // The page of the other level is not told of the same clock change again.
+    for (const entry of deviation.isServerClockChanged ? queue.listEntries() : listPageEntries()) {
+      const time = resolveEntryTime(entry, deviation, clock.getNowMs());
+      if (time !== entry.time) queue.updateEntry(entry.commandId, { time });
+    }
     return result.value.revision;
   }
 
@@ -82,6 +90,7 @@ export function createStationClient(services: PageServices, level: StationLevel)
         deployment: { id: deployment.id, name: deployment.name },
         station: identityStore.getIdentity(),
         time: timeMs ? { timeMs, lowerBoundMs: null } : clock.readTime(),
+        isTimeTyped: !!timeMs,
         // Only a typed time can lie before the deployment's start by mistake.
         confirmations: draft.hasEventTime && !timeMs ? [KEEP_START_CONFIRMATION] : [],
         isAttempted: false,
@@ -117,7 +126,9 @@ export function createStationClient(services: PageServices, level: StationLevel)
     resubmitEntry(commandId, { timeMs, ...entryChanges } = {}) {
       queue.updateEntry(commandId, {
         ...entryChanges,
-        ...(timeMs && { time: { timeMs, lowerBoundMs: null } }),
+        // The operator has seen the refusal of a future time, so repeating the entry means the current time.
+        ...((queue.findEntry(commandId)?.time.timeMs ?? 0) > clock.getNowMs() && { time: clock.readTime() }),
+        ...(timeMs && { time: { timeMs, lowerBoundMs: null }, isTimeTyped: true }),
         // An entry of 0.2.0 names no operator.
         ...(!queue.findEntry(commandId)?.station.operator_name && { station: identityStore.getIdentity() }),
         refusal: null,

@@ -2,7 +2,7 @@ import { bytesToHex, randomBytes } from '@noble/hashes/utils.js';
 import type { CommandReceipt } from '../../../domain/commands/command-request';
 import type { StationIdentity, StationLevel } from '../../../domain/lan/station-api';
 import type { ApiError } from '../../shared/api-client';
-import type { ClockReading } from '../../shared/server-clock';
+import { resolveReading, type ClockDeviation, type ClockReading } from '../../shared/server-clock';
 
 const ID_BYTE_COUNT = 16;
 
@@ -35,6 +35,8 @@ export interface QueueEntry extends Omit<CommandDraft, 'timeMs'> {
   deployment: { id: string; name: string };
   station: StationIdentity;
   time: ClockReading;
+  /** Whether `time` is the value of a time field instead of a clock reading. */
+  isTimeTyped?: boolean;
   confirmations: string[];
   /** False only while the phone cannot have received the entry. */
   isAttempted: boolean;
@@ -49,6 +51,17 @@ export interface Delivery extends QueueEntry {
 /** `crypto.randomUUID` is missing outside a secure context. */
 export function createRandomId(): string {
   return bytesToHex(randomBytes(ID_BYTE_COUNT));
+}
+
+/** The entry's `time` after a synchronization. It keeps its age if the phone's clock has changed; a typed past time stays. */
+export function resolveEntryTime(
+  { time, isTimeTyped }: QueueEntry,
+  { errorMs, isServerClockChanged }: ClockDeviation,
+  nowMs: number,
+): ClockReading {
+  if (isServerClockChanged && (!isTimeTyped || time.timeMs > nowMs))
+    return { timeMs: time.timeMs - errorMs, lowerBoundMs: null };
+  return time.lowerBoundMs === null ? time : resolveReading(time, errorMs);
 }
 
 /** The entries that are not refused and do not follow a refused one, directly or through other entries. */

@@ -32,6 +32,7 @@ const entrySchema = z
     deployment,
     station,
     time,
+    isTimeTyped: z.boolean().optional(),
     confirmations,
   })
   .transform((entry) => ({ ...entry, isAttempted: true, refusal: null }));

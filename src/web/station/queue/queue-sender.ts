@@ -1,7 +1,6 @@
 import type { CommandReceipt } from '../../../domain/commands/command-request';
 import { LAN_PATHS } from '../../../domain/lan/lan-api';
 import type { StationCommand } from '../../../domain/lan/station-api';
-import type { ServerClock } from '../../shared/server-clock';
 import type { StationConnection } from '../station-connection';
 import type { CommandQueue } from './command-queue';
 import type { Delivery, QueueEntry } from './queue-entry';
@@ -14,9 +13,8 @@ export interface QueueSender {
   sendEntry(entry: QueueEntry): Promise<boolean>;
 }
 
-function toStationCommand(entry: QueueEntry, nowMs: number): StationCommand {
-  // The phone's own clock may have been set back since the entry was queued.
-  const occurred_at = new Date(Math.min(entry.time.timeMs, nowMs)).toISOString();
+function toStationCommand(entry: QueueEntry): StationCommand {
+  const occurred_at = new Date(entry.time.timeMs).toISOString();
   return {
     command_id: entry.commandId,
     command_name: entry.commandName,
@@ -28,11 +26,7 @@ function toStationCommand(entry: QueueEntry, nowMs: number): StationCommand {
   };
 }
 
-export function createQueueSender(
-  queue: CommandQueue,
-  connection: StationConnection,
-  clock: ServerClock,
-): QueueSender {
+export function createQueueSender(queue: CommandQueue, connection: StationConnection): QueueSender {
   let deliveries: Delivery[] = [];
   return {
     listDeliveries: () => deliveries,
@@ -40,7 +34,7 @@ export function createQueueSender(
       const { commandId } = entry;
       queue.updateEntry(commandId, { isAttempted: true });
       const sentJson = JSON.stringify(queue.findEntry(commandId));
-      const command = toStationCommand(entry, clock.readTime().timeMs);
+      const command = toStationCommand(entry);
       const result = await connection.sendMessage<CommandReceipt>(LAN_PATHS.commands, command);
       if (result.isOk) {
         queue.removeEntry(commandId);
