@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { recalculateAfterVoiding } from '../../domain/history/fact-corrections';
 import { HistoryDraft, type UnitDraft } from '../../domain/history/history-draft';
+import { blocksEarlierDeparture } from '../../domain/history/invariants';
 import { parseInput } from '../../domain/input/parse-input';
 import { joinTextParts } from '../../domain/join-text-parts';
 import type { Timestamp } from '../../domain/time/timestamp';
@@ -12,33 +13,55 @@ import { type CommandScope } from '../commands/command-transaction';
 import { defineCommand } from '../commands/define-command';
 import { loadUnit } from '../history/load-draft';
 import type { BlockerErrorOptions } from '../history/resolve-draft';
-import { addDatedFact, findDatedUnit } from './dated-units';
+import { addDatedFact, confirmForUnits, findDatedUnit, type DatedUnit } from './dated-units';
 import { appendUnitEntries, appendUnitEntry, resolveChangeTime, toEntryTime } from './unit-entries';
+
+interface CheckoutOptions extends BlockerErrorOptions {
+  remark?: string;
+  /** If only some units have a later change, requires a confirmation to skip them instead of throwing. */
+  canSkipUnits?: boolean;
+}
+
+function skipChangedUnits(scope: CommandScope, units: DatedUnit[]): DatedUnit[] {
+  const changedUnits = units.filter(({ unit, time }) =>
+    unit.history.facts.some(
+      (fact) =>
+        fact.timeMs > Date.parse(time) && (fact.attribute === 'arrival' || blocksEarlierDeparture(fact)),
+    ),
+  );
+  if (changedUnits.length === units.length) return units;
+  confirmForUnits(scope, 'skip_changed_units', changedUnits);
+  return units.filter((unit) => !changedUnits.includes(unit));
+}
 
 /** `checkOutUnits` inside another command. */
 export function appendCheckoutEntries(
   scope: CommandScope,
   unitIds: readonly string[],
   occurredAt: Timestamp,
-  { remark, ...errorOptions }: BlockerErrorOptions & { remark?: string } = {},
+  { remark, canSkipUnits, ...errorOptions }: CheckoutOptions = {},
 ): Promise<void> {
   const time = { occurredAt, now: scope.now };
   const getRemark = ({ row }: UnitDraft): string =>
     joinTextParts([checkInLogMessages[scope.language].strength(formatStrength(row)), remark]);
   const entry = { type: 'unit_checked_out', getRemark, ...toEntryTime(time), ...errorOptions } as const;
   return appendUnitEntries(scope, unitIds, entry, (units) => {
-    for (const datedUnit of units.flatMap((unit) => findDatedUnit(unit, time) ?? []))
+    const datedUnits = units.flatMap((unit) => findDatedUnit(unit, time) ?? []);
+    for (const datedUnit of canSkipUnits ? skipChangedUnits(scope, datedUnits) : datedUnits)
       addDatedFact(datedUnit, 'departure');
   });
 }
 
 /** Releases the units from their tasks. A unit that is checked out twice keeps the earlier time. */
 export const checkOutUnits = defineCommand({
-  inputSchema: unitSelectionSchema,
+  inputSchema: unitSelectionSchema.extend({ station_name: z.string().nullish() }),
   scope: 'deployment',
   accessLevel: 'terminal',
-  handleCommand: (scope, { unit_ids, occurred_at }) =>
-    appendCheckoutEntries(scope, unit_ids, resolveChangeTime(scope, occurred_at).occurredAt),
+  handleCommand: (scope, { unit_ids, occurred_at, station_name }) =>
+    appendCheckoutEntries(scope, unit_ids, resolveChangeTime(scope, occurred_at).occurredAt, {
+      // A station cannot change the selection or the time of a queued checkout.
+      canSkipUnits: !!station_name,
+    }),
 });
 
 async function resetAnnouncements(scope: CommandScope, draft: HistoryDraft, unitId: string): Promise<void> {

@@ -39,6 +39,11 @@ function createViolation(code: ErrorCode, unit: UnitDraft, fact: UnitFact, bound
   return { ...blocker, key: `${code} ${unit.row.id} ${toFactKey(fact)}` };
 }
 
+/** Whether `fact` cannot follow a departure. Of two plain departures, the earlier one counts. */
+export function blocksEarlierDeparture(fact: UnitFact): boolean {
+  return impliesPresence(fact) && (fact.attribute !== 'departure' || !!fact.value.transfer);
+}
+
 /** Facts lie within the stay. */
 function listStayViolations(unit: UnitDraft, view: HistoryView): Violation[] {
   const { facts, arrival, departure, transitions } = view.getHistory(unit);
@@ -54,12 +59,7 @@ function listStayViolations(unit: UnitDraft, view: HistoryView): Violation[] {
           fact,
           createFactBlocker('time_before_arrival', unit, arrival),
         );
-      if (
-        !departure ||
-        fact.timeMs <= departure.timeMs ||
-        (fact.attribute === 'departure' && !fact.value.transfer)
-      )
-        return [];
+      if (!departure || fact.timeMs <= departure.timeMs || !blocksEarlierDeparture(fact)) return [];
       return createViolation(
         'time_before_last_change',
         unit,

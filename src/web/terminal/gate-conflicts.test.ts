@@ -114,6 +114,28 @@ test('a formation departs at its time without the unit that is no longer reserve
   ]);
 });
 
+test('a formation is checked out at its time without the unit that has a later change', async () => {
+  const { phone, gate } = await startGate();
+  const changedUnit = await phone.checkInTestUnit({ formation: 'Zug 1' });
+  const otherUnit = await phone.checkInTestUnit({ formation: 'Zug 1' });
+  await gate.synchronize();
+  phone.setTime('13:00');
+  const commandId = gate.enqueueAction('zug');
+  phone.setTime('14:00');
+  await phone.createTask({ title: 'Pump', unit_ids: [changedUnit.id] });
+  await gate.synchronize();
+  expect(gate.getState().entries[0].refusal.parameters).toEqual({
+    reason: 'skip_changed_units',
+    units: expect.stringContaining('#1'),
+  });
+  gate.resubmitEntry(commandId, { confirmations: ['skip_changed_units'] });
+  await gate.synchronize();
+  expect([await phone.getUnit(changedUnit.id), await phone.getUnit(otherUnit.id)]).toMatchObject([
+    { checked_out_at: null },
+    { checked_out_at: toTestTime('13:00') },
+  ]);
+});
+
 test('the gate names each state as the unit list does', async () => {
   const { phone, gate } = await startGate();
   const unitIds = await phone.checkInTestUnits(3);
