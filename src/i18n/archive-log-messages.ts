@@ -9,6 +9,8 @@ export const archiveLogMessages = defineMessages({
     closedTasks: (taskCount: number) => `${formatCount(taskCount, 'task', 'tasks')} closed`,
     successor: 'Continuation of an archived deployment',
     predecessorHash: (hash: string) => `Master hash of the archived deployment: ${hash}`,
+    continuedEntry: (seq: number, time: string, hash: string) =>
+      `From the archived deployment, no. ${seq} of ${time}: ${hash}`,
     continuedUnits: (unitCount: number) =>
       `Check-in: ${formatCount(unitCount, 'unit', 'units')} carried over`,
   },
@@ -20,6 +22,7 @@ export const archiveLogMessages = defineMessages({
     closedTasks: (taskCount) => `${formatCount(taskCount, 'Auftrag', 'Aufträge')} beendet`,
     successor: 'Fortsetzung eines archivierten Einsatzes',
     predecessorHash: (hash) => `Master-Hash des archivierten Einsatzes: ${hash}`,
+    continuedEntry: (seq, time, hash) => `Aus dem archivierten Einsatz, Nr. ${seq} vom ${time}: ${hash}`,
     continuedUnits: (unitCount) => `Anmeldung: ${formatCount(unitCount, 'Einheit', 'Einheiten')} übernommen`,
   },
 });

@@ -8,11 +8,11 @@ import { formatSharedText } from './format-entry';
 import { logbookMessages } from './logbook-messages';
 
 const MAX_SUMMARY_LENGTH = 80;
-/** The last line of an entry that a merge has copied. */
-const CITATION_PATTERN = /\n.* [0-9a-f]{64}$/;
+/** The last lines of an entry that a merge or a successor deployment has copied. */
+const CITATION_PATTERN = /(\n.* [0-9a-f]{64})+$/;
 
 /** The subject without the reference that `formatCorrectionSubject` has added in any language. */
-function removeCorrectionTitle(subject: string): string {
+export function removeCorrectionTitle(subject: string): string {
   const [prefix = '', title, seq] = /^(\D+(\d+))(?:: |$)/.exec(subject) ?? [];
   const isTitle = Object.values(logbookMessages).some(
     ({ correctionTitle }) => correctionTitle(Number(seq)) === title,

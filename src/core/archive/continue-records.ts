@@ -8,24 +8,30 @@ import type { Task } from '../../domain/entities/task';
 import type { Unit, UnitFields } from '../../domain/entities/unit';
 import { joinTextParts } from '../../domain/join-text-parts';
 import type { Language } from '../../domain/language';
+import { ANONYMISED_PLACEHOLDER } from '../../domain/log/log-entry';
 import { omitNullValues } from '../../domain/log/logged-fields';
 import { createTimeSlicer } from '../../domain/progress';
 import { countMissingResources } from '../../domain/tasks/task-requests';
+import { formatDateTime } from '../../domain/time/format-time';
 import type { Timestamp } from '../../domain/time/timestamp';
 import { formatStrength } from '../../domain/units/strength';
 import { formatVehicles, getUnitLabel } from '../../domain/units/unit-labels';
 import { archiveLogMessages } from '../../i18n/archive-log-messages';
 import { checkInLogMessages } from '../../i18n/check-in-log-messages';
+import { removeCorrectionTitle } from '../../i18n/format-entry-version';
 import { statusMessages } from '../../i18n/status-messages';
 import { appendAnnouncementEntries } from '../announced-units/announcement-entries';
 import type { CommandScope } from '../commands/command-transaction';
 import { toAnnouncedUnit } from '../database/row-mappers';
 import { loadUnits } from '../history/load-draft';
+import { listOpenEntries } from '../logbook/open-entry-queries';
 import { appendTaskCreationEntry } from '../tasks/task-commands';
 import { findUnits } from '../units/get-unit';
 import { MAX_UNITS_PER_ENTRY } from '../units/unit-entries';
 import { getUnitHistories } from '../units/unit-history-queries';
 import { listContinuableUnits, listInterruptedTasks } from './successor-queries';
+
+const OPEN_ENTRY_PAGE_SIZE = 40;
 
 interface Succession {
   scope: CommandScope;
@@ -122,7 +128,38 @@ async function continueAnnouncements({ scope, predecessorId }: Succession): Prom
   );
 }
 
-/** Continues the units that archiving checked out. The first successor also gets the requests and the announced units. */
+/** Copies the latest version of each open entry, with a citation of it. */
+async function continueOpenEntries({ scope, predecessorId, startedAt }: Succession): Promise<void> {
+  const { transaction, language } = scope;
+  const slicer = createTimeSlicer(scope.progress.signal);
+  let cursor: number | null = 0;
+  while (cursor !== null) {
+    const page = await listOpenEntries(transaction, predecessorId, { cursor, limit: OPEN_ENTRY_PAGE_SIZE });
+    for (const { seq, occurred_at, hash, sender, recipient, ...entry } of page.items) {
+      const citation = archiveLogMessages[language].continuedEntry(
+        seq,
+        formatDateTime(occurred_at, language),
+        hash,
+      );
+      await scope.appendLogEntry({
+        kind: 'manual',
+        subject: removeCorrectionTitle(entry.subject),
+        text: [entry.text, citation].filter(Boolean).join('\n'),
+        sender: sender === ANONYMISED_PLACEHOLDER ? null : sender,
+        recipient: recipient === ANONYMISED_PLACEHOLDER ? null : recipient,
+        medium: entry.medium,
+        control_mark: entry.control_mark,
+        flagged_names: entry.flagged_names,
+        occurred_at: startedAt,
+        event: { type: 'entry_added', changes: [] },
+      });
+      if (slicer.isExpired()) await slicer.yieldToEventLoop();
+    }
+    cursor = page.nextCursor;
+  }
+}
+
+/** Continues the units that archiving checked out. The first successor also gets the requests, announced units and open entries. */
 export async function continueRecords(
   succession: Succession,
   includesUnits: boolean,
@@ -144,4 +181,5 @@ export async function continueRecords(
     if (slicer.isExpired()) await slicer.yieldToEventLoop();
   }
   await continueAnnouncements(succession);
+  await continueOpenEntries(succession);
 }

@@ -12,6 +12,7 @@ import { bindUnitScenario, createUnitScenario, toTestTime } from '../../../test/
 import { countExpectedUnits } from '../announced-units/announced-unit-queries';
 import { anonymiseDeployment } from '../anonymisation/anonymise-deployment';
 import { verifyChain } from '../hash-chain/verify-chain';
+import { listOpenEntries } from '../logbook/open-entry-queries';
 import { listUnits } from '../units/list-units';
 
 /** Two units of 9 persons for two hours; the second leaves just before archiving. The clock is one hour later. */
@@ -132,4 +133,20 @@ test('a successor inherits waiting times, numbers, announced units and requests 
   ]);
   expect(await countExpectedUnits(context.database, id)).toBe(1);
   expect((await successor.verifyChain()).chainBreak).toBeNull();
+});
+
+test('only the first successor inherits the open entries, in their latest versions', async () => {
+  const { context, deploymentId, executeCommand } = await createUnitScenario();
+  const values = { control_mark: 'Open', sender: 'Gate', flagged_names: ['Mara Test'] };
+  for (const subject of ['Diesel', 'Water']) await executeCommand('addLogEntry', { ...values, subject });
+  await executeCommand('resolveEntry', { seq: 3 });
+  const correction = { original_seq: 2, subject: 'Correction of no. 2: Diesel', text: 'Ask Mara Test' };
+  await executeCommand('correctLogEntry', { ...values, ...correction });
+  await archiveDeployment(context, deploymentId);
+
+  const text = expect.stringMatching(/^Ask Mara Test\nFrom the archived deployment, no\. 5 of /);
+  for (const expectedEntries of [[{ ...values, subject: 'Diesel', text }], []]) {
+    const { id } = await createSuccessorDeployment(context, deploymentId, { name: 'Flood 2' });
+    expect((await listOpenEntries(context.database, id, { limit: 40 })).items).toMatchObject(expectedEntries);
+  }
 });
