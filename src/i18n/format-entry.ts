@@ -1,4 +1,5 @@
 import type { Language } from '../domain/language';
+import type { ListedEntry } from '../domain/logbook/open-items';
 import { isBackdated, type EntryWriter, type LogEntry } from '../domain/logbook/readable-entry';
 import { formatDateTime, formatTime, isSameDate } from '../domain/time/format-time';
 import { entryMessages } from './entry-messages';
@@ -36,6 +37,13 @@ export function listCorrectionNotes(entry: LogEntry, language: Language): { seq:
   const notes = entry.corrected_by_seqs.map((seq) => ({ seq, text: correctedBy(seq) }));
   const seq = entry.corrects_seq;
   return seq === null ? notes : [{ seq, text: corrects(seq) }, ...notes];
+}
+
+/** `listCorrectionNotes`, followed by `Undo in no. 9` for each revert. */
+export function listAmendmentNotes(entry: ListedEntry, language: Language): { seq: number; text: string }[] {
+  const { revertMark } = entryMessages[language];
+  const revertNotes = entry.reverted_by_seqs.map((seq) => ({ seq, text: revertMark(seq) }));
+  return [...listCorrectionNotes(entry, language), ...revertNotes];
 }
 
 export function formatSharedText({ subject, text }: Pick<LogEntry, 'subject' | 'text'>): string {

@@ -18,7 +18,7 @@ export async function getLogPage(
   return { entries: items, next_before_seq: nextCursor };
 }
 
-/** The entries that those after `deskHead` correct, resolve or reopen. Null if the desk's cached entries are invalid. */
+/** The entries that those after `deskHead` correct, revert, resolve or reopen. Null if the desk's cached entries are invalid. */
 async function findChangedSeqs(
   reader: DatabaseReader,
   deploymentId: string,
@@ -37,7 +37,10 @@ async function findChangedSeqs(
     .orderBy('entry.seq')
     .execute();
   if (knownEntry?.hash !== deskHead.hash) return null;
-  return newEntries.flatMap(({ event, originalSeq }) => originalSeq ?? parseEvent(event)?.resolves_seq ?? []);
+  return newEntries.flatMap(({ event, originalSeq }) => {
+    const { resolves_seq, reverts_seq } = parseEvent(event) ?? {};
+    return originalSeq ?? resolves_seq ?? reverts_seq ?? [];
+  });
 }
 
 /** Reads only the entries after `deskHead`, so that an open search does not scan the log after each command. */

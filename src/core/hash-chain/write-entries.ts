@@ -61,6 +61,7 @@ export async function indexEntries(
     const relations = [
       ['command_id', event.command_id],
       ['resolves_seq', event.resolves_seq],
+      ['reverts_seq', event.type === 'entry_reverted' && event.reverts_seq],
       ['origin', event.origin?.hash],
       ['event_type', event.type === 'writer_renamed' && event.type],
     ] as const;

@@ -9,6 +9,7 @@ import { buildEntrySearchCondition } from '../database/search-conditions';
 import { parseEvent } from '../hash-chain/json-columns';
 import { selectStoredEntries } from '../hash-chain/stored-entries';
 import { readEntryVersions } from './entry-versions';
+import { listRevertLinks } from './list-revert-links';
 import { toLogEntry } from './to-log-entry';
 
 export interface EntryFilter {
@@ -59,7 +60,7 @@ async function listMatchingSeqs(
   return rows.map(({ seq }) => seq);
 }
 
-/** The entries at one page of `seqs`, in that order, with their correction links and item states. */
+/** The entries at one page of `seqs`, in that order, with their correction and revert links and item states. */
 export async function getLogEntries(
   reader: DatabaseReader,
   deploymentId: string,
@@ -76,6 +77,7 @@ export async function getLogEntries(
     .where('correction.corrects_id', 'in', originalIds)
     .orderBy('correction.seq')
     .execute();
+  const revertLinks = await listRevertLinks(reader, deploymentId, seqs);
   const markedSeqs = rows.filter(({ control_mark }) => isOpenMark(control_mark)).map(({ seq }) => seq);
   const versionsBySeq = await readEntryVersions(reader, deploymentId, markedSeqs);
   return rows
@@ -84,6 +86,7 @@ export async function getLogEntries(
       const versions = versionsBySeq.get(row.seq);
       return {
         ...toLogEntry(row, links),
+        reverted_by_seqs: revertLinks.filter((link) => link.revertedSeq === row.seq).map(({ seq }) => seq),
         item_state: versions?.latestSeq === row.seq ? versions.itemState : null,
       };
     });

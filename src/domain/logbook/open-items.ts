@@ -5,6 +5,8 @@ import type { LogEntry } from './readable-entry';
 export interface ListedEntry extends LogEntry {
   /** Null unless this is an entry's latest version and its control mark is Open. */
   item_state: 'open' | 'done' | null;
+  /** The entries that revert this one, wholly or in part, in ascending order. */
+  reverted_by_seqs: number[];
 }
 
 /** In either language, because devices with different languages can write to one log. */

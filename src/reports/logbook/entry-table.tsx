@@ -38,9 +38,7 @@ function renderDescription(
     isBroken && logbookReportMessages[language].breakMark,
     ...listCorrectionNotes(entry, language).map(({ text }) => text),
     ...amendments.map(({ kind, seq }) =>
-      kind === 'revert'
-        ? logbookReportMessages[language].revertMark(seq)
-        : entryMessages[language].correctedBy(seq),
+      kind === 'revert' ? entryMessages[language].revertMark(seq) : entryMessages[language].correctedBy(seq),
     ),
     formatBackdatingNote(entry, language),
   ].filter(Boolean);

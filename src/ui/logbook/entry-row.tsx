@@ -18,7 +18,7 @@ import {
   formatBackdatingNote,
   formatCorrespondents,
   formatWriter,
-  listCorrectionNotes,
+  listAmendmentNotes,
 } from '../../i18n/format-entry';
 import { openItemMessages } from '../../i18n/open-item-messages';
 import { SPACING } from '../../theme/scales';
@@ -80,7 +80,7 @@ export const EntryRow = memoizeControl(function EntryRow({
   ]);
   const previewText = buildPreviewText(entry);
   const backdatingNote = formatBackdatingNote(entry, language);
-  const correctionNotes = listCorrectionNotes(entry, language);
+  const amendmentNotes = listAmendmentNotes(entry, language);
   return (
     <Surface
       kind={isSelected ? 'selected' : 'neutral'}
@@ -124,7 +124,7 @@ export const EntryRow = memoizeControl(function EntryRow({
           {controlText}
         </Text>
       )}
-      {(item_state || backdatingNote || correctionNotes.length > 0) && (
+      {(item_state || backdatingNote || amendmentNotes.length > 0) && (
         <Row gap="xs" isWrapping style={styles.notes}>
           {item_state && (
             <Badge
@@ -134,7 +134,7 @@ export const EntryRow = memoizeControl(function EntryRow({
             />
           )}
           {backdatingNote && <Badge icon={ClockArrowDown} label={backdatingNote} />}
-          {correctionNotes.map(({ seq, text }) => (
+          {amendmentNotes.map(({ seq, text }) => (
             <Badge key={seq} icon={FileDiff} label={text} tone={seq > entry.seq ? 'warning' : 'neutral'} />
           ))}
         </Row>

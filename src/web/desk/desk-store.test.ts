@@ -6,6 +6,7 @@ import { listLogEntries } from '../../core/logbook/entry-queries';
 import { listCompletions } from '../../domain/desk/list-completions';
 import { isBackdated } from '../../domain/logbook/readable-entry';
 import { toTimestamp } from '../../domain/time/timestamp';
+import { listAmendmentNotes } from '../../i18n/format-entry';
 import { DESK_QUERIES } from '../../server/queries/desk-queries';
 import { createJsonStorage } from '../shared/json-storage';
 import { createDeskStore } from './desk-store';
@@ -59,6 +60,20 @@ test('the logbook, a search and the open entries equal the phone’s after each 
     expect(store.searchResults.getLog().entries).toEqual(await listAllEntries(filter));
     expect(store.openEntries.getList().items.map(({ seq }) => seq)).toEqual(expectedOpenSeqs);
   }
+});
+
+test('a loaded entry is marked once it is reverted, as on the phone', async () => {
+  const { server, client, store, executeCommand, listAllEntries } = await startDesk();
+  await server.checkInTestUnit();
+  await client.synchronize();
+  await executeCommand('revertEntries', { seqs: [2] });
+  await client.synchronize();
+  for (const entries of [store.allEntries.getLog().entries, await listAllEntries()])
+    expect(entries.map((entry) => listAmendmentNotes(entry, 'en'))).toEqual([
+      [],
+      [{ seq: 3, text: 'Undo in no. 3' }],
+      [],
+    ]);
 });
 
 test('the live list is bounded, and paging leaves no gap after a backlog', async () => {

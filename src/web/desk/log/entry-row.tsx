@@ -7,7 +7,7 @@ import type { ListedEntry } from '../../../domain/logbook/open-items';
 import { formatDate, formatTime, isSameDate } from '../../../domain/time/format-time';
 import { deskMessages } from '../../../i18n/desk-messages';
 import { entryMessages } from '../../../i18n/entry-messages';
-import { formatBackdatingNote, formatWriter, listCorrectionNotes } from '../../../i18n/format-entry';
+import { formatBackdatingNote, formatWriter, listAmendmentNotes } from '../../../i18n/format-entry';
 import { logbookMessages } from '../../../i18n/logbook-messages';
 import { openItemMessages } from '../../../i18n/open-item-messages';
 import { usePreferences } from '../../shared/preferences';
@@ -82,7 +82,7 @@ function EntryArticle({ entry, itemState, onOpenDraft }: EntryRowProps): Compone
               {backdatingNote}
             </span>
           )}
-          {listCorrectionNotes(entry, language).map((note) => (
+          {listAmendmentNotes(entry, language).map((note) => (
             <button
               key={note.seq}
               className={`badge ${note.seq > seq ? 'warning' : ''}`}
