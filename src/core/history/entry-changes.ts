@@ -4,6 +4,7 @@ import type { DatabaseReader } from '../database/schema';
 import { getEntryEntities } from '../logbook/get-entry-entities';
 import { findUnits } from '../units/get-unit';
 import { getUnitHistories } from '../units/unit-history-queries';
+import { findReportRedating } from './report-redating';
 import { readRevertibleEntry } from './revertible-entry';
 
 export interface RevertState {
@@ -37,14 +38,19 @@ export async function listEntryFacts(
   );
 }
 
-/** Null for an entry that changes no record. */
+/** Null for an entry that neither changes a record nor re-dates a situation report. */
 export async function getRevertState(
   reader: DatabaseReader,
   deploymentId: string,
   seq: number,
 ): Promise<RevertState | null> {
   const entry = await readRevertibleEntry(reader, deploymentId, seq);
-  if (!entry) return null;
+  if (!entry) {
+    const { revertedBySeqs } = (await findReportRedating(reader, deploymentId, seq)) ?? {};
+    if (!revertedBySeqs) return null;
+    const isRevertible = revertedBySeqs.length === 0;
+    return { isRevertible, separableUnits: [], revertedBySeqs, revertsSeq: null, hasFacts: false };
+  }
   const { revertibleIds, revertedBySeqs, event } = entry;
   const facts = await listEntryFacts(reader, deploymentId, seq);
   const isAtomicEntry = facts.some(({ fact: { value } }) => value.transfer || value.is_task_end);

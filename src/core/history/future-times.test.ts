@@ -68,11 +68,15 @@ test('re-dating can be reverted and repeated with other times', async () => {
     scenario.executeCommand('redateEntries', {
       times: (await scenario.listFutureEntries()).map(({ seq }) => ({ seq, occurred_at: toTestTime(time) })),
     });
+  const getReportTime = async () =>
+    (await findLastReport(scenario.context.database, scenario.deploymentId)).occurred_at;
   await scenario.revertEntries(await redateEntries('11:00'));
+  expect(await getReportTime()).toBe('2026-03-14T12:00:00+01:00');
   await expect(scenario.executeCommand('archiveDeployment', {})).rejects.toMatchObject({
     code: 'future_times_exist',
   });
   await redateEntries('12:00');
+  expect(await getReportTime()).toBe(toTestTime('12:00'));
   await scenario.executeCommand('archiveDeployment', {});
   expect(await scenario.getTask(scenario.task.id)).toMatchObject({ created_at: toTestTime('12:00') });
   expect((await readForceTotals(scenario)).personMin).toBe(36 * 60);

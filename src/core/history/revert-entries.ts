@@ -17,6 +17,7 @@ import { findNewDuplicate } from '../units/find-new-duplicate';
 import { appendDraftEntry } from './append-draft-entry';
 import { createForceQuestions } from './correct-facts';
 import { loadUnits } from './load-draft';
+import { findReportRedating } from './report-redating';
 import { readRevertibleEntry, type RevertibleEntry } from './revertible-entry';
 
 /** A check-in, split, join or voiding is reverted for all its entities, whichever of them was selected. */
@@ -82,6 +83,19 @@ async function appendRevertEntry(
   });
 }
 
+/** Returns whether entry `seq` was an unreverted re-dating of a situation report. */
+async function revertReportRedating(scope: CommandScope, seq: number): Promise<boolean> {
+  const redating = await findReportRedating(scope.transaction, scope.deploymentId, seq);
+  if (!redating || redating.revertedBySeqs.length > 0) return false;
+  const messages = historyLogMessages[scope.language];
+  await scope.appendLogEntry({
+    subject: messages.reverted(redating.subject),
+    text: messages.revertedEntry(seq),
+    event: { type: 'entry_reverted', reverts_seq: seq, changes: [] },
+  });
+  return true;
+}
+
 /** Requires a confirmation if a restored unit, plate or callsign among `units` duplicates a present unit. */
 async function confirmDuplicates(
   scope: CommandScope,
@@ -113,7 +127,10 @@ export const revertEntries = defineCommand({
     let errorCode: 'entry_not_revertible' | 'entry_already_reverted' | null = 'entry_not_revertible';
     for (const seq of [...new Set(seqs)].sort((first, second) => second - first)) {
       const entry = await readRevertibleEntry(scope.transaction, scope.deploymentId, seq);
-      if (!entry) continue;
+      if (!entry) {
+        if (await revertReportRedating(scope, seq)) errorCode = null;
+        continue;
+      }
       await yieldDuringBatch();
       const draft = await buildRevertDraft(scope, entry, selection);
       await yieldDuringBatch();
