@@ -80,9 +80,9 @@ export interface DatabaseSchema {
   /** The open items. `seq` is the latest version of the entry at `original_seq`. */
   open_entries: EntryKey & { original_seq: number };
   log_entry_entities: EntryKey & { entity_id: string };
-  /** `target` is an event's `command_id`, its `resolves_seq` or `reverts_seq` in decimal, the hash of its `origin`, or its type. */
+  /** `target` is an event's `command_id`, its `resolves_seq` or `reverts_seq` in decimal, the hash of its `origin`, a key of its `linked_ids`, or its type. */
   log_relations: EntryKey & {
-    relation_type: 'command_id' | 'resolves_seq' | 'reverts_seq' | 'origin' | 'event_type';
+    relation_type: 'command_id' | 'resolves_seq' | 'reverts_seq' | 'origin' | 'linked_id' | 'event_type';
     target: string;
   };
   /** `resource_count` is set on the keys of categories. */

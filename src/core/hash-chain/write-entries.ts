@@ -64,6 +64,7 @@ export async function indexEntries(
       ['reverts_seq', event.type === 'entry_reverted' && event.reverts_seq],
       ['origin', event.origin?.hash],
       ['event_type', event.type === 'writer_renamed' && event.type],
+      ...Object.keys(event.linked_ids ?? {}).map((id) => ['linked_id', id] as const),
     ] as const;
     for (const [relation_type, target] of relations)
       if (target) relationRows.push({ deployment_id, seq, relation_type, target: String(target) });

@@ -15,6 +15,7 @@ import {
 import { toTestTime } from '../../../test/support/unit-scenario';
 import { chooseAllFields } from '../../domain/identity/combine-records';
 import { listExpectedUnits } from '../announced-units/announced-unit-queries';
+import { executeStationCommand } from '../share/execute-station-command';
 import { applyMerge, previewMerge } from './merge-backup';
 
 const STRENGTH = { leaders: 0, subleaders: 1, crew: 8 };
@@ -166,4 +167,18 @@ test('announcements of both devices are combined, and one whose unit arrived on 
   expect((await listExpectedUnits(spare.context.database, deploymentId, { limit: 10 })).items).toMatchObject([
     { callsign: 'Heros 1', contact_name: 'Jo Driver', formation: 'Zug 2', crew: 5 },
   ]);
+});
+
+test("a station's command that names the first phone's id applies to the combined unit", async () => {
+  const { first, spare, deploymentId, fileId, deviceId } = await setUpDuplicateUnit(DUPLICATE);
+  await mergeEntries(first, spare);
+  spare.setTime('16:00');
+  await executeStationCommand(spare.context, 'terminal', {
+    command_id: 'a'.repeat(32),
+    command_name: 'checkOutUnits',
+    deployment_id: deploymentId,
+    station: { id: 'gate', name: 'North gate', operator_name: 'Robin Test' },
+    input: { unit_ids: [fileId] },
+  });
+  expect(await spare.getUnit(deviceId)).toMatchObject({ checked_out_at: toTestTime('16:00') });
 });
