@@ -1,6 +1,7 @@
 import { getBaseLanguage, getRegion, type Language } from '../language';
 import { getSeededKey } from '../organizations/organization';
-import { VEHICLE_PRESETS } from './vehicle-presets';
+import { PERSONNEL_CATEGORY } from '../units/resource-counts';
+import { findVehiclePresets, VEHICLE_PRESETS, type VehiclePreset } from './vehicle-presets';
 
 type TypesByOrganizationKey = Readonly<Record<string, readonly string[]>>;
 
@@ -106,4 +107,12 @@ export function listRegionalVehicleTypes(language: Language, organizationId?: st
   if (region === 'germany' || getBaseLanguage(language) === 'de')
     return [...(GERMAN_TYPES_BY_KEY[key] ?? MIXED_TYPES), ...listCountryTypes('DE')];
   return [...NEUTRAL_MIXED_TYPES, ...NEUTRAL_SUPPORT_TYPES];
+}
+
+/** The region's types that a request can require, each with its preset. */
+export function listRequestableTypes(language: Language): { vehicleType: string; preset: VehiclePreset }[] {
+  return [...new Set(listRegionalVehicleTypes(language))].flatMap((vehicleType) => {
+    const [preset] = findVehiclePresets(vehicleType);
+    return preset && preset.category !== PERSONNEL_CATEGORY ? { vehicleType, preset } : [];
+  });
 }

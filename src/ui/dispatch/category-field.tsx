@@ -4,9 +4,8 @@ import { joinTextParts } from '../../domain/join-text-parts';
 import type { Language } from '../../domain/language';
 import type { TaskFormValues } from '../../domain/tasks/task-form';
 import { PERSONNEL_CATEGORY } from '../../domain/units/resource-counts';
-import { listRegionalVehicleTypes } from '../../domain/vehicles/regional-vehicle-types';
+import { listRequestableTypes } from '../../domain/vehicles/regional-vehicle-types';
 import {
-  findVehiclePresets,
   getCategoryName,
   getVehicleTypeName,
   VEHICLE_PRESETS,
@@ -39,19 +38,15 @@ function listOptions(language: Language): CategoryOption[] {
       joinPresetNames(VEHICLE_PRESETS.filter((preset) => preset.category === category)),
     ].join(' '),
   }));
-  const typeOptions = [...new Set(listRegionalVehicleTypes(language))].flatMap((vehicleType) => {
-    const [preset] = findVehiclePresets(vehicleType);
-    if (!preset || preset.category === PERSONNEL_CATEGORY) return [];
-    return {
-      value: { category: preset.category, vehicleType },
-      label: vehicleType,
-      description: joinTextParts([
-        getVehicleTypeName(vehicleType, language),
-        getCategoryName(preset.category, language),
-      ]),
-      keywords: joinPresetNames([preset]),
-    };
-  });
+  const typeOptions = listRequestableTypes(language).map(({ vehicleType, preset }) => ({
+    value: { category: preset.category, vehicleType },
+    label: vehicleType,
+    description: joinTextParts([
+      getVehicleTypeName(vehicleType, language),
+      getCategoryName(preset.category, language),
+    ]),
+    keywords: joinPresetNames([preset]),
+  }));
   const anyOption = {
     value: { category: null, vehicleType: null },
     label: dispatchMessages[language].anyCategory,

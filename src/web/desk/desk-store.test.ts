@@ -13,6 +13,7 @@ import { createDeskStore } from './desk-store';
 import { createCorrectionDraft, createEntryDraft, createRequestDraft, editDraft } from './drafts/draft';
 import { buildDraftCommand, restoreDraft } from './drafts/draft-commands';
 import { createDraftStore } from './drafts/draft-store';
+import { listKindOptions, parseKindValue } from './drafts/required-kinds';
 
 async function startDesk() {
   const server = await startTestServer();
@@ -110,6 +111,20 @@ test('a request reaches the phone, and is listed before the other tasks', async 
   expect(store.openTasks.getList().items).toMatchObject([
     { title: '3 Pumps', missing_count: 3, due_at: '2025-03-14T14:00:00+01:00' },
     { title: 'Sandbags', missing_count: 0, unit_labels: ['#1 Florian 1'] },
+  ]);
+});
+
+test('a request can require a vehicle type', async () => {
+  const { client, store } = await startDesk();
+  for (const selectedLabel of ['Excavator', 'Pumps']) {
+    const [value] = listKindOptions('en-US').find(([, label]) => label === selectedLabel);
+    const draft = typeValues(createRequestDraft(), { required_count: '3', ...parseKindValue(value) });
+    client.enqueueCommand(buildDraftCommand(draft, createDraftContext()));
+  }
+  await client.synchronize();
+  expect(store.openTasks.getList().items).toMatchObject([
+    { title: '3 × Excavator', required_vehicle_type: 'Excavator' },
+    { title: '3 Pumps', required_vehicle_type: null },
   ]);
 });
 

@@ -40,7 +40,7 @@ interface DraftContext {
 /** Example: `3 Pumps`. It is the default title. */
 export function formatRequiredResources(values: RequestDraft['values'], language: Language): string {
   const required_count = Number(values.required_count) || null;
-  return formatTaskTitle({ required_count, required_category: values.required_category }, language);
+  return formatTaskTitle({ ...values, required_count }, language);
 }
 
 function buildEntryCommand(draft: EntryDraft, { deploymentId, clock, language }: DraftContext): CommandDraft {

@@ -30,7 +30,13 @@ export interface EntryDraft extends BaseDraft {
 }
 
 type RequestField =
-  'title' | 'required_count' | 'required_category' | 'destination' | 'requester' | 'description';
+  | 'title'
+  | 'required_count'
+  | 'required_category'
+  | 'required_vehicle_type'
+  | 'destination'
+  | 'requester'
+  | 'description';
 
 export interface RequestDraft extends BaseDraft {
   kind: 'request';
@@ -74,6 +80,7 @@ export function createRequestDraft(): RequestDraft {
       title: '',
       required_count: '',
       required_category: '',
+      required_vehicle_type: '',
       destination: '',
       requester: '',
       description: '',

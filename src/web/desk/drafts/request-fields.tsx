@@ -1,7 +1,6 @@
 /** @jsxImportSource preact */
 import type { ComponentChildren } from 'preact';
 import { listCompletions } from '../../../domain/desk/list-completions';
-import { CATEGORY_IDS, getCategoryName } from '../../../domain/vehicles/vehicle-presets';
 import { deskMessages } from '../../../i18n/desk-messages';
 import { entryMessages } from '../../../i18n/entry-messages';
 import { taskLogMessages } from '../../../i18n/task-log-messages';
@@ -15,15 +14,13 @@ import { ControlField } from './control-field';
 import { getEventTime, type RequestDraft } from './draft';
 import { formatRequiredResources } from './draft-commands';
 import { bindField, type FieldsProps } from './field-binding';
+import { listKindOptions, parseKindValue } from './required-kinds';
 
 export function RequestFields(props: FieldsProps<RequestDraft>): ComponentChildren {
   const { draft, errors, onChange } = props;
   const { store, clock, language } = useDesk();
   const messages = deskMessages[language];
   const { fields, priorities } = taskLogMessages[language];
-  const categoryOptions = CATEGORY_IDS.map((id) => [id, getCategoryName(id, language)] as const).sort(
-    ([, first], [, second]) => first.localeCompare(second, language),
-  );
   return (
     <>
       <TextField
@@ -39,8 +36,9 @@ export function RequestFields(props: FieldsProps<RequestDraft>): ComponentChildr
         />
         <SelectField
           label={fields.required_category}
-          options={[['', messages.anyCategory], ...categoryOptions]}
-          {...bindField(props, 'required_category')}
+          options={[['', messages.anyCategory], ...listKindOptions(language)]}
+          value={draft.values.required_vehicle_type || draft.values.required_category}
+          onChange={(value) => onChange({ values: { ...draft.values, ...parseKindValue(value) } })}
         />
       </div>
       <div className="columns">
