@@ -152,6 +152,18 @@ test('a correction is not applied to the same seq of another deployment', async 
   );
 });
 
+test('a draft that the storage refuses is reported until it is stored', () => {
+  let localStorage = null;
+  const drafts = createDraftStore(createJsonStorage(() => localStorage));
+  const draft = typeValues(createEntryDraft(), { text: 'Dike' });
+  expect(drafts.getState().isPersisted).toBe(true);
+  drafts.setActiveDraft(draft);
+  expect(drafts.getState()).toMatchObject({ activeDraft: draft, isPersisted: false });
+  localStorage = createTestBrowser().localStorage;
+  drafts.setActiveDraft(draft);
+  expect(drafts.getState()).toMatchObject({ activeDraft: draft, isPersisted: true });
+});
+
 test('a draft that one tab saves leaves the other tab’s form', () => {
   const storage = createJsonStorage(() => null);
   const firstTab = createDraftStore(storage);

@@ -3,6 +3,7 @@ import { PenLine } from 'lucide-preact';
 import type { ComponentChildren } from 'preact';
 import { useState } from 'preact/hooks';
 import { deskMessages } from '../../../i18n/desk-messages';
+import { Banner } from '../../shared/banner';
 import { useStoreState } from '../../shared/use-store-state';
 import type { CommandDraft } from '../../station/queue/queue-entry';
 import { useDesk } from '../use-desk';
@@ -42,7 +43,7 @@ export function DraftPanel(): ComponentChildren {
   const messages = deskMessages[language];
   useStoreState(drafts);
   // Read on each poll, because a change in another tab notifies no subscriber.
-  const { activeDraft, inactiveDrafts } = drafts.getState();
+  const { activeDraft, inactiveDrafts, isPersisted } = drafts.getState();
   const [lastCommandId, setLastCommandId] = useState<string | null>(null);
   const [lastValues, setLastValues] = useState(() => createEntryDraft().values);
   const createNextDraft = ({ medium } = lastValues): Draft => createEntryDraft({ medium });
@@ -67,6 +68,11 @@ export function DraftPanel(): ComponentChildren {
         />
         <NewDraftButton label={messages.draftKinds.request} shortcut="F8" createDraft={createRequestDraft} />
       </div>
+      {!isPersisted && (
+        <Banner tone="warning" title={messages.draftStorageFailed}>
+          {messages.draftStorageFailedHint}
+        </Banner>
+      )}
       {inactiveDrafts.map((draft) => (
         <button
           key={draft.id}

@@ -9,6 +9,8 @@ interface DraftState {
   activeDraft: Draft;
   /** Unfinished drafts, for example a message that a more urgent one interrupted. */
   inactiveDrafts: Draft[];
+  /** False if full or disabled storage has refused a draft, which would be lost with the tab. */
+  isPersisted: boolean;
 }
 
 /** Each draft with typed content has its own storage key, so that no form and no tab replaces another's text. */
@@ -42,7 +44,11 @@ export function createDraftStore(storage: JsonStorage): DraftStore {
       // Another tab can have edited, saved or discarded the same draft.
       if (hasTypedContent(activeDraft))
         activeDraft = drafts.find(({ id }) => id === activeDraft.id) ?? createEntryDraft();
-      return { activeDraft, inactiveDrafts: drafts.filter(({ id }) => id !== activeDraft.id) };
+      return {
+        activeDraft,
+        inactiveDrafts: drafts.filter(({ id }) => id !== activeDraft.id),
+        isPersisted: drafts.every(({ id }) => storage.isPersisted(KEY_PREFIX + id)),
+      };
     },
     setActiveDraft,
     replaceActiveDraft(nextDraft) {
