@@ -24,6 +24,8 @@ export const vehicleSchema = z.object({
   is_trailer: z.boolean().optional(),
 });
 
+const SCALAR_FIELDS = ['callsign', ...RANKS, ...OPTIONAL_FIELDS, 'available_until'] as const;
+
 /** The fields that describe a unit, for a check-in and for an edit. The first vehicle is flat, as in the LAN API. */
 export const unitDetailsSchema = z
   .object({
@@ -39,7 +41,7 @@ export const unitDetailsSchema = z
       )
       .pipe(z.array(vehicleSchema))
       .default([]),
-    ...pickFieldSchemas(['callsign', ...RANKS, ...OPTIONAL_FIELDS, 'available_until']),
+    ...pickFieldSchemas(SCALAR_FIELDS),
   })
   .refine((strength: Strength) => getStrengthTotal(strength) >= 1, {
     ...createIssueOptions('strength_empty'),
