@@ -30,7 +30,7 @@ export const archiveMessages = defineMessages({
     shareHash: 'Share master hash',
     successorTitle: 'Successor deployment',
     successorExplanation: (name: string) =>
-      `For a later addition, or after archiving by mistake. “${name}” stays sealed; the new deployment cites its master hash. The first successor also takes over unfilled requests and announced units.`,
+      `For a later addition, or after archiving by mistake. “${name}” stays sealed; the new deployment cites its master hash. The first successor also takes over unfilled requests, announced units and open entries.`,
     existingSuccessor: (name: string) => `“${name}” already continues this deployment.`,
     open: 'Open',
     name: 'Name',
@@ -69,7 +69,7 @@ export const archiveMessages = defineMessages({
     shareHash: 'Master-Hash teilen',
     successorTitle: 'Folgeeinsatz',
     successorExplanation: (name) =>
-      `Für spätere Ergänzungen oder nach versehentlichem Archivieren. „${name}“ bleibt versiegelt; der neue Einsatz verweist auf dessen Master-Hash. Der erste Folgeeinsatz übernimmt außerdem offene Anforderungen und angekündigte Einheiten.`,
+      `Für spätere Ergänzungen oder nach versehentlichem Archivieren. „${name}“ bleibt versiegelt; der neue Einsatz verweist auf dessen Master-Hash. Der erste Folgeeinsatz übernimmt außerdem offene Anforderungen, angekündigte Einheiten und offene Einträge.`,
     existingSuccessor: (name) => `„${name}“ setzt diesen Einsatz bereits fort.`,
     open: 'Öffnen',
     name: 'Name',
