@@ -33,6 +33,14 @@ export function createTimeSlicer(signal?: AbortSignal): TimeSlicer {
   };
 }
 
+/** The returned function yields once the time slice has expired, but never delays a batch whose `stepCount` is 1. */
+export function createBatchYield(stepCount: number, signal?: AbortSignal): () => Promise<void> {
+  const slicer = createTimeSlicer(signal);
+  return async () => {
+    if (stepCount > 1 && slicer.isExpired()) await slicer.yieldToEventLoop();
+  };
+}
+
 /** Maps a step's progress into the range `start` to `end` of the whole operation. */
 export function scaleProgress(
   { onProgress, signal }: ProgressOptions,

@@ -6,7 +6,7 @@ import { HistoryDraft, type UnitDraft } from '../../domain/history/history-draft
 import { revertSchema, type RevertSelection } from '../../domain/history/history-schemas';
 import { retractChange } from '../../domain/history/retract-change';
 import { joinTextParts } from '../../domain/join-text-parts';
-import { createTimeSlicer } from '../../domain/progress';
+import { createBatchYield } from '../../domain/progress';
 import { findTransition } from '../../domain/units/unit-history';
 import { getUnitLabel } from '../../domain/units/unit-labels';
 import { historyLogMessages } from '../../i18n/history-log-messages';
@@ -119,10 +119,7 @@ export const revertEntries = defineCommand({
   scope: 'deployment',
   accessLevel: 'terminal',
   async handleCommand(scope, { seqs, ...selection }) {
-    const slicer = createTimeSlicer(scope.progress.signal);
-    async function yieldDuringBatch(): Promise<void> {
-      if (seqs.length > 1 && slicer.isExpired()) await slicer.yieldToEventLoop();
-    }
+    const yieldIfExpired = createBatchYield(seqs.length, scope.progress.signal);
     const revertedIds = new Set<string>();
     let errorCode: 'entry_not_revertible' | 'entry_already_reverted' | null = 'entry_not_revertible';
     for (const seq of [...new Set(seqs)].sort((first, second) => second - first)) {
@@ -131,18 +128,18 @@ export const revertEntries = defineCommand({
         if (await revertReportRedating(scope, seq)) errorCode = null;
         continue;
       }
-      await yieldDuringBatch();
+      await yieldIfExpired();
       const draft = await buildRevertDraft(scope, entry, selection);
-      await yieldDuringBatch();
+      await yieldIfExpired();
       errorCode &&= draft.changes.size > 0 ? null : 'entry_already_reverted';
       await appendRevertEntry(scope, draft, entry);
-      await yieldDuringBatch();
+      await yieldIfExpired();
       await confirmDuplicates(
         scope,
         draft.listUnits().filter(({ change }) => change),
         revertedIds,
       );
-      await yieldDuringBatch();
+      await yieldIfExpired();
     }
     if (errorCode)
       throw new AppError(errorCode, `seqs=${seqs.join()} have no surviving change in the selection`);

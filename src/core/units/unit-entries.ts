@@ -1,6 +1,6 @@
 import { splitIntoChunks } from '../../domain/collections';
 import { HistoryDraft, type UnitDraft } from '../../domain/history/history-draft';
-import { createTimeSlicer } from '../../domain/progress';
+import { createBatchYield } from '../../domain/progress';
 import { resolveEventTime } from '../../domain/time/event-time';
 import type { Timestamp } from '../../domain/time/timestamp';
 import type { ChangeTime } from '../../domain/units/change-times';
@@ -62,17 +62,18 @@ export async function appendUnitEntries(
   changeUnits: (units: UnitDraft[]) => Promise<void> | void,
 ): Promise<void> {
   const { signal, onProgress } = scope.progress;
-  const slicer = createTimeSlicer(signal);
   const chunks = splitIntoChunks(
     await getUnits(scope.transaction, scope.deploymentId, unitIds),
     MAX_UNITS_PER_ENTRY,
   );
+  const yieldIfExpired = createBatchYield(chunks.length, signal);
   for (const [index, rows] of chunks.entries()) {
-    if (chunks.length > 1 && slicer.isExpired()) await slicer.yieldToEventLoop();
+    await yieldIfExpired();
     const draft = new HistoryDraft();
     const units = await loadUnitRows(scope, draft, rows);
-    if (chunks.length > 1 && slicer.isExpired()) await slicer.yieldToEventLoop();
+    await yieldIfExpired();
     await changeUnits(units);
+    await yieldIfExpired();
     // A correction of a split-off unit can change only its parent.
     const subjectUnits = units.some(({ change }) => change) ? units : draft.listUnits();
     await appendUnitEntry(
@@ -83,4 +84,5 @@ export async function appendUnitEntries(
     );
     onProgress?.((index + 1) / chunks.length);
   }
+  await yieldIfExpired();
 }
