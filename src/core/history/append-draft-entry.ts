@@ -2,10 +2,13 @@ import { STATUS_FIELDS } from '../../domain/history/arrival-fact';
 import type { HistoryDraft, UnitDraft } from '../../domain/history/history-draft';
 import { joinTextParts } from '../../domain/join-text-parts';
 import type { LogEvent } from '../../domain/log/log-entry';
+import { createBatchYield } from '../../domain/progress';
 import type { CommandScope } from '../commands/command-transaction';
 import type { LogEntryDraft } from '../hash-chain/append-log-entry';
 import { describeCorrections, describeUnitChange } from './describe-draft';
 import { resolveValidDraft, type BlockerErrorOptions } from './resolve-draft';
+
+const UNITS_PER_TIME_SLICE = 25;
 
 export interface DraftEntry extends BlockerErrorOptions, Omit<LogEntryDraft, 'text' | 'event'> {
   event: Omit<LogEvent, 'changes'>;
@@ -33,7 +36,9 @@ export async function appendDraftEntry(
 ): Promise<void> {
   const { event, text, subjectTaskId, getRemark, fieldPath, mapErrorCode, ...content } = entry;
   if (draft.changes.size === 0) return;
+  const yieldIfExpired = createBatchYield(Math.ceil(draft.units.size / UNITS_PER_TIME_SLICE));
   await resolveValidDraft(scope, draft, { fieldPath, mapErrorCode });
+  await yieldIfExpired();
   const unitLines = draft.listUnits().flatMap((unit) => {
     const remark = unit.change && getRemark?.(unit);
     return remark || hasStatusLine(unit)
