@@ -13,6 +13,7 @@ const SOURCE_PATHS = [
   'assets',
   'dev',
   'index.ts',
+  'metro.config.js',
   'package-lock.json',
   'plugins',
   'scripts',

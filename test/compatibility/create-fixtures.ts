@@ -24,6 +24,8 @@ import {
   saveMealPlan,
 } from '../support/commands';
 import { FIXTURE_PASSWORD, FIXTURE_PIN } from './fixture-credentials';
+import { readStayMinutes } from './read-stay-minutes';
+import { seedUnitFacts } from './seed-unit-facts';
 
 /** Writes every entity type and every kind of entry. */
 async function seedDeployment(context, name, nextWriter) {
@@ -88,13 +90,13 @@ async function createFixtures(outputDirectory) {
   const secondWriter = await createProfile(context, { name: 'Kim Beispiel' });
 
   const anonymisedId = await seedDeployment(context, 'Storm', secondWriter);
-  // The fake clock has passed the idle timeout.
-  lock.recordUserActivity();
+  // The fake clock passes the idle timeout.
+  await seedUnitFacts(context, anonymisedId, lock.recordUserActivity);
   await archiveDeployment(context, anonymisedId, {});
   await anonymiseDeployment(context, anonymisedId);
   const activeId = await seedDeployment(context, 'Flood', firstWriter);
+  await seedUnitFacts(context, activeId, lock.recordUserActivity);
 
-  lock.recordUserActivity();
   // The station's file gets one segment before the last entry and one after it.
   const phone = { context, deploymentId: activeId };
   const station = createBackupStation(phone);
@@ -119,6 +121,10 @@ async function createFixtures(outputDirectory) {
   for (const [name, { uri }] of Object.entries(filesByName))
     copyFileSync(uri, path.join(outputDirectory, name));
   writeFileSync(path.join(outputDirectory, 'expected-rows.json'), await formatExpectedRows(context));
+  writeFileSync(
+    path.join(outputDirectory, 'expected-minutes.json'),
+    JSON.stringify(await readStayMinutes(context), null, 2),
+  );
   await lock.lock();
   await ports.fileStore.deleteCachedFiles();
 }

@@ -15,6 +15,7 @@ import { createTestPorts, openTestContext } from '../support/test-context';
 import { startLockController } from '../support/test-lock';
 import { decryptWithNodeCrypto } from './decrypt-with-node-crypto';
 import { FIXTURE_PASSWORD, FIXTURE_PIN } from './fixture-credentials';
+import { readStayMinutes } from './read-stay-minutes';
 
 const FIXTURE_DIRECTORY = path.join(import.meta.dirname, '../fixtures');
 const LOG_FILE_NAMES = ['logbook.json', 'anonymised-logbook.json'];
@@ -22,7 +23,7 @@ const LOG_FILE_NAMES = ['logbook.json', 'anonymised-logbook.json'];
 const VERSIONS = readdirSync(FIXTURE_DIRECTORY).flatMap(
   (name) => Number(/^version-(\d+)$/.exec(name)?.[1]) || [],
 );
-const LIVE_BACKUP_VERSIONS = VERSIONS.filter((version) => version >= 2);
+const VERSIONS_FROM_2 = VERSIONS.filter((version) => version >= 2);
 
 const getFixturePath = (version, name) => path.join(FIXTURE_DIRECTORY, `version-${version}`, name);
 const readFixture = (version, name) => readFileSync(getFixturePath(version, name));
@@ -81,6 +82,12 @@ test.each(VERSIONS)(
   },
 );
 
+test.each(VERSIONS_FROM_2)('the facts of version %i give the minutes that it reported', async (version) => {
+  expect(await readStayMinutes(await unlockFixtureDevice(version))).toEqual(
+    JSON.parse(readFixture(version, 'expected-minutes.json')),
+  );
+});
+
 test.each(VERSIONS)('the version %i backup restores @req:backup', async (version) => {
   await expectFixtureData(
     await restoreOnEmptyDevice(readFixture(version, 'backup.brm')),
@@ -109,7 +116,7 @@ test.each(VERSIONS)(
   },
 );
 
-test.each(LIVE_BACKUP_VERSIONS)(
+test.each(VERSIONS_FROM_2)(
   "a station's version %i file restores, and node:crypto alone decrypts it",
   async (version) => {
     const expectedEntries = readExportedEntries(version, 'logbook.json');
@@ -122,7 +129,7 @@ test.each(LIVE_BACKUP_VERSIONS)(
   },
 );
 
-test.each(LIVE_BACKUP_VERSIONS)('the version %i database keeps its backup password', async (version) => {
+test.each(VERSIONS_FROM_2)('the version %i database keeps its backup password', async (version) => {
   const context = await unlockFixtureDevice(version);
   const bytes = readFileSync((await createBackup(context, null)).uri);
   expect((await previewBytes(context, bytes, FIXTURE_PASSWORD)).plans).toHaveLength(2);
