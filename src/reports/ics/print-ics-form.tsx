@@ -7,6 +7,7 @@ import type { Timestamp } from '../../domain/time/timestamp';
 import { icsMessages } from '../../i18n/ics-messages';
 import { printSnapshotDocument } from '../parts/print-report';
 import { Tiles, type Tile } from '../parts/tiles';
+import { appendClosing } from '../pdf/append-closing';
 import type { PdfDocument } from '../pdf/pdf-document';
 import type { ReportScope } from '../report-scope';
 
@@ -49,6 +50,6 @@ export async function printIcsForm(scope: ReportScope, form: IcsForm): Promise<E
       { label: icsMessages.incidentName, value: <b>{snapshot.deployment.name}</b>, width: 'half' },
       ...form.tiles,
     ],
-    blocks: [...form.blocks, preparedBy],
+    blocks: appendClosing(form.blocks, preparedBy),
   });
 }

@@ -7,6 +7,7 @@ import { reportMessages } from '../../i18n/report-messages';
 import { listTimeRangeTiles, printReport } from '../parts/print-report';
 import { SignatureLines } from '../parts/signature-lines';
 import { createStrengthOverview } from '../parts/strength-overview';
+import { appendClosing } from '../pdf/append-closing';
 import type { ReportScope } from '../report-scope';
 import { createEntryTable } from './entry-table';
 import { createIntegrityBlocks } from './integrity-blocks';
@@ -17,13 +18,13 @@ export async function printLogbook(scope: ReportScope): Promise<ExportContent> {
   const messages = logbookReportMessages[language];
   const selection = selectEntries(snapshot.entries, options);
   const isExcerpt = Boolean(from ?? until);
-  const integrityStart = (
+  const closing = (
     <>
       {isExcerpt && <p className="note">{messages.excerptNote(selection.length, snapshot.entries.length)}</p>}
       <SignatureLines language={language} />
-      <h1 className="new-page">{messages.integrityTitle}</h1>
     </>
   );
+  const integrityHeading = <h1 className="new-page">{messages.integrityTitle}</h1>;
   return printReport(scope, {
     title: messages.logbookTitle,
     subtitle: isExcerpt ? reportMessages[language].excerpt : undefined,
@@ -33,8 +34,8 @@ export async function printLogbook(scope: ReportScope): Promise<ExportContent> {
         await collectStays(snapshot, { from, until }, scope.progress.signal),
         language,
       ),
-      createEntryTable(scope, selection),
-      integrityStart,
+      ...appendClosing([createEntryTable(scope, selection)], closing),
+      integrityHeading,
       ...(await createIntegrityBlocks(snapshot, selection, language)),
     ],
   });

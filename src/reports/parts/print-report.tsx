@@ -8,6 +8,7 @@ import { formatDateTime, formatUtcOffset } from '../../domain/time/format-time';
 import type { Timestamp } from '../../domain/time/timestamp';
 import { reportMessages } from '../../i18n/report-messages';
 import { formatZonedTime } from '../format-values';
+import { appendClosing } from '../pdf/append-closing';
 import type { PdfDocument } from '../pdf/pdf-document';
 import { printPdf } from '../pdf/print-pdf';
 import type { ReportScope } from '../report-scope';
@@ -97,6 +98,6 @@ export function printReport(scope: ReportScope, { extraTiles = [], ...report }: 
     ...report,
     language,
     tiles: [...listDeploymentTiles(scope.snapshot, language), ...extraTiles],
-    blocks: [...report.blocks, signatures],
+    blocks: appendClosing(report.blocks, signatures),
   });
 }

@@ -14,7 +14,7 @@ export interface TableColumn {
 export interface TableRow {
   /** With fewer cells than columns, the first cell spans the difference. */
   cells: readonly ComponentChildren[];
-  variant?: 'group' | 'detail' | 'total' | 'alarm' | 'blank' | 'compact';
+  variant?: 'group' | 'detail' | 'total' | 'alarm' | 'blank' | 'compact' | 'closing';
 }
 
 /** A table of any length: it continues across print calls, and `rows` is consumed as they are printed. */
@@ -43,4 +43,12 @@ export interface PdfDocument {
   /** Stamped on every page. */
   chain?: ChainState;
   blocks: readonly ReportBlock[];
+}
+
+export function isTable(block: ReportBlock): block is ReportTable {
+  return 'columns' in block;
+}
+
+export function countTableRows({ rows, rowCount }: ReportTable): number {
+  return rowCount ?? (Array.isArray(rows) ? rows.length : 0);
 }

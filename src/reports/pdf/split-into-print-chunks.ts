@@ -1,6 +1,6 @@
 import { renderToString } from 'preact-render-to-string';
 import type { TimeSlicer } from '../../domain/progress';
-import type { ReportBlock, ReportTable } from './pdf-document';
+import { countTableRows, isTable, type ReportBlock } from './pdf-document';
 import { renderTableHeading, renderTableRow, renderTableStart, TABLE_END_HTML } from './render-html';
 
 // A print view needs about 200 kB of memory for each row.
@@ -13,20 +13,12 @@ export interface PrintChunk {
   completedFraction: number;
 }
 
-function isTable(block: ReportBlock): block is ReportTable {
-  return 'columns' in block;
-}
-
-function countRows({ rows, rowCount }: ReportTable): number {
-  return rowCount ?? (Array.isArray(rows) ? rows.length : 0);
-}
-
 /** Renders `blocks` lazily, as HTML bodies that are each small enough for one print call. */
 export async function* splitIntoPrintChunks(
   blocks: readonly ReportBlock[],
   slicer: TimeSlicer,
 ): AsyncGenerator<PrintChunk> {
-  const totalRowCount = blocks.filter(isTable).reduce((sum, table) => sum + countRows(table), 0);
+  const totalRowCount = blocks.filter(isTable).reduce((sum, table) => sum + countTableRows(table), 0);
   let completedRowCount = 0;
   let chunkRowCount = 0;
   let html = '';
@@ -53,7 +45,7 @@ export async function* splitIntoPrintChunks(
     html += renderTableHeading(block) + renderTableStart(block);
     let isEmpty = true;
     for await (const row of block.rows) {
-      if (!isEmpty && isChunkFull()) {
+      if (!isEmpty && row.variant !== 'closing' && isChunkFull()) {
         html += TABLE_END_HTML;
         yield takeChunk();
         html = renderTableStart(block);

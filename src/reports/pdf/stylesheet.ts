@@ -84,6 +84,8 @@ tr.blank td:first-child { border-left: 0.5pt solid ${BORDER_COLOR}; }
 .grid tr > :first-child { border-left: 0.5pt solid ${BORDER_COLOR}; }
 .grid th { font-size: 6.5pt; letter-spacing: 0; }
 .grid td, .grid tr.detail td, .grid .note { font-size: 7.5pt; font-family: ${CONDENSED_FONTS}; }
+tr.closing { break-before: avoid; }
+tbody tr.closing td:first-child { padding: 0; border-width: 0.5pt 0 0; }
 
 .running-header { display: flex; align-items: baseline; padding-top: 1pt; font-size: 8pt; white-space: nowrap; }
 .running-header > * { margin-right: 6pt; }
