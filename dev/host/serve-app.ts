@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import path from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setTimeout as waitForDuration } from 'node:timers/promises';
 import { spawnExpo } from './expo-cli';
 import { findFreePort } from './find-free-port';
 import { createNodePorts } from './node-ports';
@@ -14,7 +14,7 @@ async function waitForResponse(url: string): Promise<Response> {
   for (;;) {
     const response = await fetch(url).catch(() => null);
     if (response) return response;
-    await sleep(POLL_INTERVAL_MS);
+    await waitForDuration(POLL_INTERVAL_MS);
   }
 }
 

@@ -1,5 +1,5 @@
 import { AppError } from './errors/app-error';
-import { sleep } from './sleep';
+import { waitForDuration } from './wait-for-duration';
 
 /** Options of every long-running operation. */
 export interface ProgressOptions {
@@ -26,7 +26,7 @@ export function createTimeSlicer(signal?: AbortSignal): TimeSlicer {
   return {
     isExpired: () => signal?.aborted === true || performance.now() > deadline,
     async yieldToEventLoop() {
-      await sleep(0);
+      await waitForDuration(0);
       throwIfCancelled(signal);
       deadline = performance.now() + TIME_SLICE_MS;
     },

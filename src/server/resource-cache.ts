@@ -1,6 +1,6 @@
 import type { CoreContext } from '../core/context';
 import type { TableName } from '../core/database/schema';
-import { sleep } from '../domain/sleep';
+import { waitForDuration } from '../domain/wait-for-duration';
 import { createTextResponse, type HttpResponse } from './http/http-message';
 
 const MAX_RESOURCE_COUNT = 32;
@@ -71,7 +71,7 @@ export function createResourceCache({ ports }: CoreContext): ResourceCache {
   ): Promise<Resource<unknown>> {
     entry.status = 'scheduled';
     const delayMs = entry.nextLoadMs - performance.now();
-    if (delayMs > 0) await sleep(delayMs);
+    if (delayMs > 0) await waitForDuration(delayMs);
 
     const startMs = performance.now();
     const now = ports.clock.getNow();

@@ -1,4 +1,4 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setTimeout as waitForDuration } from 'node:timers/promises';
 import { expect, vi } from 'vitest';
 import { createProcessScope } from './browser-process';
 
@@ -22,7 +22,7 @@ function findClickPoint(text) {
 }
 
 function applyDriverTimeout(promise, operationName) {
-  const timeout = sleep(DRIVER_TIMEOUT_MS, null, { ref: false }).then(() => {
+  const timeout = waitForDuration(DRIVER_TIMEOUT_MS, null, { ref: false }).then(() => {
     throw new Error(`Driver timeout: operation=${operationName} exceeded ${DRIVER_TIMEOUT_MS} ms`);
   });
   return Promise.race([promise, timeout]);

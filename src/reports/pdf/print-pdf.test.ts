@@ -1,7 +1,7 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setTimeout as waitForDuration } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { readPdfPages } from '../../../test/support/read-pdf';
 import { createTestPorts, openTestContext, START_TIME } from '../../../test/support/test-context';
@@ -52,7 +52,7 @@ test.each([
     callCount++;
     const isSecondChunk = html.includes('row1000.');
     if (isSecondChunk && code === 'cancelled') controller.abort();
-    await sleep(50);
+    await waitForDuration(50);
     if (isSecondChunk && code === 'print_failed') throw new Error('Out of memory');
     return pdf.save();
   }

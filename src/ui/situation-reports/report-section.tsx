@@ -100,7 +100,10 @@ export const ReportSection = memoizeControl(function ReportSection({
         <Columns>
           <Button label={messages.resetSection} onPress={() => void resetSection()} />
           {outdatedLines.length > 0 && (
-            <Button label={messages.keepWording} onPress={() => field.onChange(detachRewrittenLines(edit))} />
+            <Button
+              label={messages.keepEditedText}
+              onPress={() => field.onChange(detachRewrittenLines(edit))}
+            />
           )}
         </Columns>
       )}

@@ -1,3 +1,3 @@
-export function sleep(durationMs: number): Promise<void> {
+export function waitForDuration(durationMs: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, durationMs));
 }
