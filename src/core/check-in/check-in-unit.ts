@@ -12,7 +12,6 @@ import { defineCommand } from '../commands/define-command';
 import { toUnit } from '../database/row-mappers';
 import type { DatabaseReader } from '../database/schema';
 import { assertAfterPreviousStay } from '../units/adjacent-stays';
-import { getUnit } from '../units/get-unit';
 import { getNextNumber } from '../units/next-number';
 import { createDuplicateError } from './find-duplicate-unit';
 import { resolveCheckInLinks } from './resolve-check-in-links';
@@ -33,13 +32,11 @@ export async function findUnitByIdempotencyKey(
 }
 
 /** `checkInUnit` inside another command. */
-export async function appendCheckInEntry(scope: CommandScope, input: CheckIn): Promise<Unit> {
+export async function appendCheckInEntry(scope: CommandScope, input: CheckIn): Promise<void> {
   const { previous_unit_id, announced_unit_id, distinct_unit_ids, is_prefilled, ...checkIn } = input;
   const { idempotency_key, occurred_at, confirm_duplicate, station_name, ...details } = checkIn;
   const { transaction, deploymentId } = scope;
-  const earlierUnit =
-    idempotency_key && (await findUnitByIdempotencyKey(transaction, deploymentId, idempotency_key));
-  if (earlierUnit) return earlierUnit;
+  if (idempotency_key && (await findUnitByIdempotencyKey(transaction, deploymentId, idempotency_key))) return;
 
   const unitId = scope.createId();
   const arrivedAt = resolveEventTime(occurred_at, scope.now);
@@ -85,7 +82,6 @@ export async function appendCheckInEntry(scope: CommandScope, input: CheckIn): P
     occurred_at: arrivedAt,
     event: { type: 'unit_checked_in', changes },
   });
-  return getUnit(transaction, deploymentId, unitId);
 }
 
 /** The one check-in path of the form, the terminal, the scanner and the import. Throws `duplicate_unit` unless confirmed. */

@@ -46,6 +46,7 @@ async function listEarlierSuggestions(
     .map((unit) => ({ ...toUnitSuggestion(unit, 'earlier'), org_id: unit.org_id }))
     .map((record) => ({ record, keys: listQueryKeys(parseUnitIdentity(record)) }))
     .filter(({ keys }) => keys.length > 0);
+  if (candidates.length === 0) return [];
   const presentRows = await reader
     .selectFrom('units')
     .selectAll()

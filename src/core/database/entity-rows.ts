@@ -1,6 +1,7 @@
 import type { Insertable, Transaction } from 'kysely';
 import { splitIntoChunks } from '../../domain/collections';
 import type { EntityChange, EntityType } from '../../domain/log/log-entry';
+import { affectsUnitIndex } from '../../domain/units/unit-index';
 import type { SqlRow } from '../ports/sql-driver';
 import { insertRows } from './insert-rows';
 import { indexRows, indexUnitsOfTasks } from './lookup-tables';
@@ -43,13 +44,20 @@ export function toEntityRow(
   return row;
 }
 
+function needsReindex(table: EntityTable, storedRow: SqlRow | undefined, changedRow: SqlRow): boolean {
+  if (!storedRow || table !== 'units') return true;
+  return Object.entries(changedRow).some(([column, value]) =>
+    affectsUnitIndex(column, storedRow[column], value),
+  );
+}
+
 async function mergeRows(
   transaction: DatabaseTransaction,
   table: EntityTable,
   deploymentId: string,
   changedRows: readonly SqlRow[],
 ): Promise<void> {
-  const mergedRows: SqlRow[] = [];
+  const rowsToIndex: SqlRow[] = [];
   const newRows: SqlRow[] = [];
   const redirectedTaskIds: string[] = [];
   const tables = withUntypedRows(transaction);
@@ -70,12 +78,12 @@ async function mergeRows(
     );
     if (storedRow) await tables.updateTable(table).set(changedValues).where('id', '=', String(id)).execute();
     else newRows.push(row);
-    mergedRows.push({ ...storedRow, ...row });
+    if (needsReindex(table, storedRow, row)) rowsToIndex.push({ ...storedRow, ...row });
     if ('destination' in row && row.destination !== (storedRow?.destination ?? null))
       redirectedTaskIds.push(String(id));
   }
   await insertRows(transaction, table, newRows as Insertable<DatabaseSchema[EntityTable]>[]);
-  await indexRows(transaction, table, deploymentId, mergedRows);
+  if (rowsToIndex.length > 0) await indexRows(transaction, table, deploymentId, rowsToIndex);
   if (redirectedTaskIds.length > 0) await indexUnitsOfTasks(transaction, deploymentId, redirectedTaskIds);
 }
 

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import type { Deployment } from '../../domain/entities/deployment';
 import { AppError } from '../../domain/errors/app-error';
 import { toDeployment } from '../database/row-mappers';
@@ -10,7 +10,7 @@ export const selectedDeploymentIdValue = defineDeviceValue<string>('selected_dep
 
 export async function findDeployment(
   reader: DatabaseReader,
-  deploymentId: string,
+  deploymentId: string | Expression<string>,
 ): Promise<Deployment | null> {
   const row = await reader
     .selectFrom('deployments')
@@ -26,9 +26,8 @@ export async function getDeployment(reader: DatabaseReader, deploymentId: string
   return deployment;
 }
 
-export async function getSelectedDeployment(reader: DatabaseReader): Promise<Deployment | null> {
-  const deploymentId = await selectedDeploymentIdValue.read(reader);
-  return deploymentId === null ? null : findDeployment(reader, deploymentId);
+export function getSelectedDeployment(reader: DatabaseReader): Promise<Deployment | null> {
+  return findDeployment(reader, selectedDeploymentIdValue.buildSubquery());
 }
 
 /** Active ones first, then newest first. */

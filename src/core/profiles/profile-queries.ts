@@ -1,3 +1,4 @@
+import type { Expression } from 'kysely';
 import { createFieldError } from '../../domain/input/parse-input';
 import { toNameKey } from '../../domain/input/text';
 import type { WriterProfile } from '../../domain/profiles/writer-profile';
@@ -7,16 +8,18 @@ import { defineDeviceValue } from '../device-values/device-values';
 /** The writer of new entries. */
 export const activeWriterIdValue = defineDeviceValue<string>('active_writer_id');
 
-export async function findProfile(reader: DatabaseReader, profileId: string): Promise<WriterProfile | null> {
+export async function findProfile(
+  reader: DatabaseReader,
+  profileId: string | Expression<string>,
+): Promise<WriterProfile | null> {
   return (
     (await reader.selectFrom('writer_profiles').selectAll().where('id', '=', profileId).executeTakeFirst()) ??
     null
   );
 }
 
-export async function getActiveWriter(reader: DatabaseReader): Promise<WriterProfile | null> {
-  const profileId = await activeWriterIdValue.read(reader);
-  return profileId === null ? null : findProfile(reader, profileId);
+export function getActiveWriter(reader: DatabaseReader): Promise<WriterProfile | null> {
+  return findProfile(reader, activeWriterIdValue.buildSubquery());
 }
 
 export function listProfiles(reader: DatabaseReader): Promise<WriterProfile[]> {

@@ -15,6 +15,22 @@ export function toFormationKey(formation: string): string {
   return FORMATION_KEY_PREFIX + (splitKeyTokens(formation).join(' ') || formation);
 }
 
+/** Neither `listUnitKeys` nor `buildUnitSearchText` may read these. */
+const UNINDEXED_FIELDS = new Set<string>([
+  'status_since',
+  'status_reason',
+  'prev_status',
+  'deployed_since',
+  'relieved_at',
+  'rest_until',
+] satisfies (keyof UnitFields)[]);
+
+/** Whether changing `field` from `previousValue` to `value` can change a unit's keys or its search text. */
+export function affectsUnitIndex(field: string, previousValue: unknown, value: unknown): boolean {
+  if (field === 'status') return (previousValue === 'checked_out') !== (value === 'checked_out');
+  return previousValue !== value && !UNINDEXED_FIELDS.has(field);
+}
+
 /** The identity keys of a unit and, while it is present, its vehicle categories and its formation. */
 export function listUnitKeys(unit: UnitFields): string[] {
   if (unit.voided_at) return [];
