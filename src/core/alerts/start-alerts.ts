@@ -3,7 +3,8 @@ import { planNotifications } from '../../domain/alerts/plan-notifications';
 import { alertMessages } from '../../i18n/alert-messages';
 import { getLanguage, type CoreContext } from '../context';
 import type { LocalNotification, NotificationScheduler } from '../ports/notification-scheduler';
-import { DEADLINE_TABLES, listDeadlines } from './list-deadlines';
+import { DEADLINE_TABLES } from './list-deadlines';
+import { loadDeadlines } from './load-deadlines';
 
 const ID_PREFIX = 'alert-';
 
@@ -13,7 +14,7 @@ async function buildNotifications(context: CoreContext): Promise<LocalNotificati
   if (!isGranted) return [];
   const language = getLanguage(context);
   const now = context.ports.clock.getNow();
-  const deadlines = await listDeadlines(context.database, now);
+  const deadlines = await loadDeadlines(context);
   return planNotifications(deadlines, now).map(({ kind, triggerMs }) => ({
     ...alertMessages[language].notifications[kind],
     id: ID_PREFIX + [kind, triggerMs, language, isExact ? 'exact' : 'inexact'].join('-'),

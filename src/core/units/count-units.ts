@@ -1,6 +1,6 @@
-import { sql } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { UNIT_STATUS_FILTERS, type UnitFilter, type UnitStatusFilter } from '../../domain/units/unit-filter';
-import type { DatabaseReader } from '../database/schema';
+import type { DatabaseReader, DatabaseSchema } from '../database/schema';
 import {
   buildStatusCondition,
   getWarningMinutes,
@@ -11,17 +11,17 @@ import {
 export type StatusCounts = Record<UnitStatusFilter, number>;
 
 /** For each status filter, the number of units that match `filter` with that `status`. */
-export async function countUnitsByStatus(
+export function selectStatusCounts(
   reader: DatabaseReader,
   deploymentId: string,
   now: Date,
   filter: UnitFilter,
   deployWarnMin: number,
-): Promise<StatusCounts> {
+): SelectQueryBuilder<DatabaseSchema, 'units', StatusCounts> {
   const columns = UNIT_STATUS_FILTERS.map((status) =>
     sql<number>`count(*) FILTER (WHERE ${buildStatusCondition({ status }, now, deployWarnMin)})`.as(status),
   );
-  return selectUnitsOfAnyStatus(reader, deploymentId, filter).select(columns).executeTakeFirstOrThrow();
+  return selectUnitsOfAnyStatus(reader, deploymentId, filter).select(columns);
 }
 
 /** The number of units that match `filter` with another value of `group`: by organization id, or by key of `unit_keys`. */

@@ -4,8 +4,8 @@ import { hasGroupFilter, type UnitFilter } from '../../domain/units/unit-filter'
 import type { DatabaseReader } from '../database/schema';
 import { getSettings } from '../settings/settings';
 import { getTasks } from '../tasks/task-queries';
-import { countUnitsByStatus, type StatusCounts } from './count-units';
-import { findNextDeadlineMs } from './find-next-deadline';
+import { selectStatusCounts, type StatusCounts } from './count-units';
+import { selectNextDeadline } from './find-next-deadline';
 import { listUnits } from './list-units';
 import { getRecentDeployedDurations } from './recent-deployed-time';
 
@@ -46,12 +46,25 @@ async function readSummary(
 ): Promise<UnitListSummary> {
   const { deploy_warn_min } = await getSettings(reader);
   const search = filter.search?.trim();
-  const statusCounts = await countUnitsByStatus(reader, deploymentId, now, filter, deploy_warn_min);
+  const { nextDeadlineMs, ...statusCounts } = await selectStatusCounts(
+    reader,
+    deploymentId,
+    now,
+    filter,
+    deploy_warn_min,
+  )
+    .select(selectNextDeadline(reader, deploymentId, now, deploy_warn_min).as('nextDeadlineMs'))
+    .executeTakeFirstOrThrow();
   const searchCounts =
     search && hasGroupFilter(filter)
-      ? await countUnitsByStatus(reader, deploymentId, now, { search }, deploy_warn_min)
+      ? await selectStatusCounts(
+          reader,
+          deploymentId,
+          now,
+          { search },
+          deploy_warn_min,
+        ).executeTakeFirstOrThrow()
       : statusCounts;
-  const nextDeadlineMs = await findNextDeadlineMs(reader, deploymentId, now, deploy_warn_min);
   return {
     statusCounts,
     hiddenMatchCount: search ? searchCounts.all - (filter.status === 'voided' ? 0 : totalCount) : 0,

@@ -1,9 +1,9 @@
-import { DEADLINE_TABLES, listDeadlines } from '../../core/alerts/list-deadlines';
+import { DEADLINE_TABLES } from '../../core/alerts/list-deadlines';
+import { loadDeadlines } from '../../core/alerts/load-deadlines';
 import type { Deadlines } from '../../domain/alerts/deadlines';
-import { useApplication, useCoreQuery } from '../application';
+import { useCoreQuery } from '../application';
 
 /** One item per writable deployment; undefined while loading. The callers on one screen share one query. */
 export function useDeadlines(): Deadlines[] | undefined {
-  const { clock } = useApplication().ports;
-  return useCoreQuery(['deadlines'], DEADLINE_TABLES, (reader) => listDeadlines(reader, clock.getNow())).data;
+  return useCoreQuery(['deadlines'], DEADLINE_TABLES, (_reader, context) => loadDeadlines(context)).data;
 }
