@@ -2,6 +2,7 @@ import { expect, test } from '../support/app-fixture';
 import { fillFields, getUnitRows, pressButton, selectOption } from '../support/ui-steps';
 
 const MAX_RENDERED_ROW_COUNT = 15;
+const MAX_SHORT_LIST_LENGTH = 25;
 
 test('a long list renders few rows, keeps its position behind a detail, and starts a search at its top', async ({
   app,
@@ -30,6 +31,29 @@ test('a long list renders few rows, keeps its position behind a detail, and star
 
   await page.getByRole('searchbox').fill('Florian');
   await expect(getRow(30)).toBeInViewport();
+});
+
+test('a short list keeps its scroll offset when a further row makes it virtualized', async ({
+  app,
+  page,
+}) => {
+  await app.seedDeployment(async ({ checkInTestUnit }) => {
+    for (let unitNumber = 1; unitNumber <= MAX_SHORT_LIST_LENGTH; unitNumber++)
+      await checkInTestUnit({ callsign: `Florian ${unitNumber}` });
+  });
+  await app.openUnlocked('/units?status=deployed');
+  const presentChip = page.getByRole('radio', { name: 'Present' });
+  await presentChip.click();
+  const rows = getUnitRows(page);
+  await expect(rows).toHaveCount(MAX_SHORT_LIST_LENGTH);
+  await rows.last().scrollIntoViewIfNeeded();
+
+  await pressButton(page, 'Check in');
+  await fillFields(page, { Callsign: 'Heros 99', Strength: '0/1/8' });
+  await pressButton(page, 'Check in');
+  await expect(presentChip).toContainText(String(MAX_SHORT_LIST_LENGTH + 1));
+  await expect(rows.filter({ hasText: '#6 Florian' })).toBeInViewport();
+  expect(await rows.count()).toBeLessThan(MAX_SHORT_LIST_LENGTH);
 });
 
 test('the unit list is preloaded behind the dashboard, and shows a check-in made before its first visit', async ({

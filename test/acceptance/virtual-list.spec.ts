@@ -1,6 +1,8 @@
 import { expect, test } from '../support/app-fixture';
 import { getUnitRows } from '../support/ui-steps';
 
+const MIN_VIRTUALIZED_ROW_COUNT = 13;
+
 /** Defers the timers that a ResizeObserver's callback starts, which deliver the layout events. */
 function deferLayoutEvents() {
   const { setTimeout, ResizeObserver } = window;
@@ -18,11 +20,13 @@ function deferLayoutEvents() {
 
 test('a layout event that arrives after the list has shrunk throws no error', async ({ app, page }) => {
   await app.seedDeployment(async ({ checkInTestUnit }) => {
-    for (const callsign of ['Heros 1', 'Florian 1', 'Florian 2']) await checkInTestUnit({ callsign });
+    await checkInTestUnit({ callsign: 'Heros 1' });
+    for (let unitNumber = 2; unitNumber <= MIN_VIRTUALIZED_ROW_COUNT; unitNumber++)
+      await checkInTestUnit({ callsign: `Florian ${unitNumber}` });
   });
   await page.addInitScript(deferLayoutEvents);
   await app.openUnlocked('/units');
-  await expect(getUnitRows(page)).toHaveCount(3);
+  await expect(getUnitRows(page)).toHaveCount(MIN_VIRTUALIZED_ROW_COUNT);
   await page.getByRole('searchbox').click();
   await page.getByRole('searchbox').fill('Heros');
   await expect(getUnitRows(page)).toHaveCount(1);
