@@ -13,7 +13,7 @@ import {
 } from '../application';
 import { createCheckInDraft, getCheckInDraftKey, type CheckInDraft } from './check-in-draft';
 import { continueConvoy } from './convoy-parameters';
-import { useCheckInSubmission, type DuplicateAnswer } from './use-check-in-submission';
+import { useCheckInSubmission, type CheckInResult, type DuplicateAnswer } from './use-check-in-submission';
 import { useDuplicateConfirmation } from './use-duplicate-confirmation';
 
 interface SubmitOptions {
@@ -31,7 +31,7 @@ interface CheckInFormState {
 }
 
 export function useCheckInForm(defaultValues: CheckInDraft, sourceName: string): CheckInFormState {
-  const { deviceControls } = useApplication().ports;
+  const { lock, ports, toasts } = useApplication();
   const deploymentId = useDeployment().deployment.id;
   const [savedUnitCount, setSavedUnitCount] = useState(0);
   const { submitDraft, identityDialog } = useCheckInSubmission();
@@ -39,7 +39,7 @@ export function useCheckInForm(defaultValues: CheckInDraft, sourceName: string):
     useMessages(checkInMessages).confirmDuplicate,
   );
 
-  function submitUnit(values: CheckInDraft, options: SubmitOptions = {}): Promise<string | false> {
+  function submitUnit(values: CheckInDraft, options: SubmitOptions = {}): Promise<CheckInResult | false> {
     return submitDraft(values, options.duplicateAnswer).catch((error) =>
       catchDuplicate(
         error,
@@ -49,8 +49,10 @@ export function useCheckInForm(defaultValues: CheckInDraft, sourceName: string):
     );
   }
 
-  function handleSuccess(unitId: string, { hasNextUnit }: SubmitOptions = {}): void {
-    deviceControls.playHaptic('success');
+  function handleSuccess({ unitId, toast }: CheckInResult, { hasNextUnit }: SubmitOptions = {}): void {
+    ports.deviceControls.playHaptic('success');
+    // The toast names the unit, and the app can have locked since the commit.
+    if (toast && lock.getState().status === 'unlocked') toasts.showToast(toast);
     if (defaultValues.origin?.kind === 'previous') router.replace(`/unit/${unitId}`);
     else if (!hasNextUnit) goBack();
     else if (sourceName === 'scan') continueConvoy('/scan', form.getValues());

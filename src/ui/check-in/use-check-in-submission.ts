@@ -10,19 +10,26 @@ import { getEntityId } from '../../domain/commands/command-request';
 import { resolveTimestampInput } from '../../domain/time/timestamp-input';
 import { formatStrength } from '../../domain/units/strength';
 import { checkInMessages } from '../../i18n/check-in-messages';
-import { useCoreContext, useDeployment, useLanguage, useToast } from '../application';
+import { useCoreContext, useDeployment, useLanguage } from '../application';
+import type { Toast } from '../application/toast-store';
 import { useCommandExecutor } from '../commands/use-command-executor';
 import { getUnitTitle } from '../identity/get-unit-title';
 import { useIdentityDialog } from '../identity/use-identity-dialog';
-import { collectIdentityAnswers, type IdentityAnswers } from './collect-identity-answers';
 import type { CheckInDraft, CheckInOrigin } from './check-in-draft';
+import { collectIdentityAnswers, type IdentityAnswers } from './collect-identity-answers';
 import { useUnitCombination } from './use-unit-combination';
 
 export type DuplicateAnswer = 'same_unit' | 'another_unit';
 
+export interface CheckInResult {
+  /** The id of the new unit, or of the present one that the user recognized. */
+  unitId: string;
+  /** The caller shows it as the form closes, so that the form does not render it first. */
+  toast?: Toast;
+}
+
 interface CheckInSubmission {
-  /** Resolves to the id of the new unit, or of the present one that the user recognized. */
-  submitDraft: (draft: CheckInDraft, duplicateAnswer?: DuplicateAnswer) => Promise<string>;
+  submitDraft: (draft: CheckInDraft, duplicateAnswer?: DuplicateAnswer) => Promise<CheckInResult>;
   identityDialog: ReactNode;
 }
 
@@ -49,7 +56,6 @@ export function useCheckInSubmission(): CheckInSubmission {
   const executeCommand = useCommandExecutor();
   const combineIntoUnit = useUnitCombination();
   const language = useLanguage();
-  const showToast = useToast();
   const deploymentId = useDeployment().deployment.id;
   const { promptForIdentity, identityDialog } = useIdentityDialog();
   const unconfirmedCommandRef = useRef<{ commandId: string; draftJson: string } | null>(null);
@@ -65,16 +71,16 @@ export function useCheckInSubmission(): CheckInSubmission {
   }
 
   /** The check-in is committed, so a failed read only shortens the message. */
-  async function showCheckInToast(unitId: string): Promise<void> {
+  async function createCheckInToast(unitId: string): Promise<Toast> {
     const messages = checkInMessages[language];
     const unit = await getUnit(context.database, deploymentId, unitId).catch(() => null);
-    showToast({
+    return {
       message: unit ? messages.checkedIn(getUnitTitle(unit), formatStrength(unit)) : messages.unitCheckedIn,
       onUndo: () => executeCommand('voidUnit', { unit_id: unitId }),
-    });
+    };
   }
 
-  async function submitDraft(draft: CheckInDraft, duplicateAnswer?: DuplicateAnswer): Promise<string> {
+  async function submitDraft(draft: CheckInDraft, duplicateAnswer?: DuplicateAnswer): Promise<CheckInResult> {
     const { origin } = draft;
     const confirmsDuplicate = duplicateAnswer === 'another_unit';
     const input = { ...toCheckInInput(draft), occurred_at: resolveTimestampInput(draft.occurred_at) };
@@ -96,7 +102,7 @@ export function useCheckInSubmission(): CheckInSubmission {
     // Differing values need the side-by-side dialog.
     if (duplicateAnswer === 'same_unit' && present[0]?.differingFields.length === 0) {
       await combineIntoUnit(present[0].unit, candidate, {});
-      return present[0].unit.id;
+      return { unitId: present[0].unit.id };
     }
     const questions = {
       candidate,
@@ -107,7 +113,7 @@ export function useCheckInSubmission(): CheckInSubmission {
     const answers = await collectIdentityAnswers(questions, promptForIdentity, language);
     if (answers.present) {
       await combineIntoUnit(answers.present.unit, candidate, answers.present.choices, announcedUnitId);
-      return answers.present.unit.id;
+      return { unitId: answers.present.unit.id };
     }
     const receipt = await executeCommand(
       'checkInUnit',
@@ -115,8 +121,8 @@ export function useCheckInSubmission(): CheckInSubmission {
       { command_id: getCommandId(draft) },
     );
     unconfirmedCommandRef.current = null;
-    await showCheckInToast(getEntityId(receipt));
-    return getEntityId(receipt);
+    const unitId = getEntityId(receipt);
+    return { unitId, toast: await createCheckInToast(unitId) };
   }
 
   return { submitDraft, identityDialog };
