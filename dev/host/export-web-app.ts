@@ -5,7 +5,7 @@ import { PROJECT_DIRECTORY, runExpo } from './expo-cli';
 
 export const WEB_EXPORT_DIRECTORY = path.join(PROJECT_DIRECTORY, '.cache/web-export');
 const INPUT_HASH_PATH = path.join(WEB_EXPORT_DIRECTORY, 'input-hash.txt');
-const INPUT_PATHS = ['assets', 'dev', 'generated', 'src', 'package-lock.json'];
+const INPUT_PATHS = ['assets', 'dev', 'generated', 'src', 'metro.config.js', 'package-lock.json'];
 
 /** Writes a production build of the dev entry point to `WEB_EXPORT_DIRECTORY`, unless it is up to date. */
 export async function exportWebApp(): Promise<void> {
